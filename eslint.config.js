@@ -1,0 +1,65 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import typescript from 'typescript-eslint';
+
+const forbidImports = (files, group, message) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '.node',
+    'data',
+    'demo-data',
+    'test-results',
+    'app/ios',
+    'app/android',
+  ]),
+  expo,
+  {
+    // The compiler checks imports; these rules would parse every package again to do the same.
+    rules: {
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['{core,server,app}/src/**/*.{ts,tsx}', '{scripts,bench}/**/*.ts'],
+    rules: {
+      ...Object.assign({}, ...typescript.configs.recommended.slice(1).map(({ rules }) => rules)),
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  forbidImports(
+    ['core/src/**'],
+    ['node:*', '**/app/**', '**/server/**', 'react*'],
+    'Core is pure: no I/O, app or server.',
+  ),
+  forbidImports(
+    ['server/src/**'],
+    ['**/app/src/**'],
+    'The server shares code with the app only through core.',
+  ),
+  forbidImports(['app/src/**'], ['**/server/**'], 'The app shares code with the server only through core.'),
+  forbidImports(
+    ['app/src/components/**'],
+    ['**/server/**', '**/screens/**'],
+    'Shared components know no screen.',
+  ),
+  forbidImports(
+    ['app/src/{services,stores,theme,locales}/**'],
+    ['**/server/**', '**/screens/**', '**/components/**', '**/navigation/**'],
+    'Services know no screen.',
+  ),
+);

@@ -1,0 +1,20 @@
+import { spawnSync } from 'node:child_process';
+import path from 'node:path';
+
+export const root = path.resolve(import.meta.dirname, '..');
+
+const env = {
+  ...process.env,
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_OFFLINE: '1',
+  PATH: path.join(root, 'node_modules/.bin') + path.delimiter + process.env.PATH,
+};
+
+/** Runs one step with its output shown, and stops everything if it fails. */
+export function step(title: string, command: string, folder = '.'): void {
+  console.log(`\n▸ ${title}`);
+  const { status } = spawnSync(command, { cwd: path.join(root, folder), env, shell: true, stdio: 'inherit' });
+  if (status === 0) return;
+  console.error(`\n✗ ${title} failed.`);
+  process.exit(status ?? 1);
+}
