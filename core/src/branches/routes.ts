@@ -1,0 +1,43 @@
+import { pageOf } from '../fields.ts';
+import { route } from '../route.ts';
+import { branch, branchChanges, branchQuery, newBranch } from './schemas.ts';
+
+export const branchRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/orgs/:org/branches',
+    summary: 'List the branches. Anybody may cover at any of them, so every member sees them all',
+    module: 'branches',
+    query: branchQuery,
+    response: pageOf(branch),
+  }),
+  add: route({
+    method: 'POST',
+    path: '/orgs/:org/branches',
+    summary: 'Add a branch',
+    module: 'branches',
+    role: 'manager',
+    events: ['org.changed'],
+    body: newBranch,
+    response: branch,
+    status: 201,
+  }),
+  change: route({
+    method: 'PATCH',
+    path: '/orgs/:org/branches/:id',
+    summary: 'Change a branch',
+    module: 'branches',
+    role: 'manager',
+    events: ['org.changed'],
+    body: branchChanges,
+    response: branch,
+  }),
+  archive: route({
+    method: 'DELETE',
+    path: '/orgs/:org/branches/:id',
+    summary: 'Delete a branch that has no people or open tasks. History keeps its name',
+    module: 'branches',
+    role: 'manager',
+    events: ['org.changed'],
+  }),
+};

@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { clockTime, id, ids, pageQuery, requiredText, text } from '../fields.ts';
+
+export const DEFAULT_RADIUS_M = 150;
+
+const LATITUDE_RANGE = 'Latitude runs from -90 to 90.';
+const LONGITUDE_RANGE = 'Longitude runs from -180 to 180.';
+const RADIUS_RANGE = 'Use a radius of 50 to 1000 m.';
+
+export const latitude = z.number().min(-90, LATITUDE_RANGE).max(90, LATITUDE_RANGE);
+export const longitude = z.number().min(-180, LONGITUDE_RANGE).max(180, LONGITUDE_RANGE);
+export const radiusM = z.int('Enter whole metres.').min(50, RADIUS_RANGE).max(1000, RADIUS_RANGE);
+
+export const branch = z.object({
+  id,
+  orgId: id,
+  name: z.string(),
+  address: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  radiusM: z.int(),
+  managerIds: z.array(id),
+  shiftStart: z.string().nullable(),
+  archived: z.boolean(),
+});
+export type Branch = z.output<typeof branch>;
+
+export const branchFields = z.object({
+  name: requiredText(120, 'Enter the branch’s name.'),
+  address: text(300),
+  lat: latitude,
+  lng: longitude,
+  radiusM,
+  managerIds: ids,
+  shiftStart: clockTime.nullable(),
+});
+
+export const newBranch = branchFields.partial({ managerIds: true, shiftStart: true }).extend({
+  id: id.optional(),
+  address: branchFields.shape.address.default(''),
+  radiusM: radiusM.default(DEFAULT_RADIUS_M),
+});
+export type NewBranch = z.output<typeof newBranch>;
+
+export const branchChanges = branchFields.partial();
+export type BranchChanges = z.output<typeof branchChanges>;
+
+export const branchQuery = pageQuery.extend({ archived: z.enum(['include']).optional() });
+export type BranchQuery = z.output<typeof branchQuery>;

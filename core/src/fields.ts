@@ -1,0 +1,96 @@
+import * as z from 'zod';
+import { daysBetween } from './days.ts';
+
+z.config({
+  customError: (issue) =>
+    issue.code === 'invalid_type' && issue.input === undefined ? 'Fill this in.' : undefined,
+});
+
+export const MAX_PAGE_SIZE = 1000;
+export const MAX_IDS = 1000;
+const MAX_RANGE_DAYS = 5 * 365 + 2;
+
+const inKnownYears = (value: string): boolean => value >= '2000' && value < '2100';
+const UNKNOWN_YEAR = 'Use a date between the years 2000 and 2099.';
+
+export const id = z.guid('This is not an id.').toLowerCase();
+
+export const ids = z
+  .array(id)
+  .max(MAX_IDS, `Choose at most ${MAX_IDS}.`)
+  .overwrite((list) => [...new Set(list)]);
+
+/** Takes any offset and gives UTC with milliseconds, so that instants sort as text. */
+export const instant = z.iso
+  .datetime({ offset: true, abort: true, error: 'Give a date and time, such as 2026-06-12T09:00:00Z.' })
+  .overwrite((value) => new Date(value).toISOString())
+  .refine(inKnownYears, UNKNOWN_YEAR);
+
+export const day = z.iso
+  .date({ abort: true, error: 'Choose a date.' })
+  .refine(inKnownYears, { abort: true, error: UNKNOWN_YEAR });
+
+export const clockTime = z
+  .string()
+  .trim()
+  .overwrite((value) => value.replace(/^(\d{1,2})[.:](\d\d)$/, '$1:$2').padStart(5, '0'))
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time, such as 09:00.');
+
+export function text(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters.`)
+    .refine((value) => !value.includes('\0'), 'Remove the hidden control character.');
+}
+
+export function requiredText(maxLength: number, whenEmpty: string): z.ZodString {
+  return text(maxLength).min(1, whenEmpty);
+}
+
+/** Reads a number as people type it, with spaces or a decimal comma. Anything else is NaN. */
+export function parseTypedNumber(typed: string): number {
+  const plain = typed.trim().replace(',', '.').replace('−', '-');
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
+}
+
+/** The form twin of a number field: the same limits, applied to what was typed. */
+export function typedNumber<Rule extends z.ZodType<unknown, number>>(
+  rule: Rule,
+): z.ZodType<z.output<Rule>, string> {
+  return z.string().transform(parseTypedNumber).pipe(z.number('Enter a number.')).pipe(rule);
+}
+
+export const pageQuery = z.object({
+  limit: z.coerce
+    .number<number>()
+    .int()
+    .min(1)
+    .max(MAX_PAGE_SIZE, `Ask for at most ${MAX_PAGE_SIZE} items.`)
+    .default(50),
+  cursor: z.string().max(2000).optional(),
+});
+export type PageQuery = z.output<typeof pageQuery>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(item: Item): z.ZodType<Page<z.output<Item>>> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+export function itemsOf<Item extends z.ZodType>(item: Item): z.ZodType<{ items: z.output<Item>[] }> {
+  return z.object({ items: z.array(item) });
+}
+
+/** Inclusive dates. Add to it with `safeExtend`, which keeps the checks. */
+export const dayRange = z
+  .object({ from: day, to: day })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The end must not be before the start.' })
+  .refine(({ from, to }) => daysBetween(from, to) < MAX_RANGE_DAYS, {
+    path: ['to'],
+    error: 'Choose at most 5 years.',
+  });
+export type DayRange = z.output<typeof dayRange>;

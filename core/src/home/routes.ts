@@ -1,0 +1,28 @@
+import * as z from 'zod';
+import { attendanceHome } from '../attendance/home.ts';
+import { eventTypes } from '../events.ts';
+import { leaveHome } from '../leave/home.ts';
+import { noticesHome } from '../notices/home.ts';
+import { route } from '../route.ts';
+import { tasksHome } from '../tasks/home.ts';
+import { timeHome } from '../time/home.ts';
+
+/** Has a key only for a module that is on. */
+const home = z.object({
+  attendance: attendanceHome.optional(),
+  tasks: tasksHome.optional(),
+  time: timeHome.optional(),
+  leave: leaveHome.optional(),
+  notices: noticesHome,
+});
+export type Home = z.output<typeof home>;
+
+export const homeRoutes = {
+  read: route({
+    method: 'GET',
+    path: '/orgs/:org/home',
+    summary: 'Read all that the caller’s Home shows',
+    events: eventTypes,
+    response: home,
+  }),
+};

@@ -1,0 +1,17 @@
+/** The part before the dot names what `subjectId` is the id of. */
+export const noticeKinds = [
+  'task.assigned',
+  'task.changed',
+  'task.noted',
+  'task.blocked',
+  'task.done',
+  'task.overdue',
+  'leave.requested',
+  'leave.approved',
+  'leave.rejected',
+  'leave.changed',
+  'leave.cancelled',
+  'deletion.requested',
+] as const;
+
+export type NoticeKind = (typeof noticeKinds)[number];

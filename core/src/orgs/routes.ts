@@ -1,0 +1,29 @@
+import { route } from '../route.ts';
+import { newOrganisation, organisation, organisationChanges } from './schemas.ts';
+
+export const orgRoutes = {
+  create: route({
+    method: 'POST',
+    path: '/orgs',
+    summary: 'Create an organisation and become its Owner',
+    events: ['org.changed'],
+    body: newOrganisation,
+    response: organisation,
+    status: 201,
+  }),
+  read: route({
+    method: 'GET',
+    path: '/orgs/:org',
+    summary: 'Read the organisation',
+    response: organisation,
+  }),
+  change: route({
+    method: 'PATCH',
+    path: '/orgs/:org',
+    summary: 'Change the organisation’s settings or modules',
+    role: 'owner',
+    events: ['org.changed'],
+    body: organisationChanges,
+    response: organisation,
+  }),
+};

@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import { id, instant, requiredText } from '../fields.ts';
+import { knownZone } from '../zone.ts';
+
+export const moduleNames = ['tasks', 'attendance', 'time', 'leave', 'branches'] as const;
+export type ModuleName = (typeof moduleNames)[number];
+
+export const FREE_SEATS = 5;
+export const DEFAULT_LATE_GRACE_MIN = 10;
+
+const modules = z.object({
+  tasks: z.boolean(),
+  attendance: z.boolean(),
+  time: z.boolean(),
+  leave: z.boolean(),
+  branches: z.boolean(),
+});
+export type Modules = z.output<typeof modules>;
+
+export const organisation = z.object({
+  id,
+  name: z.string(),
+  timeZone: z.string(),
+  plan: z.enum(['free', 'paid']),
+  seatLimit: z.int(),
+  modules,
+  lateGraceMin: z.int(),
+  createdAt: instant,
+});
+export type Organisation = z.output<typeof organisation>;
+
+const name = requiredText(120, 'Enter the organisation’s name.');
+
+const timeZone = z
+  .string()
+  .max(64)
+  .overwrite((typed) => knownZone(typed) ?? typed)
+  .refine((zone) => knownZone(zone) !== null, 'Choose a time zone, such as Europe/London.');
+
+export const lateGraceMin = z
+  .int('Enter whole minutes.')
+  .min(0, 'Use 0 to 240 minutes.')
+  .max(240, 'Use 0 to 240 minutes.');
+
+export const newOrganisation = z.object({ id: id.optional(), name, timeZone });
+export type NewOrganisation = z.output<typeof newOrganisation>;
+
+export const organisationChanges = z
+  .object({ name, timeZone, modules: modules.partial(), lateGraceMin })
+  .partial();
+export type OrganisationChanges = z.output<typeof organisationChanges>;
