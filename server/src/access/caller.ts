@@ -1,0 +1,40 @@
+import { forbidden, notFound, Refusal } from '@gig/core/errors';
+import { hasRole } from '@gig/core/permissions';
+import type { Route } from '@gig/core/route';
+import type { Instant } from '@gig/core/zone';
+import { findSession } from '../accounts/sessions.ts';
+import type { Db } from '../db/schema.ts';
+import type { Caller } from '../http/context.ts';
+import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
+import { findMemberOfUser } from '../people/queries.ts';
+
+/** Read afresh for each request, so that removed access ends at the next one. */
+export async function identifyCaller(
+  db: Db,
+  tokenHash: string,
+  orgId: string,
+  now: Instant,
+): Promise<Caller> {
+  const { userId } = await findSession(db, tokenHash, now);
+  const member = await findMemberOfUser(db, orgId, userId);
+  if (!member) throw notFound();
+  if (member.status !== 'active') throw accessRemoved();
+  const row = await readOrganisationRow(db, orgId);
+  return {
+    member,
+    organisation: toOrganisation(row),
+    modulesOffSince: JSON.parse(row.modulesOffSince) as Caller['modulesOffSince'],
+  };
+}
+
+export function accessRemoved(): Refusal {
+  return new Refusal('access_removed', 'Access removed');
+}
+
+export function requireRouteAccess(caller: Caller, route: Route, madeAt: Instant | undefined): void {
+  const offSince = route.module && caller.modulesOffSince[route.module];
+  if (offSince && !(route.queued && madeAt && madeAt <= offSince)) {
+    throw new Refusal('module_off', 'This part of the app is switched off for your organisation.');
+  }
+  if (route.role && !hasRole(caller, route.role)) throw forbidden();
+}

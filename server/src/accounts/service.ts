@@ -1,0 +1,60 @@
+import { randomUUIDv7 } from 'node:crypto';
+import type { Account, Credentials, SignedIn, SignUp, User } from '@gig/core/accounts/schemas';
+import { invalidField, Refusal } from '@gig/core/errors';
+import type { Db } from '../db/schema.ts';
+import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
+import { listMembersOfUser } from '../people/queries.ts';
+import type { Services } from '../services.ts';
+import { hashPassword, passwordMatches } from './passwords.ts';
+import { startSession } from './sessions.ts';
+import type { AccountTables } from './tables.ts';
+
+function findUserByEmail(db: Db, email: string): Promise<AccountTables['users'] | undefined> {
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+export function readUser(db: Db, userId: string): Promise<User> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'email', 'displayName'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function signUp(
+  { store, now }: Services,
+  { email, displayName, password }: SignUp,
+): Promise<SignedIn> {
+  const passwordHash = await hashPassword(password);
+  return store.write({ name: email }, async ({ db }) => {
+    if (await findUserByEmail(db, email)) {
+      throw invalidField('email', 'This address already has an account. Sign in instead.');
+    }
+    const user = { id: randomUUIDv7(), email, displayName };
+    await db
+      .insertInto('users')
+      .values({ ...user, passwordHash, emailProvenAt: null, createdAt: now() })
+      .execute();
+    return { token: await startSession(db, user.id, now()), user };
+  });
+}
+
+export async function signIn({ store, now }: Services, { email, password }: Credentials): Promise<SignedIn> {
+  const found = await findUserByEmail(store.db, email);
+  const matches = await passwordMatches(password, found?.passwordHash);
+  const mismatch = new Refusal('unauthenticated', 'That e-mail address and password do not match.');
+  if (!found || !matches) throw mismatch;
+  return store.write({ name: found.id }, async ({ db }) => {
+    // The password may have been replaced while it was being checked.
+    if ((await findUserByEmail(db, email))?.passwordHash !== found.passwordHash) throw mismatch;
+    return { token: await startSession(db, found.id, now()), user: await readUser(db, found.id) };
+  });
+}
+
+export async function readAccount(db: Db, userId: string): Promise<Account> {
+  const memberships = (await listMembersOfUser(db, userId)).map(async (member) => ({
+    member,
+    organisation: toOrganisation(await readOrganisationRow(db, member.orgId)),
+  }));
+  return { memberships: await Promise.all(memberships), user: await readUser(db, userId) };
+}

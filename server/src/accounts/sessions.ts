@@ -1,0 +1,75 @@
+import { hash, randomBytes } from 'node:crypto';
+import { DAY_MS } from '@gig/core/days';
+import { Refusal } from '@gig/core/errors';
+import { msBetween, shiftInstant, type Instant } from '@gig/core/zone';
+import type { FastifyRequest } from 'fastify';
+import type { Db } from '../db/schema.ts';
+import type { Services } from '../services.ts';
+import type { AccountTables } from './tables.ts';
+
+export type Session = AccountTables['sessions'];
+
+/** A sign-in ends after this long without the app being opened. */
+const SESSION_MS = 90 * DAY_MS;
+
+function signInNeeded(): Refusal {
+  return new Refusal('unauthenticated', 'Sign in to continue.');
+}
+
+export function newToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+/** Only hashes are stored, so a copy of the database signs nobody in. */
+export function hashToken(token: string): string {
+  return hash('sha256', token, 'base64url');
+}
+
+export function hashBearerToken(request: FastifyRequest): string {
+  const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw signInNeeded();
+  return hashToken(token);
+}
+
+export async function startSession(db: Db, userId: string, now: Instant): Promise<string> {
+  const token = newToken();
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId, expiresAt: shiftInstant(now, SESSION_MS) })
+    .execute();
+  return token;
+}
+
+export function findSession(db: Db, tokenHash: string, now: Instant): Promise<Session> {
+  return db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirstOrThrow(signInNeeded);
+}
+
+/** Writes at most once a day for each sign-in. */
+export async function prolongSession({ store }: Services, session: Session, now: Instant): Promise<void> {
+  if (msBetween(now, session.expiresAt) > SESSION_MS - DAY_MS) return;
+  await store.write({ name: session.userId }, ({ db }) =>
+    db
+      .updateTable('sessions')
+      .set({ expiresAt: shiftInstant(now, SESSION_MS) })
+      .where('tokenHash', '=', session.tokenHash)
+      .execute(),
+  );
+}
+
+export function endSession({ store }: Services, { tokenHash, userId }: Session): Promise<void> {
+  return store.write({ name: userId }, async ({ db, announce }) => {
+    await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+    announce({ type: 'sessions.ended', userId });
+  });
+}
+
+export async function forgetExpiredSessions({ store, now }: Services): Promise<void> {
+  await store.write({ name: 'sessions' }, ({ db }) =>
+    db.deleteFrom('sessions').where('expiresAt', '<=', now()).execute(),
+  );
+}

@@ -1,0 +1,72 @@
+import { route } from '@gig/core/route';
+import Fastify from 'fastify';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { serveAccounts } from './accounts/routes.ts';
+import { serveAttendance } from './attendance/routes.ts';
+import { serveBranches } from './branches/routes.ts';
+import { serveDeletion } from './deletion/routes.ts';
+import { serveEvents } from './events/routes.ts';
+import { serveHome } from './home/routes.ts';
+import { Api } from './http/api.ts';
+import { answerError } from './http/errors.ts';
+import { serveOpenApi } from './http/openapi.ts';
+import { serveWebApp } from './http/web.ts';
+import { serveLeave } from './leave/routes.ts';
+import { serveNotices } from './notices/routes.ts';
+import { serveOrgs } from './orgs/routes.ts';
+import { servePeople } from './people/routes.ts';
+import { serveReports } from './reports/routes.ts';
+import type { Services } from './services.ts';
+import { serveTasks } from './tasks/routes.ts';
+import { serveTime } from './time/routes.ts';
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+const health = route({
+  method: 'GET',
+  path: '/health',
+  summary: 'Answers 200 once the server can serve',
+  response: z.object({ ok: z.literal(true) }),
+});
+
+const resources = [
+  serveAccounts,
+  serveOrgs,
+  servePeople,
+  serveBranches,
+  serveEvents,
+  serveHome,
+  serveNotices,
+  serveAttendance,
+  serveTasks,
+  serveTime,
+  serveLeave,
+  serveReports,
+  serveDeletion,
+];
+
+export async function buildApi(services: Services): Promise<Api> {
+  const app = Fastify({
+    logger: { level: 'warn' },
+    bodyLimit: MAX_BODY_BYTES,
+    exposeHeadRoutes: false,
+    frameworkErrors: answerError,
+  });
+  app.setErrorHandler(answerError);
+  // Many clients name JSON as the type of every request, also of one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
+    body ? parseJson(request, body, done) : done(null, undefined),
+  );
+  await serveOpenApi(app);
+  await serveWebApp(app, services.settings.webDir);
+
+  const api = new Api(app, services);
+  api.public(health, async () => {
+    await sql`select 1`.execute(services.store.db);
+    return { ok: true as const };
+  });
+  for (const serve of resources) serve(api);
+  return api;
+}

@@ -1,0 +1,60 @@
+import type { Branch, BranchQuery } from '@gig/core/branches/schemas';
+import { invalidField, notFound } from '@gig/core/errors';
+import type { Page } from '@gig/core/fields';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { readPage } from '../db/paging.ts';
+import type { Db, Tables } from '../db/schema.ts';
+import type { Reading } from '../http/context.ts';
+import type { BranchRow } from './tables.ts';
+
+type BranchWithManagers = BranchRow & { managerList: string | null };
+
+const managerList = sql<string | null>`(select string_agg(members.id, ',' order by members.id)
+  from "memberBranches" join members on members.id = "memberId"
+  where "branchId" = branches.id and role != 'worker' and status = 'active')`.as('managerList');
+
+function selectBranches({ db, caller }: Reading): SelectQueryBuilder<Tables, 'branches', BranchWithManagers> {
+  return db
+    .selectFrom('branches')
+    .selectAll()
+    .select(managerList)
+    .where('orgId', '=', caller.organisation.id);
+}
+
+function toBranch({ managerList, archived, ...row }: BranchWithManagers): Branch {
+  return { ...row, managerIds: managerList?.split(',') ?? [], archived: archived === 1 };
+}
+
+export async function listBranches(reading: Reading, query: BranchQuery): Promise<Page<Branch>> {
+  const branches = query.archived
+    ? selectBranches(reading)
+    : selectBranches(reading).where('archived', '=', 0);
+  const page = await readPage(branches, query, { by: ['name', 'id'] });
+  return { ...page, items: page.items.map(toBranch) };
+}
+
+export async function readOpenBranch(reading: Reading, branchId: string): Promise<Branch> {
+  return toBranch(
+    await selectBranches(reading)
+      .where('id', '=', branchId)
+      .where('archived', '=', 0)
+      .executeTakeFirstOrThrow(notFound),
+  );
+}
+
+export function listOpenBranchRows(db: Db, orgId: string): Promise<BranchRow[]> {
+  return db.selectFrom('branches').selectAll().where('orgId', '=', orgId).where('archived', '=', 0).execute();
+}
+
+/** Checks branch ids that came in a body, and blames `field` for one that is foreign or deleted. */
+export async function requireOpenBranches(
+  db: Db,
+  orgId: string,
+  branchIds: readonly string[],
+  field: string,
+): Promise<void> {
+  if (branchIds.length === 0) return;
+  const open = new Set((await listOpenBranchRows(db, orgId)).map(({ id }) => id));
+  if (!branchIds.every((id) => open.has(id)))
+    throw invalidField(field, 'This branch does not exist any more.');
+}

@@ -1,0 +1,11 @@
+import { branchRoutes } from '@gig/core/branches/routes';
+import type { Api } from '../http/api.ts';
+import { listBranches } from './queries.ts';
+import { addBranch, archiveBranch, changeBranch } from './service.ts';
+
+export function serveBranches(api: Api): void {
+  api.read(branchRoutes.list, (reading, { query }) => listBranches(reading, query));
+  api.write(branchRoutes.add, (writing, { body }) => addBranch(writing, body));
+  api.write(branchRoutes.change, (writing, { params, body }) => changeBranch(writing, params.id, body));
+  api.write(branchRoutes.archive, (writing, { params }) => archiveBranch(writing, params.id));
+}

@@ -1,0 +1,123 @@
+import { randomUUIDv7 } from 'node:crypto';
+import type { Branch, BranchChanges, NewBranch } from '@gig/core/branches/schemas';
+import { forbidden, invalidField, Refusal } from '@gig/core/errors';
+import { hasRole, oversees } from '@gig/core/permissions';
+import { orgChanged } from '../events/announcements.ts';
+import type { Writing } from '../http/context.ts';
+import { readMembers } from '../people/queries.ts';
+import { readOpenBranch } from './queries.ts';
+
+async function readEditableBranch(writing: Writing, branchId: string): Promise<Branch> {
+  const branch = await readOpenBranch(writing, branchId);
+  if (!oversees(writing.caller, [branch.id])) throw forbidden('You can only change your own branches.');
+  return branch;
+}
+
+async function addManagers({ db, caller }: Writing, branchId: string, memberIds: string[]): Promise<void> {
+  const orgId = caller.organisation.id;
+  const found = await readMembers(db, orgId, memberIds);
+  if (
+    found.filter(({ role, status }) => role !== 'worker' && status === 'active').length < memberIds.length
+  ) {
+    throw invalidField('managerIds', 'Only an active manager or Owner can manage a branch.');
+  }
+  for (const memberId of memberIds)
+    await db.insertInto('memberBranches').values({ orgId, memberId, branchId }).execute();
+}
+
+async function changeManagers(writing: Writing, branch: Branch, managerIds: string[]): Promise<void> {
+  const added = managerIds.filter((id) => !branch.managerIds.includes(id));
+  const removed = branch.managerIds.filter((id) => !managerIds.includes(id));
+  if (added.length + removed.length > 0 && !hasRole(writing.caller, 'owner')) {
+    throw forbidden('Only an Owner can choose who manages a branch.');
+  }
+  await addManagers(writing, branch.id, added);
+  for (const memberId of removed) {
+    await writing.db
+      .deleteFrom('memberBranches')
+      .where('branchId', '=', branch.id)
+      .where('memberId', '=', memberId)
+      .execute();
+  }
+}
+
+export async function addBranch(
+  writing: Writing,
+  { id = randomUUIDv7(), managerIds = [], ...fields }: NewBranch,
+): Promise<Branch> {
+  const { db, caller, announce } = writing;
+  const orgId = caller.organisation.id;
+  await db
+    .insertInto('branches')
+    .values({ shiftStart: null, ...fields, id, orgId, archived: 0 })
+    .execute();
+  const ownIds = hasRole(caller, 'owner') ? [] : [caller.member.id];
+  await addManagers(writing, id, ownIds);
+  await changeManagers(writing, await readOpenBranch(writing, id), [...new Set([...ownIds, ...managerIds])]);
+  announce(orgChanged(orgId));
+  return readOpenBranch(writing, id);
+}
+
+export async function changeBranch(
+  writing: Writing,
+  branchId: string,
+  { managerIds, ...fields }: BranchChanges,
+): Promise<Branch> {
+  const branch = await readEditableBranch(writing, branchId);
+  if (managerIds) await changeManagers(writing, branch, managerIds);
+  await writing.db
+    .updateTable('branches')
+    .set({ name: branch.name, ...fields })
+    .where('id', '=', branchId)
+    .execute();
+  writing.announce(orgChanged(branch.orgId));
+  return readOpenBranch(writing, branchId);
+}
+
+/** What still belongs to a branch, in words. The one deleting it does not count: a manager could never delete theirs. */
+async function findBelongings({ db, caller, now }: Writing, { id, orgId }: Branch): Promise<string[]> {
+  const belongings = {
+    people: db
+      .selectFrom('memberBranches')
+      .innerJoin('members', 'members.id', 'memberId')
+      .select('members.id')
+      .where('branchId', '=', id)
+      .where('status', '=', 'active')
+      .where('memberId', '!=', caller.member.id)
+      .limit(1),
+    'open invites': db
+      .selectFrom('invites')
+      .select('id')
+      .where('orgId', '=', orgId)
+      .where('branchId', '=', id)
+      .where('usedBy', 'is', null)
+      .where('expiresAt', '>', now)
+      .limit(1),
+    'open tasks': db
+      .selectFrom('tasks')
+      .select('id')
+      .where('orgId', '=', orgId)
+      .where('branchId', '=', id)
+      .where('finishedAt', 'is', null)
+      .limit(1),
+  };
+  const found: string[] = [];
+  for (const [name, query] of Object.entries(belongings))
+    if (await query.executeTakeFirst()) found.push(name);
+  return found;
+}
+
+export async function archiveBranch(writing: Writing, branchId: string): Promise<void> {
+  const { db, announce } = writing;
+  const branch = await readEditableBranch(writing, branchId);
+  const belongings = await findBelongings(writing, branch);
+  if (belongings.length > 0) {
+    throw new Refusal(
+      'branch_in_use',
+      `This branch still has ${new Intl.ListFormat('en-GB').format(belongings)}. Move them first.`,
+    );
+  }
+  await db.updateTable('branches').set({ archived: 1 }).where('id', '=', branchId).execute();
+  await db.deleteFrom('memberBranches').where('branchId', '=', branchId).execute();
+  announce(orgChanged(branch.orgId));
+}

@@ -1,0 +1,17 @@
+export default `
+create table users (
+  id text primary key,
+  email text not null unique,
+  "displayName" text not null,
+  "passwordHash" text,
+  "emailProvenAt" text,
+  "createdAt" text not null
+);
+
+create table sessions (
+  "tokenHash" text primary key,
+  "userId" text not null references users (id) on delete cascade,
+  "expiresAt" text not null
+);
+create index sessions_by_user on sessions ("userId");
+`;

@@ -1,0 +1,31 @@
+export default `
+create table attendance (
+  id text primary key,
+  "orgId" text not null,
+  "memberId" text not null,
+  "branchId" text,
+  day text not null,
+  "timeZone" text not null,
+  "inAt" text not null,
+  "inLat" double precision,
+  "inLng" double precision,
+  "inAccuracyM" double precision,
+  "inDistanceM" double precision,
+  "outAt" text,
+  "outLat" double precision,
+  "outLng" double precision,
+  "outAccuracyM" double precision,
+  "outDistanceM" double precision,
+  flags text not null,
+  warnings text not null,
+  late integer not null,
+  voided integer not null,
+  "editReason" text,
+  status text not null,
+  foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade,
+  foreign key ("orgId", "branchId") references branches ("orgId", id) on delete cascade
+);
+create unique index one_open_record on attendance ("memberId") where status = 'open';
+create index attendance_by_member on attendance ("memberId", "inAt");
+create index attendance_by_day on attendance ("orgId", day, "memberId", "branchId", late, voided);
+`;

@@ -1,0 +1,10 @@
+export default `
+create table "deletionRequests" (
+  id text primary key,
+  "userId" text references users (id) on delete set null,
+  "orgId" text references organisations (id) on delete set null,
+  scope text not null,
+  "requestedAt" text not null,
+  status text not null
+);
+`;

@@ -1,0 +1,115 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Engine } from './engine.ts';
+import type { Db, Tables } from './schema.ts';
+
+const MAX_WRITES_PER_COMMIT = 256;
+
+interface WaitingWrite {
+  /** Does the work, and returns the way to answer its caller after the commit. */
+  run: () => Promise<() => void>;
+  reject: (error: unknown) => void;
+}
+
+export function databaseFile(dataDir: string): string {
+  return path.join(dataDir, 'workforce.sqlite');
+}
+
+function withKysely(connection: Database.Database): Db {
+  const statements = new LRUCache<string, Database.Statement>({
+    max: 500,
+    memoMethod: (sql) => connection.prepare(sql),
+  });
+  const database = {
+    prepare: (sql: string) => statements.memo(sql),
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
+  return new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
+}
+
+/** One writer that commits all waiting writes together, so that they share one flush to disk. */
+export function openSqlite(dataDir: string): Engine {
+  const file = databaseFile(dataDir);
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // SQLite gives its journal files the mode of the database file.
+  closeSync(openSync(file, 'a', 0o600));
+
+  const writing = new Database(file);
+  for (const pragma of [
+    'journal_mode = WAL',
+    'synchronous = FULL',
+    'foreign_keys = ON',
+    'secure_delete = ON',
+  ]) {
+    writing.pragma(pragma);
+  }
+  const reading = new Database(file, { readonly: true });
+  const writer = withKysely(writing);
+  const savepoint = writing.prepare('savepoint one_write');
+  const release = writing.prepare('release one_write');
+
+  const waiting: WaitingWrite[] = [];
+  let draining: Promise<void> | undefined;
+
+  async function runInSavepoint(write: WaitingWrite): Promise<() => void> {
+    savepoint.run();
+    try {
+      const answer = await write.run();
+      release.run();
+      return answer;
+    } catch (error) {
+      // A full disk ends the whole transaction, and takes the writes before this one with it.
+      if (!writing.inTransaction) throw error;
+      writing.exec('rollback to one_write; release one_write');
+      return () => write.reject(error);
+    }
+  }
+
+  async function commitTogether(batch: WaitingWrite[]): Promise<void> {
+    try {
+      writing.exec('begin immediate');
+      const answers: (() => void)[] = [];
+      for (const write of batch) answers.push(await runInSavepoint(write));
+      writing.exec('commit');
+      for (const answer of answers) answer();
+    } catch (error) {
+      for (const write of batch) write.reject(error);
+      if (writing.inTransaction) writing.exec('rollback');
+    }
+  }
+
+  async function drain(): Promise<void> {
+    while (waiting.length > 0) {
+      // Lets every request that has already arrived join this commit.
+      await new Promise(setImmediate);
+      await commitTogether(waiting.splice(0, MAX_WRITES_PER_COMMIT));
+    }
+    draining = undefined;
+  }
+
+  return {
+    reader: withKysely(reading),
+    transact: (_lock, work) =>
+      new Promise((resolve, reject) => {
+        const run = async (): Promise<() => void> => {
+          const result = await work(writer);
+          return () => resolve(result);
+        };
+        waiting.push({ run, reject });
+        draining ??= drain();
+      }),
+    isTakenId: (error) =>
+      error instanceof Database.SqliteError && error.code === 'SQLITE_CONSTRAINT_PRIMARYKEY',
+    async close() {
+      await draining;
+      reading.close();
+      writing.close();
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import type { EventData, EventType } from '@gig/core/events';
+import { oversees, scopeOfPerson, type BranchScope, type Viewer } from '@gig/core/permissions';
+import type { Member } from '@gig/core/people/schemas';
+
+/** Those who may read a record, or just lost it: the named members, and whoever oversees these branches. */
+export type Audience = 'everyone' | { memberIds: readonly string[]; overseersOf?: BranchScope };
+
+export interface OrgEvent extends EventData {
+  type: EventType;
+  audience: Audience;
+}
+
+/** Not sent to anybody: it makes a person's open streams prove their sign-in again. */
+export interface SessionsEnded {
+  type: 'sessions.ended';
+  userId: string;
+}
+
+export type Announcement = OrgEvent | SessionsEnded;
+
+export function reaches(audience: Audience, viewer: Viewer): boolean {
+  if (audience === 'everyone' || audience.memberIds.includes(viewer.member.id)) return true;
+  return audience.overseersOf !== undefined && oversees(viewer, audience.overseersOf);
+}
+
+export function personAndOverseers(
+  person: Pick<Member, 'id' | 'branchIds'>,
+  recordBranchId: string | null = null,
+): Audience {
+  return { memberIds: [person.id], overseersOf: scopeOfPerson(person, recordBranchId) };
+}
+
+/** Modules, people or branches changed. It names only the organisation, as everybody hears it. */
+export function orgChanged(orgId: string): OrgEvent {
+  return { type: 'org.changed', orgId, ids: [orgId], audience: 'everyone' };
+}

@@ -1,0 +1,27 @@
+import { streamRoutes } from '@gig/core/stream/routes';
+import { identifyCaller } from '../access/caller.ts';
+import type { Api } from '../http/api.ts';
+import type { Caller } from '../http/context.ts';
+import { createHub } from './hub.ts';
+
+export function serveEvents(api: Api): void {
+  const { store, now } = api.services;
+  const hub = createHub();
+  store.onAnnouncement(hub.publish);
+  api.app.addHook('preClose', async () => hub.close());
+
+  api.signedIn(streamRoutes.listen, async ({ session, reply }, { query }) => {
+    const identify = (): Promise<Caller> => identifyCaller(store.db, session.tokenHash, query.orgId, now());
+    const caller = await identify();
+    const output = reply.hijack().raw;
+    if (output.destroyed) return;
+    output.writeHead(200, {
+      'Content-Type': streamRoutes.listen.produces,
+      'Cache-Control': 'no-store, no-transform',
+      'X-Accel-Buffering': 'no',
+      Connection: 'close',
+    });
+    hub.add({ output, caller, identify });
+    output.write(': connected\n\n');
+  });
+}

@@ -1,0 +1,114 @@
+import type { Readable } from 'node:stream';
+import { fillPath, type Answer, type Received, type Route } from '@gig/core/route';
+import type { Instant } from '@gig/core/zone';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { identifyCaller, requireRouteAccess } from '../access/caller.ts';
+import { findSession, hashBearerToken, type Session } from '../accounts/sessions.ts';
+import type { Services } from '../services.ts';
+import type { Caller, Reading, Writing } from './context.ts';
+import { answerOnce } from './idempotency.ts';
+import { parse, readInput, readParams, writeHeaders } from './input.ts';
+import { describeRoute } from './openapi.ts';
+
+export type Access = 'public' | 'signedIn' | 'member';
+
+interface Exchange {
+  request: FastifyRequest;
+  reply: FastifyReply;
+  now: Instant;
+}
+
+type Handled<R extends Route> = R extends { produces: string } ? string | Readable | void : Answer<R>;
+type Handler<Context, R extends Route> = (context: Context, input: Received<R>) => Promise<Handled<R>>;
+
+/** Binds core's routes to handlers. Each way of binding does its access check before the input is read. */
+export class Api {
+  readonly app: FastifyInstance;
+  readonly services: Services;
+  readonly routes: { route: Route; access: Access }[] = [];
+
+  constructor(app: FastifyInstance, services: Services) {
+    this.app = app;
+    this.services = services;
+  }
+
+  public<R extends Route>(route: R, handler: Handler<Exchange, R>): void {
+    this.bind(route, 'public', (exchange) => handler(exchange, readInput(route, exchange.request)));
+  }
+
+  signedIn<R extends Route>(route: R, handler: Handler<Exchange & { session: Session }, R>): void {
+    this.bind(route, 'signedIn', async (exchange) => {
+      const session = await findSession(
+        this.services.store.db,
+        hashBearerToken(exchange.request),
+        exchange.now,
+      );
+      return handler({ ...exchange, session }, readInput(route, exchange.request));
+    });
+  }
+
+  /** A read under `/orgs/:org`. */
+  read<R extends Route>(route: R, handler: Handler<Reading & { reply: FastifyReply }, R>): void {
+    this.bind(route, 'member', async ({ request, reply, now }) => {
+      const { caller, params } = await this.admit(request, now);
+      requireRouteAccess(caller, route, undefined);
+      return handler({ db: this.services.store.db, caller, now, reply }, readInput(route, request, params));
+    });
+  }
+
+  /**
+   * A write under `/orgs/:org`, in one transaction with its idempotency key. It has the organisation to itself,
+   * unless it says that it changes only the caller's own records.
+   */
+  write<R extends Route>(route: R, handler: Handler<Writing, R>, changes: 'own' | 'any' = 'any'): void {
+    this.bind(route, 'member', async ({ request, reply, now }) => {
+      const { caller, params } = await this.admit(request, now);
+      const { 'idempotency-key': key, 'made-at': madeAt } = parse(writeHeaders, request.headers);
+      requireRouteAccess(caller, route, madeAt);
+      const input = readInput(route, request, params);
+      const lock = {
+        orgId: caller.organisation.id,
+        memberId: changes === 'own' ? caller.member.id : undefined,
+      };
+
+      const answer = await this.services.store.write(lock, (transaction) => {
+        // The clock is read under the lock, so that histories are stamped in the order of their commits.
+        const writing = { ...transaction, caller, now: this.services.now(), madeAt };
+        const work = async (): Promise<string> => JSON.stringify((await handler(writing, input)) ?? null);
+        return key
+          ? answerOnce(writing, `${route.method} ${fillPath(route.path, params)} ${key}`, work)
+          : work();
+      });
+      if (!route.response) return undefined;
+      reply.type('application/json; charset=utf-8');
+      return answer;
+    });
+  }
+
+  private async admit(
+    request: FastifyRequest,
+    now: Instant,
+  ): Promise<{ caller: Caller; params: Record<string, string> }> {
+    const tokenHash = hashBearerToken(request);
+    const params = readParams(request);
+    return { caller: await identifyCaller(this.services.store.db, tokenHash, params.org ?? '', now), params };
+  }
+
+  private bind(route: Route, access: Access, respond: (exchange: Exchange) => Promise<unknown>): void {
+    this.routes.push({ route, access });
+    const status = route.status ?? (route.response || route.produces ? 200 : 204);
+    this.app.route({
+      method: route.method,
+      url: route.path,
+      schema: describeRoute(route, access, status),
+      config: { route },
+      handler: async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        const answer = await respond({ request, reply, now: this.services.now() });
+        if (reply.sent) return reply;
+        if (route.produces) reply.type(route.produces);
+        return reply.code(status).send(answer);
+      },
+    });
+  }
+}

@@ -1,0 +1,21 @@
+import type { Membership } from '@gig/core/accounts/schemas';
+import type { ModuleName } from '@gig/core/orgs/schemas';
+import type { Instant } from '@gig/core/zone';
+import type { Db } from '../db/schema.ts';
+import type { Transaction } from '../db/store.ts';
+
+/** An active member of the organisation that a request names. */
+export interface Caller extends Membership {
+  modulesOffSince: Partial<Record<ModuleName, Instant>>;
+}
+
+export interface Reading {
+  db: Db;
+  caller: Caller;
+  now: Instant;
+}
+
+export interface Writing extends Reading, Transaction {
+  /** When the person pressed the button, by their own clock, if the write came through a queue. */
+  madeAt: Instant | undefined;
+}

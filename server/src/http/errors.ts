@@ -1,0 +1,21 @@
+import { invalidField, Refusal, statusOfCode } from '@gig/core/errors';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+function toRefusal(error: FastifyError): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) return new Refusal('too_large', 'This request is too large.');
+  if (error.statusCode && error.statusCode < 500) {
+    return invalidField('body', 'This request could not be read. Send JSON to a well-formed address.');
+  }
+  return undefined;
+}
+
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  let refusal = toRefusal(error);
+  if (!refusal) {
+    // Only the stack: a database error's other fields can hold a row's values.
+    request.log.error({ route: request.routeOptions.url, stack: error.stack }, 'Request failed');
+    refusal = new Refusal('server_error', 'The server could not do this. Try again.');
+  }
+  void reply.code(statusOfCode[refusal.code]).type('application/json; charset=utf-8').send(refusal.toBody());
+}

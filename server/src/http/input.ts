@@ -1,0 +1,45 @@
+import { notFound, Refusal, type FieldMessages } from '@gig/core/errors';
+import { id, instant } from '@gig/core/fields';
+import type { Received, Route } from '@gig/core/route';
+import type { FastifyRequest } from 'fastify';
+import * as z from 'zod';
+
+const MAX_FIELD_MESSAGES = 20;
+
+export const writeHeaders = z.object({
+  'idempotency-key': z.string().min(1).max(255).optional(),
+  'made-at': instant.optional(),
+});
+
+export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return parsed.data;
+  const fields: FieldMessages = {};
+  for (const { path, message } of parsed.error.issues.slice(0, MAX_FIELD_MESSAGES)) {
+    fields[path.join('.') || 'body'] ??= message;
+  }
+  const summary = Object.entries(fields).map(([field, message]) => `${field}: ${message}`);
+  throw new Refusal('invalid', summary.join(' '), fields);
+}
+
+export function readParams(request: FastifyRequest): Record<string, string> {
+  const params: Record<string, string> = {};
+  for (const [name, value] of Object.entries(request.params as object)) {
+    const parsed = id.safeParse(value);
+    if (!parsed.success) throw notFound();
+    params[name] = parsed.data;
+  }
+  return params;
+}
+
+export function readInput<R extends Route>(
+  route: R,
+  request: FastifyRequest,
+  params: Record<string, string> = readParams(request),
+): Received<R> {
+  return {
+    params,
+    query: route.query && parse(route.query, request.query),
+    body: route.body && parse(route.body, request.body ?? {}),
+  } as Received<R>;
+}

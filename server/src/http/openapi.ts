@@ -1,0 +1,49 @@
+import swagger from '@fastify/swagger';
+import { statusOfCode } from '@gig/core/errors';
+import { id } from '@gig/core/fields';
+import type { Route } from '@gig/core/route';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import { writeHeaders } from './input.ts';
+
+const errorBody = z.object({
+  code: z.enum(Object.keys(statusOfCode)),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+});
+
+export function describeRoute(route: Route, access: string, status: number): FastifySchema {
+  const paramNames = route.path.match(/(?<=:)\w+/g) ?? [];
+  const needs = [route.role && `the ${route.role} role`, route.module && `the ${route.module} module`].filter(
+    Boolean,
+  );
+  const answer = route.produces
+    ? { content: { [route.produces]: { schema: z.string() } } }
+    : (route.response ?? z.null());
+  return {
+    summary: route.summary,
+    ...(needs.length > 0 && { description: `Needs ${needs.join(' and ')}.` }),
+    security: access === 'public' ? [] : [{ bearer: [] }],
+    params: z.object(Object.fromEntries(paramNames.map((name) => [name, id]))),
+    ...(route.query && { querystring: route.query }),
+    ...(route.body && { body: route.body }),
+    ...(access === 'member' && route.method !== 'GET' && { headers: writeHeaders }),
+    response: { [status]: answer, default: errorBody },
+  };
+}
+
+export async function serveOpenApi(app: FastifyInstance): Promise<void> {
+  // Fastify holds the schemas only to describe them: input is parsed after the access check.
+  app.setValidatorCompiler(() => () => true);
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Gig Workforce Attendance', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+}

@@ -1,0 +1,18 @@
+import type { NoticeKind } from '@gig/core/notices/kinds';
+import type { Instant } from '@gig/core/zone';
+
+/** Holds ids alone. Its words are looked up when it is read, so they follow the reader's access and any erasure. */
+export interface NoticeRow {
+  id: string;
+  orgId: string;
+  memberId: string;
+  kind: NoticeKind;
+  subjectId: string;
+  actorId: string | null;
+  createdAt: Instant;
+  readAt: Instant | null;
+}
+
+export interface NoticeTables {
+  notices: NoticeRow;
+}

@@ -1,0 +1,54 @@
+import { randomUUIDv7 } from 'node:crypto';
+import {
+  DEFAULT_LATE_GRACE_MIN,
+  FREE_SEATS,
+  moduleNames,
+  type NewOrganisation,
+  type Organisation,
+  type OrganisationChanges,
+} from '@gig/core/orgs/schemas';
+import { readUser } from '../accounts/service.ts';
+import { orgChanged } from '../events/announcements.ts';
+import type { Caller, Writing } from '../http/context.ts';
+import { enrol } from '../people/membership.ts';
+import type { Services } from '../services.ts';
+import { readOrganisationRow, toOrganisation } from './queries.ts';
+import type { OrganisationRow } from './tables.ts';
+
+export function createOrganisation(
+  { store, now }: Services,
+  userId: string,
+  { id = randomUUIDv7(), name, timeZone }: NewOrganisation,
+): Promise<Organisation> {
+  return store.write({ orgId: id }, async ({ db }) => {
+    const row: OrganisationRow = {
+      id,
+      name,
+      timeZone,
+      plan: 'free',
+      seatLimit: FREE_SEATS,
+      modulesOffSince: '{}',
+      lateGraceMin: DEFAULT_LATE_GRACE_MIN,
+      createdAt: now(),
+    };
+    await db.insertInto('organisations').values(row).execute();
+    await enrol(db, row, await readUser(db, userId), { role: 'owner', branchIds: [] }, row.createdAt);
+    return toOrganisation(row);
+  });
+}
+
+export async function changeOrganisation(
+  { db, caller, now, announce }: Writing,
+  { modules = {}, ...settings }: OrganisationChanges,
+): Promise<Organisation> {
+  const row = await readOrganisationRow(db, caller.organisation.id);
+  const offSince = JSON.parse(row.modulesOffSince) as Caller['modulesOffSince'];
+  for (const name of moduleNames) {
+    if (modules[name] === true) delete offSince[name];
+    if (modules[name] === false) offSince[name] ??= now;
+  }
+  const changes = { ...settings, modulesOffSince: JSON.stringify(offSince) };
+  await db.updateTable('organisations').set(changes).where('id', '=', row.id).execute();
+  announce(orgChanged(row.id));
+  return toOrganisation({ ...row, ...changes });
+}

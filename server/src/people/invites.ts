@@ -1,0 +1,124 @@
+import { randomInt, randomUUIDv7 } from 'node:crypto';
+import { DAY_MS } from '@gig/core/days';
+import { forbidden, invalidField, notFound, Refusal } from '@gig/core/errors';
+import type { Page, PageQuery } from '@gig/core/fields';
+import {
+  INVITE_ALPHABET,
+  INVITE_CODE_LENGTH,
+  INVITE_DAYS,
+  type Invite,
+  type Member,
+  type NewInvite,
+} from '@gig/core/people/schemas';
+import { hasRole, oversees } from '@gig/core/permissions';
+import { shiftInstant, type Instant } from '@gig/core/zone';
+import type { SelectQueryBuilder } from 'kysely';
+import { overseenBranch } from '../access/visibility.ts';
+import { readUser } from '../accounts/service.ts';
+import { listOpenBranchRows, requireOpenBranches } from '../branches/queries.ts';
+import { readPage } from '../db/paging.ts';
+import type { Db, Tables } from '../db/schema.ts';
+import { orgChanged } from '../events/announcements.ts';
+import type { Reading, Writing } from '../http/context.ts';
+import { readOrganisationRow } from '../orgs/queries.ts';
+import type { Services } from '../services.ts';
+import { enrol, requireFreeSeat } from './membership.ts';
+import { findMemberOfUser } from './queries.ts';
+
+type InviteQuery = SelectQueryBuilder<Tables, 'invites', Invite>;
+
+function newCode(): string {
+  return Array.from(
+    { length: INVITE_CODE_LENGTH },
+    () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)],
+  ).join('');
+}
+
+function refuseCode(message: string): Refusal {
+  return new Refusal('invite_invalid', message, { code: message });
+}
+
+function openInvites(db: Db, now: Instant): InviteQuery {
+  return db.selectFrom('invites').selectAll().where('usedBy', 'is', null).where('expiresAt', '>', now);
+}
+
+/** A code grants its role, so a manager sees only those that they could have made. */
+function visibleInvites({ db, caller, now }: Reading): InviteQuery {
+  const invites = openInvites(db, now).where('orgId', '=', caller.organisation.id);
+  return hasRole(caller, 'owner')
+    ? invites
+    : invites.where('role', '=', 'worker').where(overseenBranch(caller, 'branchId'));
+}
+
+async function chooseBranch({ db, caller }: Writing, { role, branchId }: NewInvite): Promise<string | null> {
+  const { organisation } = caller;
+  if (!organisation.modules.branches) return null;
+  if (branchId) {
+    await requireOpenBranches(db, organisation.id, [branchId], 'branchId');
+    if (!oversees(caller, [branchId])) throw forbidden('You can only invite people to your own branches.');
+    return branchId;
+  }
+  const choices = (await listOpenBranchRows(db, organisation.id)).filter(({ id }) => oversees(caller, [id]));
+  if (role !== 'owner' && choices.length > 0) throw invalidField('branchId', 'Choose a branch.');
+  return null;
+}
+
+export function listInvites(reading: Reading, query: PageQuery): Promise<Page<Invite>> {
+  return readPage(visibleInvites(reading), query, { by: ['expiresAt', 'id'], direction: 'desc' });
+}
+
+export async function createInvite(writing: Writing, wanted: NewInvite): Promise<Invite> {
+  const { db, caller, now, announce } = writing;
+  if (wanted.role !== 'worker' && !hasRole(caller, 'owner'))
+    throw forbidden('A manager can only invite workers.');
+  const orgId = caller.organisation.id;
+  await requireFreeSeat(db, orgId, now);
+  const invite: Invite = {
+    id: wanted.id ?? randomUUIDv7(),
+    code: newCode(),
+    orgId,
+    role: wanted.role,
+    branchId: await chooseBranch(writing, wanted),
+    name: wanted.name,
+    expiresAt: shiftInstant(now, INVITE_DAYS * DAY_MS),
+    usedBy: null,
+  };
+  await db.insertInto('invites').values(invite).execute();
+  announce({ ...orgChanged(orgId), audience: { memberIds: [], overseersOf: [null] } });
+  return invite;
+}
+
+export async function revokeInvite(writing: Writing, inviteId: string): Promise<void> {
+  const { orgId } = await visibleInvites(writing)
+    .where('id', '=', inviteId)
+    .executeTakeFirstOrThrow(notFound);
+  await writing.db.deleteFrom('invites').where('id', '=', inviteId).execute();
+  writing.announce({ ...orgChanged(orgId), audience: { memberIds: [], overseersOf: [null] } });
+}
+
+export async function redeemInvite({ store, now }: Services, userId: string, code: string): Promise<Member> {
+  const findInvite = (db: Db): Promise<Invite> =>
+    openInvites(db, now())
+      .where('code', '=', code)
+      .executeTakeFirstOrThrow(() =>
+        refuseCode('This code is wrong, used or expired. Ask your manager for a new one.'),
+      );
+
+  const { orgId } = await findInvite(store.db);
+  return store.write({ orgId }, async ({ db, announce }) => {
+    const { id, role, branchId } = await findInvite(db);
+    const earlier = await findMemberOfUser(db, orgId, userId);
+    if (earlier?.status === 'active') throw refuseCode('You already belong to this organisation.');
+    const placement = { id: earlier?.id, role, branchIds: branchId ? [branchId] : [] };
+    const member = await enrol(
+      db,
+      await readOrganisationRow(db, orgId),
+      await readUser(db, userId),
+      placement,
+      now(),
+    );
+    await db.updateTable('invites').set({ usedBy: member.id }).where('id', '=', id).execute();
+    announce(orgChanged(orgId));
+    return member;
+  });
+}

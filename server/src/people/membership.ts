@@ -1,0 +1,111 @@
+import { randomUUIDv7 } from 'node:crypto';
+import type { User } from '@gig/core/accounts/schemas';
+import { Refusal } from '@gig/core/errors';
+import type { Organisation } from '@gig/core/orgs/schemas';
+import type { Member, Seats } from '@gig/core/people/schemas';
+import { dayIn, type Instant } from '@gig/core/zone';
+import type { Db } from '../db/schema.ts';
+import { readOrganisationRow } from '../orgs/queries.ts';
+import type { MemberRow } from './tables.ts';
+
+type ZonedOrganisation = Pick<Organisation, 'id' | 'timeZone'>;
+
+export async function countSeats(db: Db, orgId: string, now: Instant): Promise<Seats> {
+  const count = db.fn.countAll<number>().as('count');
+  const members = await db
+    .selectFrom('members')
+    .select(count)
+    .where('orgId', '=', orgId)
+    .where('status', '=', 'active')
+    .executeTakeFirstOrThrow();
+  const invites = await db
+    .selectFrom('invites')
+    .select(count)
+    .where('orgId', '=', orgId)
+    .where('usedBy', 'is', null)
+    .where('expiresAt', '>', now)
+    .executeTakeFirstOrThrow();
+  return { used: members.count + invites.count, limit: (await readOrganisationRow(db, orgId)).seatLimit };
+}
+
+export async function requireFreeSeat(db: Db, orgId: string, now: Instant): Promise<void> {
+  const { used, limit } = await countSeats(db, orgId, now);
+  if (used >= limit) throw new Refusal('seat_limit', 'Seat limit reached');
+}
+
+export async function requireAnotherOwner(
+  db: Db,
+  { orgId, id }: Pick<Member, 'orgId' | 'id'>,
+): Promise<void> {
+  await db
+    .selectFrom('members')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('role', '=', 'owner')
+    .where('status', '=', 'active')
+    .where('id', '!=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('last_owner', 'Make somebody else an Owner first.'));
+}
+
+export async function placeInBranches(
+  db: Db,
+  { orgId, id, branchIds }: Pick<Member, 'orgId' | 'id' | 'branchIds'>,
+): Promise<void> {
+  await db.deleteFrom('memberBranches').where('memberId', '=', id).execute();
+  if (branchIds.length === 0) return;
+  await db
+    .insertInto('memberBranches')
+    .values(branchIds.map((branchId) => ({ orgId, memberId: id, branchId })))
+    .execute();
+}
+
+/** Records the day on which somebody starts or stops being expected at work. */
+export async function recordSpell(
+  db: Db,
+  organisation: ZonedOrganisation,
+  { id: memberId, status }: Pick<Member, 'id' | 'status'>,
+  now: Instant,
+): Promise<void> {
+  const today = dayIn(now, organisation.timeZone);
+  if (status === 'active') {
+    await db
+      .insertInto('memberSpells')
+      .values({ orgId: organisation.id, memberId, fromDay: today, toDay: null })
+      .execute();
+  } else {
+    await db
+      .updateTable('memberSpells')
+      .set({ toDay: today })
+      .where('orgId', '=', organisation.id)
+      .where('memberId', '=', memberId)
+      .where('toDay', 'is', null)
+      .execute();
+  }
+}
+
+/** Makes a person an active member. One who comes back keeps their id, and so their records. */
+export async function enrol(
+  db: Db,
+  organisation: ZonedOrganisation,
+  user: User,
+  { id = randomUUIDv7(), role, branchIds }: Pick<Member, 'role' | 'branchIds'> & { id?: string },
+  now: Instant,
+): Promise<Member> {
+  const row: MemberRow = {
+    id,
+    orgId: organisation.id,
+    userId: user.id,
+    displayName: user.displayName,
+    role,
+    status: 'active',
+  };
+  await db
+    .insertInto('members')
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ role, status: 'active' }))
+    .execute();
+  const member: Member = { ...row, branchIds, pushToken: null };
+  await placeInBranches(db, member);
+  await recordSpell(db, organisation, member, now);
+  return member;
+}

@@ -1,0 +1,79 @@
+import { notFound } from '@gig/core/errors';
+import type { Page } from '@gig/core/fields';
+import type { Member, MemberQuery } from '@gig/core/people/schemas';
+import { maySee, oversees, type BranchScope } from '@gig/core/permissions';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { personInBranch, visiblePerson } from '../access/visibility.ts';
+import { readPage } from '../db/paging.ts';
+import type { Db, Tables } from '../db/schema.ts';
+import type { Reading } from '../http/context.ts';
+import type { MemberRow } from './tables.ts';
+
+type MemberWithBranches = MemberRow & { branchList: string | null };
+
+const branchList = sql<string | null>`(select string_agg("branchId", ',' order by "branchId")
+  from "memberBranches" where "memberId" = members.id)`.as('branchList');
+
+export function selectMembers(db: Db): SelectQueryBuilder<Tables, 'members', MemberWithBranches> {
+  return db.selectFrom('members').selectAll('members').select(branchList);
+}
+
+export function toMember({ branchList, ...row }: MemberWithBranches): Member {
+  return { ...row, branchIds: branchList?.split(',') ?? [], pushToken: null };
+}
+
+export async function findMemberOfUser(db: Db, orgId: string, userId: string): Promise<Member | undefined> {
+  const row = await selectMembers(db)
+    .where('userId', '=', userId)
+    .where('orgId', '=', orgId)
+    .executeTakeFirst();
+  return row && toMember(row);
+}
+
+export async function listMembersOfUser(db: Db, userId: string): Promise<Member[]> {
+  return (await selectMembers(db).where('userId', '=', userId).orderBy('id').execute()).map(toMember);
+}
+
+/** Leaves out any id that is not of this organisation. It does no access check. */
+export async function readMembers(db: Db, orgId: string, memberIds: readonly string[]): Promise<Member[]> {
+  if (memberIds.length === 0) return [];
+  return (await selectMembers(db).where('orgId', '=', orgId).where('id', 'in', memberIds).execute()).map(
+    toMember,
+  );
+}
+
+/** Somebody whose records the caller may see. Anybody else is not found. */
+export async function readVisibleMember(
+  { db, caller }: Reading,
+  memberId: string,
+  recordBranchId: string | null = null,
+): Promise<Member> {
+  const [member] = await readMembers(db, caller.organisation.id, [memberId]);
+  if (!member || !maySee(caller, member, recordBranchId)) throw notFound();
+  return member;
+}
+
+export async function listMembers({ db, caller }: Reading, query: MemberQuery): Promise<Page<Member>> {
+  let members = selectMembers(db)
+    .where('orgId', '=', caller.organisation.id)
+    .where(visiblePerson(caller, 'members.id'));
+  if (query.role) members = members.where('role', '=', query.role);
+  if (query.status) members = members.where('status', '=', query.status);
+  if (query.branchId) members = members.where(personInBranch('members.id', query.branchId));
+  const page = await readPage(members, query, { by: ['displayName', 'id'] });
+  return { ...page, items: page.items.map(toMember) };
+}
+
+/** The active Owners and managers who oversee these branches. */
+export async function listOverseers(
+  db: Db,
+  organisation: Reading['caller']['organisation'],
+  scope: BranchScope,
+): Promise<Member[]> {
+  const rows = await selectMembers(db)
+    .where('orgId', '=', organisation.id)
+    .where('role', '!=', 'worker')
+    .where('status', '=', 'active')
+    .execute();
+  return rows.map(toMember).filter((member) => oversees({ member, organisation }, scope));
+}

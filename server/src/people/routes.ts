@@ -1,0 +1,18 @@
+import { peopleRoutes } from '@gig/core/people/routes';
+import type { Api } from '../http/api.ts';
+import { createInvite, listInvites, redeemInvite, revokeInvite } from './invites.ts';
+import { countSeats } from './membership.ts';
+import { listMembers } from './queries.ts';
+import { changeMember } from './service.ts';
+
+export function servePeople(api: Api): void {
+  api.read(peopleRoutes.list, (reading, { query }) => listMembers(reading, query));
+  api.write(peopleRoutes.change, (writing, { params, body }) => changeMember(writing, params.id, body));
+  api.read(peopleRoutes.seats, ({ db, caller, now }) => countSeats(db, caller.organisation.id, now));
+  api.read(peopleRoutes.listInvites, (reading, { query }) => listInvites(reading, query));
+  api.write(peopleRoutes.invite, (writing, { body }) => createInvite(writing, body));
+  api.write(peopleRoutes.revokeInvite, (writing, { params }) => revokeInvite(writing, params.id));
+  api.signedIn(peopleRoutes.redeem, ({ session }, { body }) =>
+    redeemInvite(api.services, session.userId, body.code),
+  );
+}

@@ -1,0 +1,3 @@
+import type { Api } from '../http/api.ts';
+
+export function serveReports(_api: Api): void {}

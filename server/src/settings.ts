@@ -1,0 +1,50 @@
+import path from 'node:path';
+import * as z from 'zod';
+
+export interface Settings {
+  host: string;
+  port: number;
+  dataDir: string;
+  databaseUrl?: string;
+  /** The base of links in mail. The listening address, if left out. */
+  publicUrl?: string;
+  smtpUrl?: string;
+  /** The built web app. Without it, only the API is served. */
+  webDir?: string;
+}
+
+const PORT_RANGE = 'must be a whole number from 0 to 65535';
+
+const environment = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65535, PORT_RANGE).default(8080),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with https:// or http://' }).optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
+});
+
+/** A problem that the operator can mend. It is shown as one line, with no stack trace. */
+export class OperatorError extends Error {}
+
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
+  const parsed = environment.safeParse(Object.fromEntries(given));
+  if (!parsed.success) {
+    throw new OperatorError(
+      parsed.error.issues.map((issue) => `${issue.path.join()} ${issue.message}.`).join('\n'),
+    );
+  }
+  const { data } = parsed;
+  return {
+    host: data.HOST,
+    port: data.PORT,
+    dataDir: path.resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
+    smtpUrl: data.SMTP_URL,
+  };
+}

@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY_MS } from '@gig/core/days';
+import { clientFor, PASSWORD, signUp } from './support/company.ts';
+import { serverForFile } from './support/suite.ts';
+
+const server = await serverForFile();
+const anybody = clientFor(server);
+
+test('an address matches whatever its letter case or surrounding spaces', async () => {
+  const { user } = await anybody.post('/auth/signup', {
+    email: ' Ana@Example.COM ',
+    password: PASSWORD,
+    displayName: ' Ana ',
+  });
+  assert.deepEqual([user.email, user.displayName], ['ana@example.com', 'Ana']);
+  assert.equal(
+    (await anybody.post('/auth/login', { email: 'ANA@example.com  ', password: PASSWORD })).user.id,
+    user.id,
+  );
+  await assert.rejects(
+    anybody.post('/auth/signup', { email: 'ana@EXAMPLE.com', password: PASSWORD, displayName: 'Ana' }),
+    {
+      code: 'invalid',
+      fields: { email: 'This address already has an account. Sign in instead.' },
+    },
+  );
+});
+
+test('a wrong password and an unknown address get the same answer', async () => {
+  const { email } = await signUp(server);
+  const wrong = await anybody.send('POST', '/auth/login', { email, password: 'not the password' });
+  const unknown = await anybody.send('POST', '/auth/login', {
+    email: 'nobody@example.com',
+    password: PASSWORD,
+  });
+  assert.equal(wrong.status, 401);
+  assert.deepEqual(unknown.body, wrong.body);
+});
+
+test('bad input is named field by field, in words', async () => {
+  await assert.rejects(anybody.post('/auth/signup', { email: 'ana', password: 'short' }), {
+    status: 400,
+    fields: {
+      displayName: 'Fill this in.',
+      email: 'Enter an e-mail address, such as name@example.com.',
+      password: 'Use at least 8 characters.',
+    },
+  });
+});
+
+test('neither a password nor a token is stored as it was given', async () => {
+  const { token, user } = await signUp(server);
+  const stored = await server.db
+    .selectFrom('users')
+    .innerJoin('sessions', 'userId', 'id')
+    .selectAll()
+    .where('id', '=', user.id)
+    .executeTakeFirstOrThrow();
+  assert.match(stored.passwordHash, /^argon2id\$/);
+  assert.ok(![token, PASSWORD].some((secret) => JSON.stringify(stored).includes(secret)));
+});
+
+test('signing out ends that sign-in and no other', async () => {
+  const person = await signUp(server);
+  const otherPhone = clientFor(
+    server,
+    await anybody.post('/auth/login', { email: person.email, password: PASSWORD }),
+  );
+  assert.equal((await person.send('POST', '/auth/logout')).status, 204);
+  await assert.rejects(person.get('/me'), { status: 401, code: 'unauthenticated' });
+  assert.deepEqual(await otherPhone.get('/me'), { user: person.user, memberships: [] });
+});
+
+test('a sign-in lasts while it is used, and ends after 90 idle days', async () => {
+  const [busy, idle] = [await signUp(server), await signUp(server)];
+  server.advanceClock(60 * DAY_MS);
+  await busy.get('/me');
+  server.advanceClock(31 * DAY_MS);
+  assert.equal((await busy.send('GET', '/me')).status, 200);
+  assert.equal((await idle.send('GET', '/me')).status, 401);
+});

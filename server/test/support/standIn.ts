@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
+import { buildApi } from '../../src/app.ts';
+import { openStore } from '../../src/db/store.ts';
+import { runJobs } from '../../src/jobs.ts';
+import { readSettings } from '../../src/settings.ts';
+
+const scratchRoot = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();
+
+async function administerPostgres(statement) {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** A throw-away data folder, with a PostgreSQL database of its own when TEST_DATABASE_URL is set. */
+export async function createScratchData() {
+  const dataDir = mkdtempSync(path.join(scratchRoot, 'gig-test-'));
+  const removeFolder = () => rmSync(dataDir, { recursive: true, force: true });
+  if (!process.env.TEST_DATABASE_URL)
+    return { dataDir, databaseUrl: undefined, remove: async () => removeFolder() };
+
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await administerPostgres(`create database ${name}`);
+  const url = new URL(process.env.TEST_DATABASE_URL);
+  url.pathname = name;
+  const remove = () => administerPostgres(`drop database ${name} with (force)`).finally(removeFolder);
+  return { dataDir, databaseUrl: url.href, remove };
+}
+
+/** Fails any answer that has a field more or less than its route declares. */
+function checkAnswer(request, reply, payload) {
+  const schema = request.routeOptions.config?.route?.response;
+  if (!schema || reply.statusCode >= 300) return;
+  const answer = JSON.parse(payload);
+  assert.deepEqual(answer, JSON.parse(JSON.stringify(schema.parse(answer))));
+}
+
+/**
+ * The real server on throw-away data, with a clock to set and faults to inject.
+ * Given `now`, the clock stands still there; otherwise it runs.
+ */
+export async function startStandIn({ now, ...settings } = {}) {
+  const { remove, ...data } = await createScratchData();
+  const store = await openStore(data);
+  let fixedMs = now === undefined ? undefined : Date.parse(now);
+  let aheadMs = 0;
+  const services = {
+    settings: { ...readSettings({}), ...data, ...settings },
+    store,
+    now: () => new Date((fixedMs ?? Date.now()) + aheadMs).toISOString(),
+  };
+  const api = await buildApi(services);
+
+  let faults = [];
+  const streams = new Set();
+  function takeFault(request, kind) {
+    const fault = faults.find(
+      (each) => each.kind === kind && each.times > 0 && each.match.test(`${request.method} ${request.url}`),
+    );
+    if (fault) fault.times -= 1;
+    return fault;
+  }
+  const addFault = (kind, { match = /./, times = Infinity, ...details } = {}) =>
+    void faults.push({ kind, match, times, ...details });
+
+  api.app.addHook('onRequest', async (request, reply) => {
+    if (request.url.startsWith('/events'))
+      streams.add(reply.raw.on('close', () => streams.delete(reply.raw)));
+    const delay = takeFault(request, 'delay');
+    if (delay) await sleep(delay.ms);
+    const failure = takeFault(request, 'fail');
+    if (!failure) return undefined;
+    if (failure.html) return reply.type('text/html').send(failure.html);
+    return reply.code(failure.status ?? 503).send({ code: 'server_error', message: 'Injected failure' });
+  });
+  api.app.addHook('onSend', async (request, reply, payload) => {
+    if (!String(reply.getHeader('content-type')).includes('html')) checkAnswer(request, reply, payload);
+    if (takeFault(request, 'loseAnswer')) request.raw.socket.destroy();
+    return payload;
+  });
+
+  return {
+    url: await api.app.listen({ host: '127.0.0.1', port: 0 }),
+    api,
+    services,
+    db: store.db,
+    now: services.now,
+    setClock(instant) {
+      [fixedMs, aheadMs] = [Date.parse(instant), 0];
+    },
+    advanceClock(ms) {
+      aheadMs += ms;
+    },
+    /** Each fault takes `match`, tested against "METHOD /path", and `times`. */
+    delay: (ms, options) => addFault('delay', { ...options, ms }),
+    /** Answers with `status`, or with `html` as a Wi-Fi login page would, before doing any work. */
+    fail: (options) => addFault('fail', options),
+    /** Does the work, then cuts the connection. */
+    loseAnswer: (options) => addFault('loseAnswer', options),
+    heal: () => void (faults = []),
+    dropStreams: () => streams.forEach((stream) => stream.destroy()),
+    runJobs: () =>
+      runJobs(services, (error) => {
+        throw error;
+      }),
+    setSeats: (orgId, seatLimit) =>
+      store.write({ orgId }, ({ db }) =>
+        db.updateTable('organisations').set({ seatLimit }).where('id', '=', orgId).execute(),
+      ),
+    async close() {
+      const closing = api.app.close();
+      api.app.server.closeAllConnections();
+      await closing;
+      await store.close();
+      await remove();
+    },
+  };
+}
