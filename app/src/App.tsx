@@ -1,0 +1,35 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { PlatformRoot } from './components/platform';
+import { ToastHost } from './components/Toast';
+import { RootNavigator } from './navigation/RootNavigator';
+import { restoreSession } from './services/account';
+import { distrustRestored, persistOptions, queryClient } from './services/cache';
+import { useSession } from './stores/session';
+import { useFontsReady } from './theme/fonts';
+import { useTheme } from './theme/useTheme';
+
+export function App(): ReactElement {
+  const fontsReady = useFontsReady();
+  const restored = useSession((session) => session.restored);
+  const { isDark } = useTheme();
+  useEffect(() => void restoreSession(), []);
+
+  return (
+    <PlatformRoot>
+      <SafeAreaProvider>
+        <PersistQueryClientProvider
+          client={queryClient}
+          persistOptions={persistOptions}
+          onSuccess={distrustRestored}
+        >
+          <StatusBar style={isDark ? 'light' : 'dark'} />
+          {fontsReady && restored && <RootNavigator />}
+          <ToastHost />
+        </PersistQueryClientProvider>
+      </SafeAreaProvider>
+    </PlatformRoot>
+  );
+}

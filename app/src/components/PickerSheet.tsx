@@ -1,0 +1,102 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { radius, space } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { Button } from './Button';
+import { SearchInput } from './form/Input';
+import { Icon } from './Icon';
+import { Column } from './layout';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const SEARCH_FROM = 8;
+const MAX_SHOWN = 60;
+
+export interface Option {
+  value: string;
+  label: string;
+  /** A line under the label, or chips. */
+  detail?: ReactNode;
+}
+
+interface Props {
+  title: string;
+  options: readonly Option[];
+  selected: readonly string[];
+  /** With `multiple` each press adds or removes one; otherwise it chooses and closes. */
+  multiple?: boolean;
+  onChange: (selected: string[]) => void;
+  onClose: () => void;
+}
+
+function fold(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+}
+
+export function PickerSheet({ title, options, selected, multiple, onChange, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [search, setSearch] = useState('');
+  const matches = options.filter(({ label }) => fold(label).includes(fold(search)));
+
+  function choose(value: string): void {
+    if (multiple)
+      return onChange(
+        selected.includes(value) ? selected.filter((other) => other !== value) : [...selected, value],
+      );
+    onChange([value]);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={multiple && <Button label={t('common.done')} onPress={onClose} />}
+    >
+      {options.length >= SEARCH_FROM && <SearchInput value={search} onChange={setSearch} />}
+      <Column gap="xs" role={multiple ? 'group' : 'radiogroup'} aria-label={title}>
+        {matches.slice(0, MAX_SHOWN).map(({ value, label, detail }) => {
+          const isChosen = selected.includes(value);
+          const [on, off] = multiple
+            ? (['checkbox', 'square-outline'] as const)
+            : (['radio-button-on', 'radio-button-off'] as const);
+          return (
+            <Touchable
+              key={value}
+              label={label}
+              role={multiple ? 'checkbox' : 'radio'}
+              aria-checked={isChosen}
+              onPress={() => choose(value)}
+              style={[
+                {
+                  flexDirection: 'row',
+                  alignItems: 'center',
+                  gap: space.md,
+                  padding: space.md,
+                  borderRadius: radius.control,
+                },
+                isChosen && { backgroundColor: colors.tones.accent.wash },
+              ]}
+            >
+              <Icon name={isChosen ? on : off} size={22} ink={isChosen ? 'accent' : 'secondary'} />
+              <Column grow gap="xs">
+                <Text variant="rowTitle">{label}</Text>
+                {typeof detail === 'string' ? <Text variant="secondary">{detail}</Text> : detail}
+              </Column>
+            </Touchable>
+          );
+        })}
+      </Column>
+      {matches.length === 0 && <Text variant="secondary">{t('common.noMatches')}</Text>}
+      {matches.length > MAX_SHOWN && (
+        <Text variant="secondary">{t('common.searchForMore', { count: matches.length - MAX_SHOWN })}</Text>
+      )}
+    </Sheet>
+  );
+}

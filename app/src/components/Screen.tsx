@@ -1,0 +1,151 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View, type ViewStyle } from 'react-native';
+import type { LoadableList } from '../services/api';
+import { space } from '../theme/tokens';
+import { useLayout } from '../theme/useLayout';
+import { useTheme } from '../theme/useTheme';
+import { Button, IconButton, type Action } from './Button';
+import { Column, Row } from './layout';
+import { AboveKeyboard } from './platform';
+import { NotLoaded } from './states';
+import { Heading, Text } from './Text';
+
+interface FrameProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** A line over the title. */
+  lead?: string;
+  /** The main action: a square on a phone, with a plus unless it has an icon, and a labelled button elsewhere. */
+  action?: Action;
+  trailing?: ReactNode;
+  /** Pinned below what scrolls. */
+  footer?: ReactNode;
+  /** A reading width, for a form or one record. */
+  narrow?: boolean;
+}
+
+function useColumn(narrow: boolean | undefined): ViewStyle {
+  const { pagePadding } = useLayout();
+  return {
+    width: '100%',
+    maxWidth: narrow ? 760 : 1200,
+    alignSelf: 'center',
+    paddingHorizontal: pagePadding,
+  };
+}
+
+function Header({ title, subtitle, lead, action, trailing }: FrameProps): ReactElement {
+  const { t } = useTranslation();
+  const { isPhone, pagePadding } = useLayout();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const isStacked = useNavigationState((state) => state.routes[0]?.key !== key);
+  return (
+    <Row gap="md" style={{ paddingTop: pagePadding, paddingBottom: space.xs }}>
+      {isStacked && (
+        <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+      )}
+      <Column grow gap="none">
+        {!!lead && <Text variant="secondary">{lead}</Text>}
+        <Heading level={1} variant="pageTitle" numberOfLines={2}>
+          {title}
+        </Heading>
+        {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+      </Column>
+      <Row>
+        {trailing}
+        {action &&
+          (isPhone ? (
+            <IconButton icon="add" {...action} kind="primary" />
+          ) : (
+            <Button icon="add" {...action} />
+          ))}
+      </Row>
+    </Row>
+  );
+}
+
+function Frame({
+  footer,
+  narrow,
+  children,
+}: Pick<FrameProps, 'footer' | 'narrow' | 'children'>): ReactElement {
+  const { colors } = useTheme();
+  const column = useColumn(narrow);
+  return (
+    <AboveKeyboard>
+      <View role="main" style={{ flex: 1, backgroundColor: colors.page }}>
+        {children}
+        {!!footer && (
+          <View style={{ borderTopWidth: 1, borderTopColor: colors.hairline, paddingVertical: space.md }}>
+            <Column gap="sm" style={column}>
+              {footer}
+            </Column>
+          </View>
+        )}
+      </View>
+    </AboveKeyboard>
+  );
+}
+
+/** The frame of every screen. With `fill` it does not scroll, and its children share the height. */
+export function Screen({ children, fill, ...frame }: FrameProps & { fill?: boolean }): ReactElement {
+  const column = useColumn(frame.narrow);
+  const content = (
+    <Column grow={fill} style={[column, { paddingBottom: fill ? space.lg : space.xxl }]}>
+      <Header {...frame} />
+      {children}
+    </Column>
+  );
+  return (
+    <Frame {...frame}>
+      {fill ? content : <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>}
+    </Frame>
+  );
+}
+
+interface ListProps<Item> extends FrameProps {
+  list: Pick<LoadableList<Item>, 'data' | 'error' | 'retry'> & { loadMore?: () => void };
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+}
+
+/** A screen that ends in a long list, drawn only where it shows. Its children scroll above the list. */
+export function ListScreen<Item extends { id: string }>({
+  list,
+  renderItem,
+  empty,
+  children,
+  ...frame
+}: ListProps<Item>): ReactElement {
+  const column = useColumn(frame.narrow);
+  return (
+    <Frame {...frame}>
+      <FlashList
+        data={list.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View style={[column, { paddingBottom: space.sm }]}>{renderItem(item)}</View>
+        )}
+        ListHeaderComponent={
+          <Column style={[column, { paddingBottom: space.md }]}>
+            <Header {...frame} />
+            {children}
+          </Column>
+        }
+        ListEmptyComponent={
+          <View style={column}>
+            {list.data ? empty : <NotLoaded error={list.error} retry={list.retry} />}
+          </View>
+        }
+        contentContainerStyle={{ paddingBottom: space.xl }}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Frame>
+  );
+}

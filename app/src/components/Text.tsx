@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import type { Tone } from '../theme/palette';
+import { typeScale } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+
+export type Ink = Tone | 'text' | 'secondary' | 'onFill';
+
+export function useInk(ink: Ink): string {
+  const { colors } = useTheme();
+  return ink === 'text' || ink === 'secondary' || ink === 'onFill' ? colors[ink] : colors.tones[ink].ink;
+}
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  ink?: Ink;
+  center?: boolean;
+}
+
+export function Text({ variant = 'body', ink, center, style, ...rest }: Props): ReactElement {
+  const color = useInk(ink ?? (variant === 'secondary' || variant === 'section' ? 'secondary' : 'text'));
+  return (
+    <NativeText
+      {...rest}
+      style={[typeScale[variant], { color, flexShrink: 1 }, center && { textAlign: 'center' }, style]}
+    />
+  );
+}
+
+export function Heading({ level, ...rest }: Props & { level: 1 | 2 | 3 }): ReactElement {
+  return <Text role="heading" {...{ 'aria-level': level }} {...rest} />;
+}

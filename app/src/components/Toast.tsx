@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { space } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { iconOfMood, type Mood } from './Callout';
+import { Card } from './Card';
+import { IconSquare } from './Icon';
+import { Column } from './layout';
+import { Text } from './Text';
+
+interface ToastContent {
+  title: string;
+  message?: string;
+  tone?: Mood;
+  onPress?: () => void;
+}
+
+/** For news that needs no answer. A sheet covers it on a phone, so a sheet shows its errors inside. */
+export function showToast(content: ToastContent): void {
+  AccessibilityInfo.announceForAccessibility([content.title, content.message].filter(Boolean).join('. '));
+  Toast.show({ type: 'card', props: content, visibilityTime: content.tone === 'danger' ? 7000 : 4000 });
+}
+
+export function showFailure(title: string): void {
+  showToast({ title, tone: 'danger' });
+}
+
+function ToastCard({ title, message, tone = 'success', onPress }: ToastContent): ReactElement {
+  const { colors } = useTheme();
+  function open(): void {
+    Toast.hide();
+    onPress?.();
+  }
+  return (
+    <Card
+      shape="listCard"
+      press={{ label: [title, message].filter(Boolean).join(', '), onPress: open }}
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        padding: space.md,
+        boxShadow: colors.raisedShadow,
+      }}
+    >
+      <IconSquare name={iconOfMood[tone]} tone={tone} size={36} round />
+      <Column grow gap="none">
+        <Text variant="rowTitle">{title}</Text>
+        {!!message && <Text variant="secondary">{message}</Text>}
+      </Column>
+    </Card>
+  );
+}
+
+const config = {
+  card: ({ props, isVisible }: ToastConfigParams<ToastContent>) => (
+    <Column role="status" style={{ width: '92%', maxWidth: 440 }}>
+      {isVisible && <ToastCard {...props} />}
+    </Column>
+  ),
+};
+
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return <Toast type="card" config={config} topOffset={top + space.md} />;
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { Button } from '../Button';
+import { Callout } from '../Callout';
+import { Sheet, type SheetProps } from '../Sheet';
+import type { Form } from './useForm';
+
+interface SubmitProps<Typed extends FieldValues> {
+  form: Form<Typed>;
+  submitLabel: string;
+  danger?: boolean;
+}
+
+/** The form's main button, under any failure that belongs to no one field. */
+export function Submit<Typed extends FieldValues>({
+  form,
+  submitLabel,
+  danger,
+}: SubmitProps<Typed>): ReactElement {
+  const { isSubmitting, errors } = useFormState({ control: form.control });
+  return (
+    <>
+      {!!errors.root?.message && <Callout tone="danger" message={errors.root.message} />}
+      <Button
+        kind={danger ? 'danger' : 'primary'}
+        label={submitLabel}
+        onPress={form.submit}
+        busy={isSubmitting}
+      />
+    </>
+  );
+}
+
+/** A form in a sheet. It asks before closing on what was typed. */
+export function FormSheet<Typed extends FieldValues>({
+  form,
+  submitLabel,
+  danger,
+  footer,
+  dirty,
+  ...sheet
+}: SubmitProps<Typed> & SheetProps): ReactElement {
+  const { isDirty } = useFormState({ control: form.control });
+  const buttons = (
+    <>
+      <Submit form={form} submitLabel={submitLabel} danger={danger} />
+      {footer}
+    </>
+  );
+  return <Sheet {...sheet} dirty={dirty || isDirty} footer={buttons} />;
+}

@@ -1,0 +1,36 @@
+export const auth = {
+  email: 'E-mail',
+  password: 'Password',
+  name: 'Your name',
+  signOut: 'Sign out',
+  signIn: {
+    title: 'Sign in',
+    subtitle: 'Attendance, tasks and hours for crews on site',
+    toSignUp: 'Create an account',
+  },
+  signUp: {
+    title: 'Create your account',
+    subtitle: 'Then join your crew, or set up your own',
+    passwordHelp: 'At least 8 characters.',
+    submit: 'Create account',
+    toSignIn: 'I already have an account',
+  },
+  join: {
+    title: 'Join your crew',
+    subtitle: 'Enter the invite code from your manager',
+    code: 'Invite code',
+    submit: 'Join',
+    toCreate: 'Create organisation',
+  },
+  create: {
+    title: 'Create organisation',
+    subtitle: 'You will be its Owner',
+    name: 'Organisation name',
+    timeZone: 'Time zone',
+    timeZoneHelp: 'Days, weeks and shifts follow this zone on every phone.',
+    submit: 'Create organisation',
+    toJoin: 'I have an invite code',
+  },
+  removed: { title: 'Access removed', subtitle: 'You are no longer a member of {{name}}.' },
+  opening: { title: 'Opening your account' },
+} as const;

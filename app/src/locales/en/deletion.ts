@@ -1,0 +1,3 @@
+export const deletion = {
+  title: 'Your data',
+} as const;

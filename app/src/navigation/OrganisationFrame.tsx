@@ -1,0 +1,58 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConnectionBanner } from '../screens/sync/ConnectionBanner';
+import { useLiveUpdates } from '../services/live';
+import { useMembership } from '../stores/session';
+import { useLayout } from '../theme/useLayout';
+import { ShownSections } from './destinations';
+import { isShownTo, type Section } from './screens';
+import { sections } from './sections';
+import { Sidebar } from './Sidebar';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+function SectionStack({ screens }: Section): ReactElement {
+  const membership = useMembership();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {screens
+        .filter((screen) => isShownTo(membership, screen))
+        .map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+    </Stack.Navigator>
+  );
+}
+
+export function OrganisationFrame(): ReactElement {
+  const membership = useMembership();
+  const { isPhone } = useLayout();
+  const { top, left, right } = useSafeAreaInsets();
+  const shown = sections.filter((section) => isShownTo(membership, section));
+  const Bar = isPhone ? TabBar : Sidebar;
+  useLiveUpdates();
+
+  return (
+    <ShownSections value={shown}>
+      <View style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>
+        <ConnectionBanner />
+        <Tabs.Navigator
+          backBehavior="history"
+          screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}
+          tabBar={({ state }) => <Bar activeName={state.routes[state.index]?.name} />}
+        >
+          {shown.map((section) => (
+            <Tabs.Screen key={section.name} name={section.name}>
+              {() => <SectionStack {...section} />}
+            </Tabs.Screen>
+          ))}
+        </Tabs.Navigator>
+      </View>
+    </ShownSections>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+
+export function AttendanceScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen title={t('attendance.title')} />;
+}

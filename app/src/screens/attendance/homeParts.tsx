@@ -1,0 +1,3 @@
+import type { HomeParts } from '../home/parts';
+
+export const attendanceHomeParts: HomeParts = { module: 'attendance' };

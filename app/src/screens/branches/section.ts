@@ -1,0 +1,18 @@
+import type { Section } from '../../navigation/screens';
+import { BranchesScreen } from './BranchesScreen';
+
+declare module '../../navigation/screens' {
+  interface ScreenParams {
+    'branches.main': undefined;
+  }
+}
+
+export const branchesSection: Section = {
+  name: 'branches',
+  icon: 'business-outline',
+  activeIcon: 'business',
+  tone: 'blue',
+  module: 'branches',
+  role: 'manager',
+  screens: [{ name: 'branches.main', path: 'branches', component: BranchesScreen }],
+};

@@ -1,0 +1,17 @@
+import type { Section } from '../../navigation/screens';
+import { PeopleScreen } from './PeopleScreen';
+
+declare module '../../navigation/screens' {
+  interface ScreenParams {
+    'people.main': undefined;
+  }
+}
+
+export const peopleSection: Section = {
+  name: 'people',
+  icon: 'people-outline',
+  activeIcon: 'people',
+  tone: 'yellow',
+  role: 'manager',
+  screens: [{ name: 'people.main', path: 'people', component: PeopleScreen }],
+};

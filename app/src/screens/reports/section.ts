@@ -1,0 +1,17 @@
+import type { Section } from '../../navigation/screens';
+import { ReportsScreen } from './ReportsScreen';
+
+declare module '../../navigation/screens' {
+  interface ScreenParams {
+    'reports.main': undefined;
+  }
+}
+
+export const reportsSection: Section = {
+  name: 'reports',
+  icon: 'bar-chart-outline',
+  activeIcon: 'bar-chart',
+  tone: 'pink',
+  role: 'manager',
+  screens: [{ name: 'reports.main', path: 'reports', component: ReportsScreen }],
+};

@@ -1,0 +1,78 @@
+import { accountRoutes } from '@gig/core/accounts/routes';
+import type { Account, SignedIn } from '@gig/core/accounts/schemas';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useSession, type Session } from '../stores/session';
+import { clearCache } from './cache';
+import { serverUrl } from './device/serverUrl';
+import { tokenVault } from './device/tokenVault';
+import { call, refusals } from './http';
+import { closeQueues, openQueues } from './queue/writes';
+import { exchange } from './transport';
+
+const REMEMBERED_KEY = 'account';
+type Remembered = Pick<Session, 'account' | 'chosenOrgId'>;
+
+let latestRefresh = 0;
+
+function remember(changes: Partial<Session>): void {
+  useSession.setState(changes);
+  const { account, chosenOrgId } = useSession.getState();
+  openQueues(account);
+  // With storage full the app still works; it just cannot open offline next time.
+  AsyncStorage.setItem(REMEMBERED_KEY, JSON.stringify({ account, chosenOrgId })).catch(() => undefined);
+}
+
+/** Reads roles, modules and memberships again. A failure shows in the retry banner, and what is known stays. */
+export async function refreshAccount(): Promise<void> {
+  const { token } = useSession.getState();
+  if (!token) return;
+  const thisRefresh = ++latestRefresh;
+  const account = await call(accountRoutes.me, {}).catch(() => null);
+  const session = useSession.getState();
+  const isOvertaken = thisRefresh !== latestRefresh && session.account !== null;
+  if (account && session.token === token && !isOvertaken) {
+    remember({ account: replaceEqualDeep(session.account, account) });
+  }
+}
+
+export async function restoreSession(): Promise<void> {
+  const [token, stored] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(REMEMBERED_KEY)]);
+  const remembered: Remembered = token && stored ? JSON.parse(stored) : { account: null, chosenOrgId: null };
+  useSession.setState({ ...remembered, token, restored: true });
+  openQueues(remembered.account);
+  if (!remembered.account?.memberships.some(({ member }) => member.status === 'active'))
+    await refreshAccount();
+}
+
+/** The token and the account arrive on screen together, so a link that waited for the sign-in can be followed. */
+export async function beginSession({ token }: SignedIn): Promise<void> {
+  const account = (await exchange(serverUrl, token, { route: accountRoutes.me })) as Account;
+  await tokenVault.save(token);
+  remember({ token, account, chosenOrgId: null });
+}
+
+export function chooseOrganisation(chosenOrgId: string): void {
+  remember({ chosenOrgId });
+}
+
+/** Unsent writes stay on the device, and wait for their owner to sign in again. */
+async function forgetSession(): Promise<void> {
+  useSession.setState({ token: null, account: null, chosenOrgId: null });
+  await Promise.all([
+    tokenVault.clear(),
+    AsyncStorage.removeItem(REMEMBERED_KEY),
+    clearCache(),
+    closeQueues(),
+  ]);
+}
+
+/** Works with no signal too: the device forgets the token, whether or not the server hears of it. */
+export async function signOut(): Promise<void> {
+  void call(accountRoutes.signOut, {}).catch(() => undefined);
+  await forgetSession();
+}
+
+refusals.on('unauthenticated', () => void forgetSession());
+refusals.on('access_removed', () => void refreshAccount());
+refusals.on('module_off', () => void refreshAccount());

@@ -1,0 +1,138 @@
+import { Refusal } from '@gig/core/errors';
+import type { Page } from '@gig/core/fields';
+import type { Answer, Route, Sent } from '@gig/core/route';
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useMembership } from '../stores/session';
+import { refreshAccount } from './account';
+import { KEPT_OFFLINE_MS, refresh, type CacheMeta } from './cache';
+import { call, send } from './http';
+import type { QueuedWrite } from './queue/queuedWrite';
+import { latestReceipt, useUnseenWrites } from './queue/writes';
+import { whenStreamSettled } from './stream';
+
+export interface Loadable<Data> {
+  /** Undefined until there is an answer, fresh or cached. */
+  data: Data | undefined;
+  error: Error | null;
+  retry: () => void;
+  /** The person's own queued writes that `data` may not show yet, oldest first, to lay over it. */
+  unseen: readonly QueuedWrite[];
+}
+
+export interface LoadableList<Item> extends Loadable<Item[]> {
+  hasMore: boolean;
+  loadMore: () => void;
+}
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Keeps the answer on the device, for use with no network. */
+  offline?: boolean;
+  /** Shows the last answer while that for new input loads, as a search or filter should. */
+  keepPrevious?: boolean;
+}
+
+interface Stamped<Data> {
+  answer: Data;
+  /** The last queued write that had been delivered when this was asked for. */
+  receipt: number;
+}
+
+interface Read<Data> {
+  ask: (input: object) => Promise<Stamped<Data>>;
+  options: { queryKey: unknown[]; enabled: boolean; subscribed: boolean; gcTime: number; meta: CacheMeta };
+}
+
+const UNUSED_MS = 5 * 60_000;
+
+function useRead<Data>(
+  route: Route,
+  input: unknown,
+  { enabled = true, offline = false }: ReadOptions,
+): Read<Data> {
+  const { member, organisation } = useMembership();
+  const isFocused = useIsFocused();
+  return {
+    async ask(request: { params?: object }) {
+      await whenStreamSettled();
+      const receipt = await latestReceipt(member);
+      const params = { ...request.params, org: organisation.id };
+      return { receipt, answer: (await send({ ...request, route, params })) as Data };
+    },
+    options: {
+      queryKey: [member.id, route.path, input],
+      enabled: enabled && (!route.module || organisation.modules[route.module]),
+      subscribed: isFocused,
+      gcTime: offline ? KEPT_OFFLINE_MS : UNUSED_MS,
+      meta: { events: route.events ?? [], offline },
+    },
+  };
+}
+
+/** A cached answer stands in for one that did not come, never for one that was refused. */
+function unlessRefused<Data>(data: Data | undefined, error: Error | null): Data | undefined {
+  return error instanceof Refusal && error.code !== 'rate_limited' ? undefined : data;
+}
+
+/** Reads a route, and reads it again whenever one of its events arrives. */
+export function useApi<R extends Route>(
+  route: R,
+  input: Sent<R>,
+  options: ReadOptions = {},
+): Loadable<Answer<R>> {
+  const read = useRead<Answer<R>>(route, input, options);
+  const { data, error, refetch } = useQuery({
+    ...read.options,
+    queryFn: () => read.ask(input as object),
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+  });
+  const unseen = useUnseenWrites(data?.receipt);
+  return { data: unlessRefused(data?.answer, error), error, retry: () => void refetch(), unseen };
+}
+
+type ItemOf<R extends Route> = Answer<R> extends Page<infer Item> ? Item : never;
+
+/** As `useApi`, for a paged list. With `all`, it goes on to the last page by itself. */
+export function useApiList<R extends Route>(
+  route: R,
+  input: Sent<R>,
+  options: ReadOptions & { all?: boolean } = {},
+): LoadableList<ItemOf<R>> {
+  const read = useRead<Page<ItemOf<R>>>(route, { pages: input }, options);
+  const request = input as { query?: object };
+  const { data, error, refetch, hasNextPage, fetchNextPage, isFetching } = useInfiniteQuery({
+    ...read.options,
+    queryFn: ({ pageParam }) =>
+      read.ask({ ...request, query: { ...request.query, cursor: pageParam || undefined } }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.answer.nextCursor,
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+  });
+  const wantsMore = !!options.all && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (wantsMore) void fetchNextPage();
+  }, [wantsMore, fetchNextPage, data]);
+
+  const unseen = useUnseenWrites(data?.pages[0]?.receipt);
+  return {
+    data: unlessRefused(data, error)?.pages.flatMap((page) => page.answer.items),
+    error,
+    retry: () => void refetch(),
+    unseen,
+    hasMore: hasNextPage,
+    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+  };
+}
+
+/** A write that needs a connection. What it changes is read again, also when somebody else got there first. */
+export async function perform<R extends Route>(route: R, input: Sent<R>): Promise<Answer<R>> {
+  try {
+    const answer = await call(route, input);
+    if (route.events?.includes('org.changed')) await refreshAccount();
+    return answer;
+  } finally {
+    refresh(route.events ?? []);
+  }
+}

@@ -1,0 +1,106 @@
+import { DAY_MS } from '@gig/core/days';
+import type { EventType } from '@gig/core/events';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type Query } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+/** Android gives AsyncStorage 6 MB in all and a browser about 5, and the queue must always fit. */
+const MAX_STORED_CHARACTERS = 600_000;
+/** Events that arrive within this time cause one refetch. */
+const BURST_MS = 120;
+export const KEPT_OFFLINE_MS = 14 * DAY_MS;
+
+export interface CacheMeta extends Record<string, unknown> {
+  events: readonly EventType[];
+  offline: boolean;
+}
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: CacheMeta;
+  }
+}
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Events keep answers fresh. The interval catches what only the clock changes, such as a task falling overdue.
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      staleTime: 30_000,
+      refetchInterval: 60_000,
+      refetchOnWindowFocus: false,
+    },
+    hydrate: { queries: { gcTime: KEPT_OFFLINE_MS } },
+  },
+});
+
+function serializeNewest({ clientState, ...stored }: PersistedClient): string {
+  let room = MAX_STORED_CHARACTERS;
+  const queries = [...clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    // The last good answer is kept, not the failure that followed it.
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }))
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...stored, clientState: { mutations: [], queries } });
+}
+
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'cache',
+  serialize: serializeNewest,
+});
+
+export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
+  persister,
+  maxAge: KEPT_OFFLINE_MS,
+  // Another release may read answers of another shape.
+  buster: Constants.expoConfig?.version,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ meta, state }) => !!meta?.offline && state.data !== undefined,
+  },
+};
+
+const awaitingRefresh = new WeakSet<Query>();
+
+/** A read that is under way may predate the change, so it is left to finish and then repeated. */
+async function refreshSoon(query: Query): Promise<void> {
+  if (awaitingRefresh.has(query)) return;
+  awaitingRefresh.add(query);
+  await new Promise((resolve) => setTimeout(resolve, BURST_MS));
+  if (query.state.fetchStatus === 'fetching') await query.promise?.catch(() => undefined);
+  awaitingRefresh.delete(query);
+  await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+}
+
+/** Reads again what these events outdate. A change to the organisation can alter what anybody may see. */
+export function refresh(events: readonly EventType[]): void {
+  for (const query of queryClient.getQueryCache().getAll()) {
+    const isOutdated = events.some((event) => event === 'org.changed' || query.meta?.events.includes(event));
+    if (isOutdated) void refreshSoon(query);
+  }
+}
+
+export function refreshAll(): void {
+  refresh(['org.changed']);
+}
+
+export async function clearCache(): Promise<void> {
+  queryClient.clear();
+  await persister.removeClient();
+}
+
+/** However young a stored answer is, events were missed while the app was closed. */
+export function distrustRestored(): Promise<void> {
+  return queryClient.invalidateQueries({ refetchType: 'none' });
+}

@@ -1,0 +1,6 @@
+import { homeRoutes, type Home } from '@gig/core/home/routes';
+import { useApi, type Loadable } from './api';
+
+export function useHome(): Loadable<Home> {
+  return useApi(homeRoutes.read, {}, { offline: true });
+}

@@ -1,0 +1,42 @@
+import type { ErrorBody } from '@gig/core/errors';
+import type { EventType } from '@gig/core/events';
+import type { Answer, Route, Sent } from '@gig/core/route';
+import type { Instant } from '@gig/core/zone';
+
+export interface WriteDetails {
+  /** What the person did, in words that make sense days later: "Check-in, Fri 12 Jun, 09:00". */
+  label: string;
+  /** The id of the record that it makes or changes. */
+  subject?: string;
+  /** Subjects whose earlier writes it builds on. If one of those is refused, this fails with it. */
+  dependsOn?: string[];
+}
+
+/** As stored on the device. Every later release must still read this shape. */
+export interface QueuedWrite extends WriteDetails {
+  /** Its idempotency key. */
+  key: string;
+  position: number;
+  method: Route['method'];
+  path: string;
+  params: Record<string, string>;
+  body: unknown;
+  events: readonly EventType[];
+  madeAt: Instant;
+  state: 'pending' | 'failed' | 'delivered';
+  failure?: ErrorBody;
+  /** Counts deliveries, so that a screen can tell whether its data already shows this one. */
+  receipt?: number;
+  answer?: unknown;
+}
+
+export type NewWrite = Omit<QueuedWrite, 'position' | 'state' | 'failure' | 'receipt' | 'answer'>;
+
+export type WriteOf<R extends Route> = QueuedWrite & Sent<R> & { answer?: Answer<R> };
+
+export function isWriteOf<R extends Route>(write: QueuedWrite, route: R): write is WriteOf<R> {
+  return write.method === route.method && write.path === route.path;
+}
+
+/** The device could not store a write, so it was not sent either. */
+export class NotSaved extends Error {}

@@ -1,0 +1,198 @@
+import { Refusal } from '@gig/core/errors';
+import type { Instant } from '@gig/core/zone';
+import { backoffMs } from '../backoff.ts';
+import type { Request } from '../transport.ts';
+import { NotSaved, type NewWrite, type QueuedWrite } from './queuedWrite.ts';
+
+/** Delivered writes are kept for screens whose cached data is older than they are. */
+const DELIVERED_KEPT = 100;
+
+export interface QueueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface QueueSurroundings {
+  storage: QueueStorage;
+  send(request: Request): Promise<unknown>;
+  now(): Instant;
+  /** Runs the work after a wait, and returns the way to call it off. */
+  schedule(work: () => void, ms: number): () => void;
+  onChange(writes: readonly QueuedWrite[]): void;
+  onSettled(write: QueuedWrite): void;
+}
+
+function isFinal(error: unknown): error is Refusal {
+  return error instanceof Refusal && error.code !== 'unauthenticated' && error.code !== 'rate_limited';
+}
+
+/**
+ * One member's writes: saved first, then sent in order, and never dropped unasked. Each is stored under a key of its
+ * own and storage is read before each step, so two browser tabs cannot overwrite each other's.
+ */
+export class WriteQueue {
+  private readonly prefix: string;
+  private readonly surroundings: QueueSurroundings;
+  private writes: QueuedWrite[] = [];
+  private lastStep: Promise<unknown> = Promise.resolve();
+  private sending: Promise<void> | undefined;
+  private isSendWanted = false;
+  private cancelRetry: (() => void) | undefined;
+  private failures = 0;
+  private isClosed = false;
+
+  constructor(memberId: string, surroundings: QueueSurroundings) {
+    this.prefix = `queue/1/${memberId}/`;
+    this.surroundings = surroundings;
+  }
+
+  read(): Promise<readonly QueuedWrite[]> {
+    return this.step(async () => this.writes);
+  }
+
+  /** Resolves once the write is stored, with no wait for the network. */
+  async add(write: NewWrite): Promise<void> {
+    await this.step(() =>
+      this.save({ ...write, position: this.highest('position') + 1, state: 'pending' }),
+    ).catch((cause: unknown) => {
+      throw new NotSaved('The write could not be stored.', { cause });
+    });
+    void this.send();
+  }
+
+  /** Sends a failed write again, with those that failed because of it. */
+  async retry(key: string): Promise<void> {
+    await this.step(async () => {
+      for (const { failure, ...write } of this.withDependents(key, 'failed'))
+        await this.save({ ...write, state: 'pending' });
+    });
+    void this.send();
+  }
+
+  discard(key: string): Promise<void> {
+    return this.step(() => this.remove(key));
+  }
+
+  /** Sends what is pending, and resolves when that is done or must wait. It never rejects. */
+  send(): Promise<void> {
+    this.isSendWanted = true;
+    this.sending ??= this.sendWhileWanted();
+    return this.sending;
+  }
+
+  /** Stops sending, and forgets the server's answers. Pending and failed writes stay. */
+  close(): Promise<void> {
+    this.isClosed = true;
+    this.cancelRetry?.();
+    return this.step(() => this.forgetDelivered(0));
+  }
+
+  private async sendWhileWanted(): Promise<void> {
+    do {
+      this.isSendWanted = false;
+      this.cancelRetry?.();
+      try {
+        while (await this.sendNext()) this.failures = 0;
+      } catch (error) {
+        const waitMs = Math.max(
+          backoffMs((this.failures += 1)),
+          (error as { retryAfterMs?: number }).retryAfterMs ?? 0,
+        );
+        if (!this.isClosed) this.cancelRetry = this.surroundings.schedule(() => void this.send(), waitMs);
+      }
+    } while (this.isSendWanted);
+    this.sending = undefined;
+  }
+
+  private async sendNext(): Promise<boolean> {
+    const write = (await this.read()).find(({ state }) => state === 'pending');
+    if (!write || this.isClosed) return false;
+    let answer: unknown;
+    try {
+      answer = await this.surroundings.send(this.toRequest(write));
+    } catch (error) {
+      if (!isFinal(error)) throw error;
+      await this.step(() => this.fail(write.key, error));
+      return true;
+    }
+    await this.step(async () => {
+      const delivered: QueuedWrite = {
+        ...write,
+        state: 'delivered',
+        receipt: this.highest('receipt') + 1,
+        answer,
+      };
+      await this.save(delivered);
+      await this.forgetDelivered(this.isClosed ? 0 : DELIVERED_KEPT);
+      this.surroundings.onSettled(delivered);
+    });
+    return true;
+  }
+
+  private toRequest({ method, path, params, body, key, madeAt }: QueuedWrite): Request {
+    const carriesClock = typeof body === 'object' && body !== null && 'sentAt' in body;
+    return {
+      route: { method, path },
+      params,
+      body: carriesClock ? { ...body, sentAt: this.surroundings.now() } : body,
+      headers: { 'Idempotency-Key': key, 'Made-At': madeAt },
+    };
+  }
+
+  private async fail(key: string, refusal: Refusal): Promise<void> {
+    // Last first: if the app dies half-way, no dependent is left to be sent without the write that it builds on.
+    for (const write of this.withDependents(key, 'pending').reverse()) {
+      const failed: QueuedWrite = { ...write, state: 'failed', failure: refusal.toBody() };
+      await this.save(failed);
+      this.surroundings.onSettled(failed);
+    }
+  }
+
+  private withDependents(key: string, state: QueuedWrite['state']): QueuedWrite[] {
+    const chain: QueuedWrite[] = [];
+    for (const write of this.writes) {
+      const depends = chain.some(({ subject }) => subject && write.dependsOn?.includes(subject));
+      if (write.state === state && (write.key === key || depends)) chain.push(write);
+    }
+    return chain;
+  }
+
+  private async forgetDelivered(keep: number): Promise<void> {
+    const oldest = this.highest('receipt') - keep;
+    for (const { key, receipt } of this.writes)
+      if (receipt !== undefined && receipt <= oldest) await this.remove(key);
+  }
+
+  private highest(field: 'position' | 'receipt'): number {
+    return this.writes.reduce((highest, write) => Math.max(highest, write[field] ?? 0), 0);
+  }
+
+  private async save(write: QueuedWrite): Promise<void> {
+    await this.surroundings.storage.setItem(this.prefix + write.key, JSON.stringify(write));
+    this.hold([...this.writes.filter(({ key }) => key !== write.key), write]);
+  }
+
+  private async remove(key: string): Promise<void> {
+    await this.surroundings.storage.removeItem(this.prefix + key);
+    this.hold(this.writes.filter((write) => write.key !== key));
+  }
+
+  private hold(writes: QueuedWrite[]): void {
+    this.writes = writes.sort((a, b) => a.position - b.position || (a.key < b.key ? -1 : 1));
+  }
+
+  /** Runs after every earlier step, on what storage holds now. */
+  private step<Result>(work: () => Promise<Result>): Promise<Result> {
+    const { storage, onChange } = this.surroundings;
+    const result = this.lastStep.then(async () => {
+      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
+      const stored = keys.length > 0 ? await storage.multiGet(keys) : [];
+      this.hold(stored.flatMap(([, value]) => (value ? [JSON.parse(value) as QueuedWrite] : [])));
+      return work().finally(() => onChange(this.writes));
+    });
+    this.lastStep = result.catch(() => undefined);
+    return result;
+  }
+}

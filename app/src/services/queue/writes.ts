@@ -1,0 +1,138 @@
+import type { Account } from '@gig/core/accounts/schemas';
+import { Refusal } from '@gig/core/errors';
+import type { Member } from '@gig/core/people/schemas';
+import type { Route, Sent } from '@gig/core/route';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { EventEmitter } from 'eventemitter3';
+import { useConnection } from '../../stores/connection';
+import { useQueues } from '../../stores/queue';
+import { currentMembership, useMembership, useSession } from '../../stores/session';
+import { refresh } from '../cache';
+import { now } from '../clock';
+import { newId } from '../device/newId';
+import { send } from '../http';
+import type { QueuedWrite, WriteDetails } from './queuedWrite';
+import { WriteQueue } from './writeQueue';
+
+/** How long a form stays open for the server's verdict, before leaving its write to the queue. */
+const FORM_WAIT_MS = 2500;
+const NO_WRITES: readonly QueuedWrite[] = [];
+
+const queues = new Map<string, WriteQueue>();
+/** Tells of each delivery or failure, under the write's key. */
+const settled = new EventEmitter<Record<string, [QueuedWrite]>>();
+
+export function queueOf(member: Pick<Member, 'id' | 'userId'>): WriteQueue {
+  const queue =
+    queues.get(member.id) ??
+    new WriteQueue(member.id, {
+      storage: AsyncStorage,
+      now,
+      async send(request) {
+        // One person's writes never go out under another's sign-in.
+        if (useSession.getState().account?.user.id !== member.userId)
+          throw new Refusal('unauthenticated', '');
+        return send(request);
+      },
+      schedule(work, ms) {
+        const timer = setTimeout(work, ms);
+        return () => clearTimeout(timer);
+      },
+      onChange: (writes) =>
+        useQueues.setState((all) => ({ [member.id]: replaceEqualDeep(all[member.id], writes) })),
+      onSettled(write) {
+        refresh(write.events);
+        settled.emit(write.key, write);
+      },
+    });
+  queues.set(member.id, queue);
+  return queue;
+}
+
+/** Starts sending for each of the person's organisations, not only the one on screen. */
+export function openQueues(account: Account | null): void {
+  for (const { member } of account?.memberships ?? [])
+    if (!queues.has(member.id)) void queueOf(member).send();
+}
+
+export function sendQueuesNow(): void {
+  for (const queue of queues.values()) void queue.send();
+}
+
+export async function closeQueues(): Promise<void> {
+  const closing = [...queues.values()].map((queue) => queue.close());
+  queues.clear();
+  await Promise.all(closing);
+}
+
+export async function latestReceipt(member: Member): Promise<number> {
+  return Math.max(0, ...(await queueOf(member).read()).map(({ receipt }) => receipt ?? 0));
+}
+
+function currentMember(): Member {
+  const membership = currentMembership();
+  if (!membership) throw new Refusal('unauthenticated', 'Sign in to continue.');
+  return membership.member;
+}
+
+/** The one path for a write that must work offline. Resolves once it is stored; throws `NotSaved` if it cannot be. */
+export async function queueWrite<R extends Route & { queued: true }>(
+  { method, path, events = [] }: R,
+  input: Sent<R>,
+  details: WriteDetails,
+  key: string = newId(),
+): Promise<void> {
+  const member = currentMember();
+  const { params, body } = input as { params?: object; body?: unknown };
+  await queueOf(member).add({
+    ...details,
+    key,
+    method,
+    path,
+    params: { ...params, org: member.orgId },
+    body,
+    events,
+    madeAt: now(),
+  });
+}
+
+/**
+ * As `queueWrite`, for a form. A refusal that comes promptly is thrown and leaves nothing in the queue,
+ * since the form still holds what was typed.
+ */
+export async function submitWrite<R extends Route & { queued: true }>(
+  route: R,
+  input: Sent<R>,
+  details: WriteDetails,
+): Promise<'delivered' | 'pending'> {
+  const key = newId();
+  const queue = queueOf(currentMember());
+  let outcome: QueuedWrite | undefined;
+  settled.once(key, (write) => (outcome = write));
+  try {
+    await queueWrite(route, input, details, key);
+    const patienceMs = useConnection.getState().trouble ? 0 : FORM_WAIT_MS;
+    await Promise.race([queue.send(), new Promise((resolve) => setTimeout(resolve, patienceMs))]);
+  } finally {
+    settled.removeAllListeners(key);
+  }
+  if (!outcome?.failure) return outcome ? 'delivered' : 'pending';
+  await queue.discard(key);
+  throw new Refusal(outcome.failure.code, outcome.failure.message, outcome.failure.fields);
+}
+
+function useOwnWrites(): readonly QueuedWrite[] {
+  const { member } = useMembership();
+  return useQueues((all) => all[member.id] ?? NO_WRITES);
+}
+
+/** Pending writes, and those delivered after the receipt that an answer was stamped with. */
+export function useUnseenWrites(seenReceipt = 0): readonly QueuedWrite[] {
+  return useOwnWrites().filter(({ state, receipt = 0 }) => state === 'pending' || receipt > seenReceipt);
+}
+
+/** Pending and failed writes. */
+export function useUnsentWrites(): readonly QueuedWrite[] {
+  return useOwnWrites().filter(({ state }) => state !== 'delivered');
+}

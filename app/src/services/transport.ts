@@ -1,0 +1,73 @@
+import { Refusal, statusOfCode, type ErrorBody } from '@gig/core/errors';
+import { fillPath, type Route } from '@gig/core/route';
+import axios, { type AxiosResponse } from 'axios';
+
+const TIMEOUT_MS = 15_000;
+const FILE_TIMEOUT_MS = 120_000;
+
+/** The request may or may not have been carried out, and is worth sending again. */
+export class Unreachable extends Error {
+  readonly kind: 'offline' | 'server';
+  readonly retryAfterMs: number;
+
+  constructor(kind: 'offline' | 'server', retryAfterMs = 0) {
+    super(kind);
+    this.kind = kind;
+    this.retryAfterMs = retryAfterMs;
+  }
+}
+
+/** A refusal that the queue waits out, and that a form shows as it would any other. */
+export class Throttled extends Refusal {
+  retryAfterMs = 0;
+}
+
+export interface Request {
+  route: Pick<Route, 'method' | 'path' | 'produces'>;
+  params?: Record<string, string | undefined>;
+  query?: unknown;
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+function hasType(response: AxiosResponse, mediaType: string): boolean {
+  return String(response.headers['content-type']).startsWith(mediaType.split(';')[0] ?? mediaType);
+}
+
+/** Only an answer in the API's own form counts as one: a Wi-Fi login page or a proxy can send any status. */
+function readAnswer(response: AxiosResponse<string>, { produces }: Request['route']): unknown {
+  const { status } = response;
+  const retryAfterMs = Number(response.headers['retry-after']) * 1000 || 0;
+  if (status === 204) return undefined;
+  if (status >= 500 || status === 408) throw new Unreachable('server', retryAfterMs);
+  if (status < 300 && produces && hasType(response, produces)) return response.data;
+  if (!hasType(response, 'application/json')) throw new Unreachable('offline', retryAfterMs);
+
+  const body: unknown = JSON.parse(response.data);
+  if (status < 300) return body;
+  const { code, message, fields } = body as ErrorBody;
+  if (!(code in statusOfCode)) throw new Unreachable('server', retryAfterMs);
+  if (status === 429) throw Object.assign(new Throttled(code, message, fields), { retryAfterMs });
+  throw new Refusal(code, message, fields);
+}
+
+/** Gives the answer, or throws a `Refusal` or `Unreachable`. */
+export async function exchange(serverUrl: string, token: string | null, request: Request): Promise<unknown> {
+  const { route, params = {}, query, body, headers } = request;
+  const response = await axios
+    .request<string>({
+      baseURL: serverUrl,
+      method: route.method,
+      url: fillPath(route.path, params),
+      params: query,
+      data: route.method === 'GET' ? undefined : (body ?? {}),
+      headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+      timeout: route.produces ? FILE_TIMEOUT_MS : TIMEOUT_MS,
+      responseType: 'text',
+      validateStatus: null,
+    })
+    .catch((error: { code?: string }) => {
+      throw new Unreachable(error.code === 'ECONNABORTED' ? 'server' : 'offline');
+    });
+  return readAnswer(response, route);
+}

@@ -1,0 +1,46 @@
+import '../../src/setup';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { App } from '../../src/App';
+import { clearCache } from '../../src/services/cache';
+import { tokenVault } from '../../src/services/device/tokenVault';
+import { closeQueues } from '../../src/services/queue/writes';
+import { useSession } from '../../src/stores/session';
+
+export { foundCompany, signUp, SITE } from '../../../server/test/support/company.ts';
+
+export const server = globalThis.standIn;
+
+configure({ asyncUtilTimeout: 20_000 });
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
+// Answers and events arrive from a real server whenever they do, so React cannot be told of each beforehand.
+const complain = console.error;
+jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
+  if (!/\bact\(/.test(String(message))) complain(message, ...rest);
+});
+
+/** Starts the whole app on a clean phone, signed in as `person` if there is one. */
+export async function openApp(person) {
+  await closeQueues();
+  await Promise.all([
+    AsyncStorage.clear(),
+    clearCache(),
+    person ? tokenVault.save(person.token) : tokenVault.clear(),
+  ]);
+  useSession.setState(useSession.getInitialState());
+  await render(<App />);
+}
+
+export async function press(name, role = 'button') {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function type(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function openTab(title) {
+  return press(new RegExp(`^${title}`), 'link');
+}
