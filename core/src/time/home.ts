@@ -1,4 +1,14 @@
 import * as z from 'zod';
+import { day } from '../fields.ts';
+import { timeEntry, timeTotals } from './schemas.ts';
 
-export const timeHome = z.object({});
+const weeks = z.object({ count: z.int(), latest: day.nullable() });
+
+export const timeHome = timeTotals.extend({
+  weekStart: day,
+  timer: timeEntry.nullable(),
+  weeksToMend: weeks.describe('The caller’s weeks with rejected hours or a held timer'),
+  weeksToSubmit: weeks.describe('The caller’s other past weeks with drafts'),
+  weeksToApprove: z.int(),
+});
 export type TimeHome = z.output<typeof timeHome>;

@@ -1,3 +1,28 @@
+import { timeRoutes } from '@gig/core/time/routes';
 import type { Api } from '../http/api.ts';
+import { listHistory } from './history.ts';
+import { listEntries, readTaskTotals } from './queries.ts';
+import { reviewEntries, submitWeek } from './review.ts';
+import { addEntry, changeEntry, removeEntry } from './service.ts';
+import { listTimesheets, readTimesheetPerson } from './timesheets.ts';
 
-export function serveTime(_api: Api): void {}
+export function serveTime(api: Api): void {
+  api.read(timeRoutes.list, (reading, { query }) => listEntries(reading, query));
+  api.read(timeRoutes.taskTotals, (reading, { query }) => readTaskTotals(reading, query.taskId));
+  api.read(timeRoutes.timesheets, (reading, { query }) => listTimesheets(reading, query));
+  api.read(timeRoutes.history, (reading, { query }) => listHistory(reading, query));
+  api.read(timeRoutes.person, async (reading, { params }) => {
+    const { id, displayName, branchIds, status } = await readTimesheetPerson(reading, params.id);
+    return { id, displayName, branchIds, status };
+  });
+
+  api.write(timeRoutes.add, async (writing, { body }) => ({ items: await addEntry(writing, body) }));
+  api.write(timeRoutes.change, async (writing, { params, body }) => ({
+    items: await changeEntry(writing, params.id, body),
+  }));
+  api.write(timeRoutes.remove, async (writing, { params, body }) => ({
+    items: await removeEntry(writing, params.id, body.reason),
+  }));
+  api.write(timeRoutes.submit, async (writing, { body }) => ({ items: await submitWeek(writing, body) }));
+  api.write(timeRoutes.review, async (writing, { body }) => ({ items: await reviewEntries(writing, body) }));
+}

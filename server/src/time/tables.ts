@@ -1,6 +1,7 @@
 import type { Day } from '@gig/core/days';
+import type { TimeEvent, TimeStatus } from '@gig/core/time/schemas';
 import type { Instant } from '@gig/core/zone';
-import type { Bit } from '../db/columns.ts';
+import type { Bit, JsonText } from '../db/columns.ts';
 
 /** One day's piece of an entry. */
 export interface TimeEntryRow {
@@ -12,6 +13,8 @@ export interface TimeEntryRow {
   branchId: string | null;
   /** The piece's date in `timeZone`, the organisation's zone when the entry was made. */
   day: Day;
+  /** The Monday of `day`, so that weeks are listed from an index. */
+  weekStart: Day;
   timeZone: string;
   start: Instant;
   /** Null while the timer runs. */
@@ -22,10 +25,22 @@ export interface TimeEntryRow {
   /** A stopped timer that overlaps or is too long, kept uncounted for its owner to mend. */
   held: Bit;
   note: string;
-  status: 'draft' | 'submitted' | 'approved' | 'rejected';
+  status: TimeStatus;
   reviewedBy: string | null;
+  comment: string;
+}
+
+export interface TimeEventRow extends Omit<TimeEvent, 'actorName' | 'before' | 'after'> {
+  orgId: string;
+  /** The branch that all its entries share, whose managers may read it too. */
+  branchId: string | null;
+  /** Its zero-padded number within the person's week, which orders events of the same instant. */
+  position: string;
+  before: JsonText | null;
+  after: JsonText | null;
 }
 
 export interface TimeTables {
   timeEntries: TimeEntryRow;
+  timeEvents: TimeEventRow;
 }

@@ -7,6 +7,7 @@ create table "timeEntries" (
   "taskId" text,
   "branchId" text,
   day text not null,
+  "weekStart" text not null,
   "timeZone" text not null,
   start text not null,
   "end" text,
@@ -16,6 +17,7 @@ create table "timeEntries" (
   note text not null,
   status text not null,
   "reviewedBy" text,
+  comment text not null default '',
   foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade,
   foreign key ("orgId", "reviewedBy") references members ("orgId", id) on delete cascade,
   foreign key ("orgId", "taskId") references tasks ("orgId", id) on delete cascade,
@@ -26,4 +28,30 @@ create index time_by_member on "timeEntries" ("memberId", start);
 create index time_by_group on "timeEntries" ("groupId");
 create index time_by_task on "timeEntries" ("taskId") where "taskId" is not null;
 create index time_by_day on "timeEntries" ("orgId", day, "memberId", "branchId", status, minutes);
+create index time_by_status on "timeEntries" ("orgId", status, "weekStart", "memberId", "branchId", day, minutes);
+create index time_by_week on "timeEntries" ("memberId", "weekStart");
+create index time_unsubmitted on "timeEntries" ("memberId", "weekStart", status, held)
+  where status in ('draft', 'rejected');
+create index time_by_reviewer on "timeEntries" ("reviewedBy", "orgId") where "reviewedBy" is not null;
+
+create table "timeEvents" (
+  id text primary key,
+  "orgId" text not null,
+  "memberId" text not null,
+  "branchId" text,
+  "weekStart" text not null,
+  position text not null,
+  kind text not null,
+  "actorId" text not null,
+  at text not null,
+  reason text not null,
+  minutes integer not null,
+  before text,
+  after text,
+  foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade,
+  foreign key ("orgId", "actorId") references members ("orgId", id) on delete cascade,
+  foreign key ("orgId", "branchId") references branches ("orgId", id) on delete cascade
+);
+create index time_events_by_week on "timeEvents" ("memberId", "weekStart", position);
+create index time_events_by_actor on "timeEvents" ("orgId", "actorId");
 `;

@@ -1,0 +1,131 @@
+import { invalidField, Refusal } from '../errors.ts';
+import { dayIn } from '../zone.ts';
+import type { NewTimeEntry, TimeEntry, TimeEntryChanges, TimeStatus } from './schemas.ts';
+import { findFault, splitByDay, type Neighbour } from './spans.ts';
+
+// An entry is stored as a piece per day, and changed as a whole. A whole has the shape of a piece.
+
+export type Ownership = Pick<TimeEntry, 'id' | 'orgId' | 'memberId' | 'timeZone'>;
+
+export function draftEntry(ownership: Ownership, fields: NewTimeEntry): TimeEntry {
+  const { start, end = null, breakMin = 0, taskId = null, branchId = null, note = '' } = fields;
+  return {
+    ...ownership,
+    groupId: ownership.id,
+    taskId,
+    taskTitle: null,
+    branchId,
+    day: dayIn(start, ownership.timeZone),
+    start,
+    end,
+    breakMin,
+    minutes: 0,
+    held: false,
+    note,
+    status: 'draft',
+    reviewedBy: null,
+    comment: '',
+  };
+}
+
+export function sumMinutes(pieces: readonly Pick<TimeEntry, 'minutes'>[]): number {
+  return pieces.reduce((sum, { minutes }) => sum + minutes, 0);
+}
+
+/** Puts the pieces of one entry together again. They must be in order. */
+export function joinPieces([first, ...rest]: readonly TimeEntry[]): TimeEntry | undefined {
+  return (
+    first &&
+    rest.reduce(
+      (whole, piece) => ({
+        ...whole,
+        end: piece.end,
+        breakMin: whole.breakMin + piece.breakMin,
+        minutes: whole.minutes + piece.minutes,
+        comment: whole.comment || piece.comment,
+      }),
+      first,
+    )
+  );
+}
+
+/** A changed entry is a draft again. It keeps the manager's comment, which says what to mend. */
+export function withChanges(whole: TimeEntry, changes: TimeEntryChanges): TimeEntry {
+  const {
+    start = whole.start,
+    end = whole.end,
+    breakMin = whole.breakMin,
+    taskId = whole.taskId,
+    branchId = whole.branchId,
+    note = whole.note,
+  } = changes;
+  const taskTitle = taskId === whole.taskId ? whole.taskTitle : null;
+  return {
+    ...whole,
+    start,
+    end,
+    breakMin,
+    taskId,
+    taskTitle,
+    branchId,
+    note,
+    status: 'draft',
+    reviewedBy: null,
+  };
+}
+
+function uncounted(whole: TimeEntry, held: boolean): TimeEntry[] {
+  return [{ ...whole, day: dayIn(whole.start, whole.timeZone), minutes: 0, held }];
+}
+
+export interface Placing {
+  /** The person's other entries around that time. */
+  neighbours: readonly Neighbour[];
+  /** Stopping a timer never fails: it is dropped if under a minute, and held if it breaks a rule. */
+  isStop: boolean;
+  /** Names each piece after the first. */
+  pieceId: (index: number) => string;
+}
+
+/** The pieces to store for an entry. Throws the rule that it breaks. */
+export function placeEntry(whole: TimeEntry, { neighbours, isStop, pieceId }: Placing): TimeEntry[] {
+  const { start, end, breakMin } = whole;
+  if (end === null) return uncounted(whole, false);
+  if (isStop && end <= start) return [];
+  const span = { start, end, breakMin };
+  const fault = findFault(span, neighbours);
+  if (fault && isStop) return uncounted(whole, true);
+  if (fault) throw fault;
+  return splitByDay(span, whole.timeZone).map((piece, index) => ({
+    ...whole,
+    ...piece,
+    id: index === 0 ? whole.groupId : pieceId(index),
+    held: false,
+  }));
+}
+
+/** One locked piece locks them all. A manager may still amend what is submitted, but nobody what is approved. */
+export function findLock(pieces: readonly { status: TimeStatus }[], isOwn: boolean): Refusal | undefined {
+  if (pieces.some(({ status }) => status === 'approved')) {
+    return new Refusal(
+      'locked',
+      'These hours are approved. A manager must withdraw the approval before they change.',
+    );
+  }
+  if (isOwn && pieces.some(({ status }) => status === 'submitted')) {
+    return new Refusal('locked', 'These hours are submitted. A manager can amend or reject them.');
+  }
+  return undefined;
+}
+
+export function requireReason(reason: string | undefined, isOwn: boolean): void {
+  if (!isOwn && !reason) throw invalidField('reason', 'Give a reason. It goes into their history.');
+}
+
+/** With no branch named, an entry takes its task's, or the person's only one. */
+export function defaultBranch(
+  taskBranchId: string | null,
+  personBranchIds: readonly string[],
+): string | null {
+  return taskBranchId ?? (personBranchIds.length === 1 ? (personBranchIds[0] ?? null) : null);
+}

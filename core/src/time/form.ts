@@ -1,0 +1,58 @@
+import * as z from 'zod';
+import { shiftDay, type Day } from '../days.ts';
+import { invalidField } from '../errors.ts';
+import { clockTime, day, id, typedNumber } from '../fields.ts';
+import { dayIn, instantAt, timeIn, type ClockTime, type Instant } from '../zone.ts';
+import { breakMin, note, reason } from './schemas.ts';
+import type { Span } from './spans.ts';
+
+export const typedTimes = z.object({
+  date: day,
+  start: clockTime,
+  end: clockTime,
+  endsNextDay: z.boolean(),
+  breakMin: z
+    .string()
+    .transform((typed) => typed.trim() || '0')
+    .pipe(typedNumber(breakMin)),
+});
+
+export const entryForm = typedTimes.extend({ taskId: id.nullable(), branchId: id.nullable(), note, reason });
+export type EntryForm = z.input<typeof entryForm>;
+
+export function toTypedTimes({ start, end, breakMin }: Span, zone: string): z.input<typeof typedTimes> {
+  const date = dayIn(start, zone);
+  return {
+    date,
+    start: timeIn(start, zone),
+    end: timeIn(end, zone),
+    endsNextDay: dayIn(end, zone) > date,
+    breakMin: breakMin > 0 ? String(breakMin) : '',
+  };
+}
+
+function readTime(field: 'start' | 'end', date: Day, time: ClockTime, zone: string): Instant {
+  const at = instantAt(date, time, zone);
+  if (!at) throw invalidField(field, 'The clocks skipped this time on that date.');
+  return at;
+}
+
+/**
+ * The span that the form describes. A time that still reads as in `original` keeps its instant, so that the second
+ * of a repeated hour does not turn into the first when something else is edited.
+ */
+export function toSpan(typed: z.output<typeof typedTimes>, zone: string, original?: Span): Span {
+  const was = original && toTypedTimes(original, zone);
+  const kept = was?.date === typed.date ? original : undefined;
+  const endDate = shiftDay(typed.date, typed.endsNextDay ? 1 : 0);
+  const start =
+    kept && was?.start === typed.start ? kept.start : readTime('start', typed.date, typed.start, zone);
+  const end =
+    kept && was?.end === typed.end && was.endsNextDay === typed.endsNextDay
+      ? kept.end
+      : readTime('end', endDate, typed.end, zone);
+  if (end < start && !typed.endsNextDay) {
+    throw invalidField('end', 'The end must be after the start. Past midnight, switch on “Ends next day”.');
+  }
+  return { start, end, breakMin: typed.breakMin };
+}

@@ -1,0 +1,130 @@
+import * as z from 'zod';
+import { weekdayOf } from '../days.ts';
+import { day, dayRange, id, ids, instant, pageQuery, text } from '../fields.ts';
+import { member } from '../people/schemas.ts';
+import { wholeMinute } from './spans.ts';
+
+export const timeStatuses = ['draft', 'submitted', 'approved', 'rejected'] as const;
+const status = z.enum(timeStatuses);
+export type TimeStatus = z.output<typeof status>;
+
+const BREAK_RANGE = 'Use a break of 0 to 960 minutes.';
+export const breakMin = z.int('Enter whole minutes.').min(0, BREAK_RANGE).max(960, BREAK_RANGE);
+export const note = text(1000);
+export const reason = text(500);
+const minute = instant.overwrite(wholeMinute);
+const weekStart = day.refine((value) => weekdayOf(value) === 1, 'A week starts on a Monday.');
+
+/** One day's piece of an entry. The first piece's `id` is the `groupId`. */
+export const timeEntry = z.object({
+  id,
+  groupId: id,
+  orgId: id,
+  memberId: id,
+  taskId: id.nullable(),
+  taskTitle: z.string().nullable().describe('Null with the tasks module off'),
+  branchId: id.nullable(),
+  day,
+  timeZone: z.string(),
+  start: instant,
+  end: instant.nullable().describe('Null while the timer runs'),
+  breakMin: z.int(),
+  minutes: z.int().describe('Less the break. Zero while running or held'),
+  held: z.boolean().describe('A stopped timer that overlaps or is too long, uncounted until it is mended'),
+  note: z.string(),
+  status,
+  reviewedBy: id.nullable(),
+  comment: z.string().describe('From the last decision, until the entry is submitted again'),
+});
+export type TimeEntry = z.output<typeof timeEntry>;
+
+const entryFields = z
+  .object({
+    start: minute,
+    end: minute,
+    breakMin,
+    taskId: id.nullable(),
+    branchId: id.nullable(),
+    note,
+    reason: reason.describe('Needed for somebody else’s hours'),
+  })
+  .partial();
+
+export const newTimeEntry = entryFields.extend({
+  id: id.optional(),
+  memberId: id.optional(),
+  start: minute,
+  end: minute.nullish(),
+});
+export type NewTimeEntry = z.output<typeof newTimeEntry>;
+
+export const timeEntryChanges = entryFields.extend({
+  onlyIfRunning: z.boolean().optional().describe('Leaves alone a timer that was stopped on another device'),
+});
+export type TimeEntryChanges = z.output<typeof timeEntryChanges>;
+
+export const timeEntryRemoval = entryFields.pick({ reason: true });
+
+export const timeEntryQuery = dayRange.safeExtend({ ...pageQuery.shape, memberId: id.optional() });
+export type TimeEntryQuery = z.output<typeof timeEntryQuery>;
+
+export const submission = z.object({ weekStart, memberId: id.optional(), reason: reason.optional() });
+export type Submission = z.output<typeof submission>;
+
+export const decision = z.object({
+  entryIds: ids.min(1, 'Name the entries that you decide on.'),
+  status: z.enum(['approved', 'rejected'], 'Choose approved or rejected.'),
+  comment: reason.default(''),
+  seen: z
+    .object({ status, minutes: z.int() })
+    .optional()
+    .describe(
+      'The entries’ status and total as they were shown. The decision is refused if either has changed',
+    ),
+});
+export type Decision = z.output<typeof decision>;
+
+/** One person's entries of one status in one week. */
+export const timesheet = z.object({
+  id: z.string(),
+  memberId: id,
+  displayName: z.string(),
+  weekStart: day,
+  status,
+  minutes: z.int(),
+  days: z.int(),
+});
+export type Timesheet = z.output<typeof timesheet>;
+
+export const timesheetQuery = pageQuery.extend({
+  status: status.default('submitted'),
+  branchId: id.optional(),
+});
+export type TimesheetQuery = z.output<typeof timesheetQuery>;
+
+export const timesheetPerson = member.pick({ id: true, displayName: true, branchIds: true, status: true });
+export type TimesheetPerson = z.output<typeof timesheetPerson>;
+
+const recordedTimes = timeEntry.pick({ start: true, end: true, breakMin: true, timeZone: true });
+export type RecordedTimes = z.output<typeof recordedTimes>;
+
+export const timeEvent = z.object({
+  id,
+  memberId: id,
+  weekStart: day,
+  kind: z.enum(['added', 'amended', 'deleted', 'submitted', 'approved', 'rejected', 'withdrawn']),
+  actorId: id,
+  actorName: z.string(),
+  at: instant,
+  reason: z.string(),
+  minutes: z.int(),
+  before: recordedTimes.nullable(),
+  after: recordedTimes.nullable(),
+});
+export type TimeEvent = z.output<typeof timeEvent>;
+
+export const timeEventQuery = pageQuery.extend({ weekStart, memberId: id.optional() });
+export type TimeEventQuery = z.output<typeof timeEventQuery>;
+
+export const timeTotals = z.object({ minutes: z.int(), approvedMinutes: z.int() });
+export type TimeTotals = z.output<typeof timeTotals>;

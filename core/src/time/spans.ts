@@ -1,0 +1,91 @@
+import { MINUTE_MS, shiftDay, type Day } from '../days.ts';
+import { invalidField, Refusal } from '../errors.ts';
+import { dayIn, msBetween, startOfDay, timeIn, toInstant, type Instant } from '../zone.ts';
+
+export const MAX_ENTRY_MINUTES = 16 * 60;
+
+/** A stretch of work. Both ends are on whole minutes. */
+export interface Span {
+  start: Instant;
+  end: Instant;
+  breakMin: number;
+}
+
+export interface DayPiece extends Span {
+  day: Day;
+  minutes: number;
+}
+
+/** What a span may run into. */
+export interface Neighbour {
+  start: Instant;
+  end: Instant | null;
+  held: boolean;
+  timeZone: string;
+}
+
+export function wholeMinute(at: Instant): Instant {
+  return toInstant(Math.floor(Date.parse(at) / MINUTE_MS) * MINUTE_MS);
+}
+
+export function workedMinutes({ start, end, breakMin }: Span): number {
+  return msBetween(start, end) / MINUTE_MS - breakMin;
+}
+
+/** Entries that only touch do not overlap. Running and held timers take up no time yet. */
+export function overlaps(span: Pick<Span, 'start' | 'end'>, other: Neighbour): boolean {
+  return other.end !== null && !other.held && other.start < span.end && span.start < other.end;
+}
+
+/** The first rule that the span breaks. */
+export function findFault(span: Span, neighbours: readonly Neighbour[]): Refusal | undefined {
+  if (span.end <= span.start) return invalidField('end', 'The end must be after the start.');
+  const minutes = workedMinutes(span);
+  if (minutes <= 0) return invalidField('breakMin', 'The break must be shorter than the entry.');
+  if (minutes > MAX_ENTRY_MINUTES)
+    return invalidField('end', 'An entry can be at most 16 hours, after its break.');
+
+  const clash = neighbours.find((other) => overlaps(span, other));
+  if (!clash?.end) return undefined;
+  const [from, to] = [clash.start, clash.end].map((at) => timeIn(at, clash.timeZone));
+  const message = `This overlaps the entry from ${from} to ${to}.`;
+  return new Refusal('overlap', message, { start: message });
+}
+
+/** Cuts at each midnight. The break comes off the longest piece and spills over; an empty piece is dropped. */
+export function splitByDay({ start, end, breakMin }: Span, zone: string): DayPiece[] {
+  const pieces: DayPiece[] = [];
+  for (let day = dayIn(start, zone), from = start; from < end; day = shiftDay(day, 1)) {
+    const midnight = startOfDay(shiftDay(day, 1), zone);
+    // Where the clocks go back across midnight, a date returns after the next one has begun.
+    if (midnight <= from) continue;
+    const piece = { start: from, end: midnight < end ? midnight : end, breakMin: 0 };
+    pieces.push({ ...piece, day, minutes: workedMinutes(piece) });
+    from = piece.end;
+  }
+
+  let breakLeft = breakMin;
+  for (const piece of [...pieces].sort((a, b) => b.minutes - a.minutes || msBetween(b.start, a.start))) {
+    piece.breakMin = Math.min(breakLeft, piece.minutes);
+    piece.minutes -= piece.breakMin;
+    breakLeft -= piece.breakMin;
+  }
+  return pieces.filter(({ minutes }) => minutes > 0);
+}
+
+/** The parts of a stretch that no entry covers, in order. */
+export function findGaps(
+  stretch: Pick<Span, 'start' | 'end'>,
+  neighbours: readonly Neighbour[],
+): Pick<Span, 'start' | 'end'>[] {
+  const covering = neighbours
+    .filter((other) => overlaps(stretch, other))
+    .sort((a, b) => msBetween(b.start, a.start));
+  const gaps = [];
+  let from = stretch.start;
+  for (const { start, end } of covering) {
+    gaps.push({ start: from, end: start });
+    if (end && end > from) from = end;
+  }
+  return [...gaps, { start: from, end: stretch.end }].filter(({ start, end }) => start < end);
+}

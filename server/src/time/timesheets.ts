@@ -1,0 +1,71 @@
+import { notFound } from '@gig/core/errors';
+import type { Page } from '@gig/core/fields';
+import type { Member } from '@gig/core/people/schemas';
+import { hasRole, maySee } from '@gig/core/permissions';
+import type { Timesheet, TimesheetQuery, TimeStatus } from '@gig/core/time/schemas';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { personInBranch, visiblePerson } from '../access/visibility.ts';
+import { readPage } from '../db/paging.ts';
+import type { Tables } from '../db/schema.ts';
+import type { Reading } from '../http/context.ts';
+import { readMembers } from '../people/queries.ts';
+import { visibleEntry } from './queries.ts';
+
+type Weeks = SelectQueryBuilder<Tables, 'timeEntries', Pick<Timesheet, 'weekStart' | 'memberId'>>;
+
+/** The weeks in which the caller has entries of this status to decide on. */
+function selectWeeks({ db, caller }: Reading, status: TimeStatus): Weeks {
+  const weeks = db
+    .selectFrom('timeEntries')
+    .select(['weekStart', 'memberId'])
+    .where('orgId', '=', caller.organisation.id)
+    .where('status', '=', status)
+    .where(visiblePerson(caller, 'timeEntries.memberId', 'timeEntries.branchId'))
+    .groupBy(['weekStart', 'memberId']);
+  return hasRole(caller, 'owner') ? weeks : weeks.where('memberId', '!=', caller.member.id);
+}
+
+export async function countWeeksToApprove(reading: Reading): Promise<number> {
+  if (!hasRole(reading.caller, 'manager')) return 0;
+  const { count } = await reading.db
+    .selectFrom(selectWeeks(reading, 'submitted').as('weeks'))
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function listTimesheets(reading: Reading, query: TimesheetQuery): Promise<Page<Timesheet>> {
+  const { status, branchId } = query;
+  let weeks = selectWeeks(reading, status).select(({ fn }) => [
+    fn.sum<number>('minutes').as('minutes'),
+    fn.count<number>('day').distinct().as('days'),
+    sql<string>`(select "displayName" from members where members.id = "memberId")`.as('displayName'),
+  ]);
+  if (branchId) {
+    weeks = weeks.where(
+      sql<boolean>`("branchId" = ${branchId}
+        or ("branchId" is null and ${personInBranch('timeEntries.memberId', branchId)}))`,
+    );
+  }
+  const direction = status === 'submitted' ? 'asc' : 'desc';
+  const page = await readPage(weeks, query, { by: ['weekStart', 'memberId'], direction });
+  const items = page.items.map((week) => ({ ...week, id: `${week.memberId}/${week.weekStart}`, status }));
+  return { ...page, items };
+}
+
+/** Somebody whom the caller oversees, or who has logged hours at one of the caller's branches. */
+export async function readTimesheetPerson(reading: Reading, memberId: string): Promise<Member> {
+  const { db, caller } = reading;
+  const [person] = await readMembers(db, caller.organisation.id, [memberId]);
+  if (!person) throw notFound();
+  if (!maySee(caller, person)) {
+    await db
+      .selectFrom('timeEntries')
+      .select('id')
+      .where('memberId', '=', memberId)
+      .where(visibleEntry(reading))
+      .limit(1)
+      .executeTakeFirstOrThrow(notFound);
+  }
+  return person;
+}
