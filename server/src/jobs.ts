@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { forgetExpiredSessions } from './accounts/sessions.ts';
+import { closeStaleRecords } from './attendance/autoClose.ts';
 import type { Services } from './services.ts';
 
 const JOB_INTERVAL_MS = 30_000;
@@ -8,6 +9,8 @@ const JOB_INTERVAL_MS = 30_000;
 const jobs: ((services: Services) => Promise<void>)[] = [
   // Accounts
   forgetExpiredSessions,
+  // Attendance
+  closeStaleRecords,
 ];
 
 export async function runJobs(services: Services, onError: (error: Error) => void): Promise<void> {

@@ -1,4 +1,11 @@
 import * as z from 'zod';
+import { attendanceRecord, site } from './schemas.ts';
 
-export const attendanceHome = z.object({});
+export const attendanceHome = z.object({
+  /** The caller's open record and latest few. With `sites`, it is all that a punch needs with no network. */
+  recent: z.array(attendanceRecord),
+  sites: z.array(site),
+  /** For managers. */
+  team: z.object({ checkedIn: z.int(), latest: z.array(attendanceRecord), toReview: z.int() }).optional(),
+});
 export type AttendanceHome = z.output<typeof attendanceHome>;

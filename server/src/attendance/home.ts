@@ -1,6 +1,65 @@
 import type { AttendanceHome } from '@gig/core/attendance/home';
+import type { AttendanceRecord } from '@gig/core/attendance/schemas';
+import { reviewRange } from '@gig/core/attendance/standing';
+import { hasRole } from '@gig/core/permissions';
+import { dayIn } from '@gig/core/zone';
 import type { Reading } from '../http/context.ts';
+import {
+  decidable,
+  recordsOf,
+  staleOpen,
+  stillOpen,
+  storedForReview,
+  visibleRecords,
+  withNames,
+  type Records,
+} from './queries.ts';
+import { fromRow } from './rows.ts';
+import { listSites } from './sites.ts';
+import { countRecords } from './summary.ts';
 
-export async function readAttendanceHome(_reading: Reading): Promise<AttendanceHome> {
-  return {};
+const OWN_RECORDS = 3;
+const PEOPLE_NAMED = 5;
+/** Past this, a check-in at somebody else's branch gets its branch only once the server has it. */
+const MAX_SITES = 100;
+
+async function readLatest({ now }: Reading, records: Records, limit: number): Promise<AttendanceRecord[]> {
+  const rows = await withNames(records).orderBy('inAt', 'desc').limit(limit).execute();
+  return rows.map((row) => fromRow(row, now));
+}
+
+async function readOwn(reading: Reading): Promise<AttendanceRecord[]> {
+  const { db, caller, now } = reading;
+  const own = recordsOf(db, caller.member.id).where('voided', '=', 0);
+  const recent = await readLatest(reading, own, OWN_RECORDS);
+  // Only check-ins that overlapped the open record can be newer than it.
+  const mayHideOpen =
+    recent.length === OWN_RECORDS && recent.every(({ warnings }) => warnings.includes('overlap'));
+  return mayHideOpen && recent.every(({ status }) => status === 'closed')
+    ? [...recent, ...(await readLatest(reading, own.where(stillOpen(now)), 1))]
+    : recent;
+}
+
+async function readTeam(reading: Reading): Promise<AttendanceHome['team']> {
+  const { caller, now } = reading;
+  const { from } = reviewRange(dayIn(now, caller.organisation.timeZone));
+  const open = visibleRecords(reading).where(stillOpen(now));
+  const theirs = visibleRecords(reading).where(decidable(reading));
+  // Counted apart, so that each count has a small partial index to itself.
+  const [checkedIn, latest, marked, stale] = await Promise.all([
+    countRecords(open),
+    readLatest(reading, open, PEOPLE_NAMED),
+    countRecords(theirs.where(storedForReview).where('day', '>=', from)),
+    countRecords(theirs.where(staleOpen(now)).where('needsReview', '=', 0).where('inAt', '>=', from)),
+  ]);
+  return { checkedIn, latest, toReview: marked + stale };
+}
+
+export async function readAttendanceHome(reading: Reading): Promise<AttendanceHome> {
+  const [recent, sites, team] = await Promise.all([
+    readOwn(reading),
+    listSites(reading, MAX_SITES),
+    hasRole(reading.caller, 'manager') ? readTeam(reading) : undefined,
+  ]);
+  return { recent, sites, team };
 }

@@ -1,3 +1,22 @@
+import { attendanceRoutes } from '@gig/core/attendance/routes';
 import type { Api } from '../http/api.ts';
+import { addMissed, correct, markReviewed } from './corrections.ts';
+import { readRecordDetail } from './history.ts';
+import { checkIn, checkOut } from './punches.ts';
+import { listRecords } from './queries.ts';
+import { summariseDay } from './summary.ts';
 
-export function serveAttendance(_api: Api): void {}
+export function serveAttendance(api: Api): void {
+  api.write(attendanceRoutes.checkIn, (writing, { body }) => checkIn(writing, body), 'own');
+  api.write(
+    attendanceRoutes.checkOut,
+    (writing, { params, body }) => checkOut(writing, params.id, body),
+    'own',
+  );
+  api.read(attendanceRoutes.list, (reading, { query }) => listRecords(reading, query));
+  api.read(attendanceRoutes.summary, (reading, { query }) => summariseDay(reading, query));
+  api.read(attendanceRoutes.read, (reading, { params }) => readRecordDetail(reading, params.id));
+  api.write(attendanceRoutes.add, (writing, { body }) => addMissed(writing, body));
+  api.write(attendanceRoutes.correct, (writing, { params, body }) => correct(writing, params.id, body));
+  api.write(attendanceRoutes.review, (writing, { params }) => markReviewed(writing, params.id));
+}

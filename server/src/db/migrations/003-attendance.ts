@@ -22,10 +22,33 @@ create table attendance (
   voided integer not null,
   "editReason" text,
   status text not null,
+  "shiftStart" text,
+  "lateGraceMin" integer not null default 0,
+  "inPhoneAt" text,
+  "outPhoneAt" text,
+  "needsReview" integer not null default 0,
   foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade,
   foreign key ("orgId", "branchId") references branches ("orgId", id) on delete cascade
 );
-create unique index one_open_record on attendance ("memberId") where status = 'open';
+create unique index one_open_record on attendance ("orgId", "memberId") where status = 'open';
 create index attendance_by_member on attendance ("memberId", "inAt");
 create index attendance_by_day on attendance ("orgId", day, "memberId", "branchId", late, voided);
+create index attendance_to_review on attendance ("orgId", day) where "needsReview" = 1;
+
+create table "attendanceEvents" (
+  id text primary key,
+  "orgId" text not null,
+  "recordId" text not null references attendance (id) on delete cascade,
+  position integer not null,
+  kind text not null,
+  "memberId" text not null,
+  at text not null,
+  reason text not null,
+  "before" text,
+  "after" text not null,
+  reading text,
+  unique ("recordId", position),
+  foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade
+);
+create index attendance_events_by_member on "attendanceEvents" ("orgId", "memberId");
 `;

@@ -1,0 +1,45 @@
+import type { Fix, Flag, Site } from './schemas.ts';
+
+const EARTH_RADIUS_M = 6_371_000;
+export const WORST_GOOD_ACCURACY_M = 100;
+
+interface Point {
+  lat: number;
+  lng: number;
+}
+
+const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+
+/** Along the great circle, in whole metres, so that the figure on screen is the one that was judged. */
+export function distanceM(a: Point, b: Point): number {
+  const haversine =
+    Math.sin(radians(b.lat - a.lat) / 2) ** 2 +
+    Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * Math.sin(radians(b.lng - a.lng) / 2) ** 2;
+  return Math.round(2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine))));
+}
+
+export function isLowAccuracy(accuracyM: Fix['accuracyM']): boolean {
+  return (accuracyM ?? Infinity) > WORST_GOOD_ACCURACY_M;
+}
+
+function isInside(site: Site, fix: Fix): boolean {
+  return distanceM(site, fix) <= site.radiusM + (fix.accuracyM ?? 0);
+}
+
+function nearest(sites: readonly Site[], fix: Fix): Site | undefined {
+  return [...sites].sort((a, b) => distanceM(a, fix) - distanceM(b, fix) || (a.id < b.id ? -1 : 1))[0];
+}
+
+/** One of the person's own that holds them, else one that they are covering at, else the nearest of their own. */
+export function chooseSite(sites: readonly Site[], ownIds: readonly string[], fix: Fix): Site | undefined {
+  const isOwn = ({ id }: Site): boolean => ownIds.includes(id);
+  const holding = sites.filter((site) => isInside(site, fix));
+  return nearest(holding.filter(isOwn), fix) ?? nearest(holding, fix) ?? nearest(sites.filter(isOwn), fix);
+}
+
+export function flagsOfFix(site: Site | undefined, fix: Fix): Flag[] {
+  const flags: Flag[] = [];
+  if (site && !isInside(site, fix)) flags.push('outside');
+  if (isLowAccuracy(fix.accuracyM)) flags.push('low_accuracy');
+  return flags;
+}

@@ -1,0 +1,111 @@
+import type { Membership } from '../accounts/schemas.ts';
+import { dayIn, type Instant } from '../zone.ts';
+import { chooseSite, distanceM, flagsOfFix } from './geofence.ts';
+import { timeOfPunch } from './punchTime.ts';
+import type { AttendanceRecord, Punch, Site, StoredRecord, Warning } from './schemas.ts';
+import { asOf, closeUnfinished, joinWarnings, raisesDoubt, staleBefore, withFlags } from './standing.ts';
+
+/** An open record with no readings, flags or warnings. */
+export function blankRecord(
+  id: string,
+  { member, organisation }: Membership,
+  site: Site | undefined,
+  inAt: Instant,
+): AttendanceRecord {
+  return {
+    id,
+    orgId: organisation.id,
+    memberId: member.id,
+    displayName: member.displayName,
+    branchId: site?.id ?? null,
+    branchName: site?.name ?? null,
+    day: dayIn(inAt, organisation.timeZone),
+    timeZone: organisation.timeZone,
+    shiftStart: site?.shiftStart ?? null,
+    lateGraceMin: organisation.lateGraceMin,
+    inAt,
+    inLat: null,
+    inLng: null,
+    inAccuracyM: null,
+    inDistanceM: null,
+    inPhoneAt: null,
+    outAt: null,
+    outLat: null,
+    outLng: null,
+    outAccuracyM: null,
+    outDistanceM: null,
+    outPhoneAt: null,
+    flags: [],
+    warnings: [],
+    needsReview: false,
+    voided: false,
+    editReason: null,
+    status: 'open',
+  };
+}
+
+const mockWarning = ({ mocked }: Punch): Warning[] => (mocked ? ['mock_location'] : []);
+
+/** The record that a check-in makes. Lateness and overlap depend on other records, and are judged after. */
+export function checkInRecord(
+  id: string,
+  membership: Membership,
+  sites: readonly Site[],
+  punch: Punch,
+  now: Instant,
+): AttendanceRecord {
+  const time = timeOfPunch(punch, now);
+  const site = chooseSite(sites, membership.member.branchIds, punch);
+  const marks = { flags: flagsOfFix(site, punch), warnings: joinWarnings(time.warnings, mockWarning(punch)) };
+  return {
+    ...blankRecord(id, membership, site, time.at),
+    ...marks,
+    needsReview: raisesDoubt(marks),
+    inLat: punch.lat,
+    inLng: punch.lng,
+    inAccuracyM: punch.accuracyM ?? null,
+    inDistanceM: site ? distanceM(site, punch) : null,
+    inPhoneAt: time.phoneAt,
+  };
+}
+
+/** A check-in that synced late and met another record. It is closed, and still takes its check-out. */
+export function asOverlapping<Row extends StoredRecord>(record: Row): Row {
+  return { ...closeUnfinished(record), warnings: joinWarnings(record.warnings, ['overlap']) };
+}
+
+/** If not, the check-out is kept in the history for a manager. A manager's word on a closed record stands. */
+export function takesCheckOut(record: StoredRecord, punch: Punch, now: Instant): boolean {
+  if (record.outAt || record.voided || record.inAt < staleBefore(timeOfPunch(punch, now).at)) return false;
+  return asOf(record, now).status === 'open' || !record.flags.includes('edited');
+}
+
+/** `site` is the record's branch. */
+export function checkOutRecord<Row extends StoredRecord>(
+  record: Row,
+  site: Site | undefined,
+  punch: Punch,
+  now: Instant,
+): Row {
+  const time = timeOfPunch(punch, now);
+  // Only a clock that was set back can put the check-out first. The record then ends where it began.
+  const isBackwards = time.at < record.inAt;
+  const earned = {
+    flags: flagsOfFix(site, punch),
+    warnings: joinWarnings(time.warnings, mockWarning(punch), isBackwards ? ['clock_skew'] : []),
+  };
+  const kept = { flags: withFlags(record.flags, { no_checkout: false }), warnings: record.warnings };
+  return {
+    ...record,
+    status: 'closed',
+    flags: withFlags([...kept.flags, ...earned.flags], {}),
+    warnings: joinWarnings(kept.warnings, earned.warnings),
+    needsReview: raisesDoubt(earned) || (record.needsReview && raisesDoubt(kept)),
+    outAt: isBackwards ? record.inAt : time.at,
+    outLat: punch.lat,
+    outLng: punch.lng,
+    outAccuracyM: punch.accuracyM ?? null,
+    outDistanceM: site ? distanceM(site, punch) : null,
+    outPhoneAt: isBackwards ? punch.at : time.phoneAt,
+  };
+}

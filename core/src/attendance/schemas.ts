@@ -1,0 +1,145 @@
+import * as z from 'zod';
+import { latitude, longitude } from '../branches/schemas.ts';
+import { day, dayRange, id, instant, pageQuery, requiredText } from '../fields.ts';
+
+export const flagNames = ['outside', 'low_accuracy', 'no_checkout', 'late', 'edited'] as const;
+export type Flag = (typeof flagNames)[number];
+
+export const warningNames = ['clock_skew', 'mock_location', 'synced_late', 'overlap'] as const;
+export type Warning = (typeof warningNames)[number];
+
+const measure = z.number().nullable();
+/** Unlike `instant` in a request, it may have been shifted by a wrong clock to any year. */
+const recordedAt = z.iso.datetime();
+
+export const attendanceRecord = z.object({
+  id,
+  orgId: id,
+  memberId: id,
+  displayName: z.string(),
+  branchId: id.nullable(),
+  branchName: z.string().nullable(),
+  day: z.iso.date().describe('The check-in’s date in `timeZone`'),
+  timeZone: z.string().describe('The organisation’s zone when the record was made'),
+  shiftStart: z.string().nullable().describe('The branch’s shift start when the record was made'),
+  lateGraceMin: z.int(),
+  inAt: recordedAt,
+  inLat: measure,
+  inLng: measure,
+  inAccuracyM: measure,
+  inDistanceM: measure,
+  inPhoneAt: instant.nullable().describe('What the phone’s clock said, if that clock was off'),
+  outAt: recordedAt.nullable(),
+  outLat: measure,
+  outLng: measure,
+  outAccuracyM: measure,
+  outDistanceM: measure,
+  outPhoneAt: instant.nullable(),
+  flags: z.array(z.enum(flagNames)),
+  warnings: z.array(z.enum(warningNames)),
+  needsReview: z.boolean(),
+  voided: z.boolean(),
+  editReason: z.string().nullable(),
+  status: z.enum(['open', 'closed']),
+});
+export type AttendanceRecord = z.output<typeof attendanceRecord>;
+
+/** A record without the names that are looked up for it. */
+export type StoredRecord = Omit<AttendanceRecord, 'displayName' | 'branchName'>;
+
+/** What a punch needs to know of a branch. */
+export const site = z.object({
+  id,
+  name: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  radiusM: z.int(),
+  shiftStart: z.string().nullable(),
+});
+export type Site = z.output<typeof site>;
+
+export const punch = z.object({
+  at: instant.describe('When the button was pressed, by the phone’s clock'),
+  sentAt: instant.describe('The phone’s clock at sending'),
+  lat: latitude,
+  lng: longitude,
+  accuracyM: z.number().min(0, 'Accuracy is a distance in metres, 0 or more.').nullish(),
+  mocked: z.boolean().optional(),
+});
+export type Punch = z.output<typeof punch>;
+export type Fix = Omit<Punch, 'at' | 'sentAt'>;
+
+export const newCheckIn = punch.extend({ id: id.optional() });
+export type NewCheckIn = z.output<typeof newCheckIn>;
+
+export const correctionReason = requiredText(500, 'Give a reason. It is kept in the record’s history.');
+
+export const correction = z.object({
+  reason: correctionReason,
+  inAt: instant.optional(),
+  outAt: instant.optional(),
+  voided: z.boolean().optional(),
+});
+export type Correction = z.output<typeof correction>;
+
+export const missedRecord = z.object({
+  id: id.optional(),
+  memberId: id,
+  branchId: id.nullish(),
+  inAt: instant,
+  outAt: instant.nullish(),
+  reason: correctionReason,
+});
+export type MissedRecord = z.output<typeof missedRecord>;
+
+export const recordKinds = ['open', 'late', 'flagged', 'review'] as const;
+export type RecordKind = (typeof recordKinds)[number];
+
+export const recordQuery = dayRange.safeExtend({
+  ...pageQuery.shape,
+  branchId: id.optional(),
+  memberId: id.optional(),
+  only: z.enum(recordKinds).optional(),
+  voided: z.enum(['include']).optional(),
+});
+export type RecordQuery = z.output<typeof recordQuery>;
+
+const recordTimes = z.object({ inAt: recordedAt, outAt: recordedAt.nullable() });
+export type RecordTimes = z.output<typeof recordTimes>;
+
+export const recordEvent = z.object({
+  id,
+  kind: z.enum(['added', 'corrected', 'voided', 'restored', 'reviewed', 'check_out_kept']),
+  memberId: id,
+  displayName: z.string(),
+  at: instant,
+  reason: z.string(),
+  before: recordTimes.nullable(),
+  after: recordTimes.describe('For `check_out_kept`, the times that applying it would give'),
+  reading: z
+    .object({ lat: z.number(), lng: z.number(), accuracyM: measure, distanceM: measure })
+    .nullable()
+    .describe('Where a kept check-out was made'),
+});
+export type RecordEvent = z.output<typeof recordEvent>;
+
+export const recordDetail = attendanceRecord.extend({
+  history: z.array(recordEvent),
+  mayCorrect: z.boolean(),
+});
+export type RecordDetail = z.output<typeof recordDetail>;
+
+export const MAX_ABSENT_NAMED = 200;
+
+export const dayQuery = z.object({ day, branchId: id.optional() });
+export type DayQuery = z.output<typeof dayQuery>;
+
+export const daySummary = z.object({
+  attended: z.int().describe('People, each counted once'),
+  open: z.int().describe('Still checked in, from this day or the night before'),
+  late: z.int(),
+  flagged: z.int(),
+  absentCount: z.int().describe('Workers with no record and no approved full day of leave'),
+  absent: z.array(z.object({ id, displayName: z.string() })),
+});
+export type DaySummary = z.output<typeof daySummary>;

@@ -1,0 +1,92 @@
+import { randomUUIDv7 } from 'node:crypto';
+import type { RecordDetail, RecordEvent, RecordTimes } from '@gig/core/attendance/schemas';
+import { asOf } from '@gig/core/attendance/standing';
+import { Refusal } from '@gig/core/errors';
+import { mayDecideFor } from '@gig/core/permissions';
+import type { JsonText } from '../db/columns.ts';
+import type { Db } from '../db/schema.ts';
+import type { Reading, Writing } from '../http/context.ts';
+import { readVisibleMember } from '../people/queries.ts';
+import { readStoredRecord } from './queries.ts';
+
+export type NewEvent = Pick<RecordEvent, 'kind' | 'after'> &
+  Partial<Pick<RecordEvent, 'reason' | 'before' | 'reading'>>;
+
+const MAX_EVENTS = 200;
+/** Lower, so that a worker's check-outs can never use up the room for a manager's corrections. */
+const MAX_EVENTS_FOR_CHECK_OUT = 50;
+
+const timesText = ({ inAt, outAt }: RecordTimes): JsonText => JSON.stringify({ inAt, outAt });
+
+/** The only write to a history, erasure aside. */
+export async function appendEvent(
+  { db, caller, now }: Writing,
+  recordId: string,
+  { kind, reason = '', before, after, reading }: NewEvent,
+): Promise<void> {
+  const { position } = await db
+    .selectFrom('attendanceEvents')
+    .select((eb) => eb.fn.countAll<number>().as('position'))
+    .where('recordId', '=', recordId)
+    .executeTakeFirstOrThrow();
+  if (position >= (kind === 'check_out_kept' ? MAX_EVENTS_FOR_CHECK_OUT : MAX_EVENTS)) {
+    throw new Refusal('locked', 'This record has been changed too many times.');
+  }
+  await db
+    .insertInto('attendanceEvents')
+    .values({
+      id: randomUUIDv7(),
+      orgId: caller.organisation.id,
+      recordId,
+      position,
+      kind,
+      memberId: caller.member.id,
+      at: now,
+      reason,
+      before: before ? timesText(before) : null,
+      after: timesText(after),
+      reading: reading ? JSON.stringify(reading) : null,
+    })
+    .execute();
+}
+
+export async function listEvents(
+  db: Db,
+  of: { recordId: string } | { memberId: string },
+): Promise<(RecordEvent & { recordId: string })[]> {
+  const events = db
+    .selectFrom('attendanceEvents as events')
+    .innerJoin('attendance', 'attendance.id', 'events.recordId')
+    .innerJoin('members', 'members.id', 'events.memberId')
+    .select([
+      'events.id',
+      'recordId',
+      'kind',
+      'events.memberId',
+      'displayName',
+      'at',
+      'reason',
+      'before',
+      'after',
+      'reading',
+    ])
+    .orderBy('recordId')
+    .orderBy('position');
+  const chosen =
+    'recordId' in of
+      ? events.where('recordId', '=', of.recordId)
+      : events.where('attendance.memberId', '=', of.memberId);
+  return (await chosen.execute()).map((row) => ({
+    ...row,
+    before: JSON.parse(row.before ?? 'null') as RecordEvent['before'],
+    after: JSON.parse(row.after) as RecordEvent['after'],
+    reading: JSON.parse(row.reading ?? 'null') as RecordEvent['reading'],
+  }));
+}
+
+export async function readRecordDetail(reading: Reading, id: string): Promise<RecordDetail> {
+  const record = asOf(await readStoredRecord(reading, id), reading.now);
+  const person = await readVisibleMember(reading, record.memberId, record.branchId);
+  const history = (await listEvents(reading.db, { recordId: id })).map(({ recordId, ...event }) => event);
+  return { ...record, history, mayCorrect: mayDecideFor(reading.caller, person, record.branchId) };
+}

@@ -1,0 +1,71 @@
+import {
+  MAX_ABSENT_NAMED,
+  type DayQuery,
+  type DaySummary,
+  type RecordKind,
+} from '@gig/core/attendance/schemas';
+import { openRange } from '@gig/core/attendance/standing';
+import { sql, type RawBuilder } from 'kysely';
+import { personInBranch, visiblePerson } from '../access/visibility.ts';
+import type { Reading } from '../http/context.ts';
+import { ofKind, stillOpen, visibleRecords, type Records } from './queries.ts';
+
+export async function countRecords(records: Records): Promise<number> {
+  return (await records.select((eb) => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
+}
+
+/** Workers who were employed that day and have no record at any branch, nor a night shift that is still open. */
+function listAbsent(
+  { db, caller, now }: Reading,
+  { day, branchId }: DayQuery,
+): Promise<DaySummary['absent']> {
+  const orgId = caller.organisation.id;
+  const attending = db.selectFrom('attendance').select('memberId').where('orgId', '=', orgId);
+  const employed = db
+    .selectFrom('memberSpells')
+    .select('memberId')
+    .where('orgId', '=', orgId)
+    .where('fromDay', '<=', day)
+    .where((eb) => eb.or([eb('toDay', 'is', null), eb('toDay', '>', day)]));
+  const onLeave = db
+    .selectFrom('leaveRequests')
+    .select('memberId')
+    .where('orgId', '=', orgId)
+    .where('status', '=', 'approved')
+    .where('halfDay', '=', 0)
+    .where('startDate', '<=', day)
+    .where('endDate', '>=', day);
+
+  let workers = db
+    .selectFrom('members')
+    .select(['id', 'displayName'])
+    .where('orgId', '=', orgId)
+    .where('role', '=', 'worker')
+    .where(visiblePerson(caller, 'members.id'))
+    .where('id', 'in', employed)
+    .where('id', 'not in', attending.where('day', '=', day).where('voided', '=', 0))
+    .where('id', 'not in', attending.where('day', '=', openRange(day).from).where(stillOpen(now)));
+  if (caller.organisation.modules.leave) workers = workers.where('id', 'not in', onLeave);
+  if (branchId) workers = workers.where(personInBranch('members.id', branchId));
+  return workers.orderBy('displayName').execute();
+}
+
+export async function summariseDay(reading: Reading, query: DayQuery): Promise<DaySummary> {
+  const records = visibleRecords(reading, query.branchId).where('voided', '=', 0);
+  const countOf = (kind: RecordKind): RawBuilder<number> =>
+    sql`count(*) filter (where ${ofKind(reading, kind)})`;
+  const { from, to } = openRange(query.day);
+  const [counts, open, absent] = await Promise.all([
+    records
+      .select([
+        sql<number>`count(distinct "memberId")`.as('attended'),
+        countOf('late').as('late'),
+        countOf('flagged').as('flagged'),
+      ])
+      .where('day', '=', query.day)
+      .executeTakeFirstOrThrow(),
+    countRecords(records.where('day', '>=', from).where('day', '<=', to).where(stillOpen(reading.now))),
+    listAbsent(reading, query),
+  ]);
+  return { ...counts, open, absentCount: absent.length, absent: absent.slice(0, MAX_ABSENT_NAMED) };
+}
