@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { forgetExpiredSessions } from './accounts/sessions.ts';
 import { closeStaleRecords } from './attendance/autoClose.ts';
+import { forgetOldNotices } from './notices/service.ts';
 import type { Services } from './services.ts';
 
 const JOB_INTERVAL_MS = 30_000;
@@ -11,6 +12,8 @@ const jobs: ((services: Services) => Promise<void>)[] = [
   forgetExpiredSessions,
   // Attendance
   closeStaleRecords,
+  // Notices
+  forgetOldNotices,
 ];
 
 export async function runJobs(services: Services, onError: (error: Error) => void): Promise<void> {

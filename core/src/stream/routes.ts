@@ -11,3 +11,6 @@ export const streamRoutes = {
     produces: 'text/event-stream',
   }),
 };
+
+/** Room for every device and tab of one person, and for connections that a lost signal left half open. */
+export const MAX_STREAMS_PER_PERSON = 20;

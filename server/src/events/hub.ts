@@ -15,6 +15,7 @@ export interface Listener {
 
 export interface Hub {
   add(listener: Listener): void;
+  countStreamsOf(caller: Caller): number;
   publish(announcement: Announcement): void;
   close(): void;
 }
@@ -68,6 +69,11 @@ export function createHub(): Hub {
       });
       // Access may have changed between the request's own check and this moment.
       inTurn(room, () => recheck([listener]));
+    },
+
+    countStreamsOf({ member }) {
+      const listeners = [...(rooms.get(member.orgId)?.listeners ?? [])];
+      return listeners.filter(({ caller }) => caller.member.id === member.id).length;
     },
 
     publish(announcement) {

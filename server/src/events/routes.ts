@@ -1,4 +1,6 @@
-import { streamRoutes } from '@gig/core/stream/routes';
+import { Refusal } from '@gig/core/errors';
+import { HEARTBEAT_MS } from '@gig/core/events';
+import { MAX_STREAMS_PER_PERSON, streamRoutes } from '@gig/core/stream/routes';
 import { identifyCaller } from '../access/caller.ts';
 import type { Api } from '../http/api.ts';
 import type { Caller } from '../http/context.ts';
@@ -13,6 +15,13 @@ export function serveEvents(api: Api): void {
   api.signedIn(streamRoutes.listen, async ({ session, reply }, { query }) => {
     const identify = (): Promise<Caller> => identifyCaller(store.db, session.tokenHash, query.orgId, now());
     const caller = await identify();
+    if (hub.countStreamsOf(caller) >= MAX_STREAMS_PER_PERSON) {
+      reply.header('retry-after', HEARTBEAT_MS / 1000);
+      throw new Refusal(
+        'rate_limited',
+        `You have ${MAX_STREAMS_PER_PERSON} live connections open. Close one.`,
+      );
+    }
     const output = reply.hijack().raw;
     if (output.destroyed) return;
     output.writeHead(200, {

@@ -17,13 +17,21 @@ export async function sendNotice(
   { db, announce, now }: Transaction & { now: Instant },
   { to, ...notice }: NewNotice,
 ): Promise<void> {
-  for (const memberId of new Set(to)) {
-    if (memberId === notice.actorId) continue;
-    const id = randomUUIDv7();
-    await db
-      .insertInto('notices')
-      .values({ ...notice, id, memberId, createdAt: now, readAt: null })
-      .execute();
-    announce({ type: 'notice.created', orgId: notice.orgId, ids: [id], audience: { memberIds: [memberId] } });
-  }
+  const others = [...new Set(to)].filter((memberId) => memberId !== notice.actorId);
+  if (others.length === 0) return;
+  const muted = await db
+    .selectFrom('mutedNotices')
+    .select('memberId')
+    .where('memberId', 'in', others)
+    .where('kind', '=', notice.kind)
+    .execute();
+  const mutedIds = new Set(muted.map(({ memberId }) => memberId));
+  const rows = others
+    .filter((memberId) => !mutedIds.has(memberId))
+    .map((memberId) => ({ ...notice, id: randomUUIDv7(), memberId, createdAt: now, readAt: null }));
+  if (rows.length === 0) return;
+
+  await db.insertInto('notices').values(rows).execute();
+  for (const { id, orgId, memberId } of rows)
+    announce({ type: 'notice.created', orgId, ids: [id], audience: { memberIds: [memberId] } });
 }

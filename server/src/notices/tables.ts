@@ -15,4 +15,6 @@ export interface NoticeRow {
 
 export interface NoticeTables {
   notices: NoticeRow;
+  /** The kinds that a member has switched off. Every other kind is on. */
+  mutedNotices: { orgId: string; memberId: string; kind: NoticeKind };
 }

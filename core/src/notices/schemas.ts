@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { day, id, ids, instant } from '../fields.ts';
+import { noticeKinds, type NoticeKind } from './kinds.ts';
+
+export const NOTICE_KEPT_DAYS = 90;
+
+export const notice = z.object({
+  id,
+  kind: z.enum(noticeKinds),
+  subjectId: id,
+  /** Who did it. Null for something that the clock did. */
+  actorName: z.string().nullable(),
+  task: z.object({ title: z.string() }).nullable(),
+  leave: z.object({ displayName: z.string(), startDate: day, endDate: day }).nullable(),
+  createdAt: instant,
+  readAt: instant.nullable(),
+});
+export type Notice = z.output<typeof notice>;
+
+export const noticesRead = z
+  .object({
+    ids: ids.optional(),
+    /** Everything up to the newest that the reader saw, so that one arriving meanwhile stays unread. */
+    through: instant.optional(),
+  })
+  .refine(({ ids, through }) => !ids !== !through, { path: ['ids'], error: 'Give either ids or through.' });
+export type NoticesRead = z.output<typeof noticesRead>;
+
+/** An Owner is always told of a deletion request. */
+const optionalKind = z.enum(noticeKinds).exclude(['deletion.requested']);
+export const optionalKinds = optionalKind.options;
+export type OptionalKind = z.output<typeof optionalKind>;
+
+export const noticePreferences = z.record(optionalKind, z.boolean());
+export type NoticePreferences = z.output<typeof noticePreferences>;
+
+export const preferenceChanges = z.partialRecord(optionalKind, z.boolean());
+export type PreferenceChanges = z.output<typeof preferenceChanges>;
+
+export type NoticeTopic = NoticeKind extends `${infer Topic}.${string}` ? Topic : never;
+
+export function topicOf(kind: NoticeKind): NoticeTopic {
+  return kind.slice(0, kind.indexOf('.')) as NoticeTopic;
+}
