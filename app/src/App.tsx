@@ -6,7 +6,7 @@ import { PlatformRoot } from './components/platform';
 import { ToastHost } from './components/Toast';
 import { RootNavigator } from './navigation/RootNavigator';
 import { restoreSession } from './services/account';
-import { distrustRestored, persistOptions, queryClient } from './services/cache';
+import { distrustCache, persistOptions, queryClient } from './services/cache';
 import { useSession } from './stores/session';
 import { useFontsReady } from './theme/fonts';
 import { useTheme } from './theme/useTheme';
@@ -23,7 +23,7 @@ export function App(): ReactElement {
         <PersistQueryClientProvider
           client={queryClient}
           persistOptions={persistOptions}
-          onSuccess={distrustRestored}
+          onSuccess={distrustCache}
         >
           <StatusBar style={isDark ? 'light' : 'dark'} />
           {fontsReady && restored && <RootNavigator />}

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useSession, type Session } from '../stores/session';
 import { clearCache } from './cache';
+import { onStoredElsewhere } from './device/otherTabs';
 import { serverUrl } from './device/serverUrl';
 import { tokenVault } from './device/tokenVault';
 import { call, refusals } from './http';
@@ -73,6 +74,15 @@ export async function signOut(): Promise<void> {
   await forgetSession();
 }
 
+/** A browser's tabs share one sign-in, so each follows when another signs out or in. */
+async function followOtherTab(): Promise<void> {
+  const token = await tokenVault.read();
+  if (token === useSession.getState().token) return;
+  useSession.setState({ token, account: null, chosenOrgId: null });
+  await Promise.all([clearCache(), closeQueues(), refreshAccount()]);
+}
+
+onStoredElsewhere(() => void followOtherTab());
 refusals.on('unauthenticated', () => void forgetSession());
 refusals.on('access_removed', () => void refreshAccount());
 refusals.on('module_off', () => void refreshAccount());

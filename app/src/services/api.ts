@@ -3,7 +3,7 @@ import type { Page } from '@gig/core/fields';
 import type { Answer, Route, Sent } from '@gig/core/route';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { useMembership } from '../stores/session';
 import { refreshAccount } from './account';
 import { KEPT_OFFLINE_MS, refresh, type CacheMeta } from './cache';
@@ -38,14 +38,28 @@ interface Stamped<Data> {
   answer: Data;
   /** The last queued write that had been delivered when this was asked for. */
   receipt: number;
+  launch: number;
 }
 
 interface Read<Data> {
   ask: (input: object) => Promise<Stamped<Data>>;
-  options: { queryKey: unknown[]; enabled: boolean; subscribed: boolean; gcTime: number; meta: CacheMeta };
+  options: {
+    queryKey: unknown[];
+    enabled: boolean;
+    subscribed: boolean;
+    gcTime: number;
+    refetchInterval: number | false;
+    meta: CacheMeta;
+  };
 }
 
 const UNUSED_MS = 5 * 60_000;
+/** Events keep answers fresh. This catches what only the clock changes, such as a task falling overdue. */
+const REREAD_MS = 60_000;
+const THIS_LAUNCH = Math.random();
+
+/** True around reads that no screen shows, which are made only to be there offline. */
+export const InReserve = createContext(false);
 
 function useRead<Data>(
   route: Route,
@@ -54,18 +68,20 @@ function useRead<Data>(
 ): Read<Data> {
   const { member, organisation } = useMembership();
   const isFocused = useIsFocused();
+  const isInReserve = use(InReserve);
   return {
     async ask(request: { params?: object }) {
       await whenStreamSettled();
       const receipt = await latestReceipt(member);
       const params = { ...request.params, org: organisation.id };
-      return { receipt, answer: (await send({ ...request, route, params })) as Data };
+      return { receipt, launch: THIS_LAUNCH, answer: (await send({ ...request, route, params })) as Data };
     },
     options: {
       queryKey: [member.id, route.path, input],
       enabled: enabled && (!route.module || organisation.modules[route.module]),
       subscribed: isFocused,
       gcTime: offline ? KEPT_OFFLINE_MS : UNUSED_MS,
+      refetchInterval: !isInReserve && REREAD_MS,
       meta: { events: route.events ?? [], offline },
     },
   };
@@ -74,6 +90,15 @@ function useRead<Data>(
 /** A cached answer stands in for one that did not come, never for one that was refused. */
 function unlessRefused<Data>(data: Data | undefined, error: Error | null): Data | undefined {
   return error instanceof Refusal && error.code !== 'rate_limited' ? undefined : data;
+}
+
+const checked = new WeakMap<Stamped<unknown>, boolean>();
+
+/** A stored answer may come from an earlier release. It is used only if it has the shape that this one reads. */
+function isReadable(route: Route, stamped: Stamped<unknown>): boolean {
+  if (stamped.launch === THIS_LAUNCH || !route.response) return true;
+  if (!checked.has(stamped)) checked.set(stamped, route.response.safeParse(stamped.answer).success);
+  return checked.get(stamped) === true;
 }
 
 /** Reads a route, and reads it again whenever one of its events arrives. */
@@ -89,7 +114,8 @@ export function useApi<R extends Route>(
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
   const unseen = useUnseenWrites(data?.receipt);
-  return { data: unlessRefused(data?.answer, error), error, retry: () => void refetch(), unseen };
+  const answer = data && isReadable(route, data) ? data.answer : undefined;
+  return { data: unlessRefused(answer, error), error, retry: () => void refetch(), unseen };
 }
 
 type ItemOf<R extends Route> = Answer<R> extends Page<infer Item> ? Item : never;
@@ -116,8 +142,9 @@ export function useApiList<R extends Route>(
   }, [wantsMore, fetchNextPage, data]);
 
   const unseen = useUnseenWrites(data?.pages[0]?.receipt);
+  const pages = data?.pages.every((page) => isReadable(route, page)) ? data.pages : undefined;
   return {
-    data: unlessRefused(data, error)?.pages.flatMap((page) => page.answer.items),
+    data: unlessRefused(pages, error)?.flatMap((page) => page.answer.items),
     error,
     retry: () => void refetch(),
     unseen,

@@ -4,12 +4,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 
 /** Android gives AsyncStorage 6 MB in all and a browser about 5, and the queue must always fit. */
 const MAX_STORED_CHARACTERS = 600_000;
 /** Events that arrive within this time cause one refetch. */
 const BURST_MS = 120;
+/** While events keep coming, as at the start of a shift, a read is repeated no more often than this. */
+const LEAST_GAP_MS = 700;
 export const KEPT_OFFLINE_MS = 14 * DAY_MS;
 
 export interface CacheMeta extends Record<string, unknown> {
@@ -25,14 +26,7 @@ declare module '@tanstack/react-query' {
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    // Events keep answers fresh. The interval catches what only the clock changes, such as a task falling overdue.
-    queries: {
-      networkMode: 'always',
-      retry: false,
-      staleTime: 30_000,
-      refetchInterval: 60_000,
-      refetchOnWindowFocus: false,
-    },
+    queries: { networkMode: 'always', retry: false, staleTime: 30_000, refetchOnWindowFocus: false },
     hydrate: { queries: { gcTime: KEPT_OFFLINE_MS } },
   },
 });
@@ -64,22 +58,23 @@ const persister = createAsyncStoragePersister({
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
   persister,
   maxAge: KEPT_OFFLINE_MS,
-  // Another release may read answers of another shape.
-  buster: Constants.expoConfig?.version,
   dehydrateOptions: {
     shouldDehydrateQuery: ({ meta, state }) => !!meta?.offline && state.data !== undefined,
   },
 };
 
 const awaitingRefresh = new WeakSet<Query>();
+const refreshedAt = new WeakMap<Query, number>();
 
 /** A read that is under way may predate the change, so it is left to finish and then repeated. */
 async function refreshSoon(query: Query): Promise<void> {
   if (awaitingRefresh.has(query)) return;
   awaitingRefresh.add(query);
-  await new Promise((resolve) => setTimeout(resolve, BURST_MS));
+  const sinceLastMs = Math.abs(Date.now() - (refreshedAt.get(query) ?? 0));
+  await new Promise((resolve) => setTimeout(resolve, Math.max(BURST_MS, LEAST_GAP_MS - sinceLastMs)));
   if (query.state.fetchStatus === 'fetching') await query.promise?.catch(() => undefined);
   awaitingRefresh.delete(query);
+  refreshedAt.set(query, Date.now());
   await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
 }
 
@@ -95,12 +90,16 @@ export function refreshAll(): void {
   refresh(['org.changed']);
 }
 
-export async function clearCache(): Promise<void> {
-  queryClient.clear();
+export async function dropStoredCache(): Promise<void> {
   await persister.removeClient();
 }
 
-/** However young a stored answer is, events were missed while the app was closed. */
-export function distrustRestored(): Promise<void> {
+export function clearCache(): Promise<void> {
+  queryClient.clear();
+  return dropStoredCache();
+}
+
+/** However young an answer is, events were missed while the app was closed or in another organisation. */
+export function distrustCache(): Promise<void> {
   return queryClient.invalidateQueries({ refetchType: 'none' });
 }

@@ -1,17 +1,16 @@
 import { eventTypes } from '@gig/core/events';
+import { focusManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useConnection } from '../stores/connection';
+import { useConnection, type Trouble } from '../stores/connection';
 import { useMembership, useSession } from '../stores/session';
 import { refreshAccount } from './account';
-import { refresh, refreshAll } from './cache';
+import { distrustCache, refresh, refreshAll } from './cache';
 import { sendQueuesNow } from './queue/writes';
 import { followStream, streamEvents } from './stream';
 
 const POLL_MS = 15_000;
-/** A stream that opens this soon was waited for by the first reads. */
-const PROMPT_OPEN_MS = 900;
 
 /** After any gap, nothing on screen can be trusted to be current. */
 export function catchUp(): void {
@@ -26,44 +25,74 @@ streamEvents.on('org.changed', () => void refreshAccount());
 streamEvents.on('dropped', () => void refreshAccount());
 
 function stayCurrent(orgId: string, token: string): () => void {
-  let firstOpenDeadline = Date.now() + PROMPT_OPEN_MS;
-  let stopStream: (() => void) | undefined = followStream(orgId, token);
+  let stopStream: (() => void) | undefined;
+  let hasGap = false;
+  let troubleAtLastPoll: Trouble | null = null;
+
+  function noteGap(): void {
+    hasGap = true;
+  }
 
   function onOpened(): void {
-    if (Date.now() < firstOpenDeadline) void refreshAccount();
-    else catchUp();
-    firstOpenDeadline = 0;
+    if (hasGap) catchUp();
+    else void refreshAccount();
+    hasGap = false;
   }
 
-  function restartStream(isWanted: boolean): void {
-    firstOpenDeadline = 0;
+  function reconnect(): void {
     stopStream?.();
-    stopStream = isWanted ? followStream(orgId, token) : undefined;
+    stopStream = followStream(orgId, token);
+    sendQueuesNow();
   }
 
-  streamEvents.on('opened', onOpened);
-  const foreground = AppState.addEventListener('change', (state) => {
+  function rest(): void {
+    noteGap();
+    stopStream?.();
+    stopStream = undefined;
+    useConnection.setState({ stream: 'resting' });
+  }
+
+  function onAppState(state: string | null | undefined): void {
     // iOS is "inactive" under a permission prompt, which is no reason to let go.
-    const isWanted = state !== 'background';
-    if (isWanted !== !!stopStream) restartStream(isWanted);
-  });
-  const network = addNetworkStateListener(({ isConnected }) => {
-    if (!isConnected) return;
-    sendQueuesNow();
+    const isInView = state !== 'background';
+    focusManager.setFocused(isInView);
+    if (!isInView) rest();
+    else if (!stopStream) reconnect();
+  }
+
+  function onNetwork(isConnected: boolean | undefined): void {
     const { stream, trouble } = useConnection.getState();
-    if (stopStream && (stream === 'dropped' || trouble)) restartStream(true);
-  });
-  const poll = setInterval(() => {
+    if (isConnected === false) useConnection.setState({ trouble: { kind: 'offline' } });
+    else if (stopStream && (stream === 'dropped' || trouble)) {
+      noteGap();
+      reconnect();
+    } else sendQueuesNow();
+  }
+
+  function poll(): void {
     const { stream, trouble } = useConnection.getState();
-    if (stopStream && (stream !== 'live' || trouble)) catchUp();
-  }, POLL_MS);
+    if (stream === 'resting') return;
+    // A whole round did not meet the fault again, so it was that of a screen which the person has left.
+    if (trouble?.kind === 'server' && trouble === troubleAtLastPoll)
+      useConnection.setState({ trouble: null });
+    troubleAtLastPoll = trouble;
+    if (stream !== 'live' || trouble) catchUp();
+  }
+
+  streamEvents.on('opened', onOpened).on('dropped', noteGap).on('uncovered', noteGap);
+  const foreground = AppState.addEventListener('change', onAppState);
+  const network = addNetworkStateListener(({ isConnected }) => onNetwork(isConnected));
+  const polling = setInterval(poll, POLL_MS);
+  onAppState(AppState.currentState);
 
   return () => {
-    streamEvents.off('opened', onOpened);
+    streamEvents.off('opened', onOpened).off('dropped', noteGap).off('uncovered', noteGap);
     foreground.remove();
     network.remove();
-    clearInterval(poll);
+    clearInterval(polling);
     stopStream?.();
+    useConnection.setState(useConnection.getInitialState());
+    void distrustCache();
   };
 }
 

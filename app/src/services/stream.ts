@@ -8,22 +8,21 @@ import { backoffMs } from './backoff';
 import { serverUrl } from './device/serverUrl';
 
 const SILENCE_MS = 2 * HEARTBEAT_MS + 5000;
+const STEADY_MS = 5000;
 const LONGEST_HOLD_MS = 1000;
 
-/** `opened` and `dropped` tell of the connection; the rest are the server's events. */
+/**
+ * The server's events, and news of the connection: `opened`, `dropped`, and `uncovered` for a read that was made
+ * with no stream to report later changes to it.
+ */
 export const streamEvents = new EventEmitter<
-  Record<EventType, [EventData]> & Record<'opened' | 'dropped', []>
+  Record<EventType, [EventData]> & Record<'opened' | 'dropped' | 'uncovered', []>
 >();
 
-/**
- * Holds a read briefly while the stream first connects. An answer asked for after that can miss no change,
- * so opening the app needs no second round of reads.
- */
-export function whenStreamSettled(): Promise<void> {
-  if (useConnection.getState().stream !== 'resting') return Promise.resolve();
+function whileConnecting(): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(release, LONGEST_HOLD_MS);
-    const unsubscribe = useConnection.subscribe(({ stream }) => stream !== 'resting' && release());
+    const unsubscribe = useConnection.subscribe(({ stream }) => stream !== 'connecting' && release());
     function release(): void {
       clearTimeout(timer);
       unsubscribe();
@@ -32,11 +31,20 @@ export function whenStreamSettled(): Promise<void> {
   });
 }
 
+/**
+ * Holds a read briefly while the stream connects. An answer asked for after that can miss no change,
+ * so opening the app needs no second round of reads.
+ */
+export async function whenStreamSettled(): Promise<void> {
+  if (useConnection.getState().stream === 'connecting') await whileConnecting();
+  if (useConnection.getState().stream !== 'live') streamEvents.emit('uncovered');
+}
+
 async function readEvents(
   orgId: string,
   token: string,
   connection: AbortController,
-  onOpen: () => void,
+  onHeard: () => void,
 ): Promise<void> {
   let watchdog = setTimeout(() => connection.abort(), SILENCE_MS);
   try {
@@ -46,7 +54,6 @@ async function readEvents(
     });
     if (!response.body || !response.headers.get('content-type')?.startsWith(streamRoutes.listen.produces))
       return;
-    onOpen();
     const parser = createParser({
       onEvent({ event, data }) {
         const type = eventTypes.find((known) => known === event);
@@ -58,6 +65,7 @@ async function readEvents(
     for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
       clearTimeout(watchdog);
       watchdog = setTimeout(() => connection.abort(), SILENCE_MS);
+      onHeard();
       parser.feed(decoder.decode(chunk.value, { stream: true }));
     }
   } finally {
@@ -75,11 +83,16 @@ export function followStream(orgId: string, token: string): () => void {
 
   async function connect(): Promise<void> {
     connection = new AbortController();
+    let openedAt: number | undefined;
+    // It counts as open from its first bytes, as a proxy that buffers passes on the headers alone.
     await readEvents(orgId, token, connection, () => {
-      failures = 0;
+      if (stopped || openedAt !== undefined) return;
+      openedAt = Date.now();
       useConnection.setState({ stream: 'live' });
       streamEvents.emit('opened');
     }).catch(() => undefined);
+    // One that opens and closes at once must back off too.
+    if (openedAt !== undefined && Date.now() - openedAt > STEADY_MS) failures = 0;
     if (stopped) return;
     const wasDropped = useConnection.getState().stream === 'dropped';
     useConnection.setState({ stream: 'dropped' });
@@ -87,11 +100,11 @@ export function followStream(orgId: string, token: string): () => void {
     retry = setTimeout(connect, backoffMs((failures += 1)));
   }
 
+  useConnection.setState({ stream: 'connecting' });
   void connect();
   return () => {
     stopped = true;
     clearTimeout(retry);
     connection.abort();
-    useConnection.setState({ stream: 'resting' });
   };
 }

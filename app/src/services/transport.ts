@@ -34,6 +34,14 @@ function hasType(response: AxiosResponse, mediaType: string): boolean {
   return String(response.headers['content-type']).startsWith(mediaType.split(';')[0] ?? mediaType);
 }
 
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
 /** Only an answer in the API's own form counts as one: a Wi-Fi login page or a proxy can send any status. */
 function readAnswer(response: AxiosResponse<string>, { produces }: Request['route']): unknown {
   const { status } = response;
@@ -41,12 +49,12 @@ function readAnswer(response: AxiosResponse<string>, { produces }: Request['rout
   if (status === 204) return undefined;
   if (status >= 500 || status === 408) throw new Unreachable('server', retryAfterMs);
   if (status < 300 && produces && hasType(response, produces)) return response.data;
-  if (!hasType(response, 'application/json')) throw new Unreachable('offline', retryAfterMs);
 
-  const body: unknown = JSON.parse(response.data);
+  const body = hasType(response, 'application/json') ? parseJson(response.data) : undefined;
+  if (!body) throw new Unreachable('offline', retryAfterMs);
   if (status < 300) return body;
   const { code, message, fields } = body as ErrorBody;
-  if (!(code in statusOfCode)) throw new Unreachable('server', retryAfterMs);
+  if (statusOfCode[code] !== status) throw new Unreachable('server', retryAfterMs);
   if (status === 429) throw Object.assign(new Throttled(code, message, fields), { retryAfterMs });
   throw new Refusal(code, message, fields);
 }

@@ -5,7 +5,8 @@ export type Trouble = { kind: 'offline' } | { kind: 'server'; path: string };
 
 interface Connection {
   trouble: Trouble | null;
-  stream: 'resting' | 'live' | 'dropped';
+  /** It rests while the app is in the background. */
+  stream: 'connecting' | 'live' | 'dropped' | 'resting';
 }
 
-export const useConnection = create<Connection>(() => ({ trouble: null, stream: 'resting' }));
+export const useConnection = create<Connection>(() => ({ trouble: null, stream: 'connecting' }));

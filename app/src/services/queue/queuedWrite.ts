@@ -25,12 +25,17 @@ export interface QueuedWrite extends WriteDetails {
   madeAt: Instant;
   state: 'pending' | 'failed' | 'delivered';
   failure?: ErrorBody;
+  /** The key of the earlier write whose refusal this one failed with. */
+  failedWith?: string;
   /** Counts deliveries, so that a screen can tell whether its data already shows this one. */
   receipt?: number;
   answer?: unknown;
 }
 
-export type NewWrite = Omit<QueuedWrite, 'position' | 'state' | 'failure' | 'receipt' | 'answer'>;
+export type NewWrite = Omit<
+  QueuedWrite,
+  'position' | 'state' | 'failure' | 'failedWith' | 'receipt' | 'answer'
+>;
 
 export type WriteOf<R extends Route> = QueuedWrite & Sent<R> & { answer?: Answer<R> };
 

@@ -6,6 +6,7 @@ import { NotSaved, type NewWrite, type QueuedWrite } from './queuedWrite.ts';
 
 /** Delivered writes are kept for screens whose cached data is older than they are. */
 const DELIVERED_KEPT = 100;
+export const QUEUE_PREFIX = 'queue/1/';
 
 export interface QueueStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -16,6 +17,8 @@ export interface QueueStorage {
 
 export interface QueueSurroundings {
   storage: QueueStorage;
+  /** Frees whatever storage can be spared, when a write does not fit. */
+  makeRoom(): Promise<void>;
   send(request: Request): Promise<unknown>;
   now(): Instant;
   /** Runs the work after a wait, and returns the way to call it off. */
@@ -44,7 +47,7 @@ export class WriteQueue {
   private isClosed = false;
 
   constructor(memberId: string, surroundings: QueueSurroundings) {
-    this.prefix = `queue/1/${memberId}/`;
+    this.prefix = `${QUEUE_PREFIX}${memberId}/`;
     this.surroundings = surroundings;
   }
 
@@ -62,11 +65,14 @@ export class WriteQueue {
     void this.send();
   }
 
-  /** Sends a failed write again, with those that failed because of it. */
+  /** Sends a failed write again, with the one that it failed with and those that failed because of it. */
   async retry(key: string): Promise<void> {
     await this.step(async () => {
-      for (const { failure, ...write } of this.withDependents(key, 'failed'))
-        await this.save({ ...write, state: 'pending' });
+      const failed = this.writes.filter(({ state }) => state === 'failed');
+      const cause = failed.find((write) => write.key === key)?.failedWith ?? key;
+      for (const { failure, failedWith, ...write } of failed)
+        if ([key, cause].includes(write.key) || failedWith === cause)
+          await this.save({ ...write, state: 'pending' });
     });
     void this.send();
   }
@@ -124,7 +130,8 @@ export class WriteQueue {
         receipt: this.highest('receipt') + 1,
         answer,
       };
-      await this.save(delivered);
+      // With no room for the answer, the write is let go: the server has it, and those behind it must not wait.
+      await this.save(delivered).catch(() => this.remove(write.key));
       await this.forgetDelivered(this.isClosed ? 0 : DELIVERED_KEPT);
       this.surroundings.onSettled(delivered);
     });
@@ -143,18 +150,19 @@ export class WriteQueue {
 
   private async fail(key: string, refusal: Refusal): Promise<void> {
     // Last first: if the app dies half-way, no dependent is left to be sent without the write that it builds on.
-    for (const write of this.withDependents(key, 'pending').reverse()) {
-      const failed: QueuedWrite = { ...write, state: 'failed', failure: refusal.toBody() };
+    for (const write of this.pendingWithDependents(key).reverse()) {
+      const failedWith = write.key === key ? undefined : key;
+      const failed: QueuedWrite = { ...write, state: 'failed', failure: refusal.toBody(), failedWith };
       await this.save(failed);
       this.surroundings.onSettled(failed);
     }
   }
 
-  private withDependents(key: string, state: QueuedWrite['state']): QueuedWrite[] {
+  private pendingWithDependents(key: string): QueuedWrite[] {
     const chain: QueuedWrite[] = [];
     for (const write of this.writes) {
       const depends = chain.some(({ subject }) => subject && write.dependsOn?.includes(subject));
-      if (write.state === state && (write.key === key || depends)) chain.push(write);
+      if (write.state === 'pending' && (write.key === key || depends)) chain.push(write);
     }
     return chain;
   }
@@ -170,7 +178,9 @@ export class WriteQueue {
   }
 
   private async save(write: QueuedWrite): Promise<void> {
-    await this.surroundings.storage.setItem(this.prefix + write.key, JSON.stringify(write));
+    const { storage, makeRoom } = this.surroundings;
+    const store = (): Promise<void> => storage.setItem(this.prefix + write.key, JSON.stringify(write));
+    await store().catch(() => makeRoom().then(store));
     this.hold([...this.writes.filter(({ key }) => key !== write.key), write]);
   }
 

@@ -4,30 +4,31 @@ import type { Member } from '@gig/core/people/schemas';
 import type { Route, Sent } from '@gig/core/route';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { EventEmitter } from 'eventemitter3';
 import { useConnection } from '../../stores/connection';
 import { useQueues } from '../../stores/queue';
 import { currentMembership, useMembership, useSession } from '../../stores/session';
-import { refresh } from '../cache';
+import { dropStoredCache, refresh } from '../cache';
 import { now } from '../clock';
 import { newId } from '../device/newId';
+import { onStoredElsewhere } from '../device/otherTabs';
 import { send } from '../http';
 import type { QueuedWrite, WriteDetails } from './queuedWrite';
-import { WriteQueue } from './writeQueue';
+import { QUEUE_PREFIX, WriteQueue } from './writeQueue';
 
 /** How long a form stays open for the server's verdict, before leaving its write to the queue. */
 const FORM_WAIT_MS = 2500;
+/** The tab that made a write sends it. Another takes over after this long, in case that one was closed. */
+const TAKE_OVER_MS = 5000;
 const NO_WRITES: readonly QueuedWrite[] = [];
 
 const queues = new Map<string, WriteQueue>();
-/** Tells of each delivery or failure, under the write's key. */
-const settled = new EventEmitter<Record<string, [QueuedWrite]>>();
 
 export function queueOf(member: Pick<Member, 'id' | 'userId'>): WriteQueue {
   const queue =
     queues.get(member.id) ??
     new WriteQueue(member.id, {
       storage: AsyncStorage,
+      makeRoom: dropStoredCache,
       now,
       async send(request) {
         // One person's writes never go out under another's sign-in.
@@ -41,10 +42,7 @@ export function queueOf(member: Pick<Member, 'id' | 'userId'>): WriteQueue {
       },
       onChange: (writes) =>
         useQueues.setState((all) => ({ [member.id]: replaceEqualDeep(all[member.id], writes) })),
-      onSettled(write) {
-        refresh(write.events);
-        settled.emit(write.key, write);
-      },
+      onSettled: (write) => refresh(write.events),
     });
   queues.set(member.id, queue);
   return queue;
@@ -66,8 +64,17 @@ export async function closeQueues(): Promise<void> {
   await Promise.all(closing);
 }
 
+let takeOver: ReturnType<typeof setTimeout> | undefined;
+onStoredElsewhere((key) => {
+  if (!key.startsWith(QUEUE_PREFIX)) return;
+  for (const queue of queues.values()) void queue.read();
+  clearTimeout(takeOver);
+  takeOver = setTimeout(sendQueuesNow, TAKE_OVER_MS);
+});
+
 export async function latestReceipt(member: Member): Promise<number> {
-  return Math.max(0, ...(await queueOf(member).read()).map(({ receipt }) => receipt ?? 0));
+  const writes = useQueues.getState()[member.id] ?? (await queueOf(member).read());
+  return Math.max(0, ...writes.map(({ receipt }) => receipt ?? 0));
 }
 
 function currentMember(): Member {
@@ -108,16 +115,11 @@ export async function submitWrite<R extends Route & { queued: true }>(
 ): Promise<'delivered' | 'pending'> {
   const key = newId();
   const queue = queueOf(currentMember());
-  let outcome: QueuedWrite | undefined;
-  settled.once(key, (write) => (outcome = write));
-  try {
-    await queueWrite(route, input, details, key);
-    const patienceMs = useConnection.getState().trouble ? 0 : FORM_WAIT_MS;
-    await Promise.race([queue.send(), new Promise((resolve) => setTimeout(resolve, patienceMs))]);
-  } finally {
-    settled.removeAllListeners(key);
-  }
-  if (!outcome?.failure) return outcome ? 'delivered' : 'pending';
+  await queueWrite(route, input, details, key);
+  const patienceMs = useConnection.getState().trouble ? 0 : FORM_WAIT_MS;
+  await Promise.race([queue.send(), new Promise((resolve) => setTimeout(resolve, patienceMs))]);
+  const outcome = (await queue.read()).find((write) => write.key === key);
+  if (!outcome?.failure) return outcome?.state === 'pending' ? 'pending' : 'delivered';
   await queue.discard(key);
   throw new Refusal(outcome.failure.code, outcome.failure.message, outcome.failure.fields);
 }
