@@ -3,7 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNoticeToasts } from '../screens/notices/useNoticeToasts';
 import { ConnectionBanner } from '../screens/sync/ConnectionBanner';
+import { UnsentSign } from '../screens/sync/UnsentSign';
 import { useLiveUpdates } from '../services/live';
 import { useMembership } from '../stores/session';
 import { useLayout } from '../theme/useLayout';
@@ -36,11 +38,13 @@ export function OrganisationFrame(): ReactElement {
   const shown = sections.filter((section) => isShownTo(membership, section));
   const Bar = isPhone ? TabBar : Sidebar;
   useLiveUpdates();
+  useNoticeToasts();
 
   return (
     <ShownSections value={shown}>
       <View style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <ConnectionBanner />
+        <UnsentSign />
         <Tabs.Navigator
           backBehavior="history"
           screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}

@@ -23,6 +23,7 @@ import { useLayout } from '../../theme/useLayout';
 import { attendanceHomeParts } from '../attendance/homeParts';
 import { branchesHomeParts } from '../branches/homeParts';
 import { leaveHomeParts } from '../leave/homeParts';
+import { Bell } from '../notices/Bell';
 import { tasksHomeParts } from '../tasks/homeParts';
 import { timeHomeParts } from '../time/homeParts';
 import type { Chore } from './parts';
@@ -81,17 +82,20 @@ export function HomeScreen(): ReactElement {
   const parts = allParts.filter((part) => isShownTo(membership, part));
   const { displayName } = membership.member;
 
-  const avatar = (
-    <Touchable label={t('home.openSettings')} onPress={() => go('settings.main')}>
-      <Avatar name={displayName} size={TARGET} />
-    </Touchable>
+  const bellAndAvatar = (
+    <>
+      <Bell />
+      <Touchable label={t('home.openSettings')} onPress={() => go('settings.main')}>
+        <Avatar name={displayName} size={TARGET} />
+      </Touchable>
+    </>
   );
 
   return (
     <Screen
       lead={t(time < '12:00' ? 'home.morning' : time < '18:00' ? 'home.afternoon' : 'home.evening')}
       title={displayName}
-      trailing={avatar}
+      trailing={bellAndAvatar}
     >
       {parts.map(({ module, Lead }) => Lead && <Lead key={module} />)}
       <Loaded from={home}>

@@ -1,10 +1,26 @@
 import type { Section } from '../../navigation/screens';
+import { NoticePreferencesScreen } from '../notices/NoticePreferencesScreen';
+import { NoticesScreen } from '../notices/NoticesScreen';
+import { UnsentScreen } from '../sync/UnsentScreen';
 import { HomeScreen } from './HomeScreen';
+
+declare module '../../navigation/screens' {
+  interface ScreenParams {
+    'home.notices': undefined;
+    'home.noticePreferences': undefined;
+    'home.unsent': undefined;
+  }
+}
 
 export const homeSection: Section = {
   name: 'home',
   icon: 'home-outline',
   activeIcon: 'home',
   tone: 'accent',
-  screens: [{ name: 'home.main', path: '', component: HomeScreen }],
+  screens: [
+    { name: 'home.main', path: '', component: HomeScreen },
+    { name: 'home.notices', path: 'notices', component: NoticesScreen },
+    { name: 'home.noticePreferences', path: 'notices/preferences', component: NoticePreferencesScreen },
+    { name: 'home.unsent', path: 'unsent', component: UnsentScreen },
+  ],
 };

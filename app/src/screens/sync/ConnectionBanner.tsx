@@ -1,20 +1,43 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Callout } from '../../components/Callout';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/layout';
+import { Text } from '../../components/Text';
 import { catchUp } from '../../services/live';
 import { useConnection } from '../../stores/connection';
 import { space } from '../../theme/tokens';
+
+/** Most drops heal sooner than this, and are not worth a word. */
+const QUIET_MS = 3000;
 
 function retry(): void {
   useConnection.setState({ trouble: null });
   catchUp();
 }
 
+function NotLiveSign(): ReactElement | null {
+  const { t } = useTranslation();
+  const [isLasting, setLasting] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLasting(true), QUIET_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isLasting) return null;
+  return (
+    <Row role="status" style={{ justifyContent: 'center', padding: space.xs }}>
+      <Icon name="sync-outline" size={14} ink="secondary" />
+      <Text variant="secondary">{t('sync.notLive')}</Text>
+    </Row>
+  );
+}
+
 export function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const kind = useConnection(({ trouble }) => trouble?.kind);
-  if (!kind) return null;
+  const isDropped = useConnection(({ stream }) => stream === 'dropped');
+  if (!kind) return isDropped ? <NotLiveSign /> : null;
   return (
     <View style={{ padding: space.sm }}>
       <Callout

@@ -1,0 +1,79 @@
+import type { Notice } from '@gig/core/notices/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon, IconSquare } from '../../components/Icon';
+import { Column, Row } from '../../components/layout';
+import { ListScreen } from '../../components/Screen';
+import { EmptyState } from '../../components/states';
+import { Text } from '../../components/Text';
+import { showFailure } from '../../components/Toast';
+import { formatMoment } from '../../locales/format';
+import { go } from '../../navigation/go';
+import { useAttempt } from '../../services/attempt';
+import { useZone } from '../../services/clock';
+import { useHome } from '../../services/home';
+import { markNoticesRead, useNotices } from '../../services/notices';
+import { space } from '../../theme/tokens';
+import { lookOfKind, openNotice, wordsOf } from './presentation';
+
+function NoticeCard({ notice }: { notice: Notice }): ReactElement {
+  const { t } = useTranslation();
+  const when = formatMoment(notice.createdAt, useZone());
+  const { title, message } = wordsOf(notice);
+  const isUnread = notice.readAt === null;
+  const label = [isUnread && t('notices.unread'), title, message, when].filter(Boolean).join(', ');
+  return (
+    <Card
+      shape="listCard"
+      press={{ label, onPress: () => openNotice(notice) }}
+      style={{ flexDirection: 'row', alignItems: 'center', paddingVertical: space.md }}
+    >
+      <IconSquare {...lookOfKind[notice.kind]} />
+      <Column grow gap="none">
+        <Text variant={isUnread ? 'rowTitle' : 'body'}>{title}</Text>
+        {!!message && (
+          <Text ink={isUnread ? 'text' : 'secondary'} numberOfLines={2}>
+            {message}
+          </Text>
+        )}
+        <Text variant="secondary">{when}</Text>
+      </Column>
+      {isUnread && <Icon name="ellipse" size={12} ink="accent" />}
+    </Card>
+  );
+}
+
+export function NoticesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const notices = useNotices();
+  const unread = useHome().data?.notices.unread ?? 0;
+  const { attempt, busy } = useAttempt(showFailure);
+  const through = notices.data?.[0]?.createdAt;
+  const preferences = { label: t('notices.preferences.title'), onPress: () => go('home.noticePreferences') };
+  return (
+    <ListScreen
+      narrow
+      title={t('notices.title')}
+      trailing={<IconButton icon="options-outline" {...preferences} />}
+      list={notices}
+      renderItem={(notice) => <NoticeCard notice={notice} />}
+      empty={<EmptyState icon="notifications-outline" hint={t('notices.empty')} action={preferences} />}
+    >
+      {!!through && (
+        <Row style={{ justifyContent: 'flex-end' }}>
+          <Button
+            kind="soft"
+            size="small"
+            icon="checkmark-done"
+            label={t('notices.markAllRead')}
+            disabled={unread === 0}
+            busy={busy}
+            onPress={() => void attempt(() => markNoticesRead({ through }))}
+          />
+        </Row>
+      )}
+    </ListScreen>
+  );
+}

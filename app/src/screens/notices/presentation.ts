@@ -1,0 +1,46 @@
+import type { NoticeKind } from '@gig/core/notices/kinds';
+import { topicOf, type Notice, type NoticeTopic } from '@gig/core/notices/schemas';
+import type { IconName } from '../../components/Icon';
+import { formatDayRange } from '../../locales/format';
+import { t } from '../../locales/i18n';
+import { go } from '../../navigation/go';
+import { markNoticesRead } from '../../services/notices';
+import type { Tone } from '../../theme/palette';
+
+export const lookOfKind: Record<NoticeKind, { name: IconName; tone: Tone }> = {
+  'task.assigned': { name: 'person-add-outline', tone: 'info' },
+  'task.changed': { name: 'create-outline', tone: 'violet' },
+  'task.noted': { name: 'chatbubble-outline', tone: 'blue' },
+  'task.blocked': { name: 'hand-left-outline', tone: 'warning' },
+  'task.done': { name: 'checkmark-circle-outline', tone: 'success' },
+  'task.overdue': { name: 'alarm-outline', tone: 'danger' },
+  'leave.requested': { name: 'airplane-outline', tone: 'blue' },
+  'leave.approved': { name: 'checkmark-circle-outline', tone: 'success' },
+  'leave.rejected': { name: 'close-circle-outline', tone: 'danger' },
+  'leave.changed': { name: 'create-outline', tone: 'violet' },
+  'leave.cancelled': { name: 'arrow-undo-outline', tone: 'neutral' },
+  'deletion.requested': { name: 'trash-outline', tone: 'danger' },
+};
+
+export function wordsOf({ kind, actorName, task, leave }: Notice): { title: string; message?: string } {
+  const title = t(`notices.${kind}`, { actor: actorName ?? t('notices.somebody') });
+  if (!leave) return { title, message: task?.title };
+  const dates = formatDayRange(leave.startDate, leave.endDate);
+  return {
+    title,
+    message:
+      leave.displayName === actorName ? dates : t('notices.leaveOf', { name: leave.displayName, dates }),
+  };
+}
+
+const openSubject: Record<NoticeTopic, (id: string) => void> = {
+  task: (id) => go('tasks.detail' as 'home.main', { id } as never),
+  leave: (request) => go('leave.main', { request } as never),
+  deletion: () => go('settings.deletions' as 'home.main'),
+};
+
+export function openNotice({ id, kind, subjectId, readAt }: Notice): void {
+  // With no connection it opens all the same, and stays unread.
+  if (!readAt) markNoticesRead({ ids: [id] }).catch(() => undefined);
+  openSubject[topicOf(kind)](subjectId);
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconSquare } from '../../components/Icon';
+import { Column, Row } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { showFailure } from '../../components/Toast';
+import { useAttempt } from '../../services/attempt';
+import type { QueuedWrite } from '../../services/queue/queuedWrite';
+import { queueOf } from '../../services/queue/writes';
+import { useMembership } from '../../stores/session';
+import { toneOf } from '../../theme/tones';
+import { factsOf, reasonOf } from './describeWrite';
+
+function Remedies({ write }: { write: QueuedWrite }): ReactElement {
+  const { t } = useTranslation();
+  const { member } = useMembership();
+  const { attempt } = useAttempt(showFailure);
+  const [isDiscarding, setDiscarding] = useState(false);
+  const { key, label } = write;
+  const named = (action: string): { label: string; spokenLabel: string } => ({
+    label: action,
+    spokenLabel: t('sync.actOn', { action, label }),
+  });
+  return (
+    <Row wrap>
+      <Button
+        {...named(t('common.retry'))}
+        kind="secondary"
+        size="small"
+        icon="refresh"
+        onPress={() => void attempt(() => queueOf(member).retry(key))}
+      />
+      <Button
+        {...named(t('common.discard'))}
+        kind="softDanger"
+        size="small"
+        onPress={() => setDiscarding(true)}
+      />
+      {isDiscarding && (
+        <ConfirmSheet
+          danger
+          title={t('sync.discardTitle')}
+          message={t('sync.discardMessage', { label })}
+          confirmLabel={t('common.discard')}
+          onConfirm={() => queueOf(member).discard(key)}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function UnsentCard({ write }: { write: QueuedWrite }): ReactElement {
+  const { member, organisation } = useMembership();
+  const reason = reasonOf(write);
+  const tone = toneOf.sync[reason ? 'failed' : 'pending'];
+  return (
+    <Card shape="listCard">
+      <Row gap="md" align="flex-start">
+        <IconSquare name={reason ? 'alert-circle-outline' : 'cloud-upload-outline'} tone={tone} />
+        <Column grow gap="xs">
+          <Text variant="rowTitle">{write.label}</Text>
+          {!!reason && <Text ink={tone}>{reason}</Text>}
+          <Text variant="secondary">{factsOf(write, organisation.timeZone).join('\n')}</Text>
+        </Column>
+      </Row>
+      {!!reason && member.status === 'active' && <Remedies write={write} />}
+    </Card>
+  );
+}
