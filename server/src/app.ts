@@ -47,9 +47,11 @@ const resources = [
 ];
 
 export async function buildApi(services: Services): Promise<Api> {
+  const { trustProxy = 0 } = services.settings;
   const app = Fastify({
     logger: { level: 'warn' },
     bodyLimit: MAX_BODY_BYTES,
+    trustProxy: typeof trustProxy === 'number' ? (_address, hop) => hop < trustProxy : trustProxy,
     exposeHeadRoutes: false,
     frameworkErrors: answerError,
   });

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { forgetExpiredSessions } from './accounts/sessions.ts';
+import { forgetOldAttempts } from './accounts/throttle.ts';
 import { closeStaleRecords } from './attendance/autoClose.ts';
 import { forgetOldNotices } from './notices/service.ts';
 import type { Services } from './services.ts';
@@ -10,6 +11,7 @@ const JOB_INTERVAL_MS = 30_000;
 const jobs: ((services: Services) => Promise<void>)[] = [
   // Accounts
   forgetExpiredSessions,
+  forgetOldAttempts,
   // Attendance
   closeStaleRecords,
   // Notices

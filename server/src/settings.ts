@@ -9,11 +9,22 @@ export interface Settings {
   /** The base of links in mail. The listening address, if left out. */
   publicUrl?: string;
   smtpUrl?: string;
+  /** The sender of mail. `no-reply` at the host of the links, if left out. */
+  mailFrom?: string;
+  /** How many proxies stand in front, or their addresses. Without it, `X-Forwarded-For` is ignored. */
+  trustProxy?: number | string[];
   /** The built web app. Without it, only the API is served. */
   webDir?: string;
 }
 
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
+
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+function readProxies(typed: string): number | string[] {
+  if (/^(true|false)$/i.test(typed)) return Number(/true/i.test(typed));
+  return /^\d$/.test(typed) ? Number(typed) : typed.split(/\s*,\s*/);
+}
 
 const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -25,6 +36,17 @@ const environment = z.object({
     .optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with https:// or http://' }).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'must hold an e-mail address').optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform(readProxies)
+    .refine(
+      (proxies) =>
+        typeof proxies === 'number' ||
+        proxies.every((each) => proxyAddress.safeParse(each).success && !each.endsWith('/0')),
+      'must be the number of proxies in front, or their addresses or ranges with commas between',
+    )
+    .optional(),
 });
 
 /** A problem that the operator can mend. It is shown as one line, with no stack trace. */
@@ -46,5 +68,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    trustProxy: data.TRUST_PROXY,
   };
 }

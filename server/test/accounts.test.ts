@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS } from '@gig/core/days';
-import { clientFor, PASSWORD, signUp } from './support/company.ts';
+import { knownZone } from '@gig/core/zone';
+import { clientFor, foundCompany, PASSWORD, signUp } from './support/company.ts';
+import { listen } from './support/stream.ts';
 import { serverForFile } from './support/suite.ts';
 
 const server = await serverForFile();
@@ -79,4 +82,55 @@ test('a sign-in lasts while it is used, and ends after 90 idle days', async () =
   server.advanceClock(31 * DAY_MS);
   assert.equal((await busy.send('GET', '/me')).status, 200);
   assert.equal((await idle.send('GET', '/me')).status, 401);
+});
+
+test('a new password needs the current one, and ends every other sign-in', async () => {
+  const person = await signUp(server);
+  const signIn = (password) => anybody.post('/auth/login', { email: person.email, password });
+  const otherPhone = clientFor(server, await signIn(PASSWORD));
+  await assert.rejects(
+    person.put('/me/password', { currentPassword: 'a guess', password: 'a new passphrase' }),
+    {
+      fields: { currentPassword: 'This is not your current password.' },
+    },
+  );
+  await person.put('/me/password', { currentPassword: PASSWORD, password: 'a new passphrase' });
+  await person.get('/me');
+  await assert.rejects(otherPhone.get('/me'), { status: 401 });
+  await assert.rejects(signIn(PASSWORD), { status: 401 });
+  await signIn('a new passphrase');
+});
+
+test('a new name shows in each of the person’s organisations, and colleagues hear of it', async () => {
+  const company = await foundCompany(server);
+  const worker = await company.hire('worker');
+  await worker.post('/orgs', { name: 'Side job', timeZone: 'UTC' });
+  const stream = await listen(server, company.owner);
+  await worker.patch('/me', { displayName: ' Wesley Amari ' });
+  await stream.next('org.changed');
+  stream.close();
+  const { user, memberships } = await worker.get('/me');
+  const names = [user, ...memberships.map(({ member }) => member)].map(({ displayName }) => displayName);
+  assert.deepEqual(names, ['Wesley Amari', 'Wesley Amari', 'Wesley Amari']);
+});
+
+test('creating an organisation again with its id makes no second one, and gives a stranger nothing', async () => {
+  const [person, stranger] = [await signUp(server), await signUp(server)];
+  const wanted = { id: randomUUID(), name: 'Harbour', timeZone: 'europe/london' };
+  assert.deepEqual(await person.post('/orgs', wanted), await person.post('/orgs', wanted));
+  assert.equal((await person.get('/me')).memberships.length, 1);
+  await assert.rejects(stranger.post('/orgs', wanted), { code: 'invalid' });
+});
+
+test('time zones are listed by their present city and country, and each is accepted as it is', async () => {
+  const { items } = await (await signUp(server)).get('/time-zones');
+  assert.deepEqual(
+    items.find(({ zone }) => zone === 'Asia/Kolkata'),
+    { zone: 'Asia/Kolkata', place: 'Kolkata, India', clockName: 'India Standard Time' },
+  );
+  assert.equal(items.find(({ zone }) => zone === 'Europe/Berlin').place, 'Berlin, Germany');
+  assert.deepEqual(
+    items.filter(({ zone }) => knownZone(zone) !== zone),
+    [],
+  );
 });

@@ -1,5 +1,17 @@
+import * as z from 'zod';
+import { requiredText } from '../fields.ts';
 import { route } from '../route.ts';
-import { account, credentials, signedIn, signUp } from './schemas.ts';
+import {
+  account,
+  credentials,
+  linkRequest,
+  passwordChange,
+  profile,
+  signedIn,
+  signedInByLink,
+  signUp,
+  user,
+} from './schemas.ts';
 
 export const accountRoutes = {
   signUp: route({
@@ -17,11 +29,52 @@ export const accountRoutes = {
     body: credentials,
     response: signedIn,
   }),
+  signInOptions: route({
+    method: 'GET',
+    path: '/auth/options',
+    summary: 'Say whether this server can send sign-in links by e-mail',
+    response: z.object({ sendsMail: z.boolean() }),
+  }),
+  requestLink: route({
+    method: 'POST',
+    path: '/auth/magic-link',
+    summary: 'Mail a sign-in link. The answer is the same for any address',
+    body: linkRequest,
+    response: z.object({}),
+    status: 202,
+  }),
+  verifyLink: route({
+    method: 'POST',
+    path: '/auth/magic-link/verify',
+    summary: 'Sign in with a link’s token, creating the account if the address is new',
+    body: z.object({ token: requiredText(200, 'This link is incomplete. Ask for a new one.') }),
+    response: signedInByLink,
+  }),
   signOut: route({ method: 'POST', path: '/auth/logout', summary: 'End this sign-in' }),
   me: route({
     method: 'GET',
     path: '/me',
     summary: 'Read the account and its memberships',
     response: account,
+  }),
+  changeProfile: route({
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change the person’s name, in every organisation',
+    events: ['org.changed'],
+    body: profile,
+    response: user,
+  }),
+  passwordRule: route({
+    method: 'GET',
+    path: '/me/password',
+    summary: 'Say whether setting a password needs the current one',
+    response: z.object({ needsCurrent: z.boolean() }),
+  }),
+  changePassword: route({
+    method: 'PUT',
+    path: '/me/password',
+    summary: 'Set a new password and end every other sign-in',
+    body: passwordChange,
   }),
 };

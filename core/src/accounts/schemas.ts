@@ -6,7 +6,7 @@ import { member } from '../people/schemas.ts';
 export const email = requiredText(254, 'Enter your e-mail address.')
   .toLowerCase()
   .regex(
-    /^[^\s@<>,;"]+@[^\s@<>,;".]+(\.[^\s@<>,;".]+)+$/,
+    /^[^\s@<>()[\]\\:,;"]+@[^\s@<>()[\]\\:,;".]+(\.[^\s@<>()[\]\\:,;".]+)+$/,
     'Enter an e-mail address, such as name@example.com.',
   );
 
@@ -26,6 +26,31 @@ export type Credentials = z.output<typeof credentials>;
 
 export const signedIn = z.object({ token: z.string(), user });
 export type SignedIn = z.output<typeof signedIn>;
+
+export const profile = z.object({ displayName });
+
+export const passwordChange = z.object({ currentPassword: anyPassword.default(''), password: newPassword });
+export type PasswordChange = z.output<typeof passwordChange>;
+
+export const LINK_MINUTES = 15;
+/** The page that a mailed link opens. The token follows in the fragment, which reaches no server or log. */
+export const LINK_PATH = 'sign-in-link';
+
+export const linkRequest = z.object({
+  email,
+  /** The link's page then offers to open the phone app. */
+  fromApp: z.boolean().default(false),
+  /** The link's page then offers a new password. */
+  forgotPassword: z.boolean().default(false),
+});
+export type LinkRequest = z.output<typeof linkRequest>;
+
+export const signedInByLink = signedIn.extend({
+  isNew: z.boolean(),
+  /** The link was the first proof of the address, so the password that it was signed up with no longer works. */
+  passwordEnded: z.boolean(),
+});
+export type SignedInByLink = z.output<typeof signedInByLink>;
 
 const membership = z.object({ member, organisation });
 export type Membership = z.output<typeof membership>;

@@ -1,5 +1,6 @@
+import { itemsOf } from '../fields.ts';
 import { route } from '../route.ts';
-import { newOrganisation, organisation, organisationChanges } from './schemas.ts';
+import { newOrganisation, organisation, organisationChanges, zoneChoice } from './schemas.ts';
 
 export const orgRoutes = {
   create: route({
@@ -10,6 +11,12 @@ export const orgRoutes = {
     body: newOrganisation,
     response: organisation,
     status: 201,
+  }),
+  zones: route({
+    method: 'GET',
+    path: '/time-zones',
+    summary: 'List the time zones to choose from',
+    response: itemsOf(zoneChoice),
   }),
   read: route({
     method: 'GET',

@@ -6,6 +6,8 @@ export const moduleNames = ['tasks', 'attendance', 'time', 'leave', 'branches'] 
 export type ModuleName = (typeof moduleNames)[number];
 
 export const FREE_SEATS = 5;
+/** Somebody in this many organisations cannot create another. */
+export const MAX_ORGANISATIONS = 100;
 export const DEFAULT_LATE_GRACE_MIN = 10;
 
 const modules = z.object({
@@ -36,6 +38,15 @@ const timeZone = z
   .max(64)
   .overwrite((typed) => knownZone(typed) ?? typed)
   .refine((zone) => knownZone(zone) !== null, 'Choose a time zone, such as Europe/London.');
+
+export const zoneChoice = z.object({
+  zone: z.string(),
+  /** "Kolkata, India". */
+  place: z.string(),
+  /** "India Standard Time". */
+  clockName: z.string(),
+});
+export type ZoneChoice = z.output<typeof zoneChoice>;
 
 export const lateGraceMin = z
   .int('Enter whole minutes.')

@@ -1,15 +1,59 @@
+import type { AddressInfo } from 'node:net';
 import { accountRoutes } from '@gig/core/accounts/routes';
+import { Refusal } from '@gig/core/errors';
 import type { Api } from '../http/api.ts';
+import { mailSignInLink, signInByLink } from './links.ts';
+import { changeName, changePassword, passwordToProve } from './profile.ts';
 import { readAccount, signIn, signUp } from './service.ts';
 import { endSession, prolongSession } from './sessions.ts';
+import { countAttempt, limitGuesses } from './throttle.ts';
+
+function serveSignIn(api: Api): void {
+  const { services } = api;
+  api.public(accountRoutes.signInOptions, async () => ({ sendsMail: !!services.settings.smtpUrl }));
+  api.public(accountRoutes.signUp, async ({ request }, { body }) => {
+    await countAttempt(services, { signUpsFromAddress: request.ip });
+    return signUp(services, body);
+  });
+  api.public(accountRoutes.signIn, ({ request: { ip } }, { body }) => {
+    const attempt = {
+      passwordsForAccountFromAddress: `${body.email} ${ip}`,
+      passwordsForAccount: body.email,
+      passwordsFromAddress: ip,
+    };
+    return limitGuesses(services, attempt, () => signIn(services, body));
+  });
+  api.public(accountRoutes.requestLink, async ({ request }, { body }) => {
+    await countAttempt(services, { mailsToAccount: body.email, mailsFromAddress: request.ip });
+    // With PORT=0, only the listening socket knows the port.
+    const { port } = (api.app.server.address() as AddressInfo | null) ?? services.settings;
+    await mailSignInLink({ ...services, settings: { ...services.settings, port } }, body);
+    return {};
+  });
+  api.public(accountRoutes.verifyLink, ({ request }, { body }) =>
+    signInByLink(services, body.token).catch(async (error: unknown) => {
+      // A token is too long to hit by luck, so a right one passes whatever its neighbours have tried.
+      if (error instanceof Refusal) await countAttempt(services, { wrongLinksFromAddress: request.ip });
+      throw error;
+    }),
+  );
+}
 
 export function serveAccounts(api: Api): void {
   const { services } = api;
-  api.public(accountRoutes.signUp, (_, { body }) => signUp(services, body));
-  api.public(accountRoutes.signIn, (_, { body }) => signIn(services, body));
+  serveSignIn(api);
   api.signedIn(accountRoutes.signOut, ({ session }) => endSession(services, session));
   api.signedIn(accountRoutes.me, async ({ session, now }) => {
     await prolongSession(services, session, now);
     return readAccount(services.store.db, session.userId);
   });
+  api.signedIn(accountRoutes.changeProfile, ({ session }, { body }) =>
+    changeName(services, session.userId, body.displayName),
+  );
+  api.signedIn(accountRoutes.passwordRule, async ({ session }) => ({
+    needsCurrent: (await passwordToProve(services, session)) !== null,
+  }));
+  api.signedIn(accountRoutes.changePassword, ({ session }, { body }) =>
+    changePassword(services, session, body),
+  );
 }

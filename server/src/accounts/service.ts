@@ -9,7 +9,7 @@ import { hashPassword, passwordMatches } from './passwords.ts';
 import { startSession } from './sessions.ts';
 import type { AccountTables } from './tables.ts';
 
-function findUserByEmail(db: Db, email: string): Promise<AccountTables['users'] | undefined> {
+export function findUserByEmail(db: Db, email: string): Promise<AccountTables['users'] | undefined> {
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
@@ -44,7 +44,7 @@ export async function signIn({ store, now }: Services, { email, password }: Cred
   const matches = await passwordMatches(password, found?.passwordHash);
   const mismatch = new Refusal('unauthenticated', 'That e-mail address and password do not match.');
   if (!found || !matches) throw mismatch;
-  return store.write({ name: found.id }, async ({ db }) => {
+  return store.write({ name: email }, async ({ db }) => {
     // The password may have been replaced while it was being checked.
     if ((await findUserByEmail(db, email))?.passwordHash !== found.passwordHash) throw mismatch;
     return { token: await startSession(db, found.id, now()), user: await readUser(db, found.id) };

@@ -4,6 +4,7 @@ import { Refusal } from '@gig/core/errors';
 import { msBetween, shiftInstant, type Instant } from '@gig/core/zone';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../db/schema.ts';
+import type { Transaction } from '../db/store.ts';
 import type { Services } from '../services.ts';
 import type { AccountTables } from './tables.ts';
 
@@ -31,11 +32,16 @@ export function hashBearerToken(request: FastifyRequest): string {
   return hashToken(token);
 }
 
-export async function startSession(db: Db, userId: string, now: Instant): Promise<string> {
+export async function startSession(
+  db: Db,
+  userId: string,
+  now: Instant,
+  linkUsedAt: Instant | null = null,
+): Promise<string> {
   const token = newToken();
   await db
     .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), userId, expiresAt: shiftInstant(now, SESSION_MS) })
+    .values({ tokenHash: hashToken(token), userId, expiresAt: shiftInstant(now, SESSION_MS), linkUsedAt })
     .execute();
   return token;
 }
@@ -68,8 +74,23 @@ export function endSession({ store }: Services, { tokenHash, userId }: Session):
   });
 }
 
+export async function endOtherSessions(
+  { db, announce }: Transaction,
+  userId: string,
+  keptTokenHash = '',
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('tokenHash', '!=', keptTokenHash)
+    .execute();
+  announce({ type: 'sessions.ended', userId });
+}
+
+/** Sign-ins and sign-in links. */
 export async function forgetExpiredSessions({ store, now }: Services): Promise<void> {
-  await store.write({ name: 'sessions' }, ({ db }) =>
-    db.deleteFrom('sessions').where('expiresAt', '<=', now()).execute(),
-  );
+  await store.write({ name: 'sessions' }, async ({ db }) => {
+    await db.deleteFrom('sessions').where('expiresAt', '<=', now()).execute();
+    await db.deleteFrom('signInLinks').where('expiresAt', '<=', now()).execute();
+  });
 }

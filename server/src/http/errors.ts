@@ -1,6 +1,16 @@
 import { invalidField, Refusal, statusOfCode } from '@gig/core/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+/** Its answer carries `Retry-After`. */
+export class RateLimited extends Refusal {
+  readonly waitMs: number;
+
+  constructor(message: string, waitMs: number) {
+    super('rate_limited', message);
+    this.waitMs = waitMs;
+  }
+}
+
 function toRefusal(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) return new Refusal('too_large', 'This request is too large.');
@@ -17,5 +27,6 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
     request.log.error({ route: request.routeOptions.url, stack: error.stack }, 'Request failed');
     refusal = new Refusal('server_error', 'The server could not do this. Try again.');
   }
+  if (refusal instanceof RateLimited) reply.header('retry-after', Math.ceil(refusal.waitMs / 1000));
   void reply.code(statusOfCode[refusal.code]).type('application/json; charset=utf-8').send(refusal.toBody());
 }

@@ -1,11 +1,13 @@
 import { orgRoutes } from '@gig/core/orgs/routes';
 import type { Api } from '../http/api.ts';
 import { changeOrganisation, createOrganisation } from './service.ts';
+import { listZones } from './zones.ts';
 
 export function serveOrgs(api: Api): void {
   api.signedIn(orgRoutes.create, ({ session }, { body }) =>
     createOrganisation(api.services, session.userId, body),
   );
+  api.signedIn(orgRoutes.zones, async () => ({ items: listZones() }));
   api.read(orgRoutes.read, async ({ caller }) => caller.organisation);
   api.write(orgRoutes.change, (writing, { body }) => changeOrganisation(writing, body));
 }

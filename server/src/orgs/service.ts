@@ -1,7 +1,9 @@
 import { randomUUIDv7 } from 'node:crypto';
+import { forbidden } from '@gig/core/errors';
 import {
   DEFAULT_LATE_GRACE_MIN,
   FREE_SEATS,
+  MAX_ORGANISATIONS,
   moduleNames,
   type NewOrganisation,
   type Organisation,
@@ -11,6 +13,7 @@ import { readUser } from '../accounts/service.ts';
 import { orgChanged } from '../events/announcements.ts';
 import type { Caller, Writing } from '../http/context.ts';
 import { enrol } from '../people/membership.ts';
+import { listMembersOfUser } from '../people/queries.ts';
 import type { Services } from '../services.ts';
 import { readOrganisationRow, toOrganisation } from './queries.ts';
 import type { OrganisationRow } from './tables.ts';
@@ -21,6 +24,14 @@ export function createOrganisation(
   { id = randomUUIDv7(), name, timeZone }: NewOrganisation,
 ): Promise<Organisation> {
   return store.write({ orgId: id }, async ({ db }) => {
+    const memberships = await listMembersOfUser(db, userId);
+    // The app names the id, so that sending the form again after a lost answer makes no second organisation.
+    if (memberships.some(({ orgId, status }) => orgId === id && status === 'active')) {
+      return toOrganisation(await readOrganisationRow(db, id));
+    }
+    if (memberships.length >= MAX_ORGANISATIONS) {
+      throw forbidden(`One account can be in at most ${MAX_ORGANISATIONS} organisations.`);
+    }
     const row: OrganisationRow = {
       id,
       name,

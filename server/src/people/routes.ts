@@ -1,4 +1,5 @@
 import { peopleRoutes } from '@gig/core/people/routes';
+import { limitGuesses } from '../accounts/throttle.ts';
 import type { Api } from '../http/api.ts';
 import { createInvite, listInvites, redeemInvite, revokeInvite } from './invites.ts';
 import { countSeats } from './membership.ts';
@@ -12,7 +13,9 @@ export function servePeople(api: Api): void {
   api.read(peopleRoutes.listInvites, (reading, { query }) => listInvites(reading, query));
   api.write(peopleRoutes.invite, (writing, { body }) => createInvite(writing, body));
   api.write(peopleRoutes.revokeInvite, (writing, { params }) => revokeInvite(writing, params.id));
-  api.signedIn(peopleRoutes.redeem, ({ session }, { body }) =>
-    redeemInvite(api.services, session.userId, body.code),
+  api.signedIn(peopleRoutes.redeem, ({ session, request }, { body }) =>
+    limitGuesses(api.services, { codesByAccount: session.userId, codesFromAddress: request.ip }, () =>
+      redeemInvite(api.services, session.userId, body.code),
+    ),
   );
 }

@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+/** A real SMTP server on loopback. It knows no mailbox that starts with "nobody". */
+export async function openMailbox() {
+  const messages = [];
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, done) =>
+      done(
+        address.startsWith('nobody') ? Object.assign(new Error('No such user'), { responseCode: 550 }) : null,
+      ),
+    async onData(stream, { envelope }, done) {
+      messages.push({
+        ...(await simpleParser(stream)),
+        recipients: envelope.rcptTo.map(({ address }) => address),
+      });
+      done();
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  const latestTo = (email) => messages.findLast(({ recipients }) => recipients.includes(email));
+  return {
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    latestTo,
+    linkFor: (email) => latestTo(email).text.match(/^http\S+/m)[0],
+    close: () => new Promise((resolve) => smtp.close(resolve)),
+  };
+}
+
+export function tokenOf(link) {
+  return link.match(/#token=([\w-]+)$/)[1];
+}
