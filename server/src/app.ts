@@ -10,6 +10,7 @@ import { serveEvents } from './events/routes.ts';
 import { serveHome } from './home/routes.ts';
 import { Api } from './http/api.ts';
 import { answerError } from './http/errors.ts';
+import { guardAnswers } from './http/headers.ts';
 import { serveOpenApi } from './http/openapi.ts';
 import { serveWebApp } from './http/web.ts';
 import { serveLeave } from './leave/routes.ts';
@@ -61,8 +62,9 @@ export async function buildApi(services: Services): Promise<Api> {
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
     body ? parseJson(request, body, done) : done(null, undefined),
   );
+  guardAnswers(app, services.settings);
   await serveOpenApi(app);
-  await serveWebApp(app, services.settings.webDir);
+  await serveWebApp(app, services.settings);
 
   const api = new Api(app, services);
   api.public(health, async () => {

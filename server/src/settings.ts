@@ -15,6 +15,7 @@ export interface Settings {
   trustProxy?: number | string[];
   /** The built web app. Without it, only the API is served. */
   webDir?: string;
+  googleMapsBrowserKey?: string;
 }
 
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
@@ -27,6 +28,7 @@ function readProxies(typed: string): number | string[] {
 }
 
 const environment = z.object({
+  GOOGLE_MAPS_BROWSER_KEY: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65535, PORT_RANGE).default(8080),
   DATA_DIR: z.string().default('data'),
@@ -62,6 +64,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
   }
   const { data } = parsed;
   return {
+    googleMapsBrowserKey: data.GOOGLE_MAPS_BROWSER_KEY,
     host: data.HOST,
     port: data.PORT,
     dataDir: path.resolve(data.DATA_DIR),
@@ -72,3 +75,13 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     trustProxy: data.TRUST_PROXY,
   };
 }
+
+export const SETTINGS_HELP = `
+Settings come from the environment:
+  HOST, PORT               where to listen (127.0.0.1, 8080)
+  DATA_DIR                 the folder of the embedded database (./data)
+  DATABASE_URL             PostgreSQL, in place of the embedded database
+  PUBLIC_URL               the address that people open, for links in mail
+  SMTP_URL                 the mail server for sign-in links
+  TRUST_PROXY              the proxies whose forwarded addresses are believed
+  GOOGLE_MAPS_BROWSER_KEY  shows a map in the web app's branch form`;
