@@ -5,6 +5,8 @@ export const root = path.resolve(import.meta.dirname, '..');
 
 const env = {
   ...process.env,
+  // app/.env holds the keys of a phone build, which must not reach the web app.
+  EXPO_NO_DOTENV: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
   PATH: path.join(root, 'node_modules/.bin') + path.delimiter + process.env.PATH,

@@ -1,28 +1,30 @@
 import path from 'node:path';
 import { Command } from 'commander';
-import { startServer } from './server.ts';
-import { OperatorError, readSettings, type Settings } from './settings.ts';
+import manifest from '../../package.json' with { type: 'json' };
+import { addSeats } from './commands/seats.ts';
+import { addServe } from './commands/serve.ts';
+import { OperatorError, SETTINGS_HELP } from './settings.ts';
 
+// The same from server/src in a checkout and from server/dist in the package.
 const webDir = path.resolve(import.meta.dirname, '../../app/dist');
 
-async function serve(settings: Settings): Promise<void> {
-  const server = await startServer({ ...settings, webDir });
-  console.log(`Gig Workforce is ready at ${server.url}`);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
-}
+// Whatever the command writes holds people's records.
+process.umask(0o077);
 
-const program = new Command('gig-workforce').description(
-  'GPS attendance, tasks, time and leave for crews on site',
-);
+const program = new Command('gig-workforce')
+  .description(manifest.description)
+  .version(manifest.version)
+  .showHelpAfterError('Add --help to see what it takes.')
+  .addHelpText('after', SETTINGS_HELP);
 
-program
-  .command('serve')
-  .description('serve the API and the app')
-  .action(() => serve(readSettings(process.env)));
+addServe(program, webDir);
+addSeats(program);
 
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
-  program.error(error.message);
+  // A failed system call names its file or address, which is all that an operator needs.
+  if (!(error instanceof OperatorError || (error instanceof Error && 'syscall' in error))) throw error;
+  console.error(error.message);
+  process.exit(1);
 }

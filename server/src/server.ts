@@ -1,12 +1,34 @@
+import type { FastifyInstance } from 'fastify';
 import { buildApi } from './app.ts';
 import { openStore } from './db/store.ts';
 import { scheduleJobs } from './jobs.ts';
 import type { Services } from './services.ts';
 import { OperatorError, type Settings } from './settings.ts';
 
+/** How long requests in flight get to finish when the server stops. */
+const GRACE_MS = 10_000;
+const IDLE_SWEEP_MS = 50;
+
 export interface RunningServer {
   url: string;
   close(): Promise<void>;
+}
+
+async function finishRequests(app: FastifyInstance): Promise<void> {
+  // Node closes only the connections that are idle at the start, and would wait for the rest to time out.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+function explainListening(error: NodeJS.ErrnoException, { host, port }: Settings): Error {
+  if (error.code === 'EADDRINUSE') {
+    return new OperatorError(`Port ${port} is in use. Stop what is using it, or set PORT to another.`);
+  }
+  if (!error.syscall) return error;
+  return new OperatorError(`Cannot listen on ${host}, port ${port} (${error.code}). Check HOST and PORT.`);
 }
 
 export async function startServer(settings: Settings): Promise<RunningServer> {
@@ -15,19 +37,16 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   const { app } = await buildApi(services);
   const stopJobs = scheduleJobs(services, app.log);
 
-  async function close(): Promise<void> {
-    await app.close();
-    await stopJobs();
-    await store.close();
-  }
+  let closing: Promise<void> | undefined;
+  const close = (): Promise<void> =>
+    (closing ??= finishRequests(app)
+      .then(stopJobs)
+      .then(() => store.close()));
 
   try {
     return { url: await app.listen({ host: settings.host, port: settings.port }), close };
   } catch (error) {
     await close();
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    throw new OperatorError(
-      `Port ${settings.port} is in use. Stop what is using it, or set PORT to another.`,
-    );
+    throw explainListening(error as NodeJS.ErrnoException, settings);
   }
 }

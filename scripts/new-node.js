@@ -1,0 +1,42 @@
+// Plain JavaScript, so that an old Node can run it.
+import { spawn, spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+const ownNodeHome = fileURLToPath(new URL('../.node', import.meta.url));
+
+function isNewEnough() {
+  const [major, minor] = process.versions.node.split('.').map(Number);
+  return major > 24 || (major === 24 && minor >= 16);
+}
+
+function provideNode() {
+  const ownNode = path.join(ownNodeHome, process.platform === 'win32' ? 'node.exe' : 'bin/node');
+  if (!existsSync(ownNode)) {
+    console.error(`Node ${process.versions.node} is too old. Fetching Node 24 into ${ownNodeHome} …`);
+    const packages = ['-c', 'conda-forge', 'nodejs>=24.16,<25'];
+    spawnSync('micromamba', ['create', '-y', '-q', '-p', ownNodeHome, ...packages], { stdio: 'inherit' });
+  }
+  if (existsSync(ownNode)) return ownNode;
+  console.error(
+    'Install Node 24.16 or later (https://nodejs.org), or micromamba to have it fetched, and try again.',
+  );
+  process.exit(1);
+}
+
+/** Runs an entry point in this process if its Node is new enough, and otherwise on one that is. */
+export async function runOnNewNode(entry, args) {
+  if (isNewEnough()) {
+    process.argv = [process.execPath, entry, ...args];
+    await import(pathToFileURL(entry).href);
+    return;
+  }
+  const node = provideNode();
+  const child = spawn(node, [entry, ...args], {
+    stdio: 'inherit',
+    env: { ...process.env, PATH: path.dirname(node) + path.delimiter + process.env.PATH },
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
+  child.on('exit', (code) => process.exit(code ?? 1));
+}

@@ -1,0 +1,24 @@
+import { existsSync } from 'node:fs';
+import { databaseFile } from '../db/sqlite.ts';
+import { openStore } from '../db/store.ts';
+import type { Services } from '../services.ts';
+import { OperatorError, readSettings, type Settings } from '../settings.ts';
+
+/** A command run in the wrong folder must say so, and not work on a new, empty database. */
+export function requireDatabaseFile({ dataDir }: Settings): string {
+  const file = databaseFile(dataDir);
+  if (existsSync(file)) return file;
+  throw new OperatorError(`There is no database in ${dataDir}. Use the settings that the server runs with.`);
+}
+
+/** Opens the server's data for one piece of work. The server may be running. */
+export async function withExistingData(work: (services: Services) => Promise<void>): Promise<void> {
+  const settings = readSettings(process.env);
+  if (!settings.databaseUrl) requireDatabaseFile(settings);
+  const store = await openStore(settings);
+  try {
+    await work({ settings, store, now: () => new Date().toISOString() });
+  } finally {
+    await store.close();
+  }
+}

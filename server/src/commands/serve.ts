@@ -1,0 +1,19 @@
+import type { Command } from 'commander';
+import { startServer, type RunningServer } from '../server.ts';
+import { readSettings, type Settings } from '../settings.ts';
+
+/** Serves until the process is told to stop. */
+export async function serve(settings: Settings): Promise<RunningServer> {
+  const server = await startServer(settings);
+  // Ctrl+C can arrive twice, from the terminal and from npm, and the second must not cut the first short.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close());
+  console.log(`Gig Workforce is ready at ${server.url}`);
+  return server;
+}
+
+export function addServe(program: Command, webDir: string): void {
+  program
+    .command('serve')
+    .description('serve the API and the app')
+    .action(async () => void (await serve({ ...readSettings(process.env), webDir })));
+}
