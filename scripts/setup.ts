@@ -4,6 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { root, step } from './run.ts';
+import { writeServiceWorker } from './service-worker.ts';
 
 function filesMatching(patterns: string[]): string[] {
   return globSync(patterns, { cwd: root })
@@ -43,13 +44,14 @@ export function install(): Promise<void> {
 export function buildWebApp(): Promise<void> {
   const inputs = [
     'package-lock.json',
-    'scripts/setup.ts',
+    'scripts/{setup,service-worker}.ts',
     'core/src/**',
     'app/{src,assets,public}/**',
     'app/*.{ts,js,json}',
   ];
   return whenChanged(inputs, 'app/dist/.built', async () => {
     step('Building the web app (about a minute)', 'expo export --platform web --output-dir dist', 'app');
+    await writeServiceWorker(path.join(root, 'app/dist'));
     await Promise.all(filesMatching(['app/dist/**/*.{js,css,html,ttf}']).map(precompress));
   });
 }
