@@ -43,10 +43,10 @@ function checkAnswer(request, reply, payload) {
 
 /**
  * The real server on throw-away data, with a clock to set and faults to inject.
- * Given `now`, the clock stands still there; otherwise it runs.
+ * Given `now`, the clock stands still there; otherwise it runs. Given `scratch`, it starts on that data.
  */
-export async function startStandIn({ now, ...settings } = {}) {
-  const { remove, ...data } = await createScratchData();
+export async function startStandIn({ now, scratch, ...settings } = {}) {
+  const { remove, ...data } = scratch ?? (await createScratchData());
   const store = await openStore(data);
   let fixedMs = now === undefined ? undefined : Date.parse(now);
   let aheadMs = 0;
@@ -105,6 +105,8 @@ export async function startStandIn({ now, ...settings } = {}) {
     loseAnswer: (options) => addFault('loseAnswer', options),
     heal: () => void (faults = []),
     dropStreams: () => streams.forEach((stream) => stream.destroy()),
+    /** The open streams stay connected and say nothing more, as when a signal is lost. */
+    silenceStreams: () => streams.forEach((stream) => (stream.write = () => true)),
     runJobs: () =>
       runJobs(services, (error) => {
         throw error;
