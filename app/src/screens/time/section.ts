@@ -1,9 +1,13 @@
 import type { Section } from '../../navigation/screens';
+import { PersonWeekScreen } from './PersonWeekScreen';
 import { TimeScreen } from './TimeScreen';
+import { TimesheetsScreen } from './TimesheetsScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
-    'time.main': undefined;
+    'time.main': { week?: string } | undefined;
+    'time.review': { status?: string; branchId?: string } | undefined;
+    'time.person': { memberId: string; week?: string };
   }
 }
 
@@ -13,5 +17,10 @@ export const timeSection: Section = {
   activeIcon: 'time',
   tone: 'orange',
   module: 'time',
-  screens: [{ name: 'time.main', path: 'time', component: TimeScreen }],
+  screens: [
+    { name: 'time.main', path: 'time', component: TimeScreen },
+    { name: 'time.review', path: 'time/review', component: TimesheetsScreen, role: 'manager' },
+    { name: 'time.person', path: 'time/review/:memberId', component: PersonWeekScreen, role: 'manager' },
+  ],
+  count: ({ time }) => time && time.weeksToApprove + time.weeksToMend.count,
 };

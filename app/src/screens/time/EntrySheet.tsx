@@ -1,0 +1,155 @@
+import type { Day } from '@gig/core/days';
+import { requireReason } from '@gig/core/time/entries';
+import { entryForm, toSpan, toTypedTimes, type EntryForm } from '@gig/core/time/form';
+import type { TimeEntry, TimesheetPerson } from '@gig/core/time/schemas';
+import { findFault, wholeMinute, workedMinutes, type Span } from '@gig/core/time/spans';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { FormSheet } from '../../components/form/FormSheet';
+import { useForm } from '../../components/form/useForm';
+import { showToast } from '../../components/Toast';
+import { formatHours } from '../../locales/format';
+import { now } from '../../services/clock';
+import { newId } from '../../services/device/newId';
+import { useWeek } from '../../services/time';
+import { addEntry, changeEntry, removeEntry } from '../../services/timeWrites';
+import { useMembership } from '../../stores/session';
+import { formatEntry } from './describe';
+import { EntryFields } from './EntryFields';
+import { onBehalfOf, StepSheet } from './StepSheet';
+import { useWeekStart } from './weeks';
+
+/** What the form opens with. */
+export interface EntryStart {
+  date: Day;
+  /** The whole entry to change. Without one, the form adds an entry. */
+  entry?: TimeEntry;
+  span?: Span;
+  branchId?: string | null;
+}
+
+interface Props extends EntryStart {
+  person: TimesheetPerson;
+  title?: string;
+  subtitle?: string;
+  notice?: string;
+  footer?: ReactNode;
+  onSaved?: () => void;
+  onClose: () => void;
+}
+
+function initialValues(
+  { date, entry, branchId }: EntryStart,
+  span: Span | undefined,
+  zone: string,
+): EntryForm {
+  return {
+    ...(span ? toTypedTimes(span, zone) : { date, start: '', end: '', endsNextDay: false, breakMin: '' }),
+    taskId: entry?.taskId ?? null,
+    branchId: entry?.branchId ?? branchId ?? null,
+    note: entry?.note ?? '',
+    reason: '',
+  };
+}
+
+export function EntrySheet({
+  person,
+  title,
+  subtitle,
+  notice,
+  footer,
+  onSaved,
+  onClose,
+  ...opening
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { member, organisation } = useMembership();
+  const { entry } = opening;
+  const isOwn = person.id === member.id;
+  const zone = entry?.timeZone ?? organisation.timeZone;
+  const [original] = useState(
+    () => opening.span ?? (entry && { ...entry, end: entry.end ?? wholeMinute(now()) }),
+  );
+  const [groupId] = useState(() => entry?.groupId ?? newId());
+  const [isDeleting, setDeleting] = useState(false);
+
+  const form = useForm(entryForm, initialValues(opening, original, zone), (values) => save(values));
+  const week = useWeek(useWeekStart(useWatch({ control: form.control, name: 'date' })), person.id);
+
+  async function save({
+    taskId,
+    branchId,
+    note,
+    reason,
+    ...times
+  }: z.output<typeof entryForm>): Promise<void> {
+    const span = toSpan(times, zone, original);
+    const fault = findFault(span, week.data?.around.filter((other) => other.groupId !== groupId) ?? []);
+    if (fault) throw fault;
+    requireReason(reason, isOwn);
+
+    // A branch that is left alone is left to the server, which follows the task.
+    const fields = {
+      ...span,
+      taskId,
+      note,
+      branchId: branchId === (entry?.branchId ?? null) ? undefined : branchId,
+    };
+    const onBehalf = onBehalfOf(person, isOwn, reason);
+    const outcome = await (entry
+      ? changeEntry(entry, fields, onBehalf)
+      : addEntry(groupId, fields, zone, onBehalf));
+    showToast({
+      title: t('time.form.saved', { hours: formatHours(workedMinutes(span)) }),
+      message: outcome === 'pending' ? t('time.form.savedHere') : undefined,
+    });
+    (onSaved ?? onClose)();
+  }
+
+  const ownTitle = t(!entry ? 'time.add' : entry.end ? 'time.form.edit' : 'time.form.stop');
+  const hint = notice ?? (entry?.held ? t('time.week.heldHelp') : undefined);
+  return (
+    <FormSheet
+      form={form}
+      title={title ?? ownTitle}
+      subtitle={subtitle ?? (isOwn ? undefined : person.displayName)}
+      submitLabel={t('common.save')}
+      footer={footer}
+      onClose={onClose}
+    >
+      {!!hint && <Callout tone="info" message={hint} />}
+      {!!entry?.comment && <Callout tone="warning" title={t('time.week.comment')} message={entry.comment} />}
+      <EntryFields
+        form={form}
+        zone={zone}
+        original={original}
+        entry={entry}
+        branchIds={person.branchIds}
+        isOwn={isOwn}
+      />
+      {entry && (
+        <Button
+          kind="softDanger"
+          icon="trash-outline"
+          label={t('time.form.delete')}
+          onPress={() => setDeleting(true)}
+        />
+      )}
+      {entry && isDeleting && (
+        <StepSheet
+          title={t('time.form.deleteTitle')}
+          message={t('time.form.deleteMessage', { when: formatEntry(entry) })}
+          confirmLabel={t('time.form.deleteConfirm')}
+          danger
+          asks={isOwn ? undefined : 'reason'}
+          onConfirm={(reason) => removeEntry(entry, onBehalfOf(person, isOwn, reason)).then(onClose)}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,99 @@
+import { mayDecideFor } from '@gig/core/permissions';
+import { sumMinutes } from '@gig/core/time/entries';
+import type { TimeEntry, TimesheetPerson } from '@gig/core/time/schemas';
+import { isSubmittable } from '@gig/core/time/weeks';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import { formatHours } from '../../locales/format';
+import { useUnsentWrites } from '../../services/queue/writes';
+import type { Week } from '../../services/time';
+import { decide, weekSubject } from '../../services/timeWrites';
+import { useMembership } from '../../stores/session';
+import { FooterButtons } from './FooterButtons';
+import { StepSheet } from './StepSheet';
+import { SubmitSheet } from './SubmitSheet';
+import { formatWeek } from './weeks';
+
+/** A step that was begun, with the week as it was shown at the press. */
+export interface ReviewStep {
+  kind: 'approve' | 'reject' | 'withdraw' | 'submit';
+  week: Week;
+}
+
+function entriesFor({ kind, week }: ReviewStep): TimeEntry[] {
+  if (kind === 'submit') return week.entries.filter(isSubmittable);
+  return week.entries.filter(({ status }) => status === (kind === 'withdraw' ? 'approved' : 'submitted'));
+}
+
+interface Props {
+  person: TimesheetPerson;
+  week: Week;
+  onBegin: (step: ReviewStep) => void;
+}
+
+export function ReviewButtons({ person, week, onBegin }: Props): ReactElement {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const subjects = [weekSubject(person.id, week.weekStart), ...week.entries.map(({ groupId }) => groupId)];
+  const isSyncing = useUnsentWrites().some(
+    ({ state, subject = '' }) => state === 'pending' && subjects.includes(subject),
+  );
+  const mayDecide = week.entries.every(({ branchId }) => mayDecideFor(membership, person, branchId));
+  const has = (kind: ReviewStep['kind']): boolean => entriesFor({ kind, week }).length > 0;
+  const step = (kind: ReviewStep['kind']): { label: string; onPress: () => void; disabled: boolean } => ({
+    label: t(kind === 'submit' ? 'time.submit.forOther' : `time.review.${kind}.action`),
+    onPress: () => onBegin({ kind, week }),
+    disabled: !mayDecide || week.isPartial || (isSyncing && kind !== 'submit'),
+  });
+
+  return (
+    <>
+      {(!mayDecide || isSyncing) && (
+        <Text variant="secondary" center>
+          {t(mayDecide ? 'time.review.awaitingSync' : 'time.review.ownWeek')}
+        </Text>
+      )}
+      <FooterButtons>
+        {has('approve') && <Button kind="softDanger" {...step('reject')} />}
+        {has('approve') && <Button {...step('approve')} />}
+        {!has('approve') && has('withdraw') && <Button kind="softDanger" {...step('withdraw')} />}
+        {!has('approve') && has('submit') && <Button kind="soft" {...step('submit')} />}
+      </FooterButtons>
+    </>
+  );
+}
+
+export function hasReviewSteps(week: Week): boolean {
+  return week.entries.some(({ end, held }) => end !== null && !held);
+}
+
+interface SheetProps {
+  person: TimesheetPerson;
+  step: ReviewStep;
+  onClose: () => void;
+}
+
+export function ReviewSheet({ person, step, onClose }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { kind, week } = step;
+  if (kind === 'submit') return <SubmitSheet person={person} week={week} onClose={onClose} />;
+  const entries = entriesFor(step);
+  return (
+    <StepSheet
+      title={t(`time.review.${kind}.title`, { hours: formatHours(sumMinutes(entries)) })}
+      subtitle={`${person.displayName} · ${formatWeek(week.weekStart)}`}
+      message={t(`time.review.${kind}.message`)}
+      confirmLabel={t(`time.review.${kind}.action`)}
+      danger={kind !== 'approve'}
+      asks={kind === 'withdraw' ? 'comment' : 'optionalComment'}
+      onConfirm={async (comment) => {
+        await decide(entries, kind === 'approve' ? 'approved' : 'rejected', comment);
+        showToast({ title: t(`time.review.${kind}.done`) });
+      }}
+      onClose={onClose}
+    />
+  );
+}

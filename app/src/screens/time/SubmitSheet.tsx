@@ -1,0 +1,58 @@
+import { sumMinutes } from '@gig/core/time/entries';
+import type { TimesheetPerson } from '@gig/core/time/schemas';
+import { isSubmittable } from '@gig/core/time/weeks';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../components/Callout';
+import { showToast } from '../../components/Toast';
+import { formatHours } from '../../locales/format';
+import { useUnsentWrites } from '../../services/queue/writes';
+import type { Week } from '../../services/time';
+import { submitWeek } from '../../services/timeWrites';
+import { useMembership } from '../../stores/session';
+import { onBehalfOf, StepSheet } from './StepSheet';
+import { formatWeek } from './weeks';
+
+interface Props {
+  person: TimesheetPerson;
+  week: Week;
+  onClose: () => void;
+}
+
+export function SubmitSheet({ person, week, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isOwn = useMembership().member.id === person.id;
+  const hasRefused = useUnsentWrites().some(
+    ({ state, events }) => state === 'failed' && events.includes('time.changed'),
+  );
+  const hours = formatHours(sumMinutes(week.entries.filter(isSubmittable)));
+
+  async function submit(reason: string): Promise<void> {
+    const outcome = await submitWeek(week, person.id, onBehalfOf(person, isOwn, reason));
+    showToast({
+      title: t('time.submit.done'),
+      message: outcome === 'pending' ? t('time.form.savedHere') : undefined,
+    });
+  }
+
+  return (
+    <StepSheet
+      title={t('time.submit.title')}
+      subtitle={formatWeek(week.weekStart)}
+      message={
+        isOwn
+          ? t('time.submit.message', { hours })
+          : t('time.submit.messageForOther', { hours, name: person.displayName })
+      }
+      confirmLabel={t('time.submit.confirm')}
+      asks={isOwn ? undefined : 'reason'}
+      onConfirm={submit}
+      onClose={onClose}
+    >
+      {week.entries.some(({ end, held }) => end === null || held) && (
+        <Callout tone="warning" message={t('time.submit.leftOut')} />
+      )}
+      {hasRefused && <Callout tone="warning" message={t('time.submit.refused')} />}
+    </StepSheet>
+  );
+}
