@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PlatformRoot } from './components/platform';
 import { ToastHost } from './components/Toast';
 import { RootNavigator } from './navigation/RootNavigator';
+import { ErrorBoundary } from './screens/auth/ErrorBoundary';
 import { restoreSession } from './services/account';
 import { distrustCache, persistOptions, queryClient } from './services/cache';
 import { useSession } from './stores/session';
@@ -26,7 +27,9 @@ export function App(): ReactElement {
           onSuccess={distrustCache}
         >
           <StatusBar style={isDark ? 'light' : 'dark'} />
-          {fontsReady && restored && <RootNavigator />}
+          {fontsReady && restored && (
+            <ErrorBoundary>{(hasCrashed) => <RootNavigator ignoreLink={hasCrashed} />}</ErrorBoundary>
+          )}
           <ToastHost />
         </PersistQueryClientProvider>
       </SafeAreaProvider>

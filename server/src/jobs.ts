@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { forgetExpiredSessions } from './accounts/sessions.ts';
 import { forgetOldAttempts } from './accounts/throttle.ts';
 import { closeStaleRecords } from './attendance/autoClose.ts';
+import { carryOutDeletions } from './deletion/job.ts';
 import { forgetOldNotices } from './notices/service.ts';
 import type { Services } from './services.ts';
 
@@ -12,6 +13,7 @@ const jobs: ((services: Services) => Promise<void>)[] = [
   // Accounts
   forgetExpiredSessions,
   forgetOldAttempts,
+  carryOutDeletions,
   // Attendance
   closeStaleRecords,
   // Notices

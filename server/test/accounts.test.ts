@@ -126,7 +126,12 @@ test('time zones are listed by their present city and country, and each is accep
   const { items } = await (await signUp(server)).get('/time-zones');
   assert.deepEqual(
     items.find(({ zone }) => zone === 'Asia/Kolkata'),
-    { zone: 'Asia/Kolkata', place: 'Kolkata, India', clockName: 'India Standard Time' },
+    {
+      zone: 'Asia/Kolkata',
+      formerZone: 'Asia/Calcutta',
+      place: 'Kolkata, India',
+      clockName: 'India Standard Time',
+    },
   );
   assert.equal(items.find(({ zone }) => zone === 'Europe/Berlin').place, 'Berlin, Germany');
   assert.deepEqual(

@@ -18,6 +18,8 @@ export interface Option {
   label: string;
   /** A line under the label, or chips. */
   detail?: ReactNode;
+  /** More words that a search finds it by. */
+  keywords?: string;
 }
 
 interface Props {
@@ -42,7 +44,9 @@ export function PickerSheet({ title, options, selected, multiple, onChange, onCl
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [search, setSearch] = useState('');
-  const matches = options.filter(({ label }) => fold(label).includes(fold(search)));
+  const matches = options.filter(({ label, keywords = '' }) =>
+    fold(`${label}\n${keywords}`).includes(fold(search)),
+  );
 
   function choose(value: string): void {
     if (multiple)

@@ -1,35 +1,45 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessRemovedScreen } from '../screens/auth/AccessRemovedScreen';
 import { CreateOrganisationScreen } from '../screens/auth/CreateOrganisationScreen';
 import { JoinScreen } from '../screens/auth/JoinScreen';
 import { OpeningScreen } from '../screens/auth/OpeningScreen';
+import { SignInLinkScreen } from '../screens/auth/SignInLinkScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
+import { logForCrashes, setCrashMember } from '../services/device/crashReports';
+import { usePendingInvite } from '../stores/pendingInvite';
 import { currentMembership, MembershipContext, useSession } from '../stores/session';
 import { useTheme } from '../theme/useTheme';
 import { navigationRef } from './go';
+import { landingState } from './landing';
 import { linking } from './linking';
 import { OrganisationFrame } from './OrganisationFrame';
 
 const Stack = createNativeStackNavigator();
 
 /** Decides who sees what. A screen that does not fit the person's state does not exist, so no link can reach it. */
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ ignoreLink }: { ignoreLink: boolean }): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const isSignedIn = useSession((session) => session.token !== null);
   const hasAccount = useSession((session) => session.account !== null);
   const membership = useSession(currentMembership);
-  const status = membership?.member.status;
+  const { id: memberId, status } = membership?.member ?? {};
+  const isInvited = usePendingInvite((invite) => invite.code !== null);
+  useEffect(() => setCrashMember(memberId), [memberId]);
 
   const base = isDark ? DarkTheme : DefaultTheme;
   const theme = {
     ...base,
     colors: { ...base.colors, background: colors.page, card: colors.card, primary: colors.accent },
   };
+
+  // When the state changes, the screens of the old one go and the first that is left opens.
+  const stateKey = `${isSignedIn} ${memberId} ${status}`;
+  const join = <Stack.Screen name="join" component={JoinScreen} navigationKey={stateKey} />;
 
   if (isSignedIn && !hasAccount) return <OpeningScreen />;
   return (
@@ -38,6 +48,8 @@ export function RootNavigator(): ReactElement {
         ref={navigationRef}
         theme={theme}
         linking={linking}
+        initialState={ignoreLink ? landingState() : undefined}
+        onStateChange={() => logForCrashes(`Opened ${navigationRef.getCurrentRoute()?.name}`)}
         documentTitle={{ formatter: () => t('common.appName') }}
       >
         <Stack.Navigator
@@ -46,20 +58,20 @@ export function RootNavigator(): ReactElement {
         >
           {!isSignedIn && <Stack.Screen name="signIn" component={SignInScreen} />}
           {!isSignedIn && <Stack.Screen name="signUp" component={SignUpScreen} />}
+          {isInvited && join}
           {status === 'active' && (
-            <Stack.Screen
-              name="organisation"
-              component={OrganisationFrame}
-              navigationKey={membership?.member.id}
-            />
+            <Stack.Screen name="organisation" component={OrganisationFrame} navigationKey={memberId} />
           )}
           {status === 'deactivated' && <Stack.Screen name="accessRemoved" component={AccessRemovedScreen} />}
+          {!isInvited && join}
           {isSignedIn && (
-            <Stack.Group navigationKey={`${membership?.member.id} ${status}`}>
-              <Stack.Screen name="join" component={JoinScreen} />
-              <Stack.Screen name="createOrganisation" component={CreateOrganisationScreen} />
-            </Stack.Group>
+            <Stack.Screen
+              name="createOrganisation"
+              component={CreateOrganisationScreen}
+              navigationKey={stateKey}
+            />
           )}
+          <Stack.Screen name="signInLink" component={SignInLinkScreen} />
         </Stack.Navigator>
       </NavigationContainer>
     </MembershipContext>

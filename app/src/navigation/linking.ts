@@ -1,4 +1,10 @@
-import type { LinkingOptions, NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
+import { LINK_PATH } from '@gig/core/accounts/schemas';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { serverUrl } from '../services/device/serverUrl';
 import { sections } from './sections';
@@ -11,7 +17,7 @@ const sectionPaths = sections.map(({ name, screens }) => [
   },
 ]);
 
-type Outside = 'signIn' | 'signUp' | 'join' | 'createOrganisation' | 'accessRemoved';
+type Outside = 'signIn' | 'signUp' | 'signInLink' | 'join' | 'createOrganisation' | 'accessRemoved';
 type RootParams = Record<Outside, object | undefined> & {
   organisation: NavigatorScreenParams<ParamListBase>;
 };
@@ -26,10 +32,13 @@ declare global {
 
 export const linking: LinkingOptions<RootParams> = {
   prefixes: [createURL('/'), serverUrl],
+  // A phone's path keeps the fragment, where a sign-in link has its token. That must not become a parameter.
+  getStateFromPath: (path, options) => getStateFromPath(path.replace(/#.*/, ''), options),
   config: {
     screens: {
       signIn: 'sign-in',
       signUp: 'sign-up',
+      signInLink: LINK_PATH,
       join: 'join',
       createOrganisation: 'new-organisation',
       accessRemoved: 'access-removed',

@@ -49,12 +49,22 @@ export async function restoreSession(): Promise<void> {
 /** The token and the account arrive on screen together, so a link that waited for the sign-in can be followed. */
 export async function beginSession({ token }: SignedIn): Promise<void> {
   const account = (await exchange(serverUrl, token, { route: accountRoutes.me })) as Account;
+  // A mailed link can be opened while somebody else is signed in.
+  if (useSession.getState().token) await signOut();
   await tokenVault.save(token);
   remember({ token, account, chosenOrgId: null });
 }
 
 export function chooseOrganisation(chosenOrgId: string): void {
   remember({ chosenOrgId });
+}
+
+/** Moves into an organisation that was just joined or made. If the account cannot be read, Opening offers Retry. */
+export async function enterOrganisation(chosenOrgId: string): Promise<void> {
+  const { token } = useSession.getState();
+  const account = await call(accountRoutes.me, {}).catch(() => null);
+  latestRefresh += 1;
+  if (useSession.getState().token === token) remember({ account, chosenOrgId });
 }
 
 /** Unsent writes stay on the device, and wait for their owner to sign in again. */

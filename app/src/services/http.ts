@@ -4,6 +4,7 @@ import { EventEmitter } from 'eventemitter3';
 import { ruleMessage, t } from '../locales/i18n';
 import { useConnection } from '../stores/connection';
 import { currentMembership, useSession } from '../stores/session';
+import { reportError } from './device/crashReports';
 import { serverUrl } from './device/serverUrl';
 import { NotSaved } from './queue/queuedWrite';
 import { exchange, Unreachable, type Request } from './transport';
@@ -44,7 +45,10 @@ export function call<R extends Route>(route: R, input: Sent<R>): Promise<Answer<
 export function explain(error: unknown): string {
   if (error instanceof Unreachable) return t(`common.errors.${error.kind}`);
   if (error instanceof NotSaved) return t('common.errors.notSaved');
-  if (!(error instanceof Refusal)) return t('common.errors.unknown');
+  if (!(error instanceof Refusal)) {
+    reportError(error);
+    return t('common.errors.unknown');
+  }
   const [fieldMessage] = error.code === 'invalid' ? Object.values(error.fields ?? {}) : [];
   return ruleMessage(fieldMessage ?? error.message);
 }

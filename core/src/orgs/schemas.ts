@@ -41,6 +41,8 @@ const timeZone = z
 
 export const zoneChoice = z.object({
   zone: z.string(),
+  /** An older name of the same zone, which devices may still use. */
+  formerZone: z.string().optional(),
   /** "Kolkata, India". */
   place: z.string(),
   /** "India Standard Time". */

@@ -14,6 +14,7 @@ async function acquire(db: Db, lock: Lock): Promise<void> {
       db,
     );
   }
+  if ('name' in lock) for (const orgId of lock.orgIds?.toSorted() ?? []) await acquire(db, { orgId });
 }
 
 export function openPostgres(url: string): Engine {
@@ -35,6 +36,10 @@ export function openPostgres(url: string): Engine {
         await acquire(transaction, lock);
         return work(transaction);
       }),
+    async scrub() {
+      await sql`vacuum`.execute(db);
+      return true;
+    },
     isTakenId: (error) =>
       error instanceof pg.DatabaseError &&
       error.code === UNIQUE_VIOLATION &&

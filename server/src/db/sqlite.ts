@@ -104,6 +104,13 @@ export function openSqlite(dataDir: string): Engine {
         waiting.push({ run, reject });
         draining ??= drain();
       }),
+    async scrub() {
+      while (writing.inTransaction) await new Promise(setImmediate);
+      // Deleting zeroes a row, but not the copies that moving it between pages left behind.
+      writing.exec('vacuum');
+      const [checkpoint] = writing.pragma('wal_checkpoint(TRUNCATE)') as { busy: number }[];
+      return checkpoint?.busy === 0;
+    },
     isTakenId: (error) =>
       error instanceof Database.SqliteError && error.code === 'SQLITE_CONSTRAINT_PRIMARYKEY',
     async close() {

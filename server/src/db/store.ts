@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { invalidField } from '@gig/core/errors';
 import type { Announcement } from '../events/announcements.ts';
 import type { Settings } from '../settings.ts';
-import type { Lock } from './engine.ts';
+import type { Engine, Lock } from './engine.ts';
 import { migrate } from './migrate.ts';
 import type { Db } from './schema.ts';
 
@@ -17,6 +17,7 @@ export interface Store {
   db: Db;
   /** All or nothing, and on disk when it resolves. The work must wait for nothing but its own queries. */
   write<Result>(lock: Lock, work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  scrub: Engine['scrub'];
   onAnnouncement(listener: (announcement: Announcement) => void): void;
   close(): Promise<void>;
 }
@@ -49,6 +50,7 @@ export async function openStore({
       for (const announcement of held) committed.emit('announcement', announcement);
       return result;
     },
+    scrub: () => engine.scrub(),
     onAnnouncement: (listener) => void committed.on('announcement', listener),
     close: () => engine.close(),
   };

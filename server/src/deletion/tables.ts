@@ -1,13 +1,10 @@
-import type { Instant } from '@gig/core/zone';
+import type { DeletionRequest } from '@gig/core/deletion/schemas';
 
-export interface DeletionRequestRow {
-  id: string;
-  userId: string | null;
-  orgId: string | null;
-  scope: 'me' | 'organisation';
-  requestedAt: Instant;
-  status: 'received' | 'done';
-}
+/**
+ * Carrying a request out clears both of its ids. It becomes `done` after that, once the database's files have been
+ * scrubbed as well.
+ */
+export type DeletionRequestRow = Omit<DeletionRequest, 'dueAt'>;
 
 export interface DeletionTables {
   deletionRequests: DeletionRequestRow;

@@ -25,6 +25,7 @@ function describeZone(listed: string, country: string | undefined): ZoneChoice {
   }).formatToParts();
   return {
     zone,
+    ...(listed !== zone && { formerZone: listed }),
     place: country && country !== city ? `${city}, ${country}` : city,
     clockName: parts.find(({ type }) => type === 'timeZoneName')?.value ?? '',
   };

@@ -1,3 +1,46 @@
 export const settings = {
   title: 'Settings',
+  profile: 'Profile',
+  notifications: 'Notification preferences',
+  unsent: 'Unsent items',
+  unsentCount_one: '1 item is on this device only',
+  unsentCount_other: '{{count}} items are on this device only',
+  allSent: 'Everything is sent',
+  current: 'Current',
+  yourData: 'Your data',
+  password: {
+    current: 'Current password',
+    endsOthers: 'Saving signs you out on every other device.',
+    changed: 'Password changed',
+    othersEnded: 'Your other devices are signed out.',
+  },
+  appearance: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  organisation: {
+    title: 'Organisation',
+    zoneHelp: 'A change affects new records only.',
+    grace: 'Late grace (minutes)',
+    graceHelp: 'How long after a shift’s start a check-in is still on time.',
+    graceFact: '{{minutes}} min late grace',
+    workCalendar: 'Work week and holidays',
+  },
+  modules: {
+    title: 'Modules',
+    subtitle: 'Use any of them, alone or together',
+    count: '{{on}} of {{all}} on',
+    keepsData:
+      'A change reaches everybody at once. Switching a module off hides it and keeps its records, which return when you switch it on again.',
+    tasks: 'Assign work and follow it live',
+    attendance: 'Check in and out by GPS',
+    time: 'Log, submit and approve hours',
+    leave: 'Request and approve time off',
+    branches: 'Job sites, each with its fence and managers',
+  },
+  signOut: {
+    question: 'Sign out with unsent items?',
+    unsent_one:
+      '1 item has not reached the server, so your manager cannot see it. It stays on this device until you sign in here again.',
+    unsent_other:
+      '{{count}} items have not reached the server, so your manager cannot see them. They stay on this device until you sign in here again.',
+    allSent: 'Everything has now been sent.',
+  },
 } as const;

@@ -1,8 +1,77 @@
-import type { ReactElement } from 'react';
+import { peopleRoutes } from '@gig/core/people/routes';
+import { redemption } from '@gig/core/people/schemas';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/form/fields';
+import { Submit } from '../../components/form/FormSheet';
+import { useForm } from '../../components/form/useForm';
+import { enterOrganisation } from '../../services/account';
+import { call } from '../../services/http';
+import { usePendingInvite } from '../../stores/pendingInvite';
+import { useSession } from '../../stores/session';
+import { AccountFooter } from './AccountFooter';
 import { WelcomeCard } from './WelcomeCard';
 
-export function JoinScreen(): ReactElement {
+/** The code is kept until there is an account to join with. */
+function Invitation({ code }: { code: string | undefined }): ReactElement {
   const { t } = useTranslation();
-  return <WelcomeCard title={t('auth.join.title')} />;
+  const navigation = useNavigation();
+  function goOn(screen: 'signUp' | 'signIn'): void {
+    if (code) usePendingInvite.setState({ code });
+    navigation.navigate(screen, undefined, { pop: true });
+  }
+  return (
+    <WelcomeCard title={t('auth.join.title')} subtitle={t('auth.join.needsAccount')}>
+      <Button label={t('auth.signIn.toSignUp')} onPress={() => goOn('signUp')} />
+      <Button kind="secondary" label={t('auth.signUp.toSignIn')} onPress={() => goOn('signIn')} />
+    </WelcomeCard>
+  );
+}
+
+function JoinForm({ code }: { code: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useForm(redemption, { code: code ?? '' }, async (body) => {
+    await enterOrganisation((await call(peopleRoutes.redeem, { body })).orgId);
+  });
+  const pending = usePendingInvite((invite) => invite.code);
+  const { setValue } = form;
+  useEffect(() => {
+    if (code) setValue('code', code);
+    if (!pending) return;
+    if (!code) navigation.setParams({ code: pending });
+    usePendingInvite.setState({ code: null });
+  }, [code, pending, navigation, setValue]);
+
+  return (
+    <WelcomeCard title={t('auth.join.title')} subtitle={t(code ? 'auth.join.hasCode' : 'auth.join.subtitle')}>
+      <TextField
+        form={form}
+        name="code"
+        label={t('auth.join.code')}
+        help={t('auth.join.codeHelp')}
+        icon="ticket-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+      <Submit form={form} submitLabel={t('auth.join.submit')} />
+      <Button
+        kind="secondary"
+        icon="business-outline"
+        label={t('auth.join.toCreate')}
+        onPress={() => navigation.navigate('createOrganisation', undefined, { pop: true })}
+      />
+      <AccountFooter />
+    </WelcomeCard>
+  );
+}
+
+export function JoinScreen(): ReactElement {
+  const { code } = (useRoute().params ?? {}) as { code?: unknown };
+  const linked = typeof code === 'string' ? code : undefined;
+  const isSignedIn = useSession((session) => session.token !== null);
+  return isSignedIn ? <JoinForm code={linked} /> : <Invitation code={linked} />;
 }

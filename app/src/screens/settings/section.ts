@@ -1,9 +1,13 @@
 import type { Section } from '../../navigation/screens';
+import { DeletionsScreen } from './DeletionsScreen';
+import { ModulesScreen } from './ModulesScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
     'settings.main': undefined;
+    'settings.modules': undefined;
+    'settings.deletions': undefined;
   }
 }
 
@@ -12,5 +16,9 @@ export const settingsSection: Section = {
   icon: 'settings-outline',
   activeIcon: 'settings',
   tone: 'neutral',
-  screens: [{ name: 'settings.main', path: 'settings', component: SettingsScreen }],
+  screens: [
+    { name: 'settings.main', path: 'settings', component: SettingsScreen },
+    { name: 'settings.modules', path: 'settings/modules', component: ModulesScreen, role: 'owner' },
+    { name: 'settings.deletions', path: 'settings/deletion', component: DeletionsScreen },
+  ],
 };

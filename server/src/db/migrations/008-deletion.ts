@@ -7,4 +7,6 @@ create table "deletionRequests" (
   "requestedAt" text not null,
   status text not null
 );
+create unique index one_request_for_a_person on "deletionRequests" ("userId") where scope = 'me';
+create unique index one_request_for_an_organisation on "deletionRequests" ("orgId");
 `;

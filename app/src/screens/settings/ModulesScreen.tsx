@@ -1,0 +1,68 @@
+import { orgRoutes } from '@gig/core/orgs/routes';
+import { moduleNames, type ModuleName } from '@gig/core/orgs/schemas';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Toggle } from '../../components/form/Toggle';
+import { GroupedList } from '../../components/GroupedList';
+import { IconSquare } from '../../components/Icon';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { showFailure } from '../../components/Toast';
+import { perform } from '../../services/api';
+import { useAttempt } from '../../services/attempt';
+import { useMembership } from '../../stores/session';
+import { space } from '../../theme/tokens';
+import { attendanceSection } from '../attendance/section';
+import { branchesSection } from '../branches/section';
+import { leaveSection } from '../leave/section';
+import { tasksSection } from '../tasks/section';
+import { timeSection } from '../time/section';
+
+const sectionOfModule = {
+  tasks: tasksSection,
+  attendance: attendanceSection,
+  time: timeSection,
+  leave: leaveSection,
+  branches: branchesSection,
+};
+
+function ModuleToggle({ name }: { name: ModuleName }): ReactElement {
+  const { t } = useTranslation();
+  const isOn = useMembership().organisation.modules[name];
+  const [wanted, setWanted] = useState(isOn);
+  const { attempt, busy } = useAttempt(showFailure);
+  const { icon, tone } = sectionOfModule[name];
+
+  function change(value: boolean): Promise<unknown> {
+    setWanted(value);
+    return perform(orgRoutes.change, { body: { modules: { [name]: value } } });
+  }
+
+  return (
+    <View style={{ paddingHorizontal: space.lg, paddingVertical: space.md }}>
+      <Toggle
+        label={t(`${name}.title`)}
+        help={t(`settings.modules.${name}`)}
+        leading={<IconSquare name={icon} tone={tone} />}
+        value={busy ? wanted : isOn}
+        disabled={busy}
+        onChange={(value) => void attempt(() => change(value))}
+      />
+    </View>
+  );
+}
+
+export function ModulesScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen narrow title={t('settings.modules.title')} subtitle={t('settings.modules.subtitle')}>
+      <GroupedList>
+        {moduleNames.map((name) => (
+          <ModuleToggle key={name} name={name} />
+        ))}
+      </GroupedList>
+      <Text variant="secondary">{t('settings.modules.keepsData')}</Text>
+    </Screen>
+  );
+}

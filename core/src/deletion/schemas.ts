@@ -1,0 +1,59 @@
+import * as z from 'zod';
+import { DAY_MS } from '../days.ts';
+import { id, instant } from '../fields.ts';
+import { shiftInstant, type Instant } from '../zone.ts';
+
+export const WITHDRAWAL_DAYS = 7;
+
+const scope = z.enum(['me', 'organisation'], 'Choose "me" or "organisation".');
+export type DeletionScope = z.output<typeof scope>;
+
+export const deletionRequest = z.object({
+  id,
+  userId: id.nullable(),
+  orgId: id.nullable(),
+  scope,
+  requestedAt: instant,
+  /** It can be withdrawn until it is carried out, which is soon after this. */
+  dueAt: instant,
+  status: z.enum(['received', 'done']),
+});
+export type DeletionRequest = z.output<typeof deletionRequest>;
+
+export const ownDeletionRequest = deletionRequest.extend({
+  /** Organisations whose last Owner this person has become. The erasure waits until each has another, or is gone. */
+  waitsFor: z.array(z.string()),
+});
+export type OwnDeletionRequest = z.output<typeof ownDeletionRequest>;
+
+export const memberDeletionRequest = deletionRequest.extend({ memberId: id, displayName: z.string() });
+export type MemberDeletionRequest = z.output<typeof memberDeletionRequest>;
+
+export const newDeletionRequest = z
+  .object({ scope, orgId: id.nullish() })
+  .refine((wanted) => wanted.scope === 'me' || !!wanted.orgId, {
+    path: ['orgId'],
+    error: 'Name the organisation to delete.',
+  });
+export type NewDeletionRequest = z.output<typeof newDeletionRequest>;
+
+export function deletionDueAt(requestedAt: Instant): Instant {
+  return shiftInstant(requestedAt, WITHDRAWAL_DAYS * DAY_MS);
+}
+
+export function formerMemberName(number: number): string {
+  return `Former member ${number}`;
+}
+
+function plainly(text: string): string {
+  return text.normalize('NFKC').replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim().toLowerCase();
+}
+
+/** A form that passes once `phrase` is typed, in any letter case and with a phone's curly apostrophes. */
+export function typedConfirmation(phrase: string): z.ZodType<{ typed: string }, { typed: string }> {
+  return z.object({
+    typed: z
+      .string()
+      .refine((typed) => plainly(typed) === plainly(phrase), 'This does not match. Type it as shown.'),
+  });
+}

@@ -1,0 +1,77 @@
+import { formerMemberName } from '@gig/core/deletion/schemas';
+import type { Member } from '@gig/core/people/schemas';
+import type { Instant } from '@gig/core/zone';
+import { sql } from 'kysely';
+import type { Db } from '../db/schema.ts';
+import type { Transaction } from '../db/store.ts';
+import { orgChanged } from '../events/announcements.ts';
+import { readOrganisationRow } from '../orgs/queries.ts';
+import { recordSpell } from '../people/membership.ts';
+import { listMembersOfUser } from '../people/queries.ts';
+import { holdings } from './holdings.ts';
+import { eraseFromStoredAnswers } from './storedAnswers.ts';
+
+/** Tables that many others point at, in the order in which they can go. */
+const DELETED_LAST = ['tasks', 'taskSeries', 'members', 'branches'];
+
+/** Also on an invite that ran out before they used a second one. Gives the names that were there. */
+async function eraseFromInvites(db: Db, { id, orgId, displayName }: Member): Promise<string[]> {
+  const invites = await db
+    .selectFrom('invites')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .where('name', '!=', '')
+    .execute();
+  const names = [displayName, ...invites.filter(({ usedBy }) => usedBy === id).map(({ name }) => name)];
+  const known = names.map((name) => name.toLowerCase());
+  const theirs = invites.filter(
+    ({ name, usedBy }) => (usedBy ?? id) === id && known.includes(name.toLowerCase()),
+  );
+  for (const invite of theirs)
+    await db.updateTable('invites').set({ name: '' }).where('id', '=', invite.id).execute();
+  return [...names, ...theirs.map(({ name }) => name)];
+}
+
+async function eraseMember(db: Db, member: Member, now: Instant): Promise<void> {
+  for (const holding of holdings) await holding.erase(db, member);
+  await eraseFromStoredAnswers(db, member, await eraseFromInvites(db, member));
+
+  const { count } = await db
+    .selectFrom('members')
+    .select(db.fn.countAll<number>().as('count'))
+    .where('orgId', '=', member.orgId)
+    .where('userId', 'is', null)
+    .executeTakeFirstOrThrow();
+  const former = { userId: null, displayName: formerMemberName(count + 1), status: 'deactivated' } as const;
+  await db.updateTable('members').set(former).where('id', '=', member.id).execute();
+  await recordSpell(db, await readOrganisationRow(db, member.orgId), { ...member, ...former }, now);
+}
+
+export async function erasePerson(
+  { db, announce }: Transaction,
+  user: { id: string; email: string },
+  now: Instant,
+): Promise<void> {
+  for (const member of await listMembersOfUser(db, user.id)) {
+    await eraseMember(db, member, now);
+    announce(orgChanged(member.orgId));
+  }
+  await db.deleteFrom('signInLinks').where('email', '=', user.email).execute();
+  await db.deleteFrom('users').where('id', '=', user.id).execute();
+}
+
+/**
+ * Deleting the organisation's own row would cascade to all the rest, but by searching each large table once for every
+ * member. Emptying those tables first makes it one pass.
+ */
+export async function eraseOrganisation({ db, announce }: Transaction, orgId: string): Promise<void> {
+  const tables = (await db.introspection.getTables())
+    .filter(
+      ({ name, columns }) => name !== 'deletionRequests' && columns.some((column) => column.name === 'orgId'),
+    )
+    .map(({ name }) => name)
+    .sort((a, b) => DELETED_LAST.indexOf(a) - DELETED_LAST.indexOf(b));
+  for (const table of tables) await sql`delete from ${sql.table(table)} where "orgId" = ${orgId}`.execute(db);
+  await db.deleteFrom('organisations').where('id', '=', orgId).execute();
+  announce(orgChanged(orgId));
+}
