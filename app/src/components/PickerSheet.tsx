@@ -44,9 +44,11 @@ export function PickerSheet({ title, options, selected, multiple, onChange, onCl
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [search, setSearch] = useState('');
-  const matches = options.filter(({ label, keywords = '' }) =>
-    fold(`${label}\n${keywords}`).includes(fold(search)),
-  );
+  const words = fold(search).split(/\s+/);
+  const matches = options.filter(({ label, keywords = '' }) => {
+    const text = fold(`${label} ${keywords}`);
+    return words.every((word) => text.includes(word));
+  });
 
   function choose(value: string): void {
     if (multiple)

@@ -35,6 +35,7 @@ export async function eraseFromStoredAnswers(db: Db, member: Member, names: stri
     .selectAll()
     .where('memberId', 'in', db.selectFrom('members').select('id').where('orgId', '=', member.orgId))
     .where(({ eb, or, fn, val }) => {
+      // Most answers have an empty remark, and need not be read.
       const withoutEmptyTexts = fn<string>('replace', ['answer', val(':""'), val('')]);
       return or(
         traces.map((trace) =>

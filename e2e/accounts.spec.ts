@@ -1,0 +1,160 @@
+import { openMailbox } from '../server/test/support/mailbox.ts';
+import {
+  button,
+  expect,
+  field,
+  foundCompany,
+  PASSWORD,
+  sectionTab,
+  shown,
+  signUp,
+  test,
+} from './support/fixtures.ts';
+
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+
+async function fillSignUp(page, name, email) {
+  await field(page, 'Your name').fill(name);
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Create account').click();
+}
+
+const mailing = test.extend({
+  mailbox: async ({ server }, use) => {
+    const mailbox = await openMailbox();
+    server.services.settings.smtpUrl = mailbox.url;
+    await use(mailbox);
+    await mailbox.close();
+  },
+});
+
+async function askForLink(page, entry, email) {
+  await button(page, entry).click();
+  await field(page.getByRole('dialog'), 'E-mail').fill(email);
+  await button(page, 'Send link').click();
+  await expect(shown(page, 'Check your e-mail')).toBeVisible();
+}
+
+test('an invite link is followed through signing up', async ({ server, open }) => {
+  const { owner } = await foundCompany(server);
+  const { code } = await owner.post('invites', { role: 'worker' });
+  const page = await open(null, `/join?code=${code}`);
+  await button(page, 'Create an account').click();
+  await fillSignUp(page, 'Noor Haddad', owner.email);
+  await expect(shown(page, 'This address already has an account.')).toBeVisible();
+  await fillSignUp(page, 'Noor Haddad', 'noor@example.com');
+  await expect(field(page, 'Invite code')).toHaveValue(code);
+  await page.reload();
+  await button(page, 'Join').click();
+  await expect(heading(page, 'Noor Haddad')).toBeVisible();
+  expect((await owner.get('members?role=worker')).items).toMatchObject([{ displayName: 'Noor Haddad' }]);
+});
+
+test('a member joins a second organisation, creates a third, and switches between them', async ({
+  server,
+  open,
+}) => {
+  const worker = await (await foundCompany(server)).hire('worker');
+  const other = await foundCompany(server, { name: 'Quay Cleaning' });
+  const { code } = await other.owner.post('invites', { role: 'manager' });
+  const page = await open(worker, '/join?code=AAAAAAAA', { timezoneId: 'Asia/Kolkata' });
+  await button(page, 'Join').click();
+  await expect(shown(page, 'This code is wrong, used or expired.')).toBeVisible();
+  await field(page, 'Invite code').fill(`${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase());
+  await button(page, 'Join').click();
+
+  await button(page, 'Your settings').click();
+  await button(page, 'Create organisation').click();
+  await field(page, 'Organisation name').fill('Weekend Moves');
+  await button(page, 'Time zone: Kolkata, India').click();
+  await field(page, 'Search').fill('brazil sao');
+  await page.getByRole('radio', { name: 'Sao Paulo, Brazil' }).click();
+  await button(page, 'Create organisation').click();
+
+  await button(page, 'Your settings').click();
+  await expect(button(page, /^Weekend Moves, Sao Paulo/)).toBeVisible();
+  await expect(button(page, 'Quay Cleaning, Manager')).toBeVisible();
+  await button(page, 'Harbour Security, Worker').click();
+  await expect(heading(page, worker.name)).toBeVisible();
+  await page.reload();
+  await button(page, 'Your settings').click();
+  await button(page, 'Join another organisation').click();
+  await button(page, 'Harbour Security, Worker').click();
+  await expect(heading(page, worker.name)).toBeVisible();
+  await expect(button(page, 'People')).toHaveCount(0);
+});
+
+test('when the account cannot be read, the reason shows with Retry', async ({ server, open }) => {
+  server.fail({ match: /GET \/me$/ });
+  const page = await open(await signUp(server));
+  await expect(shown(page, 'The server is having trouble')).toBeVisible();
+  server.heal();
+  await button(page, 'Retry').click();
+  await expect(heading(page, 'Join your crew')).toBeVisible();
+  await button(page, 'Sign out').click();
+  await expect(shown(page, 'Sign-in links are not set up on this server.')).toBeVisible();
+});
+
+mailing(
+  'a link for a new address takes one tap, asks for a name, and keeps the invite',
+  async ({ server, open, mailbox }) => {
+    const { code } = await (await foundCompany(server)).owner.post('invites', { role: 'worker' });
+    const asking = await open(null, `/join?code=${code}`);
+    await button(asking, 'I already have an account').click();
+    await askForLink(asking, 'E-mail me a link', 'Ines@Example.com');
+    const link = mailbox.linkFor('ines@example.com');
+    const scanner = await open(null, link);
+    await expect(heading(scanner, 'Finish signing in')).toBeVisible();
+
+    const page = await asking.context().newPage();
+    await page.goto(link);
+    await button(page, 'Sign in').click();
+    await field(page, 'Your name').fill('Inês Costa');
+    await button(page, 'Continue').click();
+    await expect(field(page, 'Invite code')).toHaveValue(code);
+    await button(page, 'Join').click();
+    await expect(heading(page, 'Inês Costa')).toBeVisible();
+    expect(page.url()).not.toContain('token');
+
+    await button(scanner, 'Sign in').click();
+    await expect(shown(scanner, 'This link has been used or has expired.')).toBeVisible();
+    await button(scanner, 'Cancel').click();
+    await expect(button(scanner, 'E-mail me a link')).toBeVisible();
+  },
+);
+
+mailing(
+  'a forgotten password is replaced by link, also where somebody else was signed in',
+  async ({ server, open, mailbox }) => {
+    const company = await foundCompany(server);
+    const worker = await company.hire('worker');
+    const asking = await open(null);
+    await askForLink(asking, 'Forgot your password?', worker.email);
+    const page = await open(company.owner, mailbox.linkFor(worker.email));
+    await expect(shown(page, `${company.owner.email} is signed in here`)).toBeVisible();
+    await button(page, 'Sign in').click();
+    await field(page, 'New password').fill('a better passphrase');
+    await button(page, 'Save password').click();
+    await expect(heading(page, worker.name)).toBeVisible();
+
+    await button(asking, 'Close').click();
+    await field(asking, 'E-mail').fill(worker.email);
+    await field(asking, 'Password').fill('a better passphrase');
+    await button(asking, 'Sign in').click();
+    await expect(sectionTab(asking, 'Home')).toBeVisible();
+  },
+);
+
+test('a screen that cannot be drawn offers the way back to Home', async ({ server, browser }) => {
+  const { owner } = await foundCompany(server);
+  // Not `open`, which fails a test on the error that this one causes.
+  const page = await browser.newPage();
+  await page.addInitScript((token) => localStorage.setItem('session-token', token), owner.token);
+  await page.route('**/deletion-requests', (route) => route.fulfill({ json: { items: 7 } }));
+  await page.goto(`${server.url}/settings`);
+  await expect(heading(page, 'Something went wrong')).toBeVisible();
+  await button(page, 'Back to Home').click();
+  await expect(heading(page, owner.name)).toBeVisible();
+  await page.close();
+});

@@ -1,0 +1,319 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { DAY_MS } from '@gig/core/days';
+import { typedConfirmation } from '@gig/core/deletion/schemas';
+import { sql } from 'kysely';
+import { clientFor, foundCompany, PASSWORD, signUp } from './support/company.ts';
+import { listen } from './support/stream.ts';
+import { serverForFile } from './support/suite.ts';
+
+const MONDAY = '2026-06-08T18:00:00Z';
+const WEEK = 'from=2026-06-08&to=2026-06-14';
+const server = await serverForFile({ now: MONDAY });
+
+const ask = (person) => person.post('/deletion-requests', { scope: 'me' });
+const askForCompany = (owner) =>
+  owner.post('/deletion-requests', { scope: 'organisation', orgId: owner.orgId });
+const openRequests = async (person) => (await person.get('/deletion-requests')).items;
+const statusOf = async ({ id }) =>
+  (await server.db.selectFrom('deletionRequests').select('status').where('id', '=', id).executeTakeFirst())
+    ?.status;
+const hasAccount = async (person) => (await person.send('GET', '/me')).status === 200;
+
+async function wait(ms) {
+  server.advanceClock(ms);
+  await server.runJobs();
+}
+
+/** Each table and file that holds one of these texts or numbers. */
+async function placesHolding(traces) {
+  const places = [];
+  for (const { name } of await server.db.introspection.getTables()) {
+    const { rows } = await sql`select * from ${sql.table(name)}`.execute(server.db);
+    places.push([name, Buffer.from(JSON.stringify(rows))]);
+  }
+  for (const file of readdirSync(server.services.settings.dataDir, {
+    recursive: true,
+    withFileTypes: true,
+  })) {
+    if (file.isFile()) places.push([file.name, readFileSync(path.join(file.parentPath, file.name))]);
+  }
+  function holds(bytes, trace) {
+    if (bytes.includes(String(trace))) return true;
+    const stored = Buffer.alloc(8);
+    return typeof trace === 'number' && stored.writeDoubleBE(trace) && bytes.includes(stored);
+  }
+  return places.flatMap(([name, bytes]) =>
+    traces.filter((trace) => holds(bytes, trace)).map((trace) => `${trace} in ${name}`),
+  );
+}
+
+/** Every write carries a key, as the app's do, so that its answer is stored too. */
+function keyed(person) {
+  const withKey =
+    (method) =>
+    (address, body, key = randomUUID()) =>
+      person[method](address, body, { 'idempotency-key': key });
+  return { ...person, post: withKey('post'), patch: withKey('patch') };
+}
+
+/** A manager with something in every module: their own records, and remarks on a colleague's. `mark` is in all their words. */
+async function busyCompany(mark, position) {
+  server.setClock(MONDAY);
+  const company = await foundCompany(server, { name: `Harbour ${mark.length}` });
+  const branch = await company.addBranch();
+  const owner = keyed(company.owner);
+  const colleague = keyed(await company.hire('worker', { branch }));
+  const lapsed = await owner.post('invites', { role: 'manager', branchId: branch.id, name: `nick ${mark}` });
+  const { code } = await owner.post('invites', {
+    role: 'manager',
+    branchId: branch.id,
+    name: `Nick ${mark}`,
+  });
+  await server.services.store.write({ orgId: company.id }, ({ db }) =>
+    db.updateTable('invites').set({ expiresAt: server.now() }).where('id', '=', lapsed.id).execute(),
+  );
+
+  const email = `${mark.toLowerCase()}@example.com`;
+  const { token } = await clientFor(server).post('/auth/signup', {
+    email,
+    password: PASSWORD,
+    displayName: `Maiden ${mark}`,
+  });
+  const client = clientFor(server, { token, orgId: company.id });
+  const person = keyed({
+    ...client,
+    token,
+    orgId: company.id,
+    id: (await client.post('/invites/redeem', { code })).id,
+  });
+  await owner.patch(`members/${person.id}`, { status: 'active' });
+  await person.patch('/me', { displayName: `Zora ${mark}` });
+  await clientFor(server).post('/auth/magic-link', { email });
+
+  const punch = (at, where) => ({ at: `2026-06-08T${at}:00Z`, sentAt: MONDAY, accuracyM: 9, ...where });
+  const shift = await person.post('attendance/check-in', punch('09:00', position));
+  await person.post(`attendance/${shift.id}/check-out`, punch('17:00', position));
+  const correction = [
+    `attendance/${shift.id}`,
+    { reason: `About ${mark}`, inAt: '2026-06-08T08:55:00Z' },
+    randomUUID(),
+  ];
+  await owner.patch(...correction);
+  const othersShift = await colleague.post('attendance/check-in', punch('09:00', { lat: 51.5, lng: -0.12 }));
+  await person.patch(`attendance/${othersShift.id}`, {
+    reason: `Fixed, ${mark}`,
+    inAt: '2026-06-08T08:50:00Z',
+  });
+  await colleague.post(`attendance/${othersShift.id}/check-out`, punch('17:00', { lat: 51.5, lng: -0.12 }));
+
+  const task = await owner.post('tasks', {
+    title: 'Walk the fence',
+    branchId: branch.id,
+    assigneeIds: [person.id],
+  });
+  await person.post(`tasks/${task.id}/notes`, { text: `Note, ${mark}. ${'A long story. '.repeat(120)}` });
+  await person.patch(`tasks/${task.id}`, {
+    version: task.version,
+    status: 'blocked',
+    note: `Stuck, ${mark}`,
+  });
+
+  const hours = { start: '2026-06-08T09:00:00Z', end: '2026-06-08T17:00:00Z' };
+  const decide = async (worker, reviewer, note, comment) => {
+    const [{ id }] = (await worker.post('time-entries', { ...hours, note })).items;
+    await worker.post('timesheets/submit', { weekStart: '2026-06-08' });
+    await reviewer.post('timesheets/review', {
+      entryIds: [id],
+      status: worker === person ? 'approved' : 'rejected',
+      comment,
+    });
+    const leave = await worker.post('leave-requests', {
+      type: 'sick',
+      startDate: '2026-07-01',
+      endDate: '2026-07-02',
+      reason: note,
+    });
+    await reviewer.patch(`leave-requests/${leave.id}`, { status: 'approved', comment });
+    return id;
+  };
+  await decide(person, owner, `Mine, ${mark}`, `For ${mark}`);
+  const rejected = await decide(colleague, person, 'The colleague’s own words', `Said ${mark}`);
+  await colleague.patch(`time-entries/${rejected}`, { breakMin: 30 });
+
+  return {
+    company,
+    owner,
+    colleague,
+    person,
+    shift,
+    correction,
+    traces: [mark, mark.toLowerCase(), position.lat, position.lng],
+  };
+}
+
+test('erasing a person leaves their name, address, coordinates and words in no table and no file', async () => {
+  const { owner, colleague, person, shift, correction, traces } = await busyCompany('Quillfeather', {
+    lat: 51.5073219,
+    lng: -0.1276473,
+  });
+  const exported = JSON.stringify(await person.get('/me/export'));
+  for (const said of [
+    'quillfeather@example.com',
+    '51.5073219',
+    'Note, Quill',
+    'Stuck, Quill',
+    'Mine, Quill',
+    'About Quill',
+    'For Quill',
+  ]) {
+    assert.ok(exported.includes(said), said);
+  }
+  assert.doesNotMatch(exported, /colleague’s own words|argon2/);
+  const before = await placesHolding(traces);
+  for (const place of [
+    'users',
+    'invites',
+    'idempotencyKeys',
+    'attendance',
+    'taskEvents',
+    'timeEntries',
+    'leaveRequests',
+    '.eml',
+  ]) {
+    assert.ok(
+      before.some((found) => found.endsWith(place)),
+      place,
+    );
+  }
+
+  const stream = await listen(server, person);
+  const request = await ask(person);
+  await wait(7 * DAY_MS);
+  await stream.ended;
+  assert.deepEqual(await placesHolding(traces), []);
+  assert.equal(await statusOf(request), 'done');
+  assert.equal(await hasAccount(person), false);
+
+  const [entry] = (await owner.get(`time-entries?${WEEK}&memberId=${person.id}`)).items;
+  assert.deepEqual([entry.minutes, entry.status, entry.note], [480, 'approved', '']);
+  const [record] = (await owner.get(`attendance?${WEEK}&memberId=${person.id}`)).items;
+  assert.deepEqual(
+    [record.displayName, record.inAt, record.inLat],
+    ['Former member 1', '2026-06-08T08:55:00.000Z', null],
+  );
+  assert.equal((await colleague.get(`time-entries?${WEEK}`)).items[0].note, 'The colleague’s own words');
+  assert.equal((await owner.get('seats')).used, 2);
+
+  assert.equal((await owner.patch(...correction)).id, shift.id);
+  assert.deepEqual(
+    await placesHolding(traces),
+    [],
+    'a repeated write is answered, and not carried out again',
+  );
+});
+
+test('deleting an organisation erases every row of it, and leaves its people and its neighbours', async () => {
+  const { company, owner, person } = await busyCompany('Inglenook', { lat: 51.5071117, lng: -0.1275551 });
+  const neighbour = await foundCompany(server);
+  const request = await askForCompany(owner);
+  assert.deepEqual(await openRequests(person), [{ ...request, waitsFor: [] }]);
+  await wait(7 * DAY_MS);
+  assert.deepEqual(
+    await placesHolding([company.id, person.id, 'Harbour 9', 'Mine, Inglenook', 51.5071117]),
+    [],
+  );
+  assert.equal(await statusOf(request), 'done');
+  assert.deepEqual((await person.get('/me')).memberships, []);
+  assert.equal((await neighbour.owner.get('')).id, neighbour.id);
+});
+
+test('a request waits 7 days, keeps its date when repeated, and can be withdrawn by its maker alone', async () => {
+  const company = await foundCompany(server);
+  const [staying, leaving] = [await company.hire('worker'), await company.hire('worker')];
+  const [withdrawn, kept] = [await ask(staying), await ask(leaving)];
+  await wait(7 * DAY_MS - 1);
+  assert.deepEqual(await ask(leaving), kept);
+  await assert.rejects(company.owner.delete(`/deletion-requests/${kept.id}`), { status: 404 });
+  await staying.delete(`/deletion-requests/${withdrawn.id}`);
+  assert.equal(await statusOf(kept), 'received');
+  await wait(1);
+  assert.deepEqual([await hasAccount(staying), await hasAccount(leaving)], [true, false]);
+});
+
+test('each Owner is told, a deactivated person can ask too, and former members are numbered', async () => {
+  const company = await foundCompany(server);
+  const [worker, leaver] = [await company.hire('worker'), await company.hire('manager')];
+  await company.owner.patch(`members/${leaver.id}`, { status: 'deactivated' });
+  const requests = [await ask(worker), await ask(leaver)];
+  const notices = (await company.owner.get('notices')).items;
+  assert.deepEqual(
+    notices.map(({ kind, subjectId }) => [kind, subjectId]).sort(),
+    requests.map(({ id }) => ['deletion.requested', id]).sort(),
+  );
+  const listed = (await company.owner.get('deletion-requests')).items;
+  assert.deepEqual(listed.map(({ displayName }) => displayName).sort(), [leaver.name, worker.name]);
+  await assert.rejects(worker.get('deletion-requests'), { code: 'forbidden' });
+
+  await wait(7 * DAY_MS);
+  const names = (await company.owner.get('members')).items.map(({ displayName }) => displayName);
+  assert.deepEqual(names, ['Former member 1', 'Former member 2', company.owner.name]);
+  await clientFor(server).post('/auth/signup', {
+    email: worker.email,
+    password: PASSWORD,
+    displayName: 'Afresh',
+  });
+});
+
+test('the last Owner cannot ask until they hand over or delete the organisation', async () => {
+  const company = await foundCompany(server);
+  await assert.rejects(ask(company.owner), { status: 409, code: 'last_owner' });
+  const heir = await company.hire('owner');
+  await ask(company.owner);
+  await assert.rejects(ask(heir), { code: 'last_owner' });
+  await askForCompany(heir);
+  await ask(heir);
+  await wait(7 * DAY_MS);
+  assert.deepEqual([await hasAccount(company.owner), await hasAccount(heir)], [false, false]);
+});
+
+test('somebody who has become the last Owner since asking is erased only once there is another', async () => {
+  const company = await foundCompany(server);
+  const heir = await company.hire('owner');
+  await ask(company.owner);
+  await company.owner.patch(`members/${heir.id}`, { role: 'manager' });
+  await wait(8 * DAY_MS);
+  assert.deepEqual((await openRequests(company.owner))[0].waitsFor, ['Harbour Security']);
+  await company.owner.patch(`members/${heir.id}`, { role: 'owner' });
+  await wait(0);
+  assert.equal(await hasAccount(company.owner), false);
+});
+
+test('only an Owner asks for or withdraws an organisation’s deletion, and it lapses when they hand over', async () => {
+  const company = await foundCompany(server);
+  const [heir, manager, stranger] = [
+    await company.hire('owner'),
+    await company.hire('manager'),
+    await signUp(server),
+  ];
+  await assert.rejects(askForCompany(manager), { code: 'forbidden' });
+  await assert.rejects(askForCompany({ ...stranger, orgId: company.id }), { code: 'not_found' });
+  await assert.rejects(heir.post('/deletion-requests', { scope: 'organisation' }), { code: 'invalid' });
+
+  const first = await askForCompany(company.owner);
+  await assert.rejects(manager.delete(`/deletion-requests/${first.id}`), { code: 'forbidden' });
+  await heir.delete(`/deletion-requests/${first.id}`);
+  await askForCompany(company.owner);
+  await heir.patch(`members/${company.owner.id}`, { role: 'worker' });
+  await wait(7 * DAY_MS);
+  assert.deepEqual(await openRequests(heir), []);
+  assert.equal((await heir.get('')).id, company.id);
+});
+
+test('the typed confirmation forgives letter case, spaces and curly apostrophes, and nothing else', () => {
+  const passes = (typed) => typedConfirmation("O'Brien Security").safeParse({ typed }).success;
+  assert.deepEqual([' o’brien  SECURITY ', "O'Brien", ''].map(passes), [true, false, false]);
+});
