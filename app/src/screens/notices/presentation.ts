@@ -36,7 +36,7 @@ export function wordsOf({ kind, actorName, task, leave }: Notice): { title: stri
 const openSubject: Record<NoticeTopic, (id: string) => void> = {
   task: (id) => go('tasks.detail' as 'home.main', { id } as never),
   leave: (request) => go('leave.main', { request } as never),
-  deletion: () => go('settings.deletions' as 'home.main'),
+  deletion: () => go('settings.deletions'),
 };
 
 export function openNotice({ id, kind, subjectId, readAt }: Notice): void {
