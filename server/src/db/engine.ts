@@ -1,3 +1,4 @@
+import type { Announcement } from '../events/announcements.ts';
 import type { Db } from './schema.ts';
 
 /**
@@ -5,6 +6,18 @@ import type { Db } from './schema.ts';
  * and never beside one for their whole organisation. A named lock may take whole organisations as well.
  */
 export type Lock = { orgId: string; memberId?: string } | { name: string; orgIds?: readonly string[] };
+
+export interface RelayListener {
+  onAnnouncements(announcements: Announcement[]): void;
+  /** Some may have been missed. */
+  onGap(): void;
+}
+
+export interface Relay {
+  /** Called inside a write. The other servers hear it if, and only if, that write commits. */
+  send(db: Db, announcements: Announcement[]): Promise<void>;
+  close(): Promise<void>;
+}
 
 /** The one seam between SQLite and PostgreSQL. */
 export interface Engine {
@@ -14,6 +27,8 @@ export interface Engine {
   transact<Result>(lock: Lock, work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Rids the files of what deleted rows left in them. False if a reader is in the way. */
   scrub(): Promise<boolean>;
+  /** Only a database that several servers can share has one. */
+  openRelay?(listener: RelayListener): Promise<Relay>;
   isTakenId(error: unknown): boolean;
   close(): Promise<void>;
 }

@@ -1,9 +1,14 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { OperatorError } from '../settings.ts';
 import type { Engine, Lock } from './engine.ts';
+import { openRelay } from './relay.ts';
 import type { Db, Tables } from './schema.ts';
 
 const UNIQUE_VIOLATION = '23505';
+const CONNECT_MS = 10_000;
+/** A server that froze or lost its network gives up its locks after this long. */
+const ABANDONED_WRITE_MS = 30_000;
 
 async function acquire(db: Db, lock: Lock): Promise<void> {
   if ('orgId' in lock && lock.memberId) {
@@ -17,16 +22,27 @@ async function acquire(db: Db, lock: Lock): Promise<void> {
   if ('name' in lock) for (const orgId of lock.orgIds?.toSorted() ?? []) await acquire(db, { orgId });
 }
 
-export function openPostgres(url: string): Engine {
+export async function openPostgres(url: string): Promise<Engine> {
   // Counts and sums would otherwise arrive as strings.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-  const pool = new pg.Pool({ connectionString: url, types });
+  const connection: pg.ClientConfig = {
+    connectionString: url,
+    types,
+    application_name: 'gig-workforce',
+    connectionTimeoutMillis: CONNECT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_MS,
+  };
+  const pool = new pg.Pool({ ...connection, idle_in_transaction_session_timeout: ABANDONED_WRITE_MS });
   // The pool replaces a broken connection by itself, but an unheard error would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
+  await pool.query('select 1').catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot use the database at DATABASE_URL: ${message || code}`);
+  });
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 
   return {
@@ -40,6 +56,7 @@ export function openPostgres(url: string): Engine {
       await sql`vacuum`.execute(db);
       return true;
     },
+    openRelay: (listener) => openRelay(connection, listener),
     isTakenId: (error) =>
       error instanceof pg.DatabaseError &&
       error.code === UNIQUE_VIOLATION &&

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { invalidField } from '@gig/core/errors';
 import type { Announcement } from '../events/announcements.ts';
 import type { Settings } from '../settings.ts';
-import type { Engine, Lock } from './engine.ts';
+import type { Engine, Lock, Relay } from './engine.ts';
 import { migrate } from './migrate.ts';
 import type { Db } from './schema.ts';
 
@@ -19,6 +19,8 @@ export interface Store {
   write<Result>(lock: Lock, work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   scrub: Engine['scrub'];
   onAnnouncement(listener: (announcement: Announcement) => void): void;
+  /** Announcements from other servers may have been missed. */
+  onGap(listener: () => void): void;
   close(): Promise<void>;
 }
 
@@ -27,15 +29,21 @@ export async function openStore({
   dataDir,
 }: Pick<Settings, 'databaseUrl' | 'dataDir'>): Promise<Store> {
   const engine = databaseUrl
-    ? (await import('./postgres.ts')).openPostgres(databaseUrl)
+    ? await (await import('./postgres.ts')).openPostgres(databaseUrl)
     : (await import('./sqlite.ts')).openSqlite(dataDir);
+  const committed = new EventEmitter<{ announcement: [Announcement]; gap: [] }>();
+  const publish = (announcements: Announcement[]): void => {
+    for (const announcement of announcements) committed.emit('announcement', announcement);
+  };
+  let relay: Relay | undefined;
   try {
+    relay = await engine.openRelay?.({ onAnnouncements: publish, onGap: () => committed.emit('gap') });
     await migrate(engine);
   } catch (error) {
+    await relay?.close();
     await engine.close();
     throw error;
   }
-  const committed = new EventEmitter<{ announcement: [Announcement] }>();
 
   return {
     db: engine.reader,
@@ -43,15 +51,23 @@ export async function openStore({
       const held: Announcement[] = [];
       const announce = (announcement: Announcement): void => void held.push(announcement);
       const result = await engine
-        .transact(lock, (db) => work({ db, announce }))
+        .transact(lock, async (db) => {
+          const worked = await work({ db, announce });
+          if (relay && held.length > 0) await relay.send(db, held);
+          return worked;
+        })
         .catch((error: unknown) => {
           throw engine.isTakenId(error) ? invalidField('id', 'This id is already in use.') : error;
         });
-      for (const announcement of held) committed.emit('announcement', announcement);
+      publish(held);
       return result;
     },
     scrub: () => engine.scrub(),
     onAnnouncement: (listener) => void committed.on('announcement', listener),
-    close: () => engine.close(),
+    onGap: (listener) => void committed.on('gap', listener),
+    async close() {
+      await relay?.close();
+      await engine.close();
+    },
   };
 }

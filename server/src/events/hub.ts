@@ -17,6 +17,8 @@ export interface Hub {
   add(listener: Listener): void;
   countStreamsOf(caller: Caller): number;
   publish(announcement: Announcement): void;
+  /** Their readers reconnect and read everything again. */
+  endStreams(): void;
   close(): void;
 }
 
@@ -47,6 +49,10 @@ export function createHub(): Hub {
 
   function everyListener(): Listener[] {
     return [...rooms.values()].flatMap((room) => [...room.listeners]);
+  }
+
+  function endStreams(): void {
+    for (const { output } of everyListener()) output.end();
   }
 
   function inTurn(room: Room, step: () => void | Promise<void>): void {
@@ -96,9 +102,11 @@ export function createHub(): Hub {
       });
     },
 
+    endStreams,
+
     close() {
       clearInterval(heartbeat);
-      for (const { output } of everyListener()) output.end();
+      endStreams();
     },
   };
 }

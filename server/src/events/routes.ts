@@ -10,6 +10,7 @@ export function serveEvents(api: Api): void {
   const { store, now } = api.services;
   const hub = createHub();
   store.onAnnouncement(hub.publish);
+  store.onGap(hub.endStreams);
   api.app.addHook('preClose', async () => hub.close());
 
   api.signedIn(streamRoutes.listen, async ({ session, reply }, { query }) => {
