@@ -35,7 +35,10 @@ export default defineConfig(
     files: ['{core,server,app}/src/**/*.{ts,tsx}', '{scripts,bench}/**/*.ts'],
     rules: {
       ...Object.assign({}, ...typescript.configs.recommended.slice(1).map(({ rules }) => rules)),
-      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true, ignoreUsingDeclarations: true },
+      ],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },

@@ -50,7 +50,7 @@ const resources = [
 export async function buildApi(services: Services): Promise<Api> {
   const { trustProxy = 0 } = services.settings;
   const app = Fastify({
-    logger: { level: 'warn' },
+    logger: { level: 'warn', stream: process.stderr },
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: typeof trustProxy === 'number' ? (_address, hop) => hop < trustProxy : trustProxy,
     exposeHeadRoutes: false,

@@ -1,8 +1,12 @@
 import path from 'node:path';
 import { Command } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
+import { addBackup } from './commands/backup.ts';
+import { addMove } from './commands/move.ts';
+import { addRestore } from './commands/restore.ts';
 import { addSeats } from './commands/seats.ts';
 import { addServe } from './commands/serve.ts';
+import { addSignInLink } from './commands/signInLink.ts';
 import { OperatorError, SETTINGS_HELP } from './settings.ts';
 
 // The same from server/src in a checkout and from server/dist in the package.
@@ -10,6 +14,13 @@ const webDir = path.resolve(import.meta.dirname, '../../app/dist');
 
 // Whatever the command writes holds people's records.
 process.umask(0o077);
+
+/** Never the whole error, since a database's can hold a row's values. */
+function explain(error: NodeJS.ErrnoException): string | undefined {
+  if (error instanceof OperatorError || error.syscall) return error.message;
+  const fromDatabase = error.code?.startsWith('SQLITE_') || 'severity' in error;
+  return fromDatabase ? `The database says: ${error.message}.` : error.stack;
+}
 
 const program = new Command('gig-workforce')
   .description(manifest.description)
@@ -19,12 +30,14 @@ const program = new Command('gig-workforce')
 
 addServe(program, webDir);
 addSeats(program);
+addSignInLink(program);
+addBackup(program);
+addRestore(program);
+addMove(program);
 
 try {
   await program.parseAsync();
 } catch (error) {
-  // A failed system call names its file or address, which is all that an operator needs.
-  if (!(error instanceof OperatorError || (error instanceof Error && 'syscall' in error))) throw error;
-  console.error(error.message);
+  console.error(explain(error as NodeJS.ErrnoException));
   process.exit(1);
 }

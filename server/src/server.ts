@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApi } from './app.ts';
+import { claimDataFolder } from './db/dataFolder.ts';
 import { openStore } from './db/store.ts';
 import { scheduleJobs } from './jobs.ts';
 import type { Services } from './services.ts';
@@ -32,7 +33,12 @@ function explainListening(error: NodeJS.ErrnoException, { host, port }: Settings
 }
 
 export async function startServer(settings: Settings): Promise<RunningServer> {
-  const store = await openStore(settings);
+  // A second server on one SQLite file would never hear of the first one's changes.
+  const claim = settings.databaseUrl ? undefined : claimDataFolder(settings.dataDir);
+  const store = await openStore(settings).catch((error: unknown) => {
+    claim?.[Symbol.dispose]();
+    throw error;
+  });
   const services: Services = { settings, store, now: () => new Date().toISOString() };
   const { app } = await buildApi(services);
   const stopJobs = scheduleJobs(services, app.log);
@@ -41,7 +47,8 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   const close = (): Promise<void> =>
     (closing ??= finishRequests(app)
       .then(stopJobs)
-      .then(() => store.close()));
+      .then(() => store.close())
+      .then(() => claim?.[Symbol.dispose]()));
 
   try {
     return { url: await app.listen({ host: settings.host, port: settings.port }), close };

@@ -83,5 +83,8 @@ Settings come from the environment:
   DATABASE_URL             PostgreSQL, in place of the embedded database
   PUBLIC_URL               the address that people open, for links in mail
   SMTP_URL                 the mail server for sign-in links
+  MAIL_FROM                the sender of that mail
   TRUST_PROXY              the proxies whose forwarded addresses are believed
   GOOGLE_MAPS_BROWSER_KEY  shows a map in the web app's branch form`;
+
+export const settingNames = Object.keys(environment.shape);

@@ -1,9 +1,13 @@
 import type { Command } from 'commander';
-import { startServer, type RunningServer } from '../server.ts';
+import type { RunningServer } from '../server.ts';
 import { readSettings, type Settings } from '../settings.ts';
 
 /** Serves until the process is told to stop. */
 export async function serve(settings: Settings): Promise<RunningServer> {
+  // A log on a full disk loses a line, and must not end the process.
+  process.stderr.on('error', () => undefined);
+  // Loaded here, so that the other commands start without it.
+  const { startServer } = await import('../server.ts');
   const server = await startServer(settings);
   // Ctrl+C can arrive twice, from the terminal and from npm, and the second must not cut the first short.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close());

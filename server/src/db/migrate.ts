@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { OperatorError } from '../settings.ts';
 import type { Engine } from './engine.ts';
+import type { Db } from './schema.ts';
 import accounts from './migrations/001-accounts.ts';
 import organisations from './migrations/002-organisations.ts';
 import attendance from './migrations/003-attendance.ts';
@@ -22,20 +23,29 @@ const migrations: Record<string, string> = {
   '008-deletion': deletion,
 };
 
+export const MIGRATION_LOCK = { name: 'migrations' };
+
+/** The migrations that a database has had. One from a newer release is refused. */
+export async function readApplied(db: Db): Promise<string[]> {
+  const applied = (await db.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
+  if (applied.every((name) => name in migrations)) return applied;
+  throw new OperatorError('This database was written by a newer release. Upgrade to open it.');
+}
+
+/** Brings a database up to this release, or to the older one whose migrations are `wanted`. */
+export async function applyMigrations(db: Db, wanted = Object.keys(migrations)): Promise<void> {
+  await sql`create table if not exists migrations (name text primary key)`.execute(db);
+  const applied = await readApplied(db);
+  for (const [name, script] of Object.entries(migrations)) {
+    if (applied.includes(name) || !wanted.includes(name)) continue;
+    for (const statement of script.split(/;\s*\n/).filter((part) => part.trim())) {
+      await sql.raw(statement).execute(db);
+    }
+    await db.insertInto('migrations').values({ name }).execute();
+  }
+}
+
 /** Runs in one transaction, so a crash leaves the database as it was and two servers cannot both migrate. */
 export function migrate(engine: Engine): Promise<void> {
-  return engine.transact({ name: 'migrations' }, async (db) => {
-    await sql`create table if not exists migrations (name text primary key)`.execute(db);
-    const applied = (await db.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
-    if (applied.some((name) => !(name in migrations))) {
-      throw new OperatorError('This database was written by a newer release. Upgrade to open it.');
-    }
-    for (const [name, script] of Object.entries(migrations)) {
-      if (applied.includes(name)) continue;
-      for (const statement of script.split(/;\s*\n/).filter((part) => part.trim())) {
-        await sql.raw(statement).execute(db);
-      }
-      await db.insertInto('migrations').values({ name }).execute();
-    }
-  });
+  return engine.transact(MIGRATION_LOCK, (db) => applyMigrations(db));
 }

@@ -18,7 +18,7 @@ export function databaseFile(dataDir: string): string {
   return path.join(dataDir, 'workforce.sqlite');
 }
 
-function withKysely(connection: Database.Database): Db {
+export function withKysely(connection: Database.Database): Db {
   const statements = new LRUCache<string, Database.Statement>({
     max: 500,
     memoMethod: (sql) => connection.prepare(sql),
@@ -44,6 +44,8 @@ export function openSqlite(dataDir: string): Engine {
   for (const pragma of [
     'journal_mode = WAL',
     'synchronous = FULL',
+    // On macOS a plain flush leaves the data in the drive's cache.
+    'fullfsync = ON',
     'foreign_keys = ON',
     'secure_delete = ON',
   ]) {

@@ -1,0 +1,23 @@
+import type { Command } from 'commander';
+import { claimDataFolder } from '../db/dataFolder.ts';
+import { OperatorError, readSettings } from '../settings.ts';
+import { requireDatabaseFile } from './existingData.ts';
+import { REPLACE_OPTION, restore } from './restore.ts';
+
+async function move({ replace }: { replace?: boolean }): Promise<void> {
+  const settings = readSettings(process.env);
+  if (!settings.databaseUrl) throw new OperatorError('Set DATABASE_URL to the database to move to.');
+  const file = requireDatabaseFile(settings);
+  // A server that kept running would take writes that the move has already passed.
+  using _claim = claimDataFolder(settings.dataDir);
+  await restore(settings, file, replace);
+  console.log(`Moved. Start the server with DATABASE_URL set, and delete ${file} once all is well.`);
+}
+
+export function addMove(program: Command): void {
+  program
+    .command('move-to-postgres')
+    .description('copy the embedded database in DATA_DIR to DATABASE_URL, with the server stopped')
+    .option(...REPLACE_OPTION)
+    .action(move);
+}

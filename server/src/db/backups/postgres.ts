@@ -1,0 +1,123 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import type Database from 'better-sqlite3';
+import { sql } from 'kysely';
+import { OperatorError } from '../../settings.ts';
+import { applyMigrations, MIGRATION_LOCK, readApplied } from '../migrate.ts';
+import { openPostgres } from '../postgres.ts';
+import { IN_USE_LOCK } from '../relay.ts';
+import type { Db } from '../schema.ts';
+import { withKysely } from '../sqlite.ts';
+import type { Restoring } from './embedded.ts';
+import { requireSound, tablesOf, timeStamp, withFile, writeWhole, type Progress } from './files.ts';
+
+// A backup of PostgreSQL is a SQLite file too, so any backup restores to either database.
+
+const BATCH_ROWS = 5_000;
+
+async function isSetUp(db: Db): Promise<boolean> {
+  const { rows } = await sql`select 1 where to_regclass('migrations') is not null`.execute(db);
+  return rows.length > 0;
+}
+
+/** A copy waits on files between queries, for longer than a request's write may. */
+async function allowPauses(db: Db): Promise<void> {
+  await sql`set local idle_in_transaction_session_timeout = 0`.execute(db);
+}
+
+async function exportTable(from: Db, to: Database.Database, table: string): Promise<number> {
+  const columns = to.prepare<[string], string>('select name from pragma_table_info(?)').pluck().all(table);
+  const insert = to.prepare(`insert into "${table}" values (${columns.map((name) => `:${name}`).join()})`);
+  await sql`declare exported no scroll cursor for select * from ${sql.id(table)}`.execute(from);
+  let count = 0;
+  for (;;) {
+    const { rows } = await sql`fetch ${sql.lit(BATCH_ROWS)} from exported`.execute(from);
+    if (rows.length === 0) break;
+    for (const row of rows) insert.run(row);
+    count += rows.length;
+  }
+  await sql`close exported`.execute(from);
+  return count;
+}
+
+/** Writes all that `from` sees to a new file, and returns the names of the tables. */
+async function exportAll(from: Db, target: string, progress: Progress): Promise<string[]> {
+  const applied = await readApplied(from);
+  let tables: string[] = [];
+  await writeWhole(target, async (draft) => {
+    await withFile(draft, {}, async (to) => {
+      to.exec('pragma journal_mode = off; pragma foreign_keys = off; begin');
+      await applyMigrations(withKysely(to), applied);
+      tables = tablesOf(to);
+      for (const table of tables) progress(`Copied ${table}: ${await exportTable(from, to, table)} rows`);
+      to.exec('commit');
+    });
+    progress('Checking the copy …');
+    await requireSound(draft, 'The copy');
+  });
+  return tables;
+}
+
+async function importTable(from: Database.Database, to: Db, table: string): Promise<number> {
+  const rows = from.prepare(`select * from "${table}" order by rowid`).iterate();
+  let batch: unknown[] = [];
+  let count = 0;
+  const send = async (): Promise<void> => {
+    const values = sql`json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(batch)})`;
+    await sql`insert into ${sql.id(table)} select * from ${values}`.execute(to);
+    count += batch.length;
+    batch = [];
+  };
+  for (const row of rows) if (batch.push(row) === BATCH_ROWS) await send();
+  await send();
+  await sql`analyze ${sql.id(table)}`.execute(to);
+  return count;
+}
+
+export async function backUpPostgres(url: string, target: string, progress: Progress): Promise<void> {
+  const engine = await openPostgres(url);
+  await engine.reader
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (db) => {
+      await allowPauses(db);
+      if (!(await isSetUp(db))) throw new OperatorError('The database at DATABASE_URL is empty.');
+      await exportAll(db, target, progress);
+    })
+    .finally(() => engine.close());
+}
+
+async function setAside(db: Db, { dataDir, replace, progress }: Restoring): Promise<void> {
+  if (!replace) {
+    throw new OperatorError('DATABASE_URL already holds a database. Add --replace to set it aside.');
+  }
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const aside = path.join(dataDir, `replaced-${timeStamp()}.sqlite`);
+  const tables = await exportAll(db, aside, () => undefined);
+  progress(`What was there is kept in ${aside}`);
+  await sql`drop table ${sql.join([...tables, 'migrations'].map((table) => sql.id(table)))}`.execute(db);
+}
+
+/** One transaction, so a failure leaves PostgreSQL as it was. */
+export async function restorePostgres(url: string, restoring: Restoring): Promise<void> {
+  const engine = await openPostgres(url);
+  await engine
+    .transact(MIGRATION_LOCK, async (db) => {
+      await allowPauses(db);
+      const { rows } = await sql`select 1 where pg_try_advisory_xact_lock(${sql.raw(IN_USE_LOCK)})`.execute(
+        db,
+      );
+      if (rows.length === 0) {
+        throw new OperatorError('The database at DATABASE_URL is in use. Stop every server first.');
+      }
+      if (await isSetUp(db)) await setAside(db, restoring);
+      await withFile(restoring.source, { readonly: true }, async (from) => {
+        from.exec('begin');
+        await applyMigrations(db, await readApplied(withKysely(from)));
+        for (const table of tablesOf(from)) {
+          restoring.progress(`Copied ${table}: ${await importTable(from, db, table)} rows`);
+        }
+      });
+    })
+    .finally(() => engine.close());
+}
