@@ -3,8 +3,7 @@ import path from 'node:path';
 
 export const root = path.resolve(import.meta.dirname, '..');
 
-const env = {
-  ...process.env,
+const toolEnv = {
   // app/.env holds the keys of a phone build, which must not reach the web app.
   EXPO_NO_DOTENV: '1',
   EXPO_NO_TELEMETRY: '1',
@@ -15,6 +14,7 @@ const env = {
 /** Runs one step with its output shown, and stops everything if it fails. */
 export function step(title: string, command: string, folder = '.'): void {
   console.log(`\n▸ ${title}`);
+  const env = { ...process.env, ...toolEnv };
   const { status } = spawnSync(command, { cwd: path.join(root, folder), env, shell: true, stdio: 'inherit' });
   if (status === 0) return;
   console.error(`\n✗ ${title} failed.`);

@@ -1,0 +1,28 @@
+import { existsSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import manifest from '../package.json' with { type: 'json' };
+import { root } from './run.ts';
+import { buildWebApp, install } from './setup.ts';
+
+// For a git URL, npm has just installed the packages in its clone, unless the install is global.
+const justInstalled =
+  process.env.npm_command !== 'pack' && existsSync(path.join(root, 'node_modules/esbuild'));
+if (!justInstalled) await install();
+await buildWebApp();
+
+// Node runs no TypeScript under node_modules, so the package holds a bundle of the server and core.
+const { build } = await import('esbuild');
+const outdir = path.join(root, 'server/dist');
+rmSync(outdir, { recursive: true, force: true });
+await build({
+  absWorkingDir: root,
+  entryPoints: { cli: 'server/src/cli.ts' },
+  outdir,
+  bundle: true,
+  splitting: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node24',
+  external: Object.keys(manifest.dependencies),
+  logLevel: 'warning',
+});

@@ -1,0 +1,6 @@
+import { step } from './run.ts';
+import { install } from './setup.ts';
+
+await install();
+process.env.CRASH_ROUNDS ??= '100';
+step('kill -9 under load', 'node --test --test-reporter=spec server/test/durability.test.ts');
