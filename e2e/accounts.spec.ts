@@ -146,6 +146,27 @@ mailing(
   },
 );
 
+mailing(
+  'a link that the phone app asked for hands its token back to the app',
+  async ({ server, open, mailbox }) => {
+    const person = await signUp(server);
+    await person.post('/auth/magic-link', { email: person.email, fromApp: true });
+    const link = mailbox.linkFor(person.email);
+    const page = await open(null, link);
+    await page.evaluate(() =>
+      navigation.addEventListener('navigate', (event) => {
+        if (event.destination.url.startsWith('http')) return;
+        event.preventDefault();
+        window.handedOver = event.destination.url;
+      }),
+    );
+    await button(page, 'Open the app').click();
+    await expect
+      .poll(() => page.evaluate(() => window.handedOver))
+      .toBe(`gigworkforce://sign-in-link${new URL(link).hash}`);
+  },
+);
+
 test('a screen that cannot be drawn offers the way back to Home', async ({ server, browser }) => {
   const { owner } = await foundCompany(server);
   // Not `open`, which fails a test on the error that this one causes.

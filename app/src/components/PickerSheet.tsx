@@ -40,15 +40,24 @@ function fold(text: string): string {
     .trim();
 }
 
+/** Those that hold every word, in any order. Labels with a word in full come first: India before Indianapolis. */
+function findOptions(options: readonly Option[], search: string): Option[] {
+  const words = fold(search).split(/\s+/);
+  const [inFull, inPart]: [Option[], Option[]] = [[], []];
+  for (const option of options) {
+    const label = fold(option.label);
+    const text = `${label} ${fold(option.keywords ?? '')}`;
+    if (!words.every((word) => text.includes(word))) continue;
+    (label.split(/[\s,]+/).some((word) => words.includes(word)) ? inFull : inPart).push(option);
+  }
+  return [...inFull, ...inPart];
+}
+
 export function PickerSheet({ title, options, selected, multiple, onChange, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [search, setSearch] = useState('');
-  const words = fold(search).split(/\s+/);
-  const matches = options.filter(({ label, keywords = '' }) => {
-    const text = fold(`${label} ${keywords}`);
-    return words.every((word) => text.includes(word));
-  });
+  const matches = findOptions(options, search);
 
   function choose(value: string): void {
     if (multiple)

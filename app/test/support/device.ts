@@ -18,6 +18,7 @@ jest.mock(
 );
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
   createURL: (path) => `gigworkforce://${path.slice(1)}`,
 }));
 jest.mock('expo-crypto', () => ({

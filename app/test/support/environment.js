@@ -9,8 +9,8 @@ module.exports = class extends PhoneEnvironment {
   async setup() {
     await super.setup();
     this.server = spawn(process.execPath, [SERVER], { stdio: ['pipe', 'pipe', 'inherit'] });
-    const [url] = await once(this.server.stdout, 'data');
-    this.global.standIn = { url: String(url).trim(), fetch };
+    const [printed] = await once(this.server.stdout, 'data');
+    this.global.standIn = { ...JSON.parse(printed), fetch };
   }
 
   async teardown() {

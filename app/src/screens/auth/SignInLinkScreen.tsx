@@ -2,10 +2,10 @@ import { accountRoutes } from '@gig/core/accounts/routes';
 import { LINK_PATH, passwordChange, profile, type SignedInByLink } from '@gig/core/accounts/schemas';
 import { useRoute } from '@react-navigation/native';
 import Constants from 'expo-constants';
-import { getLinkingURL } from 'expo-linking';
+import { getLinkingURL, openURL } from 'expo-linking';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { PasswordField } from '../../components/form/fields';
@@ -48,9 +48,7 @@ function Tap({ onSignedIn }: { onSignedIn: (next: Step) => void }): ReactElement
 
   function openApp(): void {
     const query = then === 'password' ? '?then=password' : '';
-    void Linking.openURL(
-      `${String(Constants.expoConfig?.scheme)}://${LINK_PATH}${query}#token=${readToken()}`,
-    );
+    void openURL(`${String(Constants.expoConfig?.scheme)}://${LINK_PATH}${query}#token=${readToken()}`);
   }
 
   return (

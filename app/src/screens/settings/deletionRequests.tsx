@@ -17,6 +17,7 @@ import { perform } from '../../services/api';
 import { useAttempt } from '../../services/attempt';
 import { exportOwnData, useAccountApi } from '../../services/ownAccount';
 import { currentMembership, useSession } from '../../stores/session';
+import { space } from '../../theme/tokens';
 import { ExportButton } from './ExportButton';
 
 interface SheetProps extends PropsWithChildren {
@@ -85,7 +86,7 @@ function OpenRequest({ id, scope, orgId, dueAt, waitsFor }: OwnDeletionRequest):
       }
     >
       {mayWithdraw && (
-        <Row>
+        <Row style={{ marginTop: space.xs }}>
           <Button
             kind="secondary"
             size="small"
