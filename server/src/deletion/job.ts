@@ -62,6 +62,12 @@ async function settlePerson(services: Services, request: DeletionRequestRow, use
   });
 }
 
+async function settle(services: Services, request: DeletionRequestRow): Promise<void> {
+  const isDue = deletionDueAt(request.requestedAt) <= services.now();
+  if (request.orgId) await settleOrganisation(services, request, request.orgId, isDue);
+  else if (request.userId && isDue) await settlePerson(services, request, request.userId);
+}
+
 /** If the files cannot be scrubbed yet, the requests stay `received` and the next run tries again. */
 async function finishErased({ store }: Services): Promise<void> {
   const erased = await store.db
@@ -85,10 +91,9 @@ export async function carryOutDeletions(services: Services): Promise<void> {
     .orderBy('scope', 'desc')
     .orderBy('requestedAt')
     .execute();
-  for (const request of open) {
-    const isDue = deletionDueAt(request.requestedAt) <= services.now();
-    if (request.orgId) await settleOrganisation(services, request, request.orgId, isDue);
-    else if (request.userId && isDue) await settlePerson(services, request, request.userId);
-  }
+  // One request that fails must not hold up those behind it.
+  const failures: unknown[] = [];
+  for (const request of open) await settle(services, request).catch((error: unknown) => failures.push(error));
   await finishErased(services);
+  if (failures.length > 0) throw failures[0];
 }
