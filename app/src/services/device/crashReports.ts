@@ -1,17 +1,17 @@
 import type * as Firebase from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
 
-type Use = (sdk: typeof Firebase, crashlytics: ReturnType<typeof Firebase.getCrashlytics>) => unknown;
+type SdkCall = (sdk: typeof Firebase, crashlytics: ReturnType<typeof Firebase.getCrashlytics>) => unknown;
 
 const reported = new WeakSet<Error>();
 
 /** Does nothing in a build with no Firebase files, and never lets a failure of reporting reach the app. */
-async function withCrashlytics(use: Use): Promise<void> {
+async function withCrashlytics(work: SdkCall): Promise<void> {
   if (!Constants.expoConfig?.extra?.crashReports) return;
   try {
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loading it needs the native side, which such a build lacks.
     const sdk = require('@react-native-firebase/crashlytics') as typeof Firebase;
-    await use(sdk, sdk.getCrashlytics());
+    await work(sdk, sdk.getCrashlytics());
   } catch {
     // There is nowhere left to report this.
   }
