@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { fold } from '../locales/search';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Button } from './Button';
@@ -30,14 +31,6 @@ interface Props {
   multiple?: boolean;
   onChange: (selected: string[]) => void;
   onClose: () => void;
-}
-
-function fold(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
 }
 
 /** Those that hold every word, in any order. Labels with a word in full come first: India before Indianapolis. */

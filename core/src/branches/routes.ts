@@ -1,6 +1,6 @@
 import { pageOf } from '../fields.ts';
 import { route } from '../route.ts';
-import { branch, branchChanges, branchQuery, newBranch } from './schemas.ts';
+import { branch, branchChanges, branchQuery, mapSettings, newBranch } from './schemas.ts';
 
 export const branchRoutes = {
   list: route({
@@ -10,6 +10,13 @@ export const branchRoutes = {
     module: 'branches',
     query: branchQuery,
     response: pageOf(branch),
+  }),
+  mapSettings: route({
+    method: 'GET',
+    path: '/orgs/:org/map-settings',
+    summary: 'Read the operator’s Google Maps key for browsers, if there is one',
+    module: 'branches',
+    response: mapSettings,
   }),
   add: route({
     method: 'POST',

@@ -45,5 +45,7 @@ export type NewBranch = z.output<typeof newBranch>;
 export const branchChanges = branchFields.partial();
 export type BranchChanges = z.output<typeof branchChanges>;
 
+export const mapSettings = z.object({ browserKey: z.string().nullable() });
+
 export const branchQuery = pageQuery.extend({ archived: z.enum(['include']).optional() });
 export type BranchQuery = z.output<typeof branchQuery>;

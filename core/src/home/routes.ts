@@ -3,6 +3,7 @@ import { attendanceHome } from '../attendance/home.ts';
 import { eventTypes } from '../events.ts';
 import { leaveHome } from '../leave/home.ts';
 import { noticesHome } from '../notices/home.ts';
+import { setupHome } from '../people/home.ts';
 import { route } from '../route.ts';
 import { tasksHome } from '../tasks/home.ts';
 import { timeHome } from '../time/home.ts';
@@ -14,6 +15,7 @@ const home = z.object({
   time: timeHome.optional(),
   leave: leaveHome.optional(),
   notices: noticesHome,
+  setup: setupHome.optional(),
 });
 export type Home = z.output<typeof home>;
 

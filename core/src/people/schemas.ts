@@ -45,6 +45,7 @@ export const invite = z.object({
   branchId: id.nullable(),
   name: z.string(),
   expiresAt: instant,
+  createdBy: id.nullable(),
   usedBy: id.nullable(),
 });
 export type Invite = z.output<typeof invite>;

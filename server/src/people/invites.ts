@@ -2,6 +2,7 @@ import { randomInt, randomUUIDv7 } from 'node:crypto';
 import { DAY_MS } from '@gig/core/days';
 import { forbidden, invalidField, notFound, Refusal } from '@gig/core/errors';
 import type { Page, PageQuery } from '@gig/core/fields';
+import { grantableRoles } from '@gig/core/people/invites';
 import {
   INVITE_ALPHABET,
   INVITE_CODE_LENGTH,
@@ -58,9 +59,11 @@ async function chooseBranch({ db, caller }: Writing, { role, branchId }: NewInvi
     if (!oversees(caller, [branchId])) throw forbidden('You can only invite people to your own branches.');
     return branchId;
   }
-  const choices = (await listOpenBranchRows(db, organisation.id)).filter(({ id }) => oversees(caller, [id]));
-  if (role !== 'owner' && choices.length > 0) throw invalidField('branchId', 'Choose a branch.');
-  return null;
+  const branches = await listOpenBranchRows(db, organisation.id);
+  if (role === 'owner' || branches.length === 0) return null;
+  throw branches.some(({ id }) => oversees(caller, [id]))
+    ? invalidField('branchId', 'Choose a branch.')
+    : forbidden('You can only invite people to your own branches, and you manage none yet.');
 }
 
 export function listInvites(reading: Reading, query: PageQuery): Promise<Page<Invite>> {
@@ -69,8 +72,7 @@ export function listInvites(reading: Reading, query: PageQuery): Promise<Page<In
 
 export async function createInvite(writing: Writing, wanted: NewInvite): Promise<Invite> {
   const { db, caller, now, announce } = writing;
-  if (wanted.role !== 'worker' && !hasRole(caller, 'owner'))
-    throw forbidden('A manager can only invite workers.');
+  if (!grantableRoles(caller).includes(wanted.role)) throw forbidden('A manager can only invite workers.');
   const orgId = caller.organisation.id;
   await requireFreeSeat(db, orgId, now);
   const invite: Invite = {
@@ -81,8 +83,11 @@ export async function createInvite(writing: Writing, wanted: NewInvite): Promise
     branchId: await chooseBranch(writing, wanted),
     name: wanted.name,
     expiresAt: shiftInstant(now, INVITE_DAYS * DAY_MS),
+    createdBy: caller.member.id,
     usedBy: null,
   };
+  // An expired invite serves nobody, and may name somebody who never joined.
+  await db.deleteFrom('invites').where('orgId', '=', orgId).where('expiresAt', '<=', now).execute();
   await db.insertInto('invites').values(invite).execute();
   announce({ ...orgChanged(orgId), audience: { memberIds: [], overseersOf: [null] } });
   return invite;
@@ -117,7 +122,8 @@ export async function redeemInvite({ store, now }: Services, userId: string, cod
       placement,
       now(),
     );
-    await db.updateTable('invites').set({ usedBy: member.id }).where('id', '=', id).execute();
+    // The person's own name takes over, so erasing them leaves none here.
+    await db.updateTable('invites').set({ usedBy: member.id, name: '' }).where('id', '=', id).execute();
     announce(orgChanged(orgId));
     return member;
   });

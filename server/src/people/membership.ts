@@ -83,6 +83,19 @@ export async function recordSpell(
   }
 }
 
+/** Somebody who is shown out must not be able to walk back in with a code that they made. */
+export async function revokeInvitesMadeBy(
+  db: Db,
+  { orgId, id }: Pick<Member, 'orgId' | 'id'>,
+): Promise<void> {
+  await db
+    .deleteFrom('invites')
+    .where('orgId', '=', orgId)
+    .where('createdBy', '=', id)
+    .where('usedBy', 'is', null)
+    .execute();
+}
+
 /** Makes a person an active member. One who comes back keeps their id, and so their records. */
 export async function enrol(
   db: Db,

@@ -1,10 +1,17 @@
 import { forbidden } from '@gig/core/errors';
 import type { Member, MemberChanges } from '@gig/core/people/schemas';
 import { hasRole, mayEditPerson, oversees } from '@gig/core/permissions';
+import { requireModule } from '../access/caller.ts';
 import { requireOpenBranches } from '../branches/queries.ts';
 import { orgChanged } from '../events/announcements.ts';
 import type { Writing } from '../http/context.ts';
-import { placeInBranches, recordSpell, requireAnotherOwner, requireFreeSeat } from './membership.ts';
+import {
+  placeInBranches,
+  recordSpell,
+  requireAnotherOwner,
+  requireFreeSeat,
+  revokeInvitesMadeBy,
+} from './membership.ts';
 import { readVisibleMember } from './queries.ts';
 
 function isActiveOwner({ role, status }: Member): boolean {
@@ -37,9 +44,13 @@ export async function changeMember(
 
   if (after.status !== before.status) {
     if (after.status === 'active') await requireFreeSeat(db, after.orgId, now);
+    else await revokeInvitesMadeBy(db, after);
     await recordSpell(db, caller.organisation, after, now);
   }
-  if (changes.branchIds) await moveBranches(writing, before, after);
+  if (changes.branchIds) {
+    requireModule(caller, 'branches');
+    await moveBranches(writing, before, after);
+  }
   await db
     .updateTable('members')
     .set({ role: after.role, status: after.status })

@@ -3,7 +3,8 @@ import { BranchesScreen } from './BranchesScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
-    'branches.main': undefined;
+    /** `edit` is a branch's id, or `new`. */
+    'branches.main': { edit?: string } | undefined;
   }
 }
 

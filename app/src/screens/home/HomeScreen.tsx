@@ -21,14 +21,14 @@ import { useMembership } from '../../stores/session';
 import { space, TARGET } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 import { attendanceHomeParts } from '../attendance/homeParts';
-import { branchesHomeParts } from '../branches/homeParts';
 import { leaveHomeParts } from '../leave/homeParts';
 import { Bell } from '../notices/Bell';
+import { setupHomeParts } from '../people/homeParts';
 import { tasksHomeParts } from '../tasks/homeParts';
 import { timeHomeParts } from '../time/homeParts';
 import type { Chore } from './parts';
 
-const allParts = [branchesHomeParts, attendanceHomeParts, tasksHomeParts, timeHomeParts, leaveHomeParts];
+const allParts = [setupHomeParts, attendanceHomeParts, tasksHomeParts, timeHomeParts, leaveHomeParts];
 
 function NeedsAction({ chores }: { chores: Chore[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -97,7 +97,7 @@ export function HomeScreen(): ReactElement {
       title={displayName}
       trailing={bellAndAvatar}
     >
-      {parts.map(({ module, Lead }) => Lead && <Lead key={module} />)}
+      {parts.map(({ module, Lead }) => Lead && <Lead key={module ?? 'setup'} />)}
       <Loaded from={home}>
         {(data) => (
           <>

@@ -1,8 +1,135 @@
-import type { ReactElement } from 'react';
+import { roles, type Invite } from '@gig/core/people/schemas';
+import { mayEditPerson } from '@gig/core/permissions';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { Avatar } from '../../components/Avatar';
+import { Chip } from '../../components/Chip';
+import { BranchFilter, Filter } from '../../components/Filter';
+import { SearchInput } from '../../components/form/Input';
+import { GroupedList, ListRow } from '../../components/GroupedList';
+import { IconSquare } from '../../components/Icon';
+import { Column, Row } from '../../components/layout';
+import { ListScreen } from '../../components/Screen';
+import { EmptyState } from '../../components/states';
+import { useScreenParams } from '../../navigation/go';
+import { useMembers, useOpenInvites } from '../../services/people';
+import { useMembership } from '../../stores/session';
+import { toneOf } from '../../theme/tones';
+import { InviteCodeSheet } from './InviteCodeSheet';
+import { InviteSheet } from './InviteSheet';
+import { MemberSheet } from './MemberSheet';
+import { buildRoster, filterRoster, type RosterEntry } from './roster';
+import { SeatCounter } from './SeatCounter';
+import { useBranchNames } from './useBranchNames';
+
+interface RowProps {
+  entry: RosterEntry;
+  branches: string | undefined;
+  onOpen: () => void;
+}
+
+function RosterRow({ entry: { id, name, role, status, member }, branches, onOpen }: RowProps): ReactElement {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const title = id === membership.member.id ? t('people.you', { name }) : name;
+  const roleName = t(`common.roles.${role}`);
+  const statusName = status === 'active' ? undefined : t(`people.${status}`);
+  const mayOpen = !member || (member.userId !== null && mayEditPerson(membership, member));
+  return (
+    <GroupedList>
+      <ListRow
+        leading={member ? <Avatar name={name} /> : <IconSquare name="mail-outline" tone="info" round />}
+        title={title}
+        subtitle={branches}
+        spokenLabel={[title, roleName, branches, statusName].filter(Boolean).join(', ')}
+        onPress={mayOpen ? onOpen : undefined}
+        trailing={
+          <Column gap="xs" align="flex-end">
+            <Chip label={roleName} tone={toneOf.role[role]} />
+            {statusName && <Chip label={statusName} tone={toneOf.member[status]} />}
+          </Column>
+        }
+      />
+    </GroupedList>
+  );
+}
 
 export function PeopleScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('people.title')} />;
+  const { modules } = useMembership().organisation;
+  const [params, setParams] = useScreenParams<'people.main'>();
+  const [search, setSearch] = useState('');
+  const [shownInvite, showInvite] = useState<Invite>();
+  const [openMemberId, openMember] = useState<string>();
+  const members = useMembers();
+  const { data: invites = [] } = useOpenInvites();
+  const nameBranches = useBranchNames();
+
+  const roster = members.data && buildRoster(members.data, invites);
+  const filters = { branch: modules.branches ? params.branch : undefined, role: params.role, search };
+  const member = members.data?.find(({ id }) => id === openMemberId);
+  const invite = { label: t('people.invite.action'), onPress: () => setParams({ invite: 'new' }) };
+
+  function clearFilters(): void {
+    setSearch('');
+    setParams({ branch: undefined, role: undefined });
+  }
+
+  return (
+    <>
+      <ListScreen
+        title={t('people.title')}
+        subtitle={t('people.subtitle')}
+        action={invite}
+        list={{ ...members, data: roster && filterRoster(roster, filters) }}
+        renderItem={(entry) => (
+          <RosterRow
+            entry={entry}
+            branches={
+              entry.role === 'owner' && entry.branchIds.length === 0
+                ? undefined
+                : nameBranches(entry.branchIds)
+            }
+            onOpen={() => (entry.invite ? showInvite(entry.invite) : openMember(entry.id))}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="search-outline"
+            hint={t('people.noMatches')}
+            action={{ label: t('people.clearFilters'), onPress: clearFilters }}
+          />
+        }
+      >
+        <SeatCounter />
+        {roster?.length === 1 ? (
+          <EmptyState icon="people-outline" tone="yellow" hint={t('people.alone')} action={invite} />
+        ) : (
+          <>
+            <SearchInput label={t('people.search')} value={search} onChange={setSearch} />
+            <Row wrap>
+              <BranchFilter value={filters.branch} onChange={(branch) => setParams({ branch })} />
+              <Filter
+                title={t('people.role')}
+                anyLabel={t('people.allRoles')}
+                icon="person-outline"
+                options={roles.map((role) => ({ value: role, label: t(`common.roles.${role}`) }))}
+                value={filters.role}
+                onChange={(role) => setParams({ role })}
+              />
+            </Row>
+          </>
+        )}
+      </ListScreen>
+      {params.invite && (
+        <InviteSheet
+          branchId={filters.branch}
+          onCreated={showInvite}
+          onClose={() => setParams({ invite: undefined })}
+        />
+      )}
+      {shownInvite && <InviteCodeSheet invite={shownInvite} onClose={() => showInvite(undefined)} />}
+      {member && <MemberSheet member={member} onClose={() => openMember(undefined)} />}
+    </>
+  );
 }

@@ -3,7 +3,7 @@ import { PeopleScreen } from './PeopleScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
-    'people.main': undefined;
+    'people.main': { branch?: string; role?: string; invite?: 'new' } | undefined;
   }
 }
 

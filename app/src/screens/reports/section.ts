@@ -3,7 +3,7 @@ import { ReportsScreen } from './ReportsScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
-    'reports.main': undefined;
+    'reports.main': { from?: string; to?: string; branch?: string } | undefined;
   }
 }
 

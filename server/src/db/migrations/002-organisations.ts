@@ -62,8 +62,10 @@ create table invites (
   "branchId" text,
   name text not null,
   "expiresAt" text not null,
+  "createdBy" text,
   "usedBy" text,
   foreign key ("orgId", "branchId") references branches ("orgId", id) on delete cascade,
+  foreign key ("orgId", "createdBy") references members ("orgId", id) on delete cascade,
   foreign key ("orgId", "usedBy") references members ("orgId", id) on delete cascade
 );
 create index invites_by_expiry on invites ("orgId", "expiresAt");

@@ -1,0 +1,134 @@
+import { branchForm, type TypedBranch } from '@gig/core/branches/form';
+import { DEFAULT_RADIUS_M, type Branch } from '@gig/core/branches/schemas';
+import { hasRole } from '@gig/core/permissions';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { changedFields } from '../../components/form/changedFields';
+import { ClockField, PickerField, TextField } from '../../components/form/fields';
+import { FormSheet } from '../../components/form/FormSheet';
+import { useForm, type Form } from '../../components/form/useForm';
+import { Column } from '../../components/layout';
+import { showToast } from '../../components/Toast';
+import { addBranch, changeBranch, deleteBranch } from '../../services/branches';
+import { useMembers } from '../../services/people';
+import { useMembership } from '../../stores/session';
+import { FenceFields } from './FenceFields';
+
+function toTyped(branch: Branch | undefined): TypedBranch {
+  return {
+    name: branch?.name ?? '',
+    address: branch?.address ?? '',
+    lat: String(branch?.lat ?? ''),
+    lng: String(branch?.lng ?? ''),
+    radiusM: String(branch?.radiusM ?? DEFAULT_RADIUS_M),
+    shiftStart: branch?.shiftStart ?? '',
+    managerIds: branch?.managerIds ?? [],
+  };
+}
+
+function ShiftStartField({ form }: { form: Form<TypedBranch> }): ReactElement {
+  const { t } = useTranslation();
+  const { lateGraceMin: grace } = useMembership().organisation;
+  const isSet = !!useWatch({ control: form.control, name: 'shiftStart' });
+  return (
+    <Column gap="none">
+      <ClockField
+        form={form}
+        name="shiftStart"
+        mode="time"
+        label={t('branches.shiftStart')}
+        help={t('branches.shiftStartHelp', { grace })}
+      />
+      {isSet && (
+        <Button
+          kind="plain"
+          size="small"
+          label={t('branches.clearShiftStart')}
+          onPress={() => form.setValue('shiftStart', '', { shouldDirty: true })}
+        />
+      )}
+    </Column>
+  );
+}
+
+function ManagersField({ form }: { form: Form<TypedBranch> }): ReactElement {
+  const { t } = useTranslation();
+  const { data: members = [] } = useMembers();
+  const options = members
+    .filter(({ role, status }) => role !== 'worker' && status === 'active')
+    .map(({ id, displayName, role }) => ({
+      value: id,
+      label: displayName,
+      detail: t(`common.roles.${role}`),
+    }));
+  return (
+    <PickerField
+      multiple
+      form={form}
+      name="managerIds"
+      label={t('branches.managers')}
+      help={t('branches.managersHelp')}
+      noneLabel={t('branches.noManagers')}
+      options={options}
+    />
+  );
+}
+
+/** Edits `branch`, or with none adds one. */
+export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const [opened] = useState(branch);
+  const [isDeleting, setDeleting] = useState(false);
+  const form = useForm(branchForm, toTyped(opened), async (fields) => {
+    await (opened
+      ? changeBranch(opened.id, changedFields<typeof fields>(opened, fields))
+      : addBranch(fields));
+    onClose();
+    showToast({ title: t('branches.saved'), message: fields.name });
+  });
+
+  async function remove({ id, name }: Branch): Promise<void> {
+    await deleteBranch(id);
+    onClose();
+    showToast({ title: t('branches.deleted'), message: name });
+  }
+
+  if (opened && isDeleting) {
+    return (
+      <ConfirmSheet
+        danger
+        title={t('branches.deleteTitle', { name: opened.name })}
+        message={t('branches.deleteMessage')}
+        confirmLabel={t('branches.deleteConfirm')}
+        onConfirm={() => remove(opened)}
+        onClose={() => setDeleting(false)}
+      />
+    );
+  }
+  return (
+    <FormSheet
+      form={form}
+      title={t(opened ? 'branches.edit' : 'branches.add')}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
+      <TextField form={form} name="name" label={t('branches.name')} autoCapitalize="words" />
+      <TextField form={form} name="address" label={t('branches.address')} help={t('branches.addressHelp')} />
+      <FenceFields form={form} />
+      {membership.organisation.modules.attendance && <ShiftStartField form={form} />}
+      {hasRole(membership, 'owner') && <ManagersField form={form} />}
+      {opened && (
+        <Button
+          kind="softDanger"
+          icon="trash-outline"
+          label={t('branches.delete')}
+          onPress={() => setDeleting(true)}
+        />
+      )}
+    </FormSheet>
+  );
+}

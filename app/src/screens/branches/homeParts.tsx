@@ -1,3 +1,0 @@
-import type { HomeParts } from '../home/parts';
-
-export const branchesHomeParts: HomeParts = { module: 'branches' };

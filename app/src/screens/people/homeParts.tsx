@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupedList, ListRow } from '../../components/GroupedList';
+import { Section } from '../../components/layout';
+import { go } from '../../navigation/go';
+import { useHome } from '../../services/home';
+import type { HomeParts } from '../home/parts';
+
+function GetStarted(): ReactElement | null {
+  const { t } = useTranslation();
+  const setup = useHome().data?.setup;
+  if (!setup) return null;
+  return (
+    <Section title={t('people.setup.title')}>
+      <GroupedList>
+        {setup.needsBranch && (
+          <ListRow
+            icon="business-outline"
+            tone="blue"
+            title={t('people.setup.branch')}
+            subtitle={t('people.setup.branchHelp')}
+            onPress={() => go('branches.main', { edit: 'new' })}
+          />
+        )}
+        {setup.needsCrew && (
+          <ListRow
+            icon="person-add-outline"
+            tone="yellow"
+            title={t('people.setup.crew')}
+            subtitle={t('people.setup.crewHelp')}
+            onPress={() => go('people.main', { invite: 'new' })}
+          />
+        )}
+      </GroupedList>
+    </Section>
+  );
+}
+
+export const setupHomeParts: HomeParts = { role: 'owner', Lead: GetStarted };

@@ -1,0 +1,45 @@
+import { spellCode } from '@gig/core/people/invites';
+import type { Invite, Member, Role } from '@gig/core/people/schemas';
+import { t } from '../../locales/i18n';
+import { matchesSearch } from '../../locales/search';
+
+/** A line of the People list: a member, or an open invite. */
+export interface RosterEntry {
+  id: string;
+  name: string;
+  role: Role;
+  branchIds: string[];
+  status: 'invited' | Member['status'];
+  member?: Member;
+  invite?: Invite;
+}
+
+const statusOrder: RosterEntry['status'][] = ['invited', 'active', 'deactivated'];
+
+export function buildRoster(members: Member[], invites: Invite[]): RosterEntry[] {
+  const entries: RosterEntry[] = [
+    ...members.map((member) => ({ ...member, name: member.displayName, member })),
+    ...invites.map((invite) => ({
+      ...invite,
+      name: invite.name || t('people.invite.unnamed', { code: spellCode(invite.code) }),
+      branchIds: invite.branchId ? [invite.branchId] : [],
+      status: 'invited' as const,
+      invite,
+    })),
+  ];
+  return entries.sort(
+    (a, b) => statusOrder.indexOf(a.status) - statusOrder.indexOf(b.status) || a.name.localeCompare(b.name),
+  );
+}
+
+export function filterRoster(
+  roster: RosterEntry[],
+  { branch, role, search }: { branch?: string; role?: string; search: string },
+): RosterEntry[] {
+  return roster.filter(
+    (entry) =>
+      (!branch || entry.branchIds.includes(branch)) &&
+      (!role || entry.role === role) &&
+      matchesSearch(entry.name, search),
+  );
+}
