@@ -14,27 +14,20 @@ import { eraseFromStoredAnswers } from './storedAnswers.ts';
 /** Tables that many others point at, in the order in which they can go. */
 const DELETED_LAST = ['tasks', 'taskSeries', 'members', 'branches'];
 
-/** Also on an invite that ran out before they used a second one. Gives the names that were there. */
-async function eraseFromInvites(db: Db, { id, orgId, displayName }: Member): Promise<string[]> {
-  const invites = await db
-    .selectFrom('invites')
-    .selectAll()
+/** Nothing ties an expired invite to whom it was meant for, so all of those lose their name. */
+async function eraseFromInvites(db: Db, { id, orgId, displayName }: Member, now: Instant): Promise<void> {
+  await db
+    .updateTable('invites')
+    .set({ name: '' })
     .where('orgId', '=', orgId)
-    .where('name', '!=', '')
+    .where((invite) => invite('usedBy', '=', id).or('name', '=', displayName).or('expiresAt', '<=', now))
     .execute();
-  const names = [displayName, ...invites.filter(({ usedBy }) => usedBy === id).map(({ name }) => name)];
-  const known = names.map((name) => name.toLowerCase());
-  const theirs = invites.filter(
-    ({ name, usedBy }) => (usedBy ?? id) === id && known.includes(name.toLowerCase()),
-  );
-  for (const invite of theirs)
-    await db.updateTable('invites').set({ name: '' }).where('id', '=', invite.id).execute();
-  return [...names, ...theirs.map(({ name }) => name)];
 }
 
 async function eraseMember(db: Db, member: Member, now: Instant): Promise<void> {
   for (const holding of holdings) await holding.erase(db, member);
-  await eraseFromStoredAnswers(db, member, await eraseFromInvites(db, member));
+  await eraseFromInvites(db, member, now);
+  await eraseFromStoredAnswers(db, member);
 
   const { count } = await db
     .selectFrom('members')
