@@ -1,17 +1,25 @@
 import { notFound } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
 import type { Member } from '@gig/core/people/schemas';
-import { hasRole, maySee } from '@gig/core/permissions';
+import { hasRole, maySee, overseesAll } from '@gig/core/permissions';
 import type { Timesheet, TimesheetQuery, TimeStatus } from '@gig/core/time/schemas';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { personInBranch, visiblePerson } from '../access/visibility.ts';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { overseenBranch, personInBranch, visiblePerson } from '../access/visibility.ts';
 import { readPage } from '../db/paging.ts';
 import type { Tables } from '../db/schema.ts';
-import type { Reading } from '../http/context.ts';
+import type { Caller, Reading } from '../http/context.ts';
 import { readMembers } from '../people/queries.ts';
 import { visibleEntry } from './queries.ts';
 
 type Weeks = SelectQueryBuilder<Tables, 'timeEntries', Pick<Timesheet, 'weekStart' | 'memberId'>>;
+
+/** As `visiblePerson`, but it looks at each person once, where a list of weeks may pass over every entry. */
+function overseenEntry(caller: Caller): Expression<SqlBool> {
+  if (overseesAll(caller)) return sql`true`;
+  return sql`(("branchId" is not null and ${overseenBranch(caller, 'timeEntries.branchId')})
+    or "memberId" in (select id from members
+      where members."orgId" = ${caller.organisation.id} and ${visiblePerson(caller, 'members.id')}))`;
+}
 
 /** The weeks in which the caller has entries of this status to decide on. */
 function selectWeeks({ db, caller }: Reading, status: TimeStatus): Weeks {
@@ -20,7 +28,7 @@ function selectWeeks({ db, caller }: Reading, status: TimeStatus): Weeks {
     .select(['weekStart', 'memberId'])
     .where('orgId', '=', caller.organisation.id)
     .where('status', '=', status)
-    .where(visiblePerson(caller, 'timeEntries.memberId', 'timeEntries.branchId'))
+    .where(overseenEntry(caller))
     .groupBy(['weekStart', 'memberId']);
   return hasRole(caller, 'owner') ? weeks : weeks.where('memberId', '!=', caller.member.id);
 }

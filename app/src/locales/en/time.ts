@@ -92,18 +92,21 @@ export const time = {
     ownWeek: 'Somebody else decides on your own hours.',
     approve: {
       action: 'Approve',
+      confirm: 'Approve hours',
       title: 'Approve {{hours}}?',
       message: 'Approved hours can no longer be changed.',
       done: 'Hours approved',
     },
     reject: {
       action: 'Reject',
+      confirm: 'Reject hours',
       title: 'Reject {{hours}}?',
       message: 'They stop counting until they are mended and submitted again.',
       done: 'Hours rejected',
     },
     withdraw: {
       action: 'Withdraw approval',
+      confirm: 'Withdraw',
       title: 'Withdraw the approval of {{hours}}?',
       message: 'They become rejected, and can be changed again.',
       done: 'Approval withdrawn',
@@ -111,12 +114,7 @@ export const time = {
     comment: 'Comment',
     optionalComment: 'Comment (optional)',
   },
-  punches: {
-    none: 'No check-in',
-    open: 'In since {{time}}',
-    noEnd: 'In at {{time}}',
-    failed: 'Check-ins could not be loaded.',
-  },
+  punches: { none: 'No check-in', failed: 'Check-ins could not be loaded.' },
   history: {
     title: 'History',
     added: '{{name}} added {{hours}}',

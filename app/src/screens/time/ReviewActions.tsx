@@ -86,7 +86,7 @@ export function ReviewSheet({ person, step, onClose }: SheetProps): ReactElement
       title={t(`time.review.${kind}.title`, { hours: formatHours(sumMinutes(entries)) })}
       subtitle={`${person.displayName} · ${formatWeek(week.weekStart)}`}
       message={t(`time.review.${kind}.message`)}
-      confirmLabel={t(`time.review.${kind}.action`)}
+      confirmLabel={t(`time.review.${kind}.confirm`)}
       danger={kind !== 'approve'}
       asks={kind === 'withdraw' ? 'comment' : 'optionalComment'}
       onConfirm={async (comment) => {

@@ -1,0 +1,267 @@
+import { log, MONDAY, NOW, weekOf } from '../server/test/support/time.ts';
+import {
+  button,
+  DESKTOP,
+  expect,
+  field,
+  foundCompany,
+  sectionTab,
+  shown,
+  SITE,
+  test,
+} from './support/fixtures.ts';
+
+const ONLY_TIME = { tasks: false, attendance: false, leave: false, branches: false };
+
+const total = (page) => page.getByTestId('week-total').filter({ visible: true });
+const entries = (page) => page.getByTestId('time-entry').filter({ visible: true });
+const sheet = (page) => page.getByRole('dialog').last();
+
+async function typeHours(page, start, end, { breakMin, date } = {}) {
+  await button(page, 'Add hours').first().click();
+  if (date) await field(page, 'Date').fill(date);
+  await field(page, 'Start').fill(start);
+  await field(page, 'End').fill(end);
+  if (breakMin) await field(page, 'Break (minutes)').fill(breakMin);
+}
+
+async function save(page) {
+  await button(sheet(page), 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+async function pressAt(page, instant, name) {
+  await expect(button(page, name)).toBeEnabled();
+  await page.clock.setSystemTime(instant);
+  await button(page, name).click();
+}
+
+test.beforeEach(({ server }) => server.setClock(NOW));
+
+test('acceptance check 8: with only time on, 09:00 to 17:30 less 30 minutes adds 8 h', async ({
+  server,
+  open,
+}) => {
+  const worker = await (
+    await foundCompany(server, { modules: ONLY_TIME, timeZone: 'Asia/Kolkata' })
+  ).hire('worker');
+  const page = await open(worker, '/time', { now: NOW, timezoneId: 'America/Toronto' });
+  await expect(total(page)).toHaveText('0.00 h');
+  await expect(shown(page, 'No hours this week')).toBeVisible();
+  await typeHours(page, '09:00', '17:30', { breakMin: '30' });
+  await save(page);
+  await expect(entries(page)).toContainText([/09:00 – 17:30.*8\.00 h/]);
+  await expect(total(page)).toHaveText('8.00 h');
+  expect((await weekOf(worker))[0].start).toBe('2026-06-12T03:30:00.000Z');
+
+  await typeHours(page, '22:00', '06:00', { date: '2026-06-14' });
+  await button(page, 'Save').click();
+  await expect(shown(page, /switch on “Ends next day”/)).toBeVisible();
+  await page.getByRole('switch', { name: 'Ends next day' }).click();
+  await save(page);
+  await expect(total(page)).toHaveText('10.00 h');
+  await button(page, 'Next week').click();
+  await expect(page).toHaveURL(/week=2026-06-15/);
+  await page.reload();
+  await expect(total(page)).toHaveText('6.00 h');
+
+  await entries(page).click();
+  await expect(field(page, 'Start')).toHaveValue('22:00');
+  await button(page, 'Delete entry').click();
+  await button(page, 'Delete').click();
+  await expect(total(page)).toHaveText('0.00 h');
+  await sectionTab(page, 'Home').click();
+  await expect(page.getByTestId('figure:Hours this week')).toContainText('8.00 h');
+});
+
+test('acceptance check 9: 11:00 to 13:00 overlaps 09:00 to 12:00', async ({ server, open }) => {
+  const worker = await (await foundCompany(server)).hire('worker');
+  await log(worker, '09:00', '12:00', { day: '2026-06-12' });
+  const page = await open(worker, '/time', { now: NOW });
+  await typeHours(page, '11:00', '13:00');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'This overlaps the entry from 09:00 to 12:00.')).toBeVisible();
+  await expect(field(page, 'End')).toHaveValue('13:00');
+  expect(await weekOf(worker)).toHaveLength(1);
+
+  await field(page, 'Start').fill('12:00');
+  await save(page);
+  await expect(total(page)).toHaveText('4.00 h');
+});
+
+test('three 20-minute entries are 1.00 h on Home and in the week, though an answer is lost', async ({
+  server,
+  open,
+}) => {
+  const worker = await (await foundCompany(server)).hire('worker');
+  await log(worker, '09:00', '09:20');
+  await log(worker, '10:00', '10:20');
+  const page = await open(worker, '/time', { now: NOW });
+  // Twice, as the browser itself sends a request again when a reused connection is cut.
+  server.loseAnswer({ match: /^POST .*time-entries/, times: 2 });
+  await typeHours(page, '11:00', '11:20');
+  await save(page);
+  await expect(entries(page)).toHaveCount(3);
+  await expect(shown(page, /Pending sync|Not accepted/)).toHaveCount(0, { timeout: 30_000 });
+  await expect(total(page)).toHaveText('1.00 h');
+  await sectionTab(page, 'Home').click();
+  await expect(page.getByTestId('figure:Hours this week')).toContainText('1.00 h');
+  expect(await weekOf(worker)).toHaveLength(3);
+});
+
+test('a timer on a task survives a restart, and a forgotten one is held until it is mended', async ({
+  server,
+  open,
+}) => {
+  const company = await foundCompany(server);
+  const worker = await company.hire('worker');
+  const task = await company.owner.post('tasks', { title: 'Lock the gate', assigneeIds: [worker.id] });
+  const page = await open(worker, '/time', { now: NOW });
+  await button(page, 'No task').click();
+  await page.getByRole('radio', { name: task.title }).click();
+  await pressAt(page, NOW, 'Start timer');
+  await expect.poll(() => weekOf(worker)).toMatchObject([{ start: NOW, end: null, taskId: task.id }]);
+
+  await page.clock.setSystemTime('2026-06-12T19:30:00Z');
+  await page.goto('/');
+  await expect(page.getByTestId('timer')).toContainText(/1 h 30 min.*Lock the gate/);
+  await page.clock.setSystemTime('2026-06-12T19:30:00Z');
+  await button(page, 'Stop timer').dblclick();
+  await expect(page.getByTestId('figure:Hours this week')).toContainText('1.50 h');
+
+  await sectionTab(page, 'Time').click();
+  await pressAt(page, '2026-06-12T19:30:01Z', 'Start timer');
+  await pressAt(page, '2026-06-12T19:30:09Z', 'Stop timer');
+  await expect(shown(page, /under a minute/)).toBeVisible();
+
+  await pressAt(page, '2026-06-12T19:30:15Z', 'Start timer');
+  await pressAt(page, '2026-06-14T08:00:00Z', 'Stop timer');
+  await entries(page).filter({ hasText: 'Not counted' }).click();
+  await page.getByRole('switch', { name: 'Ends next day' }).click();
+  await field(page, 'End').fill('21:30');
+  await save(page);
+  await expect(total(page)).toHaveText('3.50 h');
+});
+
+test('a timer, an entry and the submission made offline arrive in order', async ({ server, open }) => {
+  const worker = await (await foundCompany(server)).hire('worker');
+  await log(worker, '09:00', '10:00');
+  const page = await open(worker, '/time', { now: NOW });
+  await expect(total(page)).toHaveText('1.00 h');
+  await expect(button(page, 'Start timer')).toBeEnabled();
+  await page.context().setOffline(true);
+  server.dropStreams();
+
+  await pressAt(page, NOW, 'Start timer');
+  await expect(page.getByTestId('timer').filter({ visible: true })).toContainText('Pending sync');
+  await pressAt(page, '2026-06-13T01:00:00Z', 'Stop timer');
+  await expect(total(page)).toHaveText('8.00 h');
+  await typeHours(page, '17:00', '19:00', { date: '2026-06-12' });
+  await button(page, 'Save').click();
+  await expect(shown(page, 'This overlaps the entry from 18:00 to 00:00.')).toBeVisible();
+  await field(page, 'End').fill('18:00');
+  await save(page);
+  await expect(entries(page).filter({ hasText: 'Pending sync' })).toHaveCount(3);
+  await button(page, 'Submit week').click();
+  await button(page, 'Submit').click();
+  await expect(page.getByTestId('week-summary')).toContainText(/9\.00 h.*Submitted.*Pending sync/);
+  expect(await weekOf(worker)).toHaveLength(1);
+
+  await page.context().setOffline(false);
+  await expect(shown(page, 'Pending sync')).toHaveCount(0, { timeout: 30_000 });
+  expect((await weekOf(worker)).map(({ minutes, status }) => `${minutes} ${status}`)).toEqual(
+    [60, 60, 360, 60].map((minutes) => `${minutes} submitted`),
+  );
+  await expect(total(page)).toHaveText('9.00 h');
+});
+
+async function workShift(worker, inAt, outAt, server) {
+  server.setClock(inAt);
+  const punch = (at) => ({ ...SITE, accuracyM: 10, at, sentAt: at });
+  const { id } = await worker.post('attendance/check-in', punch(inAt));
+  server.setClock(outAt ?? NOW);
+  if (outAt) await worker.post(`attendance/${id}/check-out`, punch(outAt));
+  server.setClock(NOW);
+}
+
+test('"Log this shift" is filled in from the punches, and leaves out what is logged already', async ({
+  server,
+  open,
+}) => {
+  const company = await foundCompany(server);
+  const branch = await company.addBranch();
+  const worker = await company.hire('worker', { branch });
+  await workShift(worker, '2026-06-12T09:00:30.000Z', undefined, server);
+  await worker.post('time-entries', { start: '2026-06-12T15:00:00Z' });
+  const geolocation = { latitude: SITE.lat, longitude: SITE.lng, accuracy: 10 };
+  const page = await open(worker, '/attendance', { now: NOW, geolocation, permissions: ['geolocation'] });
+  await pressAt(page, NOW, 'Check out');
+
+  await button(page, 'Log this shift').click();
+  await expect(shown(page, /Your timer is still running/)).toBeVisible();
+  await expect(field(page, 'End')).toHaveValue('18:00');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Start')).toHaveValue('09:00');
+  await expect(field(page, 'End')).toHaveValue('15:00');
+  await field(page, 'Break (minutes)').fill('30');
+  await save(page);
+  await expect
+    .poll(() => weekOf(worker))
+    .toMatchObject([{ minutes: 330, branchId: branch.id }, { minutes: 180 }]);
+
+  await button(page, 'Log this shift').click();
+  await expect(shown(page, /already in your hours/)).toBeVisible();
+});
+
+test('a week is submitted, rejected, mended, approved beside its punches, and reopened', async ({
+  server,
+  open,
+}) => {
+  const company = await foundCompany(server);
+  const [worker, manager] = [await company.hire('worker'), await company.hire('manager')];
+  await workShift(worker, `${MONDAY}T09:02:00.000Z`, `${MONDAY}T17:04:00.000Z`, server);
+  await log(worker, '09:00', '17:00');
+  const [phone, desk] = [
+    await open(worker, '/time', { now: NOW }),
+    await open(manager, '/', { ...DESKTOP, now: NOW }),
+  ];
+  const summary = phone.getByTestId('week-summary');
+  async function submit() {
+    await button(phone, 'Submit week').click();
+    await button(phone, 'Submit').click();
+    await expect(summary).toContainText('Submitted');
+  }
+  async function decide(action, comment) {
+    await button(desk, action).click();
+    if (comment) await sheet(desk).getByRole('textbox').fill(comment);
+    await button(sheet(desk), /^(Approve|Reject|Withdraw)/).click();
+    await expect(desk.getByRole('dialog')).toHaveCount(0);
+  }
+
+  await submit();
+  await expect(button(phone, /^Edit /)).toHaveCount(0);
+  await expect(sectionTab(desk, 'Time, 1')).toBeVisible();
+  await button(desk, 'Weeks to approve, 1').click();
+  await button(desk, new RegExp(`^${worker.name}.*8.00 h`)).click();
+  await expect(desk.getByTestId(`day:${MONDAY}`)).toContainText(/09:02.*17:04.*09:00 – 17:00/);
+  await decide('Reject', 'Your lunch is missing');
+
+  await expect(phone.getByRole('alert').filter({ hasText: 'Your lunch is missing' })).toBeVisible();
+  await expect(total(phone)).toHaveText('0.00 h');
+  await entries(phone).click();
+  await field(phone, 'Break (minutes)').fill('30');
+  await save(phone);
+  await submit();
+
+  await typeHours(desk, '09:00', '10:00');
+  await button(desk, 'Save').click();
+  await expect(shown(desk, /Give a reason/)).toBeVisible();
+  await field(desk, 'Reason').fill('Training');
+  await save(desk);
+  await decide('Approve');
+  await expect(summary).toContainText(/8\.50 h.*7\.50 h approved/);
+  await expect(shown(phone, `${manager.name} added 1.00 h`)).toBeVisible();
+
+  await decide('Withdraw approval', 'Wrong site');
+  await expect(summary).toContainText(/0\.00 h approved.*Rejected/);
+});

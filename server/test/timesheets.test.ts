@@ -1,0 +1,237 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { timePersonalData } from '../src/time/personalData.ts';
+import { foundCompany } from './support/company.ts';
+import { serverForFile } from './support/suite.ts';
+import { at, log, MONDAY, NOW, weekOf } from './support/time.ts';
+
+const server = await serverForFile({ now: NOW });
+
+async function aTeam() {
+  const company = await foundCompany(server);
+  return { company, worker: await company.hire('worker'), manager: await company.hire('manager') };
+}
+
+const submit = async (person, fields) =>
+  (await person.post('timesheets/submit', { weekStart: MONDAY, ...fields })).items;
+const review = async (manager, entries, status, fields) =>
+  (await manager.post('timesheets/review', { entryIds: entries.map(({ id }) => id), status, ...fields }))
+    .items;
+const historyOf = async (viewer, person) =>
+  (await viewer.get(`timesheets/history?weekStart=${MONDAY}&memberId=${person.id}`)).items.reverse();
+const statusesOf = async (person) => (await weekOf(person)).map(({ status }) => status);
+const homeOf = async (person) => (await person.get('home')).time;
+
+test('submitting locks a week, rejecting opens it, and approving makes it read-only for all', async () => {
+  const { worker, manager } = await aTeam();
+  const entry = await log(worker, '09:00', '17:00');
+  const path = `time-entries/${entry.id}`;
+  await assert.rejects(review(manager, [entry], 'approved'), { code: 'bad_transition' });
+  await assert.rejects(submit(worker, { weekStart: '2026-06-09' }), {
+    fields: { weekStart: 'A week starts on a Monday.' },
+  });
+  await submit(worker);
+  await assert.rejects(worker.patch(path, { breakMin: 30 }), { status: 409, code: 'locked' });
+  await assert.rejects(worker.delete(path), { code: 'locked' });
+  assert.equal((await homeOf(manager)).weeksToApprove, 1);
+
+  await review(manager, [entry], 'rejected', { comment: 'Add your lunch' });
+  assert.partialDeepStrictEqual(await homeOf(worker), { minutes: 0, weeksToMend: { count: 1 } });
+  assert.partialDeepStrictEqual((await worker.patch(path, { breakMin: 30 })).items, [
+    { status: 'draft', comment: 'Add your lunch' },
+  ]);
+  assert.partialDeepStrictEqual(await submit(worker), [
+    { status: 'submitted', comment: '', reviewedBy: null },
+  ]);
+  assert.deepEqual(await submit(worker), []);
+
+  assert.deepEqual(await review(manager, [entry], 'approved'), await weekOf(worker));
+  assert.partialDeepStrictEqual(await homeOf(worker), { minutes: 450, approvedMinutes: 450 });
+  assert.equal((await homeOf(manager)).weeksToApprove, 0);
+  for (const person of [worker, manager])
+    await assert.rejects(person.patch(path, { breakMin: 0, reason: 'Oops' }), { code: 'locked' });
+  assert.deepEqual(
+    (await historyOf(worker, worker)).map(({ kind, actorName, minutes }) => [kind, actorName, minutes]),
+    [
+      ['submitted', worker.name, 480],
+      ['rejected', manager.name, 480],
+      ['amended', worker.name, 450],
+      ['submitted', worker.name, 450],
+      ['approved', manager.name, 450],
+    ],
+  );
+});
+
+test('one locked piece of a night locks the piece in the next week', async () => {
+  const { worker } = await aTeam();
+  const { items } = await worker.post('time-entries', { start: at('22:00', '2026-06-07'), end: at('06:00') });
+  await submit(worker, { weekStart: '2026-06-01' });
+  assert.deepEqual(await statusesOf(worker), ['draft']);
+  await assert.rejects(worker.patch(`time-entries/${items[1].id}`, { end: at('07:00') }), { code: 'locked' });
+});
+
+test('a decision covers only the entries that the manager saw, as they saw them', async () => {
+  const { company, worker, manager } = await aTeam();
+  await log(worker, '09:00', '12:00');
+  const shown = await submit(worker);
+  const seen = { status: 'submitted', minutes: 180 };
+  await log(worker, '13:00', '17:00');
+  await submit(worker);
+
+  await company.owner.patch(`time-entries/${shown[0].id}`, { start: at('06:00'), reason: 'Came early' });
+  await assert.rejects(review(manager, shown, 'approved', { seen }), { message: /changed since/ });
+  await review(manager, shown, 'approved', { seen: { ...seen, minutes: 360 } });
+  assert.deepEqual(await statusesOf(worker), ['approved', 'submitted']);
+  await assert.rejects(review(company.owner, shown, 'rejected', { comment: 'No', seen }), {
+    message: /already been approved/,
+  });
+});
+
+test('of two decisions at once, the first wins', async () => {
+  const { company, worker, manager } = await aTeam();
+  await log(worker, '09:00', '12:00');
+  const entries = await submit(worker);
+  const seen = { status: 'submitted', minutes: 180 };
+  const outcomes = await Promise.allSettled([
+    review(manager, entries, 'approved', { seen }),
+    review(company.owner, entries, 'rejected', { seen, comment: 'No' }),
+  ]);
+  assert.deepEqual(outcomes.find(({ value }) => value).value, await weekOf(worker));
+  assert.equal(outcomes.find(({ reason }) => reason).reason.code, 'bad_transition');
+});
+
+test('withdrawing an approval needs a comment, and rejects the entries', async () => {
+  const { worker, manager } = await aTeam();
+  await log(worker, '09:00', '12:00');
+  const entries = await review(manager, await submit(worker), 'approved');
+  await assert.rejects(review(manager, entries, 'rejected', { comment: ' ' }), {
+    fields: { comment: 'Say why the approval is withdrawn.' },
+  });
+  await review(manager, entries, 'rejected', { comment: 'Wrong day' });
+  assert.deepEqual(await statusesOf(worker), ['rejected']);
+  assert.partialDeepStrictEqual((await historyOf(worker, worker)).at(-1), {
+    kind: 'withdrawn',
+    reason: 'Wrong day',
+  });
+});
+
+test('only an Owner decides on their own week, and a decision is all or nothing', async () => {
+  const { company, worker, manager } = await aTeam();
+  const { owner } = company;
+  for (const person of [worker, manager, owner]) await log(person, '09:00', '12:00');
+  const [workers, managers, owners] = await Promise.all(
+    [worker, manager, owner].map((person) => submit(person)),
+  );
+  assert.deepEqual([(await homeOf(manager)).weeksToApprove, (await homeOf(owner)).weeksToApprove], [2, 3]);
+
+  await assert.rejects(review(worker, workers, 'approved'), { code: 'forbidden' });
+  await assert.rejects(review(manager, [...workers, ...managers], 'approved'), { code: 'forbidden' });
+  await assert.rejects(review((await foundCompany(server)).owner, workers, 'approved'), { status: 404 });
+  assert.deepEqual(await statusesOf(worker), ['submitted']);
+  await review(owner, [...owners, ...managers], 'approved');
+  assert.partialDeepStrictEqual((await historyOf(owner, owner)).at(-1), {
+    actorId: owner.id,
+    memberId: owner.id,
+  });
+});
+
+test('a manager stops, adds, amends, deletes and submits for a leaver, each with a reason', async () => {
+  const { company, worker, manager } = await aTeam();
+  const [timer] = (await worker.post('time-entries', { start: at('06:00') })).items;
+  await company.owner.patch(`members/${worker.id}`, { status: 'deactivated' });
+  const memberId = worker.id;
+  const needsReason = (error) => 'reason' in error.fields;
+
+  await assert.rejects(manager.patch(`time-entries/${timer.id}`, { end: at('08:00') }), needsReason);
+  await manager.patch(`time-entries/${timer.id}`, { end: at('08:00'), reason: 'Left running' });
+  await assert.rejects(log(manager, '09:00', '17:00', { memberId }), needsReason);
+  await assert.rejects(manager.post('time-entries', { start: at('09:00'), memberId, reason: 'Timer' }), {
+    status: 400,
+  });
+  const added = await log(manager, '09:00', '17:00', { memberId, reason: 'Last day' });
+  await assert.rejects(submit(manager, { memberId }), needsReason);
+  await submit(manager, { memberId, reason: 'Final pay' });
+  await manager.patch(`time-entries/${added.id}`, { breakMin: 45, reason: 'Lunch' });
+  await assert.rejects(manager.delete(`time-entries/${timer.id}`), needsReason);
+  await manager.delete(`time-entries/${timer.id}`, { reason: 'Not work' });
+
+  assert.partialDeepStrictEqual(await weekOf(manager, MONDAY, worker), [
+    { memberId, minutes: 435, status: 'submitted' },
+  ]);
+  assert.partialDeepStrictEqual(await historyOf(manager, worker), [
+    { kind: 'amended', reason: 'Left running', before: { end: null }, after: { end: at('08:00') } },
+    { kind: 'added', reason: 'Last day', actorId: manager.id },
+    { kind: 'submitted', reason: 'Final pay', minutes: 600 },
+    { kind: 'amended', reason: 'Lunch', before: { breakMin: 0 }, after: { breakMin: 45 } },
+    { kind: 'deleted', reason: 'Not work', after: null },
+  ]);
+});
+
+test('the manager of a branch where somebody covered decides on those hours alone', async () => {
+  const company = await foundCompany(server);
+  const [dock, yard] = [await company.addBranch(), await company.addBranch({ name: 'Yard' })];
+  const worker = await company.hire('worker', { branch: dock });
+  const host = await company.hire('manager', { branch: yard });
+  const atHome = await log(worker, '09:00', '12:00');
+  await assert.rejects(host.get(`timesheets/people/${worker.id}`), { status: 404 });
+  const covering = await log(worker, '13:00', '15:00', { branchId: yard.id });
+  await submit(worker);
+
+  assert.equal((await host.get(`timesheets/people/${worker.id}`)).displayName, worker.name);
+  assert.partialDeepStrictEqual((await host.get('timesheets')).items, [{ minutes: 120, days: 1 }]);
+  assert.equal((await company.owner.get(`timesheets?branchId=${dock.id}`)).items[0].minutes, 180);
+  await assert.rejects(review(host, [atHome], 'approved'), { status: 404 });
+  await assert.rejects(
+    log(host, '16:00', '17:00', { memberId: worker.id, branchId: yard.id, reason: 'More' }),
+    { status: 404 },
+  );
+  await review(host, [covering], 'approved');
+  assert.deepEqual(
+    (await historyOf(host, worker)).map(({ kind }) => kind),
+    ['approved'],
+  );
+});
+
+test('weeks to review come oldest first, a page at a time, and only to managers', async () => {
+  const { worker, manager } = await aTeam();
+  const mondays = ['2026-05-18', '2026-05-25', '2026-06-01'];
+  for (const day of [...mondays, '2026-05-19', MONDAY]) await log(worker, '09:00', '10:00', { day });
+  assert.deepEqual((await homeOf(worker)).weeksToSubmit, { count: 3, latest: '2026-06-01' });
+  for (const weekStart of mondays) await submit(worker, { weekStart });
+
+  const first = await manager.get('timesheets?limit=2');
+  const second = await manager.get(`timesheets?limit=2&cursor=${first.nextCursor}`);
+  assert.deepEqual(
+    [...first.items, ...second.items].map(({ weekStart, minutes, days }) => [weekStart, minutes, days]),
+    [
+      [mondays[0], 120, 2],
+      [mondays[1], 60, 1],
+      [mondays[2], 60, 1],
+    ],
+  );
+  assert.equal(second.nextCursor, null);
+  assert.deepEqual(
+    (await manager.get('timesheets?status=draft')).items.map(({ weekStart }) => weekStart),
+    [MONDAY],
+  );
+  await assert.rejects(worker.get('timesheets'), { code: 'forbidden' });
+  assert.deepEqual(await historyOf(worker, manager), []);
+});
+
+test('erasing a person removes the words by and about them, and keeps the hours', async () => {
+  const { company, worker, manager } = await aTeam();
+  const entry = await log(worker, '09:00', '12:00', { note: 'Saw the doctor' });
+  await review(manager, await submit(worker), 'rejected', { comment: 'I was there too' });
+  await worker.patch(`time-entries/${entry.id}`, { breakMin: 10 });
+  const erase = ({ member }) =>
+    server.services.store.write({ orgId: company.id }, ({ db }) => timePersonalData.erase(db, member));
+  const stored = async () => JSON.stringify(await timePersonalData.export(server.db, worker.member));
+
+  assert.match(await stored(), /doctor.*there too/);
+  await erase(manager);
+  assert.doesNotMatch(await stored(), /there too/);
+  assert.match(await stored(), /doctor/);
+  await erase(worker);
+  assert.doesNotMatch(await stored(), /doctor/);
+  assert.equal((await homeOf(worker)).minutes, 170);
+});
