@@ -51,21 +51,23 @@ export function EntryRow({ piece, pieces, showsStatus, onEdit }: Props): ReactEl
   const times = (
     <>
       <Text variant="label">{formatTimes(piece)}</Text>
-      {aside.length > 0 && <Text variant="secondary">{aside.join(' · ')}</Text>}
+      {aside.length > 0 && <Text variant="secondary">{aside.join(isDesktop ? '\n' : ' · ')}</Text>}
     </>
   );
   const work = (
     <>
       {!!taskTitle && <Text>{taskTitle}</Text>}
       {!!piece.note && <Text variant="secondary">{piece.note}</Text>}
-      <Row wrap gap="xs">
-        {state && <Chip label={t(`time.entry.${state}`)} tone={state === 'held' ? 'warning' : 'accent'} />}
-        {!state && showsStatus && (
-          <Chip label={t(`time.status.${piece.status}`)} tone={toneOf.time[piece.status]} />
-        )}
-        <SyncMark subject={piece.groupId} />
-      </Row>
     </>
+  );
+  const chips = (
+    <Row wrap gap="xs">
+      {state && <Chip label={t(`time.entry.${state}`)} tone={state === 'held' ? 'warning' : 'accent'} />}
+      {!state && showsStatus && (
+        <Chip label={t(`time.status.${piece.status}`)} tone={toneOf.time[piece.status]} />
+      )}
+      <SyncMark subject={piece.groupId} />
+    </Row>
   );
   const content = (
     <>
@@ -73,7 +75,9 @@ export function EntryRow({ piece, pieces, showsStatus, onEdit }: Props): ReactEl
       <Column gap="none" style={[entryColumns.work, styles.lines]}>
         {!isDesktop && times}
         {work}
+        {!isDesktop && chips}
       </Column>
+      {isDesktop && chips}
       <Text variant="label" style={[entryColumns.hours, piece.status === 'rejected' && styles.uncounted]}>
         {hours}
       </Text>
@@ -114,6 +118,6 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     paddingVertical: space.sm,
   },
-  lines: { gap: 2 },
+  lines: { gap: space.xs },
   uncounted: { textDecorationLine: 'line-through' },
 });

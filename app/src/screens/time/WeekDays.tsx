@@ -81,7 +81,7 @@ function DayOfWeek({ day, week, onAdd, onEdit, punchesOn }: Props & { day: Day }
     );
   }
   return (
-    <Card shape="listCard" style={styles.dayCard} testID={`day:${day}`}>
+    <Card shape="listCard" style={{ paddingTop: 2, paddingBottom: 2, gap: 0 }} testID={`day:${day}`}>
       <Row style={styles.dayHeader}>
         <Column grow>{name}</Column>
         {entries.length > 1 && total}
@@ -138,7 +138,6 @@ export function WeekDays(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   ruled: { borderTopWidth: 1 },
-  dayCard: { paddingVertical: 2, gap: 0 },
   dayHeader: { minHeight: TARGET, marginRight: -14 },
   punchLine: { paddingVertical: space.sm },
   tableRow: { minHeight: 52, paddingLeft: space.xl, paddingRight: space.sm, paddingVertical: space.xs },
