@@ -76,9 +76,8 @@ export function EntrySheet({
   );
   const [groupId] = useState(() => entry?.groupId ?? newId());
   const [isDeleting, setDeleting] = useState(false);
-
-  const form = useForm(entryForm, initialValues(opening, original, zone), (values) => save(values));
-  const week = useWeek(useWeekStart(useWatch({ control: form.control, name: 'date' })), person.id);
+  const [date, setDate] = useState(opening.date);
+  const week = useWeek(useWeekStart(date), person.id);
 
   async function save({
     taskId,
@@ -109,6 +108,11 @@ export function EntrySheet({
     });
     (onSaved ?? onClose)();
   }
+
+  const form = useForm(entryForm, initialValues(opening, original, zone), save);
+  // The typed date's week is read, so that an overlap is found with no connection too.
+  const typedDate = useWatch({ control: form.control, name: 'date' });
+  if (typedDate !== date) setDate(typedDate);
 
   const ownTitle = t(!entry ? 'time.add' : entry.end ? 'time.form.edit' : 'time.form.stop');
   const hint = notice ?? (entry?.held ? t('time.week.heldHelp') : undefined);
