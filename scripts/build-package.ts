@@ -1,10 +1,10 @@
-import { existsSync, rmSync } from 'node:fs';
+import { existsSync, globSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import manifest from '../package.json' with { type: 'json' };
 import { root } from './run.ts';
 import { buildWebApp, install } from './setup.ts';
 
-// For a git URL, npm has just installed the packages in its clone, unless the install is global.
+// For a git URL, npm has just installed the packages in its clone.
 const justInstalled =
   process.env.npm_command !== 'pack' && existsSync(path.join(root, 'node_modules/esbuild'));
 if (!justInstalled) await install();
@@ -16,7 +16,9 @@ const outdir = path.join(root, 'server/dist');
 rmSync(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: root,
-  entryPoints: { cli: 'server/src/cli.ts' },
+  // A thread's entry is looked for beside the code that starts it.
+  entryPoints: globSync(['server/src/cli.ts', 'server/src/*/worker.ts'], { cwd: root }),
+  entryNames: '[name]',
   outdir,
   bundle: true,
   splitting: true,

@@ -7,6 +7,11 @@ import { runOnNewNode } from './new-node.js';
 const isPacking = ['pack', 'publish'].includes(process.env.npm_command);
 const isForThisProject = realpathSync(process.env.npm_config_local_prefix ?? '.') === realpathSync('.');
 
+// npm would leave a global install from git as a link to a clone that it then deletes.
+if (!isPacking && !isForThisProject && process.env.npm_config_global === 'true') {
+  console.error('npm cannot install this globally from git. Use --prefix FOLDER, or the file from npm pack.');
+  process.exit(1);
+}
 if (isPacking || !isForThisProject) {
   await runOnNewNode(fileURLToPath(new URL('build-package.ts', import.meta.url)), []);
 }
