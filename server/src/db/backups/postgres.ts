@@ -25,8 +25,13 @@ async function allowPauses(db: Db): Promise<void> {
   await sql`set local idle_in_transaction_session_timeout = 0`.execute(db);
 }
 
+/** All but the generated ones, which each database works out for itself. */
+function writtenColumns(connection: Database.Database, table: string): string[] {
+  return connection.prepare<[string], string>('select name from pragma_table_info(?)').pluck().all(table);
+}
+
 async function exportTable(from: Db, to: Database.Database, table: string): Promise<number> {
-  const columns = to.prepare<[string], string>('select name from pragma_table_info(?)').pluck().all(table);
+  const columns = writtenColumns(to, table);
   const insert = to.prepare(`insert into "${table}" values (${columns.map((name) => `:${name}`).join()})`);
   await sql`declare exported no scroll cursor for select * from ${sql.id(table)}`.execute(from);
   let count = 0;
@@ -60,11 +65,12 @@ async function exportAll(from: Db, target: string, progress: Progress): Promise<
 
 async function importTable(from: Database.Database, to: Db, table: string): Promise<number> {
   const rows = from.prepare(`select * from "${table}" order by rowid`).iterate();
+  const columns = sql.join(writtenColumns(from, table).map((name) => sql.id(name)));
   let batch: unknown[] = [];
   let count = 0;
   const send = async (): Promise<void> => {
     const values = sql`json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(batch)})`;
-    await sql`insert into ${sql.id(table)} select * from ${values}`.execute(to);
+    await sql`insert into ${sql.id(table)} (${columns}) select ${columns} from ${values}`.execute(to);
     count += batch.length;
     batch = [];
   };
