@@ -5,6 +5,7 @@ import { closeStaleRecords } from './attendance/autoClose.ts';
 import { carryOutDeletions } from './deletion/job.ts';
 import { forgetOldNotices } from './notices/service.ts';
 import type { Services } from './services.ts';
+import { makeRepeatingTasks, tellOfOverdueTasks } from './tasks/jobs.ts';
 
 const JOB_INTERVAL_MS = 30_000;
 
@@ -16,6 +17,9 @@ const jobs: ((services: Services) => Promise<void>)[] = [
   carryOutDeletions,
   // Attendance
   closeStaleRecords,
+  // Tasks
+  makeRepeatingTasks,
+  tellOfOverdueTasks,
   // Notices
   forgetOldNotices,
 ];

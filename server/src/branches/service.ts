@@ -100,6 +100,13 @@ async function findBelongings({ db, caller, now }: Writing, { id, orgId }: Branc
       .where('branchId', '=', id)
       .where('finishedAt', 'is', null)
       .limit(1),
+    'repeating tasks': db
+      .selectFrom('taskSeries')
+      .select('id')
+      .where('orgId', '=', orgId)
+      .where('branchId', '=', id)
+      .where('stoppedAt', 'is', null)
+      .limit(1),
   };
   const found: string[] = [];
   for (const [name, query] of Object.entries(belongings))

@@ -1,23 +1,44 @@
+import type { Task, TaskEvent } from '@gig/core/tasks/schemas';
+import type { Series } from '@gig/core/tasks/series';
 import type { Instant } from '@gig/core/zone';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { Bit, JsonText } from '../db/columns.ts';
 
-export interface TaskRow {
-  id: string;
+/** `finishedAt` is when it became done or cancelled, and null while it is unfinished. */
+export type TaskRow = Omit<Task, 'assigneeIds' | 'checklist' | 'seriesId'>;
+
+interface TaskTable extends TaskRow {
+  checklist: Generated<JsonText>;
+  /** The title and description, folded here because the two databases fold letter case differently. */
+  searchText: Generated<string>;
+  seriesId: string | null;
+  /** Which occurrence of its series it is. Emptied when an edit of the series takes that time away. */
+  slot: string | null;
+  /** Whether the notice for the present `dueAt` has gone out. */
+  overdueTold: Generated<Bit>;
+  /** The twin of core's `inListOrder`. */
+  sortKey: GeneratedAlways<string>;
+}
+
+export interface TaskEventRow extends Omit<TaskEvent, 'changes'> {
   orgId: string;
-  branchId: string | null;
-  title: string;
-  description: string;
-  priority: 'low' | 'normal' | 'high';
-  dueAt: Instant | null;
-  status: 'open' | 'in_progress' | 'blocked' | 'done' | 'cancelled';
-  createdBy: string;
-  createdAt: Instant;
-  /** When it became done or cancelled. Null while it is unfinished. */
-  finishedAt: Instant | null;
-  updatedAt: Instant;
-  version: number;
+  /** Counts the task's events, padded so that it sorts as text. */
+  position: string;
+  changes: JsonText;
+}
+
+type SeriesList = 'assigneeIds' | 'checklist' | 'weekdays' | 'times';
+
+export interface SeriesRow extends Omit<Series, SeriesList>, Record<SeriesList, JsonText> {
+  /** Nothing that was due before this is made. */
+  since: Instant;
+  /** The first occurrence that has not been made. */
+  nextDueAt: Instant;
 }
 
 export interface TaskTables {
-  tasks: TaskRow;
+  tasks: TaskTable;
   taskAssignees: { orgId: string; taskId: string; memberId: string };
+  taskEvents: TaskEventRow;
+  taskSeries: SeriesRow;
 }

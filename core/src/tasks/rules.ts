@@ -1,0 +1,152 @@
+import { forbidden, Refusal } from '../errors.ts';
+import { oversees, type Viewer } from '../permissions.ts';
+import type { Instant } from '../zone.ts';
+import {
+  trackedFields,
+  type FieldChange,
+  type NewTask,
+  type Task,
+  type TaskChanges,
+  type TaskEdit,
+  type TaskStatus,
+} from './schemas.ts';
+
+const movesFrom: Record<TaskStatus, readonly TaskStatus[]> = {
+  open: ['in_progress', 'blocked', 'cancelled'],
+  in_progress: ['done', 'blocked'],
+  blocked: ['in_progress'],
+  done: ['in_progress'],
+  cancelled: [],
+};
+
+export function isFinished(status: string | undefined): boolean {
+  return status === 'done' || status === 'cancelled';
+}
+
+export function mayManageTask(viewer: Viewer, { branchId }: Pick<Task, 'branchId'>): boolean {
+  return oversees(viewer, [branchId]);
+}
+
+export function maySeeTask(viewer: Viewer, task: Pick<Task, 'branchId' | 'assigneeIds'>): boolean {
+  return task.assigneeIds.includes(viewer.member.id) || mayManageTask(viewer, task);
+}
+
+/** Where somebody who sees the task may move it, the usual next step first. */
+export function allowedMoves(viewer: Viewer, task: Pick<Task, 'branchId' | 'status'>): readonly TaskStatus[] {
+  return task.status === 'done' && !mayManageTask(viewer, task) ? [] : movesFrom[task.status];
+}
+
+/** The version comes first, so that the loser of a race is told of the race and not of its result. */
+export function checkChanges(
+  viewer: Viewer,
+  task: Task,
+  { version, status, note, ...fields }: TaskChanges,
+): void {
+  if (version !== task.version) throw new Refusal('version_conflict', 'Task changed by someone else');
+  if (Object.values(fields).some((value) => value !== undefined) && !mayManageTask(viewer, task)) {
+    throw forbidden('Only a manager of its branch can edit a task.');
+  }
+  if (!status) return;
+  if (!movesFrom[task.status].includes(status)) {
+    const [from, to] = [task.status, status].map((name) => name.replace('_', ' '));
+    throw new Refusal('bad_transition', `A task that is ${from} cannot be marked ${to}.`);
+  }
+  if (!allowedMoves(viewer, task).includes(status)) throw forbidden('Only a manager can reopen a task.');
+}
+
+type Listed = TaskEdit['checklist'];
+
+/** Steps that keep their id keep their tick. */
+function mergeChecklist(before: Task['checklist'], listed: Listed, newId: () => string): Task['checklist'] {
+  if (!listed) return before;
+  return listed.map(({ id = newId(), text }) => ({
+    doneBy: null,
+    doneAt: null,
+    ...before.find((item) => item.id === id),
+    id,
+    text,
+  }));
+}
+
+export interface Act {
+  memberId: string;
+  at: Instant;
+  newId: () => string;
+}
+
+export function startTask(orgId: string, fields: NewTask, { memberId, at, newId }: Act): Task {
+  return {
+    ...fields,
+    id: fields.id ?? newId(),
+    orgId,
+    assigneeIds: [...fields.assigneeIds].sort(),
+    checklist: mergeChecklist([], fields.checklist, newId),
+    status: 'open',
+    seriesId: null,
+    createdBy: memberId,
+    createdAt: at,
+    finishedAt: null,
+    updatedAt: at,
+    version: 1,
+  };
+}
+
+/** Raises the version by exactly one, so that a phone with no signal knows the version of its next edit. */
+export function applyEdit<Edited extends Task>(task: Edited, edit: TaskEdit, { at, newId }: Act): Edited {
+  const status = edit.status ?? task.status;
+  return {
+    ...task,
+    title: edit.title ?? task.title,
+    description: edit.description ?? task.description,
+    priority: edit.priority ?? task.priority,
+    branchId: edit.branchId === undefined ? task.branchId : edit.branchId,
+    dueAt: edit.dueAt === undefined ? task.dueAt : edit.dueAt,
+    assigneeIds: [...(edit.assigneeIds ?? task.assigneeIds)].sort(),
+    checklist: mergeChecklist(task.checklist, edit.checklist, newId),
+    status,
+    finishedAt: isFinished(status) ? (task.finishedAt ?? at) : null,
+    updatedAt: at,
+    version: task.version + 1,
+  };
+}
+
+/** The first to tick a step keeps the credit. */
+export function applyTick<Ticked extends Task>(
+  task: Ticked,
+  itemId: string,
+  done: boolean,
+  act: Act,
+): Ticked {
+  const mark = done ? { doneBy: act.memberId, doneAt: act.at } : { doneBy: null, doneAt: null };
+  const checklist = task.checklist.map((item) =>
+    item.id === itemId && done !== !!item.doneAt ? { ...item, ...mark } : item,
+  );
+  return { ...task, checklist };
+}
+
+function comparable(edit: TaskEdit, field: FieldChange['field']): FieldChange['to'] | undefined {
+  if (field === 'checklist') return edit.checklist?.map(({ text }) => text);
+  if (field === 'assigneeIds') return edit.assigneeIds && [...edit.assigneeIds].sort();
+  return edit[field];
+}
+
+/** Fields that `after` leaves out count as unchanged. */
+export function changesBetween(before: TaskEdit, after: TaskEdit): FieldChange[] {
+  return trackedFields.flatMap((field) => {
+    const [from = null, to] = [comparable(before, field), comparable(after, field)];
+    return to === undefined || JSON.stringify(from) === JSON.stringify(to) ? [] : [{ field, from, to }];
+  });
+}
+
+/** Only what differs, so that saving never puts back a field that somebody else changed. */
+export function editBetween(before: TaskEdit, after: TaskEdit): TaskEdit {
+  return Object.fromEntries(changesBetween(before, after).map(({ field }) => [field, after[field]]));
+}
+
+export function replaceAssignee(
+  current: readonly string[],
+  fromId: string,
+  toIds: readonly string[],
+): string[] {
+  return [...new Set([...current.filter((id) => id !== fromId), ...toIds])];
+}

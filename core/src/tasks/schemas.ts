@@ -1,0 +1,193 @@
+import * as z from 'zod';
+import { day, id, ids, instant, pageQuery, requiredText, text } from '../fields.ts';
+
+export const unfinishedStatuses = ['open', 'in_progress', 'blocked'] as const;
+export const taskStatuses = [...unfinishedStatuses, 'done', 'cancelled'] as const;
+export type TaskStatus = (typeof taskStatuses)[number];
+
+export const priorities = ['low', 'normal', 'high'] as const;
+export type Priority = (typeof priorities)[number];
+
+export const MAX_ASSIGNEES = 50;
+export const MAX_CHECKLIST_ITEMS = 50;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_SEARCH_LENGTH = 120;
+/** A longer selection is sent in parts, so that no write keeps check-ins waiting. */
+export const MAX_TASKS_PER_WRITE = 100;
+
+const status = z.enum(taskStatuses, 'Choose a status.');
+const priority = z.enum(priorities, 'Choose a priority.');
+const version = z.int('Send the version that you last read.').min(0);
+const assigneeIds = ids.max(MAX_ASSIGNEES, `Choose at most ${MAX_ASSIGNEES} people.`);
+
+const checklistItem = z.object({ id, text: z.string(), doneBy: id.nullable(), doneAt: instant.nullable() });
+export type ChecklistItem = z.output<typeof checklistItem>;
+
+export const task = z.object({
+  id,
+  orgId: id,
+  branchId: id.nullable(),
+  title: z.string(),
+  description: z.string(),
+  assigneeIds: z.array(id),
+  priority,
+  dueAt: instant.nullable(),
+  status,
+  checklist: z.array(checklistItem),
+  seriesId: id.nullable(),
+  createdBy: id,
+  createdAt: instant,
+  finishedAt: instant.nullable(),
+  updatedAt: instant,
+  version: z.int(),
+});
+export type Task = z.output<typeof task>;
+
+/** Today's names of the people and branches that a record mentions, by id. Answers to writes are stored, so have none. */
+const names = z.record(z.string(), z.string());
+export type Names = z.output<typeof names>;
+
+export const namedTask = task.extend({ names });
+export type NamedTask = z.output<typeof namedTask>;
+
+export const checklistText = requiredText(200, 'Describe this step.');
+
+/** An item that keeps its id keeps its tick. */
+const checklist = z
+  .array(z.object({ id: id.optional(), text: checklistText }))
+  .max(MAX_CHECKLIST_ITEMS, `Use at most ${MAX_CHECKLIST_ITEMS} steps.`)
+  .refine(
+    (items) => new Set(items.map((item, index) => item.id ?? index)).size === items.length,
+    'Give each step an id of its own.',
+  );
+
+/** What a task and a series of tasks have in common. */
+export const workFields = z.object({
+  title: requiredText(120, 'Enter a title.'),
+  description: text(4000),
+  branchId: id.nullable(),
+  assigneeIds,
+  priority,
+  checklist,
+});
+
+export const newWork = workFields.extend({
+  id: id.optional(),
+  description: workFields.shape.description.default(''),
+  branchId: id.nullable().default(null),
+  assigneeIds: assigneeIds.default([]),
+  priority: priority.default('normal'),
+  checklist: checklist.default([]),
+});
+
+export const newTask = newWork.extend({ dueAt: instant.nullable().default(null) });
+export type NewTask = z.output<typeof newTask>;
+
+export const taskChanges = workFields
+  .extend({ dueAt: instant.nullable(), status, note: text(MAX_NOTE_LENGTH) })
+  .partial()
+  .extend({ version });
+export type TaskChanges = z.output<typeof taskChanges>;
+export type TaskEdit = Omit<TaskChanges, 'version'>;
+
+export const newNote = z.object({ id: id.optional(), text: requiredText(MAX_NOTE_LENGTH, 'Write a note.') });
+export type NewNote = z.output<typeof newNote>;
+
+export const tick = z.object({ done: z.boolean() });
+
+export const trackedFields = [
+  'status',
+  'assigneeIds',
+  'title',
+  'description',
+  'branchId',
+  'dueAt',
+  'priority',
+  'checklist',
+] as const;
+
+const fieldValue = z.union([z.string(), z.array(z.string()), z.null()]);
+const fieldChange = z.object({ field: z.enum(trackedFields), from: fieldValue, to: fieldValue });
+export type FieldChange = z.output<typeof fieldChange>;
+
+export const taskEvent = z.object({
+  id,
+  taskId: id,
+  memberId: id,
+  kind: z.enum(['created', 'status', 'note', 'reassigned', 'edited', 'ticked', 'unticked']),
+  /** A note, the reason for a move, or the step that was ticked. */
+  text: z.string(),
+  changes: z.array(fieldChange),
+  /** The task's version once this had happened. */
+  version: z.int(),
+  at: instant,
+});
+export type TaskEvent = z.output<typeof taskEvent>;
+
+export const namedTaskEvent = taskEvent.extend({ names });
+export type NamedTaskEvent = z.output<typeof namedTaskEvent>;
+
+export const taskFilter = z.object({
+  branchId: id.optional(),
+  assigneeId: z.union([id, z.literal('none')], 'Give a member’s id, or "none".').optional(),
+  /** `today` is Home's rule, which takes in overdue and undated tasks. */
+  due: z.enum(['overdue', 'today', 'undated']).optional(),
+  /** The first and last due dates. */
+  from: day.optional(),
+  to: day.optional(),
+  search: text(MAX_SEARCH_LENGTH).optional(),
+});
+export type TaskFilter = z.output<typeof taskFilter>;
+
+export const statusFilters = ['unfinished', ...taskStatuses] as const;
+export type StatusFilter = (typeof statusFilters)[number];
+
+export const taskQuery = pageQuery.extend({ ...taskFilter.shape, status: z.enum(statusFilters).optional() });
+export type TaskQuery = z.output<typeof taskQuery>;
+export type TaskSelection = TaskFilter & { status?: StatusFilter };
+
+export const taskCounts = z.record(status, z.int());
+export type TaskCounts = z.output<typeof taskCounts>;
+
+export const bulkChanges = z
+  .object({
+    tasks: z
+      .array(z.object({ id, version }))
+      .min(1, 'Choose a task.')
+      .max(MAX_TASKS_PER_WRITE, `Choose at most ${MAX_TASKS_PER_WRITE} tasks at a time.`),
+    assigneeIds: assigneeIds.optional(),
+    /** With this, `assigneeIds` take this person's place and the other assignees stay. */
+    fromMemberId: id.optional(),
+    priority: priority.optional(),
+    status: z.literal('cancelled').optional(),
+  })
+  .refine((body) => body.assigneeIds ?? body.priority ?? body.status, 'Say what to change.');
+export type BulkChanges = z.output<typeof bulkChanges>;
+
+export const bulkOutcome = z.object({
+  changedIds: z.array(id),
+  skipped: z.array(z.object({ id, code: z.string(), message: z.string() })),
+});
+export type BulkOutcome = z.output<typeof bulkOutcome>;
+
+export const handOver = z
+  .object({ fromMemberId: id, assigneeIds })
+  .refine((body) => !body.assigneeIds.includes(body.fromMemberId), {
+    path: ['assigneeIds'],
+    error: 'Choose somebody else.',
+  });
+export type HandOver = z.output<typeof handOver>;
+
+export const handOverOutcome = z.object({ tasks: z.int(), series: z.int(), hasMore: z.boolean() });
+export type HandOverOutcome = z.output<typeof handOverOutcome>;
+
+export const hintQuery = z.object({ branchId: id.optional(), day: day.optional() });
+export type HintQuery = z.output<typeof hintQuery>;
+
+/** Has a key only for a module that is on. */
+export const assigneeHints = z.object({
+  unfinished: z.record(z.string(), z.int()),
+  checkedInIds: z.array(id).optional(),
+  onLeaveIds: z.array(id).optional(),
+});
+export type AssigneeHints = z.output<typeof assigneeHints>;

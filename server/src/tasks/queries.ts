@@ -1,0 +1,101 @@
+import { notFound } from '@gig/core/errors';
+import type { Page } from '@gig/core/fields';
+import { isFinished, maySeeTask } from '@gig/core/tasks/rules';
+import {
+  taskStatuses,
+  type NamedTask,
+  type Task,
+  type TaskCounts,
+  type TaskFilter,
+  type TaskQuery,
+  type TaskSelection,
+} from '@gig/core/tasks/schemas';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { readPage } from '../db/paging.ts';
+import type { Db, Tables } from '../db/schema.ts';
+import type { Reading } from '../http/context.ts';
+import { withNames } from './names.ts';
+import { selectedTasks } from './selection.ts';
+import type { TaskRow } from './tables.ts';
+
+interface SelectedRow extends TaskRow {
+  seriesId: string | null;
+  checklist: string;
+  assigneeList: string | null;
+  sortKey: string;
+}
+
+const assigneeList = sql<string | null>`(select string_agg("memberId", ',')
+  from "taskAssignees" where "taskId" = tasks.id)`.as('assigneeList');
+
+export function selectTasks(db: Db): SelectQueryBuilder<Tables, 'tasks', SelectedRow> {
+  return db
+    .selectFrom('tasks')
+    .select(['id', 'orgId', 'branchId', 'title', 'description', 'priority', 'dueAt', 'status', 'checklist'])
+    .select([
+      'seriesId',
+      'createdBy',
+      'createdAt',
+      'finishedAt',
+      'updatedAt',
+      'version',
+      'sortKey',
+      assigneeList,
+    ]);
+}
+
+export function toTask({ assigneeList, checklist, sortKey, ...row }: SelectedRow): Task {
+  return {
+    ...row,
+    assigneeIds: assigneeList?.split(',').sort() ?? [],
+    checklist: JSON.parse(checklist) as Task['checklist'],
+  };
+}
+
+/** A task that the caller may see. Any other is not found. */
+export async function readVisibleTask({ db, caller }: Reading, taskId: string): Promise<Task> {
+  const row = await selectTasks(db).where('id', '=', taskId).executeTakeFirstOrThrow(notFound);
+  const task = toTask(row);
+  if (task.orgId !== caller.organisation.id || !maySeeTask(caller, task)) throw notFound();
+  return task;
+}
+
+function idsIn({ createdBy, branchId, assigneeIds, checklist }: Task): (string | null)[] {
+  return [createdBy, branchId, ...assigneeIds, ...checklist.map(({ doneBy }) => doneBy)];
+}
+
+export async function readNamedTask(reading: Reading, taskId: string): Promise<NamedTask> {
+  const [task] = await withNames(reading.db, [await readVisibleTask(reading, taskId)], idsIn);
+  return task as NamedTask;
+}
+
+export async function listTasks(reading: Reading, query: TaskQuery): Promise<Page<NamedTask>> {
+  const page = await readPage(selectTasks(reading.db).where(selectedTasks(reading, query)), query, {
+    by: ['sortKey', 'id'],
+    direction: isFinished(query.status) ? 'desc' : 'asc',
+  });
+  return { ...page, items: await withNames(reading.db, page.items.map(toTask), idsIn) };
+}
+
+export async function countTasks(reading: Reading, selection: TaskSelection): Promise<number> {
+  const { count } = await reading.db
+    .selectFrom('tasks')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where(selectedTasks(reading, selection))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function countByStatus(reading: Reading, filter: TaskFilter): Promise<TaskCounts> {
+  const rows = await reading.db
+    .selectFrom('tasks')
+    .select(({ fn }) => ['status', fn.countAll<number>().as('count')])
+    .where(selectedTasks(reading, filter))
+    .groupBy('status')
+    .execute();
+  const counts = taskStatuses.map((status) => [
+    status,
+    rows.find((row) => row.status === status)?.count ?? 0,
+  ]);
+  return Object.fromEntries(counts) as TaskCounts;
+}
