@@ -114,7 +114,11 @@ export const time = {
     comment: 'Comment',
     optionalComment: 'Comment (optional)',
   },
-  punches: { none: 'No check-in', failed: 'Check-ins could not be loaded.' },
+  punches: {
+    none: 'No check-in',
+    carried: 'Checked in the day before, out at {{time}}',
+    failed: 'Check-ins could not be loaded.',
+  },
   history: {
     title: 'History',
     added: '{{name}} added {{hours}}',

@@ -10,7 +10,7 @@ import { useTimesheetPerson, useWeek } from '../../services/time';
 import { useMembership } from '../../stores/session';
 import { EntrySheet, type EntryStart } from './EntrySheet';
 import { hasReviewSteps, ReviewButtons, ReviewSheet, type ReviewStep } from './ReviewActions';
-import { WeekDays } from './WeekDays';
+import { ReviewedDays } from './ReviewedDays';
 import { WeekHistory } from './WeekHistory';
 import { useLikelyDay, useWeekStart } from './weeks';
 import { WeekNotices, WeekSummary } from './WeekSummary';
@@ -47,7 +47,12 @@ function PersonWeek({ person }: { person: TimesheetPerson }): ReactElement {
         {(data) => (
           <>
             <WeekNotices week={data} isOwn={person.id === membership.member.id} />
-            <WeekDays week={data} onAdd={addOn} onEdit={(entry) => setEditing({ date: entry.day, entry })} />
+            <ReviewedDays
+              memberId={person.id}
+              week={data}
+              onAdd={addOn}
+              onEdit={(entry) => setEditing({ date: entry.day, entry })}
+            />
           </>
         )}
       </Loaded>
