@@ -1,0 +1,101 @@
+import { moduleNames } from '@gig/core/orgs/schemas';
+import { everyCombination } from '../server/test/support/modules.ts';
+import {
+  button,
+  DESKTOP,
+  expect,
+  field,
+  foundCompany,
+  PASSWORD,
+  sectionTab,
+  shown,
+  test,
+} from './support/fixtures.ts';
+
+const titleOf = (name) => name[0].toUpperCase() + name.slice(1);
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+
+test('acceptance check 1: a new user creates an organisation, Home has its tiles, and every list is empty with its add action', async ({
+  open,
+}) => {
+  const page = await open(null);
+  await button(page, 'Create an account').click();
+  await field(page, 'Your name').fill('Olivia Hart');
+  await field(page, 'E-mail').fill('olivia@example.com');
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Create account').click();
+  await button(page, 'Create organisation').click();
+  await field(page, 'Organisation name').fill('Harbour Security');
+  await button(page, 'Create organisation').click();
+  await expect(heading(page, 'Olivia Hart')).toBeVisible();
+
+  for (const tile of [...moduleNames.map(titleOf), 'People']) {
+    await button(page.getByRole('main'), tile).click();
+    await expect(heading(page, tile)).toBeVisible();
+    const emptyList = shown(page, /^No.* – /).locator('..');
+    await expect(emptyList.getByRole('button'), tile).toHaveText(/Add|New|Create|Request|Invite/);
+    await sectionTab(page, 'Home').click();
+  }
+});
+
+test('acceptance check 2: with tasks off, no role has a Tasks tab and Reports has no task section', async ({
+  server,
+  open,
+}) => {
+  const company = await foundCompany(server);
+  const owners = await open(company.owner, '/settings/modules', DESKTOP);
+  const managers = await open(await company.hire('manager'), '/reports', DESKTOP);
+  const workers = await open(await company.hire('worker'), '/tasks');
+  await expect(heading(managers, 'Tasks')).toBeVisible();
+  await expect(heading(workers, 'Tasks')).toBeVisible();
+
+  await owners.getByRole('switch', { name: 'Tasks' }).click();
+  for (const page of [owners, managers, workers]) await expect(sectionTab(page, 'Tasks')).toHaveCount(0);
+  await expect(heading(workers, 'Wes Amari')).toBeVisible();
+  await expect(heading(managers, 'Attendance')).toBeVisible();
+  await expect(shown(managers.getByRole('main'), /task|completion/i)).toHaveCount(0);
+
+  await owners.getByRole('switch', { name: 'Tasks' }).click();
+  await expect(sectionTab(workers, 'Tasks')).toBeVisible();
+  await expect(heading(managers, 'Tasks')).toBeVisible();
+});
+
+for (const role of ['owner', 'worker']) {
+  test(`all 32 combinations of modules draw Home and each tab for the ${role}`, async ({ server, open }) => {
+    test.setTimeout(10 * 60_000);
+    const company = await foundCompany(server);
+    const branch = await company.addBranch();
+    const person = role === 'owner' ? company.owner : await company.hire(role, { branch });
+    const page = await open(person, '/', DESKTOP);
+    const main = page.getByRole('main');
+    const refused = [];
+    let isSettled = false;
+    page.on('response', (response) => isSettled && response.status() >= 400 && refused.push(response.url()));
+
+    for (const modules of everyCombination) {
+      // A read that is on its way when its module goes off is rightly refused.
+      isSettled = false;
+      await company.owner.patch('', { modules });
+      await page.goto('/');
+      isSettled = true;
+      const offered = moduleNames.filter(
+        (name) => modules[name] && (role === 'owner' || name !== 'branches'),
+      );
+      for (const name of moduleNames)
+        await expect(sectionTab(page, titleOf(name))).toHaveCount(Number(offered.includes(name)));
+
+      for (const tab of [
+        'Home',
+        ...offered.map(titleOf),
+        ...(role === 'owner' ? ['Reports', 'People'] : []),
+        'Settings',
+      ]) {
+        await sectionTab(page, tab).click();
+        await expect(page.getByRole('heading', { level: 1 })).toHaveText(tab === 'Home' ? person.name : tab);
+        await expect(main.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+        await expect(button(page, 'Retry')).toHaveCount(0);
+      }
+    }
+    expect(refused).toEqual([]);
+  });
+}
