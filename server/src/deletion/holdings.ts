@@ -2,6 +2,7 @@ import { readAccount } from '../accounts/service.ts';
 import { attendancePersonalData } from '../attendance/personalData.ts';
 import type { Db } from '../db/schema.ts';
 import { noticesPersonalData } from '../notices/personalData.ts';
+import { tasksPersonalData } from '../tasks/personalData.ts';
 import { timePersonalData } from '../time/personalData.ts';
 import type { PersonalData } from './personalData.ts';
 
@@ -9,6 +10,7 @@ import type { PersonalData } from './personalData.ts';
 export const holdings: PersonalData[] = [
   attendancePersonalData,
   timePersonalData,
+  tasksPersonalData,
   noticesPersonalData,
 ];
 
