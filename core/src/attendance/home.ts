@@ -5,6 +5,7 @@ export const attendanceHome = z.object({
   /** The caller's open record and latest few. With `sites`, it is all that a punch needs with no network. */
   recent: z.array(attendanceRecord),
   sites: z.array(site),
+  daysThisWeek: z.int(),
   /** For managers. */
   team: z.object({ checkedIn: z.int(), latest: z.array(attendanceRecord), toReview: z.int() }).optional(),
 });

@@ -1,8 +1,9 @@
 import type { AttendanceHome } from '@gig/core/attendance/home';
 import type { AttendanceRecord } from '@gig/core/attendance/schemas';
 import { reviewRange } from '@gig/core/attendance/standing';
+import { mondayOf } from '@gig/core/days';
 import { hasRole } from '@gig/core/permissions';
-import { dayIn } from '@gig/core/zone';
+import { dayIn, startOfDay } from '@gig/core/zone';
 import type { Reading } from '../http/context.ts';
 import {
   decidable,
@@ -40,6 +41,17 @@ async function readOwn(reading: Reading): Promise<AttendanceRecord[]> {
     : recent;
 }
 
+async function countDaysThisWeek({ db, caller, now }: Reading): Promise<number> {
+  const { timeZone } = caller.organisation;
+  const days = await recordsOf(db, caller.member.id)
+    .select('day')
+    .distinct()
+    .where('inAt', '>=', startOfDay(mondayOf(dayIn(now, timeZone)), timeZone))
+    .where('voided', '=', 0)
+    .execute();
+  return days.length;
+}
+
 async function readTeam(reading: Reading): Promise<AttendanceHome['team']> {
   const { caller, now } = reading;
   const { from } = reviewRange(dayIn(now, caller.organisation.timeZone));
@@ -56,10 +68,11 @@ async function readTeam(reading: Reading): Promise<AttendanceHome['team']> {
 }
 
 export async function readAttendanceHome(reading: Reading): Promise<AttendanceHome> {
-  const [recent, sites, team] = await Promise.all([
+  const [recent, sites, daysThisWeek, team] = await Promise.all([
     readOwn(reading),
     listSites(reading, MAX_SITES),
+    countDaysThisWeek(reading),
     hasRole(reading.caller, 'manager') ? readTeam(reading) : undefined,
   ]);
-  return { recent, sites, team };
+  return { recent, sites, daysThisWeek, team };
 }

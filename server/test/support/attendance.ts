@@ -7,7 +7,7 @@ export function north(metres, from = SITE) {
 
 /** A company with one branch, its manager and a worker. `branch` holds fields for that branch. */
 export async function staffedSite(server, { branch: fields, ...options } = {}) {
-  const company = await foundCompany(server, { seats: 20, ...options });
+  const company = await foundCompany(server, options);
   const branch = await company.addBranch(fields);
   const [manager, worker] = await Promise.all([
     company.hire('manager', { branch }),

@@ -1,8 +1,47 @@
-import type { ReactElement } from 'react';
+import { hasRole } from '@gig/core/permissions';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { StatusTabs } from '../../components/Capsules';
+import { Section } from '../../components/layout';
+import { ListScreen } from '../../components/Screen';
+import { EmptyState } from '../../components/states';
+import { useScreenParams } from '../../navigation/go';
+import { useOwnHistory } from '../../services/attendancePunches';
+import { useMembership } from '../../stores/session';
+import { PunchCard } from './PunchCard';
+import { RecordRow } from './RecordRow';
+import { TeamLog } from './TeamLog';
+
+function OwnLog({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListScreen
+      narrow={!children}
+      title={t('attendance.title')}
+      list={useOwnHistory()}
+      renderItem={(record) => <RecordRow record={record} by="day" />}
+      empty={<EmptyState icon="location-outline" tone="violet" hint={t('attendance.history.empty')} />}
+    >
+      {children}
+      <PunchCard />
+      <Section title={t('attendance.history.title')} />
+    </ListScreen>
+  );
+}
 
 export function AttendanceScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('attendance.title')} />;
+  const [params, setParams] = useScreenParams<'attendance.main'>();
+  if (!hasRole(useMembership(), 'manager')) return <OwnLog />;
+
+  const view = params.view === 'mine' ? 'mine' : 'team';
+  const tabs = (
+    <StatusTabs
+      label={t('attendance.views.label')}
+      choices={(['team', 'mine'] as const).map((value) => ({ value, label: t(`attendance.views.${value}`) }))}
+      value={view}
+      onChange={(chosen) => setParams({ view: chosen === 'mine' ? chosen : undefined })}
+    />
+  );
+  return view === 'mine' ? <OwnLog>{tabs}</OwnLog> : <TeamLog>{tabs}</TeamLog>;
 }

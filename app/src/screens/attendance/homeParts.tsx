@@ -1,3 +1,99 @@
+import type { AttendanceRecord } from '@gig/core/attendance/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { Chip } from '../../components/Chip';
+import { GroupedList, ListRow } from '../../components/GroupedList';
+import { KeyFigure } from '../../components/KeyFigure';
+import { Section } from '../../components/layout';
+import { t as translate } from '../../locales/i18n';
+import { go } from '../../navigation/go';
+import { useHome } from '../../services/home';
 import type { HomeParts } from '../home/parts';
+import { formatTimes, joinFacts, marksOf, tintOf } from './describe';
+import { useBranchName } from './RecordRow';
+import { TodayCard } from './TodayCard';
 
-export const attendanceHomeParts: HomeParts = { module: 'attendance' };
+const showWhoIsIn = (): void => go('attendance.main', { only: 'open' });
+
+function Figures(): ReactElement | null {
+  const { t } = useTranslation();
+  const attendance = useHome().data?.attendance;
+  if (!attendance) return null;
+  const { team, daysThisWeek } = attendance;
+  return (
+    <KeyFigure
+      icon="location-outline"
+      tone="violet"
+      figure={String(team ? team.checkedIn : daysThisWeek)}
+      name={t(team ? 'attendance.home.checkedIn' : 'attendance.home.daysAttended')}
+      period={t(team ? 'attendance.home.now' : 'attendance.home.thisWeek')}
+      onPress={team ? showWhoIsIn : () => go('attendance.main')}
+    />
+  );
+}
+
+function PersonIn({ record }: { record: AttendanceRecord }): ReactElement {
+  const tint = tintOf(record);
+  const gravest = marksOf(record).find(({ tone }) => tone === tint);
+  const subtitle = joinFacts(formatTimes(record), useBranchName(record));
+  return (
+    <ListRow
+      title={record.displayName}
+      subtitle={subtitle}
+      spokenLabel={joinFacts(record.displayName, subtitle, gravest?.label)}
+      leading={<Avatar name={record.displayName} />}
+      trailing={gravest && <Chip label={gravest.label} tone={gravest.tone} />}
+      onPress={() => go('attendance.record', { id: record.id })}
+    />
+  );
+}
+
+function WhoIsIn(): ReactElement | null {
+  const { t } = useTranslation();
+  const team = useHome().data?.attendance?.team;
+  if (!team) return null;
+  const { checkedIn, latest } = team;
+  return (
+    <Section title={t('attendance.home.whoIsIn')}>
+      <GroupedList>
+        {latest.map((record) => (
+          <PersonIn key={record.id} record={record} />
+        ))}
+        {checkedIn > latest.length && (
+          <ListRow
+            icon="people-outline"
+            tone="violet"
+            title={t('attendance.home.seeAll', { count: checkedIn })}
+            onPress={showWhoIsIn}
+          />
+        )}
+        {checkedIn === 0 && (
+          <ListRow
+            icon="location-outline"
+            tone="violet"
+            title={t('attendance.home.nobody')}
+            subtitle={t('attendance.review.openLog')}
+            onPress={() => go('attendance.main', {})}
+          />
+        )}
+      </GroupedList>
+    </Section>
+  );
+}
+
+export const attendanceHomeParts: HomeParts = {
+  module: 'attendance',
+  Lead: TodayCard,
+  Figures,
+  chores: ({ attendance }) => [
+    {
+      title: translate('attendance.review.title'),
+      count: attendance?.team?.toReview ?? 0,
+      icon: 'flag-outline',
+      tone: 'danger',
+      onPress: () => go('attendance.review'),
+    },
+  ],
+  List: WhoIsIn,
+};

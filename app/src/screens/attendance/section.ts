@@ -1,9 +1,13 @@
 import type { Section } from '../../navigation/screens';
 import { AttendanceScreen } from './AttendanceScreen';
+import { RecordScreen } from './RecordScreen';
+import { ReviewScreen } from './ReviewScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
-    'attendance.main': undefined;
+    'attendance.main': { view?: string; day?: string; branchId?: string; only?: string } | undefined;
+    'attendance.review': undefined;
+    'attendance.record': { id: string };
   }
 }
 
@@ -13,5 +17,10 @@ export const attendanceSection: Section = {
   activeIcon: 'location',
   tone: 'violet',
   module: 'attendance',
-  screens: [{ name: 'attendance.main', path: 'attendance', component: AttendanceScreen }],
+  screens: [
+    { name: 'attendance.main', path: 'attendance', component: AttendanceScreen },
+    { name: 'attendance.review', path: 'attendance/review', component: ReviewScreen, role: 'manager' },
+    { name: 'attendance.record', path: 'attendance/records/:id', component: RecordScreen },
+  ],
+  count: (home) => home.attendance?.team?.toReview,
 };

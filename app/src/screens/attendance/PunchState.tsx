@@ -1,0 +1,60 @@
+import type { AttendanceRecord } from '@gig/core/attendance/schemas';
+import { staleBefore } from '@gig/core/attendance/standing';
+import { msBetween, timeIn, type Instant } from '@gig/core/zone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column, Row } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { formatDay, formatElapsed } from '../../locales/format';
+import { usePunchPhase, type OwnAttendance } from '../../services/attendancePunches';
+import { useNow, useToday } from '../../services/clock';
+import { radius } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { formatTimes } from './describe';
+import { RecordChips } from './RecordRow';
+
+/** The record that is open, or one that ended within the last 16 hours. */
+export function presentRecord({ open, latest }: OwnAttendance, now: Instant): AttendanceRecord | undefined {
+  return open ?? (latest?.outAt && latest.outAt > staleBefore(now) ? latest : undefined);
+}
+
+export function PunchState({ own }: { own: OwnAttendance }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const now = useNow();
+  const today = useToday();
+  const isLocating = usePunchPhase() === 'locating';
+  const { open, latest, ownSites, isKnown } = own;
+  const present = presentRecord(own, now);
+
+  function describe(): string {
+    if (isLocating) return t('attendance.locating');
+    if (open) {
+      return t('attendance.state.since', {
+        time: timeIn(open.inAt, open.timeZone),
+        elapsed: formatElapsed(msBetween(open.inAt, now)),
+      });
+    }
+    if (present) return formatTimes(present);
+    if (latest?.needsReview && !latest.outAt)
+      return t('attendance.state.missed', { day: formatDay(latest.day) });
+    const time = ownSites.length === 1 && ownSites[0]?.shiftStart;
+    return time ? t('attendance.state.shiftStart', { time }) : t('attendance.state.prompt');
+  }
+
+  const dot = { width: 12, height: 12, borderRadius: radius.round };
+  return (
+    <Column grow gap="xs" testID="punch-state">
+      <Text variant="section">{formatDay(today, 'long')}</Text>
+      <Row>
+        <View style={[dot, { backgroundColor: open ? colors.tones.success.ink : colors.inputBorder }]} />
+        <Text variant="heroTitle" aria-live="polite">
+          {t(`attendance.state.${open ? 'in' : present ? 'out' : isKnown ? 'none' : 'unknown'}`)}
+        </Text>
+      </Row>
+      <Text variant="secondary">{describe()}</Text>
+      {present && <RecordChips record={present} />}
+    </Column>
+  );
+}

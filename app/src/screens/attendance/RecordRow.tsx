@@ -1,0 +1,98 @@
+import type { AttendanceRecord } from '@gig/core/attendance/schemas';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Icon, IconSquare } from '../../components/Icon';
+import { Column, Row } from '../../components/layout';
+import { SyncMark } from '../../components/SyncMark';
+import { Text } from '../../components/Text';
+import { formatDay } from '../../locales/format';
+import { go } from '../../navigation/go';
+import { useToday } from '../../services/clock';
+import { useUnsentWrites } from '../../services/queue/writes';
+import { useMembership } from '../../stores/session';
+import { space } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
+import { chipsOf, formatTimes, joinFacts, tintOf } from './describe';
+
+export function useBranchName(record: AttendanceRecord | undefined): string | null {
+  return (useMembership().organisation.modules.branches && record?.branchName) || null;
+}
+
+export function RecordChips({
+  record,
+  children,
+}: PropsWithChildren<{ record: AttendanceRecord }>): ReactElement {
+  return (
+    <Row wrap gap="xs">
+      {chipsOf(record).map(({ label, tone }) => (
+        <Chip
+          key={label}
+          label={label}
+          tone={tone}
+          icon={tone === 'success' ? 'shield-checkmark-outline' : undefined}
+        />
+      ))}
+      {children}
+      <SyncMark subject={record.id} />
+    </Row>
+  );
+}
+
+interface Props {
+  record: AttendanceRecord;
+  /** What tells the rows of this list apart. */
+  by: 'day' | 'person' | 'personAndDay';
+}
+
+export function RecordRow({ record, by }: Props): ReactElement {
+  const { isPhone } = useLayout();
+  const isThisYear = useToday().slice(0, 4) === record.day.slice(0, 4);
+  const day = formatDay(record.day, isThisYear ? 'short' : 'withYear');
+  const title = by === 'day' ? day : record.displayName;
+  const facts = joinFacts(by === 'personAndDay' && day, formatTimes(record), useBranchName(record));
+  const tint = tintOf(record);
+  const label = [title, facts, ...chipsOf(record).map((chip) => chip.label)].join(', ');
+  // The server has no page to show for a record that is still on its way.
+  const isOnServer = !useUnsentWrites().some(
+    ({ subject, state }) => subject === record.id && state === 'pending',
+  );
+
+  return (
+    <Card
+      shape="listCard"
+      tone={tint}
+      testID="attendance-row"
+      press={isOnServer ? { label, onPress: () => go('attendance.record', { id: record.id }) } : undefined}
+      style={{ flexDirection: 'row', alignItems: 'center', paddingVertical: space.md }}
+    >
+      {by === 'day' ? (
+        <IconSquare
+          name={record.status === 'open' ? 'log-in-outline' : 'calendar-outline'}
+          tone={tint ?? 'violet'}
+        />
+      ) : (
+        <Avatar name={record.displayName} />
+      )}
+      <Column grow gap="xs">
+        <View>
+          <Text variant="rowTitle" ink={record.voided ? 'secondary' : 'text'} numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="secondary" style={record.voided && { textDecorationLine: 'line-through' }}>
+            {facts}
+          </Text>
+        </View>
+        {isPhone && <RecordChips record={record} />}
+      </Column>
+      {!isPhone && (
+        <View style={{ maxWidth: '50%' }}>
+          <RecordChips record={record} />
+        </View>
+      )}
+      {isOnServer && <Icon name="chevron-forward" size={18} ink="secondary" />}
+    </Card>
+  );
+}

@@ -1,0 +1,162 @@
+import type { AttendanceRecord, RecordDetail } from '@gig/core/attendance/schemas';
+import type { Instant } from '@gig/core/zone';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Fact } from '../../components/GroupedList';
+import { Column, Halves, Section } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { Loaded } from '../../components/states';
+import { Text } from '../../components/Text';
+import { showFailure, showToast } from '../../components/Toast';
+import { formatDay, formatMoment } from '../../locales/format';
+import { useScreenParams } from '../../navigation/go';
+import { useAttempt } from '../../services/attempt';
+import { markReviewed, useRecordDetail } from '../../services/attendance';
+import { useZone } from '../../services/clock';
+import { useLayout } from '../../theme/useLayout';
+import { CorrectionSheet, VoidSheet } from './CorrectionSheets';
+import { formatDistance, formatTimes, joinFacts, marksOf } from './describe';
+import { RecordHistory } from './RecordHistory';
+import { RecordChips, useBranchName } from './RecordRow';
+
+/** About a metre. */
+const COORDINATE_DIGITS = 5;
+
+function PunchFacts({ record, end }: { record: AttendanceRecord; end: 'in' | 'out' }): ReactElement {
+  const { t } = useTranslation();
+  const hasBranch = !!useBranchName(record);
+  const [at, phoneAt] = [record[`${end}At`], record[`${end}PhoneAt`]];
+  const [lat, lng] = [record[`${end}Lat`], record[`${end}Lng`]];
+  const [accuracyM, distanceM] = [record[`${end}AccuracyM`], record[`${end}DistanceM`]];
+  const missing = t(record.status === 'open' ? 'attendance.record.notYet' : 'attendance.record.noCheckOut');
+  return (
+    <Section title={t(`attendance.record.${end}`)}>
+      <Card>
+        <Fact label={t('attendance.record.time')} value={at ? formatMoment(at, record.timeZone) : missing} />
+        {!!phoneAt && (
+          <Fact label={t('attendance.record.phoneTime')} value={formatMoment(phoneAt, record.timeZone)} />
+        )}
+        {hasBranch && distanceM !== null && (
+          <Fact label={t('attendance.record.distance')} value={formatDistance(distanceM)} />
+        )}
+        {lat !== null && lng !== null ? (
+          <>
+            <Fact
+              label={t('attendance.record.accuracy')}
+              value={
+                accuracyM === null
+                  ? t('attendance.record.unknown')
+                  : t('attendance.record.plusMinus', { distance: formatDistance(accuracyM) })
+              }
+            />
+            <Fact
+              label={t('attendance.record.position')}
+              value={[lat, lng].map((degrees) => degrees.toFixed(COORDINATE_DIGITS)).join(', ')}
+            />
+          </>
+        ) : (
+          !!at && <Fact label={t('attendance.record.position')} value={t('attendance.record.noReading')} />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+function Meanings({ record }: { record: AttendanceRecord }): ReactElement | null {
+  const { t } = useTranslation();
+  const marks = marksOf(record);
+  if (marks.length === 0) return null;
+  return (
+    <Section title={t('attendance.record.marks')}>
+      <Card>
+        {marks.map(({ label, tone, meaning }) => (
+          <Column key={label} gap="none">
+            <Text variant="label" ink={tone}>
+              {label}
+            </Text>
+            <Text variant="secondary">{meaning}</Text>
+          </Column>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+type OpenSheet = { name: 'void' } | { name: 'correct'; outAt?: Instant | null };
+
+function Details({ record }: { record: RecordDetail }): ReactElement {
+  const { t } = useTranslation();
+  const zone = useZone();
+  const Pair = useLayout().isPhone ? Column : Halves;
+  const { attempt, busy } = useAttempt(showFailure);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const close = (): void => setSheet(null);
+  const accept = (): void =>
+    void attempt(() =>
+      markReviewed(record.id).then(() => showToast({ title: t('attendance.review.accepted') })),
+    );
+  const { mayCorrect, needsReview, voided } = record;
+
+  return (
+    <>
+      <Card shape="hero">
+        <Text variant="heroTitle">{formatTimes(record)}</Text>
+        {record.timeZone !== zone && (
+          <Text variant="secondary">{t('attendance.record.zone', { zone: record.timeZone })}</Text>
+        )}
+        <RecordChips record={record}>
+          {mayCorrect && needsReview && <Chip icon="flag-outline" label={t('attendance.toReview')} />}
+        </RecordChips>
+        {mayCorrect && needsReview && (
+          <Button icon="checkmark" label={t('attendance.review.accept')} onPress={accept} busy={busy} />
+        )}
+        {mayCorrect && (
+          <Halves>
+            {!voided && (
+              <Button
+                kind="soft"
+                icon="create-outline"
+                label={t('attendance.form.correct')}
+                onPress={() => setSheet({ name: 'correct' })}
+              />
+            )}
+            <Button
+              kind={voided ? 'soft' : 'softDanger'}
+              icon={voided ? 'refresh-outline' : 'ban-outline'}
+              label={t(voided ? 'attendance.form.restore' : 'attendance.form.void')}
+              onPress={() => setSheet({ name: 'void' })}
+            />
+          </Halves>
+        )}
+      </Card>
+      <Meanings record={record} />
+      <Pair>
+        <PunchFacts record={record} end="in" />
+        <PunchFacts record={record} end="out" />
+      </Pair>
+      <RecordHistory record={record} onUseCheckOut={(outAt) => setSheet({ name: 'correct', outAt })} />
+      {sheet?.name === 'correct' && <CorrectionSheet record={record} outAt={sheet.outAt} onClose={close} />}
+      {sheet?.name === 'void' && <VoidSheet record={record} onClose={close} />}
+    </>
+  );
+}
+
+export function RecordScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [{ id }] = useScreenParams<'attendance.record'>();
+  const detail = useRecordDetail(id);
+  const { data } = detail;
+  const branchName = useBranchName(data);
+  return (
+    <Screen
+      narrow
+      title={data?.displayName ?? t('attendance.record.title')}
+      subtitle={data && joinFacts(formatDay(data.day, 'withYear'), branchName)}
+    >
+      <Loaded from={detail}>{(record) => <Details key={record.id} record={record} />}</Loaded>
+    </Screen>
+  );
+}

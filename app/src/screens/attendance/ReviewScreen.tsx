@@ -1,0 +1,31 @@
+import { reviewRange } from '@gig/core/attendance/standing';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen } from '../../components/Screen';
+import { EmptyState } from '../../components/states';
+import { go } from '../../navigation/go';
+import { useAttendanceLog } from '../../services/attendance';
+import { useToday } from '../../services/clock';
+import { RecordRow } from './RecordRow';
+
+export function ReviewScreen(): ReactElement {
+  const { t } = useTranslation();
+  const list = useAttendanceLog({ ...reviewRange(useToday()), only: 'review' });
+  const openLog = { label: t('attendance.review.openLog'), onPress: () => go('attendance.main', {}) };
+  return (
+    <ListScreen
+      title={t('attendance.review.title')}
+      subtitle={t('attendance.review.subtitle')}
+      list={list}
+      renderItem={(record) => <RecordRow record={record} by="personAndDay" />}
+      empty={
+        <EmptyState
+          icon="checkmark-done-outline"
+          tone="success"
+          hint={t('attendance.review.empty')}
+          action={openLog}
+        />
+      }
+    />
+  );
+}

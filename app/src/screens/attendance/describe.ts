@@ -1,0 +1,73 @@
+import type { AttendanceRecord, RecordTimes } from '@gig/core/attendance/schemas';
+import { isFlagged, isVerified } from '@gig/core/attendance/standing';
+import { dayIn, msBetween, timeIn } from '@gig/core/zone';
+import { formatElapsed } from '../../locales/format';
+import { t } from '../../locales/i18n';
+import type { Tone } from '../../theme/palette';
+import { toneOf } from '../../theme/tones';
+
+export function formatDistance(metres: number): string {
+  // Metres up to the largest radius and beyond, so that a reading near the fence is never rounded across it.
+  return metres < 2000
+    ? t('attendance.metres', { metres: Math.ceil(metres) })
+    : t('attendance.kilometres', { kilometres: (metres / 1000).toFixed(1) });
+}
+
+export function formatSpan({ inAt, outAt }: RecordTimes, zone: string): string {
+  const from = timeIn(inAt, zone);
+  if (!outAt) return t('attendance.times.unfinished', { from });
+  const isSameDay = dayIn(inAt, zone) === dayIn(outAt, zone);
+  return t(isSameDay ? 'attendance.times.sameDay' : 'attendance.times.nextDay', {
+    from,
+    to: timeIn(outAt, zone),
+  });
+}
+
+export function formatTimes(record: AttendanceRecord): string {
+  const { inAt, outAt, status, timeZone } = record;
+  if (status === 'open') return t('attendance.times.open', { from: timeIn(inAt, timeZone) });
+  // Whole minutes as the clock showed them, so that the length agrees with the two times beside it.
+  const length = outAt && formatElapsed(msBetween(`${inAt.slice(0, 16)}Z`, `${outAt.slice(0, 16)}Z`));
+  return joinFacts(formatSpan(record, timeZone), length);
+}
+
+export function joinFacts(...facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+export interface Mark {
+  label: string;
+  tone: Tone;
+  meaning: string;
+}
+
+export function marksOf({ flags, warnings, shiftStart, lateGraceMin }: AttendanceRecord): Mark[] {
+  const shift = { start: shiftStart ?? '', grace: lateGraceMin };
+  return [
+    ...flags.map((flag) => ({
+      label: t(`attendance.flags.${flag}`),
+      tone: toneOf.flag[flag],
+      meaning: t(`attendance.meanings.${flag}`, shift),
+    })),
+    ...warnings.map((warning) => ({
+      label: t(`attendance.warnings.${warning}`),
+      tone: toneOf.warning[warning],
+      meaning: t(`attendance.meanings.${warning}`),
+    })),
+  ];
+}
+
+export function chipsOf(record: AttendanceRecord): Omit<Mark, 'meaning'>[] {
+  if (record.voided) return [{ label: t('attendance.voided'), tone: 'neutral' }];
+  const isClean = isVerified(record) && !isFlagged(record);
+  return [
+    ...(isClean ? [{ label: t('attendance.verified'), tone: 'success' as const }] : []),
+    ...marksOf(record),
+  ];
+}
+
+/** A flagged record is washed in the tone of its gravest mark. */
+export function tintOf(record: AttendanceRecord): Tone | undefined {
+  const tones = chipsOf(record).map(({ tone }) => tone);
+  return (['danger', 'warning', 'info'] as const).find((tone) => tones.includes(tone));
+}

@@ -1,0 +1,130 @@
+import { previewPunches, type LocalPunch } from '@gig/core/attendance/preview';
+import { attendanceRoutes } from '@gig/core/attendance/routes';
+import type { AttendanceRecord, Site } from '@gig/core/attendance/schemas';
+import { firstOfMonth } from '@gig/core/days';
+import { shiftInstant, type Instant } from '@gig/core/zone';
+import { create } from 'zustand';
+import { formatMoment } from '../locales/format';
+import { t } from '../locales/i18n';
+import { useMembership } from '../stores/session';
+import { useApiList, type LoadableList } from './api';
+import { now, useNow, useToday } from './clock';
+import { locator } from './device/location';
+import { FIX_TIME_LIMIT_MS, type LocationProblem } from './device/locationResult';
+import { newId } from './device/newId';
+import { useHome } from './home';
+import { isWriteOf, type QueuedWrite } from './queue/queuedWrite';
+import { queueWrite } from './queue/writes';
+
+/** After a punch the button takes no press for this long, so that a double tap cannot undo it. */
+const REST_MS = 2000;
+const HISTORY_MONTHS = 48;
+
+function toLocalPunches(write: QueuedWrite): LocalPunch[] {
+  const { checkIn, checkOut } = attendanceRoutes;
+  const direction = isWriteOf(write, checkIn) ? 'in' : 'out';
+  const isPunch = isWriteOf(write, checkIn) || isWriteOf(write, checkOut);
+  return isPunch && write.subject
+    ? [{ direction, recordId: write.subject, punch: write.body, answer: write.answer }]
+    : [];
+}
+
+function usePreview(
+  records: AttendanceRecord[],
+  unseen: readonly QueuedWrite[],
+  sites: Site[] = [],
+): AttendanceRecord[] {
+  return previewPunches(records, unseen.flatMap(toLocalPunches), {
+    membership: useMembership(),
+    sites,
+    now: useNow(),
+  });
+}
+
+export interface OwnAttendance {
+  /** False until the server has answered once, when the person may be checked in on another device. */
+  isKnown: boolean;
+  open: AttendanceRecord | undefined;
+  /** The open record, or else the last one. */
+  latest: AttendanceRecord | undefined;
+  ownSites: Site[];
+}
+
+/** Where the person stands, from Home's stored answer and the queue. It needs no network. */
+export function useOwnAttendance(): OwnAttendance {
+  const { member } = useMembership();
+  const { data, unseen } = useHome();
+  const { recent = [], sites = [] } = data?.attendance ?? {};
+  const records = usePreview(recent, unseen, sites).filter(({ voided }) => !voided);
+  const open = records.find(({ status }) => status === 'open');
+  const ownSites = sites.filter(({ id }) => member.branchIds.includes(id));
+  return { isKnown: !!data || records.length > 0, open, latest: open ?? records[0], ownSites };
+}
+
+/** The person's own records with their queued punches. Home's few stand in until the list has come. */
+export function useOwnHistory(): LoadableList<AttendanceRecord> {
+  const { member } = useMembership();
+  const today = useToday();
+  const home = useHome();
+  const range = { from: firstOfMonth(today, -HISTORY_MONTHS), to: firstOfMonth(today, 1) };
+  const list = useApiList(
+    attendanceRoutes.list,
+    { query: { ...range, memberId: member.id, voided: 'include' } },
+    { offline: true },
+  );
+  const { recent, sites } = home.data?.attendance ?? {};
+  const known = list.data ?? recent;
+  const records = usePreview(known ?? [], list.data ? list.unseen : home.unseen, sites);
+  return { ...list, data: known || records.length > 0 ? records : undefined };
+}
+
+/** Shared by every punch button, so that two screens cannot each read a position. */
+export const usePunchPhase = create<'ready' | 'locating' | 'resting'>(() => 'ready');
+
+/** The wait for a fix is not held against the person. Time spent on the permission question is. */
+function timeOfPress(pressedAt: Instant): Instant {
+  const earliest = shiftInstant(now(), -FIX_TIME_LIMIT_MS);
+  return pressedAt > earliest ? pressedAt : earliest;
+}
+
+export type PunchOutcome = { isApproximate: boolean } | { problem: LocationProblem };
+
+async function locateAndQueue(open: AttendanceRecord | undefined, zone: string): Promise<PunchOutcome> {
+  const pressedAt = now();
+  const result = await locator.read();
+  if ('problem' in result) return result;
+
+  const at = timeOfPress(pressedAt);
+  const body = { ...result.fix, at, sentAt: at };
+  const moment = formatMoment(at, zone);
+  if (open) {
+    const details = { label: t('attendance.queued.out', { moment }), subject: open.id, dependsOn: [open.id] };
+    await queueWrite(attendanceRoutes.checkOut, { params: { id: open.id }, body }, details);
+  } else {
+    const id = newId();
+    await queueWrite(
+      attendanceRoutes.checkIn,
+      { body: { ...body, id } },
+      { label: t('attendance.queued.in', { moment }), subject: id },
+    );
+  }
+  return result;
+}
+
+/** Checks out of `open`, or checks in if there is none. Gives null for a press that came too soon after another. */
+export async function makePunch(
+  open: AttendanceRecord | undefined,
+  zone: string,
+): Promise<PunchOutcome | null> {
+  if (usePunchPhase.getState() !== 'ready') return null;
+  usePunchPhase.setState('locating', true);
+  let outcome: PunchOutcome | undefined;
+  try {
+    outcome = await locateAndQueue(open, zone);
+    return outcome;
+  } finally {
+    const isQueued = !!outcome && !('problem' in outcome);
+    usePunchPhase.setState(isQueued ? 'resting' : 'ready', true);
+    if (isQueued) setTimeout(() => usePunchPhase.setState('ready', true), REST_MS);
+  }
+}

@@ -1,0 +1,49 @@
+import { openSettings, sendIntent } from 'expo-linking';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  hasServicesEnabledAsync,
+  requestForegroundPermissionsAsync,
+  type LocationObject,
+} from 'expo-location';
+import { Platform } from 'react-native';
+import { FIX_TIME_LIMIT_MS, giveUpAfter, type LocationResult, type Locator } from './locationResult';
+
+// On Android, `timeInterval` is the greatest age of a stored fix that may be handed back.
+const OPTIONS = { accuracy: Accuracy.High, timeInterval: 0, mayShowUserSettingsDialog: false };
+
+/** iOS can hand back a stored fix. Android stamps a fix with satellite time, which the phone's clock may not match. */
+function isOld({ timestamp }: LocationObject): boolean {
+  return Platform.OS === 'ios' && Date.now() - timestamp > FIX_TIME_LIMIT_MS;
+}
+
+async function takeFix(isApproximate: boolean): Promise<LocationResult> {
+  let position = await getCurrentPositionAsync(OPTIONS);
+  // An approximate position is renewed only a few times an hour, so no newer one would come.
+  if (!isApproximate && isOld(position)) {
+    position = await getCurrentPositionAsync(OPTIONS);
+    if (isOld(position)) return { problem: 'noFix' };
+  }
+  const { latitude, longitude, accuracy } = position.coords;
+  // For an unknown accuracy, iOS gives a negative number and Android gives zero.
+  const accuracyM = accuracy !== null && accuracy > 0 ? accuracy : null;
+  return { fix: { lat: latitude, lng: longitude, accuracyM, mocked: position.mocked }, isApproximate };
+}
+
+async function read(): Promise<LocationResult> {
+  if (!(await hasServicesEnabledAsync())) return { problem: 'off' };
+  const { granted, ios, android } = await requestForegroundPermissionsAsync();
+  if (!granted) return { problem: 'denied' };
+  return giveUpAfter(
+    FIX_TIME_LIMIT_MS,
+    takeFix(ios?.accuracy === 'reduced' || android?.accuracy === 'coarse'),
+  );
+}
+
+export const locator: Locator = {
+  read: () => read().catch(() => ({ problem: 'noFix' })),
+  openSettings: (problem) =>
+    problem === 'off' && Platform.OS === 'android'
+      ? sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : openSettings(),
+};

@@ -1,0 +1,50 @@
+import * as z from 'zod';
+import { shiftDay, type Day } from '../days.ts';
+import { invalidField } from '../errors.ts';
+import { clockTime, day } from '../fields.ts';
+import { dayIn, instantAt, timeIn, type ClockTime, type Instant } from '../zone.ts';
+import { correctionReason, type RecordTimes } from './schemas.ts';
+
+/** A record's times as a manager types them. The time fields bear the API's names, so its refusals land on them. */
+export const timesForm = z.object({
+  day,
+  inAt: clockTime,
+  outAt: z.union([z.literal(''), clockTime], 'Choose a time, such as 17:00.'),
+  endsNextDay: z.boolean(),
+  reason: correctionReason,
+});
+export type TimesForm = z.output<typeof timesForm>;
+type TypedTimes = Omit<TimesForm, 'reason'>;
+
+export const missedForm = timesForm.extend({
+  memberId: z.string('Choose a person.').min(1, 'Choose a person.'),
+  branchId: z.string().nullable(),
+});
+
+export const reasonForm = timesForm.pick({ reason: true });
+
+export function toTypedTimes({ inAt, outAt }: RecordTimes, zone: string): TypedTimes {
+  return {
+    day: dayIn(inAt, zone),
+    inAt: timeIn(inAt, zone),
+    outAt: outAt ? timeIn(outAt, zone) : '',
+    endsNextDay: !!outAt && dayIn(outAt, zone) > dayIn(inAt, zone),
+  };
+}
+
+/** A time that still reads as it did in `shown` keeps its exact instant: its seconds, and its side of a clock change. */
+export function fromTypedTimes(typed: TypedTimes, zone: string, shown?: RecordTimes): RecordTimes {
+  function read(field: keyof RecordTimes, date: Day, time: ClockTime): Instant {
+    const before = shown?.[field];
+    if (before && dayIn(before, zone) === date && timeIn(before, zone) === time) return before;
+    const at = instantAt(date, time, zone);
+    if (!at) throw invalidField(field, 'The clocks went forward then, so this time did not exist.');
+    return at;
+  }
+
+  const inAt = read('inAt', typed.day, typed.inAt);
+  if (typed.outAt)
+    return { inAt, outAt: read('outAt', shiftDay(typed.day, typed.endsNextDay ? 1 : 0), typed.outAt) };
+  if (shown?.outAt) throw invalidField('outAt', 'Give the check-out time, or void the record.');
+  return { inAt, outAt: null };
+}
