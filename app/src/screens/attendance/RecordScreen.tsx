@@ -19,6 +19,7 @@ import { useZone } from '../../services/clock';
 import { useLayout } from '../../theme/useLayout';
 import { CorrectionSheet, VoidSheet } from './CorrectionSheets';
 import { formatDistance, formatTimes, joinFacts, marksOf } from './describe';
+import { LogShift } from './LogShift';
 import { RecordHistory } from './RecordHistory';
 import { RecordChips, useBranchName } from './RecordRow';
 
@@ -131,6 +132,7 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
             />
           </Halves>
         )}
+        <LogShift record={record} />
       </Card>
       <Meanings record={record} />
       <Pair>
