@@ -28,6 +28,11 @@ export function oversees(viewer: Viewer, scope: BranchScope): boolean {
   );
 }
 
+/** A worker's colleagues are the people whom a manager of their branches would oversee. */
+export function asColleague<Someone extends Viewer>(viewer: Someone): Someone {
+  return hasRole(viewer, 'manager') ? viewer : { ...viewer, member: { ...viewer.member, role: 'manager' } };
+}
+
 /** Leave, time and attendance follow the person's branches as well as the record's. */
 export function scopeOfPerson(
   person: Pick<Member, 'branchIds'>,

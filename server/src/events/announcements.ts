@@ -1,9 +1,16 @@
 import type { EventData, EventType } from '@gig/core/events';
-import { oversees, scopeOfPerson, type BranchScope, type Viewer } from '@gig/core/permissions';
+import { asColleague, oversees, scopeOfPerson, type BranchScope, type Viewer } from '@gig/core/permissions';
 import type { Member } from '@gig/core/people/schemas';
 
 /** Those who may read a record, or just lost it: the named members, and whoever oversees these branches. */
-export type Audience = 'everyone' | { memberIds: readonly string[]; overseersOf?: BranchScope };
+export type Audience =
+  | 'everyone'
+  | {
+      memberIds: readonly string[];
+      overseersOf?: BranchScope;
+      /** Also the workers of those branches. */
+      withColleagues?: boolean;
+    };
 
 export interface OrgEvent extends EventData {
   type: EventType;
@@ -20,7 +27,8 @@ export type Announcement = OrgEvent | SessionsEnded;
 
 export function reaches(audience: Audience, viewer: Viewer): boolean {
   if (audience === 'everyone' || audience.memberIds.includes(viewer.member.id)) return true;
-  return audience.overseersOf !== undefined && oversees(viewer, audience.overseersOf);
+  const { overseersOf, withColleagues } = audience;
+  return overseersOf !== undefined && oversees(withColleagues ? asColleague(viewer) : viewer, overseersOf);
 }
 
 export function personAndOverseers(
