@@ -1,3 +1,61 @@
+import { allowanceRoutes, leaveRoutes, workCalendarRoutes } from '@gig/core/leave/routes';
 import type { Api } from '../http/api.ts';
+import { addAdjustment, removeAdjustment, setAllowance } from './allowances.ts';
+import { listAllowances, readBalances } from './balances.ts';
+import { listAbsences, writeCalendarFile } from './calendar.ts';
+import { readCover } from './cover.ts';
+import { countQueue, listRequests, readDetail } from './queries.ts';
+import { addHoliday, changeHoliday, clearWorkWeek, removeHoliday, setWorkWeek } from './schedule.ts';
+import { addLeave, changeDates, changeStatus, decideMany, recordSickness } from './service.ts';
+import { readWorkSchedule } from './workCalendar.ts';
 
-export function serveLeave(_api: Api): void {}
+function serveRequests(api: Api): void {
+  api.read(leaveRoutes.list, (reading, { query }) => listRequests(reading, query));
+  api.read(leaveRoutes.count, (reading, { query }) => countQueue(reading, query.branchId));
+  api.read(leaveRoutes.read, (reading, { params }) => readDetail(reading, params.id));
+  api.read(leaveRoutes.cover, async (reading, { params }) => ({
+    items: await readCover(reading, params.id),
+  }));
+  api.write(leaveRoutes.add, (writing, { body }) => addLeave(writing, body));
+  api.write(leaveRoutes.changeStatus, (writing, { params, body }) => changeStatus(writing, params.id, body));
+  api.write(leaveRoutes.decideMany, (writing, { body }) => decideMany(writing, body));
+  api.write(leaveRoutes.changeDates, (writing, { params, body }) => changeDates(writing, params.id, body));
+  api.write(leaveRoutes.recordSickness, (writing, { params, body }) =>
+    recordSickness(writing, params.id, body),
+  );
+  api.read(leaveRoutes.calendar, async (reading, { query }) => ({
+    items: await listAbsences(reading, query),
+  }));
+  api.read(leaveRoutes.calendarFile, (reading, { query }) => {
+    reading.reply.header('content-disposition', 'attachment; filename="leave.ics"');
+    return writeCalendarFile(reading, query);
+  });
+}
+
+function serveAllowances(api: Api): void {
+  api.read(allowanceRoutes.balances, (reading, { query }) => readBalances(reading, query));
+  api.read(allowanceRoutes.list, async ({ db, caller }) => ({
+    items: await listAllowances(db, caller.organisation.id),
+  }));
+  api.write(allowanceRoutes.set, (writing, { body }) => setAllowance(writing, body));
+  api.write(allowanceRoutes.adjust, (writing, { body }) => addAdjustment(writing, body));
+  api.write(allowanceRoutes.removeAdjustment, (writing, { params }) => removeAdjustment(writing, params.id));
+}
+
+function serveWorkCalendar(api: Api): void {
+  const { read, setWeek, clearWeek } = workCalendarRoutes;
+  api.read(read, ({ db, caller }) => readWorkSchedule(db, caller.organisation.id, caller));
+  api.write(setWeek, (writing, { body }) => setWorkWeek(writing, body));
+  api.write(clearWeek, (writing, { params }) => clearWorkWeek(writing, params.memberId));
+  api.write(workCalendarRoutes.addHoliday, (writing, { body }) => addHoliday(writing, body));
+  api.write(workCalendarRoutes.changeHoliday, (writing, { params, body }) =>
+    changeHoliday(writing, params.id, body),
+  );
+  api.write(workCalendarRoutes.removeHoliday, (writing, { params }) => removeHoliday(writing, params.id));
+}
+
+export function serveLeave(api: Api): void {
+  serveRequests(api);
+  serveAllowances(api);
+  serveWorkCalendar(api);
+}

@@ -1,0 +1,52 @@
+import { format } from 'date-fns/format';
+import type { Day } from '../days.ts';
+import { Refusal } from '../errors.ts';
+import type { LeaveRequest, LeaveStatus, LeaveStep, Span, StatusChange } from './schemas.ts';
+
+/** The statuses in which leave holds its dates and counts against a balance. */
+export const standingStatuses: readonly LeaveStatus[] = ['pending', 'approved'];
+
+function inWords(day: Day): string {
+  return format(new Date(`${day}T12:00:00`), 'd MMM yyyy');
+}
+
+/** Any shared date is an overlap, between half days too. */
+export function requireNoOverlap(wanted: Span, others: readonly (Span & { status: LeaveStatus })[]): void {
+  const clash = others.find(
+    ({ status, startDate, endDate }) =>
+      standingStatuses.includes(status) && startDate <= wanted.endDate && wanted.startDate <= endDate,
+  );
+  if (!clash) return;
+  const { status, startDate, endDate } = clash;
+  const when =
+    startDate === endDate ? `on ${inWords(startDate)}` : `from ${inWords(startDate)} to ${inWords(endDate)}`;
+  const message = `These dates overlap ${status} leave ${when}.`;
+  throw new Refusal('overlap', message, { startDate: message });
+}
+
+type Standing = Pick<LeaveRequest, 'status' | 'version' | 'displayName' | 'reviewerName'>;
+
+function whatHappened({ status, displayName, reviewerName }: Standing): string {
+  if (status === 'pending') return `${displayName}’s request is still pending.`;
+  if (status === 'cancelled') return `${displayName} has already cancelled this request.`;
+  return `${reviewerName} has already ${status} ${displayName}’s request.`;
+}
+
+/** Tells the loser of a race what happened. */
+export function requireStatus(request: Standing, status: LeaveStatus, seenVersion?: number): void {
+  if (request.status !== status) throw new Refusal('bad_transition', whatHappened(request));
+  if (seenVersion !== undefined && seenVersion !== request.version)
+    throw new Refusal('version_conflict', 'This request has just changed. Look at it again.');
+}
+
+/** Rejecting approved leave withdraws it. That needs a comment, and is never done by one who saw it as pending. */
+export function stepFor(request: Standing, { status, comment, version }: StatusChange): LeaveStep['kind'] {
+  if (status === 'pending') throw new Refusal('bad_transition', 'A request cannot be made pending again.');
+  const isCurrent = version === undefined || version === request.version;
+  if (request.status === 'approved' && status === 'rejected' && isCurrent) {
+    if (comment) return 'withdrawn';
+    throw new Refusal('bad_transition', `${whatHappened(request)} Add a comment to withdraw the approval.`);
+  }
+  requireStatus(request, 'pending', status === 'cancelled' ? undefined : version);
+  return status;
+}

@@ -1,0 +1,179 @@
+import * as z from 'zod';
+import { daysBetween } from '../days.ts';
+import { day, dayRange, id, ids, instant, pageQuery, requiredText, text } from '../fields.ts';
+
+const MAX_REQUEST_DAYS = 2 * 365 + 1;
+const MAX_NOTE_LENGTH = 1000;
+export const MAX_DECIDED_AT_ONCE = 100;
+
+export const leaveTypes = ['annual', 'sick', 'unpaid', 'other'] as const;
+export const leaveType = z.enum(leaveTypes, 'Choose a type of leave.');
+export type LeaveType = z.output<typeof leaveType>;
+
+export const leaveStatus = z.enum(['pending', 'approved', 'rejected', 'cancelled']);
+export type LeaveStatus = z.output<typeof leaveStatus>;
+
+const yearShare = z.object({ year: z.int(), days: z.number() });
+export type YearShare = z.output<typeof yearShare>;
+
+export const leaveRequest = z.object({
+  id,
+  orgId: id,
+  memberId: id,
+  displayName: z.string(),
+  type: leaveType,
+  startDate: day,
+  endDate: day,
+  halfDay: z.boolean(),
+  days: z.number(),
+  daysByYear: z.array(yearShare),
+  reason: z.string(),
+  status: leaveStatus,
+  reviewerId: id.nullable(),
+  reviewerName: z.string().nullable(),
+  comment: z.string().nullable(),
+  overAllowance: z.boolean().describe('It is pending, and takes the person past an allowance.'),
+  createdAt: instant,
+  version: z.int(),
+});
+export type LeaveRequest = z.output<typeof leaveRequest>;
+
+/** One line of a request's history, with the dates and count that it left behind. */
+const leaveStep = z.object({
+  version: z.int(),
+  kind: z.enum([
+    'requested',
+    'recorded',
+    'approved',
+    'rejected',
+    'cancelled',
+    'withdrawn',
+    'changed',
+    'recounted',
+  ]),
+  actorId: id,
+  actorName: z.string(),
+  at: instant,
+  comment: z.string().nullable(),
+  startDate: day,
+  endDate: day,
+  days: z.number(),
+});
+export type LeaveStep = z.output<typeof leaveStep>;
+
+export const leaveDetail = leaveRequest.extend({ countedDates: z.array(day), history: z.array(leaveStep) });
+export type LeaveDetail = z.output<typeof leaveDetail>;
+
+const span = z
+  .object({ startDate: day, endDate: day })
+  .refine(({ startDate, endDate }) => startDate <= endDate, {
+    path: ['endDate'],
+    error: 'The last day must not be before the first.',
+  })
+  .refine(({ startDate, endDate }) => daysBetween(startDate, endDate) < MAX_REQUEST_DAYS, {
+    path: ['endDate'],
+    error: 'Ask for at most 2 years at a time.',
+  });
+export type Span = z.output<typeof span>;
+
+export const leaveDates = span
+  .safeExtend({ halfDay: z.boolean().default(false) })
+  .refine(({ startDate, endDate, halfDay }) => !halfDay || startDate === endDate, {
+    path: ['halfDay'],
+    error: 'A half day is one date. Make the first and last day the same.',
+  });
+export type LeaveDates = z.output<typeof leaveDates>;
+
+const comment = text(MAX_NOTE_LENGTH).nullish();
+const version = z.int().optional().describe('The version that was seen. A later one refuses the change.');
+
+export const newLeave = leaveDates.safeExtend({
+  id: id.optional(),
+  type: leaveType,
+  reason: text(MAX_NOTE_LENGTH).default(''),
+  memberId: id.optional().describe('Somebody else, whose leave a manager records. It is approved at once.'),
+});
+export type NewLeave = z.output<typeof newLeave>;
+
+export const recordedLeave = newLeave.safeExtend({ memberId: z.guid('Choose a person.') });
+
+export const statusChange = z.object({ status: leaveStatus, comment, version });
+export type StatusChange = z.output<typeof statusChange>;
+
+export const withdrawal = z.object({
+  comment: requiredText(MAX_NOTE_LENGTH, 'Say why the approval is withdrawn.'),
+});
+
+export const dateChange = leaveDates.safeExtend({ comment, version });
+export type DateChange = z.output<typeof dateChange>;
+
+export const sickness = span.safeExtend({ comment, version });
+export type Sickness = z.output<typeof sickness>;
+
+export const decisions = z.object({
+  ids: ids
+    .min(1, 'Choose at least one request.')
+    .max(MAX_DECIDED_AT_ONCE, `Decide at most ${MAX_DECIDED_AT_ONCE} at once.`),
+  status: leaveStatus.extract(['approved', 'rejected']),
+  comment,
+});
+export type Decisions = z.output<typeof decisions>;
+
+export const decisionResults = z.object({
+  items: z.array(leaveRequest),
+  skipped: z.array(z.object({ id, message: z.string() })),
+});
+export type DecisionResults = z.output<typeof decisionResults>;
+
+export const leaveQuery = pageQuery.extend({
+  status: leaveStatus.optional(),
+  memberId: id.optional(),
+  branchId: id.optional(),
+  from: day.optional().describe('Leave that ends on or after this day.'),
+  to: day.optional().describe('Leave that starts on or before this day.'),
+  endedBefore: day.optional(),
+  only: z.enum(['decidable']).optional().describe('Leaves out what the caller may not decide.'),
+  order: z.enum(['soonest', 'latest']).default('soonest'),
+});
+export type LeaveQuery = z.output<typeof leaveQuery>;
+
+export const branchChoice = z.object({ branchId: id.optional() });
+
+/** `taken` is approved leave that has ended, and `approved` the rest. */
+export const queueCounts = z.record(z.enum([...leaveStatus.options, 'taken']), z.int());
+export type QueueCounts = z.output<typeof queueCounts>;
+
+export const calendarRange = dayRange.safeExtend(branchChoice.shape);
+export const calendarQuery = calendarRange.safeExtend({ pending: z.enum(['include']).optional() });
+export type CalendarQuery = z.output<typeof calendarQuery>;
+
+/** Never has a reason. It has a type only for those who may read the request itself. */
+export const absence = z.object({
+  id,
+  memberId: id,
+  displayName: z.string(),
+  startDate: day,
+  endDate: day,
+  halfDay: z.boolean(),
+  status: leaveStatus,
+  type: leaveType.optional(),
+});
+export type Absence = z.output<typeof absence>;
+
+const thinnestDay = z.object({
+  day,
+  due: z.int().describe('People whose work week has this day.'),
+  left: z.int().describe('Those of them still at work with this request approved.'),
+  alsoAsked: z.int().describe('Those of the people left who have asked for this day too.'),
+});
+export type ThinnestDay = z.output<typeof thinnestDay>;
+
+/** For one of the person's branches, or with no branch for the whole team. */
+export const cover = z.object({
+  branchId: id.nullable(),
+  branchName: z.string().nullable(),
+  thinnest: thinnestDay.nullable(),
+  others: z.array(absence).describe('The first few of `otherCount`.'),
+  otherCount: z.int(),
+});
+export type Cover = z.output<typeof cover>;

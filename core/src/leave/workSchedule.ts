@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import { day, id, requiredText } from '../fields.ts';
+import type { WorkCalendar } from './workingDays.ts';
+
+export const MAX_HOLIDAYS = 1000;
+
+const WEEKDAY_RANGE = 'A weekday runs from 1 (Monday) to 7 (Sunday).';
+
+const weekdays = z
+  .array(z.int(WEEKDAY_RANGE).min(1, WEEKDAY_RANGE).max(7, WEEKDAY_RANGE))
+  .min(1, 'Choose at least one working day.')
+  .max(7, 'A week has seven days.')
+  .overwrite((chosen) => [...new Set(chosen)].sort());
+
+/** With no `memberId`, it is the organisation's. */
+export const workWeekChange = z.object({ memberId: id.nullish(), weekdays });
+export type WorkWeekChange = z.output<typeof workWeekChange>;
+
+export const holiday = z.object({ id, date: day, name: z.string() });
+export type Holiday = z.output<typeof holiday>;
+
+export const holidayFields = z.object({ date: day, name: requiredText(80, 'Enter the holiday’s name.') });
+export type HolidayFields = z.output<typeof holidayFields>;
+
+/** The work calendar as it travels. */
+export const workSchedule = z.object({
+  weekdays: z.array(z.int()),
+  personalWeeks: z.array(z.object({ memberId: id, weekdays: z.array(z.int()) })),
+  holidays: z.array(holiday),
+});
+export type WorkSchedule = z.output<typeof workSchedule>;
+
+export function toWorkCalendar({ weekdays, personalWeeks, holidays }: WorkSchedule): WorkCalendar {
+  return {
+    weekdays,
+    personalWeeks: new Map(personalWeeks.map((week) => [week.memberId, week.weekdays])),
+    holidays: new Map(holidays.map(({ date, name }) => [date, name])),
+  };
+}

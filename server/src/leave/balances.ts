@@ -1,0 +1,99 @@
+import {
+  allowanceOf,
+  settleBalance,
+  type Adjustment,
+  type Allowance,
+  type Balance,
+  type BalanceQuery,
+  type Balances,
+} from '@gig/core/leave/allowances';
+import { totalDays, yearOf } from '@gig/core/leave/counting';
+import { standingStatuses } from '@gig/core/leave/rules';
+import { leaveTypes, type LeaveType } from '@gig/core/leave/schemas';
+import { dayIn } from '@gig/core/zone';
+import { sql } from 'kysely';
+import type { Db } from '../db/schema.ts';
+import type { Reading } from '../http/context.ts';
+import { readVisibleMember } from '../people/queries.ts';
+
+/** Given members, only the allowances that can apply to them. */
+export function listAllowances(db: Db, orgId: string, memberIds?: readonly string[]): Promise<Allowance[]> {
+  const all = db
+    .selectFrom('leaveAllowances')
+    .select(['memberId', 'type', 'fromYear', 'days'])
+    .where('orgId', '=', orgId);
+  return (
+    memberIds ? all.where((eb) => eb('memberId', 'is', null).or('memberId', 'in', memberIds)) : all
+  ).execute();
+}
+
+interface Ledger {
+  adjustments: Adjustment[];
+  balanceOf(memberId: string, type: LeaveType, year: number): Balance;
+}
+
+/** The balances of many people over some years, in three queries. */
+export async function readLedger(
+  db: Db,
+  orgId: string,
+  memberIds: readonly string[],
+  years: readonly number[],
+): Promise<Ledger> {
+  const [from, to] = [`${Math.min(...years)}-01-01`, `${Math.max(...years)}-12-31`];
+  const allowances = await listAllowances(db, orgId, memberIds);
+  const adjustments = await db
+    .selectFrom('leaveAdjustments')
+    .select(['id', 'memberId', 'type', 'date', 'days', 'reason'])
+    .where('orgId', '=', orgId)
+    .where('memberId', 'in', memberIds)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .orderBy('date')
+    .orderBy('id')
+    .execute();
+  const sums = await db
+    .selectFrom('leaveRequests')
+    .innerJoin('leaveDays', 'requestId', 'leaveRequests.id')
+    .select(['memberId', 'type', 'status', sql<string>`substr(day, 1, 4)`.as('inYear')])
+    .select((eb) => eb.fn.sum<number>('leaveDays.days').as('total'))
+    .where('leaveRequests.orgId', '=', orgId)
+    .where('memberId', 'in', memberIds)
+    .where('status', 'in', standingStatuses)
+    .where('startDate', '<=', to)
+    .where('endDate', '>=', from)
+    .groupBy(['memberId', 'type', 'status', sql`substr(day, 1, 4)`])
+    .execute();
+
+  const used = new Map(
+    sums.map(({ memberId, type, inYear, status, total }) => [
+      `${memberId} ${type} ${inYear} ${status}`,
+      total,
+    ]),
+  );
+  return {
+    adjustments,
+    balanceOf(memberId, type, year) {
+      const daysIn = (status: string): number => used.get(`${memberId} ${type} ${year} ${status}`) ?? 0;
+      const own = adjustments.filter(
+        (each) => each.memberId === memberId && each.type === type && yearOf(each.date) === year,
+      );
+      return settleBalance(
+        { year, type, taken: daysIn('approved'), pending: daysIn('pending') },
+        allowanceOf(allowances, memberId, type, year),
+        totalDays(own),
+      );
+    },
+  };
+}
+
+export async function readBalances(reading: Reading, query: BalanceQuery): Promise<Balances> {
+  const { db, caller, now } = reading;
+  const person = query.memberId ? await readVisibleMember(reading, query.memberId) : caller.member;
+  const firstYear = query.year ?? yearOf(dayIn(now, caller.organisation.timeZone));
+  const years = Array.from({ length: query.years }, (_, index) => firstYear + index);
+  const { balanceOf, adjustments } = await readLedger(db, person.orgId, [person.id], years);
+  return {
+    items: years.flatMap((year) => leaveTypes.map((type) => balanceOf(person.id, type, year))),
+    adjustments,
+  };
+}

@@ -1,0 +1,59 @@
+import { shiftDay } from '@gig/core/days';
+import { invalidField } from '@gig/core/errors';
+import { standingStatuses } from '@gig/core/leave/rules';
+import type { Absence, CalendarQuery } from '@gig/core/leave/schemas';
+import { asColleague, hasRole } from '@gig/core/permissions';
+import ical, { ICalEventTransparency } from 'ical-generator';
+import { sql } from 'kysely';
+import type { Reading } from '../http/context.ts';
+import { personName, visibleRequests } from './queries.ts';
+
+const MAX_ABSENCES = 20_000;
+
+/** Every list of other people's leave comes from here, so this alone decides what a colleague learns. */
+export async function listAbsences(reading: Reading, query: CalendarQuery): Promise<Absence[]> {
+  const { caller } = reading;
+  const { from, to, branchId } = query;
+  const isManager = hasRole(caller, 'manager');
+  // Leave that was booked for after somebody left is not an absence.
+  const whileEmployed = sql<boolean>`exists (select 1 from "memberSpells" as spell
+    where spell."orgId" = "leaveRequests"."orgId" and spell."memberId" = "leaveRequests"."memberId"
+    and (spell."toDay" is null or (spell."toDay" >= ${from} and spell."toDay" >= "startDate")))`;
+
+  const rows = await visibleRequests({ ...reading, caller: asColleague(caller) }, { from, to, branchId })
+    .select(['id', 'memberId', personName, 'startDate', 'endDate', 'halfDay', 'status', 'type'])
+    .where('status', 'in', isManager && query.pending ? standingStatuses : ['approved'])
+    .where(whileEmployed)
+    .limit(MAX_ABSENCES + 1)
+    .execute();
+  if (rows.length > MAX_ABSENCES)
+    throw invalidField('to', 'This range holds too much leave. Choose a shorter one, or one branch.');
+
+  return rows
+    .map(({ type, halfDay, ...row }) => ({
+      ...row,
+      halfDay: halfDay === 1,
+      ...((isManager || row.memberId === caller.member.id) && { type }),
+    }))
+    .sort((one, other) => (one.startDate + one.id < other.startDate + other.id ? -1 : 1));
+}
+
+/** A file gets passed on, so it has names and dates alone, whoever exports it. */
+export async function writeCalendarFile(reading: Reading, query: CalendarQuery): Promise<string> {
+  const absences = await listAbsences(reading, query);
+  const stamp = new Date(reading.now);
+  return ical({
+    name: `Leave at ${reading.caller.organisation.name}`,
+    prodId: { company: 'Gig Workforce', product: 'Leave', language: 'EN' },
+    events: absences.map(({ id, displayName, startDate, endDate, halfDay }) => ({
+      id,
+      stamp,
+      summary: `${displayName}: on leave${halfDay ? ' (half day)' : ''}`,
+      allDay: true,
+      start: new Date(startDate),
+      // An all-day event ends at the start of the next day.
+      end: new Date(shiftDay(endDate, 1)),
+      transparency: ICalEventTransparency.TRANSPARENT,
+    })),
+  }).toString();
+}

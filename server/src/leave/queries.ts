@@ -1,0 +1,145 @@
+import type { Day } from '@gig/core/days';
+import { notFound } from '@gig/core/errors';
+import type { Page } from '@gig/core/fields';
+import { isOverdrawn } from '@gig/core/leave/allowances';
+import { sharesByYear, yearOf, type CountedDay } from '@gig/core/leave/counting';
+import type { LeaveDetail, LeaveQuery, LeaveRequest, QueueCounts } from '@gig/core/leave/schemas';
+import { hasRole } from '@gig/core/permissions';
+import { dayIn } from '@gig/core/zone';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { personInBranch, visiblePerson } from '../access/visibility.ts';
+import { readPage } from '../db/paging.ts';
+import type { Db, Tables } from '../db/schema.ts';
+import type { Reading } from '../http/context.ts';
+import { readLedger } from './balances.ts';
+import type { LeaveRequestRow } from './tables.ts';
+
+type Requests<Row = object> = SelectQueryBuilder<Tables, 'leaveRequests', Row>;
+type NamedRow = LeaveRequestRow & Pick<LeaveRequest, 'version' | 'displayName' | 'reviewerName'>;
+
+export const personName = sql<string>`(select "displayName" from members
+  where members.id = "leaveRequests"."memberId")`.as('displayName');
+
+const reviewerName = sql<string | null>`(select "displayName" from members
+  where members.id = "leaveRequests"."reviewerId")`.as('reviewerName');
+
+function withNames(requests: Requests): Requests<NamedRow> {
+  return requests.selectAll().select([personName, reviewerName]);
+}
+
+/** The requests that the caller may read in full. */
+export function visibleRequests(
+  { db, caller }: Reading,
+  filter: Partial<Omit<LeaveQuery, 'limit' | 'cursor' | 'order'>> = {},
+): Requests {
+  let requests = db
+    .selectFrom('leaveRequests')
+    .where('orgId', '=', caller.organisation.id)
+    .where(visiblePerson(caller, 'leaveRequests.memberId'));
+  if (filter.status) requests = requests.where('status', '=', filter.status);
+  if (filter.memberId) requests = requests.where('memberId', '=', filter.memberId);
+  if (filter.branchId) requests = requests.where(personInBranch('leaveRequests.memberId', filter.branchId));
+  if (filter.from) requests = requests.where('endDate', '>=', filter.from);
+  if (filter.to) requests = requests.where('startDate', '<=', filter.to);
+  if (filter.endedBefore) requests = requests.where('endDate', '<', filter.endedBefore);
+  if (filter.only && !hasRole(caller, 'owner')) requests = requests.where('memberId', '!=', caller.member.id);
+  return requests;
+}
+
+export async function countOf(requests: Requests): Promise<number> {
+  const { count } = await requests.select((eb) => eb.fn.countAll().as('count')).executeTakeFirstOrThrow();
+  return Number(count);
+}
+
+export async function readCountedDays(
+  db: Db,
+  requestIds: readonly string[],
+): Promise<Map<string, CountedDay[]>> {
+  if (requestIds.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('leaveDays')
+    .select(['requestId', 'day', 'days'])
+    .where('requestId', 'in', requestIds)
+    .orderBy('day')
+    .execute();
+  const counted = new Map(requestIds.map((id): [string, CountedDay[]] => [id, []]));
+  for (const { requestId, ...day } of rows) counted.get(requestId)?.push(day);
+  return counted;
+}
+
+async function toRequests({ db, caller }: Reading, rows: NamedRow[]): Promise<LeaveRequest[]> {
+  const crossingYears = rows.filter(({ startDate, endDate }) => yearOf(startDate) !== yearOf(endDate));
+  const counted = await readCountedDays(
+    db,
+    crossingYears.map(({ id }) => id),
+  );
+  const requests = rows.map((row) => ({
+    ...row,
+    halfDay: row.halfDay === 1,
+    daysByYear: sharesByYear(
+      counted.get(row.id) ?? (row.days ? [{ day: row.startDate, days: row.days }] : []),
+    ),
+    overAllowance: false,
+  }));
+
+  const pending = requests.filter(({ status, days }) => status === 'pending' && days > 0);
+  if (pending.length === 0) return requests;
+  const { balanceOf } = await readLedger(
+    db,
+    caller.organisation.id,
+    [...new Set(pending.map(({ memberId }) => memberId))],
+    pending.flatMap(({ daysByYear }) => daysByYear.map(({ year }) => year)),
+  );
+  for (const request of pending) {
+    request.overAllowance = request.daysByYear.some(({ year }) =>
+      isOverdrawn(balanceOf(request.memberId, request.type, year).left),
+    );
+  }
+  return requests;
+}
+
+export async function listRequests(reading: Reading, query: LeaveQuery): Promise<Page<LeaveRequest>> {
+  const page = await readPage(withNames(visibleRequests(reading, query)), query, {
+    by: ['startDate', 'id'],
+    direction: query.order === 'latest' ? 'desc' : 'asc',
+  });
+  return { ...page, items: await toRequests(reading, page.items) };
+}
+
+export async function readRequest(reading: Reading, requestId: string): Promise<LeaveRequest> {
+  const rows = await withNames(visibleRequests(reading)).where('id', '=', requestId).execute();
+  const [request] = await toRequests(reading, rows);
+  if (!request) throw notFound();
+  return request;
+}
+
+export async function readCountedDates(db: Db, requestId: string): Promise<Day[]> {
+  return [...(await readCountedDays(db, [requestId])).values()].flat().map(({ day }) => day);
+}
+
+export async function readDetail(reading: Reading, requestId: string): Promise<LeaveDetail> {
+  const request = await readRequest(reading, requestId);
+  const history = await reading.db
+    .selectFrom('leaveSteps')
+    .innerJoin('members', 'members.id', 'actorId')
+    .select(['version', 'kind', 'actorId', 'displayName as actorName', 'at', 'comment'])
+    .select(['startDate', 'endDate', 'days'])
+    .where('leaveSteps.orgId', '=', request.orgId)
+    .where('requestId', '=', requestId)
+    .orderBy('version')
+    .execute();
+  return { ...request, countedDates: await readCountedDates(reading.db, requestId), history };
+}
+
+export async function countQueue(reading: Reading, branchId: string | undefined): Promise<QueueCounts> {
+  const today = dayIn(reading.now, reading.caller.organisation.timeZone);
+  const count = (filter: Partial<LeaveQuery>): Promise<number> =>
+    countOf(visibleRequests(reading, { ...filter, branchId, only: 'decidable' }));
+  return {
+    pending: await count({ status: 'pending' }),
+    approved: await count({ status: 'approved', from: today }),
+    taken: await count({ status: 'approved', endedBefore: today }),
+    rejected: await count({ status: 'rejected' }),
+    cancelled: await count({ status: 'cancelled' }),
+  };
+}
