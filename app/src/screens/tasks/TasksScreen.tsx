@@ -1,8 +1,181 @@
-import type { ReactElement } from 'react';
+import { hasRole } from '@gig/core/permissions';
+import {
+  statusFilters,
+  unfinishedStatuses,
+  type NamedTask,
+  type StatusFilter,
+} from '@gig/core/tasks/schemas';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { IconButton } from '../../components/Button';
+import { StatusTabs } from '../../components/Capsules';
+import { Column, Row } from '../../components/layout';
+import { ListScreen, Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/states';
+import { go, useScreenParams } from '../../navigation/go';
+import { useManagedBranches } from '../../services/branches';
+import { useToday } from '../../services/clock';
+import { useTaskCounts, useTasks } from '../../services/tasks';
+import { useMembership } from '../../stores/session';
+import { toneOf } from '../../theme/tones';
+import { useLayout } from '../../theme/useLayout';
+import { Board, CardStack } from './Board';
+import { BulkBar } from './BulkBar';
+import { RefusedEdits } from './Conflicts';
+import { TaskCard } from './TaskCard';
+import { TaskPanel } from './TaskDetail';
+import { TaskEditor } from './TaskEditor';
+import { TaskFilters, toFilter } from './TaskFilters';
+import { useNameOf } from './wording';
+
+const NO_FILTERS = {
+  status: undefined,
+  branch: undefined,
+  assignee: undefined,
+  due: undefined,
+  date: undefined,
+  search: undefined,
+};
 
 export function TasksScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('tasks.title')} />;
+  const isManager = hasRole(useMembership(), 'manager');
+  const { isDesktop } = useLayout();
+  const [params, setParams] = useScreenParams<'tasks.main'>();
+  const filter = toFilter(params, useToday());
+  const chosenStatus = statusFilters.find((name) => name === params.status);
+  const status = chosenStatus ?? 'unfinished';
+  const counts = useTaskCounts(filter);
+  const hasNone = !!counts && Object.values(counts).every((count) => count === 0);
+  const hasBoard = isDesktop && isManager;
+  const isBoard = hasBoard && !chosenStatus && !hasNone;
+  const list = useTasks({ ...filter, status }, { enabled: !isBoard });
+  const branches = useManagedBranches();
+  const nameOf = useNameOf();
+  const [isAdding, setAdding] = useState(false);
+  // Each is kept as it was when it was selected, so that a change meanwhile is not overwritten unseen.
+  const [selected, setSelected] = useState<NamedTask[]>();
+
+  const openTask = (id: string): void => (isDesktop ? setParams({ task: id }) : go('tasks.detail', { id }));
+  const countOf = (name: StatusFilter): number | undefined =>
+    counts &&
+    (name === 'unfinished' ? unfinishedStatuses.reduce((sum, each) => sum + counts[each], 0) : counts[name]);
+
+  function drawCard(task: NamedTask): ReactElement {
+    const checked = selected?.some(({ id }) => id === task.id);
+    const onPress = (): void =>
+      selected
+        ? setSelected(checked ? selected.filter(({ id }) => id !== task.id) : [...selected, task])
+        : openTask(task.id);
+    return (
+      <TaskCard
+        task={task}
+        nameOf={nameOf}
+        checked={checked}
+        compact={isBoard}
+        current={task.id === params.task}
+        onPress={onPress}
+      />
+    );
+  }
+
+  const add = { label: t('tasks.add'), onPress: () => setAdding(true) };
+  const empty =
+    status !== 'unfinished' || Object.values(filter).some(Boolean) ? (
+      <EmptyState
+        icon="search-outline"
+        hint={t('tasks.noMatches')}
+        action={{ label: t('tasks.clearFilters'), onPress: () => setParams(NO_FILTERS) }}
+      />
+    ) : (
+      <EmptyState
+        icon="checkbox-outline"
+        tone="green"
+        hint={t(isManager && hasNone ? 'tasks.empty' : 'tasks.emptyOwn')}
+        action={isManager ? add : { label: t('tasks.refresh'), onPress: list.retry }}
+      />
+    );
+  const frame = {
+    title: t('tasks.title'),
+    action: isManager ? add : undefined,
+    trailing: isManager && (
+      <>
+        {hasBoard && (
+          <IconButton
+            icon={chosenStatus ? 'grid-outline' : 'list-outline'}
+            label={t(chosenStatus ? 'tasks.showBoard' : 'tasks.showList')}
+            onPress={() => setParams({ status: chosenStatus ? undefined : 'unfinished' })}
+          />
+        )}
+        <IconButton
+          icon="repeat-outline"
+          label={t('tasks.series.title')}
+          onPress={() => go('tasks.series')}
+        />
+        <IconButton
+          icon={selected ? 'close' : 'checkmark-done-outline'}
+          kind={selected ? 'soft' : 'secondary'}
+          label={t(selected ? 'tasks.bulk.stop' : 'tasks.bulk.start')}
+          onPress={() => setSelected(selected ? undefined : [])}
+        />
+      </>
+    ),
+    footer: selected && (
+      <BulkBar
+        tasks={selected}
+        onSelectAll={isBoard ? undefined : () => setSelected(list.data ?? [])}
+        onDone={() => setSelected(undefined)}
+      />
+    ),
+  };
+  const controls = (
+    <>
+      <RefusedEdits onOpen={openTask} exceptId={isDesktop ? params.task : undefined} />
+      <TaskFilters params={params} onChange={setParams} />
+      {!isBoard && (
+        <StatusTabs
+          label={t('tasks.fields.status')}
+          value={status}
+          onChange={(value) => setParams({ status: value })}
+          choices={statusFilters.map((value) => ({
+            value,
+            label: t(`tasks.status.${value}`),
+            count: countOf(value),
+            tone: value === 'unfinished' ? undefined : toneOf.task[value],
+          }))}
+        />
+      )}
+    </>
+  );
+  const defaults = {
+    branchId: filter.branchId ?? (branches.length === 1 ? branches[0]?.id : null) ?? null,
+    assigneeIds: filter.assigneeId && filter.assigneeId !== 'none' ? [filter.assigneeId] : [],
+  };
+
+  return (
+    <>
+      {isDesktop ? (
+        <Screen fill {...frame}>
+          {controls}
+          <Row grow gap="lg" align="stretch">
+            <Column grow>
+              {isBoard ? (
+                <Board filter={filter} counts={counts} drawCard={drawCard} />
+              ) : (
+                <CardStack list={list} drawCard={drawCard} empty={empty} />
+              )}
+            </Column>
+            {!!params.task && (
+              <TaskPanel key={params.task} id={params.task} onClose={() => setParams({ task: undefined })} />
+            )}
+          </Row>
+        </Screen>
+      ) : (
+        <ListScreen {...frame} list={list} renderItem={drawCard} empty={empty}>
+          {controls}
+        </ListScreen>
+      )}
+      {isAdding && <TaskEditor defaults={defaults} onClose={() => setAdding(false)} />}
+    </>
+  );
 }

@@ -1,3 +1,103 @@
+import type { NamedTask } from '@gig/core/tasks/schemas';
+import { TASKS_ON_HOME } from '@gig/core/tasks/home';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { KeyFigure } from '../../components/KeyFigure';
+import { Section } from '../../components/layout';
+import { t } from '../../locales/i18n';
+import { go } from '../../navigation/go';
+import { useHome } from '../../services/home';
+import { useOwnUnfinishedTasks, useWithOwnWrites } from '../../services/tasks';
+import { useMembership } from '../../stores/session';
 import type { HomeParts } from '../home/parts';
+import { RefusedEdits } from './Conflicts';
+import { TaskCard } from './TaskCard';
+import { useNameOf } from './wording';
 
-export const tasksHomeParts: HomeParts = { module: 'tasks' };
+const openTask = (id: string): void => go('tasks.detail', { id });
+const openOverdue = (): void => go('tasks.main', { due: 'overdue' });
+
+function Figures(): ReactElement | null {
+  const { t } = useTranslation();
+  const tasks = useHome().data?.tasks;
+  if (!tasks) return null;
+  return tasks.overdue ? (
+    <KeyFigure
+      icon="alarm-outline"
+      tone="pink"
+      figure={String(tasks.overdue.count)}
+      name={t('tasks.home.overdue')}
+      onPress={openOverdue}
+    />
+  ) : (
+    <KeyFigure
+      icon="checkbox-outline"
+      tone="green"
+      figure={String(tasks.today.count)}
+      name={t('tasks.home.today')}
+      onPress={() => go('tasks.main', { due: 'today' })}
+    />
+  );
+}
+
+interface FewProps {
+  title: string;
+  items?: NamedTask[];
+  count?: number;
+  onSeeAll: () => void;
+}
+
+function FirstFew({ title, items = [], count = 0, onSeeAll }: FewProps): ReactElement | null {
+  const { t } = useTranslation();
+  const nameOf = useNameOf();
+  if (items.length === 0) return null;
+  return (
+    <Section title={title}>
+      {items.map((task) => (
+        <TaskCard key={task.id} task={task} nameOf={nameOf} onPress={() => openTask(task.id)} />
+      ))}
+      {count > TASKS_ON_HOME && (
+        <Button kind="soft" label={t('tasks.home.seeAll', { count })} onPress={onSeeAll} />
+      )}
+    </Section>
+  );
+}
+
+function List(): ReactElement {
+  const { t } = useTranslation();
+  const { member } = useMembership();
+  const { data, unseen } = useHome();
+  const { today, overdue } = data?.tasks ?? {};
+  const own = useWithOwnWrites(today?.items, unseen, { due: 'today', assigneeId: member.id });
+  const late = useWithOwnWrites(overdue?.items, unseen, { due: 'overdue' });
+  // Read here so that all of the person's tasks are on the device before the signal goes.
+  useOwnUnfinishedTasks();
+  return (
+    <>
+      <RefusedEdits onOpen={openTask} />
+      <FirstFew
+        title={t('tasks.home.today')}
+        items={own}
+        count={today?.count}
+        onSeeAll={() => go('tasks.main', { due: 'today', assignee: member.id })}
+      />
+      <FirstFew title={t('tasks.overdue')} items={late} count={overdue?.count} onSeeAll={openOverdue} />
+    </>
+  );
+}
+
+export const tasksHomeParts: HomeParts = {
+  module: 'tasks',
+  Figures,
+  List,
+  chores: ({ tasks }) => [
+    {
+      title: t('tasks.home.blocked'),
+      count: tasks?.blockedCount ?? 0,
+      icon: 'hand-left-outline',
+      tone: 'warning',
+      onPress: () => go('tasks.main', { status: 'blocked' }),
+    },
+  ],
+};

@@ -1,9 +1,15 @@
 import type { Section } from '../../navigation/screens';
+import { SeriesScreen } from './SeriesScreen';
+import { TaskDetailScreen } from './TaskDetail';
+import type { FilterParams } from './TaskFilters';
 import { TasksScreen } from './TasksScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
-    'tasks.main': undefined;
+    /** `task` is the one whose detail is open beside the board. */
+    'tasks.main': (FilterParams & { status?: string; task?: string }) | undefined;
+    'tasks.series': undefined;
+    'tasks.detail': { id: string };
   }
 }
 
@@ -13,5 +19,10 @@ export const tasksSection: Section = {
   activeIcon: 'checkbox',
   tone: 'green',
   module: 'tasks',
-  screens: [{ name: 'tasks.main', path: 'tasks', component: TasksScreen }],
+  screens: [
+    { name: 'tasks.main', path: 'tasks', component: TasksScreen },
+    { name: 'tasks.series', path: 'tasks/repeating', component: SeriesScreen, role: 'manager' },
+    { name: 'tasks.detail', path: 'tasks/:id', component: TaskDetailScreen },
+  ],
+  count: ({ tasks }) => (tasks?.overdue ?? tasks?.today)?.count,
 };

@@ -1,0 +1,69 @@
+import { priorities, type BulkChanges, type Priority, type Task } from '@gig/core/tasks/schemas';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Row } from '../../components/layout';
+import { PickerSheet } from '../../components/PickerSheet';
+import { Text } from '../../components/Text';
+import { showFailure } from '../../components/Toast';
+import { useAttempt } from '../../services/attempt';
+import { changeMany } from '../../services/taskWrites';
+import { ReassignSheet, showOutcome } from './ReassignSheet';
+
+interface Props {
+  tasks: readonly Task[];
+  onSelectAll?: () => void;
+  onDone: () => void;
+}
+
+export function BulkBar({ tasks, onSelectAll, onDone }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { attempt } = useAttempt(showFailure);
+  const [asked, setAsked] = useState<'reassign' | 'reprioritise' | 'cancel'>();
+  const apply = (changes: Omit<BulkChanges, 'tasks'>): Promise<void> =>
+    changeMany(tasks, changes).then(showOutcome).then(onDone);
+  const close = (): void => setAsked(undefined);
+  return (
+    <Row wrap style={{ justifyContent: 'space-between' }}>
+      <Row>
+        <Text variant="rowTitle">{t('tasks.bulk.selected', { count: tasks.length })}</Text>
+        {onSelectAll && (
+          <Button size="small" kind="plain" label={t('tasks.bulk.all')} onPress={onSelectAll} />
+        )}
+      </Row>
+      <Row wrap>
+        {(['reassign', 'reprioritise', 'cancel'] as const).map((action) => (
+          <Button
+            key={action}
+            size="small"
+            kind={action === 'cancel' ? 'softDanger' : 'soft'}
+            label={t(`tasks.bulk.${action}`)}
+            disabled={tasks.length === 0}
+            onPress={() => setAsked(action)}
+          />
+        ))}
+      </Row>
+      {asked === 'reassign' && <ReassignSheet tasks={tasks} onClose={onDone} />}
+      {asked === 'reprioritise' && (
+        <PickerSheet
+          title={t('tasks.bulk.reprioritise')}
+          options={priorities.map((value) => ({ value, label: t(`tasks.priority.${value}`) }))}
+          selected={[]}
+          onChange={([priority]) => void attempt(() => apply({ priority: priority as Priority }))}
+          onClose={close}
+        />
+      )}
+      {asked === 'cancel' && (
+        <ConfirmSheet
+          danger
+          title={t('tasks.bulk.tasks', { count: tasks.length })}
+          message={t('tasks.bulk.cancelWarning')}
+          confirmLabel={t('tasks.bulk.cancel')}
+          onConfirm={() => apply({ status: 'cancelled' })}
+          onClose={close}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,78 @@
+import { allowedMoves } from '@gig/core/tasks/rules';
+import { taskChanges, type Task } from '@gig/core/tasks/schemas';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/form/fields';
+import { FormSheet } from '../../components/form/FormSheet';
+import { useForm } from '../../components/form/useForm';
+import { Column } from '../../components/layout';
+import { showFailure } from '../../components/Toast';
+import { useAttempt } from '../../services/attempt';
+import { queueEdit } from '../../services/taskWrites';
+import { useMembership } from '../../stores/session';
+import { iconOfStatus, moveLabel } from './wording';
+
+const reasonForm = taskChanges.pick({ note: true });
+
+interface Move {
+  /** As it was at the press, so that a change meanwhile is a conflict. */
+  task: Task;
+  status: 'blocked' | 'cancelled';
+}
+
+function ReasonSheet({ task, status, onClose }: Move & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm(reasonForm, { note: '' }, ({ note }) =>
+    queueEdit(task, { status, note }).then(onClose),
+  );
+  const label = moveLabel(task.status, status);
+  return (
+    <FormSheet
+      form={form}
+      title={label}
+      subtitle={task.title}
+      submitLabel={label}
+      danger={status === 'cancelled'}
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="note"
+        label={t('tasks.reason')}
+        help={t(`tasks.reasonHelp.${status}`)}
+        multiline
+      />
+    </FormSheet>
+  );
+}
+
+export function StatusButtons({ task }: { task: Task }): ReactElement {
+  const membership = useMembership();
+  const { attempt } = useAttempt(showFailure);
+  const [asked, setAsked] = useState<Move>();
+  return (
+    <Column gap="sm">
+      {allowedMoves(membership, task).map((status, index) => (
+        <Button
+          key={status}
+          kind={
+            status === 'cancelled'
+              ? 'softDanger'
+              : index === 0 && task.status !== 'done'
+                ? 'primary'
+                : 'secondary'
+          }
+          icon={iconOfStatus[status]}
+          label={moveLabel(task.status, status)}
+          onPress={() =>
+            status === 'blocked' || status === 'cancelled'
+              ? setAsked({ task, status })
+              : void attempt(() => queueEdit(task, { status }))
+          }
+        />
+      ))}
+      {asked && <ReasonSheet {...asked} onClose={() => setAsked(undefined)} />}
+    </Column>
+  );
+}

@@ -1,0 +1,172 @@
+import { dueShortcuts, typedDue, type TypedTask } from '@gig/core/tasks/form';
+import { MAX_CHECKLIST_ITEMS } from '@gig/core/tasks/schemas';
+import { EVERY_DAY, MAX_TIMES_A_DAY } from '@gig/core/tasks/series';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '../../components/Button';
+import { Capsule } from '../../components/Capsules';
+import { ClockInput } from '../../components/form/ClockInput';
+import { Field } from '../../components/form/Field';
+import { ClockField } from '../../components/form/fields';
+import { Input } from '../../components/form/Input';
+import type { Form } from '../../components/form/useForm';
+import { Column, Halves, Row } from '../../components/layout';
+import { useNow, useZone } from '../../services/clock';
+import { newId } from '../../services/device/newId';
+import { weekdayName } from './wording';
+
+interface Props {
+  form: Form<TypedTask>;
+}
+
+export function DueFields({ form }: Props): ReactElement {
+  const { t } = useTranslation();
+  const zone = useZone();
+  const shortcuts = dueShortcuts(useNow(), zone);
+  const [dueDay, dueTime] = useWatch({ control: form.control, name: ['dueDay', 'dueTime'] });
+  return (
+    <>
+      <Field label={t('tasks.fields.dueAt')}>
+        <Row wrap>
+          {(['none', 'inAnHour', 'today', 'tomorrow'] as const).map((name) => {
+            const due = typedDue(shortcuts[name], zone);
+            const choose = (): void => {
+              form.setValue('dueDay', due.dueDay, { shouldDirty: true });
+              form.setValue('dueTime', due.dueTime, { shouldDirty: true });
+            };
+            return (
+              <Capsule
+                key={name}
+                role="button"
+                label={t(`tasks.shortcuts.${name}`)}
+                selected={due.dueDay === dueDay && due.dueTime === dueTime}
+                onPress={choose}
+              />
+            );
+          })}
+        </Row>
+      </Field>
+      <Halves>
+        <ClockField form={form} name="dueDay" mode="date" label={t('tasks.form.dueDay')} />
+        <ClockField form={form} name="dueTime" mode="time" label={t('tasks.form.dueTime')} />
+      </Halves>
+    </>
+  );
+}
+
+interface LinesProps<Line> {
+  lines: Line[];
+  onChange: (lines: Line[]) => void;
+  max: number;
+  addLabel: string;
+  blank: () => Line;
+  labelOf: (number: number) => string;
+  draw: (line: Line, label: string, change: (line: Line) => void) => ReactElement;
+}
+
+/** A short list of inputs that grows and shrinks. */
+function Lines<Line>({
+  lines,
+  onChange,
+  max,
+  addLabel,
+  blank,
+  labelOf,
+  draw,
+}: LinesProps<Line>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {lines.map((line, index) => (
+        <Row key={index}>
+          <Column grow>
+            {draw(line, labelOf(index + 1), (changed) =>
+              onChange(lines.map((other, at) => (at === index ? changed : other))),
+            )}
+          </Column>
+          <IconButton
+            icon="trash-outline"
+            label={t('tasks.form.remove', { name: labelOf(index + 1) })}
+            onPress={() => onChange(lines.filter((_, at) => at !== index))}
+          />
+        </Row>
+      ))}
+      {lines.length < max && (
+        <Button
+          kind="soft"
+          size="small"
+          icon="add"
+          label={addLabel}
+          onPress={() => onChange([...lines, blank()])}
+        />
+      )}
+    </>
+  );
+}
+
+export function ScheduleFields({ form }: Props): ReactElement {
+  const { t } = useTranslation();
+  const days = useController({ control: form.control, name: 'weekdays' });
+  const times = useController({ control: form.control, name: 'times' });
+  const chosen = days.field.value;
+  return (
+    <>
+      <Field label={t('tasks.form.weekdays')} error={days.fieldState.error?.message}>
+        <Row wrap>
+          {EVERY_DAY.map((day) => (
+            <Capsule
+              key={day}
+              role="checkbox"
+              label={weekdayName(day)}
+              selected={chosen.includes(day)}
+              onPress={() =>
+                days.field.onChange(
+                  chosen.includes(day) ? chosen.filter((other) => other !== day) : [...chosen, day],
+                )
+              }
+            />
+          ))}
+        </Row>
+      </Field>
+      <Field label={t('tasks.form.times')} error={times.fieldState.error?.message}>
+        <Lines
+          lines={times.field.value}
+          onChange={times.field.onChange}
+          max={MAX_TIMES_A_DAY}
+          addLabel={t('tasks.form.addTime')}
+          blank={() => ''}
+          labelOf={(number) => t('tasks.form.time', { number })}
+          draw={(time, label, change) => (
+            <ClockInput mode="time" label={label} value={time} onChange={change} />
+          )}
+        />
+      </Field>
+    </>
+  );
+}
+
+export function ChecklistField({ form }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name: 'checklist' });
+  return (
+    <Field label={t('tasks.fields.checklist')} error={fieldState.error?.message}>
+      <Lines
+        lines={field.value}
+        onChange={field.onChange}
+        max={MAX_CHECKLIST_ITEMS}
+        addLabel={t('tasks.form.addStep')}
+        blank={() => ({ id: newId(), text: '' })}
+        labelOf={(number) => t('tasks.form.step', { number })}
+        draw={(step, label, change) => (
+          <Input
+            label={label}
+            autoFocus={!step.text}
+            value={step.text}
+            onChangeText={(text) => change({ ...step, text })}
+          />
+        )}
+      />
+    </Field>
+  );
+}

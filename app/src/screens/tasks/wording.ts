@@ -1,0 +1,63 @@
+import type { Names, Task, TaskStatus } from '@gig/core/tasks/schemas';
+import { isOverdue } from '@gig/core/tasks/selection';
+import { dayIn, timeIn, type Instant } from '@gig/core/zone';
+import { shiftDay, type Weekday } from '@gig/core/days';
+import type { IconName } from '../../components/Icon';
+import { formatDay, formatMoment } from '../../locales/format';
+import { t } from '../../locales/i18n';
+import { useBranches } from '../../services/branches';
+import { useMembers } from '../../services/people';
+
+const A_SUNDAY = '2026-01-04';
+
+export const iconOfStatus: Record<TaskStatus, IconName> = {
+  open: 'ellipse-outline',
+  in_progress: 'play-circle-outline',
+  blocked: 'hand-left-outline',
+  done: 'checkmark-circle-outline',
+  cancelled: 'close-circle-outline',
+};
+
+export function moveLabel(from: TaskStatus, to: TaskStatus): string {
+  if (to !== 'in_progress' && to !== 'open') return t(`tasks.moves.${to}`);
+  return t(`tasks.moves.${from === 'done' ? 'reopen' : from === 'blocked' ? 'resume' : 'start'}`);
+}
+
+export function dueLabel(task: Task, now: Instant, zone: string): string | null {
+  const { dueAt } = task;
+  if (!dueAt) return null;
+  const when =
+    dayIn(dueAt, zone) === dayIn(now, zone)
+      ? t('tasks.todayAt', { time: timeIn(dueAt, zone) })
+      : formatMoment(dueAt, zone);
+  return isOverdue(task, now) ? t('tasks.overdueSince', { when }) : when;
+}
+
+export function weekdayName(weekday: Weekday): string {
+  return formatDay(shiftDay(A_SUNDAY, weekday), 'weekday');
+}
+
+export type NameOf = (id: string, names?: Names) => string;
+
+/** A task brings its own names, except for what an edit that is still queued has added. */
+export function useNameOf(): NameOf {
+  const { data: members } = useMembers();
+  const { data: branches } = useBranches();
+  return (id, names) =>
+    names?.[id] ??
+    members?.find((member) => member.id === id)?.displayName ??
+    branches?.find((branch) => branch.id === id)?.name ??
+    '';
+}
+
+export function assigneesLabel(
+  { assigneeIds, names }: { assigneeIds: string[]; names?: Names },
+  nameOf: NameOf,
+): string {
+  return (
+    assigneeIds
+      .map((id) => nameOf(id, names))
+      .filter(Boolean)
+      .join(', ') || t('tasks.unassigned')
+  );
+}

@@ -1,0 +1,108 @@
+import { seriesRoutes, taskRoutes } from '@gig/core/tasks/routes';
+import {
+  MAX_TASKS_PER_WRITE,
+  type BulkChanges,
+  type BulkOutcome,
+  type ChecklistItem,
+  type HandOver,
+  type NewTask,
+  type Task,
+  type TaskEdit,
+} from '@gig/core/tasks/schemas';
+import type { NewSeries, SeriesChanges } from '@gig/core/tasks/series';
+import { t } from '../locales/i18n';
+import { perform } from './api';
+import { newId } from './device/newId';
+import type { QueuedWrite, WriteDetails } from './queue/queuedWrite';
+import { queueWrite, submitWrite, useUnsentWrites } from './queue/writes';
+import { isTaskWrite } from './taskOverlay';
+
+type Edited = Pick<Task, 'id' | 'title' | 'version'>;
+
+/** An edit counts on the version that the one before it makes, so it fails if that one does. */
+function describeEdit({ id, title }: Edited, { status }: TaskEdit): WriteDetails {
+  const label = status
+    ? t('tasks.writes.moved', { title, status: t(`tasks.status.${status}`) })
+    : t('tasks.writes.edited', { title });
+  return { label, subject: id, dependsOn: [id] };
+}
+
+export function createTask(fields: NewTask): Promise<unknown> {
+  const id = newId();
+  return submitWrite(
+    taskRoutes.add,
+    { body: { ...fields, id } },
+    { label: t('tasks.writes.created', { title: fields.title }), subject: id },
+  );
+}
+
+/** For a button: a refusal shows on the task later. */
+export function queueEdit(task: Edited, edit: TaskEdit): Promise<void> {
+  return queueWrite(
+    taskRoutes.change,
+    { params: { id: task.id }, body: { ...edit, version: task.version } },
+    describeEdit(task, edit),
+  );
+}
+
+/** For a form: a prompt refusal is thrown. */
+export function submitEdit(task: Edited, edit: TaskEdit): Promise<unknown> {
+  return submitWrite(
+    taskRoutes.change,
+    { params: { id: task.id }, body: { ...edit, version: task.version } },
+    describeEdit(task, edit),
+  );
+}
+
+export function addNote({ id, title }: Edited, text: string): Promise<void> {
+  return queueWrite(
+    taskRoutes.addNote,
+    { params: { id }, body: { id: newId(), text } },
+    { label: t('tasks.writes.noted', { title }), subject: id },
+  );
+}
+
+export function toggleStep({ id, title }: Edited, step: ChecklistItem): Promise<void> {
+  return queueWrite(
+    taskRoutes.tick,
+    { params: { id, itemId: step.id }, body: { done: !step.doneAt } },
+    { label: t('tasks.writes.ticked', { title, step: step.text }), subject: id },
+  );
+}
+
+export function useRefusedTaskWrites(): QueuedWrite[] {
+  return useUnsentWrites().filter((write) => write.state === 'failed' && isTaskWrite(write));
+}
+
+export async function changeMany(
+  tasks: readonly Edited[],
+  changes: Omit<BulkChanges, 'tasks'>,
+): Promise<BulkOutcome> {
+  const outcome: BulkOutcome = { changedIds: [], skipped: [] };
+  for (let start = 0; start < tasks.length; start += MAX_TASKS_PER_WRITE) {
+    const part = tasks.slice(start, start + MAX_TASKS_PER_WRITE).map(({ id, version }) => ({ id, version }));
+    const { changedIds, skipped } = await perform(taskRoutes.changeMany, {
+      body: { ...changes, tasks: part },
+    });
+    outcome.changedIds.push(...changedIds);
+    outcome.skipped.push(...skipped);
+  }
+  return outcome;
+}
+
+export async function handOverAll(body: HandOver): Promise<void> {
+  let hasMore = true;
+  while (hasMore) ({ hasMore } = await perform(taskRoutes.handOver, { body }));
+}
+
+export function createSeries(body: NewSeries): Promise<unknown> {
+  return perform(seriesRoutes.add, { body });
+}
+
+export function changeSeries(id: string, body: SeriesChanges): Promise<unknown> {
+  return perform(seriesRoutes.change, { params: { id }, body });
+}
+
+export function stopSeries(id: string): Promise<unknown> {
+  return perform(seriesRoutes.stop, { params: { id } });
+}

@@ -1,0 +1,68 @@
+import * as z from 'zod';
+import { HOUR_MS, MINUTE_MS, shiftDay } from '../days.ts';
+import { clockTime, day } from '../fields.ts';
+import { dayIn, instantAt, scheduledAt, timeIn, toInstant, type Instant } from '../zone.ts';
+import { workFields } from './schemas.ts';
+import { schedule } from './series.ts';
+
+/** The due time of a task that was given only a date. */
+const END_OF_DAY = '23:59';
+const SHORTCUT_STEP_MS = 5 * MINUTE_MS;
+
+const typed = workFields.extend({
+  checklist: z
+    .array(z.object({ id: z.string(), text: z.string() }))
+    .overwrite((steps) => steps.filter(({ text }) => text.trim())),
+  dueDay: z.string(),
+  dueTime: z.string(),
+  repeats: z.boolean(),
+  weekdays: z.array(z.number()),
+  times: z.array(z.string()).overwrite((times) => times.filter(Boolean)),
+});
+export type TypedTask = z.input<typeof typed>;
+export type CheckedTask = z.output<typeof typed> & { dueAt: Instant | null };
+
+/** The one editor of tasks and series. Times are typed on the clocks of `zone`. */
+export function taskForm(zone: string): z.ZodType<CheckedTask, TypedTask> {
+  return typed.transform((values, context) => {
+    const refuse = (field: keyof TypedTask, message: string): void =>
+      context.addIssue({ code: 'custom', path: [field], message });
+    const passes = (field: keyof TypedTask, rule: z.ZodType): boolean => {
+      const message = rule.safeParse(values[field]).error?.issues[0]?.message;
+      if (message) refuse(field, message);
+      return !message;
+    };
+
+    passes('checklist', workFields.shape.checklist);
+    let dueAt: Instant | null = null;
+    if (values.repeats) {
+      passes('weekdays', schedule.shape.weekdays);
+      passes('times', schedule.shape.times);
+    } else if (
+      (values.dueDay || values.dueTime) &&
+      passes('dueDay', day) &&
+      (!values.dueTime || passes('dueTime', clockTime))
+    ) {
+      dueAt = instantAt(values.dueDay, clockTime.parse(values.dueTime || END_OF_DAY), zone);
+      if (!dueAt) refuse('dueTime', 'The clocks skip this time. Choose another.');
+    }
+    return { ...values, dueAt };
+  });
+}
+
+export function typedDue(dueAt: Instant | null, zone: string): Pick<TypedTask, 'dueDay' | 'dueTime'> {
+  return dueAt ? { dueDay: dayIn(dueAt, zone), dueTime: timeIn(dueAt, zone) } : { dueDay: '', dueTime: '' };
+}
+
+export function dueShortcuts(
+  now: Instant,
+  zone: string,
+): Record<'none' | 'inAnHour' | 'today' | 'tomorrow', Instant | null> {
+  const today = dayIn(now, zone);
+  return {
+    none: null,
+    inAnHour: toInstant(Math.ceil((Date.parse(now) + HOUR_MS) / SHORTCUT_STEP_MS) * SHORTCUT_STEP_MS),
+    today: scheduledAt(today, END_OF_DAY, zone),
+    tomorrow: scheduledAt(shiftDay(today, 1), '09:00', zone),
+  };
+}
