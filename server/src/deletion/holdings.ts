@@ -1,6 +1,7 @@
 import { readAccount } from '../accounts/service.ts';
 import { attendancePersonalData } from '../attendance/personalData.ts';
 import type { Db } from '../db/schema.ts';
+import { leavePersonalData } from '../leave/personalData.ts';
 import { noticesPersonalData } from '../notices/personalData.ts';
 import { tasksPersonalData } from '../tasks/personalData.ts';
 import { timePersonalData } from '../time/personalData.ts';
@@ -10,6 +11,7 @@ import type { PersonalData } from './personalData.ts';
 export const holdings: PersonalData[] = [
   attendancePersonalData,
   timePersonalData,
+  leavePersonalData,
   tasksPersonalData,
   noticesPersonalData,
 ];
