@@ -261,3 +261,22 @@ test('a week is submitted, rejected, mended, approved beside its punches, and re
   await decide('Withdraw approval', 'Wrong site');
   await expect(summary).toContainText(/0\.00 h approved.*Rejected/);
 });
+
+test('a timer and an entry are logged against a task', async ({ server, open }) => {
+  const company = await foundCompany(server);
+  const worker = await company.hire('worker');
+  const task = await company.owner.post('tasks', { title: 'Lock the gate', assigneeIds: [worker.id] });
+  const page = await open(worker, '/time', { now: NOW });
+  await button(page, 'No task').click();
+  await page.getByRole('radio', { name: task.title }).click();
+  await pressAt(page, NOW, 'Start timer');
+  await expect(page.getByTestId('timer').filter({ visible: true })).toContainText(task.title);
+
+  await typeHours(page, '09:00', '10:00');
+  await button(page, /^Task \(optional\)/).click();
+  await page.getByRole('radio', { name: task.title }).click();
+  await save(page);
+  await expect
+    .poll(() => weekOf(worker))
+    .toMatchObject([{ taskId: task.id }, { taskId: task.id, end: null }]);
+});
