@@ -8,7 +8,8 @@ import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useAttendanceRecords } from '../../services/attendance';
 import { useMembership } from '../../stores/session';
-import { formatTimes } from './describe';
+import { formatTimes } from '../attendance/describe';
+import { RecordChips } from '../attendance/RecordRow';
 import { WeekDays } from './WeekDays';
 
 type Props = Omit<ComponentProps<typeof WeekDays>, 'punchesOn'> & { memberId: string };
@@ -45,11 +46,14 @@ export function ReviewedDays({ memberId, ...days }: Props): ReactElement {
             {t('time.punches.carried', { time: timeIn(outAt ?? '', timeZone) })}
           </Text>
         ))}
-        {begun.map(({ id, inAt, outAt, timeZone }) => (
-          <Row key={id} gap="xs" wrap>
-            <Icon name="location-outline" size={14} ink="secondary" />
-            <Text variant="secondary">{formatTimes({ start: inAt, end: outAt, timeZone })}</Text>
-          </Row>
+        {begun.map((record) => (
+          <Column key={record.id} gap="xs">
+            <Row gap="xs">
+              <Icon name="location-outline" size={14} ink="secondary" />
+              <Text variant="secondary">{formatTimes(record)}</Text>
+            </Row>
+            <RecordChips record={record} />
+          </Column>
         ))}
       </Column>
     );
