@@ -11,14 +11,17 @@ export function Chip({
   label,
   tone = 'neutral',
   icon,
+  onWash,
 }: {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** On a tinted card, where its own wash would not show. */
+  onWash?: boolean;
 }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.chip, { backgroundColor: colors.tones[tone].wash }]}>
+    <View style={[styles.chip, { backgroundColor: onWash ? colors.card : colors.tones[tone].wash }]}>
       {icon && <Icon name={icon} size={13} ink={tone} />}
       <Text variant="chip" ink={tone} numberOfLines={1}>
         {label}

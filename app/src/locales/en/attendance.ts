@@ -23,7 +23,7 @@ export const attendance = {
     notRead: 'Distance and accuracy show after a check-in',
     lastReading: 'Last read {{moment}}',
     distance: '{{distance}} away',
-    privacy: 'Your position is read only when you press the button.',
+    privacy: 'Your position is read only on a press.',
   },
   metres: '{{metres}} m',
   kilometres: '{{kilometres}} km',

@@ -23,8 +23,9 @@ export function useBranchName(record: AttendanceRecord | undefined): string | nu
 
 export function RecordChips({
   record,
+  onWash,
   children,
-}: PropsWithChildren<{ record: AttendanceRecord }>): ReactElement {
+}: PropsWithChildren<{ record: AttendanceRecord; onWash?: boolean }>): ReactElement {
   return (
     <Row wrap gap="xs">
       {chipsOf(record).map(({ label, tone }) => (
@@ -32,6 +33,7 @@ export function RecordChips({
           key={label}
           label={label}
           tone={tone}
+          onWash={onWash}
           icon={tone === 'success' ? 'shield-checkmark-outline' : undefined}
         />
       ))}
@@ -85,11 +87,11 @@ export function RecordRow({ record, by }: Props): ReactElement {
             {facts}
           </Text>
         </View>
-        {isPhone && <RecordChips record={record} />}
+        {isPhone && <RecordChips record={record} onWash={!!tint} />}
       </Column>
       {!isPhone && (
         <View style={{ maxWidth: '50%' }}>
-          <RecordChips record={record} />
+          <RecordChips record={record} onWash={!!tint} />
         </View>
       )}
       {isOnServer && <Icon name="chevron-forward" size={18} ink="secondary" />}
