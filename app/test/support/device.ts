@@ -42,3 +42,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(80),
   };
 });
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = jest.requireActual('react');
+  class MapView extends Component {
+    animateCamera() {}
+    render() {
+      return createElement('MapView', this.props);
+    }
+  }
+  return {
+    __esModule: true,
+    default: MapView,
+    Circle: 'Circle',
+    Marker: 'Marker',
+    PROVIDER_GOOGLE: 'google',
+  };
+});

@@ -10,6 +10,7 @@ import time from './migrations/005-time.ts';
 import leave from './migrations/006-leave.ts';
 import notices from './migrations/007-notices.ts';
 import deletion from './migrations/008-deletion.ts';
+import reports from './migrations/009-reports.ts';
 
 /** SQL that both databases accept, in order. A released migration never changes: add another. */
 const migrations: Record<string, string> = {
@@ -21,6 +22,7 @@ const migrations: Record<string, string> = {
   '006-leave': leave,
   '007-notices': notices,
   '008-deletion': deletion,
+  '009-reports': reports,
 };
 
 export const MIGRATION_LOCK = { name: 'migrations' };

@@ -33,6 +33,10 @@ export function withKysely(connection: Database.Database): Db {
   return new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
 }
 
+export function openSqliteReader(dataDir: string): Db {
+  return withKysely(new Database(databaseFile(dataDir), { readonly: true }));
+}
+
 /** One writer that commits all waiting writes together, so that they share one flush to disk. */
 export function openSqlite(dataDir: string): Engine {
   const file = databaseFile(dataDir);

@@ -16,6 +16,7 @@ import { showToast } from '../../components/Toast';
 import { useManagedBranches } from '../../services/branches';
 import { changeMember, handOverOwnership } from '../../services/people';
 import { useMembership } from '../../stores/session';
+import { HandOverOffer } from '../tasks/HandOverOffer';
 import { RoleField } from './RoleField';
 import { useSeatAdvice } from './SeatCounter';
 import { useBranchNames } from './useBranchNames';
@@ -56,6 +57,7 @@ function StepSheet({
       onConfirm={confirm}
       onClose={onClose}
     >
+      {step === 'deactivate' && <HandOverOffer member={member} />}
       {step === 'reactivate' && seatAdvice && <Callout tone="info" message={seatAdvice} />}
     </ConfirmSheet>
   );

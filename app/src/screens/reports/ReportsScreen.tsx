@@ -1,8 +1,61 @@
-import type { ReactElement } from 'react';
+import { dayRange } from '@gig/core/fields';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
+import { EmptyState, Loaded } from '../../components/states';
+import { useScreenParams } from '../../navigation/go';
+import { useToday } from '../../services/clock';
+import { useReport } from '../../services/reports';
+import { useMembership } from '../../stores/session';
+import { ExportSheet } from './ExportSheet';
+import { AttendanceSection, LeaveSection, TaskSection, TimeSection } from './moduleSections';
+import { periodsAround } from './periods';
+import { RangeCard } from './RangeCard';
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('reports.title')} />;
+  const { modules } = useMembership().organisation;
+  const [params, setParams] = useScreenParams<'reports.main'>();
+  const [isExporting, setExporting] = useState(false);
+  const { thisMonth } = periodsAround(useToday());
+  const range = dayRange.safeParse(params).data ?? thisMonth;
+  const query = { ...range, branchId: modules.branches ? params.branch : undefined };
+  const report = useReport(query);
+
+  if (!(modules.tasks || modules.attendance || modules.time || modules.leave)) {
+    return (
+      <Screen title={t('reports.title')}>
+        <EmptyState icon="bar-chart-outline" tone="pink" hint={t('reports.noModules')} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('reports.title')}
+      subtitle={t('reports.subtitle')}
+      action={{
+        label: t('reports.export.action'),
+        icon: 'download-outline',
+        onPress: () => setExporting(true),
+      }}
+    >
+      <RangeCard
+        range={range}
+        onRange={setParams}
+        branchId={query.branchId}
+        onBranch={(branch) => setParams({ branch })}
+      />
+      <Loaded from={report}>
+        {({ tasks, attendance, time, leave }) => (
+          <>
+            {tasks && <TaskSection tasks={tasks} />}
+            {attendance && <AttendanceSection attendance={attendance} />}
+            {time && <TimeSection time={time} attendance={attendance} />}
+            {leave && <LeaveSection leave={leave} />}
+          </>
+        )}
+      </Loaded>
+      {isExporting && <ExportSheet query={query} onClose={() => setExporting(false)} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,49 @@
+import { reportRoutes } from '@gig/core/reports/routes';
+import type { ReportQuery } from '@gig/core/reports/schemas';
+import type { Route } from '@gig/core/route';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../components/Callout';
+import { GroupedList, ListRow } from '../../components/GroupedList';
+import type { IconName } from '../../components/Icon';
+import { Sheet } from '../../components/Sheet';
+import { formatDayRange } from '../../locales/format';
+import { isShownTo } from '../../navigation/screens';
+import { useAttempt } from '../../services/attempt';
+import { exportCsv, type CsvKind } from '../../services/reports';
+import { useMembership } from '../../stores/session';
+
+const files: { kind: CsvKind; icon: IconName }[] = [
+  { kind: 'csv', icon: 'bar-chart-outline' },
+  { kind: 'timeEntriesCsv', icon: 'time-outline' },
+  { kind: 'attendanceCsv', icon: 'location-outline' },
+];
+
+export function ExportSheet({ query, onClose }: { query: ReportQuery; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const { attempt, busy, error } = useAttempt();
+  return (
+    <Sheet
+      title={t('reports.export.title')}
+      subtitle={formatDayRange(query.from, query.to)}
+      onClose={onClose}
+    >
+      <GroupedList>
+        {files
+          .filter(({ kind }) => isShownTo(membership, reportRoutes[kind] as Route))
+          .map(({ kind, icon }) => (
+            <ListRow
+              key={kind}
+              icon={icon}
+              title={t(`reports.export.${kind}.title`)}
+              subtitle={t(`reports.export.${kind}.help`)}
+              onPress={() => void attempt(() => exportCsv(kind, query))}
+            />
+          ))}
+      </GroupedList>
+      {busy && <Callout tone="info" message={t('reports.export.preparing')} />}
+      {!!error && <Callout tone="danger" message={error} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import * as z from 'zod';
+import { day, dayRange, id } from '../fields.ts';
+import { leaveTypes } from '../leave/schemas.ts';
+
+export const reportQuery = dayRange.safeExtend({ branchId: id.optional() });
+export type ReportQuery = z.output<typeof reportQuery>;
+
+export const recordsQuery = reportQuery.safeExtend({ memberId: id.optional() });
+export type RecordsQuery = z.output<typeof recordsQuery>;
+
+/** From 0 to 1, and null with nothing to count. */
+const rate = z.number().nullable();
+const person = z.object({ memberId: id, displayName: z.string() });
+
+export const countedTaskStatuses = ['open', 'in_progress', 'blocked', 'done'] as const;
+const taskCounts = z.object({ done: z.int(), total: z.int(), overdue: z.int() });
+
+const taskReport = taskCounts.extend({
+  completionRate: rate,
+  byStatus: z.record(z.enum(countedTaskStatuses), z.int()),
+  /** Empty with the branches module off. */
+  byBranch: z.array(taskCounts.extend({ branchId: id.nullable(), name: z.string().nullable() })),
+});
+export type TaskReport = z.output<typeof taskReport>;
+
+const days = z.object({ attended: z.int(), expected: z.int() });
+const attendanceCounts = days.extend({ lateArrivals: z.int(), missingCheckOuts: z.int() });
+
+const attendanceReport = attendanceCounts.extend({
+  attendanceRate: rate,
+  byPeriod: z.array(days.extend({ from: day, to: day })),
+  byMember: z.array(person.extend(attendanceCounts.shape)),
+});
+export type AttendanceReport = z.output<typeof attendanceReport>;
+
+const progressToPay = z.object({
+  approvedMinutes: z.int(),
+  /** One for each person and week with a draft or rejected entry. */
+  unsubmittedWeeks: z.int(),
+  /** One for each person and week with an entry that waits for a decision. */
+  unapprovedWeeks: z.int(),
+});
+
+const timeReport = progressToPay.extend({
+  totalMinutes: z.int(),
+  byMember: z.array(person.extend({ minutes: z.int(), ...progressToPay.shape })),
+});
+export type TimeReport = z.output<typeof timeReport>;
+
+const daysByType = z.record(z.enum(leaveTypes), z.number());
+
+const leaveReport = z.object({
+  totalDays: z.number(),
+  byType: daysByType,
+  byMember: z.array(person.extend({ days: z.number(), byType: daysByType })),
+});
+export type LeaveReport = z.output<typeof leaveReport>;
+
+/** Has a key only for a module that is on. */
+export const report = z
+  .object({ tasks: taskReport, attendance: attendanceReport, time: timeReport, leave: leaveReport })
+  .partial();
+export type Report = z.output<typeof report>;

@@ -1,0 +1,119 @@
+import type { RecordsQuery } from '@gig/core/reports/schemas';
+import { dayIn, timeIn } from '@gig/core/zone';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { personInBranch, visiblePerson } from '../access/visibility.ts';
+import { withNames } from '../attendance/queries.ts';
+import { fromRow } from '../attendance/rows.ts';
+import type { Reading } from '../http/context.ts';
+import type { Cell } from './csv.ts';
+
+export type RecordsScope = Reading & RecordsQuery;
+
+export const TIME_ENTRY_HEADER = [
+  'Member id',
+  'Name',
+  'Date',
+  'Start',
+  'End',
+  'Break (min)',
+  'Minutes',
+  'Branch',
+  'Task',
+  'Status',
+  'Approver',
+  'Time zone',
+];
+
+export const ATTENDANCE_HEADER = [
+  'Member id',
+  'Name',
+  'Date',
+  'In',
+  'Out date',
+  'Out',
+  'Branch',
+  'In distance (m)',
+  'In accuracy (m)',
+  'Out distance (m)',
+  'Out accuracy (m)',
+  'Flags',
+  'Warnings',
+  'Edit reason',
+  'Time zone',
+];
+
+function wanted(table: string, { caller, from, to, branchId, memberId }: RecordsScope): Expression<SqlBool> {
+  const [member, branch] = [`${table}.memberId`, `${table}.branchId`];
+  const conditions = [
+    sql`${sql.ref(`${table}.orgId`)} = ${caller.organisation.id} and day between ${from} and ${to}`,
+    visiblePerson(caller, member, branch),
+    memberId && sql`${sql.ref(member)} = ${memberId}`,
+    branchId &&
+      sql`(${sql.ref(branch)} = ${branchId} or (${sql.ref(branch)} is null and ${personInBranch(member, branchId)}))`,
+  ];
+  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+}
+
+export async function readTimeEntryRows(scope: RecordsScope): Promise<Cell[][]> {
+  const { modules } = scope.caller.organisation;
+  const entries = await scope.db
+    .selectFrom('timeEntries as entry')
+    .select(['memberId', 'day', 'start', 'end', 'breakMin', 'minutes', 'held', 'status', 'timeZone'])
+    .select([
+      sql<string>`(select "displayName" from members where members.id = entry."memberId")`.as('name'),
+      sql<string | null>`(select "displayName" from members where members.id = entry."reviewedBy")`.as(
+        'reviewer',
+      ),
+      sql<string | null>`(select name from branches where branches.id = entry."branchId")`.as('branch'),
+      sql<string | null>`(select title from tasks where tasks.id = entry."taskId")`.as('task'),
+    ])
+    .where(wanted('entry', scope))
+    .orderBy('day')
+    .orderBy('memberId')
+    .orderBy('start')
+    .execute();
+  return entries.map(({ timeZone, ...entry }) => [
+    entry.memberId,
+    entry.name,
+    entry.day,
+    timeIn(entry.start, timeZone),
+    entry.end && timeIn(entry.end, timeZone),
+    entry.breakMin,
+    entry.minutes,
+    modules.branches ? entry.branch : null,
+    modules.tasks ? entry.task : null,
+    entry.end === null ? 'running' : entry.held ? 'held' : entry.status,
+    entry.status === 'approved' ? entry.reviewer : null,
+    timeZone,
+  ]);
+}
+
+export async function readAttendanceRows(scope: RecordsScope): Promise<Cell[][]> {
+  const { modules } = scope.caller.organisation;
+  const rows = await withNames(scope.db.selectFrom('attendance'))
+    .where(wanted('attendance', scope))
+    .where('voided', '=', 0)
+    .orderBy('day')
+    .orderBy('memberId')
+    .orderBy('inAt')
+    .execute();
+  const metres = (measure: number | null): Cell => measure && Math.round(measure);
+  return rows.map((row) => {
+    const record = fromRow(row, scope.now);
+    const { outAt, timeZone } = record;
+    return [
+      record.memberId,
+      record.displayName,
+      record.day,
+      timeIn(record.inAt, timeZone),
+      outAt && dayIn(outAt, timeZone),
+      outAt && timeIn(outAt, timeZone),
+      modules.branches ? record.branchName : null,
+      ...[record.inDistanceM, record.inAccuracyM, record.outDistanceM, record.outAccuracyM].map(metres),
+      record.flags.join(' '),
+      record.warnings.join(' '),
+      record.editReason,
+      timeZone,
+    ];
+  });
+}

@@ -1,0 +1,100 @@
+import { decimalHours } from '@gig/core/hours';
+import { wholePercent } from '@gig/core/reports/rates';
+import type {
+  AttendanceReport,
+  LeaveReport,
+  Report,
+  ReportQuery,
+  TaskReport,
+  TimeReport,
+} from '@gig/core/reports/schemas';
+import { toCsv, type Cell } from './csv.ts';
+
+const HEADER = ['Module', 'Id', 'Name', 'Figure', 'Value'];
+const TOTAL = [null, 'Total'];
+
+type Figures = Record<string, Cell>;
+
+function lines(subject: Cell[], figures: Figures): Cell[][] {
+  return Object.entries(figures).map((figure) => [...subject, ...figure]);
+}
+
+function percent(rate: number | null): Cell {
+  return rate === null ? null : wholePercent(rate);
+}
+
+function labelled(prefix: string, counts: Record<string, number>): Figures {
+  return Object.fromEntries(
+    Object.entries(counts).map(([name, count]) => [`${prefix}: ${name.replace('_', ' ')}`, count]),
+  );
+}
+
+function taskLines(tasks: TaskReport): Cell[][] {
+  const counts = ({ done, total, overdue }: Pick<TaskReport, 'done' | 'total' | 'overdue'>): Figures => ({
+    Done: done,
+    Tasks: total,
+    Overdue: overdue,
+  });
+  return [
+    ...lines(TOTAL, {
+      'Completion rate (%)': percent(tasks.completionRate),
+      ...counts(tasks),
+      ...labelled('Status', tasks.byStatus),
+    }),
+    ...tasks.byBranch.flatMap((row) => lines([row.branchId, row.name ?? 'No branch'], counts(row))),
+  ];
+}
+
+function attendanceLines(attendance: AttendanceReport): Cell[][] {
+  const counts = (row: AttendanceReport | AttendanceReport['byMember'][number]): Figures => ({
+    'Days attended': row.attended,
+    'Days expected': row.expected,
+    'Late arrivals': row.lateArrivals,
+    'Missing check-outs': row.missingCheckOuts,
+  });
+  return [
+    ...lines(TOTAL, { 'Attendance rate (%)': percent(attendance.attendanceRate), ...counts(attendance) }),
+    ...attendance.byMember.flatMap((row) => lines([row.memberId, row.displayName], counts(row))),
+  ];
+}
+
+function timeLines(time: TimeReport): Cell[][] {
+  const counts = (minutes: number, row: TimeReport | TimeReport['byMember'][number]): Figures => ({
+    Hours: decimalHours(minutes),
+    'Approved hours': decimalHours(row.approvedMinutes),
+    'Weeks not submitted': row.unsubmittedWeeks,
+    'Weeks to approve': row.unapprovedWeeks,
+  });
+  return [
+    ...lines(TOTAL, counts(time.totalMinutes, time)),
+    ...time.byMember.flatMap((row) => lines([row.memberId, row.displayName], counts(row.minutes, row))),
+  ];
+}
+
+function leaveLines(leave: LeaveReport): Cell[][] {
+  return [
+    ...lines(TOTAL, { Days: leave.totalDays, ...labelled('Days', leave.byType) }),
+    ...leave.byMember.flatMap((row) =>
+      lines([row.memberId, row.displayName], { Days: row.days, ...labelled('Days', row.byType) }),
+    ),
+  ];
+}
+
+/** One figure on each row, so that the file is a single table whichever modules are on. */
+export function toReportCsv(
+  { tasks, attendance, time, leave }: Report,
+  { from, to }: ReportQuery,
+  subject: { id: string; name: string },
+): string {
+  const sections = {
+    Report: lines([subject.id, subject.name], { From: from, To: to }),
+    Tasks: tasks && taskLines(tasks),
+    Attendance: attendance && attendanceLines(attendance),
+    Time: time && timeLines(time),
+    Leave: leave && leaveLines(leave),
+  };
+  return toCsv(
+    Object.entries(sections).flatMap(([module, rows = []]) => rows.map((row) => [module, ...row])),
+    HEADER,
+  );
+}

@@ -1,0 +1,54 @@
+import type { TimeReport } from '@gig/core/reports/schemas';
+import { sql } from 'kysely';
+import { atBranch, byMemberId, readOwnAndCovering, sumOf, type People, type ReportScope } from './scope.ts';
+
+// Statuses are written out rather than bound, as a partial index serves only a query that repeats its condition.
+
+export async function readTimeFigures(scope: ReportScope, people: People): Promise<TimeReport> {
+  const entries = scope.db
+    .selectFrom('timeEntries')
+    .select('memberId')
+    .where(atBranch(scope))
+    .groupBy('memberId');
+  const approved = await readOwnAndCovering(scope, (inScope) =>
+    entries
+      .select(sql<number>`sum(minutes)`.as('minutes'))
+      .where(inScope)
+      .where(sql<boolean>`status = 'approved'`)
+      .execute(),
+  );
+  const unapproved = await readOwnAndCovering(scope, (inScope) =>
+    entries
+      .select([
+        sql<number>`coalesce(sum(minutes) filter (where status != 'rejected'), 0)`.as('minutes'),
+        sql<number>`count(distinct "weekStart") filter (where status != 'submitted')`.as('unsubmitted'),
+        sql<number>`count(distinct "weekStart") filter (where status = 'submitted')`.as('submitted'),
+      ])
+      .where(inScope)
+      .where(sql<boolean>`status != 'approved'`)
+      .execute(),
+  );
+
+  const [approvedOf, unapprovedOf] = [byMemberId(approved), byMemberId(unapproved)];
+  const byMember = people
+    .filter(({ memberId }) => approvedOf.has(memberId) || unapprovedOf.has(memberId))
+    .map(({ memberId, displayName }) => {
+      const approvedMinutes = sumOf(approvedOf.get(memberId), 'minutes');
+      const rest = unapprovedOf.get(memberId);
+      return {
+        memberId,
+        displayName,
+        minutes: approvedMinutes + sumOf(rest, 'minutes'),
+        approvedMinutes,
+        unsubmittedWeeks: sumOf(rest, 'unsubmitted'),
+        unapprovedWeeks: sumOf(rest, 'submitted'),
+      };
+    });
+  return {
+    totalMinutes: sumOf(byMember, 'minutes'),
+    approvedMinutes: sumOf(byMember, 'approvedMinutes'),
+    unsubmittedWeeks: sumOf(byMember, 'unsubmittedWeeks'),
+    unapprovedWeeks: sumOf(byMember, 'unapprovedWeeks'),
+    byMember,
+  };
+}
