@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNoticeToasts } from '../screens/notices/useNoticeToasts';
 import { ConnectionBanner } from '../screens/sync/ConnectionBanner';
+import { OfflineReserve } from '../screens/sync/OfflineReserve';
 import { UnsentSign } from '../screens/sync/UnsentSign';
 import { useLiveUpdates } from '../services/live';
 import { useMembership } from '../stores/session';
@@ -45,6 +46,7 @@ export function OrganisationFrame(): ReactElement {
       <View style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <ConnectionBanner />
         <UnsentSign />
+        <OfflineReserve />
         <Tabs.Navigator
           backBehavior="history"
           screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}

@@ -5,8 +5,12 @@ import { oversees } from '@gig/core/permissions';
 import { useMembership } from '../stores/session';
 import { perform, useApi, useApiList, type Loadable } from './api';
 
-export function useBranches(): Loadable<Branch[]> {
-  return useApiList(branchRoutes.list, { query: { limit: MAX_PAGE_SIZE } }, { all: true, offline: true });
+export function useBranches(enabled = true): Loadable<Branch[]> {
+  return useApiList(
+    branchRoutes.list,
+    { query: { limit: MAX_PAGE_SIZE } },
+    { all: true, enabled, offline: true },
+  );
 }
 
 /** The branches that the person manages. Empty while they load, and with the module off. */

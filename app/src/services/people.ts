@@ -5,8 +5,12 @@ import { perform, useApi, useApiList, type Loadable } from './api';
 import { serverUrl } from './device/serverUrl';
 
 /** Everybody whom the person may see, leavers included. */
-export function useMembers(): Loadable<Member[]> {
-  return useApiList(peopleRoutes.list, { query: { limit: MAX_PAGE_SIZE } }, { all: true, offline: true });
+export function useMembers(enabled = true): Loadable<Member[]> {
+  return useApiList(
+    peopleRoutes.list,
+    { query: { limit: MAX_PAGE_SIZE } },
+    { all: true, enabled, offline: true },
+  );
 }
 
 export function useOpenInvites(): Loadable<Invite[]> {

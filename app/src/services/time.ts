@@ -46,7 +46,7 @@ function useIsCutOff({ data, error }: Loadable<unknown>): boolean {
 }
 
 /** A week of the person's own hours, or of somebody else's, with queued writes laid over it. */
-export function useWeek(weekStart: Day, memberId?: string): Loadable<Week> {
+export function useWeek(weekStart: Day, memberId?: string, enabled = true): Loadable<Week> {
   const ledger = useLedger(memberId);
   const query = {
     from: shiftDay(weekStart, -MARGIN_DAYS),
@@ -57,7 +57,7 @@ export function useWeek(weekStart: Day, memberId?: string): Loadable<Week> {
   const list = useApiList(
     timeRoutes.list,
     { query },
-    { all: true, offline: ledger.memberId === ledger.writerId },
+    { all: true, enabled, offline: ledger.memberId === ledger.writerId },
   );
   const isPartial = useIsCutOff(list);
   if (!list.data && !isPartial) return { ...list, data: undefined };

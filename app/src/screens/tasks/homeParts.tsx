@@ -8,7 +8,7 @@ import { Section } from '../../components/layout';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
 import { useHome } from '../../services/home';
-import { useOwnUnfinishedTasks, useWithOwnWrites } from '../../services/tasks';
+import { useWithOwnWrites } from '../../services/tasks';
 import { useMembership } from '../../stores/session';
 import type { HomeParts } from '../home/parts';
 import { RefusedEdits } from './Conflicts';
@@ -50,7 +50,7 @@ interface FewProps {
 
 function FirstFew({ title, items = [], count = 0, onSeeAll }: FewProps): ReactElement | null {
   const { t } = useTranslation();
-  const nameOf = useNameOf();
+  const nameOf = useNameOf(useHome().unseen.length > 0);
   if (items.length === 0) return null;
   return (
     <Section title={title}>
@@ -71,8 +71,6 @@ function List(): ReactElement {
   const { today, overdue } = data?.tasks ?? {};
   const own = useWithOwnWrites(today?.items, unseen, { due: 'today', assigneeId: member.id });
   const late = useWithOwnWrites(overdue?.items, unseen, { due: 'overdue' });
-  // Read here so that all of the person's tasks are on the device before the signal goes.
-  useOwnUnfinishedTasks();
   return (
     <>
       <RefusedEdits onOpen={openTask} />

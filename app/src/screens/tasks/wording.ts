@@ -40,9 +40,9 @@ export function weekdayName(weekday: Weekday): string {
 export type NameOf = (id: string, names?: Names) => string;
 
 /** A task brings its own names, except for what an edit that is still queued has added. */
-export function useNameOf(): NameOf {
-  const { data: members } = useMembers();
-  const { data: branches } = useBranches();
+export function useNameOf(mayFetch = true): NameOf {
+  const { data: members } = useMembers(mayFetch);
+  const { data: branches } = useBranches(mayFetch);
   return (id, names) =>
     names?.[id] ??
     members?.find((member) => member.id === id)?.displayName ??

@@ -21,10 +21,13 @@ function RunningTimer(): ReactElement | null {
 function HoursThisWeek(): ReactElement {
   const { t } = useTranslation();
   const weekStart = useWeekStart();
-  const home = useHome().data?.time;
-  // The week itself also holds what is not synced yet, and reading it here keeps it on the device.
-  const week = useWeek(weekStart).data;
-  const isHomeBetter = home?.weekStart === weekStart && (!week || week.isPartial);
+  const { data, unseen } = useHome();
+  const home = data?.time;
+  // Home's own total serves, at no further request, unless it lacks a queued write or is last week's.
+  const needsWeek =
+    home?.weekStart !== weekStart || unseen.some(({ events }) => events.includes('time.changed'));
+  const week = useWeek(weekStart, undefined, needsWeek).data;
+  const isHomeBetter = home?.weekStart === weekStart && (!needsWeek || !week || week.isPartial);
   const { minutes, approvedMinutes } = isHomeBetter ? home : totalsOf(week?.entries ?? []);
   return (
     <KeyFigure

@@ -27,7 +27,7 @@ export function useTimer(): Timer {
   const { t } = useTranslation();
   const zone = useZone();
   const running = useRunningTimer();
-  const week = useWeek(useWeekStart(running?.day));
+  const week = useWeek(useWeekStart(running?.day), undefined, !!running);
   const { attempt, busy } = useAttempt(showFailure);
 
   async function stopAt(end: string): Promise<void> {
