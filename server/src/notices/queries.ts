@@ -1,10 +1,11 @@
 import type { Page, PageQuery } from '@gig/core/fields';
 import { optionalKinds, type Notice, type NoticePreferences } from '@gig/core/notices/schemas';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { overseenBranch, visiblePerson } from '../access/visibility.ts';
+import { visiblePerson } from '../access/visibility.ts';
 import { readPage } from '../db/paging.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
+import { visibleTask } from '../tasks/visibility.ts';
 
 /** The caller's notices whose subject they may still see, in a module that is on. */
 export function readableNotices({ db, caller }: Reading): SelectQueryBuilder<Tables, 'notices', object> {
@@ -13,17 +14,7 @@ export function readableNotices({ db, caller }: Reading): SelectQueryBuilder<Tab
     .selectFrom('tasks')
     .select('tasks.id')
     .where('tasks.id', '=', sql.ref<string>('notices.subjectId'))
-    .where(({ or, exists, selectFrom }) =>
-      or([
-        overseenBranch(caller, 'tasks.branchId'),
-        exists(
-          selectFrom('taskAssignees')
-            .select('taskId')
-            .whereRef('taskId', '=', 'tasks.id')
-            .where('memberId', '=', member.id),
-        ),
-      ]),
-    );
+    .where(visibleTask(caller));
   const leave = db
     .selectFrom('leaveRequests')
     .select('leaveRequests.id')

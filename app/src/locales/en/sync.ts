@@ -18,6 +18,7 @@ export const sync = {
   becauseOfEarlier: 'It follows an earlier item that was not accepted: {{reason}}',
   sendNow: 'Send now',
   mend: 'Mend',
+  mendHours: 'Mend these hours',
   actOn: '{{action}}: {{label}}',
   discardTitle: 'Discard this item?',
   discardMessage: '“{{label}}” was not accepted, and is kept nowhere else. Discarding it cannot be undone.',
@@ -25,8 +26,8 @@ export const sync = {
   shareHeading: 'Unsent items of {{name}}, {{organisation}}. Times are in {{zone}}.',
   copied: 'Copied. Paste it into a message to your manager.',
   facts: {
-    position: 'Position {{lat}}, {{lng}}',
-    positionWithin: 'Position {{lat}}, {{lng}} (±{{metres}} m)',
+    position: 'Position {{latitude}}, {{longitude}}',
+    positionWithin: 'Position {{latitude}}, {{longitude}} (±{{metres}} m)',
     start: 'Start: {{when}}',
     end: 'End: {{when}}',
     break: 'Break: {{minutes}} min',

@@ -34,7 +34,7 @@ export function wordsOf({ kind, actorName, task, leave }: Notice): { title: stri
 }
 
 const openSubject: Record<NoticeTopic, (id: string) => void> = {
-  task: (id) => go('tasks.detail' as 'home.main', { id } as never),
+  task: (id) => go('tasks.detail', { id }),
   leave: (request) => go('leave.main', { request } as never),
   deletion: () => go('settings.deletions'),
 };

@@ -7,16 +7,21 @@ import { IconSquare } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { showFailure } from '../../components/Toast';
+import { go } from '../../navigation/go';
 import { useAttempt } from '../../services/attempt';
 import type { QueuedWrite } from '../../services/queue/queuedWrite';
-import { queueOf } from '../../services/queue/writes';
+import { queueOf, useUnsentWrites } from '../../services/queue/writes';
+import { isTaskWrite } from '../../services/taskOverlay';
 import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
 import { factsOf, reasonOf } from './describeWrite';
+import { MendHours, refusedHoursOf } from './MendHours';
 
 function Remedies({ write }: { write: QueuedWrite }): ReactElement {
   const { t } = useTranslation();
-  const { member } = useMembership();
+  const { member, organisation } = useMembership();
+  const unsent = useUnsentWrites();
+  const [isMending, setMending] = useState(false);
   const { attempt } = useAttempt(showFailure);
   const [isDiscarding, setDiscarding] = useState(false);
   const { key, label } = write;
@@ -24,8 +29,12 @@ function Remedies({ write }: { write: QueuedWrite }): ReactElement {
     label: action,
     spokenLabel: t('sync.actOn', { action, label }),
   });
+  const hours = organisation.modules.time ? refusedHoursOf(write, unsent) : undefined;
+  const taskId = organisation.modules.tasks && isTaskWrite(write) ? write.params.id : undefined;
+  const mend = taskId ? () => go('tasks.detail', { id: taskId }) : hours && (() => setMending(true));
   return (
     <Row wrap>
+      {mend && <Button {...named(t('sync.mend'))} size="small" icon="create-outline" onPress={mend} />}
       <Button
         {...named(t('common.retry'))}
         kind="secondary"
@@ -39,6 +48,7 @@ function Remedies({ write }: { write: QueuedWrite }): ReactElement {
         size="small"
         onPress={() => setDiscarding(true)}
       />
+      {isMending && hours && <MendHours {...hours} onClose={() => setMending(false)} />}
       {isDiscarding && (
         <ConfirmSheet
           danger

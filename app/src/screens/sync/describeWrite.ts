@@ -22,7 +22,8 @@ interface Telling {
 
 function positionOf({ lat, lng, accuracyM }: Telling): string | false {
   if (lat === undefined || lng === undefined) return false;
-  const point = { lat: lat.toFixed(5), lng: lng.toFixed(5) };
+  // Not `lng`, which i18next takes for a language.
+  const point = { latitude: lat.toFixed(5), longitude: lng.toFixed(5) };
   return typeof accuracyM === 'number'
     ? t('sync.facts.positionWithin', { ...point, metres: Math.round(accuracyM) })
     : t('sync.facts.position', point);

@@ -30,6 +30,8 @@ export interface EntryStart {
   entry?: TimeEntry;
   span?: Span;
   branchId?: string | null;
+  taskId?: string | null;
+  note?: string;
 }
 
 interface Props extends EntryStart {
@@ -43,15 +45,15 @@ interface Props extends EntryStart {
 }
 
 function initialValues(
-  { date, entry, branchId }: EntryStart,
+  { date, entry, branchId, taskId = entry?.taskId, note = entry?.note }: EntryStart,
   span: Span | undefined,
   zone: string,
 ): EntryForm {
   return {
     ...(span ? toTypedTimes(span, zone) : { date, start: '', end: '', endsNextDay: false, breakMin: '' }),
-    taskId: entry?.taskId ?? null,
+    taskId: taskId ?? null,
     branchId: entry?.branchId ?? branchId ?? null,
-    note: entry?.note ?? '',
+    note: note ?? '',
     reason: '',
   };
 }
