@@ -68,6 +68,8 @@ for (const role of ['owner', 'worker']) {
     const person = role === 'owner' ? company.owner : await company.hire(role, { branch });
     const page = await open(person, '/', DESKTOP);
     const main = page.getByRole('main');
+    // The app would first open on the modules that it remembers, and be refused those that have gone off since.
+    await page.addInitScript(() => localStorage.removeItem('account'));
     const refused = [];
     let isSettled = false;
     page.on('response', (response) => isSettled && response.status() >= 400 && refused.push(response.url()));

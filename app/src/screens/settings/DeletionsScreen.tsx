@@ -15,8 +15,9 @@ import { useZone } from '../../services/clock';
 import { useAccountApi } from '../../services/ownAccount';
 import { useMembership } from '../../stores/session';
 import { OpenRequests, RequestSheet } from './deletionRequests';
+import { RecordExports } from './RecordExports';
 
-function MemberRequest({ displayName, dueAt }: MemberDeletionRequest): ReactElement {
+function MemberRequest({ memberId, displayName, dueAt }: MemberDeletionRequest): ReactElement {
   const { t } = useTranslation();
   const zone = useZone();
   return (
@@ -28,6 +29,7 @@ function MemberRequest({ displayName, dueAt }: MemberDeletionRequest): ReactElem
           <Text variant="secondary">{t('deletion.members.due', { when: formatMoment(dueAt, zone) })}</Text>
         </Column>
       </Row>
+      <RecordExports person={{ memberId, displayName }} />
     </Card>
   );
 }
@@ -79,7 +81,9 @@ export function DeletionsScreen(): ReactElement {
       ))}
       {asking === 'me' && <RequestSheet onClose={() => setAsking(null)} />}
       {asking === 'organisation' && (
-        <RequestSheet organisation={organisation} onClose={() => setAsking(null)} />
+        <RequestSheet organisation={organisation} onClose={() => setAsking(null)}>
+          <RecordExports />
+        </RequestSheet>
       )}
     </Screen>
   );
