@@ -1,8 +1,9 @@
+import { hasRole } from '@gig/core/permissions';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { useMembership } from '../../stores/session';
+import { MyLeaveScreen } from './MyLeaveScreen';
+import { QueueScreen } from './QueueScreen';
 
 export function LeaveScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('leave.title')} />;
+  return hasRole(useMembership(), 'manager') ? <QueueScreen /> : <MyLeaveScreen />;
 }

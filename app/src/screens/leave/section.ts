@@ -1,9 +1,17 @@
 import type { Section } from '../../navigation/screens';
+import { AllowancesScreen } from './AllowancesScreen';
+import { CalendarScreen } from './CalendarScreen';
 import { LeaveScreen } from './LeaveScreen';
+import { MyLeaveScreen } from './MyLeaveScreen';
+import { WorkCalendarScreen } from './WorkCalendarScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
-    'leave.main': undefined;
+    'leave.main': { request?: string; tab?: string; branch?: string } | undefined;
+    'leave.mine': { request?: string } | undefined;
+    'leave.calendar': { request?: string; month?: string; branch?: string } | undefined;
+    'leave.allowances': { person?: string } | undefined;
+    'leave.workCalendar': undefined;
   }
 }
 
@@ -13,5 +21,12 @@ export const leaveSection: Section = {
   activeIcon: 'airplane',
   tone: 'blue',
   module: 'leave',
-  screens: [{ name: 'leave.main', path: 'leave', component: LeaveScreen }],
+  count: ({ leave }) => leave?.team?.toDecide,
+  screens: [
+    { name: 'leave.main', path: 'leave', component: LeaveScreen },
+    { name: 'leave.mine', path: 'leave/mine', component: MyLeaveScreen },
+    { name: 'leave.calendar', path: 'leave/calendar', component: CalendarScreen },
+    { name: 'leave.allowances', path: 'leave/allowances', component: AllowancesScreen, role: 'owner' },
+    { name: 'leave.workCalendar', path: 'leave/work-week', component: WorkCalendarScreen, role: 'owner' },
+  ],
 };

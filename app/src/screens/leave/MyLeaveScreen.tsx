@@ -1,0 +1,69 @@
+import { yearOf } from '@gig/core/leave/counting';
+import { hasRole } from '@gig/core/permissions';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/Button';
+import { Section } from '../../components/layout';
+import { ListScreen } from '../../components/Screen';
+import { EmptyState, Loaded } from '../../components/states';
+import { go, useScreenParams } from '../../navigation/go';
+import { useToday } from '../../services/clock';
+import { useOwnRequests } from '../../services/leave';
+import { useBalances } from '../../services/leaveSettings';
+import { useMembership } from '../../stores/session';
+import { AskSheet } from './AskSheet';
+import { Adjustments, BalanceCards, YearStepper } from './Balances';
+import { LinkedRequest } from './LinkedRequest';
+import { RequestCard } from './RequestCard';
+
+function OwnBalances(): ReactElement {
+  const [year, setYear] = useState(yearOf(useToday()));
+  const balances = useBalances(useMembership().member.id, year);
+  return (
+    <>
+      <YearStepper year={year} onChange={setYear} />
+      <Loaded from={balances}>
+        {({ items, adjustments }) => (
+          <>
+            <BalanceCards balances={items} />
+            {adjustments.length > 0 && <Adjustments adjustments={adjustments} />}
+          </>
+        )}
+      </Loaded>
+    </>
+  );
+}
+
+export function MyLeaveScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isManager = hasRole(useMembership(), 'manager');
+  const [, setParams] = useScreenParams<'leave.mine'>();
+  const [isAsking, setAsking] = useState(false);
+  const ask = { label: t('leave.request'), onPress: () => setAsking(true) };
+  return (
+    <>
+      <ListScreen
+        title={t(isManager ? 'leave.mine' : 'leave.title')}
+        subtitle={t('leave.mineSubtitle')}
+        action={ask}
+        trailing={
+          <IconButton
+            icon="calendar-outline"
+            label={t('leave.calendar.title')}
+            onPress={() => go('leave.calendar')}
+          />
+        }
+        list={useOwnRequests()}
+        renderItem={(request) => (
+          <RequestCard request={request} onPress={() => setParams({ request: request.id })} />
+        )}
+        empty={<EmptyState icon="airplane-outline" tone="blue" hint={t('leave.noRequests')} action={ask} />}
+      >
+        <OwnBalances />
+        <Section title={t('leave.requests')} />
+      </ListScreen>
+      {isAsking && <AskSheet onClose={() => setAsking(false)} />}
+      <LinkedRequest />
+    </>
+  );
+}

@@ -1,0 +1,173 @@
+import { daysBetween, eachDay, lastOfMonth, type Day } from '@gig/core/days';
+import type { Absence } from '@gig/core/leave/schemas';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/layout';
+import { EmptyState, Loaded } from '../../components/states';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatDay } from '../../locales/format';
+import { useToday } from '../../services/clock';
+import { useWorkCalendar } from '../../services/leaveSettings';
+import { radius, space, TARGET } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { describeAbsence, standingOf } from './AbsenceRow';
+import { Legend, markStyle, MonthStepper, noteOfDayOff, toneOfMark } from './MonthGrid';
+import type { TeamViewProps } from './TeamMonth';
+
+/** A bar shorter than this has room for a letter only. */
+const DAYS_FOR_A_WORD = 3;
+
+interface Person {
+  memberId: string;
+  displayName: string;
+  absences: Absence[];
+}
+
+function byPerson(absences: readonly Absence[]): Person[] {
+  const people = new Map<string, Person>();
+  for (const absence of absences) {
+    const { memberId, displayName } = absence;
+    const person = people.get(memberId) ?? { memberId, displayName, absences: [] };
+    person.absences.push(absence);
+    people.set(memberId, person);
+  }
+  return [...people.values()].sort((one, other) => one.displayName.localeCompare(other.displayName));
+}
+
+function Bar({
+  absence,
+  month,
+  onOpen,
+}: { absence: Absence } & Pick<TeamViewProps, 'month' | 'onOpen'>): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { id, displayName, type, halfDay } = absence;
+  const mark = absence.status === 'pending' ? 'pending' : 'approved';
+  const total = daysBetween(month, lastOfMonth(month)) + 1;
+  const first = Math.max(0, daysBetween(month, absence.startDate));
+  const length = Math.min(total, daysBetween(month, absence.endDate) + 1) - first;
+  const place = { left: `${(100 * first) / total}%`, width: `${(100 * length) / total}%` } as const;
+  const label = [displayName, describeAbsence(absence, useToday()), standingOf(absence)].join(', ');
+  const word = type && mark === 'approved' ? t(`leave.types.${type}`) : standingOf(absence);
+  const bar = (
+    <View style={[styles.bar, markStyle(colors, mark)]}>
+      <Text variant="tiny" ink={toneOfMark[mark]} numberOfLines={1}>
+        {halfDay ? '½' : length < DAYS_FOR_A_WORD ? t(`leave.calendar.${mark}Letter`) : word}
+      </Text>
+    </View>
+  );
+  return type ? (
+    <Touchable label={label} onPress={() => onOpen(id)} style={[styles.place, place]}>
+      {bar}
+    </Touchable>
+  ) : (
+    <View accessible role="img" aria-label={label} style={[styles.place, place]}>
+      {bar}
+    </View>
+  );
+}
+
+/** People by days. It has a row only for those with leave in the month, and draws only the rows in view. */
+export function TeamChart({ month, onMonth, absences, withPending, onOpen }: TeamViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const today = useToday();
+  const calendar = useWorkCalendar();
+  const days = eachDay(month, lastOfMonth(month));
+
+  function shadeOf(memberId: string | null, day: Day): { backgroundColor: string } | undefined {
+    const note = noteOfDayOff(calendar, memberId, day);
+    return note && { backgroundColor: colors.tones[toneOfMark[note.mark]].wash };
+  }
+
+  const drawPerson = ({ memberId, displayName, absences: own }: Person): ReactElement => (
+    <Row gap="none" align="stretch" style={{ borderTopWidth: 1, borderTopColor: colors.hairline }}>
+      <Row style={styles.name}>
+        <Avatar name={displayName} size={28} />
+        <Text variant="label" numberOfLines={1}>
+          {displayName}
+        </Text>
+      </Row>
+      <Row grow gap="none" align="stretch">
+        {days.map((day) => (
+          <View key={day} style={[styles.day, shadeOf(memberId, day)]} />
+        ))}
+        {own.map((absence) => (
+          <Bar key={absence.id} absence={absence} month={month} onOpen={onOpen} />
+        ))}
+      </Row>
+    </Row>
+  );
+
+  return (
+    <Card style={styles.card}>
+      <Row style={styles.top}>
+        <View style={styles.stepper}>
+          <MonthStepper month={month} onChange={onMonth} />
+        </View>
+        <Legend withPending={withPending} />
+      </Row>
+      <Column grow gap="none">
+        <Row gap="none" aria-hidden>
+          <View style={styles.name} />
+          <Row grow gap="none">
+            {days.map((day) => (
+              <Column
+                key={day}
+                gap="none"
+                align="center"
+                style={[
+                  styles.day,
+                  shadeOf(null, day),
+                  day === today && { backgroundColor: colors.accent, borderRadius: radius.row },
+                ]}
+              >
+                <Text variant="tiny" ink={day === today ? 'onFill' : 'secondary'}>
+                  {formatDay(day, 'weekday').charAt(0)}
+                </Text>
+                <Text variant="tiny" ink={day === today ? 'onFill' : 'text'}>
+                  {Number(day.slice(8))}
+                </Text>
+              </Column>
+            ))}
+          </Row>
+        </Row>
+        <Loaded from={absences}>
+          {({ items }) => (
+            <FlashList
+              data={byPerson(items)}
+              keyExtractor={({ memberId }) => memberId}
+              renderItem={({ item }) => drawPerson(item)}
+              showsVerticalScrollIndicator={false}
+              ListEmptyComponent={
+                <EmptyState icon="calendar-outline" tone="blue" hint={t('leave.calendar.nobodyThatMonth')} />
+              }
+            />
+          )}
+        </Loaded>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+  top: { justifyContent: 'space-between' },
+  stepper: { width: 260 },
+  name: { width: 170, minHeight: TARGET, paddingRight: space.sm },
+  day: { flex: 1, paddingVertical: space.sm },
+  place: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    minWidth: 0,
+    paddingHorizontal: 1,
+    paddingVertical: space.sm,
+  },
+  bar: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.row },
+});
