@@ -15,10 +15,17 @@ import { ReassignSheet } from '../tasks/ReassignSheet';
 const MAX_NAMED = 5;
 
 /** The person's unfinished tasks that fall due while they would be away. */
-export function DueTasks({ request: { memberId, startDate, endDate } }: { request: LeaveRequest }): ReactElement {
+export function DueTasks({
+  request: { memberId, startDate, endDate },
+}: {
+  request: LeaveRequest;
+}): ReactElement {
   const { t } = useTranslation();
   const zone = useZone();
-  const due = useTasks({ status: 'unfinished', assigneeId: memberId, from: startDate, to: endDate }, { all: true });
+  const due = useTasks(
+    { status: 'unfinished', assigneeId: memberId, from: startDate, to: endDate },
+    { all: true },
+  );
   const [moving, setMoving] = useState<readonly Task[]>();
 
   const drawTask = (task: Task): ReactElement => (
@@ -27,7 +34,13 @@ export function DueTasks({ request: { memberId, startDate, endDate } }: { reques
       title={task.title}
       subtitle={task.dueAt ? formatMoment(task.dueAt, zone) : undefined}
       trailing={
-        <Button kind="soft" size="small" label={t('leave.cover.reassign')} spokenLabel={t('leave.cover.reassignOne', { title: task.title })} onPress={() => setMoving([task])} />
+        <Button
+          kind="soft"
+          size="small"
+          label={t('leave.cover.reassign')}
+          spokenLabel={t('leave.cover.reassignOne', { title: task.title })}
+          onPress={() => setMoving([task])}
+        />
       }
     />
   );
@@ -41,12 +54,20 @@ export function DueTasks({ request: { memberId, startDate, endDate } }: { reques
           ) : (
             <GroupedList>
               {tasks.slice(0, MAX_NAMED).map(drawTask)}
-              {tasks.length > 1 && <Button kind="plain" label={t('leave.cover.reassignAll', { count: tasks.length })} onPress={() => setMoving(tasks)} />}
+              {tasks.length > 1 && (
+                <Button
+                  kind="plain"
+                  label={t('leave.cover.reassignAll', { count: tasks.length })}
+                  onPress={() => setMoving(tasks)}
+                />
+              )}
             </GroupedList>
           )
         }
       </Loaded>
-      {moving && <ReassignSheet tasks={moving} fromMemberId={memberId} onClose={() => setMoving(undefined)} />}
+      {moving && (
+        <ReassignSheet tasks={moving} fromMemberId={memberId} onClose={() => setMoving(undefined)} />
+      )}
     </Section>
   );
 }

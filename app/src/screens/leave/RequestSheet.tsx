@@ -18,12 +18,14 @@ import { useMembership } from '../../stores/session';
 import { RequestBalances } from './Balances';
 import { CoverFacts } from './CoverFacts';
 import { describeDays, describeSpan, lookOfType } from './describe';
+import { DueTasks } from './DueTasks';
 import { History } from './History';
 import { ApprovalActions, CancelAction, CommentInput, VerdictButtons, type Verdict } from './RequestActions';
 import { describeDecision, StatusChip } from './RequestCard';
 
 function RequestFacts({ request, isDecider }: { request: LeaveDetail; isDecider: boolean }): ReactElement {
   const { t } = useTranslation();
+  const { modules } = useMembership().organisation;
   const stands = standingStatuses.includes(request.status);
   const decision = describeDecision(request);
   return (
@@ -38,6 +40,7 @@ function RequestFacts({ request, isDecider }: { request: LeaveDetail; isDecider:
       {!!decision && <Fact label={decision} value={request.comment ?? ''} />}
       {stands && <RequestBalances request={request} />}
       {stands && isDecider && <CoverFacts requestId={request.id} />}
+      {stands && isDecider && modules.tasks && <DueTasks request={request} />}
       <History steps={request.history} />
     </Column>
   );

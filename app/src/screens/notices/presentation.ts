@@ -35,7 +35,7 @@ export function wordsOf({ kind, actorName, task, leave }: Notice): { title: stri
 
 const openSubject: Record<NoticeTopic, (id: string) => void> = {
   task: (id) => go('tasks.detail', { id }),
-  leave: (request) => go('leave.main', { request } as never),
+  leave: (request) => go('leave.main', { request }),
   deletion: () => go('settings.deletions'),
 };
 

@@ -1,4 +1,5 @@
 import type { Section } from '../../navigation/screens';
+import { WorkCalendarScreen } from '../leave/WorkCalendarScreen';
 import { DeletionsScreen } from './DeletionsScreen';
 import { ModulesScreen } from './ModulesScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -7,6 +8,7 @@ declare module '../../navigation/screens' {
   interface ScreenParams {
     'settings.main': undefined;
     'settings.modules': undefined;
+    'settings.workCalendar': undefined;
     'settings.deletions': undefined;
   }
 }
@@ -19,6 +21,12 @@ export const settingsSection: Section = {
   screens: [
     { name: 'settings.main', path: 'settings', component: SettingsScreen },
     { name: 'settings.modules', path: 'settings/modules', component: ModulesScreen, role: 'owner' },
+    {
+      name: 'settings.workCalendar',
+      path: 'settings/work-week',
+      component: WorkCalendarScreen,
+      role: 'owner',
+    },
     { name: 'settings.deletions', path: 'settings/deletion', component: DeletionsScreen },
   ],
 };
