@@ -52,6 +52,14 @@ function OwnerRows({ onEdit }: { onEdit: () => void }): ReactElement {
           subtitle={t('settings.modules.count', { on, all: moduleNames.length })}
           onPress={() => go('settings.modules')}
         />
+        {(modules.leave || modules.attendance) && (
+          <ListRow
+            icon="calendar-outline"
+            tone="green"
+            title={t('settings.organisation.workCalendar')}
+            onPress={() => go('settings.workCalendar')}
+          />
+        )}
       </GroupedList>
     </Section>
   );
