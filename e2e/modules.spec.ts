@@ -33,7 +33,7 @@ test('acceptance check 1: a new user creates an organisation, Home has its tiles
     await button(page.getByRole('main'), tile).click();
     await expect(heading(page, tile)).toBeVisible();
     const emptyList = shown(page, /^No.* – /).locator('..');
-    await expect(emptyList.getByRole('button'), tile).toHaveText(/Add|New|Create|Request|Invite/);
+    await expect(emptyList.getByRole('button'), tile).toHaveText(/Add|New|Create|Record|Invite/);
     await sectionTab(page, 'Home').click();
   }
 });
