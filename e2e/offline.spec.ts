@@ -124,6 +124,32 @@ test('refused hours show their reason, and can be mended, retried or discarded',
   ]);
 });
 
+test('a task that was never opened is moved offline, and its conflict is mended on the task', async ({
+  server,
+  open,
+}) => {
+  const { worker, manager } = await staffedSite(server);
+  const task = await manager.post('tasks', {
+    title: 'Paint the fence',
+    assigneeIds: [worker.id],
+    dueAt: '2026-06-12T12:00:00Z',
+  });
+  let page = await open(worker, '/', ON_SITE);
+  await whenKeptOffline(page, ['home', 'tasks']);
+  await goOffline(server, page);
+  page = await restart(server, page, '09:00');
+  await sectionTab(page, 'Tasks').click();
+  await button(page, /^Start/).click();
+  await expect(waiting(page, 1)).toBeVisible();
+
+  await manager.patch(`tasks/${task.id}`, { version: task.version, priority: 'high' });
+  await page.context().setOffline(false);
+  await button(page, '1 item was not accepted').click();
+  await button(page, /^Mend/).click();
+  await expect(page).toHaveURL(new RegExp(`/tasks/${task.id}`));
+  await expect(shown(page, 'Task changed by someone else')).toBeVisible();
+});
+
 test('a Wi-Fi login page and then a lost answer leave one record', async ({ server, open }) => {
   const { worker } = await staffedSite(server);
   const page = await open(worker, '/', ON_SITE);
