@@ -25,11 +25,13 @@ export const lookOfKind: Record<NoticeKind, { name: IconName; tone: Tone }> = {
 export function wordsOf({ kind, actorName, task, leave }: Notice): { title: string; message?: string } {
   const title = t(`notices.${kind}`, { actor: actorName ?? t('notices.somebody') });
   if (!leave) return { title, message: task?.title };
+  // The title says whose leave it is, unless a manager asked or cancelled for somebody else.
+  const isNamed =
+    leave.displayName === actorName || (kind !== 'leave.requested' && kind !== 'leave.cancelled');
   const dates = formatDayRange(leave.startDate, leave.endDate);
   return {
     title,
-    message:
-      leave.displayName === actorName ? dates : t('notices.leaveOf', { name: leave.displayName, dates }),
+    message: isNamed ? dates : t('notices.leaveOf', { name: leave.displayName, dates }),
   };
 }
 
