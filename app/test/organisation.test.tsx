@@ -1,14 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import Constants from 'expo-constants';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { foundCompany, openApp, press, server, type } from './support/app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { extra: { googleMapsApiKey: 'a-key' } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+
 test('an Owner pins a first site on the map, and shares an invite', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  const config = jest.replaceProperty(Constants, 'expoConfig', { extra: { googleMapsApiKey: 'a-key' } });
   const { owner } = await foundCompany(server);
   await openApp(owner);
   await press(/^Add your first site/);
@@ -21,7 +25,6 @@ test('an Owner pins a first site on the map, and shares an invite', async () => 
   await press('Save');
   await screen.findByRole('button', { name: 'Dockside' });
   expect((await owner.get('branches')).items).toMatchObject([{ lat: 51.5074, lng: -0.1278 }]);
-  config.restore();
 
   await openApp(owner);
   await press(/^Invite your crew/);

@@ -1,6 +1,6 @@
+import { foldText, searchWords } from '@gig/core/search';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fold } from '../locales/search';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Button } from './Button';
@@ -35,11 +35,11 @@ interface Props {
 
 /** Those that hold every word, in any order. Labels with a word in full come first: India before Indianapolis. */
 function findOptions(options: readonly Option[], search: string): Option[] {
-  const words = fold(search).split(/\s+/);
+  const words = searchWords(search);
   const [inFull, inPart]: [Option[], Option[]] = [[], []];
   for (const option of options) {
-    const label = fold(option.label);
-    const text = `${label} ${fold(option.keywords ?? '')}`;
+    const label = foldText(option.label);
+    const text = `${label} ${foldText(option.keywords ?? '')}`;
     if (!words.every((word) => text.includes(word))) continue;
     (label.split(/[\s,]+/).some((word) => words.includes(word)) ? inFull : inPart).push(option);
   }

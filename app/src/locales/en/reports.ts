@@ -26,7 +26,6 @@ export const reports = {
     method:
       'Done ÷ all tasks that were created by the end of the period and not finished before it. Cancelled tasks are left out.',
     chart: 'Tasks by status',
-    statuses: { open: 'Open', in_progress: 'In progress', blocked: 'Blocked', done: 'Done' },
     noBranch: 'No branch',
     all: 'All tasks',
     rateColumn: 'Rate',

@@ -1,7 +1,7 @@
 import { spellCode } from '@gig/core/people/invites';
 import type { Invite, Member, Role } from '@gig/core/people/schemas';
+import { foldText, searchWords } from '@gig/core/search';
 import { t } from '../../locales/i18n';
-import { matchesSearch } from '../../locales/search';
 
 /** A line of the People list: a member, or an open invite. */
 export interface RosterEntry {
@@ -36,10 +36,11 @@ export function filterRoster(
   roster: RosterEntry[],
   { branch, role, search }: { branch?: string; role?: string; search: string },
 ): RosterEntry[] {
+  const words = searchWords(search);
   return roster.filter(
     (entry) =>
       (!branch || entry.branchIds.includes(branch)) &&
       (!role || entry.role === role) &&
-      matchesSearch(entry.name, search),
+      words.every((word) => foldText(entry.name).includes(word)),
   );
 }

@@ -68,6 +68,6 @@ export function Table({ label, headers, rows }: TableProps): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  name: { flex: 2, minWidth: 0 },
+  name: { flex: 1.4, minWidth: 0 },
   figure: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

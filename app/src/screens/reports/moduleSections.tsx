@@ -37,14 +37,14 @@ export function TaskSection({ tasks }: { tasks: TaskReport }): ReactElement {
     : [{ branchId: null, name: t('reports.tasks.all'), done, total, overdue }];
   const bars = countedTaskStatuses.map((status) => ({
     id: status,
-    label: t(`reports.tasks.statuses.${status}`),
+    label: t(`tasks.status.${status}`),
     value: tasks.byStatus[status],
     tone: toneOf.task[status],
   }));
   const table = {
     headers: [
       t(hasBranches ? 'common.branch' : 'tasks.title'),
-      t('reports.tasks.statuses.done'),
+      t('tasks.status.done'),
       t('reports.tasks.rateColumn'),
       t('reports.tasks.overdue'),
     ],
