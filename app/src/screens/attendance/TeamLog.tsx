@@ -20,6 +20,7 @@ import { useAttendanceLog, useDaySummary } from '../../services/attendance';
 import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
 import { useMembership } from '../../stores/session';
+import { OnLeave } from '../leave/OnLeave';
 import { AbsentSheet } from './AbsentSheet';
 import { MissedRecordSheet } from './CorrectionSheets';
 import { DayCounts, logKinds } from './DayCounts';
@@ -149,6 +150,7 @@ export function TeamLog({ children }: PropsWithChildren): ReactElement {
             />
           )}
         </Row>
+        <OnLeave day={day} branchId={branchId} />
       </ListScreen>
       {sheet?.name === 'day' && <DaySheet day={day} onChoose={showDay} onClose={close} />}
       {sheet?.name === 'absent' && summary && (
