@@ -86,16 +86,12 @@ export async function countTasks(reading: Reading, selection: TaskSelection): Pr
   return count;
 }
 
+/** One count for each status, since each is a range of an index and grouping is not. */
 export async function countByStatus(reading: Reading, filter: TaskFilter): Promise<TaskCounts> {
-  const rows = await reading.db
-    .selectFrom('tasks')
-    .select(({ fn }) => ['status', fn.countAll<number>().as('count')])
-    .where(selectedTasks(reading, filter))
-    .groupBy('status')
-    .execute();
-  const counts = taskStatuses.map((status) => [
+  const isUnfinishedOnly = filter.due === 'overdue' || filter.due === 'today';
+  const counts = taskStatuses.map(async (status) => [
     status,
-    rows.find((row) => row.status === status)?.count ?? 0,
+    isUnfinishedOnly && isFinished(status) ? 0 : await countTasks(reading, { ...filter, status }),
   ]);
-  return Object.fromEntries(counts) as TaskCounts;
+  return Object.fromEntries(await Promise.all(counts)) as TaskCounts;
 }

@@ -1,3 +1,4 @@
+// "finishedAt" leads unfinished_tasks, though always null there, as SQLite would otherwise prefer tasks_in_order.
 export default `
 create table "taskSeries" (
   id text primary key,
@@ -50,7 +51,7 @@ create table tasks (
 create unique index one_task_per_slot on tasks ("seriesId", slot) where "seriesId" is not null;
 create index tasks_in_order on tasks ("orgId", "sortKey", id);
 create index tasks_by_status on tasks ("orgId", status, "sortKey", id, "branchId", "dueAt");
-create index unfinished_tasks on tasks ("orgId", "sortKey", id, "branchId", "dueAt", "finishedAt") where "finishedAt" is null;
+create index unfinished_tasks on tasks ("orgId", "finishedAt", "sortKey", id, "branchId", "dueAt") where "finishedAt" is null;
 create index tasks_falling_due on tasks ("dueAt") where "finishedAt" is null and "overdueTold" = 0;
 
 create table "taskAssignees" (
