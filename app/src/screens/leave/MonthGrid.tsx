@@ -3,6 +3,7 @@ import { isWorkingDay, type WorkCalendar } from '@gig/core/leave/workingDays';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Icon, type IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
@@ -24,6 +25,7 @@ export interface DayNote {
   mark: Mark;
   /** A letter or a count under the date. */
   letter?: string;
+  icon?: IconName;
   spoken: string;
 }
 
@@ -129,9 +131,12 @@ export function MonthGrid({ month, noteOf, isChosen, onPress }: Props): ReactEle
             {Number(day.slice(8))}
           </Text>
           {!!note?.letter && (
-            <Text variant="tiny" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {note.letter}
-            </Text>
+            <Row gap="none">
+              {note.icon && <Icon name={note.icon} size={10} ink={ink} />}
+              <Text variant="tiny" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {note.letter}
+              </Text>
+            </Row>
           )}
         </View>
       </Touchable>

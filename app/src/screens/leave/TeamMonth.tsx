@@ -42,7 +42,8 @@ export function TeamMonth({ month, onMonth, absences, withPending, onOpen }: Tea
     if (away + asked === 0) return dayOff;
     return {
       mark: dayOff?.mark ?? (away > 0 ? 'approved' : 'pending'),
-      letter: [away, asked && `${asked}${t('leave.calendar.pendingLetter')}`].filter(Boolean).join('+'),
+      letter: [away, asked].filter(Boolean).join('+'),
+      icon: 'person',
       spoken: [
         dayOff?.spoken,
         away && t('leave.calendar.away', { count: away }),
