@@ -3,7 +3,7 @@ import { ask, foundCrew } from '../../server/test/support/leave.ts';
 import { openApp, openTab, press, server, type } from './support/app';
 
 test('a worker taps a day on the calendar and asks for it', async () => {
-  const { worker } = await foundCrew(server);
+  const { worker } = await foundCrew(server, { seats: undefined });
   await ask(worker, '2020-01-06');
   await openApp(worker);
   await openTab('Leave');
@@ -20,7 +20,7 @@ test('a worker taps a day on the calendar and asks for it', async () => {
 });
 
 test('an Owner approves from Home, and sets an allowance and a work week', async () => {
-  const { worker, owner } = await foundCrew(server);
+  const { worker, owner } = await foundCrew(server, { seats: undefined });
   await ask(worker);
   await openApp(owner);
   await press('Leave requests to decide, 1');
