@@ -166,7 +166,7 @@ test('filters live in the URL, and many tasks are reassigned, reprioritised and 
   ];
   await expect(card(phone, 'Öl prüfen')).toContainText('Overdue');
   await field(page, 'Search tasks').fill('ÖL');
-  await button(page, 'Any due date').click();
+  await button(page, 'Any date').click();
   await page.getByRole('radio', { name: 'Overdue' }).click();
   await expect(page).toHaveURL(/search=/);
   await page.reload();
@@ -215,4 +215,43 @@ test('a repeating task is made, edited and stopped', async ({ server, open }) =>
   await button(page, 'Stop repeating').click();
   await button(dialog(page, 'Night round'), 'Stop repeating').click();
   await expect(shown(phone, 'Nothing is waiting on you.')).toBeVisible();
+});
+
+test('deactivating somebody offers to hand over their tasks and series', async ({ server, open }) => {
+  const { manager, wes, ana, assign } = await crew(server);
+  await assign('Fix the gate');
+  await manager.post('task-series', { title: 'Round', assigneeIds: [wes.id], times: ['22:00'] });
+  const [page, phone] = [await open(manager, '/people'), await open(ana, '/tasks')];
+  await button(page, /^Wes Amari/).click();
+  await button(page, 'Deactivate').click();
+  const offer = shown(page, 'Unfinished tasks: 2. Repeating tasks: 1.');
+  await expect(offer).toBeVisible();
+  await button(page, 'Hand over').click();
+  await choose(page, 'Give to', ana.name);
+  await button(dialog(page, 'Hand over'), 'Hand over').click();
+  for (const title of ['Fix the gate', 'Round']) await expect(card(phone, title)).toBeVisible();
+  await expect(offer).toBeHidden();
+  expect((await manager.get('task-series')).items[0].assigneeIds).toEqual([ana.id]);
+});
+
+test('a long list keeps its place while tasks change, and a timer starts from a task', async ({
+  server,
+  open,
+}) => {
+  const { manager, wes, assign } = await crew(server);
+  const tasks = [];
+  for (let number = 1; number <= 14; number += 1)
+    tasks.push(await assign(`Door ${number}`, { dueAt: `2026-07-${10 + number}T09:00:00Z` }));
+  const page = await open(wes, '/tasks', { now: NOW });
+  await card(page, 'Door 1').hover();
+  await page.mouse.wheel(0, 700);
+  await expect(card(page, 'Door 1')).not.toBeInViewport();
+  await manager.patch(`tasks/${tasks[9].id}`, { version: 1, title: 'Back door' });
+  await expect(card(page, 'Back door')).toBeInViewport();
+  await expect(card(page, 'Door 1')).not.toBeInViewport();
+
+  await button(page, 'Back door').click();
+  await button(page, 'Start timer').click();
+  const entries = () => wes.get('time-entries?from=2026-06-12&to=2026-06-12');
+  await expect.poll(async () => (await entries()).items[0]?.taskId).toBe(tasks[9].id);
 });

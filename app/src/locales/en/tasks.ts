@@ -81,7 +81,7 @@ export const tasks = {
     unfinished_one: '{{count}} unfinished task',
     unfinished_other: '{{count}} unfinished tasks',
   },
-  filters: { assignee: 'Assignee', anyone: 'Anyone', anyTime: 'Any due date' },
+  filters: { assignee: 'Assignee', anyone: 'Anyone', anyTime: 'Any date' },
   due: {
     overdue: 'Overdue',
     today: 'For today',

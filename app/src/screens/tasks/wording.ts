@@ -26,11 +26,12 @@ export function moveLabel(from: TaskStatus, to: TaskStatus): string {
 export function dueLabel(task: Task, now: Instant, zone: string): string | null {
   const { dueAt } = task;
   if (!dueAt) return null;
-  const when =
-    dayIn(dueAt, zone) === dayIn(now, zone)
-      ? t('tasks.todayAt', { time: timeIn(dueAt, zone) })
-      : formatMoment(dueAt, zone);
-  return isOverdue(task, now) ? t('tasks.overdueSince', { when }) : when;
+  const [day, time] = [dayIn(dueAt, zone), timeIn(dueAt, zone)];
+  const isToday = day === dayIn(now, zone);
+  // Short enough for a column of the board.
+  if (isOverdue(task, now))
+    return t('tasks.overdueSince', { when: isToday ? time : `${formatDay(day, 'dayAndMonth')}, ${time}` });
+  return isToday ? t('tasks.todayAt', { time }) : formatMoment(dueAt, zone);
 }
 
 export function weekdayName(weekday: Weekday): string {

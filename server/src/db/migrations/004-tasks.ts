@@ -50,7 +50,7 @@ create table tasks (
 );
 create unique index one_task_per_slot on tasks ("seriesId", slot) where "seriesId" is not null;
 create index tasks_in_order on tasks ("orgId", "sortKey", id);
-create index tasks_by_status on tasks ("orgId", status, "sortKey", id, "branchId", "dueAt");
+create index tasks_by_status on tasks ("orgId", status, "sortKey", id, "branchId", "dueAt", "finishedAt");
 create index unfinished_tasks on tasks ("orgId", "finishedAt", "sortKey", id, "branchId", "dueAt") where "finishedAt" is null;
 create index tasks_falling_due on tasks ("dueAt") where "finishedAt" is null and "overdueTold" = 0;
 
