@@ -8,16 +8,7 @@ const forbidImports = (files, group, message) => ({
 });
 
 export default defineConfig(
-  globalIgnores([
-    '**/dist',
-    '**/.expo',
-    '.node',
-    'data',
-    'demo-data',
-    'test-results',
-    'app/ios',
-    'app/android',
-  ]),
+  globalIgnores(['**/dist', '**/.expo', '.node', 'data', 'test-results', 'app/ios', 'app/android']),
   expo,
   {
     // The compiler checks imports; these rules would parse every package again to do the same.

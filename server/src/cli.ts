@@ -2,6 +2,7 @@ import path from 'node:path';
 import { Command } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
 import { addBackup } from './commands/backup.ts';
+import { addDemo } from './commands/demo.ts';
 import { addMove } from './commands/move.ts';
 import { addRestore } from './commands/restore.ts';
 import { addSeats } from './commands/seats.ts';
@@ -29,6 +30,7 @@ const program = new Command('gig-workforce')
   .addHelpText('after', SETTINGS_HELP);
 
 addServe(program, webDir);
+addDemo(program, webDir);
 addSeats(program);
 addSignInLink(program);
 addBackup(program);
