@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { checkIn, north, staffedSite } from '../../server/test/support/attendance.ts';
@@ -28,7 +27,7 @@ beforeEach(() => {
 
 test('a worker is asked for location on the first press, is told of each problem, and checks in', async () => {
   const { worker } = await staffedSite(server);
-  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  const openSettings = jest.spyOn(jest.requireMock('expo-linking'), 'openSettings').mockResolvedValue();
   await openApp(worker);
   await screen.findByText('Not checked in');
   await openTab('Attendance');
