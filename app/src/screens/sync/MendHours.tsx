@@ -24,7 +24,8 @@ export interface RefusedHours {
 /** The person's own hours that a failed write holds, if it has both a start and an end. */
 export function refusedHoursOf(write: QueuedWrite, unsent: readonly QueuedWrite[]): RefusedHours | undefined {
   const writes = unsent.filter(({ subject, state }) => subject === write.subject && state === 'failed');
-  if (!writes.every((each) => isWriteOf(each, timeRoutes.add) || isWriteOf(each, timeRoutes.change))) return undefined;
+  if (!writes.every((each) => isWriteOf(each, timeRoutes.add) || isWriteOf(each, timeRoutes.change)))
+    return undefined;
   const typed: Partial<NewTimeEntry> = Object.assign({}, ...writes.map(({ body }) => body));
   const { start, end, reason } = typed;
   // Only a write for somebody else has a reason.
@@ -32,7 +33,11 @@ export function refusedHoursOf(write: QueuedWrite, unsent: readonly QueuedWrite[
 }
 
 /** The time log's own form, opened with what was typed. */
-export function MendHours({ writes, typed, onClose }: RefusedHours & { onClose: () => void }): ReactElement | null {
+export function MendHours({
+  writes,
+  typed,
+  onClose,
+}: RefusedHours & { onClose: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const { member } = useMembership();
   const date = dayIn(typed.start, useZone());
