@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { DAY_MS, MINUTE_MS, type Day } from './days.ts';
 
 /** A moment in UTC, as `Date.toISOString` writes it. Instants compare and sort as text. */
@@ -11,6 +10,7 @@ export type ClockTime = string;
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
 const MAX_REMEMBERED_OFFSETS = 50_000;
 const offsets = new Map<string, number>();
+const clocks = new Map<string, Intl.DateTimeFormat>();
 
 export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
@@ -24,12 +24,23 @@ export function msBetween(from: Instant, to: Instant): number {
   return Date.parse(to) - Date.parse(from);
 }
 
-// Only the offset is taken from date-fns-tz: its wall-clock results depend on the host's zone near clock changes.
+function readOffsetMs(epochMs: number, timeZone: string): number {
+  const n = 'numeric';
+  const fields = { year: n, month: n, day: n, hour: n, minute: n, hourCycle: 'h23' } as const;
+  const clock = clocks.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { ...fields, timeZone });
+  clocks.set(timeZone, clock);
+  const parts = clock.formatToParts(new Date(epochMs));
+  const part = (name: string): number => Number(parts.find(({ type }) => type === name)?.value);
+  // Some engines write midnight as hour 24.
+  const wall = Date.UTC(part('year'), part('month') - 1, part('day'), part('hour') % 24, part('minute'));
+  return wall - Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
+}
+
 function offsetMs(epochMs: number, zone: string): number {
   const key = `${zone} ${Math.floor(epochMs / OFFSET_STEP_MS)}`;
   let offset = offsets.get(key);
   if (offset === undefined) {
-    offset = -Date.parse(`1970-01-01T00:00:00${formatInTimeZone(epochMs, zone, 'xxx')}`) || 0;
+    offset = readOffsetMs(epochMs, zone);
     if (offsets.size >= MAX_REMEMBERED_OFFSETS) offsets.clear();
     offsets.set(key, offset);
   }
