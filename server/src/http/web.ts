@@ -14,6 +14,8 @@ export async function serveWebApp(app: FastifyInstance, settings: Settings): Pro
     if (webDir) {
       await pages.register(fastifyStatic, {
         root: webDir,
+        // A checkout serves the API before its web app has been built.
+        suppressWarning: true,
         preCompressed: true,
         cacheControl: false,
         setHeaders: (reply, file) =>
