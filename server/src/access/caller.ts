@@ -4,10 +4,23 @@ import { hasRole } from '@gig/core/permissions';
 import type { Route } from '@gig/core/route';
 import type { Instant } from '@gig/core/zone';
 import { findSession } from '../accounts/sessions.ts';
+import { prepared } from '../db/prepared.ts';
 import type { Db } from '../db/schema.ts';
 import type { Caller } from '../http/context.ts';
-import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
-import { findMemberOfUser } from '../people/queries.ts';
+import { toOrganisation } from '../orgs/queries.ts';
+import { branchList, toMember } from '../people/queries.ts';
+
+const selectMembership = prepared((db, values: { tokenHash: string; orgId: string; now: Instant }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.userId', 'sessions.userId')
+    .innerJoin('organisations', 'organisations.id', 'members.orgId')
+    .selectAll('organisations')
+    .select(['members.id as memberId', 'members.userId', 'displayName', 'role', 'status', branchList])
+    .where('tokenHash', '=', values.tokenHash)
+    .where('expiresAt', '>', values.now)
+    .where('members.orgId', '=', values.orgId),
+);
 
 /** Read afresh for each request, so that removed access ends at the next one. */
 export async function identifyCaller(
@@ -16,13 +29,16 @@ export async function identifyCaller(
   orgId: string,
   now: Instant,
 ): Promise<Caller> {
-  const { userId } = await findSession(db, tokenHash, now);
-  const member = await findMemberOfUser(db, orgId, userId);
-  if (!member) throw notFound();
-  if (member.status !== 'active') throw accessRemoved();
-  const row = await readOrganisationRow(db, orgId);
+  const [found] = await selectMembership(db, { tokenHash, orgId, now });
+  if (!found) {
+    // It refuses somebody who is not signed in at all.
+    await findSession(db, tokenHash, now);
+    throw notFound();
+  }
+  const { memberId: id, userId, displayName, role, status, branchList, ...row } = found;
+  if (status !== 'active') throw accessRemoved();
   return {
-    member,
+    member: toMember({ id, orgId, userId, displayName, role, status, branchList }),
     organisation: toOrganisation(row),
     modulesOffSince: JSON.parse(row.modulesOffSince) as Caller['modulesOffSince'],
   };

@@ -4,6 +4,8 @@ import type { StoredRecord } from '@gig/core/attendance/schemas';
 import { MAX_OPEN_MS, staleBefore } from '@gig/core/attendance/standing';
 import { shiftInstant, type Instant } from '@gig/core/zone';
 import type { Member } from '@gig/core/people/schemas';
+import { sql } from 'kysely';
+import { prepared } from '../db/prepared.ts';
 import type { Db } from '../db/schema.ts';
 import type { Transaction } from '../db/store.ts';
 import { recordsOf, type Records } from './queries.ts';
@@ -14,19 +16,23 @@ import { announceRecord, decodeRow, updateRecord } from './rows.ts';
 /** The nearest record decides, unless records overlap. A few more cover that. */
 const NEIGHBOURS = 5;
 
-function othersOf(db: Db, { id, memberId }: StoredRecord): Records {
+function othersOf(db: Db, { id, memberId }: Pick<StoredRecord, 'id' | 'memberId'>): Records {
   return recordsOf(db, memberId).where('id', '!=', id).where('voided', '=', 0);
 }
 
-export async function withLateness<Row extends StoredRecord>(db: Db, record: Row): Promise<Row> {
-  if (!isLate(record, [])) return judgeLateness(record, []);
-  const earlier = await othersOf(db, record)
+const selectEarlier = prepared((db, record: Pick<StoredRecord, 'id' | 'memberId' | 'inAt'>) =>
+  othersOf(db, record)
     .select(['inAt', 'outAt'])
     .where('inAt', '<', record.inAt)
     .orderBy('inAt', 'desc')
-    .limit(NEIGHBOURS)
-    .execute();
-  return judgeLateness(record, earlier);
+    // SQLite plans a query again for each bound limit.
+    .limit(sql.lit(NEIGHBOURS)),
+);
+
+export async function withLateness<Row extends StoredRecord>(db: Db, record: Row): Promise<Row> {
+  if (!isLate(record, [])) return judgeLateness(record, []);
+  const { id, memberId, inAt } = record;
+  return judgeLateness(record, await selectEarlier(db, { id, memberId, inAt }));
 }
 
 /** A record that appears, moves or goes at `at` can change whether the next ones were first for their shift. */

@@ -9,7 +9,7 @@ import type { Writing } from '../http/context.ts';
 import { settleOpenRecord } from './autoClose.ts';
 import { appendEvent } from './history.ts';
 import { mayMeetAnother, rejudgeAfter, withLateness } from './neighbours.ts';
-import { readStoredRecord } from './queries.ts';
+import { findOwnRecord, readStoredRecord } from './queries.ts';
 import { announceRecord, insertRecord, updateRecord } from './rows.ts';
 import { findSite, listSitesAround } from './sites.ts';
 
@@ -54,9 +54,12 @@ async function keepForManager(
 
 export async function checkOut(writing: Writing, recordId: string, punch: Punch): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;
-  const stored = await readStoredRecord(writing, recordId);
-  if (stored.memberId !== caller.member.id)
+  const stored = await findOwnRecord(writing, recordId);
+  if (!stored) {
+    // It refuses a record that the caller may not see as one that does not exist.
+    await readStoredRecord(writing, recordId);
     throw forbidden('You can only check yourself out. Correct the record instead.');
+  }
   const site = await findSite(writing, stored.branchId);
   const { at } = timeOfPunch(punch, now);
   const record = takesCheckOut(stored, punch, now)

@@ -8,6 +8,7 @@ import { shiftInstant, type Instant } from '@gig/core/zone';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { visiblePerson } from '../access/visibility.ts';
 import { readPage } from '../db/paging.ts';
+import { prepared } from '../db/prepared.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { decodeRow, fromRow } from './rows.ts';
@@ -97,17 +98,30 @@ export async function readStoredRecord(reading: Reading, recordId: string): Prom
   );
 }
 
+const selectOwn = prepared((db, { memberId, id }: { memberId: string; id: string }) =>
+  withNames(recordsOf(db, memberId)).where('id', '=', id),
+);
+
+/** As `readStoredRecord`, for one of the caller's own. */
+export async function findOwnRecord(
+  { db, caller }: Reading,
+  id: string,
+): Promise<AttendanceRecord | undefined> {
+  const [row] = await selectOwn(db, { memberId: caller.member.id, id });
+  return row && decodeRow(row);
+}
+
+const selectOpen = prepared((db, { orgId, memberId }: { orgId: string; memberId: string }) =>
+  recordsOf(db, memberId).selectAll().where('orgId', '=', orgId).where(storedOpen),
+);
+
 /** The person's one record that is stored as open. It may be stale. */
 export async function findStoredOpen(
   db: Db,
   orgId: string,
   memberId: string,
 ): Promise<StoredRecord | undefined> {
-  const row = await recordsOf(db, memberId)
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .where(storedOpen)
-    .executeTakeFirst();
+  const [row] = await selectOpen(db, { orgId, memberId });
   return row && decodeRow(row);
 }
 

@@ -3,6 +3,7 @@ import { asOf } from '@gig/core/attendance/standing';
 import type { Member } from '@gig/core/people/schemas';
 import type { Instant } from '@gig/core/zone';
 import { toBit } from '../db/columns.ts';
+import { prepared } from '../db/prepared.ts';
 import type { Db } from '../db/schema.ts';
 import type { Transaction } from '../db/store.ts';
 import { personAndOverseers } from '../events/announcements.ts';
@@ -39,8 +40,14 @@ function toRow({
   };
 }
 
+const insertRow = prepared((db, row: AttendanceRow) => db.insertInto('attendance').values(row));
+
+const updateRow = prepared((db, { id, ...changes }: Partial<AttendanceRow> & { id: string }) =>
+  db.updateTable('attendance').set(changes).where('id', '=', id),
+);
+
 export async function insertRecord(db: Db, record: StoredRecord): Promise<void> {
-  await db.insertInto('attendance').values(toRow(record)).execute();
+  await insertRow(db, toRow(record));
 }
 
 /** Writes only the columns that differ from `stored`, so that the indexes on the others are left alone. */
@@ -49,8 +56,7 @@ export async function updateRecord(db: Db, stored: StoredRecord, record: StoredR
   const changes = Object.entries(toRow(record)).filter(
     ([name, value]) => before[name as keyof AttendanceRow] !== value,
   );
-  if (changes.length === 0) return;
-  await db.updateTable('attendance').set(Object.fromEntries(changes)).where('id', '=', record.id).execute();
+  if (changes.length > 0) await updateRow(db, { ...Object.fromEntries(changes), id: record.id });
 }
 
 export function announceRecord(

@@ -1,37 +1,57 @@
 import type { Site } from '@gig/core/attendance/schemas';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Tables } from '../db/schema.ts';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { prepared } from '../db/prepared.ts';
+import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
-
-function selectSites({ db, caller }: Reading): SelectQueryBuilder<Tables, 'branches', Site> {
-  return db
-    .selectFrom('branches')
-    .select(['id', 'name', 'lat', 'lng', 'radiusM', 'shiftStart'])
-    .where('orgId', '=', caller.organisation.id);
-}
 
 /** A little under the true length of a degree of latitude, so that the band below errs on the wide side. */
 const METRES_PER_DEGREE = 110_000;
 
+function selectSites(db: Db, orgId: string): SelectQueryBuilder<Tables, 'branches', Site> {
+  return db
+    .selectFrom('branches')
+    .select(['id', 'name', 'lat', 'lng', 'radiusM', 'shiftStart'])
+    .where('orgId', '=', orgId);
+}
+
+function isSiteOf(memberId: string): Expression<SqlBool> {
+  return sql`id in (select "branchId" from "memberBranches" where "memberId" = ${memberId})`;
+}
+
+const selectAround = prepared(
+  (
+    db,
+    { orgId, memberId, lat, accuracyM }: { orgId: string; memberId: string; lat: number; accuracyM: number },
+  ) => {
+    const isNear = sql<SqlBool>`abs(lat - ${lat}) * ${sql.lit(METRES_PER_DEGREE)} - "radiusM" <= ${accuracyM}`;
+    return selectSites(db, orgId)
+      .where('archived', '=', 0)
+      .where((eb) => eb.or([isNear, isSiteOf(memberId)]));
+  },
+);
+
+const selectOne = prepared((db, { orgId, id }: { orgId: string; id: string }) =>
+  selectSites(db, orgId).where('id', '=', id),
+);
+
 /** The caller's own branches, and any other near enough in latitude for its fence to hold the reading. */
-export async function listSitesAround(reading: Reading, lat: number, accuracyM: number): Promise<Site[]> {
-  const { member, organisation } = reading.caller;
+export async function listSitesAround(
+  { db, caller }: Reading,
+  lat: number,
+  accuracyM: number,
+): Promise<Site[]> {
+  const { member, organisation } = caller;
   if (!organisation.modules.branches) return [];
-  const isNear = sql<boolean>`abs(lat - ${lat}) * ${sql.lit(METRES_PER_DEGREE)} - "radiusM" <= ${accuracyM}`;
-  return selectSites(reading)
-    .where('archived', '=', 0)
-    .where((eb) => (member.branchIds.length > 0 ? eb.or([isNear, eb('id', 'in', member.branchIds)]) : isNear))
-    .execute();
+  return selectAround(db, { orgId: organisation.id, memberId: member.id, lat, accuracyM });
 }
 
 /** The caller's own come first. */
-export async function listSites(reading: Reading, limit: number): Promise<Site[]> {
-  const { member, organisation } = reading.caller;
+export async function listSites({ db, caller }: Reading, limit: number): Promise<Site[]> {
+  const { member, organisation } = caller;
   if (!organisation.modules.branches) return [];
-  const isOwn = sql`id in (select "branchId" from "memberBranches" where "memberId" = ${member.id})`;
-  return selectSites(reading)
+  return selectSites(db, organisation.id)
     .where('archived', '=', 0)
-    .orderBy(isOwn, 'desc')
+    .orderBy(isSiteOf(member.id), 'desc')
     .orderBy('name')
     .limit(limit)
     .execute();
@@ -39,9 +59,10 @@ export async function listSites(reading: Reading, limit: number): Promise<Site[]
 
 /** A deleted branch too, as a record may outlive its branch. With the module off there is no geofence. */
 export async function findSite(
-  reading: Reading,
+  { db, caller: { organisation } }: Reading,
   branchId: string | null | undefined,
 ): Promise<Site | undefined> {
-  if (!branchId || !reading.caller.organisation.modules.branches) return undefined;
-  return selectSites(reading).where('id', '=', branchId).executeTakeFirst();
+  if (!branchId || !organisation.modules.branches) return undefined;
+  const [site] = await selectOne(db, { orgId: organisation.id, id: branchId });
+  return site;
 }

@@ -1,10 +1,27 @@
 import { hash } from 'node:crypto';
 import type { JsonText } from '../db/columns.ts';
+import { prepared } from '../db/prepared.ts';
 import type { Writing } from './context.ts';
 
-export interface IdempotencyTables {
-  idempotencyKeys: { memberId: string; keyHash: string; answer: JsonText };
+interface KeyRow {
+  memberId: string;
+  keyHash: string;
+  answer: JsonText;
 }
+
+export interface IdempotencyTables {
+  idempotencyKeys: KeyRow;
+}
+
+const selectAnswer = prepared((db, { memberId, keyHash }: Omit<KeyRow, 'answer'>) =>
+  db
+    .selectFrom('idempotencyKeys')
+    .select('answer')
+    .where('memberId', '=', memberId)
+    .where('keyHash', '=', keyHash),
+);
+
+const insertAnswer = prepared((db, row: KeyRow) => db.insertInto('idempotencyKeys').values(row));
 
 /**
  * Does a keyed write once, and gives every repeat the first answer. The key is stored in the write's
@@ -17,15 +34,10 @@ export async function answerOnce(
 ): Promise<JsonText> {
   const memberId = caller.member.id;
   const keyHash = hash('sha256', routeAndKey, 'base64url');
-  const earlier = await db
-    .selectFrom('idempotencyKeys')
-    .select('answer')
-    .where('memberId', '=', memberId)
-    .where('keyHash', '=', keyHash)
-    .executeTakeFirst();
+  const [earlier] = await selectAnswer(db, { memberId, keyHash });
   if (earlier) return earlier.answer;
 
   const answer = await work();
-  await db.insertInto('idempotencyKeys').values({ memberId, keyHash, answer }).execute();
+  await insertAnswer(db, { memberId, keyHash, answer });
   return answer;
 }

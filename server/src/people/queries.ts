@@ -11,7 +11,7 @@ import type { MemberRow } from './tables.ts';
 
 type MemberWithBranches = MemberRow & { branchList: string | null };
 
-const branchList = sql<string | null>`(select string_agg("branchId", ',' order by "branchId")
+export const branchList = sql<string | null>`(select string_agg("branchId", ',' order by "branchId")
   from "memberBranches" where "memberId" = members.id)`.as('branchList');
 
 export function selectMembers(db: Db): SelectQueryBuilder<Tables, 'members', MemberWithBranches> {
