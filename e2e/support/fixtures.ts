@@ -5,6 +5,7 @@ import { startStandIn } from '../../server/test/support/standIn.ts';
 export { expect };
 export { foundCompany, PASSWORD, signUp, SITE } from '../../server/test/support/company.ts';
 
+export const WEB_DIR = path.resolve(import.meta.dirname, '../../app/dist');
 export const PHONE = { viewport: { width: 390, height: 844 } };
 export const DESKTOP = { viewport: { width: 1360, height: 900 } };
 
@@ -15,7 +16,7 @@ export const test = base.extend({
   /** The real server with the built app, on data of this test's own. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   server: async ({}, use) => {
-    const server = await startStandIn({ webDir: path.resolve(import.meta.dirname, '../../app/dist') });
+    const server = await startStandIn({ webDir: WEB_DIR });
     await use(server);
     await server.close();
   },
