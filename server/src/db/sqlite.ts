@@ -117,8 +117,9 @@ export function openSqlite(dataDir: string): Engine {
       const [checkpoint] = writing.pragma('wal_checkpoint(TRUNCATE)') as { busy: number }[];
       return checkpoint?.busy === 0;
     },
+    // Within one organisation, a taken id may break `unique ("orgId", id)` before it breaks the primary key.
     isTakenId: (error) =>
-      error instanceof Database.SqliteError && error.code === 'SQLITE_CONSTRAINT_PRIMARYKEY',
+      error instanceof Database.SqliteError && /^UNIQUE constraint failed: .*\.id$/.test(error.message),
     async close() {
       await draining;
       reading.close();
