@@ -8,6 +8,7 @@ import { openApp, openTab, press, server, type } from './support/app';
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   hasServicesEnabledAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
@@ -21,6 +22,7 @@ function position(metres, accuracy, more) {
 
 beforeEach(() => {
   Location.hasServicesEnabledAsync.mockReset().mockResolvedValue(true);
+  Location.getForegroundPermissionsAsync.mockReset().mockResolvedValue({ granted: false });
   Location.requestForegroundPermissionsAsync.mockReset().mockResolvedValue({ granted: true });
   Location.getCurrentPositionAsync.mockReset();
 });
@@ -73,6 +75,19 @@ test('a manager reviews a flagged record and voids it', async () => {
   await type('Reason', 'Checked in from home');
   await press('Void the record');
   expect(await screen.findByText('Mina Patel voided it')).toBeOnTheScreen();
+});
+
+test('permission is asked for again only while it is missing or approximate', async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue(position(80, 20));
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true, android: { accuracy: 'fine' } });
+  expect(await locator.read()).toMatchObject({ isApproximate: false });
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+
+  const approximate = { granted: true, android: { accuracy: 'coarse' } };
+  Location.getForegroundPermissionsAsync.mockResolvedValue(approximate);
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(approximate);
+  expect(await locator.read()).toMatchObject({ isApproximate: true });
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a fix that never comes is given up, and one that iOS had stored is not taken', async () => {

@@ -1,13 +1,14 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { useTheme } from '../theme/useTheme';
 import { Button, IconButton } from './Button';
 import { Column, Halves, Row } from './layout';
-import { AboveKeyboard } from './platform';
+import { AboveKeyboard, SheetScroll } from './platform';
+import { SheetWindow } from './SheetWindow';
 import { Heading, Text } from './Text';
 
 export interface SheetProps extends PropsWithChildren {
@@ -55,13 +56,7 @@ export function Sheet({ title, subtitle, onClose, footer, dirty, children }: She
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={requestClose}
-      aria-label={title}
-    >
+    <SheetWindow label={title} onRequestClose={requestClose}>
       <AboveKeyboard>
         <View
           style={[
@@ -85,9 +80,9 @@ export function Sheet({ title, subtitle, onClose, footer, dirty, children }: She
               </Column>
               <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
             </Row>
-            <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+            <SheetScroll contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
               {children}
-            </ScrollView>
+            </SheetScroll>
             {!!pinned && (
               <Column gap="sm" style={[styles.footer, { borderTopColor: colors.hairline }]}>
                 {pinned}
@@ -97,7 +92,7 @@ export function Sheet({ title, subtitle, onClose, footer, dirty, children }: She
           <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
         </View>
       </AboveKeyboard>
-    </Modal>
+    </SheetWindow>
   );
 }
 

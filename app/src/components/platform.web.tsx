@@ -11,4 +11,6 @@ export function FormScroll(props: ScrollViewProps): ReactElement {
   return <ScrollView {...props} />;
 }
 
+export const SheetScroll = FormScroll;
+
 export const AboveKeyboard = PlatformRoot;

@@ -2,9 +2,11 @@ import { openSettings, sendIntent } from 'expo-linking';
 import {
   Accuracy,
   getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
   type LocationObject,
+  type LocationPermissionResponse,
 } from 'expo-location';
 import { Platform } from 'react-native';
 import { FIX_TIME_LIMIT_MS, giveUpAfter, type LocationResult, type Locator } from './locationResult';
@@ -30,14 +32,17 @@ async function takeFix(isApproximate: boolean): Promise<LocationResult> {
   return { fix: { lat: latitude, lng: longitude, accuracyM, mocked: position.mocked }, isApproximate };
 }
 
+function isCoarse({ ios, android }: LocationPermissionResponse): boolean {
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
+}
+
 async function read(): Promise<LocationResult> {
   if (!(await hasServicesEnabledAsync())) return { problem: 'off' };
-  const { granted, ios, android } = await requestForegroundPermissionsAsync();
-  if (!granted) return { problem: 'denied' };
-  return giveUpAfter(
-    FIX_TIME_LIMIT_MS,
-    takeFix(ios?.accuracy === 'reduced' || android?.accuracy === 'coarse'),
-  );
+  // On Android even a needless request puts the app in the background for a moment, which drops the stream.
+  const held = await getForegroundPermissionsAsync();
+  const permission = held.granted && !isCoarse(held) ? held : await requestForegroundPermissionsAsync();
+  if (!permission.granted) return { problem: 'denied' };
+  return giveUpAfter(FIX_TIME_LIMIT_MS, takeFix(isCoarse(permission)));
 }
 
 export const locator: Locator = {
