@@ -20,14 +20,33 @@ export const ids = z
   .max(MAX_IDS, `Choose at most ${MAX_IDS}.`)
   .overwrite((list) => [...new Set(list)]);
 
+const ISO_INSTANT = /^([\d-]{10})[T ](\d\d:\d\d)(:\d\d(?:[.,]\d+)?)?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
+
+/** ISO 8601 may leave out the seconds, and an offset's colon or minutes. The check below knows only the full form. */
+function inFullForm(sent: string): string {
+  const [, date, time, seconds = ':00', hours, minutes = '00'] = ISO_INSTANT.exec(sent) ?? [];
+  return date ? `${date}T${time}${seconds.replace(',', '.')}${hours ? `${hours}:${minutes}` : 'Z'}` : sent;
+}
+
 /** Takes any offset and gives UTC with milliseconds, so that instants sort as text. */
-export const instant = z.iso
-  .datetime({ offset: true, abort: true, error: 'Give a date and time, such as 2026-06-12T09:00:00Z.' })
+export const instant = z
+  .string()
+  .overwrite(inFullForm)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      abort: true,
+      error: 'Give a date and time with its offset, such as 2026-06-12T09:00:00Z.',
+    }),
+  )
   .overwrite((value) => new Date(value).toISOString())
   .refine(inKnownYears, UNKNOWN_YEAR);
 
 export const day = z.iso
-  .date({ abort: true, error: 'Choose a date.' })
+  .date({
+    abort: true,
+    error: (issue) => (issue.input ? 'Give a real date, written as 2026-06-12.' : 'Choose a date.'),
+  })
   .refine(inKnownYears, { abort: true, error: UNKNOWN_YEAR });
 
 export const clockTime = z
@@ -36,10 +55,17 @@ export const clockTime = z
   .overwrite((value) => value.replace(/^(\d{1,2})[.:](\d\d)$/, '$1:$2').padStart(5, '0'))
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time, such as 09:00.');
 
+const UNSEEN_MARKS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+/** For an address, code or number. Chat apps wrap them in unseen marks, and some keyboards type them full width. */
+export function asItLooks(typed: string): string {
+  return typed.replace(UNSEEN_MARKS, '').normalize('NFKC').trim();
+}
+
 export function text(maxLength: number): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite((typed) => (typed.replace(UNSEEN_MARKS, '').trim() ? typed.trim() : ''))
     .max(maxLength, `Use at most ${maxLength} characters.`)
     .refine((value) => !value.includes('\0'), 'Remove the hidden control character.');
 }
@@ -48,9 +74,12 @@ export function requiredText(maxLength: number, whenEmpty: string): z.ZodString 
   return text(maxLength).min(1, whenEmpty);
 }
 
-/** Reads a number as people type it, with spaces or a decimal comma. Anything else is NaN. */
+/** Reads a number as people type it: with spaces, a decimal comma or an Arabic keypad. Anything else is NaN. */
 export function parseTypedNumber(typed: string): number {
-  const plain = typed.trim().replace(',', '.').replace('−', '-');
+  const plain = asItLooks(typed)
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[,\u066b]/, '.')
+    .replace('−', '-');
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 }
 
@@ -85,12 +114,16 @@ export function itemsOf<Item extends z.ZodType>(item: Item): z.ZodType<{ items: 
   return z.object({ items: z.array(item) });
 }
 
-/** Inclusive dates. Add to it with `safeExtend`, which keeps the checks. */
-export const dayRange = z
+const inclusiveDays = z
   .object({ from: day, to: day })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The end must not be before the start.' })
-  .refine(({ from, to }) => daysBetween(from, to) < MAX_RANGE_DAYS, {
-    path: ['to'],
-    error: 'Choose at most 5 years.',
-  });
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The end must not be before the start.' });
+
+/** For a list, whose pages bound it. Add to a range with `safeExtend`, which keeps the checks. */
+export const pagedDayRange = inclusiveDays.safeExtend(pageQuery.shape);
+
+/** For what is read whole, such as a report or a calendar. */
+export const dayRange = inclusiveDays.refine(({ from, to }) => daysBetween(from, to) < MAX_RANGE_DAYS, {
+  path: ['to'],
+  error: 'Choose at most 5 years.',
+});
 export type DayRange = z.output<typeof dayRange>;

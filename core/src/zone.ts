@@ -82,7 +82,8 @@ export function startOfDay(day: Day, zone: string): Instant {
 /** The zone's name in its usual letter case, or null if there is no such zone. */
 export function knownZone(typed: string): string | null {
   const name = typed.trim().replace(/\s+/g, '_');
-  if (!/^[a-z]/i.test(name)) return null;
+  // Intl takes offsets and abbreviations too, and would read BST as Bangladesh and EST as Panama.
+  if (!/^([a-z].{3}|utc$|gmt$)/i.test(name)) return null;
   try {
     const resolved = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
     // Intl may answer with an older alias (Asia/Calcutta for Asia/Kolkata); a well-spelt name is kept.

@@ -55,6 +55,10 @@ for (const hostZone of ['UTC', 'Asia/Dubai', 'Europe/Berlin', 'America/Toronto',
   });
 }
 
+test('an abbreviation is no zone, as most stand for several', () => {
+  assert.deepEqual(['BST', 'est', 'IST', 'GMT'].map(knownZone), [null, null, null, 'UTC']);
+});
+
 test('a zone is known in any letter case, and with spaces', () => {
   const typed = [' europe/london', 'America/New York', 'Asia/Kolkata', 'utc', 'Mars/Base', '+02:00'];
   assert.deepEqual(typed.map(knownZone), [

@@ -1,9 +1,10 @@
 import * as z from 'zod';
-import { id, requiredText } from '../fields.ts';
+import { asItLooks, id, requiredText } from '../fields.ts';
 import { organisation } from '../orgs/schemas.ts';
 import { member } from '../people/schemas.ts';
 
 export const email = requiredText(254, 'Enter your e-mail address.')
+  .overwrite(asItLooks)
   .toLowerCase()
   .regex(
     /^[^\s@<>()[\]\\:,;"]+@[^\s@<>()[\]\\:,;".]+(\.[^\s@<>()[\]\\:,;".]+)+$/,

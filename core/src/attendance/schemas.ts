@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { latitude, longitude } from '../branches/schemas.ts';
-import { day, dayRange, id, instant, pageQuery, requiredText } from '../fields.ts';
+import { day, id, instant, pagedDayRange, requiredText } from '../fields.ts';
 
 export const flagNames = ['outside', 'low_accuracy', 'no_checkout', 'late', 'edited'] as const;
 export type Flag = (typeof flagNames)[number];
@@ -95,8 +95,7 @@ export type MissedRecord = z.output<typeof missedRecord>;
 export const recordKinds = ['open', 'late', 'flagged', 'review'] as const;
 export type RecordKind = (typeof recordKinds)[number];
 
-export const recordQuery = dayRange.safeExtend({
-  ...pageQuery.shape,
+export const recordQuery = pagedDayRange.safeExtend({
   branchId: id.optional(),
   memberId: id.optional(),
   only: z.enum(recordKinds).optional(),

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { parseTypedNumber, typedNumber } from '../fields.ts';
+import { asItLooks, parseTypedNumber, typedNumber } from '../fields.ts';
 import { branchFields, latitude, longitude, radiusM } from './schemas.ts';
 
 export interface TypedPoint {
@@ -14,7 +14,7 @@ const MAX_PAIR_LENGTH = 80;
 /** Splits a position as map apps copy it: "51.5074, -0.1278", "51,5074 -0,1278" or "51.5074° N, 0.1278° W". */
 export function splitPoint(typed: string): TypedPoint | null {
   const isOneNumber = !Number.isNaN(parseTypedNumber(typed));
-  const match = isOneNumber || typed.length > MAX_PAIR_LENGTH ? null : PAIR.exec(typed.trim());
+  const match = isOneNumber || typed.length > MAX_PAIR_LENGTH ? null : PAIR.exec(asItLooks(typed));
   if (!match) return null;
   const [, lat = '', northOrSouth = '', lng = '', eastOrWest = ''] = match;
   const signed = (degrees: string, side: string): string => (/[SW]/i.test(side) ? `-${degrees}` : degrees);

@@ -30,7 +30,7 @@ export const memberDeletionRequest = deletionRequest.extend({ memberId: id, disp
 export type MemberDeletionRequest = z.output<typeof memberDeletionRequest>;
 
 export const newDeletionRequest = z
-  .object({ scope, orgId: id.nullish() })
+  .object({ id: id.optional(), scope, orgId: id.nullish() })
   .refine((wanted) => wanted.scope === 'me' || !!wanted.orgId, {
     path: ['orgId'],
     error: 'Name the organisation to delete.',

@@ -18,7 +18,7 @@ import {
   sickness,
   statusChange,
 } from './schemas.ts';
-import { holiday, holidayFields, workSchedule, workWeekChange } from './workSchedule.ts';
+import { holiday, holidayFields, newHoliday, workSchedule, workWeekChange } from './workSchedule.ts';
 
 const leave = { module: 'leave', events: ['leave.changed'] } as const;
 
@@ -192,7 +192,7 @@ export const workCalendarRoutes = {
     method: 'POST',
     path: '/orgs/:org/holidays',
     summary: 'Add a holiday. Pending leave is recounted',
-    body: holidayFields,
+    body: newHoliday,
     response: holiday,
     status: 201,
   }),

@@ -22,6 +22,9 @@ export type Holiday = z.output<typeof holiday>;
 export const holidayFields = z.object({ date: day, name: requiredText(80, 'Enter the holiday’s name.') });
 export type HolidayFields = z.output<typeof holidayFields>;
 
+export const newHoliday = holidayFields.extend({ id: id.optional() });
+export type NewHoliday = z.output<typeof newHoliday>;
+
 /** The work calendar as it travels. */
 export const workSchedule = z.object({
   weekdays: z.array(z.int()),

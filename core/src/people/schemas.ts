@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, ids, instant, pageQuery, text } from '../fields.ts';
+import { asItLooks, id, ids, instant, pageQuery, text } from '../fields.ts';
 
 export const roles = ['owner', 'manager', 'worker'] as const;
 const role = z.enum(roles, 'Choose a role.');
@@ -58,8 +58,12 @@ export const newInvite = z.object({
 });
 export type NewInvite = z.output<typeof newInvite>;
 
+/** The code alone, or within the join link that it was shared as. */
+function readCode(typed: string): string {
+  const plain = asItLooks(typed);
+  return (/[?&]code=([\w-]+)/.exec(plain)?.[1] ?? plain).replace(/[\s‐-―−-]/g, '').toUpperCase();
+}
+
 export const redemption = z.object({
-  code: text(64)
-    .overwrite((typed) => typed.replace(/[\s‐-―-]/g, '').toUpperCase())
-    .min(1, 'Enter the code from your manager.'),
+  code: text(500).overwrite(readCode).min(1, 'Enter the code from your manager.'),
 });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { weekdayOf } from '../days.ts';
-import { day, dayRange, id, ids, instant, pageQuery, text } from '../fields.ts';
+import { day, id, ids, instant, pagedDayRange, pageQuery, text } from '../fields.ts';
 import { member } from '../people/schemas.ts';
 import { wholeMinute } from './spans.ts';
 
@@ -65,7 +65,7 @@ export type TimeEntryChanges = z.output<typeof timeEntryChanges>;
 
 export const timeEntryRemoval = entryFields.pick({ reason: true });
 
-export const timeEntryQuery = dayRange.safeExtend({ ...pageQuery.shape, memberId: id.optional() });
+export const timeEntryQuery = pagedDayRange.safeExtend({ memberId: id.optional() });
 export type TimeEntryQuery = z.output<typeof timeEntryQuery>;
 
 export const submission = z.object({ weekStart, memberId: id.optional(), reason: reason.optional() });

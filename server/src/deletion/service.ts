@@ -39,7 +39,7 @@ export function requestDeletion(
   userId: string,
   wanted: NewDeletionRequest,
 ): Promise<DeletionRequest> {
-  const { scope } = wanted;
+  const { id = randomUUIDv7(), scope } = wanted;
   const orgId = (scope === 'organisation' && wanted.orgId) || null;
   return store.write(DELETION_LOCK, async (transaction) => {
     const { db, announce } = transaction;
@@ -50,7 +50,7 @@ export function requestDeletion(
     if (scope === 'me') await requireSuccessors(db, userId, open);
 
     const row: DeletionRequestRow = {
-      id: randomUUIDv7(),
+      id,
       userId,
       orgId,
       scope,

@@ -5,6 +5,7 @@ import {
   MAX_HOLIDAYS,
   type Holiday,
   type HolidayFields,
+  type NewHoliday,
   type WorkWeekChange,
 } from '@gig/core/leave/workSchedule';
 import { sql } from 'kysely';
@@ -77,8 +78,7 @@ async function deleteHoliday({ db, caller }: Writing, holidayId: string): Promis
 
 export async function addHoliday(
   writing: Writing,
-  fields: HolidayFields,
-  id: string = randomUUIDv7(),
+  { id = randomUUIDv7(), ...fields }: NewHoliday,
 ): Promise<Holiday> {
   const orgId = writing.caller.organisation.id;
   const { holidays } = await readWorkSchedule(writing.db, orgId);
@@ -96,7 +96,7 @@ export async function addHoliday(
 
 export async function changeHoliday(writing: Writing, id: string, fields: HolidayFields): Promise<Holiday> {
   await deleteHoliday(writing, id);
-  return addHoliday(writing, fields, id);
+  return addHoliday(writing, { ...fields, id });
 }
 
 export async function removeHoliday(writing: Writing, holidayId: string): Promise<void> {
