@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { checkIn, checkOut, north, staffedSite } from './support/attendance.ts';
 import { foundCompany } from './support/company.ts';
 import { listen } from './support/stream.ts';
 import { serverForFile } from './support/suite.ts';
@@ -195,6 +196,18 @@ test('an entry takes the branch that it names, its task’s, or the person’s o
     branchId: yard.id,
     taskTitle: 'Lock the gate',
   });
+});
+
+test('hours worked while covering at another branch belong to that branch', async () => {
+  const { worker, branch, addBranch } = await staffedSite(server);
+  const yard = await addBranch({ name: 'Yard', ...north(5000) });
+  const record = await checkIn(server, worker, { at: at('09:02'), ...north(5000) });
+  await checkOut(server, worker, record, { at: at('16:58') });
+  assert.equal((await log(worker, '09:00', '17:00')).branchId, yard.id);
+  assert.equal((await log(worker, '17:00', '18:00')).branchId, branch.id);
+
+  await checkIn(server, worker, north(5000));
+  assert.equal((await worker.post('time-entries', { start: server.now() })).items[0].branchId, yard.id);
 });
 
 test('hours go against one’s own tasks, and are kept if the task was taken away while they were queued', async () => {

@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '../days.ts';
 import { invalidField, Refusal } from '../errors.ts';
-import { dayIn } from '../zone.ts';
+import { dayIn, msBetween, shiftInstant, type Instant } from '../zone.ts';
 import type { NewTimeEntry, TimeEntry, TimeEntryChanges, TimeStatus } from './schemas.ts';
 import { findFault, splitByDay, type Neighbour } from './spans.ts';
 
@@ -122,10 +123,7 @@ export function requireReason(reason: string | undefined, isOwn: boolean): void 
   if (!isOwn && !reason) throw invalidField('reason', 'Give a reason. It goes into their history.');
 }
 
-/** With no branch named, an entry takes its task's, or the person's only one. */
-export function defaultBranch(
-  taskBranchId: string | null,
-  personBranchIds: readonly string[],
-): string | null {
-  return taskBranchId ?? (personBranchIds.length === 1 ? (personBranchIds[0] ?? null) : null);
+/** The moment by which an entry is matched to a shift: its middle, or for a timer the end of its first minute. */
+export function momentOfWork({ start, end }: Pick<NewTimeEntry, 'start' | 'end'>): Instant {
+  return shiftInstant(start, end ? msBetween(start, end) / 2 : MINUTE_MS);
 }

@@ -52,11 +52,16 @@ export function toTask({ assigneeList, checklist, sortKey, ...row }: SelectedRow
   };
 }
 
+/** Any task of the caller's organisation. It does no other access check. */
+export async function findTask({ db, caller }: Reading, taskId: string): Promise<Task | undefined> {
+  const row = await selectTasks(db).where('id', '=', taskId).executeTakeFirst();
+  return row?.orgId === caller.organisation.id ? toTask(row) : undefined;
+}
+
 /** A task that the caller may see. Any other is not found. */
-export async function readVisibleTask({ db, caller }: Reading, taskId: string): Promise<Task> {
-  const row = await selectTasks(db).where('id', '=', taskId).executeTakeFirstOrThrow(notFound);
-  const task = toTask(row);
-  if (task.orgId !== caller.organisation.id || !maySeeTask(caller, task)) throw notFound();
+export async function readVisibleTask(reading: Reading, taskId: string): Promise<Task> {
+  const task = await findTask(reading, taskId);
+  if (!task || !maySeeTask(reading.caller, task)) throw notFound();
   return task;
 }
 

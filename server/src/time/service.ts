@@ -16,7 +16,7 @@ import { inWeek, statusOfWeek, SUBMITTED } from '@gig/core/time/weeks';
 import type { Writing } from '../http/context.ts';
 import { readMembers, readVisibleMember } from '../people/queries.ts';
 import { announceEntries, recordChange } from './history.ts';
-import { resolveLinks } from './links.ts';
+import { changedLinks, newLinks } from './links.ts';
 import { readGroup, readNeighbours, readRunningTimer, readVisibleGroup, toRow } from './queries.ts';
 
 interface Opened {
@@ -70,7 +70,7 @@ export async function addEntry(writing: Writing, fields: NewTimeEntry): Promise<
       throw new Refusal('overlap', 'A timer is already running.');
   }
 
-  const links = await resolveLinks(writing, person, fields);
+  const links = await newLinks(writing, person, fields);
   const ownership = { id, orgId: organisation.id, memberId, timeZone: organisation.timeZone };
   const whole = draftEntry(ownership, { ...fields, ...links });
   const neighbours = await readNeighbours(writing, whole);
@@ -90,7 +90,7 @@ export async function changeEntry(
   if (changes.onlyIfRunning && !isRunning) return before;
   requireChangeable(opened, changes.reason);
 
-  const links = await resolveLinks(writing, person, changes, opened.whole);
+  const links = await changedLinks(writing, changes, opened.whole);
   const whole = withChanges(opened.whole, { ...changes, ...links });
   const after = placeEntry(whole, {
     neighbours: await readNeighbours(writing, whole),
