@@ -69,6 +69,9 @@ test('deleting is blocked while people, invites or open tasks belong to a branch
   await owner.patch(`members/${worker.id}`, { branchIds: [] });
   await owner.delete(`invites/${invite.id}`);
   await assert.rejects(remove(), { message: /still has open tasks/ });
+  await owner.patch('', { modules: { tasks: false } });
+  await assert.rejects(remove(), { message: /open tasks\. Tasks is switched off/ });
+  await owner.patch('', { modules: { tasks: true } });
   await owner.patch(`tasks/${task.id}`, { version: task.version, status: 'cancelled' });
   await remove();
 

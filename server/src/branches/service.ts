@@ -115,13 +115,17 @@ async function findBelongings({ db, caller, now }: Writing, { id, orgId }: Branc
 }
 
 export async function archiveBranch(writing: Writing, branchId: string): Promise<void> {
-  const { db, announce } = writing;
+  const { db, caller, announce } = writing;
   const branch = await readEditableBranch(writing, branchId);
   const belongings = await findBelongings(writing, branch);
   if (belongings.length > 0) {
+    const areHidden = !caller.organisation.modules.tasks && belongings.some((name) => name.endsWith('tasks'));
+    const remedy = areHidden
+      ? 'Tasks is switched off: an Owner must switch it on to move them.'
+      : 'Move them first.';
     throw new Refusal(
       'branch_in_use',
-      `This branch still has ${new Intl.ListFormat('en-GB').format(belongings)}. Move them first.`,
+      `This branch still has ${new Intl.ListFormat('en-GB').format(belongings)}. ${remedy}`,
     );
   }
   await db.updateTable('branches').set({ archived: 1 }).where('id', '=', branchId).execute();
