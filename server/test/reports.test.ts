@@ -98,6 +98,24 @@ test('2026-12-21 to 2027-01-08 is 9 days in December and 6 in January', async ()
   assert.deepEqual(december.byType, { annual: 9, sick: 0, unpaid: 0, other: 0 });
 });
 
+test('leave that was booked for after somebody left is not leave taken', async () => {
+  const { owner, worker } = await staffedSite(server);
+  await takeLeave(worker, owner, june(1), june(1));
+  await takeLeave(worker, owner, june(9), june(19));
+  server.setClock(at('12:00', june(10)));
+  await owner.patch(`members/${worker.id}`, { status: 'deactivated' });
+  assert.equal((await report(owner, 'from=2026-06-01&to=2026-06-30')).leave.totalDays, 3);
+});
+
+test('a day within approved leave is no absence, also when it joined the work week afterwards', async () => {
+  const { owner, worker } = await staffedSite(server);
+  await takeLeave(worker, owner, june(12), june(16));
+  await owner.put('work-weeks', { weekdays: [1, 2, 3, 4, 5, 6, 7] });
+  server.setClock(at('12:00', june(17)));
+  const figures = await report(owner, `from=${june(12)}&to=${june(17)}`);
+  assert.deepEqual([...daysOf(figures), figures.leave.totalDays], [0, 1, 3]);
+});
+
 test('three 20-minute entries are 1.00 h in Reports and in the CSV', async () => {
   const { owner, worker } = await staffedSite(server);
   server.setClock(NOW);
@@ -136,7 +154,10 @@ test('hours leave out rejected entries, show what holds up pay, and stay when so
     },
   ]);
   const lines = await linesOf(owner, `time-entries.csv?${month}&memberId=${worker.id}`);
-  assert.equal(lines.length, 5);
+  assert.deepEqual(
+    lines.slice(1).map((line) => Number(line.split(',')[6])),
+    [30, 480, 0, 120],
+  );
   assert.equal(
     lines[2],
     `${worker.id},Wes Amari,${MONDAY},09:00,17:30,30,480,Dockside,,approved,Mina Patel,Asia/Kolkata`,
@@ -174,7 +195,7 @@ test('a branch’s report has its own people and those who covered there, and a 
   await attend(visitor, [8]);
   await attend(visitor, [9], far);
   server.setClock(NOW);
-  await log(both, '09:00', '10:00');
+  await log(both, '09:00', '10:00', { branchId: null });
   await log(both, '10:00', '12:00', { branchId: other.id });
   await log(visitor, '09:00', '13:00', { branchId: branch.id });
   await log(visitor, '13:00', '21:00');

@@ -1,5 +1,6 @@
-import { eachDay, firstOfMonth, mondayOf, type Day } from '../days.ts';
+import { daysBetween, eachDay, firstOfMonth, mondayOf, type Day } from '../days.ts';
 import type { DayRange } from '../fields.ts';
+import type { Span } from '../leave/schemas.ts';
 import { isWorkingDay, workWeekOf, type WorkCalendar } from '../leave/workingDays.ts';
 import type { AttendanceReport } from './schemas.ts';
 
@@ -12,7 +13,7 @@ export interface WorkerDays {
   memberId: string;
   /** From joining to deactivation, both days included. They may overlap. */
   spells: readonly { fromDay: Day; toDay: Day | null }[];
-  onLeave: readonly Day[];
+  onLeave: readonly Span[];
   /** A day may repeat. */
   attended: readonly Day[];
 }
@@ -26,6 +27,7 @@ interface Counts {
 export class AttendanceTally {
   readonly periods: AttendanceReport['byPeriod'] = [];
   private readonly calendar: WorkCalendar;
+  private readonly from: Day;
   private readonly today: Day;
   private readonly days: Day[];
   private readonly placeOfDay: Map<Day, number>;
@@ -34,6 +36,7 @@ export class AttendanceTally {
 
   constructor({ from, to }: DayRange, today: Day, calendar: WorkCalendar) {
     this.calendar = calendar;
+    this.from = from;
     this.today = today;
     this.days = eachDay(from, to);
     this.placeOfDay = new Map(this.days.map((day, place) => [day, place]));
@@ -44,13 +47,15 @@ export class AttendanceTally {
     const marks = new Uint8Array(this.days.length);
     const dueDays = this.dueDays(memberId);
     for (const { fromDay, toDay } of spells) {
-      const start = this.days.findIndex((day) => day >= fromDay);
-      const end = this.days.findLastIndex((day) => toDay === null || day <= toDay);
-      if (start >= 0) marks.set(dueDays.subarray(start, end + 1), start);
+      const [start, end] = this.placesOf(fromDay, toDay ?? this.today);
+      marks.set(dueDays.subarray(start, end), start);
     }
-    this.mark(marks, onLeave, OFF);
+    for (const { startDate, endDate } of onLeave) marks.fill(OFF, ...this.placesOf(startDate, endDate));
     // Any other day that was attended adds to both sides.
-    this.mark(marks, attended, ATTENDED);
+    for (const day of attended) {
+      const place = this.placeOfDay.get(day);
+      if (place !== undefined) marks[place] = ATTENDED;
+    }
 
     const counts = { attended: 0, expected: 0 };
     this.periodOfPlace.forEach((period, place) => {
@@ -64,11 +69,10 @@ export class AttendanceTally {
     return counts;
   }
 
-  private mark(marks: Uint8Array, days: readonly Day[], mark: number): void {
-    for (const day of days) {
-      const place = this.placeOfDay.get(day);
-      if (place !== undefined) marks[place] = mark;
-    }
+  /** Where these days start and stop within the range, as `slice` takes it. */
+  private placesOf(first: Day, last: Day): [number, number] {
+    const within = (place: number): number => Math.min(this.days.length, Math.max(0, place));
+    return [within(daysBetween(this.from, first)), within(daysBetween(this.from, last) + 1)];
   }
 
   private dueDays(memberId: string): Uint8Array {

@@ -1,3 +1,4 @@
+import type { Span } from '@gig/core/leave/schemas';
 import { AttendanceTally } from '@gig/core/reports/attendanceTally';
 import { rateOf } from '@gig/core/reports/rates';
 import type { AttendanceReport } from '@gig/core/reports/schemas';
@@ -5,7 +6,6 @@ import { dayIn } from '@gig/core/zone';
 import { sql } from 'kysely';
 import { staleOpen } from '../attendance/queries.ts';
 import { readWorkCalendar } from '../leave/workCalendar.ts';
-import type { LeaveTaken } from './leaveFigures.ts';
 import {
   atBranch,
   byMemberId,
@@ -17,12 +17,24 @@ import {
   type ReportScope,
 } from './scope.ts';
 
+/** By its dates, not the days that it cost: a day that joined the work week after the approval is no absence. */
+async function readWholeDayLeave(scope: ReportScope): Promise<(Span & { memberId: string })[]> {
+  const { db, caller, from, to } = scope;
+  if (!caller.organisation.modules.leave) return [];
+  return db
+    .selectFrom('leaveRequests')
+    .select(['memberId', 'startDate', 'endDate'])
+    .where('orgId', '=', caller.organisation.id)
+    .where('status', '=', 'approved')
+    .where('halfDay', '=', 0)
+    .where('endDate', '>=', from)
+    .where('startDate', '<=', to)
+    .where(ofOwnPeople(scope))
+    .execute();
+}
+
 /** A branch's own people count as present wherever they checked in: covering elsewhere is no absence. */
-export async function readAttendanceFigures(
-  scope: ReportScope,
-  people: People,
-  leave: LeaveTaken[],
-): Promise<AttendanceReport> {
+export async function readAttendanceFigures(scope: ReportScope, people: People): Promise<AttendanceReport> {
   const { db, caller, now } = scope;
   const { id: orgId, timeZone } = caller.organisation;
   const records = db.selectFrom('attendance').select('memberId').groupBy('memberId');
@@ -57,7 +69,7 @@ export async function readAttendanceFigures(
 
   const tally = new AttendanceTally(scope, dayIn(now, timeZone), await readWorkCalendar(db, orgId));
   const [presentOf, unfinishedOf] = [byMemberId(present), byMemberId(unfinished)];
-  const [spellsOf, leaveOf] = [byMemberId(spells), byMemberId(leave)];
+  const [spellsOf, leaveOf] = [byMemberId(spells), byMemberId(await readWholeDayLeave(scope))];
   const byMember = people
     .filter(({ memberId }) => spellsOf.has(memberId) || presentOf.has(memberId))
     .map(({ memberId, displayName, role }) => ({
@@ -67,7 +79,7 @@ export async function readAttendanceFigures(
         ? tally.add({
             memberId,
             spells: spellsOf.get(memberId) ?? [],
-            onLeave: daysIn(leaveOf.get(memberId)),
+            onLeave: leaveOf.get(memberId) ?? [],
             attended: daysIn(presentOf.get(memberId)),
           })
         : { attended: 0, expected: 0 }),

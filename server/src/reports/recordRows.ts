@@ -79,7 +79,8 @@ export async function readTimeEntryRows(scope: RecordsScope): Promise<Cell[][]> 
     timeIn(entry.start, timeZone),
     entry.end && timeIn(entry.end, timeZone),
     entry.breakMin,
-    entry.minutes,
+    // So that the column sums to the total on screen.
+    entry.status === 'rejected' ? 0 : entry.minutes,
     modules.branches ? entry.branch : null,
     modules.tasks ? entry.task : null,
     entry.end === null ? 'running' : entry.held ? 'held' : entry.status,
