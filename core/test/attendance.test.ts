@@ -31,12 +31,12 @@ test('zero is a coordinate: seven ten-thousandths of a degree at Greenwich are 7
   assert.equal(distanceM({ lat: 0, lng: 179.9995 }, { lat: 0, lng: -179.9995 }), 111);
 });
 
-test('a distance is the same both ways, and at most half way round the Earth', () => {
+test('a distance is the same both ways, and at most half way round the Earth', async () => {
   const degrees = (max) => fc.double({ min: -max, max, noNaN: true });
   const point = fc.record({ lat: degrees(90), lng: degrees(180) });
   const holds = (a, b) =>
     distanceM(a, b) === distanceM(b, a) && distanceM(a, b) <= 20_015_087 && distanceM(a, a) === 0;
-  fc.assert(fc.property(point, point, holds), { seed: 1 });
+  await fc.assert(fc.property(point, point, holds), { seed: 1 });
 });
 
 test('radius plus accuracy is inside, 100 m is not low, and unknown accuracy gives no allowance', () => {

@@ -39,8 +39,8 @@ const anyCase = fc
     };
   });
 
-test('the days of a request equal the sum of its parts over any split of the range', () => {
-  fc.assert(
+test('the days of a request equal the sum of its parts over any split of the range', async () => {
+  await fc.assert(
     fc.property(anyCase, ({ whole, cuts, calendar }) => {
       const starts = [...new Set([whole.startDate, ...cuts])];
       const parts = starts.map((startDate, index) => ({
@@ -55,8 +55,8 @@ test('the days of a request equal the sum of its parts over any split of the ran
   );
 });
 
-test('sickness within leave neither loses nor adds a day', () => {
-  fc.assert(
+test('sickness within leave neither loses nor adds a day', async () => {
+  await fc.assert(
     fc.property(anyCase, ({ whole, cuts, calendar }) => {
       const sick = { startDate: cuts[0], endDate: cuts[1] };
       const days = [sick, ...remainsAround(whole, sick)].flatMap((part) => count(part, calendar));
@@ -69,8 +69,8 @@ test('sickness within leave neither loses nor adds a day', () => {
   );
 });
 
-test('any seven days in a row hold as many working days as the work week has', () => {
-  fc.assert(
+test('any seven days in a row hold as many working days as the work week has', async () => {
+  await fc.assert(
     fc.property(anyCase, ({ whole: { startDate }, calendar }) => {
       const week = count(
         { startDate, endDate: shiftDay(startDate, 6) },

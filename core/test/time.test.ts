@@ -85,7 +85,7 @@ for (const hostZone of ['UTC', 'Asia/Dubai', 'Europe/Berlin', 'America/Toronto',
       );
     });
 
-    test('splitting keeps every minute, and each piece lies within its own day', () => {
+    test('splitting keeps every minute, and each piece lies within its own day', async () => {
       const holds = fc.property(validSpan, ({ zone, worked, span }) => {
         const pieces = splitByDay(span, zone);
         assert.equal(sumMinutes(pieces), worked);
@@ -98,17 +98,17 @@ for (const hostZone of ['UTC', 'Asia/Dubai', 'Europe/Berlin', 'America/Toronto',
           assert.ok(piece.start >= (pieces[index - 1]?.end ?? span.start) && piece.end <= span.end);
         }
       });
-      fc.assert(holds, runs);
+      await fc.assert(holds, runs);
     });
 
-    test('opening an entry and saving it unchanged keeps its hours', () => {
+    test('opening an entry and saving it unchanged keeps its hours', async () => {
       const holds = fc.property(validSpan, ({ zone, worked, span }) => {
         const whole = joinPieces(place(span, zone));
         const resaved = toSpan(typedTimes.parse(toTypedTimes(whole, zone)), zone, whole);
         assert.deepEqual([resaved.start, resaved.end], [whole.start, whole.end]);
         assert.equal(sumMinutes(place(resaved, zone)), worked);
       });
-      fc.assert(holds, runs);
+      await fc.assert(holds, runs);
     });
   });
 }
@@ -182,16 +182,16 @@ const stretch = fc.tuple(fc.nat(40), fc.integer({ min: 1, max: 20 })).map(([from
 const minutesIn = ({ start, end }) =>
   Array.from({ length: msBetween(start, end) / 60_000 }, (_, index) => shiftInstant(start, index * 60_000));
 
-test('two entries overlap exactly when they share a minute', () => {
+test('two entries overlap exactly when they share a minute', async () => {
   const holds = fc.property(stretch, stretch, (one, other) => {
     const isShared = minutesIn(one).some((minute) => minutesIn(other).includes(minute));
     assert.equal(findFault(one, [other])?.code, isShared ? 'overlap' : undefined);
     assert.equal(overlaps(one, { ...other, held: true }) || overlaps(one, { ...other, end: null }), false);
   });
-  fc.assert(holds, { seed: 1, numRuns: 300 });
+  await fc.assert(holds, { seed: 1, numRuns: 300 });
 });
 
-test('the gaps of a shift are exactly its minutes that no entry covers', () => {
+test('the gaps of a shift are exactly its minutes that no entry covers', async () => {
   const holds = fc.property(stretch, fc.array(stretch, { maxLength: 4 }), (shift, logged) => {
     const covered = logged.flatMap(minutesIn);
     assert.deepEqual(
@@ -199,5 +199,5 @@ test('the gaps of a shift are exactly its minutes that no entry covers', () => {
       minutesIn(shift).filter((minute) => !covered.includes(minute)),
     );
   });
-  fc.assert(holds, { seed: 2, numRuns: 300 });
+  await fc.assert(holds, { seed: 2, numRuns: 300 });
 });

@@ -38,7 +38,7 @@ for (const hostZone of ['UTC', 'Asia/Dubai', 'Europe/Berlin', 'America/Toronto',
       assert.deepEqual(['2026-03-29', shiftDay('2026-03-29', 1)].map(mondayOf), ['2026-03-23', '2026-03-30']);
     });
 
-    test('wall clocks agree with Intl, and lead back to their instant or an earlier twin', () => {
+    test('wall clocks agree with Intl, and lead back to their instant or an earlier twin', async () => {
       const minute = fc.integer({
         min: Date.parse('2024-01-01') / 60_000,
         max: Date.parse('2030-01-01') / 60_000,
@@ -50,7 +50,7 @@ for (const hostZone of ['UTC', 'Asia/Dubai', 'Europe/Berlin', 'America/Toronto',
         const back = instantAt(day, time, timeZone);
         assert.ok(back <= at && timeIn(back, timeZone) === time);
       });
-      fc.assert(agrees, { seed: hostZone.length, numRuns: 300 });
+      await fc.assert(agrees, { seed: hostZone.length, numRuns: 300 });
     });
   });
 }
