@@ -2,7 +2,8 @@ import { randomUUIDv7 } from 'node:crypto';
 import { WriteQueue } from '../../../app/src/services/queue/writeQueue.ts';
 import { exchange } from '../../../app/src/services/transport.ts';
 
-const never = new Promise(() => {});
+// A new one each time: a shared one would keep every killed run in memory.
+const never = () => new Promise(() => {});
 
 /**
  * One run of the app's real queue and transport, on a `disk` that outlives it. `atStep` is called before and after each
@@ -25,12 +26,12 @@ export function launchApp({
     (name, work) =>
     async (...input) => {
       if (!isDead) atStep(`before ${name}`);
-      if (isDead) return never;
+      if (isDead) return never();
       try {
         return await work(...input);
       } finally {
         if (!isDead) atStep(`after ${name}`);
-        if (isDead) await never;
+        if (isDead) await never();
       }
     };
 

@@ -123,18 +123,7 @@ export class WriteQueue {
       await this.step(() => this.fail(write.key, error));
       return true;
     }
-    await this.step(async () => {
-      const delivered: QueuedWrite = {
-        ...write,
-        state: 'delivered',
-        receipt: this.highest('receipt') + 1,
-        answer,
-      };
-      // With no room for the answer, the write is let go: the server has it, and those behind it must not wait.
-      await this.save(delivered).catch(() => this.remove(write.key));
-      await this.forgetDelivered(this.isClosed ? 0 : DELIVERED_KEPT);
-      this.surroundings.onSettled(delivered);
-    });
+    await this.step(() => this.deliver(write, answer));
     return true;
   }
 
@@ -146,6 +135,20 @@ export class WriteQueue {
       body: carriesClock ? { ...body, sentAt: this.surroundings.now() } : body,
       headers: { 'Idempotency-Key': key, 'Made-At': madeAt },
     };
+  }
+
+  private async deliver(write: QueuedWrite, answer: unknown): Promise<void> {
+    const byAnotherTab = this.writes.find(({ key, state }) => key === write.key && state === 'delivered');
+    const delivered: QueuedWrite = byAnotherTab ?? {
+      ...write,
+      state: 'delivered',
+      receipt: this.highest('receipt') + 1,
+      answer,
+    };
+    // With no room for the answer, the write is let go: the server has it, and those behind it must not wait.
+    await this.save(delivered).catch(() => this.remove(write.key));
+    await this.forgetDelivered(this.isClosed ? 0 : DELIVERED_KEPT);
+    this.surroundings.onSettled(delivered);
   }
 
   private async fail(key: string, refusal: Refusal): Promise<void> {
@@ -193,14 +196,21 @@ export class WriteQueue {
     this.writes = writes.sort((a, b) => a.position - b.position || (a.key < b.key ? -1 : 1));
   }
 
+  /** Delivered writes are most of what is stored, and never change, so each is read only once. */
+  private async load(): Promise<void> {
+    const { storage } = this.surroundings;
+    const stored = (await storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
+    const unread = new Set(stored.map((key) => key.slice(this.prefix.length)));
+    const known = this.writes.filter(({ key, state }) => state === 'delivered' && unread.delete(key));
+    const read = unread.size > 0 ? await storage.multiGet([...unread].map((key) => this.prefix + key)) : [];
+    this.hold([...known, ...read.flatMap(([, value]) => (value ? [JSON.parse(value) as QueuedWrite] : []))]);
+  }
+
   /** Runs after every earlier step, on what storage holds now. */
   private step<Result>(work: () => Promise<Result>): Promise<Result> {
-    const { storage, onChange } = this.surroundings;
     const result = this.lastStep.then(async () => {
-      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
-      const stored = keys.length > 0 ? await storage.multiGet(keys) : [];
-      this.hold(stored.flatMap(([, value]) => (value ? [JSON.parse(value) as QueuedWrite] : [])));
-      return work().finally(() => onChange(this.writes));
+      await this.load();
+      return work().finally(() => this.surroundings.onChange(this.writes));
     });
     this.lastStep = result.catch(() => undefined);
     return result;

@@ -9,8 +9,16 @@ const { values } = parseArgs({
   },
 });
 
+const REPORTS = 20;
+const actions = Number(values.actions);
+let reported = 0;
+
+function onProgress(done) {
+  if (done < reported + actions / REPORTS) return;
+  reported = done;
+  console.timeLog('took', `${done} of ${actions} actions`);
+}
+
 console.time('took');
-console.log(
-  await simulate({ seed: values.seed, actions: Number(values.actions), workers: Number(values.workers) }),
-);
+console.log(await simulate({ seed: values.seed, actions, workers: Number(values.workers), onProgress }));
 console.timeEnd('took');

@@ -77,7 +77,7 @@ async function audit(db, ledger) {
  * Lets workers act hour after hour through the app's real queue, and throws unless each action ends up stored once with
  * its own time, or failed in plain sight. The seed fixes each worker's luck; how their requests interleave is real.
  */
-export async function simulate({ seed, actions, workers: headcount }) {
+export async function simulate({ seed, actions, workers: headcount, onProgress = () => {} }) {
   const network = await openNetwork('2026-06-01T06:00:00.000Z');
   const chance = chanceFrom(seed);
   const ledger = [];
@@ -110,6 +110,7 @@ export async function simulate({ seed, actions, workers: headcount }) {
       }
       await work;
       await network.drain();
+      onProgress(ledger.length);
     }
 
     for (const isDone of await Promise.all(workers.map((worker) => worker.sendTheRest())))

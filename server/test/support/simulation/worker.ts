@@ -108,10 +108,9 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
 
   /** Reads the reasons, discards what failed, and looks at the task afresh. Says whether the task can be edited. */
   async function reviewFailures() {
-    const writes = storedWrites(disk);
-    const failed = writes.filter((write) => write.state === 'failed');
-    if (failed.length === 0) return true;
-    if (writes.some((write) => write.state === 'pending')) return false;
+    if (!holds('failed')) return true;
+    if (holds('pending')) return false;
+    const failed = storedWrites(disk).filter((write) => write.state === 'failed');
     knownTask = await person.get(`tasks/${task.id}`);
     for (const { key, failure } of failed) {
       if (failure.message) discarded.add(key);
@@ -126,7 +125,7 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
     await run.outlast(run.queue.send());
   }
 
-  const hasPending = () => [...disk.values()].some((value) => value.includes('"state":"pending"'));
+  const holds = (state) => disk.values().some((value) => value.includes(`"state":"${state}"`));
   let mayEditTask = true;
 
   return {
@@ -149,13 +148,13 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
       const hasSecondTab = chance.of(0.05);
       if (hasSecondTab) count('secondTab');
       await Promise.all([trySending(0), hasSecondTab && trySending(1)]);
-      if (hasPending() && chance.of(0.7)) await trySending(0);
+      if (holds('pending') && chance.of(0.7)) await trySending(0);
     },
 
     async sendTheRest() {
       Object.assign(state, { isCalm: true, hoursOffline: 0, isSignedOut: false, isFull: false });
       await trySending(0);
-      return !hasPending();
+      return !holds('pending');
     },
   };
 }
