@@ -16,7 +16,15 @@ function fieldsIn(schema, path) {
   const choices = forms
     .flatMap((form) => [form.enum, form.const, form.minimum, form.maximum].flat())
     .filter((value) => value !== undefined);
-  return [{ path, isId: forms.some(({ format }) => format === 'uuid'), choices }, ...within];
+  return [
+    {
+      path,
+      isId: forms.some(({ format }) => format === 'uuid'),
+      types: forms.flatMap(({ type }) => type),
+      choices,
+    },
+    ...within,
+  ];
 }
 
 /** Every place in a request that takes a value, by its dotted path, such as `body.assigneeIds.0`. */
@@ -24,6 +32,7 @@ function fieldsOf(route) {
   const params = [...route.path.matchAll(/:(\w+)/g)].map(([, name]) => ({
     path: `params.${name}`,
     isId: true,
+    types: [],
   }));
   const declared = ['query', 'body']
     .filter((part) => route[part])
