@@ -60,10 +60,15 @@ test('a page holds at most 1,000 items', () =>
     ({ path }, request) => path === 'query.limit' && withValue(request, path, MAX_PAGE_SIZE + 1),
   ));
 
-test('a range of days spans at most 5 years, and leave at most 2', () =>
-  assertEachRefused(({ path }, request) => {
-    if (path === 'body.endDate') return withValue(request, path, '2028-07-03');
-    return path === 'query.to' && request.query.from && withValue(request, path, '2031-06-02');
+test('a range that is not paged spans at most 5 years, and leave at most 2', () =>
+  assertEachRefused(({ path }, request, route) => {
+    if (path === 'body.endDate') return withValue(request, path, '2028-07-31');
+    return (
+      path === 'query.to' &&
+      request.query.from &&
+      !route.query.shape.limit &&
+      withValue(request, path, '2031-06-30')
+    );
   }));
 
 test('a stream that nobody reads is cut off before it holds much, and one that is read goes on', async (t) => {

@@ -125,6 +125,7 @@ export const accountRows = {
     'owner',
     owners,
     sending((s) => ({ scope: 'organisation', orgId: s.id })),
+    { makes: 'erasure' },
   ),
   'DELETE /deletion-requests/:id': row('worker', { ...inside(404, 404), deactivated: 404 }, on('erasure')),
   'GET deletion-requests': row('owner', owners),

@@ -87,7 +87,7 @@ export const leaveRows = {
     sending((s) => ({ memberId: s.worker.id, weekdays: [1, 2] })),
   ),
   'DELETE work-weeks/:memberId': row('owner', owners, (s) => ({ params: { memberId: s.worker.id } })),
-  'POST holidays': row('owner', owners, sending(holiday)),
+  'POST holidays': row('owner', owners, sending(holiday), { makes: 'holiday' }),
   'PUT holidays/:id': row('owner', owners, on('holiday', holiday)),
   'DELETE holidays/:id': row('owner', owners, on('holiday')),
 };
