@@ -205,8 +205,8 @@ test('"Log this shift" is filled in from the punches, and leaves out what is log
     .poll(() => weekOf(worker))
     .toMatchObject([{ minutes: 330, branchId: branch.id }, { minutes: 180 }]);
 
-  await button(page, 'Log this shift').click();
-  await expect(shown(page, /already in your hours/)).toBeVisible();
+  await expect(shown(page, 'This shift is in your hours')).toBeVisible();
+  await expect(button(page, 'Log this shift')).toHaveCount(0);
 });
 
 test('a week is submitted, rejected, mended, approved beside its punches, and reopened', async ({

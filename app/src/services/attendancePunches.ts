@@ -1,7 +1,7 @@
 import { previewPunches, type LocalPunch } from '@gig/core/attendance/preview';
 import { attendanceRoutes } from '@gig/core/attendance/routes';
 import type { AttendanceRecord, Site } from '@gig/core/attendance/schemas';
-import { firstOfMonth } from '@gig/core/days';
+import { firstOfMonth, type Day } from '@gig/core/days';
 import { shiftInstant, type Instant } from '@gig/core/zone';
 import { create } from 'zustand';
 import { formatMoment } from '../locales/format';
@@ -48,6 +48,8 @@ export interface OwnAttendance {
   /** The open record, or else the last one. */
   latest: AttendanceRecord | undefined;
   ownSites: Site[];
+  /** The days of check-ins that Home's answer does not hold yet. */
+  unsentDays: Day[];
 }
 
 /** Where the person stands, from Home's stored answer and the queue. It needs no network. */
@@ -58,7 +60,9 @@ export function useOwnAttendance(): OwnAttendance {
   const records = usePreview(recent, unseen, sites).filter(({ voided }) => !voided);
   const open = records.find(({ status }) => status === 'open');
   const ownSites = sites.filter(({ id }) => member.branchIds.includes(id));
-  return { isKnown: !!data || records.length > 0, open, latest: open ?? records[0], ownSites };
+  const isCounted = (day: Day): boolean => recent.some((record) => record.day === day && !record.voided);
+  const unsentDays = [...new Set(records.map(({ day }) => day))].filter((day) => !isCounted(day));
+  return { isKnown: !!data || records.length > 0, open, latest: open ?? records[0], ownSites, unsentDays };
 }
 
 /** The person's own records with their queued punches. Home's few stand in until the list has come. */

@@ -43,8 +43,15 @@ export function fromTypedTimes(typed: TypedTimes, zone: string, shown?: RecordTi
   }
 
   const inAt = read('inAt', typed.day, typed.inAt);
-  if (typed.outAt)
-    return { inAt, outAt: read('outAt', shiftDay(typed.day, typed.endsNextDay ? 1 : 0), typed.outAt) };
+  if (typed.outAt) {
+    const outAt = read('outAt', shiftDay(typed.day, typed.endsNextDay ? 1 : 0), typed.outAt);
+    if (outAt < inAt)
+      throw invalidField(
+        'outAt',
+        'The check-out must be after the check-in. Past midnight, switch on “Ends next day”.',
+      );
+    return { inAt, outAt };
+  }
   if (shown?.outAt) throw invalidField('outAt', 'Give the check-out time, or void the record.');
   return { inAt, outAt: null };
 }

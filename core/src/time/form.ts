@@ -13,7 +13,7 @@ export const typedTimes = z.object({
   endsNextDay: z.boolean(),
   breakMin: z
     .string()
-    .transform((typed) => typed.trim() || '0')
+    .transform((typed) => typed.replace(/m(in(ute)?s?)?\s*$/i, '').trim() || '0')
     .pipe(typedNumber(breakMin)),
 });
 

@@ -66,6 +66,8 @@ export const people = {
   },
   setup: {
     title: 'Get started',
+    modules: 'Choose your modules',
+    modulesHelp: 'Switch off what your crew does not need.',
     branch: 'Add your first site',
     branchHelp: 'Check-ins are measured against its pin.',
     crew: 'Invite your crew',

@@ -84,6 +84,8 @@ export const reports = {
       help: 'A row per check-in with its flags',
       file: 'attendance',
     },
+    notApproved:
+      'Some hours of this period are not approved yet. Time entries lists them too, so check its Status column before paying.',
     preparing: 'Preparing the file…',
   },
 } as const;

@@ -1,7 +1,7 @@
 export const sync = {
   pending: 'Pending sync',
   failed: 'Not accepted',
-  offline: 'No connection. Check-ins, hours and task changes are kept and sent later.',
+  offline: 'No connection. Check-ins, hours and tasks are sent later.',
   server: 'The server is having trouble.',
   notLive: 'Live updates paused. Checking every 15 s.',
   title: 'Unsent items',

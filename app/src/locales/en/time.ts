@@ -13,9 +13,9 @@ export const time = {
     backToCurrent: 'Back to this week',
     approved: '{{hours}} approved',
     rejected: '{{hours}} rejected, and not counted',
-    rejectedHelp: 'Mend the hours, then submit the week again.',
+    rejectedHelp: 'Correct the hours, then submit the week again.',
     comment: 'Comment from the review',
-    held: 'A stopped timer needs mending',
+    held: 'A stopped timer needs correcting',
     heldHelp: 'It overlaps other hours or ran past 16 hours. It is not counted until its times are changed.',
   },
   columns: { day: 'Day', time: 'Time', work: 'Task and note', hours: 'Hours', punches: 'Check-ins' },
@@ -56,7 +56,7 @@ export const time = {
     start: 'Start timer',
     stop: 'Stop timer',
     since: 'Timer running since {{when}}',
-    overCap: 'This timer is past 16 hours. Stop it, then mend its end.',
+    overCap: 'This timer is past 16 hours. Stop it, then correct its end.',
     dropped: 'The timer ran for under a minute, so nothing was logged.',
   },
   submit: {
@@ -65,7 +65,10 @@ export const time = {
     title: 'Submit this week?',
     message: '{{hours}} will go for approval. You cannot change them unless they are rejected.',
     messageForOther: '{{hours}} will go for approval, and {{name}} can no longer change them.',
-    leftOut: 'A timer that is running or needs mending is left out. Submit the week again once it is logged.',
+    leftOut:
+      'A timer that is running or needs correcting is left out. Submit the week again once it is logged.',
+    unlogged_one: '1 shift of this week has no hours. Log it first, or it is left out.',
+    unlogged_other: '{{count}} shifts of this week have no hours. Log them first, or they are left out.',
     refused: 'Some hours from this device were not accepted, and are not included.',
     confirm: 'Submit',
     done: 'Week submitted',
@@ -88,6 +91,8 @@ export const time = {
     days_other: '{{count}} days',
     open: 'Open a person’s hours',
     left: 'Has left',
+    next: 'Next',
+    nextOf: 'Next to approve: {{name}}',
     awaitingSync: 'Your changes must sync before you can decide.',
     ownWeek: 'Somebody else decides on your own hours.',
     approve: {
@@ -101,7 +106,7 @@ export const time = {
       action: 'Reject',
       confirm: 'Reject hours',
       title: 'Reject {{hours}}?',
-      message: 'They stop counting until they are mended and submitted again.',
+      message: 'They stop counting until they are corrected and submitted again.',
       done: 'Hours rejected',
     },
     withdraw: {
@@ -116,7 +121,8 @@ export const time = {
   },
   punches: {
     none: 'No check-in',
-    carried: 'Checked in the day before, out at {{time}}',
+    noHours: 'No hours logged',
+    carried: 'Out at {{time}}, from the night before',
     failed: 'Check-ins could not be loaded.',
   },
   history: {
@@ -135,6 +141,9 @@ export const time = {
   },
   shift: {
     title: 'Log this shift',
+    toLog: 'Shifts to log',
+    toLogHelp: 'Checking in adds no hours by itself.',
+    log: 'Log {{day}}',
     part: 'Part {{part}} of {{parts}}',
     skip: 'Skip this part',
     timer: 'Your timer is still running. Saving stops it at your check-out.',
@@ -150,8 +159,9 @@ export const time = {
   },
   home: {
     hours: 'Hours this week',
+    ownHours: 'Your hours this week',
     toApprove: 'Weeks to approve',
-    toMend: 'Weeks with hours to mend',
+    toMend: 'Weeks with hours to correct',
     toSubmit: 'Past weeks to submit',
   },
   writes: {

@@ -1,27 +1,42 @@
 import type { AttendanceRecord } from '@gig/core/attendance/schemas';
+import { isFinished, type Shift } from '@gig/core/time/shifts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/layout';
+import { Text } from '../../components/Text';
 import { useMembership } from '../../stores/session';
 import { LogShiftSheet } from '../time/LogShiftSheet';
+import { usePartsToLog } from '../time/shifts';
+
+function Offer({ shift }: { shift: Shift }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const isLogged = usePartsToLog(shift).data?.length === 0;
+  return (
+    <>
+      {isLogged ? (
+        <Row role="status" style={{ justifyContent: 'center' }}>
+          <Icon name="checkmark-circle-outline" size={16} ink="success" />
+          <Text variant="secondary">{t('attendance.shiftLogged')}</Text>
+        </Row>
+      ) : (
+        <Button
+          kind="soft"
+          icon="time-outline"
+          label={t('attendance.logShift')}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      {isOpen && <LogShiftSheet shift={shift} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
 
 /** Offers to turn a finished record of one's own into hours. Draws nothing for any other, or with time off. */
 export function LogShift({ record }: { record: AttendanceRecord | undefined }): ReactElement | null {
-  const { t } = useTranslation();
   const { member, organisation } = useMembership();
-  const [isOpen, setOpen] = useState(false);
-  if (!organisation.modules.time || !record?.outAt || record.voided || record.memberId !== member.id)
-    return null;
-  const { inAt, outAt, branchId } = record;
-  return (
-    <>
-      <Button
-        kind="soft"
-        icon="time-outline"
-        label={t('attendance.logShift')}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && <LogShiftSheet shift={{ inAt, outAt, branchId }} onClose={() => setOpen(false)} />}
-    </>
-  );
+  const isOffered = organisation.modules.time && record?.memberId === member.id;
+  return isOffered && isFinished(record) ? <Offer shift={record} /> : null;
 }

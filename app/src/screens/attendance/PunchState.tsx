@@ -11,8 +11,8 @@ import { usePunchPhase, type OwnAttendance } from '../../services/attendancePunc
 import { useNow, useToday } from '../../services/clock';
 import { radius } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { formatTimes } from './describe';
-import { RecordChips } from './RecordRow';
+import { formatDistance, formatTimes } from './describe';
+import { RecordChips, useBranchName } from './RecordRow';
 
 /** The record that is open, or one that ended within the last 16 hours. */
 export function presentRecord({ open, latest }: OwnAttendance, now: Instant): AttendanceRecord | undefined {
@@ -43,6 +43,12 @@ export function PunchState({ own }: { own: OwnAttendance }): ReactElement {
     return time ? t('attendance.state.shiftStart', { time }) : t('attendance.state.prompt');
   }
 
+  const branch = useBranchName(open);
+  const miss =
+    open?.flags.includes('outside') &&
+    branch &&
+    open.inDistanceM !== null &&
+    t('attendance.state.awayFrom', { distance: formatDistance(open.inDistanceM), branch });
   const dot = { width: 12, height: 12, borderRadius: radius.round };
   return (
     <Column grow gap="xs" testID="punch-state">
@@ -54,6 +60,7 @@ export function PunchState({ own }: { own: OwnAttendance }): ReactElement {
         </Text>
       </Row>
       <Text variant="secondary">{describe()}</Text>
+      {!!miss && <Text variant="secondary">{miss}</Text>}
       {present && <RecordChips record={present} />}
     </Column>
   );

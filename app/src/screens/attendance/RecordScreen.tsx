@@ -18,7 +18,7 @@ import { markReviewed, useRecordDetail } from '../../services/attendance';
 import { useZone } from '../../services/clock';
 import { useLayout } from '../../theme/useLayout';
 import { CorrectionSheet, VoidSheet } from './CorrectionSheets';
-import { formatDistance, formatTimes, joinFacts, marksOf } from './describe';
+import { formatDistance, formatLength, formatSpan, formatTimes, joinFacts, marksOf } from './describe';
 import { LogShift } from './LogShift';
 import { RecordHistory } from './RecordHistory';
 import { RecordChips, useBranchName } from './RecordRow';
@@ -100,19 +100,43 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
       markReviewed(record.id).then(() => showToast({ title: t('attendance.review.accepted') })),
     );
   const { mayCorrect, needsReview, voided } = record;
+  const length = formatLength(record);
+  const lacksCheckOut = !voided && record.flags.includes('no_checkout');
 
   return (
     <>
       <Card shape="hero">
-        <Text variant="heroTitle">{formatTimes(record)}</Text>
+        <Column gap="none">
+          <Text variant="heroTitle">
+            {length ? formatSpan(record, record.timeZone) : formatTimes(record)}
+          </Text>
+          {!!length && <Text ink="secondary">{length}</Text>}
+        </Column>
         {record.timeZone !== zone && (
           <Text variant="secondary">{t('attendance.record.zone', { zone: record.timeZone })}</Text>
         )}
         <RecordChips record={record}>
           {mayCorrect && needsReview && <Chip icon="flag-outline" label={t('attendance.toReview')} />}
         </RecordChips>
-        {mayCorrect && needsReview && (
-          <Button icon="checkmark" label={t('attendance.review.accept')} onPress={accept} busy={busy} />
+        {mayCorrect && (lacksCheckOut || needsReview) && (
+          <Pair>
+            {lacksCheckOut && (
+              <Button
+                icon="log-out-outline"
+                label={t('attendance.form.addCheckOut')}
+                onPress={() => setSheet({ name: 'correct' })}
+              />
+            )}
+            {needsReview && (
+              <Button
+                kind={lacksCheckOut ? 'soft' : 'primary'}
+                icon="checkmark"
+                label={t('attendance.review.accept')}
+                onPress={accept}
+                busy={busy}
+              />
+            )}
+          </Pair>
         )}
         {mayCorrect && (
           <Halves>

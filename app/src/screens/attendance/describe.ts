@@ -1,5 +1,6 @@
 import type { AttendanceRecord, RecordTimes } from '@gig/core/attendance/schemas';
 import { isFlagged, isVerified } from '@gig/core/attendance/standing';
+import { wholeMinute } from '@gig/core/time/spans';
 import { dayIn, msBetween, timeIn } from '@gig/core/zone';
 import { formatElapsed } from '../../locales/format';
 import { t } from '../../locales/i18n';
@@ -23,12 +24,15 @@ export function formatSpan({ inAt, outAt }: RecordTimes, zone: string): string {
   });
 }
 
+/** In whole minutes as the clock showed them, so that it agrees with the two times beside it. */
+export function formatLength({ inAt, outAt }: RecordTimes): string | null {
+  return outAt && formatElapsed(msBetween(wholeMinute(inAt), wholeMinute(outAt)));
+}
+
 export function formatTimes(record: AttendanceRecord): string {
-  const { inAt, outAt, status, timeZone } = record;
+  const { inAt, status, timeZone } = record;
   if (status === 'open') return t('attendance.times.open', { from: timeIn(inAt, timeZone) });
-  // Whole minutes as the clock showed them, so that the length agrees with the two times beside it.
-  const length = outAt && formatElapsed(msBetween(`${inAt.slice(0, 16)}Z`, `${outAt.slice(0, 16)}Z`));
-  return joinFacts(formatSpan(record, timeZone), length);
+  return joinFacts(formatSpan(record, timeZone), formatLength(record));
 }
 
 export function joinFacts(...facts: (string | false | null | undefined)[]): string {

@@ -1,4 +1,5 @@
 import type { AttendanceRecord } from '@gig/core/attendance/schemas';
+import { mondayOf } from '@gig/core/days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
@@ -8,6 +9,8 @@ import { KeyFigure } from '../../components/KeyFigure';
 import { Section } from '../../components/layout';
 import { t as translate } from '../../locales/i18n';
 import { go } from '../../navigation/go';
+import { useOwnAttendance } from '../../services/attendancePunches';
+import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
 import type { HomeParts } from '../home/parts';
 import { formatTimes, joinFacts, marksOf, tintOf } from './describe';
@@ -19,13 +22,15 @@ const showWhoIsIn = (): void => go('attendance.main', { only: 'open' });
 function Figures(): ReactElement | null {
   const { t } = useTranslation();
   const attendance = useHome().data?.attendance;
+  const monday = mondayOf(useToday());
+  const unsentDays = useOwnAttendance().unsentDays.filter((day) => day >= monday);
   if (!attendance) return null;
   const { team, daysThisWeek } = attendance;
   return (
     <KeyFigure
       icon="location-outline"
       tone="violet"
-      figure={String(team ? team.checkedIn : daysThisWeek)}
+      figure={String(team ? team.checkedIn : daysThisWeek + unsentDays.length)}
       name={t(team ? 'attendance.home.checkedIn' : 'attendance.home.daysAttended')}
       period={t(team ? 'attendance.home.now' : 'attendance.home.thisWeek')}
       onPress={team ? showWhoIsIn : () => go('attendance.main')}

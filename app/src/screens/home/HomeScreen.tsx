@@ -7,7 +7,7 @@ import { CountDisc } from '../../components/Chip';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { IconSquare } from '../../components/Icon';
 import { Grid, GridCell } from '../../components/KeyFigure';
-import { Section } from '../../components/layout';
+import { Column, Row, Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
@@ -49,15 +49,16 @@ function NeedsAction({ chores }: { chores: Chore[] }): ReactElement | null {
   );
 }
 
-function Tiles(): ReactElement {
+function Tiles({ isNarrow }: { isNarrow: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
+
   const tiles = useDestinations().filter(({ name }) => name !== 'home');
+  const across = isNarrow ? 3 : tiles.length === 5 ? 5 : 4;
   return (
     <Section title={t('home.goTo')}>
       <Grid>
         {tiles.map(({ name, title, icon, tone, open }) => (
-          <GridCell key={name} across={isPhone ? 3 : 4}>
+          <GridCell key={name} across={across}>
             <Card
               press={{ label: title, onPress: open }}
               style={{ alignItems: 'center', gap: space.sm, paddingHorizontal: space.xs }}
@@ -82,6 +83,12 @@ export function HomeScreen(): ReactElement {
   const parts = allParts.filter((part) => isShownTo(membership, part));
   const { displayName } = membership.member;
 
+  const { isPhone, isDesktop } = useLayout();
+  // Only here is there always a list to fill a second column: who is in.
+  const hasColumns = isDesktop && !!home.data?.attendance?.team;
+  const chores = parts.flatMap(({ chores }) => (home.data && chores?.(home.data)) ?? []);
+  const needsAction = <NeedsAction chores={chores.filter(({ count }) => count > 0)} />;
+  const lists = parts.map(({ module, List }) => List && <List key={module} />);
   const bellAndAvatar = (
     <>
       <Bell />
@@ -99,21 +106,29 @@ export function HomeScreen(): ReactElement {
     >
       {parts.map(({ module, Lead }) => Lead && <Lead key={module ?? 'setup'} />)}
       <Loaded from={home}>
-        {(data) => (
+        {() => (
           <>
-            <NeedsAction
-              chores={parts.flatMap(({ chores }) => chores?.(data) ?? []).filter(({ count }) => count > 0)}
-            />
+            {!hasColumns && needsAction}
             {parts.some(({ Figures }) => Figures) && (
               <Section title={t('home.atAGlance')}>
                 <Grid>{parts.map(({ module, Figures }) => Figures && <Figures key={module} />)}</Grid>
               </Section>
             )}
-            {parts.map(({ module, List }) => List && <List key={module} />)}
           </>
         )}
       </Loaded>
-      <Tiles />
+      <Row gap="xl" align="flex-start">
+        {hasColumns && (
+          <Column grow>
+            {needsAction}
+            <Tiles isNarrow />
+          </Column>
+        )}
+        <Column grow>
+          {home.data && lists}
+          {!hasColumns && <Tiles isNarrow={isPhone} />}
+        </Column>
+      </Row>
     </Screen>
   );
 }

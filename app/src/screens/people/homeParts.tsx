@@ -13,6 +13,15 @@ function GetStarted(): ReactElement | null {
   return (
     <Section title={t('people.setup.title')}>
       <GroupedList>
+        {setup.needsCrew && (
+          <ListRow
+            icon="grid-outline"
+            tone="violet"
+            title={t('people.setup.modules')}
+            subtitle={t('people.setup.modulesHelp')}
+            onPress={() => go('settings.modules')}
+          />
+        )}
         {setup.needsBranch && (
           <ListRow
             icon="business-outline"

@@ -1,5 +1,5 @@
 import { reportRoutes } from '@gig/core/reports/routes';
-import type { ReportQuery } from '@gig/core/reports/schemas';
+import type { ReportQuery, TimeReport } from '@gig/core/reports/schemas';
 import type { Route } from '@gig/core/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,16 +19,25 @@ const files: { kind: CsvKind; icon: IconName }[] = [
   { kind: 'attendanceCsv', icon: 'location-outline' },
 ];
 
-export function ExportSheet({ query, onClose }: { query: ReportQuery; onClose: () => void }): ReactElement {
+interface Props {
+  query: ReportQuery;
+  /** The period's hours, once the report has them. */
+  time: TimeReport | undefined;
+  onClose: () => void;
+}
+
+export function ExportSheet({ query, time, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
   const { attempt, busy, error } = useAttempt();
+  const openWeeks = time ? time.unsubmittedWeeks + time.unapprovedWeeks : 0;
   return (
     <Sheet
       title={t('reports.export.title')}
       subtitle={formatDayRange(query.from, query.to)}
       onClose={onClose}
     >
+      {openWeeks > 0 && <Callout tone="warning" message={t('reports.export.notApproved')} />}
       <GroupedList>
         {files
           .filter(({ kind }) => isShownTo(membership, reportRoutes[kind] as Route))

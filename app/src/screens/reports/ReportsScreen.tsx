@@ -50,12 +50,14 @@ export function ReportsScreen(): ReactElement {
           <>
             {tasks && <TaskSection tasks={tasks} />}
             {attendance && <AttendanceSection attendance={attendance} />}
-            {time && <TimeSection time={time} attendance={attendance} />}
+            {time && <TimeSection time={time} branchId={query.branchId} attendance={attendance} />}
             {leave && <LeaveSection leave={leave} />}
           </>
         )}
       </Loaded>
-      {isExporting && <ExportSheet query={query} onClose={() => setExporting(false)} />}
+      {isExporting && (
+        <ExportSheet query={query} time={report.data?.time} onClose={() => setExporting(false)} />
+      )}
     </Screen>
   );
 }

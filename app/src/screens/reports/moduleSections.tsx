@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyFigure } from '../../components/KeyFigure';
 import { formatHours } from '../../locales/format';
 import { t as translate } from '../../locales/i18n';
+import { go } from '../../navigation/go';
 import { toneOf } from '../../theme/tones';
 import { AttendanceColumns, Bars } from './charts';
 import { ReportSection } from './ReportSection';
@@ -134,7 +135,9 @@ export function AttendanceSection({ attendance }: { attendance: AttendanceReport
 export function TimeSection({
   time,
   attendance,
+  branchId,
 }: {
+  branchId: string | undefined;
   time: TimeReport;
   attendance?: AttendanceReport;
 }): ReactElement {
@@ -185,6 +188,7 @@ export function TimeSection({
         tone="yellow"
         name={t('reports.time.unsubmitted')}
         figure={String(time.unsubmittedWeeks)}
+        onPress={() => go('time.review', { status: 'draft', branchId })}
         period={t('reports.time.perPerson')}
       />
       <KeyFigure
@@ -192,6 +196,7 @@ export function TimeSection({
         tone="violet"
         name={t('reports.time.unapproved')}
         figure={String(time.unapprovedWeeks)}
+        onPress={() => go('time.review', { status: 'submitted', branchId })}
         period={t('reports.time.perPerson')}
       />
       {attendance && (

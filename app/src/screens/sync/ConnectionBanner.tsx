@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Callout } from '../../components/Callout';
+import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { catchUp } from '../../services/live';
 import { useConnection } from '../../stores/connection';
 import { space } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 
 /** Most drops heal sooner than this, and are not worth a word. */
 const QUIET_MS = 3000;
@@ -35,17 +35,20 @@ function NotLiveSign(): ReactElement | null {
 
 export function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const kind = useConnection(({ trouble }) => trouble?.kind);
   const isDropped = useConnection(({ stream }) => stream === 'dropped');
   if (!kind) return isDropped ? <NotLiveSign /> : null;
   return (
-    <View style={{ padding: space.sm }}>
-      <Callout
-        tone="warning"
-        icon="cloud-offline-outline"
-        message={t(`sync.${kind}`)}
-        action={{ label: t('common.retry'), onPress: retry }}
-      />
-    </View>
+    <Row
+      role="alert"
+      style={{ backgroundColor: colors.tones.warning.wash, paddingLeft: space.lg, paddingRight: space.xs }}
+    >
+      <Icon name="cloud-offline-outline" size={18} ink="warning" />
+      <Text variant="secondary" ink="warning" style={{ flex: 1, paddingVertical: space.xs }}>
+        {t(`sync.${kind}`)}
+      </Text>
+      <Button kind="plain" size="small" label={t('common.retry')} onPress={retry} />
+    </Row>
   );
 }

@@ -11,6 +11,7 @@ import { useUnsentWrites } from '../../services/queue/writes';
 import { useConnection } from '../../stores/connection';
 import { space } from '../../theme/tokens';
 import { toneOf } from '../../theme/tones';
+import { useTheme } from '../../theme/useTheme';
 
 /** Every write is pending for a moment, which is no news. */
 const LONG_WAIT_MS = 10_000;
@@ -18,6 +19,7 @@ const LONG_WAIT_MS = 10_000;
 /** Leads to the unsent items when one has failed or is held up. */
 export function UnsentSign(): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const writes = useUnsentWrites();
   const now = useNow(LONG_WAIT_MS / 2);
   const hasTrouble = useConnection(({ trouble }) => trouble !== null);
@@ -29,9 +31,13 @@ export function UnsentSign(): ReactElement | null {
   const label =
     failed > 0 ? t('sync.refused', { count: failed }) : t('sync.waiting', { count: writes.length });
   return (
-    <Touchable label={label} onPress={() => go('home.unsent')} style={styles.sign}>
+    <Touchable
+      label={label}
+      onPress={() => go('home.unsent')}
+      style={[styles.sign, { backgroundColor: colors.tones[ink].wash }]}
+    >
       <Icon name={failed > 0 ? 'alert-circle-outline' : 'cloud-upload-outline'} size={18} ink={ink} />
-      <Text variant="label" ink={ink}>
+      <Text variant="label" ink={ink} style={{ flex: 1 }}>
         {label}
       </Text>
       <Icon name="chevron-forward" size={14} ink={ink} />
@@ -40,5 +46,5 @@ export function UnsentSign(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  sign: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  sign: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
 });

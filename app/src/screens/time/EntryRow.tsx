@@ -18,7 +18,7 @@ import { formatBreak, formatTimes } from './describe';
 import { useTaskTitle } from './taskChoices';
 
 export const entryColumns = StyleSheet.create({
-  time: { width: 170 },
+  time: { flex: 1.2, minWidth: 0 },
   work: { flex: 1, minWidth: 0 },
   hours: { minWidth: 64, textAlign: 'right', flexShrink: 0 },
   mark: { width: 16 },
@@ -51,7 +51,7 @@ export function EntryRow({ piece, pieces, showsStatus, onEdit }: Props): ReactEl
   const times = (
     <>
       <Text variant="label">{formatTimes(piece)}</Text>
-      {aside.length > 0 && <Text variant="secondary">{aside.join(isDesktop ? '\n' : ' · ')}</Text>}
+      {aside.length > 0 && <Text variant="secondary">{aside.join(' · ')}</Text>}
     </>
   );
   const work = (

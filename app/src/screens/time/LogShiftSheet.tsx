@@ -1,47 +1,21 @@
-import { MINUTE_MS } from '@gig/core/days';
-import type { TimeEntry } from '@gig/core/time/schemas';
-import { findGaps, overlaps, wholeMinute, type Span } from '@gig/core/time/spans';
-import { dayIn, msBetween, type Instant } from '@gig/core/zone';
+import type { Shift, ShiftPart } from '@gig/core/time/shifts';
+import { dayIn } from '@gig/core/zone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Sheet } from '../../components/Sheet';
 import { NotLoaded } from '../../components/states';
-import { useZone } from '../../services/clock';
-import { useRunningTimer, useWeek } from '../../services/time';
 import { useMembership } from '../../stores/session';
 import { EntrySheet } from './EntrySheet';
-import { useWeekStart } from './weeks';
-
-/** The walk from the gate to pressing Start is no part to log. */
-const LEAST_GAP_MS = 5 * MINUTE_MS;
+import { usePartsToLog } from './shifts';
 
 interface Props {
-  shift: { inAt: Instant; outAt: Instant; branchId: string | null };
+  shift: Shift;
   onClose: () => void;
 }
 
-interface Part {
-  kind: 'whole' | 'timer' | 'gap';
-  span: Span;
-  entry?: TimeEntry;
-}
-
-/** What of a shift is still to log: a running timer to stop, and whatever no entry covers. */
-function partsToLog({ inAt, outAt }: Props['shift'], logged: TimeEntry[], timer: TimeEntry | null): Part[] {
-  const shift = { start: wholeMinute(inAt), end: wholeMinute(outAt), breakMin: 0 };
-  const stopped = timer && timer.start < shift.end ? [{ ...timer, end: shift.end }] : [];
-  const covering = [...logged, ...stopped].filter((entry) => overlaps(shift, entry));
-  if (covering.length === 0) return [{ kind: 'whole', span: shift }];
-  const gaps = findGaps(shift, covering).filter(({ start, end }) => msBetween(start, end) >= LEAST_GAP_MS);
-  return [
-    ...stopped.map((span): Part => ({ kind: 'timer', span, entry: timer ?? undefined })),
-    ...gaps.map((gap): Part => ({ kind: 'gap', span: { ...gap, breakMin: 0 } })),
-  ];
-}
-
-function PartByPart({ shift, onClose, parts }: Props & { parts: Part[] }): ReactElement {
+function PartByPart({ shift, onClose, parts }: Props & { parts: ShiftPart[] }): ReactElement {
   const { t } = useTranslation();
   const { member, organisation } = useMembership();
   const [index, setIndex] = useState(0);
@@ -81,9 +55,7 @@ function PartByPart({ shift, onClose, parts }: Props & { parts: Part[] }): React
 /** The entry form, filled in from a shift. It never offers hours that are logged already. */
 export function LogShiftSheet({ shift, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const week = useWeek(useWeekStart(dayIn(shift.inAt, useZone())));
-  const timer = useRunningTimer();
-  const found = week.data && timer !== undefined ? partsToLog(shift, week.data.around, timer) : undefined;
+  const { data: found, error, retry } = usePartsToLog(shift);
   // Found once: saving one part changes what is logged, which must not renumber the rest.
   const [parts, setParts] = useState(found);
   if (found && !parts) setParts(found);
@@ -91,7 +63,7 @@ export function LogShiftSheet({ shift, onClose }: Props): ReactElement {
   if (parts) return <PartByPart shift={shift} parts={parts} onClose={onClose} />;
   return (
     <Sheet title={t('time.shift.title')} onClose={onClose}>
-      <NotLoaded error={week.error} retry={week.retry} />
+      <NotLoaded error={error} retry={retry} />
     </Sheet>
   );
 }

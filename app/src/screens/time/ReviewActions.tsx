@@ -1,6 +1,6 @@
 import { mayDecideFor } from '@gig/core/permissions';
 import { sumMinutes } from '@gig/core/time/entries';
-import type { TimeEntry, TimesheetPerson } from '@gig/core/time/schemas';
+import type { TimeEntry, Timesheet, TimesheetPerson } from '@gig/core/time/schemas';
 import { isSubmittable } from '@gig/core/time/weeks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +8,9 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { formatHours } from '../../locales/format';
+import { useScreenParams } from '../../navigation/go';
 import { useUnsentWrites } from '../../services/queue/writes';
-import type { Week } from '../../services/time';
+import { useTimesheets, type Week } from '../../services/time';
 import { decide, weekSubject } from '../../services/timeWrites';
 import { useMembership } from '../../stores/session';
 import { FooterButtons } from './FooterButtons';
@@ -34,9 +35,16 @@ interface Props {
   onBegin: (step: ReviewStep) => void;
 }
 
+function useNextToApprove(person: TimesheetPerson, week: Week): Timesheet | undefined {
+  const { data: waiting } = useTimesheets('submitted', undefined);
+  return waiting?.find(({ memberId, weekStart }) => memberId !== person.id || weekStart !== week.weekStart);
+}
+
 export function ReviewButtons({ person, week, onBegin }: Props): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
+  const next = useNextToApprove(person, week);
+  const [, setParams] = useScreenParams<'time.person'>();
   const subjects = [weekSubject(person.id, week.weekStart), ...week.entries.map(({ groupId }) => groupId)];
   const isSyncing = useUnsentWrites().some(
     ({ state, subject = '' }) => state === 'pending' && subjects.includes(subject),
@@ -61,6 +69,14 @@ export function ReviewButtons({ person, week, onBegin }: Props): ReactElement {
         {has('approve') && <Button {...step('approve')} />}
         {!has('approve') && has('withdraw') && <Button kind="softDanger" {...step('withdraw')} />}
         {!has('approve') && has('submit') && <Button kind="soft" {...step('submit')} />}
+        {!has('approve') && !(has('withdraw') && has('submit')) && next && (
+          <Button
+            label={t('time.review.next')}
+            spokenLabel={t('time.review.nextOf', { name: next.displayName })}
+            icon="arrow-forward"
+            onPress={() => setParams({ memberId: next.memberId, week: next.weekStart })}
+          />
+        )}
       </FooterButtons>
     </>
   );

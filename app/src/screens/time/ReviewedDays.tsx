@@ -1,8 +1,10 @@
 import { shiftDay, type Day } from '@gig/core/days';
+import { hasNoHours, isFinished } from '@gig/core/time/shifts';
 import { dayIn, timeIn } from '@gig/core/zone';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
+import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
@@ -52,7 +54,11 @@ export function ReviewedDays({ memberId, ...days }: Props): ReactElement {
               <Icon name="location-outline" size={14} ink="secondary" />
               <Text variant="secondary">{formatTimes(record)}</Text>
             </Row>
-            <RecordChips record={record} />
+            <RecordChips record={record}>
+              {isFinished(record) && hasNoHours(record, days.week.around) && (
+                <Chip tone="warning" icon="time-outline" label={t('time.punches.noHours')} />
+              )}
+            </RecordChips>
           </Column>
         ))}
       </Column>

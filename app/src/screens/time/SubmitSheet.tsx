@@ -16,10 +16,12 @@ import { formatWeek } from './weeks';
 interface Props {
   person: TimesheetPerson;
   week: Week;
+  /** How many of its shifts have no hours. */
+  unlogged?: number;
   onClose: () => void;
 }
 
-export function SubmitSheet({ person, week, onClose }: Props): ReactElement {
+export function SubmitSheet({ person, week, unlogged = 0, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const isOwn = useMembership().member.id === person.id;
   const hasRefused = useUnsentWrites().some(
@@ -52,6 +54,7 @@ export function SubmitSheet({ person, week, onClose }: Props): ReactElement {
       {week.entries.some(({ end, held }) => end === null || held) && (
         <Callout tone="warning" message={t('time.submit.leftOut')} />
       )}
+      {unlogged > 0 && <Callout tone="warning" message={t('time.submit.unlogged', { count: unlogged })} />}
       {hasRefused && <Callout tone="warning" message={t('time.submit.refused')} />}
     </StepSheet>
   );

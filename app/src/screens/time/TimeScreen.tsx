@@ -17,6 +17,8 @@ import { useMembership } from '../../stores/session';
 import { useLayout } from '../../theme/useLayout';
 import { EntrySheet, type EntryStart } from './EntrySheet';
 import { FooterButtons } from './FooterButtons';
+import { useShiftsWithNoHours } from './shifts';
+import { ShiftsToLog } from './ShiftsToLog';
 import { SubmitSheet } from './SubmitSheet';
 import { TimerCard } from './TimerCard';
 import { WeekDays } from './WeekDays';
@@ -62,6 +64,8 @@ export function TimeScreen(): ReactElement {
   const addOn = (date: Day): void => setEditing({ date });
   const add = { label: t('time.add'), onPress: () => addOn(likelyDay) };
   const shown = week.data;
+  const unlogged = useShiftsWithNoHours(shown);
+  const isThisWeek = useWeekStart() === weekStart;
   const footer = shown?.entries.some(isSubmittable) && (
     <>
       {shown.isPartial && (
@@ -85,6 +89,7 @@ export function TimeScreen(): ReactElement {
       weekStart={weekStart}
       week={shown}
       onChange={(next) => setParams({ week: next })}
+      leadsBack
     />
   );
   const timesheets = hasRole(membership, 'manager') && <TimesheetsLink />;
@@ -103,14 +108,15 @@ export function TimeScreen(): ReactElement {
         <>
           {timesheets}
           {summary}
-          <TimerCard />
+          {isThisWeek && <TimerCard />}
         </>
       )}
       <Loaded from={week}>
         {(data) => (
           <>
             <WeekNotices week={data} isOwn />
-            {data.entries.length > 0 || data.isPartial ? (
+            <ShiftsToLog shifts={unlogged} />
+            {data.entries.length > 0 || data.isPartial || unlogged.length > 0 ? (
               <WeekDays
                 week={data}
                 onAdd={addOn}
@@ -124,7 +130,14 @@ export function TimeScreen(): ReactElement {
       </Loaded>
       <WeekHistory memberId={member.id} weekStart={weekStart} />
       {editing && <EntrySheet {...editing} person={member} onClose={() => setEditing(null)} />}
-      {submitting && <SubmitSheet person={member} week={submitting} onClose={() => setSubmitting(null)} />}
+      {submitting && (
+        <SubmitSheet
+          person={member}
+          week={submitting}
+          unlogged={unlogged.length}
+          onClose={() => setSubmitting(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { SyncMark } from '../../components/SyncMark';
 import { Text } from '../../components/Text';
 import { formatElapsed, formatMoment } from '../../locales/format';
 import { useNow } from '../../services/clock';
+import { useLayout } from '../../theme/useLayout';
 import { useTaskChoices, useTaskTitle } from './taskChoices';
 import { useTimer, type Timer } from './useTimer';
 
@@ -58,13 +59,14 @@ export function RunningTimerCard({ timer, entry }: { timer: Timer; entry: TimeEn
 
 function IdleTimerCard({ timer }: { timer: Timer }): ReactElement {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   const choices = useTaskChoices();
   const [chosenId, setChosenId] = useState<string>();
   const taskId = choices.find(({ value }) => value === chosenId)?.value;
   return (
     <Card style={CARD} testID="timer">
       <Row gap="md">
-        <IconSquare name="stopwatch-outline" tone="orange" />
+        {!isPhone && <IconSquare name="stopwatch-outline" tone="orange" />}
         <Column grow gap="none">
           <Text variant="rowTitle">{t('time.timer.title')}</Text>
           <Text variant="secondary">{t('time.timer.idle')}</Text>

@@ -143,6 +143,6 @@ const styles = StyleSheet.create({
   tableRow: { minHeight: 52, paddingLeft: space.xl, paddingRight: space.sm, paddingVertical: space.xs },
   tableHeader: { minHeight: TARGET },
   dayColumn: { width: 100 },
-  punchColumn: { width: '24%', paddingVertical: space.xs },
+  punchColumn: { width: '30%', paddingVertical: space.xs },
   addColumn: { width: TARGET },
 });

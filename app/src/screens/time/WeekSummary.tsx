@@ -22,9 +22,11 @@ interface Props {
   weekStart: Day;
   week: Week | undefined;
   onChange: (weekStart: Day | undefined) => void;
+  /** Offers the way back to this week from any other. */
+  leadsBack?: boolean;
 }
 
-export function WeekSummary({ memberId, weekStart, week, onChange }: Props): ReactElement {
+export function WeekSummary({ memberId, weekStart, week, onChange, leadsBack }: Props): ReactElement {
   const { t } = useTranslation();
   const isCurrent = useWeekStart() === weekStart;
   const { minutes, approvedMinutes } = totalsOf(week?.entries ?? []);
@@ -53,7 +55,7 @@ export function WeekSummary({ memberId, weekStart, week, onChange }: Props): Rea
           <SyncMark subject={weekSubject(memberId, weekStart)} />
         </Column>
       </Row>
-      {!isCurrent && (
+      {leadsBack && !isCurrent && (
         <Button
           kind="soft"
           size="small"

@@ -1,25 +1,44 @@
 import type { Home } from '@gig/core/home/routes';
+import { hasRole } from '@gig/core/permissions';
 import { totalsOf } from '@gig/core/time/weeks';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { KeyFigure } from '../../components/KeyFigure';
 import { formatHours } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
+import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
 import { useWeek } from '../../services/time';
+import { useMembership } from '../../stores/session';
 import type { Chore, HomeParts } from '../home/parts';
-import { RunningTimerCard } from './TimerCard';
+import { EntrySheet } from './EntrySheet';
+import { RunningTimerCard, TimerCard } from './TimerCard';
 import { useTimer } from './useTimer';
 import { useWeekStart } from './weeks';
 
-function RunningTimer(): ReactElement | null {
+/** With attendance on, Home leads with checking in, and shows only a timer that runs. */
+function Lead(): ReactElement | null {
+  const { t } = useTranslation();
+  const { member, organisation } = useMembership();
   const timer = useTimer();
-  return timer.running && <RunningTimerCard timer={timer} entry={timer.running} />;
+  const today = useToday();
+  const [isAdding, setAdding] = useState(false);
+  if (organisation.modules.attendance)
+    return timer.running && <RunningTimerCard timer={timer} entry={timer.running} />;
+  return (
+    <>
+      <TimerCard />
+      <Button kind="soft" icon="add" label={t('time.add')} onPress={() => setAdding(true)} />
+      {isAdding && <EntrySheet person={member} date={today} onClose={() => setAdding(false)} />}
+    </>
+  );
 }
 
 function HoursThisWeek(): ReactElement {
   const { t } = useTranslation();
+  const isManager = hasRole(useMembership(), 'manager');
   const weekStart = useWeekStart();
   const { data, unseen } = useHome();
   const home = data?.time;
@@ -34,7 +53,7 @@ function HoursThisWeek(): ReactElement {
       icon="time-outline"
       tone="orange"
       figure={formatHours(minutes)}
-      name={t('time.home.hours')}
+      name={t(isManager ? 'time.home.ownHours' : 'time.home.hours')}
       period={t('time.week.approved', { hours: formatHours(approvedMinutes) })}
       onPress={() => go('time.main', {})}
     />
@@ -67,7 +86,7 @@ function chores({ time }: Home): Chore[] {
 
 export const timeHomeParts: HomeParts = {
   module: 'time',
-  Lead: RunningTimer,
+  Lead,
   Figures: HoursThisWeek,
   chores,
 };
