@@ -50,7 +50,7 @@ export const reports = {
     unapproved: 'Weeks to approve',
     perPerson: 'Counted per person',
     missingHelp: 'Hours may be missing',
-    method: 'All entries but rejected ones and running timers, less breaks. Check-ins add no hours.',
+    method: 'All entries but rejected ones and running timers, less breaks.',
     chart: 'Most hours',
     hoursColumn: 'Hours',
     approvedColumn: 'Approved',

@@ -53,7 +53,7 @@ function Tiles({ isNarrow }: { isNarrow: boolean }): ReactElement {
   const { t } = useTranslation();
 
   const tiles = useDestinations().filter(({ name }) => name !== 'home');
-  const across = isNarrow ? 3 : tiles.length === 5 ? 5 : 4;
+  const across = tiles.length <= (isNarrow ? 2 : 5) ? tiles.length : isNarrow ? 3 : 4;
   return (
     <Section title={t('home.goTo')}>
       <Grid>

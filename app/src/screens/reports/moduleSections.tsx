@@ -14,6 +14,7 @@ import { formatHours } from '../../locales/format';
 import { t as translate } from '../../locales/i18n';
 import { go } from '../../navigation/go';
 import { toneOf } from '../../theme/tones';
+import { useLayout } from '../../theme/useLayout';
 import { AttendanceColumns, Bars } from './charts';
 import { ReportSection } from './ReportSection';
 
@@ -142,6 +143,7 @@ export function TimeSection({
   attendance?: AttendanceReport;
 }): ReactElement {
   const { t } = useTranslation();
+  const across = useLayout().isPhone || attendance ? undefined : 3;
   const missingOf = new Map(attendance?.byMember.map((row) => [row.memberId, row.missingCheckOuts]));
   const bars = [...time.byMember]
     .sort((a, b) => b.minutes - a.minutes)
@@ -178,6 +180,7 @@ export function TimeSection({
     >
       <KeyFigure
         icon="time-outline"
+        across={across}
         tone="blue"
         name={t('reports.time.hours')}
         figure={formatHours(time.totalMinutes)}
@@ -185,6 +188,7 @@ export function TimeSection({
       />
       <KeyFigure
         icon="create-outline"
+        across={across}
         tone="yellow"
         name={t('reports.time.unsubmitted')}
         figure={String(time.unsubmittedWeeks)}
@@ -193,6 +197,7 @@ export function TimeSection({
       />
       <KeyFigure
         icon="hourglass-outline"
+        across={across}
         tone="violet"
         name={t('reports.time.unapproved')}
         figure={String(time.unapprovedWeeks)}

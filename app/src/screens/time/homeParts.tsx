@@ -38,7 +38,8 @@ function Lead(): ReactElement | null {
 
 function HoursThisWeek(): ReactElement {
   const { t } = useTranslation();
-  const isManager = hasRole(useMembership(), 'manager');
+  const membership = useMembership();
+  const { tasks, attendance, leave } = membership.organisation.modules;
   const weekStart = useWeekStart();
   const { data, unseen } = useHome();
   const home = data?.time;
@@ -52,8 +53,9 @@ function HoursThisWeek(): ReactElement {
     <KeyFigure
       icon="time-outline"
       tone="orange"
+      across={tasks || attendance || leave ? undefined : 1}
       figure={formatHours(minutes)}
-      name={t(isManager ? 'time.home.ownHours' : 'time.home.hours')}
+      name={t(hasRole(membership, 'manager') ? 'time.home.ownHours' : 'time.home.hours')}
       period={t('time.week.approved', { hours: formatHours(approvedMinutes) })}
       onPress={() => go('time.main', {})}
     />
