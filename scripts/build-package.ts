@@ -1,6 +1,6 @@
-import { existsSync, globSync, rmSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
-import manifest from '../package.json' with { type: 'json' };
+import { bundleServer } from './bundle-server.ts';
 import { root } from './run.ts';
 import { buildWebApp, install } from './setup.ts';
 
@@ -9,22 +9,4 @@ const justInstalled =
   process.env.npm_command !== 'pack' && existsSync(path.join(root, 'node_modules/esbuild'));
 if (!justInstalled) await install();
 await buildWebApp();
-
-// Node runs no TypeScript under node_modules, so the package holds a bundle of the server and core.
-const { build } = await import('esbuild');
-const outdir = path.join(root, 'server/dist');
-rmSync(outdir, { recursive: true, force: true });
-await build({
-  absWorkingDir: root,
-  // A thread's entry is looked for beside the code that starts it.
-  entryPoints: globSync(['server/src/cli.ts', 'server/src/*/worker.ts'], { cwd: root }),
-  entryNames: '[name]',
-  outdir,
-  bundle: true,
-  splitting: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node24',
-  external: Object.keys(manifest.dependencies),
-  logLevel: 'warning',
-});
+await bundleServer();

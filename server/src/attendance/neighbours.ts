@@ -4,7 +4,6 @@ import type { StoredRecord } from '@gig/core/attendance/schemas';
 import { MAX_OPEN_MS, staleBefore } from '@gig/core/attendance/standing';
 import { shiftInstant, type Instant } from '@gig/core/zone';
 import type { Member } from '@gig/core/people/schemas';
-import { sql } from 'kysely';
 import { prepared } from '../db/prepared.ts';
 import type { Db } from '../db/schema.ts';
 import type { Transaction } from '../db/store.ts';
@@ -25,8 +24,7 @@ const selectEarlier = prepared((db, record: Pick<StoredRecord, 'id' | 'memberId'
     .select(['inAt', 'outAt'])
     .where('inAt', '<', record.inAt)
     .orderBy('inAt', 'desc')
-    // SQLite plans a query again for each bound limit.
-    .limit(sql.lit(NEIGHBOURS)),
+    .limit(NEIGHBOURS),
 );
 
 export async function withLateness<Row extends StoredRecord>(db: Db, record: Row): Promise<Row> {

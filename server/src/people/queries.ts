@@ -11,7 +11,7 @@ import type { MemberRow } from './tables.ts';
 
 type MemberWithBranches = MemberRow & { branchList: string | null };
 
-export const branchList = sql<string | null>`(select string_agg("branchId", ',' order by "branchId")
+export const branchList = sql<string | null>`(select string_agg("branchId", ',')
   from "memberBranches" where "memberId" = members.id)`.as('branchList');
 
 export function selectMembers(db: Db): SelectQueryBuilder<Tables, 'members', MemberWithBranches> {
@@ -19,7 +19,7 @@ export function selectMembers(db: Db): SelectQueryBuilder<Tables, 'members', Mem
 }
 
 export function toMember({ branchList, ...row }: MemberWithBranches): Member {
-  return { ...row, branchIds: branchList?.split(',') ?? [], pushToken: null };
+  return { ...row, branchIds: branchList?.split(',').sort() ?? [], pushToken: null };
 }
 
 export async function findMemberOfUser(db: Db, orgId: string, userId: string): Promise<Member | undefined> {

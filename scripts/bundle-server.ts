@@ -1,0 +1,25 @@
+import { globSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import manifest from '../package.json' with { type: 'json' };
+import { root } from './run.ts';
+
+/** Node runs no TypeScript under node_modules, so the package holds a bundle of the server and core. */
+export async function bundleServer(): Promise<void> {
+  const { build } = await import('esbuild');
+  const outdir = path.join(root, 'server/dist');
+  rmSync(outdir, { recursive: true, force: true });
+  await build({
+    absWorkingDir: root,
+    // A thread's entry is looked for beside the code that starts it.
+    entryPoints: globSync(['server/src/cli.ts', 'server/src/*/worker.ts'], { cwd: root }),
+    entryNames: '[name]',
+    outdir,
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node24',
+    external: Object.keys(manifest.dependencies),
+    logLevel: 'warning',
+  });
+}
