@@ -29,5 +29,4 @@ module.exports = {
   projects: ['ios', 'android'].map(project),
   testTimeout: 120_000,
   maxWorkers: 2,
-  forceExit: true,
 };

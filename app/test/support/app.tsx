@@ -1,6 +1,6 @@
 import '../../src/setup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { App } from '../../src/App';
 import { clearCache } from '../../src/services/cache';
@@ -21,8 +21,12 @@ jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
   if (!/\bact\(/.test(String(message))) complain(message, ...rest);
 });
 
+// The cache and the queues hold timers of up to two weeks, which would keep Jest running.
+afterAll(() => closeQueues().then(clearCache));
+
 /** Starts the whole app on a clean phone, signed in as `person` if there is one. */
 export async function openApp(person) {
+  await cleanup();
   await closeQueues();
   await Promise.all([
     AsyncStorage.clear(),
