@@ -17,7 +17,7 @@ test("the first release's database opens, signs its Owner in, answers as it did,
     gunzipSync(readFileSync(new URL('fixtures/firstRelease.sqlite.gz', import.meta.url))),
   );
   await site.succeed(['restore', backup]);
-  // It has a row of most kinds, so it also proves that a backup copies each.
+  // It has a row in every table, so it also proves that a backup copies each.
   await site.succeed(['backup', 'again.sqlite']);
   assert.deepEqual(contentsOf(path.join(site.folder, 'again.sqlite')), contentsOf(backup));
 

@@ -20,8 +20,8 @@ const server = await serverForFile({ now: NOW });
 const company = await foundCompany(server, { seats: 100 });
 afterEach(() => server.heal());
 
-async function workerWithPhone() {
-  const worker = await company.hire('worker');
+async function workerWithPhone(role = 'worker') {
+  const worker = await company.hire(role);
   const disk = new Map();
   const launch = (options) =>
     launchApp({ memberId: worker.id, disk, now: server.now, send: sendAs(server, worker), ...options });
@@ -200,7 +200,8 @@ test('storage that fills up after writes were queued does not hold them back', a
 
 // Phones keep a queue across updates. Never edit a fixture: when the stored shape changes, add another.
 test('a queue that release 0.1.0 stored still opens and is delivered', async () => {
-  const { worker, disk, launch, states } = await workerWithPhone();
+  // It holds a write of every kind, and one of those takes a manager.
+  const { worker, disk, launch, states } = await workerWithPhone('manager');
   const task = await company.owner.post('tasks', { title: 'Lock the gates', assigneeIds: [worker.id] });
   const stored = readFileSync(new URL('fixtures/queue-0.1.0.json', import.meta.url), 'utf8')
     .replaceAll('MEMBER_ID', worker.id)
@@ -209,8 +210,16 @@ test('a queue that release 0.1.0 stored still opens and is delivered', async () 
   for (const [key, value] of Object.entries(JSON.parse(stored))) disk.set(key, JSON.stringify(value));
 
   await launch().queue.send();
-  assert.deepEqual(states(), ['failed', 'delivered', 'delivered', 'delivered', 'delivered']);
-  assert.deepEqual(await shiftsOf(worker), [[IN_AT, OUT_AT]]);
-  assert.equal((await worker.get(`time-entries?${TODAY}`)).items[0].minutes, 450);
+  assert.deepEqual(states(), ['failed', ...Array(12).fill('delivered')]);
+  const own = async (list) => (await worker.get(`${list}?${TODAY}&memberId=${worker.id}`)).items;
+  assert.deepEqual(
+    (await own('attendance')).map(({ inAt, outAt }) => [inAt, outAt]),
+    [[IN_AT, OUT_AT]],
+  );
+  assert.deepEqual((await own('time-entries')).map(({ minutes, status }) => `${minutes} ${status}`).sort(), [
+    '20 submitted',
+    '450 submitted',
+  ]);
+  assert.ok((await worker.get('tasks/019eba10-0000-7000-8000-0000000000c1')).checklist[0].doneAt);
   assert.equal((await worker.get(`tasks/${task.id}`)).status, 'in_progress');
 });
