@@ -9,7 +9,9 @@ const isForThisProject = realpathSync(process.env.npm_config_local_prefix ?? '.'
 
 // npm would leave a global install from git as a link to a clone that it then deletes.
 if (!isPacking && !isForThisProject && process.env.npm_config_global === 'true') {
-  console.error('npm cannot install this globally from git. Use --prefix FOLDER, or the file from npm pack.');
+  console.error(
+    'npm cannot install this globally from git. Run npm pack GIT_URL and install that file, or use --prefix FOLDER without --global.',
+  );
   process.exit(1);
 }
 if (isPacking || !isForThisProject) {

@@ -166,7 +166,10 @@ test('the move from SQLite keeps every row and every sign-in, and waits for the 
   assert.match((await site.run(['move-to-postgres'])).err, /is in use/);
   await old.stop('SIGKILL');
 
-  await site.succeed(['move-to-postgres']);
+  const early = await site.serve();
+  await until(() => early.log().includes('run: gig-workforce move-to-postgres --replace'));
+  await early.stop();
+  await site.succeed(['move-to-postgres', '--replace']);
   await site.succeed(['backup', 'before.sqlite'], embedded);
   await site.succeed(['backup', 'after.sqlite']);
   const [before, moved] = ['before.sqlite', 'after.sqlite'].map((name) =>

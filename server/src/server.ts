@@ -1,6 +1,8 @@
+import { existsSync } from 'node:fs';
 import type { FastifyInstance } from 'fastify';
 import { buildApi } from './app.ts';
 import { claimDataFolder } from './db/dataFolder.ts';
+import { databaseFile } from './db/sqlite.ts';
 import { openStore } from './db/store.ts';
 import { scheduleJobs } from './jobs.ts';
 import type { Services } from './services.ts';
@@ -32,6 +34,16 @@ function explainListening(error: NodeJS.ErrnoException, { host, port }: Settings
   return new OperatorError(`Cannot listen on ${host}, port ${port} (${error.code}). Check HOST and PORT.`);
 }
 
+/** Otherwise a forgotten move looks as if every record had been lost. */
+async function warnIfNotMoved({ settings, store }: Services): Promise<void> {
+  const embedded = databaseFile(settings.dataDir);
+  if (!settings.databaseUrl || !existsSync(embedded)) return;
+  if (await store.db.selectFrom('users').select('id').limit(1).executeTakeFirst()) return;
+  console.error(
+    `The database at DATABASE_URL is empty, and ${embedded} is not used. To bring its records along, stop the server and run: gig-workforce move-to-postgres --replace`,
+  );
+}
+
 export async function startServer(settings: Settings): Promise<RunningServer> {
   // A second server on one SQLite file would never hear of the first one's changes.
   const claim = settings.databaseUrl ? undefined : claimDataFolder(settings.dataDir);
@@ -40,6 +52,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     throw error;
   });
   const services: Services = { settings, store, now: () => new Date().toISOString() };
+  await warnIfNotMoved(services);
   const { app } = await buildApi(services);
   const stopJobs = scheduleJobs(services, app.log);
 

@@ -27,17 +27,26 @@ function readProxies(typed: string): number | string[] {
   return /^\d$/.test(typed) ? Number(typed) : typed.split(/\s*,\s*/);
 }
 
+/** An address that may hold a password. One with no host names a PostgreSQL socket. */
+function serviceUrl(scheme: RegExp, spelling: string): z.ZodOptional<z.ZodString> {
+  return z
+    .string()
+    .regex(scheme, { error: `must start with ${spelling}`, abort: true })
+    .refine(
+      (url) => URL.canParse(url.replace('@/', '@localhost/')),
+      'is not a valid URL. In a password, write / as %2F, # as %23 and ? as %3F',
+    )
+    .optional();
+}
+
 const environment = z.object({
   GOOGLE_MAPS_BROWSER_KEY: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65535, PORT_RANGE).default(8080),
   DATA_DIR: z.string().default('data'),
-  DATABASE_URL: z
-    .string()
-    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
-    .optional(),
+  DATABASE_URL: serviceUrl(/^postgres(ql)?:\/\//, 'postgres://'),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with https:// or http://' }).optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
+  SMTP_URL: serviceUrl(/^smtps?:\/\//, 'smtp:// or smtps://'),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must hold an e-mail address').optional(),
   TRUST_PROXY: z
     .string()

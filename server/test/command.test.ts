@@ -23,6 +23,11 @@ test('bad settings are each named in a line', async (t) => {
     await site.run(['serve']),
     refusal('PORT must be a whole number from 0 to 65535.\nPUBLIC_URL must start with https:// or http://.'),
   );
+  const withRawPassword = { DATABASE_URL: 'postgres://gig:a/b@127.0.0.1/gig', PORT: '', PUBLIC_URL: '' };
+  assert.match(
+    (await site.run(['serve'], withRawPassword)).err,
+    /^DATABASE_URL is not a valid URL\..*%2F.*$/,
+  );
 });
 
 test('a busy port, a data folder in use and a database that is not there are each explained', async (t) => {

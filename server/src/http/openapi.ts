@@ -23,6 +23,7 @@ export function describeRoute(route: Route, access: string, status: number): Fas
     : (route.response ?? z.null());
   return {
     summary: route.summary,
+    tags: [route.module ?? (route.path.startsWith('/orgs') ? 'organisation' : 'general')],
     ...(needs.length > 0 && { description: `Needs ${needs.join(' and ')}.` }),
     security: access === 'public' ? [] : [{ bearer: [] }],
     params: z.object(Object.fromEntries(paramNames.map((name) => [name, id]))),
