@@ -57,7 +57,7 @@ function keyed(person) {
     (method) =>
     (address, body, key = randomUUID()) =>
       person[method](address, body, { 'idempotency-key': key });
-  return { ...person, post: withKey('post'), patch: withKey('patch') };
+  return { ...person, post: withKey('post'), put: withKey('put'), patch: withKey('patch') };
 }
 
 /** A manager with something in every module: their own records, and remarks on a colleague's. `mark` is in all their words. */
@@ -122,6 +122,37 @@ async function busyCompany(mark, position) {
     note: `Stuck, ${mark}`,
   });
 
+  const own = await person.post('tasks', {
+    title: `Title, ${mark}`,
+    description: `Description, ${mark}`,
+    checklist: [{ text: `Step, ${mark}` }],
+    assigneeIds: [colleague.id],
+  });
+  const others = await owner.post('tasks', { title: 'Lock up', assigneeIds: [colleague.id] });
+  await person.patch(`tasks/${others.id}`, { version: 1, description: `Edit, ${mark}` });
+  await colleague.put(`tasks/${own.id}/checklist/${own.checklist[0].id}`, { done: true });
+  await colleague.patch(`tasks/${own.id}`, { version: 1, status: 'cancelled' });
+  await colleague.patch(`tasks/${others.id}`, { version: 2, status: 'cancelled' });
+  const series = await person.post('task-series', { title: `Series, ${mark}`, times: ['06:00'] });
+  await person.delete(`task-series/${series.id}`);
+
+  const naming = `Ask\nzora  ${mark}, or write to ${email}.`;
+  const named = await owner.post('tasks', {
+    title: `Meet Zora ${mark}`,
+    description: naming,
+    checklist: [{ text: naming }],
+    assigneeIds: [colleague.id],
+  });
+  await owner.patch(`tasks/${named.id}`, { version: 1, title: `Relieve Zora ${mark}` });
+  await colleague.post(`tasks/${named.id}/notes`, { text: naming });
+  await owner.post('task-series', { title: `Round with Zora ${mark}`, times: ['06:00'] });
+  await owner.patch(`attendance/${othersShift.id}`, { reason: naming });
+  const evening = { start: '2026-06-01T18:00:00Z', end: '2026-06-01T19:00:00Z', taskId: own.id };
+  await colleague.post('time-entries', { ...evening, note: naming });
+  const dayOff = { type: 'other', startDate: '2026-08-03', endDate: '2026-08-03', reason: naming };
+  const { id: dayOffId } = await colleague.post('leave-requests', dayOff);
+  await owner.patch(`leave-requests/${dayOffId}`, { status: 'approved', comment: naming });
+
   const hours = { start: '2026-06-08T09:00:00Z', end: '2026-06-08T17:00:00Z' };
   const decide = async (worker, reviewer, note, comment) => {
     const [{ id }] = (await worker.post('time-entries', { ...hours, note })).items;
@@ -166,6 +197,7 @@ test('erasing a person leaves their name, address, coordinates and words in no t
     '51.5073219',
     'Note, Quill',
     'Stuck, Quill',
+    'Title, Quill',
     'Mine, Quill',
     'About Quill',
     'For Quill',
@@ -214,6 +246,38 @@ test('erasing a person leaves their name, address, coordinates and words in no t
     [],
     'a repeated write is answered, and not carried out again',
   );
+});
+
+test('work under way keeps an erased manager’s instructions, and what others wrote stays', async () => {
+  server.setClock(MONDAY);
+  const { owner, hire } = await foundCompany(server);
+  const manager = await hire('manager', { name: 'Élodie O’Neil' });
+  await manager.post('tasks', { title: 'Oil the gate', description: 'Questions to ÉLODIE O’NEIL' });
+  await manager.post('task-series', { title: 'Round', weekdays: [2], times: ['06:00'] });
+  const [round] = (await owner.get('tasks?search=round')).items;
+  await owner.patch(`tasks/${round.id}`, { version: 1, status: 'cancelled' });
+  const { id } = await manager.post('tasks', { title: 'Sweep', description: 'The yard' });
+  await owner.patch(`tasks/${id}`, { version: 1, description: 'The dock', status: 'cancelled' });
+  await ask(manager);
+  await wait(7 * DAY_MS);
+
+  const wordsOf = async (query) =>
+    (await owner.get(`tasks?${query}`)).items
+      .map(({ title, description }) => `${title}: ${description}`)
+      .sort();
+  assert.deepEqual(await wordsOf('status=open'), ['Oil the gate: Questions to Former member 1', 'Round: ']);
+  assert.deepEqual(await wordsOf('status=cancelled'), ['Erased task: The dock', 'Round: ']);
+  assert.deepEqual(await wordsOf('search=elodie'), []);
+});
+
+test('a name of one word, or one that a colleague shares, is not taken out of other people’s text', async () => {
+  const { owner, hire } = await foundCompany(server);
+  const leavers = [await hire('worker', { name: 'May' }), await hire('worker', { name: 'Sam Lee' })];
+  await hire('worker', { name: 'Sam Lee' });
+  const { id, title } = await owner.post('tasks', { title: 'Sam Lee may start in May' });
+  for (const leaver of leavers) await ask(leaver);
+  await wait(7 * DAY_MS);
+  assert.equal((await owner.get(`tasks/${id}`)).title, title);
 });
 
 test('deleting an organisation erases every row of it, and leaves its people and its neighbours', async () => {

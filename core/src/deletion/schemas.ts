@@ -45,6 +45,9 @@ export function formerMemberName(number: number): string {
   return `Former member ${number}`;
 }
 
+/** What stands in a task for the words of somebody who has been erased. */
+export const ERASED_WORDS = { title: 'Erased task', description: '', checklist: 'Erased step' };
+
 function plainly(text: string): string {
   return text.normalize('NFKC').replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim().toLowerCase();
 }

@@ -1,3 +1,4 @@
+import { replaceMentions } from '../deletion/mentions.ts';
 import type { PersonalData } from '../deletion/personalData.ts';
 import { listEvents } from './history.ts';
 import { recordsOf, withNames } from './queries.ts';
@@ -40,5 +41,10 @@ export const attendancePersonalData: PersonalData = {
       .where('orgId', '=', orgId)
       .where((eb) => eb.or([eb('memberId', '=', id), eb('recordId', 'in', theirRecords)]))
       .execute();
+  },
+
+  async eraseMentions(db, mentions) {
+    await replaceMentions(db, mentions, 'attendance', 'editReason');
+    await replaceMentions(db, mentions, 'attendanceEvents', 'reason');
   },
 };

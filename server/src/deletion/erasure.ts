@@ -1,14 +1,17 @@
 import { formerMemberName } from '@gig/core/deletion/schemas';
 import type { Member } from '@gig/core/people/schemas';
+import { foldText } from '@gig/core/search';
 import type { Instant } from '@gig/core/zone';
 import { sql } from 'kysely';
 import type { Db } from '../db/schema.ts';
 import type { Transaction } from '../db/store.ts';
 import { orgChanged } from '../events/announcements.ts';
 import { readOrganisationRow } from '../orgs/queries.ts';
-import { recordSpell } from '../people/membership.ts';
+import { recordSpell, revokeInvitesMadeBy } from '../people/membership.ts';
 import { listMembersOfUser } from '../people/queries.ts';
+import type { MemberRow } from '../people/tables.ts';
 import { holdings } from './holdings.ts';
+import { mentionsOf, replaceMentions } from './mentions.ts';
 import { eraseFromStoredAnswers } from './storedAnswers.ts';
 
 /** Tables that many others point at, in the order in which they can go. */
@@ -24,20 +27,33 @@ async function eraseFromInvites(db: Db, { id, orgId, displayName }: Member, now:
     .execute();
 }
 
-async function eraseMember(db: Db, member: Member, now: Instant): Promise<void> {
-  for (const holding of holdings) await holding.erase(db, member);
-  await eraseFromInvites(db, member, now);
-  await eraseFromStoredAnswers(db, member);
+/** A name of one word may be any word, and a name that a colleague shares may mean the colleague. */
+function isTheirsAlone({ id, displayName }: Member, members: readonly MemberRow[]): boolean {
+  const isShared = members.some(
+    (other) => other.id !== id && foldText(other.displayName) === foldText(displayName),
+  );
+  return !isShared && /\s/.test(displayName);
+}
 
-  const { count } = await db
-    .selectFrom('members')
-    .select(db.fn.countAll<number>().as('count'))
-    .where('orgId', '=', member.orgId)
-    .where('userId', 'is', null)
-    .executeTakeFirstOrThrow();
-  const former = { userId: null, displayName: formerMemberName(count + 1), status: 'deactivated' } as const;
+async function eraseMember(db: Db, member: Member, email: string, now: Instant): Promise<void> {
+  const { orgId } = member;
+  const members = await db.selectFrom('members').selectAll().where('orgId', '=', orgId).execute();
+  const displayName = formerMemberName(members.filter(({ userId }) => !userId).length + 1);
+  const phrases = isTheirsAlone(member, members) ? [email, member.displayName] : [email];
+  const mentions = mentionsOf(orgId, phrases, displayName);
+
+  for (const holding of holdings) {
+    await holding.erase(db, member);
+    await holding.eraseMentions?.(db, mentions);
+  }
+  await revokeInvitesMadeBy(db, member);
+  await eraseFromInvites(db, member, now);
+  await replaceMentions(db, mentions, 'invites', 'name');
+  await eraseFromStoredAnswers(db, member, mentions);
+
+  const former = { userId: null, displayName, status: 'deactivated' } as const;
   await db.updateTable('members').set(former).where('id', '=', member.id).execute();
-  await recordSpell(db, await readOrganisationRow(db, member.orgId), { ...member, ...former }, now);
+  await recordSpell(db, await readOrganisationRow(db, orgId), { ...member, ...former }, now);
 }
 
 export async function erasePerson(
@@ -46,7 +62,7 @@ export async function erasePerson(
   now: Instant,
 ): Promise<void> {
   for (const member of await listMembersOfUser(db, user.id)) {
-    await eraseMember(db, member, now);
+    await eraseMember(db, member, user.email, now);
     announce(orgChanged(member.orgId));
   }
   await db.deleteFrom('signInLinks').where('email', '=', user.email).execute();

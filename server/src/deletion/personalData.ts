@@ -1,5 +1,6 @@
 import type { Member } from '@gig/core/people/schemas';
 import type { Db } from '../db/schema.ts';
+import type { Mentions } from './mentions.ts';
 
 /** What one module holds about a person. */
 export interface PersonalData {
@@ -7,4 +8,6 @@ export interface PersonalData {
   export(db: Db, member: Member): Promise<Record<string, unknown[]>>;
   /** Removes their coordinates, and free text by or about them, in histories too. Dates and hours stay. */
   erase(db: Db, member: Member): Promise<void>;
+  /** Takes their name and address out of what others wrote. */
+  eraseMentions?(db: Db, mentions: Mentions): Promise<void>;
 }

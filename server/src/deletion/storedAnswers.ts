@@ -1,53 +1,79 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Member } from '@gig/core/people/schemas';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Db } from '../db/schema.ts';
+import { tasksWrittenBy } from '../tasks/personalData.ts';
+import type { Mentions } from './mentions.ts';
 
 /** Fields that one person writes on another's record. They can outlive the id of their author there. */
 const REMARKS = ['comment', 'reason', 'editReason'];
-const OTHER_WORDS = /^(note|text|(?!branch)\w+Name)$/;
+const OTHER_WORDS = /^(note|text|title|description|taskTitle|(?!branch)\w+Name)$/;
 const POSITIONS = /^((in|out)(Lat|Lng)|reading)$/;
 /** An invite is made out to a name before its person has an id. */
 const INVITE_MARK = '"code":"';
+const QUOTED_ID = /(?<=")[\da-f-]{36}(?=")/g;
 
-function redact(answer: string, memberId: string): string {
-  const isAboutThem = answer.includes(memberId);
+/** `theirIds` are the person's own, and those of the tasks that they wrote. */
+function redact(answer: string, theirIds: ReadonlySet<string>, mentions: Mentions): string {
+  const isAboutThem = answer.match(QUOTED_ID)?.some((id) => theirIds.has(id));
   const isInvite = answer.includes(INVITE_MARK);
   return JSON.stringify(JSON.parse(answer), (key, value: unknown) => {
     if (isAboutThem && POSITIONS.test(key)) return null;
+    if (typeof value !== 'string') return value;
     const isPersonal =
       REMARKS.includes(key) || (isAboutThem && OTHER_WORDS.test(key)) || (isInvite && key === 'name');
-    return isPersonal && typeof value === 'string' ? '' : value;
+    return isPersonal ? '' : mentions.replaceIn(value);
   });
+}
+
+function holding(text: string): Expression<SqlBool> {
+  return sql`answer like ${`%${text}%`}`;
+}
+
+/** Most answers have an empty remark, and need not be read. */
+function saying(key: string): Expression<SqlBool> {
+  return sql`(${holding(`"${key}":"`)} and replace(answer, ':""', '') like ${`%"${key}":"%`})`;
 }
 
 /**
  * Takes a person out of the answers that are kept for repeated writes. Other people's keys stay, with their ids and
  * shape, so a repeat is still answered and never runs again.
  */
-export async function eraseFromStoredAnswers(db: Db, { id, orgId }: Member): Promise<void> {
-  await db.deleteFrom('idempotencyKeys').where('memberId', '=', id).execute();
+export async function eraseFromStoredAnswers(db: Db, member: Member, mentions: Mentions): Promise<void> {
+  await db.deleteFrom('idempotencyKeys').where('memberId', '=', member.id).execute();
 
-  const rows = await db
-    .selectFrom('idempotencyKeys')
-    .selectAll()
-    .where('memberId', 'in', db.selectFrom('members').select('id').where('orgId', '=', orgId))
-    .where(({ eb, or }) => {
-      const holds = (text: string): ReturnType<typeof or> => eb('answer', 'like', `%${text}%`);
-      // Most answers have an empty remark, and need not be read.
-      const withoutEmptyTexts = eb.fn<string>('replace', ['answer', eb.val(':""'), eb.val('')]);
-      const remarks = REMARKS.map((key) =>
-        holds(`"${key}":"`).and(withoutEmptyTexts, 'like', `%"${key}":"%`),
-      );
-      return or([holds(id), holds(INVITE_MARK), ...remarks]);
-    })
-    .execute();
-  for (const { memberId, keyHash, answer } of rows) {
-    const redacted = redact(answer, id);
-    if (redacted === answer) continue;
-    await db
-      .updateTable('idempotencyKeys')
-      .set({ answer: redacted })
-      .where('memberId', '=', memberId)
-      .where('keyHash', '=', keyHash)
+  const taskIds = (await tasksWrittenBy(db, member).execute()).map(({ taskId }) => taskId);
+  const theirIds = new Set([member.id, ...taskIds]);
+  const wordedKeys = taskIds.length > 0 ? [...REMARKS, 'title', 'taskTitle'] : REMARKS;
+  const signs = [
+    holding(member.id),
+    holding(INVITE_MARK),
+    mentions.mayBeIn('answer'),
+    ...wordedKeys.map(saying),
+  ];
+
+  for (const { id } of await db
+    .selectFrom('members')
+    .select('id')
+    .where('orgId', '=', member.orgId)
+    .execute()) {
+    const rows = await db
+      .selectFrom('idempotencyKeys')
+      .select(['keyHash', 'answer'])
+      .where('memberId', '=', id)
+      .where(({ or }) => or(signs))
       .execute();
+    for (const { keyHash, answer } of rows) {
+      const redacted = redact(answer, theirIds, mentions);
+      if (redacted === answer) continue;
+      await db
+        .updateTable('idempotencyKeys')
+        .set({ answer: redacted })
+        .where('memberId', '=', id)
+        .where('keyHash', '=', keyHash)
+        .execute();
+    }
+    // SQLite works on this thread, and this is the largest table. Reads and streams get their turn.
+    await setImmediate();
   }
 }

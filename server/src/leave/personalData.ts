@@ -1,5 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../db/schema.ts';
+import { replaceMentions } from '../deletion/mentions.ts';
 import type { PersonalData } from '../deletion/personalData.ts';
 
 function requestsOf(
@@ -55,5 +56,12 @@ export const leavePersonalData: PersonalData = {
       .where('orgId', '=', orgId)
       .where((eb) => eb('memberId', '=', id).or('createdBy', '=', id))
       .execute();
+  },
+
+  async eraseMentions(db, mentions) {
+    await replaceMentions(db, mentions, 'leaveRequests', 'reason');
+    await replaceMentions(db, mentions, 'leaveRequests', 'comment');
+    await replaceMentions(db, mentions, 'leaveSteps', 'comment', ['orgId', 'requestId', 'version']);
+    await replaceMentions(db, mentions, 'leaveAdjustments', 'reason');
   },
 };

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { replaceMentions } from '../deletion/mentions.ts';
 import type { PersonalData } from '../deletion/personalData.ts';
 import { toTimeEvent } from './history.ts';
 
@@ -40,5 +41,11 @@ export const timePersonalData: PersonalData = {
       .where('orgId', '=', orgId)
       .where('actorId', '=', id)
       .execute();
+  },
+
+  async eraseMentions(db, mentions) {
+    await replaceMentions(db, mentions, 'timeEntries', 'note');
+    await replaceMentions(db, mentions, 'timeEntries', 'comment');
+    await replaceMentions(db, mentions, 'timeEvents', 'reason');
   },
 };
