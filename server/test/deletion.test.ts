@@ -28,6 +28,18 @@ async function wait(ms) {
   await server.runJobs();
 }
 
+/** The files of each table, its long values and its indexes. Reading them needs a superuser. */
+async function postgresFiles() {
+  await sql`checkpoint`.execute(server.db);
+  const { rows } = await sql`
+    select relname, pg_read_binary_file(pg_relation_filepath(file.oid)) as bytes from pg_class as file
+    where relkind in ('r', 'i') and relnamespace = current_schema()::regnamespace
+      or oid in (select reltoastrelid from pg_class where relnamespace = current_schema()::regnamespace)`.execute(
+    server.db,
+  );
+  return rows.map(({ relname, bytes }) => [`the file ${relname}`, bytes]);
+}
+
 /** Each table and file that holds one of these texts or numbers. */
 async function placesHolding(traces) {
   const places = [];
@@ -41,6 +53,7 @@ async function placesHolding(traces) {
   })) {
     if (file.isFile()) places.push([file.name, readFileSync(path.join(file.parentPath, file.name))]);
   }
+  if (server.services.settings.databaseUrl) places.push(...(await postgresFiles()));
   function holds(bytes, trace) {
     if (bytes.includes(String(trace))) return true;
     const stored = Buffer.alloc(8);

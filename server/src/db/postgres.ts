@@ -2,6 +2,7 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { OperatorError } from '../settings.ts';
 import type { Engine, Lock } from './engine.ts';
+import { scrubPostgres } from './postgresScrub.ts';
 import { openRelay } from './relay.ts';
 import type { Db, Tables } from './schema.ts';
 
@@ -52,10 +53,7 @@ export async function openPostgres(url: string): Promise<Engine> {
         await acquire(transaction, lock);
         return work(transaction);
       }),
-    async scrub() {
-      await sql`vacuum`.execute(db);
-      return true;
-    },
+    scrub: () => scrubPostgres(connection),
     openRelay: (listener) => openRelay(connection, listener),
     isTakenId: (error) =>
       error instanceof pg.DatabaseError &&
