@@ -1,8 +1,9 @@
+import { setImmediate } from 'node:timers/promises';
 import { formerMemberName } from '@gig/core/deletion/schemas';
 import type { Member } from '@gig/core/people/schemas';
 import { foldText } from '@gig/core/search';
 import type { Instant } from '@gig/core/zone';
-import { sql } from 'kysely';
+import { sql, type TableMetadata } from 'kysely';
 import type { Db } from '../db/schema.ts';
 import type { Transaction } from '../db/store.ts';
 import { orgChanged } from '../events/announcements.ts';
@@ -16,6 +17,7 @@ import { eraseFromStoredAnswers } from './storedAnswers.ts';
 
 /** Tables that many others point at, in the order in which they can go. */
 const DELETED_LAST = ['tasks', 'taskSeries', 'members', 'branches'];
+const ROWS_PER_STEP = 200;
 
 /** Nothing ties an expired invite to whom it was meant for, so all of those lose their name. */
 async function eraseFromInvites(db: Db, { id, orgId, displayName }: Member, now: Instant): Promise<void> {
@@ -69,6 +71,20 @@ export async function erasePerson(
   await db.deleteFrom('users').where('id', '=', user.id).execute();
 }
 
+/** SQLite works on this thread, so reads and streams get their turn between the steps. */
+async function emptyTable(db: Db, { name, columns }: TableMetadata, orgId: string): Promise<void> {
+  const table = sql.table(name);
+  if (columns.some((column) => column.name === 'id')) {
+    const { rows } = await sql<{ id: string }>`select id from ${table} where "orgId" = ${orgId}`.execute(db);
+    while (rows.length > 0) {
+      const ids = rows.splice(-ROWS_PER_STEP).map(({ id }) => id);
+      await sql`delete from ${table} where id in (${sql.join(ids)})`.execute(db);
+      await setImmediate();
+    }
+  }
+  await sql`delete from ${table} where "orgId" = ${orgId}`.execute(db);
+}
+
 /**
  * Deleting the organisation's own row would cascade to all the rest, but by searching each large table once for every
  * member. Emptying those tables first makes it one pass.
@@ -78,9 +94,8 @@ export async function eraseOrganisation({ db, announce }: Transaction, orgId: st
     .filter(
       ({ name, columns }) => name !== 'deletionRequests' && columns.some((column) => column.name === 'orgId'),
     )
-    .map(({ name }) => name)
-    .sort((a, b) => DELETED_LAST.indexOf(a) - DELETED_LAST.indexOf(b));
-  for (const table of tables) await sql`delete from ${sql.table(table)} where "orgId" = ${orgId}`.execute(db);
+    .sort((a, b) => DELETED_LAST.indexOf(a.name) - DELETED_LAST.indexOf(b.name));
+  for (const table of tables) await emptyTable(db, table, orgId);
   await db.deleteFrom('organisations').where('id', '=', orgId).execute();
   announce(orgChanged(orgId));
 }
