@@ -308,6 +308,14 @@ test('deleting an organisation erases every row of it, and leaves its people and
   assert.equal((await neighbour.owner.get('')).id, neighbour.id);
 });
 
+test('writes that arrive while the files are rewritten wait, and are all kept', async () => {
+  const { owner } = await foundCompany(server);
+  const scrubbing = server.services.store.scrub();
+  await Promise.all(['Lock up', 'Sweep', 'Oil the gate'].map((title) => owner.post('tasks', { title })));
+  assert.equal(await scrubbing, true);
+  assert.equal((await owner.get('tasks')).items.length, 3);
+});
+
 test('a request waits 7 days, keeps its date when repeated, and can be withdrawn by its maker alone', async () => {
   const company = await foundCompany(server);
   const [staying, leaving] = [await company.hire('worker'), await company.hire('worker')];

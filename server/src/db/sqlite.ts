@@ -1,5 +1,7 @@
+import { once } from 'node:events';
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
+import { Worker } from 'node:worker_threads';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -37,6 +39,14 @@ export function openSqliteReader(dataDir: string): Db {
   return withKysely(new Database(databaseFile(dataDir), { readonly: true }));
 }
 
+/** False if a reader kept the log from being emptied. */
+async function rebuildOnAThread(file: string): Promise<boolean> {
+  // It lies beside this file in the sources, and beside its chunk in the bundle.
+  const entry = path.join(import.meta.dirname, `rebuildWorker${path.extname(import.meta.filename)}`);
+  const [isEmptied] = await once(new Worker(entry, { workerData: file }), 'message');
+  return isEmptied === true;
+}
+
 /** One writer that commits all waiting writes together, so that they share one flush to disk. */
 export function openSqlite(dataDir: string): Engine {
   const file = databaseFile(dataDir);
@@ -62,6 +72,8 @@ export function openSqlite(dataDir: string): Engine {
 
   const waiting: WaitingWrite[] = [];
   let draining: Promise<void> | undefined;
+  /** Writes wait for it, and reads go on. */
+  let rebuilding: Promise<unknown> | undefined;
 
   async function runInSavepoint(write: WaitingWrite): Promise<() => void> {
     savepoint.run();
@@ -94,6 +106,7 @@ export function openSqlite(dataDir: string): Engine {
     while (waiting.length > 0) {
       // Lets every request that has already arrived join this commit.
       await new Promise(setImmediate);
+      while (rebuilding) await rebuilding;
       await commitTogether(waiting.splice(0, MAX_WRITES_PER_COMMIT));
     }
     draining = undefined;
@@ -111,11 +124,10 @@ export function openSqlite(dataDir: string): Engine {
         draining ??= drain();
       }),
     async scrub() {
-      while (writing.inTransaction) await new Promise(setImmediate);
-      // Deleting zeroes a row, but not the copies that moving it between pages left behind.
-      writing.exec('vacuum');
-      const [checkpoint] = writing.pragma('wal_checkpoint(TRUNCATE)') as { busy: number }[];
-      return checkpoint?.busy === 0;
+      while (rebuilding || writing.inTransaction) await (rebuilding ?? new Promise(setImmediate));
+      const rebuilt = rebuildOnAThread(file).finally(() => (rebuilding = undefined));
+      rebuilding = rebuilt.catch(() => undefined);
+      return rebuilt;
     },
     // Within one organisation, a taken id may break `unique ("orgId", id)` before it breaks the primary key.
     isTakenId: (error) =>

@@ -31,6 +31,6 @@ export const deletion = {
   members: {
     title: 'Requests from your people',
     none: 'Nobody has asked for their data to be deleted.',
-    due: 'Their name, positions and notes go on {{when}}. Dates and hours stay.',
+    due: 'Their name, positions and notes go on {{when}}, with their wording of finished tasks. Dates and hours stay.',
   },
 } as const;
