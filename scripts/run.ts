@@ -12,9 +12,9 @@ const toolEnv = {
 };
 
 /** Runs one step with its output shown, and stops everything if it fails. */
-export function step(title: string, command: string, folder = '.'): void {
+export function step(title: string, command: string, folder = '.', settings = {}): void {
   console.log(`\n▸ ${title}`);
-  const env = { ...process.env, ...toolEnv };
+  const env = { ...process.env, ...toolEnv, ...settings };
   const { status } = spawnSync(command, { cwd: path.join(root, folder), env, shell: true, stdio: 'inherit' });
   if (status === 0) return;
   console.error(`\n✗ ${title} failed.`);

@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { root, step } from './run.ts';
 import { writeServiceWorker } from './service-worker.ts';
+import { SLIM_FONTS, writeSlimFonts } from './slim-fonts.ts';
 
 function filesMatching(patterns: string[]): string[] {
   return globSync(patterns, { cwd: root })
@@ -44,13 +45,16 @@ export function install(): Promise<void> {
 export function buildWebApp(): Promise<void> {
   const inputs = [
     'package-lock.json',
-    'scripts/{setup,service-worker}.ts',
+    'scripts/{setup,service-worker,slim-fonts}.ts',
     'core/src/**',
     'app/{src,assets,public}/**',
     'app/*.{ts,js,json}',
   ];
   return whenChanged(inputs, 'app/dist/.built', async () => {
-    step('Building the web app (about a minute)', 'expo export --platform web --output-dir dist', 'app');
+    await writeSlimFonts(filesMatching(['app/src/**']));
+    step('Building the web app (about a minute)', 'expo export --platform web --output-dir dist', 'app', {
+      SLIM_FONTS,
+    });
     await writeServiceWorker(path.join(root, 'app/dist'));
     await Promise.all(filesMatching(['app/dist/**/*.{js,css,html,ttf}']).map(precompress));
   });

@@ -1,19 +1,16 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ViewStyle } from 'react-native';
-import type { LoadableList } from '../services/api';
 import { space } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { useTheme } from '../theme/useTheme';
 import { Button, IconButton, type Action } from './Button';
 import { Column, Row } from './layout';
 import { AboveKeyboard } from './platform';
-import { NotLoaded } from './states';
 import { Heading, Text } from './Text';
 
-interface FrameProps extends PropsWithChildren {
+export interface FrameProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   /** A line over the title. */
@@ -27,7 +24,7 @@ interface FrameProps extends PropsWithChildren {
   narrow?: boolean;
 }
 
-function useColumn(narrow: boolean | undefined): ViewStyle {
+export function useColumn(narrow: boolean | undefined): ViewStyle {
   const { pagePadding } = useLayout();
   return {
     width: '100%',
@@ -37,7 +34,7 @@ function useColumn(narrow: boolean | undefined): ViewStyle {
   };
 }
 
-function Header({ title, subtitle, lead, action, trailing }: FrameProps): ReactElement {
+export function Header({ title, subtitle, lead, action, trailing }: FrameProps): ReactElement {
   const { t } = useTranslation();
   const { isPhone, pagePadding } = useLayout();
   const navigation = useNavigation();
@@ -68,7 +65,7 @@ function Header({ title, subtitle, lead, action, trailing }: FrameProps): ReactE
   );
 }
 
-function Frame({
+export function Frame({
   footer,
   narrow,
   children,
@@ -103,49 +100,6 @@ export function Screen({ children, fill, ...frame }: FrameProps & { fill?: boole
   return (
     <Frame {...frame}>
       {fill ? content : <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>}
-    </Frame>
-  );
-}
-
-interface ListProps<Item> extends FrameProps {
-  list: Pick<LoadableList<Item>, 'data' | 'error' | 'retry'> & { loadMore?: () => void };
-  renderItem: (item: Item) => ReactElement;
-  empty: ReactElement;
-}
-
-/** A screen that ends in a long list, drawn only where it shows. Its children scroll above the list. */
-export function ListScreen<Item extends { id: string }>({
-  list,
-  renderItem,
-  empty,
-  children,
-  ...frame
-}: ListProps<Item>): ReactElement {
-  const column = useColumn(frame.narrow);
-  return (
-    <Frame {...frame}>
-      <FlashList
-        data={list.data}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <View style={[column, { paddingBottom: space.sm }]}>{renderItem(item)}</View>
-        )}
-        ListHeaderComponent={
-          <Column style={[column, { paddingBottom: space.md }]}>
-            <Header {...frame} />
-            {children}
-          </Column>
-        }
-        ListEmptyComponent={
-          <View style={column}>
-            {list.data ? empty : <NotLoaded error={list.error} retry={list.retry} />}
-          </View>
-        }
-        contentContainerStyle={{ paddingBottom: space.xl }}
-        onEndReached={list.loadMore}
-        onEndReachedThreshold={1}
-        keyboardShouldPersistTaps="handled"
-      />
     </Frame>
   );
 }

@@ -11,6 +11,7 @@ import { useLiveUpdates } from '../services/live';
 import { useMembership } from '../stores/session';
 import { useLayout } from '../theme/useLayout';
 import { ShownSections } from './destinations';
+import { LaterScreen } from './LaterScreen';
 import { isShownTo, type Section } from './screens';
 import { sections } from './sections';
 import { Sidebar } from './Sidebar';
@@ -25,8 +26,10 @@ function SectionStack({ screens }: Section): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {screens
         .filter((screen) => isShownTo(membership, screen))
-        .map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        .map(({ name, component: Shown }) => (
+          <Stack.Screen key={name} name={name}>
+            {() => (typeof Shown === 'string' ? <LaterScreen name={Shown} /> : <Shown />)}
+          </Stack.Screen>
         ))}
     </Stack.Navigator>
   );

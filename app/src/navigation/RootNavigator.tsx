@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessRemovedScreen } from '../screens/auth/AccessRemovedScreen';
 import { CreateOrganisationScreen } from '../screens/auth/CreateOrganisationScreen';
 import { JoinScreen } from '../screens/auth/JoinScreen';
 import { OpeningScreen } from '../screens/auth/OpeningScreen';
@@ -15,10 +14,12 @@ import { currentMembership, MembershipContext, useSession } from '../stores/sess
 import { useTheme } from '../theme/useTheme';
 import { navigationRef } from './go';
 import { landingState } from './landing';
+import { LaterScreen } from './LaterScreen';
 import { linking } from './linking';
 import { OrganisationFrame } from './OrganisationFrame';
 
 const Stack = createNativeStackNavigator();
+const AccessRemovedScreen = (): ReactElement => <LaterScreen name="AccessRemovedScreen" />;
 
 /** Decides who sees what. A screen that does not fit the person's state does not exist, so no link can reach it. */
 export function RootNavigator({ ignoreLink }: { ignoreLink: boolean }): ReactElement {

@@ -6,6 +6,7 @@ import { hasRole } from '@gig/core/permissions';
 import type { ComponentType } from 'react';
 import type { IconName } from '../components/Icon';
 import type { Tone } from '../theme/palette';
+import type * as laterScreens from './laterScreens';
 
 /**
  * Each screen's parameters, all of them text as they are kept in the URL. A section adds its own screens here,
@@ -29,7 +30,8 @@ export interface Audience {
 export interface ScreenEntry extends Audience {
   name: ScreenName;
   path: string;
-  component: ComponentType;
+  /** A name stands for one of the screens that a browser fetches after its first. */
+  component: ComponentType | keyof typeof laterScreens;
 }
 
 /** One tab, or one row of the sidebar, with its stack of screens. The first screen is its root. */

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusTabs } from '../../components/Capsules';
 import { Section } from '../../components/layout';
-import { ListScreen } from '../../components/Screen';
+import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { useScreenParams } from '../../navigation/go';
 import { useOwnHistory } from '../../services/attendancePunches';

@@ -1,7 +1,7 @@
 import { reviewRange } from '@gig/core/attendance/standing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListScreen } from '../../components/Screen';
+import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { go } from '../../navigation/go';
 import { useAttendanceLog } from '../../services/attendance';

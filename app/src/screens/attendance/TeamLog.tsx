@@ -10,7 +10,7 @@ import { ClockField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
 import { Row } from '../../components/layout';
-import { ListScreen } from '../../components/Screen';
+import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';

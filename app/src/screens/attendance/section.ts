@@ -1,7 +1,4 @@
 import type { Section } from '../../navigation/screens';
-import { AttendanceScreen } from './AttendanceScreen';
-import { RecordScreen } from './RecordScreen';
-import { ReviewScreen } from './ReviewScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -18,9 +15,14 @@ export const attendanceSection: Section = {
   tone: 'violet',
   module: 'attendance',
   screens: [
-    { name: 'attendance.main', path: 'attendance', component: AttendanceScreen },
-    { name: 'attendance.review', path: 'attendance/review', component: ReviewScreen, role: 'manager' },
-    { name: 'attendance.record', path: 'attendance/records/:id', component: RecordScreen },
+    { name: 'attendance.main', path: 'attendance', component: 'AttendanceScreen' },
+    {
+      name: 'attendance.review',
+      path: 'attendance/review',
+      component: 'ReviewScreen',
+      role: 'manager',
+    },
+    { name: 'attendance.record', path: 'attendance/records/:id', component: 'RecordScreen' },
   ],
   count: (home) => home.attendance?.team?.toReview,
 };

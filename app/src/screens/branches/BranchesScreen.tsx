@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { Row } from '../../components/layout';
-import { ListScreen } from '../../components/Screen';
+import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { useScreenParams } from '../../navigation/go';
 import { useBranches } from '../../services/branches';

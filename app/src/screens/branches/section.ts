@@ -1,5 +1,4 @@
 import type { Section } from '../../navigation/screens';
-import { BranchesScreen } from './BranchesScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -15,5 +14,5 @@ export const branchesSection: Section = {
   tone: 'blue',
   module: 'branches',
   role: 'manager',
-  screens: [{ name: 'branches.main', path: 'branches', component: BranchesScreen }],
+  screens: [{ name: 'branches.main', path: 'branches', component: 'BranchesScreen' }],
 };

@@ -1,7 +1,4 @@
 import type { Section } from '../../navigation/screens';
-import { NoticePreferencesScreen } from '../notices/NoticePreferencesScreen';
-import { NoticesScreen } from '../notices/NoticesScreen';
-import { UnsentScreen } from '../sync/UnsentScreen';
 import { HomeScreen } from './HomeScreen';
 
 declare module '../../navigation/screens' {
@@ -19,8 +16,12 @@ export const homeSection: Section = {
   tone: 'accent',
   screens: [
     { name: 'home.main', path: '', component: HomeScreen },
-    { name: 'home.notices', path: 'notices', component: NoticesScreen },
-    { name: 'home.noticePreferences', path: 'notices/preferences', component: NoticePreferencesScreen },
-    { name: 'home.unsent', path: 'unsent', component: UnsentScreen },
+    { name: 'home.notices', path: 'notices', component: 'NoticesScreen' },
+    {
+      name: 'home.noticePreferences',
+      path: 'notices/preferences',
+      component: 'NoticePreferencesScreen',
+    },
+    { name: 'home.unsent', path: 'unsent', component: 'UnsentScreen' },
   ],
 };

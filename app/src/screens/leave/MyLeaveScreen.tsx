@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/Button';
 import { Section } from '../../components/layout';
-import { ListScreen } from '../../components/Screen';
+import { ListScreen } from '../../components/ListScreen';
 import { EmptyState, Loaded } from '../../components/states';
 import { go, useScreenParams } from '../../navigation/go';
 import { useToday } from '../../services/clock';

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { BranchFilter } from '../../components/Filter';
 import { IconSquare } from '../../components/Icon';
 import { Row } from '../../components/layout';
-import { ListScreen } from '../../components/Screen';
+import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { Text } from '../../components/Text';
 import { go, useScreenParams } from '../../navigation/go';

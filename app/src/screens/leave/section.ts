@@ -1,9 +1,4 @@
 import type { Section } from '../../navigation/screens';
-import { AllowancesScreen } from './AllowancesScreen';
-import { CalendarScreen } from './CalendarScreen';
-import { LeaveScreen } from './LeaveScreen';
-import { MyLeaveScreen } from './MyLeaveScreen';
-import { WorkCalendarScreen } from './WorkCalendarScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -23,10 +18,20 @@ export const leaveSection: Section = {
   module: 'leave',
   count: ({ leave }) => leave?.team?.toDecide,
   screens: [
-    { name: 'leave.main', path: 'leave', component: LeaveScreen },
-    { name: 'leave.mine', path: 'leave/mine', component: MyLeaveScreen },
-    { name: 'leave.calendar', path: 'leave/calendar', component: CalendarScreen },
-    { name: 'leave.allowances', path: 'leave/allowances', component: AllowancesScreen, role: 'owner' },
-    { name: 'leave.workCalendar', path: 'leave/work-week', component: WorkCalendarScreen, role: 'owner' },
+    { name: 'leave.main', path: 'leave', component: 'LeaveScreen' },
+    { name: 'leave.mine', path: 'leave/mine', component: 'MyLeaveScreen' },
+    { name: 'leave.calendar', path: 'leave/calendar', component: 'CalendarScreen' },
+    {
+      name: 'leave.allowances',
+      path: 'leave/allowances',
+      component: 'AllowancesScreen',
+      role: 'owner',
+    },
+    {
+      name: 'leave.workCalendar',
+      path: 'leave/work-week',
+      component: 'WorkCalendarScreen',
+      role: 'owner',
+    },
   ],
 };

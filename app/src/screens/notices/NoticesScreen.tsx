@@ -5,7 +5,7 @@ import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon, IconSquare } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
-import { ListScreen } from '../../components/Screen';
+import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { Text } from '../../components/Text';
 import { showFailure } from '../../components/Toast';

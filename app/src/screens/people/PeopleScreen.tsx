@@ -9,7 +9,7 @@ import { SearchInput } from '../../components/form/Input';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { IconSquare } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
-import { ListScreen } from '../../components/Screen';
+import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { useScreenParams } from '../../navigation/go';
 import { useMembers, useOpenInvites } from '../../services/people';

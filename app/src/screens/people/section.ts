@@ -1,5 +1,4 @@
 import type { Section } from '../../navigation/screens';
-import { PeopleScreen } from './PeopleScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -13,5 +12,5 @@ export const peopleSection: Section = {
   activeIcon: 'people',
   tone: 'yellow',
   role: 'manager',
-  screens: [{ name: 'people.main', path: 'people', component: PeopleScreen }],
+  screens: [{ name: 'people.main', path: 'people', component: 'PeopleScreen' }],
 };

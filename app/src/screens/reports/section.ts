@@ -1,5 +1,4 @@
 import type { Section } from '../../navigation/screens';
-import { ReportsScreen } from './ReportsScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -13,5 +12,5 @@ export const reportsSection: Section = {
   activeIcon: 'bar-chart',
   tone: 'pink',
   role: 'manager',
-  screens: [{ name: 'reports.main', path: 'reports', component: ReportsScreen }],
+  screens: [{ name: 'reports.main', path: 'reports', component: 'ReportsScreen' }],
 };

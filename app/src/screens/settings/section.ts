@@ -1,8 +1,4 @@
 import type { Section } from '../../navigation/screens';
-import { WorkCalendarScreen } from '../leave/WorkCalendarScreen';
-import { DeletionsScreen } from './DeletionsScreen';
-import { ModulesScreen } from './ModulesScreen';
-import { SettingsScreen } from './SettingsScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -19,14 +15,14 @@ export const settingsSection: Section = {
   activeIcon: 'settings',
   tone: 'neutral',
   screens: [
-    { name: 'settings.main', path: 'settings', component: SettingsScreen },
-    { name: 'settings.modules', path: 'settings/modules', component: ModulesScreen, role: 'owner' },
+    { name: 'settings.main', path: 'settings', component: 'SettingsScreen' },
+    { name: 'settings.modules', path: 'settings/modules', component: 'ModulesScreen', role: 'owner' },
     {
       name: 'settings.workCalendar',
       path: 'settings/work-week',
-      component: WorkCalendarScreen,
+      component: 'WorkCalendarScreen',
       role: 'owner',
     },
-    { name: 'settings.deletions', path: 'settings/deletion', component: DeletionsScreen },
+    { name: 'settings.deletions', path: 'settings/deletion', component: 'DeletionsScreen' },
   ],
 };

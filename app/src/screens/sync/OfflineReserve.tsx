@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { fetchLaterScreens } from '../../navigation/LaterScreen';
 import { InReserve } from '../../services/api';
 import { useOwnHistory } from '../../services/attendancePunches';
 import { useBranches } from '../../services/branches';
@@ -10,6 +11,7 @@ import { useWeekStart } from '../time/weeks';
 const HEAD_START_MS = 3000;
 
 function Reads(): null {
+  useEffect(fetchLaterScreens, []);
   useOwnUnfinishedTasks();
   useBranches();
   useOwnHistory();

@@ -6,7 +6,7 @@ import { Chip } from '../../components/Chip';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { Row } from '../../components/layout';
-import { ListScreen } from '../../components/Screen';
+import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { useSeries } from '../../services/tasks';
 import { stopSeries } from '../../services/taskWrites';

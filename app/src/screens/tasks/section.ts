@@ -1,8 +1,5 @@
 import type { Section } from '../../navigation/screens';
-import { SeriesScreen } from './SeriesScreen';
-import { TaskDetailScreen } from './TaskDetail';
 import type { FilterParams } from './TaskFilters';
-import { TasksScreen } from './TasksScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -20,9 +17,9 @@ export const tasksSection: Section = {
   tone: 'green',
   module: 'tasks',
   screens: [
-    { name: 'tasks.main', path: 'tasks', component: TasksScreen },
-    { name: 'tasks.series', path: 'tasks/repeating', component: SeriesScreen, role: 'manager' },
-    { name: 'tasks.detail', path: 'tasks/:id', component: TaskDetailScreen },
+    { name: 'tasks.main', path: 'tasks', component: 'TasksScreen' },
+    { name: 'tasks.series', path: 'tasks/repeating', component: 'SeriesScreen', role: 'manager' },
+    { name: 'tasks.detail', path: 'tasks/:id', component: 'TaskDetailScreen' },
   ],
   count: ({ tasks }) => (tasks?.overdue ?? tasks?.today)?.count,
 };

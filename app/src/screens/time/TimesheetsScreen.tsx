@@ -8,7 +8,7 @@ import { BranchFilter } from '../../components/Filter';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { Row } from '../../components/layout';
 import { PickerSheet } from '../../components/PickerSheet';
-import { ListScreen } from '../../components/Screen';
+import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { Text } from '../../components/Text';
 import { formatHours } from '../../locales/format';

@@ -1,7 +1,4 @@
 import type { Section } from '../../navigation/screens';
-import { PersonWeekScreen } from './PersonWeekScreen';
-import { TimeScreen } from './TimeScreen';
-import { TimesheetsScreen } from './TimesheetsScreen';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
@@ -18,9 +15,14 @@ export const timeSection: Section = {
   tone: 'orange',
   module: 'time',
   screens: [
-    { name: 'time.main', path: 'time', component: TimeScreen },
-    { name: 'time.review', path: 'time/review', component: TimesheetsScreen, role: 'manager' },
-    { name: 'time.person', path: 'time/review/:memberId', component: PersonWeekScreen, role: 'manager' },
+    { name: 'time.main', path: 'time', component: 'TimeScreen' },
+    { name: 'time.review', path: 'time/review', component: 'TimesheetsScreen', role: 'manager' },
+    {
+      name: 'time.person',
+      path: 'time/review/:memberId',
+      component: 'PersonWeekScreen',
+      role: 'manager',
+    },
   ],
   count: ({ time }) => time && time.weeksToApprove + time.weeksToMend.count,
 };

@@ -1,0 +1,103 @@
+import { gzipSync } from 'node:zlib';
+import { staffedSite } from '../server/test/support/attendance.ts';
+import { button, expect, sectionTab, shown, SITE, test } from './support/fixtures.ts';
+
+const FIRST_SCREEN_BYTES = 490 * 1024;
+const LATER_SCREENS = /laterScreens-\w+\.js$/;
+const NOW = '2026-06-08T08:00:00.000Z';
+const ON_SITE = {
+  now: NOW,
+  permissions: ['geolocation'],
+  geolocation: { latitude: SITE.lat, longitude: SITE.lng, accuracy: 12 },
+};
+
+/** A browser that has not opened the app yet. It has no service worker, which would answer before any route. */
+async function openBlank(open, person) {
+  const page = await open(person, '/icon-192.png', ON_SITE);
+  await page.addInitScript(() => delete Navigator.prototype.serviceWorker);
+  return page;
+}
+
+test.beforeEach(({ server }) => server.setClock(NOW));
+
+test('Sign in and a worker’s Home show from at most 490 KB of gzipped JavaScript', async ({
+  server,
+  open,
+}) => {
+  const { worker } = await staffedSite(server);
+  for (const [person, action] of [
+    [undefined, 'Sign in'],
+    [worker, 'Check in'],
+  ]) {
+    const page = await openBlank(open, person);
+    const sizes = [];
+    await page.route(/\.js$/, async (route) => {
+      if (LATER_SCREENS.test(route.request().url())) return route.abort();
+      const response = await route.fetch();
+      sizes.push(gzipSync(await response.body(), { level: 9 }).length);
+      await route.fulfill({ response });
+    });
+    await page.goto('/');
+    await expect(button(page, action)).toBeVisible();
+    expect(sizes.length).toBeGreaterThan(0);
+    expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(FIRST_SCREEN_BYTES);
+  }
+});
+
+test('a check-in and a task’s new status show while no request is answered', async ({ server, open }) => {
+  const { worker, manager } = await staffedSite(server);
+  const task = await manager.post('tasks', { title: 'Fix the gate', assigneeIds: [worker.id], dueAt: NOW });
+  const page = await openBlank(open, worker);
+  await page.goto('/');
+  await expect(button(page, 'Start: Fix the gate')).toBeVisible();
+  const network = Promise.withResolvers();
+  await page.route(/\/orgs\//, (route) => network.promise.then(() => route.continue()));
+
+  await button(page, 'Check in').click();
+  await expect(button(page, 'Check out')).toBeVisible();
+  await button(page, 'Start: Fix the gate').click();
+  await expect(button(page, 'Start: Fix the gate')).toHaveCount(0);
+  await expect(shown(page.getByTestId('task:Fix the gate'), 'In progress')).toBeVisible();
+  // Had they waited, it would have been for the request to time out.
+  await expect(button(page, 'Retry')).toHaveCount(0);
+  expect((await worker.get('attendance?from=2026-06-08&to=2026-06-08')).items).toEqual([]);
+
+  network.resolve();
+  await expect.poll(async () => (await manager.get(`tasks/${task.id}`)).status).toBe('in_progress');
+});
+
+test('a screen whose code did not arrive offers Retry, and Home goes on working', async ({
+  server,
+  open,
+}) => {
+  const page = await openBlank(open, (await staffedSite(server)).worker);
+  await page.route(LATER_SCREENS, (route) => route.abort());
+  await page.goto('/');
+  await button(page, 'Check in').click();
+  await expect(button(page, 'Check out')).toBeVisible();
+  await sectionTab(page, 'Time').click();
+  await expect(shown(page, 'No connection')).toBeVisible();
+
+  await page.unroute(LATER_SCREENS);
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('heading', { name: 'Time' })).toBeVisible();
+});
+
+test('a tab whose release was replaced before it had all its screens opens the new one', async ({
+  server,
+  open,
+}) => {
+  const page = await openBlank(open, (await staffedSite(server)).worker);
+  await page.route(LATER_SCREENS, (route) => route.fulfill({ status: 404 }));
+  await page.goto('/');
+  await expect(button(page, 'Check in')).toBeVisible();
+
+  await page.route('/index.html', async (route) => {
+    await page.unroute(LATER_SCREENS);
+    await route.fulfill({ body: '<script src="/_expo/static/js/web/index-next.js"></script>' });
+  });
+  const reloaded = page.waitForEvent('load');
+  await sectionTab(page, 'Time').click();
+  await reloaded;
+  await expect(page.getByRole('heading', { name: 'Time' })).toBeVisible();
+});
