@@ -62,6 +62,26 @@ test('a notice goes, from the list and the count, once its reader may no longer 
     assert.deepEqual([await noticesOf(person), await unreadOf(person)], [[], 0]);
 });
 
+test('an id that a client reuses for another kind of thing shows nothing of the first', async () => {
+  const { company, manager, worker, assign } = await crew();
+  const task = await assign('Lock the gates');
+  await company.addBranch({ id: worker.id, name: 'Airport' });
+  assert.equal((await manager.get(`tasks/${task.id}`)).names[worker.id], worker.name);
+
+  await manager.patch(`tasks/${task.id}`, { version: task.version, assigneeIds: [] });
+  await worker.post('leave-requests', {
+    id: task.id,
+    type: 'sick',
+    startDate: '2026-06-12',
+    endDate: '2026-06-12',
+  });
+  await manager.patch(`leave-requests/${task.id}`, { status: 'approved' });
+  assert.deepEqual(
+    (await noticesOf(worker)).map(({ kind, task }) => [kind, task]),
+    [['leave.approved', null]],
+  );
+});
+
 test('notices of a module that is off appear nowhere, and return with it', async () => {
   const { owner, manager, worker, assign, askForLeave } = await crew();
   await assign('Lock the gates');

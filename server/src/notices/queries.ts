@@ -1,11 +1,21 @@
 import type { Page, PageQuery } from '@gig/core/fields';
-import { optionalKinds, type Notice, type NoticePreferences } from '@gig/core/notices/schemas';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import {
+  optionalKinds,
+  type Notice,
+  type NoticePreferences,
+  type NoticeTopic,
+} from '@gig/core/notices/schemas';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { visiblePerson } from '../access/visibility.ts';
 import { readPage } from '../db/paging.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { visibleTask } from '../tasks/visibility.ts';
+
+/** Clients choose ids, so the same one may name a task and a leave request. The kind says which is meant. */
+function isSubject(topic: NoticeTopic, idColumn: string): Expression<SqlBool> {
+  return sql`(${sql.ref(idColumn)} = notices."subjectId" and notices.kind like ${sql.lit(`${topic}.%`)})`;
+}
 
 /** The caller's notices whose subject they may still see, in a module that is on. */
 export function readableNotices({ db, caller }: Reading): SelectQueryBuilder<Tables, 'notices', object> {
@@ -13,17 +23,17 @@ export function readableNotices({ db, caller }: Reading): SelectQueryBuilder<Tab
   const task = db
     .selectFrom('tasks')
     .select('tasks.id')
-    .where('tasks.id', '=', sql.ref<string>('notices.subjectId'))
+    .where(isSubject('task', 'tasks.id'))
     .where(visibleTask(caller));
   const leave = db
     .selectFrom('leaveRequests')
     .select('leaveRequests.id')
-    .where('leaveRequests.id', '=', sql.ref<string>('notices.subjectId'))
+    .where(isSubject('leave', 'leaveRequests.id'))
     .where(visiblePerson(caller, 'leaveRequests.memberId'));
   const deletion = db
     .selectFrom('deletionRequests')
     .select('deletionRequests.id')
-    .where('deletionRequests.id', '=', sql.ref<string>('notices.subjectId'));
+    .where(isSubject('deletion', 'deletionRequests.id'));
 
   return db
     .selectFrom('notices')
@@ -40,8 +50,8 @@ export function readableNotices({ db, caller }: Reading): SelectQueryBuilder<Tab
 export async function listNotices(reading: Reading, page: PageQuery): Promise<Page<Notice>> {
   const query = readableNotices(reading)
     .leftJoin('members as actor', 'actor.id', 'notices.actorId')
-    .leftJoin('tasks as task', 'task.id', 'notices.subjectId')
-    .leftJoin('leaveRequests as request', 'request.id', 'notices.subjectId')
+    .leftJoin('tasks as task', (join) => join.on(isSubject('task', 'task.id')))
+    .leftJoin('leaveRequests as request', (join) => join.on(isSubject('leave', 'request.id')))
     .leftJoin('members as absentee', 'absentee.id', 'request.memberId')
     .select(['notices.id', 'notices.kind', 'notices.subjectId', 'notices.createdAt', 'notices.readAt'])
     .select(['actor.displayName as actorName', 'task.title'])

@@ -9,11 +9,12 @@ export async function withNames<Item>(
 ): Promise<(Item & { names: Names })[]> {
   const ids = [...new Set(items.flatMap(idsIn))].filter((id) => id !== null);
   if (ids.length === 0) return [];
+  // A client may give a branch any id, a person's too, so people come last and win.
   const rows = await db
-    .selectFrom('members')
-    .select(['id', 'displayName as name'])
+    .selectFrom('branches')
+    .select(['id', 'name'])
     .where('id', 'in', ids)
-    .unionAll(db.selectFrom('branches').select(['id', 'name']).where('id', 'in', ids))
+    .unionAll(db.selectFrom('members').select(['id', 'displayName as name']).where('id', 'in', ids))
     .execute();
   const nameOf = new Map(rows.map(({ id, name }) => [id, name]));
   return items.map((item) => ({
