@@ -7,6 +7,8 @@ z.config({
 });
 
 export const MAX_PAGE_SIZE = 1000;
+/** The count on a tab or a badge stops here, and stands for this many or more. */
+export const MAX_COUNTED = 1000;
 export const MAX_IDS = 1000;
 const MAX_RANGE_DAYS = 5 * 365 + 2;
 

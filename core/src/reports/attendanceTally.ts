@@ -14,8 +14,6 @@ export interface WorkerDays {
   /** From joining to deactivation, both days included. They may overlap. */
   spells: readonly { fromDay: Day; toDay: Day | null }[];
   onLeave: readonly Span[];
-  /** A day may repeat. */
-  attended: readonly Day[];
 }
 
 interface Counts {
@@ -23,15 +21,13 @@ interface Counts {
   expected: number;
 }
 
-/** Counts days attended and days expected, for each worker who is added and for each period of the range. */
+/** Counts days attended and days expected, for each worker and for each period of the range. */
 export class AttendanceTally {
-  readonly periods: AttendanceReport['byPeriod'] = [];
   private readonly calendar: WorkCalendar;
   private readonly from: Day;
   private readonly today: Day;
   private readonly days: Day[];
-  private readonly placeOfDay: Map<Day, number>;
-  private readonly periodOfPlace: Counts[];
+  private readonly marksOf = new Map<string, Uint8Array>();
   private readonly dueDaysOfWeek = new Map<string, Uint8Array>();
 
   constructor({ from, to }: DayRange, today: Day, calendar: WorkCalendar) {
@@ -39,11 +35,9 @@ export class AttendanceTally {
     this.from = from;
     this.today = today;
     this.days = eachDay(from, to);
-    this.placeOfDay = new Map(this.days.map((day, place) => [day, place]));
-    this.periodOfPlace = this.days.map((day) => this.periodOf(day));
   }
 
-  add({ memberId, spells, onLeave, attended }: WorkerDays): Counts {
+  expect({ memberId, spells, onLeave }: WorkerDays): void {
     const marks = new Uint8Array(this.days.length);
     const dueDays = this.dueDays(memberId);
     for (const { fromDay, toDay } of spells) {
@@ -51,22 +45,35 @@ export class AttendanceTally {
       marks.set(dueDays.subarray(start, end), start);
     }
     for (const { startDate, endDate } of onLeave) marks.fill(OFF, ...this.placesOf(startDate, endDate));
-    // Any other day that was attended adds to both sides.
-    for (const day of attended) {
-      const place = this.placeOfDay.get(day);
-      if (place !== undefined) marks[place] = ATTENDED;
-    }
+    this.marksOf.set(memberId, marks);
+  }
 
-    const counts = { attended: 0, expected: 0 };
-    this.periodOfPlace.forEach((period, place) => {
-      if (marks[place] === OFF) return;
-      const came = marks[place] === ATTENDED ? 1 : 0;
-      counts.expected += 1;
-      counts.attended += came;
-      period.expected += 1;
-      period.attended += came;
-    });
-    return counts;
+  /** Only those given to `expect` count, once each. A day on which they were not due adds to both sides. */
+  attend(day: Day, memberIds: readonly string[]): void {
+    const place = daysBetween(this.from, day);
+    for (const memberId of memberIds) {
+      const marks = this.marksOf.get(memberId);
+      if (marks) marks[place] = ATTENDED;
+    }
+  }
+
+  count(): { byPeriod: AttendanceReport['byPeriod']; byWorker: Map<string, Counts> } {
+    const byPeriod: AttendanceReport['byPeriod'] = [];
+    const periodOfPlace = this.days.map((day) => this.periodOf(day, byPeriod));
+    const byWorker = new Map<string, Counts>();
+    for (const [memberId, marks] of this.marksOf) {
+      const counts = { attended: 0, expected: 0 };
+      periodOfPlace.forEach((period, place) => {
+        if (marks[place] === OFF) return;
+        const came = marks[place] === ATTENDED ? 1 : 0;
+        counts.expected += 1;
+        counts.attended += came;
+        period.expected += 1;
+        period.attended += came;
+      });
+      byWorker.set(memberId, counts);
+    }
+    return { byPeriod, byWorker };
   }
 
   /** Where these days start and stop within the range, as `slice` takes it. */
@@ -87,14 +94,14 @@ export class AttendanceTally {
   }
 
   /** Days must come in order. A longer range is charted by week, and then by month. */
-  private periodOf(day: Day): Counts {
+  private periodOf(day: Day, periods: AttendanceReport['byPeriod']): Counts {
     const { length } = this.days;
     const start =
       length <= MOST_DAYS_BY_DAY ? day : length <= MOST_DAYS_BY_WEEK ? mondayOf(day) : firstOfMonth(day);
-    const latest = this.periods.at(-1);
+    const latest = periods.at(-1);
     if (latest && start !== day) return Object.assign(latest, { to: day });
     const period = { from: day, to: day, attended: 0, expected: 0 };
-    this.periods.push(period);
+    periods.push(period);
     return period;
   }
 }

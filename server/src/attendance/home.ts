@@ -4,6 +4,7 @@ import { reviewRange } from '@gig/core/attendance/standing';
 import { mondayOf } from '@gig/core/days';
 import { hasRole } from '@gig/core/permissions';
 import { dayIn, startOfDay } from '@gig/core/zone';
+import { countForBadge, countOf } from '../db/counting.ts';
 import type { Reading } from '../http/context.ts';
 import {
   decidable,
@@ -17,7 +18,6 @@ import {
 } from './queries.ts';
 import { fromRow } from './rows.ts';
 import { listSites } from './sites.ts';
-import { countRecords } from './summary.ts';
 
 const OWN_RECORDS = 3;
 const PEOPLE_NAMED = 5;
@@ -53,16 +53,16 @@ async function countDaysThisWeek({ db, caller, now }: Reading): Promise<number> 
 }
 
 async function readTeam(reading: Reading): Promise<AttendanceHome['team']> {
-  const { caller, now } = reading;
+  const { db, caller, now } = reading;
   const { from } = reviewRange(dayIn(now, caller.organisation.timeZone));
   const open = visibleRecords(reading).where(stillOpen(now));
   const theirs = visibleRecords(reading).where(decidable(reading));
   // Counted apart, so that each count has a small partial index to itself.
   const [checkedIn, latest, marked, stale] = await Promise.all([
-    countRecords(open),
+    countOf(open),
     readLatest(reading, open, PEOPLE_NAMED),
-    countRecords(theirs.where(storedForReview).where('day', '>=', from)),
-    countRecords(theirs.where(staleOpen(now)).where('needsReview', '=', 0).where('inAt', '>=', from)),
+    countForBadge(db, theirs.where(storedForReview).where('day', '>=', from)),
+    countForBadge(db, theirs.where(staleOpen(now)).where('needsReview', '=', 0).where('inAt', '>=', from)),
   ]);
   return { checkedIn, latest, toReview: marked + stale };
 }

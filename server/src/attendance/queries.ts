@@ -2,12 +2,13 @@ import type { AttendanceRecord, RecordKind, RecordQuery, StoredRecord } from '@g
 import { staleBefore } from '@gig/core/attendance/standing';
 import { DAY_MS } from '@gig/core/days';
 import { notFound } from '@gig/core/errors';
-import type { Page } from '@gig/core/fields';
+import type { DayRange, Page } from '@gig/core/fields';
 import { hasRole } from '@gig/core/permissions';
 import { shiftInstant, type Instant } from '@gig/core/zone';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { visiblePerson } from '../access/visibility.ts';
 import { readPage } from '../db/paging.ts';
+import { unindexed } from '../db/planning.ts';
 import { prepared } from '../db/prepared.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
@@ -30,6 +31,11 @@ export function staleOpen(now: Instant): Expression<SqlBool> {
   return sql`(${storedOpen} and attendance."inAt" < ${staleBefore(now)})`;
 }
 
+/** Found among the few that are open, however many days there are. */
+export function openOnDays(now: Instant, { from, to }: DayRange): Expression<SqlBool> {
+  return sql`${stillOpen(now)} and ${unindexed('attendance.day')} between ${from} and ${to}`;
+}
+
 /** Leaves out the caller's own, which only an Owner may decide on. */
 export function decidable({ caller }: Reading): Expression<SqlBool> {
   return hasRole(caller, 'owner') ? sql`true` : sql`attendance."memberId" != ${caller.member.id}`;
@@ -49,11 +55,12 @@ export function ofKind(reading: Reading, kind: RecordKind): Expression<SqlBool> 
   }
 }
 
-export function visibleRecords({ db, caller }: Reading, branchId?: string): Records {
-  const records = db
-    .selectFrom('attendance')
-    .where('attendance.orgId', '=', caller.organisation.id)
-    .where(visiblePerson(caller, 'attendance.memberId', 'attendance.branchId'));
+export function visibleRecords(
+  { db, caller }: Reading,
+  branchId?: string,
+  among: Records = db.selectFrom('attendance').where('attendance.orgId', '=', caller.organisation.id),
+): Records {
+  const records = among.where(visiblePerson(caller, 'attendance.memberId', 'attendance.branchId'));
   return branchId ? records.where('attendance.branchId', '=', branchId) : records;
 }
 
@@ -71,21 +78,35 @@ export function recordsOf(db: Db, memberId: string): Records {
   return db.selectFrom('attendance').where('attendance.memberId', '=', memberId);
 }
 
+/** For those that a narrower index than the days' own can find: one person's, the open ones, or those to review. */
+function findFew(
+  { db, caller, now }: Reading,
+  { from, to, only }: RecordQuery,
+  memberId?: string,
+): Records | undefined {
+  const orgId = caller.organisation.id;
+  const records = db.selectFrom('attendance').where(unindexed('attendance.orgId'), '=', orgId);
+  const ids = db.selectFrom('attendance').select('id').where('orgId', '=', orgId);
+  if (memberId) {
+    return records
+      .where('memberId', '=', memberId)
+      .where('inAt', '>', shiftInstant(from, -DAY_MS))
+      .where('inAt', '<', shiftInstant(to, 2 * DAY_MS));
+  }
+  if (only === 'open') return records.where('id', 'in', ids.where(storedOpen));
+  if (only !== 'review') return undefined;
+  const marked = ids.where(storedForReview).where('day', '>=', from).where('day', '<=', to);
+  return records.where('id', 'in', marked.unionAll(ids.where(staleOpen(now))));
+}
+
 export async function listRecords(reading: Reading, query: RecordQuery): Promise<Page<AttendanceRecord>> {
   const { caller, now } = reading;
   const memberId = query.memberId ?? (hasRole(caller, 'manager') ? undefined : caller.member.id);
-  let records = visibleRecords(reading, query.branchId)
+  let records = visibleRecords(reading, query.branchId, findFew(reading, query, memberId))
     .where('day', '>=', query.from)
     .where('day', '<=', query.to);
   if (!query.voided) records = records.where('voided', '=', 0);
   if (query.only) records = records.where(ofKind(reading, query.only));
-  if (memberId) {
-    // The wider range of instants lets the person's own index serve the query.
-    records = records
-      .where('memberId', '=', memberId)
-      .where('inAt', '>', shiftInstant(query.from, -DAY_MS))
-      .where('inAt', '<', shiftInstant(query.to, 2 * DAY_MS));
-  }
   const by = memberId ? ['inAt', 'id'] : ['day', 'inAt', 'id'];
   const page = await readPage(withNames(records), query, { by, direction: 'desc' });
   return { ...page, items: page.items.map((row) => fromRow(row, now)) };

@@ -7,12 +7,10 @@ import {
 import { openRange } from '@gig/core/attendance/standing';
 import { sql, type RawBuilder } from 'kysely';
 import { personInBranch, visiblePerson } from '../access/visibility.ts';
+import { countOf } from '../db/counting.ts';
 import type { Reading } from '../http/context.ts';
-import { ofKind, stillOpen, visibleRecords, type Records } from './queries.ts';
-
-export async function countRecords(records: Records): Promise<number> {
-  return (await records.select((eb) => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
-}
+import { overlapping } from '../leave/queries.ts';
+import { ofKind, openOnDays, visibleRecords } from './queries.ts';
 
 /** Workers who were employed that day and have no record at any branch, nor a night shift that is still open. */
 function listAbsent(
@@ -20,6 +18,7 @@ function listAbsent(
   { day, branchId }: DayQuery,
 ): Promise<DaySummary['absent']> {
   const orgId = caller.organisation.id;
+  const dayBefore = openRange(day).from;
   const attending = db.selectFrom('attendance').select('memberId').where('orgId', '=', orgId);
   const employed = db
     .selectFrom('memberSpells')
@@ -33,8 +32,7 @@ function listAbsent(
     .where('orgId', '=', orgId)
     .where('status', '=', 'approved')
     .where('halfDay', '=', 0)
-    .where('startDate', '<=', day)
-    .where('endDate', '>=', day);
+    .where(overlapping({ from: day, to: day }));
 
   let workers = db
     .selectFrom('members')
@@ -44,7 +42,7 @@ function listAbsent(
     .where(visiblePerson(caller, 'members.id'))
     .where('id', 'in', employed)
     .where('id', 'not in', attending.where('day', '=', day).where('voided', '=', 0))
-    .where('id', 'not in', attending.where('day', '=', openRange(day).from).where(stillOpen(now)));
+    .where('id', 'not in', attending.where(openOnDays(now, { from: dayBefore, to: dayBefore })));
   if (caller.organisation.modules.leave) workers = workers.where('id', 'not in', onLeave);
   if (branchId) workers = workers.where(personInBranch('members.id', branchId));
   return workers.orderBy('displayName').execute();
@@ -52,19 +50,18 @@ function listAbsent(
 
 export async function summariseDay(reading: Reading, query: DayQuery): Promise<DaySummary> {
   const records = visibleRecords(reading, query.branchId).where('voided', '=', 0);
-  const countOf = (kind: RecordKind): RawBuilder<number> =>
+  const countKind = (kind: RecordKind): RawBuilder<number> =>
     sql`count(*) filter (where ${ofKind(reading, kind)})`;
-  const { from, to } = openRange(query.day);
   const [counts, open, absent] = await Promise.all([
     records
       .select([
         sql<number>`count(distinct "memberId")`.as('attended'),
-        countOf('late').as('late'),
-        countOf('flagged').as('flagged'),
+        countKind('late').as('late'),
+        countKind('flagged').as('flagged'),
       ])
       .where('day', '=', query.day)
       .executeTakeFirstOrThrow(),
-    countRecords(records.where('day', '>=', from).where('day', '<=', to).where(stillOpen(reading.now))),
+    countOf(records.where(openOnDays(reading.now, openRange(query.day)))),
     listAbsent(reading, query),
   ]);
   return { ...counts, open, absentCount: absent.length, absent: absent.slice(0, MAX_ABSENT_NAMED) };

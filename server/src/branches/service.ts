@@ -4,6 +4,7 @@ import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import { hasRole, oversees } from '@gig/core/permissions';
 import { orgChanged } from '../events/announcements.ts';
 import type { Writing } from '../http/context.ts';
+import { markUnplaced } from '../people/membership.ts';
 import { readMembers } from '../people/queries.ts';
 import { readOpenBranch } from './queries.ts';
 
@@ -23,6 +24,7 @@ async function addManagers({ db, caller }: Writing, branchId: string, memberIds:
   }
   for (const memberId of memberIds)
     await db.insertInto('memberBranches').values({ orgId, memberId, branchId }).execute();
+  await markUnplaced(db, memberIds);
 }
 
 async function changeManagers(writing: Writing, branch: Branch, managerIds: string[]): Promise<void> {
@@ -39,6 +41,7 @@ async function changeManagers(writing: Writing, branch: Branch, managerIds: stri
       .where('memberId', '=', memberId)
       .execute();
   }
+  await markUnplaced(writing.db, removed);
 }
 
 export async function addBranch(
@@ -129,6 +132,14 @@ export async function archiveBranch(writing: Writing, branchId: string): Promise
     );
   }
   await db.updateTable('branches').set({ archived: 1 }).where('id', '=', branchId).execute();
-  await db.deleteFrom('memberBranches').where('branchId', '=', branchId).execute();
+  const left = await db
+    .deleteFrom('memberBranches')
+    .where('branchId', '=', branchId)
+    .returning('memberId')
+    .execute();
+  await markUnplaced(
+    db,
+    left.map(({ memberId }) => memberId),
+  );
   announce(orgChanged(branch.orgId));
 }

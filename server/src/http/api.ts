@@ -4,6 +4,7 @@ import type { Instant } from '@gig/core/zone';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { identifyCaller, requireRouteAccess } from '../access/caller.ts';
 import { findSession, hashBearerToken, type Session } from '../accounts/sessions.ts';
+import { LongReads } from '../longReads/threads.ts';
 import type { Services } from '../services.ts';
 import type { Caller, Reading, Writing } from './context.ts';
 import { answerOnce } from './idempotency.ts';
@@ -25,11 +26,14 @@ type Handler<Context, R extends Route> = (context: Context, input: Received<R>) 
 export class Api {
   readonly app: FastifyInstance;
   readonly services: Services;
+  readonly longReads: LongReads;
   readonly routes: { route: Route; access: Access }[] = [];
 
   constructor(app: FastifyInstance, services: Services) {
     this.app = app;
     this.services = services;
+    this.longReads = new LongReads(services.settings);
+    app.addHook('onClose', () => this.longReads.close());
   }
 
   public<R extends Route>(route: R, handler: Handler<Exchange, R>): void {

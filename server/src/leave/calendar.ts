@@ -5,37 +5,51 @@ import type { Absence, CalendarQuery } from '@gig/core/leave/schemas';
 import { asColleague, hasRole } from '@gig/core/permissions';
 import ical, { ICalEventTransparency } from 'ical-generator';
 import { sql } from 'kysely';
+import { countOf } from '../db/counting.ts';
+import { unindexed } from '../db/planning.ts';
 import type { Reading } from '../http/context.ts';
-import { personName, visibleRequests } from './queries.ts';
+import { personName, visibleRequests, type Requests } from './queries.ts';
 
 const MAX_ABSENCES = 20_000;
 
-/** Every list of other people's leave comes from here, so this alone decides what a colleague learns. */
-export async function listAbsences(reading: Reading, query: CalendarQuery): Promise<Absence[]> {
+function selectAbsences(reading: Reading, { from, to, branchId, pending }: CalendarQuery): Requests {
   const { caller } = reading;
-  const { from, to, branchId } = query;
-  const isManager = hasRole(caller, 'manager');
   // Leave that was booked for after somebody left is not an absence.
   const whileEmployed = sql<boolean>`exists (select 1 from "memberSpells" as spell
     where spell."orgId" = "leaveRequests"."orgId" and spell."memberId" = "leaveRequests"."memberId"
     and (spell."toDay" is null or (spell."toDay" >= ${from} and spell."toDay" >= "startDate")))`;
 
-  const rows = await visibleRequests({ ...reading, caller: asColleague(caller) }, { from, to, branchId })
+  return visibleRequests({ ...reading, caller: asColleague(caller) }, { from, to, branchId })
+    .where('status', 'in', hasRole(caller, 'manager') && pending ? standingStatuses : ['approved'])
+    .where(whileEmployed);
+}
+
+export function countAbsences(reading: Reading, query: CalendarQuery): Promise<number> {
+  return countOf(selectAbsences(reading, query));
+}
+
+/** Every list of other people's leave comes from here, so this alone decides what a colleague learns. */
+export async function listAbsences(
+  reading: Reading,
+  query: CalendarQuery,
+  limit = MAX_ABSENCES + 1,
+): Promise<Absence[]> {
+  const { caller } = reading;
+  const isManager = hasRole(caller, 'manager');
+  const rows = await selectAbsences(reading, query)
     .select(['id', 'memberId', personName, 'startDate', 'endDate', 'halfDay', 'status', 'type'])
-    .where('status', 'in', isManager && query.pending ? standingStatuses : ['approved'])
-    .where(whileEmployed)
-    .limit(MAX_ABSENCES + 1)
+    .orderBy(unindexed('startDate'))
+    .orderBy('id')
+    .limit(limit)
     .execute();
   if (rows.length > MAX_ABSENCES)
     throw invalidField('to', 'This range holds too much leave. Choose a shorter one, or one branch.');
 
-  return rows
-    .map(({ type, halfDay, ...row }) => ({
-      ...row,
-      halfDay: halfDay === 1,
-      ...((isManager || row.memberId === caller.member.id) && { type }),
-    }))
-    .sort((one, other) => (one.startDate + one.id < other.startDate + other.id ? -1 : 1));
+  return rows.map((row) => ({
+    ...row,
+    halfDay: row.halfDay === 1,
+    type: isManager || row.memberId === caller.member.id ? row.type : undefined,
+  }));
 }
 
 /** A file gets passed on, so it has names and dates alone, whoever exports it. */

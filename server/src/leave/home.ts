@@ -2,14 +2,15 @@ import type { LeaveHome } from '@gig/core/leave/home';
 import type { LeaveQuery } from '@gig/core/leave/schemas';
 import { hasRole } from '@gig/core/permissions';
 import { dayIn } from '@gig/core/zone';
+import { countForBadge } from '../db/counting.ts';
 import type { Reading } from '../http/context.ts';
-import { listAbsences } from './calendar.ts';
-import { countOf, visibleRequests } from './queries.ts';
+import { countAbsences, listAbsences } from './calendar.ts';
+import { visibleRequests } from './queries.ts';
 
 const MAX_NAMED = 5;
 
 export async function readLeaveHome(reading: Reading): Promise<LeaveHome> {
-  const { caller, now } = reading;
+  const { db, caller, now } = reading;
   const today = dayIn(now, caller.organisation.timeZone);
   const listOwn = (filter: Partial<LeaveQuery>): Promise<NonNullable<LeaveHome['next']>[]> =>
     visibleRequests(reading, { ...filter, memberId: caller.member.id })
@@ -22,7 +23,12 @@ export async function readLeaveHome(reading: Reading): Promise<LeaveHome> {
   const own = { pending: pending.length, next };
   if (!hasRole(caller, 'manager')) return own;
 
-  const away = await listAbsences(reading, { from: today, to: today });
-  const toDecide = await countOf(visibleRequests(reading, { status: 'pending', only: 'decidable' }));
-  return { ...own, team: { toDecide, awayToday: away.length, away: away.slice(0, MAX_NAMED) } };
+  const range = { from: today, to: today };
+  const away = await listAbsences(reading, range, MAX_NAMED);
+  const awayToday = away.length < MAX_NAMED ? away.length : await countAbsences(reading, range);
+  const toDecide = await countForBadge(
+    db,
+    visibleRequests(reading, { status: 'pending', only: 'decidable' }),
+  );
+  return { ...own, team: { toDecide, awayToday, away } };
 }

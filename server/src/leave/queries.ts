@@ -1,20 +1,22 @@
 import type { Day } from '@gig/core/days';
 import { notFound } from '@gig/core/errors';
-import type { Page } from '@gig/core/fields';
+import type { DayRange, Page } from '@gig/core/fields';
 import { isOverdrawn } from '@gig/core/leave/allowances';
 import { sharesByYear, yearOf, type CountedDay } from '@gig/core/leave/counting';
 import type { LeaveDetail, LeaveQuery, LeaveRequest, QueueCounts } from '@gig/core/leave/schemas';
-import { hasRole } from '@gig/core/permissions';
+import { hasRole, overseesAll } from '@gig/core/permissions';
 import { dayIn } from '@gig/core/zone';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { personInBranch, visiblePerson } from '../access/visibility.ts';
+import { countForBadge } from '../db/counting.ts';
 import { readPage } from '../db/paging.ts';
+import { unindexed } from '../db/planning.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { readLedger } from './balances.ts';
 import type { LeaveRequestRow } from './tables.ts';
 
-type Requests<Row = object> = SelectQueryBuilder<Tables, 'leaveRequests', Row>;
+export type Requests<Row = object> = SelectQueryBuilder<Tables, 'leaveRequests', Row>;
 type NamedRow = LeaveRequestRow & Pick<LeaveRequest, 'version' | 'displayName' | 'reviewerName'>;
 
 export const personName = sql<string>`(select "displayName" from members
@@ -27,28 +29,34 @@ function withNames(requests: Requests): Requests<NamedRow> {
   return requests.selectAll().select([personName, reviewerName]);
 }
 
+/** Found by their ends, as few requests end after a recent date and nearly all start before it. */
+export function overlapping({ from, to }: DayRange): Expression<SqlBool> {
+  return sql`"endDate" >= ${from} and ${unindexed('startDate')} <= ${to}`;
+}
+
 /** The requests that the caller may read in full. */
 export function visibleRequests(
   { db, caller }: Reading,
   filter: Partial<Omit<LeaveQuery, 'limit' | 'cursor' | 'order'>> = {},
 ): Requests {
+  const { from, to, endedBefore } = filter;
+  const isOfFewPeople = filter.memberId || filter.branchId || !overseesAll(caller);
   let requests = db
     .selectFrom('leaveRequests')
-    .where('orgId', '=', caller.organisation.id)
+    .where(isOfFewPeople ? unindexed('leaveRequests.orgId') : 'orgId', '=', caller.organisation.id)
     .where(visiblePerson(caller, 'leaveRequests.memberId'));
   if (filter.status) requests = requests.where('status', '=', filter.status);
   if (filter.memberId) requests = requests.where('memberId', '=', filter.memberId);
   if (filter.branchId) requests = requests.where(personInBranch('leaveRequests.memberId', filter.branchId));
-  if (filter.from) requests = requests.where('endDate', '>=', filter.from);
-  if (filter.to) requests = requests.where('startDate', '<=', filter.to);
-  if (filter.endedBefore) requests = requests.where('endDate', '<', filter.endedBefore);
+  if (from && to) requests = requests.where(overlapping({ from, to }));
+  else if (from) requests = requests.where('endDate', '>=', from);
+  else if (to) requests = requests.where('startDate', '<=', to);
+  if (endedBefore) {
+    // Found by their starts, which is the order of the list.
+    requests = requests.where('startDate', '<', endedBefore).where(unindexed('endDate'), '<', endedBefore);
+  }
   if (filter.only && !hasRole(caller, 'owner')) requests = requests.where('memberId', '!=', caller.member.id);
   return requests;
-}
-
-export async function countOf(requests: Requests): Promise<number> {
-  const { count } = await requests.select((eb) => eb.fn.countAll().as('count')).executeTakeFirstOrThrow();
-  return Number(count);
 }
 
 export async function readCountedDays(
@@ -134,7 +142,7 @@ export async function readDetail(reading: Reading, requestId: string): Promise<L
 export async function countQueue(reading: Reading, branchId: string | undefined): Promise<QueueCounts> {
   const today = dayIn(reading.now, reading.caller.organisation.timeZone);
   const count = (filter: Partial<LeaveQuery>): Promise<number> =>
-    countOf(visibleRequests(reading, { ...filter, branchId, only: 'decidable' }));
+    countForBadge(reading.db, visibleRequests(reading, { ...filter, branchId, only: 'decidable' }));
   return {
     pending: await count({ status: 'pending' }),
     approved: await count({ status: 'approved', from: today }),

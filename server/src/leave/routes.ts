@@ -1,8 +1,9 @@
 import { allowanceRoutes, leaveRoutes, workCalendarRoutes } from '@gig/core/leave/routes';
+import { asColleague, overseesAll } from '@gig/core/permissions';
 import type { Api } from '../http/api.ts';
+import { asWritten } from '../longReads/threads.ts';
 import { addAdjustment, removeAdjustment, setAllowance } from './allowances.ts';
 import { listAllowances, readBalances } from './balances.ts';
-import { listAbsences, writeCalendarFile } from './calendar.ts';
 import { readCover } from './cover.ts';
 import { countQueue, listRequests, readDetail } from './queries.ts';
 import { addHoliday, changeHoliday, clearWorkWeek, removeHoliday, setWorkWeek } from './schedule.ts';
@@ -23,12 +24,16 @@ function serveRequests(api: Api): void {
   api.write(leaveRoutes.recordSickness, (writing, { params, body }) =>
     recordSickness(writing, params.id, body),
   );
-  api.read(leaveRoutes.calendar, async (reading, { query }) => ({
-    items: await listAbsences(reading, query),
-  }));
+}
+
+function serveCalendar(api: Api): void {
+  api.read(leaveRoutes.calendar, (reading, { query }) => {
+    const wide = overseesAll(asColleague(reading.caller));
+    return asWritten(reading, api.longReads.ifLarge('calendar', reading, query, { wide }));
+  });
   api.read(leaveRoutes.calendarFile, (reading, { query }) => {
     reading.reply.header('content-disposition', 'attachment; filename="leave.ics"');
-    return writeCalendarFile(reading, query);
+    return api.longReads.ifLarge('calendarFile', reading, query, { wide: true });
   });
 }
 
@@ -56,6 +61,7 @@ function serveWorkCalendar(api: Api): void {
 
 export function serveLeave(api: Api): void {
   serveRequests(api);
+  serveCalendar(api);
   serveAllowances(api);
   serveWorkCalendar(api);
 }

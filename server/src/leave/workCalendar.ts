@@ -1,12 +1,12 @@
+import type { Membership } from '@gig/core/accounts/schemas';
 import type { Weekday } from '@gig/core/days';
 import { DEFAULT_WORK_WEEK, type WorkCalendar } from '@gig/core/leave/workingDays';
 import { toWorkCalendar, type WorkSchedule } from '@gig/core/leave/workSchedule';
-import type { Viewer } from '@gig/core/permissions';
 import { visiblePerson } from '../access/visibility.ts';
 import type { Db } from '../db/schema.ts';
 
 /** Given a viewer, it has the own weeks only of people whom they may see. */
-export async function readWorkSchedule(db: Db, orgId: string, viewer?: Viewer): Promise<WorkSchedule> {
+export async function readWorkSchedule(db: Db, orgId: string, viewer?: Membership): Promise<WorkSchedule> {
   let weeks = db.selectFrom('workWeeks').select(['memberId', 'weekdays']).where('orgId', '=', orgId);
   if (viewer)
     weeks = weeks.where((eb) => eb('memberId', 'is', null).or(visiblePerson(viewer, 'workWeeks.memberId')));

@@ -15,7 +15,10 @@ export const branchList = sql<string | null>`(select string_agg("branchId", ',')
   from "memberBranches" where "memberId" = members.id)`.as('branchList');
 
 export function selectMembers(db: Db): SelectQueryBuilder<Tables, 'members', MemberWithBranches> {
-  return db.selectFrom('members').selectAll('members').select(branchList);
+  return db
+    .selectFrom('members')
+    .select(['members.id', 'members.orgId', 'userId', 'displayName', 'role', 'status'])
+    .select(branchList);
 }
 
 export function toMember({ branchList, ...row }: MemberWithBranches): Member {

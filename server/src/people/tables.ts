@@ -1,10 +1,13 @@
 import type { Day } from '@gig/core/days';
 import type { Invite, Member } from '@gig/core/people/schemas';
+import type { Generated } from 'kysely';
+import type { Bit } from '../db/columns.ts';
 
 export type MemberRow = Omit<Member, 'branchIds' | 'pushToken'>;
 
 export interface PeopleTables {
-  members: MemberRow;
+  /** `unplaced` is 1 for everybody with no branch, so that they are found from an index. */
+  members: MemberRow & { unplaced: Generated<Bit> };
   /** Each stretch from joining or reactivation to deactivation, both days included. */
   memberSpells: { orgId: string; memberId: string; fromDay: Day; toDay: Day | null };
   /** Gives both `Member.branchIds` and `Branch.managerIds`. */

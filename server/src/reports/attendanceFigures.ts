@@ -3,23 +3,38 @@ import { AttendanceTally } from '@gig/core/reports/attendanceTally';
 import { rateOf } from '@gig/core/reports/rates';
 import type { AttendanceReport } from '@gig/core/reports/schemas';
 import { dayIn } from '@gig/core/zone';
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { staleOpen } from '../attendance/queries.ts';
+import { unindexed } from '../db/planning.ts';
+import { overlapping } from '../leave/queries.ts';
 import { readWorkCalendar } from '../leave/workCalendar.ts';
 import {
-  atBranch,
   byMemberId,
-  daysIn,
+  inRange,
+  madeInScope,
   ofOwnPeople,
-  readOwnAndCovering,
+  splitRange,
   sumOf,
   type People,
   type ReportScope,
 } from './scope.ts';
 
+const DAYS_PER_QUERY = 31;
+
+/** As text, since one long value crosses from the database far quicker than a row for each record. */
+const memberList = sql<string | null>`string_agg("memberId", ',')`;
+
+function idsIn(list: string | null): string[] {
+  return list?.split(',') ?? [];
+}
+
+function countInto(counts: Map<string, number>, list: string | null): void {
+  for (const memberId of idsIn(list)) counts.set(memberId, (counts.get(memberId) ?? 0) + 1);
+}
+
 /** By its dates, not the days that it cost: a day that joined the work week after the approval is no absence. */
 async function readWholeDayLeave(scope: ReportScope): Promise<(Span & { memberId: string })[]> {
-  const { db, caller, from, to } = scope;
+  const { db, caller } = scope;
   if (!caller.organisation.modules.leave) return [];
   return db
     .selectFrom('leaveRequests')
@@ -27,64 +42,92 @@ async function readWholeDayLeave(scope: ReportScope): Promise<(Span & { memberId
     .where('orgId', '=', caller.organisation.id)
     .where('status', '=', 'approved')
     .where('halfDay', '=', 0)
-    .where('endDate', '>=', from)
-    .where('startDate', '<=', to)
-    .where(ofOwnPeople(scope))
+    .where(overlapping(scope))
+    .where(ofOwnPeople(scope, 'leaveRequests'))
     .execute();
 }
 
-/** A branch's own people count as present wherever they checked in: covering elsewhere is no absence. */
-export async function readAttendanceFigures(scope: ReportScope, people: People): Promise<AttendanceReport> {
+async function startTally(scope: ReportScope, people: People): Promise<AttendanceTally> {
   const { db, caller, now } = scope;
   const { id: orgId, timeZone } = caller.organisation;
-  const records = db.selectFrom('attendance').select('memberId').groupBy('memberId');
-  const present = await readOwnAndCovering(scope, (inScope) =>
-    records
-      .select([
-        sql<string>`string_agg(day, ',')`.as('dayList'),
-        sql<number>`count(*) filter (where late = 1 and ${atBranch(scope)})`.as('late'),
-      ])
-      .where(inScope)
-      .where(sql<boolean>`voided = 0`)
+  const spellsOf = byMemberId(
+    await db
+      .selectFrom('memberSpells')
+      .select(['memberId', 'fromDay', 'toDay'])
+      .where('orgId', '=', orgId)
+      .where(ofOwnPeople(scope, 'memberSpells'))
       .execute(),
   );
-  const unfinished = await readOwnAndCovering(scope, (inScope) =>
-    records
-      .select(
-        sql<number>`count(*) filter (where voided = 0 and (flags like '%no_checkout%' or ${staleOpen(now)}))`.as(
-          'count',
-        ),
-      )
-      .where(inScope)
-      .where(atBranch(scope))
-      .where(sql<boolean>`"outAt" is null`)
-      .execute(),
-  );
-  const spells = await db
-    .selectFrom('memberSpells')
-    .select(['memberId', 'fromDay', 'toDay'])
-    .where('orgId', '=', orgId)
-    .where(ofOwnPeople(scope))
-    .execute();
-
+  const leaveOf = byMemberId(await readWholeDayLeave(scope));
   const tally = new AttendanceTally(scope, dayIn(now, timeZone), await readWorkCalendar(db, orgId));
-  const [presentOf, unfinishedOf] = [byMemberId(present), byMemberId(unfinished)];
-  const [spellsOf, leaveOf] = [byMemberId(spells), byMemberId(await readWholeDayLeave(scope))];
+  for (const { memberId } of people.filter(({ role }) => role === 'worker')) {
+    tally.expect({ memberId, spells: spellsOf.get(memberId) ?? [], onLeave: leaveOf.get(memberId) ?? [] });
+  }
+  return tally;
+}
+
+/** Marks who attended on each day. Returns how often each person was late. */
+async function readAttended(scope: ReportScope, tally: AttendanceTally): Promise<Map<string, number>> {
+  const { db, caller, branchId } = scope;
+  const madeHere = madeInScope(scope, 'attendance');
+  // A branch's own people count as present wherever they checked in: covering elsewhere is no absence.
+  const counted = branchId
+    ? sql<SqlBool>`("branchId" = ${branchId} or ${ofOwnPeople(scope, 'attendance')})`
+    : madeHere;
+  const lateOf = new Map<string, number>();
+  for (const range of splitRange(scope, DAYS_PER_QUERY)) {
+    const days = await db
+      .selectFrom('attendance')
+      .select(['day', memberList.as('attended')])
+      .select(sql<string | null>`${memberList} filter (where late = 1 and ${madeHere})`.as('late'))
+      .where('orgId', '=', caller.organisation.id)
+      .where(inRange(range))
+      .where(counted)
+      .where(sql<SqlBool>`voided = 0`)
+      .groupBy('day')
+      .execute();
+    for (const { day, attended, late } of days) {
+      tally.attend(day, idsIn(attended));
+      countInto(lateOf, late);
+    }
+  }
+  return lateOf;
+}
+
+async function countMissingCheckOuts(scope: ReportScope): Promise<Map<string, number>> {
+  const { db, caller, now, from, to } = scope;
+  // Read apart, so that each has a small partial index to itself.
+  const kinds: Expression<SqlBool>[] = [
+    sql`"outAt" is null and voided = 0 and flags like '%no_checkout%' and ${inRange(scope)}`,
+    sql`${staleOpen(now)} and voided = 0 and ${unindexed('day')} between ${from} and ${to}`,
+  ];
+  const counts = new Map<string, number>();
+  for (const kind of kinds) {
+    const { missing } = await db
+      .selectFrom('attendance')
+      .select(memberList.as('missing'))
+      .where('orgId', '=', caller.organisation.id)
+      .where(kind)
+      .where(madeInScope(scope, 'attendance'))
+      .executeTakeFirstOrThrow();
+    countInto(counts, missing);
+  }
+  return counts;
+}
+
+export async function readAttendanceFigures(scope: ReportScope, people: People): Promise<AttendanceReport> {
+  const tally = await startTally(scope, people);
+  const lateOf = await readAttended(scope, tally);
+  const missingOf = await countMissingCheckOuts(scope);
+  const { byPeriod, byWorker } = tally.count();
   const byMember = people
-    .filter(({ memberId }) => spellsOf.has(memberId) || presentOf.has(memberId))
-    .map(({ memberId, displayName, role }) => ({
+    .map(({ memberId, displayName }) => ({
       memberId,
       displayName,
-      ...(role === 'worker'
-        ? tally.add({
-            memberId,
-            spells: spellsOf.get(memberId) ?? [],
-            onLeave: leaveOf.get(memberId) ?? [],
-            attended: daysIn(presentOf.get(memberId)),
-          })
-        : { attended: 0, expected: 0 }),
-      lateArrivals: sumOf(presentOf.get(memberId), 'late'),
-      missingCheckOuts: sumOf(unfinishedOf.get(memberId), 'count'),
+      attended: byWorker.get(memberId)?.attended ?? 0,
+      expected: byWorker.get(memberId)?.expected ?? 0,
+      lateArrivals: lateOf.get(memberId) ?? 0,
+      missingCheckOuts: missingOf.get(memberId) ?? 0,
     }))
     .filter((row) => row.expected + row.lateArrivals + row.missingCheckOuts > 0);
 
@@ -95,7 +138,7 @@ export async function readAttendanceFigures(scope: ReportScope, people: People):
     attendanceRate: rateOf(attended, expected),
     lateArrivals: sumOf(byMember, 'lateArrivals'),
     missingCheckOuts: sumOf(byMember, 'missingCheckOuts'),
-    byPeriod: tally.periods,
+    byPeriod,
     byMember,
   };
 }

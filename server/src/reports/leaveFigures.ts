@@ -1,39 +1,39 @@
-import { leaveTypes } from '@gig/core/leave/schemas';
+import { leaveTypes, type LeaveType } from '@gig/core/leave/schemas';
 import type { LeaveReport } from '@gig/core/reports/schemas';
 import { sql } from 'kysely';
-import { byMemberId, ofOwnPeople, sumOf, type People, type ReportScope } from './scope.ts';
+import { overlapping } from '../leave/queries.ts';
+import { byMemberId, inRange, ofOwnPeople, sumOf, type People, type ReportScope } from './scope.ts';
 
 interface LeaveTaken {
   memberId: string;
-  type: string;
+  type: LeaveType;
   days: number;
 }
 
-/** Approved leave, cut to the range and at the day that somebody left, for each person and type. */
+/** Approved leave, cut to the range and at the day that somebody left. */
 async function readLeaveTaken(scope: ReportScope): Promise<LeaveTaken[]> {
   const { db, caller, from, to } = scope;
-  // SQLite keeps the order of a cross join, which here reads each request once rather than once for each of its days.
-  const { rows } = await sql<LeaveTaken>`
-    select "memberId", type, sum(counted.days) as days
-    from "leaveRequests" as request cross join "leaveDays" as counted
-    where request."orgId" = ${caller.organisation.id} and ${ofOwnPeople(scope)}
-      and status = 'approved' and "endDate" >= ${from} and "startDate" <= ${to}
-      and counted."requestId" = request.id and counted.day between ${from} and ${to}
-      and counted.day <= (select max(coalesce(spell."toDay", ${to})) from "memberSpells" as spell
-        where spell."orgId" = request."orgId" and spell."memberId" = request."memberId")
-    group by "memberId", type`.execute(db);
-  return rows;
+  const lastDay = sql`(select max(coalesce(spell."toDay", ${to})) from "memberSpells" as spell
+    where spell."orgId" = "leaveRequests"."orgId" and spell."memberId" = "leaveRequests"."memberId")`;
+  const daysInRange = sql`case when "startDate" >= ${from} and "endDate" <= ${to} and "endDate" <= ${lastDay} then days
+    else (select sum(counted.days) from "leaveDays" as counted
+      where "requestId" = "leaveRequests".id and ${inRange(scope)} and day <= ${lastDay}) end`;
+  const rows = await db
+    .selectFrom('leaveRequests')
+    .select(['memberId', 'type', sql<number>`${daysInRange}`.as('days')])
+    .where('orgId', '=', caller.organisation.id)
+    .where('status', '=', 'approved')
+    .where(overlapping(scope))
+    .where(ofOwnPeople(scope, 'leaveRequests'))
+    .execute();
+  return rows.filter(({ days }) => days > 0);
 }
 
 function byType(taken: LeaveTaken[]): LeaveReport['byType'] {
-  const totals = leaveTypes.map((type) => [
-    type,
-    sumOf(
-      taken.filter((row) => row.type === type),
-      'days',
-    ),
-  ]);
-  return Object.fromEntries(totals) as LeaveReport['byType'];
+  const totals = {} as LeaveReport['byType'];
+  for (const type of leaveTypes) totals[type] = 0;
+  for (const { type, days } of taken) totals[type] += days;
+  return totals;
 }
 
 export async function readLeaveFigures(scope: ReportScope, people: People): Promise<LeaveReport> {

@@ -1,15 +1,18 @@
 import type { RecordsQuery } from '@gig/core/reports/schemas';
 import { dayIn, timeIn } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { personInBranch, visiblePerson } from '../access/visibility.ts';
 import { withNames } from '../attendance/queries.ts';
 import { fromRow } from '../attendance/rows.ts';
 import type { Reading } from '../http/context.ts';
-import type { Cell } from './csv.ts';
+import { toCsv, type Cell } from './csv.ts';
+import { inRange, madeInScope } from './scope.ts';
 
-export type RecordsScope = Reading & RecordsQuery;
+type RecordsScope = Reading & RecordsQuery;
 
-export const TIME_ENTRY_HEADER = [
+/** Some days of a file. One that `continues` it has no header. */
+export type RecordsPiece = RecordsQuery & { continues: boolean };
+
+const TIME_ENTRY_HEADER = [
   'Member id',
   'Name',
   'Date',
@@ -24,7 +27,7 @@ export const TIME_ENTRY_HEADER = [
   'Time zone',
 ];
 
-export const ATTENDANCE_HEADER = [
+const ATTENDANCE_HEADER = [
   'Member id',
   'Name',
   'Date',
@@ -42,19 +45,13 @@ export const ATTENDANCE_HEADER = [
   'Time zone',
 ];
 
-function wanted(table: string, { caller, from, to, branchId, memberId }: RecordsScope): Expression<SqlBool> {
-  const [member, branch] = [`${table}.memberId`, `${table}.branchId`];
-  const conditions = [
-    sql`${sql.ref(`${table}.orgId`)} = ${caller.organisation.id} and day between ${from} and ${to}`,
-    visiblePerson(caller, member, branch),
-    memberId && sql`${sql.ref(member)} = ${memberId}`,
-    branchId &&
-      sql`(${sql.ref(branch)} = ${branchId} or (${sql.ref(branch)} is null and ${personInBranch(member, branchId)}))`,
-  ];
-  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+function wanted(table: string, scope: RecordsScope): Expression<SqlBool> {
+  const { caller, memberId } = scope;
+  return sql`"orgId" = ${caller.organisation.id} and ${inRange(scope)} and ${madeInScope(scope, table)}
+    and ${memberId ? sql`"memberId" = ${memberId}` : sql`true`}`;
 }
 
-export async function readTimeEntryRows(scope: RecordsScope): Promise<Cell[][]> {
+async function readTimeEntryRows(scope: RecordsScope): Promise<Cell[][]> {
   const { modules } = scope.caller.organisation;
   const entries = await scope.db
     .selectFrom('timeEntries as entry')
@@ -89,7 +86,7 @@ export async function readTimeEntryRows(scope: RecordsScope): Promise<Cell[][]> 
   ]);
 }
 
-export async function readAttendanceRows(scope: RecordsScope): Promise<Cell[][]> {
+async function readAttendanceRows(scope: RecordsScope): Promise<Cell[][]> {
   const { modules } = scope.caller.organisation;
   const rows = await withNames(scope.db.selectFrom('attendance'))
     .where(wanted('attendance', scope))
@@ -117,4 +114,18 @@ export async function readAttendanceRows(scope: RecordsScope): Promise<Cell[][]>
       timeZone,
     ];
   });
+}
+
+export async function writeTimeEntriesCsv(reading: Reading, piece: RecordsPiece): Promise<string> {
+  return toCsv(
+    await readTimeEntryRows({ ...reading, ...piece }),
+    piece.continues ? undefined : TIME_ENTRY_HEADER,
+  );
+}
+
+export async function writeAttendanceCsv(reading: Reading, piece: RecordsPiece): Promise<string> {
+  return toCsv(
+    await readAttendanceRows({ ...reading, ...piece }),
+    piece.continues ? undefined : ATTENDANCE_HEADER,
+  );
 }

@@ -1,11 +1,13 @@
-import type { Report } from '@gig/core/reports/schemas';
+import type { Report, ReportQuery } from '@gig/core/reports/schemas';
+import type { Reading } from '../http/context.ts';
 import { readAttendanceFigures } from './attendanceFigures.ts';
 import { readLeaveFigures } from './leaveFigures.ts';
-import { readPeople, type ReportScope } from './scope.ts';
+import { readPeople } from './scope.ts';
 import { readTaskFigures } from './taskFigures.ts';
 import { readTimeFigures } from './timeFigures.ts';
 
-export async function readReport(scope: ReportScope): Promise<Report> {
+export async function readReport(reading: Reading, query: ReportQuery): Promise<Report> {
+  const scope = { ...reading, ...query };
   const { modules } = scope.caller.organisation;
   const people = await readPeople(scope);
   return {

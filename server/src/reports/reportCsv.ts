@@ -3,12 +3,13 @@ import { wholePercent } from '@gig/core/reports/rates';
 import type {
   AttendanceReport,
   LeaveReport,
-  Report,
   ReportQuery,
   TaskReport,
   TimeReport,
 } from '@gig/core/reports/schemas';
+import type { Reading } from '../http/context.ts';
 import { toCsv, type Cell } from './csv.ts';
+import { readReport } from './report.ts';
 
 const HEADER = ['Module', 'Id', 'Name', 'Figure', 'Value'];
 const TOTAL = [null, 'Total'];
@@ -81,11 +82,13 @@ function leaveLines(leave: LeaveReport): Cell[][] {
 }
 
 /** One figure on each row, so that the file is a single table whichever modules are on. */
-export function toReportCsv(
-  { tasks, attendance, time, leave }: Report,
-  { from, to }: ReportQuery,
-  subject: { id: string; name: string },
-): string {
+export async function writeReportCsv(reading: Reading, query: ReportQuery): Promise<string> {
+  const { from, to, branchId } = query;
+  const { tasks, attendance, time, leave } = await readReport(reading, query);
+  const branches = reading.db.selectFrom('branches').select(['id', 'name']);
+  const subject = branchId
+    ? await branches.where('id', '=', branchId).executeTakeFirstOrThrow()
+    : reading.caller.organisation;
   const sections = {
     Report: lines([subject.id, subject.name], { From: from, To: to }),
     Tasks: tasks && taskLines(tasks),

@@ -2,34 +2,43 @@ import { shiftDay } from '@gig/core/days';
 import { rateOf } from '@gig/core/reports/rates';
 import { countedTaskStatuses, type TaskReport } from '@gig/core/reports/schemas';
 import { startOfDay } from '@gig/core/zone';
-import { sql } from 'kysely';
-import { visibleTask } from '../tasks/visibility.ts';
+import { overseesAll } from '@gig/core/permissions';
+import { unfinishedStatuses } from '@gig/core/tasks/schemas';
+import { sql, type SqlBool } from 'kysely';
+import { branchKey, visibleParts } from '../tasks/visibility.ts';
 import { sumOf, type ReportScope } from './scope.ts';
 
 interface Group {
-  branchId: string | null;
+  /** Empty for tasks of no branch. */
+  branchId: string;
   status: string;
   count: number;
   overdue: number;
 }
 
-function countGroups({ db, caller, now, from, to, branchId }: ReportScope): Promise<Group[]> {
+async function countGroups({ db, caller, now, from, to, branchId }: ReportScope): Promise<Group[]> {
   const { id: orgId, timeZone } = caller.organisation;
-  return db
+  // Naming every branch lets the index skip what each of them finished before the range.
+  const everyBranch = sql<SqlBool>`${branchKey} in (select id from branches where "orgId" = ${orgId} union all select '')`;
+  const tasks = db
     .selectFrom('tasks')
     .select([
-      'branchId',
+      branchKey.as('branchId'),
       'status',
       sql<number>`count(*)`.as('count'),
-      sql<number>`count(*) filter (where "finishedAt" is null and "dueAt" < ${now})`.as('overdue'),
+      sql<number>`count(*) filter (where status != 'done' and "dueAt" < ${now})`.as('overdue'),
     ])
-    .where('orgId', '=', orgId)
-    .where(branchId ? sql<boolean>`"branchId" = ${branchId}` : visibleTask(caller))
-    .where('status', '!=', 'cancelled')
+    .where(overseesAll(caller) && !branchId ? everyBranch : sql<SqlBool>`true`)
     .where('createdAt', '<', startOfDay(shiftDay(to, 1), timeZone))
-    .where((eb) => eb('finishedAt', 'is', null).or('finishedAt', '>=', startOfDay(from, timeZone)))
-    .groupBy(['branchId', 'status'])
-    .execute();
+    .groupBy([branchKey, 'status']);
+  const queries = visibleParts(caller, { branchId }).flatMap((part) => [
+    tasks.where(part).where('status', 'in', unfinishedStatuses),
+    // A finished task's sort key starts with the time that it was finished.
+    tasks.where(part).where('status', '=', 'done').where('sortKey', '>=', startOfDay(from, timeZone)),
+  ]);
+  const groups: Group[] = [];
+  for (const query of queries) groups.push(...(await query.execute()));
+  return groups;
 }
 
 function countOf(groups: Group[], status: string): number {
@@ -53,7 +62,7 @@ async function splitByBranch({ db, caller }: ReportScope, groups: Group[]): Prom
     .execute();
   const groupsOf = Map.groupBy(groups, ({ branchId }) => branchId);
   return [...branches, { id: null, name: null }]
-    .map(({ id, name }) => ({ branchId: id, name, ...totalsOf(groupsOf.get(id) ?? []) }))
+    .map(({ id, name }) => ({ branchId: id, name, ...totalsOf(groupsOf.get(id ?? '') ?? []) }))
     .filter(({ total }) => total > 0);
 }
 

@@ -1,33 +1,32 @@
 import type { TimeReport } from '@gig/core/reports/schemas';
 import { sql } from 'kysely';
-import { atBranch, byMemberId, readOwnAndCovering, sumOf, type People, type ReportScope } from './scope.ts';
+import { byMemberId, inRange, madeInScope, sumOf, type People, type ReportScope } from './scope.ts';
 
 // Statuses are written out rather than bound, as a partial index serves only a query that repeats its condition.
 
 export async function readTimeFigures(scope: ReportScope, people: People): Promise<TimeReport> {
-  const entries = scope.db
+  const { db, caller } = scope;
+  const everybody = db.selectFrom('members').select('id').where('orgId', '=', caller.organisation.id);
+  // Person by person, which is the order of the indexes, so nothing is sorted.
+  const entries = db
     .selectFrom('timeEntries')
     .select('memberId')
-    .where(atBranch(scope))
+    .where('memberId', 'in', everybody)
+    .where(inRange(scope))
+    .where(madeInScope(scope, 'timeEntries'))
     .groupBy('memberId');
-  const approved = await readOwnAndCovering(scope, (inScope) =>
-    entries
-      .select(sql<number>`sum(minutes)`.as('minutes'))
-      .where(inScope)
-      .where(sql<boolean>`status = 'approved'`)
-      .execute(),
-  );
-  const unapproved = await readOwnAndCovering(scope, (inScope) =>
-    entries
-      .select([
-        sql<number>`coalesce(sum(minutes) filter (where status != 'rejected'), 0)`.as('minutes'),
-        sql<number>`count(distinct "weekStart") filter (where status != 'submitted')`.as('unsubmitted'),
-        sql<number>`count(distinct "weekStart") filter (where status = 'submitted')`.as('submitted'),
-      ])
-      .where(inScope)
-      .where(sql<boolean>`status != 'approved'`)
-      .execute(),
-  );
+  const approved = await entries
+    .select(sql<number>`sum(minutes)`.as('minutes'))
+    .where(sql<boolean>`status = 'approved'`)
+    .execute();
+  const unapproved = await entries
+    .select([
+      sql<number>`coalesce(sum(minutes) filter (where status != 'rejected'), 0)`.as('minutes'),
+      sql<number>`count(distinct "weekStart") filter (where status != 'submitted')`.as('unsubmitted'),
+      sql<number>`count(distinct "weekStart") filter (where status = 'submitted')`.as('submitted'),
+    ])
+    .where(sql<boolean>`status != 'approved'`)
+    .execute();
 
   const [approvedOf, unapprovedOf] = [byMemberId(approved), byMemberId(unapproved)];
   const byMember = people

@@ -3,6 +3,7 @@ import type { AssigneeHints, HintQuery } from '@gig/core/tasks/schemas';
 import { visiblePerson } from '../access/visibility.ts';
 import { listCheckedIn } from '../attendance/queries.ts';
 import type { Reading } from '../http/context.ts';
+import { overlapping } from '../leave/queries.ts';
 
 async function listOnLeave({ db, caller }: Reading, day: Day): Promise<{ memberId: string }[]> {
   return db
@@ -10,8 +11,7 @@ async function listOnLeave({ db, caller }: Reading, day: Day): Promise<{ memberI
     .select('memberId')
     .where('orgId', '=', caller.organisation.id)
     .where('status', '=', 'approved')
-    .where('startDate', '<=', day)
-    .where('endDate', '>=', day)
+    .where(overlapping({ from: day, to: day }))
     .execute();
 }
 

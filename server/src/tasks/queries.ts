@@ -1,5 +1,5 @@
 import { notFound } from '@gig/core/errors';
-import type { Page } from '@gig/core/fields';
+import { MAX_COUNTED, type Page } from '@gig/core/fields';
 import { isFinished, maySeeTask } from '@gig/core/tasks/rules';
 import {
   taskStatuses,
@@ -11,12 +11,14 @@ import {
   type TaskSelection,
 } from '@gig/core/tasks/schemas';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { countForBadge } from '../db/counting.ts';
 import { readPage } from '../db/paging.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { withNames } from './names.ts';
 import { selectedTasks } from './selection.ts';
 import type { TaskRow } from './tables.ts';
+import { visibleParts } from './visibility.ts';
 
 interface SelectedRow extends TaskRow {
   seriesId: string | null;
@@ -83,20 +85,17 @@ export async function listTasks(reading: Reading, query: TaskQuery): Promise<Pag
 }
 
 export async function countTasks(reading: Reading, selection: TaskSelection): Promise<number> {
-  const { count } = await reading.db
-    .selectFrom('tasks')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where(selectedTasks(reading, selection))
-    .executeTakeFirstOrThrow();
-  return count;
+  const { db, caller } = reading;
+  let count = 0;
+  for (const part of visibleParts(caller, selection)) {
+    count += await countForBadge(db, db.selectFrom('tasks').where(selectedTasks(reading, selection, part)));
+  }
+  return Math.min(count, MAX_COUNTED);
 }
 
 /** One count for each status, since each is a range of an index and grouping is not. */
 export async function countByStatus(reading: Reading, filter: TaskFilter): Promise<TaskCounts> {
-  const isUnfinishedOnly = filter.due === 'overdue' || filter.due === 'today';
-  const counts = taskStatuses.map(async (status) => [
-    status,
-    isUnfinishedOnly && isFinished(status) ? 0 : await countTasks(reading, { ...filter, status }),
-  ]);
-  return Object.fromEntries(await Promise.all(counts)) as TaskCounts;
+  const counts = [];
+  for (const status of taskStatuses) counts.push([status, await countTasks(reading, { ...filter, status })]);
+  return Object.fromEntries(counts) as TaskCounts;
 }

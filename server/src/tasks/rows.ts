@@ -1,5 +1,6 @@
 import { searchTextOf } from '@gig/core/tasks/selection';
 import type { Task } from '@gig/core/tasks/schemas';
+import { toBit, type Bit } from '../db/columns.ts';
 import type { Db } from '../db/schema.ts';
 import { recordEvent } from './history.ts';
 
@@ -11,11 +12,15 @@ async function insertAssignees(db: Db, { id: taskId, orgId, assigneeIds }: Task)
     .execute();
 }
 
+function columnsForLists(task: Task): { searchText: string; unassigned: Bit } {
+  return { searchText: searchTextOf(task), unassigned: toBit(task.assigneeIds.length === 0) };
+}
+
 export async function insertTask(db: Db, task: Task, slot: string | null = null): Promise<void> {
   const { assigneeIds, checklist, ...row } = task;
   await db
     .insertInto('tasks')
-    .values({ ...row, slot, checklist: JSON.stringify(checklist), searchText: searchTextOf(task) })
+    .values({ ...row, slot, checklist: JSON.stringify(checklist), ...columnsForLists(task) })
     .execute();
   await insertAssignees(db, task);
   await recordEvent(db, task, { kind: 'created', memberId: task.createdBy, at: task.createdAt });
@@ -28,7 +33,7 @@ export async function updateTask(db: Db, before: Task, after: Task): Promise<voi
     .set({
       ...row,
       checklist: JSON.stringify(checklist),
-      searchText: searchTextOf(after),
+      ...columnsForLists(after),
       overdueTold: after.dueAt === before.dueAt ? undefined : 0,
     })
     .where('id', '=', id)

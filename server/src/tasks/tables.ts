@@ -16,6 +16,8 @@ interface TaskTable extends TaskRow {
   slot: string | null;
   /** Whether the notice for the present `dueAt` has gone out. */
   overdueTold: Generated<Bit>;
+  /** Whether it has no assignee, so that such tasks are listed from an index. */
+  unassigned: Generated<Bit>;
   /** The twin of core's `inListOrder`. */
   sortKey: GeneratedAlways<string>;
 }

@@ -1,15 +1,55 @@
+import type { Membership } from '@gig/core/accounts/schemas';
 import { overseesAll, type Viewer } from '@gig/core/permissions';
+import type { TaskFilter } from '@gig/core/tasks/schemas';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { overseenBranch } from '../access/visibility.ts';
+import { unindexed } from '../db/planning.ts';
 
-export function assignedTo(memberId: string, table = 'tasks'): Expression<SqlBool> {
-  return sql`${sql.ref(`${table}.id`)} in (select "taskId" from "taskAssignees" where "memberId" = ${memberId})`;
+type Condition = Expression<SqlBool>;
+
+export function assignedTo(memberId: string): Condition {
+  return sql`tasks.id in (select "taskId" from "taskAssignees" where "memberId" = ${memberId})`;
 }
 
 /** The SQL twin of core's `maySeeTask`. The query must also name the organisation. */
-export function visibleTask(viewer: Viewer, table = 'tasks'): Expression<SqlBool> {
+export function visibleTask(viewer: Viewer): Condition {
   if (overseesAll(viewer)) return sql`true`;
-  const own = assignedTo(viewer.member.id, table);
+  const own = assignedTo(viewer.member.id);
   if (viewer.member.role === 'worker') return own;
-  return sql`(${overseenBranch(viewer, `${table}.branchId`)} or ${own})`;
+  return sql`(${overseenBranch(viewer, 'tasks.branchId')} or ${own})`;
+}
+
+/** Spelt as in the index, where '' stands for no branch. */
+export const branchKey = sql<string>`coalesce(tasks."branchId", '')`;
+
+type Narrowing = Pick<TaskFilter, 'branchId' | 'assigneeId'>;
+
+export function isOnePersons({ member }: Viewer, { assigneeId = 'none' }: Narrowing): boolean {
+  return member.role === 'worker' || assigneeId !== 'none';
+}
+
+/** The organisation's tasks that the viewer may see, narrowed to a branch or an assignee. */
+export function visibleWhole(viewer: Membership, narrowing: Narrowing): Condition {
+  const { branchId, assigneeId } = narrowing;
+  const orgId = isOnePersons(viewer, narrowing) ? unindexed('tasks.orgId') : sql.ref('tasks.orgId');
+  const conditions = [
+    sql`${orgId} = ${viewer.organisation.id}`,
+    visibleTask(viewer),
+    branchId && sql`${branchKey} = ${branchId}`,
+    assigneeId === 'none' ? sql`tasks.unassigned = 1` : assigneeId && assignedTo(assigneeId),
+  ];
+  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+}
+
+/** The same tasks in parts that do not overlap, for counting. An index serves each part of a manager's, and not the whole. */
+export function visibleParts(viewer: Membership, narrowing: Narrowing): Condition[] {
+  const { member, organisation } = viewer;
+  if (member.role === 'worker' || overseesAll(viewer) || narrowing.branchId || narrowing.assigneeId) {
+    return [visibleWhole(viewer, narrowing)];
+  }
+  const overseen = sql`${branchKey} in (${sql.join(['', ...member.branchIds])})`;
+  return [
+    sql`tasks."orgId" = ${organisation.id} and ${overseen}`,
+    sql`${visibleWhole(viewer, { assigneeId: member.id })} and not ${overseen}`,
+  ];
 }

@@ -3,23 +3,16 @@ import type { Page } from '@gig/core/fields';
 import type { Member } from '@gig/core/people/schemas';
 import { hasRole, maySee, overseesAll } from '@gig/core/permissions';
 import type { Timesheet, TimesheetQuery, TimeStatus } from '@gig/core/time/schemas';
-import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { overseenBranch, personInBranch, visiblePerson } from '../access/visibility.ts';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { amongOwnBranches, madeForBranch, visiblePerson } from '../access/visibility.ts';
+import { countForBadge } from '../db/counting.ts';
 import { readPage } from '../db/paging.ts';
 import type { Tables } from '../db/schema.ts';
-import type { Caller, Reading } from '../http/context.ts';
+import type { Reading } from '../http/context.ts';
 import { readMembers } from '../people/queries.ts';
 import { visibleEntry } from './queries.ts';
 
 type Weeks = SelectQueryBuilder<Tables, 'timeEntries', Pick<Timesheet, 'weekStart' | 'memberId'>>;
-
-/** As `visiblePerson`, but it looks at each person once, where a list of weeks may pass over every entry. */
-function overseenEntry(caller: Caller): Expression<SqlBool> {
-  if (overseesAll(caller)) return sql`true`;
-  return sql`(("branchId" is not null and ${overseenBranch(caller, 'timeEntries.branchId')})
-    or "memberId" in (select id from members
-      where members."orgId" = ${caller.organisation.id} and ${visiblePerson(caller, 'members.id')}))`;
-}
 
 /** The weeks in which the caller has entries of this status to decide on. */
 function selectWeeks({ db, caller }: Reading, status: TimeStatus): Weeks {
@@ -28,18 +21,25 @@ function selectWeeks({ db, caller }: Reading, status: TimeStatus): Weeks {
     .select(['weekStart', 'memberId'])
     .where('orgId', '=', caller.organisation.id)
     .where('status', '=', status)
-    .where(overseenEntry(caller))
+    .where(visiblePerson(caller, 'timeEntries.memberId', 'timeEntries.branchId'))
     .groupBy(['weekStart', 'memberId']);
   return hasRole(caller, 'owner') ? weeks : weeks.where('memberId', '!=', caller.member.id);
 }
 
 export async function countWeeksToApprove(reading: Reading): Promise<number> {
-  if (!hasRole(reading.caller, 'manager')) return 0;
-  const { count } = await reading.db
-    .selectFrom(selectWeeks(reading, 'submitted').as('weeks'))
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
+  const { db, caller } = reading;
+  if (!hasRole(caller, 'manager')) return 0;
+  if (overseesAll(caller)) return countForBadge(db, selectWeeks(reading, 'submitted'));
+  // A manager's people and branches each have a small partial index, whose condition is repeated here.
+  const waiting = db
+    .selectFrom('timeEntries')
+    .select(['weekStart', 'memberId'])
+    .where(sql<SqlBool>`status = 'submitted'`)
+    .where('memberId', '!=', caller.member.id);
+  const weeks = waiting
+    .where(visiblePerson(caller, 'timeEntries.memberId'))
+    .union(waiting.where(amongOwnBranches(caller, 'timeEntries.branchId')));
+  return countForBadge(db, db.selectFrom(weeks.as('weeks')));
 }
 
 export async function listTimesheets(reading: Reading, query: TimesheetQuery): Promise<Page<Timesheet>> {
@@ -49,12 +49,7 @@ export async function listTimesheets(reading: Reading, query: TimesheetQuery): P
     fn.count<number>('day').distinct().as('days'),
     sql<string>`(select "displayName" from members where members.id = "memberId")`.as('displayName'),
   ]);
-  if (branchId) {
-    weeks = weeks.where(
-      sql<boolean>`("branchId" = ${branchId}
-        or ("branchId" is null and ${personInBranch('timeEntries.memberId', branchId)}))`,
-    );
-  }
+  if (branchId) weeks = weeks.where(madeForBranch('timeEntries', branchId));
   const direction = status === 'submitted' ? 'asc' : 'desc';
   const page = await readPage(weeks, query, { by: ['weekStart', 'memberId'], direction });
   const items = page.items.map((week) => ({ ...week, id: `${week.memberId}/${week.weekStart}`, status }));

@@ -18,9 +18,12 @@ create table members (
   "displayName" text not null,
   role text not null,
   status text not null,
+  unplaced integer not null default 1,
   unique ("orgId", id),
   unique ("userId", "orgId")
 );
+create index members_by_name on members ("orgId", "displayName", id, role);
+create index members_unplaced on members ("orgId", unplaced, id) where unplaced = 1;
 
 create table "memberSpells" (
   "orgId" text not null,
@@ -29,7 +32,7 @@ create table "memberSpells" (
   "toDay" text,
   foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade
 );
-create index spells_by_member on "memberSpells" ("orgId", "memberId");
+create index spells_by_member on "memberSpells" ("orgId", "memberId", "toDay", "fromDay");
 
 create table branches (
   id text primary key,

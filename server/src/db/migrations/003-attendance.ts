@@ -32,8 +32,8 @@ create table attendance (
 );
 create unique index one_open_record on attendance ("orgId", "memberId") where status = 'open';
 create index attendance_by_member on attendance ("memberId", "inAt");
-create index attendance_by_day on attendance ("orgId", day, "memberId", "branchId", late, voided);
-create index attendance_to_review on attendance ("orgId", day) where "needsReview" = 1;
+create index attendance_by_day on attendance ("orgId", day, "inAt", id, "memberId", "branchId", late, voided);
+create index attendance_to_review on attendance ("orgId", day, "memberId", "branchId") where "needsReview" = 1;
 
 create table "attendanceEvents" (
   id text primary key,

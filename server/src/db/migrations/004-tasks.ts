@@ -1,4 +1,7 @@
 // "finishedAt" leads unfinished_tasks, though always null there, as SQLite would otherwise prefer tasks_in_order.
+// The start of "searchText" is in two indexes so that a search seldom opens a row. PostgreSQL cannot index all of it.
+const searchable = `substr("searchText", 1, 200), (length("searchText") > 200)`;
+
 export default `
 create table "taskSeries" (
   id text primary key,
@@ -38,6 +41,7 @@ create table tasks (
   "seriesId" text,
   slot text,
   "overdueTold" integer not null default 0,
+  unassigned integer not null default 0,
   "sortKey" text generated always as (
     coalesce("finishedAt", "dueAt", '9') || case priority when 'high' then '1' when 'normal' then '2' else '3' end
   ) stored,
@@ -50,8 +54,11 @@ create table tasks (
 );
 create unique index one_task_per_slot on tasks ("seriesId", slot) where "seriesId" is not null;
 create index tasks_in_order on tasks ("orgId", "sortKey", id);
-create index tasks_by_status on tasks ("orgId", status, "sortKey", id, "branchId", "dueAt", "finishedAt");
-create index unfinished_tasks on tasks ("orgId", "finishedAt", "sortKey", id, "branchId", "dueAt") where "finishedAt" is null;
+create index tasks_by_status on tasks ("orgId", status, "sortKey", id, "branchId", "dueAt", ${searchable});
+create index tasks_by_branch on tasks ("orgId", coalesce("branchId", ''), status, "sortKey", id, "branchId", "dueAt", "createdAt");
+create index unassigned_tasks on tasks ("orgId", unassigned, status, "sortKey", id, "branchId") where unassigned = 1;
+create index unfinished_tasks on tasks ("orgId", "finishedAt", "sortKey", id, "branchId", "dueAt", unassigned, ${searchable})
+  where "finishedAt" is null;
 create index tasks_falling_due on tasks ("dueAt") where "finishedAt" is null and "overdueTold" = 0;
 
 create table "taskAssignees" (

@@ -32,6 +32,8 @@ create index time_by_status on "timeEntries" ("orgId", status, "weekStart", "mem
 create index time_by_week on "timeEntries" ("memberId", "weekStart");
 create index time_unsubmitted on "timeEntries" ("memberId", "weekStart", status, held)
   where status in ('draft', 'rejected');
+create index time_to_approve_by_member on "timeEntries" ("memberId", "weekStart") where status = 'submitted';
+create index time_to_approve_by_branch on "timeEntries" ("branchId", "weekStart", "memberId") where status = 'submitted';
 create index time_by_reviewer on "timeEntries" ("reviewedBy", "orgId") where "reviewedBy" is not null;
 
 create table "timeEvents" (

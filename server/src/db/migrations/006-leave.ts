@@ -18,9 +18,9 @@ create table "leaveRequests" (
   foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade,
   foreign key ("orgId", "reviewerId") references members ("orgId", id) on delete cascade
 );
-create index leave_by_member on "leaveRequests" ("orgId", "memberId", "startDate", id);
-create index leave_by_status on "leaveRequests" ("orgId", status, "startDate", id);
-create index leave_by_end on "leaveRequests" ("orgId", status, "endDate", "startDate", "memberId");
+create index leave_by_member on "leaveRequests" ("memberId", "orgId", status, "endDate", "startDate", id);
+create index leave_by_status on "leaveRequests" ("orgId", status, "startDate", id, "endDate", "memberId");
+create index leave_by_end on "leaveRequests" ("orgId", status, "endDate", "startDate", id, "memberId", type, "halfDay", days);
 create index leave_by_reviewer on "leaveRequests" ("orgId", "reviewerId");
 
 create table "leaveDays" (
@@ -31,7 +31,6 @@ create table "leaveDays" (
   primary key ("requestId", day),
   foreign key ("orgId", "requestId") references "leaveRequests" ("orgId", id) on delete cascade
 );
-create index leave_by_day on "leaveDays" ("orgId", day, "requestId", days);
 
 create table "leaveSteps" (
   "orgId" text not null,

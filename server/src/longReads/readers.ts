@@ -1,0 +1,43 @@
+import { listRecords } from '../attendance/queries.ts';
+import { summariseDay } from '../attendance/summary.ts';
+import type { Reading } from '../http/context.ts';
+import { listAbsences, writeCalendarFile } from '../leave/calendar.ts';
+import { writeAttendanceCsv, writeTimeEntriesCsv } from '../reports/recordRows.ts';
+import { readReport } from '../reports/report.ts';
+import { writeReportCsv } from '../reports/reportCsv.ts';
+import { readAssigneeHints } from '../tasks/hints.ts';
+import { countByStatus, listTasks } from '../tasks/queries.ts';
+import { listEntries } from '../time/queries.ts';
+import { listTimesheets } from '../time/timesheets.ts';
+
+type Reader<Query, Answer> = (reading: Reading, query: Query) => Promise<Answer>;
+
+function asJson<Query>(read: Reader<Query, unknown>): Reader<Query, string> {
+  return async (reading, query) => JSON.stringify(await read(reading, query));
+}
+
+/** The reads whose work grows with an organisation. Each answers with text, which is cheap to hand between threads. */
+const readers = {
+  report: asJson(readReport),
+  reportCsv: writeReportCsv,
+  timeEntriesCsv: writeTimeEntriesCsv,
+  attendanceCsv: writeAttendanceCsv,
+  records: asJson(listRecords),
+  daySummary: asJson(summariseDay),
+  tasks: asJson(listTasks),
+  taskCounts: asJson(countByStatus),
+  assigneeHints: asJson(readAssigneeHints),
+  timeEntries: asJson(listEntries),
+  timesheets: asJson(listTimesheets),
+  calendar: asJson(async (...asked: Parameters<typeof writeCalendarFile>) => ({
+    items: await listAbsences(...asked),
+  })),
+  calendarFile: writeCalendarFile,
+};
+
+export type ReaderName = keyof typeof readers;
+export type QueryOf<Name extends ReaderName> = Parameters<(typeof readers)[Name]>[1];
+
+export function runReader(name: ReaderName, reading: Reading, query: unknown): Promise<string> {
+  return readers[name](reading, query as never);
+}
