@@ -8,6 +8,7 @@ import { now, useZone } from '../../services/clock';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
+import { Halves } from '../layout';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -24,7 +25,7 @@ export function ClockInput({ mode, label, value, onChange, invalid }: ClockInput
   const read = isDate ? dayIn : timeIn;
 
   // The pickers work in UTC, where every date and time exists exactly once.
-  const commit = (picked: Date): void => onChange(read(picked.toISOString(), 'UTC'));
+  const commit = (picked: Date | null): void => onChange(picked ? read(picked.toISOString(), 'UTC') : '');
 
   function open(): void {
     const start = value || read(now(), zone);
@@ -36,10 +37,12 @@ export function ClockInput({ mode, label, value, onChange, invalid }: ClockInput
       timeZoneName: 'UTC',
       is24Hour: true,
       onValueChange: (_, picked) => commit(picked),
+      neutralButton: value ? { label: t('common.clear') } : undefined,
+      onNeutralButtonPress: () => commit(null),
     });
   }
 
-  function finish(picked: Date): void {
+  function finish(picked: Date | null): void {
     commit(picked);
     setDraft(null);
   }
@@ -55,7 +58,12 @@ export function ClockInput({ mode, label, value, onChange, invalid }: ClockInput
         <Sheet
           title={label}
           onClose={() => setDraft(null)}
-          footer={<Button label={t('common.done')} onPress={() => finish(draft)} />}
+          footer={
+            <Halves>
+              {!!value && <Button kind="secondary" label={t('common.clear')} onPress={() => finish(null)} />}
+              <Button label={t('common.done')} onPress={() => finish(draft)} />
+            </Halves>
+          }
         >
           <DateTimePicker
             mode={mode}
