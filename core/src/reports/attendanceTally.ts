@@ -2,18 +2,28 @@ import { daysBetween, eachDay, firstOfMonth, mondayOf, type Day } from '../days.
 import type { DayRange } from '../fields.ts';
 import type { Span } from '../leave/schemas.ts';
 import { isWorkingDay, workWeekOf, type WorkCalendar } from '../leave/workingDays.ts';
+import type { Role } from '../people/schemas.ts';
 import type { AttendanceReport } from './schemas.ts';
 
 const MOST_DAYS_BY_DAY = 31;
 const MOST_DAYS_BY_WEEK = 120;
 
-const [OFF, ABSENT, ATTENDED] = [0, 1, 2];
+const [NO_WORKER, OFF, ABSENT, ATTENDED] = [-1, 0, 1, 2];
+
+export interface RoleChange {
+  day: Day;
+  /** The role until the day before. */
+  formerRole: Role;
+}
 
 export interface WorkerDays {
   memberId: string;
   /** From joining to deactivation, both days included. They may overlap. */
   spells: readonly { fromDay: Day; toDay: Day | null }[];
   onLeave: readonly Span[];
+  role: Role;
+  /** Earliest first. */
+  roleChanges: readonly RoleChange[];
 }
 
 interface Counts {
@@ -27,8 +37,8 @@ export class AttendanceTally {
   private readonly from: Day;
   private readonly today: Day;
   private readonly days: Day[];
-  private readonly marksOf = new Map<string, Uint8Array>();
-  private readonly dueDaysOfWeek = new Map<string, Uint8Array>();
+  private readonly marksOf = new Map<string, Int8Array>();
+  private readonly dueDaysOfWeek = new Map<string, Int8Array>();
 
   constructor({ from, to }: DayRange, today: Day, calendar: WorkCalendar) {
     this.calendar = calendar;
@@ -37,14 +47,21 @@ export class AttendanceTally {
     this.days = eachDay(from, to);
   }
 
-  expect({ memberId, spells, onLeave }: WorkerDays): void {
-    const marks = new Uint8Array(this.days.length);
+  expect({ memberId, spells, onLeave, role, roleChanges }: WorkerDays): void {
+    const marks = new Int8Array(this.days.length);
     const dueDays = this.dueDays(memberId);
     for (const { fromDay, toDay } of spells) {
       const [start, end] = this.placesOf(fromDay, toDay ?? this.today);
       marks.set(dueDays.subarray(start, end), start);
     }
     for (const { startDate, endDate } of onLeave) marks.fill(OFF, ...this.placesOf(startDate, endDate));
+    let since = 0;
+    for (const { day, formerRole } of roleChanges) {
+      const [until] = this.placesOf(day, day);
+      if (formerRole !== 'worker') marks.fill(NO_WORKER, since, until);
+      since = until;
+    }
+    if (role !== 'worker') marks.fill(NO_WORKER, since);
     this.marksOf.set(memberId, marks);
   }
 
@@ -53,7 +70,7 @@ export class AttendanceTally {
     const place = daysBetween(this.from, day);
     for (const memberId of memberIds) {
       const marks = this.marksOf.get(memberId);
-      if (marks) marks[place] = ATTENDED;
+      if (marks && marks[place] !== NO_WORKER) marks[place] = ATTENDED;
     }
   }
 
@@ -64,7 +81,7 @@ export class AttendanceTally {
     for (const [memberId, marks] of this.marksOf) {
       const counts = { attended: 0, expected: 0 };
       periodOfPlace.forEach((period, place) => {
-        if (marks[place] === OFF) return;
+        if (marks[place] === OFF || marks[place] === NO_WORKER) return;
         const came = marks[place] === ATTENDED ? 1 : 0;
         counts.expected += 1;
         counts.attended += came;
@@ -82,11 +99,11 @@ export class AttendanceTally {
     return [within(daysBetween(this.from, first)), within(daysBetween(this.from, last) + 1)];
   }
 
-  private dueDays(memberId: string): Uint8Array {
+  private dueDays(memberId: string): Int8Array {
     const week = workWeekOf(this.calendar, memberId).join();
     const marks =
       this.dueDaysOfWeek.get(week) ??
-      Uint8Array.from(this.days, (day) =>
+      Int8Array.from(this.days, (day) =>
         day <= this.today && isWorkingDay(this.calendar, memberId, day) ? ABSENT : OFF,
       );
     this.dueDaysOfWeek.set(week, marks);

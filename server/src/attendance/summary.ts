@@ -10,6 +10,7 @@ import { personInBranch, visiblePerson } from '../access/visibility.ts';
 import { countOf } from '../db/counting.ts';
 import type { Reading } from '../http/context.ts';
 import { overlapping } from '../leave/queries.ts';
+import { wasWorkerOn } from '../people/roleChanges.ts';
 import { ofKind, openOnDays, visibleRecords } from './queries.ts';
 
 /** Workers who were employed that day and have no record at any branch, nor a night shift that is still open. */
@@ -38,7 +39,7 @@ function listAbsent(
     .selectFrom('members')
     .select(['id', 'displayName'])
     .where('orgId', '=', orgId)
-    .where('role', '=', 'worker')
+    .where(wasWorkerOn(day))
     .where(visiblePerson(caller, 'members.id'))
     .where('id', 'in', employed)
     .where('id', 'not in', attending.where('day', '=', day).where('voided', '=', 0))

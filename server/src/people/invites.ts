@@ -25,6 +25,7 @@ import { readOrganisationRow } from '../orgs/queries.ts';
 import type { Services } from '../services.ts';
 import { enrol, requireFreeSeat } from './membership.ts';
 import { findMemberOfUser } from './queries.ts';
+import { recordRoleChange } from './roleChanges.ts';
 
 type InviteQuery = SelectQueryBuilder<Tables, 'invites', Invite>;
 
@@ -114,10 +115,12 @@ export async function redeemInvite({ store, now }: Services, userId: string, cod
     const { id, role, branchId } = await findInvite(db);
     const earlier = await findMemberOfUser(db, orgId, userId);
     if (earlier?.status === 'active') throw refuseCode('You already belong to this organisation.');
+    const organisation = await readOrganisationRow(db, orgId);
+    if (earlier) await recordRoleChange(db, organisation, earlier, role, now());
     const placement = { id: earlier?.id, role, branchIds: branchId ? [branchId] : [] };
     const member = await enrol(
       db,
-      await readOrganisationRow(db, orgId),
+      organisation,
       await readUser(db, userId),
       placement,
       now(),

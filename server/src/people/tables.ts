@@ -1,5 +1,6 @@
 import type { Day } from '@gig/core/days';
 import type { Invite, Member } from '@gig/core/people/schemas';
+import type { RoleChange } from '@gig/core/reports/attendanceTally';
 import type { Generated } from 'kysely';
 import type { Bit } from '../db/columns.ts';
 
@@ -10,6 +11,8 @@ export interface PeopleTables {
   members: MemberRow & { unplaced: Generated<Bit> };
   /** Each stretch from joining or reactivation to deactivation, both days included. */
   memberSpells: { orgId: string; memberId: string; fromDay: Day; toDay: Day | null };
+  /** The first change of each day. */
+  roleChanges: RoleChange & { orgId: string; memberId: string };
   /** Gives both `Member.branchIds` and `Branch.managerIds`. */
   memberBranches: { orgId: string; memberId: string; branchId: string };
   invites: Invite;

@@ -8,6 +8,7 @@ import { staleOpen } from '../attendance/queries.ts';
 import { unindexed } from '../db/planning.ts';
 import { overlapping } from '../leave/queries.ts';
 import { readWorkCalendar } from '../leave/workCalendar.ts';
+import { listRoleChanges } from '../people/roleChanges.ts';
 import {
   byMemberId,
   inRange,
@@ -60,8 +61,15 @@ async function startTally(scope: ReportScope, people: People): Promise<Attendanc
   );
   const leaveOf = byMemberId(await readWholeDayLeave(scope));
   const tally = new AttendanceTally(scope, dayIn(now, timeZone), await readWorkCalendar(db, orgId));
-  for (const { memberId } of people.filter(({ role }) => role === 'worker')) {
-    tally.expect({ memberId, spells: spellsOf.get(memberId) ?? [], onLeave: leaveOf.get(memberId) ?? [] });
+  const changesOf = byMemberId(await listRoleChanges(db, orgId, scope.from));
+  for (const { memberId, role } of people) {
+    tally.expect({
+      memberId,
+      role,
+      roleChanges: changesOf.get(memberId) ?? [],
+      spells: spellsOf.get(memberId) ?? [],
+      onLeave: leaveOf.get(memberId) ?? [],
+    });
   }
   return tally;
 }

@@ -34,6 +34,15 @@ create table "memberSpells" (
 );
 create index spells_by_member on "memberSpells" ("orgId", "memberId", "toDay", "fromDay");
 
+create table "roleChanges" (
+  "orgId" text not null,
+  "memberId" text not null,
+  day text not null,
+  "formerRole" text not null,
+  primary key ("orgId", "memberId", day),
+  foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade
+);
+
 create table branches (
   id text primary key,
   "orgId" text not null references organisations (id) on delete cascade,
