@@ -51,6 +51,14 @@ export const day = z.iso
   })
   .refine(inKnownYears, { abort: true, error: UNKNOWN_YEAR });
 
+const WEEKDAY_RANGE = 'A weekday runs from 1 (Monday) to 7 (Sunday).';
+
+export const weekdays = z
+  .array(z.int(WEEKDAY_RANGE).min(1, WEEKDAY_RANGE).max(7, WEEKDAY_RANGE))
+  .min(1, 'Choose at least one day.')
+  .max(7, 'A week has seven days.')
+  .overwrite((chosen) => [...new Set(chosen)].sort());
+
 export const clockTime = z
   .string()
   .trim()

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { shiftDay } from '../src/days.ts';
+import { eachDay, shiftDay } from '../src/days.ts';
 import { allowanceOf, leftAfter, settleBalance } from '../src/leave/allowances.ts';
 import {
   countChosenDays,
@@ -12,7 +12,7 @@ import {
 } from '../src/leave/counting.ts';
 import { findThinnestDay } from '../src/leave/cover.ts';
 import { newLeave, recordedLeave } from '../src/leave/schemas.ts';
-import { DEFAULT_WORK_WEEK, workingDays } from '../src/leave/workingDays.ts';
+import { DEFAULT_WORK_WEEK, isWorkingDay } from '../src/leave/workingDays.ts';
 
 const untouched = { weekdays: DEFAULT_WORK_WEEK, personalWeeks: new Map(), holidays: new Map() };
 const count = (span, calendar = untouched) =>
@@ -62,7 +62,7 @@ test('sickness within leave neither loses nor adds a day', async () => {
       const days = [sick, ...remainsAround(whole, sick)].flatMap((part) => count(part, calendar));
       assert.deepEqual(
         days.map(({ day }) => day).sort(),
-        workingDays(calendar, 'wes', whole.startDate, whole.endDate),
+        eachDay(whole.startDate, whole.endDate).filter((day) => isWorkingDay(calendar, 'wes', day)),
       );
     }),
     { seed: 4, numRuns: 100 },

@@ -398,7 +398,7 @@ test('only an Owner asks for or withdraws an organisation’s deletion, and it l
   assert.equal((await heir.get('')).id, company.id);
 });
 
-test('the typed confirmation forgives letter case, spaces and curly apostrophes, and nothing else', () => {
+test('the typed confirmation forgives letter case, spaces and curly apostrophes, and no missing word', () => {
   const passes = (typed) => typedConfirmation("O'Brien Security").safeParse({ typed }).success;
   assert.deepEqual([' o’brien  SECURITY ', "O'Brien", ''].map(passes), [true, false, false]);
 });

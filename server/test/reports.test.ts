@@ -86,7 +86,8 @@ test('a promotion or demotion leaves the days before it as they were, in the rep
       [worker.id, 1, 2],
     ],
   );
-  const absentOn = async (date) => (await owner.get(`attendance/summary?day=${june(date)}`)).absent.map(({ id }) => id);
+  const absentOn = async (date) =>
+    (await owner.get(`attendance/summary?day=${june(date)}`)).absent.map(({ id }) => id);
   assert.deepEqual([await absentOn(9), await absentOn(11)], [[worker.id], [manager.id]]);
 });
 

@@ -14,7 +14,7 @@ export const email = requiredText(254, 'Enter your e-mail address.')
 export const displayName = requiredText(80, 'Enter your name.');
 
 const anyPassword = z.string().max(200, 'Use at most 200 characters.');
-export const newPassword = anyPassword.min(8, 'Use at least 8 characters.');
+const newPassword = anyPassword.min(8, 'Use at least 8 characters.');
 
 export const user = z.object({ id, email: z.string(), displayName: z.string() });
 export type User = z.output<typeof user>;

@@ -1,7 +1,7 @@
 import type { Fix, Flag, Site } from './schemas.ts';
 
 const EARTH_RADIUS_M = 6_371_000;
-export const WORST_GOOD_ACCURACY_M = 100;
+const WORST_GOOD_ACCURACY_M = 100;
 
 interface Point {
   lat: number;

@@ -92,7 +92,7 @@ export const missedRecord = z.object({
 });
 export type MissedRecord = z.output<typeof missedRecord>;
 
-export const recordKinds = ['open', 'late', 'flagged', 'review'] as const;
+const recordKinds = ['open', 'late', 'flagged', 'review'] as const;
 export type RecordKind = (typeof recordKinds)[number];
 
 export const recordQuery = pagedDayRange.safeExtend({

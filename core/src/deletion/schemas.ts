@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { DAY_MS } from '../days.ts';
-import { id, instant } from '../fields.ts';
+import { asItLooks, id, instant } from '../fields.ts';
+import { foldText } from '../search.ts';
 import { shiftInstant, type Instant } from '../zone.ts';
 
 export const WITHDRAWAL_DAYS = 7;
@@ -49,10 +50,10 @@ export function formerMemberName(number: number): string {
 export const ERASED_WORDS = { title: 'Erased task', description: '', checklist: 'Erased step' };
 
 function plainly(text: string): string {
-  return text.normalize('NFKC').replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim().toLowerCase();
+  return foldText(asItLooks(text)).replace(/\s+/g, ' ');
 }
 
-/** A form that passes once `phrase` is typed, in any letter case and with a phone's curly apostrophes. */
+/** A form that passes once `phrase` is typed, in any letter case, with or without accents, and with a phone's curly apostrophes. */
 export function typedConfirmation(phrase: string): z.ZodType<{ typed: string }, { typed: string }> {
   return z.object({
     typed: z

@@ -10,7 +10,7 @@ export const leaveTypes = ['annual', 'sick', 'unpaid', 'other'] as const;
 export const leaveType = z.enum(leaveTypes, 'Choose a type of leave.');
 export type LeaveType = z.output<typeof leaveType>;
 
-export const leaveStatus = z.enum(['pending', 'approved', 'rejected', 'cancelled']);
+const leaveStatus = z.enum(['pending', 'approved', 'rejected', 'cancelled']);
 export type LeaveStatus = z.output<typeof leaveStatus>;
 
 const yearShare = z.object({ year: z.int(), days: z.number() });

@@ -1,16 +1,8 @@
 import * as z from 'zod';
-import { day, id, requiredText } from '../fields.ts';
+import { day, id, requiredText, weekdays } from '../fields.ts';
 import type { WorkCalendar } from './workingDays.ts';
 
 export const MAX_HOLIDAYS = 1000;
-
-const WEEKDAY_RANGE = 'A weekday runs from 1 (Monday) to 7 (Sunday).';
-
-const weekdays = z
-  .array(z.int(WEEKDAY_RANGE).min(1, WEEKDAY_RANGE).max(7, WEEKDAY_RANGE))
-  .min(1, 'Choose at least one working day.')
-  .max(7, 'A week has seven days.')
-  .overwrite((chosen) => [...new Set(chosen)].sort());
 
 /** With no `memberId`, it is the organisation's. */
 export const workWeekChange = z.object({ memberId: id.nullish(), weekdays });

@@ -1,4 +1,4 @@
-import { eachDay, weekdayOf, type Day, type Weekday } from '../days.ts';
+import { weekdayOf, type Day, type Weekday } from '../days.ts';
 
 export const DEFAULT_WORK_WEEK: readonly Weekday[] = [1, 2, 3, 4, 5];
 
@@ -18,8 +18,4 @@ export function workWeekOf(calendar: WorkCalendar, memberId: string | null): rea
 /** With no member, by the organisation's own week. */
 export function isWorkingDay(calendar: WorkCalendar, memberId: string | null, day: Day): boolean {
   return !calendar.holidays.has(day) && workWeekOf(calendar, memberId).includes(weekdayOf(day));
-}
-
-export function workingDays(calendar: WorkCalendar, memberId: string | null, from: Day, to: Day): Day[] {
-  return eachDay(from, to).filter((day) => isWorkingDay(calendar, memberId, day));
 }

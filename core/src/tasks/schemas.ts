@@ -50,7 +50,7 @@ export type Names = z.output<typeof names>;
 export const namedTask = task.extend({ names });
 export type NamedTask = z.output<typeof namedTask>;
 
-export const checklistText = requiredText(200, 'Describe this step.');
+const checklistText = requiredText(200, 'Describe this step.');
 
 /** An item that keeps its id keeps its tick. */
 const checklist = z

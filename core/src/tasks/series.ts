@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { DAY_MS, eachDay, shiftDay, weekdayOf } from '../days.ts';
-import { clockTime, id, instant, pageQuery } from '../fields.ts';
+import { clockTime, id, instant, pageQuery, weekdays } from '../fields.ts';
 import { dayIn, scheduledAt, shiftInstant, type Instant } from '../zone.ts';
 import { newWork, task, workFields } from './schemas.ts';
 
@@ -10,11 +10,7 @@ export const MAX_TIMES_A_DAY = 24;
 export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 
 export const schedule = z.object({
-  weekdays: z
-    .array(z.int().min(1).max(7))
-    .min(1, 'Choose at least one day.')
-    .max(7)
-    .overwrite((days) => [...new Set(days)].sort()),
+  weekdays,
   times: z
     .array(clockTime)
     .min(1, 'Add at least one time.')
@@ -43,7 +39,7 @@ export type Series = z.output<typeof series>;
 
 export const newSeries = newWork.extend({
   ...schedule.shape,
-  weekdays: schedule.shape.weekdays.default(EVERY_DAY),
+  weekdays: weekdays.default(EVERY_DAY),
 });
 export type NewSeries = z.output<typeof newSeries>;
 

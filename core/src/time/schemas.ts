@@ -4,7 +4,7 @@ import { day, id, ids, instant, pagedDayRange, pageQuery, text } from '../fields
 import { member } from '../people/schemas.ts';
 import { wholeMinute } from './spans.ts';
 
-export const timeStatuses = ['draft', 'submitted', 'approved', 'rejected'] as const;
+const timeStatuses = ['draft', 'submitted', 'approved', 'rejected'] as const;
 const status = z.enum(timeStatuses);
 export type TimeStatus = z.output<typeof status>;
 

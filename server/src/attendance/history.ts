@@ -4,6 +4,7 @@ import { asOf } from '@gig/core/attendance/standing';
 import { Refusal } from '@gig/core/errors';
 import { mayDecideFor } from '@gig/core/permissions';
 import type { JsonText } from '../db/columns.ts';
+import { countOf } from '../db/counting.ts';
 import type { Db } from '../db/schema.ts';
 import type { Reading, Writing } from '../http/context.ts';
 import { readVisibleMember } from '../people/queries.ts';
@@ -24,11 +25,7 @@ export async function appendEvent(
   recordId: string,
   { kind, reason = '', before, after, reading }: NewEvent,
 ): Promise<void> {
-  const { position } = await db
-    .selectFrom('attendanceEvents')
-    .select((eb) => eb.fn.countAll<number>().as('position'))
-    .where('recordId', '=', recordId)
-    .executeTakeFirstOrThrow();
+  const position = await countOf(db.selectFrom('attendanceEvents').where('recordId', '=', recordId));
   if (position >= (kind === 'check_out_kept' ? MAX_EVENTS_FOR_CHECK_OUT : MAX_EVENTS)) {
     throw new Refusal('locked', 'This record has been changed too many times.');
   }

@@ -9,15 +9,13 @@ import { sql, type RawBuilder } from 'kysely';
 import { personInBranch, visiblePerson } from '../access/visibility.ts';
 import { countOf } from '../db/counting.ts';
 import type { Reading } from '../http/context.ts';
-import { overlapping } from '../leave/queries.ts';
+import { approvedLeave } from '../leave/queries.ts';
 import { wasWorkerOn } from '../people/roleChanges.ts';
 import { ofKind, openOnDays, visibleRecords } from './queries.ts';
 
 /** Workers who were employed that day and have no record at any branch, nor a night shift that is still open. */
-function listAbsent(
-  { db, caller, now }: Reading,
-  { day, branchId }: DayQuery,
-): Promise<DaySummary['absent']> {
+function listAbsent(reading: Reading, { day, branchId }: DayQuery): Promise<DaySummary['absent']> {
+  const { db, caller, now } = reading;
   const orgId = caller.organisation.id;
   const dayBefore = openRange(day).from;
   const attending = db.selectFrom('attendance').select('memberId').where('orgId', '=', orgId);
@@ -27,13 +25,7 @@ function listAbsent(
     .where('orgId', '=', orgId)
     .where('fromDay', '<=', day)
     .where((eb) => eb.or([eb('toDay', 'is', null), eb('toDay', '>', day)]));
-  const onLeave = db
-    .selectFrom('leaveRequests')
-    .select('memberId')
-    .where('orgId', '=', orgId)
-    .where('status', '=', 'approved')
-    .where('halfDay', '=', 0)
-    .where(overlapping({ from: day, to: day }));
+  const onLeave = approvedLeave(reading, { from: day, to: day }).select('memberId').where('halfDay', '=', 0);
 
   let workers = db
     .selectFrom('members')

@@ -34,6 +34,15 @@ export function overlapping({ from, to }: DayRange): Expression<SqlBool> {
   return sql`"endDate" >= ${from} and ${unindexed('startDate')} <= ${to}`;
 }
 
+/** Everybody's that touches the range. It does no access check. */
+export function approvedLeave({ db, caller }: Reading, range: DayRange): Requests {
+  return db
+    .selectFrom('leaveRequests')
+    .where('orgId', '=', caller.organisation.id)
+    .where('status', '=', 'approved')
+    .where(overlapping(range));
+}
+
 /** The requests that the caller may read in full. */
 export function visibleRequests(
   { db, caller }: Reading,
@@ -59,10 +68,7 @@ export function visibleRequests(
   return requests;
 }
 
-export async function readCountedDays(
-  db: Db,
-  requestIds: readonly string[],
-): Promise<Map<string, CountedDay[]>> {
+async function readCountedDays(db: Db, requestIds: readonly string[]): Promise<Map<string, CountedDay[]>> {
   if (requestIds.length === 0) return new Map();
   const rows = await db
     .selectFrom('leaveDays')

@@ -118,13 +118,7 @@ export async function redeemInvite({ store, now }: Services, userId: string, cod
     const organisation = await readOrganisationRow(db, orgId);
     if (earlier) await recordRoleChange(db, organisation, earlier, role, now());
     const placement = { id: earlier?.id, role, branchIds: branchId ? [branchId] : [] };
-    const member = await enrol(
-      db,
-      organisation,
-      await readUser(db, userId),
-      placement,
-      now(),
-    );
+    const member = await enrol(db, organisation, await readUser(db, userId), placement, now());
     // The person's own name takes over, so erasing them leaves none here.
     await db.updateTable('invites').set({ usedBy: member.id, name: '' }).where('id', '=', id).execute();
     announce(orgChanged(orgId));

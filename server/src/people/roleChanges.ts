@@ -25,7 +25,11 @@ export async function recordRoleChange(
 }
 
 /** Earliest first. */
-export function listRoleChanges(db: Db, orgId: string, after: Day): Promise<(RoleChange & { memberId: string })[]> {
+export function listRoleChanges(
+  db: Db,
+  orgId: string,
+  after: Day,
+): Promise<(RoleChange & { memberId: string })[]> {
   return db
     .selectFrom('roleChanges')
     .select(['memberId', 'day', 'formerRole'])

@@ -6,7 +6,7 @@ import { dayIn } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { staleOpen } from '../attendance/queries.ts';
 import { unindexed } from '../db/planning.ts';
-import { overlapping } from '../leave/queries.ts';
+import { approvedLeave } from '../leave/queries.ts';
 import { readWorkCalendar } from '../leave/workCalendar.ts';
 import { listRoleChanges } from '../people/roleChanges.ts';
 import {
@@ -35,15 +35,10 @@ function countInto(counts: Map<string, number>, list: string | null): void {
 
 /** By its dates, not the days that it cost: a day that joined the work week after the approval is no absence. */
 async function readWholeDayLeave(scope: ReportScope): Promise<(Span & { memberId: string })[]> {
-  const { db, caller } = scope;
-  if (!caller.organisation.modules.leave) return [];
-  return db
-    .selectFrom('leaveRequests')
+  if (!scope.caller.organisation.modules.leave) return [];
+  return approvedLeave(scope, scope)
     .select(['memberId', 'startDate', 'endDate'])
-    .where('orgId', '=', caller.organisation.id)
-    .where('status', '=', 'approved')
     .where('halfDay', '=', 0)
-    .where(overlapping(scope))
     .where(ofOwnPeople(scope, 'leaveRequests'))
     .execute();
 }

@@ -3,16 +3,10 @@ import type { AssigneeHints, HintQuery } from '@gig/core/tasks/schemas';
 import { visiblePerson } from '../access/visibility.ts';
 import { listCheckedIn } from '../attendance/queries.ts';
 import type { Reading } from '../http/context.ts';
-import { overlapping } from '../leave/queries.ts';
+import { approvedLeave } from '../leave/queries.ts';
 
-async function listOnLeave({ db, caller }: Reading, day: Day): Promise<{ memberId: string }[]> {
-  return db
-    .selectFrom('leaveRequests')
-    .select('memberId')
-    .where('orgId', '=', caller.organisation.id)
-    .where('status', '=', 'approved')
-    .where(overlapping({ from: day, to: day }))
-    .execute();
+function listOnLeave(reading: Reading, day: Day): Promise<{ memberId: string }[]> {
+  return approvedLeave(reading, { from: day, to: day }).select('memberId').execute();
 }
 
 export async function readAssigneeHints(

@@ -8,6 +8,7 @@ import type { RecordedTimes, TimeEntry, TimeEvent, TimeEventQuery } from '@gig/c
 import { sql } from 'kysely';
 import { visiblePerson } from '../access/visibility.ts';
 import type { JsonText } from '../db/columns.ts';
+import { countOf } from '../db/counting.ts';
 import { readPage } from '../db/paging.ts';
 import type { Reading, Writing } from '../http/context.ts';
 import type { TimeEventRow } from './tables.ts';
@@ -22,12 +23,9 @@ async function append(
 ): Promise<void> {
   if (!first) return;
   const { orgId, memberId } = first;
-  const { count } = await db
-    .selectFrom('timeEvents')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('memberId', '=', memberId)
-    .where('weekStart', '=', weekStart)
-    .executeTakeFirstOrThrow();
+  const count = await countOf(
+    db.selectFrom('timeEvents').where('memberId', '=', memberId).where('weekStart', '=', weekStart),
+  );
   await db
     .insertInto('timeEvents')
     .values({
