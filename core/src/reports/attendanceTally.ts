@@ -21,7 +21,7 @@ export interface WorkerDays {
   /** From joining to deactivation, both days included. They may overlap. */
   spells: readonly { fromDay: Day; toDay: Day | null }[];
   onLeave: readonly Span[];
-  role: Role;
+  isWorkerNow: boolean;
   /** Earliest first. */
   roleChanges: readonly RoleChange[];
 }
@@ -47,7 +47,7 @@ export class AttendanceTally {
     this.days = eachDay(from, to);
   }
 
-  expect({ memberId, spells, onLeave, role, roleChanges }: WorkerDays): void {
+  expect({ memberId, spells, onLeave, isWorkerNow, roleChanges }: WorkerDays): void {
     const marks = new Int8Array(this.days.length);
     const dueDays = this.dueDays(memberId);
     for (const { fromDay, toDay } of spells) {
@@ -61,7 +61,7 @@ export class AttendanceTally {
       if (formerRole !== 'worker') marks.fill(NO_WORKER, since, until);
       since = until;
     }
-    if (role !== 'worker') marks.fill(NO_WORKER, since);
+    if (!isWorkerNow) marks.fill(NO_WORKER, since);
     this.marksOf.set(memberId, marks);
   }
 

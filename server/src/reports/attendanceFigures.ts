@@ -60,7 +60,7 @@ async function startTally(scope: ReportScope, people: People): Promise<Attendanc
   for (const { memberId, role } of people) {
     tally.expect({
       memberId,
-      role,
+      isWorkerNow: role === 'worker',
       roleChanges: changesOf.get(memberId) ?? [],
       spells: spellsOf.get(memberId) ?? [],
       onLeave: leaveOf.get(memberId) ?? [],
