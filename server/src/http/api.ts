@@ -5,6 +5,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { identifyCaller, requireRouteAccess } from '../access/caller.ts';
 import { findSession, hashBearerToken, type Session } from '../accounts/sessions.ts';
 import { LongReads } from '../longReads/threads.ts';
+import type { Db } from '../db/schema.ts';
 import type { Services } from '../services.ts';
 import type { Caller, Reading, Writing } from './context.ts';
 import { answerOnce } from './idempotency.ts';
@@ -66,16 +67,19 @@ export class Api {
    */
   write<R extends Route>(route: R, handler: Handler<Writing, R>, changes: 'own' | 'any' = 'any'): void {
     this.bind(route, 'member', async ({ request, reply, now }) => {
-      const { caller, params } = await this.admit(request, now);
+      const { caller: admitted, params } = await this.admit(request, now);
       const { 'idempotency-key': key, 'made-at': madeAt } = parse(writeHeaders, request.headers);
-      requireRouteAccess(caller, route, madeAt);
+      requireRouteAccess(admitted, route, madeAt);
       const input = readInput(route, request, params);
       const lock = {
-        orgId: caller.organisation.id,
-        memberId: changes === 'own' ? caller.member.id : undefined,
+        orgId: admitted.organisation.id,
+        memberId: changes === 'own' ? admitted.member.id : undefined,
       };
 
-      const answer = await this.services.store.write(lock, (transaction) => {
+      const answer = await this.services.store.write(lock, async (transaction) => {
+        // An Owner who was removed while this waited for its turn could otherwise put themselves back.
+        const caller = changes === 'own' ? admitted : (await this.admit(request, now, transaction.db)).caller;
+        requireRouteAccess(caller, route, madeAt);
         // The clock is read under the lock, so that histories are stamped in the order of their commits.
         const writing = { ...transaction, caller, now: this.services.now(), madeAt };
         const work = async (): Promise<string> => JSON.stringify((await handler(writing, input)) ?? null);
@@ -92,10 +96,11 @@ export class Api {
   private async admit(
     request: FastifyRequest,
     now: Instant,
+    db: Db = this.services.store.db,
   ): Promise<{ caller: Caller; params: Record<string, string> }> {
     const tokenHash = hashBearerToken(request);
     const params = readParams(request);
-    return { caller: await identifyCaller(this.services.store.db, tokenHash, params.org ?? '', now), params };
+    return { caller: await identifyCaller(db, tokenHash, params.org ?? '', now), params };
   }
 
   private bind(route: Route, access: Access, respond: (exchange: Exchange) => Promise<unknown>): void {
