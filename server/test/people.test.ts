@@ -126,6 +126,17 @@ test('somebody who is deactivated cannot return with a code that they made', asy
   await assert.rejects(partner.post('/invites/redeem', { code }), { code: 'invite_invalid' });
 });
 
+test('a demotion revokes the open invites that the person could no longer make', async () => {
+  const { owner, hire } = await foundCompany(server);
+  const partner = await hire('owner');
+  for (const role of ['owner', 'manager', 'worker']) await invite(partner, { role });
+  const openRoles = async () => (await owner.get('invites')).items.map(({ role }) => role);
+  await change(owner, partner, { role: 'manager' });
+  assert.deepEqual(await openRoles(), ['worker']);
+  await change(owner, partner, { role: 'worker' });
+  assert.deepEqual(await openRoles(), []);
+});
+
 test('the last Owner stays until they hand over, also when two step down at once', async () => {
   const { owner, hire } = await foundCompany(server);
   for (const changes of [{ role: 'manager' }, { status: 'deactivated' }])

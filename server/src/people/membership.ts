@@ -2,7 +2,7 @@ import { randomUUIDv7 } from 'node:crypto';
 import type { User } from '@gig/core/accounts/schemas';
 import { Refusal } from '@gig/core/errors';
 import type { Organisation } from '@gig/core/orgs/schemas';
-import type { Member, Seats } from '@gig/core/people/schemas';
+import { roles, type Member, type Role, type Seats } from '@gig/core/people/schemas';
 import { dayIn, type Instant } from '@gig/core/zone';
 import { sql } from 'kysely';
 import type { Bit } from '../db/columns.ts';
@@ -94,15 +94,19 @@ export async function recordSpell(
   }
 }
 
-/** Somebody who is shown out must not be able to walk back in with a code that they made. */
+/** Somebody who is shown out or demoted must not be able to walk back in with a code that they made. */
 export async function revokeInvitesMadeBy(
   db: Db,
   { orgId, id }: Pick<Member, 'orgId' | 'id'>,
+  stillGrantable: readonly Role[] = [],
 ): Promise<void> {
+  const lost = roles.filter((role) => !stillGrantable.includes(role));
+  if (lost.length === 0) return;
   await db
     .deleteFrom('invites')
     .where('orgId', '=', orgId)
     .where('createdBy', '=', id)
+    .where('role', 'in', lost)
     .where('usedBy', 'is', null)
     .execute();
 }

@@ -1,4 +1,5 @@
 import { forbidden } from '@gig/core/errors';
+import { grantableRoles } from '@gig/core/people/invites';
 import type { Member, MemberChanges } from '@gig/core/people/schemas';
 import { hasRole, mayEditPerson, oversees } from '@gig/core/permissions';
 import { requireModule } from '../access/caller.ts';
@@ -46,6 +47,10 @@ export async function changeMember(
     if (after.status === 'active') await requireFreeSeat(db, after.orgId, now);
     else await revokeInvitesMadeBy(db, after);
     await recordSpell(db, caller.organisation, after, now);
+  }
+  if (after.role !== before.role) {
+    const maker = { ...caller, member: after };
+    await revokeInvitesMadeBy(db, after, hasRole(maker, 'manager') ? grantableRoles(maker) : []);
   }
   if (changes.branchIds) {
     requireModule(caller, 'branches');
