@@ -23,6 +23,7 @@ import { serveTasks } from './tasks/routes.ts';
 import { serveTime } from './time/routes.ts';
 
 const MAX_BODY_BYTES = 256 * 1024;
+const MAX_UPLOAD_MS = 120_000;
 
 const health = route({
   method: 'GET',
@@ -52,6 +53,7 @@ export async function buildApi(services: Services): Promise<Api> {
   const app = Fastify({
     logger: { level: 'warn', stream: process.stderr },
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: MAX_UPLOAD_MS,
     trustProxy: typeof trustProxy === 'number' ? (_address, hop) => hop < trustProxy : trustProxy,
     exposeHeadRoutes: false,
     frameworkErrors: answerError,

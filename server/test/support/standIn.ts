@@ -74,6 +74,8 @@ export async function startStandIn({ now, scratch, ...settings } = {}) {
       streams.add(reply.raw.on('close', () => streams.delete(reply.raw)));
     const delay = takeFault(request, 'delay');
     if (delay) await sleep(delay.ms);
+    // The server may have been closed meanwhile, and its database with it.
+    if (delay && !api.app.server.listening) return void reply.hijack();
     const failure = takeFault(request, 'fail');
     if (!failure) return undefined;
     if (failure.html) return reply.type('text/html').send(failure.html);
