@@ -73,7 +73,7 @@ test('deleting is blocked while people, invites or open tasks belong to a branch
   await assert.rejects(remove(), { message: /open tasks\. Tasks is switched off/ });
   await owner.patch('', { modules: { tasks: true } });
   await owner.patch(`tasks/${task.id}`, { version: task.version, status: 'cancelled' });
-  await remove();
+  assert.deepEqual(await remove(), { ...branch, archived: true });
 
   assert.deepEqual((await owner.get('branches')).items, []);
   assert.deepEqual((await owner.get('branches?archived=include')).items, [{ ...branch, archived: true }]);

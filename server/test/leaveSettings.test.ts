@@ -14,6 +14,7 @@ import {
   SATURDAY,
   TUESDAY,
 } from './support/leave.ts';
+import { listen } from './support/stream.ts';
 import { serverForFile } from './support/suite.ts';
 
 const server = await serverForFile({ now: NOW });
@@ -24,7 +25,9 @@ test('a new work week or holiday recounts pending requests, never decided ones',
   const approved = await record(manager, colleague, FRIDAY, TUESDAY);
   const days = async () => [(await reread(owner, pending)).days, (await reread(owner, approved)).days];
 
+  const stream = await listen(server, worker);
   await owner.put('work-weeks', { weekdays: [6, 5, 4, 3, 2, 1] });
+  assert.deepEqual((await stream.next('leave.changed')).ids, [pending.id]);
   assert.deepEqual(await days(), [4, 3]);
   await owner.put('work-weeks', { memberId: worker.id, weekdays: [6, 7] });
   assert.deepEqual(await days(), [2, 3]);

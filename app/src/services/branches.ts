@@ -33,6 +33,6 @@ export function changeBranch(id: string, body: BranchChanges): Promise<Branch> {
   return perform(branchRoutes.change, { params: { id }, body });
 }
 
-export function deleteBranch(id: string): Promise<void> {
+export function deleteBranch(id: string): Promise<Branch> {
   return perform(branchRoutes.archive, { params: { id } });
 }

@@ -46,5 +46,6 @@ export const branchRoutes = {
     module: 'branches',
     role: 'manager',
     events: ['org.changed'],
+    response: branch,
   }),
 };

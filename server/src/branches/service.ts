@@ -117,7 +117,7 @@ async function findBelongings({ db, caller, now }: Writing, { id, orgId }: Branc
   return found;
 }
 
-export async function archiveBranch(writing: Writing, branchId: string): Promise<void> {
+export async function archiveBranch(writing: Writing, branchId: string): Promise<Branch> {
   const { db, caller, announce } = writing;
   const branch = await readEditableBranch(writing, branchId);
   const belongings = await findBelongings(writing, branch);
@@ -142,4 +142,5 @@ export async function archiveBranch(writing: Writing, branchId: string): Promise
     left.map(({ memberId }) => memberId),
   );
   announce(orgChanged(branch.orgId));
+  return { ...branch, managerIds: [], archived: true };
 }

@@ -9,7 +9,7 @@ import {
   type WorkWeekChange,
 } from '@gig/core/leave/workSchedule';
 import { sql } from 'kysely';
-import { orgChanged } from '../events/announcements.ts';
+import { orgChanged, personAndOverseers } from '../events/announcements.ts';
 import type { Writing } from '../http/context.ts';
 import { readVisibleMember } from '../people/queries.ts';
 import { readChosenPerson } from './allowances.ts';
@@ -34,8 +34,10 @@ async function applyCalendarChange(writing: Writing): Promise<void> {
   for (const request of pending) {
     const dates = { ...request, halfDay: request.halfDay === 1 };
     const counted = countDays(dates, countingFor(calendar, request.memberId));
-    if (counted.map(({ day }) => day).join() !== (request.countedList ?? ''))
-      await reviseRequest(writing, request, { kind: 'recounted', counted });
+    if (counted.map(({ day }) => day).join() === (request.countedList ?? '')) continue;
+    await reviseRequest(writing, request, { kind: 'recounted', counted });
+    const audience = personAndOverseers(await readVisibleMember(writing, request.memberId));
+    announce({ type: 'leave.changed', orgId, ids: [request.id], audience });
   }
   announce(orgChanged(orgId));
 }
