@@ -68,6 +68,29 @@ test('days are expected from joining to deactivation and up to today, and any ot
   assert.deepEqual(daysOf(await report(owner)), [2, 3]);
 });
 
+test('a promotion or demotion leaves the days before it as they were, in the report and in the log', async () => {
+  const { owner, manager, worker } = await staffedSite(server);
+  await attend(worker, [8]);
+  await attend(manager, [8]);
+  server.setClock(at('07:00', june(10)));
+  await owner.patch(`members/${worker.id}`, { role: 'manager' });
+  for (const role of ['owner', 'worker']) await owner.patch(`members/${manager.id}`, { role });
+  await attend(worker, [10]);
+  server.setClock(NOW);
+
+  const { byMember } = (await report(owner)).attendance;
+  assert.deepEqual(
+    byMember.map(({ memberId, attended, expected }) => [memberId, attended, expected]),
+    [
+      [manager.id, 0, 3],
+      [worker.id, 1, 2],
+    ],
+  );
+  const absentOn = async (date) =>
+    (await owner.get(`attendance/summary?day=${june(date)}`)).absent.map(({ id }) => id);
+  assert.deepEqual([await absentOn(9), await absentOn(11)], [[worker.id], [manager.id]]);
+});
+
 test('a worker who leaves and comes back as a manager keeps the days before', async () => {
   const { owner, worker, branch } = await staffedSite(server);
   await attend(worker, [8]);

@@ -6,6 +6,7 @@ import { roles, type Member, type Role, type Seats } from '@gig/core/people/sche
 import { dayIn, type Instant } from '@gig/core/zone';
 import { sql } from 'kysely';
 import type { Bit } from '../db/columns.ts';
+import { countOf } from '../db/counting.ts';
 import type { Db } from '../db/schema.ts';
 import { readOrganisationRow } from '../orgs/queries.ts';
 import type { MemberRow } from './tables.ts';
@@ -13,21 +14,14 @@ import type { MemberRow } from './tables.ts';
 type ZonedOrganisation = Pick<Organisation, 'id' | 'timeZone'>;
 
 export async function countSeats(db: Db, orgId: string, now: Instant): Promise<Seats> {
-  const count = db.fn.countAll<number>().as('count');
-  const members = await db
-    .selectFrom('members')
-    .select(count)
-    .where('orgId', '=', orgId)
-    .where('status', '=', 'active')
-    .executeTakeFirstOrThrow();
-  const invites = await db
+  const members = db.selectFrom('members').where('orgId', '=', orgId).where('status', '=', 'active');
+  const invites = db
     .selectFrom('invites')
-    .select(count)
     .where('orgId', '=', orgId)
     .where('usedBy', 'is', null)
-    .where('expiresAt', '>', now)
-    .executeTakeFirstOrThrow();
-  return { used: members.count + invites.count, limit: (await readOrganisationRow(db, orgId)).seatLimit };
+    .where('expiresAt', '>', now);
+  const { seatLimit } = await readOrganisationRow(db, orgId);
+  return { used: (await countOf(members)) + (await countOf(invites)), limit: seatLimit };
 }
 
 export async function requireFreeSeat(db: Db, orgId: string, now: Instant): Promise<void> {

@@ -14,6 +14,7 @@ import {
   revokeInvitesMadeBy,
 } from './membership.ts';
 import { readVisibleMember } from './queries.ts';
+import { recordRoleChange } from './roleChanges.ts';
 
 function isActiveOwner({ role, status }: Member): boolean {
   return role === 'owner' && status === 'active';
@@ -52,6 +53,7 @@ export async function changeMember(
     const maker = { ...caller, member: after };
     await revokeInvitesMadeBy(db, after, hasRole(maker, 'manager') ? grantableRoles(maker) : []);
   }
+  await recordRoleChange(db, caller.organisation, before, after.role, now);
   if (changes.branchIds) {
     requireModule(caller, 'branches');
     await moveBranches(writing, before, after);
