@@ -28,7 +28,10 @@ test('a phone restarts with no network, still signed in and holding its queue, a
   const worker = await company.hire('worker');
   await worker.post('time-entries', hours);
   await openApp(worker);
-  await waitFor(async () => expect(await AsyncStorage.getItem('cache')).toContain('/home'));
+  await screen.findByText('Hours this week');
+  // The person of the test before may still be in the cache.
+  const ownHome = new RegExp(`${worker.id}","[^"]*/home`);
+  await waitFor(async () => expect(await AsyncStorage.getItem('cache')).toMatch(ownHome));
 
   const network = jest.spyOn(axios, 'request').mockRejectedValue({ code: 'ERR_NETWORK' });
   await queueWrite(timeRoutes.add, { body: hours }, { label: 'Morning hours' });

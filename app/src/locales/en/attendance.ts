@@ -8,7 +8,7 @@ export const attendance = {
   shiftLogged: 'This shift is in your hours',
   queued: { in: 'Check-in, {{moment}}', out: 'Check-out, {{moment}}' },
   state: {
-    unknown: 'Ready to check in',
+    unknown: 'Ready',
     none: 'Not checked in',
     in: 'Checked in',
     out: 'Checked out',
@@ -122,6 +122,7 @@ export const attendance = {
     empty: 'Nothing to review – flagged check-ins will show here.',
     openLog: 'Open the log',
     accept: 'Accept as it is',
+    next: 'Next to review',
     accepted: 'Marked as reviewed',
   },
   record: {

@@ -144,6 +144,8 @@ export const time = {
     toLog: 'Shifts to log',
     toLogHelp: 'Checking in adds no hours by itself.',
     log: 'Log {{day}}',
+    noHours_one: '1 shift has no hours yet',
+    noHours_other: '{{count}} shifts have no hours yet',
     part: 'Part {{part}} of {{parts}}',
     skip: 'Skip this part',
     timer: 'Your timer is still running. Saving stops it at your check-out.',

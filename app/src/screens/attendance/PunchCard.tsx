@@ -49,7 +49,7 @@ function AccuracyBadge({ accuracyM }: Pick<LastReading, 'accuracyM'>): ReactElem
 }
 
 /** The branch and the last reading. Nothing is read until the button is pressed. */
-function Whereabouts({ own: { latest, ownSites } }: { own: OwnAttendance }): ReactElement {
+function Whereabouts({ own: { latest, ownSites, isKnown } }: { own: OwnAttendance }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { modules } = useMembership().organisation;
@@ -67,7 +67,7 @@ function Whereabouts({ own: { latest, ownSites } }: { own: OwnAttendance }): Rea
         <Text variant="rowTitle">
           {recordBranch ??
             ownBranches ??
-            t(modules.branches ? 'attendance.where.noBranch' : 'attendance.where.position')}
+            t(modules.branches && isKnown ? 'attendance.where.noBranch' : 'attendance.where.position')}
         </Text>
         {reading && (
           <Row wrap gap="xs">

@@ -1,4 +1,5 @@
 import type { AttendanceRecord, RecordDetail } from '@gig/core/attendance/schemas';
+import { reviewRange } from '@gig/core/attendance/standing';
 import type { Instant } from '@gig/core/zone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +15,8 @@ import { showFailure, showToast } from '../../components/Toast';
 import { formatDay, formatMoment } from '../../locales/format';
 import { useScreenParams } from '../../navigation/go';
 import { useAttempt } from '../../services/attempt';
-import { markReviewed, useRecordDetail } from '../../services/attendance';
-import { useZone } from '../../services/clock';
+import { markReviewed, useAttendanceLog, useRecordDetail } from '../../services/attendance';
+import { useToday, useZone } from '../../services/clock';
 import { useLayout } from '../../theme/useLayout';
 import { CorrectionSheet, VoidSheet } from './CorrectionSheets';
 import { formatDistance, formatLength, formatSpan, formatTimes, joinFacts, marksOf } from './describe';
@@ -86,6 +87,20 @@ function Meanings({ record }: { record: AttendanceRecord }): ReactElement | null
   );
 }
 
+function NextToReview({ after }: { after: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const [, setParams] = useScreenParams<'attendance.record'>();
+  const { data: waiting } = useAttendanceLog({ ...reviewRange(useToday()), only: 'review' });
+  const next = waiting?.find(({ id }) => id !== after);
+  return next ? (
+    <Button
+      icon="arrow-forward"
+      label={t('attendance.review.next')}
+      onPress={() => setParams({ id: next.id })}
+    />
+  ) : null;
+}
+
 type OpenSheet = { name: 'void' } | { name: 'correct'; outAt?: Instant | null };
 
 function Details({ record }: { record: RecordDetail }): ReactElement {
@@ -100,6 +115,7 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
       markReviewed(record.id).then(() => showToast({ title: t('attendance.review.accepted') })),
     );
   const { mayCorrect, needsReview, voided } = record;
+  const [wasToReview] = useState(mayCorrect && needsReview);
   const length = formatLength(record);
   const lacksCheckOut = !voided && record.flags.includes('no_checkout');
 
@@ -156,6 +172,7 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
             />
           </Halves>
         )}
+        {wasToReview && !needsReview && <NextToReview after={record.id} />}
         <LogShift record={record} />
       </Card>
       <Meanings record={record} />

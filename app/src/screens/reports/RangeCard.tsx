@@ -8,6 +8,7 @@ import { ClockInput } from '../../components/form/ClockInput';
 import { Field, FieldError } from '../../components/form/Field';
 import { Column, Halves, Row } from '../../components/layout';
 import { useToday } from '../../services/clock';
+import { useLayout } from '../../theme/useLayout';
 import { periodNames, periodsAround } from './periods';
 
 interface Props {
@@ -19,6 +20,8 @@ interface Props {
 
 export function RangeCard({ range, onRange, branchId, onBranch }: Props): ReactElement {
   const { t } = useTranslation();
+  // A phone has no width to spare for a card's padding.
+  const Frame = useLayout().isPhone ? Column : Card;
   const periods = periodsAround(useToday());
   // Dates that make no range yet stay in their fields, and the report keeps the last range that did.
   const [unfinished, setUnfinished] = useState<DayRange>();
@@ -32,7 +35,7 @@ export function RangeCard({ range, onRange, branchId, onBranch }: Props): ReactE
   }
 
   return (
-    <Card>
+    <Frame>
       <StatusTabs
         label={t('reports.period')}
         choices={periodNames.map((name) => ({ value: name, label: t(`reports.periods.${name}`) }))}
@@ -58,6 +61,6 @@ export function RangeCard({ range, onRange, branchId, onBranch }: Props): ReactE
         <BranchFilter value={branchId} onChange={onBranch} />
       </Row>
       <FieldError message={issue?.message} />
-    </Card>
+    </Frame>
   );
 }

@@ -19,6 +19,8 @@ import { useTaskChoices, useTaskTitle } from './taskChoices';
 import { useTimer, type Timer } from './useTimer';
 
 const CARD = { flexGrow: 1, justifyContent: 'center' } as const;
+/** With large text the button drops to a line of its own, and the words keep their room. */
+const WORDS = { flexGrow: 1, flexShrink: 1, flexBasis: 110 };
 
 export function RunningTimerCard({ timer, entry }: { timer: Timer; entry: TimeEntry }): ReactElement {
   const { t } = useTranslation();
@@ -29,8 +31,9 @@ export function RunningTimerCard({ timer, entry }: { timer: Timer; entry: TimeEn
   const when = dayIn(now, timeZone) === entry.day ? timeIn(start, timeZone) : formatMoment(start, timeZone);
   return (
     <Card tone="accent" style={CARD} testID="timer">
-      <Row gap="md">
-        <Column grow gap="xs" align="flex-start">
+      <Row wrap gap="md">
+        {' '}
+        <Column gap="xs" align="flex-start" style={WORDS}>
           <Text variant="figure" ink="accent">
             {formatElapsed(elapsedMs)}
           </Text>
@@ -65,9 +68,10 @@ function IdleTimerCard({ timer }: { timer: Timer }): ReactElement {
   const taskId = choices.find(({ value }) => value === chosenId)?.value;
   return (
     <Card style={CARD} testID="timer">
-      <Row gap="md">
+      <Row wrap gap="md">
+        {' '}
         {!isPhone && <IconSquare name="stopwatch-outline" tone="orange" />}
-        <Column grow gap="none">
+        <Column gap="none" style={WORDS}>
           <Text variant="rowTitle">{t('time.timer.title')}</Text>
           <Text variant="secondary">{t('time.timer.idle')}</Text>
         </Column>

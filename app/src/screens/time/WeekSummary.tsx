@@ -41,13 +41,14 @@ export function WeekSummary({ memberId, weekStart, week, onChange, leadsBack }: 
       >
         {isCurrent && <Text variant="secondary">{t('time.week.current')}</Text>}
       </Stepper>
-      <Row gap="md">
-        <Column grow gap="none">
+      <Row wrap gap="sm">
+        {' '}
+        <Column gap="none" style={{ flexGrow: 1 }}>
           <Text variant="heroFigure" testID="week-total">
             {week ? formatHours(minutes) : '–'}
           </Text>
           <Text variant="secondary">
-            {t('time.week.approved', { hours: week ? formatHours(approvedMinutes) : '–' })}
+            {week ? t('time.week.approved', { hours: formatHours(approvedMinutes) }) : ' '}
           </Text>
         </Column>
         <Column gap="xs" align="flex-end">

@@ -1,37 +1,77 @@
+import { mondayOf, shiftDay, type Day } from '@gig/core/days';
 import type { Home } from '@gig/core/home/routes';
 import { hasRole } from '@gig/core/permissions';
+import { isFinished } from '@gig/core/time/shifts';
 import { totalsOf } from '@gig/core/time/weeks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { GroupedList, ListRow } from '../../components/GroupedList';
 import { KeyFigure } from '../../components/KeyFigure';
 import { formatHours } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
-import { useToday } from '../../services/clock';
+import { useOwnAttendance } from '../../services/attendancePunches';
+import { useNow, useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
 import { useWeek } from '../../services/time';
 import { useMembership } from '../../stores/session';
+import { presentRecord } from '../attendance/PunchState';
 import type { Chore, HomeParts } from '../home/parts';
 import { EntrySheet } from './EntrySheet';
+import { useShiftsWithNoHours } from './shifts';
 import { RunningTimerCard, TimerCard } from './TimerCard';
 import { useTimer } from './useTimer';
 import { useWeekStart } from './weeks';
 
-/** With attendance on, Home leads with checking in, and shows only a timer that runs. */
-function Lead(): ReactElement | null {
+function ShiftsOfWeek({ weekStart }: { weekStart: Day }): ReactElement | null {
   const { t } = useTranslation();
-  const { member, organisation } = useMembership();
-  const timer = useTimer();
+  const present = presentRecord(useOwnAttendance(), useNow());
+  const shifts = useShiftsWithNoHours(useWeek(weekStart).data);
+  // The card above already offers the shift that has just ended.
+  if (shifts.every(({ id }) => id === present?.id)) return null;
+  return (
+    <GroupedList>
+      <ListRow
+        icon="time-outline"
+        tone="warning"
+        title={t('time.shift.toLog')}
+        subtitle={t('time.shift.noHours', { count: shifts.length })}
+        onPress={() => go('time.main', { week: weekStart })}
+      />
+    </GroupedList>
+  );
+}
+
+/** Looks at the week of the last finished shift alone, so that somebody who never checks in costs no request. */
+function ShiftReminder(): ReactElement | null {
+  const last = useHome().data?.attendance?.recent.find(isFinished);
+  const lastWeek = shiftDay(useWeekStart(), -7);
+  return last && last.day >= lastWeek ? <ShiftsOfWeek weekStart={mondayOf(last.day)} /> : null;
+}
+
+function LogFromHome(): ReactElement {
+  const { t } = useTranslation();
+  const { member } = useMembership();
   const today = useToday();
   const [isAdding, setAdding] = useState(false);
-  if (organisation.modules.attendance)
-    return timer.running && <RunningTimerCard timer={timer} entry={timer.running} />;
   return (
     <>
       <TimerCard />
       <Button kind="soft" icon="add" label={t('time.add')} onPress={() => setAdding(true)} />
       {isAdding && <EntrySheet person={member} date={today} onClose={() => setAdding(false)} />}
+    </>
+  );
+}
+
+/** With attendance on, Home leads with checking in, and shows only a timer that runs. */
+function Lead(): ReactElement {
+  const timer = useTimer();
+  if (!useMembership().organisation.modules.attendance) return <LogFromHome />;
+  return (
+    <>
+      {timer.running && <RunningTimerCard timer={timer} entry={timer.running} />}
+      <ShiftReminder />
     </>
   );
 }
