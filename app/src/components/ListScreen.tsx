@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { LoadableList } from '../services/api';
 import { space } from '../theme/tokens';
 import { Column } from './layout';
+import { ListCell } from './ListCell';
 import { Frame, Header, useColumn, type FrameProps } from './Screen';
 import { NotLoaded } from './states';
 
@@ -27,6 +28,7 @@ export function ListScreen<Item extends { id: string }>({
       <FlashList
         data={list.data}
         keyExtractor={({ id }) => id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => (
           <View style={[column, { paddingBottom: space.sm }]}>{renderItem(item)}</View>
         )}

@@ -4,6 +4,7 @@ import { day as dayField, id as idField } from '@gig/core/fields';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
+import type { Action } from '../../components/Button';
 import { Capsule } from '../../components/Capsules';
 import { BranchFilter } from '../../components/Filter';
 import { ClockField } from '../../components/form/fields';
@@ -81,6 +82,17 @@ export function TeamLog({ children }: PropsWithChildren): ReactElement {
   const add = { label: t('attendance.form.add'), onPress: () => setSheet({ name: 'add' }) };
   const showAll = { label: t('attendance.log.showAll'), onPress: () => setParams({ only: undefined }) };
 
+  function explainEmpty(): { hint: string; action: Action } {
+    if (only) return { hint: t('attendance.log.emptyFilter'), action: showAll };
+    if (day !== today) return { hint: t('attendance.log.empty'), action: add };
+    if (!summary?.open) return { hint: t('attendance.log.emptyToday'), action: add };
+    // A night shift is listed on the day that it began.
+    return {
+      hint: t('attendance.log.stillIn', { count: summary.open }),
+      action: { label: t('attendance.log.showWhoIsIn'), onPress: () => setParams({ only: 'open' }) },
+    };
+  }
+
   return (
     <>
       <ListScreen
@@ -90,14 +102,7 @@ export function TeamLog({ children }: PropsWithChildren): ReactElement {
         renderItem={(record) => (
           <RecordRow record={record} by={record.day === day ? 'person' : 'personAndDay'} />
         )}
-        empty={
-          <EmptyState
-            icon="location-outline"
-            tone="violet"
-            hint={t(only ? 'attendance.log.emptyFilter' : 'attendance.log.empty')}
-            action={only ? showAll : add}
-          />
-        }
+        empty={<EmptyState icon="location-outline" tone="violet" {...explainEmpty()} />}
       >
         {children}
         <Stepper

@@ -8,13 +8,14 @@ import { BranchFilter, Filter } from '../../components/Filter';
 import { SearchInput } from '../../components/form/Input';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { IconSquare } from '../../components/Icon';
-import { Column, Row } from '../../components/layout';
+import { Row } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { useScreenParams } from '../../navigation/go';
 import { useMembers, useOpenInvites } from '../../services/people';
 import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
+import { useLayout } from '../../theme/useLayout';
 import { InviteCodeSheet } from './InviteCodeSheet';
 import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
@@ -34,6 +35,13 @@ function RosterRow({ entry: { id, name, role, status, member }, branches, onOpen
   const title = id === membership.member.id ? t('people.you', { name }) : name;
   const roleName = t(`common.roles.${role}`);
   const statusName = status === 'active' ? undefined : t(`people.${status}`);
+  const { isPhone } = useLayout();
+  const chips = (
+    <Row wrap gap="xs">
+      <Chip label={roleName} tone={toneOf.role[role]} />
+      {statusName && <Chip label={statusName} tone={toneOf.member[status]} />}
+    </Row>
+  );
   const mayOpen = !member || (member.userId !== null && mayEditPerson(membership, member));
   return (
     <GroupedList>
@@ -43,13 +51,10 @@ function RosterRow({ entry: { id, name, role, status, member }, branches, onOpen
         subtitle={branches}
         spokenLabel={[title, roleName, branches, statusName].filter(Boolean).join(', ')}
         onPress={mayOpen ? onOpen : undefined}
-        trailing={
-          <Column gap="xs" align="flex-end">
-            <Chip label={roleName} tone={toneOf.role[role]} />
-            {statusName && <Chip label={statusName} tone={toneOf.member[status]} />}
-          </Column>
-        }
-      />
+        trailing={!isPhone && chips}
+      >
+        {isPhone && (role !== 'worker' || !!statusName) && chips}
+      </ListRow>
     </GroupedList>
   );
 }

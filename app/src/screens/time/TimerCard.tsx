@@ -32,7 +32,6 @@ export function RunningTimerCard({ timer, entry }: { timer: Timer; entry: TimeEn
   return (
     <Card tone="accent" style={CARD} testID="timer">
       <Row wrap gap="md">
-        {' '}
         <Column gap="xs" align="flex-start" style={WORDS}>
           <Text variant="figure" ink="accent">
             {formatElapsed(elapsedMs)}
@@ -69,7 +68,6 @@ function IdleTimerCard({ timer }: { timer: Timer }): ReactElement {
   return (
     <Card style={CARD} testID="timer">
       <Row wrap gap="md">
-        {' '}
         {!isPhone && <IconSquare name="stopwatch-outline" tone="orange" />}
         <Column gap="none" style={WORDS}>
           <Text variant="rowTitle">{t('time.timer.title')}</Text>

@@ -42,7 +42,6 @@ export function WeekSummary({ memberId, weekStart, week, onChange, leadsBack }: 
         {isCurrent && <Text variant="secondary">{t('time.week.current')}</Text>}
       </Stepper>
       <Row wrap gap="sm">
-        {' '}
         <Column gap="none" style={{ flexGrow: 1 }}>
           <Text variant="heroFigure" testID="week-total">
             {week ? formatHours(minutes) : '–'}
