@@ -120,9 +120,7 @@ test('the decision sheet has the balance, the cover and the tasks due, and the w
     await expect(shown(sheet(page), text)).toBeVisible();
 
   await button(page, 'Reassign Check the gates').click();
-  await button(sheet(page), /: Unassigned$/).click();
   await page.getByRole('checkbox', { name: /^Cara Diaz/ }).click();
-  await button(page, 'Done').click();
   await button(sheet(page), 'Reassign').click();
   await expect(shown(page, 'No unfinished tasks are due on these days.')).toBeVisible();
   expect((await manager.get(`tasks/${task.id}`)).assigneeIds).toEqual([colleague.id]);
@@ -141,9 +139,12 @@ test('a manager decides many at once, and is told when somebody else was first',
   await ask(worker, TUESDAY);
   const contested = await ask(worker, MONDAY);
   await ask(colleague, FRIDAY);
-  await expect(button(page, /, Pending$/)).toHaveText([/Fri 12 Jun/, /Mon 15 Jun/, /Tue 16 Jun/], {
-    useInnerText: true,
-  });
+  await expect(button(page, /, Pending$/).locator('..')).toHaveText(
+    [/Fri 12 Jun/, /Mon 15 Jun/, /Tue 16 Jun/],
+    {
+      useInnerText: true,
+    },
+  );
 
   await button(page, 'Select several').click();
   await button(page, 'Select all').click();
@@ -227,8 +228,8 @@ test('the desktop chart shows pending leave apart, filters by branch and exports
   await record(owner, worker, '2026-05-28', '2026-06-03');
   await ask(colleague, FRIDAY, TUESDAY);
   const page = await open(owner, '/leave/calendar', { now, ...DESKTOP });
-  await expect(button(page, /^Cara Diaz.*Pending$/).locator('> div')).toHaveCSS('border-style', 'dashed');
-  await expect(button(page, /^Uma Rao.*On leave$/).locator('> div')).toHaveCSS('border-style', 'solid');
+  await expect(page.getByTestId('bar:Cara Diaz')).toHaveCSS('border-style', 'dashed');
+  await expect(page.getByTestId('bar:Uma Rao')).toHaveCSS('border-style', 'solid');
   await button(page, 'All branches').click();
   await page.getByRole('radio', { name: 'Dockside' }).click();
   await expect(button(page, /^Wes Amari/)).toBeVisible();

@@ -42,7 +42,7 @@ test('acceptance check 11: the second of two managers to move a task is told, an
   await expect(conflict).toContainText('Status: Open → In progress');
   await button(conflict, 'Apply again').click();
   await expect(shown(first, 'Status: In progress → Blocked')).toBeVisible();
-  await expect(shown(first, 'No key')).toBeVisible();
+  await expect(first.getByRole('alert').filter({ hasText: 'No key' })).toBeVisible();
 });
 
 test('a manager assigns with hints, and follows the worker on the board without losing a half-typed note', async ({
@@ -75,9 +75,9 @@ test('a manager assigns with hints, and follows the worker on the board without 
   await field(desk, 'Title').fill('Check the fence');
   await button(desk, 'End of today').click();
   await button(desk, /^Assignees:/).click();
-  await expect(checkbox(desk, wes.name)).toContainText('Checked in here');
-  await expect(checkbox(desk, wes.name)).toContainText('No unfinished tasks');
-  await expect(checkbox(desk, ana.name)).toContainText('On leave that day');
+  await expect(checkbox(desk, wes.name)).toHaveAccessibleDescription(/Checked in here/);
+  await expect(checkbox(desk, wes.name)).toHaveAccessibleDescription(/No unfinished tasks/);
+  await expect(checkbox(desk, ana.name)).toHaveAccessibleDescription(/On leave that day/);
   await checkbox(desk, wes.name).click();
   await button(dialog(desk, 'Assignees'), 'Done').click();
   await button(desk, 'Add a step').click();
@@ -99,6 +99,8 @@ test('a manager assigns with hints, and follows the worker on the board without 
   await button(desk, 'Duplicate task').click();
   await expect(field(desk, 'Step 1')).toHaveValue('North side');
   await button(desk, 'Create task').click();
+  // Beside the detail, the board folds the column that is furthest from the open task.
+  await button(desk, 'Show the column Open').click();
   await expect(card(desk.getByRole('group', { name: 'Open' }), 'Check the fence')).toContainText('0 of 1');
 });
 
@@ -180,7 +182,7 @@ test('filters live in the URL, and many tasks are reassigned, reprioritised and 
     await button(page, action).click();
   }
   await selectAll('Reassign');
-  await choose(page, 'Give to', ana.name);
+  await checkbox(page, ana.name).click();
   await button(dialog(page, 'Reassign'), 'Reassign').click();
   await expect(shown(phone, 'Nothing is waiting on you.')).toBeVisible();
   await expect(card(page, 'Sweep the yard')).toContainText(ana.name);
@@ -227,7 +229,7 @@ test('deactivating somebody offers to hand over their tasks and series', async (
   const offer = shown(page, 'Unfinished tasks: 2. Repeating tasks: 1.');
   await expect(offer).toBeVisible();
   await button(page, 'Hand over').click();
-  await choose(page, 'Give to', ana.name);
+  await checkbox(page, ana.name).click();
   await button(dialog(page, 'Hand over'), 'Hand over').click();
   for (const title of ['Fix the gate', 'Round']) await expect(card(phone, title)).toBeVisible();
   await expect(offer).toBeHidden();
@@ -246,12 +248,12 @@ test('a long list keeps its place while tasks change, and a timer starts from a 
   await card(page, 'Door 1').hover();
   await page.mouse.wheel(0, 700);
   await expect(card(page, 'Door 1')).not.toBeInViewport();
-  await manager.patch(`tasks/${tasks[9].id}`, { version: 1, title: 'Back door' });
+  await manager.patch(`tasks/${tasks[6].id}`, { version: 1, title: 'Back door' });
   await expect(card(page, 'Back door')).toBeInViewport();
   await expect(card(page, 'Door 1')).not.toBeInViewport();
 
   await button(page, 'Back door').click();
   await button(page, 'Start timer').click();
   const entries = () => wes.get('time-entries?from=2026-06-12&to=2026-06-12');
-  await expect.poll(async () => (await entries()).items[0]?.taskId).toBe(tasks[9].id);
+  await expect.poll(async () => (await entries()).items[0]?.taskId).toBe(tasks[6].id);
 });

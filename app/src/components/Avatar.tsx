@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../theme/useTheme';
+import { useWash } from '../theme/useWash';
 import { Text } from './Text';
 
 function initialsOf(name: string): string {
@@ -12,12 +12,11 @@ function initialsOf(name: string): string {
 }
 
 export function Avatar({ name, size = 40 }: { name: string; size?: number }): ReactElement {
-  const { colors } = useTheme();
   const disc = {
     width: size,
     height: size,
     borderRadius: size / 2,
-    backgroundColor: colors.tones.accent.wash,
+    backgroundColor: useWash('accent'),
   };
   return (
     <View aria-hidden style={[disc, { alignItems: 'center', justifyContent: 'center' }]}>

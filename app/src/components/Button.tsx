@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 import { radius, space, TARGET } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { useLayout } from '../theme/useLayout';
+import { useWash } from '../theme/useWash';
 import { CountDisc } from './Chip';
 import { Icon, type IconName } from './Icon';
 import { Text, useInk, type Ink } from './Text';
@@ -11,6 +13,7 @@ type Kind = 'primary' | 'danger' | 'secondary' | 'soft' | 'softDanger' | 'plain'
 
 function useButtonLook(kind: Kind): { ground: ViewStyle; ink: Ink } {
   const { colors } = useTheme();
+  const wash = useWash(kind === 'softDanger' ? 'danger' : 'accent');
   const looks: Record<Kind, { ground: ViewStyle; ink: Ink }> = {
     primary: { ground: { backgroundColor: colors.accent }, ink: 'onFill' },
     danger: { ground: { backgroundColor: colors.tones.danger.ink }, ink: 'onFill' },
@@ -18,8 +21,8 @@ function useButtonLook(kind: Kind): { ground: ViewStyle; ink: Ink } {
       ground: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
       ink: 'text',
     },
-    soft: { ground: { backgroundColor: colors.tones.accent.wash }, ink: 'accent' },
-    softDanger: { ground: { backgroundColor: colors.tones.danger.wash }, ink: 'danger' },
+    soft: { ground: { backgroundColor: wash }, ink: 'accent' },
+    softDanger: { ground: { backgroundColor: wash }, ink: 'danger' },
     plain: { ground: {}, ink: 'accent' },
   };
   return looks[kind];
@@ -96,6 +99,7 @@ export function IconButton({
   return (
     <Touchable
       label={label}
+      tooltip={label}
       onPress={onPress}
       disabled={disabled}
       style={[styles.button, styles.square, ground]}
@@ -104,6 +108,15 @@ export function IconButton({
       <CountDisc count={count} style={styles.count} />
     </Touchable>
   );
+}
+
+/** In a screen's header: a square on a phone, and labelled where there is room. */
+export function HeaderButton({
+  kind = 'secondary',
+  ...action
+}: Omit<IconButtonProps, 'count'>): ReactElement {
+  const { isPhone } = useLayout();
+  return isPhone ? <IconButton {...action} kind={kind} /> : <Button {...action} kind={kind} size="small" />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { OnWash } from '../theme/useWash';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
@@ -44,7 +45,7 @@ export function Callout({ tone, title, message, icon, action, children }: Props)
         <Text variant="secondary" ink={tone}>
           {message}
         </Text>
-        {children}
+        <OnWash value>{children}</OnWash>
       </Column>
       {action && <Button {...action} kind="secondary" size="small" />}
     </Row>

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { radius, space } from '../theme/tokens';
+import { useLayout } from '../theme/useLayout';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
@@ -20,6 +21,8 @@ export interface Choice<Value> {
 interface CapsuleProps extends Omit<Choice<unknown>, 'value'> {
   selected: boolean;
   role: 'tab' | 'radio' | 'checkbox' | 'button';
+  /** Says what the list that it opens is of. */
+  opens?: string;
   onPress: () => void;
 }
 
@@ -30,6 +33,7 @@ export function Capsule({
   icon,
   selected,
   role,
+  opens,
   onPress,
 }: CapsuleProps): ReactElement {
   const { t } = useTranslation();
@@ -38,12 +42,14 @@ export function Capsule({
   return (
     <Touchable
       label={count === undefined ? label : t('common.withCount', { label, count })}
+      hint={opens}
       role={role}
       aria-selected={role === 'tab' ? selected : undefined}
       aria-checked={role === 'radio' || role === 'checkbox' ? selected : undefined}
       onPress={onPress}
       style={[
         styles.capsule,
+        !!opens && styles.opener,
         { backgroundColor: selected ? fill : colors.card, borderColor: selected ? fill : colors.hairline },
       ]}
     >
@@ -56,6 +62,7 @@ export function Capsule({
           {count}
         </Text>
       )}
+      {!!opens && <Icon name="chevron-down" size={14} ink={selected ? 'onFill' : 'secondary'} />}
     </Touchable>
   );
 }
@@ -82,14 +89,31 @@ function capsules<Value>(
   ));
 }
 
+/** Capsules in one line. On a phone it runs out to the screen's edges, which shows that it scrolls. */
+export function ScrollRow({ children }: PropsWithChildren): ReactElement {
+  const { isPhone, pagePadding } = useLayout();
+  const bleed = isPhone ? pagePadding : 0;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroller, { marginHorizontal: -bleed }]}
+      contentContainerStyle={{ gap: space.sm, paddingHorizontal: bleed }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /** A scrolling row that filters a list or switches a view. */
 export function StatusTabs<Value>(props: ChoicesProps<Value>): ReactElement {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+    <ScrollRow>
       <Row role="tablist" aria-label={props.label}>
         {capsules(props, 'tab')}
       </Row>
-    </ScrollView>
+    </ScrollRow>
   );
 }
 
@@ -104,6 +128,7 @@ export function ChoiceChips<Value>(props: ChoicesProps<Value>): ReactElement {
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
+  opener: { maxWidth: 240, paddingHorizontal: space.md },
   capsule: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { Touchable } from './Touchable';
+import { OnWash } from '../theme/useWash';
+import { TouchableBlock, type TouchableProps } from './Touchable';
 
 interface Props {
   children: ReactNode;
@@ -11,7 +12,7 @@ interface Props {
   /** Washes the card, to mark it out from its neighbours. */
   tone?: Tone;
   /** Makes the whole card a button, so it must hold no other. */
-  press?: { label: string; onPress: () => void };
+  press?: Pick<TouchableProps, 'label' | 'onPress' | 'role' | 'aria-checked'>;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -27,9 +28,11 @@ export function Card({ shape = 'card', tone, press, style, ...rest }: Props): Re
     padding: shape === 'hero' ? space.xl : space.lg,
     gap: space.md,
   };
-  return press ? (
-    <Touchable {...press} {...rest} style={[look, style]} />
-  ) : (
-    <View {...rest} style={[look, style]} />
+  // In a browser, the inline padding would otherwise win over a style sheet's paddingVertical.
+  const merged = StyleSheet.flatten([look, style]);
+  return (
+    <OnWash value={!!tone}>
+      {press ? <TouchableBlock {...press} {...rest} style={merged} /> : <View {...rest} style={merged} />}
+    </OnWash>
   );
 }

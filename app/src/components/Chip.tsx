@@ -3,27 +3,45 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { useWash } from '../theme/useWash';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Text, type Ink } from './Text';
 
 /** A status in its tone, or with no tone a grey fact. */
 export function Chip({
   label,
   tone = 'neutral',
   icon,
-  onWash,
 }: {
   label: string;
   tone?: Tone;
   icon?: IconName;
-  /** On a tinted card, where its own wash would not show. */
-  onWash?: boolean;
 }): ReactElement {
-  const { colors } = useTheme();
+  const backgroundColor = useWash(tone);
   return (
-    <View style={[styles.chip, { backgroundColor: onWash ? colors.card : colors.tones[tone].wash }]}>
+    <View style={[styles.chip, { backgroundColor }]}>
       {icon && <Icon name={icon} size={13} ink={tone} />}
       <Text variant="chip" ink={tone} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** A fact after its icon, quieter than a chip. */
+export function IconNote({
+  icon,
+  label,
+  ink = 'secondary',
+}: {
+  icon?: IconName;
+  label: string;
+  ink?: Ink;
+}): ReactElement {
+  return (
+    <View style={styles.note}>
+      {icon && <Icon name={icon} size={14} ink={ink} />}
+      <Text variant="secondary" ink={ink} numberOfLines={2}>
         {label}
       </Text>
     </View>
@@ -59,6 +77,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.round,
   },
+  note: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   disc: {
     minWidth: 18,
     height: 18,

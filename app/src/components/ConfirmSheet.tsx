@@ -10,6 +10,8 @@ import { Text } from './Text';
 interface Props extends Pick<SheetProps, 'title' | 'onClose' | 'children'> {
   message: string;
   confirmLabel: string;
+  /** For when "Cancel" would be ambiguous. */
+  cancelLabel?: string;
   /** The sheet closes if this succeeds, and shows the reason if not. */
   onConfirm: () => Promise<unknown>;
   danger?: boolean;
@@ -19,6 +21,7 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   onClose,
   danger,
@@ -29,7 +32,7 @@ export function ConfirmSheet({
   const confirm = (): void => void attempt(() => onConfirm().then(onClose));
   const footer = (
     <Halves>
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
+      <Button kind="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
       <Button kind={danger ? 'danger' : 'primary'} label={confirmLabel} onPress={confirm} busy={busy} />
     </Halves>
   );

@@ -24,7 +24,14 @@ export function Filter({ title, anyLabel, icon, options, value, onChange }: Prop
   const label = value ? (options.find((option) => option.value === value)?.label ?? title) : anyLabel;
   return (
     <>
-      <Capsule role="button" label={label} icon={icon} selected={!!value} onPress={() => setOpen(true)} />
+      <Capsule
+        role="button"
+        opens={title}
+        label={label}
+        icon={icon}
+        selected={!!value}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <PickerSheet
           title={title}

@@ -7,7 +7,7 @@ import { Card } from './Card';
 import { Icon, IconSquare, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TouchableBlock } from './Touchable';
 
 /** One card of rows with hairlines between them. */
 export function GroupedList({ children }: PropsWithChildren): ReactElement {
@@ -64,14 +64,14 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable
+    <TouchableBlock
       label={spokenLabel ?? [title, subtitle].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >
       {content}
       <Icon name="chevron-forward" size={18} ink="secondary" />
-    </Touchable>
+    </TouchableBlock>
   );
 }
 

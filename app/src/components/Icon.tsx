@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { radius } from '../theme/tokens';
-import { useTheme } from '../theme/useTheme';
+import { useWash } from '../theme/useWash';
 import { useInk, type Ink } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -33,15 +33,10 @@ interface SquareProps {
 }
 
 export function IconSquare({ name, tone, size = 40, round }: SquareProps): ReactElement {
-  const { colors } = useTheme();
+  const backgroundColor = useWash(tone);
   const shape = { width: size, height: size, borderRadius: round ? radius.round : size * 0.3 };
   return (
-    <View
-      style={[
-        shape,
-        { backgroundColor: colors.tones[tone].wash, alignItems: 'center', justifyContent: 'center' },
-      ]}
-    >
+    <View style={[shape, { backgroundColor, alignItems: 'center', justifyContent: 'center' }]}>
       <Icon name={name} size={size / 2} ink={tone} />
     </View>
   );

@@ -9,7 +9,7 @@ export function Meter({ share, tone = 'accent' }: { share: number; tone?: Tone }
   const { colors } = useTheme();
   const bar = { height: space.sm, borderRadius: radius.round };
   return (
-    <View aria-hidden style={[bar, { backgroundColor: colors.inset }]}>
+    <View aria-hidden style={[bar, { backgroundColor: colors.hairline }]}>
       <View
         style={[bar, { width: `${Math.min(1, share) * 100}%`, backgroundColor: colors.tones[tone].ink }]}
       />

@@ -3,13 +3,14 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { OnWash } from '../theme/useWash';
 import { Button } from './Button';
 import { SearchInput } from './form/Input';
 import { Icon } from './Icon';
 import { Column } from './layout';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TouchableBlock } from './Touchable';
 
 const SEARCH_FROM = 8;
 const MAX_SHOWN = 60;
@@ -19,6 +20,8 @@ export interface Option {
   label: string;
   /** A line under the label, or chips. */
   detail?: ReactNode;
+  /** The chips in words, for a screen reader. */
+  hint?: string;
   /** More words that a search finds it by. */
   keywords?: string;
 }
@@ -27,10 +30,8 @@ interface Props {
   title: string;
   options: readonly Option[];
   selected: readonly string[];
-  /** With `multiple` each press adds or removes one; otherwise it chooses and closes. */
   multiple?: boolean;
   onChange: (selected: string[]) => void;
-  onClose: () => void;
 }
 
 /** Those that hold every word, in any order. Labels with a word in full come first: India before Indianapolis. */
@@ -46,38 +47,32 @@ function findOptions(options: readonly Option[], search: string): Option[] {
   return [...inFull, ...inPart];
 }
 
-export function PickerSheet({ title, options, selected, multiple, onChange, onClose }: Props): ReactElement {
+export function OptionList({ title, options, selected, multiple, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [search, setSearch] = useState('');
   const matches = findOptions(options, search);
 
   function choose(value: string): void {
-    if (multiple)
-      return onChange(
-        selected.includes(value) ? selected.filter((other) => other !== value) : [...selected, value],
-      );
-    onChange([value]);
-    onClose();
+    if (!multiple) onChange([value]);
+    else
+      onChange(selected.includes(value) ? selected.filter((other) => other !== value) : [...selected, value]);
   }
 
   return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      footer={multiple && <Button label={t('common.done')} onPress={onClose} />}
-    >
+    <>
       {options.length >= SEARCH_FROM && <SearchInput value={search} onChange={setSearch} />}
       <Column gap="xs" role={multiple ? 'group' : 'radiogroup'} aria-label={title}>
-        {matches.slice(0, MAX_SHOWN).map(({ value, label, detail }) => {
+        {matches.slice(0, MAX_SHOWN).map(({ value, label, detail, hint }) => {
           const isChosen = selected.includes(value);
           const [on, off] = multiple
             ? (['checkbox', 'square-outline'] as const)
             : (['radio-button-on', 'radio-button-off'] as const);
           return (
-            <Touchable
+            <TouchableBlock
               key={value}
               label={label}
+              hint={typeof detail === 'string' ? detail : hint}
               role={multiple ? 'checkbox' : 'radio'}
               aria-checked={isChosen}
               onPress={() => choose(value)}
@@ -95,9 +90,11 @@ export function PickerSheet({ title, options, selected, multiple, onChange, onCl
               <Icon name={isChosen ? on : off} size={22} ink={isChosen ? 'accent' : 'secondary'} />
               <Column grow gap="xs">
                 <Text variant="rowTitle">{label}</Text>
-                {typeof detail === 'string' ? <Text variant="secondary">{detail}</Text> : detail}
+                <OnWash value={isChosen}>
+                  {typeof detail === 'string' ? <Text variant="secondary">{detail}</Text> : detail}
+                </OnWash>
               </Column>
-            </Touchable>
+            </TouchableBlock>
           );
         })}
       </Column>
@@ -105,6 +102,24 @@ export function PickerSheet({ title, options, selected, multiple, onChange, onCl
       {matches.length > MAX_SHOWN && (
         <Text variant="secondary">{t('common.searchForMore', { count: matches.length - MAX_SHOWN })}</Text>
       )}
+    </>
+  );
+}
+
+/** With `multiple` each press adds or removes one; otherwise it chooses and closes. */
+export function PickerSheet({ onChange, onClose, ...list }: Props & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  function choose(selected: string[]): void {
+    onChange(selected);
+    if (!list.multiple) onClose();
+  }
+  return (
+    <Sheet
+      title={list.title}
+      onClose={onClose}
+      footer={list.multiple && <Button label={t('common.done')} onPress={onClose} />}
+    >
+      <OptionList {...list} onChange={choose} />
     </Sheet>
   );
 }

@@ -1,11 +1,11 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ComponentRef, PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { space } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { useTheme } from '../theme/useTheme';
-import { Button, IconButton, type Action } from './Button';
+import { HeaderButton, IconButton, type Action } from './Button';
 import { Column, Row } from './layout';
 import { AboveKeyboard } from './platform';
 import { Heading, Text } from './Text';
@@ -47,19 +47,14 @@ export function Header({ title, subtitle, lead, action, trailing }: FrameProps):
       )}
       <Column grow gap="none">
         {!!lead && <Text variant="secondary">{lead}</Text>}
-        <Heading level={1} variant="pageTitle" numberOfLines={2}>
+        <Heading level={1} variant={isPhone && isStacked ? 'figure' : 'pageTitle'} numberOfLines={2}>
           {title}
         </Heading>
         {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
       </Column>
       <Row>
         {trailing}
-        {action &&
-          (isPhone ? (
-            <IconButton icon="add" {...action} kind="primary" />
-          ) : (
-            <Button icon="add" {...action} />
-          ))}
+        {action && <HeaderButton icon="add" {...action} kind="primary" />}
       </Row>
     </Row>
   );
@@ -88,8 +83,14 @@ export function Frame({
   );
 }
 
-/** The frame of every screen. With `fill` it does not scroll, and its children share the height. */
-export function Screen({ children, fill, ...frame }: FrameProps & { fill?: boolean }): ReactElement {
+interface ScreenProps extends FrameProps {
+  /** It does not scroll, and its children share the height. */
+  fill?: boolean;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+}
+
+/** The frame of every screen. */
+export function Screen({ children, fill, scrollRef, ...frame }: ScreenProps): ReactElement {
   const column = useColumn(frame.narrow);
   const content = (
     <Column grow={fill} style={[column, { paddingBottom: fill ? space.lg : space.xxl }]}>
@@ -99,7 +100,13 @@ export function Screen({ children, fill, ...frame }: FrameProps & { fill?: boole
   );
   return (
     <Frame {...frame}>
-      {fill ? content : <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>}
+      {fill ? (
+        content
+      ) : (
+        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+          {content}
+        </ScrollView>
+      )}
     </Frame>
   );
 }

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { useTheme } from '../theme/useTheme';
+import { OnWash } from '../theme/useWash';
+import { outOfTabOrder, useSheetFocus } from './browserAids';
 import { Button, IconButton } from './Button';
 import { Column, Halves, Row } from './layout';
 import { AboveKeyboard, SheetScroll } from './platform';
@@ -46,6 +48,7 @@ export function Sheet({ title, subtitle, onClose, footer, dirty, children }: She
   useEffect(() => {
     Animated.timing(rise, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }).start();
   }, [rise]);
+  useSheetFocus();
 
   const requestClose = (): void => (dirty ? setAsking(true) : onClose());
   const pinned = isAsking ? <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} /> : footer;
@@ -80,16 +83,16 @@ export function Sheet({ title, subtitle, onClose, footer, dirty, children }: She
               </Column>
               <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
             </Row>
-            <SheetScroll contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
-              {children}
+            <SheetScroll tabIndex={0} contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+              <OnWash value={false}>{children}</OnWash>
             </SheetScroll>
             {!!pinned && (
               <Column gap="sm" style={[styles.footer, { borderTopColor: colors.hairline }]}>
-                {pinned}
+                <OnWash value={false}>{pinned}</OnWash>
               </Column>
             )}
           </Animated.View>
-          <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
+          <Pressable aria-hidden {...outOfTabOrder} onPress={requestClose} style={StyleSheet.absoluteFill} />
         </View>
       </AboveKeyboard>
     </SheetWindow>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUnsentWrites } from '../services/queue/writes';
 import { toneOf } from '../theme/tones';
 import { Chip } from './Chip';
+import { Row } from './layout';
 
 /** Marks a record that has a write waiting in the queue, or one that was refused. */
 export function SyncMark({ subject }: { subject: string }): ReactElement | null {
@@ -11,5 +12,9 @@ export function SyncMark({ subject }: { subject: string }): ReactElement | null 
   if (writes.length === 0) return null;
   const state = writes.some((write) => write.state === 'failed') ? 'failed' : 'pending';
   const icon = state === 'failed' ? 'alert-circle-outline' : 'cloud-upload-outline';
-  return <Chip label={t(`sync.${state}`)} tone={toneOf.sync[state]} icon={icon} />;
+  return (
+    <Row>
+      <Chip label={t(`sync.${state}`)} tone={toneOf.sync[state]} icon={icon} />
+    </Row>
+  );
 }

@@ -3,6 +3,7 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { typeScale } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { usePageTitle } from './browserAids';
 
 export type Ink = Tone | 'text' | 'secondary' | 'onFill';
 
@@ -22,11 +23,22 @@ export function Text({ variant = 'body', ink, center, style, ...rest }: Props): 
   return (
     <NativeText
       {...rest}
-      style={[typeScale[variant], { color, flexShrink: 1 }, center && { textAlign: 'center' }, style]}
+      style={[
+        typeScale[variant],
+        { color, flexShrink: 1, minWidth: 0 },
+        center && { textAlign: 'center' },
+        style,
+      ]}
     />
   );
 }
 
+function PageHeading(props: Props): ReactElement {
+  return <Text {...props} {...usePageTitle(String(props.children))} />;
+}
+
+/** Level 1 is the screen's title, and is plain text. */
 export function Heading({ level, ...rest }: Props & { level: 1 | 2 | 3 }): ReactElement {
-  return <Text role="heading" {...{ 'aria-level': level }} {...rest} />;
+  const Kind = level === 1 ? PageHeading : Text;
+  return <Kind role="heading" {...{ 'aria-level': level }} {...rest} />;
 }

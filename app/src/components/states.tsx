@@ -39,7 +39,12 @@ export function Skeleton({ rows = 3 }: { rows?: number }): ReactElement {
       {Array.from({ length: rows }, (_, index) => (
         <View
           key={index}
-          style={{ height: 72, borderRadius: radius.listCard, backgroundColor: colors.inset }}
+          style={{
+            height: 72,
+            borderRadius: radius.listCard,
+            backgroundColor: colors.hairline,
+            opacity: 0.7 - index * 0.15,
+          }}
         />
       ))}
     </Column>

@@ -1,8 +1,10 @@
-import { MINUTE_MS, type Day } from '@gig/core/days';
+import { MINUTE_MS, shiftDay, type Day, type Weekday } from '@gig/core/days';
 import { decimalHours } from '@gig/core/hours';
 import { dayIn, timeIn, type Instant } from '@gig/core/zone';
 import { format } from 'date-fns/format';
 import { t } from './i18n';
+
+const A_SUNDAY = '2026-01-04';
 
 const dayPatterns = {
   short: 'EEE d MMM',
@@ -16,6 +18,10 @@ const dayPatterns = {
 export function formatDay(day: Day, style: keyof typeof dayPatterns = 'short'): string {
   // Noon exists on every date, in whatever zone the device is.
   return format(new Date(`${day}T12:00:00`), dayPatterns[style]);
+}
+
+export function formatWeekday(weekday: Weekday): string {
+  return formatDay(shiftDay(A_SUNDAY, weekday), 'weekday');
 }
 
 export function formatDayRange(from: Day, to: Day): string {
@@ -38,4 +44,8 @@ export function formatElapsed(ms: number): string {
   const whole = Math.max(0, Math.floor(ms / MINUTE_MS));
   const [hours, minutes] = [Math.floor(whole / 60), whole % 60];
   return hours > 0 ? t('common.hoursAndMinutes', { hours, minutes }) : t('common.minutes', { minutes });
+}
+
+export function joinFacts(...facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
 }

@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CreateOrganisationScreen } from '../screens/auth/CreateOrganisationScreen';
 import { JoinScreen } from '../screens/auth/JoinScreen';
 import { OpeningScreen } from '../screens/auth/OpeningScreen';
@@ -23,7 +22,6 @@ const AccessRemovedScreen = (): ReactElement => <LaterScreen name="AccessRemoved
 
 /** Decides who sees what. A screen that does not fit the person's state does not exist, so no link can reach it. */
 export function RootNavigator({ ignoreLink }: { ignoreLink: boolean }): ReactElement {
-  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const isSignedIn = useSession((session) => session.token !== null);
   const hasAccount = useSession((session) => session.account !== null);
@@ -51,7 +49,7 @@ export function RootNavigator({ ignoreLink }: { ignoreLink: boolean }): ReactEle
         linking={linking}
         initialState={ignoreLink ? landingState() : undefined}
         onStateChange={() => logForCrashes(`Opened ${navigationRef.getCurrentRoute()?.name}`)}
-        documentTitle={{ formatter: () => t('common.appName') }}
+        documentTitle={{ enabled: false }}
       >
         <Stack.Navigator
           screenOptions={{ headerShown: false }}

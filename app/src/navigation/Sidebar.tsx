@@ -49,7 +49,7 @@ export function Sidebar({ activeName }: { activeName: string | undefined }): Rea
         <BrandMark />
         {isDesktop && <Caption title={organisation.name} subtitle={t('common.appName')} />}
       </Row>
-      <ScrollView contentContainerStyle={styles.rows}>
+      <ScrollView contentContainerStyle={[styles.rows, !isDesktop && styles.rail]}>
         {destinations.map(({ name, title, label, icon, activeIcon, count, open }) => {
           const isActive = name === activeName;
           const ink = isActive ? 'accent' : 'secondary';
@@ -60,14 +60,27 @@ export function Sidebar({ activeName }: { activeName: string | undefined }): Rea
               role="link"
               {...currentMark(isActive)}
               onPress={open}
-              style={[styles.row, isActive && { backgroundColor: colors.tones.accent.wash }]}
+              style={[
+                isDesktop ? styles.row : styles.railRow,
+                isActive && { backgroundColor: colors.tones.accent.wash },
+              ]}
             >
               <Icon name={isActive ? activeIcon : icon} ink={ink} />
-              {isDesktop && (
+              {isDesktop ? (
                 <Text
                   variant={isActive ? 'rowTitle' : 'body'}
                   ink={isActive ? ink : 'text'}
                   style={styles.title}
+                >
+                  {title}
+                </Text>
+              ) : (
+                <Text
+                  variant="tiny"
+                  ink={ink}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1}
+                  style={styles.railTitle}
                 >
                   {title}
                 </Text>
@@ -97,5 +110,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.row,
   },
   title: { flex: 1, fontSize: 14 },
-  railCount: { position: 'absolute', top: 0, right: 0 },
+  rail: { paddingHorizontal: 2 },
+  railRow: { alignItems: 'center', gap: space.xs, paddingVertical: space.sm, borderRadius: radius.control },
+  railTitle: { letterSpacing: -0.3 },
+  railCount: { position: 'absolute', top: 2, right: space.sm },
 });

@@ -32,11 +32,11 @@ function Tab({ title, label, icon, activeIcon, count, open, isActive, role }: Ta
     <Touchable label={label} role={role} {...currentMark(isActive)} onPress={open} style={styles.tab}>
       <View style={[styles.capsule, isActive && { backgroundColor: colors.tones.accent.wash }]}>
         <Icon name={isActive ? activeIcon : icon} ink={ink} />
-        <CountDisc count={count} style={styles.count} />
       </View>
       <Text variant="tiny" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.title}>
         {title}
       </Text>
+      <CountDisc count={count} style={styles.count} />
     </Touchable>
   );
 }
@@ -47,6 +47,7 @@ export function TabBar({ activeName }: { activeName: string | undefined }): Reac
   const { bottom } = useSafeAreaInsets();
   const [isMoreOpen, setMoreOpen] = useState(false);
   const { tabs, more } = splitTabs(useDestinations());
+  const moreCount = more.reduce((sum, { count }) => sum + count, 0);
   const look = { backgroundColor: colors.card, borderColor: colors.hairline, boxShadow: colors.raisedShadow };
 
   function openFromMore({ open }: Destination): void {
@@ -67,10 +68,14 @@ export function TabBar({ activeName }: { activeName: string | undefined }): Reac
         <Tab
           role="button"
           title={t('common.more')}
-          label={t('common.more')}
+          label={
+            moreCount > 0
+              ? t('common.withCount', { label: t('common.more'), count: moreCount })
+              : t('common.more')
+          }
           icon="grid-outline"
           activeIcon="grid"
-          count={more.reduce((sum, { count }) => sum + count, 0)}
+          count={moreCount}
           isActive={more.some(({ name }) => name === activeName)}
           open={() => setMoreOpen(true)}
         />
@@ -104,7 +109,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
-  tab: { flex: 1, alignItems: 'center', gap: space.xs },
+  tab: { flex: 1, alignItems: 'center', gap: space.xs, borderRadius: radius.control },
   capsule: {
     width: 48,
     height: 30,
@@ -112,6 +117,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  count: { position: 'absolute', top: -4, right: 0 },
+  count: { position: 'absolute', top: -4, left: '50%', marginLeft: 6 },
   title: { letterSpacing: -0.2 },
 });

@@ -16,6 +16,7 @@ const light = {
   accent: '#4f46e5',
   /** Text on the accent, or on any tone's ink. */
   onFill: '#ffffff',
+  hover: 'rgba(15, 23, 42, 0.04)',
   backdrop: 'rgba(15, 23, 42, 0.38)',
   shadow: '0 2px 8px rgba(15, 23, 42, 0.04)',
   raisedShadow: '0 6px 24px rgba(15, 23, 42, 0.12)',
@@ -51,6 +52,7 @@ const dark: Palette = {
   secondary: '#94a3b8',
   accent: '#818cf8',
   onFill: '#0b0d12',
+  hover: 'rgba(255, 255, 255, 0.05)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   shadow: '0 2px 8px rgba(0, 0, 0, 0.2)',
   raisedShadow: '0 6px 24px rgba(0, 0, 0, 0.5)',

@@ -4,7 +4,7 @@ import { radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Column } from '../layout';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { TouchableBlock } from '../Touchable';
 
 interface Props {
   label: string;
@@ -23,8 +23,9 @@ export function Toggle({ label, help, leading, value, onChange, disabled }: Prop
     alignItems: value ? 'flex-end' : 'flex-start',
   } as const;
   return (
-    <Touchable
+    <TouchableBlock
       label={label}
+      hint={help}
       role="switch"
       aria-checked={value}
       disabled={disabled}
@@ -39,12 +40,12 @@ export function Toggle({ label, help, leading, value, onChange, disabled }: Prop
       <View style={[styles.track, track]}>
         <View style={[styles.thumb, { backgroundColor: colors.card }]} />
       </View>
-    </Touchable>
+    </TouchableBlock>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: radius.control },
   track: { width: 48, padding: 3, borderRadius: radius.round },
   thumb: { width: 22, height: 22, borderRadius: radius.round },
 });

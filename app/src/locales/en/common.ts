@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Gig Workforce',
+  pageTitle: '{{title}} · Gig Workforce',
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',

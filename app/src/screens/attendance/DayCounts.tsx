@@ -50,11 +50,11 @@ export function DayCounts({ summary, only, onChange }: Props): ReactElement {
               },
             ]}
           >
-            <Text variant="figure" ink={count ? tone : 'secondary'}>
-              {count ?? '–'}
-            </Text>
             <Text variant="chip" ink={isChosen ? tone : 'secondary'} center>
               {label}
+            </Text>
+            <Text variant="figure" ink={count ? tone : 'secondary'}>
+              {count ?? '–'}
             </Text>
           </Touchable>
         );
@@ -65,6 +65,9 @@ export function DayCounts({ summary, only, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
+    // The name is read first, and the figure drawn first.
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
     flex: 1,
     alignItems: 'center',
     paddingVertical: space.md,

@@ -23,9 +23,8 @@ export function useBranchName(record: AttendanceRecord | undefined): string | nu
 
 export function RecordChips({
   record,
-  onWash,
   children,
-}: PropsWithChildren<{ record: AttendanceRecord; onWash?: boolean }>): ReactElement {
+}: PropsWithChildren<{ record: AttendanceRecord }>): ReactElement {
   return (
     <Row wrap gap="xs">
       {chipsOf(record).map(({ label, tone }) => (
@@ -33,7 +32,6 @@ export function RecordChips({
           key={label}
           label={label}
           tone={tone}
-          onWash={onWash}
           icon={tone === 'success' ? 'shield-checkmark-outline' : undefined}
         />
       ))}
@@ -87,11 +85,11 @@ export function RecordRow({ record, by }: Props): ReactElement {
             {facts}
           </Text>
         </View>
-        {isPhone && <RecordChips record={record} onWash={!!tint} />}
+        {isPhone && <RecordChips record={record} />}
       </Column>
       {!isPhone && (
         <View style={{ maxWidth: '50%' }}>
-          <RecordChips record={record} onWash={!!tint} />
+          <RecordChips record={record} />
         </View>
       )}
       {isOnServer && <Icon name="chevron-forward" size={18} ink="secondary" />}

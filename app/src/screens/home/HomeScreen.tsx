@@ -11,7 +11,7 @@ import { Column, Row, Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { TouchableBlock } from '../../components/Touchable';
 import { useDestinations } from '../../navigation/destinations';
 import { go } from '../../navigation/go';
 import { isShownTo } from '../../navigation/screens';
@@ -92,9 +92,9 @@ export function HomeScreen(): ReactElement {
   const bellAndAvatar = (
     <>
       <Bell />
-      <Touchable label={t('home.openSettings')} onPress={() => go('settings.main')}>
+      <TouchableBlock label={t('home.openSettings')} onPress={() => go('settings.main')}>
         <Avatar name={displayName} size={TARGET} />
-      </Touchable>
+      </TouchableBlock>
     </>
   );
 

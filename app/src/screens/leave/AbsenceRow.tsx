@@ -3,10 +3,13 @@ import type { ReactElement } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/GroupedList';
+import { Row } from '../../components/layout';
+import { joinFacts } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { useToday } from '../../services/clock';
 import { toneOf } from '../../theme/tones';
-import { describeSpan, joinFacts } from './describe';
+import { useLayout } from '../../theme/useLayout';
+import { describeSpan } from './describe';
 
 export function describeAbsence(absence: Absence, today: string): string {
   const { type, halfDay } = absence;
@@ -31,14 +34,18 @@ export function AbsenceRow({
 }): ReactElement {
   const { id, displayName, status, type } = absence;
   const subtitle = describeAbsence(absence, useToday());
+  const { isPhone } = useLayout();
+  const chip = <Chip label={standingOf(absence)} tone={toneOf.leave[status]} />;
   return (
     <ListRow
       leading={<Avatar name={displayName} size={32} />}
       title={displayName}
       subtitle={subtitle}
       spokenLabel={[displayName, subtitle, standingOf(absence)].join(', ')}
-      trailing={<Chip label={standingOf(absence)} tone={toneOf.leave[status]} />}
+      trailing={!isPhone && chip}
       onPress={onOpen && type ? () => onOpen(id) : undefined}
-    />
+    >
+      {isPhone && <Row>{chip}</Row>}
+    </ListRow>
   );
 }

@@ -11,12 +11,13 @@ import { Row, Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
+import { joinFacts } from '../../locales/format';
 import { useScreenParams } from '../../navigation/go';
 import { useToday } from '../../services/clock';
 import { removeAdjustment, useAllowances, useBalances } from '../../services/leaveSettings';
 import { AdjustmentSheet, AllowanceSheet } from './AllowanceSheets';
 import { Adjustments, BalanceCards, describeAdjustment, YearStepper } from './Balances';
-import { describeDays, joinFacts, lookOfType } from './describe';
+import { describeDays, lookOfType } from './describe';
 import { useActivePeople } from './people';
 
 function PersonsBalances({ memberId, year }: { memberId: string; year: number }): ReactElement {

@@ -4,16 +4,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
-import { Fact, GroupedList, ListRow } from '../../components/GroupedList';
+import { GroupedList, ListRow } from '../../components/GroupedList';
 import { IconSquare } from '../../components/Icon';
 import { Grid, GridCell } from '../../components/KeyFigure';
 import { Column, Row, Section } from '../../components/layout';
+import { Meter } from '../../components/Meter';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
-import { formatDay } from '../../locales/format';
+import { formatDay, joinFacts } from '../../locales/format';
 import { t as translate } from '../../locales/i18n';
 import { useBalancesOver } from '../../services/leaveSettings';
-import { describeDays, joinFacts, lookOfType } from './describe';
+import { space } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
+import { describeDays, lookOfType } from './describe';
 
 export function YearStepper({
   year,
@@ -33,42 +36,73 @@ export function YearStepper({
   );
 }
 
-function BalanceCard({ type, allowed, taken, pending, left }: Balance): ReactElement {
+function BalanceCard({ balance, across }: { balance: Balance; across: number }): ReactElement {
   const { t } = useTranslation();
+  const { type, allowed, taken, pending, left } = balance;
+  const isNarrow = useLayout().isPhone && across > 2;
   const { icon, tone } = lookOfType[type];
   const count = Math.abs(left ?? taken);
   const meaning = left === null ? 'daysTaken' : isOverdrawn(left) ? 'daysOver' : 'daysLeft';
+  const figures =
+    allowed !== null ? (['allowed', 'taken', 'pending'] as const) : pending > 0 ? (['pending'] as const) : [];
   return (
-    <GridCell>
-      <Card style={{ flexGrow: 1, gap: 8 }} testID={`balance:${type}`}>
-        <Row>
-          <IconSquare name={icon} tone={tone} size={28} />
+    <GridCell across={across}>
+      <Card
+        style={{ flexGrow: 1, gap: space.sm, padding: isNarrow ? 10 : space.md }}
+        testID={`balance:${type}`}
+      >
+        <Row wrap gap={isNarrow ? 'xs' : 'sm'}>
+          <IconSquare name={icon} tone={tone} size={isNarrow ? 22 : 26} />
           <Text variant="label">{t(`leave.types.${type}`)}</Text>
         </Row>
         <Text variant="secondary">
-          <Text variant="pageTitle" ink={isOverdrawn(left) ? 'danger' : 'text'}>
+          <Text
+            variant={allowed === null ? 'figure' : 'pageTitle'}
+            ink={isOverdrawn(left) ? 'danger' : 'text'}
+          >
             {count}
-          </Text>{' '}
+          </Text>
+          {allowed === null ? '\n' : ' '}
           {t(`leave.balance.${meaning}`, { count })}
         </Text>
-        {(allowed !== null || pending > 0) && (
-          <Column gap="none">
-            {allowed !== null && <Fact label={t('leave.balance.allowed')} value={String(allowed)} />}
-            {allowed !== null && <Fact label={t('leave.balance.taken')} value={String(taken)} />}
-            <Fact label={t('leave.balance.pending')} value={String(pending)} />
-          </Column>
+        {allowed !== null && <Meter share={allowed > 0 ? Math.max(0, left ?? 0) / allowed : 0} tone={tone} />}
+        {figures.length > 0 && (
+          <Row wrap style={{ columnGap: space.lg, rowGap: 0 }}>
+            {figures.map((figure) => (
+              <Row key={figure} gap="xs">
+                <Text variant="secondary">{t(`leave.balance.${figure}`)}</Text>
+                <Text variant="label">{balance[figure]}</Text>
+              </Row>
+            ))}
+          </Row>
         )}
       </Card>
     </GridCell>
   );
 }
 
+/** Types with an allowance lead, in larger cards. */
 export function BalanceCards({ balances }: { balances: readonly Balance[] }): ReactElement {
+  const { isPhone } = useLayout();
+  const limited = balances.filter(({ allowed }) => allowed !== null);
+  const free = balances.filter(({ allowed }) => allowed === null);
+  const acrossOnPhone = (group: Balance[]): number =>
+    group === limited ? Math.min(2, group.length) : group.length === 4 ? 2 : group.length;
+  // On a wide screen they share one line, where a lone allowance takes the room of two.
+  const shares = balances.length + (limited.length === 1 ? 1 : 0);
+  const acrossOnDesk = (group: Balance[]): number =>
+    group === limited && group.length === 1 ? shares / 2 : shares;
   return (
     <Grid>
-      {balances.map((balance) => (
-        <BalanceCard key={balance.type} {...balance} />
-      ))}
+      {[limited, free].flatMap((group) =>
+        group.map((balance) => (
+          <BalanceCard
+            key={balance.type}
+            balance={balance}
+            across={(isPhone ? acrossOnPhone : acrossOnDesk)(group)}
+          />
+        )),
+      )}
     </Grid>
   );
 }

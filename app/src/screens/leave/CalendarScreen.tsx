@@ -3,7 +3,7 @@ import { day } from '@gig/core/fields';
 import { asColleague, hasRole, oversees } from '@gig/core/permissions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { HeaderButton } from '../../components/Button';
 import { Filter } from '../../components/Filter';
 import { Row } from '../../components/layout';
 import { Screen } from '../../components/Screen';
@@ -41,10 +41,19 @@ export function CalendarScreen(): ReactElement {
   });
   const TeamView = isDesktop ? TeamChart : TeamMonth;
 
+  const download = (
+    <HeaderButton
+      icon="download-outline"
+      label={t('leave.calendar.export')}
+      disabled={busy}
+      onPress={() => void attempt(() => exportCalendar(month, branchId))}
+    />
+  );
+
   return (
-    <Screen title={t('leave.calendar.title')} fill={isDesktop}>
-      <Row wrap style={{ justifyContent: 'space-between' }}>
-        {branches.length > 0 && (
+    <Screen title={t('leave.calendar.title')} trailing={download} fill={isDesktop}>
+      {branches.length > 0 && (
+        <Row>
           <Filter
             title={t('common.branch')}
             anyLabel={t('common.allBranches')}
@@ -53,16 +62,8 @@ export function CalendarScreen(): ReactElement {
             value={branchId}
             onChange={(branch) => setParams({ branch })}
           />
-        )}
-        <Button
-          kind="secondary"
-          size="small"
-          icon="download-outline"
-          label={t('leave.calendar.export')}
-          busy={busy}
-          onPress={() => void attempt(() => exportCalendar(month, branchId))}
-        />
-      </Row>
+        </Row>
+      )}
       <TeamView
         month={month}
         onMonth={(next) => setParams({ month: next })}

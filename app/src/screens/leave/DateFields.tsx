@@ -52,6 +52,8 @@ export function DateFields<Typed extends Dates>({
       ? stepped.month
       : firstOfMonth(validDay.safeParse(startDate).data ?? today);
 
+  const hint = !startDate ? 'pickFirst' : awaitsLastDay && !halfDay ? 'pickLast' : 'pickAgain';
+
   function pick(day: Day): void {
     const isLastDay = awaitsLastDay && !halfDay && !!startDate && day >= startDate;
     const options = { shouldDirty: true, shouldValidate: isSubmitted };
@@ -74,7 +76,11 @@ export function DateFields<Typed extends Dates>({
         <ClockField form={form} name="endDate" mode="date" label={t('leave.form.lastDay')} />
       </Halves>
       <Column gap="sm">
-        <MonthStepper month={month} onChange={(next) => setStepped({ month: next, startDate })} />
+        <MonthStepper month={month} onChange={(next) => setStepped({ month: next, startDate })}>
+          <Text variant="secondary" center>
+            {t(`leave.form.${hint}`)}
+          </Text>
+        </MonthStepper>
         <MonthGrid
           month={month}
           noteOf={noteOf}
@@ -82,7 +88,6 @@ export function DateFields<Typed extends Dates>({
           onPress={pick}
         />
         <Legend withPending />
-        {!startDate && <Text variant="secondary">{t('leave.form.pickHint')}</Text>}
       </Column>
       {!wholeDays && <ToggleField form={form} name="halfDay" label={t('leave.halfDay')} />}
     </>

@@ -1,13 +1,14 @@
 import type { LeaveStep } from '@gig/core/leave/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconSquare, type IconName } from '../../components/Icon';
-import { Column, Row, Section } from '../../components/layout';
+import type { IconName } from '../../components/Icon';
+import { Section } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { formatMoment } from '../../locales/format';
+import { TimelineStep } from '../../components/TimelineStep';
+import { formatMoment, joinFacts } from '../../locales/format';
 import { useToday, useZone } from '../../services/clock';
 import type { Tone } from '../../theme/palette';
-import { describeDays, describeSpan, joinFacts } from './describe';
+import { describeDays, describeSpan } from './describe';
 
 const lookOfStep: Record<LeaveStep['kind'], { icon: IconName; tone: Tone; setsDates?: true }> = {
   requested: { icon: 'paper-plane-outline', tone: 'accent', setsDates: true },
@@ -29,15 +30,16 @@ export function History({ steps }: { steps: readonly LeaveStep[] }): ReactElemen
       {steps.map((step) => {
         const { icon, tone, setsDates } = lookOfStep[step.kind];
         return (
-          <Row key={step.version} gap="md" align="flex-start">
-            <IconSquare name={icon} tone={tone} size={30} round />
-            <Column grow gap="none">
-              <Text variant="label">{t(`leave.steps.${step.kind}`, { name: step.actorName })}</Text>
-              {setsDates && <Text>{joinFacts(describeSpan(step, today), describeDays(step.days))}</Text>}
-              {!!step.comment && <Text>{step.comment}</Text>}
-              <Text variant="secondary">{formatMoment(step.at, zone)}</Text>
-            </Column>
-          </Row>
+          <TimelineStep
+            key={step.version}
+            icon={icon}
+            tone={tone}
+            title={t(`leave.steps.${step.kind}`, { name: step.actorName })}
+            when={formatMoment(step.at, zone)}
+          >
+            {setsDates && <Text>{joinFacts(describeSpan(step, today), describeDays(step.days))}</Text>}
+            {!!step.comment && <Text>{step.comment}</Text>}
+          </TimelineStep>
         );
       })}
     </Section>

@@ -11,12 +11,13 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
+import { joinFacts } from '../../locales/format';
 import { ruleMessage } from '../../locales/i18n';
 import { useToday } from '../../services/clock';
 import { explain } from '../../services/http';
 import { useRequestsOf } from '../../services/leave';
 import { useBalancesOver, useWorkCalendar } from '../../services/leaveSettings';
-import { describeDays, describeSpan, joinFacts } from './describe';
+import { describeDays, describeSpan } from './describe';
 
 interface Props {
   memberId: string;

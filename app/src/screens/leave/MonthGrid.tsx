@@ -1,21 +1,21 @@
 import { eachDay, firstOfMonth, lastOfMonth, weekdayOf, type Day } from '@gig/core/days';
 import { isWorkingDay, type WorkCalendar } from '@gig/core/leave/workingDays';
-import type { ReactElement } from 'react';
+import { EVERY_DAY } from '@gig/core/tasks/series';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { formatDay } from '../../locales/format';
+import { TouchableBlock } from '../../components/Touchable';
+import { formatDay, formatWeekday } from '../../locales/format';
 import { t as translate } from '../../locales/i18n';
 import { useToday } from '../../services/clock';
 import type { Palette, Tone } from '../../theme/palette';
 import { radius } from '../../theme/tokens';
 import { toneOf } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
-import { nameOfWeekday, weekdays } from './describe';
 
 export type Mark = 'approved' | 'pending' | 'holiday' | 'dayOff';
 
@@ -30,12 +30,12 @@ export interface DayNote {
 }
 
 /** Pending leave is dashed, so that it differs by more than colour. */
-export function markStyle({ tones }: Palette, mark: Mark): ViewStyle {
+export function markStyle({ tones, hairline }: Palette, mark: Mark): ViewStyle {
   const { ink, wash } = tones[toneOfMark[mark]];
   return {
     backgroundColor: wash,
     borderWidth: 1,
-    borderColor: mark === 'pending' || mark === 'approved' ? ink : wash,
+    borderColor: mark === 'dayOff' ? hairline : ink,
     borderStyle: mark === 'pending' ? 'dashed' : 'solid',
   };
 }
@@ -55,10 +55,11 @@ export function noteOfDayOff(
 export function MonthStepper({
   month,
   onChange,
-}: {
+  children,
+}: PropsWithChildren<{
   month: Day;
   onChange: (month: Day) => void;
-}): ReactElement {
+}>): ReactElement {
   const { t } = useTranslation();
   return (
     <Stepper
@@ -66,7 +67,9 @@ export function MonthStepper({
       previousLabel={t('leave.calendar.previous')}
       nextLabel={t('leave.calendar.next')}
       onStep={(direction) => onChange(firstOfMonth(month, direction))}
-    />
+    >
+      {children}
+    </Stepper>
   );
 }
 
@@ -101,7 +104,7 @@ export function MonthGrid({ month, noteOf, isChosen, onPress }: Props): ReactEle
   const today = useToday();
   const slots = [...Array<null>(weekdayOf(month) - 1).fill(null), ...eachDay(month, lastOfMonth(month))];
   const weeks = Array.from({ length: Math.ceil(slots.length / 7) }, (_, week) =>
-    weekdays.map((weekday) => slots[week * 7 + weekday - 1]),
+    EVERY_DAY.map((weekday) => slots[week * 7 + weekday - 1]),
   );
 
   function drawDay(day: Day): ReactElement {
@@ -110,7 +113,7 @@ export function MonthGrid({ month, noteOf, isChosen, onPress }: Props): ReactEle
     const isFilled = chosen && note?.mark !== 'dayOff' && note?.mark !== 'holiday';
     const ink = isFilled ? 'onFill' : note ? toneOfMark[note.mark] : 'text';
     return (
-      <Touchable
+      <TouchableBlock
         key={day}
         role="checkbox"
         aria-checked={chosen}
@@ -119,6 +122,7 @@ export function MonthGrid({ month, noteOf, isChosen, onPress }: Props): ReactEle
         style={styles.slot}
       >
         <View
+          aria-hidden
           style={[
             styles.day,
             note && markStyle(colors, note.mark),
@@ -139,16 +143,16 @@ export function MonthGrid({ month, noteOf, isChosen, onPress }: Props): ReactEle
             </Row>
           )}
         </View>
-      </Touchable>
+      </TouchableBlock>
     );
   }
 
   return (
     <Column gap="none">
       <Row gap="none" aria-hidden style={styles.head}>
-        {weekdays.map((weekday) => (
+        {EVERY_DAY.map((weekday) => (
           <Text key={weekday} variant="tiny" ink="secondary" center style={styles.weekday}>
-            {nameOfWeekday(weekday)}
+            {formatWeekday(weekday)}
           </Text>
         ))}
       </Row>
@@ -164,7 +168,7 @@ export function MonthGrid({ month, noteOf, isChosen, onPress }: Props): ReactEle
 const styles = StyleSheet.create({
   head: { paddingBottom: 4 },
   weekday: { flex: 1 },
-  slot: { flex: 1, minWidth: 0, padding: 2 },
+  slot: { flex: 1, minWidth: 0, padding: 2, borderRadius: radius.listCard },
   day: {
     flexGrow: 1,
     minHeight: 40,

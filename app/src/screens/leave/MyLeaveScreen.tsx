@@ -2,7 +2,8 @@ import { yearOf } from '@gig/core/leave/counting';
 import { hasRole } from '@gig/core/permissions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/Button';
+import { View } from 'react-native';
+import { HeaderButton } from '../../components/Button';
 import { Section } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
 import { EmptyState, Loaded } from '../../components/states';
@@ -17,11 +18,18 @@ import { LinkedRequest } from './LinkedRequest';
 import { RequestCard } from './RequestCard';
 
 function OwnBalances(): ReactElement {
+  const { t } = useTranslation();
   const [year, setYear] = useState(yearOf(useToday()));
   const balances = useBalances(useMembership().member.id, year);
   return (
-    <>
-      <YearStepper year={year} onChange={setYear} />
+    <Section
+      title={t('leave.balance.heading')}
+      trailing={
+        <View style={{ width: 170 }}>
+          <YearStepper year={year} onChange={setYear} />
+        </View>
+      }
+    >
       <Loaded from={balances}>
         {({ items, adjustments }) => (
           <>
@@ -30,7 +38,7 @@ function OwnBalances(): ReactElement {
           </>
         )}
       </Loaded>
-    </>
+    </Section>
   );
 }
 
@@ -44,10 +52,9 @@ export function MyLeaveScreen(): ReactElement {
     <>
       <ListScreen
         title={t(isManager ? 'leave.mine' : 'leave.title')}
-        subtitle={t('leave.mineSubtitle')}
         action={ask}
         trailing={
-          <IconButton
+          <HeaderButton
             icon="calendar-outline"
             label={t('leave.calendar.title')}
             onPress={() => go('leave.calendar')}

@@ -1,20 +1,16 @@
 import { MAX_DECIDED_AT_ONCE, type LeaveRequest } from '@gig/core/leave/schemas';
-import { hasRole } from '@gig/core/permissions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Capsule, StatusTabs } from '../../components/Capsules';
-import { Card } from '../../components/Card';
 import { BranchFilter } from '../../components/Filter';
-import { IconSquare } from '../../components/Icon';
-import { Row } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { Text } from '../../components/Text';
-import { go, useScreenParams } from '../../navigation/go';
+import { useScreenParams } from '../../navigation/go';
 import { useQueue, useQueueCounts } from '../../services/leave';
 import { useMembership } from '../../stores/session';
-import { space } from '../../theme/tokens';
 import { toneOf } from '../../theme/tones';
 import { useLayout } from '../../theme/useLayout';
 import { AskSheet } from './AskSheet';
@@ -22,66 +18,13 @@ import { DecideManySheet, type Batch } from './DecideManySheet';
 import { LinkedRequest } from './LinkedRequest';
 import { VerdictButtons } from './RequestActions';
 import { RequestCard } from './RequestCard';
+import { Shortcuts } from './Shortcuts';
 
 const tabs = ['pending', 'approved', 'taken', 'rejected', 'cancelled'] as const;
 
-const shortcuts = [
-  {
-    screen: 'leave.calendar',
-    label: 'leave.calendar.title',
-    icon: 'calendar-outline',
-    tone: 'violet',
-    role: 'manager',
-  },
-  { screen: 'leave.mine', label: 'leave.mine', icon: 'airplane-outline', tone: 'blue', role: 'manager' },
-  {
-    screen: 'leave.allowances',
-    label: 'leave.allowances.title',
-    icon: 'pie-chart-outline',
-    tone: 'green',
-    role: 'owner',
-  },
-  {
-    screen: 'leave.workCalendar',
-    label: 'leave.work.short',
-    icon: 'briefcase-outline',
-    tone: 'orange',
-    role: 'owner',
-  },
-] as const;
-
-function Shortcuts(): ReactElement {
-  const { t } = useTranslation();
-  const membership = useMembership();
-  const { isDesktop } = useLayout();
-  return (
-    <Row wrap align="stretch">
-      {shortcuts
-        .filter(({ role }) => hasRole(membership, role))
-        .map(({ screen, label, icon, tone }) => (
-          <Card
-            key={screen}
-            shape="listCard"
-            press={{ label: t(label), onPress: () => go(screen) }}
-            style={{
-              flexGrow: 1,
-              flexBasis: isDesktop ? 0 : '40%',
-              flexDirection: 'row',
-              alignItems: 'center',
-              gap: space.sm,
-              padding: space.sm,
-            }}
-          >
-            <IconSquare name={icon} tone={tone} size={32} />
-            <Text variant="label">{t(label)}</Text>
-          </Card>
-        ))}
-    </Row>
-  );
-}
-
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   const [params, setParams] = useScreenParams<'leave.main'>();
   const tab = tabs.find((name) => name === params.tab) ?? 'pending';
   const branchId = useMembership().organisation.modules.branches ? params.branch : undefined;
@@ -150,29 +93,33 @@ export function QueueScreen(): ReactElement {
         }
       >
         <Shortcuts />
-        <StatusTabs
-          label={t('leave.queue.tabs')}
-          value={tab}
-          onChange={(next) => setParams({ tab: next })}
-          choices={tabs.map((value) => ({
-            value,
-            label: t(`leave.status.${value}`),
-            tone: toneOf.leave[value === 'taken' ? 'approved' : value],
-            count: counts?.[value],
-          }))}
-        />
-        <Row wrap>
-          <BranchFilter value={branchId} onChange={(branch) => setParams({ branch })} />
-          {canSelect && (
-            <Capsule
-              role="button"
-              icon="checkbox-outline"
-              label={t(selection ? 'leave.queue.stopSelecting' : 'leave.queue.select')}
-              selected={!!selection}
-              onPress={() => setChosenIds(selection ? undefined : [])}
-            />
-          )}
-        </Row>
+        <Column
+          style={!isPhone && { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' }}
+        >
+          <StatusTabs
+            label={t('leave.queue.tabs')}
+            value={tab}
+            onChange={(next) => setParams({ tab: next })}
+            choices={tabs.map((value) => ({
+              value,
+              label: t(`leave.status.${value}`),
+              tone: toneOf.leave[value === 'taken' ? 'approved' : value],
+              count: counts?.[value],
+            }))}
+          />
+          <Row wrap>
+            <BranchFilter value={branchId} onChange={(branch) => setParams({ branch })} />
+            {canSelect && (
+              <Capsule
+                role="button"
+                icon="checkbox-outline"
+                label={t(selection ? 'leave.queue.stopSelecting' : 'leave.queue.select')}
+                selected={!!selection}
+                onPress={() => setChosenIds(selection ? undefined : [])}
+              />
+            )}
+          </Row>
+        </Column>
       </ListScreen>
       {isRecording && <AskSheet recording onClose={() => setRecording(false)} />}
       {batch && (

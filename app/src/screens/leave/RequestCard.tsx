@@ -7,10 +7,13 @@ import { Chip } from '../../components/Chip';
 import { IconSquare } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { joinFacts } from '../../locales/format';
 import { t as translate } from '../../locales/i18n';
 import { useToday } from '../../services/clock';
+import { space } from '../../theme/tokens';
 import { toneOf } from '../../theme/tones';
-import { describeDays, describeSpan, joinFacts, lookOfType } from './describe';
+import { useLayout } from '../../theme/useLayout';
+import { describeDays, describeSpan, lookOfType } from './describe';
 
 export function StatusChip({ status }: { status: LeaveStatus }): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +36,7 @@ interface Props {
 
 export function RequestCard({ request, named, selected, onPress }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   const { displayName, type, status, reason, comment, overAllowance } = request;
   const dates = describeSpan(request, useToday());
   const what = joinFacts(t(`leave.typeNames.${type}`), describeDays(request.days));
@@ -44,44 +48,75 @@ export function RequestCard({ request, named, selected, onPress }: Props): React
     t(`leave.status.${status}`),
     overAllowance && t('leave.overAllowance'),
     decision,
-    selected && t('leave.queue.isSelected'),
   ];
   const { icon, tone } = lookOfType[type];
+
+  const remark = !!(decision || reason) && (
+    <Text variant="secondary" numberOfLines={2}>
+      {decision || reason}
+    </Text>
+  );
+  const warning = overAllowance && (
+    <Chip label={t('leave.overAllowance')} tone="danger" icon="warning-outline" />
+  );
+  const kind = <Text variant="secondary">{what}</Text>;
+  const withStatus = (line: ReactElement): ReactElement => (
+    <Row style={{ justifyContent: 'space-between' }}>
+      {line}
+      <StatusChip status={status} />
+    </Row>
+  );
+  const label = spoken.filter(Boolean).join(', ');
 
   return (
     <Card
       shape="listCard"
       tone={selected ? 'accent' : undefined}
-      press={{ label: spoken.filter(Boolean).join(', '), onPress }}
+      press={{
+        label,
+        onPress,
+        role: selected === undefined ? 'button' : 'checkbox',
+        'aria-checked': selected,
+      }}
+      style={{ flexDirection: 'row', alignItems: isPhone ? 'flex-start' : 'center', padding: space.md }}
     >
-      <Row gap="md" align="flex-start">
-        {selected !== undefined ? (
-          <IconSquare
-            name={selected ? 'checkbox' : 'square-outline'}
-            tone={selected ? 'accent' : 'neutral'}
-          />
-        ) : named ? (
-          <Avatar name={displayName} />
-        ) : (
-          <IconSquare name={icon} tone={tone} />
-        )}
-        <Column grow gap="xs">
-          <Row align="flex-start" style={{ justifyContent: 'space-between' }}>
-            <Text variant="rowTitle">{named ? displayName : dates}</Text>
-            <StatusChip status={status} />
-          </Row>
-          {named && <Text>{dates}</Text>}
-          <Row wrap>
-            <Text variant="secondary">{what}</Text>
-            {overAllowance && <Chip label={t('leave.overAllowance')} tone="danger" icon="warning-outline" />}
-          </Row>
-          {!!(decision || reason) && (
-            <Text variant="secondary" numberOfLines={2}>
-              {decision || reason}
-            </Text>
+      {selected !== undefined ? (
+        <IconSquare name={selected ? 'checkbox' : 'square-outline'} tone={selected ? 'accent' : 'neutral'} />
+      ) : named ? (
+        <Avatar name={displayName} />
+      ) : (
+        <IconSquare name={icon} tone={tone} />
+      )}
+      {isPhone ? (
+        <Column grow gap="none" style={{ gap: 2 }}>
+          {named ? (
+            withStatus(<Text variant="rowTitle">{displayName}</Text>)
+          ) : (
+            <Text variant="rowTitle">{dates}</Text>
           )}
+          {named && <Text>{dates}</Text>}
+          {named ? kind : withStatus(kind)}
+          {remark}
+          {warning && <Row>{warning}</Row>}
         </Column>
-      </Row>
+      ) : (
+        <>
+          {named && (
+            <Column grow>
+              <Text variant="rowTitle">{displayName}</Text>
+            </Column>
+          )}
+          <Column grow gap="none" style={{ minWidth: 170 }}>
+            <Text variant={named ? 'body' : 'rowTitle'}>{dates}</Text>
+            {kind}
+          </Column>
+          <Column grow>{remark}</Column>
+          <Column gap="xs" align="flex-end" style={{ minWidth: 130 }}>
+            <StatusChip status={status} />
+            {warning}
+          </Column>
+        </>
+      )}
     </Card>
   );
 }

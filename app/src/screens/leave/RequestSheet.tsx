@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
 import { Chip } from '../../components/Chip';
-import { Fact } from '../../components/GroupedList';
 import { Column, Row } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
 import { Loaded } from '../../components/states';
@@ -37,7 +36,12 @@ function RequestFacts({ request, isDecider }: { request: LeaveDetail; isDecider:
         <Chip label={describeDays(request.days)} icon="time-outline" />
       </Row>
       {!!request.reason && <Text>{request.reason}</Text>}
-      {!!decision && <Fact label={decision} value={request.comment ?? ''} />}
+      {!!decision && (
+        <Column gap="none">
+          <Text variant="label">{decision}</Text>
+          {!!request.comment && <Text selectable>{request.comment}</Text>}
+        </Column>
+      )}
       {stands && <RequestBalances request={request} />}
       {stands && isDecider && <CoverFacts requestId={request.id} />}
       {stands && isDecider && modules.tasks && <DueTasks request={request} />}

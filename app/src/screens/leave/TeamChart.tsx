@@ -1,4 +1,5 @@
 import { daysBetween, eachDay, lastOfMonth, type Day } from '@gig/core/days';
+import { absencesByDay } from '@gig/core/leave/cover';
 import type { Absence } from '@gig/core/leave/schemas';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
@@ -6,21 +7,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
+import { ListCell } from '../../components/ListCell';
 import { EmptyState, Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { TouchableBlock } from '../../components/Touchable';
 import { formatDay } from '../../locales/format';
 import { useToday } from '../../services/clock';
 import { useWorkCalendar } from '../../services/leaveSettings';
 import { radius, space, TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { describeAbsence, standingOf } from './AbsenceRow';
+import { lookOfType } from './describe';
 import { Legend, markStyle, MonthStepper, noteOfDayOff, toneOfMark } from './MonthGrid';
 import type { TeamViewProps } from './TeamMonth';
 
-/** A bar shorter than this has room for a letter only. */
+/** A bar shorter than this has room for an icon only. */
 const DAYS_FOR_A_WORD = 3;
+const NAME_WIDTH = 170;
 
 interface Person {
   memberId: string;
@@ -54,21 +59,45 @@ function Bar({
   const place = { left: `${(100 * first) / total}%`, width: `${(100 * length) / total}%` } as const;
   const label = [displayName, describeAbsence(absence, useToday()), standingOf(absence)].join(', ');
   const word = type && mark === 'approved' ? t(`leave.types.${type}`) : standingOf(absence);
+  const icon = mark === 'pending' ? 'hourglass-outline' : type ? lookOfType[type].icon : 'airplane-outline';
   const bar = (
-    <View style={[styles.bar, markStyle(colors, mark)]}>
-      <Text variant="tiny" ink={toneOfMark[mark]} numberOfLines={1}>
-        {halfDay ? '½' : length < DAYS_FOR_A_WORD ? t(`leave.calendar.${mark}Letter`) : word}
-      </Text>
+    <View aria-hidden testID={`bar:${displayName}`} style={[styles.bar, markStyle(colors, mark)]}>
+      {!halfDay && length < DAYS_FOR_A_WORD ? (
+        <Icon name={icon} size={14} ink={toneOfMark[mark]} />
+      ) : (
+        <Text variant="tiny" ink={toneOfMark[mark]} numberOfLines={1}>
+          {halfDay ? '½' : word}
+        </Text>
+      )}
     </View>
   );
   return type ? (
-    <Touchable label={label} onPress={() => onOpen(id)} style={[styles.place, place]}>
+    <TouchableBlock label={label} tooltip={label} onPress={() => onOpen(id)} style={[styles.place, place]}>
       {bar}
-    </Touchable>
+    </TouchableBlock>
   ) : (
     <View accessible role="img" aria-label={label} style={[styles.place, place]}>
       {bar}
     </View>
+  );
+}
+
+function AwayCounts({ days, byDay }: { days: Day[]; byDay: Map<Day, Absence[]> }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Row gap="none" aria-hidden style={{ borderTopWidth: 1, borderTopColor: colors.hairline }}>
+      <Text variant="secondary" style={{ width: NAME_WIDTH }}>
+        {t('leave.calendar.peopleAway')}
+      </Text>
+      <Row grow gap="none">
+        {days.map((day) => (
+          <Text key={day} variant="tiny" ink="success" center numberOfLines={1} style={styles.day}>
+            {byDay.get(day)?.filter(({ status }) => status === 'approved').length || ' '}
+          </Text>
+        ))}
+      </Row>
+    </Row>
   );
 }
 
@@ -137,9 +166,14 @@ export function TeamChart({ month, onMonth, absences, withPending, onOpen }: Tea
             ))}
           </Row>
         </Row>
+        <AwayCounts
+          days={days}
+          byDay={absencesByDay(absences.data?.items ?? [], month, lastOfMonth(month))}
+        />
         <Loaded from={absences}>
           {({ items }) => (
             <FlashList
+              CellRendererComponent={ListCell}
               data={byPerson(items)}
               keyExtractor={({ memberId }) => memberId}
               renderItem={({ item }) => drawPerson(item)}
@@ -159,7 +193,7 @@ const styles = StyleSheet.create({
   card: { flex: 1 },
   top: { justifyContent: 'space-between' },
   stepper: { width: 260 },
-  name: { width: 170, minHeight: TARGET, paddingRight: space.sm },
+  name: { width: NAME_WIDTH, minHeight: TARGET, paddingRight: space.sm },
   day: { flex: 1, paddingVertical: space.sm },
   place: {
     position: 'absolute',

@@ -4,16 +4,15 @@ import type { Absence } from '@gig/core/leave/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { Section } from '../../components/layout';
+import { Column, Section } from '../../components/layout';
 import { Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
-import { formatDay } from '../../locales/format';
+import { formatDay, joinFacts } from '../../locales/format';
 import type { Loadable } from '../../services/api';
 import { useToday } from '../../services/clock';
 import { useWorkCalendar } from '../../services/leaveSettings';
 import { space } from '../../theme/tokens';
 import { AbsenceList } from './AbsenceList';
-import { joinFacts } from './describe';
 import { Legend, MonthGrid, MonthStepper, noteOfDayOff, type DayNote } from './MonthGrid';
 
 export interface TeamViewProps {
@@ -34,6 +33,12 @@ export function TeamMonth({ month, onMonth, absences, withPending, onOpen }: Tea
   const peopleOn = (day: Day): Absence[] => byDay.get(day) ?? [];
   const candidates = [tapped, today].filter((day) => day && firstOfMonth(day) === month);
   const chosen = candidates[0] ?? [...byDay.keys()].find((day) => peopleOn(day).length > 0) ?? month;
+  const later = (absences.data?.items ?? [])
+    .filter(({ startDate }) => startDate > chosen)
+    .sort((one, other) => one.startDate.localeCompare(other.startDate));
+  const hasMixedDay = [...byDay.values()].some((people) =>
+    people.some(({ status }) => status !== people[0]?.status),
+  );
 
   function noteOf(day: Day): DayNote | undefined {
     const dayOff = noteOfDayOff(calendar, null, day);
@@ -56,10 +61,13 @@ export function TeamMonth({ month, onMonth, absences, withPending, onOpen }: Tea
 
   return (
     <>
-      <Card style={{ padding: space.md }}>
+      <Card style={{ padding: space.sm, paddingBottom: space.md }}>
         <MonthStepper month={month} onChange={onMonth} />
         <MonthGrid month={month} noteOf={noteOf} isChosen={(day) => day === chosen} onPress={setTapped} />
-        <Legend withPending={withPending} />
+        <Column gap="xs" style={{ paddingHorizontal: space.sm }}>
+          <Legend withPending={withPending} />
+          {hasMixedDay && <Text variant="secondary">{t('leave.calendar.countsHint')}</Text>}
+        </Column>
       </Card>
       <Section title={joinFacts(formatDay(chosen, 'long'), calendar?.holidays.get(chosen))}>
         <Loaded from={absences}>
@@ -72,6 +80,11 @@ export function TeamMonth({ month, onMonth, absences, withPending, onOpen }: Tea
           }
         </Loaded>
       </Section>
+      {later.length > 0 && (
+        <Section title={t('leave.calendar.later')}>
+          <AbsenceList key={chosen} absences={later} onOpen={onOpen} />
+        </Section>
+      )}
     </>
   );
 }

@@ -9,11 +9,10 @@ import { Section } from '../../components/layout';
 import { PickerSheet } from '../../components/PickerSheet';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/states';
-import { formatDay } from '../../locales/format';
+import { formatDay, formatWeekday } from '../../locales/format';
 import { useToday } from '../../services/clock';
 import { useWorkSchedule } from '../../services/leaveSettings';
 import { YearStepper } from './Balances';
-import { nameOfWeekday } from './describe';
 import { useActivePeople } from './people';
 import { HolidaySheet, WeekSheet, type EditedHoliday, type EditedWeek } from './WorkCalendarSheets';
 
@@ -43,7 +42,7 @@ function Weeks({ weekdays, personalWeeks }: WorkSchedule): ReactElement {
             icon={week.memberId ? undefined : 'people-outline'}
             leading={<Avatar name={week.title} />}
             title={week.title}
-            subtitle={week.weekdays.map(nameOfWeekday).join(', ')}
+            subtitle={week.weekdays.map(formatWeekday).join(', ')}
             onPress={() => setEditing(week)}
           />
         ))}

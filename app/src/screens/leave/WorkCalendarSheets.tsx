@@ -5,20 +5,16 @@ import {
   type WorkWeekChange,
 } from '@gig/core/leave/workSchedule';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { Capsule } from '../../components/Capsules';
-import { Field } from '../../components/form/Field';
 import { ClockField, TextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
-import { Row } from '../../components/layout';
+import { WeekdaysField } from '../../components/form/WeekdaysField';
 import { useAttempt } from '../../services/attempt';
 import { clearWorkWeek, removeHoliday, saveHoliday, setWorkWeek } from '../../services/leaveSettings';
 import { useMembership } from '../../stores/session';
-import { nameOfWeekday, weekdays } from './describe';
 
 export type EditedWeek = WorkWeekChange & { title: string; isSaved?: boolean };
 export type EditedHoliday = HolidayFields & { id?: string };
@@ -54,8 +50,6 @@ export function WeekSheet({
   const { t } = useTranslation();
   const { memberId } = week;
   const form = useForm(workWeekChange, week, (change) => setWorkWeek(change).then(onClose));
-  const { field, fieldState } = useController({ control: form.control, name: 'weekdays' });
-  const label = t('leave.work.workingDays');
   return (
     <FormSheet
       form={form}
@@ -73,21 +67,7 @@ export function WeekSheet({
       }
       onClose={onClose}
     >
-      <Field label={label} error={fieldState.error?.message}>
-        <Row wrap role="group" aria-label={label}>
-          {weekdays.map((weekday) => (
-            <Capsule
-              key={weekday}
-              role="checkbox"
-              label={nameOfWeekday(weekday)}
-              selected={field.value.includes(weekday)}
-              onPress={() =>
-                field.onChange(weekdays.filter((each) => field.value.includes(each) !== (each === weekday)))
-              }
-            />
-          ))}
-        </Row>
-      </Field>
+      <WeekdaysField form={form} name="weekdays" label={t('leave.work.workingDays')} />
     </FormSheet>
   );
 }

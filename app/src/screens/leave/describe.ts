@@ -1,14 +1,10 @@
-import { shiftDay, type Day, type Weekday } from '@gig/core/days';
+import type { Day } from '@gig/core/days';
 import { leaveTypes, type LeaveType, type Span } from '@gig/core/leave/schemas';
 import type { Choice } from '../../components/Capsules';
 import type { IconName } from '../../components/Icon';
-import { formatDay, formatDayRange } from '../../locales/format';
+import { formatDayRange } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import type { Tone } from '../../theme/palette';
-
-const A_SUNDAY = '2023-12-31';
-
-export const weekdays: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
 
 export const lookOfType: Record<LeaveType, { icon: IconName; tone: Tone }> = {
   annual: { icon: 'sunny-outline', tone: 'blue' },
@@ -30,12 +26,4 @@ export function describeSpan({ startDate, endDate }: Span, today: Day): string {
   const year = startDate.slice(0, 4);
   const range = formatDayRange(startDate, endDate);
   return endDate.startsWith(year) && !today.startsWith(year) ? `${range} ${year}` : range;
-}
-
-export function nameOfWeekday(weekday: Weekday): string {
-  return formatDay(shiftDay(A_SUNDAY, weekday), 'weekday');
-}
-
-export function joinFacts(...facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
 }

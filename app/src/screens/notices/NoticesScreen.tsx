@@ -62,7 +62,10 @@ export function NoticesScreen(): ReactElement {
       empty={<EmptyState icon="notifications-outline" hint={t('notices.empty')} action={preferences} />}
     >
       {!!through && (
-        <Row style={{ justifyContent: 'flex-end' }}>
+        <Row style={{ justifyContent: 'space-between' }}>
+          <Text variant="label" ink="secondary" aria-live="polite">
+            {t('notices.unreadCount', { count: unread })}
+          </Text>
           <Button
             kind="soft"
             size="small"

@@ -6,13 +6,15 @@ import {
   type TaskStatus,
 } from '@gig/core/tasks/schemas';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
+import { ListCell } from '../../components/ListCell';
 import { NotLoaded } from '../../components/states';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
+import { TouchableBlock } from '../../components/Touchable';
 import type { LoadableList } from '../../services/api';
 import { useTasks } from '../../services/tasks';
 import { radius, space } from '../../theme/tokens';
@@ -20,7 +22,8 @@ import { toneOf } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
 import { iconOfStatus } from './wording';
 
-const LEAST_COLUMN_WIDTH = 210;
+const LEAST_LANE_WIDTH = 170;
+const FOLDED_WIDTH = 56;
 const boardStatuses = [...unfinishedStatuses, 'done'] as const;
 
 type DrawCard = (task: NamedTask) => ReactElement;
@@ -37,6 +40,7 @@ export function CardStack({
 }): ReactElement {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={list.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={{ paddingBottom: space.sm }}>{drawCard(item)}</View>}
@@ -52,38 +56,65 @@ export function CardStack({
 interface Props {
   filter: TaskFilter;
   counts: TaskCounts | undefined;
+  /** The task whose detail is open. Its lane is kept in view. */
+  openId: string | undefined;
   drawCard: DrawCard;
 }
 
-function Lane({ status, filter, counts, drawCard }: Props & { status: TaskStatus }): ReactElement {
+interface LaneProps extends Props {
+  status: TaskStatus;
+  isFolded: boolean;
+  onReveal: () => void;
+}
+
+function Lane({ status, filter, counts, openId, drawCard, isFolded, onReveal }: LaneProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const list = useTasks({ ...filter, status });
   const label = t(`tasks.status.${status}`);
-  return (
-    <Column
-      role="group"
-      aria-label={label}
-      gap="sm"
-      style={{
-        flex: 1,
-        minWidth: LEAST_COLUMN_WIDTH,
-        padding: space.sm,
-        borderRadius: radius.card,
-        backgroundColor: colors.inset,
-      }}
-    >
-      <Row style={{ justifyContent: 'space-between', padding: space.xs }}>
-        <Chip label={label} icon={iconOfStatus[status]} tone={toneOf.task[status]} />
+  const count = counts?.[status];
+  const icon = <Icon name={iconOfStatus[status]} size={18} ink={toneOf.task[status]} />;
+  const ground = { backgroundColor: colors.inset };
+
+  const heldId = list.data?.find(({ id }) => id === openId)?.id;
+  const reveal = useEffectEvent(onReveal);
+  useEffect(() => {
+    if (heldId) reveal();
+  }, [heldId]);
+
+  if (isFolded)
+    return (
+      <TouchableBlock
+        label={t('tasks.showLane', { status: label })}
+        tooltip={label}
+        onPress={onReveal}
+        style={[styles.folded, ground]}
+      >
+        {icon}
+        <Text variant="tiny" center>
+          {label}
+        </Text>
         <Text variant="label" ink="secondary">
-          {counts?.[status]}
+          {count}
+        </Text>
+      </TouchableBlock>
+    );
+  return (
+    <Column role="group" aria-label={label} gap="xs" grow style={[styles.lane, ground]}>
+      <Row style={{ padding: space.sm }}>
+        {icon}
+        <Heading level={2} variant="label">
+          {label}
+        </Heading>
+        <Text variant="label" ink="secondary">
+          {count}
         </Text>
       </Row>
       <CardStack
         list={list}
         drawCard={drawCard}
         empty={
-          <Text variant="secondary" center>
+          <Text variant="secondary" center style={{ padding: space.lg }}>
             {t('tasks.emptyColumn')}
           </Text>
         }
@@ -92,13 +123,37 @@ function Lane({ status, filter, counts, drawCard }: Props & { status: TaskStatus
   );
 }
 
+/** Lanes that find no room beside the detail fold to a strip, so the board never scrolls sideways. */
 export function Board(props: Props): ReactElement {
-  const minWidth = boardStatuses.length * (LEAST_COLUMN_WIDTH + space.sm);
+  const [width, setWidth] = useState(Infinity);
+  const [revealed, setRevealed] = useState({ index: 0, first: 0 });
+  const total = boardStatuses.length;
+  const spare = width - total * FOLDED_WIDTH - (total - 1) * space.sm;
+  const shown = Math.max(1, Math.min(total, Math.floor(spare / (LEAST_LANE_WIDTH - FOLDED_WIDTH))));
+  // The run of open lanes moves no further than it must to take in the revealed one.
+  const first = Math.max(revealed.index - shown + 1, Math.min(revealed.first, revealed.index, total - shown));
   return (
-    <ScrollView horizontal contentContainerStyle={{ width: '100%', minWidth, gap: space.sm }}>
-      {boardStatuses.map((status) => (
-        <Lane key={status} status={status} {...props} />
+    <Row grow align="stretch" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {boardStatuses.map((status, index) => (
+        <Lane
+          key={status}
+          {...props}
+          status={status}
+          isFolded={index < first || index >= first + shown}
+          onReveal={() => setRevealed({ index, first })}
+        />
       ))}
-    </ScrollView>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  lane: { padding: 6, paddingBottom: 0, borderRadius: radius.card },
+  folded: {
+    width: FOLDED_WIDTH,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: 14,
+    borderRadius: radius.card,
+  },
+});

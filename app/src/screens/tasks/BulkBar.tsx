@@ -27,7 +27,9 @@ export function BulkBar({ tasks, onSelectAll, onDone }: Props): ReactElement {
   return (
     <Row wrap style={{ justifyContent: 'space-between' }}>
       <Row>
-        <Text variant="rowTitle">{t('tasks.bulk.selected', { count: tasks.length })}</Text>
+        <Text variant="rowTitle" aria-live="polite">
+          {t('tasks.bulk.selected', { count: tasks.length })}
+        </Text>
         {onSelectAll && (
           <Button size="small" kind="plain" label={t('tasks.bulk.all')} onPress={onSelectAll} />
         )}
@@ -44,7 +46,7 @@ export function BulkBar({ tasks, onSelectAll, onDone }: Props): ReactElement {
           />
         ))}
       </Row>
-      {asked === 'reassign' && <ReassignSheet tasks={tasks} onClose={onDone} />}
+      {asked === 'reassign' && <ReassignSheet tasks={tasks} onDone={onDone} onClose={close} />}
       {asked === 'reprioritise' && (
         <PickerSheet
           title={t('tasks.bulk.reprioritise')}
@@ -60,6 +62,7 @@ export function BulkBar({ tasks, onSelectAll, onDone }: Props): ReactElement {
           title={t('tasks.bulk.tasks', { count: tasks.length })}
           message={t('tasks.bulk.cancelWarning')}
           confirmLabel={t('tasks.bulk.cancel')}
+          cancelLabel={t('tasks.bulk.keep')}
           onConfirm={() => apply({ status: 'cancelled' })}
           onClose={close}
         />

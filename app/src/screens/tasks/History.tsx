@@ -1,15 +1,29 @@
 import type { FieldChange, NamedTaskEvent, Names, Priority, TaskStatus } from '@gig/core/tasks/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { IconName } from '../../components/Icon';
 import { Column } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { TimelineStep } from '../../components/TimelineStep';
 import { formatMoment } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { useZone } from '../../services/clock';
 import { useTaskHistory } from '../../services/tasks';
 import { useMembership } from '../../stores/session';
+import type { Tone } from '../../theme/palette';
 import { radius, space } from '../../theme/tokens';
+import { toneOf } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
+import { iconOfStatus } from './wording';
+
+const lookOfKind: Record<Exclude<NamedTaskEvent['kind'], 'note'>, { icon: IconName; tone: Tone }> = {
+  created: { icon: 'add-outline', tone: 'info' },
+  status: { icon: 'swap-horizontal-outline', tone: 'accent' },
+  reassigned: { icon: 'person-outline', tone: 'violet' },
+  edited: { icon: 'create-outline', tone: 'violet' },
+  ticked: { icon: 'checkmark-outline', tone: 'success' },
+  unticked: { icon: 'arrow-undo-outline', tone: 'neutral' },
+};
 
 function valueInWords(field: FieldChange['field'], value: string, names: Names, zone: string): string {
   if (field === 'status') return t(`tasks.status.${value as TaskStatus}`);
@@ -45,7 +59,9 @@ export function HistoryEntry({ event }: { event: NamedTaskEvent }): ReactElement
       maxWidth: '85%',
       padding: space.md,
       borderRadius: radius.listCard,
-      backgroundColor: isOwn ? colors.accent : colors.inset,
+      backgroundColor: isOwn ? colors.accent : colors.card,
+      borderWidth: 1,
+      borderColor: isOwn ? colors.accent : colors.hairline,
     } as const;
     return (
       <Column gap="xs" align={isOwn ? 'flex-end' : 'flex-start'}>
@@ -58,19 +74,15 @@ export function HistoryEntry({ event }: { event: NamedTaskEvent }): ReactElement
       </Column>
     );
   }
-  const act = kind === 'created' || kind === 'ticked' || kind === 'unticked' ? kind : 'changed';
+  const moved = changes.find(({ field }) => field === 'status')?.to as TaskStatus | undefined;
+  const look = moved ? { icon: iconOfStatus[moved], tone: toneOf.task[moved] } : lookOfKind[kind];
   return (
-    <Column
-      gap="none"
-      style={{ borderLeftWidth: 2, borderLeftColor: colors.hairline, paddingLeft: space.md }}
-    >
-      <Text variant="label">{t(`tasks.history.${act}`, { name, text })}</Text>
+    <TimelineStep {...look} title={t(`tasks.history.${kind}`, { name, text })} when={when}>
       {changes.map((change) => (
         <Text key={change.field}>{changeInWords(change, names, zone)}</Text>
       ))}
-      {kind === 'status' && !!text && <Text selectable>{text}</Text>}
-      <Text variant="secondary">{when}</Text>
-    </Column>
+      {kind === 'status' && !!text && <Text selectable>{t('tasks.history.quoted', { text })}</Text>}
+    </TimelineStep>
   );
 }
 

@@ -2,16 +2,18 @@ import { EVERY_DAY, type Series } from '@gig/core/tasks/series';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
+import { IconNote } from '../../components/Chip';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { Row } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
+import { formatWeekday } from '../../locales/format';
 import { useSeries } from '../../services/tasks';
 import { stopSeries } from '../../services/taskWrites';
+import { useMembership } from '../../stores/session';
 import { TaskEditor, type Editing } from './TaskEditor';
-import { assigneesLabel, useNameOf, weekdayName } from './wording';
+import { assigneesLabel, useNameOf } from './wording';
 
 function StopButton({ series, onStopped }: { series: Series; onStopped: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -38,16 +40,18 @@ export function SeriesScreen(): ReactElement {
   const { t } = useTranslation();
   const list = useSeries();
   const nameOf = useNameOf();
+  const hasBranches = useMembership().organisation.modules.branches;
   const [editing, setEditing] = useState<Editing>();
   const close = (): void => setEditing(undefined);
   const add = { label: t('tasks.series.add'), onPress: () => setEditing({ defaults: { repeats: true } }) };
 
   function drawSeries(series: Series): ReactElement {
     const { title, weekdays, times } = series;
+    const branch = hasBranches && series.branchId && nameOf(series.branchId);
     const days =
       weekdays.length === EVERY_DAY.length
         ? t('tasks.series.everyDay')
-        : weekdays.map(weekdayName).join(', ');
+        : weekdays.map(formatWeekday).join(', ');
     return (
       <GroupedList>
         <ListRow
@@ -57,8 +61,9 @@ export function SeriesScreen(): ReactElement {
           subtitle={t('tasks.series.when', { days, times: times.join(', ') })}
           onPress={() => setEditing({ series })}
         >
-          <Row>
-            <Chip icon="person-outline" label={assigneesLabel(series, nameOf)} />
+          <Row wrap>
+            <IconNote icon="person-outline" label={assigneesLabel(series, nameOf)} />
+            {!!branch && <IconNote icon="business-outline" label={branch} />}
           </Row>
         </ListRow>
       </GroupedList>

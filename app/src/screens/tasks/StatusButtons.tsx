@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
-import { Column } from '../../components/layout';
+import { Column, Halves } from '../../components/layout';
 import { showFailure } from '../../components/Toast';
 import { useAttempt } from '../../services/attempt';
 import { queueEdit } from '../../services/taskWrites';
@@ -51,27 +51,34 @@ export function StatusButtons({ task }: { task: Task }): ReactElement {
   const membership = useMembership();
   const { attempt } = useAttempt(showFailure);
   const [asked, setAsked] = useState<Move>();
+  const moves = allowedMoves(membership, task);
+
+  // Keyed by place, so that the keyboard's focus stays on the main button as the task moves on.
+  const [main, ...others] = moves.map((status, place) => (
+    <Button
+      key={place}
+      kind={
+        status === 'cancelled'
+          ? 'softDanger'
+          : place === 0 && task.status !== 'done'
+            ? 'primary'
+            : 'secondary'
+      }
+      size={place === 0 ? 'normal' : 'small'}
+      icon={iconOfStatus[status]}
+      label={moveLabel(task.status, status)}
+      onPress={() =>
+        status === 'blocked' || status === 'cancelled'
+          ? setAsked({ task, status })
+          : void attempt(() => queueEdit(task, { status }))
+      }
+    />
+  ));
+
   return (
     <Column gap="sm">
-      {allowedMoves(membership, task).map((status, index) => (
-        <Button
-          key={status}
-          kind={
-            status === 'cancelled'
-              ? 'softDanger'
-              : index === 0 && task.status !== 'done'
-                ? 'primary'
-                : 'secondary'
-          }
-          icon={iconOfStatus[status]}
-          label={moveLabel(task.status, status)}
-          onPress={() =>
-            status === 'blocked' || status === 'cancelled'
-              ? setAsked({ task, status })
-              : void attempt(() => queueEdit(task, { status }))
-          }
-        />
-      ))}
+      {main}
+      {others.length > 0 && <Halves>{others}</Halves>}
       {asked && <ReasonSheet {...asked} onClose={() => setAsked(undefined)} />}
     </Column>
   );

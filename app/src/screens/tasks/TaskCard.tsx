@@ -1,143 +1,139 @@
 import { allowedMoves, isFinished } from '@gig/core/tasks/rules';
-import type { NamedTask } from '@gig/core/tasks/schemas';
-import { isOverdue } from '@gig/core/tasks/selection';
+import type { NamedTask, TaskStatus } from '@gig/core/tasks/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { SyncMark } from '../../components/SyncMark';
 import { Text } from '../../components/Text';
-import { showFailure } from '../../components/Toast';
-import { Touchable } from '../../components/Touchable';
+import { showFailure, showToast } from '../../components/Toast';
+import { TouchableBlock } from '../../components/Touchable';
+import { joinFacts } from '../../locales/format';
 import { useAttempt } from '../../services/attempt';
-import { useNow } from '../../services/clock';
 import { queueEdit } from '../../services/taskWrites';
 import { useMembership } from '../../stores/session';
-import { space } from '../../theme/tokens';
+import { radius, space } from '../../theme/tokens';
 import { toneOf } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
-import { assigneesLabel, dueLabel, iconOfStatus, moveLabel, type NameOf } from './wording';
+import { FactChips, FactNotes, useTaskFacts } from './TaskFacts';
+import { iconOfStatus, moveLabel, type NameOf } from './wording';
 
-interface Shown {
+function NextStep({ task, status }: { task: NamedTask; status: TaskStatus }): ReactElement {
+  const { t } = useTranslation();
+  const { attempt } = useAttempt(showFailure);
+  const action = moveLabel(task.status, status);
+
+  async function move(): Promise<void> {
+    await queueEdit(task, { status });
+    // The card leaves the list, so it cannot say so itself.
+    if (status === 'done') showToast({ title: t('tasks.markedDone'), message: task.title });
+  }
+
+  return (
+    <Button
+      size="small"
+      kind={status === 'done' ? 'primary' : 'soft'}
+      icon={iconOfStatus[status]}
+      label={action}
+      spokenLabel={t('tasks.actionOn', { action, title: task.title })}
+      onPress={() => void attempt(move)}
+    />
+  );
+}
+
+interface Props {
   task: NamedTask;
   nameOf: NameOf;
-}
-
-export function TaskChips({ task, nameOf, withStatus }: Shown & { withStatus: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const { organisation, member } = useMembership();
-  const now = useNow();
-  const due = dueLabel(task, now, organisation.timeZone);
-  const [done, total] = [task.checklist.filter(({ doneAt }) => doneAt).length, task.checklist.length];
-  return (
-    <Row wrap gap="xs">
-      {withStatus && <Chip label={t(`tasks.status.${task.status}`)} tone={toneOf.task[task.status]} />}
-      {task.priority !== 'normal' && (
-        <Chip
-          icon="flag-outline"
-          label={t(`tasks.priority.${task.priority}`)}
-          tone={toneOf.priority[task.priority]}
-        />
-      )}
-      {due && <Chip icon="time-outline" label={due} tone={isOverdue(task, now) ? 'danger' : 'neutral'} />}
-      {task.branchId && organisation.modules.branches && (
-        <Chip icon="business-outline" label={nameOf(task.branchId, task.names)} />
-      )}
-      {task.assigneeIds.join() !== member.id && (
-        <Chip icon="person-outline" label={assigneesLabel(task, nameOf)} />
-      )}
-      {total > 0 && (
-        <Chip
-          icon="list-outline"
-          label={t('tasks.progress', { done, total })}
-          tone={done === total ? 'success' : 'neutral'}
-        />
-      )}
-      {task.seriesId && <Chip icon="repeat-outline" label={t('tasks.repeats')} />}
-      <SyncMark subject={task.id} />
-    </Row>
-  );
-}
-
-function NextStep({ task }: { task: NamedTask }): ReactElement | null {
-  const { t } = useTranslation();
-  const membership = useMembership();
-  const { attempt } = useAttempt(showFailure);
-  const [status] = allowedMoves(membership, task);
-  if (!status || isFinished(task.status) || !task.assigneeIds.includes(membership.member.id)) return null;
-  const action = moveLabel(task.status, status);
-  return (
-    <Column style={styles.step}>
-      <Button
-        size="small"
-        kind={status === 'done' ? 'primary' : 'soft'}
-        label={action}
-        spokenLabel={t('tasks.actionOn', { action, title: task.title })}
-        onPress={() => void attempt(() => queueEdit(task, { status }))}
-      />
-    </Column>
-  );
-}
-
-export interface CardProps extends Shown {
   onPress: () => void;
   /** Given while many are being selected. */
   checked?: boolean;
   /** Its detail is open beside it. */
   current?: boolean;
-  /** In a column of the board, which says the status already. */
-  compact?: boolean;
+  /** A `lane` of the board is narrow and says the status already. A `row` has the width of a desktop. */
+  shape?: 'card' | 'lane' | 'row';
 }
 
-export function TaskCard({ task, nameOf, onPress, checked, current, compact }: CardProps): ReactElement {
+export function TaskCard({ task, nameOf, onPress, checked, current, shape = 'card' }: Props): ReactElement {
   const { colors } = useTheme();
-  const isSelecting = checked !== undefined;
+  const membership = useMembership();
+  const facts = useTaskFacts(task, nameOf);
+  const { priority, due, assignees, branch, progress, repeats } = facts;
+  const [isSelecting, isInLane, isRow] = [checked !== undefined, shape === 'lane', shape === 'row'];
+  const isOwnToMove = !isFinished(task.status) && task.assigneeIds.includes(membership.member.id);
+  const [next] = isOwnToMove && !isSelecting && !isInLane ? allowedMoves(membership, task) : [];
+  const chips = isInLane ? [] : [task.status === 'open' ? undefined : facts.status, priority, due];
+  const notes = [...(isInLane ? [due, priority] : []), assignees, branch, progress, repeats];
+
   return (
     <Card
       shape="listCard"
       testID={`task:${task.title}`}
-      tone={task.status === 'in_progress' && !compact ? 'accent' : undefined}
-      style={[styles.card, (current || checked) && { borderColor: colors.accent }]}
+      tone={task.status === 'in_progress' && !isInLane ? 'accent' : undefined}
+      style={[styles.card, isRow && styles.rowCard, (current || checked) && { borderColor: colors.accent }]}
     >
-      <Touchable
+      <TouchableBlock
         label={task.title}
+        hint={joinFacts(...Object.values(facts).map((fact) => fact?.label))}
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={checked}
         onPress={onPress}
-        style={styles.body}
+        style={[styles.body, isRow && styles.rowBody]}
       >
         {isSelecting ? (
           <Icon
             name={checked ? 'checkbox' : 'square-outline'}
-            size={24}
+            size={22}
             ink={checked ? 'accent' : 'secondary'}
           />
         ) : (
-          !compact && <Icon name={iconOfStatus[task.status]} size={24} ink={toneOf.task[task.status]} />
+          !isInLane && <Icon name={iconOfStatus[task.status]} size={22} ink={toneOf.task[task.status]} />
         )}
-        <Column grow gap="xs">
-          <Text variant="rowTitle" numberOfLines={2}>
-            {task.title}
-          </Text>
-          {!!task.description && (
-            <Text variant="secondary" numberOfLines={1}>
-              {task.description}
+        <Column grow gap="sm" style={isRow && styles.columns}>
+          <Column gap="none" grow={isRow}>
+            <Text variant="rowTitle" numberOfLines={isInLane ? 3 : 2} style={isInLane && styles.laneTitle}>
+              {task.title}
             </Text>
+            {!!task.description && !isInLane && (
+              <Text variant="secondary" numberOfLines={1}>
+                {task.description}
+              </Text>
+            )}
+          </Column>
+          {chips.some(Boolean) && (
+            <Row wrap gap="xs" style={isRow && styles.rowChips}>
+              <FactChips facts={chips} />
+            </Row>
           )}
-          <TaskChips task={task} nameOf={nameOf} withStatus={!compact && task.status !== 'open'} />
+          {notes.some(Boolean) && (
+            <Row wrap style={StyleSheet.flatten([styles.notes, isRow && styles.rowNotes])}>
+              <FactNotes facts={notes} />
+            </Row>
+          )}
+          <SyncMark subject={task.id} />
         </Column>
-      </Touchable>
-      {!isSelecting && !compact && <NextStep task={task} />}
+      </TouchableBlock>
+      {next && (
+        <Column style={isRow ? styles.rowStep : styles.step}>
+          <NextStep task={task} status={next} />
+        </Column>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0, gap: 0 },
-  body: { flex: 1, flexDirection: 'row', gap: space.md, padding: space.md },
-  step: { paddingRight: space.md },
+  card: { padding: 0, gap: 0 },
+  body: { flexDirection: 'row', gap: space.md, padding: space.md, borderRadius: radius.listCard },
+  notes: { columnGap: space.md, rowGap: space.xs },
+  step: { padding: space.md, paddingTop: 0 },
+  laneTitle: { fontSize: 14, lineHeight: 18 },
+  rowCard: { flexDirection: 'row', alignItems: 'center' },
+  rowBody: { flex: 1, minHeight: 60, alignItems: 'center' },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  rowChips: { maxWidth: '34%', justifyContent: 'flex-end' },
+  rowNotes: { width: '27%', paddingLeft: space.md },
+  rowStep: { width: 140, paddingRight: space.md },
 });

@@ -1,119 +1,44 @@
-import { Refusal } from '@gig/core/errors';
-import { isFinished, mayManageTask } from '@gig/core/tasks/rules';
+import { mayManageTask } from '@gig/core/tasks/rules';
 import { MAX_NOTE_LENGTH, type NamedTask } from '@gig/core/tasks/schemas';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ComponentRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { IconButton } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Input } from '../../components/form/Input';
-import { Icon } from '../../components/Icon';
-import { Column, Row, Section } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
 import { Screen } from '../../components/Screen';
-import { EmptyState, Loaded, NotLoaded } from '../../components/states';
-import { Heading, Text } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { showFailure } from '../../components/Toast';
-import { Touchable } from '../../components/Touchable';
-import { formatMoment } from '../../locales/format';
 import { useScreenParams } from '../../navigation/go';
-import type { Loadable } from '../../services/api';
 import { useAttempt } from '../../services/attempt';
-import { useZone } from '../../services/clock';
-import { useTask, useTaskHistory } from '../../services/tasks';
-import { addNote, toggleStep } from '../../services/taskWrites';
+import { useTask } from '../../services/tasks';
+import { addNote } from '../../services/taskWrites';
 import { useMembership } from '../../stores/session';
 import { space } from '../../theme/tokens';
-import { TaskTime } from '../time/TaskTime';
-import { TaskConflict } from './Conflicts';
-import { HistoryEntry } from './History';
-import { StatusButtons } from './StatusButtons';
-import { TaskChips } from './TaskCard';
+import { TaskBody } from './TaskBody';
 import { TaskEditor, type Editing } from './TaskEditor';
-import { useNameOf, type NameOf } from './wording';
 
-const PANEL_WIDTH = 380;
+const PANEL_WIDTH = 360;
 
-function Checklist({ task, nameOf }: { task: NamedTask; nameOf: NameOf }): ReactElement {
-  const { t } = useTranslation();
-  const zone = useZone();
-  const { attempt } = useAttempt(showFailure);
-  return (
-    <Section title={t('tasks.fields.checklist')}>
-      <Card style={{ gap: space.xs, paddingVertical: space.sm }}>
-        {task.checklist.map((step) => (
-          <Touchable
-            key={step.id}
-            role="checkbox"
-            label={step.text}
-            aria-checked={!!step.doneAt}
-            disabled={isFinished(task.status)}
-            onPress={() => void attempt(() => toggleStep(task, step))}
-            style={{ flexDirection: 'row', alignItems: 'center', gap: space.md }}
-          >
-            <Icon
-              name={step.doneAt ? 'checkbox' : 'square-outline'}
-              size={24}
-              ink={step.doneAt ? 'success' : 'secondary'}
-            />
-            <Column grow gap="none">
-              <Text>{step.text}</Text>
-              {step.doneBy && step.doneAt && (
-                <Text variant="secondary">
-                  {t('tasks.history.byAt', {
-                    name: nameOf(step.doneBy, task.names),
-                    when: formatMoment(step.doneAt, zone),
-                  })}
-                </Text>
-              )}
-            </Column>
-          </Touchable>
-        ))}
-      </Card>
-    </Section>
-  );
-}
+type Scroller = ComponentRef<typeof ScrollView>;
 
-function Body({ id, read }: { id: string; read: Loadable<NamedTask> }): ReactElement {
-  const { t } = useTranslation();
-  const nameOf = useNameOf();
-  const history = useTaskHistory(id);
-  const task = read.data;
-  return (
-    <>
-      <TaskConflict id={id} task={task} />
-      {task ? (
-        <>
-          <Card>
-            <Heading level={2} variant="heroTitle">
-              {task.title}
-            </Heading>
-            {!!task.description && <Text selectable>{task.description}</Text>}
-            <TaskChips task={task} nameOf={nameOf} withStatus />
-            <StatusButtons task={task} />
-          </Card>
-          {task.checklist.length > 0 && <Checklist task={task} nameOf={nameOf} />}
-          <TaskTime task={task} />
-          <Section title={t('tasks.history.title')}>
-            <Loaded from={history}>
-              {(events) => events.map((event) => <HistoryEntry key={event.id} event={event} />)}
-            </Loaded>
-          </Section>
-        </>
-      ) : read.error instanceof Refusal && read.error.code === 'not_found' ? (
-        <EmptyState icon="eye-off-outline" hint={t('tasks.gone')} />
-      ) : (
-        <NotLoaded error={read.error} retry={read.retry} />
-      )}
-    </>
-  );
-}
-
-function Composer({ task }: { task: NamedTask }): ReactElement {
+function Composer({
+  task,
+  scrollRef,
+}: {
+  task: NamedTask;
+  scrollRef: RefObject<Scroller | null>;
+}): ReactElement {
   const { t } = useTranslation();
   const { attempt } = useAttempt(showFailure);
   const [draft, setDraft] = useState('');
-  const send = (): void =>
-    void (draft.trim() && attempt(() => addNote(task, draft.trim()).then(() => setDraft(''))));
+  const send = (): void => void (draft.trim() && attempt(post));
+  async function post(): Promise<void> {
+    await addNote(task, draft.trim());
+    setDraft('');
+    // The note joins the end of the activity, once that has been drawn.
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  }
   const label = t('tasks.history.note');
   return (
     <Row>
@@ -125,6 +50,7 @@ function Composer({ task }: { task: NamedTask }): ReactElement {
           onChangeText={setDraft}
           onSubmitEditing={send}
           returnKeyType="send"
+          blurOnSubmit={false}
           maxLength={MAX_NOTE_LENGTH}
         />
       </Column>
@@ -165,14 +91,16 @@ function Tools({ task }: { task: NamedTask | undefined }): ReactElement {
 function DetailPage({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const read = useTask(id);
+  const scrollRef = useRef<Scroller>(null);
   return (
     <Screen
       narrow
+      scrollRef={scrollRef}
       title={t('tasks.task')}
       trailing={<Tools task={read.data} />}
-      footer={read.data && <Composer task={read.data} />}
+      footer={read.data && <Composer task={read.data} scrollRef={scrollRef} />}
     >
-      <Body id={id} read={read} />
+      <TaskBody id={id} read={read} />
     </Screen>
   );
 }
@@ -186,16 +114,25 @@ export function TaskDetailScreen(): ReactElement {
 export function TaskPanel({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const read = useTask(id);
+  const scrollRef = useRef<Scroller>(null);
   return (
     <Column role="complementary" aria-label={t('tasks.task')} gap="sm" style={{ width: PANEL_WIDTH }}>
-      <Row style={{ justifyContent: 'flex-end' }}>
+      <Row>
+        <Text variant="section" style={{ flexGrow: 1 }}>
+          {t('tasks.task')}
+        </Text>
         <Tools task={read.data} />
         <IconButton icon="close" label={t('tasks.closeDetail')} onPress={onClose} />
       </Row>
-      <ScrollView contentContainerStyle={{ gap: space.md }} keyboardShouldPersistTaps="handled">
-        <Body id={id} read={read} />
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        contentContainerStyle={{ gap: space.md }}
+        keyboardShouldPersistTaps="handled"
+      >
+        <TaskBody id={id} read={read} />
       </ScrollView>
-      {read.data && <Composer task={read.data} />}
+      {read.data && <Composer task={read.data} scrollRef={scrollRef} />}
     </Column>
   );
 }

@@ -126,15 +126,16 @@ export function TaskEditor({ latestVersion, footer, onClose, ...editing }: Props
           options={branches.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
-      {repeats ? <ScheduleFields form={form} /> : <DueFields form={form} />}
+      {!repeats && <DueFields form={form} />}
       {isNew && (
         <ToggleField
           form={form}
           name="repeats"
           label={t('tasks.form.repeats')}
-          help={t('tasks.form.repeatsHelp')}
+          help={repeats ? t('tasks.form.repeatsHelp') : undefined}
         />
       )}
+      {repeats && <ScheduleFields form={form} />}
       <PickerField
         form={form}
         name="assigneeIds"

@@ -3,6 +3,7 @@ import { hasRole } from '@gig/core/permissions';
 import { MAX_SEARCH_LENGTH, taskFilter, type TaskFilter } from '@gig/core/tasks/schemas';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollRow } from '../../components/Capsules';
 import { BranchFilter, Filter } from '../../components/Filter';
 import { ClockInput } from '../../components/form/ClockInput';
 import { SearchInput } from '../../components/form/Input';
@@ -63,13 +64,12 @@ export function TaskFilters({ params, onChange }: Props): ReactElement {
   const { isPhone } = useLayout();
   const { data: members = [] } = useMembers();
   const people = members.map(({ id, displayName }) => ({ value: id, label: displayName }));
-  return (
-    <Row wrap>
-      <Column style={isPhone ? { width: '100%' } : { flexGrow: 1, minWidth: 200 }}>
-        <Search params={params} onChange={onChange} />
-      </Column>
+  const isManager = hasRole(membership, 'manager');
+  const search = <Search params={params} onChange={onChange} />;
+  const filters = (
+    <>
       <BranchFilter value={params.branch} onChange={(branch) => onChange({ branch })} />
-      {hasRole(membership, 'manager') && (
+      {isManager && (
         <Filter
           title={t('tasks.filters.assignee')}
           anyLabel={t('tasks.filters.anyone')}
@@ -87,14 +87,28 @@ export function TaskFilters({ params, onChange }: Props): ReactElement {
         value={params.due}
         onChange={(due) => onChange({ due, date: due === 'date' ? today : undefined })}
       />
-      {params.due === 'date' && (
-        <ClockInput
-          mode="date"
-          label={t('tasks.form.dueDay')}
-          value={params.date ?? ''}
-          onChange={(date) => onChange({ date })}
-        />
-      )}
+    </>
+  );
+  const date = params.due === 'date' && (
+    <ClockInput
+      mode="date"
+      label={t('tasks.form.dueDay')}
+      value={params.date ?? ''}
+      onChange={(date) => onChange({ date })}
+    />
+  );
+
+  return isPhone && isManager ? (
+    <Column gap="sm">
+      {search}
+      <ScrollRow>{filters}</ScrollRow>
+      {date}
+    </Column>
+  ) : (
+    <Row wrap>
+      <Column style={{ flexGrow: 1, flexBasis: 160 }}>{search}</Column>
+      {filters}
+      {date}
     </Row>
   );
 }

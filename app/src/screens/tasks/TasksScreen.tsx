@@ -7,7 +7,7 @@ import {
 } from '@gig/core/tasks/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/Button';
+import { HeaderButton } from '../../components/Button';
 import { StatusTabs } from '../../components/Capsules';
 import { Column, Row } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
@@ -73,7 +73,7 @@ export function TasksScreen(): ReactElement {
         task={task}
         nameOf={nameOf}
         checked={checked}
-        compact={isBoard}
+        shape={isBoard ? 'lane' : isDesktop && !params.task ? 'row' : 'card'}
         current={task.id === params.task}
         onPress={onPress}
       />
@@ -102,18 +102,18 @@ export function TasksScreen(): ReactElement {
     trailing: isManager && (
       <>
         {hasBoard && (
-          <IconButton
+          <HeaderButton
             icon={chosenStatus ? 'grid-outline' : 'list-outline'}
             label={t(chosenStatus ? 'tasks.showBoard' : 'tasks.showList')}
             onPress={() => setParams({ status: chosenStatus ? undefined : 'unfinished' })}
           />
         )}
-        <IconButton
+        <HeaderButton
           icon="repeat-outline"
           label={t('tasks.series.title')}
           onPress={() => go('tasks.series')}
         />
-        <IconButton
+        <HeaderButton
           icon={selected ? 'close' : 'checkmark-done-outline'}
           kind={selected ? 'soft' : 'secondary'}
           label={t(selected ? 'tasks.bulk.stop' : 'tasks.bulk.start')}
@@ -161,7 +161,7 @@ export function TasksScreen(): ReactElement {
           <Row grow gap="lg" align="stretch">
             <Column grow>
               {isBoard ? (
-                <Board filter={filter} counts={counts} drawCard={drawCard} />
+                <Board filter={filter} counts={counts} openId={params.task} drawCard={drawCard} />
               ) : (
                 <CardStack list={list} drawCard={drawCard} empty={empty} />
               )}

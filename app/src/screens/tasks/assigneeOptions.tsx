@@ -1,11 +1,12 @@
 import { day as dayRule } from '@gig/core/fields';
 import type { HintQuery } from '@gig/core/tasks/schemas';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
 import { Row } from '../../components/layout';
 import type { Option } from '../../components/PickerSheet';
+import { joinFacts } from '../../locales/format';
 import { useMembers } from '../../services/people';
 import { useAssigneeHints } from '../../services/tasks';
+import { FactChips, type TaskFact } from './TaskFacts';
 
 /** Those on site come first, then the branch's own people, and those on leave last. A leaver shows only if `keptIds` has them. */
 export function useAssigneeOptions({ branchId, day }: HintQuery, keptIds: readonly string[] = []): Option[] {
@@ -16,21 +17,28 @@ export function useAssigneeOptions({ branchId, day }: HintQuery, keptIds: readon
     .filter(({ id, status }) => status === 'active' || keptIds.includes(id))
     .map(({ id, displayName, branchIds }) => {
       const [isHere, isAway] = [hints?.checkedInIds?.includes(id), hints?.onLeaveIds?.includes(id)];
+      const facts: (TaskFact | undefined)[] = [
+        isHere
+          ? {
+              tone: 'success',
+              icon: 'location-outline',
+              label: t(branchId ? 'tasks.hints.here' : 'tasks.hints.checkedIn'),
+            }
+          : undefined,
+        isAway ? { tone: 'warning', icon: 'airplane-outline', label: t('tasks.hints.onLeave') } : undefined,
+        hints && {
+          icon: 'checkbox-outline',
+          label: t('tasks.hints.unfinished', { count: hints.unfinished[id] ?? 0 }),
+        },
+      ];
       const detail = hints && (
         <Row wrap gap="xs">
-          {isHere && (
-            <Chip
-              tone="success"
-              icon="location-outline"
-              label={t(branchId ? 'tasks.hints.here' : 'tasks.hints.checkedIn')}
-            />
-          )}
-          {isAway && <Chip tone="warning" icon="airplane-outline" label={t('tasks.hints.onLeave')} />}
-          <Chip label={t('tasks.hints.unfinished', { count: hints.unfinished[id] ?? 0 })} />
+          <FactChips facts={facts} />
         </Row>
       );
+      const hint = joinFacts(...facts.map((fact) => fact?.label));
       const rank = isAway ? 3 : isHere ? 0 : branchIds.includes(branchId ?? '') ? 1 : 2;
-      return { value: id, label: displayName, detail, rank };
+      return { value: id, label: displayName, detail, hint, rank };
     })
     .sort((a, b) => a.rank - b.rank);
 }

@@ -1,20 +1,20 @@
 import { dueShortcuts, typedDue, type TypedTask } from '@gig/core/tasks/form';
 import { MAX_CHECKLIST_ITEMS } from '@gig/core/tasks/schemas';
-import { EVERY_DAY, MAX_TIMES_A_DAY } from '@gig/core/tasks/series';
+import { MAX_TIMES_A_DAY } from '@gig/core/tasks/series';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button';
-import { Capsule } from '../../components/Capsules';
+import { Capsule, ScrollRow } from '../../components/Capsules';
 import { ClockInput } from '../../components/form/ClockInput';
 import { Field } from '../../components/form/Field';
 import { ClockField } from '../../components/form/fields';
 import { Input } from '../../components/form/Input';
 import type { Form } from '../../components/form/useForm';
+import { WeekdaysField } from '../../components/form/WeekdaysField';
 import { Column, Halves, Row } from '../../components/layout';
 import { useNow, useZone } from '../../services/clock';
 import { newId } from '../../services/device/newId';
-import { weekdayName } from './wording';
 
 interface Props {
   form: Form<TypedTask>;
@@ -28,7 +28,7 @@ export function DueFields({ form }: Props): ReactElement {
   return (
     <>
       <Field label={t('tasks.fields.dueAt')}>
-        <Row wrap>
+        <ScrollRow>
           {(['none', 'inAnHour', 'today', 'tomorrow'] as const).map((name) => {
             const due = typedDue(shortcuts[name], zone);
             const choose = (): void => {
@@ -45,7 +45,7 @@ export function DueFields({ form }: Props): ReactElement {
               />
             );
           })}
-        </Row>
+        </ScrollRow>
       </Field>
       <Halves>
         <ClockField form={form} name="dueDay" mode="date" label={t('tasks.form.dueDay')} />
@@ -62,7 +62,7 @@ interface LinesProps<Line> {
   addLabel: string;
   blank: () => Line;
   labelOf: (number: number) => string;
-  draw: (line: Line, label: string, change: (line: Line) => void) => ReactElement;
+  draw: (line: Line, label: string, change: (line: Line) => void, add?: () => void) => ReactElement;
 }
 
 /** A short list of inputs that grows and shrinks. */
@@ -76,13 +76,17 @@ function Lines<Line>({
   draw,
 }: LinesProps<Line>): ReactElement {
   const { t } = useTranslation();
+  const add = lines.length < max ? () => onChange([...lines, blank()]) : undefined;
   return (
     <>
       {lines.map((line, index) => (
         <Row key={index}>
           <Column grow>
-            {draw(line, labelOf(index + 1), (changed) =>
-              onChange(lines.map((other, at) => (at === index ? changed : other))),
+            {draw(
+              line,
+              labelOf(index + 1),
+              (changed) => onChange(lines.map((other, at) => (at === index ? changed : other))),
+              add,
             )}
           </Column>
           <IconButton
@@ -92,43 +96,17 @@ function Lines<Line>({
           />
         </Row>
       ))}
-      {lines.length < max && (
-        <Button
-          kind="soft"
-          size="small"
-          icon="add"
-          label={addLabel}
-          onPress={() => onChange([...lines, blank()])}
-        />
-      )}
+      {add && <Button kind="soft" size="small" icon="add" label={addLabel} onPress={add} />}
     </>
   );
 }
 
 export function ScheduleFields({ form }: Props): ReactElement {
   const { t } = useTranslation();
-  const days = useController({ control: form.control, name: 'weekdays' });
   const times = useController({ control: form.control, name: 'times' });
-  const chosen = days.field.value;
   return (
     <>
-      <Field label={t('tasks.form.weekdays')} error={days.fieldState.error?.message}>
-        <Row wrap>
-          {EVERY_DAY.map((day) => (
-            <Capsule
-              key={day}
-              role="checkbox"
-              label={weekdayName(day)}
-              selected={chosen.includes(day)}
-              onPress={() =>
-                days.field.onChange(
-                  chosen.includes(day) ? chosen.filter((other) => other !== day) : [...chosen, day],
-                )
-              }
-            />
-          ))}
-        </Row>
-      </Field>
+      <WeekdaysField form={form} name="weekdays" label={t('tasks.form.weekdays')} />
       <Field label={t('tasks.form.times')} error={times.fieldState.error?.message}>
         <Lines
           lines={times.field.value}
@@ -158,12 +136,14 @@ export function ChecklistField({ form }: Props): ReactElement {
         addLabel={t('tasks.form.addStep')}
         blank={() => ({ id: newId(), text: '' })}
         labelOf={(number) => t('tasks.form.step', { number })}
-        draw={(step, label, change) => (
+        draw={(step, label, change, add) => (
           <Input
             label={label}
             autoFocus={!step.text}
             value={step.text}
             onChangeText={(text) => change({ ...step, text })}
+            returnKeyType="next"
+            onSubmitEditing={() => step.text && step === field.value.at(-1) && add?.()}
           />
         )}
       />

@@ -1,14 +1,12 @@
 import type { Names, Task, TaskStatus } from '@gig/core/tasks/schemas';
 import { isOverdue } from '@gig/core/tasks/selection';
+import { shiftDay } from '@gig/core/days';
 import { dayIn, timeIn, type Instant } from '@gig/core/zone';
-import { shiftDay, type Weekday } from '@gig/core/days';
 import type { IconName } from '../../components/Icon';
 import { formatDay, formatMoment } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { useBranches } from '../../services/branches';
 import { useMembers } from '../../services/people';
-
-const A_SUNDAY = '2026-01-04';
 
 export const iconOfStatus: Record<TaskStatus, IconName> = {
   open: 'ellipse-outline',
@@ -27,15 +25,13 @@ export function dueLabel(task: Task, now: Instant, zone: string): string | null 
   const { dueAt } = task;
   if (!dueAt) return null;
   const [day, time] = [dayIn(dueAt, zone), timeIn(dueAt, zone)];
-  const isToday = day === dayIn(now, zone);
+  const today = dayIn(now, zone);
+  const isToday = day === today;
   // Short enough for a column of the board.
   if (isOverdue(task, now))
     return t('tasks.overdueSince', { when: isToday ? time : `${formatDay(day, 'dayAndMonth')}, ${time}` });
+  if (day === shiftDay(today, 1)) return t('tasks.tomorrowAt', { time });
   return isToday ? t('tasks.todayAt', { time }) : formatMoment(dueAt, zone);
-}
-
-export function weekdayName(weekday: Weekday): string {
-  return formatDay(shiftDay(A_SUNDAY, weekday), 'weekday');
 }
 
 export type NameOf = (id: string, names?: Names) => string;

@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { SyncMark } from '../../components/SyncMark';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { TouchableBlock } from '../../components/Touchable';
 import { formatDay, formatHours } from '../../locales/format';
 import { useMembership } from '../../stores/session';
 import { space, TARGET } from '../../theme/tokens';
@@ -99,14 +99,14 @@ export function EntryRow({ piece, pieces, showsStatus, onEdit }: Props): ReactEl
     t(state ? `time.entry.${state}` : `time.status.${piece.status}`),
   ];
   return (
-    <Touchable
+    <TouchableBlock
       label={t('time.entry.edit', { day: formatDay(piece.day), facts: facts.filter(Boolean).join(', ') })}
       onPress={() => onEdit(whole)}
       style={styles.row}
       testID="time-entry"
     >
       {content}
-    </Touchable>
+    </TouchableBlock>
   );
 }
 
