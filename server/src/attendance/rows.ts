@@ -11,8 +11,10 @@ import type { AttendanceRow } from './tables.ts';
 
 type Decoded<Row> = Omit<Row, keyof AttendanceRow> & StoredRecord;
 
-export function decodeRow<Row extends AttendanceRow>({ late, ...row }: Row): Decoded<Row> {
+/** Turns the row itself into its record, as copying a thousand of them takes longer than reading them. */
+export function decodeRow<Row extends AttendanceRow>(row: Row): Decoded<Row> {
   return Object.assign(row, {
+    late: undefined,
     flags: JSON.parse(row.flags) as Flag[],
     warnings: JSON.parse(row.warnings) as Warning[],
     voided: row.voided === 1,

@@ -13,6 +13,10 @@ const IDLE_MS = 10 * 60_000;
 /** Up to here, a list or a count takes less time than starting a thread for it would. */
 const SEATS_OF_A_SMALL_ORGANISATION = 100;
 
+export function isLarge({ caller }: Reading): boolean {
+  return caller.organisation.seatLimit > SEATS_OF_A_SMALL_ORGANISATION;
+}
+
 async function startPool({ databaseUrl, dataDir }: DatabasePlace): Promise<Piscina<Job, Outcome>> {
   const { Piscina } = await import('piscina');
   return (
@@ -25,7 +29,8 @@ async function startPool({ databaseUrl, dataDir }: DatabasePlace): Promise<Pisci
       idleTimeout: IDLE_MS,
       // An idle thread must still tend its PostgreSQL connection.
       atomics: 'disabled',
-      resourceLimits: { maxYoungGenerationSizeMb: 8 },
+      // V8 lets garbage pile up in proportion to these.
+      resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 512 },
     })
       // A thread that fails also fails its job, which is where that is reported. Unheard, it would end the process.
       .on('error', () => undefined)
@@ -65,7 +70,7 @@ export class LongReads {
     query: QueryOf<Name>,
     { wide }: { wide: boolean },
   ): Promise<string> {
-    return wide && reading.caller.organisation.seatLimit > SEATS_OF_A_SMALL_ORGANISATION
+    return wide && isLarge(reading)
       ? this.inThread(name, reading, query)
       : runReader(name, reading, query);
   }

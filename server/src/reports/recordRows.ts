@@ -3,6 +3,7 @@ import { dayIn, timeIn } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { withNames } from '../attendance/queries.ts';
 import { fromRow } from '../attendance/rows.ts';
+import { unindexed } from '../db/planning.ts';
 import type { Reading } from '../http/context.ts';
 import { toCsv, type Cell } from './csv.ts';
 import { inRange, madeInScope } from './scope.ts';
@@ -47,8 +48,10 @@ const ATTENDANCE_HEADER = [
 
 function wanted(table: string, scope: RecordsScope): Expression<SqlBool> {
   const { caller, memberId } = scope;
-  return sql`"orgId" = ${caller.organisation.id} and ${inRange(scope)} and ${madeInScope(scope, table)}
-    and ${memberId ? sql`"memberId" = ${memberId}` : sql`true`}`;
+  const whose = memberId
+    ? sql`"memberId" = ${memberId} and ${unindexed('orgId')} = ${caller.organisation.id}`
+    : sql`"orgId" = ${caller.organisation.id}`;
+  return sql`${whose} and ${inRange(scope)} and ${madeInScope(scope, table)}`;
 }
 
 async function readTimeEntryRows(scope: RecordsScope): Promise<Cell[][]> {

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { daysBetween } from '@gig/core/days';
 import { forbidden, notFound } from '@gig/core/errors';
 import { oversees } from '@gig/core/permissions';
 import { reportRoutes } from '@gig/core/reports/routes';
@@ -6,11 +7,13 @@ import type { RecordsQuery, ReportQuery } from '@gig/core/reports/schemas';
 import { requireModule } from '../access/caller.ts';
 import type { Api } from '../http/api.ts';
 import type { Reading } from '../http/context.ts';
-import { asWritten } from '../longReads/threads.ts';
-import type { RecordsPiece } from './recordRows.ts';
+import { asWritten, isLarge } from '../longReads/threads.ts';
 import { splitRange } from './scope.ts';
 
-const DAYS_PER_PIECE = 7;
+const ROWS_PER_PIECE = 2_000;
+const MOST_DAYS_PER_PIECE = 31;
+const MOST_DAYS_IN_HALVES = 92;
+const HALVES = [['attendance'], ['tasks', 'time', 'leave']] as const;
 
 async function requireBranch({ db, caller }: Reading, { branchId }: ReportQuery): Promise<void> {
   if (branchId) {
@@ -25,20 +28,33 @@ async function requireBranch({ db, caller }: Reading, { branchId }: ReportQuery)
   }
 }
 
-/** Reads a week at a time as the client takes it, so that five years need no more memory than one week. */
+/** A large organisation's short report is read by two threads at once. A long one leaves a thread free for lists. */
+async function writeReport({ longReads }: Api, reading: Reading, query: ReportQuery): Promise<string> {
+  if (!isLarge(reading) || daysBetween(query.from, query.to) >= MOST_DAYS_IN_HALVES) {
+    return longReads.inThread('report', reading, query);
+  }
+  const halves = await Promise.all(HALVES.map((sections) => longReads.inThread('report', reading, { ...query, sections })));
+  const members = halves.map((json) => json.slice(1, -1)).filter(Boolean);
+  return `{${members.join()}}`;
+}
+
+/** Reads a few days at a time as the client takes them, so that five years need no more memory than those. */
 async function* readInPieces(
+  { longReads }: Api,
+  name: 'timeEntriesCsv' | 'attendanceCsv',
+  reading: Reading,
   query: RecordsQuery,
-  read: (piece: RecordsPiece) => Promise<string>,
 ): AsyncGenerator<string> {
-  for (const range of splitRange(query, DAYS_PER_PIECE)) {
-    yield await read({ ...query, ...range, continues: range.from !== query.from });
+  const people = query.memberId ? 1 : reading.caller.organisation.seatLimit;
+  for (const range of splitRange(query, Math.min(Math.ceil(ROWS_PER_PIECE / people), MOST_DAYS_PER_PIECE))) {
+    yield await longReads.inThread(name, reading, { ...query, ...range, continues: range.from !== query.from });
   }
 }
 
 export function serveReports(api: Api): void {
   api.read(reportRoutes.read, async (reading, { query }) => {
     await requireBranch(reading, query);
-    return asWritten(reading, api.longReads.inThread('report', reading, query));
+    return asWritten(reading, writeReport(api, reading, query));
   });
   api.read(reportRoutes.csv, async (reading, { query }) => {
     await requireBranch(reading, query);
@@ -47,8 +63,7 @@ export function serveReports(api: Api): void {
   for (const name of ['timeEntriesCsv', 'attendanceCsv'] as const) {
     api.read(reportRoutes[name], async (reading, { query }) => {
       await requireBranch(reading, query);
-      const pieces = readInPieces(query, (piece) => api.longReads.inThread(name, reading, piece));
-      return Readable.from(pieces, { objectMode: false });
+      return Readable.from(readInPieces(api, name, reading, query));
     });
   }
 }
