@@ -3,26 +3,28 @@ import { invalidField, notFound } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { readPage } from '../db/paging.ts';
+import { unindexed } from '../db/planning.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import type { BranchRow } from './tables.ts';
 
 type BranchWithManagers = BranchRow & { managerList: string | null };
 
-const managerList = sql<string | null>`(select string_agg(members.id, ',' order by members.id)
-  from "memberBranches" join members on members.id = "memberId"
-  where "branchId" = branches.id and role != 'worker' and status = 'active')`.as('managerList');
-
 function selectBranches({ db, caller }: Reading): SelectQueryBuilder<Tables, 'branches', BranchWithManagers> {
+  const orgId = caller.organisation.id;
+  // The few who can manage are listed once, so that no worker's row is opened.
+  const managerList = sql<string | null>`(select string_agg("memberId", ',') from "memberBranches"
+    where "branchId" = branches.id and ${unindexed('memberId')} in (
+      select id from members where "orgId" = ${orgId} and role != 'worker' and status = 'active'))`;
   return db
     .selectFrom('branches')
     .selectAll()
-    .select(managerList)
-    .where('orgId', '=', caller.organisation.id);
+    .select(managerList.as('managerList'))
+    .where('orgId', '=', orgId);
 }
 
 function toBranch({ managerList, archived, ...row }: BranchWithManagers): Branch {
-  return { ...row, managerIds: managerList?.split(',') ?? [], archived: archived === 1 };
+  return { ...row, managerIds: managerList?.split(',').sort() ?? [], archived: archived === 1 };
 }
 
 export async function listBranches(reading: Reading, query: BranchQuery): Promise<Page<Branch>> {

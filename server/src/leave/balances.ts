@@ -12,6 +12,7 @@ import { standingStatuses } from '@gig/core/leave/rules';
 import { leaveTypes, type LeaveType } from '@gig/core/leave/schemas';
 import { dayIn } from '@gig/core/zone';
 import { sql } from 'kysely';
+import { unindexed } from '../db/planning.ts';
 import type { Db } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { readVisibleMember } from '../people/queries.ts';
@@ -56,7 +57,7 @@ export async function readLedger(
     .innerJoin('leaveDays', 'requestId', 'leaveRequests.id')
     .select(['memberId', 'type', 'status', sql<string>`substr(day, 1, 4)`.as('inYear')])
     .select((eb) => eb.fn.sum<number>('leaveDays.days').as('total'))
-    .where('leaveRequests.orgId', '=', orgId)
+    .where(unindexed('leaveRequests.orgId'), '=', orgId)
     .where('memberId', 'in', memberIds)
     .where('status', 'in', standingStatuses)
     .where('startDate', '<=', to)

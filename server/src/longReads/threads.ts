@@ -70,9 +70,7 @@ export class LongReads {
     query: QueryOf<Name>,
     { wide }: { wide: boolean },
   ): Promise<string> {
-    return wide && isLarge(reading)
-      ? this.inThread(name, reading, query)
-      : runReader(name, reading, query);
+    return wide && isLarge(reading) ? this.inThread(name, reading, query) : runReader(name, reading, query);
   }
 }
 

@@ -13,7 +13,8 @@ export async function readReport(
   { sections = moduleNames, ...query }: ReportQuery & { sections?: readonly ModuleName[] },
 ): Promise<Report> {
   const scope = { ...reading, ...query };
-  const wants = (name: ModuleName): boolean => sections.includes(name) && scope.caller.organisation.modules[name];
+  const wants = (name: ModuleName): boolean =>
+    sections.includes(name) && scope.caller.organisation.modules[name];
   const people = await readPeople(scope);
   return {
     tasks: wants('tasks') ? await readTaskFigures(scope) : undefined,

@@ -33,7 +33,9 @@ async function writeReport({ longReads }: Api, reading: Reading, query: ReportQu
   if (!isLarge(reading) || daysBetween(query.from, query.to) >= MOST_DAYS_IN_HALVES) {
     return longReads.inThread('report', reading, query);
   }
-  const halves = await Promise.all(HALVES.map((sections) => longReads.inThread('report', reading, { ...query, sections })));
+  const halves = await Promise.all(
+    HALVES.map((sections) => longReads.inThread('report', reading, { ...query, sections })),
+  );
   const members = halves.map((json) => json.slice(1, -1)).filter(Boolean);
   return `{${members.join()}}`;
 }
@@ -47,7 +49,11 @@ async function* readInPieces(
 ): AsyncGenerator<string> {
   const people = query.memberId ? 1 : reading.caller.organisation.seatLimit;
   for (const range of splitRange(query, Math.min(Math.ceil(ROWS_PER_PIECE / people), MOST_DAYS_PER_PIECE))) {
-    yield await longReads.inThread(name, reading, { ...query, ...range, continues: range.from !== query.from });
+    yield await longReads.inThread(name, reading, {
+      ...query,
+      ...range,
+      continues: range.from !== query.from,
+    });
   }
 }
 

@@ -16,9 +16,8 @@ import { readPage } from '../db/paging.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { withNames } from './names.ts';
-import { selectedTasks } from './selection.ts';
+import { selectedParts, selectedTasks } from './selection.ts';
 import type { TaskRow } from './tables.ts';
-import { visibleParts } from './visibility.ts';
 
 interface SelectedRow extends TaskRow {
   seriesId: string | null;
@@ -85,11 +84,10 @@ export async function listTasks(reading: Reading, query: TaskQuery): Promise<Pag
 }
 
 export async function countTasks(reading: Reading, selection: TaskSelection): Promise<number> {
-  const { db, caller } = reading;
+  const { db } = reading;
   let count = 0;
-  for (const part of visibleParts(caller, selection)) {
-    count += await countForBadge(db, db.selectFrom('tasks').where(selectedTasks(reading, selection, part)));
-  }
+  for (const part of selectedParts(reading, selection))
+    count += await countForBadge(db, db.selectFrom('tasks').where(part));
   return Math.min(count, MAX_COUNTED);
 }
 

@@ -1,14 +1,17 @@
 import { shiftDay } from '@gig/core/days';
+import { overseesAll } from '@gig/core/permissions';
 import { searchWords } from '@gig/core/search';
 import { isFinished } from '@gig/core/tasks/rules';
 import type { TaskSelection } from '@gig/core/tasks/schemas';
 import { todayEndsAt } from '@gig/core/tasks/selection';
 import { startOfDay } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { unindexed } from '../db/planning.ts';
 import type { Reading } from '../http/context.ts';
-import { isOnePersons, visibleWhole } from './visibility.ts';
+import { isOnePersons, visibleParts, visibleWhole } from './visibility.ts';
 
 type Condition = Expression<SqlBool>;
+type Maybe = Condition | false | '' | undefined;
 
 const unfinished: Condition = sql`tasks."finishedAt" is null`;
 
@@ -29,25 +32,57 @@ export function reachesHistory({ caller }: Reading, selection: TaskSelection): b
   return (!status || isFinished(status)) && !isOfUnfinished(due) && !isOnePersons(caller, selection);
 }
 
-/** The SQL twin of core's `isSelected`, among the tasks that the caller may see or a part of them. */
-export function selectedTasks(
+/** When the selected tasks are due. `dueAt` is that column, in the form that the query needs. */
+function dueConditions(
   { caller, now }: Reading,
   selection: TaskSelection,
-  among = visibleWhole(caller, selection),
-): Condition {
-  const { status, due, from, to, search = '' } = selection;
+  dueAt: Expression<string>,
+): Maybe[] {
+  const { status, due, from, to } = selection;
   const { timeZone } = caller.organisation;
+  const earliest = from && startOfDay(from, timeZone);
+  const dayAfter = to && startOfDay(shiftDay(to, 1), timeZone);
+  const before = due === 'overdue' && !(dayAfter && dayAfter < now) ? now : dayAfter;
+  // An unfinished task's sort key starts with its due time, or with 9, which narrows the stretch of index to read.
+  const isSortedByDue = status ? !isFinished(status) : isOfUnfinished(due);
+  const leastKey = due === 'undated' ? '9' : earliest;
+  return [
+    due === 'today' && sql`coalesce(${dueAt}, ${now}) <= ${todayEndsAt(now, timeZone)}`,
+    due === 'undated' && sql`${dueAt} is null`,
+    earliest && sql`${dueAt} >= ${earliest}`,
+    before && sql`${dueAt} < ${before}`,
+    isSortedByDue && leastKey && sql`tasks."sortKey" >= ${leastKey}`,
+    isSortedByDue && before && sql`tasks."sortKey" < ${before}`,
+  ];
+}
+
+function selectedAmong(
+  among: Condition,
+  reading: Reading,
+  selection: TaskSelection,
+  dueAt: Expression<string>,
+): Condition {
+  const { due, status = isOfUnfinished(due) ? 'unfinished' : undefined, search = '' } = selection;
   if (isFinished(status) && isOfUnfinished(due)) return sql`false`;
   const conditions = [
     among,
     status && (status === 'unfinished' ? unfinished : sql`tasks.status = ${status}`),
-    due === 'overdue' && sql`${unfinished} and tasks."sortKey" < ${now} and tasks."dueAt" < ${now}`,
-    due === 'today' &&
-      sql`${unfinished} and coalesce(tasks."dueAt", ${now}) <= ${todayEndsAt(now, timeZone)}`,
-    due === 'undated' && sql`tasks."dueAt" is null`,
-    from && sql`tasks."dueAt" >= ${startOfDay(from, timeZone)}`,
-    to && sql`tasks."dueAt" < ${startOfDay(shiftDay(to, 1), timeZone)}`,
+    ...dueConditions(reading, selection, dueAt),
     ...searchWords(search).map(containing),
   ];
   return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+}
+
+/** The SQL twin of core's `isSelected`, among the tasks that the caller may see. They are found in the list's order. */
+export function selectedTasks(reading: Reading, selection: TaskSelection): Condition {
+  return selectedAmong(visibleWhole(reading.caller, selection), reading, selection, unindexed('tasks.dueAt'));
+}
+
+/** The same tasks in parts that do not overlap and in any order, for counting. */
+export function selectedParts(reading: Reading, selection: TaskSelection): Condition[] {
+  const { caller } = reading;
+  // A branch's own index is narrower than that of the whole organisation's due times.
+  const dueAt =
+    overseesAll(caller) && !selection.branchId ? sql.ref<string>('tasks.dueAt') : unindexed('tasks.dueAt');
+  return visibleParts(caller, selection).map((part) => selectedAmong(part, reading, selection, dueAt));
 }

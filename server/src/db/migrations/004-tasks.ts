@@ -56,6 +56,7 @@ create unique index one_task_per_slot on tasks ("seriesId", slot) where "seriesI
 create index tasks_in_order on tasks ("orgId", "sortKey", id);
 create index tasks_by_status on tasks ("orgId", status, "sortKey", id, "branchId", "dueAt", ${searchable});
 create index tasks_by_branch on tasks ("orgId", coalesce("branchId", ''), status, "sortKey", id, "branchId", "dueAt", "createdAt");
+create index tasks_by_due on tasks ("orgId", status, "dueAt");
 create index unassigned_tasks on tasks ("orgId", unassigned, status, "sortKey", id, "branchId") where unassigned = 1;
 create index unfinished_tasks on tasks ("orgId", "finishedAt", "sortKey", id, "branchId", "dueAt", unassigned, ${searchable})
   where "finishedAt" is null;
