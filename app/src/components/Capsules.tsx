@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { formatCount } from '../locales/counts';
 import type { Tone } from '../theme/palette';
 import { radius, space } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
@@ -59,7 +60,7 @@ export function Capsule({
       </Text>
       {count !== undefined && (
         <Text variant="label" ink={selected ? 'onFill' : 'secondary'}>
-          {count}
+          {formatCount(count)}
         </Text>
       )}
       {!!opens && <Icon name="chevron-down" size={14} ink={selected ? 'onFill' : 'secondary'} />}

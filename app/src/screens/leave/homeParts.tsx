@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { KeyFigure } from '../../components/KeyFigure';
 import { Section } from '../../components/layout';
+import { formatCount } from '../../locales/counts';
 import { t as translate } from '../../locales/i18n';
 import { go } from '../../navigation/go';
 import { useToday } from '../../services/clock';
@@ -29,7 +30,7 @@ function PendingFigure(): ReactElement | null {
     <KeyFigure
       icon="airplane-outline"
       tone="blue"
-      figure={String(count)}
+      figure={formatCount(count)}
       name={t('leave.home.pending')}
       period={waiting ?? (dates ? t('leave.home.next', { dates }) : t('leave.home.nothingWaiting'))}
       onPress={team ? openQueue : () => go('leave.main')}

@@ -15,6 +15,7 @@ import { ListCell } from '../../components/ListCell';
 import { NotLoaded } from '../../components/states';
 import { Heading, Text } from '../../components/Text';
 import { TouchableBlock } from '../../components/Touchable';
+import { formatCount } from '../../locales/counts';
 import type { LoadableList } from '../../services/api';
 import { useTasks } from '../../services/tasks';
 import { radius, space } from '../../theme/tokens';
@@ -95,7 +96,7 @@ function Lane({ status, filter, counts, openId, drawCard, isFolded, onReveal }: 
           {label}
         </Text>
         <Text variant="label" ink="secondary">
-          {count}
+          {count !== undefined && formatCount(count)}
         </Text>
       </TouchableBlock>
     );
@@ -107,7 +108,7 @@ function Lane({ status, filter, counts, openId, drawCard, isFolded, onReveal }: 
           {label}
         </Heading>
         <Text variant="label" ink="secondary">
-          {count}
+          {count !== undefined && formatCount(count)}
         </Text>
       </Row>
       <CardStack

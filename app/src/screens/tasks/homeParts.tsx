@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { KeyFigure } from '../../components/KeyFigure';
 import { Section } from '../../components/layout';
+import { formatCount } from '../../locales/counts';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
 import { useHome } from '../../services/home';
@@ -26,7 +27,7 @@ function Figures(): ReactElement | null {
     <KeyFigure
       icon="alarm-outline"
       tone="pink"
-      figure={String(tasks.overdue.count)}
+      figure={formatCount(tasks.overdue.count)}
       name={t('tasks.home.overdue')}
       onPress={openOverdue}
     />
@@ -34,7 +35,7 @@ function Figures(): ReactElement | null {
     <KeyFigure
       icon="checkbox-outline"
       tone="green"
-      figure={String(tasks.today.count)}
+      figure={formatCount(tasks.today.count)}
       name={t('tasks.home.today')}
       onPress={() => go('tasks.main', { due: 'today' })}
     />
