@@ -98,7 +98,7 @@ export const attendance = {
     sameDay: '{{from}} – {{to}}',
     nextDay: '{{from}} – {{to}} next day',
   },
-  history: { title: 'Your history', empty: 'No check-ins yet – your first one will show here.' },
+  history: { title: 'Your history', empty: 'No check-ins yet – press the button above to make your first.' },
   log: {
     previousDay: 'Previous day',
     nextDay: 'Next day',

@@ -145,6 +145,7 @@ export const leave = {
     away: '{{count}} away',
     asked: '{{count}} pending',
     nobodyThatDay: 'Nobody is on leave on this day.',
+    openOwn: 'Plan your own',
     nobodyThatMonth: 'Nobody is on leave this month',
     andMore: 'And {{count}} more',
     showMore: 'Show {{count}} more',

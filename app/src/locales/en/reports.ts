@@ -11,6 +11,7 @@ export const reports = {
   },
   from: 'From',
   to: 'To',
+  chooseModules: 'Choose modules',
   noModules: 'Nothing to report: tasks, attendance, time and leave are all switched off.',
   nothing: 'Nothing to count in this period.',
   dash: '–',

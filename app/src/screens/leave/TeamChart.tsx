@@ -14,6 +14,7 @@ import { EmptyState, Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
 import { TouchableBlock } from '../../components/Touchable';
 import { formatDay } from '../../locales/format';
+import { go } from '../../navigation/go';
 import { useToday } from '../../services/clock';
 import { useWorkCalendar } from '../../services/leaveSettings';
 import { radius, space, TARGET } from '../../theme/tokens';
@@ -179,7 +180,12 @@ export function TeamChart({ month, onMonth, absences, withPending, onOpen }: Tea
               renderItem={({ item }) => drawPerson(item)}
               showsVerticalScrollIndicator={false}
               ListEmptyComponent={
-                <EmptyState icon="calendar-outline" tone="blue" hint={t('leave.calendar.nobodyThatMonth')} />
+                <EmptyState
+                  icon="calendar-outline"
+                  tone="blue"
+                  hint={t('leave.calendar.nobodyThatMonth')}
+                  action={{ label: t('leave.calendar.openOwn'), onPress: () => go('leave.mine') }}
+                />
               }
             />
           )}

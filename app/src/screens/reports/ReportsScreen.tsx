@@ -1,9 +1,10 @@
 import { dayRange } from '@gig/core/fields';
+import { hasRole } from '@gig/core/permissions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/states';
-import { useScreenParams } from '../../navigation/go';
+import { go, useScreenParams } from '../../navigation/go';
 import { useToday } from '../../services/clock';
 import { useReport } from '../../services/reports';
 import { useMembership } from '../../stores/session';
@@ -14,7 +15,8 @@ import { RangeCard } from './RangeCard';
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { modules } = useMembership().organisation;
+  const membership = useMembership();
+  const { modules } = membership.organisation;
   const [params, setParams] = useScreenParams<'reports.main'>();
   const [isExporting, setExporting] = useState(false);
   const { thisMonth } = periodsAround(useToday());
@@ -23,9 +25,15 @@ export function ReportsScreen(): ReactElement {
   const report = useReport(query);
 
   if (!(modules.tasks || modules.attendance || modules.time || modules.leave)) {
+    const choose = { label: t('reports.chooseModules'), onPress: () => go('settings.modules') };
     return (
       <Screen title={t('reports.title')}>
-        <EmptyState icon="bar-chart-outline" tone="pink" hint={t('reports.noModules')} />
+        <EmptyState
+          icon="bar-chart-outline"
+          tone="pink"
+          hint={t('reports.noModules')}
+          action={hasRole(membership, 'owner') ? choose : undefined}
+        />
       </Screen>
     );
   }
