@@ -15,6 +15,7 @@ import { LaterScreen } from './LaterScreen';
 import { isShownTo, type Section } from './screens';
 import { sections } from './sections';
 import { Sidebar } from './Sidebar';
+import { stackOptions, Stowable } from './stowing';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -23,12 +24,14 @@ const Stack = createNativeStackNavigator();
 function SectionStack({ screens }: Section): ReactElement {
   const membership = useMembership();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={stackOptions}>
       {screens
         .filter((screen) => isShownTo(membership, screen))
         .map(({ name, component: Shown }) => (
           <Stack.Screen key={name} name={name}>
-            {() => (typeof Shown === 'string' ? <LaterScreen name={Shown} /> : <Shown />)}
+            {() => (
+              <Stowable>{typeof Shown === 'string' ? <LaterScreen name={Shown} /> : <Shown />}</Stowable>
+            )}
           </Stack.Screen>
         ))}
     </Stack.Navigator>

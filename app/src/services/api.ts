@@ -138,7 +138,7 @@ export function useApiList<R extends Route>(
   });
   const wantsMore = !!options.all && hasNextPage && !isFetching && !error;
   useEffect(() => {
-    if (wantsMore) void fetchNextPage();
+    if (wantsMore) void fetchNextPage({ cancelRefetch: false });
   }, [wantsMore, fetchNextPage, data]);
 
   const unseen = useUnseenWrites(data?.pages[0]?.receipt);

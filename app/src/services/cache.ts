@@ -11,6 +11,8 @@ const MAX_STORED_CHARACTERS = 600_000;
 const BURST_MS = 120;
 /** While events keep coming, as at the start of a shift, a read is repeated no more often than this. */
 const LEAST_GAP_MS = 700;
+/** A slow read rests for twice as long as it took, so that a busy server or a slow phone can keep up. */
+const LONGEST_GAP_MS = 3000;
 export const KEPT_OFFLINE_MS = 14 * DAY_MS;
 
 export interface CacheMeta extends Record<string, unknown> {
@@ -31,22 +33,31 @@ export const queryClient = new QueryClient({
   },
 });
 
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+const storedTexts = new WeakMap<object, string>();
+
+/** The cache is stored at every change, so the text of each answer is made only once. */
+function textOf(query: StoredQuery): string {
+  const answer = query.state.data as object;
+  // The last good answer is kept, not the failure that followed it.
+  const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
+  const text = storedTexts.get(answer) ?? JSON.stringify({ ...query, state });
+  storedTexts.set(answer, text);
+  return text;
+}
+
 function serializeNewest({ clientState, ...stored }: PersistedClient): string {
   let room = MAX_STORED_CHARACTERS;
   const queries = [...clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    // The last good answer is kept, not the failure that followed it.
-    .map((query) => ({
-      ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-    }))
-    .filter((query) => {
-      const size = JSON.stringify(query).length;
-      if (size > room) return false;
-      room -= size;
+    .map(textOf)
+    .filter((text) => {
+      if (text.length > room) return false;
+      room -= text.length;
       return true;
     });
-  return JSON.stringify({ ...stored, clientState: { mutations: [], queries } });
+  return `${JSON.stringify(stored).slice(0, -1)},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`;
 }
 
 const persister = createAsyncStoragePersister({
@@ -64,18 +75,20 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
 };
 
 const awaitingRefresh = new WeakSet<Query>();
-const refreshedAt = new WeakMap<Query, number>();
+const refreshes = new WeakMap<Query, { at: number; gapMs: number }>();
 
 /** A read that is under way may predate the change, so it is left to finish and then repeated. */
 async function refreshSoon(query: Query): Promise<void> {
   if (awaitingRefresh.has(query)) return;
   awaitingRefresh.add(query);
-  const sinceLastMs = Math.abs(Date.now() - (refreshedAt.get(query) ?? 0));
-  await new Promise((resolve) => setTimeout(resolve, Math.max(BURST_MS, LEAST_GAP_MS - sinceLastMs)));
+  const { at, gapMs } = refreshes.get(query) ?? { at: 0, gapMs: LEAST_GAP_MS };
+  await new Promise((resolve) => setTimeout(resolve, Math.max(BURST_MS, gapMs - Math.abs(Date.now() - at))));
   if (query.state.fetchStatus === 'fetching') await query.promise?.catch(() => undefined);
   awaitingRefresh.delete(query);
-  refreshedAt.set(query, Date.now());
+  const begun = { at: Date.now(), gapMs };
+  refreshes.set(query, begun);
   await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+  begun.gapMs = Math.min(LONGEST_GAP_MS, Math.max(LEAST_GAP_MS, 3 * (Date.now() - begun.at)));
 }
 
 /** Reads again what these events outdate. A change to the organisation can alter what anybody may see. */

@@ -15,7 +15,8 @@ export interface TableProps {
   label: string;
   /** The first is over the names. */
   headers: string[];
-  rows: { id: string; name: string; note?: string; cells: (string | number)[] }[];
+  /** Each is worded only once it shows, as there may be thousands. */
+  rows: (() => { id: string; name: string; note?: string; cells: (string | number)[] })[];
 }
 
 export function Table({ label, headers, rows }: TableProps): ReactElement {
@@ -39,19 +40,22 @@ export function Table({ label, headers, rows }: TableProps): ReactElement {
             </Text>
           ))}
         </Row>
-        {rows.slice(0, shown).map(({ id, name, note, cells }) => (
-          <Row key={id} role="row" style={[styles.row, hairline]}>
-            <View role="rowheader" style={styles.name}>
-              <Text variant="label">{name}</Text>
-              {!!note && <Text variant="secondary">{note}</Text>}
-            </View>
-            {cells.map((cell, column) => (
-              <Text key={column} role="cell" variant="secondary" ink="text" style={styles.figure}>
-                {cell}
-              </Text>
-            ))}
-          </Row>
-        ))}
+        {rows
+          .slice(0, shown)
+          .map((word) => word())
+          .map(({ id, name, note, cells }) => (
+            <Row key={id} role="row" style={[styles.row, hairline]}>
+              <View role="rowheader" style={styles.name}>
+                <Text variant="label">{name}</Text>
+                {!!note && <Text variant="secondary">{note}</Text>}
+              </View>
+              {cells.map((cell, column) => (
+                <Text key={column} role="cell" variant="secondary" ink="text" style={styles.figure}>
+                  {cell}
+                </Text>
+              ))}
+            </Row>
+          ))}
       </View>
       {rows.length > shown && (
         <Button

@@ -52,7 +52,7 @@ export function TaskSection({ tasks }: { tasks: TaskReport }): ReactElement {
     ],
     rows: groups
       .filter((group) => group.total > 0)
-      .map((group) => ({
+      .map((group) => () => ({
         id: group.branchId ?? '',
         name: group.name ?? t('reports.tasks.noBranch'),
         cells: [
@@ -100,7 +100,7 @@ export function AttendanceSection({ attendance }: { attendance: AttendanceReport
       t('reports.attendance.lateColumn'),
       t('reports.attendance.missingColumn'),
     ],
-    rows: attendance.byMember.map((row) => ({
+    rows: attendance.byMember.map((row) => () => ({
       id: row.memberId,
       name: row.displayName,
       cells: [formatPart(row.attended, row.expected), row.lateArrivals, row.missingCheckOuts],
@@ -154,7 +154,7 @@ export function TimeSection({
       value: minutes,
       shown: formatHours(minutes),
     }));
-  const rows = time.byMember.map((row) => {
+  const rows = time.byMember.map((row) => () => {
     const looseEnds = [
       ['unsubmitted', row.unsubmittedWeeks],
       ['unapproved', row.unapprovedWeeks],
@@ -224,7 +224,7 @@ export function LeaveSection({ leave }: { leave: LeaveReport }): ReactElement {
     label: t(`reports.leave.types.${type}`),
     value: leave.byType[type],
   }));
-  const rows = leave.byMember.map(({ memberId, displayName, days, byType }) => ({
+  const rows = leave.byMember.map(({ memberId, displayName, days, byType }) => () => ({
     id: memberId,
     name: displayName,
     note: bars
