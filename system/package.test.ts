@@ -44,10 +44,10 @@ async function requireWorking(t, project) {
   assert.match(await site.succeed(['backup', '.']), /^Saved /);
 
   const page = await (await fetch(`${server.url}/attendance`, { headers: { accept: 'text/html' } })).text();
-  const script = await fetch(server.url + /<script src="([^"]+)"/.exec(page)[1]);
-  const code = await script.text();
-  const assets = code.match(/(?<=")\/assets\/[^"]+\.(ttf|png)(?=")/g);
-  assert.ok(assets.length > 0);
+  const scripts = page.match(/(?<=<script src=")[^"]+/g);
+  const code = await Promise.all(scripts.map(async (script) => (await fetch(server.url + script)).text()));
+  const assets = code.join().match(/(?<=")\/(assets|_expo)\/[^"]+\.(ttf|png|js)(?=")/g);
+  assert.ok(assets.some((asset) => asset.endsWith('.ttf')));
   for (const asset of assets) assert.equal((await fetch(server.url + asset)).status, 200, asset);
   assert.equal(await server.stop(), 0);
 }
