@@ -1,3 +1,4 @@
+import type { Member } from '@gig/core/people/schemas';
 import { seriesRoutes, taskRoutes } from '@gig/core/tasks/routes';
 import {
   MAX_TASKS_PER_WRITE,
@@ -13,8 +14,8 @@ import type { NewSeries, SeriesChanges } from '@gig/core/tasks/series';
 import { t } from '../locales/i18n';
 import { perform } from './api';
 import { newId } from './device/newId';
-import type { QueuedWrite, WriteDetails } from './queue/queuedWrite';
-import { queueWrite, submitWrite, useUnsentWrites } from './queue/writes';
+import { isWriteOf, type QueuedWrite, type WriteDetails, type WriteOf } from './queue/queuedWrite';
+import { queueOf, queueWrite, submitWrite, useUnsentWrites } from './queue/writes';
 import { isTaskWrite } from './taskOverlay';
 
 type Edited = Pick<Task, 'id' | 'title' | 'version'>;
@@ -27,12 +28,16 @@ function describeEdit({ id, title }: Edited, { status }: TaskEdit): WriteDetails
   return { label, subject: id, dependsOn: [id] };
 }
 
+function describeNew({ title }: NewTask): string {
+  return t('tasks.writes.created', { title });
+}
+
 export function createTask(fields: NewTask): Promise<unknown> {
   const id = newId();
   return submitWrite(
     taskRoutes.add,
     { body: { ...fields, id } },
-    { label: t('tasks.writes.created', { title: fields.title }), subject: id },
+    { label: describeNew(fields), subject: id },
   );
 }
 
@@ -72,6 +77,26 @@ export function toggleStep({ id, title }: Edited, step: ChecklistItem): Promise<
 
 export function useRefusedTaskWrites(): QueuedWrite[] {
   return useUnsentWrites().filter((write) => write.state === 'failed' && isTaskWrite(write));
+}
+
+export type NewTaskWrite = WriteOf<typeof taskRoutes.add>;
+
+/** The refused write that would have created this task. */
+export function useRefusedNewTask(taskId: string | undefined): NewTaskWrite | undefined {
+  return useRefusedTaskWrites()
+    .filter((write) => isWriteOf(write, taskRoutes.add))
+    .find(({ subject }) => subject === taskId);
+}
+
+/** Sends it again as mended, and then the edits, notes and ticks that failed for want of the task. */
+export async function mendNewTask(
+  member: Member,
+  { key, subject }: NewTaskWrite,
+  fields: NewTask,
+): Promise<void> {
+  const queue = queueOf(member);
+  await queue.amend(key, { body: { ...fields, id: subject }, label: describeNew(fields) });
+  for (const write of await queue.read()) if (write.subject === subject) await queue.retry(write.key);
 }
 
 export async function changeMany(

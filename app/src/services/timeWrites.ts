@@ -37,7 +37,12 @@ function about(
   onBehalf?: OnBehalf,
 ): WriteDetails {
   const what = t(`time.writes.${action}`, { when: formatMoment(at, timeZone) });
-  return { label: labelled(what, onBehalf), subject: groupId, dependsOn: [groupId] };
+  return {
+    label: labelled(what, onBehalf),
+    subject: groupId,
+    dependsOn: [groupId],
+    forMemberId: onBehalf?.memberId,
+  };
 }
 
 export function addEntry(id: string, fields: EntryFields, timeZone: string, onBehalf?: OnBehalf): Outcome {

@@ -1,13 +1,16 @@
 import { joinPieces } from '@gig/core/time/entries';
 import { timeRoutes } from '@gig/core/time/routes';
-import type { NewTimeEntry } from '@gig/core/time/schemas';
+import type { NewTimeEntry, TimesheetPerson } from '@gig/core/time/schemas';
 import { dayIn, type Instant } from '@gig/core/zone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Sheet } from '../../components/Sheet';
+import { NotLoaded } from '../../components/states';
+import type { Loadable } from '../../services/api';
 import { useZone } from '../../services/clock';
 import { isWriteOf, type QueuedWrite } from '../../services/queue/queuedWrite';
 import { queueOf } from '../../services/queue/writes';
-import { useWeek } from '../../services/time';
+import { useTimesheetPerson, useWeek } from '../../services/time';
 import { piecesOf } from '../../services/timeOverlay';
 import { useMembership } from '../../stores/session';
 import { EntrySheet } from '../time/EntrySheet';
@@ -21,29 +24,35 @@ export interface RefusedHours {
   typed: NewTimeEntry & { end: Instant };
 }
 
-/** The person's own hours that a failed write holds, if it has both a start and an end. */
+/** The hours that a failed write holds, if it has both a start and an end. */
 export function refusedHoursOf(write: QueuedWrite, unsent: readonly QueuedWrite[]): RefusedHours | undefined {
   const writes = unsent.filter(({ subject, state }) => subject === write.subject && state === 'failed');
   if (!writes.every((each) => isWriteOf(each, timeRoutes.add) || isWriteOf(each, timeRoutes.change)))
     return undefined;
   const typed: Partial<NewTimeEntry> = Object.assign({}, ...writes.map(({ body }) => body));
-  const { start, end, reason } = typed;
-  // Only a write for somebody else has a reason.
-  return start && end && !reason ? { writes, typed: { ...typed, start, end } } : undefined;
+  const { start, end } = typed;
+  return start && end ? { writes, typed: { ...typed, start, end } } : undefined;
 }
 
-/** The time log's own form, opened with what was typed. */
-export function MendHours({
-  writes,
-  typed,
-  onClose,
-}: RefusedHours & { onClose: () => void }): ReactElement | null {
+type Props = RefusedHours & { onClose: () => void };
+
+function Waiting({ from, onClose }: { from: Loadable<unknown>; onClose: () => void }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!from.error) return null;
+  return (
+    <Sheet title={t('sync.mendHours')} onClose={onClose}>
+      <NotLoaded error={from.error} retry={from.retry} />
+    </Sheet>
+  );
+}
+
+function HoursOf({ person, writes, typed, onClose }: Props & { person: TimesheetPerson }): ReactElement {
   const { t } = useTranslation();
   const { member } = useMembership();
   const date = dayIn(typed.start, useZone());
-  const { data: week } = useWeek(useWeekStart(date));
+  const week = useWeek(useWeekStart(date), person.id);
   const [first] = writes;
-  if (!week || !first?.subject) return null;
+  if (!week.data || !first?.subject) return <Waiting from={week} onClose={onClose} />;
 
   async function discardReplaced(): Promise<void> {
     for (const { key } of writes) await queueOf(member).discard(key);
@@ -51,17 +60,38 @@ export function MendHours({
 
   return (
     <EntrySheet
-      person={member}
+      person={person}
       title={t('sync.mendHours')}
       notice={reasonOf(first)}
       date={date}
-      entry={joinPieces(piecesOf(week.around, first.subject))}
+      entry={joinPieces(piecesOf(week.data.around, first.subject))}
       span={{ start: typed.start, end: typed.end, breakMin: typed.breakMin ?? 0 }}
       branchId={typed.branchId}
       taskId={typed.taskId}
       note={typed.note}
+      reason={typed.reason}
       onSaved={() => void discardReplaced().finally(onClose)}
       onClose={onClose}
     />
+  );
+}
+
+function HoursOfAnother({ memberId, ...props }: Props & { memberId: string }): ReactElement {
+  const person = useTimesheetPerson(memberId);
+  return person.data ? (
+    <HoursOf {...props} person={person.data} />
+  ) : (
+    <Waiting from={person} onClose={props.onClose} />
+  );
+}
+
+/** The time log's own form, opened with what was typed. */
+export function MendHours(props: Props): ReactElement {
+  const { member } = useMembership();
+  const memberId = props.writes[0]?.forMemberId;
+  return memberId ? (
+    <HoursOfAnother {...props} memberId={memberId} />
+  ) : (
+    <HoursOf {...props} person={member} />
   );
 }

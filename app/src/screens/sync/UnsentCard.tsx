@@ -12,10 +12,12 @@ import { useAttempt } from '../../services/attempt';
 import type { QueuedWrite } from '../../services/queue/queuedWrite';
 import { queueOf, useUnsentWrites } from '../../services/queue/writes';
 import { isTaskWrite } from '../../services/taskOverlay';
+import { useRefusedNewTask } from '../../services/taskWrites';
 import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
 import { factsOf, reasonOf } from './describeWrite';
 import { MendHours, refusedHoursOf } from './MendHours';
+import { MendTask } from './MendTask';
 
 function Remedies({ write }: { write: QueuedWrite }): ReactElement {
   const { t } = useTranslation();
@@ -30,11 +32,13 @@ function Remedies({ write }: { write: QueuedWrite }): ReactElement {
     spokenLabel: t('sync.actOn', { action, label }),
   });
   const hours = organisation.modules.time ? refusedHoursOf(write, unsent) : undefined;
-  const taskId = organisation.modules.tasks && isTaskWrite(write) ? write.params.id : undefined;
-  const mend = taskId ? () => go('tasks.detail', { id: taskId }) : hours && (() => setMending(true));
+  const taskId = organisation.modules.tasks && isTaskWrite(write) ? write.subject : undefined;
+  const newTask = useRefusedNewTask(taskId);
+  const mend =
+    hours || newTask ? () => setMending(true) : taskId && (() => go('tasks.detail', { id: taskId }));
   return (
     <Row wrap>
-      {mend && <Button {...named(t('sync.mend'))} size="small" icon="create-outline" onPress={mend} />}
+      {!!mend && <Button {...named(t('sync.mend'))} size="small" icon="create-outline" onPress={mend} />}
       <Button
         {...named(t('common.retry'))}
         kind="secondary"
@@ -49,6 +53,7 @@ function Remedies({ write }: { write: QueuedWrite }): ReactElement {
         onPress={() => setDiscarding(true)}
       />
       {isMending && hours && <MendHours {...hours} onClose={() => setMending(false)} />}
+      {isMending && newTask && <MendTask write={newTask} onClose={() => setMending(false)} />}
       {isDiscarding && (
         <ConfirmSheet
           danger

@@ -9,6 +9,7 @@ import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { showFailure } from '../../components/Toast';
 import { ruleMessage } from '../../locales/i18n';
+import { go } from '../../navigation/go';
 import { useAttempt } from '../../services/attempt';
 import { isWriteOf, type QueuedWrite } from '../../services/queue/queuedWrite';
 import { queueOf } from '../../services/queue/writes';
@@ -38,6 +39,9 @@ function Conflict({ write, task }: { write: QueuedWrite; task: NamedTask | undef
       {task && edit && <ChangesSince taskId={task.id} version={edit.version} />}
       {task && edit && !isPossible && <Text variant="secondary">{t('tasks.conflict.impossible')}</Text>}
       <Row wrap>
+        {isWriteOf(write, taskRoutes.add) && (
+          <Button size="small" label={t('sync.mend')} onPress={() => go('home.unsent')} />
+        )}
         {isPossible && (
           <Button
             size="small"

@@ -1,7 +1,7 @@
 import { Refusal } from '@gig/core/errors';
 import { taskForm, typedDue, type CheckedTask, type TypedTask } from '@gig/core/tasks/form';
 import { editBetween } from '@gig/core/tasks/rules';
-import { priorities, type Task } from '@gig/core/tasks/schemas';
+import { priorities, type NewTask, type Task } from '@gig/core/tasks/schemas';
 import { EVERY_DAY, type Series } from '@gig/core/tasks/series';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -29,6 +29,8 @@ export interface Editing {
 
 interface Props extends Editing {
   latestVersion?: number;
+  /** For a new task that was not accepted: why, and what saves it in place of a second one. */
+  mending?: { reason?: string; onSave: (fields: NewTask) => Promise<void> };
   footer?: ReactNode;
   onClose: () => void;
 }
@@ -51,7 +53,7 @@ function initialValues({ task, series, copyOf, defaults }: Editing, zone: string
   };
 }
 
-export function TaskEditor({ latestVersion, footer, onClose, ...editing }: Props): ReactElement {
+export function TaskEditor({ latestVersion, mending, footer, onClose, ...editing }: Props): ReactElement {
   const { t } = useTranslation();
   const { task, series } = editing;
   const zone = useZone();
@@ -75,6 +77,7 @@ export function TaskEditor({ latestVersion, footer, onClose, ...editing }: Props
     if (task) return saveEdit(task, values);
     const { dueDay, dueTime, dueAt, repeats, weekdays, times, ...work } = values;
     if (series) await changeSeries(series.id, { ...editBetween(series, work), weekdays, times });
+    else if (mending) await mending.onSave({ ...work, dueAt });
     else {
       await (repeats ? createSeries({ ...work, weekdays, times }) : createTask({ ...work, dueAt }));
       showToast({ tone: 'success', title: t(repeats ? 'tasks.series.created' : 'tasks.created') });
@@ -110,14 +113,15 @@ export function TaskEditor({ latestVersion, footer, onClose, ...editing }: Props
       onClose={onClose}
     >
       {conflict}
+      {!!mending?.reason && <Callout tone="info" message={mending.reason} />}
       <TextField
         form={form}
         name="title"
         label={t('tasks.fields.title')}
         placeholder={t('tasks.form.titleHint')}
-        autoFocus={isNew}
+        autoFocus={isNew && !mending}
       />
-      {branches.length > 0 && (
+      {(branches.length > 0 || !!(mending && initial.branchId)) && (
         <PickerField
           form={form}
           name="branchId"
@@ -127,7 +131,7 @@ export function TaskEditor({ latestVersion, footer, onClose, ...editing }: Props
         />
       )}
       {!repeats && <DueFields form={form} />}
-      {isNew && (
+      {isNew && !mending && (
         <ToggleField
           form={form}
           name="repeats"

@@ -32,6 +32,7 @@ export interface EntryStart {
   branchId?: string | null;
   taskId?: string | null;
   note?: string;
+  reason?: string;
 }
 
 interface Props extends EntryStart {
@@ -45,7 +46,7 @@ interface Props extends EntryStart {
 }
 
 function initialValues(
-  { date, entry, branchId, taskId = entry?.taskId, note = entry?.note }: EntryStart,
+  { date, entry, branchId, taskId = entry?.taskId, note = entry?.note, reason = '' }: EntryStart,
   span: Span | undefined,
   zone: string,
 ): EntryForm {
@@ -54,7 +55,7 @@ function initialValues(
     taskId: taskId ?? null,
     branchId: entry?.branchId ?? branchId ?? null,
     note: note ?? '',
-    reason: '',
+    reason,
   };
 }
 

@@ -10,6 +10,8 @@ export interface WriteDetails {
   subject?: string;
   /** Subjects whose earlier writes it builds on. If one of those is refused, this fails with it. */
   dependsOn?: string[];
+  /** Whose hours it changes, when they are somebody else's. */
+  forMemberId?: string;
 }
 
 /** As stored on the device. Every later release must still read this shape. */

@@ -77,6 +77,14 @@ export class WriteQueue {
     void this.send();
   }
 
+  /** Gives a failed write a new body. It keeps its place, so that what builds on it can still follow. */
+  amend(key: string, mended: Pick<QueuedWrite, 'body' | 'label'>): Promise<void> {
+    return this.step(async () => {
+      const write = this.writes.find((each) => each.key === key && each.state === 'failed');
+      if (write) await this.save({ ...write, ...mended });
+    });
+  }
+
   discard(key: string): Promise<void> {
     return this.step(() => this.remove(key));
   }

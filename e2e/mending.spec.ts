@@ -1,0 +1,86 @@
+import { staffedSite } from '../server/test/support/attendance.ts';
+import { at, weekOf } from '../server/test/support/time.ts';
+import { button, expect, field, shown, test } from './support/fixtures.ts';
+
+const NOW = at('18:00');
+const WRITES = { match: /^(POST|PATCH) \/orgs\/.*(tasks|time-entries)/ };
+const ALL_SENT = 'Everything you did has been sent.';
+
+async function toggleAssignee(page, person) {
+  await button(page, /^Assignees:/).click();
+  const picker = page.getByRole('dialog', { name: 'Assignees', exact: true });
+  await picker.getByRole('checkbox', { name: person.name, exact: true }).click();
+  await button(picker, 'Done').click();
+}
+
+async function sendWhatWaits(server, page) {
+  await button(page, /^\d items? waiting/).click();
+  await expect(button(page, 'Send now')).toBeVisible();
+  server.heal();
+  await page.reload();
+}
+
+test.beforeEach(({ server }) => server.setClock(NOW));
+
+test('a refused new task is mended in the editor, and its move and note follow it', async ({
+  server,
+  open,
+}) => {
+  const { owner, manager, worker } = await staffedSite(server);
+  const page = await open(manager, '/tasks', { now: NOW });
+  server.fail(WRITES);
+  await button(page, 'New task').first().click();
+  await field(page, 'Title').fill('Paint the fence');
+  await toggleAssignee(page, worker);
+  await button(page, 'Add a step').click();
+  await field(page, 'Step 1').fill('North side');
+  await button(page, 'Create task').click();
+  await button(page, 'Paint the fence').click();
+  await button(page, 'Start').click();
+  await field(page, 'Add a note').pressSequentially('Green, not grey\n');
+  await expect(button(page, /^3 items waiting/)).toBeVisible();
+
+  await owner.patch(`members/${worker.id}`, { status: 'deactivated' });
+  await sendWhatWaits(server, page);
+  await expect(button(page, /^Mend: /)).toHaveCount(3);
+  await button(page, /^Mend: /)
+    .last()
+    .click();
+  await expect(page.getByRole('dialog')).toContainText('Choose among the active people');
+  await expect(field(page, 'Step 1')).toHaveValue('North side');
+  await toggleAssignee(page, worker);
+  await button(page, 'Create task').click();
+  await expect(shown(page, ALL_SENT)).toBeVisible();
+
+  const { items } = await owner.get('tasks');
+  expect(items).toMatchObject([
+    { title: 'Paint the fence', status: 'in_progress', assigneeIds: [], checklist: [{ text: 'North side' }] },
+  ]);
+  expect((await owner.get(`tasks/${items[0].id}/events`)).items.at(-1).text).toBe('Green, not grey');
+});
+
+test('refused hours for somebody else are mended with their reason, and stay that person’s', async ({
+  server,
+  open,
+}) => {
+  const { manager, worker } = await staffedSite(server);
+  const page = await open(manager, `/time/review/${worker.id}`, { now: NOW });
+  server.fail({ match: /^POST .*time-entries$/ });
+  await button(page, 'Add hours').first().click();
+  await field(page, 'Start').fill('09:00');
+  await field(page, 'End').fill('12:00');
+  await field(page, 'Reason').fill('Phone was flat');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  // The query takes this request past the failure that holds up the manager's.
+  await worker.post('time-entries?direct', { start: at('11:00'), end: at('13:00') });
+  await sendWhatWaits(server, page);
+  await button(page, /^Mend: /).click();
+  await expect(page.getByRole('dialog')).toContainText(worker.name);
+  await expect(field(page, 'Reason')).toHaveValue('Phone was flat');
+  await field(page, 'End').fill('11:00');
+  await button(page, 'Save').click();
+  await expect(shown(page, ALL_SENT)).toBeVisible();
+  expect(await weekOf(worker)).toMatchObject([{ start: at('09:00'), minutes: 120 }, { start: at('11:00') }]);
+});
