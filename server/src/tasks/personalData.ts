@@ -8,7 +8,6 @@ import { toTaskEvent } from './history.ts';
 import { toSeries } from './occurrences.ts';
 import { selectTasks, toTask } from './queries.ts';
 import { isWorded, rewordEvent, rewordSeries, rewordTask, wordsOf, type Reword } from './rewording.ts';
-import { assignedTo } from './visibility.ts';
 
 /** The tasks that may hold words of theirs: those that they created or edited. */
 export function tasksWrittenBy(
@@ -75,8 +74,9 @@ async function eraseInstructions(db: Db, member: Member): Promise<void> {
 
 export const tasksPersonalData: PersonalData = {
   async export(db, member) {
+    const assigned = db.selectFrom('taskAssignees').select('taskId').where('memberId', '=', member.id);
     const tasks = await selectTasks(db)
-      .where((eb) => eb('id', 'in', tasksWrittenBy(db, member)).or(assignedTo(member.id)))
+      .where('id', 'in', tasksWrittenBy(db, member).unionAll(assigned))
       .orderBy('createdAt')
       .execute();
     const events = await db

@@ -16,7 +16,7 @@ import { readPage } from '../db/paging.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { withNames } from './names.ts';
-import { selectedParts, selectedTasks } from './selection.ts';
+import { selectedParts, selectedTasks, statusOf } from './selection.ts';
 import type { TaskRow } from './tables.ts';
 
 interface SelectedRow extends TaskRow {
@@ -76,7 +76,10 @@ export async function readNamedTask(reading: Reading, taskId: string): Promise<N
 }
 
 export async function listTasks(reading: Reading, query: TaskQuery): Promise<Page<NamedTask>> {
-  const page = await readPage(selectTasks(reading.db).where(selectedTasks(reading, query)), query, {
+  let tasks = selectTasks(reading.db).where(selectedTasks(reading, query));
+  // It is null in every row, but PostgreSQL takes the order from their index only if it is named.
+  if (statusOf(query) === 'unfinished') tasks = tasks.orderBy('finishedAt');
+  const page = await readPage(tasks, query, {
     by: ['sortKey', 'id'],
     direction: isFinished(query.status) ? 'desc' : 'asc',
   });

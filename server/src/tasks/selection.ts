@@ -19,6 +19,11 @@ function isOfUnfinished(due: TaskSelection['due']): boolean {
   return due === 'overdue' || due === 'today';
 }
 
+/** What is overdue or due today is unfinished, whether or not the selection says so. */
+export function statusOf({ status, due }: TaskSelection): TaskSelection['status'] {
+  return status ?? (isOfUnfinished(due) ? 'unfinished' : undefined);
+}
+
 /** Looks first in the start of the text, spelt as the indexes hold it, and opens the row only if there is more. */
 function containing(word: string): Condition {
   const like = sql`like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
@@ -38,13 +43,14 @@ function dueConditions(
   selection: TaskSelection,
   dueAt: Expression<string>,
 ): Maybe[] {
-  const { status, due, from, to } = selection;
+  const { due, from, to } = selection;
+  const status = statusOf(selection);
   const { timeZone } = caller.organisation;
   const earliest = from && startOfDay(from, timeZone);
   const dayAfter = to && startOfDay(shiftDay(to, 1), timeZone);
   const before = due === 'overdue' && !(dayAfter && dayAfter < now) ? now : dayAfter;
   // An unfinished task's sort key starts with its due time, or with 9, which narrows the stretch of index to read.
-  const isSortedByDue = status ? !isFinished(status) : isOfUnfinished(due);
+  const isSortedByDue = status && !isFinished(status);
   const leastKey = due === 'undated' ? '9' : earliest;
   return [
     due === 'today' && sql`coalesce(${dueAt}, ${now}) <= ${todayEndsAt(now, timeZone)}`,
@@ -62,7 +68,8 @@ function selectedAmong(
   selection: TaskSelection,
   dueAt: Expression<string>,
 ): Condition {
-  const { due, status = isOfUnfinished(due) ? 'unfinished' : undefined, search = '' } = selection;
+  const { due, search = '' } = selection;
+  const status = statusOf(selection);
   if (isFinished(status) && isOfUnfinished(due)) return sql`false`;
   const conditions = [
     among,
