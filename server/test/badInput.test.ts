@@ -61,9 +61,13 @@ test('no bad value that a schema lets through gives a 5xx, in any field of any r
   for (const row of cases) {
     // Each of these hashes a password, so the property below tries a sample of them.
     if (row.fields.some(({ path }) => path === 'body.password')) continue;
+    // Fewer at once than PostgreSQL's pool holds, or on a slow machine the last would time out waiting for it.
+    const waiting = row.passing.values();
     await Promise.all(
-      row.passing.map(async (change) => {
-        if ((await assertHandled(row, changed(row, [change]))) < 300) accepted.get(row).push(change);
+      Array.from({ length: 8 }, async () => {
+        for (const change of waiting) {
+          if ((await assertHandled(row, changed(row, [change]))) < 300) accepted.get(row).push(change);
+        }
       }),
     );
   }
