@@ -7,12 +7,15 @@ const reactQuery = require.resolve('@tanstack/react-query');
 
 // Metro bundles all that a package's index names. These are the large parts that the app never uses.
 const unusedOnWeb = [
-  /\/zod\/v4\/core\/(compile|serialize|json-schema-generator)\.js$/,
+  /\/zod\/v4\/core\/(compile|serialize|to-json-schema|json-schema-\w+)\.js$/,
   /\/zod\/v4\/classic\/deserialize\.js$/,
   /\/react-i18next\/dist\/es\/(Icu)?Trans(WithoutContext)?\.js$/,
   /\/react-native-web\/.*\/Animated(Flat|Section)List\.js$/,
   // The app draws its own headers and tab bar.
   /\/@react-navigation\/.*\/(Header(BackButton|Background|Button|Title)?|Badge|Button|BottomTabItem)\.js$/,
+  /\/react-native-screens\//,
+  /\/@tanstack\/.*\/((queries|mutation)Observer|useQueries|createPersister)\.js$/,
+  /\/expo-crypto\/build\/aes\//,
   /\/axios\/lib\/adapters\/fetch\.js$/,
   /\/uuid\/dist\/v[1356]\w*\.js$/,
 ];

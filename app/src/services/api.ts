@@ -1,5 +1,6 @@
 import { Refusal } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
+import { hasRole } from '@gig/core/permissions';
 import type { Answer, Route, Sent } from '@gig/core/route';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
@@ -48,7 +49,7 @@ interface Read<Data> {
     enabled: boolean;
     subscribed: boolean;
     gcTime: number;
-    refetchInterval: number | false;
+    refetchInterval: (query: { state: { isInvalidated: boolean } }) => number | false;
     meta: CacheMeta;
   };
 }
@@ -56,6 +57,7 @@ interface Read<Data> {
 const UNUSED_MS = 5 * 60_000;
 /** Events keep answers fresh. This catches what only the clock changes, such as a task falling overdue. */
 const REREAD_MS = 60_000;
+const PATIENCE_MS = 10_000;
 const THIS_LAUNCH = Math.random();
 
 /** True around reads that no screen shows, which are made only to be there offline. */
@@ -66,9 +68,12 @@ function useRead<Data>(
   input: unknown,
   { enabled = true, offline = false }: ReadOptions,
 ): Read<Data> {
-  const { member, organisation } = useMembership();
+  const membership = useMembership();
+  const { member, organisation } = membership;
   const isFocused = useIsFocused();
   const isInReserve = use(InReserve);
+  // A manager hears of everybody's punches and tasks, of which few touch their own reserve.
+  const isPatient = isInReserve && hasRole(membership, 'manager');
   return {
     async ask(request: { params?: object }) {
       await whenStreamSettled();
@@ -81,8 +86,9 @@ function useRead<Data>(
       enabled: enabled && (!route.module || organisation.modules[route.module]),
       subscribed: isFocused,
       gcTime: offline ? KEPT_OFFLINE_MS : UNUSED_MS,
-      refetchInterval: !isInReserve && REREAD_MS,
-      meta: { events: route.events ?? [], offline },
+      refetchInterval: ({ state }) =>
+        isInReserve ? isPatient && state.isInvalidated && PATIENCE_MS : REREAD_MS,
+      meta: { events: route.events ?? [], offline, isPatient },
     },
   };
 }

@@ -18,6 +18,8 @@ export const KEPT_OFFLINE_MS = 14 * DAY_MS;
 export interface CacheMeta extends Record<string, unknown> {
   events: readonly EventType[];
   offline: boolean;
+  /** It catches up with events by a timer of its own. */
+  isPatient?: boolean;
 }
 
 declare module '@tanstack/react-query' {
@@ -87,7 +89,12 @@ async function refreshSoon(query: Query): Promise<void> {
   awaitingRefresh.delete(query);
   const begun = { at: Date.now(), gapMs };
   refreshes.set(query, begun);
-  await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+  const isAwaited = query.observers.some(({ options }) => !options.meta?.isPatient);
+  await queryClient.invalidateQueries({
+    queryKey: query.queryKey,
+    exact: true,
+    refetchType: isAwaited ? 'active' : 'none',
+  });
   begun.gapMs = Math.min(LONGEST_GAP_MS, Math.max(LEAST_GAP_MS, 3 * (Date.now() - begun.at)));
 }
 
