@@ -88,9 +88,13 @@ export async function listTasks(reading: Reading, query: TaskQuery): Promise<Pag
 
 export async function countTasks(reading: Reading, selection: TaskSelection): Promise<number> {
   const { db } = reading;
+  const parts = selectedParts(reading, selection);
+  // Asking for the list's order keeps a search on the index that holds the words.
+  const tasks = db
+    .selectFrom('tasks')
+    .$if(!!selection.search && parts.length === 1, (all) => all.orderBy('sortKey'));
   let count = 0;
-  for (const part of selectedParts(reading, selection))
-    count += await countForBadge(db, db.selectFrom('tasks').where(part));
+  for (const part of parts) count += await countForBadge(db, tasks.where(part));
   return Math.min(count, MAX_COUNTED);
 }
 
