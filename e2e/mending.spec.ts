@@ -1,10 +1,12 @@
+import { sync } from '../app/src/locales/en/sync.ts';
 import { staffedSite } from '../server/test/support/attendance.ts';
 import { at, weekOf } from '../server/test/support/time.ts';
 import { button, expect, field, shown, test } from './support/fixtures.ts';
 
 const NOW = at('18:00');
 const WRITES = { match: /^(POST|PATCH) \/orgs\/.*(tasks|time-entries)/ };
-const ALL_SENT = 'Everything you did has been sent.';
+const MEND = new RegExp(`^${sync.mend}: `);
+const ALL_SENT = sync.empty;
 
 async function toggleAssignee(page, person) {
   await button(page, /^Assignees:/).click();
@@ -42,10 +44,8 @@ test('a refused new task is mended in the editor, and its move and note follow i
 
   await owner.patch(`members/${worker.id}`, { status: 'deactivated' });
   await sendWhatWaits(server, page);
-  await expect(button(page, /^Mend: /)).toHaveCount(3);
-  await button(page, /^Mend: /)
-    .last()
-    .click();
+  await expect(button(page, MEND)).toHaveCount(3);
+  await button(page, MEND).last().click();
   await expect(page.getByRole('dialog')).toContainText('Choose among the active people');
   await expect(field(page, 'Step 1')).toHaveValue('North side');
   await toggleAssignee(page, worker);
@@ -76,7 +76,7 @@ test('refused hours for somebody else are mended with their reason, and stay tha
   // The query takes this request past the failure that holds up the manager's.
   await worker.post('time-entries?direct', { start: at('11:00'), end: at('13:00') });
   await sendWhatWaits(server, page);
-  await button(page, /^Mend: /).click();
+  await button(page, MEND).click();
   await expect(page.getByRole('dialog')).toContainText(worker.name);
   await expect(field(page, 'Reason')).toHaveValue('Phone was flat');
   await field(page, 'End').fill('11:00');
