@@ -25,8 +25,6 @@ export function prepared<Values extends object, Row>(
     let query = queries.get(shape);
     if (!query) {
       query = build(db, Object.fromEntries(names.map((name) => [name, new Slot(name)])) as Values).compile();
-      // SQLite plans many queries again at each new value of a bare parameter, and never for one behind a plus.
-      query = { ...query, sql: query.sql.replaceAll('?', '+?') };
       queries.set(shape, query);
     }
     const parameters = query.parameters.map((value) =>

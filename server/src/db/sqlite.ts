@@ -3,7 +3,7 @@ import { closeSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import Database from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect, SqliteQueryCompiler, type QueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Engine } from './engine.ts';
 import type { Db, Tables } from './schema.ts';
@@ -20,6 +20,19 @@ export function databaseFile(dataDir: string): string {
   return path.join(dataDir, 'workforce.sqlite');
 }
 
+/** SQLite plans most queries again at each new value of a bare parameter, and never for one behind a plus. */
+class PlannedOnceCompiler extends SqliteQueryCompiler {
+  protected override getCurrentParameterPlaceholder(): string {
+    return '+?';
+  }
+}
+
+class PlannedOnceDialect extends SqliteDialect {
+  override createQueryCompiler(): QueryCompiler {
+    return new PlannedOnceCompiler();
+  }
+}
+
 export function withKysely(connection: Database.Database): Db {
   const statements = new LRUCache<string, Database.Statement>({
     max: 500,
@@ -32,7 +45,7 @@ export function withKysely(connection: Database.Database): Db {
       return connection.inTransaction;
     },
   };
-  return new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
+  return new Kysely<Tables>({ dialect: new PlannedOnceDialect({ database }) });
 }
 
 export function openSqliteReader(dataDir: string): Db {

@@ -31,6 +31,8 @@ create table attendance (
   foreign key ("orgId", "branchId") references branches ("orgId", id) on delete cascade
 );
 create unique index one_open_record on attendance ("orgId", "memberId") where status = 'open';
+create index open_records on attendance ("orgId", "inAt", "memberId", "branchId", day, "needsReview", voided)
+  where status = 'open';
 create index attendance_by_member on attendance ("memberId", "inAt");
 create index attendance_by_day on attendance ("orgId", day, "inAt", id, "memberId", "branchId", late, voided);
 create index attendance_to_review on attendance ("orgId", day, "memberId", "branchId") where "needsReview" = 1;
