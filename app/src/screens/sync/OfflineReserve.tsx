@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { fetchLaterScreens } from '../../navigation/LaterScreen';
 import { InReserve } from '../../services/api';
 import { useOwnHistory } from '../../services/attendancePunches';
@@ -6,9 +6,7 @@ import { useBranches } from '../../services/branches';
 import { useOwnUnfinishedTasks } from '../../services/tasks';
 import { useWeek } from '../../services/time';
 import { useWeekStart } from '../time/weeks';
-
-/** The screen that the person opened comes first. */
-const HEAD_START_MS = 3000;
+import { useHeadStartOver } from './useHeadStart';
 
 function Reads(): null {
   useEffect(fetchLaterScreens, []);
@@ -21,10 +19,6 @@ function Reads(): null {
 
 /** Draws nothing. It keeps what a shift needs on the device, whether or not those tabs were visited. */
 export function OfflineReserve(): ReactElement {
-  const [isDue, setDue] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setDue(true), HEAD_START_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isDue = useHeadStartOver();
   return <InReserve value>{isDue && <Reads />}</InReserve>;
 }

@@ -18,6 +18,7 @@ import { useWeek } from '../../services/time';
 import { useMembership } from '../../stores/session';
 import { presentRecord } from '../attendance/PunchState';
 import type { Chore, HomeParts } from '../home/parts';
+import { useHeadStartOver } from '../sync/useHeadStart';
 import { EntrySheet } from './EntrySheet';
 import { useShiftsWithNoHours } from './shifts';
 import { RunningTimerCard, TimerCard } from './TimerCard';
@@ -47,7 +48,8 @@ function ShiftsOfWeek({ weekStart }: { weekStart: Day }): ReactElement | null {
 function ShiftReminder(): ReactElement | null {
   const last = useHome().data?.attendance?.recent.find(isFinished);
   const lastWeek = shiftDay(useWeekStart(), -7);
-  return last && last.day >= lastWeek ? <ShiftsOfWeek weekStart={mondayOf(last.day)} /> : null;
+  const mayAsk = useHeadStartOver();
+  return mayAsk && last && last.day >= lastWeek ? <ShiftsOfWeek weekStart={mondayOf(last.day)} /> : null;
 }
 
 function LogFromHome(): ReactElement {
