@@ -77,8 +77,8 @@ export class Api {
       };
 
       const answer = await this.services.store.write(lock, async (transaction) => {
-        // An Owner who was removed while this waited for its turn could otherwise put themselves back.
-        const caller = changes === 'own' ? admitted : (await this.admit(request, now, transaction.db)).caller;
+        // The caller may have been removed, or erased, while this waited for its turn.
+        const { caller } = await this.admit(request, now, transaction.db);
         requireRouteAccess(caller, route, madeAt);
         // The clock is read under the lock, so that histories are stamped in the order of their commits.
         const writing = { ...transaction, caller, now: this.services.now(), madeAt };
