@@ -19,7 +19,7 @@ export type Records<Selected = object> = SelectQueryBuilder<Tables, 'attendance'
 type Names = Pick<AttendanceRecord, 'displayName' | 'branchName'>;
 
 // Written out rather than bound, as a partial index serves only a query that repeats its condition.
-export const storedOpen = sql<SqlBool>`attendance.status = 'open'`;
+const storedOpen = sql<SqlBool>`attendance.status = 'open'`;
 export const storedForReview = sql<SqlBool>`attendance."needsReview" = 1`;
 
 /** The SQL twins of core's `asOf`. */

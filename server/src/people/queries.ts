@@ -14,7 +14,7 @@ type MemberWithBranches = MemberRow & { branchList: string | null };
 export const branchList = sql<string | null>`(select string_agg("branchId", ',')
   from "memberBranches" where "memberId" = members.id)`.as('branchList');
 
-export function selectMembers(db: Db): SelectQueryBuilder<Tables, 'members', MemberWithBranches> {
+function selectMembers(db: Db): SelectQueryBuilder<Tables, 'members', MemberWithBranches> {
   return db
     .selectFrom('members')
     .select(['members.id', 'members.orgId', 'userId', 'displayName', 'role', 'status'])

@@ -7,7 +7,7 @@ import { unindexed } from '../db/planning.ts';
 
 type Condition = Expression<SqlBool>;
 
-export function assignedTo(memberId: string): Condition {
+function assignedTo(memberId: string): Condition {
   return sql`tasks.id in (select "taskId" from "taskAssignees" where "memberId" = ${memberId})`;
 }
 
