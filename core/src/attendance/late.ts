@@ -1,15 +1,23 @@
-import { MINUTE_MS, shiftDay } from '../days.ts';
+import { HOUR_MS, MINUTE_MS, shiftDay } from '../days.ts';
 import { dayIn, msBetween, scheduledAt, type ClockTime, type Instant } from '../zone.ts';
 import type { RecordTimes, StoredRecord } from './schemas.ts';
 import { withFlags } from './standing.ts';
 
 type Arrival = Pick<StoredRecord, 'inAt' | 'timeZone' | 'shiftStart' | 'lateGraceMin'>;
 
+/** Under half of the shortest day. */
+const SURELY_NEAREST_MS = 10 * HOUR_MS;
+
 function nearestStart(at: Instant, shiftStart: ClockTime, zone: string): Instant {
   const day = dayIn(at, zone);
-  return [-1, 0, 1]
-    .map((days) => scheduledAt(shiftDay(day, days), shiftStart, zone))
-    .reduce((best, start) => (Math.abs(msBetween(start, at)) < Math.abs(msBetween(best, at)) ? start : best));
+  const sameDay = scheduledAt(day, shiftStart, zone);
+  const distanceMs = Math.abs(msBetween(sameDay, at));
+  if (distanceMs < SURELY_NEAREST_MS) return sameDay;
+  const isAhead = sameDay > at;
+  const other = scheduledAt(shiftDay(day, isAhead ? -1 : 1), shiftStart, zone);
+  const gainMs = distanceMs - Math.abs(msBetween(other, at));
+  // In a tie, the earlier one.
+  return gainMs > 0 || (gainMs === 0 && isAhead) ? other : sameDay;
 }
 
 /** `others` are the person's other records that are not void. More of them can only turn a yes into a no. */

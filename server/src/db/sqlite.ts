@@ -41,9 +41,6 @@ export function withKysely(connection: Database.Database): Db {
   const database = {
     prepare: (sql: string) => statements.memo(sql),
     close: () => connection.close(),
-    get inTransaction() {
-      return connection.inTransaction;
-    },
   };
   return new Kysely<Tables>({ dialect: new PlannedOnceDialect({ database }) });
 }
@@ -75,6 +72,8 @@ export function openSqlite(dataDir: string): Engine {
     'fullfsync = ON',
     'foreign_keys = ON',
     'secure_delete = ON',
+    // A page that many writes change in turn is copied from the log only once in this many.
+    'wal_autocheckpoint = 4000',
   ]) {
     writing.pragma(pragma);
   }
@@ -102,11 +101,18 @@ export function openSqlite(dataDir: string): Engine {
     }
   }
 
-  async function commitTogether(batch: WaitingWrite[]): Promise<void> {
+  async function commitTogether(): Promise<void> {
+    const batch = waiting.splice(0, MAX_WRITES_PER_COMMIT);
     try {
       writing.exec('begin immediate');
       const answers: (() => void)[] = [];
-      for (const write of batch) answers.push(await runInSavepoint(write));
+      for (const write of batch) {
+        answers.push(await runInSavepoint(write));
+        if (answers.length < batch.length) continue;
+        // Requests that arrived meanwhile join this commit too.
+        await new Promise(setImmediate);
+        batch.push(...waiting.splice(0, MAX_WRITES_PER_COMMIT - batch.length));
+      }
       writing.exec('commit');
       for (const answer of answers) answer();
     } catch (error) {
@@ -120,7 +126,7 @@ export function openSqlite(dataDir: string): Engine {
       // Lets every request that has already arrived join this commit.
       await new Promise(setImmediate);
       while (rebuilding) await rebuilding;
-      await commitTogether(waiting.splice(0, MAX_WRITES_PER_COMMIT));
+      await commitTogether();
     }
     draining = undefined;
   }

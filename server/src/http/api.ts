@@ -2,12 +2,12 @@ import type { Readable } from 'node:stream';
 import { fillPath, type Answer, type Received, type Route } from '@gig/core/route';
 import type { Instant } from '@gig/core/zone';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import { identifyCaller, requireRouteAccess } from '../access/caller.ts';
 import { findSession, hashBearerToken, type Session } from '../accounts/sessions.ts';
 import { LongReads } from '../longReads/threads.ts';
-import type { Db } from '../db/schema.ts';
 import type { Services } from '../services.ts';
-import type { Caller, Reading, Writing } from './context.ts';
+import type { Reading, Writing } from './context.ts';
 import { answerOnce } from './idempotency.ts';
 import { parse, readInput, readParams, writeHeaders } from './input.ts';
 import { describeRoute } from './openapi.ts';
@@ -23,12 +23,28 @@ interface Exchange {
 type Handled<R extends Route> = R extends { produces: string } ? string | Readable | void : Answer<R>;
 type Handler<Context, R extends Route> = (context: Context, input: Received<R>) => Promise<Handled<R>>;
 
+/** Who a request under `/orgs/:org` says that it comes from. */
+interface Claim {
+  tokenHash: string;
+  orgId: string;
+  params: Record<string, string>;
+}
+
+const REMEMBERED_SIGN_INS = 20_000;
+
+function readClaim(request: FastifyRequest): Claim {
+  const tokenHash = hashBearerToken(request);
+  const params = readParams(request);
+  return { tokenHash, orgId: params.org ?? '', params };
+}
+
 /** Binds core's routes to handlers. Each way of binding does its access check before the input is read. */
 export class Api {
   readonly app: FastifyInstance;
   readonly services: Services;
   readonly longReads: LongReads;
   readonly routes: { route: Route; access: Access }[] = [];
+  private readonly memberIds = new LRUCache<string, string>({ max: REMEMBERED_SIGN_INS });
 
   constructor(app: FastifyInstance, services: Services) {
     this.app = app;
@@ -55,7 +71,8 @@ export class Api {
   /** A read under `/orgs/:org`. */
   read<R extends Route>(route: R, handler: Handler<Reading & { reply: FastifyReply }, R>): void {
     this.bind(route, 'member', async ({ request, reply, now }) => {
-      const { caller, params } = await this.admit(request, now);
+      const { tokenHash, orgId, params } = readClaim(request);
+      const caller = await identifyCaller(this.services.store.db, tokenHash, orgId, now);
       requireRouteAccess(caller, route, undefined);
       return handler({ db: this.services.store.db, caller, now, reply }, readInput(route, request, params));
     });
@@ -67,19 +84,17 @@ export class Api {
    */
   write<R extends Route>(route: R, handler: Handler<Writing, R>, changes: 'own' | 'any' = 'any'): void {
     this.bind(route, 'member', async ({ request, reply, now }) => {
-      const { caller: admitted, params } = await this.admit(request, now);
-      const { 'idempotency-key': key, 'made-at': madeAt } = parse(writeHeaders, request.headers);
-      requireRouteAccess(admitted, route, madeAt);
-      const input = readInput(route, request, params);
-      const lock = {
-        orgId: admitted.organisation.id,
-        memberId: changes === 'own' ? admitted.member.id : undefined,
-      };
+      const claim = readClaim(request);
+      const { orgId, params } = claim;
+      const memberId = await this.findMemberId(claim, now);
+      const lock = { orgId, memberId: changes === 'own' ? memberId : undefined };
 
       const answer = await this.services.store.write(lock, async (transaction) => {
-        // The caller may have been removed, or erased, while this waited for its turn.
-        const { caller } = await this.admit(request, now, transaction.db);
+        // Under the lock, as the caller may have been removed or erased while this waited for its turn.
+        const caller = await identifyCaller(transaction.db, claim.tokenHash, orgId, now);
+        const { 'idempotency-key': key, 'made-at': madeAt } = parse(writeHeaders, request.headers);
         requireRouteAccess(caller, route, madeAt);
+        const input = readInput(route, request, params);
         // The clock is read under the lock, so that histories are stamped in the order of their commits.
         const writing = { ...transaction, caller, now: this.services.now(), madeAt };
         const work = async (): Promise<string> => JSON.stringify((await handler(writing, input)) ?? null);
@@ -93,14 +108,15 @@ export class Api {
     });
   }
 
-  private async admit(
-    request: FastifyRequest,
-    now: Instant,
-    db: Db = this.services.store.db,
-  ): Promise<{ caller: Caller; params: Record<string, string> }> {
-    const tokenHash = hashBearerToken(request);
-    const params = readParams(request);
-    return { caller: await identifyCaller(db, tokenHash, params.org ?? '', now), params };
+  /** Only to choose a lock, and to keep strangers from waiting for one. A sign-in's member never changes. */
+  private async findMemberId({ tokenHash, orgId }: Claim, now: Instant): Promise<string> {
+    const key = tokenHash + orgId;
+    let memberId = this.memberIds.get(key);
+    if (!memberId) {
+      memberId = (await identifyCaller(this.services.store.db, tokenHash, orgId, now)).member.id;
+      this.memberIds.set(key, memberId);
+    }
+    return memberId;
   }
 
   private bind(route: Route, access: Access, respond: (exchange: Exchange) => Promise<unknown>): void {
