@@ -109,7 +109,7 @@ test('refused hours show their reason, and can be mended, retried or discarded',
   await button(page, '3 items were not accepted').click();
   await expect(shown(page, /overlap/)).toHaveCount(3);
 
-  await button(page, /^Mend: .*01:00/).click();
+  await button(page, /^Fix: .*01:00/).click();
   await expect(field(page, 'Note (optional)')).toHaveValue('Gate 01');
   await field(page, 'End').fill('01:30');
   await button(page, 'Save').click();
@@ -145,7 +145,7 @@ test('a task that was never opened is moved offline, and its conflict is mended 
   await manager.patch(`tasks/${task.id}`, { version: task.version, priority: 'high' });
   await page.context().setOffline(false);
   await button(page, '1 item was not accepted').click();
-  await button(page, /^Mend/).click();
+  await button(page, /^Fix/).click();
   await expect(page).toHaveURL(new RegExp(`/tasks/${task.id}`));
   await expect(shown(page, 'Task changed by someone else')).toBeVisible();
 });

@@ -168,6 +168,7 @@ test('a security firm lives a week of night shifts, from an empty server to payr
 
   await test.step('The Monday after: the weeks are submitted and approved', async () => {
     await week.turnTo('nextMon 09:00');
+    await expect(visible(tomas, 'figure:Days attended')).toContainText('0');
     await button(tomas, 'Shifts to log, 1 shift has no hours yet').click();
     await logShift(tomas, '45', /^Log Tue 9 Jun/);
     await submitWeek(tomas, `${HOURS[TOMAS]} h`);

@@ -25,7 +25,9 @@ function Figures(): ReactElement | null {
   const monday = mondayOf(useToday());
   const unsentDays = useOwnAttendance().unsentDays.filter((day) => day >= monday);
   if (!attendance) return null;
-  const { team, daysThisWeek } = attendance;
+  const { team, recent } = attendance;
+  // The answer may be last week's, kept on a phone with no signal.
+  const daysThisWeek = recent.some(({ day }) => day >= monday) ? attendance.daysThisWeek : 0;
   return (
     <KeyFigure
       icon="location-outline"
