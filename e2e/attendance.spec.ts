@@ -35,7 +35,7 @@ test('acceptance check 4: 80 m from a 150 m fence is inside, and a double tap ne
   await expect(rows(page)).toContainText('08:00 – 16:00 · 8 h 0 min');
   await expect.poll(() => records(worker)).toMatchObject([{ outDistanceM: 30, status: 'closed' }]);
   await button(page, 'Log this shift').click();
-  await expect(page.getByRole('dialog').locator('input[type=time]').first()).toHaveValue('08:00');
+  await expect(field(page, 'Start')).toHaveValue('08:00');
 });
 
 test('acceptance check 5: 600 m away is saved as outside, and highlighted live in the manager’s log', async ({

@@ -41,7 +41,7 @@ test('the range and the branch survive a reload, and the CSVs download with thei
 
   await field(page, 'To').fill('2026-05-01');
   await expect(shown(page, 'The end must not be before the start.')).toBeVisible();
-  await page.getByRole('tab', { name: 'This week' }).click();
+  await page.getByRole('radio', { name: 'This week' }).click();
   await button(page, 'All branches').click();
   await page.getByRole('radio', { name: 'Dockside' }).click();
   await expect(page).toHaveURL(/branch=/);

@@ -1,4 +1,4 @@
-import { button, DESKTOP, expect, PHONE, sectionTab, shown, test } from './support/fixtures.ts';
+import { button, DESKTOP, expect, field, PHONE, sectionTab, shown, test } from './support/fixtures.ts';
 import {
   createOrganisation,
   expectPayroll,
@@ -20,9 +20,9 @@ import {
   visible,
 } from './support/week.ts';
 
-const DOCK = { name: 'Dockside Depot', lat: 51.5, lng: -0.02, typed: '51.5, -0.02', start: '22:00' };
-const MALL = { name: 'Northgate Mall', lat: 51.55, lng: -0.1, typed: '51,55 -0,1', start: '22:00' };
-const HILL = { name: 'Hilltop Data Centre', lat: 51.6, lng: -0.2, typed: '51.6° N, 0.2° W', start: '07:00' };
+const DOCK = { name: 'Dockside Depot', lat: 51.5, lng: -0.02, typed: '51.5, -0.02', start: '2200' };
+const MALL = { name: 'Northgate Mall', lat: 51.55, lng: -0.1, typed: '51,55 -0,1', start: '10 pm' };
+const HILL = { name: 'Hilltop Data Centre', lat: 51.6, lng: -0.2, typed: '51.6° N, 0.2° W', start: '7' };
 const [OWNER, MANAGER] = ['Olivia Hart', 'Mina Patel'];
 const [KOFI, ZOE, TOMAS] = ['Kofi Mensah', 'Zoë Brandt', 'Tomás Silva'];
 
@@ -137,7 +137,7 @@ test('a security firm lives a week of night shifts, from an empty server to payr
     await button(mina, 'Attendance to review, 2').click();
     await visible(mina, 'attendance-row').filter({ hasText: KOFI }).click();
     await button(mina, 'Add the check-out').click();
-    await type(mina, { 'Check-out time': '06:00', Reason: 'Left at six, says the gate book' });
+    await type(mina, { 'Check-out time': '6', Reason: 'Left at six, says the gate book' });
     await button(mina, 'Save correction').click();
     await expect(shown(mina, /switch on “Ends next day”/)).toBeVisible();
     await mina.getByRole('switch', { name: 'Ends next day' }).click();
@@ -197,7 +197,7 @@ test('a security firm lives a week of night shifts, from an empty server to payr
   });
 
   await goTo(desk, 'Reports');
-  await desk.getByRole('tab', { name: 'Last week' }).click();
+  await desk.getByRole('radio', { name: 'Last week' }).click();
   for (const [name, figure] of [
     ['Completion rate', '100%'],
     ['Late arrivals', '1'],
@@ -240,7 +240,12 @@ test('a firm with only time logging lives a week, from an empty server to payrol
     await zoe.context().setOffline(true);
     server.dropStreams();
     await button(zoe, 'Add hours').click();
-    await type(zoe, { Start: '09:00', End: '17:30', 'Break (minutes)': '30' });
+    await field(zoe, 'Start').pressSequentially('9');
+    await field(zoe, 'End').pressSequentially('17.3');
+    await button(zoe, 'Save').click();
+    await expect(shown(zoe, 'Choose a time, such as 09:00.')).toBeVisible();
+    await expect(field(zoe, 'Start')).toHaveValue('09:00');
+    await type(zoe, { End: '17.30', 'Break (minutes)': '30' });
     await zoe.setViewportSize({ width: 900, height: 400 });
     await expect(shown(sheet(zoe), 'Comes to 8.00 h')).toBeVisible();
     await zoe.setViewportSize(SMALL_PHONE.viewport);
@@ -278,7 +283,7 @@ test('a firm with only time logging lives a week, from an empty server to payrol
   });
 
   await goTo(desk, 'Reports');
-  await desk.getByRole('tab', { name: 'This week' }).click();
+  await desk.getByRole('radio', { name: 'This week' }).click();
   await expect(desk.getByRole('heading', { level: 2 })).toHaveText(['Time']);
   await expectPayroll(desk, { [KOFI]: '8.00', [ZOE]: '8.00' }, OWNER);
 });

@@ -1,22 +1,49 @@
+import { readClockTime } from '@gig/core/typedClock';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { typeScale } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import type { ClockInputProps } from './clockInputs';
-import { INPUT_HEIGHT, useInputBox } from './Input';
+import { Input, INPUT_HEIGHT, useInputBox } from './Input';
 
-export function ClockInput({ mode, label, value, onChange, invalid }: ClockInputProps): ReactElement {
+/** Typed, because a browser's own time field follows the browser's language into AM and PM, and takes no "9.30". */
+function TimeInput({ label, value, onChange, invalid }: ClockInputProps): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState<string>();
+  // What is no time goes to the form as it is, and gets its error there.
+  const read = (text: string): string => readClockTime(text) ?? text.trim();
+  return (
+    <Input
+      label={label}
+      icon="time-outline"
+      placeholder={t('common.timePattern')}
+      inputMode="decimal"
+      autoComplete="off"
+      selectTextOnFocus
+      invalid={invalid}
+      value={typed !== undefined && read(typed) === value ? typed : value}
+      onChangeText={(text) => {
+        setTyped(text);
+        onChange(read(text));
+      }}
+      onBlur={() => setTyped(undefined)}
+    />
+  );
+}
+
+function DateInput({ label, value, onChange, invalid }: ClockInputProps): ReactElement {
   const { colors, isDark } = useTheme();
   const [focused, setFocused] = useState(false);
   const box = useInputBox({ invalid, focused });
   return (
     <View style={box}>
       <input
-        type={mode}
+        type="date"
         aria-label={label}
         aria-invalid={invalid}
         // Also keeps the year to four digits as it is typed.
-        max={mode === 'date' ? '2099-12-31' : undefined}
+        max="2099-12-31"
         value={value}
         onChange={(event) => onChange(event.target.value)}
         onFocus={() => setFocused(true)}
@@ -36,4 +63,8 @@ export function ClockInput({ mode, label, value, onChange, invalid }: ClockInput
       />
     </View>
   );
+}
+
+export function ClockInput(props: ClockInputProps): ReactElement {
+  return props.mode === 'time' ? <TimeInput {...props} /> : <DateInput {...props} />;
 }

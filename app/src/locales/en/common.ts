@@ -25,8 +25,10 @@ export const common = {
   sections: 'Sections',
   withCount: '{{label}}, {{count}}',
   hours: '{{hours}} h',
-  minutes: '{{minutes}} min',
-  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  // A length of time never breaks across lines.
+  minutes: '{{minutes}}\u00a0min',
+  hoursAndMinutes: '{{hours}}\u00a0h\u00a0{{minutes}}\u00a0min',
+  timePattern: 'HH:MM',
   roles: { owner: 'Owner', manager: 'Manager', worker: 'Worker' },
   errors: {
     offline: 'No connection. Try again when you have signal.',

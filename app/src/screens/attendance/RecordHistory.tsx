@@ -3,14 +3,15 @@ import type { Instant } from '@gig/core/zone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { GroupedList, ListRow } from '../../components/GroupedList';
+import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { Row, Section } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { formatMoment } from '../../locales/format';
+import { TimelineStep } from '../../components/TimelineStep';
+import { formatMoment, joinFacts } from '../../locales/format';
 import { t as translate } from '../../locales/i18n';
 import type { Tone } from '../../theme/palette';
-import { formatDistance, formatSpan, joinFacts } from './describe';
+import { formatDistance, formatSpan } from './describe';
 
 const lookOfKind: Record<RecordEvent['kind'], { icon: IconName; tone: Tone }> = {
   added: { icon: 'add-outline', tone: 'info' },
@@ -55,13 +56,13 @@ export function RecordHistory({ record, onUseCheckOut }: Props): ReactElement | 
   if (history.length === 0) return null;
   return (
     <Section title={t('attendance.record.history')}>
-      <GroupedList>
+      <Card>
         {history.map((event) => (
-          <ListRow
+          <TimelineStep
             key={event.id}
             {...lookOfKind[event.kind]}
             title={t(`attendance.events.${event.kind}`, { name: event.displayName })}
-            subtitle={formatMoment(event.at, timeZone)}
+            when={formatMoment(event.at, timeZone)}
           >
             {describeChanges(event, timeZone).map((line) => (
               <Text key={line}>{line}</Text>
@@ -77,9 +78,9 @@ export function RecordHistory({ record, onUseCheckOut }: Props): ReactElement | 
                 />
               </Row>
             )}
-          </ListRow>
+          </TimelineStep>
         ))}
-      </GroupedList>
+      </Card>
     </Section>
   );
 }

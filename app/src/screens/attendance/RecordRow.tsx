@@ -8,14 +8,14 @@ import { Icon, IconSquare } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { SyncMark } from '../../components/SyncMark';
 import { Text } from '../../components/Text';
-import { formatDay } from '../../locales/format';
+import { formatDay, joinFacts } from '../../locales/format';
 import { go } from '../../navigation/go';
 import { useToday } from '../../services/clock';
 import { useUnsentWrites } from '../../services/queue/writes';
 import { useMembership } from '../../stores/session';
 import { space } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
-import { chipsOf, formatTimes, joinFacts, tintOf } from './describe';
+import { chipsOf, formatTimes, tintOf } from './describe';
 
 export function useBranchName(record: AttendanceRecord | undefined): string | null {
   return (useMembership().organisation.modules.branches && record?.branchName) || null;
@@ -52,7 +52,9 @@ export function RecordRow({ record, by }: Props): ReactElement {
   const isThisYear = useToday().slice(0, 4) === record.day.slice(0, 4);
   const day = formatDay(record.day, isThisYear ? 'short' : 'withYear');
   const title = by === 'day' ? day : record.displayName;
-  const facts = joinFacts(by === 'personAndDay' && day, formatTimes(record), useBranchName(record));
+  const times = formatTimes(record);
+  const place = joinFacts(by === 'personAndDay' && day, useBranchName(record));
+  const facts = joinFacts(times, place);
   const tint = tintOf(record);
   const label = [title, facts, ...chipsOf(record).map((chip) => chip.label)].join(', ');
   // The server has no page to show for a record that is still on its way.
@@ -82,8 +84,13 @@ export function RecordRow({ record, by }: Props): ReactElement {
             {title}
           </Text>
           <Text variant="secondary" style={record.voided && { textDecorationLine: 'line-through' }}>
-            {facts}
+            {isPhone ? times : facts}
           </Text>
+          {isPhone && !!place && (
+            <Text variant="secondary" numberOfLines={1}>
+              {place}
+            </Text>
+          )}
         </View>
         {isPhone && <RecordChips record={record} />}
       </Column>

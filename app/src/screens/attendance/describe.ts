@@ -2,7 +2,7 @@ import type { AttendanceRecord, RecordTimes } from '@gig/core/attendance/schemas
 import { isFlagged, isVerified } from '@gig/core/attendance/standing';
 import { wholeMinute } from '@gig/core/time/spans';
 import { dayIn, msBetween, timeIn } from '@gig/core/zone';
-import { formatElapsed } from '../../locales/format';
+import { formatElapsed, joinFacts } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import type { Tone } from '../../theme/palette';
 import { toneOf } from '../../theme/tones';
@@ -33,10 +33,6 @@ export function formatTimes(record: AttendanceRecord): string {
   const { inAt, status, timeZone } = record;
   if (status === 'open') return t('attendance.times.open', { from: timeIn(inAt, timeZone) });
   return joinFacts(formatSpan(record, timeZone), formatLength(record));
-}
-
-export function joinFacts(...facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
 }
 
 export interface Mark {

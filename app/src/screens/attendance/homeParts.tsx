@@ -7,13 +7,14 @@ import { Chip } from '../../components/Chip';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { KeyFigure } from '../../components/KeyFigure';
 import { Section } from '../../components/layout';
+import { joinFacts } from '../../locales/format';
 import { t as translate } from '../../locales/i18n';
 import { go } from '../../navigation/go';
 import { useOwnAttendance } from '../../services/attendancePunches';
 import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
 import type { HomeParts } from '../home/parts';
-import { formatTimes, joinFacts, marksOf, tintOf } from './describe';
+import { formatTimes, marksOf, tintOf } from './describe';
 import { useBranchName } from './RecordRow';
 import { TodayCard } from './TodayCard';
 

@@ -1,7 +1,7 @@
 import { dayRange, type DayRange } from '@gig/core/fields';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusTabs } from '../../components/Capsules';
+import { ChoiceChips } from '../../components/Capsules';
 import { Card } from '../../components/Card';
 import { BranchFilter } from '../../components/Filter';
 import { ClockInput } from '../../components/form/ClockInput';
@@ -36,7 +36,7 @@ export function RangeCard({ range, onRange, branchId, onBranch }: Props): ReactE
 
   return (
     <Frame>
-      <StatusTabs
+      <ChoiceChips
         label={t('reports.period')}
         choices={periodNames.map((name) => ({ value: name, label: t(`reports.periods.${name}`) }))}
         value={periodNames.find((name) => periods[name].from === typed.from && periods[name].to === typed.to)}

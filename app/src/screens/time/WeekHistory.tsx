@@ -3,11 +3,12 @@ import type { TimeEvent } from '@gig/core/time/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { GroupedList, ListRow } from '../../components/GroupedList';
+import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { Section } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { formatHours, formatMoment } from '../../locales/format';
+import { TimelineStep } from '../../components/TimelineStep';
+import { formatHours, formatMoment, joinFacts } from '../../locales/format';
 import { useZone } from '../../services/clock';
 import { useTimeHistory } from '../../services/time';
 import type { Tone } from '../../theme/palette';
@@ -31,15 +32,15 @@ function EventRow({ event }: { event: TimeEvent }): ReactElement {
     event.actorId === event.memberId && ['approved', 'rejected', 'withdrawn'].includes(kind);
   const when = formatMoment(event.at, useZone());
   return (
-    <ListRow
+    <TimelineStep
       {...lookOf[kind]}
       title={t(`time.history.${kind}`, { name: event.actorName, hours: formatHours(event.minutes) })}
-      subtitle={isOwnDecision ? `${when} · ${t('time.history.ownDecision')}` : when}
+      when={joinFacts(when, isOwnDecision && t('time.history.ownDecision'))}
     >
       {before && <Text variant="secondary">{t('time.history.was', { times: formatEntry(before) })}</Text>}
       {after && <Text variant="secondary">{t('time.history.now', { times: formatEntry(after) })}</Text>}
       {!!reason && <Text>{reason}</Text>}
-    </ListRow>
+    </TimelineStep>
   );
 }
 
@@ -55,11 +56,11 @@ export function WeekHistory({
   if (events.length === 0) return null;
   return (
     <Section title={t('time.history.title')}>
-      <GroupedList>
+      <Card>
         {events.map((event) => (
           <EventRow key={event.id} event={event} />
         ))}
-      </GroupedList>
+      </Card>
       {hasMore && <Button kind="plain" label={t('time.history.earlier')} onPress={loadMore} />}
     </Section>
   );
