@@ -76,6 +76,8 @@ test('a whole shift is done with no network, across restarts, in tabs that were 
   await whenKeptOffline(page, ['home', 'branches', 'tasks', 'time-entries', 'attendance']);
   expect(await stored(page)).toContain('Paint the fence');
   await goOffline(server, page);
+  // A page that is closing is let back on the network for a moment.
+  server.fail(WRITES);
 
   page = await restart(server, page, '09:00');
   await expect(shown(page, 'No connection')).toBeVisible();
@@ -92,6 +94,7 @@ test('a whole shift is done with no network, across restarts, in tabs that were 
   await waiting(page, 3).click();
   await expect(shown(page, 'Check-in, Mon 8 Jun, 09:00')).toBeVisible();
   expect(await shiftsOf(manager)).toEqual([]);
+  server.heal();
   await page.context().setOffline(false);
   await expect(shown(page, 'Everything you did has been sent.')).toBeVisible();
   expect(await shiftsOf(manager)).toEqual([['09:00', '17:00']]);
