@@ -164,6 +164,6 @@ export const tasks = {
     today: 'Today’s tasks',
     overdue: 'Overdue tasks',
     blocked: 'Blocked tasks',
-    seeAll: 'See all {{count}}',
+    seeAll: 'See all {{figure}}',
   },
 } as const;

@@ -77,7 +77,7 @@ export const time = {
   review: {
     title: 'Timesheets',
     waiting_one: '{{count}} week to approve',
-    waiting_other: '{{count}} weeks to approve',
+    waiting_other: '{{figure}} weeks to approve',
     noneWaiting: 'Nothing to approve',
     filter: 'Status',
     tabs: { submitted: 'To approve', draft: 'Not submitted', approved: 'Approved', rejected: 'Rejected' },

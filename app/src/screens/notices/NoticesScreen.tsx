@@ -1,3 +1,4 @@
+import { MAX_UNREAD_COUNTED } from '@gig/core/notices/home';
 import type { Notice } from '@gig/core/notices/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { Text } from '../../components/Text';
 import { showFailure } from '../../components/Toast';
+import { formatCount } from '../../locales/counts';
 import { formatMoment } from '../../locales/format';
 import { go } from '../../navigation/go';
 import { useAttempt } from '../../services/attempt';
@@ -64,7 +66,7 @@ export function NoticesScreen(): ReactElement {
       {!!through && (
         <Row style={{ justifyContent: 'space-between' }}>
           <Text variant="label" ink="secondary" aria-live="polite">
-            {t('notices.unreadCount', { count: unread })}
+            {t('notices.unreadCount', { count: unread, figure: formatCount(unread, MAX_UNREAD_COUNTED) })}
           </Text>
           <Button
             kind="soft"

@@ -59,7 +59,11 @@ function FirstFew({ title, items = [], count = 0, onSeeAll }: FewProps): ReactEl
         <TaskCard key={task.id} task={task} nameOf={nameOf} onPress={() => openTask(task.id)} />
       ))}
       {count > TASKS_ON_HOME && (
-        <Button kind="soft" label={t('tasks.home.seeAll', { count })} onPress={onSeeAll} />
+        <Button
+          kind="soft"
+          label={t('tasks.home.seeAll', { figure: formatCount(count) })}
+          onPress={onSeeAll}
+        />
       )}
     </Section>
   );

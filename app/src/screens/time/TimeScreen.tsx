@@ -10,6 +10,7 @@ import { Column, Row } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
+import { formatCount } from '../../locales/counts';
 import { go, useScreenParams } from '../../navigation/go';
 import { useHome } from '../../services/home';
 import { useWeek, type Week } from '../../services/time';
@@ -39,7 +40,7 @@ function TimesheetsLink(): ReactElement {
           count === undefined
             ? undefined
             : count > 0
-              ? t('time.review.waiting', { count })
+              ? t('time.review.waiting', { count, figure: formatCount(count) })
               : t('time.review.noneWaiting')
         }
         trailing={<CountDisc count={count ?? 0} />}
