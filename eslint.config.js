@@ -35,11 +35,30 @@ export default defineConfig(
     },
   },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
-  forbidImports(
-    ['core/src/**'],
-    ['node:*', '**/app/**', '**/server/**', 'react*'],
-    'Core is pure: no I/O, app or server.',
-  ),
+  {
+    files: ['core/src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(?!\\.|zod$|date-fns/)|/(app|server)/',
+              message: 'Core is pure: no I/O, app or server.',
+            },
+          ],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+          message: 'Core has no clock: take the time as an argument.',
+        },
+      ],
+    },
+  },
   forbidImports(
     ['server/src/**'],
     ['**/app/src/**'],
@@ -48,7 +67,7 @@ export default defineConfig(
   forbidImports(['app/src/**'], ['**/server/**'], 'The app shares code with the server only through core.'),
   forbidImports(
     ['app/src/components/**'],
-    ['**/server/**', '**/screens/**'],
+    ['**/server/**', '**/screens/**', '**/navigation/**'],
     'Shared components know no screen.',
   ),
   forbidImports(
