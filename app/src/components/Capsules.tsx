@@ -42,7 +42,7 @@ export function Capsule({
   const fill = tone === 'accent' ? colors.accent : colors.tones[tone].ink;
   return (
     <Touchable
-      label={count === undefined ? label : t('common.withCount', { label, count })}
+      label={count === undefined ? label : t('common.withCount', { label, figure: formatCount(count) })}
       hint={opens}
       role={role}
       aria-selected={role === 'tab' ? selected : undefined}

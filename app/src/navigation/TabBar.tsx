@@ -8,6 +8,7 @@ import { Icon } from '../components/Icon';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { formatCount } from '../locales/counts';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { currentMark, useDestinations, type Destination } from './destinations';
@@ -70,7 +71,7 @@ export function TabBar({ activeName }: { activeName: string | undefined }): Reac
           title={t('common.more')}
           label={
             moreCount > 0
-              ? t('common.withCount', { label: t('common.more'), count: moreCount })
+              ? t('common.withCount', { label: t('common.more'), figure: formatCount(moreCount) })
               : t('common.more')
           }
           icon="grid-outline"

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { formatCount } from '../locales/counts';
 import { useHome } from '../services/home';
 import { go } from './go';
 import type { Section } from './screens';
@@ -22,7 +23,7 @@ export function useDestinations(): Destination[] {
   return use(ShownSections).map((section) => {
     const title = t(`${section.name}.title`);
     const count = (home && section.count?.(home)) ?? 0;
-    const label = count > 0 ? t('common.withCount', { label: title, count }) : title;
+    const label = count > 0 ? t('common.withCount', { label: title, figure: formatCount(count) }) : title;
     return { ...section, title, label, count, open: () => go(section.screens[0].name as 'home.main') };
   });
 }

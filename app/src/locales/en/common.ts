@@ -23,7 +23,7 @@ export const common = {
   discard: 'Discard',
   keepEditing: 'Keep editing',
   sections: 'Sections',
-  withCount: '{{label}}, {{count}}',
+  withCount: '{{label}}, {{figure}}',
   hours: '{{hours}} h',
   // A length of time never breaks across lines.
   minutes: '{{minutes}}\u00a0min',

@@ -40,7 +40,7 @@ export function DayCounts({ summary, only, onChange }: Props): ReactElement {
             key={figure}
             role="tab"
             aria-selected={isChosen}
-            label={count === undefined ? label : t('common.withCount', { label, count })}
+            label={count === undefined ? label : t('common.withCount', { label, figure: count })}
             onPress={() => onChange(kind)}
             style={[
               styles.card,

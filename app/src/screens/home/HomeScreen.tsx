@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
 import { TouchableBlock } from '../../components/Touchable';
+import { formatCount } from '../../locales/counts';
 import { useDestinations } from '../../navigation/destinations';
 import { go } from '../../navigation/go';
 import { isShownTo } from '../../navigation/screens';
@@ -40,7 +41,7 @@ function NeedsAction({ chores }: { chores: Chore[] }): ReactElement | null {
           <ListRow
             key={row.title}
             {...row}
-            spokenLabel={t('common.withCount', { label: row.title, count })}
+            spokenLabel={t('common.withCount', { label: row.title, figure: formatCount(count) })}
             trailing={<CountDisc count={count} />}
           />
         ))}
