@@ -23,6 +23,7 @@ export const ids = z
   .overwrite((list) => [...new Set(list)]);
 
 const ISO_INSTANT = /^([\d-]{10})[T ](\d\d:\d\d)(:\d\d(?:[.,]\d+)?)?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
+const IN_UTC_WITH_MS = /\.\d{3}Z$/;
 
 /** ISO 8601 may leave out the seconds, and an offset's colon or minutes. The check below knows only the full form. */
 function inFullForm(sent: string): string {
@@ -41,7 +42,7 @@ export const instant = z
       error: 'Give a date and time with its offset, such as 2026-06-12T09:00:00Z.',
     }),
   )
-  .overwrite((value) => new Date(value).toISOString())
+  .overwrite((value) => (IN_UTC_WITH_MS.test(value) ? value : new Date(value).toISOString()))
   .refine(inKnownYears, UNKNOWN_YEAR);
 
 export const day = z.iso

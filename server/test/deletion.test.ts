@@ -6,6 +6,7 @@ import { test } from 'node:test';
 import { DAY_MS } from '@gig/core/days';
 import { typedConfirmation } from '@gig/core/deletion/schemas';
 import { sql } from 'kysely';
+import { KEYS_PER_STRETCH } from '../src/deletion/storedAnswers.ts';
 import { clientFor, foundCompany, PASSWORD, signUp } from './support/company.ts';
 import { listen } from './support/stream.ts';
 import { serverForFile } from './support/suite.ts';
@@ -281,6 +282,31 @@ test('work under way keeps an erased manager’s instructions, and what others w
   assert.deepEqual(await wordsOf('status=open'), ['Oil the gate: Questions to Former member 1', 'Round: ']);
   assert.deepEqual(await wordsOf('status=cancelled'), ['Erased task: The dock', 'Round: ']);
   assert.deepEqual(await wordsOf('search=elodie'), []);
+});
+
+test('erasure reaches every stored answer, however many there are, and keeps other people’s keys', async () => {
+  const { id: orgId, owner, hire } = await foundCompany(server);
+  const person = await hire('worker', { name: 'Odile Marchbanks' });
+  const answer = JSON.stringify({ memberId: person.id, displayName: 'Odile Marchbanks' });
+  const keys = Array.from({ length: 2 * KEYS_PER_STRETCH + 2 }, (_, index) => ({
+    orgId,
+    storedKey: randomUUID(),
+    memberId: index % 2 ? person.id : owner.id,
+    answer,
+  }));
+  await server.services.store.write({ orgId }, ({ db }) =>
+    db.insertInto('idempotencyKeys').values(keys).execute(),
+  );
+  await ask(person);
+  await wait(7 * DAY_MS);
+
+  assert.deepEqual(await placesHolding(['Marchbanks']), []);
+  const left = await server.db
+    .selectFrom('idempotencyKeys')
+    .select('memberId')
+    .where('orgId', '=', orgId)
+    .execute();
+  assert.deepEqual(left, Array(KEYS_PER_STRETCH + 1).fill({ memberId: owner.id }));
 });
 
 test('a name of one word, or one that a colleague shares, is not taken out of other people’s text', async () => {

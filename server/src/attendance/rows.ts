@@ -2,6 +2,7 @@ import type { AttendanceRecord, Flag, StoredRecord, Warning } from '@gig/core/at
 import { asOf } from '@gig/core/attendance/standing';
 import type { Member } from '@gig/core/people/schemas';
 import type { Instant } from '@gig/core/zone';
+import { LRUCache } from 'lru-cache';
 import { toBit } from '../db/columns.ts';
 import { prepared } from '../db/prepared.ts';
 import type { Db } from '../db/schema.ts';
@@ -44,9 +45,16 @@ function toRow({
 
 const insertRow = prepared((db, row: AttendanceRow) => db.insertInto('attendance').values(row));
 
-const updateRow = prepared((db, { id, ...changes }: Partial<AttendanceRow> & { id: string }) =>
-  db.updateTable('attendance').set(changes).where('id', '=', id),
-);
+type Changes = Partial<AttendanceRow> & Pick<AttendanceRow, 'id'>;
+
+/** By the names of the columns that they set. */
+const updates = new LRUCache<string, (db: Db, changes: Changes) => Promise<unknown>>({
+  max: 100,
+  memoMethod: () =>
+    prepared((db, { id, ...changes }: Changes) =>
+      db.updateTable('attendance').set(changes).where('id', '=', id),
+    ),
+});
 
 export async function insertRecord(db: Db, record: StoredRecord): Promise<void> {
   await insertRow(db, toRow(record));
@@ -54,11 +62,13 @@ export async function insertRecord(db: Db, record: StoredRecord): Promise<void> 
 
 /** Writes only the columns that differ from `stored`, so that the indexes on the others are left alone. */
 export async function updateRecord(db: Db, stored: StoredRecord, record: StoredRecord): Promise<void> {
-  const before = toRow(stored);
-  const changes = Object.entries(toRow(record)).filter(
-    ([name, value]) => before[name as keyof AttendanceRow] !== value,
+  const [before, after] = [toRow(stored), toRow(record)];
+  const names = (Object.keys(after) as (keyof AttendanceRow)[]).filter(
+    (name) => before[name] !== after[name],
   );
-  if (changes.length > 0) await updateRow(db, { ...Object.fromEntries(changes), id: record.id });
+  if (names.length === 0) return;
+  const changes = Object.fromEntries(names.map((name) => [name, after[name]]));
+  await updates.memo(names.join())(db, { ...changes, id: record.id });
 }
 
 export function announceRecord(

@@ -10,26 +10,28 @@ class Slot {
 }
 
 /**
- * A query that is built once for each set of names in `values`, since building one costs more than running it.
- * For those that every request or punch runs. `build` gets stand-ins, which it may only hand to the query.
+ * A query that is built once, since building one costs more than running it. For those that every request or punch
+ * runs. `values` has the same names each time, and `build` gets stand-ins for them, which it may only hand to the query.
  */
 export function prepared<Values extends object, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
 ): (db: Db, values: Values) => Promise<Row[]> {
-  const queries = new Map<string, CompiledQuery<Row>>();
+  // One process may use both databases, and they number their parameters differently.
+  const queries = new Map<unknown, CompiledQuery<Row>>();
 
   return async (db, values) => {
-    const names = Object.keys(values);
-    // One process may use both databases, and they number their parameters differently.
-    const shape = `${db.getExecutor().adapter.constructor.name} ${names}`;
-    let query = queries.get(shape);
-    if (!query) {
-      query = build(db, Object.fromEntries(names.map((name) => [name, new Slot(name)])) as Values).compile();
-      queries.set(shape, query);
+    const executor = db.getExecutor();
+    const dialect = executor.adapter.constructor;
+    let compiled = queries.get(dialect);
+    if (!compiled) {
+      const slots = Object.keys(values).map((name) => [name, new Slot(name)]);
+      compiled = build(db, Object.fromEntries(slots) as Values).compile();
+      queries.set(dialect, compiled);
     }
-    const parameters = query.parameters.map((value) =>
+    const { query, queryId, sql } = compiled;
+    const parameters = compiled.parameters.map((value) =>
       value instanceof Slot ? values[value.name as keyof Values] : value,
     );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return (await executor.executeQuery<Row>({ query, queryId, sql, parameters })).rows;
   };
 }

@@ -14,6 +14,12 @@ interface WaitingWrite {
   /** Does the work, and returns the way to answer its caller after the commit. */
   run: () => Promise<() => void>;
   reject: (error: unknown) => void;
+  /** It may change any number of pages, as a migration or an erasure does. */
+  isUnbounded: boolean;
+}
+
+function holdsUnbounded(writes: readonly WaitingWrite[]): boolean {
+  return writes.some(({ isUnbounded }) => isUnbounded);
 }
 
 export function databaseFile(dataDir: string): string {
@@ -104,14 +110,15 @@ export function openSqlite(dataDir: string): Engine {
   async function commitTogether(): Promise<void> {
     const batch = waiting.splice(0, MAX_WRITES_PER_COMMIT);
     try {
-      writing.exec('begin immediate');
+      // A savepoint keeps a copy of each page that its write changes. Memory is quicker for that, if they are few.
+      writing.exec(`pragma temp_store = ${holdsUnbounded(batch) ? 'file' : 'memory'}; begin immediate`);
       const answers: (() => void)[] = [];
       for (const write of batch) {
         answers.push(await runInSavepoint(write));
         if (answers.length < batch.length) continue;
         // Requests that arrived meanwhile join this commit too.
         await new Promise(setImmediate);
-        batch.push(...waiting.splice(0, MAX_WRITES_PER_COMMIT - batch.length));
+        if (!holdsUnbounded(waiting)) batch.push(...waiting.splice(0, MAX_WRITES_PER_COMMIT - batch.length));
       }
       writing.exec('commit');
       for (const answer of answers) answer();
@@ -133,13 +140,13 @@ export function openSqlite(dataDir: string): Engine {
 
   return {
     reader: withKysely(reading),
-    transact: (_lock, work) =>
+    transact: (lock, work) =>
       new Promise((resolve, reject) => {
         const run = async (): Promise<() => void> => {
           const result = await work(writer);
           return () => resolve(result);
         };
-        waiting.push({ run, reject });
+        waiting.push({ run, reject, isUnbounded: 'name' in lock });
         draining ??= drain();
       }),
     async scrub() {

@@ -12,6 +12,7 @@ const POSITIONS = /^((in|out)(Lat|Lng)|reading)$/;
 /** An invite is made out to a name before its person has an id. */
 const INVITE_MARK = '"code":"';
 const QUOTED_ID = /(?<=")[\da-f-]{36}(?=")/g;
+export const KEYS_PER_STRETCH = 500;
 
 /** `theirIds` are the person's own, and those of the tasks that they wrote. */
 function redact(answer: string, theirIds: ReadonlySet<string>, mentions: Mentions): string {
@@ -35,13 +36,29 @@ function saying(key: string): Expression<SqlBool> {
   return sql`(${holding(`"${key}":"`)} and replace(answer, ':""', '') like ${`%"${key}":"%`})`;
 }
 
+/** SQLite works on this thread, and this is the largest table. Reads and streams get their turn between stretches. */
+async function* stretchesOfKeys(db: Db, orgId: string): AsyncGenerator<Expression<SqlBool>> {
+  for (let after = ''; ; await setImmediate()) {
+    const rest = sql<SqlBool>`"orgId" = ${orgId} and "storedKey" > ${after}`;
+    const last = await db
+      .selectFrom('idempotencyKeys')
+      .select('storedKey')
+      .where(rest)
+      .orderBy('storedKey')
+      .limit(1)
+      .offset(KEYS_PER_STRETCH - 1)
+      .executeTakeFirst();
+    if (!last) return yield rest;
+    yield sql`${rest} and "storedKey" <= ${last.storedKey}`;
+    after = last.storedKey;
+  }
+}
+
 /**
  * Takes a person out of the answers that are kept for repeated writes. Other people's keys stay, with their ids and
  * shape, so a repeat is still answered and never runs again.
  */
 export async function eraseFromStoredAnswers(db: Db, member: Member, mentions: Mentions): Promise<void> {
-  await db.deleteFrom('idempotencyKeys').where('memberId', '=', member.id).execute();
-
   const taskIds = (await tasksWrittenBy(db, member).execute()).map(({ taskId }) => taskId);
   const theirIds = new Set([member.id, ...taskIds]);
   const wordedKeys = taskIds.length > 0 ? [...REMARKS, 'title', 'taskTitle'] : REMARKS;
@@ -52,28 +69,23 @@ export async function eraseFromStoredAnswers(db: Db, member: Member, mentions: M
     ...wordedKeys.map(saying),
   ];
 
-  for (const { id } of await db
-    .selectFrom('members')
-    .select('id')
-    .where('orgId', '=', member.orgId)
-    .execute()) {
+  for await (const stretch of stretchesOfKeys(db, member.orgId)) {
+    await db.deleteFrom('idempotencyKeys').where(stretch).where('memberId', '=', member.id).execute();
     const rows = await db
       .selectFrom('idempotencyKeys')
-      .select(['keyHash', 'answer'])
-      .where('memberId', '=', id)
+      .select(['storedKey', 'answer'])
+      .where(stretch)
       .where(({ or }) => or(signs))
       .execute();
-    for (const { keyHash, answer } of rows) {
+    for (const { storedKey, answer } of rows) {
       const redacted = redact(answer, theirIds, mentions);
       if (redacted === answer) continue;
       await db
         .updateTable('idempotencyKeys')
         .set({ answer: redacted })
-        .where('memberId', '=', id)
-        .where('keyHash', '=', keyHash)
+        .where('orgId', '=', member.orgId)
+        .where('storedKey', '=', storedKey)
         .execute();
     }
-    // SQLite works on this thread, and this is the largest table. Reads and streams get their turn.
-    await setImmediate();
   }
 }

@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { fillPath, type Answer, type Received, type Route } from '@gig/core/route';
+import type { Answer, Received, Route } from '@gig/core/route';
 import type { Instant } from '@gig/core/zone';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
@@ -98,9 +98,8 @@ export class Api {
         // The clock is read under the lock, so that histories are stamped in the order of their commits.
         const writing = { ...transaction, caller, now: this.services.now(), madeAt };
         const work = async (): Promise<string> => JSON.stringify((await handler(writing, input)) ?? null);
-        return key
-          ? answerOnce(writing, `${route.method} ${fillPath(route.path, params)} ${key}`, work)
-          : work();
+        if (!key) return work();
+        return answerOnce(writing, `${route.method} ${route.path} ${Object.values(params)}`, key, work);
       });
       if (!route.response) return undefined;
       reply.type('application/json; charset=utf-8');

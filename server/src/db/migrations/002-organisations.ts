@@ -83,9 +83,10 @@ create table invites (
 create index invites_by_expiry on invites ("orgId", "expiresAt");
 
 create table "idempotencyKeys" (
-  "memberId" text not null references members (id) on delete cascade,
-  "keyHash" text not null,
+  "orgId" text not null references organisations (id) on delete cascade,
+  "storedKey" text not null,
+  "memberId" text not null,
   answer text not null,
-  primary key ("memberId", "keyHash")
+  primary key ("orgId", "storedKey")
 );
 `;

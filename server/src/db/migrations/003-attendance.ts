@@ -30,7 +30,7 @@ create table attendance (
   foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade,
   foreign key ("orgId", "branchId") references branches ("orgId", id) on delete cascade
 );
-create unique index one_open_record on attendance ("orgId", "memberId") where status = 'open';
+create unique index one_open_record on attendance ("memberId") where status = 'open';
 create index open_records on attendance ("orgId", "inAt", "memberId", "branchId", day, "needsReview", voided)
   where status = 'open';
 create index attendance_by_member on attendance ("memberId", "inAt");
