@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { MAX_COUNTED } from '@gig/core/fields';
+import { sql } from 'kysely';
+import { memberLists } from '../src/reports/memberLists.ts';
 import { checkIn, checkOut, staffedSite } from './support/attendance.ts';
 import { serverForFile } from './support/suite.ts';
 import { at, log, MONDAY, NOW } from './support/time.ts';
@@ -47,15 +49,26 @@ test('a large organisation gets from the threads what a small one gets without, 
     return answers.map(({ status, headers, body }) => [status, headers.get('content-type'), body]);
   }
 
-  for (const modules of [{}, { attendance: false }]) {
+  const attendanceAlone = { attendance: true, tasks: false, time: false, leave: false };
+  for (const modules of [{}, { attendance: false }, attendanceAlone]) {
     await owner.patch('', { modules });
     await server.setSeats(id, 10);
     const small = await readAll();
-    assert.equal(small[0][2].time.totalMinutes, 480);
-    assert.equal(small[paths.indexOf('tasks?cursor=astray')][2].code, 'invalid');
+    if (modules !== attendanceAlone) {
+      assert.equal(small[0][2].time.totalMinutes, 480);
+      assert.equal(small[paths.indexOf('tasks?cursor=astray')][2].code, 'invalid');
+    }
     await server.setSeats(id, 5000);
     assert.deepEqual(await readAll(), small);
   }
+});
+
+test('a list of members keeps apart those whose ids end alike', async () => {
+  const ids = ['0000000a', '0000000b'].map((start) => `${start}-0000-7000-8000-000000000001`);
+  const lists = memberLists([...ids, crypto.randomUUID()]);
+  const { rows } = await sql`select ${lists.column} as list
+    from (select ${ids[0]} as "memberId" union all select ${ids[1]}) as records`.execute(server.db);
+  assert.deepEqual(lists.idsIn(rows[0].list).sort(), ids);
 });
 
 test('a tab’s count stops at 1,000, also when a manager’s tasks are counted in parts', async () => {

@@ -37,6 +37,7 @@ export class AttendanceTally {
   private readonly from: Day;
   private readonly today: Day;
   private readonly days: Day[];
+  private readonly places = new Map<Day, number>();
   private readonly marksOf = new Map<string, Int8Array>();
   private readonly dueDaysOfWeek = new Map<string, Int8Array>();
 
@@ -67,7 +68,7 @@ export class AttendanceTally {
 
   /** Only those given to `expect` count, once each. A day on which they were not due adds to both sides. */
   attend(day: Day, memberIds: readonly string[]): void {
-    const place = daysBetween(this.from, day);
+    const place = this.placeOf(day);
     for (const memberId of memberIds) {
       const marks = this.marksOf.get(memberId);
       if (marks && marks[place] !== NO_WORKER) marks[place] = ATTENDED;
@@ -96,7 +97,13 @@ export class AttendanceTally {
   /** Where these days start and stop within the range, as `slice` takes it. */
   private placesOf(first: Day, last: Day): [number, number] {
     const within = (place: number): number => Math.min(this.days.length, Math.max(0, place));
-    return [within(daysBetween(this.from, first)), within(daysBetween(this.from, last) + 1)];
+    return [within(this.placeOf(first)), within(this.placeOf(last) + 1)];
+  }
+
+  private placeOf(day: Day): number {
+    const place = this.places.get(day) ?? daysBetween(this.from, day);
+    this.places.set(day, place);
+    return place;
   }
 
   private dueDays(memberId: string): Int8Array {

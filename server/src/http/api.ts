@@ -20,7 +20,9 @@ interface Exchange {
   now: Instant;
 }
 
-type Handled<R extends Route> = R extends { produces: string } ? string | Readable | void : Answer<R>;
+type Handled<R extends Route> = R extends { produces: string }
+  ? string | Uint8Array | Readable | void
+  : Answer<R>;
 type Handler<Context, R extends Route> = (context: Context, input: Received<R>) => Promise<Handled<R>>;
 
 /** Who a request under `/orgs/:org` says that it comes from. */

@@ -16,7 +16,7 @@ function asJson<Query>(read: Reader<Query, unknown>): Reader<Query, string> {
   return async (reading, query) => JSON.stringify(await read(reading, query));
 }
 
-/** The reads whose work grows with an organisation. Each answers with text, which is cheap to hand between threads. */
+/** The reads whose work grows with an organisation. Each answers with the text to send. */
 const readers = {
   report: asJson(readReport),
   reportCsv: writeReportCsv,

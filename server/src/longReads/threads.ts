@@ -54,12 +54,12 @@ export class LongReads {
     name: Name,
     { caller, now }: Reading,
     query: QueryOf<Name>,
-  ): Promise<string> {
+  ): Promise<Uint8Array> {
     const pool = await (this.starting ??= startPool(this.place));
     if (pool.queueSize >= MAX_WAITING_JOBS)
       throw new Refusal('server_error', 'The server is busy. Try again in a moment.');
     const outcome = await pool.run({ name, caller, now, query });
-    if (typeof outcome === 'string') return outcome;
+    if (outcome instanceof Uint8Array) return outcome;
     throw new Refusal(...outcome);
   }
 
@@ -69,7 +69,7 @@ export class LongReads {
     reading: Reading,
     query: QueryOf<Name>,
     { wide }: { wide: boolean },
-  ): Promise<string> {
+  ): Promise<string | Uint8Array> {
     return wide && isLarge(reading) ? this.inThread(name, reading, query) : runReader(name, reading, query);
   }
 }
@@ -77,7 +77,7 @@ export class LongReads {
 /** Sends JSON as its reader wrote it: parsing a long answer here would hold up check-ins. */
 export function asWritten<Answer>(
   { reply }: { reply: FastifyReply },
-  json: Promise<string>,
+  json: Promise<string | Uint8Array>,
 ): Promise<Answer> {
   reply.type('application/json; charset=utf-8');
   return json as Promise<Answer>;

@@ -11,17 +11,19 @@ export interface Job extends Omit<Reading, 'db'> {
 }
 
 /** A refusal travels as plain values, since an error loses its class between threads. */
-export type Outcome = string | ConstructorParameters<typeof Refusal>;
+export type Outcome = Uint8Array | ConstructorParameters<typeof Refusal>;
 
 const database = await openReader(workerData as DatabasePlace);
 
 /** Reads one snapshot, so that hours approved meanwhile are counted neither twice nor not at all. */
 export default async function runJob({ name, query, caller, now }: Job): Promise<Outcome> {
   try {
-    return await database
+    const text = await database
       .transaction()
       .setIsolationLevel('repeatable read')
       .execute((db) => runReader(name, { db, caller, now }, query));
+    // Encoded here, so that the main thread has only to pass the bytes on.
+    return new TextEncoder().encode(text);
   } catch (error) {
     if (error instanceof Refusal) return [error.code, error.message, error.fields];
     throw error;

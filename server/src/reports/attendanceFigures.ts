@@ -9,6 +9,7 @@ import { unindexed } from '../db/planning.ts';
 import { approvedLeave } from '../leave/queries.ts';
 import { readWorkCalendar } from '../leave/workCalendar.ts';
 import { listRoleChanges } from '../people/roleChanges.ts';
+import { memberLists, type MemberLists } from './memberLists.ts';
 import {
   byMemberId,
   inRange,
@@ -22,15 +23,8 @@ import {
 
 const DAYS_PER_QUERY = 31;
 
-/** As text, since one long value crosses from the database far quicker than a row for each record. */
-const memberList = sql<string | null>`string_agg("memberId", ',')`;
-
-function idsIn(list: string | null): string[] {
-  return list?.split(',') ?? [];
-}
-
-function countInto(counts: Map<string, number>, list: string | null): void {
-  for (const memberId of idsIn(list)) counts.set(memberId, (counts.get(memberId) ?? 0) + 1);
+function countInto(counts: Map<string, number>, memberIds: string[]): void {
+  for (const memberId of memberIds) counts.set(memberId, (counts.get(memberId) ?? 0) + 1);
 }
 
 /** By its dates, not the days that it cost: a day that joined the work week after the approval is no absence. */
@@ -70,7 +64,11 @@ async function startTally(scope: ReportScope, people: People): Promise<Attendanc
 }
 
 /** Marks who attended on each day. Returns how often each person was late. */
-async function readAttended(scope: ReportScope, tally: AttendanceTally): Promise<Map<string, number>> {
+async function readAttended(
+  scope: ReportScope,
+  lists: MemberLists,
+  tally: AttendanceTally,
+): Promise<Map<string, number>> {
   const { db, caller, branchId } = scope;
   const madeHere = madeInScope(scope, 'attendance');
   // A branch's own people count as present wherever they checked in: covering elsewhere is no absence.
@@ -81,8 +79,8 @@ async function readAttended(scope: ReportScope, tally: AttendanceTally): Promise
   for (const range of splitRange(scope, DAYS_PER_QUERY)) {
     const days = await db
       .selectFrom('attendance')
-      .select(['day', memberList.as('attended')])
-      .select(sql<string | null>`${memberList} filter (where late = 1 and ${madeHere})`.as('late'))
+      .select(['day', lists.column.as('attended')])
+      .select(sql<string | null>`${lists.column} filter (where late = 1 and ${madeHere})`.as('late'))
       .where('orgId', '=', caller.organisation.id)
       .where(inRange(range))
       .where(counted)
@@ -90,14 +88,14 @@ async function readAttended(scope: ReportScope, tally: AttendanceTally): Promise
       .groupBy('day')
       .execute();
     for (const { day, attended, late } of days) {
-      tally.attend(day, idsIn(attended));
-      countInto(lateOf, late);
+      tally.attend(day, lists.idsIn(attended));
+      countInto(lateOf, lists.idsIn(late));
     }
   }
   return lateOf;
 }
 
-async function countMissingCheckOuts(scope: ReportScope): Promise<Map<string, number>> {
+async function countMissingCheckOuts(scope: ReportScope, lists: MemberLists): Promise<Map<string, number>> {
   const { db, caller, now, from, to } = scope;
   // Read apart, so that each has a small partial index to itself.
   const kinds: Expression<SqlBool>[] = [
@@ -108,20 +106,21 @@ async function countMissingCheckOuts(scope: ReportScope): Promise<Map<string, nu
   for (const kind of kinds) {
     const { missing } = await db
       .selectFrom('attendance')
-      .select(memberList.as('missing'))
+      .select(lists.column.as('missing'))
       .where('orgId', '=', caller.organisation.id)
       .where(kind)
       .where(madeInScope(scope, 'attendance'))
       .executeTakeFirstOrThrow();
-    countInto(counts, missing);
+    countInto(counts, lists.idsIn(missing));
   }
   return counts;
 }
 
 export async function readAttendanceFigures(scope: ReportScope, people: People): Promise<AttendanceReport> {
   const tally = await startTally(scope, people);
-  const lateOf = await readAttended(scope, tally);
-  const missingOf = await countMissingCheckOuts(scope);
+  const lists = memberLists(people.map(({ memberId }) => memberId));
+  const lateOf = await readAttended(scope, lists, tally);
+  const missingOf = await countMissingCheckOuts(scope, lists);
   const { byPeriod, byWorker } = tally.count();
   const byMember = people
     .map(({ memberId, displayName }) => ({

@@ -13,7 +13,6 @@ import { splitRange } from './scope.ts';
 const ROWS_PER_PIECE = 2_000;
 const MOST_DAYS_PER_PIECE = 31;
 const MOST_DAYS_IN_HALVES = 92;
-const HALVES = [['attendance'], ['tasks', 'time', 'leave']] as const;
 
 async function requireBranch({ db, caller }: Reading, { branchId }: ReportQuery): Promise<void> {
   if (branchId) {
@@ -28,16 +27,22 @@ async function requireBranch({ db, caller }: Reading, { branchId }: ReportQuery)
   }
 }
 
+function joinJsonObjects(first: Uint8Array, second: Uint8Array): Uint8Array {
+  if (first.length === '{}'.length) return second;
+  if (second.length === '{}'.length) return first;
+  return Buffer.concat([first.subarray(0, -1), Buffer.from(','), second.subarray(1)]);
+}
+
 /** A large organisation's short report is read by two threads at once. A long one leaves a thread free for lists. */
-async function writeReport({ longReads }: Api, reading: Reading, query: ReportQuery): Promise<string> {
+async function writeReport({ longReads }: Api, reading: Reading, query: ReportQuery): Promise<Uint8Array> {
   if (!isLarge(reading) || daysBetween(query.from, query.to) >= MOST_DAYS_IN_HALVES) {
     return longReads.inThread('report', reading, query);
   }
-  const halves = await Promise.all(
-    HALVES.map((sections) => longReads.inThread('report', reading, { ...query, sections })),
-  );
-  const members = halves.map((json) => json.slice(1, -1)).filter(Boolean);
-  return `{${members.join()}}`;
+  const [first, second] = await Promise.all([
+    longReads.inThread('report', reading, { ...query, sections: ['attendance'] }),
+    longReads.inThread('report', reading, { ...query, sections: ['tasks', 'time', 'leave'] }),
+  ]);
+  return joinJsonObjects(first, second);
 }
 
 /** Reads a few days at a time as the client takes them, so that five years need no more memory than those. */
@@ -46,7 +51,7 @@ async function* readInPieces(
   name: 'timeEntriesCsv' | 'attendanceCsv',
   reading: Reading,
   query: RecordsQuery,
-): AsyncGenerator<string> {
+): AsyncGenerator<Uint8Array> {
   const people = query.memberId ? 1 : reading.caller.organisation.seatLimit;
   for (const range of splitRange(query, Math.min(Math.ceil(ROWS_PER_PIECE / people), MOST_DAYS_PER_PIECE))) {
     yield await longReads.inThread(name, reading, {
