@@ -309,6 +309,21 @@ test('erasure reaches every stored answer, however many there are, and keeps oth
   assert.deepEqual(left, Array(KEYS_PER_STRETCH + 1).fill({ memberId: owner.id }));
 });
 
+test('an erased task’s words leave the search index, which still finds the others', async () => {
+  const { owner, hire } = await foundCompany(server);
+  const manager = await hire('manager');
+  // The index stores only what differs from the word before, so this one shares no byte with any other.
+  const word = '𠀋𠀌𠀍';
+  const { id } = await manager.post('tasks', { title: word });
+  await manager.patch(`tasks/${id}`, { version: 1, status: 'cancelled' });
+  await owner.post('tasks', { title: 'Grease the winch' });
+  await ask(manager);
+  await wait(7 * DAY_MS);
+
+  assert.deepEqual(await placesHolding([word]), []);
+  assert.equal((await owner.get('tasks?search=winch')).items.length, 1);
+});
+
 test('a name of one word, or one that a colleague shares, is not taken out of other people’s text', async () => {
   const { owner, hire } = await foundCompany(server);
   const leavers = [await hire('worker', { name: 'May' }), await hire('worker', { name: 'Sam Lee' })];

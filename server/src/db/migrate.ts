@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { OperatorError } from '../settings.ts';
 import type { Engine } from './engine.ts';
+import { isSqlite } from './planning.ts';
 import type { Db } from './schema.ts';
 import accounts from './migrations/001-accounts.ts';
 import organisations from './migrations/002-organisations.ts';
@@ -11,9 +12,10 @@ import leave from './migrations/006-leave.ts';
 import notices from './migrations/007-notices.ts';
 import deletion from './migrations/008-deletion.ts';
 import reports from './migrations/009-reports.ts';
+import taskSearch from './migrations/010-task-search.ts';
 
-/** SQL that both databases accept, in order. A released migration never changes: add another. */
-const migrations: Record<string, string> = {
+/** In order, SQL that both databases accept, or each one's own. A released migration never changes: add another. */
+const migrations: Record<string, string | Record<'sqlite' | 'postgres', string>> = {
   '001-accounts': accounts,
   '002-organisations': organisations,
   '003-attendance': attendance,
@@ -23,6 +25,7 @@ const migrations: Record<string, string> = {
   '007-notices': notices,
   '008-deletion': deletion,
   '009-reports': reports,
+  '010-task-search': { sqlite: taskSearch, postgres: '' },
 };
 
 export const MIGRATION_LOCK = { name: 'migrations' };
@@ -38,8 +41,10 @@ export async function readApplied(db: Db): Promise<string[]> {
 export async function applyMigrations(db: Db, wanted = Object.keys(migrations)): Promise<void> {
   await sql`create table if not exists migrations (name text primary key)`.execute(db);
   const applied = await readApplied(db);
-  for (const [name, script] of Object.entries(migrations)) {
+  for (const [name, migration] of Object.entries(migrations)) {
     if (applied.includes(name) || !wanted.includes(name)) continue;
+    const script =
+      typeof migration === 'string' ? migration : migration[isSqlite(db) ? 'sqlite' : 'postgres'];
     for (const statement of script.split(/;\s*\n/).filter((part) => part.trim())) {
       await sql.raw(statement).execute(db);
     }

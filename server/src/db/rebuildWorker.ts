@@ -6,8 +6,11 @@ import Database from 'better-sqlite3';
 function rebuild(file: string): boolean {
   const connection = new Database(file);
   try {
+    connection.exec('pragma synchronous = FULL; pragma fullfsync = ON; pragma secure_delete = ON');
+    // Until then, the search index only marks the words that have left it.
+    connection.exec(`insert into "searchIndex" ("searchIndex") values ('optimize')`);
     // Deleting zeroes a row, but not the copies that moving it between pages left behind.
-    connection.exec('pragma synchronous = FULL; pragma fullfsync = ON; pragma secure_delete = ON; vacuum');
+    connection.exec('vacuum');
     const [checkpoint] = connection.pragma('wal_checkpoint(TRUNCATE)') as { busy: number }[];
     return checkpoint?.busy === 0;
   } finally {

@@ -10,12 +10,13 @@ import {
   type TaskQuery,
   type TaskSelection,
 } from '@gig/core/tasks/schemas';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { countForBadge } from '../db/counting.ts';
 import { readPage } from '../db/paging.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { withNames } from './names.ts';
+import { findLikelyTasks } from './searchIndex.ts';
 import { selectedParts, selectedTasks, statusOf } from './selection.ts';
 import type { TaskRow } from './tables.ts';
 
@@ -76,7 +77,8 @@ export async function readNamedTask(reading: Reading, taskId: string): Promise<N
 }
 
 export async function listTasks(reading: Reading, query: TaskQuery): Promise<Page<NamedTask>> {
-  let tasks = selectTasks(reading.db).where(selectedTasks(reading, query));
+  const likely = await findLikelyTasks(reading.db, query.search);
+  let tasks = selectTasks(reading.db).where(selectedTasks(reading, query, likely));
   // It is null in every row, but PostgreSQL takes the order from their index only if it is named.
   if (statusOf(query) === 'unfinished') tasks = tasks.orderBy('finishedAt');
   const page = await readPage(tasks, query, {
@@ -98,8 +100,27 @@ export async function countTasks(reading: Reading, selection: TaskSelection): Pr
   return Math.min(count, MAX_COUNTED);
 }
 
-/** One count for each status, since each is a range of an index and grouping is not. */
+async function countAmongFew(
+  reading: Reading,
+  filter: TaskFilter,
+  few: Expression<SqlBool>,
+): Promise<TaskCounts> {
+  const tasks = await reading.db
+    .selectFrom('tasks')
+    .select('status')
+    .where(selectedTasks(reading, filter, few))
+    .execute();
+  const counts = taskStatuses.map((status) => [
+    status,
+    tasks.filter((task) => task.status === status).length,
+  ]);
+  return Object.fromEntries(counts) as TaskCounts;
+}
+
 export async function countByStatus(reading: Reading, filter: TaskFilter): Promise<TaskCounts> {
+  const likely = await findLikelyTasks(reading.db, filter.search);
+  if (likely) return countAmongFew(reading, filter, likely);
+  // One count for each status, since each is a range of an index and grouping is not.
   const counts = [];
   for (const status of taskStatuses) counts.push([status, await countTasks(reading, { ...filter, status })]);
   return Object.fromEntries(counts) as TaskCounts;

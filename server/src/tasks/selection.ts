@@ -81,8 +81,13 @@ function selectedAmong(
 }
 
 /** The SQL twin of core's `isSelected`, among the tasks that the caller may see. They are found in the list's order. */
-export function selectedTasks(reading: Reading, selection: TaskSelection): Condition {
-  return selectedAmong(visibleWhole(reading.caller, selection), reading, selection, unindexed('tasks.dueAt'));
+export function selectedTasks(reading: Reading, selection: TaskSelection, few?: Condition): Condition {
+  return selectedAmong(
+    visibleWhole(reading.caller, selection, few),
+    reading,
+    selection,
+    unindexed('tasks.dueAt'),
+  );
 }
 
 /** The same tasks in parts that do not overlap and in any order, for counting. */

@@ -28,12 +28,13 @@ export function isOnePersons({ member }: Viewer, { assigneeId = 'none' }: Narrow
   return member.role === 'worker' || assigneeId !== 'none';
 }
 
-/** The organisation's tasks that the viewer may see, narrowed to a branch or an assignee. */
-export function visibleWhole(viewer: Membership, narrowing: Narrowing): Condition {
+/** The organisation's tasks that the viewer may see, narrowed to a branch, an assignee or a `few` that are known. */
+export function visibleWhole(viewer: Membership, narrowing: Narrowing, few?: Condition): Condition {
   const { branchId, assigneeId } = narrowing;
-  const orgId = isOnePersons(viewer, narrowing) ? unindexed('tasks.orgId') : sql.ref('tasks.orgId');
+  const orgId = few || isOnePersons(viewer, narrowing) ? unindexed('tasks.orgId') : sql.ref('tasks.orgId');
   const conditions = [
     sql`${orgId} = ${viewer.organisation.id}`,
+    few,
     visibleTask(viewer),
     branchId && sql`${branchKey} = ${branchId}`,
     assigneeId === 'none' ? sql`tasks.unassigned = 1` : assigneeId && assignedTo(assigneeId),

@@ -64,11 +64,12 @@ export async function requireSound(file: string, name = file): Promise<void> {
   });
 }
 
-/** Every table that holds records, each after those that it refers to. */
+/** Every table that holds records, each after those that it refers to. The search tables fill themselves. */
 export function tablesOf(connection: Database.Database): string[] {
   const names = connection
     .prepare<[], string>(
-      "select name from sqlite_schema where type = 'table' and name not like 'sqlite_%' and name != 'migrations'",
+      `select name from sqlite_schema
+        where type = 'table' and name not like 'sqlite_%' and name not like 'search%' and name != 'migrations'`,
     )
     .pluck();
   const parentsOf = connection
