@@ -93,7 +93,7 @@ function findFew(
       .where('inAt', '>', shiftInstant(from, -DAY_MS))
       .where('inAt', '<', shiftInstant(to, 2 * DAY_MS));
   }
-  if (only === 'open') return records.where('id', 'in', ids.where(storedOpen));
+  if (only === 'open') return records.where('id', 'in', ids.where(stillOpen(now)));
   if (only !== 'review') return undefined;
   const marked = ids.where(storedForReview).where('day', '>=', from).where('day', '<=', to);
   return records.where('id', 'in', marked.unionAll(ids.where(staleOpen(now))));
