@@ -13,7 +13,7 @@ import { listMembersOfUser } from '../people/queries.ts';
 import type { MemberRow } from '../people/tables.ts';
 import { holdings } from './holdings.ts';
 import { mentionsOf, replaceMentions } from './mentions.ts';
-import { eraseFromStoredAnswers } from './storedAnswers.ts';
+import { deleteStoredAnswers, eraseFromStoredAnswers } from './storedAnswers.ts';
 
 /** Tables that many others point at, in the order in which they can go. */
 const DELETED_LAST = ['tasks', 'taskSeries', 'members', 'branches'];
@@ -95,6 +95,7 @@ export async function eraseOrganisation({ db, announce }: Transaction, orgId: st
       ({ name, columns }) => name !== 'deletionRequests' && columns.some((column) => column.name === 'orgId'),
     )
     .sort((a, b) => DELETED_LAST.indexOf(a.name) - DELETED_LAST.indexOf(b.name));
+  await deleteStoredAnswers(db, orgId);
   for (const table of tables) await emptyTable(db, table, orgId);
   await db.deleteFrom('organisations').where('id', '=', orgId).execute();
   announce(orgChanged(orgId));

@@ -54,6 +54,11 @@ async function* stretchesOfKeys(db: Db, orgId: string): AsyncGenerator<Expressio
   }
 }
 
+export async function deleteStoredAnswers(db: Db, orgId: string): Promise<void> {
+  for await (const stretch of stretchesOfKeys(db, orgId))
+    await db.deleteFrom('idempotencyKeys').where(stretch).execute();
+}
+
 /**
  * Takes a person out of the answers that are kept for repeated writes. Other people's keys stay, with their ids and
  * shape, so a repeat is still answered and never runs again.
