@@ -6,11 +6,17 @@ import { PlatformRoot } from './components/platform';
 import { ToastHost } from './components/Toast';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ErrorBoundary } from './screens/auth/ErrorBoundary';
-import { restoreSession } from './services/account';
+import { forgetOthersAnswers, restoreSession } from './services/account';
 import { distrustCache, persistOptions, queryClient } from './services/cache';
 import { useSession } from './stores/session';
 import { useFontsReady } from './theme/fonts';
 import { useTheme } from './theme/useTheme';
+
+/** The cache and the session are restored side by side, and either may come first. */
+function vetRestoredCache(): Promise<void> {
+  forgetOthersAnswers();
+  return distrustCache();
+}
 
 export function App(): ReactElement {
   const fontsReady = useFontsReady();
@@ -24,7 +30,7 @@ export function App(): ReactElement {
         <PersistQueryClientProvider
           client={queryClient}
           persistOptions={persistOptions}
-          onSuccess={distrustCache}
+          onSuccess={vetRestoredCache}
         >
           <StatusBar style={isDark ? 'light' : 'dark'} />
           {fontsReady && restored && (

@@ -29,7 +29,6 @@ test('a phone restarts with no network, still signed in and holding its queue, a
   await worker.post('time-entries', hours);
   await openApp(worker);
   await screen.findByText('Hours this week');
-  // The person of the test before may still be in the cache.
   const ownHome = new RegExp(`${worker.id}","[^"]*/home`);
   await waitFor(async () => expect(await AsyncStorage.getItem('cache')).toMatch(ownHome));
 

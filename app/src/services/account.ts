@@ -3,8 +3,10 @@ import type { Account, SignedIn } from '@gig/core/accounts/schemas';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useSession, type Session } from '../stores/session';
-import { clearCache } from './cache';
+import { clearCache, keepOnlyAnswersTo } from './cache';
+import { reportError } from './device/crashReports';
 import { onStoredElsewhere } from './device/otherTabs';
+import { deleteSavedFiles } from './device/saveFile';
 import { serverUrl } from './device/serverUrl';
 import { tokenVault } from './device/tokenVault';
 import { call, refusals } from './http';
@@ -16,10 +18,21 @@ type Remembered = Pick<Session, 'account' | 'chosenOrgId'>;
 
 let latestRefresh = 0;
 
+/** Drops the cached answers of anybody else, and of organisations that the person has lost access to. */
+export function forgetOthersAnswers(): void {
+  const { restored, token, account } = useSession.getState();
+  const isUnknown = !restored || (token !== null && account === null);
+  if (isUnknown) return;
+  const active = account?.memberships.filter(({ member }) => member.status === 'active') ?? [];
+  const askerIds = account ? [account.user.id, ...active.map(({ member }) => member.id)] : [];
+  keepOnlyAnswersTo(askerIds).catch(reportError);
+}
+
 function remember(changes: Partial<Session>): void {
   useSession.setState(changes);
   const { account, chosenOrgId } = useSession.getState();
   openQueues(account);
+  forgetOthersAnswers();
   // With storage full the app still works; it just cannot open offline next time.
   AsyncStorage.setItem(REMEMBERED_KEY, JSON.stringify({ account, chosenOrgId })).catch(() => undefined);
 }
@@ -37,11 +50,19 @@ export async function refreshAccount(): Promise<void> {
   }
 }
 
+async function forgetPerson(): Promise<void> {
+  deleteSavedFiles();
+  await Promise.all([AsyncStorage.removeItem(REMEMBERED_KEY), clearCache()]);
+}
+
 export async function restoreSession(): Promise<void> {
   const [token, stored] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(REMEMBERED_KEY)]);
   const remembered: Remembered = token && stored ? JSON.parse(stored) : { account: null, chosenOrgId: null };
   useSession.setState({ ...remembered, token, restored: true });
   openQueues(remembered.account);
+  forgetOthersAnswers();
+  // The app may have been ended halfway through signing out.
+  if (!token && stored) await forgetPerson();
   if (!remembered.account?.memberships.some(({ member }) => member.status === 'active'))
     await refreshAccount();
 }
@@ -70,12 +91,7 @@ export async function enterOrganisation(chosenOrgId: string): Promise<void> {
 /** Unsent writes stay on the device, and wait for their owner to sign in again. */
 async function forgetSession(): Promise<void> {
   useSession.setState({ token: null, account: null, chosenOrgId: null });
-  await Promise.all([
-    tokenVault.clear(),
-    AsyncStorage.removeItem(REMEMBERED_KEY),
-    clearCache(),
-    closeQueues(),
-  ]);
+  await Promise.all([tokenVault.clear(), forgetPerson(), closeQueues()]);
 }
 
 /** Works with no signal too: the device forgets the token, whether or not the server hears of it. */

@@ -62,10 +62,20 @@ function serializeNewest({ clientState, ...stored }: PersistedClient): string {
   return `${JSON.stringify(stored).slice(0, -1)},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`;
 }
 
+/** The persister makes its text a moment before it writes. If the cache is dropped in between, that text is void. */
+let isTextVoid = false;
+
 const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
   key: 'cache',
-  serialize: serializeNewest,
+  serialize(client) {
+    isTextVoid = false;
+    return serializeNewest(client);
+  },
+  storage: {
+    getItem: (key) => AsyncStorage.getItem(key),
+    setItem: (key, text) => (isTextVoid ? undefined : AsyncStorage.setItem(key, text)),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+  },
 });
 
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
@@ -111,12 +121,22 @@ export function refreshAll(): void {
 }
 
 export async function dropStoredCache(): Promise<void> {
+  isTextVoid = true;
   await persister.removeClient();
 }
 
 export function clearCache(): Promise<void> {
   queryClient.clear();
   return dropStoredCache();
+}
+
+/** A query's key begins with the id of the member or user who asked. What is left is stored again by itself. */
+export async function keepOnlyAnswersTo(askerIds: readonly string[]): Promise<void> {
+  const cache = queryClient.getQueryCache();
+  const others = cache.findAll({ predicate: ({ queryKey }) => !askerIds.includes(String(queryKey[0])) });
+  if (others.length === 0) return;
+  for (const query of others) cache.remove(query);
+  await dropStoredCache();
 }
 
 /** However young an answer is, events were missed while the app was closed or in another organisation. */

@@ -9,3 +9,6 @@ export async function saveFile(name: string, mediaType: string, text: string): P
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), KEPT_FOR_DOWNLOAD_MS);
 }
+
+/** Downloads are the person's own, and out of the app's reach. */
+export function deleteSavedFiles(): void {}
