@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
+import { HEAD_START_MS } from '../app/src/screens/sync/useHeadStart.ts';
 import { staffedSite } from '../server/test/support/attendance.ts';
-import { button, expect, sectionTab, shown, SITE, test } from './support/fixtures.ts';
+import { button, DESKTOP, expect, field, sectionTab, shown, SITE, test } from './support/fixtures.ts';
 
 const FIRST_SCREEN_BYTES = 490 * 1024;
 const LATER_SCREENS = /laterScreens-\w+\.js$/;
@@ -100,4 +101,49 @@ test('a tab whose release was replaced before it had all its screens opens the n
   await sectionTab(page, 'Time').click();
   await reloaded;
   await expect(page.getByRole('heading', { name: 'Time' })).toBeVisible();
+});
+
+test('the task board asks for no people until its filter is opened, and names the one in its address', async ({
+  server,
+  open,
+}) => {
+  const { worker, manager } = await staffedSite(server);
+  await manager.post('tasks', { title: 'Fix the gate', assigneeIds: [worker.id] });
+  const page = await open(manager, '/icon-192.png', { ...DESKTOP, now: NOW });
+  const asked = [];
+  page.on('request', (request) => /\/members\?/.test(request.url()) && asked.push(request));
+  // The people are also fetched for use offline, after a head start. Here that never ends.
+  await page.addInitScript((heldMs) => {
+    const start = window.setTimeout;
+    window.setTimeout = (work, ms, ...rest) => (ms === heldMs ? 0 : start(work, ms, ...rest));
+  }, HEAD_START_MS);
+  await page.goto('/tasks');
+  await expect(page.getByTestId('task:Fix the gate')).toContainText(worker.name);
+  expect(asked).toEqual([]);
+
+  server.fail({ match: /GET .*\/members/ });
+  await button(page, /Anyone/).click();
+  const retry = button(page.getByRole('dialog'), 'Retry');
+  await expect(retry).toBeVisible();
+  server.heal();
+  await retry.click();
+  await page.getByRole('radio', { name: worker.name }).click();
+  await expect(page).toHaveURL(new RegExp(`assignee=${worker.id}`));
+
+  const linked = await open(manager, page.url(), { ...DESKTOP, now: NOW });
+  await expect(button(linked, worker.name)).toBeVisible();
+});
+
+test('a manager who has seen the tasks can assign one with no connection', async ({ server, open }) => {
+  const { worker, manager } = await staffedSite(server);
+  const page = await open(manager, '/tasks', { now: NOW });
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('cache'))).toContain('/members');
+  await page.context().setOffline(true);
+  await button(page, 'New task').first().click();
+  await field(page, 'Title').fill('Paint the fence');
+  await button(page, /^Assignees:/).click();
+  await page.getByRole('checkbox', { name: worker.name, exact: true }).click();
+  await button(page, 'Done').click();
+  await button(page, 'Create task').click();
+  await expect(page.getByTestId('task:Paint the fence')).toContainText(worker.name);
 });

@@ -1,41 +1,54 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Loadable } from '../services/api';
 import { useManagedBranches } from '../services/branches';
 import { Capsule } from './Capsules';
 import type { IconName } from './Icon';
 import { PickerSheet, type Option } from './PickerSheet';
 
-interface ValueProps {
+export interface FilterValue {
   value: string | undefined;
   onChange: (value: string | undefined) => void;
 }
 
-interface Props extends ValueProps {
+interface Props extends FilterValue {
   title: string;
   /** What it reads with nothing chosen, such as "All branches". */
   anyLabel: string;
   icon: IconName;
   options: readonly Option[];
+  /** The read that the options come from, if it may begin as late as `onOpen`. */
+  source?: Loadable<unknown>;
+  onOpen?: () => void;
 }
 
 /** A capsule that narrows a list to one choice. */
-export function Filter({ title, anyLabel, icon, options, value, onChange }: Props): ReactElement {
+export function Filter({
+  title,
+  anyLabel,
+  icon,
+  options,
+  source,
+  onOpen,
+  value,
+  onChange,
+}: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const label = value ? (options.find((option) => option.value === value)?.label ?? title) : anyLabel;
+
+  function open(): void {
+    onOpen?.();
+    setOpen(true);
+  }
+
   return (
     <>
-      <Capsule
-        role="button"
-        opens={title}
-        label={label}
-        icon={icon}
-        selected={!!value}
-        onPress={() => setOpen(true)}
-      />
+      <Capsule role="button" opens={title} label={label} icon={icon} selected={!!value} onPress={open} />
       {isOpen && (
         <PickerSheet
           title={title}
           options={[{ value: '', label: anyLabel }, ...options]}
+          source={source}
           selected={[value ?? '']}
           onChange={([chosen]) => onChange(chosen || undefined)}
           onClose={() => setOpen(false)}
@@ -46,7 +59,7 @@ export function Filter({ title, anyLabel, icon, options, value, onChange }: Prop
 }
 
 /** Draws nothing for somebody with no branch to choose. */
-export function BranchFilter(props: ValueProps): ReactElement | null {
+export function BranchFilter(props: FilterValue): ReactElement | null {
   const { t } = useTranslation();
   const options = useManagedBranches().map(({ id, name }) => ({ value: id, label: name }));
   if (options.length === 0) return null;

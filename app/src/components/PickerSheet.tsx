@@ -1,6 +1,7 @@
 import { foldText, searchWords } from '@gig/core/search';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Loadable } from '../services/api';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { OnWash } from '../theme/useWash';
@@ -9,6 +10,7 @@ import { SearchInput } from './form/Input';
 import { Icon } from './Icon';
 import { Column } from './layout';
 import { Sheet } from './Sheet';
+import { NotLoaded } from './states';
 import { Text } from './Text';
 import { TouchableBlock } from './Touchable';
 
@@ -106,8 +108,14 @@ export function OptionList({ title, options, selected, multiple, onChange }: Pro
   );
 }
 
+interface SheetProps extends Props {
+  /** The read that some of the options wait for. */
+  source?: Loadable<unknown>;
+  onClose: () => void;
+}
+
 /** With `multiple` each press adds or removes one; otherwise it chooses and closes. */
-export function PickerSheet({ onChange, onClose, ...list }: Props & { onClose: () => void }): ReactElement {
+export function PickerSheet({ onChange, onClose, source, ...list }: SheetProps): ReactElement {
   const { t } = useTranslation();
   function choose(selected: string[]): void {
     onChange(selected);
@@ -120,6 +128,7 @@ export function PickerSheet({ onChange, onClose, ...list }: Props & { onClose: (
       footer={list.multiple && <Button label={t('common.done')} onPress={onClose} />}
     >
       <OptionList {...list} onChange={choose} />
+      {source && source.data === undefined && <NotLoaded error={source.error} retry={source.retry} />}
     </Sheet>
   );
 }

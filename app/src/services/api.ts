@@ -84,7 +84,8 @@ function useRead<Data>(
     options: {
       queryKey: [member.id, route.path, input],
       enabled: enabled && (!route.module || organisation.modules[route.module]),
-      subscribed: isFocused,
+      // One that is switched off gives what the cache holds, and draws nothing again when that changes.
+      subscribed: isFocused && enabled,
       gcTime: offline ? KEPT_OFFLINE_MS : UNUSED_MS,
       refetchInterval: ({ state }) =>
         isInReserve ? isPatient && state.isInvalidated && PATIENCE_MS : REREAD_MS,

@@ -131,3 +131,12 @@ export function changeSeries(id: string, body: SeriesChanges): Promise<unknown> 
 export function stopSeries(id: string): Promise<unknown> {
   return perform(seriesRoutes.stop, { params: { id } });
 }
+
+/** Whether a write that the server has not taken yet gives a task people or a branch. */
+export function useIsAssignmentUnsent(): boolean {
+  return useUnsentWrites().some(
+    (write) =>
+      (isWriteOf(write, taskRoutes.add) || isWriteOf(write, taskRoutes.change)) &&
+      !!(write.body.assigneeIds?.length || write.body.branchId),
+  );
+}

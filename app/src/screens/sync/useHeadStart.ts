@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const HEAD_START_MS = 3000;
+export const HEAD_START_MS = 3000;
 
 /** True once the screen that the person opened has had the network to itself. */
 export function useHeadStartOver(): boolean {

@@ -25,6 +25,8 @@ import { iconOfStatus } from './wording';
 
 const LEAST_LANE_WIDTH = 170;
 const FOLDED_WIDTH = 56;
+/** Four lanes are drawn at once. With FlashList's own distance, most of their cards would be out of view. */
+const LANE_DRAW_DISTANCE = 150;
 const boardStatuses = [...unfinishedStatuses, 'done'] as const;
 
 type DrawCard = (task: NamedTask) => ReactElement;
@@ -34,15 +36,18 @@ export function CardStack({
   list,
   drawCard,
   empty,
+  drawDistance,
 }: {
   list: LoadableList<NamedTask>;
   drawCard: DrawCard;
   empty: ReactElement;
+  drawDistance?: number;
 }): ReactElement {
   return (
     <FlashList
       CellRendererComponent={ListCell}
       data={list.data}
+      drawDistance={drawDistance}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={{ paddingBottom: space.sm }}>{drawCard(item)}</View>}
       ListEmptyComponent={list.data ? empty : <NotLoaded error={list.error} retry={list.retry} />}
@@ -114,6 +119,7 @@ function Lane({ status, filter, counts, openId, drawCard, isFolded, onReveal }: 
       <CardStack
         list={list}
         drawCard={drawCard}
+        drawDistance={LANE_DRAW_DISTANCE}
         empty={
           <Text variant="secondary" center style={{ padding: space.lg }}>
             {t('tasks.emptyColumn')}

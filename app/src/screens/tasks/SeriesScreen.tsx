@@ -39,7 +39,7 @@ function StopButton({ series, onStopped }: { series: Series; onStopped: () => vo
 export function SeriesScreen(): ReactElement {
   const { t } = useTranslation();
   const list = useSeries();
-  const nameOf = useNameOf();
+  const nameOf = useNameOf({ forSeries: true });
   const hasBranches = useMembership().organisation.modules.branches;
   const [editing, setEditing] = useState<Editing>();
   const close = (): void => setEditing(undefined);

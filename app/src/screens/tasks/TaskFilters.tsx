@@ -9,9 +9,9 @@ import { ClockInput } from '../../components/form/ClockInput';
 import { SearchInput } from '../../components/form/Input';
 import { Column, Row } from '../../components/layout';
 import { useToday } from '../../services/clock';
-import { useMembers } from '../../services/people';
 import { useMembership } from '../../stores/session';
 import { useLayout } from '../../theme/useLayout';
+import { AssigneeFilter } from './AssigneeFilter';
 
 const TYPING_PAUSE_MS = 250;
 const dueChoices = ['overdue', 'today', 'tomorrow', 'week', 'undated', 'date'] as const;
@@ -62,22 +62,13 @@ export function TaskFilters({ params, onChange }: Props): ReactElement {
   const membership = useMembership();
   const today = useToday();
   const { isPhone } = useLayout();
-  const { data: members = [] } = useMembers();
-  const people = members.map(({ id, displayName }) => ({ value: id, label: displayName }));
   const isManager = hasRole(membership, 'manager');
   const search = <Search params={params} onChange={onChange} />;
   const filters = (
     <>
       <BranchFilter value={params.branch} onChange={(branch) => onChange({ branch })} />
       {isManager && (
-        <Filter
-          title={t('tasks.filters.assignee')}
-          anyLabel={t('tasks.filters.anyone')}
-          icon="person-outline"
-          options={[{ value: 'none', label: t('tasks.unassigned') }, ...people]}
-          value={params.assignee}
-          onChange={(assignee) => onChange({ assignee })}
-        />
+        <AssigneeFilter value={params.assignee} onChange={(assignee) => onChange({ assignee })} />
       )}
       <Filter
         title={t('tasks.form.dueDay')}

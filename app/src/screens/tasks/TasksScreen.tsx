@@ -20,6 +20,7 @@ import { useTaskCounts, useTasks } from '../../services/tasks';
 import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
 import { useLayout } from '../../theme/useLayout';
+import { PeopleReserve } from '../sync/PeopleReserve';
 import { Board, CardStack } from './Board';
 import { BulkBar } from './BulkBar';
 import { RefusedEdits } from './Conflicts';
@@ -176,6 +177,7 @@ export function TasksScreen(): ReactElement {
           {controls}
         </ListScreen>
       )}
+      {isManager && <PeopleReserve />}
       {isAdding && <TaskEditor defaults={defaults} onClose={() => setAdding(false)} />}
     </>
   );

@@ -51,7 +51,7 @@ interface FewProps {
 
 function FirstFew({ title, items = [], count = 0, onSeeAll }: FewProps): ReactElement | null {
   const { t } = useTranslation();
-  const nameOf = useNameOf(useHome().unseen.length > 0);
+  const nameOf = useNameOf();
   if (items.length === 0) return null;
   return (
     <Section title={title}>

@@ -7,6 +7,8 @@ import { formatDay, formatMoment } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { useBranches } from '../../services/branches';
 import { useMembers } from '../../services/people';
+import { useIsAssignmentUnsent } from '../../services/taskWrites';
+import { useMembership } from '../../stores/session';
 
 export const iconOfStatus: Record<TaskStatus, IconName> = {
   open: 'ellipse-outline',
@@ -36,12 +38,15 @@ export function dueLabel(task: Task, now: Instant, zone: string): string | null 
 
 export type NameOf = (id: string, names?: Names) => string;
 
-/** A task brings its own names, except for what an edit that is still queued has added. */
-export function useNameOf(mayFetch = true): NameOf {
+/** A task brings its own names, except for what a write that is still queued has added. A series brings none. */
+export function useNameOf({ forSeries = false } = {}): NameOf {
+  const { member: self } = useMembership();
+  const mayFetch = useIsAssignmentUnsent() || forSeries;
   const { data: members } = useMembers(mayFetch);
   const { data: branches } = useBranches(mayFetch);
   return (id, names) =>
     names?.[id] ??
+    (id === self.id ? self.displayName : undefined) ??
     members?.find((member) => member.id === id)?.displayName ??
     branches?.find((branch) => branch.id === id)?.name ??
     '';
