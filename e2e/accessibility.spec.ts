@@ -1,6 +1,7 @@
 import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
+import { staffedSite } from '../server/test/support/attendance.ts';
 import { DEMO_NOW as now, test } from './support/demo.ts';
 import { button, DESKTOP, expect, field, foundCompany, sectionTab } from './support/fixtures.ts';
 import { toursOf } from './support/tour.ts';
@@ -17,25 +18,11 @@ function findSidewaysScrollers() {
     .map((box) => box.innerText.slice(0, 60));
 }
 
-/** Now and then a page does not follow an emulated switch, so it is made again from the other side. */
-async function switchTo(page, colorScheme) {
-  let isRetry = false;
-  await expect(async () => {
-    if (isRetry) {
-      await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
-      // The change is noticed when a frame is drawn.
-      await page.screenshot();
-    }
-    isRetry = true;
-    await page.emulateMedia({ colorScheme });
-    await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme, { timeout: 3000 });
-  }).toPass({ timeout: 60_000 });
-}
-
 async function audit(page, place) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   for (const colorScheme of ['dark', 'light']) {
-    await switchTo(page, colorScheme);
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
     const { violations } = await new AxeBuilder({ page })
       .setLegacyMode()
       .options({ resultTypes: ['violations'] })
@@ -48,25 +35,29 @@ async function audit(page, place) {
   expect.soft(await page.evaluate(findSidewaysScrollers), `${place} scrolls sideways`).toEqual([]);
 }
 
-/** Opens each sheet by keyboard, and closes it again, which must give the focus back. */
+/**
+ * Opens each sheet by keyboard, and closes it again, which must give the focus back. A question may take the place of
+ * the sheet that asks it, and then the focus goes back into that sheet.
+ */
 async function walk(page, [name, ...deeper], place) {
-  const before = await sheets(page).count();
-  const opener = await button(before > 0 ? sheets(page).last() : page, name)
+  const titles = () => sheets(page).evaluateAll((all) => all.map((sheet) => sheet.ariaLabel));
+  const before = await titles();
+  const opener = await button(before.length > 0 ? sheets(page).last() : page, name)
     .first()
     .elementHandle();
   await opener.press('Enter');
-  await expect(sheets(page)).toHaveCount(before + 1);
+  await expect.poll(titles).not.toEqual(before);
   await expect(focused(sheets(page).last())).toHaveCount(1);
+  const isInItsPlace = (await titles()).length === before.length;
   await audit(page, `${place} › ${name}`);
   if (deeper.length > 0) await walk(page, deeper, `${place} › ${name}`);
   await page.keyboard.press('Escape');
-  await expect(sheets(page)).toHaveCount(before);
-  await expect
-    .poll(
-      () => opener.evaluate((control) => control === document.activeElement),
-      `${place} › ${name} gives the focus back`,
-    )
-    .toBe(true);
+  await expect.poll(titles).toEqual(before);
+  const hasFocusBack = async () =>
+    isInItsPlace
+      ? (await focused(sheets(page).last()).count()) === 1
+      : opener.evaluate((control) => control === document.activeElement);
+  await expect.poll(hasFocusBack, `${place} › ${name} gives the focus back`).toBe(true);
 }
 
 async function leaverOf(server) {
@@ -172,10 +163,74 @@ test('axe finds nothing while several are selected, under More, or with no conne
   await button(page, 'Select several').click();
   await button(page, 'Select all').click();
   await audit(page, 'selected requests');
-  await walk(page, ['Approve'], '/leave');
+  for (const name of ['Approve', 'Reject']) await walk(page, [name], '/leave');
 
   await page.context().setOffline(true);
   await page.getByRole('tab', { name: /^Rejected/ }).click();
   await expect(button(page.getByRole('main'), 'Retry')).toBeVisible();
   await audit(page, 'no connection');
+});
+
+test('axe finds nothing in the questions about an invite, a leaver and an adjustment', async ({
+  demo,
+  open,
+}) => {
+  const { owner, hire } = await foundCompany(demo.server);
+  const [worker, leaver] = [await hire('worker'), await hire('worker')];
+  await owner.patch(`members/${leaver.id}`, { status: 'deactivated' });
+  await owner.post('invites', { role: 'worker', name: 'Noor Haddad' });
+  await owner.put('leave-allowances', { memberId: null, type: 'annual', fromYear: 2026, days: 20 });
+  await owner.post('leave-adjustments', {
+    memberId: worker.id,
+    type: 'annual',
+    date: '2026-06-01',
+    days: 2,
+    reason: 'Carried over',
+  });
+
+  const page = await open(owner, '/people', { ...sizes['a small phone'], now });
+  await walk(page, [/^Noor Haddad/, 'Revoke'], '/people');
+  await walk(page, [/Deactivated$/, 'Reactivate'], '/people');
+  await page.goto(`/leave/allowances?person=${worker.id}`);
+  await walk(page, [/Carried over/], '/leave/allowances');
+});
+
+test('axe finds nothing in the location help, or in the questions about what is unsent', async ({
+  demo,
+  open,
+}) => {
+  const { owner, manager, worker } = await staffedSite(demo.server);
+  const task = await manager.post('tasks', { title: 'Fix the gate', assigneeIds: [worker.id], dueAt: now });
+  const page = await open(worker, '/', { ...sizes['a small phone'], now, permissions: [] });
+  await button(page, 'Check in').click();
+  await expect(button(page, 'Open settings')).toBeVisible();
+  await audit(page, 'location denied');
+  await walk(page, ['Open settings'], '/');
+
+  await page.context().setOffline(true);
+  await button(page, 'Start: Fix the gate').click();
+  await owner.patch(`tasks/${task.id}`, { status: 'cancelled', version: task.version });
+  await page.context().setOffline(false);
+  await page.goto('/unsent');
+  await expect(button(page, /^Discard/)).toBeVisible();
+  await audit(page, 'a refused write');
+  await walk(page, [/^Discard/], '/unsent');
+  await page.goto('/settings');
+  await walk(page, ['Sign out'], '/settings');
+});
+
+test('no title breaks inside a word on a small phone that is zoomed to 150%', async ({ demo, open }) => {
+  const page = await open(demo.owner, '/', { viewport: { width: 240, height: 490 }, now });
+  for (const address of ['/tasks', '/tasks/repeating', '/leave/mine', '/time/review']) {
+    await page.goto(address);
+    const broken = await page.getByRole('heading', { level: 1 }).evaluate(({ firstChild: text }) =>
+      [...text.data.matchAll(/\S+/g)].flatMap(({ 0: word, index }) => {
+        const range = new Range();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        return range.getClientRects().length > 1 ? [word] : [];
+      }),
+    );
+    expect(broken, address).toEqual([]);
+  }
 });

@@ -1,14 +1,17 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ComponentRef, PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type ViewStyle } from 'react-native';
-import { space } from '../theme/tokens';
+import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { space, TARGET, typeScale } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { useTheme } from '../theme/useTheme';
 import { HeaderButton, IconButton, type Action } from './Button';
 import { Column, Row } from './layout';
 import { AboveKeyboard } from './platform';
 import { Heading, Text } from './Text';
+
+/** A title's letters are about this wide, as a share of their size. */
+const LETTER_WIDTH = 0.6;
 
 export interface FrameProps extends PropsWithChildren {
   title: string;
@@ -40,22 +43,32 @@ export function Header({ title, subtitle, lead, action, trailing }: FrameProps):
   const navigation = useNavigation();
   const { key } = useRoute();
   const isStacked = useNavigationState((state) => state.routes[0]?.key !== key);
+  const { fontScale } = useWindowDimensions();
+  const variant = isPhone && isStacked ? 'figure' : 'pageTitle';
+  // Where the title's longest word would break, the buttons drop to a line of their own.
+  const letters = Math.max(...title.split(' ').map((word) => word.length));
+  const wordWidth = letters * LETTER_WIDTH * typeScale[variant].fontSize * fontScale;
+  const leastWidth = wordWidth + (isStacked ? TARGET + space.md : 0);
   return (
-    <Row gap="md" style={{ paddingTop: pagePadding, paddingBottom: space.xs }}>
-      {isStacked && (
-        <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
-      )}
-      <Column grow gap="none">
-        {!!lead && <Text variant="secondary">{lead}</Text>}
-        <Heading level={1} variant={isPhone && isStacked ? 'figure' : 'pageTitle'} numberOfLines={2}>
-          {title}
-        </Heading>
-        {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
-      </Column>
-      <Row>
-        {trailing}
-        {action && <HeaderButton icon="add" {...action} kind="primary" />}
+    <Row wrap gap="md" style={{ paddingTop: pagePadding, paddingBottom: space.xs }}>
+      <Row gap="md" style={{ flexGrow: 1, flexShrink: 1, flexBasis: leastWidth }}>
+        {isStacked && (
+          <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+        )}
+        <Column grow gap="none">
+          {!!lead && <Text variant="secondary">{lead}</Text>}
+          <Heading level={1} variant={variant} numberOfLines={2}>
+            {title}
+          </Heading>
+          {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
+        </Column>
       </Row>
+      {!!(trailing || action) && (
+        <Row style={{ marginLeft: 'auto' }}>
+          {trailing}
+          {action && <HeaderButton icon="add" {...action} kind="primary" />}
+        </Row>
+      )}
     </Row>
   );
 }
