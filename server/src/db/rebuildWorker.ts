@@ -7,7 +7,7 @@ function rebuild(file: string): boolean {
   const connection = new Database(file);
   try {
     connection.exec('pragma synchronous = FULL; pragma fullfsync = ON; pragma secure_delete = ON');
-    // Until then, the search index only marks the words that have left it.
+    // The search index only marks the words that leave it, until it is merged.
     connection.exec(`insert into "searchIndex" ("searchIndex") values ('optimize')`);
     // Deleting zeroes a row, but not the copies that moving it between pages left behind.
     connection.exec('vacuum');

@@ -52,7 +52,10 @@ export function withKysely(connection: Database.Database): Db {
 }
 
 export function openSqliteReader(dataDir: string): Db {
-  return withKysely(new Database(databaseFile(dataDir), { readonly: true }));
+  const connection = new Database(databaseFile(dataDir), { readonly: true });
+  // In KB. A long read passes over most pages once, and every commit empties a reader's cache anyway.
+  connection.pragma('cache_size = -8000');
+  return withKysely(connection);
 }
 
 /** False if a reader kept the log from being emptied. */
