@@ -9,6 +9,9 @@ class Slot {
   }
 }
 
+/** A way to run SQL at once, for a database that has one. Kysely's own way takes a chain of promises. */
+export const directRunners = new WeakMap<Db, (sql: string, parameters: unknown[]) => unknown[]>();
+
 /**
  * A query that is built once, since building one costs more than running it. For those that every request or punch
  * runs. `values` has the same names each time, and `build` gets stand-ins for them, which it may only hand to the query.
@@ -32,6 +35,8 @@ export function prepared<Values extends object, Row>(
     const parameters = compiled.parameters.map((value) =>
       value instanceof Slot ? values[value.name as keyof Values] : value,
     );
+    const run = directRunners.get(db);
+    if (run) return run(sql, parameters) as Row[];
     return (await executor.executeQuery<Row>({ query, queryId, sql, parameters })).rows;
   };
 }

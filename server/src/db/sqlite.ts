@@ -6,6 +6,7 @@ import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect, SqliteQueryCompiler, type QueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Engine } from './engine.ts';
+import { directRunners } from './prepared.ts';
 import type { Db, Tables } from './schema.ts';
 
 const MAX_WRITES_PER_COMMIT = 256;
@@ -48,7 +49,14 @@ export function withKysely(connection: Database.Database): Db {
     prepare: (sql: string) => statements.memo(sql),
     close: () => connection.close(),
   };
-  return new Kysely<Tables>({ dialect: new PlannedOnceDialect({ database }) });
+  const db = new Kysely<Tables>({ dialect: new PlannedOnceDialect({ database }) });
+  directRunners.set(db, (sql, parameters) => {
+    const statement = statements.memo(sql);
+    if (statement.reader) return statement.all(parameters);
+    statement.run(parameters);
+    return [];
+  });
+  return db;
 }
 
 export function openSqliteReader(dataDir: string): Db {
