@@ -1,0 +1,64 @@
+import path from 'node:path';
+import { root } from './run.ts';
+
+/** Metro bundles all that a package exports, and the app uses little of these. */
+const LIBRARIES = [
+  '@hookform/resolvers/zod',
+  '@tanstack/query-async-storage-persister',
+  '@tanstack/react-query',
+  '@tanstack/react-query-persist-client',
+  'axios',
+  'date-fns/format',
+  'react-i18next',
+  'uuid',
+  'zod',
+  'zustand/middleware',
+];
+/** Left to Metro, since the app imports them too and there must be one of each. */
+const PEERS = ['i18next', 'react', 'react-hook-form'];
+
+/** What the source takes from a library: by name, as its default or through a namespace. */
+function namesUsed(library: string, source: string): string[] {
+  const imports = source.matchAll(
+    new RegExp(`import (\\w+)?,? ?(?:\\{([^}]+)\\}|\\* as (\\w+))? ?from "${library}"`, 'g'),
+  );
+  const names = [...imports].flatMap(([, whole, list = '', namespace]) => [
+    ...(whole ? ['default'] : []),
+    ...(list.match(/(?<=(^|,)\s*)\w+/g) ?? []),
+    ...((namespace && source.match(new RegExp(`(?<=\\b${namespace}\\.)\\w+`, 'g'))) || []),
+  ]);
+  return [...new Set(names)];
+}
+
+/** Bundles each library's used exports alone, under the library's name. */
+export async function writeSlimLibraries(sources: Map<string, string>, folder: string): Promise<void> {
+  // Loaded here, because the scripts that import this file also run before the packages are installed.
+  const { build, transform } = await import('esbuild');
+  const untyped = await Promise.all(
+    [...sources].map(([file, text]) => transform(text, { loader: file.endsWith('x') ? 'tsx' : 'ts' })),
+  );
+  const source = untyped.map(({ code }) => code).join('');
+  await build({
+    entryPoints: LIBRARIES.map((library) => ({ in: library, out: library })),
+    outdir: folder,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    external: PEERS,
+    define: { 'process.env.NODE_ENV': '"production"' },
+    plugins: [
+      {
+        name: 'used exports',
+        setup({ onResolve, onLoad }) {
+          onResolve({ filter: /./ }, ({ kind, path }) =>
+            kind === 'entry-point' ? { path, namespace: 'used' } : undefined,
+          );
+          onLoad({ filter: /./, namespace: 'used' }, ({ path: library }) => ({
+            contents: `export { ${namesUsed(library, source)} } from '${library}'`,
+            resolveDir: path.join(root, 'app'),
+          }));
+        },
+      },
+    ],
+  });
+}
