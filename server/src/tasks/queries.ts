@@ -1,5 +1,5 @@
 import { notFound } from '@gig/core/errors';
-import { MAX_COUNTED, type Page } from '@gig/core/fields';
+import type { Page } from '@gig/core/fields';
 import { isFinished, maySeeTask } from '@gig/core/tasks/rules';
 import {
   taskStatuses,
@@ -20,6 +20,8 @@ import { findLikelyTasks } from './searchIndex.ts';
 import { selectedParts, selectedTasks, statusOf } from './selection.ts';
 import type { TaskRow } from './tables.ts';
 
+type Tasks<Row> = SelectQueryBuilder<Tables, 'tasks', Row>;
+
 interface SelectedRow extends TaskRow {
   seriesId: string | null;
   checklist: string;
@@ -30,7 +32,7 @@ interface SelectedRow extends TaskRow {
 const assigneeList = sql<string | null>`(select string_agg("memberId", ',')
   from "taskAssignees" where "taskId" = tasks.id)`.as('assigneeList');
 
-export function selectTasks(db: Db): SelectQueryBuilder<Tables, 'tasks', SelectedRow> {
+export function selectTasks(db: Db): Tasks<SelectedRow> {
   return db
     .selectFrom('tasks')
     .select(['id', 'orgId', 'branchId', 'title', 'description', 'priority', 'dueAt', 'status', 'checklist'])
@@ -76,28 +78,31 @@ export async function readNamedTask(reading: Reading, taskId: string): Promise<N
   return task as NamedTask;
 }
 
+/** Both databases merge such parts as they read them, and stop at a limit. */
+function inParts<Row>(tasks: Tasks<Row>, parts: Expression<SqlBool>[]): Tasks<Row> {
+  return parts.map((part) => tasks.where(part)).reduce((all, part) => all.unionAll(part));
+}
+
 export async function listTasks(reading: Reading, query: TaskQuery): Promise<Page<NamedTask>> {
-  const likely = await findLikelyTasks(reading.db, query.search);
-  let tasks = selectTasks(reading.db).where(selectedTasks(reading, query, likely));
+  const { db } = reading;
+  const parts = selectedParts(reading, query, 'listed', await findLikelyTasks(db, query.search));
+  let tasks = db.selectFrom(inParts(selectTasks(db), parts).as('tasks')).selectAll();
   // It is null in every row, but PostgreSQL takes the order from their index only if it is named.
   if (statusOf(query) === 'unfinished') tasks = tasks.orderBy('finishedAt');
   const page = await readPage(tasks, query, {
     by: ['sortKey', 'id'],
     direction: isFinished(query.status) ? 'desc' : 'asc',
   });
-  return { ...page, items: await withNames(reading.db, page.items.map(toTask), idsIn) };
+  return { ...page, items: await withNames(db, page.items.map(toTask), idsIn) };
 }
 
-export async function countTasks(reading: Reading, selection: TaskSelection): Promise<number> {
+export function countTasks(reading: Reading, selection: TaskSelection): Promise<number> {
   const { db } = reading;
-  const parts = selectedParts(reading, selection);
-  // Asking for the list's order keeps a search on the index that holds the words.
-  const tasks = db
-    .selectFrom('tasks')
-    .$if(!!selection.search && parts.length === 1, (all) => all.orderBy('sortKey'));
-  let count = 0;
-  for (const part of parts) count += await countForBadge(db, tasks.where(part));
-  return Math.min(count, MAX_COUNTED);
+  // Asking for the list's order keeps a search on the indexes that hold the words.
+  const isSearch = !!selection.search;
+  const rows = db.selectFrom('tasks').select(isSearch ? 'sortKey' : 'orgId');
+  const tasks = db.selectFrom(inParts(rows, selectedParts(reading, selection, 'any')).as('tasks'));
+  return countForBadge(db, isSearch ? tasks.select('sortKey').orderBy('sortKey') : tasks);
 }
 
 async function countAmongFew(

@@ -1,5 +1,4 @@
 import { shiftDay } from '@gig/core/days';
-import { overseesAll } from '@gig/core/permissions';
 import { searchWords } from '@gig/core/search';
 import { isFinished } from '@gig/core/tasks/rules';
 import type { TaskSelection } from '@gig/core/tasks/schemas';
@@ -11,6 +10,8 @@ import type { Reading } from '../http/context.ts';
 import { isOnePersons, visibleParts, visibleWhole } from './visibility.ts';
 
 type Condition = Expression<SqlBool>;
+/** Tasks that are found in the list's order cannot come from an index of due times. */
+type Order = 'listed' | 'any';
 type Maybe = Condition | false | '' | undefined;
 
 const unfinished: Condition = sql`tasks."finishedAt" is null`;
@@ -37,15 +38,11 @@ export function reachesHistory({ caller }: Reading, selection: TaskSelection): b
   return (!status || isFinished(status)) && !isOfUnfinished(due) && !isOnePersons(caller, selection);
 }
 
-/** When the selected tasks are due. `dueAt` is that column, in the form that the query needs. */
-function dueConditions(
-  { caller, now }: Reading,
-  selection: TaskSelection,
-  dueAt: Expression<string>,
-): Maybe[] {
+function dueConditions({ caller, now }: Reading, selection: TaskSelection, order: Order): Maybe[] {
   const { due, from, to } = selection;
   const status = statusOf(selection);
   const { timeZone } = caller.organisation;
+  const dueAt = order === 'any' ? sql.ref('tasks.dueAt') : unindexed('tasks.dueAt');
   const earliest = from && startOfDay(from, timeZone);
   const dayAfter = to && startOfDay(shiftDay(to, 1), timeZone);
   const before = due === 'overdue' && !(dayAfter && dayAfter < now) ? now : dayAfter;
@@ -66,7 +63,7 @@ function selectedAmong(
   among: Condition,
   reading: Reading,
   selection: TaskSelection,
-  dueAt: Expression<string>,
+  order: Order,
 ): Condition {
   const { due, search = '' } = selection;
   const status = statusOf(selection);
@@ -74,27 +71,25 @@ function selectedAmong(
   const conditions = [
     among,
     status && (status === 'unfinished' ? unfinished : sql`tasks.status = ${status}`),
-    ...dueConditions(reading, selection, dueAt),
+    ...dueConditions(reading, selection, order),
     ...searchWords(search).map(containing),
   ];
   return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
 }
 
-/** The SQL twin of core's `isSelected`, among the tasks that the caller may see. They are found in the list's order. */
+/** The SQL twin of core's `isSelected`, among the tasks that the caller may see. */
 export function selectedTasks(reading: Reading, selection: TaskSelection, few?: Condition): Condition {
-  return selectedAmong(
-    visibleWhole(reading.caller, selection, few),
-    reading,
-    selection,
-    unindexed('tasks.dueAt'),
-  );
+  return selectedAmong(visibleWhole(reading.caller, selection, few), reading, selection, 'listed');
 }
 
-/** The same tasks in parts that do not overlap and in any order, for counting. */
-export function selectedParts(reading: Reading, selection: TaskSelection): Condition[] {
-  const { caller } = reading;
-  // A branch's own index is narrower than that of the whole organisation's due times.
-  const dueAt =
-    overseesAll(caller) && !selection.branchId ? sql.ref<string>('tasks.dueAt') : unindexed('tasks.dueAt');
-  return visibleParts(caller, selection).map((part) => selectedAmong(part, reading, selection, dueAt));
+/** The same tasks in parts that do not overlap. */
+export function selectedParts(
+  reading: Reading,
+  selection: TaskSelection,
+  order: Order,
+  few?: Condition,
+): Condition[] {
+  return visibleParts(reading.caller, selection, few).map((part) =>
+    selectedAmong(part, reading, selection, order),
+  );
 }

@@ -7,6 +7,11 @@ import { unindexed } from '../db/planning.ts';
 
 type Condition = Expression<SqlBool>;
 
+/** A manager of more branches than this sees enough of the organisation's tasks to read them together. */
+export const MAX_PARTS = 6;
+
+const unassigned: Condition = sql`tasks.unassigned = 1`;
+
 function assignedTo(memberId: string): Condition {
   return sql`tasks.id in (select "taskId" from "taskAssignees" where "memberId" = ${memberId})`;
 }
@@ -37,20 +42,22 @@ export function visibleWhole(viewer: Membership, narrowing: Narrowing, few?: Con
     few,
     visibleTask(viewer),
     branchId && sql`${branchKey} = ${branchId}`,
-    assigneeId === 'none' ? sql`tasks.unassigned = 1` : assigneeId && assignedTo(assigneeId),
+    assigneeId === 'none' ? unassigned : assigneeId && assignedTo(assigneeId),
   ];
   return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
 }
 
-/** The same tasks in parts that do not overlap, for counting. An index serves each part of a manager's, and not the whole. */
-export function visibleParts(viewer: Membership, narrowing: Narrowing): Condition[] {
+/** The same tasks in parts that do not overlap. An index serves each part of a manager's, and not the whole. */
+export function visibleParts(viewer: Membership, narrowing: Narrowing, few?: Condition): Condition[] {
   const { member, organisation } = viewer;
-  if (member.role === 'worker' || overseesAll(viewer) || narrowing.branchId || narrowing.assigneeId) {
-    return [visibleWhole(viewer, narrowing)];
+  if (few || isOnePersons(viewer, narrowing) || overseesAll(viewer) || narrowing.branchId) {
+    return [visibleWhole(viewer, narrowing, few)];
   }
-  const overseen = sql`${branchKey} in (${sql.join(['', ...member.branchIds])})`;
-  return [
-    sql`tasks."orgId" = ${organisation.id} and ${overseen}`,
-    sql`${visibleWhole(viewer, { assigneeId: member.id })} and not ${overseen}`,
-  ];
+  const keys = ['', ...member.branchIds];
+  const among = (some: string[]): Condition => sql`${branchKey} in (${sql.join(some)})`;
+  const overseen = (keys.length > MAX_PARTS ? [keys] : keys.map((key) => [key])).map(
+    (some) => sql<SqlBool>`tasks."orgId" = ${organisation.id} and ${among(some)}`,
+  );
+  if (narrowing.assigneeId) return overseen.map((part) => sql`${part} and ${unassigned}`);
+  return [...overseen, sql`${visibleWhole(viewer, { assigneeId: member.id })} and not ${among(keys)}`];
 }

@@ -1,5 +1,5 @@
 // "finishedAt" is in the indexes of unfinished tasks, though always null there, as SQLite would otherwise prefer tasks_in_order.
-// The start of "searchText" is in three indexes so that a search seldom opens a row. PostgreSQL cannot index all of it.
+// The start of "searchText" is in four indexes so that a search seldom opens a row. PostgreSQL cannot index all of it.
 const searchable = `substr("searchText", 1, 200), (length("searchText") > 200)`;
 
 export default `
@@ -58,11 +58,12 @@ create index tasks_by_status on tasks ("orgId", status, "sortKey", id, "branchId
 create index tasks_by_branch on tasks ("orgId", coalesce("branchId", ''), status, "sortKey", id, "branchId", "dueAt", "createdAt",
   ${searchable});
 create index tasks_by_due on tasks ("orgId", status, "dueAt");
+create index tasks_by_branch_and_due on tasks ("orgId", coalesce("branchId", ''), status, "dueAt", "branchId");
 create index unassigned_tasks on tasks ("orgId", unassigned, status, "sortKey", id, "branchId") where unassigned = 1;
 create index unfinished_tasks on tasks ("orgId", "finishedAt", "sortKey", id, "branchId", "dueAt", unassigned, ${searchable})
   where "finishedAt" is null;
-create index unfinished_by_branch on tasks ("orgId", coalesce("branchId", ''), "finishedAt", "sortKey", id, "branchId", "dueAt")
-  where "finishedAt" is null;
+create index unfinished_by_branch on tasks ("orgId", coalesce("branchId", ''), "finishedAt", "sortKey", id, "branchId", "dueAt",
+  unassigned, ${searchable}) where "finishedAt" is null;
 create index tasks_falling_due on tasks ("dueAt") where "finishedAt" is null and "overdueTold" = 0;
 
 create table "taskAssignees" (
