@@ -148,6 +148,14 @@ test('a timer starts and stops on whole minutes, counts only once stopped, and s
   assert.partialDeepStrictEqual(await hoursOnHome(worker), { minutes: 210, timer: null });
 });
 
+test('a timer that still runs from Sunday night is no past week to submit, until it is stopped', async () => {
+  const { worker } = await aWorker();
+  const timer = await startTimer(worker, at('22:00', '2026-06-07'));
+  assert.deepEqual((await hoursOnHome(worker)).weeksToSubmit, { count: 0, latest: null });
+  await change(worker, timer, { end: at('06:00') });
+  assert.deepEqual((await hoursOnHome(worker)).weeksToSubmit, { count: 1, latest: '2026-06-01' });
+});
+
 test('a timer under a minute is dropped, also when the clock went back', async () => {
   const { worker } = await aWorker();
   for (const end of ['2026-06-08T09:00:50Z', at('08:00')])

@@ -7,12 +7,19 @@ import type { Reading } from '../http/context.ts';
 import { readRunningTimer, readWeek } from './queries.ts';
 import { countWeeksToApprove } from './timesheets.ts';
 
-function readUnsubmittedWeeks({ db, caller }: Reading): Promise<{ weekStart: Day; faults: number }[]> {
+interface UnsubmittedWeek {
+  weekStart: Day;
+  entries: number;
+  faults: number;
+}
+
+function readUnsubmittedWeeks({ db, caller }: Reading): Promise<UnsubmittedWeek[]> {
   return (
     db
       .selectFrom('timeEntries')
       .select([
         'weekStart',
+        sql<number>`count(*)`.as('entries'),
         sql<number>`sum(case when status = 'rejected' then 1 else held end)`.as('faults'),
       ])
       .where('memberId', '=', caller.member.id)
@@ -37,12 +44,15 @@ export async function readTimeHome(reading: Reading): Promise<TimeHome> {
     readUnsubmittedWeeks(reading),
     countWeeksToApprove(reading),
   ]);
+  // A timer that still runs is a draft too, but cannot be submitted.
+  const timerWeek = timer && mondayOf(timer.day);
+  const withHours = unsubmitted.filter((open) => open.entries > 1 || open.weekStart !== timerWeek);
   return {
     ...totalsOf(week),
     weekStart,
     timer,
     weeksToMend: summarise(unsubmitted.filter(({ faults }) => faults > 0)),
-    weeksToSubmit: summarise(unsubmitted.filter((open) => open.faults === 0 && open.weekStart < weekStart)),
+    weeksToSubmit: summarise(withHours.filter((open) => open.faults === 0 && open.weekStart < weekStart)),
     weeksToApprove,
   };
 }
