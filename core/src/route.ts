@@ -25,6 +25,9 @@ export interface Route {
   status?: 201 | 202;
 }
 
+/** The header on the server's own 204, which has no body to tell it from a proxy's or a content blocker's. */
+export const DONE_HEADER = 'carried-out';
+
 export function route<const Declared extends Route>(declared: Declared): Declared {
   return declared;
 }

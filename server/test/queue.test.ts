@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUIDv7 } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { afterEach, test } from 'node:test';
+import { accountRoutes } from '@gig/core/accounts/routes';
 import { attendanceRoutes } from '@gig/core/attendance/routes';
 import { Refusal } from '@gig/core/errors';
 import { timeRoutes } from '@gig/core/time/routes';
@@ -101,14 +102,14 @@ test('an app that is killed at any step of sending delivers once at its next sta
     assert.ok(killedAt.has(step));
 });
 
-test('a Wi-Fi login page, 401, 408, 429 and 5xx leave the write waiting, with a growing pause', async () => {
+test('a Wi-Fi login page, a stray 204, 401, 408, 429 and 5xx leave the write waiting, with a growing pause', async () => {
   const { worker, launch, states } = await workerWithPhone();
   await queueOffline(launch, shiftOf(worker));
   await launch({ send: sendAs(server, { token: 'expired' }) }).queue.send();
   const { queue, waits } = launch();
   for (const answer of [
     { html: '<h1>Log in</h1>' },
-    ...[408, 429, 500, 502, 404].map((status) => ({ status })),
+    ...[408, 429, 500, 502, 404, 204].map((status) => ({ status })),
   ]) {
     server.fail({ ...answer, times: 1 });
     await queue.send();
@@ -117,6 +118,12 @@ test('a Wi-Fi login page, 401, 408, 429 and 5xx leave the write waiting, with a 
   assert.ok(waits[0] <= 1000 && waits[5] >= 15_000 && waits[5] <= 30_000);
   await queue.send();
   assert.deepEqual(await shiftsOf(worker), [[IN_AT, OUT_AT]]);
+});
+
+test("the server's own 204 counts as done", async () => {
+  const send = sendAs(server, await company.hire('worker'));
+  assert.equal(await send({ route: accountRoutes.signOut }), undefined);
+  await assert.rejects(send({ route: accountRoutes.signOut }), Refusal);
 });
 
 test('the queue waits as long as a throttling server asks', async () => {

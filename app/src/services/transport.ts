@@ -1,5 +1,5 @@
 import { Refusal, statusOfCode, type ErrorBody } from '@gig/core/errors';
-import { fillPath, type Route } from '@gig/core/route';
+import { DONE_HEADER, fillPath, type Route } from '@gig/core/route';
 import axios, { type AxiosResponse } from 'axios';
 
 const TIMEOUT_MS = 15_000;
@@ -46,7 +46,7 @@ function parseJson(text: string): unknown {
 function readAnswer(response: AxiosResponse<string>, { produces }: Request['route']): unknown {
   const { status } = response;
   const retryAfterMs = Number(response.headers['retry-after']) * 1000 || 0;
-  if (status === 204) return undefined;
+  if (status === 204 && response.headers[DONE_HEADER]) return undefined;
   if (status >= 500 || status === 408) throw new Unreachable('server', retryAfterMs);
   if (status < 300 && produces && hasType(response, produces)) return response.data;
 

@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import type { Answer, Received, Route } from '@gig/core/route';
+import { DONE_HEADER, type Answer, type Received, type Route } from '@gig/core/route';
 import type { Instant } from '@gig/core/zone';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
@@ -133,6 +133,7 @@ export class Api {
         const answer = await respond({ request, reply, now: this.services.now() });
         if (reply.sent) return reply;
         if (route.produces) reply.type(route.produces);
+        if (status === 204) reply.header(DONE_HEADER, 'true');
         return reply.code(status).send(answer);
       },
     });
