@@ -267,6 +267,11 @@ test('the Owner sets allowances, adjustments, work weeks and holidays', async ({
   await page.getByRole('radio', { name: 'Take days away' }).click();
   await field(page, 'Days').fill('2');
   await field(page, 'Reason').fill('Started in March');
+  // It is stored, but its answer is lost. Saving again must not take the days twice.
+  server.loseAnswer({ match: /^POST .*adjustments/ });
+  await button(page, 'Save').click();
+  await expect(sheet(page)).toContainText('No connection. Try again when you have signal.');
+  server.heal();
   await save();
   await expect(balance).toContainText('7.5 days leftAllowed10.5Taken0Pending3');
   await expect(shown(workers, 'Started in March')).toBeVisible();

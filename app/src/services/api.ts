@@ -8,7 +8,7 @@ import { createContext, use, useEffect } from 'react';
 import { useMembership } from '../stores/session';
 import { refreshAccount } from './account';
 import { KEPT_OFFLINE_MS, refresh, type CacheMeta } from './cache';
-import { call, send } from './http';
+import { callOnce, send } from './http';
 import type { QueuedWrite } from './queue/queuedWrite';
 import { latestReceipt, useUnseenWrites } from './queue/writes';
 import { whenStreamSettled } from './stream';
@@ -163,7 +163,7 @@ export function useApiList<R extends Route>(
 /** A write that needs a connection. What it changes is read again, also when somebody else got there first. */
 export async function perform<R extends Route>(route: R, input: Sent<R>): Promise<Answer<R>> {
   try {
-    const answer = await call(route, input);
+    const answer = await callOnce(route, input);
     if (route.events?.includes('org.changed')) await refreshAccount();
     return answer;
   } finally {

@@ -5,6 +5,7 @@ import { ruleMessage, t } from '../locales/i18n';
 import { useConnection } from '../stores/connection';
 import { currentMembership, useSession } from '../stores/session';
 import { reportError } from './device/crashReports';
+import { newId } from './device/newId';
 import { serverUrl } from './device/serverUrl';
 import { NotSaved } from './queue/queuedWrite';
 import { exchange, Unreachable, type Request } from './transport';
@@ -39,6 +40,22 @@ export async function send(request: Request): Promise<unknown> {
 /** Calls a route now, as the signed-in person in their present organisation. */
 export function call<R extends Route>(route: R, input: Sent<R>): Promise<Answer<R>> {
   return send({ route, ...(input as object) }) as Promise<Answer<R>>;
+}
+
+/** The latest write, if it failed. Any other write ends it, as the same words may then be meant anew. */
+let failedWrite: { wording: string; key: string } | undefined;
+
+/** As `call`, for a write. One that failed may have been carried out, so pressing Save again repeats its key. */
+export async function callOnce<R extends Route>(route: R, input: Sent<R>): Promise<Answer<R>> {
+  const wording = JSON.stringify([route.method, route.path, input]);
+  const key = failedWrite?.wording === wording ? failedWrite.key : newId();
+  failedWrite = undefined;
+  try {
+    return (await send({ route, ...(input as object), headers: { 'Idempotency-Key': key } })) as Answer<R>;
+  } catch (error) {
+    failedWrite = { wording, key };
+    throw error;
+  }
 }
 
 /** Any failure, in words for the person. */
