@@ -219,6 +219,17 @@ test('a repeating task is made, edited and stopped', async ({ server, open }) =>
   await expect(shown(phone, 'Nothing is waiting on you.')).toBeVisible();
 });
 
+test('renaming a series keeps a time that a colleague added meanwhile', async ({ server, open }) => {
+  const { manager } = await crew(server);
+  const { id } = await manager.post('task-series', { title: 'Round', times: ['09:00'] });
+  const page = await open(manager, '/tasks/repeating', { now: NOW });
+  await button(page, 'Round, Every day at 09:00').click();
+  await field(page, 'Title').fill('Gate round');
+  await manager.patch(`task-series/${id}`, { times: ['09:00', '22:00'] });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Gate round, Every day at 09:00, 22:00')).toBeVisible();
+});
+
 test('deactivating somebody offers to hand over their tasks and series', async ({ server, open }) => {
   const { manager, wes, ana, assign } = await crew(server);
   await assign('Fix the gate');

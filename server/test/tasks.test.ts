@@ -271,6 +271,42 @@ test('a series keeps its branch in use, follows its edits, and makes nothing onc
   assert.deepEqual(await dueTimes(owner), []);
 });
 
+test('an occurrence keeps its stand-in and its own step when the series is edited', async () => {
+  const { company, branch, manager, wes, ana, repeat } = await crew();
+  const dan = await company.hire('worker', { branch });
+  const series = await repeat({
+    times: ['20:00'],
+    assigneeIds: [wes.id, dan.id],
+    checklist: [{ text: 'Gate' }, { text: 'Shed' }],
+  });
+  const [round] = await listed(manager);
+  await edit(manager, round, {
+    assigneeIds: [ana.id, dan.id],
+    checklist: [...series.checklist, { text: 'Skip' }],
+  });
+  await manager.patch(`task-series/${series.id}`, {
+    assigneeIds: [wes.id, manager.id],
+    checklist: [series.checklist[0], { text: 'Roof' }],
+  });
+  const [{ assigneeIds, checklist }] = await listed(manager);
+  assert.deepEqual(assigneeIds, [ana.id, manager.id].sort());
+  assert.deepEqual(
+    checklist.map(({ text }) => text),
+    ['Gate', 'Roof', 'Skip'],
+  );
+});
+
+test('somebody who joins a series between occurrences is told of their first, and of no later one', async () => {
+  const { manager, ana, repeat } = await crew();
+  const { id } = await repeat({ times: ['20:00', '21:00'], weekdays: [5] });
+  server.setClock('2026-06-15T12:00:00Z');
+  await manager.patch(`task-series/${id}`, { assigneeIds: [ana.id] });
+  server.setClock('2026-06-19T12:00:00Z');
+  await server.runJobs();
+  assert.deepEqual(await dueTimes(ana), ['06-19T20:00', '06-19T21:00']);
+  assert.deepEqual(await noticesOf(ana), ['task.assigned']);
+});
+
 test('a hint is given only while its module is on', async () => {
   const { manager } = await crew({ modules: { attendance: false, leave: false } });
   assert.deepEqual(await manager.get('assignee-hints?day=2026-06-12'), { unfinished: {} });

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { DAY_MS, eachDay, shiftDay, weekdayOf } from '../days.ts';
 import { clockTime, id, instant, pageQuery, weekdays } from '../fields.ts';
 import { dayIn, scheduledAt, shiftInstant, type Instant } from '../zone.ts';
-import { newWork, task, workFields } from './schemas.ts';
+import { newWork, task, workFields, type Task, type TaskEdit } from './schemas.ts';
 
 /** An occurrence is made this long before it is due, so that phones have it when they lose signal. */
 export const MADE_AHEAD_MS = DAY_MS;
@@ -81,4 +81,30 @@ export function nextDueAfter(repeat: Schedule, zone: string, after: Instant): In
 
 export function hasSlot({ weekdays, times }: Schedule, slot: string): boolean {
   return weekdays.includes(weekdayOf(slot.slice(0, 10))) && times.includes(slot.slice(11));
+}
+
+/** An edit of a series as it reaches one occurrence, which keeps the stand-ins and the steps given to it alone. */
+export function editForOccurrence(occurrence: Task, before: Series, edit: TaskEdit): TaskEdit {
+  const { assigneeIds: people, checklist: steps } = edit;
+  const wasOn = (memberId: string): boolean => before.assigneeIds.includes(memberId);
+  const seriesSteps = [...before.checklist, ...(steps ?? [])];
+  const ownSteps = occurrence.checklist.filter(
+    (own) => !seriesSteps.some((step) => step.id === own.id || step.text === own.text),
+  );
+  return {
+    ...edit,
+    assigneeIds: people && [
+      ...occurrence.assigneeIds.filter((memberId) => !wasOn(memberId) && !people.includes(memberId)),
+      ...people.filter((memberId) => !wasOn(memberId) || occurrence.assigneeIds.includes(memberId)),
+    ],
+    checklist: steps && [...steps, ...ownSteps],
+  };
+}
+
+/** Only what differs, so that saving never puts back days or times that somebody else changed. */
+export function scheduleEditBetween(before: Schedule, { weekdays, times }: Schedule): Partial<Schedule> {
+  return {
+    ...(String(weekdays) !== String(before.weekdays) && { weekdays }),
+    ...(String(times) !== String(before.times) && { times }),
+  };
 }

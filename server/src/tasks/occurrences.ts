@@ -42,7 +42,12 @@ export async function makeOccurrences(dispatch: Dispatch, seriesId: string): Pro
   const made = db.selectFrom('tasks').select('id').where('seriesId', '=', seriesId).limit(1);
   for (const { slot, dueAt } of due) {
     if (await made.where('slot', '=', slot).executeTakeFirst()) continue;
-    const isFirst = !(await made.executeTakeFirst());
+    const regulars = await db
+      .selectFrom('taskAssignees')
+      .select('memberId')
+      .where('taskId', '=', made.where('slot', 'is not', null).orderBy('slot', 'desc'))
+      .execute();
+    const newcomers = assigneeIds.filter((id) => !regulars.some(({ memberId }) => memberId === id));
     const fields = { title, description, branchId, priority, checklist, assigneeIds, dueAt };
     const task = {
       ...startTask(orgId, fields, { memberId: createdBy, at: now, newId: randomUUIDv7 }),
@@ -51,7 +56,7 @@ export async function makeOccurrences(dispatch: Dispatch, seriesId: string): Pro
     await insertTask(db, task, slot);
     announceTask(dispatch, task);
     // A notice for every round would bury the ones that matter.
-    if (isFirst) await tell(dispatch, 'task.assigned', task, assigneeIds);
+    await tell(dispatch, 'task.assigned', task, newcomers);
   }
   await db
     .updateTable('taskSeries')

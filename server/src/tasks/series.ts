@@ -4,6 +4,7 @@ import type { Page } from '@gig/core/fields';
 import { editBetween, mayManageTask } from '@gig/core/tasks/rules';
 import type { Task } from '@gig/core/tasks/schemas';
 import {
+  editForOccurrence,
   hasSlot,
   type NewSeries,
   type Series,
@@ -119,11 +120,7 @@ export async function changeSeries(
       await editAsItStands(writing, task, { status: 'cancelled' });
       await writing.db.updateTable('tasks').set({ slot: null }).where('id', '=', task.id).execute();
     } else if (Object.keys(edit).length > 0) {
-      // A leaver may still be named on the series, but was never put on this occurrence.
-      const assigneeIds = edit.assigneeIds?.filter(
-        (id) => task.assigneeIds.includes(id) || !before.assigneeIds.includes(id),
-      );
-      await editAsItStands(writing, task, { ...edit, assigneeIds });
+      await editAsItStands(writing, task, editForOccurrence(task, before, edit));
     }
   }
   await makeOccurrences(dispatchOf(writing), seriesId);

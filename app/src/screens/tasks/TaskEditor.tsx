@@ -2,7 +2,7 @@ import { Refusal } from '@gig/core/errors';
 import { taskForm, typedDue, type CheckedTask, type TypedTask } from '@gig/core/tasks/form';
 import { editBetween } from '@gig/core/tasks/rules';
 import { priorities, type NewTask, type Task } from '@gig/core/tasks/schemas';
-import { EVERY_DAY, type Series } from '@gig/core/tasks/series';
+import { EVERY_DAY, scheduleEditBetween, type Series } from '@gig/core/tasks/series';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -76,7 +76,8 @@ export function TaskEditor({ latestVersion, mending, footer, onClose, ...editing
   const form = useForm(taskForm(zone), initial, async (values) => {
     if (task) return saveEdit(task, values);
     const { dueDay, dueTime, dueAt, repeats, weekdays, times, ...work } = values;
-    if (series) await changeSeries(series.id, { ...editBetween(series, work), weekdays, times });
+    if (series)
+      await changeSeries(series.id, { ...editBetween(series, work), ...scheduleEditBetween(series, values) });
     else if (mending) await mending.onSave({ ...work, dueAt });
     else {
       await (repeats ? createSeries({ ...work, weekdays, times }) : createTask({ ...work, dueAt }));
