@@ -157,7 +157,7 @@ test('deciding many skips what cannot be decided, and never withdraws an approva
   ];
   const ids = requests.map(({ id }) => id);
   const { items, skipped } = await manager.post('leave-decisions', {
-    ids,
+    requests: requests.map(({ id, version }) => ({ id, version })),
     status: 'rejected',
     comment: 'No',
   });
@@ -172,6 +172,19 @@ test('deciding many skips what cannot be decided, and never withdraws an approva
     { id: ids[1], message: 'Mina Patel has already approved Wes Amari’s request.' },
     { id: ids[2], message: 'Another manager or an Owner must decide your own leave.' },
   ]);
+});
+
+test('deciding many skips a request that was recounted after the manager saw it', async () => {
+  const { worker, manager, owner } = await foundCrew(server);
+  const { id, version } = await ask(worker, FRIDAY, TUESDAY);
+  await owner.put('work-weeks', { weekdays: [1, 2, 3, 4, 5, 6, 7] });
+  assert.deepEqual(
+    await manager.post('leave-decisions', { requests: [{ id, version }], status: 'approved' }),
+    {
+      items: [],
+      skipped: [{ id, message: 'This request has just changed. Look at it again.' }],
+    },
+  );
 });
 
 test('changing dates keeps the approval and the history, and the days that were counted then', async () => {

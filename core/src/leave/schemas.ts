@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { daysBetween } from '../days.ts';
-import { day, dayRange, id, ids, instant, pageQuery, requiredText, text } from '../fields.ts';
+import { day, dayRange, id, instant, pageQuery, requiredText, text } from '../fields.ts';
 
 const MAX_REQUEST_DAYS = 2 * 365 + 1;
 const MAX_NOTE_LENGTH = 1000;
@@ -111,7 +111,8 @@ export const sickness = span.safeExtend({ comment, version });
 export type Sickness = z.output<typeof sickness>;
 
 export const decisions = z.object({
-  ids: ids
+  requests: z
+    .array(z.object({ id, version }))
     .min(1, 'Choose at least one request.')
     .max(MAX_DECIDED_AT_ONCE, `Decide at most ${MAX_DECIDED_AT_ONCE} at once.`),
   status: leaveStatus.extract(['approved', 'rejected']),

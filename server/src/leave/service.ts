@@ -117,13 +117,16 @@ export async function changeStatus(
   return applyStatus(writing, await readRequest(writing, requestId), change);
 }
 
-export async function decideMany(writing: Writing, { ids, ...change }: Decisions): Promise<DecisionResults> {
+export async function decideMany(
+  writing: Writing,
+  { requests, ...change }: Decisions,
+): Promise<DecisionResults> {
   const results: DecisionResults = { items: [], skipped: [] };
-  for (const id of ids) {
+  for (const { id, version } of requests) {
     try {
       const request = await readRequest(writing, id);
       requireStatus(request, 'pending');
-      results.items.push(await applyStatus(writing, request, change));
+      results.items.push(await applyStatus(writing, request, { ...change, version }));
     } catch (error) {
       // A refusal comes before its request's first write, so there is nothing to undo.
       if (!(error instanceof Refusal)) throw error;

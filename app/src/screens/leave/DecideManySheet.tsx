@@ -25,7 +25,8 @@ export function DecideManySheet({
   const overCount = requests.filter(({ overAllowance }) => overAllowance).length;
 
   async function decide(): Promise<void> {
-    const { items, skipped } = await decideMany({ ids: requests.map(({ id }) => id), status, comment });
+    const seen = requests.map(({ id, version }) => ({ id, version }));
+    const { items, skipped } = await decideMany({ requests: seen, status, comment });
     const [first] = skipped;
     onDecided();
     showToast({

@@ -45,7 +45,7 @@ export const leaveRows = {
   'POST leave-decisions': row(
     'manager',
     anyManager,
-    sending((s) => ({ ids: [s.pending.id], status: 'rejected' })),
+    sending((s) => ({ requests: [{ id: s.pending.id }], status: 'rejected' })),
   ),
   'PUT leave-requests/:id/dates': row(
     'manager',
