@@ -141,6 +141,29 @@ test('leave that was booked for after somebody left is not leave taken', async (
   assert.equal((await report(owner, 'from=2026-06-01&to=2026-06-30')).leave.totalDays, 3);
 });
 
+test('leave between leaving and coming back counts in no report, balance or calendar', async () => {
+  const { owner, worker } = await staffedSite(server);
+  await takeLeave(worker, owner, june(9), june(23));
+  for (const [date, status] of [
+    [10, 'deactivated'],
+    [22, 'active'],
+  ]) {
+    server.setClock(at('12:00', june(date)));
+    await owner.patch(`members/${worker.id}`, { status });
+  }
+  const absences = async (from, to) =>
+    (await owner.get(`leave-calendar?from=${june(from)}&to=${june(to)}`)).items.length;
+  assert.equal((await report(owner, 'from=2026-06-01&to=2026-06-30')).leave.totalDays, 4);
+  assert.equal((await owner.get(`leave-balances?memberId=${worker.id}`)).items[0].taken, 4);
+  assert.deepEqual([await absences(8, 14), await absences(15, 21), await absences(22, 28)], [1, 0, 1]);
+});
+
+test('a timer that still runs is no week to submit', async () => {
+  const { owner, worker } = await staffedSite(server);
+  await worker.post('time-entries', { start: at('22:00', june(7)) });
+  assert.equal((await report(owner, `from=${june(1)}&to=${june(7)}`)).time.unsubmittedWeeks, 0);
+});
+
 test('a day within approved leave is no absence, also when it joined the work week afterwards', async () => {
   const { owner, worker } = await staffedSite(server);
   await takeLeave(worker, owner, june(12), june(16));

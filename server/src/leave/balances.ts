@@ -16,6 +16,7 @@ import { unindexed } from '../db/planning.ts';
 import type { Db } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { readVisibleMember } from '../people/queries.ts';
+import { stillEmployed } from './employment.ts';
 
 /** Given members, only the allowances that can apply to them. */
 export function listAllowances(db: Db, orgId: string, memberIds?: readonly string[]): Promise<Allowance[]> {
@@ -62,6 +63,7 @@ export async function readLedger(
     .where('status', 'in', standingStatuses)
     .where('startDate', '<=', to)
     .where('endDate', '>=', from)
+    .where(stillEmployed(sql.ref('day')))
     .groupBy(['memberId', 'type', 'status', sql`substr(day, 1, 4)`])
     .execute();
 

@@ -8,20 +8,19 @@ import { sql } from 'kysely';
 import { countOf } from '../db/counting.ts';
 import { unindexed } from '../db/planning.ts';
 import type { Reading } from '../http/context.ts';
+import { stillEmployed } from './employment.ts';
 import { personName, visibleRequests, type Requests } from './queries.ts';
 
 const MAX_ABSENCES = 20_000;
 
 function selectAbsences(reading: Reading, { from, to, branchId, pending }: CalendarQuery): Requests {
   const { caller } = reading;
-  // Leave that was booked for after somebody left is not an absence.
-  const whileEmployed = sql<boolean>`exists (select 1 from "memberSpells" as spell
-    where spell."orgId" = "leaveRequests"."orgId" and spell."memberId" = "leaveRequests"."memberId"
-    and (spell."toDay" is null or (spell."toDay" >= ${from} and spell."toDay" >= "startDate")))`;
+  const firstDay = sql`case when "startDate" > ${from} then "startDate" else ${from} end`;
+  const lastDay = sql`case when "endDate" < ${to} then "endDate" else ${to} end`;
 
   return visibleRequests({ ...reading, caller: asColleague(caller) }, { from, to, branchId })
     .where('status', 'in', hasRole(caller, 'manager') && pending ? standingStatuses : ['approved'])
-    .where(whileEmployed);
+    .where(stillEmployed(firstDay, lastDay));
 }
 
 export function countAbsences(reading: Reading, query: CalendarQuery): Promise<number> {

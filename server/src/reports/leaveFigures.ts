@@ -1,6 +1,7 @@
 import { leaveTypes, type LeaveType } from '@gig/core/leave/schemas';
 import type { LeaveReport } from '@gig/core/reports/schemas';
 import { sql } from 'kysely';
+import { neverLeftBefore, stillEmployed } from '../leave/employment.ts';
 import { overlapping } from '../leave/queries.ts';
 import { byMemberId, inRange, ofOwnPeople, sumOf, type People, type ReportScope } from './scope.ts';
 
@@ -13,11 +14,10 @@ interface LeaveTaken {
 /** Approved leave, cut to the range and at the day that somebody left. */
 async function readLeaveTaken(scope: ReportScope): Promise<LeaveTaken[]> {
   const { db, caller, from, to } = scope;
-  const lastDay = sql`(select max(coalesce(spell."toDay", ${to})) from "memberSpells" as spell
-    where spell."orgId" = "leaveRequests"."orgId" and spell."memberId" = "leaveRequests"."memberId")`;
-  const daysInRange = sql`case when "startDate" >= ${from} and "endDate" <= ${to} and "endDate" <= ${lastDay} then days
+  const daysInRange = sql`case
+    when "startDate" >= ${from} and "endDate" <= ${to} and ${neverLeftBefore(sql.ref('endDate'))} then days
     else (select sum(counted.days) from "leaveDays" as counted
-      where "requestId" = "leaveRequests".id and ${inRange(scope)} and day <= ${lastDay}) end`;
+      where "requestId" = "leaveRequests".id and ${inRange(scope)} and ${stillEmployed(sql.ref('day'))}) end`;
   const rows = await db
     .selectFrom('leaveRequests')
     .select(['memberId', 'type', sql<number>`${daysInRange}`.as('days')])

@@ -26,6 +26,8 @@ export async function readTimeFigures(scope: ReportScope, people: People): Promi
       sql<number>`count(distinct "weekStart") filter (where status = 'submitted')`.as('submitted'),
     ])
     .where(sql<boolean>`status != 'approved'`)
+    // A running timer cannot be submitted. The minutes come first, as the index holds them and not the end.
+    .where(sql<boolean>`(minutes > 0 or "end" is not null)`)
     .execute();
 
   const [approvedOf, unapprovedOf] = [byMemberId(approved), byMemberId(unapproved)];
