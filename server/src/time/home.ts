@@ -7,24 +7,19 @@ import type { Reading } from '../http/context.ts';
 import { readRunningTimer, readWeek } from './queries.ts';
 import { countWeeksToApprove } from './timesheets.ts';
 
-interface UnsubmittedWeek {
-  weekStart: Day;
-  entries: number;
-  faults: number;
-}
-
-function readUnsubmittedWeeks({ db, caller }: Reading): Promise<UnsubmittedWeek[]> {
+function readUnsubmittedWeeks({ db, caller }: Reading): Promise<{ weekStart: Day; faults: number }[]> {
   return (
     db
       .selectFrom('timeEntries')
       .select([
         'weekStart',
-        sql<number>`count(*)`.as('entries'),
         sql<number>`sum(case when status = 'rejected' then 1 else held end)`.as('faults'),
       ])
       .where('memberId', '=', caller.member.id)
       // Spelt as in the partial index, which a bound value would not match.
       .where(sql<boolean>`status in ('draft', 'rejected')`)
+      // A timer that still runs is a draft too, but cannot be submitted.
+      .where('end', 'is not', null)
       .groupBy('weekStart')
       .orderBy('weekStart', 'desc')
       .execute()
@@ -44,15 +39,12 @@ export async function readTimeHome(reading: Reading): Promise<TimeHome> {
     readUnsubmittedWeeks(reading),
     countWeeksToApprove(reading),
   ]);
-  // A timer that still runs is a draft too, but cannot be submitted.
-  const timerWeek = timer && mondayOf(timer.day);
-  const withHours = unsubmitted.filter((open) => open.entries > 1 || open.weekStart !== timerWeek);
   return {
     ...totalsOf(week),
     weekStart,
     timer,
     weeksToMend: summarise(unsubmitted.filter(({ faults }) => faults > 0)),
-    weeksToSubmit: summarise(withHours.filter((open) => open.faults === 0 && open.weekStart < weekStart)),
+    weeksToSubmit: summarise(unsubmitted.filter((open) => open.faults === 0 && open.weekStart < weekStart)),
     weeksToApprove,
   };
 }
