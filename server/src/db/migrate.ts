@@ -13,9 +13,21 @@ import notices from './migrations/007-notices.ts';
 import deletion from './migrations/008-deletion.ts';
 import reports from './migrations/009-reports.ts';
 import taskSearch from './migrations/010-task-search.ts';
+import people11 from './migrations/011-people.ts';
+import attendance12 from './migrations/012-attendance.ts';
+import tasks13 from './migrations/013-tasks.ts';
+import series14 from './migrations/014-series.ts';
+import leave15 from './migrations/015-leave.ts';
+import time16 from './migrations/016-time.ts';
+import names17 from './migrations/017-names.ts';
+import storage18 from './migrations/018-storage.ts';
+import recovery19 from './migrations/019-recovery.ts';
 
-/** In order, SQL that both databases accept, or each one's own. A released migration never changes: add another. */
-const migrations: Record<string, string | Record<'sqlite' | 'postgres', string>> = {
+/** SQL that both databases accept, each one's own, or code. */
+type Step = string | Record<'sqlite' | 'postgres', string> | ((db: Db) => Promise<void>);
+
+/** In order. A released migration never changes: add another. */
+const migrations: Record<string, Step | Step[]> = {
   '001-accounts': accounts,
   '002-organisations': organisations,
   '003-attendance': attendance,
@@ -26,6 +38,15 @@ const migrations: Record<string, string | Record<'sqlite' | 'postgres', string>>
   '008-deletion': deletion,
   '009-reports': reports,
   '010-task-search': { sqlite: taskSearch, postgres: '' },
+  '011-people': people11,
+  '012-attendance': attendance12,
+  '013-tasks': tasks13,
+  '014-series': series14,
+  '015-leave': leave15,
+  '016-time': time16,
+  '017-names': names17,
+  '018-storage': storage18,
+  '019-recovery': recovery19,
 };
 
 export const MIGRATION_LOCK = { name: 'migrations' };
@@ -37,17 +58,21 @@ export async function readApplied(db: Db): Promise<string[]> {
   throw new OperatorError('This database was written by a newer release. Upgrade to open it.');
 }
 
+async function runStep(db: Db, step: Step): Promise<void> {
+  if (typeof step === 'function') return step(db);
+  const script = typeof step === 'string' ? step : step[isSqlite(db) ? 'sqlite' : 'postgres'];
+  for (const statement of script.split(/;\s*\n/).filter((part) => part.trim())) {
+    await sql.raw(statement).execute(db);
+  }
+}
+
 /** Brings a database up to this release, or to the older one whose migrations are `wanted`. */
 export async function applyMigrations(db: Db, wanted = Object.keys(migrations)): Promise<void> {
   await sql`create table if not exists migrations (name text primary key)`.execute(db);
   const applied = await readApplied(db);
   for (const [name, migration] of Object.entries(migrations)) {
     if (applied.includes(name) || !wanted.includes(name)) continue;
-    const script =
-      typeof migration === 'string' ? migration : migration[isSqlite(db) ? 'sqlite' : 'postgres'];
-    for (const statement of script.split(/;\s*\n/).filter((part) => part.trim())) {
-      await sql.raw(statement).execute(db);
-    }
+    for (const step of [migration].flat()) await runStep(db, step);
     await db.insertInto('migrations').values({ name }).execute();
   }
 }
