@@ -28,12 +28,19 @@ export interface ErrorBody {
   code: ErrorCode;
   message: string;
   fields?: FieldMessages;
+  /** What somebody else has put in the fields that an edit also changes. */
+  theirs?: Record<string, unknown>;
 }
 
 /** A rule saying no. Rules throw it on the server and in the app's previews, and the API answers with it. */
 export class Refusal extends Error {
   readonly code: ErrorCode;
   readonly fields: FieldMessages | undefined;
+  theirs: ErrorBody['theirs'];
+
+  static from({ code, message, fields, theirs }: ErrorBody): Refusal {
+    return Object.assign(new Refusal(code, message, fields), { theirs });
+  }
 
   constructor(code: ErrorCode, message: string, fields?: FieldMessages) {
     super(message);
@@ -43,7 +50,7 @@ export class Refusal extends Error {
   }
 
   toBody(): ErrorBody {
-    return { code: this.code, message: this.message, fields: this.fields };
+    return { code: this.code, message: this.message, fields: this.fields, theirs: this.theirs };
   }
 }
 

@@ -56,7 +56,7 @@ function readAnswer(response: AxiosResponse<string>, { produces }: Request['rout
   const { code, message, fields } = body as ErrorBody;
   if (statusOfCode[code] !== status) throw new Unreachable('server', retryAfterMs);
   if (status === 429) throw Object.assign(new Throttled(code, message, fields), { retryAfterMs });
-  throw new Refusal(code, message, fields);
+  throw Refusal.from(body as ErrorBody);
 }
 
 /** Gives the answer, or throws a `Refusal` or `Unreachable`. */

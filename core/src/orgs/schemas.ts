@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { seen } from '../edits.ts';
 import { id, instant, requiredText } from '../fields.ts';
 import { knownZone } from '../zone.ts';
 
@@ -59,6 +60,6 @@ export const newOrganisation = z.object({ id: id.optional(), name, timeZone });
 export type NewOrganisation = z.output<typeof newOrganisation>;
 
 export const organisationChanges = z
-  .object({ name, timeZone, modules: modules.partial(), lateGraceMin })
+  .object({ name, timeZone, modules: modules.partial(), lateGraceMin, seen })
   .partial();
 export type OrganisationChanges = z.output<typeof organisationChanges>;

@@ -11,6 +11,7 @@ const errorBody = z.object({
   code: z.enum(Object.keys(statusOfCode)),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  theirs: z.record(z.string(), z.unknown()).optional(),
 });
 
 export function describeRoute(route: Route, access: string, status: number): FastifySchema {

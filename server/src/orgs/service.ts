@@ -1,4 +1,5 @@
 import { randomUUIDv7 } from 'node:crypto';
+import { mergeEdit } from '@gig/core/edits';
 import { forbidden } from '@gig/core/errors';
 import {
   DEFAULT_LATE_GRACE_MIN,
@@ -50,9 +51,10 @@ export function createOrganisation(
 
 export async function changeOrganisation(
   { db, caller, now, announce }: Writing,
-  { modules = {}, ...settings }: OrganisationChanges,
+  edit: OrganisationChanges,
 ): Promise<Organisation> {
   const row = await readOrganisationRow(db, caller.organisation.id);
+  const { modules = {}, ...settings } = mergeEdit(row, edit);
   const offSince = JSON.parse(row.modulesOffSince) as Caller['modulesOffSince'];
   for (const name of moduleNames) {
     if (modules[name] === true) delete offSince[name];

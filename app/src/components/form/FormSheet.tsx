@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Button } from '../Button';
 import { Callout } from '../Callout';
+import { Column } from '../layout';
 import { Sheet, type SheetProps } from '../Sheet';
+import { ClashChoice, type Clash } from './ClashChoice';
 import type { Form } from './useForm';
 
 interface SubmitProps<Typed extends FieldValues> {
@@ -38,8 +40,10 @@ export function FormSheet<Typed extends FieldValues>({
   danger,
   footer,
   dirty,
+  clash,
+  children,
   ...sheet
-}: SubmitProps<Typed> & SheetProps): ReactElement {
+}: SubmitProps<Typed> & SheetProps & { clash?: Clash }): ReactElement {
   const { isDirty } = useFormState({ control: form.control });
   const buttons = (
     <>
@@ -47,5 +51,13 @@ export function FormSheet<Typed extends FieldValues>({
       {footer}
     </>
   );
-  return <Sheet {...sheet} dirty={dirty || isDirty} footer={buttons} />;
+  return (
+    <Sheet {...sheet} dirty={dirty || isDirty} footer={!clash && buttons}>
+      {clash && <ClashChoice {...clash} />}
+      {/* Hidden and not removed, so that the fields keep what was typed. */}
+      <Column gap="lg" style={clash && { display: 'none' }}>
+        {children}
+      </Column>
+    </Sheet>
+  );
 }

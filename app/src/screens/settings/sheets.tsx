@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PasswordField, TextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
+import { useEdit } from '../../components/form/useEdit';
 import { useForm } from '../../components/form/useForm';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
@@ -67,14 +68,20 @@ export function OrganisationSheet({ onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { organisation } = useMembership();
   const { name, timeZone } = organisation;
+  const edit = useEdit(organisation, {
+    name: { label: t('auth.create.name') },
+    timeZone: { label: t('auth.create.timeZone') },
+    lateGraceMin: { label: t('settings.organisation.grace') },
+  });
   const form = useForm(
     organisationForm,
     { name, timeZone, lateGraceMin: String(organisation.lateGraceMin) },
-    (body) => perform(orgRoutes.change, { body }).then(onClose),
+    (values) => edit.save(values, (body) => perform(orgRoutes.change, { body })).then(onClose),
   );
   return (
     <FormSheet
       form={form}
+      clash={edit.clash}
       title={t('settings.organisation.title')}
       submitLabel={t('common.save')}
       onClose={onClose}

@@ -45,7 +45,7 @@ export function factsOf({ body, madeAt }: QueuedWrite, zone: string): string[] {
 
 export function reasonOf({ failure, failedWith }: QueuedWrite): string | undefined {
   if (!failure) return undefined;
-  const reason = explain(new Refusal(failure.code, failure.message, failure.fields));
+  const reason = explain(Refusal.from(failure));
   return failedWith ? t('sync.becauseOfEarlier', { reason }) : reason;
 }
 

@@ -121,7 +121,7 @@ export async function submitWrite<R extends Route & { queued: true }>(
   const outcome = (await queue.read()).find((write) => write.key === key);
   if (!outcome?.failure) return outcome?.state === 'pending' ? 'pending' : 'delivered';
   await queue.discard(key);
-  throw new Refusal(outcome.failure.code, outcome.failure.message, outcome.failure.fields);
+  throw Refusal.from(outcome.failure);
 }
 
 function useOwnWrites(): readonly QueuedWrite[] {
