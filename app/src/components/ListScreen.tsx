@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LoadableList } from '../services/api';
 import { space } from '../theme/tokens';
 import { Column } from './layout';
-import { ListCell } from './ListCell';
+import { LongList } from './LongList';
 import { Frame, Header, useColumn, type FrameProps } from './Screen';
 import { NotLoaded } from './states';
 
@@ -25,13 +24,10 @@ export function ListScreen<Item extends { id: string }>({
   const column = useColumn(frame.narrow);
   return (
     <Frame {...frame}>
-      <FlashList
-        data={list.data}
-        keyExtractor={({ id }) => id}
-        CellRendererComponent={ListCell}
-        renderItem={({ item }) => (
-          <View style={[column, { paddingBottom: space.sm }]}>{renderItem(item)}</View>
-        )}
+      <LongList
+        items={list.data}
+        keyOf={({ id }) => id}
+        drawItem={(item) => <View style={[column, { paddingBottom: space.sm }]}>{renderItem(item)}</View>}
         ListHeaderComponent={
           <Column style={[column, { paddingBottom: space.md }]}>
             <Header {...frame} />

@@ -9,6 +9,7 @@ import { OnWash } from '../theme/useWash';
 import { outOfTabOrder, useSheetFocus } from './browserAids';
 import { Button, IconButton } from './Button';
 import { Column, Halves, Row } from './layout';
+import { useBackInSheet } from './leavingPage';
 import { AboveKeyboard, SheetScroll } from './platform';
 import { SheetWindow } from './SheetWindow';
 import { Heading, Text } from './Text';
@@ -51,6 +52,7 @@ export function Sheet({ title, subtitle, onClose, footer, dirty, children }: She
   useSheetFocus();
 
   const requestClose = (): void => (dirty ? setAsking(true) : onClose());
+  useBackInSheet(!!dirty, requestClose);
   const pinned = isAsking ? <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} /> : footer;
   const look = {
     backgroundColor: colors.card,

@@ -1,6 +1,6 @@
 import { Refusal } from '@gig/core/errors';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   useForm as useHookForm,
   type Control,
@@ -31,6 +31,21 @@ export function useForm<Typed extends FieldValues, Checked>(
 ): Form<Typed> {
   const form = useHookForm({ resolver: zodResolver(schema), defaultValues: initial as DefaultValues<Typed> });
   const isSubmitting = useRef(false);
+
+  // One field's error can be put right in another, as an end date's is by moving the start.
+  const { subscribe, trigger, clearErrors } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name, errors = {} }) => {
+          if (!name || Object.keys(errors).length === 0) return;
+          clearErrors('root');
+          void trigger();
+        },
+      }),
+    [subscribe, trigger, clearErrors],
+  );
 
   function showFailure(error: unknown): void {
     const fields = error instanceof Refusal ? Object.entries(error.fields ?? {}) : [];

@@ -20,6 +20,7 @@ export const common = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   discardQuestion: 'Discard what you typed?',
+  notSavedYet: 'It has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
   clash: {

@@ -1,7 +1,6 @@
 import { daysBetween, eachDay, lastOfMonth, type Day } from '@gig/core/days';
 import { absencesByDay } from '@gig/core/leave/cover';
 import type { Absence } from '@gig/core/leave/schemas';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,7 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
-import { ListCell } from '../../components/ListCell';
+import { LongList } from '../../components/LongList';
 import { EmptyState, Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
 import { TouchableBlock } from '../../components/Touchable';
@@ -173,11 +172,10 @@ export function TeamChart({ month, onMonth, absences, withPending, onOpen }: Tea
         />
         <Loaded from={absences}>
           {({ items }) => (
-            <FlashList
-              CellRendererComponent={ListCell}
-              data={byPerson(items)}
-              keyExtractor={({ memberId }) => memberId}
-              renderItem={({ item }) => drawPerson(item)}
+            <LongList
+              items={byPerson(items)}
+              keyOf={({ memberId }) => memberId}
+              drawItem={drawPerson}
               showsVerticalScrollIndicator={false}
               ListEmptyComponent={
                 <EmptyState

@@ -5,13 +5,12 @@ import {
   type TaskFilter,
   type TaskStatus,
 } from '@gig/core/tasks/schemas';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
-import { ListCell } from '../../components/ListCell';
+import { LongList } from '../../components/LongList';
 import { NotLoaded } from '../../components/states';
 import { Heading, Text } from '../../components/Text';
 import { TouchableBlock } from '../../components/Touchable';
@@ -44,15 +43,12 @@ export function CardStack({
   drawDistance?: number;
 }): ReactElement {
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
-      data={list.data}
+    <LongList
+      items={list.data}
       drawDistance={drawDistance}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View style={{ paddingBottom: space.sm }}>{drawCard(item)}</View>}
+      keyOf={({ id }) => id}
+      drawItem={(item) => <View style={{ paddingBottom: space.sm }}>{drawCard(item)}</View>}
       ListEmptyComponent={list.data ? empty : <NotLoaded error={list.error} retry={list.retry} />}
-      // At the top, a task that arrives is shown. Further down, the cards in view stay where they are.
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
     />
