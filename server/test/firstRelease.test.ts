@@ -9,7 +9,27 @@ import { installation } from './support/command.ts';
 import { clientFor } from './support/company.ts';
 import { contentsOf } from './support/contents.ts';
 
-test("the first release's database opens, signs its Owner in, answers as it did, and takes a check-in", async (t) => {
+/** The first release's columns that an upgrade or a restore rewrites or drops on purpose. Give each its reason. */
+const REWRITTEN = {};
+
+/** Later releases may add tables, columns and rows. */
+function assertEveryRowSurvives(before, after) {
+  for (const [table, rows] of Object.entries(before)) {
+    assert.ok(rows.length > 0, `The fixture has no row in ${table}.`);
+    const columns = Object.keys(JSON.parse(rows[0])).filter((name) => !REWRITTEN[table]?.includes(name));
+    const asItWas = (row) => JSON.stringify(JSON.parse(row), columns);
+    const left = (after[table] ?? []).map(asItWas);
+    for (const row of rows.map(asItWas)) {
+      assert.ok(
+        left.includes(row),
+        `A row of ${table} was lost or changed: ${row}\nLeft: ${left.join('\n')}`,
+      );
+      left.splice(left.indexOf(row), 1);
+    }
+  }
+}
+
+test("the first release's database keeps every row, signs its Owner in, answers as it did, and takes a check-in", async (t) => {
   const site = await installation(t);
   const backup = path.join(site.folder, 'backup.sqlite');
   writeFileSync(
@@ -17,9 +37,11 @@ test("the first release's database opens, signs its Owner in, answers as it did,
     gunzipSync(readFileSync(new URL('fixtures/firstRelease.sqlite.gz', import.meta.url))),
   );
   await site.succeed(['restore', backup]);
-  // It has a row in every table, so it also proves that a backup copies each.
+  // It migrates the database as a server does, and runs no timed job.
+  await site.succeed(['seats']);
+  // The fixture has a row in every table, so this also proves that a backup copies each.
   await site.succeed(['backup', 'again.sqlite']);
-  assert.deepEqual(contentsOf(path.join(site.folder, 'again.sqlite')), contentsOf(backup));
+  assertEveryRowSurvives(contentsOf(backup), contentsOf(path.join(site.folder, 'again.sqlite')));
 
   const server = await site.serve();
   const { token } = await clientFor(server).post('/auth/login', expected.signIn);
