@@ -38,7 +38,7 @@ test('an Owner changes their name, password and appearance, and the organisation
   await page.getByRole('radio', { name: 'Berlin, Germany' }).click();
   await field(page, 'Late grace (minutes)').fill('soon');
   await button(page, 'Save').click();
-  await expect(shown(page, 'Enter a number.')).toBeVisible();
+  await expect(shown(page, 'Enter whole minutes, such as 30')).toBeVisible();
   await field(page, 'Late grace (minutes)').fill(' 5 ');
   await button(page, 'Save').click();
   await expect(button(page, 'Harbour Guard, Berlin · 5 min late grace')).toBeVisible();

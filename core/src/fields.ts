@@ -1,5 +1,9 @@
 import * as z from 'zod';
 import { daysBetween } from './days.ts';
+import { DAY_END, readClockTime, readMinutes } from './typedClock.ts';
+import { inPlainDigits, isBlank } from './typedText.ts';
+
+export { asItLooks } from './typedText.ts';
 
 z.config({
   customError: (issue) =>
@@ -60,23 +64,19 @@ export const weekdays = z
   .max(7, 'A week has seven days.')
   .overwrite((chosen) => [...new Set(chosen)].sort());
 
-export const clockTime = z
+/** A time on a given date, which may be the 24:00 that ends it. `onTheClock` places it. */
+export const timeOnDay = z
   .string()
-  .trim()
-  .overwrite((value) => value.replace(/^(\d{1,2})[.:](\d\d)$/, '$1:$2').padStart(5, '0'))
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time, such as 09:00.');
+  .overwrite((typed) => readClockTime(typed) ?? typed)
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Choose a time, such as 09:00.');
 
-const UNSEEN_MARKS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
-
-/** For an address, code or number. Chat apps wrap them in unseen marks, and some keyboards type them full width. */
-export function asItLooks(typed: string): string {
-  return typed.replace(UNSEEN_MARKS, '').normalize('NFKC').trim();
-}
+/** A time that comes round every day, so that 24:00 is 00:00. */
+export const clockTime = timeOnDay.overwrite((time) => (time === DAY_END ? '00:00' : time));
 
 export function text(maxLength: number): z.ZodString {
   return z
     .string()
-    .overwrite((typed) => (typed.replace(UNSEEN_MARKS, '').trim() ? typed.trim() : ''))
+    .overwrite((typed) => (isBlank(typed) ? '' : typed.trim()))
     .max(maxLength, `Use at most ${maxLength} characters.`)
     .refine((value) => !value.includes('\0'), 'Remove the hidden control character.');
 }
@@ -87,10 +87,7 @@ export function requiredText(maxLength: number, whenEmpty: string): z.ZodString 
 
 /** Reads a number as people type it: with spaces, a decimal comma or an Arabic keypad. Anything else is NaN. */
 export function parseTypedNumber(typed: string): number {
-  const plain = asItLooks(typed)
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/[,\u066b]/, '.')
-    .replace('−', '-');
+  const plain = inPlainDigits(typed).replace(',', '.').replace('−', '-');
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 }
 
@@ -99,6 +96,14 @@ export function typedNumber<Rule extends z.ZodType<unknown, number>>(
   rule: Rule,
 ): z.ZodType<z.output<Rule>, string> {
   return z.string().transform(parseTypedNumber).pipe(z.number('Enter a number.')).pipe(rule);
+}
+
+/** As `typedNumber`, for a length in minutes. */
+export function typedMinutes<Rule extends z.ZodType<unknown, number>>(
+  rule: Rule,
+): z.ZodType<z.output<Rule>, string> {
+  const minutes = z.number('Enter whole minutes, such as 30, or hours and minutes, such as 1:00.');
+  return z.string().transform(readMinutes).pipe(minutes).pipe(rule);
 }
 
 export const pageQuery = z.object({

@@ -29,7 +29,7 @@ test('a break may be typed with its unit', () => {
   const times = { date: '2026-06-08', start: '09:00', end: '17:00', endsNextDay: false };
   for (const breakMin of ['30', ' 30 ', '30m', '30 min', '30 Minutes'])
     assert.equal(typedTimes.parse({ ...times, breakMin }).breakMin, 30);
-  assert.equal(typedTimes.safeParse({ ...times, breakMin: '1 h' }).success, false);
+  assert.equal(typedTimes.safeParse({ ...times, breakMin: 'an hour' }).success, false);
 });
 
 test('a check-out before its check-in points to the switch for nights', () => {

@@ -153,7 +153,7 @@ test('times and breaks are read as people type them', () => {
     type('2026-06-08', '09:00', '17:30', { breakMin: '30' }),
   );
   for (const [breakMin, message] of [
-    ['half', /Enter a number/],
+    ['half', /whole minutes/],
     ['0,5', /whole minutes/],
     ['-5', /0 to 960/],
   ])

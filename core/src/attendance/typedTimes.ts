@@ -1,15 +1,16 @@
 import * as z from 'zod';
-import { shiftDay, type Day } from '../days.ts';
+import type { Day } from '../days.ts';
 import { invalidField } from '../errors.ts';
-import { clockTime, day } from '../fields.ts';
+import { day, timeOnDay } from '../fields.ts';
+import { onTheClock } from '../typedClock.ts';
 import { dayIn, instantAt, timeIn, type ClockTime, type Instant } from '../zone.ts';
 import { correctionReason, type RecordTimes } from './schemas.ts';
 
 /** A record's times as a manager types them. The time fields bear the API's names, so its refusals land on them. */
 export const timesForm = z.object({
   day,
-  inAt: clockTime,
-  outAt: z.union([z.literal(''), clockTime], 'Choose a time, such as 17:00.'),
+  inAt: timeOnDay,
+  outAt: z.union([z.literal(''), timeOnDay], 'Choose a time, such as 17:00.'),
   endsNextDay: z.boolean(),
   reason: correctionReason,
 });
@@ -42,9 +43,9 @@ export function fromTypedTimes(typed: TypedTimes, zone: string, shown?: RecordTi
     return at;
   }
 
-  const inAt = read('inAt', typed.day, typed.inAt);
+  const inAt = read('inAt', ...onTheClock(typed.day, typed.inAt));
   if (typed.outAt) {
-    const outAt = read('outAt', shiftDay(typed.day, typed.endsNextDay ? 1 : 0), typed.outAt);
+    const outAt = read('outAt', ...onTheClock(typed.day, typed.outAt, typed.endsNextDay));
     if (outAt < inAt)
       throw invalidField(
         'outAt',

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { HOUR_MS, MINUTE_MS, shiftDay } from '../days.ts';
-import { clockTime, day } from '../fields.ts';
+import { day, timeOnDay } from '../fields.ts';
+import { onTheClock } from '../typedClock.ts';
 import { dayIn, instantAt, scheduledAt, timeIn, toInstant, type Instant } from '../zone.ts';
 import { workFields } from './schemas.ts';
 import { schedule } from './series.ts';
@@ -41,9 +42,9 @@ export function taskForm(zone: string): z.ZodType<CheckedTask, TypedTask> {
     } else if (
       (values.dueDay || values.dueTime) &&
       passes('dueDay', day) &&
-      (!values.dueTime || passes('dueTime', clockTime))
+      (!values.dueTime || passes('dueTime', timeOnDay))
     ) {
-      dueAt = instantAt(values.dueDay, clockTime.parse(values.dueTime || END_OF_DAY), zone);
+      dueAt = instantAt(...onTheClock(values.dueDay, timeOnDay.parse(values.dueTime || END_OF_DAY)), zone);
       if (!dueAt) refuse('dueTime', 'The clocks skip this time. Choose another.');
     }
     return { ...values, dueAt };

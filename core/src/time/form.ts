@@ -1,20 +1,21 @@
 import * as z from 'zod';
-import { shiftDay, type Day } from '../days.ts';
+import type { Day } from '../days.ts';
 import { invalidField } from '../errors.ts';
-import { clockTime, day, id, typedNumber } from '../fields.ts';
+import { day, id, timeOnDay, typedMinutes } from '../fields.ts';
+import { onTheClock } from '../typedClock.ts';
 import { dayIn, instantAt, timeIn, type ClockTime, type Instant } from '../zone.ts';
 import { breakMin, note, reason } from './schemas.ts';
 import type { Span } from './spans.ts';
 
 export const typedTimes = z.object({
   date: day,
-  start: clockTime,
-  end: clockTime,
+  start: timeOnDay,
+  end: timeOnDay,
   endsNextDay: z.boolean(),
   breakMin: z
     .string()
-    .transform((typed) => typed.replace(/m(in(ute)?s?)?\s*$/i, '').trim() || '0')
-    .pipe(typedNumber(breakMin)),
+    .transform((typed) => typed.trim() || '0')
+    .pipe(typedMinutes(breakMin)),
 });
 
 export const entryForm = typedTimes.extend({ taskId: id.nullable(), branchId: id.nullable(), note, reason });
@@ -44,13 +45,14 @@ function readTime(field: 'start' | 'end', date: Day, time: ClockTime, zone: stri
 export function toSpan(typed: z.output<typeof typedTimes>, zone: string, original?: Span): Span {
   const was = original && toTypedTimes(original, zone);
   const kept = was?.date === typed.date ? original : undefined;
-  const endDate = shiftDay(typed.date, typed.endsNextDay ? 1 : 0);
   const start =
-    kept && was?.start === typed.start ? kept.start : readTime('start', typed.date, typed.start, zone);
+    kept && was?.start === typed.start
+      ? kept.start
+      : readTime('start', ...onTheClock(typed.date, typed.start), zone);
   const end =
     kept && was?.end === typed.end && was.endsNextDay === typed.endsNextDay
       ? kept.end
-      : readTime('end', endDate, typed.end, zone);
+      : readTime('end', ...onTheClock(typed.date, typed.end, typed.endsNextDay), zone);
   if (end < start && !typed.endsNextDay) {
     throw invalidField('end', 'The end must be after the start. Past midnight, switch on “Ends next day”.');
   }

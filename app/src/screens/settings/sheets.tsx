@@ -1,6 +1,6 @@
 import { accountRoutes } from '@gig/core/accounts/routes';
 import { passwordChange, profile } from '@gig/core/accounts/schemas';
-import { typedNumber } from '@gig/core/fields';
+import { typedMinutes } from '@gig/core/fields';
 import { orgRoutes } from '@gig/core/orgs/routes';
 import { lateGraceMin, newOrganisation } from '@gig/core/orgs/schemas';
 import type { ReactElement } from 'react';
@@ -23,7 +23,7 @@ interface Props {
 
 const organisationForm = newOrganisation
   .omit({ id: true })
-  .extend({ lateGraceMin: typedNumber(lateGraceMin) });
+  .extend({ lateGraceMin: typedMinutes(lateGraceMin) });
 
 export function ProfileSheet({ onClose }: Props): ReactElement {
   const { t } = useTranslation();
