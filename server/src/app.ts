@@ -1,7 +1,4 @@
-import { route } from '@gig/core/route';
 import Fastify from 'fastify';
-import { sql } from 'kysely';
-import * as z from 'zod';
 import { serveAccounts } from './accounts/routes.ts';
 import { serveAttendance } from './attendance/routes.ts';
 import { serveBranches } from './branches/routes.ts';
@@ -11,6 +8,7 @@ import { serveHome } from './home/routes.ts';
 import { Api } from './http/api.ts';
 import { answerError } from './http/errors.ts';
 import { guardAnswers } from './http/headers.ts';
+import { serveHealth } from './http/health.ts';
 import { serveOpenApi } from './http/openapi.ts';
 import { serveWebApp } from './http/web.ts';
 import { serveLeave } from './leave/routes.ts';
@@ -25,14 +23,8 @@ import { serveTime } from './time/routes.ts';
 const MAX_BODY_BYTES = 256 * 1024;
 const MAX_UPLOAD_MS = 120_000;
 
-const health = route({
-  method: 'GET',
-  path: '/health',
-  summary: 'Answers 200 once the server can serve',
-  response: z.object({ ok: z.literal(true) }),
-});
-
 const resources = [
+  serveHealth,
   serveAccounts,
   serveOrgs,
   servePeople,
@@ -69,10 +61,6 @@ export async function buildApi(services: Services): Promise<Api> {
   await serveWebApp(app, services.settings);
 
   const api = new Api(app, services);
-  api.public(health, async () => {
-    await sql`select 1`.execute(services.store.db);
-    return { ok: true as const };
-  });
   for (const serve of resources) serve(api);
   return api;
 }
