@@ -3,6 +3,7 @@ import { forgetExpiredSessions } from './accounts/sessions.ts';
 import { forgetOldAttempts } from './accounts/throttle.ts';
 import { closeStaleRecords } from './attendance/autoClose.ts';
 import { carryOutDeletions } from './deletion/job.ts';
+import { forgetOldAnswers } from './http/idempotency.ts';
 import { forgetOldNotices } from './notices/service.ts';
 import type { Services } from './services.ts';
 import { makeRepeatingTasks, tellOfOverdueTasks } from './tasks/jobs.ts';
@@ -14,6 +15,7 @@ const jobs: ((services: Services) => Promise<void>)[] = [
   // Accounts
   forgetExpiredSessions,
   forgetOldAttempts,
+  forgetOldAnswers,
   carryOutDeletions,
   // Attendance
   closeStaleRecords,

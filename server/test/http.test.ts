@@ -21,6 +21,32 @@ test('repeats of a keyed write, also ones that arrive together, get the first an
   assert.deepEqual(answers[2].body, answers[0].body);
 });
 
+test('an answer is kept for a day and its key for ever, so a repeat weeks later is answered as done', async () => {
+  const { id: orgId, owner } = await foundCompany(server);
+  const hours = { start: '2026-06-08T09:00:00Z', end: '2026-06-08T17:00:00Z', note: 'Gate' };
+  const send = () =>
+    Promise.all([
+      owner.send('POST', 'branches', depot, { 'idempotency-key': 'k' }),
+      owner.post('time-entries', hours, { 'idempotency-key': 'k' }),
+    ]);
+  const after = async (hoursLater) => {
+    server.advanceClock(hoursLater * 3_600_000);
+    await server.runJobs();
+    const [{ status, body }, entries] = await send();
+    return [status, body, entries];
+  };
+  const first = await after(0);
+  assert.deepEqual(await after(23), first);
+  const done = [201, { alreadyDone: true, id: first[1].id }, { alreadyDone: true }];
+  assert.deepEqual(await after(1), done);
+  assert.deepEqual(await after(21 * 24), done);
+
+  assert.equal((await owner.get('branches')).items.length, 1);
+  assert.equal((await owner.get('time-entries?from=2026-06-08&to=2026-06-08')).items.length, 1);
+  const kept = server.db.selectFrom('idempotencyKeys').select('answer').where('orgId', '=', orgId);
+  assert.deepEqual(await kept.execute(), [{ answer: '' }, { answer: '' }]);
+});
+
 test('a key belongs to one member, and a refused write does not use it up', async () => {
   const company = await foundCompany(server);
   const manager = await company.hire('manager');

@@ -230,3 +230,24 @@ test('a queue that release 0.1.0 stored still opens and is delivered', async () 
   assert.ok((await worker.get('tasks/019eba10-0000-7000-8000-0000000000c1')).checklist[0].doneAt);
   assert.equal((await worker.get(`tasks/${task.id}`)).status, 'in_progress');
 });
+
+test('a write whose answer was lost and that is repeated weeks later is delivered, and stored once', async (t) => {
+  t.after(() => server.setClock(NOW));
+  const { worker, disk, launch } = await workerWithPhone();
+  const writes = [...shiftOf(worker), hoursOf(worker)];
+  const first = launch().queue;
+  for (const write of writes) await first.add(write);
+  await first.send();
+  disk.clear();
+  await queueOffline(launch, writes);
+
+  server.advanceClock(21 * 24 * 3_600_000);
+  await server.runJobs();
+  await launch().queue.send();
+  assert.deepEqual(
+    storedWrites(disk).map(({ state, answer }) => [state, answer]),
+    Array(3).fill(['delivered', undefined]),
+  );
+  assert.deepEqual(await shiftsOf(worker), [[IN_AT, OUT_AT]]);
+  assert.equal((await worker.get(`time-entries?${TODAY}`)).items.length, 1);
+});

@@ -1,4 +1,5 @@
 import { Refusal, type ErrorCode } from '@gig/core/errors';
+import { isAlreadyDone } from '@gig/core/repeats';
 import type { Answer, Route, Sent } from '@gig/core/route';
 import { EventEmitter } from 'eventemitter3';
 import { ruleMessage, t } from '../locales/i18n';
@@ -51,7 +52,10 @@ export async function callOnce<R extends Route>(route: R, input: Sent<R>): Promi
   const key = failedWrite?.wording === wording ? failedWrite.key : newId();
   failedWrite = undefined;
   try {
-    return (await send({ route, ...(input as object), headers: { 'Idempotency-Key': key } })) as Answer<R>;
+    const answer = await send({ route, ...(input as object), headers: { 'Idempotency-Key': key } });
+    // The caller may need the record, which the server no longer has an answer for.
+    if (isAlreadyDone(answer)) throw new Refusal('bad_transition', t('common.errors.alreadySaved'));
+    return answer as Answer<R>;
   } catch (error) {
     failedWrite = { wording, key };
     throw error;

@@ -13,7 +13,6 @@ import { listMembersOfUser } from '../people/queries.ts';
 import type { MemberRow } from '../people/tables.ts';
 import { holdings } from './holdings.ts';
 import { mentionsOf, replaceMentions } from './mentions.ts';
-import { deleteStoredAnswers, eraseFromStoredAnswers } from './storedAnswers.ts';
 
 /** Tables that many others point at, in the order in which they can go. */
 const DELETED_LAST = ['tasks', 'taskSeries', 'members', 'branches'];
@@ -51,7 +50,11 @@ async function eraseMember(db: Db, member: Member, email: string, now: Instant):
   await revokeInvitesMadeBy(db, member);
   await eraseFromInvites(db, member, now);
   await replaceMentions(db, mentions, 'invites', 'name');
-  await eraseFromStoredAnswers(db, member, mentions);
+  await db
+    .deleteFrom('idempotencyKeys')
+    .where('orgId', '=', orgId)
+    .where('memberId', '=', member.id)
+    .execute();
 
   const former = { userId: null, displayName, status: 'deactivated' } as const;
   await db.updateTable('members').set(former).where('id', '=', member.id).execute();
@@ -95,7 +98,6 @@ export async function eraseOrganisation({ db, announce }: Transaction, orgId: st
       ({ name, columns }) => name !== 'deletionRequests' && columns.some((column) => column.name === 'orgId'),
     )
     .sort((a, b) => DELETED_LAST.indexOf(a.name) - DELETED_LAST.indexOf(b.name));
-  await deleteStoredAnswers(db, orgId);
   for (const table of tables) await emptyTable(db, table, orgId);
   await db.deleteFrom('organisations').where('id', '=', orgId).execute();
   announce(orgChanged(orgId));

@@ -3,6 +3,7 @@ import { eraseMailTo } from '../accounts/mail.ts';
 import { readUser } from '../accounts/service.ts';
 import type { Db } from '../db/schema.ts';
 import type { Transaction } from '../db/store.ts';
+import { forgetAnswersOf } from '../http/idempotency.ts';
 import { findMemberOfUser, listMembersOfUser } from '../people/queries.ts';
 import type { Services } from '../services.ts';
 import { eraseOrganisation, erasePerson } from './erasure.ts';
@@ -60,6 +61,7 @@ async function settlePerson(services: Services, request: DeletionRequestRow, use
     if ((await listOwnedAlone(transaction.db, userId)).length === 0)
       await erasePerson(transaction, user, now());
   });
+  for (const orgId of orgIds) await forgetAnswersOf(store, orgId);
 }
 
 async function settle(services: Services, request: DeletionRequestRow): Promise<void> {

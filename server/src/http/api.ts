@@ -99,8 +99,8 @@ export class Api {
         const input = readInput(route, request, params);
         // The clock is read under the lock, so that histories are stamped in the order of their commits.
         const writing = { ...transaction, caller, now: this.services.now(), madeAt };
-        const work = async (): Promise<string> => JSON.stringify((await handler(writing, input)) ?? null);
-        if (!key) return work();
+        const work = async (): Promise<unknown> => (await handler(writing, input)) ?? null;
+        if (!key) return JSON.stringify(await work());
         return answerOnce(writing, `${route.method} ${route.path} ${Object.values(params)}`, key, work);
       });
       if (!route.response) return undefined;

@@ -1,25 +1,39 @@
 import { hash } from 'node:crypto';
+import { ANSWER_KEPT_HOURS, type AlreadyDone } from '@gig/core/repeats';
+import { shiftInstant, type Instant } from '@gig/core/zone';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { JsonText } from '../db/columns.ts';
+import { unindexed } from '../db/planning.ts';
 import { prepared } from '../db/prepared.ts';
+import type { Store } from '../db/store.ts';
+import type { Services } from '../services.ts';
 import type { Writing } from './context.ts';
 
 interface KeyRow {
   orgId: string;
   storedKey: string;
   memberId: string;
+  /** The answer's `id`, which is all that stays of it. */
+  recordId: string | null;
+  /** These two are empty once the answer is forgotten. */
   answer: JsonText;
+  answeredAt: Instant | null;
 }
 
 export interface IdempotencyTables {
   idempotencyKeys: KeyRow;
 }
 
+const ANSWERS_PER_WRITE = 100;
+/** A backlog must not hold up the other timed jobs. */
+const WRITES_PER_RUN = 500;
+const HOUR_MS = 3_600_000;
 const TIME_OF_A_UUID_V7 = /^[\da-f]{8}-[\da-f]{4}-(?=7)/;
 
 const selectAnswer = prepared((db, { orgId, storedKey }: Pick<KeyRow, 'orgId' | 'storedKey'>) =>
   db
     .selectFrom('idempotencyKeys')
-    .select('answer')
+    .select(['answer', 'recordId'])
     .where('orgId', '=', orgId)
     .where('storedKey', '=', storedKey),
 );
@@ -36,22 +50,62 @@ function toStoredKey(memberId: string, route: string, key: string): string {
   );
 }
 
+function idOf(result: unknown): string | null {
+  const id = typeof result === 'object' && result !== null && 'id' in result ? result.id : null;
+  return typeof id === 'string' ? id : null;
+}
+
 /**
- * Does a keyed write once, and gives every repeat the first answer. The key is stored in the write's
- * own transaction and under its lock, so repeats that arrive together wait for the first.
+ * Does a keyed write once. A repeat gets the first answer while that is kept, and `AlreadyDone` ever after. The key is
+ * stored in the write's own transaction and under its lock, so repeats that arrive together wait for the first.
  */
 export async function answerOnce(
-  { db, caller }: Writing,
+  { db, caller, now }: Writing,
   route: string,
   key: string,
-  work: () => Promise<JsonText>,
+  work: () => Promise<unknown>,
 ): Promise<JsonText> {
   const { id: memberId, orgId } = caller.member;
   const storedKey = toStoredKey(memberId, route, key);
   const [earlier] = await selectAnswer(db, { orgId, storedKey });
-  if (earlier) return earlier.answer;
+  if (earlier) {
+    const done: AlreadyDone = { alreadyDone: true, id: earlier.recordId ?? undefined };
+    return earlier.answer || JSON.stringify(done);
+  }
 
-  const answer = await work();
-  await insertAnswer(db, { orgId, storedKey, memberId, answer });
+  const result = await work();
+  const answer = JSON.stringify(result);
+  await insertAnswer(db, { orgId, storedKey, memberId, recordId: idOf(result), answer, answeredAt: now });
   return answer;
+}
+
+async function forgetAnswers(store: Store, which: Expression<SqlBool>, maxWrites = Infinity): Promise<void> {
+  const next = store.db
+    .selectFrom('idempotencyKeys')
+    .select(['orgId', 'storedKey'])
+    .where('answeredAt', 'is not', null)
+    .where(which)
+    .orderBy('answeredAt')
+    .limit(ANSWERS_PER_WRITE);
+  if (!(await next.executeTakeFirst())) return;
+  for (let writes = 0; writes < maxWrites; writes += 1) {
+    const { numUpdatedRows } = await store.write({ name: 'answers' }, ({ db }) =>
+      db
+        .updateTable('idempotencyKeys')
+        .set({ answer: '', answeredAt: null })
+        .where(sql<SqlBool>`("orgId", "storedKey") in ${next}`)
+        .executeTakeFirstOrThrow(),
+    );
+    if (numUpdatedRows < ANSWERS_PER_WRITE) return;
+  }
+}
+
+export function forgetOldAnswers({ store, now }: Services): Promise<void> {
+  const keptFrom = shiftInstant(now(), -ANSWER_KEPT_HOURS * HOUR_MS);
+  return forgetAnswers(store, sql`"answeredAt" <= ${keptFrom}`, WRITES_PER_RUN);
+}
+
+/** For an erasure, as anybody's answer may hold the person's name or words. */
+export function forgetAnswersOf(store: Store, orgId: string): Promise<void> {
+  return forgetAnswers(store, sql`${unindexed('orgId')} = ${orgId}`);
 }

@@ -1,5 +1,6 @@
 import { notFound, Refusal, type FieldMessages } from '@gig/core/errors';
 import { id, instant } from '@gig/core/fields';
+import { ANSWER_KEPT_HOURS } from '@gig/core/repeats';
 import type { Received, Route } from '@gig/core/route';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
@@ -7,7 +8,14 @@ import * as z from 'zod';
 const MAX_FIELD_MESSAGES = 20;
 
 export const writeHeaders = z.object({
-  'idempotency-key': z.string().min(1).max(255).optional(),
+  'idempotency-key': z
+    .string()
+    .min(1)
+    .max(255)
+    .optional()
+    .describe(
+      `A repeat changes nothing. It gets the first answer for ${ANSWER_KEPT_HOURS} hours, or until somebody is erased, and then { alreadyDone: true, id? } with the same status.`,
+    ),
   'made-at': instant.optional(),
 });
 

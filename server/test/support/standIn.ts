@@ -4,6 +4,7 @@ import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { alreadyDone, isAlreadyDone } from '@gig/core/repeats';
 import pg from 'pg';
 import { buildApi } from '../../src/app.ts';
 import { openStore } from '../../src/db/store.ts';
@@ -38,7 +39,10 @@ function checkAnswer(request, reply, payload) {
   const schema = request.routeOptions.config?.route?.response;
   if (!schema || reply.statusCode >= 300) return;
   const answer = JSON.parse(payload);
-  assert.deepEqual(answer, JSON.parse(JSON.stringify(schema.parse(answer))));
+  assert.deepEqual(
+    answer,
+    JSON.parse(JSON.stringify((isAlreadyDone(answer) ? alreadyDone : schema).parse(answer))),
+  );
 }
 
 /**

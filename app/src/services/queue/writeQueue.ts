@@ -1,4 +1,5 @@
 import { Refusal } from '@gig/core/errors';
+import { isAlreadyDone } from '@gig/core/repeats';
 import type { Instant } from '@gig/core/zone';
 import { backoffMs } from '../backoff.ts';
 import type { Request } from '../transport.ts';
@@ -151,7 +152,8 @@ export class WriteQueue {
       ...write,
       state: 'delivered',
       receipt: this.highest('receipt') + 1,
-      answer,
+      // Without the record, screens go on showing what they expect until they have read it again.
+      answer: isAlreadyDone(answer) ? undefined : answer,
     };
     // With no room for the answer, the write is let go: the server has it, and those behind it must not wait.
     await this.save(delivered).catch(() => this.remove(write.key));

@@ -1,1 +1,20 @@
-export default '';
+import { sql } from 'kysely';
+import { isSqlite } from '../planning.ts';
+import type { Db } from '../schema.ts';
+
+/** Earlier answers have no date, so their day starts now. */
+async function dateAnswers(db: Db): Promise<void> {
+  // PostgreSQL refuses JSON that holds half of a surrogate pair.
+  const json = isSqlite(db) ? sql`answer` : sql`replace(answer, '\\ud', '\\u0')::json`;
+  await sql`update "idempotencyKeys"
+    set "recordId" = ${json} ->> 'id', "answeredAt" = ${new Date().toISOString()}`.execute(db);
+}
+
+export default [
+  `
+alter table "idempotencyKeys" add column "recordId" text;
+alter table "idempotencyKeys" add column "answeredAt" text;
+`,
+  dateAnswers,
+  `create index kept_answers on "idempotencyKeys" ("answeredAt", "orgId") where "answeredAt" is not null`,
+];
