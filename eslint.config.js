@@ -43,7 +43,7 @@ export default defineConfig(
         {
           patterns: [
             {
-              regex: '^(?!\\.|zod$|date-fns/)|/(app|server)/',
+              regex: '^(?!\\.|zod$|date-fns/|moment-timezone$|#)|/(app|server)/',
               message: 'Core is pure: no I/O, app or server.',
             },
           ],

@@ -1,3 +1,5 @@
+import { clockRulesOf, zoneNamed } from '#clockRules';
+import { deviceOffsetMs } from './clockRules/device.ts';
 import { DAY_MS, MINUTE_MS, type Day } from './days.ts';
 
 /** A moment in UTC, as `Date.toISOString` writes it. Instants compare and sort as text. */
@@ -5,12 +7,6 @@ export type Instant = string;
 
 /** A time on a wall clock, `HH:mm`. */
 export type ClockTime = string;
-
-// Clocks only change on a quarter hour, so one offset serves each.
-const OFFSET_STEP_MS = 15 * MINUTE_MS;
-const MAX_REMEMBERED_OFFSETS = 50_000;
-const offsets = new Map<string, number>();
-const clocks = new Map<string, Intl.DateTimeFormat>();
 
 export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
@@ -24,27 +20,17 @@ export function msBetween(from: Instant, to: Instant): number {
   return Date.parse(to) - Date.parse(from);
 }
 
-function readOffsetMs(epochMs: number, timeZone: string): number {
-  const n = 'numeric';
-  const fields = { year: n, month: n, day: n, hour: n, minute: n, hourCycle: 'h23' } as const;
-  const clock = clocks.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { ...fields, timeZone });
-  clocks.set(timeZone, clock);
-  const parts = clock.formatToParts(new Date(epochMs));
-  const part = (name: string): number => Number(parts.find(({ type }) => type === name)?.value);
-  // Some engines write midnight as hour 24.
-  const wall = Date.UTC(part('year'), part('month') - 1, part('day'), part('hour') % 24, part('minute'));
-  return wall - Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
-}
-
-function offsetMs(epochMs: number, zone: string): number {
-  const key = `${zone} ${Math.floor(epochMs / OFFSET_STEP_MS)}`;
-  let offset = offsets.get(key);
-  if (offset === undefined) {
-    offset = readOffsetMs(epochMs, zone);
-    if (offsets.size >= MAX_REMEMBERED_OFFSETS) offsets.clear();
-    offsets.set(key, offset);
+/** How far the zone's clocks are ahead of UTC at that moment. */
+export function offsetMs(epochMs: number, zone: string): number {
+  const rules = clockRulesOf(zone);
+  if (!rules) return deviceOffsetMs(epochMs, zone);
+  let [first, last] = [0, rules.length - 1];
+  while (first < last) {
+    const middle = Math.ceil((first + last) / 2);
+    if ((rules[middle]?.[0] ?? 0) * MINUTE_MS <= epochMs) first = middle;
+    else last = middle - 1;
   }
-  return offset;
+  return (rules[first]?.[1] ?? 0) * MINUTE_MS;
 }
 
 function wallClock(at: Instant, zone: string): string {
@@ -82,14 +68,7 @@ export function startOfDay(day: Day, zone: string): Instant {
 /** The zone's name in its usual letter case, or null if there is no such zone. */
 export function knownZone(typed: string): string | null {
   const name = typed.trim().replace(/\s+/g, '_');
-  // Intl takes offsets and abbreviations too, and would read BST as Bangladesh and EST as Panama.
-  if (!/^([a-z].{3}|utc$|gmt$)/i.test(name)) return null;
-  try {
-    const resolved = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-    // Intl may answer with an older alias (Asia/Calcutta for Asia/Kolkata); a well-spelt name is kept.
-    const isWellSpelt = /^([A-Z][a-z][\w-]*\/)+[A-Z][a-z][\w-]*$/.test(name);
-    return isWellSpelt && resolved.toLowerCase() !== name.toLowerCase() ? name : resolved;
-  } catch {
-    return null;
-  }
+  if (/^(etc\/)?(utc|gmt)$/i.test(name)) return 'UTC';
+  // An abbreviation stands for several zones: EST would be read as Panama's.
+  return /^[a-z].{3}/i.test(name) ? zoneNamed(name) : null;
 }

@@ -72,7 +72,7 @@ test('signing out ends that sign-in and no other', async () => {
   );
   assert.equal((await person.send('POST', '/auth/logout')).status, 204);
   await assert.rejects(person.get('/me'), { status: 401, code: 'unauthenticated' });
-  assert.deepEqual(await otherPhone.get('/me'), { user: person.user, memberships: [] });
+  assert.deepEqual(await otherPhone.get('/me'), { user: person.user, memberships: [], clockRules: {} });
 });
 
 test('a sign-in lasts while it is used, and ends after 90 idle days', async () => {
@@ -129,6 +129,7 @@ test('time zones are listed by their present city and country, and each is accep
     {
       zone: 'Asia/Kolkata',
       formerZone: 'Asia/Calcutta',
+      offsetMin: 330,
       place: 'Kolkata, India',
       clockName: 'India Standard Time',
     },

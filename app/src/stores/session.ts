@@ -1,4 +1,5 @@
 import type { Account, Membership } from '@gig/core/accounts/schemas';
+import { receiveClockRules } from '@gig/core/clockRules/received';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 
@@ -17,6 +18,9 @@ export const useSession = create<Session>(() => ({
   account: null,
   chosenOrgId: null,
 }));
+
+// The first to listen, so that the rules are in place before anything is drawn with the account.
+useSession.subscribe(({ account }) => receiveClockRules(account?.clockRules ?? {}));
 
 export function currentMembership(
   { account, chosenOrgId }: Session = useSession.getState(),

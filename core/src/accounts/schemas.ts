@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { clockRules } from '../clockRules/schema.ts';
 import { asItLooks, id, requiredText } from '../fields.ts';
 import { organisation } from '../orgs/schemas.ts';
 import { member } from '../people/schemas.ts';
@@ -56,5 +57,5 @@ export type SignedInByLink = z.output<typeof signedInByLink>;
 const membership = z.object({ member, organisation });
 export type Membership = z.output<typeof membership>;
 
-export const account = z.object({ user, memberships: z.array(membership) });
+export const account = z.object({ user, memberships: z.array(membership), clockRules: z.record(z.string(), clockRules).describe('For each zone that their records can be in') });
 export type Account = z.output<typeof account>;

@@ -48,6 +48,7 @@ export const zoneChoice = z.object({
   place: z.string(),
   /** "India Standard Time". */
   clockName: z.string(),
+  offsetMin: z.number().describe('How far its clocks are ahead of UTC now'),
 });
 export type ZoneChoice = z.output<typeof zoneChoice>;
 

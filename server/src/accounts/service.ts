@@ -3,6 +3,7 @@ import type { Account, Credentials, SignedIn, SignUp, User } from '@gig/core/acc
 import { invalidField, Refusal } from '@gig/core/errors';
 import type { Db } from '../db/schema.ts';
 import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
+import { readClockRules } from '../orgs/zones.ts';
 import { listMembersOfUser } from '../people/queries.ts';
 import type { Services } from '../services.ts';
 import { hashPassword, passwordMatches } from './passwords.ts';
@@ -52,9 +53,11 @@ export async function signIn({ store, now }: Services, { email, password }: Cred
 }
 
 export async function readAccount(db: Db, userId: string): Promise<Account> {
-  const memberships = (await listMembersOfUser(db, userId)).map(async (member) => ({
+  const reading = (await listMembersOfUser(db, userId)).map(async (member) => ({
     member,
     organisation: toOrganisation(await readOrganisationRow(db, member.orgId)),
   }));
-  return { memberships: await Promise.all(memberships), user: await readUser(db, userId) };
+  const memberships = await Promise.all(reading);
+  const organisations = memberships.map(({ organisation }) => organisation);
+  return { memberships, user: await readUser(db, userId), clockRules: await readClockRules(db, organisations) };
 }

@@ -7,7 +7,7 @@ export function serveOrgs(api: Api): void {
   api.signedIn(orgRoutes.create, ({ session }, { body }) =>
     createOrganisation(api.services, session.userId, body),
   );
-  api.signedIn(orgRoutes.zones, async () => ({ items: listZones() }));
+  api.signedIn(orgRoutes.zones, async ({ now }) => ({ items: await listZones(now) }));
   api.read(orgRoutes.read, async ({ caller }) => caller.organisation);
   api.write(orgRoutes.change, (writing, { body }) => changeOrganisation(writing, body));
 }

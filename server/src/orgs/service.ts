@@ -18,6 +18,7 @@ import { listMembersOfUser } from '../people/queries.ts';
 import type { Services } from '../services.ts';
 import { readOrganisationRow, toOrganisation } from './queries.ts';
 import type { OrganisationRow } from './tables.ts';
+import { rememberFormerZone } from './zones.ts';
 
 export function createOrganisation(
   { store, now }: Services,
@@ -62,6 +63,7 @@ export async function changeOrganisation(
   }
   const changes = { ...settings, modulesOffSince: JSON.stringify(offSince) };
   await db.updateTable('organisations').set(changes).where('id', '=', row.id).execute();
+  if (settings.timeZone) await rememberFormerZone(db, row.id, row.timeZone);
   announce(orgChanged(row.id));
   return toOrganisation({ ...row, ...changes });
 }

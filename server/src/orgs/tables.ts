@@ -8,4 +8,5 @@ export interface OrganisationRow extends Omit<Organisation, 'modules'> {
 
 export interface OrgTables {
   organisations: OrganisationRow;
+  formerZones: { orgId: string; timeZone: string };
 }

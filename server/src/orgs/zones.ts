@@ -1,51 +1,85 @@
-import type { ZoneChoice } from '@gig/core/orgs/schemas';
-
-/** Intl lists these zones under names that their cities have given up. */
-const presentNames: Record<string, string> = {
-  'Africa/Asmera': 'Africa/Asmara',
-  'America/Godthab': 'America/Nuuk',
-  'Asia/Calcutta': 'Asia/Kolkata',
-  'Asia/Katmandu': 'Asia/Kathmandu',
-  'Asia/Rangoon': 'Asia/Yangon',
-  'Asia/Saigon': 'Asia/Ho_Chi_Minh',
-  'Atlantic/Faeroe': 'Atlantic/Faroe',
-  'Europe/Kiev': 'Europe/Kyiv',
-};
+import { setImmediate } from 'node:timers/promises';
+import { clockRulesOf, countryZones } from '@gig/core/clockRules/packaged';
+import type { ClockRules } from '@gig/core/clockRules/schema';
+import { MINUTE_MS } from '@gig/core/days';
+import type { Organisation, ZoneChoice } from '@gig/core/orgs/schemas';
+import { offsetMs, type Instant } from '@gig/core/zone';
+import type { Db } from '../db/schema.ts';
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
 type LocaleWithZones = Intl.Locale & { getTimeZones(): string[] | undefined };
+type NamedZone = Omit<ZoneChoice, 'offsetMin'>;
 
-function describeZone(listed: string, country: string | undefined): ZoneChoice {
-  const zone = presentNames[listed] ?? listed;
+/** Undefined for a zone that is newer than this Node. */
+function clockOf(timeZone: string): Intl.DateTimeFormat | undefined {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longGeneric' });
+  } catch {
+    return undefined;
+  }
+}
+
+function nameZone(zone: string, countryOfZone: Map<string, string | undefined>): NamedZone {
   const city = zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-  const parts = new Intl.DateTimeFormat('en', {
-    timeZone: zone,
-    timeZoneName: 'longGeneric',
-  }).formatToParts();
+  const clock = clockOf(zone);
+  // Intl knows some zones by names that their cities have given up.
+  const intlName = clock?.resolvedOptions().timeZone ?? zone;
+  const country = countryOfZone.get(intlName);
   return {
     zone,
-    ...(listed !== zone && { formerZone: listed }),
+    ...(intlName !== zone && { formerZone: intlName }),
     place: country && country !== city ? `${city}, ${country}` : city,
-    clockName: parts.find(({ type }) => type === 'timeZoneName')?.value ?? '',
+    clockName: clock?.formatToParts().find(({ type }) => type === 'timeZoneName')?.value ?? '',
   };
 }
 
-function describeZones(): ZoneChoice[] {
+/** Slow, and done once. It pauses at each step so that no punch waits for it. */
+async function nameZones(): Promise<NamedZone[]> {
   const countries = new Intl.DisplayNames('en', { type: 'region' });
   const countryOfZone = new Map<string, string | undefined>();
   for (const region of LETTERS.flatMap((first) => LETTERS.map((second) => first + second))) {
     const zones = (new Intl.Locale('und', { region }) as LocaleWithZones).getTimeZones() ?? [];
     for (const zone of zones) countryOfZone.set(zone, countries.of(region));
+    await setImmediate();
   }
-  return [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])]
-    .map((zone) => describeZone(zone, countryOfZone.get(zone)))
-    .sort((a, b) => a.place.localeCompare(b.place));
+  const named: NamedZone[] = [];
+  for (const zone of [...countryZones(), 'UTC']) {
+    named.push(nameZone(zone, countryOfZone));
+    clockRulesOf(zone);
+    await setImmediate();
+  }
+  return named.sort((a, b) => a.place.localeCompare(b.place));
 }
 
-let described: ZoneChoice[] | undefined;
+let naming: Promise<NamedZone[]> | undefined;
 
 /** A phone's JavaScript engine cannot list zones or name their countries, so the server does. */
-export function listZones(): ZoneChoice[] {
-  return (described ??= describeZones());
+export async function listZones(now: Instant): Promise<ZoneChoice[]> {
+  const nowMs = Date.parse(now);
+  return (await (naming ??= nameZones())).map((named) => ({
+    ...named,
+    offsetMin: offsetMs(nowMs, named.zone) / MINUTE_MS,
+  }));
+}
+
+/** Records keep the zone that they were made in, so the app still needs its rules. */
+export async function rememberFormerZone(db: Db, orgId: string, timeZone: string): Promise<void> {
+  await db
+    .insertInto('formerZones')
+    .values({ orgId, timeZone })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** The rules of every zone that these organisations' records can be in. */
+export async function readClockRules(
+  db: Db,
+  organisations: readonly Organisation[],
+): Promise<Record<string, ClockRules>> {
+  if (organisations.length === 0) return {};
+  const orgIds = organisations.map(({ id }) => id);
+  const former = await db.selectFrom('formerZones').select('timeZone').where('orgId', 'in', orgIds).execute();
+  const entries = [...organisations, ...former].map(({ timeZone }) => [timeZone, clockRulesOf(timeZone)]);
+  return Object.fromEntries(entries.filter(([, rules]) => rules));
 }

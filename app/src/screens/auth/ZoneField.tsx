@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '@gig/core/days';
 import { orgRoutes } from '@gig/core/orgs/routes';
-import { timeIn } from '@gig/core/zone';
+import { shiftInstant, timeIn } from '@gig/core/zone';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -38,13 +39,15 @@ export function ZoneField<Typed extends { timeZone: string }>({
   }));
   // The zone that the form opened with leads the list, under whichever of its names the device uses.
   const first = { label: cityOf(firstZone), ...listed.find(({ isFirst }) => isFirst), value: firstZone };
+  const chosen = data?.items.find((choice) => choice.zone === zone || choice.formerZone === zone);
+  const time = chosen ? timeIn(shiftInstant(now, chosen.offsetMin * MINUTE_MS), 'UTC') : timeIn(now, zone);
   return (
     <>
       <PickerField
         form={form}
         name={name}
         label={t('auth.create.timeZone')}
-        help={`${t('auth.create.timeThere', { time: timeIn(now, zone) })} ${help}`}
+        help={`${t('auth.create.timeThere', { time })} ${help}`}
         options={[first, ...listed.filter(({ isFirst }) => !isFirst)]}
       />
       {error && !data && (
