@@ -10,6 +10,9 @@ import { makeRepeatingTasks, tellOfOverdueTasks } from './tasks/jobs.ts';
 
 const JOB_INTERVAL_MS = 30_000;
 
+/** These alone go by a clock that has just jumped: work must go on after an outage, and they mend their own mistakes. */
+const undoable = new Set([makeRepeatingTasks, forgetOldAttempts]);
+
 /** Each decides what is due inside its own write, so running it twice, or on two servers, does no harm. */
 const jobs: ((services: Services) => Promise<void>)[] = [
   // Accounts
@@ -27,21 +30,33 @@ const jobs: ((services: Services) => Promise<void>)[] = [
 ];
 
 export async function runJobs(services: Services, onError: (error: Error) => void): Promise<void> {
-  for (const job of jobs) await job(services).catch(onError);
+  const cautious = { ...services, now: () => services.clock.earliest() };
+  for (const job of jobs) await job(undoable.has(job) ? services : cautious).catch(onError);
+}
+
+/** Gives the way to start the work, unless it is under way, and to wait for it. */
+function oneAtATime(work: () => Promise<void>): { start: () => Promise<void>; finish: () => Promise<void> } {
+  let running: Promise<void> | undefined;
+  return {
+    start: () => (running ??= work().finally(() => (running = undefined))),
+    finish: async () => running,
+  };
 }
 
 /** Runs the jobs now and then at intervals. Returns the way to stop, which waits for a run that is under way. */
-export function scheduleJobs(services: Services, log: FastifyBaseLogger): () => Promise<void> {
-  let running: Promise<void> | undefined;
-  const run = (): void => {
-    running ??= runJobs(services, ({ stack }) => log.error({ stack }, 'Timed job failed')).finally(() => {
-      running = undefined;
-    });
-  };
-  run();
-  const timer = setInterval(run, JOB_INTERVAL_MS);
+export async function scheduleJobs(services: Services, log: FastifyBaseLogger): Promise<() => Promise<void>> {
+  const onError = ({ stack }: Error): void => log.error({ stack }, 'Timed job failed');
+  // Apart from the jobs, so that a long one does not look like a jump.
+  const checking = oneAtATime(() =>
+    services.clock.check(services.store, (message) => log.warn(message)).catch(onError),
+  );
+  const working = oneAtATime(() => runJobs(services, onError));
+  await checking.start();
+  void working.start();
+  const timer = setInterval(() => void checking.start().then(working.start), JOB_INTERVAL_MS);
   return async () => {
     clearInterval(timer);
-    await running;
+    await checking.finish();
+    await working.finish();
   };
 }

@@ -5,7 +5,7 @@ import { claimDataFolder } from './db/dataFolder.ts';
 import { databaseFile } from './db/sqlite.ts';
 import { openStore } from './db/store.ts';
 import { scheduleJobs } from './jobs.ts';
-import type { Services } from './services.ts';
+import { servicesOf, type Services } from './services.ts';
 import { OperatorError, type Settings } from './settings.ts';
 
 /** How long requests in flight get to finish when the server stops. */
@@ -51,10 +51,10 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     claim?.[Symbol.dispose]();
     throw error;
   });
-  const services: Services = { settings, store, now: () => new Date().toISOString() };
+  const services = servicesOf(settings, store);
   await warnIfNotMoved(services);
   const { app } = await buildApi(services);
-  const stopJobs = scheduleJobs(services, app.log);
+  const stopJobs = await scheduleJobs(services, app.log);
 
   let closing: Promise<void> | undefined;
   const close = (): Promise<void> =>

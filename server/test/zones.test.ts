@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { checkIn, staffedSite } from './support/attendance.ts';
-import { serverForSuite } from './support/suite.ts';
+import { serverForFile } from './support/suite.ts';
 
-const server = serverForSuite({ now: '2027-01-11T15:05:00.000Z' });
+const server = await serverForFile({ now: '2027-01-11T15:05:00.000Z' });
 
 test('08:05 in Vancouver and in Casablanca is on time for 08:00, by the rules of 2027', async () => {
   for (const [timeZone, at, late] of [

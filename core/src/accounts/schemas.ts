@@ -57,5 +57,9 @@ export type SignedInByLink = z.output<typeof signedInByLink>;
 const membership = z.object({ member, organisation });
 export type Membership = z.output<typeof membership>;
 
-export const account = z.object({ user, memberships: z.array(membership), clockRules: z.record(z.string(), clockRules).describe('For each zone that their records can be in') });
+export const account = z.object({
+  user,
+  memberships: z.array(membership),
+  clockRules: z.record(z.string(), clockRules).describe('For each zone that their records can be in'),
+});
 export type Account = z.output<typeof account>;

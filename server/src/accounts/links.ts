@@ -54,7 +54,7 @@ export async function mailSignInLink(services: Services, request: LinkRequest): 
   });
 }
 
-export async function signInByLink({ store, now }: Services, token: string): Promise<SignedInByLink> {
+export async function signInByLink({ store, now, clock }: Services, token: string): Promise<SignedInByLink> {
   const findLink = (db: Db): Promise<{ email: string }> =>
     db
       .selectFrom('signInLinks')
@@ -89,7 +89,7 @@ export async function signInByLink({ store, now }: Services, token: string): Pro
       await endOtherSessions(transaction, id);
     }
     return {
-      token: await startSession(db, id, at, at),
+      token: await startSession(db, id, clock.latest(), at),
       user: await readUser(db, id),
       isNew: !found,
       passwordEnded,

@@ -42,7 +42,7 @@ export async function changePassword(
   session: Session,
   { currentPassword, password }: PasswordChange,
 ): Promise<void> {
-  const { store, now } = services;
+  const { store, clock } = services;
   const { userId, tokenHash } = session;
   const toProve = await passwordToProve(services, session);
   if (toProve) {
@@ -62,7 +62,7 @@ export async function changePassword(
   await store.write({ name: email }, async (transaction) => {
     const { db } = transaction;
     // This sign-in may have been ended while the password was being hashed.
-    await findSession(db, tokenHash, now());
+    await findSession(db, tokenHash, clock.earliest());
     await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
     await db.updateTable('sessions').set({ linkUsedAt: null }).where('tokenHash', '=', tokenHash).execute();
     await db.deleteFrom('signInLinks').where('email', '=', email).execute();

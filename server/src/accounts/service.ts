@@ -23,7 +23,7 @@ export function readUser(db: Db, userId: string): Promise<User> {
 }
 
 export async function signUp(
-  { store, now }: Services,
+  { store, now, clock }: Services,
   { email, displayName, password }: SignUp,
 ): Promise<SignedIn> {
   const passwordHash = await hashPassword(password);
@@ -36,11 +36,14 @@ export async function signUp(
       .insertInto('users')
       .values({ ...user, passwordHash, emailProvenAt: null, createdAt: now() })
       .execute();
-    return { token: await startSession(db, user.id, now()), user };
+    return { token: await startSession(db, user.id, clock.latest()), user };
   });
 }
 
-export async function signIn({ store, now }: Services, { email, password }: Credentials): Promise<SignedIn> {
+export async function signIn(
+  { store, clock }: Services,
+  { email, password }: Credentials,
+): Promise<SignedIn> {
   const found = await findUserByEmail(store.db, email);
   const matches = await passwordMatches(password, found?.passwordHash);
   const mismatch = new Refusal('unauthenticated', 'That e-mail address and password do not match.');
@@ -48,7 +51,7 @@ export async function signIn({ store, now }: Services, { email, password }: Cred
   return store.write({ name: email }, async ({ db }) => {
     // The password may have been replaced while it was being checked.
     if ((await findUserByEmail(db, email))?.passwordHash !== found.passwordHash) throw mismatch;
-    return { token: await startSession(db, found.id, now()), user: await readUser(db, found.id) };
+    return { token: await startSession(db, found.id, clock.latest()), user: await readUser(db, found.id) };
   });
 }
 
@@ -59,5 +62,9 @@ export async function readAccount(db: Db, userId: string): Promise<Account> {
   }));
   const memberships = await Promise.all(reading);
   const organisations = memberships.map(({ organisation }) => organisation);
-  return { memberships, user: await readUser(db, userId), clockRules: await readClockRules(db, organisations) };
+  return {
+    memberships,
+    user: await readUser(db, userId),
+    clockRules: await readClockRules(db, organisations),
+  };
 }

@@ -11,7 +11,7 @@ import type { AccountTables } from './tables.ts';
 export type Session = AccountTables['sessions'];
 
 /** A sign-in ends after this long without the app being opened. */
-const SESSION_MS = 90 * DAY_MS;
+export const SESSION_MS = 90 * DAY_MS;
 
 function signInNeeded(): Refusal {
   return new Refusal('unauthenticated', 'Sign in to continue.');

@@ -5,6 +5,8 @@ import { RateLimited } from '../http/errors.ts';
 import type { Services } from '../services.ts';
 
 const WINDOW_MS = 15 * MINUTE_MS;
+/** Several servers' clocks never agree exactly. */
+const CLOCKS_DIFFER_MS = MINUTE_MS;
 const LOCK = { name: 'attempts' };
 
 /**
@@ -44,6 +46,8 @@ export function countAttempt({ store, now }: Services, attempt: Attempt): Promis
         .selectAll()
         .where('keyHash', '=', keyHash)
         .where('resetAt', '>', at)
+        // One that ends later was begun by a clock that ran ahead.
+        .where('resetAt', '<=', shiftInstant(at, WINDOW_MS + CLOCKS_DIFFER_MS))
         .executeTakeFirst();
       const counted = {
         count: (running?.count ?? 0) + 1,

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { databaseFile } from '../db/sqlite.ts';
 import { openStore } from '../db/store.ts';
-import type { Services } from '../services.ts';
+import { servicesOf, type Services } from '../services.ts';
 import { OperatorError, readSettings, type Settings } from '../settings.ts';
 
 /** A command run in the wrong folder must say so, and not work on a new, empty database. */
@@ -17,7 +17,7 @@ export async function withExistingData(work: (services: Services) => Promise<voi
   if (!settings.databaseUrl) requireDatabaseFile(settings);
   const store = await openStore(settings);
   try {
-    await work({ settings, store, now: () => new Date().toISOString() });
+    await work(servicesOf(settings, store));
   } finally {
     await store.close();
   }

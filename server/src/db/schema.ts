@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables.ts';
 import type { AttendanceTables } from '../attendance/tables.ts';
 import type { BranchTables } from '../branches/tables.ts';
+import type { ClockTables } from '../clock/clock.ts';
 import type { DeletionTables } from '../deletion/tables.ts';
 import type { IdempotencyTables } from '../http/idempotency.ts';
 import type { LeaveTables } from '../leave/tables.ts';
@@ -14,6 +15,7 @@ import type { TimeTables } from '../time/tables.ts';
 export interface Tables
   extends
     AccountTables,
+    ClockTables,
     OrgTables,
     PeopleTables,
     BranchTables,

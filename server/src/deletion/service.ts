@@ -35,7 +35,7 @@ async function requireSuccessors(db: Db, userId: string, open: DeletionRequest[]
 
 /** Asking again gives the open request, and does not move its date. */
 export function requestDeletion(
-  { store, now }: Services,
+  { store, clock }: Services,
   userId: string,
   wanted: NewDeletionRequest,
 ): Promise<DeletionRequest> {
@@ -54,7 +54,7 @@ export function requestDeletion(
       userId,
       orgId,
       scope,
-      requestedAt: now(),
+      requestedAt: clock.latest(),
       status: 'received',
     };
     await db.insertInto('deletionRequests').values(row).execute();

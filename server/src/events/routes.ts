@@ -7,14 +7,15 @@ import type { Caller } from '../http/context.ts';
 import { createHub } from './hub.ts';
 
 export function serveEvents(api: Api): void {
-  const { store, now } = api.services;
+  const { store, clock } = api.services;
   const hub = createHub();
   store.onAnnouncement(hub.publish);
   store.onGap(hub.endStreams);
   api.app.addHook('preClose', async () => hub.close());
 
   api.signedIn(streamRoutes.listen, async ({ session, reply }, { query }) => {
-    const identify = (): Promise<Caller> => identifyCaller(store.db, session.tokenHash, query.orgId, now());
+    const identify = (): Promise<Caller> =>
+      identifyCaller(store.db, session.tokenHash, query.orgId, clock.earliest());
     const caller = await identify();
     if (hub.countStreamsOf(caller) >= MAX_STREAMS_PER_PERSON) {
       reply.header('retry-after', HEARTBEAT_MS / 1000);

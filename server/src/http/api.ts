@@ -5,9 +5,10 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { identifyCaller, requireRouteAccess } from '../access/caller.ts';
 import { findSession, hashBearerToken, type Session } from '../accounts/sessions.ts';
+import type { Db } from '../db/schema.ts';
 import { LongReads } from '../longReads/threads.ts';
 import type { Services } from '../services.ts';
-import type { Reading, Writing } from './context.ts';
+import type { Caller, Reading, Writing } from './context.ts';
 import { answerOnce } from './idempotency.ts';
 import { parse, readInput, readParams, writeHeaders } from './input.ts';
 import { describeRoute } from './openapi.ts';
@@ -64,7 +65,7 @@ export class Api {
       const session = await findSession(
         this.services.store.db,
         hashBearerToken(exchange.request),
-        exchange.now,
+        this.services.clock.earliest(),
       );
       return handler({ ...exchange, session }, readInput(route, exchange.request));
     });
@@ -73,10 +74,13 @@ export class Api {
   /** A read under `/orgs/:org`. */
   read<R extends Route>(route: R, handler: Handler<Reading & { reply: FastifyReply }, R>): void {
     this.bind(route, 'member', async ({ request, reply, now }) => {
-      const { tokenHash, orgId, params } = readClaim(request);
-      const caller = await identifyCaller(this.services.store.db, tokenHash, orgId, now);
+      const claim = readClaim(request);
+      const caller = await this.identify(this.services.store.db, claim);
       requireRouteAccess(caller, route, undefined);
-      return handler({ db: this.services.store.db, caller, now, reply }, readInput(route, request, params));
+      return handler(
+        { db: this.services.store.db, caller, now, reply },
+        readInput(route, request, claim.params),
+      );
     });
   }
 
@@ -85,20 +89,21 @@ export class Api {
    * unless it says that it changes only the caller's own records.
    */
   write<R extends Route>(route: R, handler: Handler<Writing, R>, changes: 'own' | 'any' = 'any'): void {
-    this.bind(route, 'member', async ({ request, reply, now }) => {
+    this.bind(route, 'member', async ({ request, reply }) => {
       const claim = readClaim(request);
       const { orgId, params } = claim;
-      const memberId = await this.findMemberId(claim, now);
+      const memberId = await this.findMemberId(claim);
       const lock = { orgId, memberId: changes === 'own' ? memberId : undefined };
 
       const answer = await this.services.store.write(lock, async (transaction) => {
         // Under the lock, as the caller may have been removed or erased while this waited for its turn.
-        const caller = await identifyCaller(transaction.db, claim.tokenHash, orgId, now);
+        const caller = await this.identify(transaction.db, claim);
         const { 'idempotency-key': key, 'made-at': madeAt } = parse(writeHeaders, request.headers);
         requireRouteAccess(caller, route, madeAt);
         const input = readInput(route, request, params);
         // The clock is read under the lock, so that histories are stamped in the order of their commits.
-        const writing = { ...transaction, caller, now: this.services.now(), madeAt };
+        const now = this.services.clock.confirmedBy((input as { body?: { sentAt?: Instant } }).body?.sentAt);
+        const writing = { ...transaction, caller, now, madeAt };
         const work = async (): Promise<unknown> => (await handler(writing, input)) ?? null;
         if (!key) return JSON.stringify(await work());
         return answerOnce(writing, `${route.method} ${route.path} ${Object.values(params)}`, key, work);
@@ -109,12 +114,17 @@ export class Api {
     });
   }
 
+  /** A phone that is told that its sign-in has ended forgets it, so a clock that has just jumped ends none. */
+  private identify(db: Db, { tokenHash, orgId }: Claim): Promise<Caller> {
+    return identifyCaller(db, tokenHash, orgId, this.services.clock.earliest());
+  }
+
   /** Only to choose a lock, and to keep strangers from waiting for one. A sign-in's member never changes. */
-  private async findMemberId({ tokenHash, orgId }: Claim, now: Instant): Promise<string> {
-    const key = tokenHash + orgId;
+  private async findMemberId(claim: Claim): Promise<string> {
+    const key = claim.tokenHash + claim.orgId;
     let memberId = this.memberIds.get(key);
     if (!memberId) {
-      memberId = (await identifyCaller(this.services.store.db, tokenHash, orgId, now)).member.id;
+      memberId = (await this.identify(this.services.store.db, claim)).member.id;
       this.memberIds.set(key, memberId);
     }
     return memberId;

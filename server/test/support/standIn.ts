@@ -9,6 +9,7 @@ import pg from 'pg';
 import { buildApi } from '../../src/app.ts';
 import { openStore } from '../../src/db/store.ts';
 import { runJobs } from '../../src/jobs.ts';
+import { servicesOf } from '../../src/services.ts';
 import { readSettings } from '../../src/settings.ts';
 
 const scratchRoot = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();
@@ -54,11 +55,9 @@ export async function startStandIn({ now, scratch, ...settings } = {}) {
   const store = await openStore(data);
   let fixedMs = now === undefined ? undefined : Date.parse(now);
   let aheadMs = 0;
-  const services = {
-    settings: { ...readSettings({}), ...data, ...settings },
-    store,
-    now: () => new Date((fixedMs ?? Date.now()) + aheadMs).toISOString(),
-  };
+  const services = servicesOf({ ...readSettings({}), ...data, ...settings }, store, () =>
+    new Date((fixedMs ?? Date.now()) + aheadMs).toISOString(),
+  );
   const api = await buildApi(services);
 
   let faults = [];
