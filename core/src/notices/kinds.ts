@@ -11,6 +11,10 @@ export const noticeKinds = [
   'leave.rejected',
   'leave.changed',
   'leave.cancelled',
+  'attendance.added',
+  'attendance.corrected',
+  'attendance.voided',
+  'attendance.restored',
   'deletion.requested',
 ] as const;
 

@@ -12,6 +12,7 @@ export const notice = z.object({
   actorName: z.string().nullable(),
   task: z.object({ title: z.string() }).nullable(),
   leave: z.object({ displayName: z.string(), startDate: day, endDate: day }).nullable(),
+  attendance: z.object({ day: z.iso.date() }).nullable(),
   createdAt: instant,
   readAt: instant.nullable(),
 });
@@ -26,8 +27,16 @@ export const noticesRead = z
   .refine(({ ids, through }) => !ids !== !through, { path: ['ids'], error: 'Give either ids or through.' });
 export type NoticesRead = z.output<typeof noticesRead>;
 
-/** An Owner is always told of a deletion request. */
-const optionalKind = z.enum(noticeKinds).exclude(['deletion.requested']);
+/** An Owner is always told of a deletion request, and anybody of a change to the records that their pay rests on. */
+const optionalKind = z
+  .enum(noticeKinds)
+  .exclude([
+    'attendance.added',
+    'attendance.corrected',
+    'attendance.voided',
+    'attendance.restored',
+    'deletion.requested',
+  ]);
 export const optionalKinds = optionalKind.options;
 export type OptionalKind = z.output<typeof optionalKind>;
 

@@ -30,6 +30,10 @@ export function readableNotices({ db, caller }: Reading): SelectQueryBuilder<Tab
     .select('leaveRequests.id')
     .where(isSubject('leave', 'leaveRequests.id'))
     .where(visiblePerson(caller, 'leaveRequests.memberId'));
+  const attendance = db
+    .selectFrom('attendance')
+    .select('attendance.id')
+    .where(isSubject('attendance', 'attendance.id'));
   const deletion = db
     .selectFrom('deletionRequests')
     .select('deletionRequests.id')
@@ -42,6 +46,7 @@ export function readableNotices({ db, caller }: Reading): SelectQueryBuilder<Tab
       or([
         ...(organisation.modules.tasks ? [exists(task)] : []),
         ...(organisation.modules.leave ? [exists(leave)] : []),
+        ...(organisation.modules.attendance ? [exists(attendance)] : []),
         ...(member.role === 'owner' ? [exists(deletion)] : []),
       ]),
     );
@@ -53,18 +58,20 @@ export async function listNotices(reading: Reading, page: PageQuery): Promise<Pa
     .leftJoin('tasks as task', (join) => join.on(isSubject('task', 'task.id')))
     .leftJoin('leaveRequests as request', (join) => join.on(isSubject('leave', 'request.id')))
     .leftJoin('members as absentee', 'absentee.id', 'request.memberId')
+    .leftJoin('attendance as record', (join) => join.on(isSubject('attendance', 'record.id')))
     .select(['notices.id', 'notices.kind', 'notices.subjectId', 'notices.createdAt', 'notices.readAt'])
-    .select(['actor.displayName as actorName', 'task.title'])
+    .select(['actor.displayName as actorName', 'task.title', 'record.day'])
     .select(['absentee.displayName', 'request.startDate', 'request.endDate']);
   const { items, nextCursor } = await readPage(query, page, {
     by: ['notices.createdAt', 'notices.id'],
     direction: 'desc',
   });
   return {
-    items: items.map(({ title, displayName, startDate, endDate, ...notice }) => ({
+    items: items.map(({ title, displayName, startDate, endDate, day, ...notice }) => ({
       ...notice,
       task: title === null ? null : { title },
       leave: displayName !== null && startDate && endDate ? { displayName, startDate, endDate } : null,
+      attendance: day === null ? null : { day },
     })),
     nextCursor,
   };

@@ -25,6 +25,12 @@ export const notices = {
     changed: '{{actor}} changed your leave request',
     cancelled: '{{actor}} cancelled a leave request',
   },
+  attendance: {
+    added: '{{actor}} added an attendance record for you',
+    corrected: '{{actor}} corrected your attendance record',
+    voided: '{{actor}} voided your attendance record',
+    restored: '{{actor}} restored your attendance record',
+  },
   deletion: { requested: '{{actor}} asked for data to be deleted' },
   preferences: {
     title: 'Notification preferences',

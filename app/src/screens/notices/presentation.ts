@@ -1,7 +1,7 @@
 import type { NoticeKind } from '@gig/core/notices/kinds';
 import { topicOf, type Notice, type NoticeTopic } from '@gig/core/notices/schemas';
 import type { IconName } from '../../components/Icon';
-import { formatDayRange } from '../../locales/format';
+import { formatDay, formatDayRange } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
 import { markNoticesRead } from '../../services/notices';
@@ -19,11 +19,19 @@ export const lookOfKind: Record<NoticeKind, { name: IconName; tone: Tone }> = {
   'leave.rejected': { name: 'close-circle-outline', tone: 'danger' },
   'leave.changed': { name: 'create-outline', tone: 'violet' },
   'leave.cancelled': { name: 'arrow-undo-outline', tone: 'neutral' },
+  'attendance.added': { name: 'add-outline', tone: 'info' },
+  'attendance.corrected': { name: 'create-outline', tone: 'violet' },
+  'attendance.voided': { name: 'ban-outline', tone: 'neutral' },
+  'attendance.restored': { name: 'refresh-outline', tone: 'info' },
   'deletion.requested': { name: 'trash-outline', tone: 'danger' },
 };
 
-export function wordsOf({ kind, actorName, task, leave }: Notice): { title: string; message?: string } {
+export function wordsOf({ kind, actorName, task, leave, attendance }: Notice): {
+  title: string;
+  message?: string;
+} {
   const title = t(`notices.${kind}`, { actor: actorName ?? t('notices.somebody') });
+  if (attendance) return { title, message: formatDay(attendance.day) };
   if (!leave) return { title, message: task?.title };
   // The title says whose leave it is, unless a manager asked or cancelled for somebody else.
   const isNamed =
@@ -38,6 +46,7 @@ export function wordsOf({ kind, actorName, task, leave }: Notice): { title: stri
 const openSubject: Record<NoticeTopic, (id: string) => void> = {
   task: (id) => go('tasks.detail', { id }),
   leave: (request) => go('leave.main', { request }),
+  attendance: (id) => go('attendance.record', { id }),
   deletion: () => go('settings.deletions'),
 };
 
