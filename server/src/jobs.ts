@@ -1,3 +1,4 @@
+import type { Instant } from '@gig/core/zone';
 import type { FastifyBaseLogger } from 'fastify';
 import { forgetExpiredSessions } from './accounts/sessions.ts';
 import { forgetOldAttempts } from './accounts/throttle.ts';
@@ -9,9 +10,6 @@ import type { Services } from './services.ts';
 import { makeRepeatingTasks, tellOfOverdueTasks } from './tasks/jobs.ts';
 
 const JOB_INTERVAL_MS = 30_000;
-
-/** These alone go by a clock that has just jumped: work must go on after an outage, and they mend their own mistakes. */
-const undoable = new Set([makeRepeatingTasks, forgetOldAttempts]);
 
 /** Each decides what is due inside its own write, so running it twice, or on two servers, does no harm. */
 const jobs: ((services: Services) => Promise<void>)[] = [
@@ -30,8 +28,12 @@ const jobs: ((services: Services) => Promise<void>)[] = [
 ];
 
 export async function runJobs(services: Services, onError: (error: Error) => void): Promise<void> {
-  const cautious = { ...services, now: () => services.clock.earliest() };
-  for (const job of jobs) await job(undoable.has(job) ? services : cautious).catch(onError);
+  const { clock } = services;
+  for (const job of jobs) {
+    // After a jump of the clock, rounds must go on, and those made too early can be taken back. Nothing else can.
+    const now = (): Instant => (job === makeRepeatingTasks ? clock.latest() : clock.earliest());
+    await job({ ...services, now }).catch(onError);
+  }
 }
 
 /** Gives the way to start the work, unless it is under way, and to wait for it. */
