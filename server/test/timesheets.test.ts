@@ -122,7 +122,7 @@ test('only an Owner decides on their own week, and a decision is all or nothing'
   const [workers, managers, owners] = await Promise.all(
     [worker, manager, owner].map((person) => submit(person)),
   );
-  assert.deepEqual([(await homeOf(manager)).weeksToApprove, (await homeOf(owner)).weeksToApprove], [2, 3]);
+  assert.deepEqual([(await homeOf(manager)).weeksToApprove, (await homeOf(owner)).weeksToApprove], [1, 3]);
 
   await assert.rejects(review(worker, workers, 'approved'), { code: 'forbidden' });
   await assert.rejects(review(manager, [...workers, ...managers], 'approved'), { code: 'forbidden' });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { seen } from '../edits.ts';
 import { clockTime, id, ids, pageQuery, requiredText, text } from '../fields.ts';
 
 export const DEFAULT_RADIUS_M = 150;
@@ -39,10 +40,14 @@ export const newBranch = branchFields.partial({ managerIds: true, shiftStart: tr
   id: id.optional(),
   address: branchFields.shape.address.default(''),
   radiusM: radiusM.default(DEFAULT_RADIUS_M),
+  placeEverybody: z
+    .boolean()
+    .optional()
+    .describe('Puts in it the people and open invites that have no branch, Owners aside.'),
 });
 export type NewBranch = z.output<typeof newBranch>;
 
-export const branchChanges = branchFields.partial();
+export const branchChanges = branchFields.partial().extend({ seen });
 export type BranchChanges = z.output<typeof branchChanges>;
 
 export const mapSettings = z.object({ browserKey: z.string().nullable() });

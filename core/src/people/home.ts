@@ -1,5 +1,9 @@
 import * as z from 'zod';
 
-/** What a new organisation's Owner still has to do. */
-export const setupHome = z.object({ needsBranch: z.boolean(), needsCrew: z.boolean() });
+/** What an Owner still has to set up. */
+export const setupHome = z.object({
+  needsBranch: z.boolean(),
+  needsCrew: z.boolean(),
+  unplaced: z.int().describe('How many active people no manager oversees, as they have no branch.'),
+});
 export type SetupHome = z.output<typeof setupHome>;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { seen } from '../edits.ts';
 import { asItLooks, id, ids, instant, pageQuery, text } from '../fields.ts';
 
 export const roles = ['owner', 'manager', 'worker'] as const;
@@ -14,6 +15,10 @@ export const member = z.object({
   displayName: z.string(),
   role,
   branchIds: z.array(id),
+  homeBranchId: id.nullable().describe('One of their branches. Whatever names no branch counts there.'),
+  overseenByAll: z
+    .boolean()
+    .describe('Every manager oversees them: the organisation has no branch, and they never were in one.'),
   status,
   pushToken: z.null(),
 });
@@ -26,7 +31,9 @@ export const memberQuery = pageQuery.extend({
 });
 export type MemberQuery = z.output<typeof memberQuery>;
 
-export const memberChanges = z.object({ role, branchIds: ids, status }).partial();
+export const memberChanges = z
+  .object({ role, branchIds: ids, homeBranchId: id.nullable(), status, seen })
+  .partial();
 export type MemberChanges = z.output<typeof memberChanges>;
 
 export const seats = z.object({ used: z.int(), limit: z.int() });

@@ -102,7 +102,14 @@ export const timesheetQuery = pageQuery.extend({
 });
 export type TimesheetQuery = z.output<typeof timesheetQuery>;
 
-export const timesheetPerson = member.pick({ id: true, displayName: true, branchIds: true, status: true });
+export const timesheetPerson = member.pick({
+  id: true,
+  displayName: true,
+  role: true,
+  branchIds: true,
+  overseenByAll: true,
+  status: true,
+});
 export type TimesheetPerson = z.output<typeof timesheetPerson>;
 
 const recordedTimes = timeEntry.pick({ start: true, end: true, breakMin: true, timeZone: true });

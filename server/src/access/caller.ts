@@ -8,7 +8,7 @@ import { prepared } from '../db/prepared.ts';
 import type { Db } from '../db/schema.ts';
 import type { Caller } from '../http/context.ts';
 import { toOrganisation } from '../orgs/queries.ts';
-import { branchList, toMember } from '../people/queries.ts';
+import { placement, toMember } from '../people/queries.ts';
 
 const selectMembership = prepared((db, values: { tokenHash: string; orgId: string; now: Instant }) =>
   db
@@ -16,7 +16,8 @@ const selectMembership = prepared((db, values: { tokenHash: string; orgId: strin
     .innerJoin('members', 'members.userId', 'sessions.userId')
     .innerJoin('organisations', 'organisations.id', 'members.orgId')
     .selectAll('organisations')
-    .select(['members.id as memberId', 'members.userId', 'displayName', 'role', 'status', branchList])
+    .select(['members.id as memberId', 'members.userId', 'displayName', 'role', 'status'])
+    .select(placement)
     .where('tokenHash', '=', values.tokenHash)
     .where('expiresAt', '>', values.now)
     .where('members.orgId', '=', values.orgId),
@@ -35,10 +36,30 @@ export async function identifyCaller(
     await findSession(db, tokenHash, now);
     throw notFound();
   }
-  const { memberId: id, userId, displayName, role, status, branchList, ...row } = found;
+  const {
+    memberId: id,
+    userId,
+    displayName,
+    role,
+    status,
+    homeBranchId,
+    branchList,
+    overseenByAll,
+    ...row
+  } = found;
   if (status !== 'active') throw accessRemoved();
   return {
-    member: toMember({ id, orgId, userId, displayName, role, status, branchList }),
+    member: toMember({
+      id,
+      orgId,
+      userId,
+      displayName,
+      role,
+      status,
+      homeBranchId,
+      branchList,
+      overseenByAll,
+    }),
     organisation: toOrganisation(row),
     modulesOffSince: JSON.parse(row.modulesOffSince) as Caller['modulesOffSince'],
   };

@@ -1,6 +1,6 @@
 import type { AttendanceRecord, Flag, StoredRecord, Warning } from '@gig/core/attendance/schemas';
 import { asOf } from '@gig/core/attendance/standing';
-import type { Member } from '@gig/core/people/schemas';
+import type { Person } from '@gig/core/permissions';
 import type { Instant } from '@gig/core/zone';
 import { LRUCache } from 'lru-cache';
 import { toBit } from '../db/columns.ts';
@@ -73,7 +73,7 @@ export async function updateRecord(db: Db, stored: StoredRecord, record: StoredR
 
 export function announceRecord(
   { announce }: Transaction,
-  person: Pick<Member, 'id' | 'branchIds'>,
+  person: Person,
   { id, orgId, branchId }: StoredRecord,
 ): void {
   announce({ type: 'attendance.changed', orgId, ids: [id], audience: personAndOverseers(person, branchId) });

@@ -6,7 +6,7 @@ import {
 } from '@gig/core/attendance/schemas';
 import { openRange } from '@gig/core/attendance/standing';
 import { sql, type RawBuilder } from 'kysely';
-import { personInBranch, visiblePerson } from '../access/visibility.ts';
+import { atHomeIn, visiblePerson } from '../access/visibility.ts';
 import { countOf } from '../db/counting.ts';
 import type { Reading } from '../http/context.ts';
 import { approvedLeave } from '../leave/queries.ts';
@@ -37,7 +37,7 @@ function listAbsent(reading: Reading, { day, branchId }: DayQuery): Promise<DayS
     .where('id', 'not in', attending.where('day', '=', day).where('voided', '=', 0))
     .where('id', 'not in', attending.where(openOnDays(now, { from: dayBefore, to: dayBefore })));
   if (caller.organisation.modules.leave) workers = workers.where('id', 'not in', onLeave);
-  if (branchId) workers = workers.where(personInBranch('members.id', branchId));
+  if (branchId) workers = workers.where(atHomeIn('members.id', branchId));
   return workers.orderBy('displayName').execute();
 }
 

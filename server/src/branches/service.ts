@@ -1,12 +1,13 @@
 import { randomUUIDv7 } from 'node:crypto';
 import type { Branch, BranchChanges, NewBranch } from '@gig/core/branches/schemas';
+import { mergeEdit, mergeSets } from '@gig/core/edits';
 import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import { hasRole, oversees } from '@gig/core/permissions';
 import { orgChanged } from '../events/announcements.ts';
 import type { Writing } from '../http/context.ts';
-import { markUnplaced } from '../people/membership.ts';
+import { addToBranch, listAwaitingBranch, placeOpenInvites, removeFromBranch } from '../people/placement.ts';
 import { readMembers } from '../people/queries.ts';
-import { readOpenBranch } from './queries.ts';
+import { listOpenBranchRows, readOpenBranch } from './queries.ts';
 
 async function readEditableBranch(writing: Writing, branchId: string): Promise<Branch> {
   const branch = await readOpenBranch(writing, branchId);
@@ -22,9 +23,7 @@ async function addManagers({ db, caller }: Writing, branchId: string, memberIds:
   ) {
     throw invalidField('managerIds', 'Only an active manager or Owner can manage a branch.');
   }
-  for (const memberId of memberIds)
-    await db.insertInto('memberBranches').values({ orgId, memberId, branchId }).execute();
-  await markUnplaced(db, memberIds);
+  await addToBranch(db, orgId, branchId, memberIds);
 }
 
 async function changeManagers(writing: Writing, branch: Branch, managerIds: string[]): Promise<void> {
@@ -34,22 +33,20 @@ async function changeManagers(writing: Writing, branch: Branch, managerIds: stri
     throw forbidden('Only an Owner can choose who manages a branch.');
   }
   await addManagers(writing, branch.id, added);
-  for (const memberId of removed) {
-    await writing.db
-      .deleteFrom('memberBranches')
-      .where('branchId', '=', branch.id)
-      .where('memberId', '=', memberId)
-      .execute();
-  }
-  await markUnplaced(writing.db, removed);
+  await removeFromBranch(writing.db, branch.id, removed);
 }
 
 export async function addBranch(
   writing: Writing,
-  { id = randomUUIDv7(), managerIds = [], ...fields }: NewBranch,
+  { id = randomUUIDv7(), managerIds = [], placeEverybody, ...fields }: NewBranch,
 ): Promise<Branch> {
   const { db, caller, announce } = writing;
   const orgId = caller.organisation.id;
+  if (placeEverybody && (await listOpenBranchRows(db, orgId)).length > 0 && !hasRole(caller, 'owner'))
+    throw forbidden(
+      'Somebody has added a branch meanwhile. Only an Owner can now place those who have none.',
+    );
+  const awaiting = placeEverybody ? await listAwaitingBranch(writing) : [];
   await db
     .insertInto('branches')
     .values({ shiftStart: null, ...fields, id, orgId, archived: 0 })
@@ -57,16 +54,23 @@ export async function addBranch(
   const ownIds = hasRole(caller, 'owner') ? [] : [caller.member.id];
   await addManagers(writing, id, ownIds);
   await changeManagers(writing, await readOpenBranch(writing, id), [...new Set([...ownIds, ...managerIds])]);
+  if (placeEverybody) {
+    const managers = new Set([...ownIds, ...managerIds]);
+    await addToBranch(
+      db,
+      orgId,
+      id,
+      awaiting.filter((memberId) => !managers.has(memberId)),
+    );
+    await placeOpenInvites(writing, id);
+  }
   announce(orgChanged(orgId));
   return readOpenBranch(writing, id);
 }
 
-export async function changeBranch(
-  writing: Writing,
-  branchId: string,
-  { managerIds, ...fields }: BranchChanges,
-): Promise<Branch> {
+export async function changeBranch(writing: Writing, branchId: string, edit: BranchChanges): Promise<Branch> {
   const branch = await readEditableBranch(writing, branchId);
+  const { managerIds, ...fields } = mergeEdit(branch, edit, { managerIds: mergeSets });
   if (managerIds) await changeManagers(writing, branch, managerIds);
   await writing.db
     .updateTable('branches')
@@ -132,15 +136,7 @@ export async function archiveBranch(writing: Writing, branchId: string): Promise
     );
   }
   await db.updateTable('branches').set({ archived: 1 }).where('id', '=', branchId).execute();
-  const left = await db
-    .deleteFrom('memberBranches')
-    .where('branchId', '=', branchId)
-    .returning('memberId')
-    .execute();
-  await markUnplaced(
-    db,
-    left.map(({ memberId }) => memberId),
-  );
+  await removeFromBranch(db, branchId);
   announce(orgChanged(branch.orgId));
   return { ...branch, managerIds: [], archived: true };
 }

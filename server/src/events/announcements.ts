@@ -1,13 +1,19 @@
 import type { EventData, EventType } from '@gig/core/events';
-import { asColleague, oversees, scopeOfPerson, type BranchScope, type Viewer } from '@gig/core/permissions';
-import type { Member } from '@gig/core/people/schemas';
+import {
+  asColleague,
+  oversees,
+  scopeOfPerson,
+  type Person,
+  type Scope,
+  type Viewer,
+} from '@gig/core/permissions';
 
 /** Those who may read a record, or just lost it: the named members, and whoever oversees these branches. */
 export type Audience =
   | 'everyone'
   | {
       memberIds: readonly string[];
-      overseersOf?: BranchScope;
+      overseersOf?: Scope;
       /** Also the workers of those branches. */
       withColleagues?: boolean;
     };
@@ -31,10 +37,7 @@ export function reaches(audience: Audience, viewer: Viewer): boolean {
   return overseersOf !== undefined && oversees(withColleagues ? asColleague(viewer) : viewer, overseersOf);
 }
 
-export function personAndOverseers(
-  person: Pick<Member, 'id' | 'branchIds'>,
-  recordBranchId: string | null = null,
-): Audience {
+export function personAndOverseers(person: Person, recordBranchId: string | null = null): Audience {
   return { memberIds: [person.id], overseersOf: scopeOfPerson(person, recordBranchId) };
 }
 

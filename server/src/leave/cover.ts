@@ -1,6 +1,6 @@
 import { findThinnestDay } from '@gig/core/leave/cover';
 import type { Cover } from '@gig/core/leave/schemas';
-import { oversees } from '@gig/core/permissions';
+import { asColleague, oversees } from '@gig/core/permissions';
 import { personInBranch, visiblePerson } from '../access/visibility.ts';
 import { listOpenBranchRows } from '../branches/queries.ts';
 import type { Reading } from '../http/context.ts';
@@ -22,7 +22,7 @@ async function listColleagueIds(
     .where('orgId', '=', caller.organisation.id)
     .where('status', '=', 'active')
     .where('id', '!=', memberId)
-    .where(visiblePerson(caller, 'members.id'));
+    .where(visiblePerson(asColleague(caller), 'members.id'));
   if (branchId) people = people.where(personInBranch('members.id', branchId));
   return (await people.execute()).map(({ id }) => id);
 }

@@ -11,10 +11,10 @@ import {
   type Member,
   type NewInvite,
 } from '@gig/core/people/schemas';
-import { hasRole, oversees } from '@gig/core/permissions';
+import { hasRole, oversees, overseesAll } from '@gig/core/permissions';
 import { shiftInstant, type Instant } from '@gig/core/zone';
 import type { SelectQueryBuilder } from 'kysely';
-import { overseenBranch } from '../access/visibility.ts';
+import { amongOwnBranches, hasNoBranch } from '../access/visibility.ts';
 import { readUser } from '../accounts/service.ts';
 import { listOpenBranchRows, requireOpenBranches } from '../branches/queries.ts';
 import { readPage } from '../db/paging.ts';
@@ -47,9 +47,12 @@ function openInvites(db: Db, now: Instant): InviteQuery {
 /** A code grants its role, so a manager sees only those that they could have made. */
 function visibleInvites({ db, caller, now }: Reading): InviteQuery {
   const invites = openInvites(db, now).where('orgId', '=', caller.organisation.id);
-  return hasRole(caller, 'owner')
-    ? invites
-    : invites.where('role', '=', 'worker').where(overseenBranch(caller, 'branchId'));
+  if (hasRole(caller, 'owner')) return invites;
+  const ofWorkers = invites.where('role', '=', 'worker');
+  if (overseesAll(caller)) return ofWorkers;
+  return ofWorkers.where(({ or }) =>
+    or([amongOwnBranches(caller, 'branchId'), hasNoBranch(caller.organisation.id)]),
+  );
 }
 
 async function chooseBranch({ db, caller }: Writing, { role, branchId }: NewInvite): Promise<string | null> {

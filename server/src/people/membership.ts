@@ -4,11 +4,11 @@ import { Refusal } from '@gig/core/errors';
 import type { Organisation } from '@gig/core/orgs/schemas';
 import { roles, type Member, type Role, type Seats } from '@gig/core/people/schemas';
 import { dayIn, type Instant } from '@gig/core/zone';
-import { sql } from 'kysely';
-import type { Bit } from '../db/columns.ts';
 import { countOf } from '../db/counting.ts';
 import type { Db } from '../db/schema.ts';
 import { readOrganisationRow } from '../orgs/queries.ts';
+import { placeInBranches } from './placement.ts';
+import { readMember } from './queries.ts';
 import type { MemberRow } from './tables.ts';
 
 type ZonedOrganisation = Pick<Organisation, 'id' | 'timeZone'>;
@@ -41,27 +41,6 @@ export async function requireAnotherOwner(
     .where('status', '=', 'active')
     .where('id', '!=', id)
     .executeTakeFirstOrThrow(() => new Refusal('last_owner', 'Make somebody else an Owner first.'));
-}
-
-/** Follows any change to people's branches. */
-export async function markUnplaced(db: Db, memberIds: readonly string[]): Promise<void> {
-  if (memberIds.length === 0) return;
-  const unplaced = sql<Bit>`case when exists (select 1 from "memberBranches" where "memberId" = members.id) then 0 else 1 end`;
-  await db.updateTable('members').set({ unplaced }).where('id', 'in', memberIds).execute();
-}
-
-export async function placeInBranches(
-  db: Db,
-  { orgId, id, branchIds }: Pick<Member, 'orgId' | 'id' | 'branchIds'>,
-): Promise<void> {
-  await db.deleteFrom('memberBranches').where('memberId', '=', id).execute();
-  if (branchIds.length > 0) {
-    await db
-      .insertInto('memberBranches')
-      .values(branchIds.map((branchId) => ({ orgId, memberId: id, branchId })))
-      .execute();
-  }
-  await markUnplaced(db, [id]);
 }
 
 /** Records the day on which somebody starts or stops being expected at work. */
@@ -120,14 +99,14 @@ export async function enrol(
     displayName: user.displayName,
     role,
     status: 'active',
+    homeBranchId: null,
   };
   await db
     .insertInto('members')
     .values(row)
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ role, status: 'active' }))
     .execute();
-  const member: Member = { ...row, branchIds, pushToken: null };
-  await placeInBranches(db, member);
-  await recordSpell(db, organisation, member, now);
-  return member;
+  await placeInBranches(db, { ...row, branchIds });
+  await recordSpell(db, organisation, row, now);
+  return readMember(db, id);
 }

@@ -1,28 +1,36 @@
 import { notFound } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
 import type { Member, MemberQuery } from '@gig/core/people/schemas';
-import { maySee, oversees, type BranchScope } from '@gig/core/permissions';
+import { maySee, oversees, type Scope } from '@gig/core/permissions';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { personInBranch, visiblePerson } from '../access/visibility.ts';
+import { hasNoBranch, personInBranch, visiblePerson } from '../access/visibility.ts';
+import type { Bit } from '../db/columns.ts';
 import { readPage } from '../db/paging.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import type { MemberRow } from './tables.ts';
 
-type MemberWithBranches = MemberRow & { branchList: string | null };
+type MemberWithBranches = MemberRow & { branchList: string | null; overseenByAll: Bit };
 
-export const branchList = sql<string | null>`(select string_agg("branchId", ',')
-  from "memberBranches" where "memberId" = members.id)`.as('branchList');
+/** What `toMember` needs to say where somebody belongs. */
+export const placement = [
+  'homeBranchId',
+  sql<string | null>`(select string_agg("branchId", ',')
+    from "memberBranches" where "memberId" = members.id)`.as('branchList'),
+  sql<Bit>`case when unplaced = 1 and role != 'owner' and ${hasNoBranch(sql.ref('members.orgId'))}
+    then 1 else 0 end`.as('overseenByAll'),
+] as const;
 
 function selectMembers(db: Db): SelectQueryBuilder<Tables, 'members', MemberWithBranches> {
   return db
     .selectFrom('members')
     .select(['members.id', 'members.orgId', 'userId', 'displayName', 'role', 'status'])
-    .select(branchList);
+    .select(placement);
 }
 
-export function toMember({ branchList, ...row }: MemberWithBranches): Member {
-  return { ...row, branchIds: branchList?.split(',').sort() ?? [], pushToken: null };
+export function toMember({ branchList, overseenByAll, ...row }: MemberWithBranches): Member {
+  const branchIds = branchList?.split(',').sort() ?? [];
+  return { ...row, branchIds, overseenByAll: overseenByAll === 1, pushToken: null };
 }
 
 export async function findMemberOfUser(db: Db, orgId: string, userId: string): Promise<Member | undefined> {
@@ -43,6 +51,11 @@ export async function readMembers(db: Db, orgId: string, memberIds: readonly str
   return (await selectMembers(db).where('orgId', '=', orgId).where('id', 'in', memberIds).execute()).map(
     toMember,
   );
+}
+
+/** It does no access check. */
+export async function readMember(db: Db, memberId: string): Promise<Member> {
+  return toMember(await selectMembers(db).where('id', '=', memberId).executeTakeFirstOrThrow(notFound));
 }
 
 /** Somebody whose records the caller may see. Anybody else is not found. */
@@ -67,11 +80,11 @@ export async function listMembers({ db, caller }: Reading, query: MemberQuery): 
   return { ...page, items: page.items.map(toMember) };
 }
 
-/** The active Owners and managers who oversee these branches. */
+/** The active Owners and managers who oversee something. */
 export async function listOverseers(
   db: Db,
   organisation: Reading['caller']['organisation'],
-  scope: BranchScope,
+  scope: Scope,
 ): Promise<Member[]> {
   const rows = await selectMembers(db)
     .where('orgId', '=', organisation.id)

@@ -1,4 +1,6 @@
-import { forbidden } from '@gig/core/errors';
+import { mergeEdit, mergeSets } from '@gig/core/edits';
+import { forbidden, invalidField } from '@gig/core/errors';
+import { homeAmong } from '@gig/core/people/homeBranch';
 import { grantableRoles } from '@gig/core/people/invites';
 import type { Member, MemberChanges } from '@gig/core/people/schemas';
 import { hasRole, mayEditPerson, oversees } from '@gig/core/permissions';
@@ -6,14 +8,9 @@ import { requireModule } from '../access/caller.ts';
 import { requireOpenBranches } from '../branches/queries.ts';
 import { orgChanged } from '../events/announcements.ts';
 import type { Writing } from '../http/context.ts';
-import {
-  placeInBranches,
-  recordSpell,
-  requireAnotherOwner,
-  requireFreeSeat,
-  revokeInvitesMadeBy,
-} from './membership.ts';
-import { readVisibleMember } from './queries.ts';
+import { recordSpell, requireAnotherOwner, requireFreeSeat, revokeInvitesMadeBy } from './membership.ts';
+import { placeInBranches } from './placement.ts';
+import { readMember, readVisibleMember } from './queries.ts';
 import { recordRoleChange } from './roleChanges.ts';
 
 function isActiveOwner({ role, status }: Member): boolean {
@@ -27,18 +24,18 @@ async function moveBranches({ db, caller }: Writing, before: Member, after: Memb
   if (![...added, ...removed].every((branchId) => oversees(caller, [branchId]))) {
     throw forbidden('You can only move people in and out of your own branches.');
   }
+  const [from, to] = [before.homeBranchId, homeAmong(after.branchIds, after.homeBranchId)];
+  if (from !== to && from !== null && !oversees(caller, [from]))
+    throw forbidden('Only an Owner, or a manager of their home branch, can change it.');
   await placeInBranches(db, after);
 }
 
-export async function changeMember(
-  writing: Writing,
-  memberId: string,
-  changes: MemberChanges,
-): Promise<Member> {
+export async function changeMember(writing: Writing, memberId: string, edit: MemberChanges): Promise<Member> {
   const { db, caller, now, announce } = writing;
   const before = await readVisibleMember(writing, memberId);
-  const after = { ...before, ...changes };
   if (!mayEditPerson(caller, before)) throw forbidden('Only an Owner can change a manager or an Owner.');
+  const changes = mergeEdit(before, edit, { branchIds: mergeSets });
+  const after = { ...before, ...changes };
   if (after.role !== before.role && !hasRole(caller, 'owner'))
     throw forbidden('Only an Owner can change roles.');
   if (before.userId === null) throw forbidden('This person’s account has been erased.');
@@ -54,8 +51,11 @@ export async function changeMember(
     await revokeInvitesMadeBy(db, after, hasRole(maker, 'manager') ? grantableRoles(maker) : []);
   }
   await recordRoleChange(db, caller.organisation, before, after.role, now);
-  if (changes.branchIds) {
+  if (changes.branchIds || changes.homeBranchId) {
     requireModule(caller, 'branches');
+    if (changes.homeBranchId && !after.branchIds.includes(changes.homeBranchId))
+      throw invalidField('homeBranchId', 'Choose one of this person’s branches.');
+    after.homeBranchId ??= before.homeBranchId;
     await moveBranches(writing, before, after);
   }
   await db
@@ -64,5 +64,5 @@ export async function changeMember(
     .where('id', '=', memberId)
     .execute();
   announce(orgChanged(after.orgId));
-  return after;
+  return readMember(db, memberId);
 }

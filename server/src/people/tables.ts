@@ -4,10 +4,10 @@ import type { RoleChange } from '@gig/core/reports/attendanceTally';
 import type { Generated } from 'kysely';
 import type { Bit } from '../db/columns.ts';
 
-export type MemberRow = Omit<Member, 'branchIds' | 'pushToken'>;
+export type MemberRow = Omit<Member, 'branchIds' | 'overseenByAll' | 'pushToken'>;
 
 export interface PeopleTables {
-  /** `unplaced` is 1 for everybody with no branch, so that they are found from an index. */
+  /** `unplaced` is 1 until they are first put in a branch, and stays 0 if they lose it. */
   members: MemberRow & { unplaced: Generated<Bit> };
   /** Each stretch from joining or reactivation to deactivation, both days included. */
   memberSpells: { orgId: string; memberId: string; fromDay: Day; toDay: Day | null };

@@ -72,9 +72,7 @@ async function readAttended(
   const { db, caller, branchId } = scope;
   const madeHere = madeInScope(scope, 'attendance');
   // A branch's own people count as present wherever they checked in: covering elsewhere is no absence.
-  const counted = branchId
-    ? sql<SqlBool>`("branchId" = ${branchId} or ${ofOwnPeople(scope, 'attendance')})`
-    : madeHere;
+  const counted = branchId ? sql<SqlBool>`(${madeHere} or ${ofOwnPeople(scope, 'attendance')})` : madeHere;
   const lateOf = new Map<string, number>();
   for (const range of splitRange(scope, DAYS_PER_QUERY)) {
     const days = await db

@@ -1,6 +1,6 @@
 import type { RecordsQuery } from '@gig/core/reports/schemas';
 import { dayIn, timeIn } from '@gig/core/zone';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type AliasedRawBuilder, type Expression, type SqlBool } from 'kysely';
 import { withNames } from '../attendance/queries.ts';
 import { fromRow } from '../attendance/rows.ts';
 import { unindexed } from '../db/planning.ts';
@@ -54,6 +54,13 @@ function wanted(table: string, scope: RecordsScope): Expression<SqlBool> {
   return sql`${whose} and ${inRange(scope)} and ${madeInScope(scope, table)}`;
 }
 
+/** The name of the branch at which a row counts, so that a file splits by branch as the screen does. */
+function countedBranch(table: string): AliasedRawBuilder<string | null, 'branch'> {
+  const home = sql`select "homeBranchId" from members where members.id = ${sql.ref(`${table}.memberId`)}`;
+  return sql<string | null>`(select name from branches
+    where branches.id = coalesce(${sql.ref(`${table}.branchId`)}, (${home})))`.as('branch');
+}
+
 async function readTimeEntryRows(scope: RecordsScope): Promise<Cell[][]> {
   const { modules } = scope.caller.organisation;
   const entries = await scope.db
@@ -64,7 +71,7 @@ async function readTimeEntryRows(scope: RecordsScope): Promise<Cell[][]> {
       sql<string | null>`(select "displayName" from members where members.id = entry."reviewedBy")`.as(
         'reviewer',
       ),
-      sql<string | null>`(select name from branches where branches.id = entry."branchId")`.as('branch'),
+      countedBranch('entry'),
       sql<string | null>`(select title from tasks where tasks.id = entry."taskId")`.as('task'),
     ])
     .where(wanted('entry', scope))
@@ -92,6 +99,7 @@ async function readTimeEntryRows(scope: RecordsScope): Promise<Cell[][]> {
 async function readAttendanceRows(scope: RecordsScope): Promise<Cell[][]> {
   const { modules } = scope.caller.organisation;
   const rows = await withNames(scope.db.selectFrom('attendance'))
+    .select(countedBranch('attendance'))
     .where(wanted('attendance', scope))
     .where('voided', '=', 0)
     .orderBy('day')
@@ -109,7 +117,7 @@ async function readAttendanceRows(scope: RecordsScope): Promise<Cell[][]> {
       timeIn(record.inAt, timeZone),
       outAt && dayIn(outAt, timeZone),
       outAt && timeIn(outAt, timeZone),
-      modules.branches ? record.branchName : null,
+      modules.branches ? row.branch : null,
       ...[record.inDistanceM, record.inAccuracyM, record.outDistanceM, record.outAccuracyM].map(metres),
       record.flags.join(' '),
       record.warnings.join(' '),

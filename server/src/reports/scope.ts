@@ -2,7 +2,7 @@ import { daysBetween, shiftDay } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
 import type { ReportQuery } from '@gig/core/reports/schemas';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { madeForBranch, personInBranch, visiblePerson } from '../access/visibility.ts';
+import { atHomeIn, madeForBranch, notOfOwners, visiblePerson } from '../access/visibility.ts';
 import type { Reading } from '../http/context.ts';
 
 /** Its branch, if it has one, is one that the caller oversees. */
@@ -10,16 +10,18 @@ export type ReportScope = Reading & ReportQuery;
 
 export type People = { memberId: string; displayName: string; role: string }[];
 
-/** Rows of the people whom the report is about: those of its branch, or all whom the caller may see. */
+/** Rows of the people whom the report is about: those at home in its branch, or all whom the caller may see. */
 export function ofOwnPeople({ caller, branchId }: ReportScope, table: string): Expression<SqlBool> {
   const column = `${table}.memberId`;
-  return branchId ? personInBranch(column, branchId) : visiblePerson(caller, column);
+  return branchId
+    ? sql`(${atHomeIn(column, branchId)} and ${notOfOwners(caller, column)})`
+    : visiblePerson(caller, column);
 }
 
 /** Records made for the report's branch, or all that the caller may see. */
 export function madeInScope({ caller, branchId }: ReportScope, table: string): Expression<SqlBool> {
   return branchId
-    ? madeForBranch(table, branchId)
+    ? sql`(${madeForBranch(table, branchId)} and ${notOfOwners(caller, `${table}.memberId`)})`
     : visiblePerson(caller, `${table}.memberId`, `${table}.branchId`);
 }
 

@@ -88,7 +88,7 @@ export async function recordStep(
 /** Tells the person, and whoever oversees them or the branch of one of these entries. */
 export function announceEntries({ announce }: Writing, person: Member, entries: readonly TimeEntry[]): void {
   if (entries.length === 0) return;
-  const overseersOf = [...new Set(entries.flatMap(({ branchId }) => scopeOfPerson(person, branchId)))];
+  const overseersOf = scopeOfPerson(person, ...entries.map(({ branchId }) => branchId));
   announce({
     type: 'time.changed',
     orgId: person.orgId,

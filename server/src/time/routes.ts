@@ -19,8 +19,11 @@ export function serveTime(api: Api): void {
   );
   api.read(timeRoutes.history, (reading, { query }) => listHistory(reading, query));
   api.read(timeRoutes.person, async (reading, { params }) => {
-    const { id, displayName, branchIds, status } = await readTimesheetPerson(reading, params.id);
-    return { id, displayName, branchIds, status };
+    const { id, displayName, role, branchIds, overseenByAll, status } = await readTimesheetPerson(
+      reading,
+      params.id,
+    );
+    return { id, displayName, role, branchIds, overseenByAll, status };
   });
 
   api.write(timeRoutes.add, async (writing, { body }) => ({ items: await addEntry(writing, body) }));

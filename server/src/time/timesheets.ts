@@ -4,7 +4,7 @@ import type { Member } from '@gig/core/people/schemas';
 import { hasRole, maySee, overseesAll } from '@gig/core/permissions';
 import type { Timesheet, TimesheetQuery, TimeStatus } from '@gig/core/time/schemas';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { amongOwnBranches, madeForBranch, visiblePerson } from '../access/visibility.ts';
+import { amongOwnBranches, madeForBranch, notOfOwners, visiblePerson } from '../access/visibility.ts';
 import { countForBadge } from '../db/counting.ts';
 import { readPage } from '../db/paging.ts';
 import type { Tables } from '../db/schema.ts';
@@ -38,7 +38,11 @@ export async function countWeeksToApprove(reading: Reading): Promise<number> {
     .where('memberId', '!=', caller.member.id);
   const weeks = waiting
     .where(visiblePerson(caller, 'timeEntries.memberId'))
-    .union(waiting.where(amongOwnBranches(caller, 'timeEntries.branchId')));
+    .union(
+      waiting
+        .where(amongOwnBranches(caller, 'timeEntries.branchId'))
+        .where(notOfOwners(caller, 'timeEntries.memberId')),
+    );
   return countForBadge(db, db.selectFrom(weeks.as('weeks')));
 }
 

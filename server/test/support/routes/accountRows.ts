@@ -83,7 +83,7 @@ export const accountRows = {
   'PATCH members/:id': row(
     'manager',
     theirManager,
-    on('worker', (s) => ({ branchIds: [s.branch.id] })),
+    on('worker', (s) => ({ branchIds: [s.branch.id], homeBranchId: s.branch.id })),
   ),
   'GET seats': row('manager', anyManager, undefined, { sharedWith: 'otherManager' }),
   'GET invites': row('manager', anyManager),
