@@ -6,6 +6,7 @@ import { useLayout } from '../theme/useLayout';
 import { useWash } from '../theme/useWash';
 import { CountDisc } from './Chip';
 import { Icon, type IconName } from './Icon';
+import { guardPress, useTapGuard } from './tapGuard';
 import { Text, useInk, type Ink } from './Text';
 import { Touchable } from './Touchable';
 
@@ -40,6 +41,8 @@ interface ButtonProps extends Action {
   size?: 'small' | 'normal' | 'hero';
   /** Says more to a screen reader, where several buttons read the same. */
   spokenLabel?: string;
+  /** For a press that puts something else under the finger. For a moment, no such button and no sheet takes a tap. */
+  guarded?: boolean;
   busy?: boolean;
   disabled?: boolean;
 }
@@ -51,18 +54,21 @@ export function Button({
   kind = 'primary',
   size = 'normal',
   spokenLabel,
+  guarded,
   busy,
   disabled,
 }: ButtonProps): ReactElement {
   const { ground, ink } = useButtonLook(kind);
   const spinnerColor = useInk(ink);
+  const guard = useTapGuard(!!guarded);
+  const press = guarded ? () => guardPress(onPress) : onPress;
   return (
     <Touchable
       label={spokenLabel ?? label}
-      onPress={busy ? undefined : onPress}
+      onPress={busy ? undefined : press}
       disabled={disabled}
       aria-busy={busy}
-      style={[styles.button, styles[size], ground]}
+      style={[styles.button, styles[size], ground, guard]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={spinnerColor} />

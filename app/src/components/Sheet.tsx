@@ -12,6 +12,7 @@ import { Column, Halves, Row } from './layout';
 import { useBackInSheet } from './leavingPage';
 import { AboveKeyboard, SheetScroll } from './platform';
 import { SheetWindow } from './SheetWindow';
+import { useTapGuard } from './tapGuard';
 import { Heading, Text } from './Text';
 
 export interface SheetProps extends PropsWithChildren {
@@ -50,6 +51,7 @@ export function Sheet({ title, subtitle, onClose, footer, dirty, children }: She
     Animated.timing(rise, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }).start();
   }, [rise]);
   useSheetFocus();
+  const guard = useTapGuard();
 
   const requestClose = (): void => (dirty ? setAsking(true) : onClose());
   useBackInSheet(!!dirty, requestClose);
@@ -67,6 +69,7 @@ export function Sheet({ title, subtitle, onClose, footer, dirty, children }: She
           style={[
             isPhone ? styles.bottom : styles.centre,
             { backgroundColor: colors.backdrop, paddingTop: insets.top + space.xxl },
+            guard,
           ]}
         >
           <Animated.View
