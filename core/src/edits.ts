@@ -14,8 +14,11 @@ export type Values = Record<string, unknown>;
 /** The fields that somebody changed, and what they saw in each before. */
 export type Edit<Fields> = Partial<Fields> & { seen?: Values };
 
-/** Joins two people's changes to one field, or gives undefined if they cannot both hold. */
-export type Merge<Value> = (seen: unknown, mine: Value, theirs: Value) => Value | undefined;
+export type Winner = 'mine' | 'theirs';
+
+/** Joins two people's changes to one field. Where they cannot both hold, it follows `winner` or gives undefined. */
+export type Merge<Value> = (seen: unknown, mine: Value, theirs: Value, winner?: Winner) => Value | undefined;
+export type Merges<Fields> = { [Name in keyof Fields]?: Merge<NonNullable<Fields[Name]>> };
 
 /** It goes only as deep as `known`, so the other may be anything that a client sent. */
 export function isSame(known: unknown, other: unknown): boolean {
@@ -50,7 +53,7 @@ export function mergeSets<Item>(seenItems: unknown, mine: Item[], theirs: Item[]
 export function mergeEdit<Sent extends { seen?: Values }>(
   current: object,
   { seen: seenValues = {}, ...sent }: Sent,
-  merges: { [Name in keyof Sent]?: Merge<NonNullable<Sent[Name]>> } = {},
+  merges: Merges<Sent> = {},
 ): Omit<Sent, 'seen'> {
   const changes: Values = { ...sent };
   const theirs: Values = {};
@@ -66,16 +69,27 @@ export function mergeEdit<Sent extends { seen?: Values }>(
   throw Refusal.from({ code: 'version_conflict', message: 'Changed by someone else', theirs });
 }
 
-/** The edit to send again after a clash: the fields in `kept` replace theirs, and the other clashing ones are let go. */
+/**
+ * The edit to send again after a clash: the fields in `kept` replace theirs, and the other clashing ones are let go.
+ * In a field that `merges` knows, the choice decides only the part that clashes.
+ */
 export function settleClash<Sent extends { seen?: Values }>(
   edit: Sent,
   theirs: Values,
   kept: readonly string[],
+  merges: object = {},
 ): Sent {
-  const stays = ([name]: [string, unknown]): boolean => !(name in theirs) || kept.includes(name);
+  const joined: Values = {};
+  for (const [name, merge] of Object.entries(merges as Record<string, Merge<unknown>>)) {
+    const winner = kept.includes(name) ? 'mine' : 'theirs';
+    const value = name in theirs && merge(edit.seen?.[name], (edit as Values)[name], theirs[name], winner);
+    if (value) joined[name] = value;
+  }
+  const stays = ([name]: [string, unknown]): boolean =>
+    !(name in theirs) || name in joined || kept.includes(name);
   const seenNow = Object.entries({ ...edit.seen, ...theirs }).filter(stays);
   return {
-    ...Object.fromEntries(Object.entries(edit).filter(stays)),
+    ...Object.fromEntries(Object.entries({ ...edit, ...joined }).filter(stays)),
     seen: Object.fromEntries(seenNow),
   } as Sent;
 }

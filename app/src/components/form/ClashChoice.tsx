@@ -14,6 +14,7 @@ export type FieldWords<Fields> = {
 };
 
 export interface Clash {
+  title?: string;
   mine: Values;
   theirs: Values;
   words: FieldWords<Values>;
@@ -25,14 +26,14 @@ export interface Clash {
 const sides = ['theirs', 'yours'] as const;
 
 /** Two people's values for the same fields, side by side. Neither is chosen for the person. */
-export function ClashChoice({ mine, theirs, words, onSettle, onBack }: Clash): ReactElement {
+export function ClashChoice({ title, mine, theirs, words, onSettle, onBack }: Clash): ReactElement {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState<Record<string, (typeof sides)[number]>>({});
   const names = Object.keys(theirs);
 
   return (
     <Column gap="lg">
-      <Callout tone="warning" title={t('common.clash.title')} message={t('common.clash.message')} />
+      <Callout tone="warning" title={title ?? t('common.clash.title')} message={t('common.clash.message')} />
       {names.map((name) => {
         const { label: field = name, show = (value: unknown) => String(value ?? '') } = words[name] ?? {};
         return (

@@ -1,4 +1,4 @@
-import { editBetween, settleClash, type Edit, type Values } from '@gig/core/edits';
+import { editBetween, settleClash, type Edit, type Merges, type Values } from '@gig/core/edits';
 import { Refusal } from '@gig/core/errors';
 import { useState } from 'react';
 import type { Clash, FieldWords } from './ClashChoice';
@@ -14,7 +14,11 @@ export interface Editing<Fields> {
 }
 
 /** The one way in which a form changes a record. `record` counts as it is when the form opens. */
-export function useEdit<Fields extends object>(record: Fields, words: FieldWords<Fields>): Editing<Fields> {
+export function useEdit<Fields extends object>(
+  record: Fields,
+  words: FieldWords<Fields>,
+  merges?: Merges<Fields>,
+): Editing<Fields> {
   const [opened] = useState(record);
   const [clash, setClash] = useState<Clash>();
 
@@ -34,7 +38,7 @@ export function useEdit<Fields extends object>(record: Fields, words: FieldWords
     } catch (error) {
       if (!(error instanceof Refusal && error.theirs)) throw error;
       const kept = await askWhatToKeep(edit, error.theirs, error);
-      await deliver(settleClash(edit, error.theirs, kept), send);
+      await deliver(settleClash(edit, error.theirs, kept, merges), send);
     }
   }
 
