@@ -4,19 +4,22 @@ import * as fc from 'fast-check';
 import { eachDay, shiftDay } from '../src/days.ts';
 import { allowanceOf, leftAfter, settleBalance } from '../src/leave/allowances.ts';
 import {
-  countChosenDays,
-  countingFor,
-  remainsAround,
+  countLeave,
+  daysOf,
+  listCountedDates,
   sharesByYear,
+  splitBySickness,
+  toCountedLeave,
   totalDays,
 } from '../src/leave/counting.ts';
 import { findThinnestDay } from '../src/leave/cover.ts';
+import { employedParts } from '../src/leave/employment.ts';
 import { newLeave, recordedLeave } from '../src/leave/schemas.ts';
-import { DEFAULT_WORK_WEEK, isWorkingDay } from '../src/leave/workingDays.ts';
+import { DEFAULT_WORK_WEEK, isWorkingDay, workingDaysOf } from '../src/leave/workingDays.ts';
 
 const untouched = { weekdays: DEFAULT_WORK_WEEK, personalWeeks: new Map(), holidays: new Map() };
 const count = (span, calendar = untouched) =>
-  countChosenDays({ halfDay: false, ...span }, countingFor(calendar, 'wes'));
+  countLeave({ halfDay: false, ...span }, workingDaysOf(calendar), 'wes');
 
 const anyCase = fc
   .record({
@@ -48,8 +51,11 @@ test('the days of a request equal the sum of its parts over any split of the ran
         endDate: index + 1 < starts.length ? shiftDay(starts[index + 1], -1) : whole.endDate,
       }));
       const counted = count(whole, calendar);
-      assert.equal(totalDays(parts.flatMap((part) => count(part, calendar))), totalDays(counted));
-      assert.equal(totalDays(sharesByYear(counted)), totalDays(counted));
+      assert.equal(
+        totalDays(parts.map((part) => ({ days: daysOf(count(part, calendar)) }))),
+        daysOf(counted),
+      );
+      assert.equal(totalDays(sharesByYear(counted)), daysOf(counted));
     }),
     { seed: 4, numRuns: 150 },
   );
@@ -59,9 +65,11 @@ test('sickness within leave neither loses nor adds a day', async () => {
   await fc.assert(
     fc.property(anyCase, ({ whole, cuts, calendar }) => {
       const sick = { startDate: cuts[0], endDate: cuts[1] };
-      const days = [sick, ...remainsAround(whole, sick)].flatMap((part) => count(part, calendar));
+      fc.pre(daysOf(count(sick, calendar)) > 0);
+      const split = splitBySickness(count(whole, calendar), sick);
+      assert.ok(split.remains.every((part) => daysOf(part) > 0));
       assert.deepEqual(
-        days.map(({ day }) => day).sort(),
+        [split.sick, ...split.remains].flatMap(listCountedDates).sort(),
         eachDay(whole.startDate, whole.endDate).filter((day) => isWorkingDay(calendar, 'wes', day)),
       );
     }),
@@ -76,10 +84,37 @@ test('any seven days in a row hold as many working days as the work week has', a
         { startDate, endDate: shiftDay(startDate, 6) },
         { ...calendar, holidays: new Map() },
       );
-      assert.equal(week.length, calendar.personalWeeks.get('wes').length);
+      assert.equal(daysOf(week), calendar.personalWeeks.get('wes').length);
     }),
     { seed: 4 },
   );
+});
+
+test('the counted dates are the working days, at both ends of the century, and survive the API’s form', () => {
+  const holidays = new Map(['2099-12-31', '2000-01-03', '2000-01-04'].map((day) => [day, 'Holiday']));
+  const calendar = { ...untouched, holidays };
+  for (const [startDate, endDate] of [
+    ['2000-01-01', '2001-12-31'],
+    ['2098-01-01', '2099-12-31'],
+  ]) {
+    const leave = count({ startDate, endDate }, calendar);
+    const countedDates = eachDay(startDate, endDate).filter((day) => isWorkingDay(calendar, 'wes', day));
+    assert.deepEqual(listCountedDates(leave), countedDates);
+    assert.deepEqual(toCountedLeave({ ...leave, countedDates }), leave);
+  }
+});
+
+test('leave counts up to the day of leaving and from the day of coming back, each day once', () => {
+  const spells = [
+    { fromDay: '2026-06-20', toDay: null },
+    { fromDay: '2026-06-05', toDay: '2026-06-10' },
+    { fromDay: '2026-06-10', toDay: '2026-06-12' },
+  ];
+  assert.deepEqual(employedParts({ startDate: '2026-06-01', endDate: '2026-06-30' }, spells), [
+    { startDate: '2026-06-01', endDate: '2026-06-12' },
+    { startDate: '2026-06-20', endDate: '2026-06-30' },
+  ]);
+  assert.deepEqual(employedParts({ startDate: '2026-06-13', endDate: '2026-06-19' }, spells), []);
 });
 
 test('a form names the field at fault', () => {

@@ -3,6 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
+import { listCountedDates } from '../../core/src/leave/counting.ts';
 import expected from './fixtures/firstRelease.json' with { type: 'json' };
 import { checkIn } from './support/attendance.ts';
 import { installation } from './support/command.ts';
@@ -12,13 +13,24 @@ import { contentsOf } from './support/contents.ts';
 /** The first release's columns that an upgrade or a restore rewrites or drops on purpose. Give each its reason. */
 const REWRITTEN = {};
 
+/** The rows of `leaveDays` became a request's `counted`, and must all be there. */
+function listLeaveDays({ leaveRequests }) {
+  return leaveRequests
+    .map((row) => JSON.parse(row))
+    .flatMap((request) =>
+      listCountedDates(request).map((day) =>
+        JSON.stringify({ orgId: request.orgId, requestId: request.id, day, days: request.halfDay ? 0.5 : 1 }),
+      ),
+    );
+}
+
 /** Later releases may add tables, columns and rows. */
 function assertEveryRowSurvives(before, after) {
   for (const [table, rows] of Object.entries(before)) {
     assert.ok(rows.length > 0, `The fixture has no row in ${table}.`);
     const columns = Object.keys(JSON.parse(rows[0])).filter((name) => !REWRITTEN[table]?.includes(name));
     const asItWas = (row) => JSON.stringify(JSON.parse(row), columns);
-    const left = (after[table] ?? []).map(asItWas);
+    const left = (table === 'leaveDays' ? listLeaveDays(after) : (after[table] ?? [])).map(asItWas);
     for (const row of rows.map(asItWas)) {
       assert.ok(
         left.includes(row),

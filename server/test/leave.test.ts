@@ -117,9 +117,14 @@ test('withdrawing an approval needs a comment, and the history keeps both', asyn
   const { worker, manager, owner } = await foundCrew(server);
   const request = await decide(manager, await ask(worker), 'approved', { comment: 'Fine' });
   await assert.rejects(decide(worker, request, 'cancelled'), { code: 'bad_transition' });
-  await assert.rejects(decide(owner, request, 'rejected', { comment: ' ' }), { code: 'bad_transition' });
+  await assert.rejects(decide(owner, request, 'rejected', { comment: ' ', withdraw: true }), {
+    code: 'bad_transition',
+  });
   await assert.rejects(decide(owner, request, 'pending'), { code: 'bad_transition' });
-  assert.equal((await decide(owner, request, 'rejected', { comment: 'Short of people' })).status, 'rejected');
+  assert.equal(
+    (await decide(owner, request, 'rejected', { comment: 'Short of people', withdraw: true })).status,
+    'rejected',
+  );
   assert.deepEqual(
     (await reread(worker, request)).history.map(({ kind, actorName, comment }) => [kind, actorName, comment]),
     [
@@ -232,7 +237,7 @@ test('sickness during a holiday gives those days back in one step', async () => 
 
   const half = await record(manager, colleague, FRIDAY, FRIDAY, { halfDay: true });
   assert.equal((await fallSick(half, FRIDAY, FRIDAY)).days, 0.5);
-  assert.deepEqual(await stepsOf(colleague, half), ['recorded', 'withdrawn']);
+  assert.deepEqual(await stepsOf(colleague, half), ['recorded', 'turned_sick']);
   assert.equal((await balanceOf(colleague)).taken, 0);
 });
 

@@ -1,6 +1,9 @@
 import { lastOfMonth, firstOfMonth, type Day } from '@gig/core/days';
+import { Refusal } from '@gig/core/errors';
 import { MAX_PAGE_SIZE } from '@gig/core/fields';
 import { leaveRoutes } from '@gig/core/leave/routes';
+import { findEarlierSending } from '@gig/core/leave/rules';
+import { MAX_DECIDED_AT_ONCE } from '@gig/core/leave/schemas';
 import type {
   Absence,
   CalendarQuery,
@@ -46,7 +49,9 @@ export function useQueue(tab: QueueTab, branchId: string | undefined): LoadableL
     rejected: { status: 'rejected', order: 'latest' },
     cancelled: { status: 'cancelled', order: 'latest' },
   };
-  return useApiList(leaveRoutes.list, { query: { ...filters[tab], branchId, only: 'decidable' } });
+  // A page of the pending holds all that can be decided at once.
+  const limit = tab === 'pending' ? MAX_DECIDED_AT_ONCE : undefined;
+  return useApiList(leaveRoutes.list, { query: { ...filters[tab], branchId, limit, only: 'decidable' } });
 }
 
 export function useQueueCounts(branchId: string | undefined): QueueCounts | undefined {
@@ -65,8 +70,19 @@ export function useAbsences(query: CalendarQuery): Loadable<{ items: Absence[] }
   return useApi(leaveRoutes.calendar, { query });
 }
 
-export function addLeave(body: NewLeave): Promise<LeaveRequest> {
-  return perform(leaveRoutes.add, { body });
+/** Leave that overlaps only its own first sending, whose answer was lost before a restart, is sent under that one's id. */
+export async function addLeave(body: NewLeave, senderId: string): Promise<LeaveRequest> {
+  try {
+    return await perform(leaveRoutes.add, { body });
+  } catch (error) {
+    if (!(error instanceof Refusal && error.code === 'overlap')) throw error;
+    const query = { memberId: body.memberId ?? senderId, from: body.startDate, to: body.endDate };
+    const earlier = findEarlierSending(body, (await call(leaveRoutes.list, { query })).items, senderId);
+    if (!earlier || earlier.id === body.id) throw error;
+    return perform(leaveRoutes.add, {
+      body: { ...body, id: earlier.id, reason: body.reason || earlier.reason },
+    });
+  }
 }
 
 export function changeStatus(
@@ -75,6 +91,11 @@ export function changeStatus(
   comment?: string,
 ): Promise<LeaveRequest> {
   return perform(leaveRoutes.changeStatus, { params: { id }, body: { status, comment, version } });
+}
+
+export function withdrawApproval({ id, version }: LeaveRequest, comment: string): Promise<LeaveRequest> {
+  const body = { status: 'rejected', withdraw: true, comment, version } as const;
+  return perform(leaveRoutes.changeStatus, { params: { id }, body });
 }
 
 export function decideMany(body: Decisions): Promise<DecisionResults> {

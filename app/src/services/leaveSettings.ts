@@ -1,4 +1,11 @@
-import type { Adjustment, Allowance, Balance, Balances, NewAdjustment } from '@gig/core/leave/allowances';
+import type {
+  Adjustment,
+  Allowance,
+  AllowanceChange,
+  Balance,
+  Balances,
+  NewAdjustment,
+} from '@gig/core/leave/allowances';
 import { yearOf } from '@gig/core/leave/counting';
 import { allowanceRoutes, workCalendarRoutes } from '@gig/core/leave/routes';
 import type { LeaveType, Span } from '@gig/core/leave/schemas';
@@ -6,6 +13,7 @@ import type { WorkCalendar } from '@gig/core/leave/workingDays';
 import {
   toWorkCalendar,
   type Holiday,
+  type HolidayChanges,
   type HolidayFields,
   type WorkSchedule,
   type WorkWeekChange,
@@ -29,10 +37,12 @@ export function clearWorkWeek(memberId: string): Promise<void> {
   return perform(workCalendarRoutes.clearWeek, { params: { memberId } });
 }
 
-export function saveHoliday(id: string | undefined, body: HolidayFields): Promise<Holiday> {
-  return id
-    ? perform(workCalendarRoutes.changeHoliday, { params: { id }, body })
-    : perform(workCalendarRoutes.addHoliday, { body });
+export function addHoliday(body: HolidayFields): Promise<Holiday> {
+  return perform(workCalendarRoutes.addHoliday, { body });
+}
+
+export function changeHoliday(id: string, body: HolidayChanges): Promise<Holiday> {
+  return perform(workCalendarRoutes.changeHoliday, { params: { id }, body });
 }
 
 export function removeHoliday(id: string): Promise<void> {
@@ -43,19 +53,23 @@ export function useBalances(memberId: string, year: number): Loadable<Balances> 
   return useApi(allowanceRoutes.balances, { query: { memberId, year, years: 1 } }, { offline: true });
 }
 
-/** One type's balance in each year that a span touches. Empty while they load. */
-export function useBalancesOver(memberId: string, type: LeaveType, { startDate, endDate }: Span): Balance[] {
+/** One type's balance in each year that a span touches. */
+export function useBalancesOver(
+  memberId: string,
+  type: LeaveType,
+  { startDate, endDate }: Span,
+): Loadable<Balance[]> {
   const year = yearOf(startDate);
   const query = { memberId, year, years: yearOf(endDate) - year + 1 };
-  const { data } = useApi(allowanceRoutes.balances, { query }, { offline: true });
-  return data?.items.filter((balance) => balance.type === type) ?? [];
+  const read = useApi(allowanceRoutes.balances, { query }, { offline: true });
+  return { ...read, data: read.data?.items.filter((balance) => balance.type === type) };
 }
 
 export function useAllowances(): Loadable<{ items: Allowance[] }> {
   return useApi(allowanceRoutes.list, {});
 }
 
-export function setAllowance(body: Allowance): Promise<Allowance> {
+export function setAllowance(body: AllowanceChange): Promise<Allowance> {
   return perform(allowanceRoutes.set, { body });
 }
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { seen } from '../edits.ts';
 import { day, id, requiredText } from '../fields.ts';
 import { leaveType, type LeaveType, type YearShare } from './schemas.ts';
 
@@ -24,6 +25,9 @@ export const allowance = z.object({
   days: allowedDays.nullable().describe('Null for no allowance, or for a person the organisation’s.'),
 });
 export type Allowance = z.output<typeof allowance>;
+
+export const allowanceChange = allowance.extend({ seen });
+export type AllowanceChange = z.output<typeof allowanceChange>;
 
 export const newAdjustment = z.object({
   id: id.optional(),

@@ -1,65 +1,111 @@
-import { eachDay, shiftDay, type Day } from '../days.ts';
+import { daysBetween, shiftDay, type Day } from '../days.ts';
 import { invalidField } from '../errors.ts';
 import type { LeaveDates, Span, YearShare } from './schemas.ts';
-import { isWorkingDay, type WorkCalendar } from './workingDays.ts';
+import { cutMarks, OFF, WORKED, type Marks, type WorkingDays } from './workingDays.ts';
 
-export interface CountedDay {
-  day: Day;
-  days: number;
+/** Leave with the dates that it costs. A later change of the work week cannot recount what is stored like this. */
+export interface CountedLeave extends LeaveDates {
+  counted: Marks;
 }
-
-export type IsCounted = (day: Day) => boolean;
 
 export function yearOf(day: Day): number {
   return Number(day.slice(0, 4));
+}
+
+export function spanOfYear(year: number): Span {
+  return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
 
 export function covers({ startDate, endDate }: Span, day: Day): boolean {
   return startDate <= day && day <= endDate;
 }
 
-/** Which dates cost a person leave. Within leave that is already decided, the dates counted then still hold. */
-export function countingFor(
-  calendar: WorkCalendar,
+/** The dates that two spans share, if any. */
+export function sharedSpan(one: Span, other: Span): Span | undefined {
+  const startDate = one.startDate > other.startDate ? one.startDate : other.startDate;
+  const endDate = one.endDate < other.endDate ? one.endDate : other.endDate;
+  return startDate <= endDate ? { startDate, endDate } : undefined;
+}
+
+/** Within leave that is already `decided`, the dates counted then still hold. */
+export function countLeave(
+  { startDate, endDate, halfDay }: LeaveDates,
+  workingDays: WorkingDays,
   memberId: string,
-  decided?: Span & { countedDates: readonly Day[] },
-): IsCounted {
-  const settled = new Set(decided?.countedDates);
-  return (day) =>
-    decided && covers(decided, day) ? settled.has(day) : isWorkingDay(calendar, memberId, day);
+  decided?: CountedLeave,
+): CountedLeave {
+  const dates = { startDate, endDate, halfDay };
+  const marks = workingDays(memberId, dates);
+  const kept = decided && sharedSpan(dates, decided);
+  if (!kept) return { ...dates, counted: marks };
+  const settled = cutMarks(decided.counted, decided.startDate, kept);
+  const at = daysBetween(startDate, kept.startDate);
+  return { ...dates, counted: marks.slice(0, at) + settled + marks.slice(at + settled.length) };
 }
 
-export function countDays({ startDate, endDate, halfDay }: LeaveDates, isCounted: IsCounted): CountedDay[] {
-  return eachDay(startDate, endDate)
-    .filter(isCounted)
-    .map((day) => ({ day, days: halfDay ? 0.5 : 1 }));
-}
-
-/** As `countDays`, for dates that somebody has just chosen. */
-export function countChosenDays(dates: LeaveDates, isCounted: IsCounted): CountedDay[] {
-  if (dates.halfDay && !isCounted(dates.startDate))
+/** As `countLeave`, for dates that somebody has just chosen. */
+export function countChosenLeave(...chosen: Parameters<typeof countLeave>): CountedLeave {
+  const leave = countLeave(...chosen);
+  if (leave.halfDay && leave.counted === OFF)
     throw invalidField('halfDay', 'A half day must be on a working day.');
-  return countDays(dates, isCounted);
+  return leave;
+}
+
+export function daysOf({ counted, halfDay }: CountedLeave): number {
+  let worked = 0;
+  for (let at = counted.indexOf(WORKED); at >= 0; at = counted.indexOf(WORKED, at + 1)) worked += 1;
+  return halfDay ? worked / 2 : worked;
+}
+
+/** The part of it that lies within a span. */
+export function cutLeave(leave: CountedLeave, span: Span): CountedLeave | undefined {
+  const part = sharedSpan(leave, span);
+  return part && { ...part, halfDay: leave.halfDay, counted: cutMarks(leave.counted, leave.startDate, part) };
+}
+
+export function daysWithin(leave: CountedLeave, span: Span): number {
+  const part = cutLeave(leave, span);
+  return part ? daysOf(part) : 0;
 }
 
 export function totalDays(parts: readonly { days: number }[]): number {
   return parts.reduce((sum, { days }) => sum + days, 0);
 }
 
-export function sharesByYear(counted: readonly CountedDay[]): YearShare[] {
-  return [...new Set(counted.map(({ day }) => yearOf(day)))].sort().map((year) => ({
-    year,
-    days: totalDays(counted.filter(({ day }) => yearOf(day) === year)),
-  }));
+export function sharesByYear(leave: CountedLeave): YearShare[] {
+  const first = yearOf(leave.startDate);
+  return Array.from({ length: yearOf(leave.endDate) - first + 1 }, (_, index) => ({
+    year: first + index,
+    days: daysWithin(leave, spanOfYear(first + index)),
+  })).filter(({ days }) => days > 0);
 }
 
-/** What remains of `whole` before and after `part` is taken out of it. */
-export function remainsAround(whole: Span, part: Span): Span[] {
+export function listCountedDates({ startDate, counted }: CountedLeave): Day[] {
+  return [...counted].flatMap((mark, index) => (mark === WORKED ? shiftDay(startDate, index) : []));
+}
+
+/** The reverse of `listCountedDates`, for a request as the API gives it. */
+export function toCountedLeave(request: LeaveDates & { countedDates: readonly Day[] }): CountedLeave {
+  const { startDate, endDate, halfDay } = request;
+  const marks = Array<string>(daysBetween(startDate, endDate) + 1).fill(OFF);
+  for (const day of request.countedDates) marks[daysBetween(startDate, day)] = WORKED;
+  return { startDate, endDate, halfDay, counted: marks.join('') };
+}
+
+/** Cuts sick days out of leave. What would remain with no day to count is dropped. */
+export function splitBySickness(
+  leave: CountedLeave,
+  dates: Span,
+): { sick: CountedLeave; remains: CountedLeave[] } {
   for (const field of ['startDate', 'endDate'] as const) {
-    if (!covers(whole, part[field])) throw invalidField(field, 'Choose a day within this leave.');
+    if (!covers(leave, dates[field])) throw invalidField(field, 'Choose a day within this leave.');
   }
-  return [
-    { startDate: whole.startDate, endDate: shiftDay(part.startDate, -1) },
-    { startDate: shiftDay(part.endDate, 1), endDate: whole.endDate },
-  ].filter(({ startDate, endDate }) => startDate <= endDate);
+  const sick = cutLeave(leave, dates);
+  if (!sick || daysOf(sick) === 0)
+    throw invalidField('startDate', 'None of these days costs any leave. Choose a working day.');
+  const remains = [
+    { startDate: leave.startDate, endDate: shiftDay(dates.startDate, -1) },
+    { startDate: shiftDay(dates.endDate, 1), endDate: leave.endDate },
+  ].flatMap((span) => cutLeave(leave, span) ?? []);
+  return { sick, remains: remains.filter((part) => daysOf(part) > 0) };
 }

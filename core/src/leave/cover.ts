@@ -1,4 +1,4 @@
-import { eachDay, weekdayOf, type Day } from '../days.ts';
+import { daysBetween, eachDay, weekdayOf, type Day } from '../days.ts';
 import type { Absence, ThinnestDay } from './schemas.ts';
 import { workWeekOf, type WorkCalendar } from './workingDays.ts';
 
@@ -16,6 +16,11 @@ export function absencesByDay(absences: readonly Absence[], from: Day, to: Day):
   return new Map(days.map((day, index) => [day, lists[index] ?? []]));
 }
 
+function runningTotals(changes: Int32Array): Int32Array {
+  let total = 0;
+  return changes.map((change) => (total += change));
+}
+
 /**
  * Of the dates that one person would be away, in order, the first with the fewest colleagues at work.
  * `others` is those colleagues' leave, and half a day away counts as away.
@@ -28,16 +33,35 @@ export function findThinnestDay(
 ): ThinnestDay | null {
   const [first, last] = [dates[0], dates.at(-1)];
   if (!first || !last) return null;
-  const awayOn = absencesByDay(others, first, last);
-  const dueByWeekday = [1, 2, 3, 4, 5, 6, 7].map(
-    (weekday) => new Set(colleagueIds.filter((id) => workWeekOf(calendar, id).includes(weekday))),
-  );
+  const colleagues = new Set(colleagueIds);
+  // Where each absence begins and ends, by weekday, so that a long one costs no more than a short one.
+  const length = daysBetween(first, last) + 2;
+  const weekdays = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
+    due: colleagueIds.filter((id) => workWeekOf(calendar, id).includes(weekday)).length,
+    approved: new Int32Array(length),
+    pending: new Int32Array(length),
+  }));
+  for (const { memberId, startDate, endDate, status } of others) {
+    if (!colleagues.has(memberId) || endDate < first || startDate > last) continue;
+    const begins = Math.max(0, daysBetween(first, startDate));
+    const ends = Math.min(length - 1, daysBetween(first, endDate) + 1);
+    for (const weekday of workWeekOf(calendar, memberId)) {
+      const changes = weekdays[weekday - 1]?.[status === 'approved' ? 'approved' : 'pending'];
+      if (!changes) continue;
+      changes[begins] = (changes[begins] ?? 0) + 1;
+      changes[ends] = (changes[ends] ?? 0) - 1;
+    }
+  }
+  const totals = weekdays.map(({ due, approved, pending }) => ({
+    due,
+    away: runningTotals(approved),
+    asked: runningTotals(pending),
+  }));
   return dates
     .map((day) => {
-      const due = dueByWeekday[weekdayOf(day) - 1] ?? new Set();
-      const missed = (awayOn.get(day) ?? []).filter(({ memberId }) => due.has(memberId));
-      const away = missed.filter(({ status }) => status === 'approved').length;
-      return { day, due: due.size + 1, left: due.size - away, alsoAsked: missed.length - away };
+      const { due = 0, away, asked } = totals[weekdayOf(day) - 1] ?? {};
+      const at = daysBetween(first, day);
+      return { day, due: due + 1, left: due - (away?.[at] ?? 0), alsoAsked: asked?.[at] ?? 0 };
     })
     .reduce((thinnest, next) =>
       (next.left - thinnest.left || thinnest.alsoAsked - next.alsoAsked) < 0 ? next : thinnest,

@@ -1,6 +1,13 @@
 import { itemsOf, pageOf } from '../fields.ts';
 import { route } from '../route.ts';
-import { adjustment, allowance, balanceQuery, balances, newAdjustment } from './allowances.ts';
+import {
+  adjustment,
+  allowance,
+  allowanceChange,
+  balanceQuery,
+  balances,
+  newAdjustment,
+} from './allowances.ts';
 import {
   absence,
   branchChoice,
@@ -18,7 +25,7 @@ import {
   sickness,
   statusChange,
 } from './schemas.ts';
-import { holiday, holidayFields, newHoliday, workSchedule, workWeekChange } from './workSchedule.ts';
+import { holiday, holidayChanges, newHoliday, workSchedule, workWeekChange } from './workSchedule.ts';
 
 const leave = { module: 'leave', events: ['leave.changed'] } as const;
 
@@ -95,7 +102,7 @@ export const leaveRoutes = {
     ...leave,
     method: 'POST',
     path: '/orgs/:org/leave-requests/:id/sickness',
-    summary: 'Turn part of approved leave into sick leave. The days around it stay approved',
+    summary: 'Turn all or part of approved leave into sick leave. The days around it stay approved',
     role: 'manager',
     body: sickness,
     response: leaveRequest,
@@ -105,7 +112,8 @@ export const leaveRoutes = {
     ...leave,
     method: 'GET',
     path: '/orgs/:org/leave-calendar',
-    summary: 'List approved leave in a range. A worker gets only names and dates of colleagues',
+    summary:
+      'List approved leave in a range. Of colleagues it gives only names and dates, with adjoining leave joined',
     query: calendarQuery,
     response: itemsOf(absence),
   }),
@@ -142,7 +150,7 @@ export const allowanceRoutes = {
     path: '/orgs/:org/leave-allowances',
     summary: 'Set or clear a yearly allowance, for everybody or one person',
     role: 'owner',
-    body: allowance,
+    body: allowanceChange,
     response: allowance,
   }),
   adjust: route({
@@ -201,7 +209,7 @@ export const workCalendarRoutes = {
     method: 'PUT',
     path: '/orgs/:org/holidays/:id',
     summary: 'Move or rename a holiday',
-    body: holidayFields,
+    body: holidayChanges,
     response: holiday,
   }),
   removeHoliday: route({

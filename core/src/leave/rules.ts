@@ -1,7 +1,15 @@
 import { format } from 'date-fns/format';
 import type { Day } from '../days.ts';
-import { Refusal } from '../errors.ts';
-import type { LeaveRequest, LeaveStatus, LeaveStep, Span, StatusChange } from './schemas.ts';
+import { invalidField, Refusal } from '../errors.ts';
+import type {
+  LeaveDates,
+  LeaveRequest,
+  LeaveStatus,
+  LeaveStep,
+  NewLeave,
+  Span,
+  StatusChange,
+} from './schemas.ts';
 
 /** The statuses in which leave holds its dates and counts against a balance. */
 export const standingStatuses: readonly LeaveStatus[] = ['pending', 'approved'];
@@ -24,6 +32,33 @@ export function requireNoOverlap(wanted: Span, others: readonly (Span & { status
   throw new Refusal('overlap', message, { startDate: message });
 }
 
+export function datesOf({ startDate, endDate, halfDay }: LeaveDates): LeaveDates {
+  return { startDate, endDate, halfDay };
+}
+
+export function hasSameDates(one: LeaveDates, other: LeaveDates): boolean {
+  return one.startDate === other.startDate && one.endDate === other.endDate && one.halfDay === other.halfDay;
+}
+
+export function requireOtherDates(request: LeaveDates, wanted: LeaveDates): void {
+  if (hasSameDates(request, wanted))
+    throw invalidField('endDate', 'These are the dates that it has already.');
+}
+
+/** The request that a form has made already, though its answer was lost: by its id, or typed again after a restart. */
+export function findEarlierSending(
+  wanted: Omit<NewLeave, 'reason'>,
+  requests: readonly LeaveRequest[],
+  senderId: string,
+): LeaveRequest | undefined {
+  const isUntouchedSince = ({ memberId, status, reviewerId, version }: LeaveRequest): boolean =>
+    memberId === senderId ? status === 'pending' : reviewerId === senderId && version === 1;
+  return (
+    requests.find(({ id }) => id === wanted.id) ??
+    requests.find((each) => each.type === wanted.type && hasSameDates(each, wanted) && isUntouchedSince(each))
+  );
+}
+
 type Standing = Pick<LeaveRequest, 'status' | 'version' | 'displayName' | 'reviewerName'>;
 
 function whatHappened({ status, displayName, reviewerName }: Standing): string {
@@ -39,11 +74,15 @@ export function requireStatus(request: Standing, status: LeaveStatus, seenVersio
     throw new Refusal('version_conflict', 'This request has just changed. Look at it again.');
 }
 
-/** Rejecting approved leave withdraws it. That needs a comment, and is never done by one who saw it as pending. */
-export function stepFor(request: Standing, { status, comment, version }: StatusChange): LeaveStep['kind'] {
+/** Rejecting approved leave withdraws it. That needs a comment, and is never done by one who may have seen it as pending. */
+export function stepFor(request: Standing, change: StatusChange): LeaveStep['kind'] {
+  const { status, comment, version, withdraw } = change;
   if (status === 'pending') throw new Refusal('bad_transition', 'A request cannot be made pending again.');
-  const isCurrent = version === undefined || version === request.version;
-  if (request.status === 'approved' && status === 'rejected' && isCurrent) {
+  if (withdraw && status !== 'rejected')
+    throw invalidField('withdraw', 'Withdrawing an approval rejects it.');
+  const sawApproval = request.status === 'approved' && version === request.version;
+  if (status === 'rejected' && (withdraw ?? sawApproval)) {
+    requireStatus(request, 'approved', version);
     if (comment) return 'withdrawn';
     throw new Refusal('bad_transition', `${whatHappened(request)} Add a comment to withdraw the approval.`);
   }

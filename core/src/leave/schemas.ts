@@ -1,10 +1,13 @@
 import * as z from 'zod';
 import { daysBetween } from '../days.ts';
+import { seen } from '../edits.ts';
 import { day, dayRange, id, instant, pageQuery, requiredText, text } from '../fields.ts';
 
 const MAX_REQUEST_DAYS = 2 * 365 + 1;
 const MAX_NOTE_LENGTH = 1000;
 export const MAX_DECIDED_AT_ONCE = 100;
+/** A change of the work week recounts every pending request in one write. */
+export const MAX_PENDING = { person: 100, organisation: 3000 };
 
 export const leaveTypes = ['annual', 'sick', 'unpaid', 'other'] as const;
 export const leaveType = z.enum(leaveTypes, 'Choose a type of leave.');
@@ -50,6 +53,7 @@ const leaveStep = z.object({
     'withdrawn',
     'changed',
     'recounted',
+    'turned_sick',
   ]),
   actorId: id,
   actorName: z.string(),
@@ -58,6 +62,7 @@ const leaveStep = z.object({
   startDate: day,
   endDate: day,
   days: z.number(),
+  formerType: leaveType.nullable().describe('The type that it had, if this step changed it.'),
 });
 export type LeaveStep = z.output<typeof leaveStep>;
 
@@ -89,6 +94,10 @@ const version = z.int().optional().describe('The version that was seen. A later 
 
 export const newLeave = leaveDates.safeExtend({
   id: id.optional(),
+  replace: z
+    .boolean()
+    .optional()
+    .describe('Replaces what the caller sent under this `id` before, unless somebody else has acted on it.'),
   type: leaveType,
   reason: text(MAX_NOTE_LENGTH).default(''),
   memberId: id.optional().describe('Somebody else, whose leave a manager records. It is approved at once.'),
@@ -97,14 +106,28 @@ export type NewLeave = z.output<typeof newLeave>;
 
 export const recordedLeave = newLeave.safeExtend({ memberId: z.guid('Choose a person.') });
 
-export const statusChange = z.object({ status: leaveStatus, comment, version });
+export const statusChange = z.object({
+  status: leaveStatus,
+  comment,
+  version,
+  withdraw: z
+    .boolean()
+    .optional()
+    .describe('Rejecting approved leave withdraws it only with this, or with the approval’s own `version`.'),
+});
 export type StatusChange = z.output<typeof statusChange>;
 
 export const withdrawal = z.object({
   comment: requiredText(MAX_NOTE_LENGTH, 'Say why the approval is withdrawn.'),
 });
 
-export const dateChange = leaveDates.safeExtend({ comment, version });
+export const dateChange = leaveDates.safeExtend({
+  comment,
+  version,
+  seen: seen.describe(
+    '`dates`: the `startDate`, `endDate` and `halfDay` that were seen. Others refuse the change.',
+  ),
+});
 export type DateChange = z.output<typeof dateChange>;
 
 export const sickness = span.safeExtend({ comment, version });
@@ -148,7 +171,7 @@ export const calendarRange = dayRange.safeExtend(branchChoice.shape);
 export const calendarQuery = calendarRange.safeExtend({ pending: z.enum(['include']).optional() });
 export type CalendarQuery = z.output<typeof calendarQuery>;
 
-/** Never has a reason. It has a type only for those who may read the request itself. */
+/** Never has a reason. It has a type only for those who may read the request; for others, adjoining leave is one. */
 export const absence = z.object({
   id,
   memberId: id,

@@ -1,11 +1,12 @@
 import * as z from 'zod';
+import { seen } from '../edits.ts';
 import { day, id, requiredText, weekdays } from '../fields.ts';
 import type { WorkCalendar } from './workingDays.ts';
 
 export const MAX_HOLIDAYS = 1000;
 
 /** With no `memberId`, it is the organisation's. */
-export const workWeekChange = z.object({ memberId: id.nullish(), weekdays });
+export const workWeekChange = z.object({ memberId: id.nullish(), weekdays, seen });
 export type WorkWeekChange = z.output<typeof workWeekChange>;
 
 export const holiday = z.object({ id, date: day, name: z.string() });
@@ -13,6 +14,9 @@ export type Holiday = z.output<typeof holiday>;
 
 export const holidayFields = z.object({ date: day, name: requiredText(80, 'Enter the holiday’s name.') });
 export type HolidayFields = z.output<typeof holidayFields>;
+
+export const holidayChanges = holidayFields.partial().extend({ seen });
+export type HolidayChanges = z.output<typeof holidayChanges>;
 
 export const newHoliday = holidayFields.extend({ id: id.optional() });
 export type NewHoliday = z.output<typeof newHoliday>;

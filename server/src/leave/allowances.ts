@@ -1,6 +1,14 @@
 import { randomUUIDv7 } from 'node:crypto';
+import { mergeEdit } from '@gig/core/edits';
 import { invalidField, notFound } from '@gig/core/errors';
-import { allowanceOf, type Adjustment, type Allowance, type NewAdjustment } from '@gig/core/leave/allowances';
+import {
+  allowanceOf,
+  daysSetFor,
+  type Adjustment,
+  type Allowance,
+  type AllowanceChange,
+  type NewAdjustment,
+} from '@gig/core/leave/allowances';
 import { yearOf } from '@gig/core/leave/counting';
 import type { Member } from '@gig/core/people/schemas';
 import { personAndOverseers } from '../events/announcements.ts';
@@ -20,11 +28,16 @@ function announceBalances({ caller, announce }: Writing, person: Member | null):
   announce({ type: 'leave.changed', orgId: caller.organisation.id, ids: [], audience });
 }
 
-export async function setAllowance(writing: Writing, allowance: Allowance): Promise<Allowance> {
+export async function setAllowance(
+  writing: Writing,
+  { seen, ...allowance }: AllowanceChange,
+): Promise<Allowance> {
   const { db, caller } = writing;
   const orgId = caller.organisation.id;
   const { memberId, type, fromYear } = allowance;
   const person = memberId ? await readChosenPerson(writing, memberId) : null;
+  const current = await listAllowances(db, orgId, memberId ? [memberId] : undefined);
+  mergeEdit({ days: daysSetFor(current, memberId, type, fromYear) }, { days: allowance.days, seen });
   await db
     .deleteFrom('leaveAllowances')
     .where('orgId', '=', orgId)

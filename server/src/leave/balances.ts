@@ -7,16 +7,15 @@ import {
   type BalanceQuery,
   type Balances,
 } from '@gig/core/leave/allowances';
-import { totalDays, yearOf } from '@gig/core/leave/counting';
+import { spanOfYear, totalDays, yearOf } from '@gig/core/leave/counting';
 import { standingStatuses } from '@gig/core/leave/rules';
 import { leaveTypes, type LeaveType } from '@gig/core/leave/schemas';
 import { dayIn } from '@gig/core/zone';
-import { sql } from 'kysely';
 import { unindexed } from '../db/planning.ts';
 import type { Db } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { readVisibleMember } from '../people/queries.ts';
-import { stillEmployed } from './employment.ts';
+import { readDaysUsed } from './daysUsed.ts';
 
 /** Given members, only the allowances that can apply to them. */
 export function listAllowances(db: Db, orgId: string, memberIds?: readonly string[]): Promise<Allowance[]> {
@@ -34,13 +33,14 @@ interface Ledger {
   balanceOf(memberId: string, type: LeaveType, year: number): Balance;
 }
 
-/** The balances of many people over some years, in three queries. */
+/** The balances of many people over some years. */
 export async function readLedger(
   db: Db,
   orgId: string,
   memberIds: readonly string[],
-  years: readonly number[],
+  wantedYears: readonly number[],
 ): Promise<Ledger> {
+  const years = [...new Set(wantedYears)];
   const [from, to] = [`${Math.min(...years)}-01-01`, `${Math.max(...years)}-12-31`];
   const allowances = await listAllowances(db, orgId, memberIds);
   const adjustments = await db
@@ -53,37 +53,33 @@ export async function readLedger(
     .orderBy('date')
     .orderBy('id')
     .execute();
-  const sums = await db
+  const requests = db
     .selectFrom('leaveRequests')
-    .innerJoin('leaveDays', 'requestId', 'leaveRequests.id')
-    .select(['memberId', 'type', 'status', sql<string>`substr(day, 1, 4)`.as('inYear')])
-    .select((eb) => eb.fn.sum<number>('leaveDays.days').as('total'))
     .where(unindexed('leaveRequests.orgId'), '=', orgId)
     .where('memberId', 'in', memberIds)
     .where('status', 'in', standingStatuses)
     .where('startDate', '<=', to)
-    .where('endDate', '>=', from)
-    .where(stillEmployed(sql.ref('day')))
-    .groupBy(['memberId', 'type', 'status', sql`substr(day, 1, 4)`])
-    .execute();
+    .where('endDate', '>=', from);
 
-  const used = new Map(
-    sums.map(({ memberId, type, inYear, status, total }) => [
-      `${memberId} ${type} ${inYear} ${status}`,
-      total,
-    ]),
+  const used = Map.groupBy(
+    await readDaysUsed(db, orgId, requests, years.map(spanOfYear)),
+    ({ memberId, type, period, status }) => `${memberId} ${type} ${years[period]} ${status}`,
   );
+  const adjusted = Map.groupBy(
+    adjustments,
+    ({ memberId, type, date }) => `${memberId} ${type} ${yearOf(date)}`,
+  );
+  const allowancesOf = Map.groupBy(allowances, ({ memberId }) => memberId);
   return {
     adjustments,
     balanceOf(memberId, type, year) {
-      const daysIn = (status: string): number => used.get(`${memberId} ${type} ${year} ${status}`) ?? 0;
-      const own = adjustments.filter(
-        (each) => each.memberId === memberId && each.type === type && yearOf(each.date) === year,
-      );
+      const key = `${memberId} ${type} ${year}`;
+      const daysIn = (status: string): number => totalDays(used.get(`${key} ${status}`) ?? []);
+      const applying = [memberId, null].flatMap((whose) => allowancesOf.get(whose) ?? []);
       return settleBalance(
         { year, type, taken: daysIn('approved'), pending: daysIn('pending') },
-        allowanceOf(allowances, memberId, type, year),
-        totalDays(own),
+        allowanceOf(applying, memberId, type, year),
+        totalDays(adjusted.get(key) ?? []),
       );
     },
   };

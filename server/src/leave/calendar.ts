@@ -1,72 +1,104 @@
 import { shiftDay } from '@gig/core/days';
 import { invalidField } from '@gig/core/errors';
+import type { DayRange } from '@gig/core/fields';
+import { joinForColleagues, worksBetween, type Approval } from '@gig/core/leave/colleagues';
+import { employedParts } from '@gig/core/leave/employment';
 import { standingStatuses } from '@gig/core/leave/rules';
-import type { Absence, CalendarQuery } from '@gig/core/leave/schemas';
+import type { Absence, CalendarQuery, Span } from '@gig/core/leave/schemas';
 import { asColleague, hasRole } from '@gig/core/permissions';
-import ical, { ICalEventTransparency } from 'ical-generator';
 import { sql } from 'kysely';
-import { countOf } from '../db/counting.ts';
-import { unindexed } from '../db/planning.ts';
+import { visiblePerson } from '../access/visibility.ts';
 import type { Reading } from '../http/context.ts';
-import { stillEmployed } from './employment.ts';
+import { endsBeforeLeaving, readSpells } from './employment.ts';
 import { personName, visibleRequests, type Requests } from './queries.ts';
+import { readWorkingDays } from './workCalendar.ts';
+
+// Every list of other people's leave comes from here, so this alone decides what a colleague learns.
 
 const MAX_ABSENCES = 20_000;
+/** How far beyond a range leave is read, to find what adjoins it. */
+const MARGIN_DAYS = 14;
 
-function selectAbsences(reading: Reading, { from, to, branchId, pending }: CalendarQuery): Requests {
-  const { caller } = reading;
-  const firstDay = sql`case when "startDate" > ${from} then "startDate" else ${from} end`;
-  const lastDay = sql`case when "endDate" < ${to} then "endDate" else ${to} end`;
-
-  return visibleRequests({ ...reading, caller: asColleague(caller) }, { from, to, branchId })
-    .where('status', 'in', hasRole(caller, 'manager') && pending ? standingStatuses : ['approved'])
-    .where(stillEmployed(firstDay, lastDay));
+function touches({ from, to }: DayRange): (span: Span) => boolean {
+  return ({ startDate, endDate }) => startDate <= to && endDate >= from;
 }
 
-export function countAbsences(reading: Reading, query: CalendarQuery): Promise<number> {
-  return countOf(selectAbsences(reading, query));
+function soonestFirst(one: Absence, other: Absence): number {
+  return one.startDate + one.id < other.startDate + other.id ? -1 : 1;
 }
 
-/** Every list of other people's leave comes from here, so this alone decides what a colleague learns. */
-export async function listAbsences(
-  reading: Reading,
-  query: CalendarQuery,
-  limit = MAX_ABSENCES + 1,
-): Promise<Absence[]> {
-  const { caller } = reading;
-  const isManager = hasRole(caller, 'manager');
-  const rows = await selectAbsences(reading, query)
-    .select(['id', 'memberId', personName, 'startDate', 'endDate', 'halfDay', 'status', 'type'])
-    .orderBy(unindexed('startDate'))
-    .orderBy('id')
-    .limit(limit)
+/** Less the days after somebody left. Leave that goes on once they are back comes in two parts. */
+async function readAbsences({ db, caller }: Reading, requests: Requests): Promise<(Absence & Approval)[]> {
+  const rows = await requests
+    .select(['id', 'memberId', personName, 'startDate', 'endDate', 'halfDay', 'status', 'type', 'createdAt'])
+    .select(sql<number>`case when ${endsBeforeLeaving} then 0 else 1 end`.as('hasLeft'))
+    .limit(MAX_ABSENCES + 1)
     .execute();
   if (rows.length > MAX_ABSENCES)
     throw invalidField('to', 'This range holds too much leave. Choose a shorter one, or one branch.');
-
-  return rows.map((row) => ({
-    ...row,
-    halfDay: row.halfDay === 1,
-    type: isManager || row.memberId === caller.member.id ? row.type : undefined,
-  }));
+  const ofLeavers = rows.filter(({ hasLeft }) => hasLeft);
+  const spellsOf = await readSpells(db, caller.organisation.id, ofLeavers);
+  return rows.flatMap(({ hasLeft, ...row }) => {
+    const absence = { ...row, halfDay: row.halfDay === 1 };
+    return hasLeft
+      ? employedParts(absence, spellsOf(row.memberId)).map((part) => ({ ...absence, ...part }))
+      : absence;
+  });
 }
 
-/** A file gets passed on, so it has names and dates alone, whoever exports it. */
-export async function writeCalendarFile(reading: Reading, query: CalendarQuery): Promise<string> {
-  const absences = await listAbsences(reading, query);
-  const stamp = new Date(reading.now);
-  return ical({
-    name: `Leave at ${reading.caller.organisation.name}`,
-    prodId: { company: 'Gig Workforce', product: 'Leave', language: 'EN' },
-    events: absences.map(({ id, displayName, startDate, endDate, halfDay }) => ({
-      id,
-      stamp,
-      summary: `${displayName}: on leave${halfDay ? ' (half day)' : ''}`,
-      allDay: true,
-      start: new Date(startDate),
-      // An all-day event ends at the start of the next day.
-      end: new Date(shiftDay(endDate, 1)),
-      transparency: ICalEventTransparency.TRANSPARENT,
-    })),
-  }).toString();
+/** The approved leave of everybody whose name and dates the caller may see. */
+function colleaguesLeave(reading: Reading, filter: Partial<CalendarQuery>): Requests {
+  return visibleRequests(
+    { ...reading, caller: asColleague(reading.caller) },
+    { ...filter, status: 'approved' },
+  );
+}
+
+/** Names and dates alone. An entry is the same whichever range is asked for, or asking day by day would show its pieces. */
+async function listJoined(
+  reading: Reading,
+  { from, to, branchId }: CalendarQuery,
+  narrow: (requests: Requests) => Requests = (requests) => requests,
+): Promise<Absence[]> {
+  const wider = { from: shiftDay(from, -MARGIN_DAYS), to: shiftDay(to, MARGIN_DAYS) };
+  const read = async (requests: Requests): Promise<Approval[]> =>
+    (await readAbsences(reading, requests)).map(({ type, ...approval }) => approval);
+  const near = await read(narrow(colleaguesLeave(reading, { ...wider, branchId })));
+  if (near.length === 0) return [];
+  const workingDays = await readWorkingDays(reading.db, reading.caller.organisation.id);
+  const runs = joinForColleagues(near, workingDays).filter(touches({ from, to }));
+
+  const mayGoOn = ({ memberId, startDate, endDate }: Absence): boolean =>
+    !worksBetween(workingDays, memberId, shiftDay(wider.from, -1), startDate) ||
+    !worksBetween(workingDays, memberId, endDate, shiftDay(wider.to, 1));
+  const unsure = new Set(runs.filter(mayGoOn).map(({ memberId }) => memberId));
+  if (unsure.size === 0) return runs;
+  const all = await read(colleaguesLeave(reading, {}).where('memberId', 'in', [...unsure]));
+  return [
+    ...runs.filter(({ memberId }) => !unsure.has(memberId)),
+    ...joinForColleagues(all, workingDays).filter(touches({ from, to })),
+  ];
+}
+
+/** Each request that the caller may read, and the rest as a colleague sees it. */
+export async function listAbsences(reading: Reading, query: CalendarQuery): Promise<Absence[]> {
+  const { caller } = reading;
+  const { from, to, branchId, pending } = query;
+  const statuses = hasRole(caller, 'manager') && pending ? standingStatuses : (['approved'] as const);
+  const readable = await readAbsences(
+    reading,
+    visibleRequests(reading, { from, to, branchId }).where('status', 'in', statuses),
+  );
+  const others = hasRole(caller, 'owner')
+    ? []
+    : await listJoined(reading, query, (requests) =>
+        requests.where((eb) => eb.not(visiblePerson(caller, 'leaveRequests.memberId'))),
+      );
+  const own = readable.filter(touches(query)).map(({ createdAt, ...absence }) => absence);
+  return [...own, ...others].sort(soonestFirst);
+}
+
+/** Everybody's as a colleague sees it, whoever asks. */
+export async function listNamesAndDates(reading: Reading, query: CalendarQuery): Promise<Absence[]> {
+  return (await listJoined(reading, query)).sort(soonestFirst);
 }

@@ -1,3 +1,4 @@
+import { listCountedDates } from '@gig/core/leave/counting';
 import { findThinnestDay } from '@gig/core/leave/cover';
 import type { Cover } from '@gig/core/leave/schemas';
 import { asColleague, oversees } from '@gig/core/permissions';
@@ -6,7 +7,7 @@ import { listOpenBranchRows } from '../branches/queries.ts';
 import type { Reading } from '../http/context.ts';
 import { readVisibleMember } from '../people/queries.ts';
 import { listAbsences } from './calendar.ts';
-import { readCountedDates, readRequest } from './queries.ts';
+import { readCountedLeave, readRequest } from './queries.ts';
 import { readWorkCalendar } from './workCalendar.ts';
 
 const MAX_NAMED = 20;
@@ -31,7 +32,7 @@ export async function readCover(reading: Reading, requestId: string): Promise<Co
   const { db, caller } = reading;
   const { orgId, memberId, startDate, endDate } = await readRequest(reading, requestId);
   const person = await readVisibleMember(reading, memberId);
-  const dates = await readCountedDates(db, requestId);
+  const dates = listCountedDates(await readCountedLeave(reading, requestId));
   const calendar = await readWorkCalendar(db, orgId);
   const branches = (caller.organisation.modules.branches ? await listOpenBranchRows(db, orgId) : []).filter(
     ({ id }) => person.branchIds.includes(id) && oversees(caller, [id]),

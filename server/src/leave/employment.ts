@@ -1,14 +1,26 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Spell } from '@gig/core/leave/employment';
+import { sql } from 'kysely';
+import type { Db } from '../db/schema.ts';
 
-const spells = sql`select 1 from "memberSpells" as spell
-  where spell."orgId" = "leaveRequests"."orgId" and spell."memberId" = "leaveRequests"."memberId"`;
+/** True of a request that lies wholly before any day on which its person left. Only the others need cutting. */
+export const endsBeforeLeaving = sql<boolean>`not exists (select 1 from "memberSpells" as spell
+  where spell."orgId" = "leaveRequests"."orgId" and spell."memberId" = "leaveRequests"."memberId"
+    and spell."toDay" < "leaveRequests"."endDate")`;
 
-export function neverLeftBefore(day: Expression<unknown>): Expression<SqlBool> {
-  return sql`not exists (${spells} and spell."toDay" < ${day})`;
-}
-
-/** Leave that was booked for after somebody left counts nowhere, unless they were back by then. */
-export function stillEmployed(from: Expression<unknown>, to = from): Expression<SqlBool> {
-  return sql`(${neverLeftBefore(from)}
-    or exists (${spells} and spell."fromDay" <= ${to} and (spell."toDay" is null or spell."toDay" >= ${from})))`;
+/** Gives the spells of each person whose leave may need cutting. It reads nothing if there is none. */
+export async function readSpells(
+  db: Db,
+  orgId: string,
+  leave: readonly { memberId: string }[],
+): Promise<(memberId: string) => Spell[]> {
+  const memberIds = [...new Set(leave.map(({ memberId }) => memberId))];
+  if (memberIds.length === 0) return () => [];
+  const spells = await db
+    .selectFrom('memberSpells')
+    .select(['memberId', 'fromDay', 'toDay'])
+    .where('orgId', '=', orgId)
+    .where('memberId', 'in', memberIds)
+    .execute();
+  const spellsOf = Map.groupBy(spells, ({ memberId }) => memberId);
+  return (memberId) => spellsOf.get(memberId) ?? [];
 }

@@ -4,7 +4,7 @@ import { hasRole } from '@gig/core/permissions';
 import { dayIn } from '@gig/core/zone';
 import { countForBadge } from '../db/counting.ts';
 import type { Reading } from '../http/context.ts';
-import { countAbsences, listAbsences } from './calendar.ts';
+import { listAbsences } from './calendar.ts';
 import { visibleRequests } from './queries.ts';
 
 const MAX_NAMED = 5;
@@ -23,12 +23,10 @@ export async function readLeaveHome(reading: Reading): Promise<LeaveHome> {
   const own = { pending: pending.length, next };
   if (!hasRole(caller, 'manager')) return own;
 
-  const range = { from: today, to: today };
-  const away = await listAbsences(reading, range, MAX_NAMED);
-  const awayToday = away.length < MAX_NAMED ? away.length : await countAbsences(reading, range);
+  const away = await listAbsences(reading, { from: today, to: today });
   const toDecide = await countForBadge(
     db,
     visibleRequests(reading, { status: 'pending', only: 'decidable' }),
   );
-  return { ...own, team: { toDecide, awayToday, away } };
+  return { ...own, team: { toDecide, awayToday: away.length, away: away.slice(0, MAX_NAMED) } };
 }

@@ -1,8 +1,7 @@
-import type { Day } from '@gig/core/days';
 import { notFound } from '@gig/core/errors';
 import type { DayRange, Page } from '@gig/core/fields';
 import { isOverdrawn } from '@gig/core/leave/allowances';
-import { sharesByYear, yearOf, type CountedDay } from '@gig/core/leave/counting';
+import { listCountedDates, sharesByYear, type CountedLeave } from '@gig/core/leave/counting';
 import type { LeaveDetail, LeaveQuery, LeaveRequest, QueueCounts } from '@gig/core/leave/schemas';
 import { hasRole, overseesAll } from '@gig/core/permissions';
 import { dayIn } from '@gig/core/zone';
@@ -11,7 +10,7 @@ import { personInBranch, visiblePerson } from '../access/visibility.ts';
 import { countForBadge } from '../db/counting.ts';
 import { readPage } from '../db/paging.ts';
 import { unindexed } from '../db/planning.ts';
-import type { Db, Tables } from '../db/schema.ts';
+import type { Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { readLedger } from './balances.ts';
 import type { LeaveRequestRow } from './tables.ts';
@@ -68,33 +67,11 @@ export function visibleRequests(
   return requests;
 }
 
-async function readCountedDays(db: Db, requestIds: readonly string[]): Promise<Map<string, CountedDay[]>> {
-  if (requestIds.length === 0) return new Map();
-  const rows = await db
-    .selectFrom('leaveDays')
-    .select(['requestId', 'day', 'days'])
-    .where('requestId', 'in', requestIds)
-    .orderBy('day')
-    .execute();
-  const counted = new Map(requestIds.map((id): [string, CountedDay[]] => [id, []]));
-  for (const { requestId, ...day } of rows) counted.get(requestId)?.push(day);
-  return counted;
-}
-
 async function toRequests({ db, caller }: Reading, rows: NamedRow[]): Promise<LeaveRequest[]> {
-  const crossingYears = rows.filter(({ startDate, endDate }) => yearOf(startDate) !== yearOf(endDate));
-  const counted = await readCountedDays(
-    db,
-    crossingYears.map(({ id }) => id),
-  );
-  const requests = rows.map((row) => ({
-    ...row,
-    halfDay: row.halfDay === 1,
-    daysByYear: sharesByYear(
-      counted.get(row.id) ?? (row.days ? [{ day: row.startDate, days: row.days }] : []),
-    ),
-    overAllowance: false,
-  }));
+  const requests = rows.map(({ counted, ...row }) => {
+    const request = { ...row, halfDay: row.halfDay === 1, overAllowance: false };
+    return { ...request, daysByYear: sharesByYear({ ...request, counted }) };
+  });
 
   const pending = requests.filter(({ status, days }) => status === 'pending' && days > 0);
   if (pending.length === 0) return requests;
@@ -127,8 +104,14 @@ export async function readRequest(reading: Reading, requestId: string): Promise<
   return request;
 }
 
-export async function readCountedDates(db: Db, requestId: string): Promise<Day[]> {
-  return [...(await readCountedDays(db, [requestId])).values()].flat().map(({ day }) => day);
+/** It does no access check. */
+export async function readCountedLeave({ db }: Reading, requestId: string): Promise<CountedLeave> {
+  const row = await db
+    .selectFrom('leaveRequests')
+    .select(['startDate', 'endDate', 'halfDay', 'counted'])
+    .where('id', '=', requestId)
+    .executeTakeFirstOrThrow(notFound);
+  return { ...row, halfDay: row.halfDay === 1 };
 }
 
 export async function readDetail(reading: Reading, requestId: string): Promise<LeaveDetail> {
@@ -137,12 +120,12 @@ export async function readDetail(reading: Reading, requestId: string): Promise<L
     .selectFrom('leaveSteps')
     .innerJoin('members', 'members.id', 'actorId')
     .select(['version', 'kind', 'actorId', 'displayName as actorName', 'at', 'comment'])
-    .select(['startDate', 'endDate', 'days'])
+    .select(['startDate', 'endDate', 'days', 'formerType'])
     .where('leaveSteps.orgId', '=', request.orgId)
     .where('requestId', '=', requestId)
     .orderBy('version')
     .execute();
-  return { ...request, countedDates: await readCountedDates(reading.db, requestId), history };
+  return { ...request, countedDates: listCountedDates(await readCountedLeave(reading, requestId)), history };
 }
 
 export async function countQueue(reading: Reading, branchId: string | undefined): Promise<QueueCounts> {

@@ -1,8 +1,12 @@
 import { randomUUIDv7 } from 'node:crypto';
-import { totalDays, type CountedDay } from '@gig/core/leave/counting';
-import type { LeaveDates, LeaveRequest, LeaveStep, NewLeave } from '@gig/core/leave/schemas';
+import { daysOf, type CountedLeave } from '@gig/core/leave/counting';
+import type { LeaveRequest, LeaveStep, LeaveType, NewLeave } from '@gig/core/leave/schemas';
+import { sql } from 'kysely';
 import { toBit } from '../db/columns.ts';
 import type { Writing } from '../http/context.ts';
+import type { LeaveRequestRow } from './tables.ts';
+
+const RECOUNTED_AT_ONCE = 500;
 
 // Every change to a request passes through here, so its counted days and its history cannot fall behind it.
 
@@ -11,49 +15,52 @@ type Stored = Pick<LeaveRequest, 'id' | 'orgId' | 'version' | 'startDate' | 'end
 interface Step {
   kind: LeaveStep['kind'];
   comment?: string | null;
+  formerType?: LeaveType;
 }
 
 interface Revision extends Step {
-  fields?: Partial<Pick<LeaveRequest, 'status' | 'reviewerId' | 'comment'>>;
-  dates?: LeaveDates;
-  counted?: CountedDay[];
+  fields?: Partial<Pick<LeaveRequest, 'status' | 'reviewerId' | 'comment' | 'type' | 'reason'>>;
+  dates?: CountedLeave;
 }
 
 async function appendStep(
   { db, caller, now }: Writing,
   { id, orgId, version, startDate, endDate, days }: Stored,
-  { kind, comment }: Step,
+  { kind, comment, formerType }: Step,
 ): Promise<void> {
   const step = { version, kind, actorId: caller.member.id, at: now, comment: comment || null };
   await db
     .insertInto('leaveSteps')
-    .values({ ...step, orgId, requestId: id, startDate, endDate, days })
+    .values({ ...step, orgId, requestId: id, startDate, endDate, days, formerType })
     .execute();
 }
 
-async function insertDays({ db }: Writing, { id, orgId }: Stored, counted: CountedDay[]): Promise<void> {
-  if (counted.length === 0) return;
-  await db
-    .insertInto('leaveDays')
-    .values(counted.map((day) => ({ ...day, orgId, requestId: id })))
-    .execute();
+function toColumns(leave: CountedLeave): Pick<LeaveRequestRow, keyof CountedLeave | 'days'> {
+  const { startDate, endDate, halfDay, counted } = leave;
+  return { startDate, endDate, halfDay: toBit(halfDay), counted, days: daysOf(leave) };
 }
 
 /** Leave that is `recorded` is approved by the caller in the same step. */
 export async function insertRequest(
   writing: Writing,
-  { id = randomUUIDv7(), ...leave }: NewLeave & { memberId: string },
-  counted: CountedDay[],
+  {
+    id = randomUUIDv7(),
+    memberId,
+    type,
+    reason,
+  }: Pick<NewLeave, 'id' | 'type' | 'reason'> & { memberId: string },
+  dates: CountedLeave,
   step: Step & { kind: 'requested' | 'recorded' },
 ): Promise<string> {
   const { db, caller, now } = writing;
   const isApproved = step.kind === 'recorded';
   const row = {
-    ...leave,
+    ...toColumns(dates),
     id,
+    memberId,
+    type,
+    reason,
     orgId: caller.organisation.id,
-    halfDay: toBit(leave.halfDay),
-    days: totalDays(counted),
     status: isApproved ? ('approved' as const) : ('pending' as const),
     reviewerId: isApproved ? caller.member.id : null,
     comment: step.comment || null,
@@ -61,7 +68,6 @@ export async function insertRequest(
     version: 1,
   };
   await db.insertInto('leaveRequests').values(row).execute();
-  await insertDays(writing, row, counted);
   await appendStep(writing, row, step);
   return id;
 }
@@ -69,18 +75,27 @@ export async function insertRequest(
 export async function reviseRequest(
   writing: Writing,
   request: Stored,
-  { fields, dates, counted, ...step }: Revision,
+  { fields, dates, ...step }: Revision,
 ): Promise<void> {
-  const changes = {
-    ...fields,
-    ...(dates && { startDate: dates.startDate, endDate: dates.endDate, halfDay: toBit(dates.halfDay) }),
-    ...(counted && { days: totalDays(counted) }),
-    version: request.version + 1,
-  };
+  const changes = { ...fields, ...(dates && toColumns(dates)), version: request.version + 1 };
   await writing.db.updateTable('leaveRequests').set(changes).where('id', '=', request.id).execute();
-  if (counted) {
-    await writing.db.deleteFrom('leaveDays').where('requestId', '=', request.id).execute();
-    await insertDays(writing, request, counted);
-  }
   await appendStep(writing, { ...request, ...changes }, step);
+}
+
+/** As `reviseRequest`, for many requests in a few statements. */
+export async function storeRecounts(
+  { db, caller, now }: Writing,
+  recounts: readonly (CountedLeave & { id: string })[],
+): Promise<void> {
+  for (let at = 0; at < recounts.length; at += RECOUNTED_AT_ONCE) {
+    const some = recounts.slice(at, at + RECOUNTED_AT_ONCE);
+    // Its numbers of days are cast, as PostgreSQL takes a bound value in such a list for text.
+    const rows = some.map((leave) => sql`(${leave.id}, ${leave.counted}, ${daysOf(leave)})`);
+    await sql`update "leaveRequests"
+      set counted = recount.column2, days = cast(recount.column3 as double precision), version = version + 1
+      from (values ${sql.join(rows)}) as recount where id = recount.column1`.execute(db);
+    await sql`insert into "leaveSteps" ("orgId", "requestId", version, kind, "actorId", at, "startDate", "endDate", days)
+      select "orgId", id, version, 'recounted', ${caller.member.id}, ${now}, "startDate", "endDate", days
+      from "leaveRequests" where id in (${sql.join(some.map(({ id }) => id))})`.execute(db);
+  }
 }

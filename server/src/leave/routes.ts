@@ -3,11 +3,12 @@ import { asColleague, overseesAll } from '@gig/core/permissions';
 import type { Api } from '../http/api.ts';
 import { asWritten } from '../longReads/threads.ts';
 import { addAdjustment, removeAdjustment, setAllowance } from './allowances.ts';
+import { addLeave } from './asking.ts';
 import { listAllowances, readBalances } from './balances.ts';
 import { readCover } from './cover.ts';
 import { countQueue, listRequests, readDetail } from './queries.ts';
 import { addHoliday, changeHoliday, clearWorkWeek, removeHoliday, setWorkWeek } from './schedule.ts';
-import { addLeave, changeDates, changeStatus, decideMany, recordSickness } from './service.ts';
+import { changeDates, changeStatus, decideMany, recordSickness } from './service.ts';
 import { readWorkSchedule } from './workCalendar.ts';
 
 function serveRequests(api: Api): void {

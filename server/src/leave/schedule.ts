@@ -1,44 +1,54 @@
 import { randomUUIDv7 } from 'node:crypto';
+import { mergeEdit } from '@gig/core/edits';
 import { invalidField, notFound } from '@gig/core/errors';
-import { countDays, countingFor } from '@gig/core/leave/counting';
 import {
   MAX_HOLIDAYS,
   type Holiday,
-  type HolidayFields,
+  type HolidayChanges,
   type NewHoliday,
   type WorkWeekChange,
 } from '@gig/core/leave/workSchedule';
-import { sql } from 'kysely';
 import { orgChanged, personAndOverseers } from '../events/announcements.ts';
 import type { Writing } from '../http/context.ts';
-import { readVisibleMember } from '../people/queries.ts';
+import { readMembers, readVisibleMember } from '../people/queries.ts';
 import { readChosenPerson } from './allowances.ts';
-import { reviseRequest } from './records.ts';
-import { readWorkCalendar, readWorkSchedule } from './workCalendar.ts';
+import { storeRecounts } from './records.ts';
+import { readWorkingDays, readWorkSchedule } from './workCalendar.ts';
 
-const countedList = sql<string | null>`(select string_agg(day, ',' order by day) from "leaveDays"
-  where "requestId" = "leaveRequests".id)`.as('countedList');
+const MAX_TOLD_APART = 20;
+
+/** An event for each person, or for many people one that names no request. */
+async function announceRecounts(
+  { db, caller, announce }: Writing,
+  requests: readonly { id: string; memberId: string }[],
+): Promise<void> {
+  const event = { type: 'leave.changed', orgId: caller.organisation.id } as const;
+  const requestsOf = Map.groupBy(requests, ({ memberId }) => memberId);
+  if (requestsOf.size === 0) return;
+  if (requestsOf.size > MAX_TOLD_APART) return announce({ ...event, ids: [], audience: 'everyone' });
+  for (const person of await readMembers(db, event.orgId, [...requestsOf.keys()])) {
+    const ids = requestsOf.get(person.id)?.map(({ id }) => id) ?? [];
+    announce({ ...event, ids, audience: personAndOverseers(person) });
+  }
+}
 
 /** Pending leave follows a change of the work calendar. Decided leave never does. */
 async function applyCalendarChange(writing: Writing): Promise<void> {
   const { db, caller, announce } = writing;
   const orgId = caller.organisation.id;
-  const calendar = await readWorkCalendar(db, orgId);
+  const workingDays = await readWorkingDays(db, orgId);
   const pending = await db
     .selectFrom('leaveRequests')
-    .selectAll()
-    .select(countedList)
+    .select(['id', 'memberId', 'startDate', 'endDate', 'halfDay', 'counted'])
     .where('orgId', '=', orgId)
     .where('status', '=', 'pending')
     .execute();
-  for (const request of pending) {
-    const dates = { ...request, halfDay: request.halfDay === 1 };
-    const counted = countDays(dates, countingFor(calendar, request.memberId));
-    if (counted.map(({ day }) => day).join() === (request.countedList ?? '')) continue;
-    await reviseRequest(writing, request, { kind: 'recounted', counted });
-    const audience = personAndOverseers(await readVisibleMember(writing, request.memberId));
-    announce({ type: 'leave.changed', orgId, ids: [request.id], audience });
-  }
+  const recounts = pending.flatMap((request) => {
+    const counted = workingDays(request.memberId, request);
+    return counted === request.counted ? [] : { ...request, halfDay: request.halfDay === 1, counted };
+  });
+  await storeRecounts(writing, recounts);
+  await announceRecounts(writing, recounts);
   announce(orgChanged(orgId));
 }
 
@@ -52,9 +62,12 @@ async function deleteWeek({ db, caller }: Writing, memberId: string | null): Pro
 
 export async function setWorkWeek(
   writing: Writing,
-  { memberId = null, weekdays }: WorkWeekChange,
+  { memberId = null, weekdays, seen }: WorkWeekChange,
 ): Promise<void> {
   if (memberId) await readChosenPerson(writing, memberId);
+  const schedule = await readWorkSchedule(writing.db, writing.caller.organisation.id);
+  const current = memberId ? schedule.personalWeeks.find((week) => week.memberId === memberId) : schedule;
+  mergeEdit({ weekdays: current?.weekdays }, { weekdays, seen });
   await deleteWeek(writing, memberId);
   await writing.db
     .insertInto('workWeeks')
@@ -69,12 +82,12 @@ export async function clearWorkWeek(writing: Writing, memberId: string): Promise
   await applyCalendarChange(writing);
 }
 
-async function deleteHoliday({ db, caller }: Writing, holidayId: string): Promise<void> {
-  await db
+async function deleteHoliday({ db, caller }: Writing, holidayId: string): Promise<Holiday> {
+  return db
     .deleteFrom('holidays')
     .where('orgId', '=', caller.organisation.id)
     .where('id', '=', holidayId)
-    .returning('id')
+    .returning(['id', 'date', 'name'])
     .executeTakeFirstOrThrow(notFound);
 }
 
@@ -96,9 +109,10 @@ export async function addHoliday(
   return { ...fields, id };
 }
 
-export async function changeHoliday(writing: Writing, id: string, fields: HolidayFields): Promise<Holiday> {
-  await deleteHoliday(writing, id);
-  return addHoliday(writing, { ...fields, id });
+export async function changeHoliday(writing: Writing, id: string, changes: HolidayChanges): Promise<Holiday> {
+  const current = await deleteHoliday(writing, id);
+  const { date = current.date, name = current.name } = mergeEdit(current, changes);
+  return addHoliday(writing, { id, date, name });
 }
 
 export async function removeHoliday(writing: Writing, holidayId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Adjustment, Allowance } from '@gig/core/leave/allowances';
-import type { CountedDay } from '@gig/core/leave/counting';
 import type { LeaveRequest, LeaveStep } from '@gig/core/leave/schemas';
+import type { Marks } from '@gig/core/leave/workingDays';
 import type { Holiday } from '@gig/core/leave/workSchedule';
 import type { Generated } from 'kysely';
 import type { Bit, JsonText } from '../db/columns.ts';
@@ -9,14 +9,14 @@ type Derived = 'displayName' | 'reviewerName' | 'daysByYear' | 'overAllowance';
 
 export interface LeaveRequestRow extends Omit<LeaveRequest, Derived | 'halfDay' | 'version'> {
   halfDay: Bit;
+  /** Which of its dates cost leave. */
+  counted: Marks;
 }
 
 type InOrganisation<Row> = Row & { orgId: string };
 
 export interface LeaveTables {
   leaveRequests: LeaveRequestRow & { version: Generated<number> };
-  /** The dates that a request counts, 1 or 0.5 each, so that a later change of work week cannot recount a decision. */
-  leaveDays: InOrganisation<CountedDay & { requestId: string }>;
   leaveSteps: InOrganisation<Omit<LeaveStep, 'actorName'> & { requestId: string }>;
   leaveAllowances: InOrganisation<Allowance>;
   leaveAdjustments: InOrganisation<Adjustment & { createdBy: string }>;

@@ -1,6 +1,11 @@
 import type { Membership } from '@gig/core/accounts/schemas';
 import type { Weekday } from '@gig/core/days';
-import { DEFAULT_WORK_WEEK, type WorkCalendar } from '@gig/core/leave/workingDays';
+import {
+  DEFAULT_WORK_WEEK,
+  workingDaysOf,
+  type WorkCalendar,
+  type WorkingDays,
+} from '@gig/core/leave/workingDays';
 import { toWorkCalendar, type WorkSchedule } from '@gig/core/leave/workSchedule';
 import { visiblePerson } from '../access/visibility.ts';
 import type { Db } from '../db/schema.ts';
@@ -32,4 +37,8 @@ export async function readWorkSchedule(db: Db, orgId: string, viewer?: Membershi
 /** Everybody's work week and the holidays, in two queries. */
 export async function readWorkCalendar(db: Db, orgId: string): Promise<WorkCalendar> {
   return toWorkCalendar(await readWorkSchedule(db, orgId));
+}
+
+export async function readWorkingDays(db: Db, orgId: string): Promise<WorkingDays> {
+  return workingDaysOf(await readWorkCalendar(db, orgId));
 }

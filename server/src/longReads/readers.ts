@@ -1,7 +1,8 @@
 import { listRecords } from '../attendance/queries.ts';
 import { summariseDay } from '../attendance/summary.ts';
 import type { Reading } from '../http/context.ts';
-import { listAbsences, writeCalendarFile } from '../leave/calendar.ts';
+import { listAbsences } from '../leave/calendar.ts';
+import { writeCalendarFile } from '../leave/calendarFile.ts';
 import { writeAttendanceCsv, writeTimeEntriesCsv } from '../reports/recordRows.ts';
 import { readReport } from '../reports/report.ts';
 import { writeReportCsv } from '../reports/reportCsv.ts';

@@ -1,9 +1,8 @@
 import { leaveTypes, type LeaveType } from '@gig/core/leave/schemas';
 import type { LeaveReport } from '@gig/core/reports/schemas';
-import { sql } from 'kysely';
-import { neverLeftBefore, stillEmployed } from '../leave/employment.ts';
-import { overlapping } from '../leave/queries.ts';
-import { byMemberId, inRange, ofOwnPeople, sumOf, type People, type ReportScope } from './scope.ts';
+import { readDaysUsed } from '../leave/daysUsed.ts';
+import { approvedLeave } from '../leave/queries.ts';
+import { byMemberId, ofOwnPeople, sumOf, type People, type ReportScope } from './scope.ts';
 
 interface LeaveTaken {
   memberId: string;
@@ -14,18 +13,8 @@ interface LeaveTaken {
 /** Approved leave, cut to the range and at the day that somebody left. */
 async function readLeaveTaken(scope: ReportScope): Promise<LeaveTaken[]> {
   const { db, caller, from, to } = scope;
-  const daysInRange = sql`case
-    when "startDate" >= ${from} and "endDate" <= ${to} and ${neverLeftBefore(sql.ref('endDate'))} then days
-    else (select sum(counted.days) from "leaveDays" as counted
-      where "requestId" = "leaveRequests".id and ${inRange(scope)} and ${stillEmployed(sql.ref('day'))}) end`;
-  const rows = await db
-    .selectFrom('leaveRequests')
-    .select(['memberId', 'type', sql<number>`${daysInRange}`.as('days')])
-    .where('orgId', '=', caller.organisation.id)
-    .where('status', '=', 'approved')
-    .where(overlapping(scope))
-    .where(ofOwnPeople(scope, 'leaveRequests'))
-    .execute();
+  const requests = approvedLeave(scope, scope).where(ofOwnPeople(scope, 'leaveRequests'));
+  const rows = await readDaysUsed(db, caller.organisation.id, requests, [{ startDate: from, endDate: to }]);
   return rows.filter(({ days }) => days > 0);
 }
 

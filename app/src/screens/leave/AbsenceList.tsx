@@ -22,7 +22,7 @@ export function AbsenceList({
   return (
     <GroupedList>
       {absences.slice(0, limit).map((absence) => (
-        <AbsenceRow key={absence.id} absence={absence} onOpen={onOpen} />
+        <AbsenceRow key={absence.id + absence.startDate} absence={absence} onOpen={onOpen} />
       ))}
       {more > 0 && (
         <Button

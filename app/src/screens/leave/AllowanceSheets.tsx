@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { ChipsField, ClockField, TextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
+import { useEdit } from '../../components/form/useEdit';
 import { useForm } from '../../components/form/useForm';
 import { Halves } from '../../components/layout';
 import { addAdjustment, setAllowance } from '../../services/leaveSettings';
-import { typeChoices } from './describe';
+import { describeDays, typeChoices } from './describe';
 
 const allowanceForm = z.object({
   days: z
@@ -32,8 +33,11 @@ export function AllowanceSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const form = useForm(allowanceForm, { days: String(allowance.days ?? '') }, ({ days }) =>
-    setAllowance({ ...allowance, days }).then(onClose),
+  const edit = useEdit(allowance, {
+    days: { label: t('leave.allowances.field'), show: (days) => (days === null ? '' : describeDays(days)) },
+  });
+  const form = useForm(allowanceForm, { days: String(allowance.days ?? '') }, (values) =>
+    edit.save(values, (change) => setAllowance({ ...allowance, ...change })).then(onClose),
   );
   return (
     <FormSheet
@@ -41,6 +45,7 @@ export function AllowanceSheet({
       title={t(`leave.typeNames.${allowance.type}`)}
       subtitle={t('leave.allowances.appliesFrom', { year: allowance.fromYear })}
       submitLabel={t('common.save')}
+      clash={edit.clash}
       onClose={onClose}
     >
       <TextField

@@ -1,15 +1,18 @@
-import { dateChange, sickness, withdrawal, type LeaveDetail } from '@gig/core/leave/schemas';
-import type { ReactElement } from 'react';
+import { datesOf, requireOtherDates } from '@gig/core/leave/rules';
+import { dateChange, sickness, withdrawal, type LeaveDates, type LeaveDetail } from '@gig/core/leave/schemas';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
+import { useEdit } from '../../components/form/useEdit';
 import { useForm } from '../../components/form/useForm';
+import { joinFacts } from '../../locales/format';
 import { useToday } from '../../services/clock';
-import { changeDates, changeStatus, recordSickness } from '../../services/leave';
+import { changeDates, recordSickness, withdrawApproval } from '../../services/leave';
 import { DateFields } from './DateFields';
 import { describeSpan } from './describe';
-import { LeavePreview } from './LeavePreview';
+import { LeavePreview, SicknessPreview } from './LeavePreview';
 import { PreviewedSheet } from './PreviewedSheet';
 
 interface Props {
@@ -19,10 +22,18 @@ interface Props {
 
 export function ChangeDatesSheet({ request, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { id, memberId, type, startDate, endDate, halfDay, version } = request;
-  const form = useForm(dateChange, { startDate, endDate, halfDay, comment: '', version }, (change) =>
-    changeDates(id, change).then(onClose),
-  );
+  const today = useToday();
+  const { id, memberId, type } = request;
+  const show = (dates: LeaveDates): string =>
+    joinFacts(describeSpan(dates, today), dates.halfDay && t('leave.halfDay'));
+  const edit = useEdit({ dates: datesOf(request) }, { dates: { label: t('leave.sheet.dates'), show } });
+  const [opened] = useState(request);
+  const form = useForm(dateChange, { ...datesOf(request), comment: '' }, async ({ comment, ...typed }) => {
+    const dates = datesOf(typed);
+    requireOtherDates(opened, dates);
+    await edit.save({ dates }, ({ seen }) => changeDates(id, { ...dates, comment, seen }));
+    onClose();
+  });
   const typed = useWatch({ control: form.control });
   return (
     <PreviewedSheet
@@ -31,6 +42,7 @@ export function ChangeDatesSheet({ request, onClose }: Props): ReactElement {
       subtitle={request.displayName}
       submitLabel={t('leave.sheet.saveDates')}
       preview={<LeavePreview typed={typed} memberId={memberId} type={type} replacing={request} />}
+      clash={edit.clash}
       onClose={onClose}
     >
       <DateFields form={form} memberId={memberId} ownId={id} />
@@ -41,28 +53,31 @@ export function ChangeDatesSheet({ request, onClose }: Props): ReactElement {
 
 export function SicknessSheet({ request, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { id, memberId, startDate, endDate, version } = request;
-  const form = useForm(sickness, { startDate, endDate, comment: '', version }, (sick) =>
-    recordSickness(id, sick).then(onClose),
+  // The request is live, so this is the version whose dates and count are on show.
+  const { id, memberId, version } = request;
+  const form = useForm(sickness, { startDate: '', endDate: '', comment: '' }, (sick) =>
+    recordSickness(id, { ...sick, version }).then(onClose),
   );
+  const typed = useWatch({ control: form.control });
   return (
-    <FormSheet
+    <PreviewedSheet
       form={form}
       title={t('leave.sheet.sickTitle')}
       subtitle={t('leave.sheet.sickSubtitle', { dates: describeSpan(request, useToday()) })}
       submitLabel={t('leave.sheet.recordSickness')}
+      preview={<SicknessPreview typed={typed} request={request} />}
       onClose={onClose}
     >
-      <DateFields form={form} memberId={memberId} wholeDays />
+      <DateFields form={form} memberId={memberId} opensOn={request.startDate} wholeDays />
       <TextField form={form} name="comment" label={t('leave.optionalComment')} multiline />
-    </FormSheet>
+    </PreviewedSheet>
   );
 }
 
 export function WithdrawSheet({ request, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const form = useForm(withdrawal, { comment: '' }, ({ comment }) =>
-    changeStatus(request, 'rejected', comment).then(onClose),
+    withdrawApproval(request, comment).then(onClose),
   );
   const title = t('leave.sheet.withdraw');
   return (

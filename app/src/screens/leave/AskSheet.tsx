@@ -1,14 +1,17 @@
+import { findEarlierSending } from '@gig/core/leave/rules';
 import { newLeave, recordedLeave, type NewLeave } from '@gig/core/leave/schemas';
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
+import { Callout } from '../../components/Callout';
 import { ChipsField, PickerField, TextField } from '../../components/form/fields';
 import { useForm, type Form } from '../../components/form/useForm';
 import { showToast } from '../../components/Toast';
 import { joinFacts } from '../../locales/format';
 import { useToday } from '../../services/clock';
-import { addLeave } from '../../services/leave';
+import { newId } from '../../services/device/newId';
+import { addLeave, useRequestsOf } from '../../services/leave';
 import { useMembership } from '../../stores/session';
 import { DateFields } from './DateFields';
 import { describeDays, describeSpan, typeChoices } from './describe';
@@ -30,6 +33,8 @@ export function AskSheet({ recording, onClose }: { recording?: boolean; onClose:
   const { t } = useTranslation();
   const today = useToday();
   const ownId = useMembership().member.id;
+  // Every press of Send names the same request, so one whose answer was lost is replaced and not overlapped.
+  const [id] = useState(newId);
   const blank: Typed = {
     type: 'annual',
     startDate: '',
@@ -43,7 +48,7 @@ export function AskSheet({ recording, onClose }: { recording?: boolean; onClose:
     recording ? recordedLeave : newLeave,
     recording ? phonedInSick : blank,
     async (leave) => {
-      const added = await addLeave(leave);
+      const added = await addLeave({ ...leave, id, replace: true }, ownId);
       onClose();
       showToast({
         title: t(recording ? 'leave.form.recorded' : 'leave.form.sent'),
@@ -52,6 +57,15 @@ export function AskSheet({ recording, onClose }: { recording?: boolean; onClose:
     },
   );
   const { memberId, type, ...typed } = useWatch({ control: form.control });
+  const { isSubmitting } = useFormState({ control: form.control });
+  const requests = useRequestsOf(memberId || undefined);
+  const earlier = findEarlierSending({ ...form.getValues(), halfDay: !!typed.halfDay, id }, requests, ownId);
+  const preview = memberId && type && (
+    <>
+      {earlier && !isSubmitting && <Callout tone="success" message={t('leave.form.arrived')} />}
+      <LeavePreview typed={typed} memberId={memberId} type={type} replacing={earlier} />
+    </>
+  );
 
   return (
     <PreviewedSheet
@@ -59,12 +73,12 @@ export function AskSheet({ recording, onClose }: { recording?: boolean; onClose:
       title={t(recording ? 'leave.record' : 'leave.request')}
       subtitle={recording ? t('leave.form.recordSubtitle') : undefined}
       submitLabel={t(recording ? 'leave.form.recordAndApprove' : 'leave.form.send')}
-      preview={memberId && type ? <LeavePreview typed={typed} memberId={memberId} type={type} /> : null}
+      preview={preview || null}
       onClose={onClose}
     >
       {recording && <PersonField form={form} />}
       <ChipsField form={form} name="type" label={t('leave.type')} choices={typeChoices()} />
-      <DateFields form={form} memberId={memberId || undefined} />
+      <DateFields form={form} memberId={memberId || undefined} ownId={earlier?.id} />
       <TextField form={form} name="reason" label={t('leave.optionalReason')} multiline />
     </PreviewedSheet>
   );

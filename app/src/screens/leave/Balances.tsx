@@ -1,6 +1,6 @@
 import { isOverdrawn, type Adjustment, type Balance } from '@gig/core/leave/allowances';
 import type { LeaveRequest } from '@gig/core/leave/schemas';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
@@ -13,6 +13,7 @@ import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { formatDay, joinFacts } from '../../locales/format';
 import { t as translate } from '../../locales/i18n';
+import { explain } from '../../services/http';
 import { useBalancesOver } from '../../services/leaveSettings';
 import { space } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
@@ -137,9 +138,26 @@ export function Adjustments({ adjustments, onPress }: AdjustmentsProps): ReactEl
 }
 
 /** The balance that a request counts against, in each of its years. */
-export function RequestBalances({ request }: { request: LeaveRequest }): ReactElement[] {
+export function RequestBalances({ request }: { request: LeaveRequest }): ReactNode {
   const { t } = useTranslation();
-  return useBalancesOver(request.memberId, request.type, request).map((balance) => {
+  const { data: balances, error, retry } = useBalancesOver(request.memberId, request.type, request);
+  if (!balances) {
+    // The request itself says whether it goes over, so that warning never waits for the figures.
+    return (
+      <>
+        {request.overAllowance && <Callout tone="warning" message={t('leave.balance.overUncounted')} />}
+        {error && (
+          <Callout
+            tone="danger"
+            title={t('leave.balance.failed')}
+            message={explain(error)}
+            action={{ label: t('common.retry'), onPress: retry }}
+          />
+        )}
+      </>
+    );
+  }
+  return balances.map((balance) => {
     const { year, left } = balance;
     const isCounted = request.daysByYear.some((share) => share.year === year);
     return (

@@ -22,6 +22,8 @@ interface Props<Typed extends Dates> {
   memberId: string | undefined;
   /** The request whose dates these are, which is not drawn as other leave. */
   ownId?: string;
+  /** A day of the month to show while none is chosen, if not today. */
+  opensOn?: Day;
   wholeDays?: boolean;
 }
 
@@ -29,6 +31,7 @@ interface Props<Typed extends Dates> {
 export function DateFields<Typed extends Dates>({
   memberId,
   ownId,
+  opensOn,
   wholeDays,
   ...props
 }: Props<Typed>): ReactElement {
@@ -50,7 +53,7 @@ export function DateFields<Typed extends Dates>({
   const month =
     stepped?.startDate === startDate
       ? stepped.month
-      : firstOfMonth(validDay.safeParse(startDate).data ?? today);
+      : firstOfMonth(validDay.safeParse(startDate).data ?? opensOn ?? today);
 
   const hint = !startDate ? 'pickFirst' : awaitsLastDay && !halfDay ? 'pickLast' : 'pickAgain';
 

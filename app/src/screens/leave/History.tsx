@@ -18,6 +18,7 @@ const lookOfStep: Record<LeaveStep['kind'], { icon: IconName; tone: Tone; setsDa
   cancelled: { icon: 'close-outline', tone: 'neutral' },
   withdrawn: { icon: 'arrow-undo-outline', tone: 'danger' },
   changed: { icon: 'calendar-outline', tone: 'info', setsDates: true },
+  turned_sick: { icon: 'medkit-outline', tone: 'info', setsDates: true },
   recounted: { icon: 'calculator-outline', tone: 'info', setsDates: true },
 };
 
@@ -34,7 +35,10 @@ export function History({ steps }: { steps: readonly LeaveStep[] }): ReactElemen
             key={step.version}
             icon={icon}
             tone={tone}
-            title={t(`leave.steps.${step.kind}`, { name: step.actorName })}
+            title={t(`leave.steps.${step.kind}`, {
+              name: step.actorName,
+              type: t(`leave.typeNames.${step.formerType ?? 'other'}`),
+            })}
             when={formatMoment(step.at, zone)}
           >
             {setsDates && <Text>{joinFacts(describeSpan(step, today), describeDays(step.days))}</Text>}

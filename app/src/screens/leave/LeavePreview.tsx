@@ -1,13 +1,24 @@
 import { isOverdrawn, leftAfter } from '@gig/core/leave/allowances';
-import { countChosenDays, countingFor, sharesByYear, totalDays } from '@gig/core/leave/counting';
+import {
+  countChosenLeave,
+  daysOf,
+  sharesByYear,
+  splitBySickness,
+  toCountedLeave,
+  totalDays,
+} from '@gig/core/leave/counting';
 import { requireNoOverlap } from '@gig/core/leave/rules';
 import {
   leaveDates,
+  sickness,
+  type LeaveRequest,
+  type Span,
   type LeaveDates,
   type LeaveDetail,
   type LeaveType,
   type YearShare,
 } from '@gig/core/leave/schemas';
+import { workingDaysOf } from '@gig/core/leave/workingDays';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
@@ -22,8 +33,8 @@ import { describeDays, describeSpan } from './describe';
 interface Props {
   memberId: string;
   type: LeaveType;
-  /** The approval that these dates would replace. */
-  replacing?: LeaveDetail;
+  /** The request that these dates would replace. */
+  replacing?: LeaveRequest | LeaveDetail;
 }
 
 function Outcome({ dates, memberId, type, replacing }: Props & { dates: LeaveDates }): ReactElement | null {
@@ -36,15 +47,17 @@ function Outcome({ dates, memberId, type, replacing }: Props & { dates: LeaveDat
 
   let shares: YearShare[];
   try {
-    shares = sharesByYear(countChosenDays(dates, countingFor(calendar, memberId, replacing)));
+    const decided = replacing && 'countedDates' in replacing ? toCountedLeave(replacing) : undefined;
+    shares = sharesByYear(countChosenLeave(dates, workingDaysOf(calendar), memberId, decided));
     requireNoOverlap(dates, others);
   } catch (refusal) {
     return <Callout tone="danger" message={explain(refusal)} />;
   }
 
-  const remaining = balances
+  const givenBack = replacing?.type === type ? replacing.daysByYear : [];
+  const remaining = (balances.data ?? [])
     .filter(({ year }) => shares.some((share) => share.year === year))
-    .map((balance) => ({ year: balance.year, left: leftAfter(balance, shares, replacing?.daysByYear) }));
+    .map((balance) => ({ year: balance.year, left: leftAfter(balance, shares, givenBack) }));
   const isOver = remaining.some(({ left }) => isOverdrawn(left));
   const lines = remaining.map(
     ({ year, left }) =>
@@ -55,10 +68,13 @@ function Outcome({ dates, memberId, type, replacing }: Props & { dates: LeaveDat
       }),
   );
   const days = totalDays(shares);
-  const message = joinFacts(...lines, isOver && t('leave.form.managerDecides')) || describeSpan(dates, today);
+  const isUnknown = !balances.data && !!balances.error;
+  const message =
+    joinFacts(...lines, isOver && t('leave.form.managerDecides'), isUnknown && t('leave.balance.failed')) ||
+    describeSpan(dates, today);
   return (
     <Callout
-      tone={isOver ? 'warning' : 'info'}
+      tone={isOver || isUnknown ? 'warning' : 'info'}
       title={describeDays(days)}
       message={days === 0 ? t('leave.form.noWorkingDays') : message}
     />
@@ -74,4 +90,32 @@ export function LeavePreview({
   const { data, error } = leaveDates.safeParse(typed);
   if (data) return <Outcome {...props} dates={data} />;
   return <Callout tone="danger" message={ruleMessage(error.issues[0]?.message ?? '')} />;
+}
+
+/** How many days the sickness gives back, and what stays of the leave. */
+export function SicknessPreview({
+  typed,
+  request,
+}: {
+  typed: Partial<Span>;
+  request: LeaveDetail;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (!typed.startDate || !typed.endDate) return null;
+  const { data, error } = sickness.safeParse(typed);
+  if (!data) return <Callout tone="danger" message={ruleMessage(error.issues[0]?.message ?? '')} />;
+  let days: number;
+  try {
+    days = daysOf(splitBySickness(toCountedLeave(request), data).sick);
+  } catch (refusal) {
+    return <Callout tone="danger" message={explain(refusal)} />;
+  }
+  const left = request.days - days;
+  return (
+    <Callout
+      tone={left > 0 ? 'info' : 'warning'}
+      title={t('leave.sheet.sickDays', { count: days })}
+      message={left > 0 ? t('leave.sheet.staysApproved', { count: left }) : t('leave.sheet.allSick')}
+    />
+  );
 }

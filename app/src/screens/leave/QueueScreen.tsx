@@ -32,6 +32,13 @@ export function QueueScreen(): ReactElement {
   const counts = useQueueCounts(branchId);
   const [isRecording, setRecording] = useState(false);
   const [chosenIds, setChosenIds] = useState<string[]>();
+  const filter = `${tab} ${branchId}`;
+  const [chosenUnder, setChosenUnder] = useState(filter);
+  // What was chosen in one list is never decided from another.
+  if (chosenUnder !== filter) {
+    setChosenUnder(filter);
+    setChosenIds(undefined);
+  }
   const [batch, setBatch] = useState<Batch>();
   const requests = queue.data ?? [];
   const canSelect = tab === 'pending' && requests.length > (chosenIds ? 0 : 1);
@@ -56,7 +63,11 @@ export function QueueScreen(): ReactElement {
         <Button
           kind="plain"
           size="small"
-          label={t('leave.queue.selectAll')}
+          label={
+            queue.hasMore || requests.length > MAX_DECIDED_AT_ONCE
+              ? t('leave.queue.selectFirst', { count: Math.min(requests.length, MAX_DECIDED_AT_ONCE) })
+              : t('leave.queue.selectAll')
+          }
           onPress={() => setChosenIds(requests.slice(0, MAX_DECIDED_AT_ONCE).map(({ id }) => id))}
         />
       </Row>

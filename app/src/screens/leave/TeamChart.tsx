@@ -16,6 +16,7 @@ import { formatDay } from '../../locales/format';
 import { go } from '../../navigation/go';
 import { useToday } from '../../services/clock';
 import { useWorkCalendar } from '../../services/leaveSettings';
+import { useMembership } from '../../stores/session';
 import { radius, space, TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { describeAbsence, standingOf } from './AbsenceRow';
@@ -106,10 +107,11 @@ export function TeamChart({ month, onMonth, absences, withPending, onOpen }: Tea
   const { t } = useTranslation();
   const { colors } = useTheme();
   const today = useToday();
+  const ownId = useMembership().member.id;
   const calendar = useWorkCalendar();
   const days = eachDay(month, lastOfMonth(month));
 
-  function shadeOf(memberId: string | null, day: Day): { backgroundColor: string } | undefined {
+  function shadeOf(memberId: string, day: Day): { backgroundColor: string } | undefined {
     const note = noteOfDayOff(calendar, memberId, day);
     return note && { backgroundColor: colors.tones[toneOfMark[note.mark]].wash };
   }
@@ -124,10 +126,14 @@ export function TeamChart({ month, onMonth, absences, withPending, onOpen }: Tea
       </Row>
       <Row grow gap="none" align="stretch">
         {days.map((day) => (
-          <View key={day} style={[styles.day, shadeOf(memberId, day)]} />
+          // A colleague’s work week is as private as their type of leave, so only holidays are shaded for them.
+          <View
+            key={day}
+            style={[styles.day, (own[0]?.type || calendar?.holidays.has(day)) && shadeOf(memberId, day)]}
+          />
         ))}
         {own.map((absence) => (
-          <Bar key={absence.id} absence={absence} month={month} onOpen={onOpen} />
+          <Bar key={absence.id + absence.startDate} absence={absence} month={month} onOpen={onOpen} />
         ))}
       </Row>
     </Row>
@@ -152,7 +158,7 @@ export function TeamChart({ month, onMonth, absences, withPending, onOpen }: Tea
                 align="center"
                 style={[
                   styles.day,
-                  shadeOf(null, day),
+                  shadeOf(ownId, day),
                   day === today && { backgroundColor: colors.accent, borderRadius: radius.row },
                 ]}
               >

@@ -11,6 +11,7 @@ import { formatDay, joinFacts } from '../../locales/format';
 import type { Loadable } from '../../services/api';
 import { useToday } from '../../services/clock';
 import { useWorkCalendar } from '../../services/leaveSettings';
+import { useMembership } from '../../stores/session';
 import { space } from '../../theme/tokens';
 import { AbsenceList } from './AbsenceList';
 import { Legend, MonthGrid, MonthStepper, noteOfDayOff, type DayNote } from './MonthGrid';
@@ -27,6 +28,7 @@ export interface TeamViewProps {
 export function TeamMonth({ month, onMonth, absences, withPending, onOpen }: TeamViewProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const ownId = useMembership().member.id;
   const calendar = useWorkCalendar();
   const [tapped, setTapped] = useState<Day>();
   const byDay = absencesByDay(absences.data?.items ?? [], month, lastOfMonth(month));
@@ -41,7 +43,7 @@ export function TeamMonth({ month, onMonth, absences, withPending, onOpen }: Tea
   );
 
   function noteOf(day: Day): DayNote | undefined {
-    const dayOff = noteOfDayOff(calendar, null, day);
+    const dayOff = noteOfDayOff(calendar, ownId, day);
     const away = peopleOn(day).filter(({ status }) => status === 'approved').length;
     const asked = peopleOn(day).length - away;
     if (away + asked === 0) return dayOff;
