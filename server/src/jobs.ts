@@ -7,7 +7,7 @@ import { carryOutDeletions } from './deletion/job.ts';
 import { forgetOldAnswers } from './http/idempotency.ts';
 import { forgetOldNotices } from './notices/service.ts';
 import type { Services } from './services.ts';
-import { makeRepeatingTasks, tellOfOverdueTasks } from './tasks/jobs.ts';
+import { lapseRounds, makeRepeatingTasks, tellOfOverdueTasks } from './tasks/jobs.ts';
 
 const JOB_INTERVAL_MS = 30_000;
 
@@ -22,6 +22,7 @@ const jobs: ((services: Services) => Promise<void>)[] = [
   closeStaleRecords,
   // Tasks
   makeRepeatingTasks,
+  lapseRounds,
   tellOfOverdueTasks,
   // Notices
   forgetOldNotices,

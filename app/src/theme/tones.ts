@@ -2,7 +2,14 @@ import type { Tone } from './palette';
 
 /** Every status, flag and warning, and the tone that it is shown in. */
 export const toneOf = {
-  task: { open: 'info', in_progress: 'accent', blocked: 'warning', done: 'success', cancelled: 'neutral' },
+  task: {
+    open: 'info',
+    in_progress: 'accent',
+    blocked: 'warning',
+    done: 'success',
+    cancelled: 'neutral',
+    missed: 'danger',
+  },
   priority: { low: 'neutral', normal: 'neutral', high: 'danger' },
   flag: {
     outside: 'danger',

@@ -12,7 +12,8 @@ export type RecordsQuery = z.output<typeof recordsQuery>;
 const rate = z.number().nullable();
 const person = z.object({ memberId: id, displayName: z.string() });
 
-export const countedTaskStatuses = ['open', 'in_progress', 'blocked', 'done'] as const;
+/** `missed` is cancelled after it fell due. */
+export const countedTaskStatuses = ['open', 'in_progress', 'blocked', 'done', 'missed'] as const;
 const taskCounts = z.object({ done: z.int(), total: z.int(), overdue: z.int() });
 
 const taskReport = taskCounts.extend({

@@ -3,8 +3,8 @@ import { HOUR_MS, MINUTE_MS, shiftDay } from '../days.ts';
 import { day, timeOnDay } from '../fields.ts';
 import { onTheClock } from '../typedClock.ts';
 import { dayIn, instantAt, scheduledAt, timeIn, toInstant, type Instant } from '../zone.ts';
+import { schedule } from './schedule.ts';
 import { workFields } from './schemas.ts';
-import { schedule } from './series.ts';
 
 /** The due time of a task that was given only a date. */
 const END_OF_DAY = '23:59';

@@ -19,6 +19,11 @@ const movesFrom: Record<TaskStatus, readonly TaskStatus[]> = {
   cancelled: [],
 };
 
+/** A lapsed round may have been done in time, on a phone that had no signal. */
+function movesOf({ status, lapsed }: Pick<Task, 'status' | 'lapsed'>): readonly TaskStatus[] {
+  return movesFrom[lapsed ? 'open' : status];
+}
+
 export function isFinished(status: string | undefined): boolean {
   return status === 'done' || status === 'cancelled';
 }
@@ -32,8 +37,11 @@ export function maySeeTask(viewer: Viewer, task: Pick<Task, 'branchId' | 'assign
 }
 
 /** Where somebody who sees the task may move it, the usual next step first. */
-export function allowedMoves(viewer: Viewer, task: Pick<Task, 'branchId' | 'status'>): readonly TaskStatus[] {
-  return task.status === 'done' && !mayManageTask(viewer, task) ? [] : movesFrom[task.status];
+export function allowedMoves(
+  viewer: Viewer,
+  task: Pick<Task, 'branchId' | 'status' | 'lapsed'>,
+): readonly TaskStatus[] {
+  return task.status === 'done' && !mayManageTask(viewer, task) ? [] : movesOf(task);
 }
 
 /** The version comes first, so that the loser of a race is told of the race and not of its result. */
@@ -47,7 +55,7 @@ export function checkChanges(
     throw forbidden('Only a manager of its branch can edit a task.');
   }
   if (!status) return;
-  if (!movesFrom[task.status].includes(status)) {
+  if (!movesOf(task).includes(status)) {
     const [from, to] = [task.status, status].map((name) => name.replace('_', ' '));
     throw new Refusal('bad_transition', `A task that is ${from} cannot be marked ${to}.`);
   }
@@ -83,6 +91,7 @@ export function startTask(orgId: string, fields: NewTask, { memberId, at, newId 
     checklist: mergeChecklist([], fields.checklist, newId),
     status: 'open',
     seriesId: null,
+    lapsed: false,
     createdBy: memberId,
     createdAt: at,
     finishedAt: null,
@@ -93,7 +102,9 @@ export function startTask(orgId: string, fields: NewTask, { memberId, at, newId 
 
 /** Raises the version by exactly one, so that a phone with no signal knows the version of its next edit. */
 export function applyEdit<Edited extends Task>(task: Edited, edit: TaskEdit, { at, newId }: Act): Edited {
-  const status = edit.status ?? task.status;
+  // A lapsed round that is given another time is wanted again.
+  const isRevived = task.lapsed && edit.dueAt !== undefined && edit.dueAt !== task.dueAt;
+  const status = edit.status ?? (isRevived ? 'open' : task.status);
   return {
     ...task,
     title: edit.title ?? task.title,
@@ -104,6 +115,7 @@ export function applyEdit<Edited extends Task>(task: Edited, edit: TaskEdit, { a
     assigneeIds: [...(edit.assigneeIds ?? task.assigneeIds)].sort(),
     checklist: mergeChecklist(task.checklist, edit.checklist, newId),
     status,
+    lapsed: task.lapsed && !edit.status && !isRevived,
     finishedAt: isFinished(status) ? (task.finishedAt ?? at) : null,
     updatedAt: at,
     version: task.version + 1,

@@ -35,6 +35,8 @@ export const task = z.object({
   status,
   checklist: z.array(checklistItem),
   seriesId: id.nullable(),
+  /** A round that the clock cancelled because nobody began it. It can still be moved as an open one can. */
+  lapsed: z.boolean(),
   createdBy: id,
   createdAt: instant,
   finishedAt: instant.nullable(),

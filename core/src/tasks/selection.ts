@@ -11,6 +11,15 @@ export function isOverdue({ status, dueAt }: Pick<Task, 'status' | 'dueAt'>, now
   return !isFinished(status) && dueAt !== null && dueAt < now;
 }
 
+/** Cancelled after it fell due, by a person or by lapsing. It stays in the completion rate. */
+export function isMissed({
+  status,
+  dueAt,
+  finishedAt,
+}: Pick<Task, 'status' | 'dueAt' | 'finishedAt'>): boolean {
+  return status === 'cancelled' && !!dueAt && !!finishedAt && dueAt < finishedAt;
+}
+
 /** The last due time that counts among today's tasks. */
 export function todayEndsAt(now: Instant, zone: string): Instant {
   const lastOfDay = shiftInstant(startOfDay(shiftDay(dayIn(now, zone), 1), zone), -1);

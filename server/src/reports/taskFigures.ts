@@ -8,6 +8,9 @@ import { sql, type SqlBool } from 'kysely';
 import { branchKey, visibleParts } from '../tasks/visibility.ts';
 import { sumOf, type ReportScope } from './scope.ts';
 
+/** Among cancelled tasks, the SQL twin of core's `isMissed`, in the columns that the index holds. */
+const missed = sql<SqlBool>`"dueAt" < substr("sortKey", 1, length("dueAt"))`;
+
 interface Group {
   /** Empty for tasks of no branch. */
   branchId: string;
@@ -26,15 +29,19 @@ async function countGroups({ db, caller, now, from, to, branchId }: ReportScope)
       branchKey.as('branchId'),
       'status',
       sql<number>`count(*)`.as('count'),
-      sql<number>`count(*) filter (where status != 'done' and "dueAt" < ${now})`.as('overdue'),
+      sql<number>`count(*) filter (where status not in ('done', 'cancelled') and "dueAt" < ${now})`.as(
+        'overdue',
+      ),
     ])
     .where(overseesAll(caller) && !branchId ? everyBranch : sql<SqlBool>`true`)
     .where('createdAt', '<', startOfDay(shiftDay(to, 1), timeZone))
     .groupBy([branchKey, 'status']);
+  // A finished task's sort key starts with the time that it was finished.
+  const finished = tasks.where('sortKey', '>=', startOfDay(from, timeZone));
   const queries = visibleParts(caller, { branchId }).flatMap((part) => [
     tasks.where(part).where('status', 'in', unfinishedStatuses),
-    // A finished task's sort key starts with the time that it was finished.
-    tasks.where(part).where('status', '=', 'done').where('sortKey', '>=', startOfDay(from, timeZone)),
+    finished.where(part).where('status', '=', 'done'),
+    finished.where(part).where('status', '=', 'cancelled').where(missed),
   ]);
   const groups: Group[] = [];
   for (const query of queries) groups.push(...(await query.execute()));
@@ -69,7 +76,10 @@ async function splitByBranch({ db, caller }: ReportScope, groups: Group[]): Prom
 export async function readTaskFigures(scope: ReportScope): Promise<TaskReport> {
   const groups = await countGroups(scope);
   const totals = totalsOf(groups);
-  const byStatus = countedTaskStatuses.map((status) => [status, countOf(groups, status)]);
+  const byStatus = countedTaskStatuses.map((status) => [
+    status,
+    countOf(groups, status === 'missed' ? 'cancelled' : status),
+  ]);
   return {
     ...totals,
     completionRate: rateOf(totals.done, totals.total),

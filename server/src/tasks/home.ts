@@ -1,20 +1,41 @@
 import { hasRole } from '@gig/core/permissions';
 import { TASKS_ON_HOME, type TasksHome } from '@gig/core/tasks/home';
-import type { TaskSelection } from '@gig/core/tasks/schemas';
+import { todayEndsAt } from '@gig/core/tasks/selection';
+import { sql, type SqlBool } from 'kysely';
+import { countForBadge } from '../db/counting.ts';
 import type { Reading } from '../http/context.ts';
-import { countTasks, listTasks } from './queries.ts';
+import { countTasks, listTasks, nameTasks, selectTasks } from './queries.ts';
 
-async function firstFew(reading: Reading, selection: TaskSelection): Promise<TasksHome['today']> {
-  const { items, nextCursor } = await listTasks(reading, { ...selection, limit: TASKS_ON_HOME });
-  return { items, count: nextCursor ? await countTasks(reading, selection) : items.length };
+type FirstFew = TasksHome['today'];
+
+/** From the person's own index, so that it costs the same however much they have had, or have left undone. */
+async function readOwnToday({ db, caller, now }: Reading): Promise<FirstFew> {
+  // A sort key is the due time, or 9 with none, and then a digit for the priority.
+  const lastKey = `${todayEndsAt(now, caller.organisation.timeZone)}3`;
+  const own = db
+    .selectFrom('taskAssignees')
+    .where('memberId', '=', caller.member.id)
+    .where('unfinishedKey', 'is not', null)
+    .where(sql<SqlBool>`("unfinishedKey" <= ${lastKey} or length("unfinishedKey") = 2)`);
+  const first = own.select('taskId').orderBy('unfinishedKey').orderBy('taskId').limit(sql.lit(TASKS_ON_HOME));
+  const rows = await selectTasks(db).where('id', 'in', first).orderBy('sortKey').orderBy('id').execute();
+  return {
+    items: await nameTasks(db, rows),
+    count: rows.length < TASKS_ON_HOME ? rows.length : await countForBadge(db, own),
+  };
+}
+
+async function readOverdue(reading: Reading): Promise<FirstFew> {
+  const { items, nextCursor } = await listTasks(reading, { due: 'overdue', limit: TASKS_ON_HOME });
+  return { items, count: nextCursor ? await countTasks(reading, { due: 'overdue' }) : items.length };
 }
 
 export async function readTasksHome(reading: Reading): Promise<TasksHome> {
-  const today = await firstFew(reading, { due: 'today', assigneeId: reading.caller.member.id });
+  const today = await readOwnToday(reading);
   if (!hasRole(reading.caller, 'manager')) return { today };
   return {
     today,
-    overdue: await firstFew(reading, { due: 'overdue' }),
+    overdue: await readOverdue(reading),
     blockedCount: await countTasks(reading, { status: 'blocked' }),
   };
 }

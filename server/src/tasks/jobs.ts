@@ -1,67 +1,144 @@
-import { MAX_TASKS_PER_WRITE } from '@gig/core/tasks/schemas';
-import { MADE_AHEAD_MS } from '@gig/core/tasks/series';
+import { nextOccurrences } from '@gig/core/tasks/schedule';
+import { LAPSES_AFTER_MS, MADE_AHEAD_MS } from '@gig/core/tasks/series';
 import { shiftInstant, type Instant } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
+import { toOrganisation } from '../orgs/queries.ts';
 import type { Services } from '../services.ts';
-import { makeOccurrences } from './occurrences.ts';
+import { futureFrom, undoFalseFuture } from './falseFuture.ts';
+import { findSeriesRow, makeOccurrences, toSeries } from './occurrences.ts';
 import { selectTasks, toTask } from './queries.ts';
+import type { SeriesRow } from './tables.ts';
 import { announceTask, tellOfTrouble, type Dispatch } from './telling.ts';
+import { takeTurns, type Chore } from './turns.ts';
 
-function byTheClock(
-  { store, now }: Services,
-  orgId: string,
-  work: (dispatch: Dispatch) => Promise<void>,
-): Promise<void> {
-  return store.write({ orgId }, async (transaction) => {
-    const organisation = toOrganisation(await readOrganisationRow(transaction.db, orgId));
-    await work({ ...transaction, organisation, actorId: null, now: now() });
-  });
+const LAPSES_PER_WRITE = 20;
+/** Each may send fifty people a notice. */
+const OVERDUE_PER_WRITE = 5;
+
+function mayBeAhead({ lookedAt }: Pick<SeriesRow, 'lookedAt'>, now: Instant): boolean {
+  return !lookedAt || lookedAt > futureFrom(now);
+}
+
+async function advanceSeries(dispatch: Dispatch, seriesId: string): Promise<boolean> {
+  const { db, now, organisation } = dispatch;
+  const row = await findSeriesRow(db, seriesId);
+  if (!row) return false;
+  if (mayBeAhead(row, now) && (await undoFalseFuture(dispatch, row))) return true;
+  const series = db.updateTable('taskSeries').set({ lookedAt: now }).where('id', '=', seriesId);
+  if (organisation.modules.tasks) {
+    await series.execute();
+    return makeOccurrences(dispatch, seriesId);
+  }
+  // What falls due while the module is off was never asked of anybody, and is not made later.
+  const [next] = nextOccurrences(toSeries(row), organisation.timeZone, now, 1);
+  await series.set({ since: now, nextDueAt: next?.dueAt ?? now }).execute();
+  return false;
 }
 
 export async function makeRepeatingTasks(services: Services): Promise<void> {
-  const due = await services.store.db
+  const { db } = services.store;
+  const now = services.now();
+  const due = await db
     .selectFrom('taskSeries')
-    .select(['id', 'orgId'])
+    .select(['id', 'orgId', 'nextDueAt', 'lookedAt'])
     .where('stoppedAt', 'is', null)
-    .where('nextDueAt', '<=', shiftInstant(services.now(), MADE_AHEAD_MS))
+    .where((row) =>
+      row.or([
+        row('nextDueAt', '<=', shiftInstant(now, MADE_AHEAD_MS)),
+        row('lookedAt', 'is', null),
+        row('lookedAt', '>', futureFrom(now)),
+      ]),
+    )
+    .orderBy('nextDueAt')
     .execute();
-  for (const { id, orgId } of due) {
-    await byTheClock(services, orgId, async (dispatch) => {
-      if (dispatch.organisation.modules.tasks) return makeOccurrences(dispatch, id);
-      // What falls due while the module is off was never asked of anybody, and is not made later.
-      await dispatch.db.updateTable('taskSeries').set({ since: dispatch.now }).where('id', '=', id).execute();
+  const choresByOrg = new Map<string, Chore[]>();
+  for (const [orgId, series] of Map.groupBy(due, (row) => row.orgId)) {
+    const row = await db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirst();
+    const isOn = row && toOrganisation(row).modules.tasks;
+    const chores = series
+      .filter((one) => isOn || one.nextDueAt <= now || mayBeAhead(one, now))
+      .map(
+        ({ id }): Chore =>
+          (dispatch) =>
+            advanceSeries(dispatch, id),
+      );
+    if (chores.length > 0) choresByOrg.set(orgId, chores);
+  }
+  await takeTurns(services, choresByOrg);
+}
+
+/** Gives the chore to each organisation that has such a task. */
+async function whereverFound(services: Services, wanted: Expression<SqlBool>, chore: Chore): Promise<void> {
+  const organisations = await services.store.db
+    .selectFrom('organisations')
+    .select('id')
+    .where(sql<SqlBool>`exists (select 1 from tasks where "orgId" = organisations.id and ${wanted})`)
+    .execute();
+  await takeTurns(services, new Map(organisations.map(({ id }) => [id, [chore]])));
+}
+
+/** A ticked step is a beginning too. */
+function neverBegun(now: Instant): Expression<SqlBool> {
+  return sql`status = 'open' and "seriesId" is not null and "dueAt" <= ${shiftInstant(now, -LAPSES_AFTER_MS)}
+    and checklist not like '%"doneAt":"%'`;
+}
+
+/** The version and the time of the last change stay, so that what a phone did in time still counts when it arrives. */
+async function lapseSome(dispatch: Dispatch): Promise<boolean> {
+  const { db, now, organisation, announce } = dispatch;
+  const rows = await selectTasks(db)
+    .where('orgId', '=', organisation.id)
+    .where(neverBegun(now))
+    .orderBy('dueAt')
+    .limit(LAPSES_PER_WRITE)
+    .execute();
+  for (const { id, dueAt } of rows) {
+    // Dated when it was to lapse, so that a backlog counts in its own weeks and not in today's report.
+    const finishedAt = shiftInstant(dueAt ?? now, LAPSES_AFTER_MS);
+    await db
+      .updateTable('tasks')
+      .set({ status: 'cancelled', lapsed: 1, finishedAt })
+      .where('id', '=', id)
+      .execute();
+  }
+  for (const alike of Map.groupBy(rows, (row) => `${row.branchId} ${row.assigneeList}`).values()) {
+    const { branchId, assigneeIds } = toTask(alike[0] as (typeof rows)[number]);
+    announce({
+      type: 'task.updated',
+      orgId: organisation.id,
+      ids: alike.map(({ id }) => id),
+      audience: { memberIds: assigneeIds, overseersOf: [branchId] },
     });
   }
+  return rows.length === LAPSES_PER_WRITE;
+}
+
+export function lapseRounds(services: Services): Promise<void> {
+  return whereverFound(services, neverBegun(services.now()), lapseSome);
 }
 
 function newlyOverdue(now: Instant): Expression<SqlBool> {
   return sql`"finishedAt" is null and "overdueTold" = 0 and "dueAt" < ${now}`;
 }
 
-export async function tellOfOverdueTasks(services: Services): Promise<void> {
-  const due = await services.store.db
-    .selectFrom('tasks')
-    .select(['id', 'orgId'])
-    .where(newlyOverdue(services.now()))
-    .orderBy('dueAt')
-    .limit(50 * MAX_TASKS_PER_WRITE)
-    .execute();
-  for (const [orgId, tasks] of Map.groupBy(due, (task) => task.orgId)) {
-    for (let start = 0; start < tasks.length; start += MAX_TASKS_PER_WRITE) {
-      const ids = tasks.slice(start, start + MAX_TASKS_PER_WRITE).map(({ id }) => id);
-      await byTheClock(services, orgId, (dispatch) => tellOfOverdue(dispatch, ids));
-    }
-  }
-}
-
-async function tellOfOverdue(dispatch: Dispatch, taskIds: string[]): Promise<void> {
+async function tellOfSome(dispatch: Dispatch): Promise<boolean> {
   const { db, now, organisation } = dispatch;
-  const rows = await selectTasks(db).where('id', 'in', taskIds).where(newlyOverdue(now)).execute();
+  const rows = await selectTasks(db)
+    .where('orgId', '=', organisation.id)
+    .where(newlyOverdue(now))
+    // The latest first: behind a backlog, the earliest are about to lapse.
+    .orderBy('dueAt', 'desc')
+    .limit(OVERDUE_PER_WRITE)
+    .execute();
   for (const task of rows.map(toTask)) {
     await db.updateTable('tasks').set({ overdueTold: 1 }).where('id', '=', task.id).execute();
     if (!organisation.modules.tasks) continue;
     announceTask(dispatch, task);
     await tellOfTrouble(dispatch, 'task.overdue', task);
   }
+  return rows.length === OVERDUE_PER_WRITE;
+}
+
+export function tellOfOverdueTasks(services: Services): Promise<void> {
+  return whereverFound(services, newlyOverdue(services.now()), tellOfSome);
 }

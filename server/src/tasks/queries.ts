@@ -11,6 +11,7 @@ import {
   type TaskSelection,
 } from '@gig/core/tasks/schemas';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Bit } from '../db/columns.ts';
 import { countForBadge } from '../db/counting.ts';
 import { readPage } from '../db/paging.ts';
 import type { Db, Tables } from '../db/schema.ts';
@@ -24,6 +25,7 @@ type Tasks<Row> = SelectQueryBuilder<Tables, 'tasks', Row>;
 
 interface SelectedRow extends TaskRow {
   seriesId: string | null;
+  lapsed: Bit;
   checklist: string;
   assigneeList: string | null;
   sortKey: string;
@@ -38,6 +40,7 @@ export function selectTasks(db: Db): Tasks<SelectedRow> {
     .select(['id', 'orgId', 'branchId', 'title', 'description', 'priority', 'dueAt', 'status', 'checklist'])
     .select([
       'seriesId',
+      'lapsed',
       'createdBy',
       'createdAt',
       'finishedAt',
@@ -51,6 +54,7 @@ export function selectTasks(db: Db): Tasks<SelectedRow> {
 export function toTask({ assigneeList, checklist, sortKey, ...row }: SelectedRow): Task {
   return {
     ...row,
+    lapsed: row.lapsed === 1,
     assigneeIds: assigneeList?.split(',').sort() ?? [],
     checklist: JSON.parse(checklist) as Task['checklist'],
   };
@@ -73,6 +77,10 @@ function idsIn({ createdBy, branchId, assigneeIds, checklist }: Task): (string |
   return [createdBy, branchId, ...assigneeIds, ...checklist.map(({ doneBy }) => doneBy)];
 }
 
+export function nameTasks(db: Db, rows: SelectedRow[]): Promise<NamedTask[]> {
+  return withNames(db, rows.map(toTask), idsIn);
+}
+
 export async function readNamedTask(reading: Reading, taskId: string): Promise<NamedTask> {
   const [task] = await withNames(reading.db, [await readVisibleTask(reading, taskId)], idsIn);
   return task as NamedTask;
@@ -93,7 +101,7 @@ export async function listTasks(reading: Reading, query: TaskQuery): Promise<Pag
     by: ['sortKey', 'id'],
     direction: isFinished(query.status) ? 'desc' : 'asc',
   });
-  return { ...page, items: await withNames(db, page.items.map(toTask), idsIn) };
+  return { ...page, items: await nameTasks(db, page.items) };
 }
 
 export function countTasks(reading: Reading, selection: TaskSelection): Promise<number> {

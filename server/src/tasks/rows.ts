@@ -12,15 +12,19 @@ async function insertAssignees(db: Db, { id: taskId, orgId, assigneeIds }: Task)
     .execute();
 }
 
-function columnsForLists(task: Task): { searchText: string; unassigned: Bit } {
-  return { searchText: searchTextOf(task), unassigned: toBit(task.assigneeIds.length === 0) };
+function plainColumns(task: Task): { searchText: string; unassigned: Bit; lapsed: Bit } {
+  return {
+    searchText: searchTextOf(task),
+    unassigned: toBit(task.assigneeIds.length === 0),
+    lapsed: toBit(task.lapsed),
+  };
 }
 
 export async function insertTask(db: Db, task: Task, slot: string | null = null): Promise<void> {
   const { assigneeIds, checklist, ...row } = task;
   await db
     .insertInto('tasks')
-    .values({ ...row, slot, checklist: JSON.stringify(checklist), ...columnsForLists(task) })
+    .values({ ...row, slot, checklist: JSON.stringify(checklist), ...plainColumns(task) })
     .execute();
   await insertAssignees(db, task);
   await recordEvent(db, task, { kind: 'created', memberId: task.createdBy, at: task.createdAt });
@@ -33,7 +37,7 @@ export async function updateTask(db: Db, before: Task, after: Task): Promise<voi
     .set({
       ...row,
       checklist: JSON.stringify(checklist),
-      ...columnsForLists(after),
+      ...plainColumns(after),
       overdueTold: after.dueAt === before.dueAt ? undefined : 0,
     })
     .where('id', '=', id)

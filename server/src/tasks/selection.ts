@@ -7,7 +7,7 @@ import { startOfDay } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { unindexed } from '../db/planning.ts';
 import type { Reading } from '../http/context.ts';
-import { isOnePersons, visibleParts, visibleWhole } from './visibility.ts';
+import { isOnePersons, visibleParts, visibleWhole, type Narrowing } from './visibility.ts';
 
 type Condition = Expression<SqlBool>;
 /** Tasks that are found in the list's order cannot come from an index of due times. */
@@ -23,6 +23,11 @@ function isOfUnfinished(due: TaskSelection['due']): boolean {
 /** What is overdue or due today is unfinished, whether or not the selection says so. */
 export function statusOf({ status, due }: TaskSelection): TaskSelection['status'] {
   return status ?? (isOfUnfinished(due) ? 'unfinished' : undefined);
+}
+
+function narrowingOf(selection: TaskSelection): Narrowing {
+  const status = statusOf(selection);
+  return { ...selection, isUnfinished: !!status && !isFinished(status) };
 }
 
 /** Looks first in the start of the text, spelt as the indexes hold it, and opens the row only if there is more. */
@@ -79,7 +84,12 @@ function selectedAmong(
 
 /** The SQL twin of core's `isSelected`, among the tasks that the caller may see. */
 export function selectedTasks(reading: Reading, selection: TaskSelection, few?: Condition): Condition {
-  return selectedAmong(visibleWhole(reading.caller, selection, few), reading, selection, 'listed');
+  return selectedAmong(
+    visibleWhole(reading.caller, narrowingOf(selection), few),
+    reading,
+    selection,
+    'listed',
+  );
 }
 
 /** The same tasks in parts that do not overlap. */
@@ -89,7 +99,7 @@ export function selectedParts(
   order: Order,
   few?: Condition,
 ): Condition[] {
-  return visibleParts(reading.caller, selection, few).map((part) =>
+  return visibleParts(reading.caller, narrowingOf(selection), few).map((part) =>
     selectedAmong(part, reading, selection, order),
   );
 }

@@ -1,23 +1,16 @@
 import { randomUUIDv7 } from 'node:crypto';
+import { mergeEdit, mergeSets } from '@gig/core/edits';
 import { notFound, Refusal } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
-import { editBetween, mayManageTask } from '@gig/core/tasks/rules';
-import type { Task } from '@gig/core/tasks/schemas';
-import {
-  editForOccurrence,
-  hasSlot,
-  type NewSeries,
-  type Series,
-  type SeriesChanges,
-  type SeriesQuery,
-} from '@gig/core/tasks/series';
+import { mayManageTask } from '@gig/core/tasks/rules';
+import type { NewSeries, Series, SeriesChanges, SeriesQuery } from '@gig/core/tasks/series';
 import type { Instant } from '@gig/core/zone';
 import { overseenBranch } from '../access/visibility.ts';
 import { readPage } from '../db/paging.ts';
 import type { Reading, Writing } from '../http/context.ts';
-import { makeOccurrences, toSeries } from './occurrences.ts';
-import { selectTasks, toTask } from './queries.ts';
-import { checkPlacement, editAsItStands } from './service.ts';
+import { cancelWaiting, followEdit } from './following.ts';
+import { findSeriesRow, makeOccurrences, toSeries } from './occurrences.ts';
+import { checkPlacement } from './service.ts';
 import type { SeriesRow } from './tables.ts';
 import { announceTask, dispatchOf } from './telling.ts';
 
@@ -34,13 +27,8 @@ export async function listSeries({ db, caller }: Reading, query: SeriesQuery): P
 }
 
 async function readRunningSeries({ db, caller }: Reading, seriesId: string): Promise<Series> {
-  const row = await db
-    .selectFrom('taskSeries')
-    .selectAll()
-    .where('orgId', '=', caller.organisation.id)
-    .where('id', '=', seriesId)
-    .executeTakeFirst();
-  if (!row || !mayManageTask(caller, row)) throw notFound();
+  const row = await findSeriesRow(db, seriesId);
+  if (row?.orgId !== caller.organisation.id || !mayManageTask(caller, row)) throw notFound();
   if (row.stoppedAt) throw new Refusal('locked', 'This repeating task has been stopped.');
   return toSeries(row);
 }
@@ -54,6 +42,7 @@ function toRow(series: Series, now: Instant): SeriesRow {
     times: JSON.stringify(series.times),
     since: now,
     nextDueAt: now,
+    lookedAt: null,
   };
 }
 
@@ -70,21 +59,6 @@ export async function saveSeries(writing: Writing, before: Series, after: Series
   const { id, orgId, ...row } = toRow(after, writing.now);
   await writing.db.updateTable('taskSeries').set(row).where('id', '=', id).execute();
   announceSeries(writing, after, before);
-}
-
-/** Occurrences that have been made, but that nobody has started and that are not yet due. */
-async function listWaiting(
-  { db, caller, now }: Writing,
-  seriesId: string,
-): Promise<{ task: Task; slot: string | null }[]> {
-  const rows = await selectTasks(db)
-    .select('slot')
-    .where('seriesId', '=', seriesId)
-    .where('status', '=', 'open')
-    .where('dueAt', '>', now)
-    .where(overseenBranch(caller, 'branchId'))
-    .execute();
-  return rows.map(({ slot, ...row }) => ({ task: toTask(row), slot }));
 }
 
 export async function addSeries(writing: Writing, fields: NewSeries): Promise<Series> {
@@ -104,25 +78,13 @@ export async function addSeries(writing: Writing, fields: NewSeries): Promise<Se
   return series;
 }
 
-export async function changeSeries(
-  writing: Writing,
-  seriesId: string,
-  changes: SeriesChanges,
-): Promise<Series> {
+export async function changeSeries(writing: Writing, seriesId: string, sent: SeriesChanges): Promise<Series> {
   const before = await readRunningSeries(writing, seriesId);
+  const changes = mergeEdit(before, sent, { assigneeIds: mergeSets });
   const after = { ...before, ...changes, checklist: withStepIds(changes.checklist ?? before.checklist) };
   await checkPlacement(writing, after, before);
   await saveSeries(writing, before, after);
-
-  const edit = editBetween(before, after);
-  for (const { task, slot } of await listWaiting(writing, seriesId)) {
-    if (slot && !hasSlot(after, slot)) {
-      await editAsItStands(writing, task, { status: 'cancelled' });
-      await writing.db.updateTable('tasks').set({ slot: null }).where('id', '=', task.id).execute();
-    } else if (Object.keys(edit).length > 0) {
-      await editAsItStands(writing, task, editForOccurrence(task, before, edit));
-    }
-  }
+  await followEdit(writing, before, after);
   await makeOccurrences(dispatchOf(writing), seriesId);
   return after;
 }
@@ -130,7 +92,5 @@ export async function changeSeries(
 export async function stopSeries(writing: Writing, seriesId: string): Promise<void> {
   const series = await readRunningSeries(writing, seriesId);
   await saveSeries(writing, series, { ...series, stoppedAt: writing.now });
-  for (const { task } of await listWaiting(writing, seriesId)) {
-    await editAsItStands(writing, task, { status: 'cancelled' });
-  }
+  await cancelWaiting(writing, seriesId);
 }

@@ -86,7 +86,7 @@ export async function editTask(writing: Writing, before: Task, changes: TaskChan
   const act = actOn(writing, before);
   const after = applyEdit(before, changes, act);
   await checkPlacement(writing, after, before);
-  if (after.branchId && isFinished(before.status) && !isFinished(after.status)) {
+  if (after.branchId && isFinished(before.status) && !before.lapsed && !isFinished(after.status)) {
     await requireOpenBranches(db, after.orgId, [after.branchId], 'branchId');
   }
 

@@ -5,13 +5,14 @@ import type { Generated, GeneratedAlways } from 'kysely';
 import type { Bit, JsonText } from '../db/columns.ts';
 
 /** `finishedAt` is when it became done or cancelled, and null while it is unfinished. */
-export type TaskRow = Omit<Task, 'assigneeIds' | 'checklist' | 'seriesId'>;
+export type TaskRow = Omit<Task, 'assigneeIds' | 'checklist' | 'seriesId' | 'lapsed'>;
 
 interface TaskTable extends TaskRow {
   checklist: Generated<JsonText>;
   /** The title and description, folded here because the two databases fold letter case differently. */
   searchText: Generated<string>;
   seriesId: string | null;
+  lapsed: Generated<Bit>;
   /** Which occurrence of its series it is. Emptied when an edit of the series takes that time away. */
   slot: string | null;
   /** Whether the notice for the present `dueAt` has gone out. */
@@ -36,11 +37,21 @@ export interface SeriesRow extends Omit<Series, SeriesList>, Record<SeriesList, 
   since: Instant;
   /** The first occurrence that has not been made. */
   nextDueAt: Instant;
+  /** What the clock said when the job last set those two. Null after an edit, until the job has looked again. */
+  lookedAt: Instant | null;
+}
+
+interface AssigneeTable {
+  orgId: string;
+  taskId: string;
+  memberId: string;
+  /** The task's `sortKey` while it is unfinished. Triggers keep it. */
+  unfinishedKey: GeneratedAlways<string | null>;
 }
 
 export interface TaskTables {
   tasks: TaskTable;
-  taskAssignees: { orgId: string; taskId: string; memberId: string };
+  taskAssignees: AssigneeTable;
   taskEvents: TaskEventRow;
   taskSeries: SeriesRow;
 }

@@ -12,14 +12,15 @@ export const MAX_PARTS = 6;
 
 const unassigned: Condition = sql`tasks.unassigned = 1`;
 
-function assignedTo(memberId: string): Condition {
-  return sql`tasks.id in (select "taskId" from "taskAssignees" where "memberId" = ${memberId})`;
+function assignedTo(memberId: string, { isUnfinished }: Narrowing = {}): Condition {
+  const among = isUnfinished ? sql`and "unfinishedKey" is not null` : sql``;
+  return sql`tasks.id in (select "taskId" from "taskAssignees" where "memberId" = ${memberId} ${among})`;
 }
 
 /** The SQL twin of core's `maySeeTask`. The query must also name the organisation. */
-export function visibleTask(viewer: Viewer): Condition {
+export function visibleTask(viewer: Viewer, narrowing?: Narrowing): Condition {
   if (overseesAll(viewer)) return sql`true`;
-  const own = assignedTo(viewer.member.id);
+  const own = assignedTo(viewer.member.id, narrowing);
   if (viewer.member.role === 'worker') return own;
   return sql`(${overseenBranch(viewer, 'tasks.branchId')} or ${own})`;
 }
@@ -27,7 +28,10 @@ export function visibleTask(viewer: Viewer): Condition {
 /** Spelt as in the index, where '' stands for no branch. */
 export const branchKey = sql<string>`coalesce(tasks."branchId", '')`;
 
-type Narrowing = Pick<TaskFilter, 'branchId' | 'assigneeId'>;
+export interface Narrowing extends Pick<TaskFilter, 'branchId' | 'assigneeId'> {
+  /** The query wants unfinished tasks alone, so a person's history need not be read. */
+  isUnfinished?: boolean;
+}
 
 export function isOnePersons({ member }: Viewer, { assigneeId = 'none' }: Narrowing): boolean {
   return member.role === 'worker' || assigneeId !== 'none';
@@ -40,9 +44,9 @@ export function visibleWhole(viewer: Membership, narrowing: Narrowing, few?: Con
   const conditions = [
     sql`${orgId} = ${viewer.organisation.id}`,
     few,
-    visibleTask(viewer),
+    visibleTask(viewer, narrowing),
     branchId && sql`${branchKey} = ${branchId}`,
-    assigneeId === 'none' ? unassigned : assigneeId && assignedTo(assigneeId),
+    assigneeId === 'none' ? unassigned : assigneeId && assignedTo(assigneeId, narrowing),
   ];
   return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
 }
@@ -59,5 +63,8 @@ export function visibleParts(viewer: Membership, narrowing: Narrowing, few?: Con
     (some) => sql<SqlBool>`tasks."orgId" = ${organisation.id} and ${among(some)}`,
   );
   if (narrowing.assigneeId) return overseen.map((part) => sql`${part} and ${unassigned}`);
-  return [...overseen, sql`${visibleWhole(viewer, { assigneeId: member.id })} and not ${among(keys)}`];
+  return [
+    ...overseen,
+    sql`${visibleWhole(viewer, { ...narrowing, assigneeId: member.id })} and not ${among(keys)}`,
+  ];
 }

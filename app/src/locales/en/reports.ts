@@ -25,7 +25,7 @@ export const reports = {
     overdue: 'Overdue',
     overdueHelp: 'Past due now',
     method:
-      'Done ÷ all tasks that were created by the end of the period and not finished before it. Cancelled tasks are left out.',
+      'Done ÷ all tasks that were created by the end of the period and not finished before it. A task that was cancelled after it fell due, or that lapsed, is missed. Other cancelled tasks are left out.',
     chart: 'Tasks by status',
     noBranch: 'No branch',
     all: 'All tasks',

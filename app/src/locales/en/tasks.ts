@@ -35,6 +35,7 @@ export const tasks = {
     blocked: 'Blocked',
     done: 'Done',
     cancelled: 'Cancelled',
+    missed: 'Missed',
   },
   priority: { low: 'Low', normal: 'Normal', high: 'High' },
   moves: {

@@ -1,6 +1,6 @@
 import { dueShortcuts, typedDue, type TypedTask } from '@gig/core/tasks/form';
 import { MAX_CHECKLIST_ITEMS } from '@gig/core/tasks/schemas';
-import { MAX_TIMES_A_DAY } from '@gig/core/tasks/series';
+import { MAX_TIMES_A_DAY } from '@gig/core/tasks/schedule';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
