@@ -6,7 +6,7 @@ import { isLate } from '../src/attendance/late.ts';
 import { previewPunches } from '../src/attendance/preview.ts';
 import { checkInRecord, checkOutRecord } from '../src/attendance/punches.ts';
 import { timeOfPunch } from '../src/attendance/punchTime.ts';
-import { isVerified } from '../src/attendance/standing.ts';
+import { isPresent, isVerified } from '../src/attendance/standing.ts';
 import { fromTypedTimes, toTypedTimes } from '../src/attendance/typedTimes.ts';
 
 const at = (time, day = '08') => new Date(`2026-06-${day}T${time}Z`).toISOString();
@@ -66,6 +66,35 @@ test('a check-in goes to one’s own fence, then to any fence, then to the neare
     ['home', 'yard', 'far', 'yard'],
   );
   assert.equal(chosen(4000, []), undefined);
+});
+
+test('a punch that arrived late is not verified', () => {
+  const late = checkInRecord(
+    'one',
+    membership,
+    [home],
+    punch(at('08:00'), { sentAt: at('09:00') }),
+    at('09:00'),
+  );
+  assert.deepEqual([late.warnings, isVerified(late)], [['synced_late'], false]);
+});
+
+test('a rough reading goes to one’s own branch, unless that is out of all reach', () => {
+  const sites = [home, site('neighbour', 3000), site('far', 50_000)];
+  const chosen = (metres, accuracyM, own = ['home']) =>
+    chooseSite(sites, own, { ...north(metres), accuracyM })?.id;
+  assert.deepEqual(
+    [chosen(2000, 1600), chosen(3000, 1600), chosen(3000, 100), chosen(50_000, 1600), chosen(3000, 1600, [])],
+    ['home', 'home', 'neighbour', 'far', 'neighbour'],
+  );
+});
+
+test('yesterday’s shift is not the present one, and a night is for a few hours after it', () => {
+  const shift = (inAt, outAt) => ({ ...recordAt(inAt), outAt, status: 'closed' });
+  assert.equal(isPresent(shift(at('09:00'), at('17:00')), at('23:59')), true);
+  assert.equal(isPresent(shift(at('09:00'), at('17:00')), at('07:00', '09')), false);
+  assert.equal(isPresent(shift(at('22:00'), at('06:00', '09')), at('07:00', '09')), true);
+  assert.equal(isPresent(shift(at('22:00'), at('06:00', '09')), at('21:00', '09')), false);
 });
 
 test('lateness is judged against the nearest start, to the second', () => {
@@ -142,6 +171,25 @@ test('a queued check-in that the server already has is not shown twice', () => {
   const known = { ...recordAt(at('09:00')), flags: ['edited'] };
   const queued = [{ direction: 'in', recordId: known.id, punch: punch(at('09:00')) }];
   assert.deepEqual(previewPunches([known], queued, { membership, sites: [home], now: at('10:00') }), [known]);
+});
+
+test('queued punches end the record that a manager began, at each stage of their delivery', () => {
+  const added = { ...recordAt(at('08:00')), id: 'added', inLat: null, inLng: null, flags: ['edited'] };
+  const queuedIn = { direction: 'in', recordId: 'own', punch: punch(at('07:55')) };
+  const queuedOut = { direction: 'out', recordId: 'own', punch: punch(at('17:00')) };
+  for (const queue of [[queuedIn, queuedOut], [{ ...queuedIn, answer: added }, queuedOut], [queuedOut]]) {
+    const shown = previewPunches([added], queue, { membership, sites: [home], now: at('17:00') });
+    assert.deepEqual(
+      shown.map(({ id, inAt, outAt }) => [id, inAt, outAt]),
+      [['added', at('08:00'), at('17:00')]],
+    );
+  }
+});
+
+test('a phone that is 12 hours fast shows its check-out at the true time', () => {
+  const queue = [{ direction: 'out', recordId: 'one', punch: punch(at('05:00', '09')) }];
+  const surroundings = { membership, sites: [home], now: at('17:00'), skewMs: -12 * 3_600_000 };
+  assert.equal(previewPunches([recordAt(at('08:00'))], queue, surroundings)[0].outAt, at('17:00'));
 });
 
 test('a time that a manager leaves alone keeps its instant, and one that the clocks skipped is refused', () => {

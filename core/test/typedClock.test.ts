@@ -50,7 +50,14 @@ test('24:00 is the midnight that ends the date, in hours, in a record and as a d
   const midnight = '2026-06-09T00:00:00.000Z';
   for (const endsNextDay of [false, true]) {
     assert.equal(toSpan(typedTimes.parse(hours({ end: '24:00', endsNextDay })), 'UTC').end, midnight);
-    const record = { day: '2026-06-08', inAt: '١٦:٠٠', outAt: '24:00', endsNextDay, reason: 'Forgot' };
+    const record = {
+      day: '2026-06-08',
+      inAt: '١٦:٠٠',
+      outAt: '24:00',
+      endsNextDay,
+      branchId: null,
+      reason: 'Forgot',
+    };
     assert.equal(fromTypedTimes(timesForm.parse(record), 'UTC').outAt, midnight);
   }
   const task = {

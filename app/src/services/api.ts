@@ -2,12 +2,14 @@ import { Refusal } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
 import { hasRole } from '@gig/core/permissions';
 import type { Answer, Route, Sent } from '@gig/core/route';
+import { msBetween, type Instant } from '@gig/core/zone';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { createContext, use, useEffect } from 'react';
 import { useMembership } from '../stores/session';
 import { refreshAccount } from './account';
 import { KEPT_OFFLINE_MS, refresh, type CacheMeta } from './cache';
+import { now } from './clock';
 import { callOnce, send } from './http';
 import type { QueuedWrite } from './queue/queuedWrite';
 import { latestReceipt, useUnseenWrites } from './queue/writes';
@@ -20,6 +22,8 @@ export interface Loadable<Data> {
   retry: () => void;
   /** The person's own queued writes that `data` may not show yet, oldest first, to lay over it. */
   unseen: readonly QueuedWrite[];
+  /** For a `timed` read that was answered promptly: this device's clock at that moment. */
+  answeredAt?: Instant;
 }
 
 export interface LoadableList<Item> extends Loadable<Item[]> {
@@ -33,6 +37,7 @@ interface ReadOptions {
   offline?: boolean;
   /** Shows the last answer while that for new input loads, as a search or filter should. */
   keepPrevious?: boolean;
+  timed?: boolean;
 }
 
 interface Stamped<Data> {
@@ -40,6 +45,7 @@ interface Stamped<Data> {
   /** The last queued write that had been delivered when this was asked for. */
   receipt: number;
   launch: number;
+  answeredAt?: Instant;
 }
 
 interface Read<Data> {
@@ -58,6 +64,8 @@ const UNUSED_MS = 5 * 60_000;
 /** Events keep answers fresh. This catches what only the clock changes, such as a task falling overdue. */
 const REREAD_MS = 60_000;
 const PATIENCE_MS = 10_000;
+/** A read that took longer spent that time in an app that was asleep. */
+const PROMPT_MS = 60_000;
 const THIS_LAUNCH = Math.random();
 
 /** True around reads that no screen shows, which are made only to be there offline. */
@@ -66,7 +74,7 @@ export const InReserve = createContext(false);
 function useRead<Data>(
   route: Route,
   input: unknown,
-  { enabled = true, offline = false }: ReadOptions,
+  { enabled = true, offline = false, timed }: ReadOptions,
 ): Read<Data> {
   const membership = useMembership();
   const { member, organisation } = membership;
@@ -79,7 +87,10 @@ function useRead<Data>(
       await whenStreamSettled();
       const receipt = await latestReceipt(member);
       const params = { ...request.params, org: organisation.id };
-      return { receipt, launch: THIS_LAUNCH, answer: (await send({ ...request, route, params })) as Data };
+      const askedAt = now();
+      const answer = (await send({ ...request, route, params })) as Data;
+      const answeredAt = timed && Math.abs(msBetween(askedAt, now())) < PROMPT_MS ? now() : undefined;
+      return { receipt, launch: THIS_LAUNCH, answer, answeredAt };
     },
     options: {
       queryKey: [member.id, route.path, input],
@@ -122,7 +133,13 @@ export function useApi<R extends Route>(
   });
   const unseen = useUnseenWrites(data?.receipt);
   const answer = data && isReadable(route, data) ? data.answer : undefined;
-  return { data: unlessRefused(answer, error), error, retry: () => void refetch(), unseen };
+  return {
+    data: unlessRefused(answer, error),
+    error,
+    retry: () => void refetch(),
+    unseen,
+    answeredAt: data?.answeredAt,
+  };
 }
 
 type ItemOf<R extends Route> = Answer<R> extends Page<infer Item> ? Item : never;

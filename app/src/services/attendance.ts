@@ -1,4 +1,5 @@
 import { attendanceRoutes } from '@gig/core/attendance/routes';
+import { REVIEW_RANGE, sightOf } from '@gig/core/attendance/review';
 import type {
   AttendanceRecord,
   Correction,
@@ -25,6 +26,10 @@ export function useAttendanceLog(
   return useApiList(attendanceRoutes.list, { query: { ...filter, voided: 'include' } });
 }
 
+export function useRecordsToReview(): LoadableList<AttendanceRecord> {
+  return useAttendanceLog({ ...REVIEW_RANGE, only: 'review' });
+}
+
 export function useDaySummary(query: DayQuery): Loadable<DaySummary> {
   return useApi(attendanceRoutes.summary, { query });
 }
@@ -37,10 +42,13 @@ export function addMissedRecord(body: MissedRecord): Promise<AttendanceRecord> {
   return perform(attendanceRoutes.add, { body });
 }
 
-export function saveCorrection(id: string, body: Correction): Promise<AttendanceRecord> {
-  return perform(attendanceRoutes.correct, { params: { id }, body });
+/** `shown` is the record as the manager saw it, which is all that their decision covers. */
+export function saveCorrection(shown: RecordDetail, changes: Correction): Promise<AttendanceRecord> {
+  const seen = { ...sightOf(shown, shown.history.length), ...changes.seen };
+  return perform(attendanceRoutes.correct, { params: { id: shown.id }, body: { ...changes, seen } });
 }
 
-export function markReviewed(id: string): Promise<AttendanceRecord> {
-  return perform(attendanceRoutes.review, { params: { id } });
+export function markReviewed(shown: RecordDetail): Promise<AttendanceRecord> {
+  const seen = sightOf(shown, shown.history.length);
+  return perform(attendanceRoutes.review, { params: { id: shown.id }, body: { seen } });
 }

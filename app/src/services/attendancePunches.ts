@@ -1,14 +1,17 @@
 import { previewPunches, type LocalPunch } from '@gig/core/attendance/preview';
+import { skewBetween } from '@gig/core/attendance/punchTime';
 import { attendanceRoutes } from '@gig/core/attendance/routes';
 import type { AttendanceRecord, Site } from '@gig/core/attendance/schemas';
+import { isPresent } from '@gig/core/attendance/standing';
 import { firstOfMonth, type Day } from '@gig/core/days';
-import { shiftInstant, type Instant } from '@gig/core/zone';
+import type { Home } from '@gig/core/home/routes';
+import { dayIn, shiftInstant, type Instant } from '@gig/core/zone';
 import { create } from 'zustand';
 import { formatMoment } from '../locales/format';
 import { t } from '../locales/i18n';
 import { useMembership } from '../stores/session';
-import { useApiList, type LoadableList } from './api';
-import { now, useNow, useToday } from './clock';
+import { useApiList, type Loadable, type LoadableList } from './api';
+import { now, useNow, useZone } from './clock';
 import { locator } from './device/location';
 import { FIX_TIME_LIMIT_MS, type LocationProblem } from './device/locationResult';
 import { newId } from './device/newId';
@@ -29,24 +32,40 @@ function toLocalPunches(write: QueuedWrite): LocalPunch[] {
     : [];
 }
 
+/** Records are dated by the server's clock, so the phone judges them by that too, however far off its own is. */
+interface ServerClock {
+  now: Instant;
+  skewMs: number;
+}
+
+function useServerClock({ data, answeredAt }: Loadable<Home>): ServerClock {
+  const serverAt = data?.attendance?.now;
+  const skewMs = answeredAt && serverAt ? skewBetween(answeredAt, serverAt) : 0;
+  const shifted = shiftInstant(useNow(), skewMs);
+  return { now: serverAt && serverAt > shifted ? serverAt : shifted, skewMs };
+}
+
 function usePreview(
   records: AttendanceRecord[],
   unseen: readonly QueuedWrite[],
+  clock: ServerClock,
   sites: Site[] = [],
 ): AttendanceRecord[] {
   return previewPunches(records, unseen.flatMap(toLocalPunches), {
+    ...clock,
     membership: useMembership(),
     sites,
-    now: useNow(),
   });
 }
 
-export interface OwnAttendance {
+export interface OwnAttendance extends ServerClock {
   /** False until the server has answered once, when the person may be checked in on another device. */
   isKnown: boolean;
   open: AttendanceRecord | undefined;
   /** The open record, or else the last one. */
   latest: AttendanceRecord | undefined;
+  /** `latest`, unless that is a shift of the past. */
+  present: AttendanceRecord | undefined;
   ownSites: Site[];
   /** The days of check-ins that Home's answer does not hold yet. */
   unsentDays: Day[];
@@ -55,21 +74,26 @@ export interface OwnAttendance {
 /** Where the person stands, from Home's stored answer and the queue. It needs no network. */
 export function useOwnAttendance(): OwnAttendance {
   const { member } = useMembership();
-  const { data, unseen } = useHome();
+  const home = useHome();
+  const { data, unseen } = home;
+  const clock = useServerClock(home);
   const { recent = [], sites = [] } = data?.attendance ?? {};
-  const records = usePreview(recent, unseen, sites).filter(({ voided }) => !voided);
+  const records = usePreview(recent, unseen, clock, sites).filter(({ voided }) => !voided);
   const open = records.find(({ status }) => status === 'open');
   const ownSites = sites.filter(({ id }) => member.branchIds.includes(id));
   const isCounted = (day: Day): boolean => recent.some((record) => record.day === day && !record.voided);
   const unsentDays = [...new Set(records.map(({ day }) => day))].filter((day) => !isCounted(day));
-  return { isKnown: !!data || records.length > 0, open, latest: open ?? records[0], ownSites, unsentDays };
+  const latest = open ?? records[0];
+  const present = latest && isPresent(latest, clock.now) ? latest : undefined;
+  return { ...clock, isKnown: !!data || records.length > 0, open, latest, present, ownSites, unsentDays };
 }
 
 /** The person's own records with their queued punches. Home's few stand in until the list has come. */
 export function useOwnHistory(): LoadableList<AttendanceRecord> {
   const { member } = useMembership();
-  const today = useToday();
   const home = useHome();
+  const clock = useServerClock(home);
+  const today = dayIn(clock.now, useZone());
   const range = { from: firstOfMonth(today, -HISTORY_MONTHS), to: firstOfMonth(today, 1) };
   const list = useApiList(
     attendanceRoutes.list,
@@ -78,7 +102,7 @@ export function useOwnHistory(): LoadableList<AttendanceRecord> {
   );
   const { recent, sites } = home.data?.attendance ?? {};
   const known = list.data ?? recent;
-  const records = usePreview(known ?? [], list.data ? list.unseen : home.unseen, sites);
+  const records = usePreview(known ?? [], list.data ? list.unseen : home.unseen, clock, sites);
   return { ...list, data: known || records.length > 0 ? records : undefined };
 }
 
@@ -91,40 +115,37 @@ function timeOfPress(pressedAt: Instant): Instant {
   return pressedAt > earliest ? pressedAt : earliest;
 }
 
-export type PunchOutcome = { isApproximate: boolean } | { problem: LocationProblem };
+export type PunchOutcome = { recordId: string; isApproximate: boolean } | { problem: LocationProblem };
 
-async function locateAndQueue(open: AttendanceRecord | undefined, zone: string): Promise<PunchOutcome> {
+async function locateAndQueue({ open, skewMs }: OwnAttendance, zone: string): Promise<PunchOutcome> {
   const pressedAt = now();
   const result = await locator.read();
   if ('problem' in result) return result;
 
   const at = timeOfPress(pressedAt);
-  const body = { ...result.fix, at, sentAt: at };
-  const moment = formatMoment(at, zone);
+  const body = { ...result.fix, at, sentAt: at, earlierSkewMs: skewMs || undefined };
+  const moment = formatMoment(shiftInstant(at, skewMs), zone);
+  const id = open?.id ?? newId();
   if (open) {
-    const details = { label: t('attendance.queued.out', { moment }), subject: open.id, dependsOn: [open.id] };
-    await queueWrite(attendanceRoutes.checkOut, { params: { id: open.id }, body }, details);
+    const details = { label: t('attendance.queued.out', { moment }), subject: id, dependsOn: [id] };
+    await queueWrite(attendanceRoutes.checkOut, { params: { id }, body }, details);
   } else {
-    const id = newId();
     await queueWrite(
       attendanceRoutes.checkIn,
       { body: { ...body, id } },
       { label: t('attendance.queued.in', { moment }), subject: id },
     );
   }
-  return result;
+  return { recordId: id, isApproximate: result.isApproximate };
 }
 
-/** Checks out of `open`, or checks in if there is none. Gives null for a press that came too soon after another. */
-export async function makePunch(
-  open: AttendanceRecord | undefined,
-  zone: string,
-): Promise<PunchOutcome | null> {
+/** Checks out of the open record, or checks in if there is none. Gives null for a press that came too soon after another. */
+export async function makePunch(own: OwnAttendance, zone: string): Promise<PunchOutcome | null> {
   if (usePunchPhase.getState() !== 'ready') return null;
   usePunchPhase.setState('locating', true);
   let outcome: PunchOutcome | undefined;
   try {
-    outcome = await locateAndQueue(open, zone);
+    outcome = await locateAndQueue(own, zone);
     return outcome;
   } finally {
     const isQueued = !!outcome && !('problem' in outcome);

@@ -1,9 +1,10 @@
 import { HOUR_MS } from '../days.ts';
 import { invalidField } from '../errors.ts';
 import { dayIn, msBetween, type Instant } from '../zone.ts';
+import { distanceM, flagsOfFix } from './geofence.ts';
 import { CLOCK_TOLERANCE_MS } from './punchTime.ts';
-import type { Correction, RecordTimes, StoredRecord } from './schemas.ts';
-import { asOf, withFlags } from './standing.ts';
+import type { Correction, Fix, RecordTimes, Site, StoredRecord } from './schemas.ts';
+import { staleBefore, withFlags } from './standing.ts';
 
 export const MAX_RECORD_MS = 24 * HOUR_MS;
 
@@ -19,15 +20,44 @@ function checkTimes({ inAt, outAt }: RecordTimes, changes: Correction, now: Inst
   if (msBetween(inAt, outAt) > MAX_RECORD_MS) throw invalidField(blamed, 'A record lasts at most 24 hours.');
 }
 
-/** GPS readings, and the flags that they earned, are never edited. Lateness is judged after. */
+/**
+ * GPS readings are never edited. A record that only its voiding or its age had closed runs again once that is undone,
+ * which the server allows only if nothing has taken its place. Lateness and review are judged after.
+ */
 export function correctRecord<Row extends StoredRecord>(record: Row, changes: Correction, now: Instant): Row {
   const { inAt = record.inAt, outAt = record.outAt, voided = record.voided, reason } = changes;
   if (changes.inAt || changes.outAt) checkTimes({ inAt, outAt }, changes, now);
-  const corrected = { ...record, inAt, outAt, voided, day: dayIn(inAt, record.timeZone), editReason: reason };
-  const status = outAt || voided ? 'closed' : asOf(corrected, now).status;
-  const flags = withFlags(record.flags, {
-    edited: true,
-    no_checkout: status === 'closed' && !outAt && !voided,
-  });
-  return { ...corrected, status, flags, needsReview: false };
+  const isUnfinished = !outAt && !voided;
+  const mayRun = record.status === 'open' || record.voided || record.inAt < staleBefore(now);
+  const runs = isUnfinished && mayRun && inAt >= staleBefore(now);
+  return {
+    ...record,
+    inAt,
+    outAt,
+    voided,
+    day: dayIn(inAt, record.timeZone),
+    editReason: reason,
+    status: runs ? 'open' : 'closed',
+    flags: withFlags(record.flags, { edited: true, no_checkout: isUnfinished && !runs }),
+  };
+}
+
+function fixAt(record: StoredRecord, end: 'in' | 'out'): Fix | undefined {
+  const [lat, lng] = [record[`${end}Lat`], record[`${end}Lng`]];
+  return lat === null || lng === null ? undefined : { lat, lng, accuracyM: record[`${end}AccuracyM`] };
+}
+
+/** Books the record to another branch or to none, and measures its readings against that. */
+export function moveRecord<Row extends StoredRecord>(record: Row, site: Site | undefined): Row {
+  const [inFix, outFix] = [fixAt(record, 'in'), fixAt(record, 'out')];
+  const outside = [inFix, outFix].some((fix) => fix && flagsOfFix(site, fix).includes('outside'));
+  return {
+    ...record,
+    branchId: site?.id ?? null,
+    branchName: site?.name ?? null,
+    shiftStart: site?.shiftStart ?? null,
+    inDistanceM: site && inFix ? distanceM(site, inFix) : null,
+    outDistanceM: site && outFix ? distanceM(site, outFix) : null,
+    flags: withFlags(record.flags, { outside }),
+  };
 }

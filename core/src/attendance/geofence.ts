@@ -2,6 +2,8 @@ import type { Fix, Flag, Site } from './schemas.ts';
 
 const EARTH_RADIUS_M = 6_371_000;
 const WORST_GOOD_ACCURACY_M = 100;
+/** A rough reading can be several times further off than it claims, but hardly this many. */
+const WORST_MISS = 10;
 
 interface Point {
   lat: number;
@@ -30,11 +32,18 @@ function nearest(sites: readonly Site[], fix: Fix): Site | undefined {
   return [...sites].sort((a, b) => distanceM(a, fix) - distanceM(b, fix) || (a.id < b.id ? -1 : 1))[0];
 }
 
+/** A rough reading fits many fences, so it shows that somebody is covering only if their own branch is far off. */
+function mayBeAt(site: Site, fix: Fix): boolean {
+  const { accuracyM } = fix;
+  return isLowAccuracy(accuracyM) && distanceM(site, fix) <= site.radiusM + WORST_MISS * (accuracyM ?? 0);
+}
+
 /** One of the person's own that holds them, else one that they are covering at, else the nearest of their own. */
 export function chooseSite(sites: readonly Site[], ownIds: readonly string[], fix: Fix): Site | undefined {
-  const isOwn = ({ id }: Site): boolean => ownIds.includes(id);
-  const holding = sites.filter((site) => isInside(site, fix));
-  return nearest(holding.filter(isOwn), fix) ?? nearest(holding, fix) ?? nearest(sites.filter(isOwn), fix);
+  const own = sites.filter(({ id }) => ownIds.includes(id));
+  const holds = (site: Site): boolean => isInside(site, fix);
+  const choices = [own.filter(holds), own.filter((site) => mayBeAt(site, fix)), sites.filter(holds), own];
+  return nearest(choices.find(({ length }) => length > 0) ?? [], fix);
 }
 
 export function flagsOfFix(site: Site | undefined, fix: Fix): Flag[] {

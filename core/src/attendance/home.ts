@@ -6,6 +6,8 @@ export const attendanceHome = z.object({
   recent: z.array(attendanceRecord),
   sites: z.array(site),
   daysThisWeek: z.int(),
+  /** The server's clock, from which a phone learns how far off its own is. An answer stored by an earlier release has none. */
+  now: z.iso.datetime().optional(),
   /** For managers. */
   team: z.object({ checkedIn: z.int(), latest: z.array(attendanceRecord), toReview: z.int() }).optional(),
 });

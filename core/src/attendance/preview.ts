@@ -1,5 +1,6 @@
 import type { Membership } from '../accounts/schemas.ts';
-import type { Instant } from '../zone.ts';
+import { shiftInstant, type Instant } from '../zone.ts';
+import { awaitsCheckOut, findJoined, isOtherShift, joinCheckIn } from './joining.ts';
 import { judgeLateness } from './late.ts';
 import { checkInRecord, checkOutRecord, takesCheckOut } from './punches.ts';
 import type { AttendanceRecord, Punch, Site } from './schemas.ts';
@@ -10,37 +11,54 @@ export interface LocalPunch {
   direction: 'in' | 'out';
   recordId: string;
   punch: Punch;
-  /** What the server made of it, once it has been delivered. */
+  /** What the server made of it, once it has been delivered. It may be another record than `recordId`. */
   answer?: AttendanceRecord;
 }
 
 interface Surroundings {
   membership: Membership;
   sites: readonly Site[];
+  /** By the server's clock. */
   now: Instant;
+  /** How far the server's clock is ahead of the phone's, by which the punches are dated. */
+  skewMs?: number;
 }
 
 /** A person's own records as the server will have them once these punches arrive, newest first. */
 export function previewPunches(
   records: readonly AttendanceRecord[],
   punches: readonly LocalPunch[],
-  { membership, sites, now }: Surroundings,
+  { membership, sites, now, skewMs = 0 }: Surroundings,
 ): AttendanceRecord[] {
   const byId = new Map(records.map((record) => [record.id, record]));
-  for (const { direction, recordId, punch, answer } of punches) {
-    const known = byId.get(recordId);
-    if (answer) {
-      byId.set(recordId, answer);
-    } else if (direction === 'in' && !known) {
-      const others = [...byId.values()].filter(({ voided }) => !voided);
-      byId.set(
-        recordId,
-        judgeLateness(checkInRecord(recordId, membership, sites, punch, punch.sentAt), others),
-      );
-    } else if (direction === 'out' && known && takesCheckOut(known, punch, punch.sentAt)) {
-      const site = sites.find(({ id }) => id === known.branchId);
-      byId.set(recordId, checkOutRecord(known, site, punch, punch.sentAt));
-    }
+  const siteOf = ({ branchId }: AttendanceRecord): Site | undefined =>
+    sites.find(({ id }) => id === branchId);
+  const madeAt = ({ sentAt }: Punch): Instant => shiftInstant(sentAt, skewMs);
+  const liveRecords = (): AttendanceRecord[] => [...byId.values()].filter(({ voided }) => !voided);
+
+  function checkIn({ recordId, punch }: LocalPunch): AttendanceRecord | undefined {
+    if (byId.has(recordId)) return undefined;
+    const at = madeAt(punch);
+    const out = punches.find((other) => other.direction === 'out' && other.recordId === recordId);
+    const joined = findJoined(liveRecords(), at);
+    return joined && !(out && isOtherShift(joined, madeAt(out.punch)))
+      ? joinCheckIn(joined, siteOf(joined), punch, at)
+      : judgeLateness(checkInRecord(recordId, membership, sites, punch, at), liveRecords());
+  }
+
+  function checkOut({ recordId, punch }: LocalPunch): AttendanceRecord | undefined {
+    const at = madeAt(punch);
+    const named = byId.get(recordId);
+    // Its own record may have joined another, or been voided and replaced.
+    const record = named && !named.voided ? named : liveRecords().find((other) => awaitsCheckOut(other, at));
+    return record && takesCheckOut(record, punch, at)
+      ? checkOutRecord(record, siteOf(record), punch, at)
+      : undefined;
+  }
+
+  for (const local of punches) {
+    const record = local.answer ?? (local.direction === 'in' ? checkIn(local) : checkOut(local));
+    if (record) byId.set(record.id, record);
   }
   return [...byId.values()].map((record) => asOf(record, now)).sort((a, b) => (a.inAt < b.inAt ? 1 : -1));
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../days.ts';
 import { invalidField } from '../errors.ts';
 import { msBetween, shiftInstant, type Instant } from '../zone.ts';
-import type { Punch, Warning } from './schemas.ts';
+import type { Punch, StoredRecord, Warning } from './schemas.ts';
 
 export const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
@@ -13,17 +13,34 @@ export interface PunchTime {
 }
 
 /** When a punch is taken to have been made, given the clock of whoever receives it. */
-export function timeOfPunch({ at, sentAt }: Pick<Punch, 'at' | 'sentAt'>, now: Instant): PunchTime {
+export function timeOfPunch(
+  { at, sentAt, earlierSkewMs }: Pick<Punch, 'at' | 'sentAt' | 'earlierSkewMs'>,
+  now: Instant,
+): PunchTime {
   const waitedMs = msBetween(at, sentAt);
   if (waitedMs < -CLOCK_TOLERANCE_MS) {
     throw invalidField('at', 'This is dated after it was sent. Check the phone’s clock.');
   }
   const skewMs = msBetween(sentAt, now);
   const isSkewed = Math.abs(skewMs) > CLOCK_TOLERANCE_MS;
-  // The clock may have changed since an older punch was made, so today's difference says nothing about it.
-  const settledAt = isSkewed && (waitedMs <= CLOCK_TOLERANCE_MS || at > now) ? shiftInstant(at, skewMs) : at;
+  // The clock may have changed since an older punch was made, so today's difference alone says nothing about it.
+  const isSteady = !!earlierSkewMs && Math.abs(skewMs - earlierSkewMs) <= CLOCK_TOLERANCE_MS;
+  const wasSkewed = isSkewed && (waitedMs <= CLOCK_TOLERANCE_MS || at > now || isSteady);
+  const settledAt = wasSkewed ? shiftInstant(at, skewMs) : at;
 
   const warnings: Warning[] = isSkewed ? ['clock_skew'] : [];
   if (Math.max(waitedMs, msBetween(settledAt, now)) > CLOCK_TOLERANCE_MS) warnings.push('synced_late');
   return { at: settledAt, phoneAt: isSkewed ? at : null, warnings };
+}
+
+/** A clock that is as far off now as it was at the check-in was so at the check-out too. */
+export function timeOfCheckOut({ inAt, inPhoneAt }: StoredRecord, punch: Punch, now: Instant): PunchTime {
+  const earlierSkewMs = punch.earlierSkewMs ?? msBetween(inPhoneAt ?? inAt, inAt);
+  return timeOfPunch({ ...punch, earlierSkewMs }, now);
+}
+
+/** How far the server's clock is ahead of the phone's, from what both said at one moment. A few minutes are let be. */
+export function skewBetween(phoneAt: Instant, serverAt: Instant): number {
+  const skewMs = msBetween(phoneAt, serverAt);
+  return Math.abs(skewMs) > CLOCK_TOLERANCE_MS ? skewMs : 0;
 }

@@ -1,9 +1,16 @@
 import type { Membership } from '../accounts/schemas.ts';
 import { dayIn, type Instant } from '../zone.ts';
 import { chooseSite, distanceM, flagsOfFix } from './geofence.ts';
-import { timeOfPunch } from './punchTime.ts';
+import { timeOfCheckOut, timeOfPunch, type PunchTime } from './punchTime.ts';
 import type { AttendanceRecord, Punch, Site, StoredRecord, Warning } from './schemas.ts';
-import { asOf, closeUnfinished, joinWarnings, raisesDoubt, staleBefore, withFlags } from './standing.ts';
+import {
+  closeUnfinished,
+  joinWarnings,
+  raisesDoubt,
+  staleBefore,
+  withFlags,
+  type Marks,
+} from './standing.ts';
 
 /** An open record with no readings, flags or warnings. */
 export function blankRecord(
@@ -46,6 +53,22 @@ export function blankRecord(
 
 const mockWarning = ({ mocked }: Punch): Warning[] => (mocked ? ['mock_location'] : []);
 
+export function checkInMarks(site: Site | undefined, punch: Punch, time: PunchTime): Marks {
+  return { flags: flagsOfFix(site, punch), warnings: joinWarnings(time.warnings, mockWarning(punch)) };
+}
+
+type InReading = Pick<StoredRecord, 'inLat' | 'inLng' | 'inAccuracyM' | 'inDistanceM' | 'inPhoneAt'>;
+
+export function inReading(site: Site | undefined, punch: Punch, time: PunchTime): InReading {
+  return {
+    inLat: punch.lat,
+    inLng: punch.lng,
+    inAccuracyM: punch.accuracyM ?? null,
+    inDistanceM: site ? distanceM(site, punch) : null,
+    inPhoneAt: time.phoneAt,
+  };
+}
+
 /** The record that a check-in makes. Lateness and overlap depend on other records, and are judged after. */
 export function checkInRecord(
   id: string,
@@ -56,28 +79,29 @@ export function checkInRecord(
 ): AttendanceRecord {
   const time = timeOfPunch(punch, now);
   const site = chooseSite(sites, membership.member.branchIds, punch);
-  const marks = { flags: flagsOfFix(site, punch), warnings: joinWarnings(time.warnings, mockWarning(punch)) };
+  const marks = checkInMarks(site, punch, time);
   return {
     ...blankRecord(id, membership, site, time.at),
+    ...inReading(site, punch, time),
     ...marks,
     needsReview: raisesDoubt(marks),
-    inLat: punch.lat,
-    inLng: punch.lng,
-    inAccuracyM: punch.accuracyM ?? null,
-    inDistanceM: site ? distanceM(site, punch) : null,
-    inPhoneAt: time.phoneAt,
   };
+}
+
+export function withOverlap<Row extends StoredRecord>(record: Row): Row {
+  return { ...record, warnings: joinWarnings(record.warnings, ['overlap']), needsReview: true };
 }
 
 /** A check-in that synced late and met another record. It is closed, and still takes its check-out. */
 export function asOverlapping<Row extends StoredRecord>(record: Row): Row {
-  return { ...closeUnfinished(record), warnings: joinWarnings(record.warnings, ['overlap']) };
+  return withOverlap(closeUnfinished(record));
 }
 
-/** If not, the check-out is kept in the history for a manager. A manager's word on a closed record stands. */
+/** If not, the check-out is kept in the history for a manager, whose word on either time stands. */
 export function takesCheckOut(record: StoredRecord, punch: Punch, now: Instant): boolean {
-  if (record.outAt || record.voided || record.inAt < staleBefore(timeOfPunch(punch, now).at)) return false;
-  return asOf(record, now).status === 'open' || !record.flags.includes('edited');
+  const { at } = timeOfCheckOut(record, punch, now);
+  if (record.outAt || record.voided || record.inAt < staleBefore(at)) return false;
+  return at >= record.inAt || !record.flags.includes('edited');
 }
 
 /** `site` is the record's branch. */
@@ -87,7 +111,7 @@ export function checkOutRecord<Row extends StoredRecord>(
   punch: Punch,
   now: Instant,
 ): Row {
-  const time = timeOfPunch(punch, now);
+  const time = timeOfCheckOut(record, punch, now);
   // Only a clock that was set back can put the check-out first. The record then ends where it began.
   const isBackwards = time.at < record.inAt;
   const earned = {

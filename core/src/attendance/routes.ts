@@ -1,6 +1,7 @@
 import { pageOf } from '../fields.ts';
 import { route } from '../route.ts';
 import {
+  acceptance,
   attendanceRecord,
   correction,
   dayQuery,
@@ -19,7 +20,7 @@ export const attendanceRoutes = {
     ...shared,
     method: 'POST',
     path: '/orgs/:org/attendance/check-in',
-    summary: 'Check in',
+    summary: 'Check in. One that syncs late may join a record of the same shift, which is then the answer',
     queued: true,
     body: newCheckIn,
     response: attendanceRecord,
@@ -84,6 +85,7 @@ export const attendanceRoutes = {
     path: '/orgs/:org/attendance/:id/review',
     summary: 'Accept a flagged record as it is. Its flags stay',
     role: 'manager',
+    body: acceptance,
     response: attendanceRecord,
   }),
 };

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { latitude, longitude } from '../branches/schemas.ts';
+import { seen } from '../edits.ts';
 import { day, id, instant, pagedDayRange, requiredText } from '../fields.ts';
 
 export const flagNames = ['outside', 'low_accuracy', 'no_checkout', 'late', 'edited'] as const;
@@ -61,26 +62,39 @@ export type Site = z.output<typeof site>;
 export const punch = z.object({
   at: instant.describe('When the button was pressed, by the phone’s clock'),
   sentAt: instant.describe('The phone’s clock at sending'),
+  earlierSkewMs: z
+    .number()
+    .optional()
+    .describe('How far the server’s clock was ahead of the phone’s, when last compared before the press'),
   lat: latitude,
   lng: longitude,
   accuracyM: z.number().min(0, 'Accuracy is a distance in metres, 0 or more.').nullish(),
   mocked: z.boolean().optional(),
 });
 export type Punch = z.output<typeof punch>;
-export type Fix = Omit<Punch, 'at' | 'sentAt'>;
+export type Fix = Pick<Punch, 'lat' | 'lng' | 'accuracyM' | 'mocked'>;
 
 export const newCheckIn = punch.extend({ id: id.optional() });
 export type NewCheckIn = z.output<typeof newCheckIn>;
 
 export const correctionReason = requiredText(500, 'Give a reason. It is kept in the record’s history.');
 
+const seenOfRecord = seen.describe(
+  'Any of `inAt`, `outAt`, `branchId`, `voided`, `flags`, `warnings` and `historyLength`, as they were read. If one has changed since, accepting, voiding and restoring answer 409 version_conflict. So does correcting that same field, with its value in `theirs`; any other correction is stored and leaves the record to review.',
+);
+
 export const correction = z.object({
   reason: correctionReason,
   inAt: instant.optional(),
   outAt: instant.optional(),
+  branchId: id.nullish(),
   voided: z.boolean().optional(),
+  seen: seenOfRecord,
 });
 export type Correction = z.output<typeof correction>;
+
+export const acceptance = z.object({ seen: seenOfRecord });
+export type Acceptance = z.output<typeof acceptance>;
 
 export const missedRecord = z.object({
   id: id.optional(),
@@ -106,19 +120,29 @@ export type RecordQuery = z.output<typeof recordQuery>;
 const recordTimes = z.object({ inAt: recordedAt, outAt: recordedAt.nullable() });
 export type RecordTimes = z.output<typeof recordTimes>;
 
+const recordState = recordTimes.extend({
+  branchName: z.string().nullable().optional().describe('Only where a correction changed the branch'),
+});
+
 export const recordEvent = z.object({
   id,
-  kind: z.enum(['added', 'corrected', 'voided', 'restored', 'reviewed', 'check_out_kept']),
+  kind: z.enum(['added', 'corrected', 'voided', 'restored', 'reviewed', 'check_in_kept', 'check_out_kept']),
   memberId: id,
   displayName: z.string(),
   at: instant,
   reason: z.string(),
-  before: recordTimes.nullable(),
-  after: recordTimes.describe('For `check_out_kept`, the times that applying it would give'),
+  before: recordState.nullable(),
+  after: recordState.describe('For a kept punch, the times that applying it would give'),
   reading: z
-    .object({ lat: z.number(), lng: z.number(), accuracyM: measure, distanceM: measure })
+    .object({
+      lat: z.number(),
+      lng: z.number(),
+      accuracyM: measure,
+      distanceM: measure,
+      mocked: z.boolean().optional(),
+    })
     .nullable()
-    .describe('Where a kept check-out was made'),
+    .describe('Where a kept punch was made'),
 });
 export type RecordEvent = z.output<typeof recordEvent>;
 

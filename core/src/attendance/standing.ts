@@ -1,10 +1,10 @@
 import { HOUR_MS, shiftDay, type Day } from '../days.ts';
 import type { DayRange } from '../fields.ts';
-import { shiftInstant, type Instant } from '../zone.ts';
+import { dayIn, msBetween, shiftInstant, type Instant } from '../zone.ts';
 import { flagNames, warningNames, type Flag, type StoredRecord, type Warning } from './schemas.ts';
 
 export const MAX_OPEN_MS = 16 * HOUR_MS;
-const REVIEW_DAYS = 31;
+const JUST_ENDED_MS = 4 * HOUR_MS;
 
 /** An open record whose check-in is before this counts as closed. */
 export function staleBefore(now: Instant): Instant {
@@ -30,10 +30,16 @@ export function asOf<Row extends StoredRecord>(record: Row, now: Instant): Row {
   return record.status === 'open' && record.inAt < staleBefore(now) ? closeUnfinished(record) : record;
 }
 
-type Marks = Pick<StoredRecord, 'flags' | 'warnings'>;
+/** Whether it is the shift to show as the person's present one: running, today's, or a night that has just ended. */
+export function isPresent({ status, outAt, day, timeZone }: StoredRecord, now: Instant): boolean {
+  if (!outAt) return status === 'open';
+  return day === dayIn(now, timeZone) || msBetween(outAt, now) < JUST_ENDED_MS;
+}
+
+export type Marks = Pick<StoredRecord, 'flags' | 'warnings'>;
 
 /** Syncing late is how working offline looks, so alone it marks nothing out. */
-export function isFlagged({ flags, warnings }: Marks): boolean {
+function isFlagged({ flags, warnings }: Marks): boolean {
   return flags.length > 0 || warnings.some((warning) => warning !== 'synced_late');
 }
 
@@ -42,16 +48,9 @@ export function raisesDoubt({ flags, warnings }: Marks): boolean {
   return isFlagged({ flags: withFlags(flags, { late: false, edited: false }), warnings });
 }
 
-/** A good, unmocked reading placed the person at a branch, and no other reading says otherwise. */
+/** A reading placed the person at a branch, the server heard of each punch as it was made, and nothing else is amiss. */
 export function isVerified({ inDistanceM, voided, flags, warnings }: StoredRecord): boolean {
-  const isDoubted =
-    flags.includes('outside') || flags.includes('low_accuracy') || warnings.includes('mock_location');
-  return inDistanceM !== null && !voided && !isDoubted;
-}
-
-/** The days whose records are still put before a manager for review. */
-export function reviewRange(today: Day): DayRange {
-  return { from: shiftDay(today, 1 - REVIEW_DAYS), to: shiftDay(today, 1) };
+  return inDistanceM !== null && !voided && flags.length === 0 && warnings.length === 0;
 }
 
 /** The days on which a record that is open during `day` can have begun. */

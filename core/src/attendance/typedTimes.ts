@@ -12,14 +12,19 @@ export const timesForm = z.object({
   inAt: timeOnDay,
   outAt: z.union([z.literal(''), timeOnDay], 'Choose a time, such as 17:00.'),
   endsNextDay: z.boolean(),
+  branchId: z.string().nullable(),
   reason: correctionReason,
 });
 export type TimesForm = z.output<typeof timesForm>;
-type TypedTimes = Omit<TimesForm, 'reason'>;
+type TypedTimes = Omit<TimesForm, 'reason' | 'branchId'>;
+
+export const checkOutForm = timesForm.refine(({ outAt }) => outAt !== '', {
+  path: ['outAt'],
+  error: 'Give the check-out time.',
+});
 
 export const missedForm = timesForm.extend({
   memberId: z.string('Choose a person.').min(1, 'Choose a person.'),
-  branchId: z.string().nullable(),
 });
 
 export const reasonForm = timesForm.pick({ reason: true });

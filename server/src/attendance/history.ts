@@ -1,5 +1,5 @@
 import { randomUUIDv7 } from 'node:crypto';
-import type { RecordDetail, RecordEvent, RecordTimes } from '@gig/core/attendance/schemas';
+import type { RecordDetail, RecordEvent } from '@gig/core/attendance/schemas';
 import { asOf } from '@gig/core/attendance/standing';
 import { Refusal } from '@gig/core/errors';
 import { mayDecideFor } from '@gig/core/permissions';
@@ -10,29 +10,36 @@ import type { Reading, Writing } from '../http/context.ts';
 import { readVisibleMember } from '../people/queries.ts';
 import { readStoredRecord } from './queries.ts';
 
+type State = RecordEvent['after'];
+
 export type NewEvent = Pick<RecordEvent, 'kind' | 'after'> &
-  Partial<Pick<RecordEvent, 'reason' | 'before' | 'reading'>>;
+  Partial<Pick<RecordEvent, 'id' | 'reason' | 'before' | 'reading'>> & { isMoved?: boolean };
 
 const MAX_EVENTS = 200;
-/** Lower, so that a worker's check-outs can never use up the room for a manager's corrections. */
-const MAX_EVENTS_FOR_CHECK_OUT = 50;
+/** Lower, so that a worker's punches can never use up the room for a manager's corrections. */
+const MAX_EVENTS_FOR_PUNCH = 50;
 
-const timesText = ({ inAt, outAt }: RecordTimes): JsonText => JSON.stringify({ inAt, outAt });
+export function countEvents(db: Db, recordId: string, kind?: RecordEvent['kind']): Promise<number> {
+  const events = db.selectFrom('attendanceEvents').where('recordId', '=', recordId);
+  return countOf(kind ? events.where('kind', '=', kind) : events);
+}
 
 /** The only write to a history, erasure aside. */
 export async function appendEvent(
   { db, caller, now }: Writing,
   recordId: string,
-  { kind, reason = '', before, after, reading }: NewEvent,
+  { id = randomUUIDv7(), kind, reason = '', before, after, reading, isMoved }: NewEvent,
 ): Promise<void> {
-  const position = await countOf(db.selectFrom('attendanceEvents').where('recordId', '=', recordId));
-  if (position >= (kind === 'check_out_kept' ? MAX_EVENTS_FOR_CHECK_OUT : MAX_EVENTS)) {
+  const position = await countEvents(db, recordId);
+  if (position >= (reading ? MAX_EVENTS_FOR_PUNCH : MAX_EVENTS)) {
     throw new Refusal('locked', 'This record has been changed too many times.');
   }
+  const stateText = ({ inAt, outAt, branchName }: State): JsonText =>
+    JSON.stringify({ inAt, outAt, branchName: isMoved ? branchName : undefined });
   await db
     .insertInto('attendanceEvents')
     .values({
-      id: randomUUIDv7(),
+      id,
       orgId: caller.organisation.id,
       recordId,
       position,
@@ -40,8 +47,8 @@ export async function appendEvent(
       memberId: caller.member.id,
       at: now,
       reason,
-      before: before ? timesText(before) : null,
-      after: timesText(after),
+      before: before ? stateText(before) : null,
+      after: stateText(after),
       reading: reading ? JSON.stringify(reading) : null,
     })
     .execute();

@@ -1,6 +1,6 @@
 import type { AttendanceHome } from '@gig/core/attendance/home';
+import { REVIEW_RANGE } from '@gig/core/attendance/review';
 import type { AttendanceRecord } from '@gig/core/attendance/schemas';
-import { reviewRange } from '@gig/core/attendance/standing';
 import { mondayOf } from '@gig/core/days';
 import { hasRole } from '@gig/core/permissions';
 import { dayIn, startOfDay } from '@gig/core/zone';
@@ -53,8 +53,8 @@ async function countDaysThisWeek({ db, caller, now }: Reading): Promise<number> 
 }
 
 async function readTeam(reading: Reading): Promise<AttendanceHome['team']> {
-  const { db, caller, now } = reading;
-  const { from } = reviewRange(dayIn(now, caller.organisation.timeZone));
+  const { db, now } = reading;
+  const { from } = REVIEW_RANGE;
   const open = visibleRecords(reading).where(stillOpen(now));
   const theirs = visibleRecords(reading).where(decidable(reading));
   // Counted apart, so that each count has a small partial index to itself.
@@ -74,5 +74,5 @@ export async function readAttendanceHome(reading: Reading): Promise<AttendanceHo
     countDaysThisWeek(reading),
     hasRole(reading.caller, 'manager') ? readTeam(reading) : undefined,
   ]);
-  return { recent, sites, daysThisWeek, team };
+  return { recent, sites, daysThisWeek, now: reading.now, team };
 }

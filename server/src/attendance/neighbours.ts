@@ -1,13 +1,14 @@
 import { MAX_RECORD_MS } from '@gig/core/attendance/corrections';
+import { SAME_SHIFT_MS } from '@gig/core/attendance/joining';
 import { isLate, judgeLateness } from '@gig/core/attendance/late';
-import type { StoredRecord } from '@gig/core/attendance/schemas';
+import type { AttendanceRecord, StoredRecord } from '@gig/core/attendance/schemas';
 import { MAX_OPEN_MS, staleBefore } from '@gig/core/attendance/standing';
 import { shiftInstant, type Instant } from '@gig/core/zone';
 import type { Member } from '@gig/core/people/schemas';
 import { prepared } from '../db/prepared.ts';
 import type { Db } from '../db/schema.ts';
 import type { Transaction } from '../db/store.ts';
-import { recordsOf, type Records } from './queries.ts';
+import { recordsOf, withNames, type Records } from './queries.ts';
 import { announceRecord, decodeRow, updateRecord } from './rows.ts';
 
 // How a person's records bear on each other: which of them meet, and which came first for a shift.
@@ -51,6 +52,22 @@ export async function rejudgeAfter(transaction: Transaction, person: Member, at:
     await updateRecord(db, stored, judged);
     announceRecord(transaction, person, judged);
   }
+}
+
+/** The person's other records that a punch made at `at` could be for, newest first, as they are stored. */
+export async function listAround(
+  db: Db,
+  record: Pick<StoredRecord, 'id' | 'memberId'>,
+  at: Instant,
+): Promise<AttendanceRecord[]> {
+  const rows = await withNames(othersOf(db, record))
+    .where('inAt', '>=', shiftInstant(at, -MAX_RECORD_MS))
+    .where('inAt', '<=', shiftInstant(at, SAME_SHIFT_MS))
+    .where((eb) => eb.or([eb('outAt', 'is', null), eb('outAt', '>', at)]))
+    .orderBy('inAt', 'desc')
+    .limit(4 * NEIGHBOURS)
+    .execute();
+  return rows.map(decodeRow);
 }
 
 function othersStartingBefore(db: Db, record: StoredRecord, end: Instant): Records<{ id: string }> {

@@ -1,22 +1,31 @@
 import { randomUUIDv7 } from 'node:crypto';
-import { distanceM } from '@gig/core/attendance/geofence';
-import { asOverlapping, checkInRecord, checkOutRecord, takesCheckOut } from '@gig/core/attendance/punches';
-import { timeOfPunch } from '@gig/core/attendance/punchTime';
-import type { AttendanceRecord, NewCheckIn, Punch, Site } from '@gig/core/attendance/schemas';
+import {
+  awaitsCheckOut,
+  findJoined,
+  isOtherShift,
+  joinCheckIn,
+  withoutReading,
+} from '@gig/core/attendance/joining';
+import {
+  asOverlapping,
+  checkInRecord,
+  checkOutRecord,
+  takesCheckOut,
+  withOverlap,
+} from '@gig/core/attendance/punches';
+import { timeOfCheckOut, timeOfPunch } from '@gig/core/attendance/punchTime';
+import type { AttendanceRecord, NewCheckIn, Punch } from '@gig/core/attendance/schemas';
 import { asOf } from '@gig/core/attendance/standing';
 import { forbidden, Refusal } from '@gig/core/errors';
 import type { Writing } from '../http/context.ts';
 import { settleOpenRecord } from './autoClose.ts';
-import { appendEvent } from './history.ts';
-import { mayMeetAnother, rejudgeAfter, withLateness } from './neighbours.ts';
+import { findKeptCheckIn, keepCheckIn, keepCheckOut } from './keptPunches.ts';
+import { listAround, mayMeetAnother, overlapsAnother, rejudgeAfter, withLateness } from './neighbours.ts';
 import { findOwnRecord, readStoredRecord } from './queries.ts';
 import { announceRecord, insertRecord, updateRecord } from './rows.ts';
 import { findSite, listSitesAround } from './sites.ts';
 
-export async function checkIn(
-  writing: Writing,
-  { id = randomUUIDv7(), ...punch }: NewCheckIn,
-): Promise<AttendanceRecord> {
+async function beginRecord(writing: Writing, id: string, punch: Punch): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;
   const sites = await listSitesAround(writing, punch.lat, punch.accuracyM ?? 0);
   let record = checkInRecord(id, caller, sites, punch, now);
@@ -36,39 +45,72 @@ export async function checkIn(
   return record;
 }
 
-async function keepForManager(
+export async function checkIn(
   writing: Writing,
-  record: AttendanceRecord,
-  site: Site | undefined,
-  punch: Punch,
+  { id = randomUUIDv7(), ...punch }: NewCheckIn,
 ): Promise<AttendanceRecord> {
-  const { lat, lng, accuracyM = null } = punch;
-  await appendEvent(writing, record.id, {
-    kind: 'check_out_kept',
-    before: record,
-    after: { inAt: record.inAt, outAt: timeOfPunch(punch, writing.now).at },
-    reading: { lat, lng, accuracyM, distanceM: site ? distanceM(site, punch) : null },
-  });
-  return { ...record, needsReview: true };
+  const { db, caller, now } = writing;
+  const { at, warnings } = timeOfPunch(punch, now);
+  const others = warnings.includes('synced_late')
+    ? await listAround(db, { id, memberId: caller.member.id }, at)
+    : [];
+  const stored = findJoined(others, at);
+  if (!stored) return beginRecord(writing, id, punch);
+
+  const site = await findSite(writing, stored.branchId);
+  const record = asOf(joinCheckIn(stored, site, punch, now), now);
+  await keepCheckIn(writing, id, { record, site, punch, at });
+  await updateRecord(db, stored, record);
+  announceRecord(writing, caller.member, record);
+  return record;
+}
+
+/** For a check-out that names a check-in which made no record of its own. */
+async function followCheckIn(writing: Writing, id: string, checkOut: Punch): Promise<AttendanceRecord> {
+  const { db, caller, now } = writing;
+  const kept = await findKeptCheckIn(writing, id);
+  const joined = kept && (await findOwnRecord(writing, kept.recordId));
+  if (!joined) {
+    // It refuses a record that the caller may not see as one that does not exist.
+    await readStoredRecord(writing, id);
+    throw forbidden('You can only check yourself out. Correct the record instead.');
+  }
+  const { at } = timeOfCheckOut(joined, checkOut, now);
+  if (at < kept.punch.at || !isOtherShift(joined, at)) return joined;
+
+  if (kept.punch.at < joined.inAt && !joined.outAt) {
+    await updateRecord(db, joined, withoutReading(joined));
+    announceRecord(writing, caller.member, joined);
+  }
+  return beginRecord(writing, id, kept.punch);
+}
+
+/** The record that a check-out is for. A void one may have been replaced while the phone was offline. */
+async function readRecordToEnd(writing: Writing, id: string, punch: Punch): Promise<AttendanceRecord> {
+  const named = (await findOwnRecord(writing, id)) ?? (await followCheckIn(writing, id, punch));
+  if (!named.voided) return named;
+  const { at } = timeOfCheckOut(named, punch, writing.now);
+  return (await listAround(writing.db, named, at)).find((other) => awaitsCheckOut(other, at)) ?? named;
 }
 
 export async function checkOut(writing: Writing, recordId: string, punch: Punch): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;
-  const stored = await findOwnRecord(writing, recordId);
-  if (!stored) {
-    // It refuses a record that the caller may not see as one that does not exist.
-    await readStoredRecord(writing, recordId);
-    throw forbidden('You can only check yourself out. Correct the record instead.');
-  }
+  const stored = await readRecordToEnd(writing, recordId, punch);
   const site = await findSite(writing, stored.branchId);
-  const { at } = timeOfPunch(punch, now);
-  const record = takesCheckOut(stored, punch, now)
-    ? checkOutRecord(stored, site, punch, now)
-    : await keepForManager(writing, asOf(stored, at > now ? at : now), site, punch);
+  // Later records can exist only if this one had been closed already.
+  const mayHaveLater = stored.status === 'closed';
+  let record: AttendanceRecord;
+  if (takesCheckOut(stored, punch, now)) {
+    record = checkOutRecord(stored, site, punch, now);
+    if (mayHaveLater && (await overlapsAnother(db, record, now))) record = withOverlap(record);
+  } else {
+    const { at } = timeOfCheckOut(stored, punch, now);
+    record = { ...asOf(stored, at > now ? at : now), needsReview: true };
+    await keepCheckOut(writing, { record, site, punch, at });
+  }
 
   await updateRecord(db, stored, record);
   announceRecord(writing, caller.member, record);
-  // Later records can exist only if this one had been closed already.
-  if (stored.status === 'closed') await rejudgeAfter(writing, caller.member, record.inAt);
+  if (mayHaveLater) await rejudgeAfter(writing, caller.member, record.inAt);
   return record;
 }

@@ -23,5 +23,5 @@ export function serveAttendance(api: Api): void {
   api.read(attendanceRoutes.read, (reading, { params }) => readRecordDetail(reading, params.id));
   api.write(attendanceRoutes.add, (writing, { body }) => addMissed(writing, body));
   api.write(attendanceRoutes.correct, (writing, { params, body }) => correct(writing, params.id, body));
-  api.write(attendanceRoutes.review, (writing, { params }) => markReviewed(writing, params.id));
+  api.write(attendanceRoutes.review, (writing, { params, body }) => markReviewed(writing, params.id, body));
 }

@@ -1,5 +1,6 @@
-import type { AttendanceRecord } from '@gig/core/attendance/schemas';
+import type { AttendanceRecord, RecordDetail, RecordTimes } from '@gig/core/attendance/schemas';
 import {
+  checkOutForm,
   fromTypedTimes,
   missedForm,
   reasonForm,
@@ -8,6 +9,7 @@ import {
   type TimesForm,
 } from '@gig/core/attendance/typedTimes';
 import type { Day } from '@gig/core/days';
+import { Refusal } from '@gig/core/errors';
 import { mayDecideFor } from '@gig/core/permissions';
 import type { Instant } from '@gig/core/zone';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -15,15 +17,20 @@ import { useWatch, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ClockField, PickerField, TextField, ToggleField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
+import { useEdit } from '../../components/form/useEdit';
 import { useForm, type Form } from '../../components/form/useForm';
-import { Halves } from '../../components/layout';
+import { Column, Halves } from '../../components/layout';
+import type { Option } from '../../components/PickerSheet';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
+import { formatDay, formatMoment, joinFacts } from '../../locales/format';
 import { addMissedRecord, saveCorrection } from '../../services/attendance';
 import { useBranches } from '../../services/branches';
 import { useZone } from '../../services/clock';
 import { useMembers } from '../../services/people';
 import { useMembership } from '../../stores/session';
+import { formatTimes } from './describe';
+import { RecordChips } from './RecordRow';
 
 function ReasonField<Typed extends { reason: string }>({ form }: { form: Form<Typed> }): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +45,22 @@ function ReasonField<Typed extends { reason: string }>({ form }: { form: Form<Ty
   );
 }
 
-function TimesFields<Typed extends TimesForm>({ form }: { form: Form<Typed> }): ReactElement {
+/** The branches that a record can be booked to, and its own if that has been deleted. None with the module off. */
+function useBranchOptions(record?: AttendanceRecord): Option[] {
+  const { modules } = useMembership().organisation;
+  const options = (useBranches().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  if (record?.branchId && !options.some(({ value }) => value === record.branchId))
+    options.push({ value: record.branchId, label: record.branchName ?? '' });
+  return modules.branches ? options : [];
+}
+
+function TimesFields<Typed extends TimesForm>({
+  form,
+  branches,
+}: {
+  form: Form<Typed>;
+  branches: Option[];
+}): ReactElement {
   const { t } = useTranslation();
   const field = (name: Exclude<keyof TimesForm, 'reason'>): { name: Path<Typed>; label: string } => ({
     name: name as Path<Typed>,
@@ -46,6 +68,14 @@ function TimesFields<Typed extends TimesForm>({ form }: { form: Form<Typed> }): 
   });
   return (
     <>
+      {branches.length > 0 && (
+        <PickerField
+          form={form}
+          {...field('branchId')}
+          noneLabel={t('attendance.where.noBranch')}
+          options={branches}
+        />
+      )}
       <ClockField form={form} mode="date" {...field('day')} />
       <Halves>
         <ClockField form={form} mode="time" {...field('inAt')} />
@@ -58,39 +88,54 @@ function TimesFields<Typed extends TimesForm>({ form }: { form: Form<Typed> }): 
 }
 
 interface RecordSheetProps {
-  record: AttendanceRecord;
+  record: RecordDetail;
   onClose: () => void;
 }
 
-/** `outAt` fills in a check-out that was kept in the history. */
-export function CorrectionSheet({
-  record,
-  outAt,
-  onClose,
-}: RecordSheetProps & { outAt?: Instant | null }): ReactElement {
+interface CorrectionProps extends RecordSheetProps {
+  /** The time of a punch that was kept in the history. */
+  suggested?: Partial<RecordTimes>;
+  addsCheckOut?: boolean;
+}
+
+export function CorrectionSheet({ record, suggested, addsCheckOut, onClose }: CorrectionProps): ReactElement {
   const { t } = useTranslation();
-  // Only what the manager changed is sent, so a check-out that arrives while they type is not written over.
   const [opened] = useState(record);
-  const shown = { inAt: opened.inAt, outAt: outAt ?? opened.outAt };
-  const form = useForm(timesForm, { ...toTypedTimes(shown, record.timeZone), reason: '' }, async (typed) => {
-    const times = fromTypedTimes(typed, record.timeZone, shown);
-    await saveCorrection(record.id, {
-      reason: typed.reason,
-      inAt: times.inAt === opened.inAt ? undefined : times.inAt,
-      outAt: times.outAt && times.outAt !== opened.outAt ? times.outAt : undefined,
+  const { timeZone, branchId } = opened;
+  const branches = useBranchOptions(record);
+  const show = (at: Instant | null): string => (at ? formatMoment(at, timeZone) : '');
+  const { save, clash } = useEdit(opened, {
+    inAt: { label: t('attendance.form.inAt'), show },
+    outAt: { label: t('attendance.form.outAt'), show },
+    branchId: {
+      label: t('attendance.form.branchId'),
+      show: (id) => branches.find(({ value }) => value === id)?.label ?? '',
+    },
+  });
+  const shown = { inAt: opened.inAt, outAt: opened.outAt, ...suggested };
+  const initial = { ...toTypedTimes(shown, timeZone), branchId, reason: '' };
+
+  const form = useForm(addsCheckOut ? checkOutForm : timesForm, initial, async (typed) => {
+    const { inAt, outAt } = fromTypedTimes(typed, timeZone, shown);
+    if (inAt === opened.inAt && outAt === opened.outAt && typed.branchId === branchId)
+      throw new Refusal('invalid', t('attendance.form.unchanged'));
+    await save({ inAt, outAt: outAt ?? undefined, branchId: typed.branchId }, async (edit) => {
+      const { needsReview } = await saveCorrection(opened, { ...edit, reason: typed.reason });
+      const message = needsReview ? t('attendance.form.stillToReview') : undefined;
+      showToast({ title: t('attendance.form.corrected'), message });
     });
     onClose();
-    showToast({ title: t('attendance.form.corrected') });
   });
   return (
     <FormSheet
       form={form}
-      title={t('attendance.form.correctTitle')}
+      title={t(addsCheckOut ? 'attendance.form.addCheckOut' : 'attendance.form.correctTitle')}
       subtitle={record.displayName}
       submitLabel={t('attendance.form.correctSubmit')}
+      clash={clash}
       onClose={onClose}
     >
-      <TimesFields form={form} />
+      <TimesFields form={form} branches={branches} />
     </FormSheet>
   );
 }
@@ -98,19 +143,33 @@ export function CorrectionSheet({
 /** Voids a record, or restores one that is void. */
 export function VoidSheet({ record, onClose }: RecordSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [verb] = useState<'void' | 'restore'>(record.voided ? 'restore' : 'void');
-  const form = useForm(reasonForm, { reason: '' }, ({ reason }) =>
-    saveCorrection(record.id, { reason, voided: verb === 'void' }).then(onClose),
-  );
+  const [opened] = useState(record);
+  const [isWarned, setWarned] = useState(false);
+  const voided = !opened.voided;
+  const verb = voided ? 'void' : 'restore';
+  const form = useForm(reasonForm, { reason: '' }, async ({ reason }) => {
+    // The first press after a change is refused. The next one decides on the record as the sheet now shows it.
+    if (record.voided !== voided) {
+      await saveCorrection(isWarned ? record : opened, { reason, voided }).catch((error: unknown) => {
+        setWarned(error instanceof Refusal && error.code === 'version_conflict');
+        throw error;
+      });
+    }
+    onClose();
+  });
   return (
     <FormSheet
       form={form}
       title={t(`attendance.form.${verb}Title`)}
       subtitle={record.displayName}
       submitLabel={t(`attendance.form.${verb}Title`)}
-      danger={verb === 'void'}
+      danger={voided}
       onClose={onClose}
     >
+      <Column gap="xs">
+        <Text variant="rowTitle">{joinFacts(formatDay(record.day), formatTimes(record))}</Text>
+        <RecordChips record={record} />
+      </Column>
       <Text>{t(`attendance.form.${verb}Help`)}</Text>
       <ReasonField form={form} />
     </FormSheet>
@@ -130,7 +189,7 @@ export function MissedRecordSheet({ day, branchId, memberId, onAdded, onClose }:
   const membership = useMembership();
   const zone = useZone();
   const people = (useMembers().data ?? []).filter((person) => mayDecideFor(membership, person));
-  const { data: branches = [] } = useBranches();
+  const branches = useBranchOptions();
   const initial = {
     memberId: memberId ?? '',
     branchId: branchId ?? null,
@@ -153,7 +212,7 @@ export function MissedRecordSheet({ day, branchId, memberId, onAdded, onClose }:
     showToast({ title: t('attendance.form.added') });
   });
 
-  const hasBranches = membership.organisation.modules.branches && branches.length > 0;
+  const hasBranches = branches.length > 0;
   const chosenId = useWatch({ control: form.control, name: 'memberId' });
   const usualBranchId = people.find(({ id }) => id === chosenId)?.branchIds[0];
   const { setValue } = form;
@@ -174,16 +233,7 @@ export function MissedRecordSheet({ day, branchId, memberId, onAdded, onClose }:
         label={t('attendance.form.person')}
         options={people.map(({ id, displayName }) => ({ value: id, label: displayName }))}
       />
-      {hasBranches && (
-        <PickerField
-          form={form}
-          name="branchId"
-          label={t('common.branch')}
-          noneLabel={t('attendance.where.noBranch')}
-          options={branches.map(({ id, name }) => ({ value: id, label: name }))}
-        />
-      )}
-      <TimesFields form={form} />
+      <TimesFields form={form} branches={branches} />
     </FormSheet>
   );
 }

@@ -11,14 +11,13 @@ import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { formatMoment } from '../../locales/format';
 import { useOwnAttendance, type OwnAttendance } from '../../services/attendancePunches';
-import { useNow } from '../../services/clock';
 import { useMembership } from '../../stores/session';
 import { space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { formatDistance } from './describe';
 import { LocationTrouble } from './LocationTrouble';
 import { LogShift } from './LogShift';
-import { presentRecord, PunchState } from './PunchState';
+import { PunchState } from './PunchState';
 import { useBranchName } from './RecordRow';
 import { usePunchButton } from './usePunchButton';
 
@@ -93,8 +92,7 @@ function Whereabouts({ own: { latest, ownSites, isKnown } }: { own: OwnAttendanc
 export function PunchCard(): ReactElement {
   const { t } = useTranslation();
   const own = useOwnAttendance();
-  const now = useNow();
-  const { trouble, ...button } = usePunchButton(own.open);
+  const { trouble, ...button } = usePunchButton(own);
   return (
     <Card shape="hero" style={{ gap: space.lg }}>
       <Row>
@@ -104,7 +102,7 @@ export function PunchCard(): ReactElement {
       <Column>
         <Button {...button} size="hero" kind={own.open ? 'danger' : 'primary'} />
         {trouble && <LocationTrouble trouble={trouble} />}
-        <LogShift record={presentRecord(own, now)} />
+        <LogShift record={own.present} />
         <Text variant="secondary" center>
           {t('attendance.where.privacy')}
         </Text>

@@ -1,42 +1,33 @@
-import type { AttendanceRecord } from '@gig/core/attendance/schemas';
-import { staleBefore } from '@gig/core/attendance/standing';
-import { msBetween, timeIn, type Instant } from '@gig/core/zone';
+import { dayIn, msBetween, timeIn } from '@gig/core/zone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { formatDay, formatElapsed } from '../../locales/format';
+import { formatDay, formatElapsed, formatMoment, joinFacts } from '../../locales/format';
 import { usePunchPhase, type OwnAttendance } from '../../services/attendancePunches';
-import { useNow, useToday } from '../../services/clock';
+import { useZone } from '../../services/clock';
 import { radius } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { formatDistance, formatTimes } from './describe';
 import { RecordChips, useBranchName } from './RecordRow';
 
-/** The record that is open, or one that ended within the last 16 hours. */
-export function presentRecord({ open, latest }: OwnAttendance, now: Instant): AttendanceRecord | undefined {
-  return open ?? (latest?.outAt && latest.outAt > staleBefore(now) ? latest : undefined);
-}
-
 export function PunchState({ own }: { own: OwnAttendance }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const now = useNow();
-  const today = useToday();
   const isLocating = usePunchPhase() === 'locating';
-  const { open, latest, ownSites, isKnown } = own;
-  const present = presentRecord(own, now);
+  const { open, latest, present, ownSites, isKnown, now } = own;
+  const today = dayIn(now, useZone());
 
   function describe(): string {
     if (isLocating) return t('attendance.locating');
     if (open) {
       return t('attendance.state.since', {
-        time: timeIn(open.inAt, open.timeZone),
+        time: (open.day === today ? timeIn : formatMoment)(open.inAt, open.timeZone),
         elapsed: formatElapsed(msBetween(open.inAt, now)),
       });
     }
-    if (present) return formatTimes(present);
+    if (present) return joinFacts(present.day !== today && formatDay(present.day), formatTimes(present));
     if (latest?.needsReview && !latest.outAt)
       return t('attendance.state.missed', { day: formatDay(latest.day) });
     const time = ownSites.length === 1 && ownSites[0]?.shiftStart;

@@ -1,4 +1,4 @@
-import type { RecordDetail, RecordEvent } from '@gig/core/attendance/schemas';
+import type { RecordDetail, RecordEvent, RecordTimes } from '@gig/core/attendance/schemas';
 import type { Instant } from '@gig/core/zone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,23 +19,31 @@ const lookOfKind: Record<RecordEvent['kind'], { icon: IconName; tone: Tone }> = 
   voided: { icon: 'ban-outline', tone: 'neutral' },
   restored: { icon: 'refresh-outline', tone: 'info' },
   reviewed: { icon: 'checkmark-outline', tone: 'success' },
+  check_in_kept: { icon: 'log-in-outline', tone: 'info' },
   check_out_kept: { icon: 'log-out-outline', tone: 'warning' },
 };
 
+const fieldOfKept: Partial<Record<RecordEvent['kind'], keyof RecordTimes>> = {
+  check_in_kept: 'inAt',
+  check_out_kept: 'outAt',
+};
+
 function describeChanges({ kind, before, after, reading }: RecordEvent, zone: string): string[] {
-  const moment = (at: Instant | null): string =>
-    at ? formatMoment(at, zone) : translate('attendance.events.none');
+  const none = translate('attendance.events.none');
+  const moment = (at: Instant | null): string => (at ? formatMoment(at, zone) : none);
   if (!before) return [formatSpan(after, zone)];
-  if (kind === 'check_out_kept') {
+  const kept = fieldOfKept[kind];
+  if (kept) {
     const distanceM = reading?.distanceM ?? null;
     return [
       joinFacts(
-        translate('attendance.events.madeAt', { moment: moment(after.outAt) }),
+        translate('attendance.events.madeAt', { moment: moment(after[kept]) }),
         distanceM !== null && translate('attendance.where.distance', { distance: formatDistance(distanceM) }),
+        reading?.mocked && translate('attendance.warnings.mock_location'),
       ),
     ];
   }
-  return (['in', 'out'] as const)
+  const lines: string[] = (['in', 'out'] as const)
     .filter((end) => before[`${end}At`] !== after[`${end}At`])
     .map((end) =>
       translate(`attendance.events.${end}Change`, {
@@ -43,16 +51,26 @@ function describeChanges({ kind, before, after, reading }: RecordEvent, zone: st
         after: moment(after[`${end}At`]),
       }),
     );
+  if (after.branchName === undefined) return lines;
+  const names = { before: before.branchName ?? none, after: after.branchName ?? none };
+  return [...lines, translate('attendance.events.branchChange', names)];
+}
+
+/** The time of a kept punch, if the record has another. */
+function timeToUse({ kind, after }: RecordEvent, record: RecordDetail): Partial<RecordTimes> | undefined {
+  const field = fieldOfKept[kind];
+  const isOffered = field && record.mayCorrect && !record.voided && after[field] !== record[field];
+  return isOffered ? { [field]: after[field] } : undefined;
 }
 
 interface Props {
   record: RecordDetail;
-  onUseCheckOut: (outAt: Instant | null) => void;
+  onUseTime: (time: Partial<RecordTimes>) => void;
 }
 
-export function RecordHistory({ record, onUseCheckOut }: Props): ReactElement | null {
+export function RecordHistory({ record, onUseTime }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { history, timeZone, mayCorrect, voided, outAt } = record;
+  const { history, timeZone } = record;
   if (history.length === 0) return null;
   return (
     <Section title={t('attendance.record.history')}>
@@ -68,13 +86,13 @@ export function RecordHistory({ record, onUseCheckOut }: Props): ReactElement | 
               <Text key={line}>{line}</Text>
             ))}
             {!!event.reason && <Text>{t('attendance.events.reason', { reason: event.reason })}</Text>}
-            {event.kind === 'check_out_kept' && mayCorrect && !voided && event.after.outAt !== outAt && (
+            {timeToUse(event, record) && (
               <Row>
                 <Button
                   kind="soft"
                   size="small"
                   label={t('attendance.events.useTime')}
-                  onPress={() => onUseCheckOut(event.after.outAt)}
+                  onPress={() => onUseTime({ ...timeToUse(event, record) })}
                 />
               </Row>
             )}

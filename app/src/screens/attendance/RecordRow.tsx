@@ -25,9 +25,10 @@ export function RecordChips({
   record,
   children,
 }: PropsWithChildren<{ record: AttendanceRecord }>): ReactElement {
+  const isUnsent = useUnsentWrites().some(({ subject }) => subject === record.id);
   return (
     <Row wrap gap="xs">
-      {chipsOf(record).map(({ label, tone }) => (
+      {chipsOf(record, isUnsent).map(({ label, tone }) => (
         <Chip
           key={label}
           label={label}

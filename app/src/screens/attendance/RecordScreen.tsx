@@ -1,6 +1,4 @@
-import type { AttendanceRecord, RecordDetail } from '@gig/core/attendance/schemas';
-import { reviewRange } from '@gig/core/attendance/standing';
-import type { Instant } from '@gig/core/zone';
+import type { AttendanceRecord, RecordDetail, RecordTimes } from '@gig/core/attendance/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -15,8 +13,8 @@ import { showFailure, showToast } from '../../components/Toast';
 import { formatDay, formatMoment, joinFacts } from '../../locales/format';
 import { useScreenParams } from '../../navigation/go';
 import { useAttempt } from '../../services/attempt';
-import { markReviewed, useAttendanceLog, useRecordDetail } from '../../services/attendance';
-import { useToday, useZone } from '../../services/clock';
+import { markReviewed, useRecordDetail, useRecordsToReview } from '../../services/attendance';
+import { useZone } from '../../services/clock';
 import { useLayout } from '../../theme/useLayout';
 import { CorrectionSheet, VoidSheet } from './CorrectionSheets';
 import { formatDistance, formatLength, formatSpan, formatTimes, marksOf } from './describe';
@@ -90,7 +88,7 @@ function Meanings({ record }: { record: AttendanceRecord }): ReactElement | null
 function NextToReview({ after }: { after: string }): ReactElement | null {
   const { t } = useTranslation();
   const [, setParams] = useScreenParams<'attendance.record'>();
-  const { data: waiting } = useAttendanceLog({ ...reviewRange(useToday()), only: 'review' });
+  const { data: waiting } = useRecordsToReview();
   const next = waiting?.find(({ id }) => id !== after);
   return next ? (
     <Button
@@ -101,7 +99,8 @@ function NextToReview({ after }: { after: string }): ReactElement | null {
   ) : null;
 }
 
-type OpenSheet = { name: 'void' } | { name: 'correct'; outAt?: Instant | null };
+type OpenSheet =
+  { name: 'void' } | { name: 'correct'; suggested?: Partial<RecordTimes>; addsCheckOut?: boolean };
 
 function Details({ record }: { record: RecordDetail }): ReactElement {
   const { t } = useTranslation();
@@ -112,7 +111,7 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
   const close = (): void => setSheet(null);
   const accept = (): void =>
     void attempt(() =>
-      markReviewed(record.id).then(() => showToast({ title: t('attendance.review.accepted') })),
+      markReviewed(record).then(() => showToast({ title: t('attendance.review.accepted') })),
     );
   const { mayCorrect, needsReview, voided } = record;
   const [wasToReview] = useState(mayCorrect && needsReview);
@@ -140,7 +139,7 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
               <Button
                 icon="log-out-outline"
                 label={t('attendance.form.addCheckOut')}
-                onPress={() => setSheet({ name: 'correct' })}
+                onPress={() => setSheet({ name: 'correct', addsCheckOut: true })}
               />
             )}
             {needsReview && (
@@ -180,8 +179,15 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
         <PunchFacts record={record} end="in" />
         <PunchFacts record={record} end="out" />
       </Pair>
-      <RecordHistory record={record} onUseCheckOut={(outAt) => setSheet({ name: 'correct', outAt })} />
-      {sheet?.name === 'correct' && <CorrectionSheet record={record} outAt={sheet.outAt} onClose={close} />}
+      <RecordHistory record={record} onUseTime={(suggested) => setSheet({ name: 'correct', suggested })} />
+      {sheet?.name === 'correct' && (
+        <CorrectionSheet
+          record={record}
+          suggested={sheet.suggested}
+          addsCheckOut={sheet.addsCheckOut}
+          onClose={close}
+        />
+      )}
       {sheet?.name === 'void' && <VoidSheet record={record} onClose={close} />}
     </>
   );

@@ -1,16 +1,14 @@
-import { reviewRange } from '@gig/core/attendance/standing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { go } from '../../navigation/go';
-import { useAttendanceLog } from '../../services/attendance';
-import { useToday } from '../../services/clock';
+import { useRecordsToReview } from '../../services/attendance';
 import { RecordRow } from './RecordRow';
 
 export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
-  const list = useAttendanceLog({ ...reviewRange(useToday()), only: 'review' });
+  const list = useRecordsToReview();
   const openLog = { label: t('attendance.review.openLog'), onPress: () => go('attendance.main', {}) };
   return (
     <ListScreen

@@ -6,19 +6,17 @@ import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOwnAttendance } from '../../services/attendancePunches';
-import { useNow } from '../../services/clock';
 import { radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { LocationTrouble } from './LocationTrouble';
 import { LogShift } from './LogShift';
-import { presentRecord, PunchState } from './PunchState';
+import { PunchState } from './PunchState';
 import { usePunchButton } from './usePunchButton';
 
 export function TodayCard(): ReactElement {
   const { colors } = useTheme();
   const own = useOwnAttendance();
-  const now = useNow();
-  const { label, icon, onPress, busy, disabled, trouble } = usePunchButton(own.open);
+  const { label, icon, onPress, busy, disabled, trouble } = usePunchButton(own);
   return (
     <Card shape="hero">
       <Row gap="md">
@@ -41,7 +39,7 @@ export function TodayCard(): ReactElement {
         </Touchable>
       </Row>
       {trouble && <LocationTrouble trouble={trouble} />}
-      <LogShift record={presentRecord(own, now)} />
+      <LogShift record={own.present} />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { AttendanceRecord, RecordTimes } from '@gig/core/attendance/schemas';
-import { isFlagged, isVerified } from '@gig/core/attendance/standing';
+import { isVerified } from '@gig/core/attendance/standing';
 import { wholeMinute } from '@gig/core/time/spans';
 import { dayIn, msBetween, timeIn } from '@gig/core/zone';
 import { formatElapsed, joinFacts } from '../../locales/format';
@@ -57,13 +57,12 @@ export function marksOf({ flags, warnings, shiftStart, lateGraceMin }: Attendanc
   ];
 }
 
-export function chipsOf(record: AttendanceRecord): Omit<Mark, 'meaning'>[] {
+/** A punch that is still on the phone has been checked by nobody. */
+export function chipsOf(record: AttendanceRecord, isUnsent = false): Omit<Mark, 'meaning'>[] {
   if (record.voided) return [{ label: t('attendance.voided'), tone: 'neutral' }];
-  const isClean = isVerified(record) && !isFlagged(record);
-  return [
-    ...(isClean ? [{ label: t('attendance.verified'), tone: 'success' as const }] : []),
-    ...marksOf(record),
-  ];
+  return isVerified(record) && !isUnsent
+    ? [{ label: t('attendance.verified'), tone: 'success' }]
+    : marksOf(record);
 }
 
 /** A flagged record is washed in the tone of its gravest mark. */

@@ -1,4 +1,3 @@
-import type { AttendanceRecord } from '@gig/core/attendance/schemas';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import type { IconName } from '../../components/Icon';
 import { showFailure } from '../../components/Toast';
 import { useAttempt } from '../../services/attempt';
-import { makePunch, usePunchPhase } from '../../services/attendancePunches';
+import { makePunch, usePunchPhase, type OwnAttendance } from '../../services/attendancePunches';
 import { useZone } from '../../services/clock';
 import type { LocationProblem } from '../../services/device/locationResult';
 
@@ -18,23 +17,28 @@ export interface PunchButton {
   onPress: () => void;
   busy: boolean;
   disabled: boolean;
-  /** What went wrong with the last press. */
+  /** What went wrong with the last press, until there is a later punch on any screen or device. */
   trouble: Trouble | null;
 }
 
-export function usePunchButton(open: AttendanceRecord | undefined): PunchButton {
+const standingAfter = (recordId: string | undefined, isIn: boolean): string => `${recordId} ${isIn}`;
+
+export function usePunchButton(own: OwnAttendance): PunchButton {
+  const { open, latest } = own;
+  const standing = standingAfter(latest?.id, !!open);
   const { t } = useTranslation();
   const zone = useZone();
   const phase = usePunchPhase();
   const { attempt } = useAttempt(showFailure);
-  const [trouble, setTrouble] = useState<Trouble | null>(null);
+  const [last, setLast] = useState<{ trouble: Trouble; standing: string } | null>(null);
 
   async function punch(): Promise<void> {
-    setTrouble(null);
-    const outcome = await makePunch(open, zone);
+    setLast(null);
+    const outcome = await makePunch(own, zone);
     if (!outcome) return;
-    if ('problem' in outcome) return setTrouble(outcome.problem);
-    if (outcome.isApproximate) setTrouble('approximate');
+    if ('problem' in outcome) return setLast({ trouble: outcome.problem, standing });
+    if (outcome.isApproximate)
+      setLast({ trouble: 'approximate', standing: standingAfter(outcome.recordId, !open) });
     AccessibilityInfo.announceForAccessibility(t(open ? 'attendance.state.out' : 'attendance.state.in'));
     if (Platform.OS !== 'web') notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
   }
@@ -45,6 +49,6 @@ export function usePunchButton(open: AttendanceRecord | undefined): PunchButton 
     onPress: () => void attempt(punch),
     busy: phase === 'locating',
     disabled: phase === 'resting',
-    trouble,
+    trouble: last?.standing === standing ? last.trouble : null,
   };
 }

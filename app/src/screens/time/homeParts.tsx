@@ -12,11 +12,10 @@ import { formatHours } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
 import { useOwnAttendance } from '../../services/attendancePunches';
-import { useNow, useToday } from '../../services/clock';
+import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
 import { useWeek } from '../../services/time';
 import { useMembership } from '../../stores/session';
-import { presentRecord } from '../attendance/PunchState';
 import type { Chore, HomeParts } from '../home/parts';
 import { useHeadStartOver } from '../sync/useHeadStart';
 import { EntrySheet } from './EntrySheet';
@@ -27,7 +26,7 @@ import { useWeekStart } from './weeks';
 
 function ShiftsOfWeek({ weekStart }: { weekStart: Day }): ReactElement | null {
   const { t } = useTranslation();
-  const present = presentRecord(useOwnAttendance(), useNow());
+  const { present } = useOwnAttendance();
   const shifts = useShiftsWithNoHours(useWeek(weekStart).data);
   // The card above already offers the shift that has just ended.
   if (shifts.every(({ id }) => id === present?.id)) return null;

@@ -1,0 +1,68 @@
+import { HOUR_MS, MINUTE_MS } from '../days.ts';
+import { msBetween, type Instant } from '../zone.ts';
+import { checkInMarks, inReading } from './punches.ts';
+import { timeOfPunch } from './punchTime.ts';
+import type { Punch, Site, StoredRecord } from './schemas.ts';
+import { joinWarnings, raisesDoubt, staleBefore, withFlags } from './standing.ts';
+
+// A check-in that syncs late may be for a shift that already has a record: one that a manager began for the person,
+// or one from their other device. It then joins that record and makes no second one.
+
+/** Two check-ins this close are for one shift. */
+export const SAME_SHIFT_MS = 4 * HOUR_MS;
+/** A manager's time is a guess. The person's own may differ by this much before somebody has to look. */
+const GUESS_MS = 15 * MINUTE_MS;
+
+const wasTyped = ({ inLat }: StoredRecord): boolean => inLat === null;
+
+/** Whether, as far as this record knows, the person was checked in at `at` and has yet to check out. */
+export function awaitsCheckOut({ inAt, outAt, voided }: StoredRecord, at: Instant): boolean {
+  return !voided && !outAt && inAt <= at && inAt >= staleBefore(at);
+}
+
+function takesCheckIn(record: StoredRecord, at: Instant): boolean {
+  const { inAt, outAt, voided } = record;
+  if (voided) return false;
+  // A whole shift that a manager typed is a second account of the day, for them to compare with the person's own.
+  if (outAt) return !wasTyped(record) && inAt <= at && at < outAt;
+  return at < inAt ? wasTyped(record) && msBetween(at, inAt) <= SAME_SHIFT_MS : awaitsCheckOut(record, at);
+}
+
+/** Which of the person's records a check-in made at `at` belongs to, if any. */
+export function findJoined<Row extends StoredRecord>(records: readonly Row[], at: Instant): Row | undefined {
+  const gap = ({ inAt }: Row): number => Math.abs(msBetween(inAt, at));
+  return records.filter((record) => takesCheckIn(record, at)).sort((a, b) => gap(a) - gap(b))[0];
+}
+
+/** The record keeps its time. One that a manager began gains the reading, measured against `site`, its branch. */
+export function joinCheckIn<Row extends StoredRecord>(
+  record: Row,
+  site: Site | undefined,
+  punch: Punch,
+  now: Instant,
+): Row {
+  const time = timeOfPunch(punch, now);
+  const isFirstReading = wasTyped(record);
+  const differs = Math.abs(msBetween(record.inAt, time.at)) > (isFirstReading ? GUESS_MS : SAME_SHIFT_MS);
+  const { flags, warnings } = isFirstReading ? checkInMarks(site, punch, time) : { flags: [], warnings: [] };
+  const earned = { flags, warnings: joinWarnings(warnings, differs ? ['overlap'] : []) };
+  return {
+    ...record,
+    ...(isFirstReading && inReading(site, punch, time)),
+    flags: withFlags([...record.flags, ...earned.flags], {}),
+    warnings: joinWarnings(record.warnings, earned.warnings),
+    needsReview: record.needsReview || raisesDoubt(earned),
+  };
+}
+
+/** A check-out that cannot end the record shows that the check-in which joined it began a shift of its own. */
+export function isOtherShift({ inAt }: StoredRecord, outAt: Instant): boolean {
+  return outAt < inAt || inAt < staleBefore(outAt);
+}
+
+/** Gives back the reading that a record had from such a check-in. Whether it is to review stays as it is. */
+export function withoutReading<Row extends StoredRecord>(record: Row): Row {
+  const blank = { inLat: null, inLng: null, inAccuracyM: null, inDistanceM: null, inPhoneAt: null };
+  const flags = withFlags(record.flags, { outside: false, low_accuracy: false });
+  return { ...record, ...blank, flags };
+}
