@@ -3,7 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { forgetExpiredSessions } from './accounts/sessions.ts';
 import { forgetOldAttempts } from './accounts/throttle.ts';
 import { closeStaleRecords } from './attendance/autoClose.ts';
-import { carryOutDeletions } from './deletion/job.ts';
+import { beginDueErasures, completeErasures, erasureJob } from './deletion/job.ts';
 import { forgetOldAnswers } from './http/idempotency.ts';
 import { forgetOldNotices } from './notices/service.ts';
 import type { Services } from './services.ts';
@@ -17,7 +17,7 @@ const jobs: ((services: Services) => Promise<void>)[] = [
   forgetExpiredSessions,
   forgetOldAttempts,
   forgetOldAnswers,
-  carryOutDeletions,
+  beginDueErasures,
   // Attendance
   closeStaleRecords,
   // Tasks
@@ -28,13 +28,18 @@ const jobs: ((services: Services) => Promise<void>)[] = [
   forgetOldNotices,
 ];
 
-export async function runJobs(services: Services, onError: (error: Error) => void): Promise<void> {
+async function runShortJobs(services: Services, onError: (error: Error) => void): Promise<void> {
   const { clock } = services;
   for (const job of jobs) {
     // After a jump of the clock, rounds must go on, and those made too early can be taken back. Nothing else can.
     const now = (): Instant => (job === makeRepeatingTasks ? clock.latest() : clock.earliest());
     await job({ ...services, now }).catch(onError);
   }
+}
+
+export async function runJobs(services: Services, onError: (error: Error) => void): Promise<void> {
+  await runShortJobs(services, onError);
+  await completeErasures(services).catch(onError);
 }
 
 /** Gives the way to start the work, unless it is under way, and to wait for it. */
@@ -53,13 +58,18 @@ export async function scheduleJobs(services: Services, log: FastifyBaseLogger): 
   const checking = oneAtATime(() =>
     services.clock.check(services.store, (message) => log.warn(message)).catch(onError),
   );
-  const working = oneAtATime(() => runJobs(services, onError));
+  // An erasure may take minutes. No other job waits for it, and a stop cuts it short.
+  const stopping = new AbortController();
+  const erasing = oneAtATime(erasureJob(services, log, stopping.signal));
+  const working = oneAtATime(() => runShortJobs(services, onError).then(() => void erasing.start()));
   await checking.start();
   void working.start();
   const timer = setInterval(() => void checking.start().then(working.start), JOB_INTERVAL_MS);
   return async () => {
     clearInterval(timer);
+    stopping.abort();
     await checking.finish();
     await working.finish();
+    await erasing.finish();
   };
 }

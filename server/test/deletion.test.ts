@@ -1,14 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { test } from 'node:test';
 import { DAY_MS } from '@gig/core/days';
 import { typedConfirmation } from '@gig/core/deletion/schemas';
-import { sql } from 'kysely';
 import { clientFor, foundCompany, PASSWORD, signUp } from './support/company.ts';
 import { listen } from './support/stream.ts';
 import { serverForFile } from './support/suite.ts';
+import { placesHolding } from './support/traces.ts';
 
 const MONDAY = '2026-06-08T18:00:00Z';
 const WEEK = 'from=2026-06-08&to=2026-06-14';
@@ -26,42 +24,6 @@ const hasAccount = async (person) => (await person.send('GET', '/me')).status ==
 async function wait(ms) {
   server.advanceClock(ms);
   await server.runJobs();
-}
-
-/** The files of each table, its long values and its indexes. Reading them needs a superuser. */
-async function postgresFiles() {
-  await sql`checkpoint`.execute(server.db);
-  const { rows } = await sql`
-    select relname, pg_read_binary_file(pg_relation_filepath(file.oid)) as bytes from pg_class as file
-    where relkind in ('r', 'i') and relnamespace = current_schema()::regnamespace
-      or oid in (select reltoastrelid from pg_class where relnamespace = current_schema()::regnamespace)`.execute(
-    server.db,
-  );
-  return rows.map(({ relname, bytes }) => [`the file ${relname}`, bytes]);
-}
-
-/** Each table and file that holds one of these texts or numbers. */
-async function placesHolding(traces) {
-  const places = [];
-  for (const { name } of await server.db.introspection.getTables()) {
-    const { rows } = await sql`select * from ${sql.table(name)}`.execute(server.db);
-    places.push([name, Buffer.from(JSON.stringify(rows))]);
-  }
-  for (const file of readdirSync(server.services.settings.dataDir, {
-    recursive: true,
-    withFileTypes: true,
-  })) {
-    if (file.isFile()) places.push([file.name, readFileSync(path.join(file.parentPath, file.name))]);
-  }
-  if (server.services.settings.databaseUrl) places.push(...(await postgresFiles()));
-  function holds(bytes, trace) {
-    if (bytes.includes(String(trace))) return true;
-    const stored = Buffer.alloc(8);
-    return typeof trace === 'number' && stored.writeDoubleBE(trace) && bytes.includes(stored);
-  }
-  return places.flatMap(([name, bytes]) =>
-    traces.filter((trace) => holds(bytes, trace)).map((trace) => `${trace} in ${name}`),
-  );
 }
 
 /** Every write carries a key, as the app's do, so that its answer is stored too. */
@@ -218,7 +180,7 @@ test('erasing a person leaves their name, address, coordinates and words in no t
     assert.ok(exported.includes(said), said);
   }
   assert.doesNotMatch(exported, /colleague’s own words|argon2/);
-  const before = await placesHolding(traces);
+  const before = await placesHolding(server, traces);
   for (const place of [
     'users',
     'invites',
@@ -239,7 +201,7 @@ test('erasing a person leaves their name, address, coordinates and words in no t
   const request = await ask(person);
   await wait(7 * DAY_MS);
   await stream.ended;
-  assert.deepEqual(await placesHolding(traces), []);
+  assert.deepEqual(await placesHolding(server, traces), []);
   assert.equal(await statusOf(request), 'done');
   assert.equal(await hasAccount(person), false);
 
@@ -255,7 +217,7 @@ test('erasing a person leaves their name, address, coordinates and words in no t
 
   assert.equal((await owner.patch(...correction)).id, shift.id);
   assert.deepEqual(
-    await placesHolding(traces),
+    await placesHolding(server, traces),
     [],
     'a repeated write is answered, and not carried out again',
   );
@@ -301,7 +263,7 @@ test('erasure reaches every stored answer, however many there are, and keeps oth
   );
   await wait(0);
 
-  assert.deepEqual(await placesHolding(['Marchbanks']), []);
+  assert.deepEqual(await placesHolding(server, ['Marchbanks']), []);
   const left = await server.db
     .selectFrom('idempotencyKeys')
     .select('memberId')
@@ -321,7 +283,7 @@ test('an erased task’s words leave the search index, which still finds the oth
   await ask(manager);
   await wait(7 * DAY_MS);
 
-  assert.deepEqual(await placesHolding([word]), []);
+  assert.deepEqual(await placesHolding(server, [word]), []);
   assert.equal((await owner.get('tasks?search=winch')).items.length, 1);
 });
 
@@ -342,7 +304,7 @@ test('deleting an organisation erases every row of it, and leaves its people and
   assert.deepEqual(await openRequests(person), [{ ...request, waitsFor: [] }]);
   await wait(7 * DAY_MS);
   assert.deepEqual(
-    await placesHolding([company.id, person.id, 'Harbour 9', 'Mine, Inglenook', 51.5071117]),
+    await placesHolding(server, [company.id, person.id, 'Harbour 9', 'Mine, Inglenook', 51.5071117]),
     [],
   );
   assert.equal(await statusOf(request), 'done');
@@ -350,7 +312,7 @@ test('deleting an organisation erases every row of it, and leaves its people and
   assert.equal((await neighbour.owner.get('')).id, neighbour.id);
 });
 
-test('writes that arrive while the files are rewritten wait, and are all kept', async () => {
+test('writes that arrive while the files are scrubbed are all kept', async () => {
   const { owner } = await foundCompany(server);
   const scrubbing = server.services.store.scrub();
   await Promise.all(['Lock up', 'Sweep', 'Oil the gate'].map((title) => owner.post('tasks', { title })));

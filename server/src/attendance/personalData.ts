@@ -1,50 +1,46 @@
+import { sql } from 'kysely';
+import type { Db } from '../db/schema.ts';
 import { replaceMentions } from '../deletion/mentions.ts';
-import type { PersonalData } from '../deletion/personalData.ts';
+import { inPages, rowsInPages } from '../deletion/pages.ts';
+import type { Pages, PersonalData } from '../deletion/personalData.ts';
 import { listEvents } from './history.ts';
 import { recordsOf, withNames } from './queries.ts';
 import { decodeRow } from './rows.ts';
 
+const IN_ORDER = ['inAt', 'attendance.id'];
+
+async function* historyOf(db: Db, memberId: string): Pages {
+  for await (const records of rowsInPages(recordsOf(db, memberId).select(['id', 'inAt']), IN_ORDER))
+    for (const { id } of records) yield await listEvents(db, { recordId: id });
+}
+
 export const attendancePersonalData: PersonalData = {
-  async export(db, member) {
-    return {
-      attendance: (await withNames(recordsOf(db, member.id)).orderBy('inAt').execute()).map(decodeRow),
-      attendanceHistory: await listEvents(db, { memberId: member.id }),
-    };
-  },
+  export: (db, { id }) => ({
+    attendance: inPages(withNames(recordsOf(db, id)), IN_ORDER, decodeRow),
+    attendanceHistory: historyOf(db, id),
+  }),
 
-  async erase(db, { id, orgId }) {
-    const theirRecords = recordsOf(db, id).select('id');
-    const theirEvents = db
-      .selectFrom('attendanceEvents')
-      .where('orgId', '=', orgId)
-      .where('memberId', '=', id);
+  async erase(eraser, id) {
     // A reason that they wrote on somebody else's record goes too, unless a later one has replaced it.
-    await db
-      .updateTable('attendance')
-      .set({ editReason: null })
-      .where((eb) =>
-        eb(
-          eb.refTuple('id', 'editReason'),
-          'in',
-          theirEvents.select(['recordId', 'reason']).$asTuple('recordId', 'reason'),
-        ),
-      )
-      .execute();
-    await db
-      .updateTable('attendance')
-      .set({ inLat: null, inLng: null, outLat: null, outLng: null, editReason: null })
-      .where('memberId', '=', id)
-      .execute();
-    await db
-      .updateTable('attendanceEvents')
-      .set({ reason: '', reading: null })
-      .where('orgId', '=', orgId)
-      .where((eb) => eb.or([eb('memberId', '=', id), eb('recordId', 'in', theirRecords)]))
-      .execute();
+    const theirReason = sql`select 1 from "attendanceEvents" as said
+      where said."recordId" = attendance.id and said."memberId" = ${id} and said.reason = "editReason"`;
+    await eraser.set(
+      { table: 'attendance', where: sql`"editReason" is not null and exists (${theirReason})` },
+      { editReason: null },
+    );
+    await eraser.set(
+      { table: 'attendance', where: sql`"memberId" = ${id}` },
+      { inLat: null, inLng: null, outLat: null, outLng: null, editReason: null },
+    );
+    const whoseRecord = sql`select "memberId" from attendance where attendance.id = "recordId"`;
+    await eraser.set(
+      { table: 'attendanceEvents', where: sql`"memberId" = ${id} or (${whoseRecord}) = ${id}` },
+      { reason: '', reading: null },
+    );
   },
 
-  async eraseMentions(db, mentions) {
-    await replaceMentions(db, mentions, 'attendance', 'editReason');
-    await replaceMentions(db, mentions, 'attendanceEvents', 'reason');
+  async eraseMentions(eraser, mentions) {
+    await replaceMentions(eraser, mentions, 'attendance', 'editReason');
+    await replaceMentions(eraser, mentions, 'attendanceEvents', 'reason');
   },
 };

@@ -19,14 +19,20 @@ export interface Relay {
   close(): Promise<void>;
 }
 
+export interface Scrubbing {
+  /** Tries with the same purpose may take up where the last one had to stop. */
+  purpose?: string;
+  signal?: AbortSignal;
+}
+
 /** The one seam between SQLite and PostgreSQL. */
 export interface Engine {
   /** Sees committed data only. */
   reader: Db;
   /** Resolves once the work is on disk. The work must wait for nothing but its own queries. */
   transact<Result>(lock: Lock, work: (db: Db) => Promise<Result>): Promise<Result>;
-  /** Rids the files of what deleted rows left in them. False if a reader is in the way. */
-  scrub(): Promise<boolean>;
+  /** Rids the files of what deleted rows left in them. It holds nobody up, and gives false if others are in the way. */
+  scrub(scrubbing?: Scrubbing): Promise<boolean>;
   /** Only a database that several servers can share has one. */
   openRelay?(listener: RelayListener): Promise<Relay>;
   isTakenId(error: unknown): boolean;

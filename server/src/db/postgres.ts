@@ -2,7 +2,7 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { OperatorError } from '../settings.ts';
 import type { Engine, Lock } from './engine.ts';
-import { scrubPostgres } from './postgresScrub.ts';
+import { postgresScrubber } from './postgresScrub.ts';
 import { openRelay } from './relay.ts';
 import type { Db, Tables } from './schema.ts';
 
@@ -53,7 +53,7 @@ export async function openPostgres(url: string): Promise<Engine> {
         await acquire(transaction, lock);
         return work(transaction);
       }),
-    scrub: () => scrubPostgres(connection),
+    scrub: postgresScrubber(connection),
     openRelay: (listener) => openRelay(connection, listener),
     isTakenId: (error) =>
       error instanceof pg.DatabaseError &&

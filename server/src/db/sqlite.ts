@@ -1,15 +1,21 @@
-import { once } from 'node:events';
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
-import { Worker } from 'node:worker_threads';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect, SqliteQueryCompiler, type QueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Engine } from './engine.ts';
 import { directRunners } from './prepared.ts';
 import type { Db, Tables } from './schema.ts';
+import { SqliteScrubber } from './sqliteScrub.ts';
 
 const MAX_WRITES_PER_COMMIT = 256;
+/**
+ * A savepoint keeps a copy of each page that its write changes, and memory is quicker for that. Punches change the same
+ * pages in turn, so a long log has each copied to the database only once.
+ */
+const FOR_FEW_PAGES = 'pragma temp_store = memory; pragma wal_autocheckpoint = 4000';
+/** An erasure's pages all differ. They are copied a few at a time, as everybody waits for that. */
+const FOR_MANY_PAGES = 'pragma temp_store = file; pragma wal_autocheckpoint = 250';
 
 interface WaitingWrite {
   /** Does the work, and returns the way to answer its caller after the commit. */
@@ -66,14 +72,6 @@ export function openSqliteReader(dataDir: string): Db {
   return withKysely(connection);
 }
 
-/** False if a reader kept the log from being emptied. */
-async function rebuildOnAThread(file: string): Promise<boolean> {
-  // It lies beside this file in the sources, and beside its chunk in the bundle.
-  const entry = path.join(import.meta.dirname, `rebuildWorker${path.extname(import.meta.filename)}`);
-  const [isEmptied] = await once(new Worker(entry, { workerData: file }), 'message');
-  return isEmptied === true;
-}
-
 /** One writer that commits all waiting writes together, so that they share one flush to disk. */
 export function openSqlite(dataDir: string): Engine {
   const file = databaseFile(dataDir);
@@ -89,8 +87,6 @@ export function openSqlite(dataDir: string): Engine {
     'fullfsync = ON',
     'foreign_keys = ON',
     'secure_delete = ON',
-    // A page that many writes change in turn is copied from the log only once in this many.
-    'wal_autocheckpoint = 4000',
   ]) {
     writing.pragma(pragma);
   }
@@ -101,8 +97,7 @@ export function openSqlite(dataDir: string): Engine {
 
   const waiting: WaitingWrite[] = [];
   let draining: Promise<void> | undefined;
-  /** Writes wait for it, and reads go on. */
-  let rebuilding: Promise<unknown> | undefined;
+  const scrubber = new SqliteScrubber(writing);
 
   async function runInSavepoint(write: WaitingWrite): Promise<() => void> {
     savepoint.run();
@@ -121,8 +116,7 @@ export function openSqlite(dataDir: string): Engine {
   async function commitTogether(): Promise<void> {
     const batch = waiting.splice(0, MAX_WRITES_PER_COMMIT);
     try {
-      // A savepoint keeps a copy of each page that its write changes. Memory is quicker for that, if they are few.
-      writing.exec(`pragma temp_store = ${holdsUnbounded(batch) ? 'file' : 'memory'}; begin immediate`);
+      writing.exec(`${holdsUnbounded(batch) ? FOR_MANY_PAGES : FOR_FEW_PAGES}; begin immediate`);
       const answers: (() => void)[] = [];
       for (const write of batch) {
         answers.push(await runInSavepoint(write));
@@ -143,7 +137,6 @@ export function openSqlite(dataDir: string): Engine {
     while (waiting.length > 0) {
       // Lets every request that has already arrived join this commit.
       await new Promise(setImmediate);
-      while (rebuilding) await rebuilding;
       await commitTogether();
     }
     draining = undefined;
@@ -160,12 +153,7 @@ export function openSqlite(dataDir: string): Engine {
         waiting.push({ run, reject, isUnbounded: 'name' in lock });
         draining ??= drain();
       }),
-    async scrub() {
-      while (rebuilding || writing.inTransaction) await (rebuilding ?? new Promise(setImmediate));
-      const rebuilt = rebuildOnAThread(file).finally(() => (rebuilding = undefined));
-      rebuilding = rebuilt.catch(() => undefined);
-      return rebuilt;
-    },
+    scrub: ({ signal } = {}) => scrubber.scrub(signal),
     // Within one organisation, a taken id may break `unique ("orgId", id)` before it breaks the primary key.
     isTakenId: (error) =>
       error instanceof Database.SqliteError && /^UNIQUE constraint failed: .*\.id$/.test(error.message),
@@ -173,6 +161,7 @@ export function openSqlite(dataDir: string): Engine {
       await draining;
       reading.close();
       writing.close();
+      await scrubber.close();
     },
   };
 }

@@ -62,7 +62,7 @@ export async function openStore({
       publish(held);
       return result;
     },
-    scrub: () => engine.scrub(),
+    scrub: engine.scrub,
     onAnnouncement: (listener) => void committed.on('announcement', listener),
     onGap: (listener) => void committed.on('gap', listener),
     async close() {

@@ -1,104 +1,96 @@
-import { setImmediate } from 'node:timers/promises';
-import { formerMemberName } from '@gig/core/deletion/schemas';
-import type { Member } from '@gig/core/people/schemas';
-import { foldText } from '@gig/core/search';
-import type { Instant } from '@gig/core/zone';
-import { sql, type TableMetadata } from 'kysely';
-import type { Db } from '../db/schema.ts';
-import type { Transaction } from '../db/store.ts';
-import { orgChanged } from '../events/announcements.ts';
-import { readOrganisationRow } from '../orgs/queries.ts';
-import { recordSpell, revokeInvitesMadeBy } from '../people/membership.ts';
+import { sql } from 'kysely';
+import { eraseMailTo } from '../accounts/mail.ts';
+import type { Tables } from '../db/schema.ts';
+import type { Store } from '../db/store.ts';
+import { forgetAnswersOf } from '../http/idempotency.ts';
 import { listMembersOfUser } from '../people/queries.ts';
-import type { MemberRow } from '../people/tables.ts';
+import type { Services } from '../services.ts';
+import { Eraser } from './eraser.ts';
 import { holdings } from './holdings.ts';
 import { mentionsOf, replaceMentions } from './mentions.ts';
+import { DELETION_LOCK } from './service.ts';
+import { shutOutOrganisation, shutOutPerson } from './shutOut.ts';
+import type { ErasureRow } from './tables.ts';
 
-/** Tables that many others point at, in the order in which they can go. */
-const DELETED_LAST = ['tasks', 'taskSeries', 'members', 'branches'];
-const ROWS_PER_STEP = 200;
+/** Tables that others point at, in the order in which they can go with nothing left to cascade to. */
+const DELETED_LAST = ['attendance', 'leaveRequests', 'tasks', 'taskSeries', 'members', 'branches'];
+const NOT_EMPTIED = ['deletionRequests', 'erasures'];
 
-/** Nothing ties an expired invite to whom it was meant for, so all of those lose their name. */
-async function eraseFromInvites(db: Db, { id, orgId, displayName }: Member, now: Instant): Promise<void> {
-  await db
-    .updateTable('invites')
-    .set({ name: '' })
-    .where('orgId', '=', orgId)
-    .where((invite) => invite('usedBy', '=', id).or('name', '=', displayName).or('expiresAt', '<=', now))
-    .execute();
-}
-
-/** A name of one word may be any word, and a name that a colleague shares may mean the colleague. */
-function isTheirsAlone({ id, displayName }: Member, members: readonly MemberRow[]): boolean {
-  const isShared = members.some(
-    (other) => other.id !== id && foldText(other.displayName) === foldText(displayName),
-  );
-  return !isShared && /\s/.test(displayName);
-}
-
-async function eraseMember(db: Db, member: Member, email: string, now: Instant): Promise<void> {
-  const { orgId } = member;
-  const members = await db.selectFrom('members').selectAll().where('orgId', '=', orgId).execute();
-  const displayName = formerMemberName(members.filter(({ userId }) => !userId).length + 1);
-  const phrases = isTheirsAlone(member, members) ? [email, member.displayName] : [email];
-  const mentions = mentionsOf(orgId, phrases, displayName);
-
+async function eraseTraces(store: Store, eraser: Eraser, erasure: ErasureRow, memberId: string): Promise<void> {
+  const { id, orgId, phrases } = erasure;
+  const former = await store.db.selectFrom('members').select('displayName').where('id', '=', memberId).executeTakeFirst();
+  if (!former) return;
+  const mentions = mentionsOf(JSON.parse(phrases) as string[], former.displayName);
   for (const holding of holdings) {
-    await holding.erase(db, member);
-    await holding.eraseMentions?.(db, mentions);
+    await holding.erase(eraser, memberId);
+    await holding.eraseMentions?.(eraser, mentions);
   }
-  await revokeInvitesMadeBy(db, member);
-  await eraseFromInvites(db, member, now);
-  await replaceMentions(db, mentions, 'invites', 'name');
-  await db
-    .deleteFrom('idempotencyKeys')
-    .where('orgId', '=', orgId)
-    .where('memberId', '=', member.id)
+  await replaceMentions(eraser, mentions, 'invites', 'name');
+  await eraser.delete({ table: 'idempotencyKeys', where: sql`"memberId" = ${memberId}`, key: ['storedKey'] });
+  // Last, as an answer that was stored meanwhile may hold what had not been reached yet.
+  await forgetAnswersOf(store, orgId);
+  await store.write({ orgId }, ({ db }) => db.deleteFrom('erasures').where('id', '=', id).execute());
+}
+
+async function eraseRows(store: Store, eraser: Eraser, orgId: string): Promise<void> {
+  const tables = (await store.db.introspection.getTables())
+    .filter(({ name, columns }) => !NOT_EMPTIED.includes(name) && columns.some((column) => column.name === 'orgId'))
+    .map(({ name }) => name as keyof Tables)
+    .sort((a, b) => DELETED_LAST.indexOf(a) - DELETED_LAST.indexOf(b));
+  // Not every table has a key, so PostgreSQL goes by each row's place. The last write takes any row that has moved.
+  for (const table of tables) await eraser.delete({ table, key: ['ctid'] });
+  await store.write({ orgId }, ({ db }) => db.deleteFrom('organisations').where('id', '=', orgId).execute());
+}
+
+/** Ends each erasure that has begun. It may be stopped at any point, and run on two servers at once. */
+export async function finishErasures(store: Store, signal?: AbortSignal): Promise<void> {
+  // One that fails must not hold up those behind it.
+  const failures: unknown[] = [];
+  for (const erasure of await store.db.selectFrom('erasures').selectAll().orderBy('requestId').execute()) {
+    const { orgId, memberId } = erasure;
+    const eraser = new Eraser(store, orgId, signal);
+    const erasing = memberId ? eraseTraces(store, eraser, erasure, memberId) : eraseRows(store, eraser, orgId);
+    await erasing.catch((error: unknown) => failures.push(error));
+  }
+  if (failures.length > 0) throw failures[0];
+}
+
+/** Marks requests `done`. False if the files cannot be scrubbed yet: they then stay `received`, for the next try. */
+export async function scrubAfterErasures(store: Store, signal?: AbortSignal): Promise<boolean> {
+  const erased = await store.db
+    .selectFrom('deletionRequests')
+    .select('id')
+    .where((where) => where.and({ status: 'received', userId: null, orgId: null }))
+    .where('id', 'not in', store.db.selectFrom('erasures').select('requestId'))
+    .orderBy('id')
     .execute();
-
-  const former = { userId: null, displayName, status: 'deactivated' } as const;
-  await db.updateTable('members').set(former).where('id', '=', member.id).execute();
-  await recordSpell(db, await readOrganisationRow(db, orgId), { ...member, ...former }, now);
+  if (erased.length === 0) return true;
+  const ids = erased.map(({ id }) => id);
+  if (!(await store.scrub({ purpose: ids.join(), signal }))) return false;
+  await store.write(DELETION_LOCK, ({ db }) =>
+    db.updateTable('deletionRequests').set({ status: 'done' }).where('id', 'in', ids).execute(),
+  );
+  return true;
 }
 
-export async function erasePerson(
-  { db, announce }: Transaction,
-  user: { id: string; email: string },
-  now: Instant,
-): Promise<void> {
-  for (const member of await listMembersOfUser(db, user.id)) {
-    await eraseMember(db, member, user.email, now);
-    announce(orgChanged(member.orgId));
-  }
-  await db.deleteFrom('signInLinks').where('email', '=', user.email).execute();
-  await db.deleteFrom('users').where('id', '=', user.id).execute();
+/** Erases at once, asked for or not. An id that is unknown changes nothing. */
+export async function erasePerson({ store, settings, now }: Services, userId: string): Promise<void> {
+  const user = await store.db.selectFrom('users').select(['id', 'email']).where('id', '=', userId).executeTakeFirst();
+  if (!user) return;
+  await eraseMailTo(settings, user.email);
+  const orgIds = (await listMembersOfUser(store.db, userId)).map(({ orgId }) => orgId);
+  await store.write({ ...DELETION_LOCK, orgIds }, (transaction) => shutOutPerson(transaction, user, now()));
+  await finishErasures(store);
 }
 
-/** SQLite works on this thread, so reads and streams get their turn between the steps. */
-async function emptyTable(db: Db, { name, columns }: TableMetadata, orgId: string): Promise<void> {
-  const table = sql.table(name);
-  if (columns.some((column) => column.name === 'id')) {
-    const { rows } = await sql<{ id: string }>`select id from ${table} where "orgId" = ${orgId}`.execute(db);
-    while (rows.length > 0) {
-      const ids = rows.splice(-ROWS_PER_STEP).map(({ id }) => id);
-      await sql`delete from ${table} where id in (${sql.join(ids)})`.execute(db);
-      await setImmediate();
-    }
-  }
-  await sql`delete from ${table} where "orgId" = ${orgId}`.execute(db);
+export function beginErasingOrganisation({ store, now }: Services, orgId: string): Promise<void> {
+  return store.write({ ...DELETION_LOCK, orgIds: [orgId] }, (transaction) =>
+    shutOutOrganisation(transaction, orgId, now()),
+  );
 }
 
-/**
- * Deleting the organisation's own row would cascade to all the rest, but by searching each large table once for every
- * member. Emptying those tables first makes it one pass.
- */
-export async function eraseOrganisation({ db, announce }: Transaction, orgId: string): Promise<void> {
-  const tables = (await db.introspection.getTables())
-    .filter(
-      ({ name, columns }) => name !== 'deletionRequests' && columns.some((column) => column.name === 'orgId'),
-    )
-    .sort((a, b) => DELETED_LAST.indexOf(a.name) - DELETED_LAST.indexOf(b.name));
-  for (const table of tables) await emptyTable(db, table, orgId);
-  await db.deleteFrom('organisations').where('id', '=', orgId).execute();
-  announce(orgChanged(orgId));
+/** As `erasePerson`. */
+export async function eraseOrganisation(services: Services, orgId: string): Promise<void> {
+  await beginErasingOrganisation(services, orgId);
+  await finishErasures(services.store);
 }

@@ -1,14 +1,15 @@
 import { deletionDueAt } from '@gig/core/deletion/schemas';
+import type { FastifyBaseLogger } from 'fastify';
 import { eraseMailTo } from '../accounts/mail.ts';
 import { readUser } from '../accounts/service.ts';
 import type { Db } from '../db/schema.ts';
 import type { Transaction } from '../db/store.ts';
-import { forgetAnswersOf } from '../http/idempotency.ts';
 import { findMemberOfUser, listMembersOfUser } from '../people/queries.ts';
 import type { Services } from '../services.ts';
-import { eraseOrganisation, erasePerson } from './erasure.ts';
+import { finishErasures, scrubAfterErasures } from './erasure.ts';
 import { listOwnedAlone } from './queries.ts';
 import { DELETION_LOCK, dropRequest } from './service.ts';
+import { shutOutOrganisation, shutOutPerson } from './shutOut.ts';
 import type { DeletionRequestRow } from './tables.ts';
 
 /** Does the work with the organisations to itself, unless the request was withdrawn or carried out meanwhile. */
@@ -44,9 +45,7 @@ async function settleOrganisation(
   await whileOpen(services, request, [orgId], async (transaction) => {
     const { db } = transaction;
     if (!(await isStillOwner(db, orgId, request.userId))) return dropRequest(transaction, request);
-    if (!isDue) return;
-    await db.updateTable('deletionRequests').set({ userId: null }).where('id', '=', request.id).execute();
-    await eraseOrganisation(transaction, orgId);
+    if (isDue) await shutOutOrganisation(transaction, orgId, services.now());
   });
 }
 
@@ -59,9 +58,8 @@ async function settlePerson(services: Services, request: DeletionRequestRow, use
   const orgIds = (await listMembersOfUser(store.db, userId)).map(({ orgId }) => orgId);
   await whileOpen(services, request, orgIds, async (transaction) => {
     if ((await listOwnedAlone(transaction.db, userId)).length === 0)
-      await erasePerson(transaction, user, now());
+      await shutOutPerson(transaction, user, now());
   });
-  for (const orgId of orgIds) await forgetAnswersOf(store, orgId);
 }
 
 async function settle(services: Services, request: DeletionRequestRow): Promise<void> {
@@ -70,21 +68,7 @@ async function settle(services: Services, request: DeletionRequestRow): Promise<
   else if (request.userId && isDue) await settlePerson(services, request, request.userId);
 }
 
-/** If the files cannot be scrubbed yet, the requests stay `received` and the next run tries again. */
-async function finishErased({ store }: Services): Promise<void> {
-  const erased = await store.db
-    .selectFrom('deletionRequests')
-    .select('id')
-    .where((where) => where.and({ status: 'received', userId: null, orgId: null }))
-    .execute();
-  if (erased.length === 0 || !(await store.scrub())) return;
-  const ids = erased.map(({ id }) => id);
-  await store.write(DELETION_LOCK, ({ db }) =>
-    db.updateTable('deletionRequests').set({ status: 'done' }).where('id', 'in', ids).execute(),
-  );
-}
-
-export async function carryOutDeletions(services: Services): Promise<void> {
+export async function beginDueErasures(services: Services): Promise<void> {
   const open = await services.store.db
     .selectFrom('deletionRequests')
     .selectAll()
@@ -96,6 +80,31 @@ export async function carryOutDeletions(services: Services): Promise<void> {
   // One request that fails must not hold up those behind it.
   const failures: unknown[] = [];
   for (const request of open) await settle(services, request).catch((error: unknown) => failures.push(error));
-  await finishErased(services);
   if (failures.length > 0) throw failures[0];
+}
+
+/** The long part, which runs beside the other jobs. False if the files' scrub has to wait. */
+export async function completeErasures({ store }: Services, signal?: AbortSignal): Promise<boolean> {
+  const failures: unknown[] = [];
+  await finishErasures(store, signal).catch((error: unknown) => failures.push(error));
+  const isScrubbed = await scrubAfterErasures(store, signal);
+  if (failures.length > 0) throw failures[0];
+  return isScrubbed;
+}
+
+/** `completeErasures` as the server runs it. A wait is logged when it starts, and not at each try. */
+export function erasureJob(services: Services, log: FastifyBaseLogger, signal: AbortSignal): () => Promise<void> {
+  let isWaiting = false;
+  return async () => {
+    if (signal.aborted) return;
+    try {
+      const isScrubbed = await completeErasures(services, signal);
+      if (!isScrubbed && !isWaiting)
+        log.warn('Erased data is still in the files: a backup, a long read or steady use is in the way. Trying again.');
+      if (isScrubbed && isWaiting) log.warn('Erased data has now left the files.');
+      isWaiting = !isScrubbed;
+    } catch (error) {
+      if (!signal.aborted) log.error({ stack: (error as Error).stack }, 'Erasure failed');
+    }
+  };
 }

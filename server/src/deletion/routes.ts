@@ -1,8 +1,11 @@
 import { deletionRoutes } from '@gig/core/deletion/routes';
 import type { Api } from '../http/api.ts';
-import { exportAccount } from './holdings.ts';
+import { exportAccount } from './export.ts';
 import { listOwnRequests, listRequestsOfMembers } from './queries.ts';
 import { requestDeletion, withdrawRequest } from './service.ts';
+
+/** A client that takes nothing of its export for this long is cut off. */
+const UNREAD_MS = 60_000;
 
 export function serveDeletion(api: Api): void {
   const { services } = api;
@@ -17,7 +20,8 @@ export function serveDeletion(api: Api): void {
     withdrawRequest(services, session.userId, params.id),
   );
   api.read(deletionRoutes.listOfMembers, (reading, { query }) => listRequestsOfMembers(reading, query));
-  api.signedIn(deletionRoutes.exportOwnData, async ({ session, now }) =>
-    JSON.stringify({ exportedAt: now, ...(await exportAccount(db, session.userId)) }, null, 2),
-  );
+  api.signedIn(deletionRoutes.exportOwnData, ({ session, now, reply: { raw } }) => {
+    raw.setTimeout(UNREAD_MS, () => raw.destroy());
+    return exportAccount(db, session.userId, now);
+  });
 }

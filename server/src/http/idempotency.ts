@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { HOUR_MS } from '@gig/core/days';
 import { ANSWER_KEPT_HOURS, type AlreadyDone } from '@gig/core/repeats';
 import { shiftInstant, type Instant } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
@@ -27,7 +28,6 @@ export interface IdempotencyTables {
 const ANSWERS_PER_WRITE = 100;
 /** A backlog must not hold up the other timed jobs. */
 const WRITES_PER_RUN = 500;
-const HOUR_MS = 3_600_000;
 const TIME_OF_A_UUID_V7 = /^[\da-f]{8}-[\da-f]{4}-(?=7)/;
 
 const selectAnswer = prepared((db, { orgId, storedKey }: Pick<KeyRow, 'orgId' | 'storedKey'>) =>

@@ -1,67 +1,58 @@
-import type { SelectQueryBuilder } from 'kysely';
-import type { Db, Tables } from '../db/schema.ts';
+import { sql } from 'kysely';
+import type { Condition } from '../deletion/eraser.ts';
 import { replaceMentions } from '../deletion/mentions.ts';
-import type { PersonalData } from '../deletion/personalData.ts';
+import { inOnePage, inPages } from '../deletion/pages.ts';
+import type { Pages, PersonalData } from '../deletion/personalData.ts';
 
-function requestsOf(
-  db: Db,
-  orgId: string,
-  memberId: string,
-): SelectQueryBuilder<Tables, 'leaveRequests', object> {
-  return db.selectFrom('leaveRequests').where('orgId', '=', orgId).where('memberId', '=', memberId);
-}
+const STEP_KEY = ['orgId', 'requestId', 'version'];
 
 export const leavePersonalData: PersonalData = {
-  async export(db, { id, orgId }) {
-    const own = (table: 'leaveAllowances' | 'leaveAdjustments' | 'workWeeks'): Promise<unknown[]> =>
-      db.selectFrom(table).selectAll().where('orgId', '=', orgId).where('memberId', '=', id).execute();
-    const requests = await requestsOf(db, orgId, id).selectAll().orderBy('startDate').execute();
+  export(db, { id, orgId }) {
+    const theirs: Condition = sql`"orgId" = ${orgId} and "memberId" = ${id}`;
+    const own = (table: 'leaveAllowances' | 'workWeeks'): Pages =>
+      inOnePage(() => db.selectFrom(table).selectAll().where(theirs).execute());
+    const requests = db.selectFrom('leaveRequests').where(theirs);
+    const steps = db
+      .selectFrom('leaveSteps')
+      .selectAll()
+      .where('orgId', '=', orgId)
+      .where('requestId', 'in', requests.select('id'));
     return {
-      leaveRequests: requests.map((row) => ({ ...row, halfDay: row.halfDay === 1 })),
-      leaveHistory: await db
-        .selectFrom('leaveSteps')
-        .selectAll()
-        .where('orgId', '=', orgId)
-        .where('requestId', 'in', requestsOf(db, orgId, id).select('id'))
-        .orderBy('requestId')
-        .orderBy('version')
-        .execute(),
-      leaveAllowances: await own('leaveAllowances'),
-      leaveAdjustments: await own('leaveAdjustments'),
-      workWeeks: await own('workWeeks'),
+      leaveRequests: inPages(requests.selectAll(), ['startDate', 'id'], (row) => ({
+        ...row,
+        halfDay: row.halfDay === 1,
+      })),
+      leaveHistory: inPages(steps, ['requestId', 'version']),
+      leaveAllowances: own('leaveAllowances'),
+      leaveAdjustments: inPages(db.selectFrom('leaveAdjustments').selectAll().where(theirs), ['date', 'id']),
+      workWeeks: own('workWeeks'),
     };
   },
 
-  async erase(db, { id, orgId }) {
-    const requests = db.updateTable('leaveRequests').where('orgId', '=', orgId);
+  async erase(eraser, id) {
+    const table = 'leaveRequests';
     // The reason on leave that they recorded for somebody else is their text too.
-    const recordedByThem = db
-      .selectFrom('leaveSteps')
-      .select('requestId')
-      .where('orgId', '=', orgId)
-      .where('actorId', '=', id)
-      .where('kind', '=', 'recorded');
-    await requests.set({ reason: '', comment: null }).where('memberId', '=', id).execute();
-    await requests.set({ reason: '' }).where('id', 'in', recordedByThem).execute();
-    await requests.set({ comment: null }).where('reviewerId', '=', id).execute();
-    await db
-      .updateTable('leaveSteps')
-      .set({ comment: null })
-      .where('orgId', '=', orgId)
-      .where((eb) => eb('actorId', '=', id).or('requestId', 'in', requestsOf(db, orgId, id).select('id')))
-      .execute();
-    await db
-      .updateTable('leaveAdjustments')
-      .set({ reason: '' })
-      .where('orgId', '=', orgId)
-      .where((eb) => eb('memberId', '=', id).or('createdBy', '=', id))
-      .execute();
+    const recordedByThem = sql`select 1 from "leaveSteps" as step where step."orgId" = "leaveRequests"."orgId"
+      and step."requestId" = "leaveRequests".id and step."actorId" || '' = ${id} and step.kind = 'recorded'`;
+    await eraser.set({ table, where: sql`"memberId" = ${id}` }, { reason: '', comment: null });
+    await eraser.set({ table, where: sql`exists (${recordedByThem})` }, { reason: '' });
+    await eraser.set({ table, where: sql`"reviewerId" = ${id}` }, { comment: null });
+
+    const whoseRequest = sql`select "memberId" from "leaveRequests" where "leaveRequests".id = "requestId"`;
+    await eraser.set(
+      { table: 'leaveSteps', key: STEP_KEY, where: sql`"actorId" = ${id} or (${whoseRequest}) = ${id}` },
+      { comment: null },
+    );
+    await eraser.set(
+      { table: 'leaveAdjustments', where: sql`"memberId" = ${id} or "createdBy" = ${id}` },
+      { reason: '' },
+    );
   },
 
-  async eraseMentions(db, mentions) {
-    await replaceMentions(db, mentions, 'leaveRequests', 'reason');
-    await replaceMentions(db, mentions, 'leaveRequests', 'comment');
-    await replaceMentions(db, mentions, 'leaveSteps', 'comment', ['orgId', 'requestId', 'version']);
-    await replaceMentions(db, mentions, 'leaveAdjustments', 'reason');
+  async eraseMentions(eraser, mentions) {
+    await replaceMentions(eraser, mentions, 'leaveRequests', 'reason');
+    await replaceMentions(eraser, mentions, 'leaveRequests', 'comment');
+    await replaceMentions(eraser, mentions, 'leaveSteps', 'comment', STEP_KEY);
+    await replaceMentions(eraser, mentions, 'leaveAdjustments', 'reason');
   },
 };

@@ -1,20 +1,23 @@
+import { sql } from 'kysely';
+import { inOnePage, inPages } from '../deletion/pages.ts';
 import type { PersonalData } from '../deletion/personalData.ts';
 import { readPreferences } from './queries.ts';
 
 /** Other people's notices hold this person's id alone, and so follow the erasure of their name. */
 export const noticesPersonalData: PersonalData = {
-  async export(db, member) {
-    const notices = await db
+  export(db, member) {
+    const notices = db
       .selectFrom('notices')
-      .select(['kind', 'subjectId', 'createdAt', 'readAt'])
-      .where('memberId', '=', member.id)
-      .orderBy('createdAt')
-      .execute();
-    return { notices, noticePreferences: [await readPreferences(db, member.id)] };
+      .select(['id', 'kind', 'subjectId', 'createdAt', 'readAt'])
+      .where('memberId', '=', member.id);
+    return {
+      notices: inPages(notices, ['createdAt', 'id'], ({ id, ...notice }) => notice),
+      noticePreferences: inOnePage(async () => [await readPreferences(db, member.id)]),
+    };
   },
 
-  async erase(db, member) {
-    await db.deleteFrom('notices').where('memberId', '=', member.id).execute();
-    await db.deleteFrom('mutedNotices').where('memberId', '=', member.id).execute();
+  async erase(eraser, id) {
+    await eraser.delete({ table: 'notices', where: sql`"memberId" = ${id}` });
+    await eraser.delete({ table: 'mutedNotices', where: sql`"memberId" = ${id}`, key: ['kind'] });
   },
 };

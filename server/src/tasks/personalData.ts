@@ -1,24 +1,34 @@
 import { ERASED_WORDS } from '@gig/core/deletion/schemas';
-import type { Member } from '@gig/core/people/schemas';
 import type { Task, TaskEvent } from '@gig/core/tasks/schemas';
-import type { SelectQueryBuilder } from 'kysely';
-import type { Db, Tables } from '../db/schema.ts';
-import type { PersonalData } from '../deletion/personalData.ts';
+import { sql } from 'kysely';
+import type { Db } from '../db/schema.ts';
+import type { Condition } from '../deletion/eraser.ts';
+import { inPages, ITEMS_PER_PAGE } from '../deletion/pages.ts';
+import type { Pages, PersonalData } from '../deletion/personalData.ts';
 import { toTaskEvent } from './history.ts';
 import { toSeries } from './occurrences.ts';
 import { selectTasks, toTask } from './queries.ts';
 import { isWorded, rewordEvent, rewordSeries, rewordTask, wordsOf, type Reword } from './rewording.ts';
 
-/** The tasks that may hold words of theirs: those that they created or edited. */
-export function tasksWrittenBy(
-  db: Db,
-  { id }: Member,
-): SelectQueryBuilder<Tables, 'taskEvents', { taskId: string }> {
-  return db
-    .selectFrom('taskEvents')
-    .select('taskId')
-    .where('memberId', '=', id)
-    .where('kind', 'in', ['created', 'edited']);
+/** The events by which somebody may have put words into a task. Spelt as its partial index is. */
+function writingBy(memberId: string): Condition {
+  return sql`"memberId" = ${memberId} and kind in ('created', 'edited')`;
+}
+
+/** Those that they wrote or are assigned to. Ids start with their time, so this is the order of their making. */
+async function* tasksOf(db: Db, memberId: string): Pages {
+  const written = db.selectFrom('taskEvents').select('taskId').distinct().where(writingBy(memberId));
+  const assigned = db.selectFrom('taskAssignees').select('taskId').where('memberId', '=', memberId);
+  for (let after = ''; ; ) {
+    const next = [
+      ...(await written.where('taskId', '>', after).orderBy('taskId').limit(ITEMS_PER_PAGE).execute()),
+      ...(await assigned.where('taskId', '>', after).orderBy('taskId').limit(ITEMS_PER_PAGE).execute()),
+    ].map(({ taskId }) => taskId);
+    if (next.length === 0) return;
+    const tasks = await selectTasks(db).where('id', 'in', next).orderBy('id').limit(ITEMS_PER_PAGE).execute();
+    yield tasks.map(toTask);
+    after = tasks.at(-1)?.id ?? after;
+  }
 }
 
 /** A title, description or step is by whoever's edit brought it in, or else by the task's creator. */
@@ -41,71 +51,63 @@ function erasing(words: readonly string[]): Reword {
   return (text, field) => (words.includes(text) ? ERASED_WORDS[field] : text);
 }
 
-/** Colleagues still work from an unfinished task or a running series, so those keep their present instructions. */
-async function eraseInstructions(db: Db, member: Member): Promise<void> {
-  const seriesRows = await db
-    .selectFrom('taskSeries')
-    .selectAll()
-    .where('orgId', '=', member.orgId)
-    .execute();
-  const runningIds = new Set(seriesRows.filter(({ stoppedAt }) => !stoppedAt).map(({ id }) => id));
-  for (const series of seriesRows.map(toSeries)) {
-    if (series.stoppedAt && series.createdBy === member.id)
-      await rewordSeries(db, series, erasing(wordsOf(series)));
-  }
+async function isInUse(db: Db, { finishedAt, seriesId }: Task): Promise<boolean> {
+  if (!finishedAt || !seriesId) return !finishedAt;
+  const running = db.selectFrom('taskSeries').select('id').where('id', '=', seriesId).where('stoppedAt', 'is', null);
+  return !!(await running.executeTakeFirst());
+}
 
-  const tasks = await selectTasks(db).where('id', 'in', tasksWrittenBy(db, member)).execute();
+/** Colleagues still work from an unfinished task or a running series, so those keep their present instructions. */
+async function eraseInstructions(db: Db, task: Task, memberId: string): Promise<void> {
   const events = await db
     .selectFrom('taskEvents')
     .selectAll()
-    .where('taskId', 'in', tasksWrittenBy(db, member))
+    .where('taskId', '=', task.id)
     .where('kind', 'in', ['edited', 'ticked', 'unticked'])
     .orderBy('position')
     .execute();
-  const historyOf = Map.groupBy(events.map(toTaskEvent), ({ taskId }) => taskId);
-  for (const task of tasks.map(toTask)) {
-    const history = historyOf.get(task.id) ?? [];
-    const inUse = !task.finishedAt || (task.seriesId && runningIds.has(task.seriesId)) ? wordsOf(task) : [];
-    const erase = erasing(wordsBy(member.id, task, history).filter((text) => !inUse.includes(text)));
-    await rewordTask(db, task, erase);
-    for (const event of history) await rewordEvent(db, event, erase);
-  }
+  const history = events.map(toTaskEvent);
+  const inUse = (await isInUse(db, task)) ? wordsOf(task) : [];
+  const erase = erasing(wordsBy(memberId, task, history).filter((text) => !inUse.includes(text)));
+  await rewordTask(db, task, erase);
+  for (const event of history) await rewordEvent(db, event, erase);
 }
 
 export const tasksPersonalData: PersonalData = {
-  async export(db, member) {
-    const assigned = db.selectFrom('taskAssignees').select('taskId').where('memberId', '=', member.id);
-    const tasks = await selectTasks(db)
-      .where('id', 'in', tasksWrittenBy(db, member).unionAll(assigned))
-      .orderBy('createdAt')
-      .execute();
-    const events = await db
-      .selectFrom('taskEvents')
-      .selectAll()
-      .where('memberId', '=', member.id)
-      .orderBy('at')
-      .execute();
-    return { tasks: tasks.map(toTask), taskEvents: events.map(toTaskEvent) };
+  export: (db, { id }) => ({
+    tasks: tasksOf(db, id),
+    taskEvents: inPages(db.selectFrom('taskEvents').selectAll().where('memberId', '=', id), ['at', 'id'], toTaskEvent),
+  }),
+
+  async erase(eraser, id) {
+    await eraser.set(
+      { table: 'taskEvents', where: sql`"memberId" = ${id} and kind in ('note', 'status') and text != ''` },
+      { text: '' },
+    );
+    const stopped: Condition = sql`"stoppedAt" is not null and "createdBy" = ${id}`;
+    await eraser.change({ table: 'taskSeries', where: stopped }, async (db, these) => {
+      for (const series of (await db.selectFrom('taskSeries').selectAll().where(these).execute()).map(toSeries))
+        await rewordSeries(db, series, erasing(wordsOf(series)));
+    });
+    const written: Condition = sql`exists (select 1 from "taskEvents" where "taskId" = tasks.id and ${writingBy(id)})`;
+    await eraser.change({ table: 'tasks', where: written }, async (db, these) => {
+      for (const row of await selectTasks(db).where(these).execute()) await eraseInstructions(db, toTask(row), id);
+    });
   },
 
-  async erase(db, member) {
-    await db
-      .updateTable('taskEvents')
-      .set({ text: '' })
-      .where('memberId', '=', member.id)
-      .where('kind', 'in', ['note', 'status'])
-      .execute();
-    await eraseInstructions(db, member);
-  },
-
-  async eraseMentions(db, { orgId, mayBeIn, replaceIn }) {
-    const inWork = mayBeIn('title', 'description', 'checklist');
-    for (const row of await selectTasks(db).where('orgId', '=', orgId).where(inWork).execute())
-      await rewordTask(db, toTask(row), replaceIn);
-    const series = db.selectFrom('taskSeries').selectAll().where('orgId', '=', orgId).where(inWork);
-    for (const row of await series.execute()) await rewordSeries(db, toSeries(row), replaceIn);
-    const events = db.selectFrom('taskEvents').selectAll().where('orgId', '=', orgId);
-    for (const row of await events.where(mayBeIn('text', 'changes')).execute())
-      await rewordEvent(db, toTaskEvent(row), replaceIn);
+  // In the order in which words are copied, so that no new copy comes to lie behind.
+  async eraseMentions(eraser, { mayBeIn, replaceIn }) {
+    const where = mayBeIn('title', 'description', 'checklist');
+    await eraser.change({ table: 'taskSeries', where }, async (db, these) => {
+      for (const row of await db.selectFrom('taskSeries').selectAll().where(these).execute())
+        await rewordSeries(db, toSeries(row), replaceIn);
+    });
+    await eraser.change({ table: 'tasks', where }, async (db, these) => {
+      for (const row of await selectTasks(db).where(these).execute()) await rewordTask(db, toTask(row), replaceIn);
+    });
+    await eraser.change({ table: 'taskEvents', where: mayBeIn('text', 'changes') }, async (db, these) => {
+      for (const row of await db.selectFrom('taskEvents').selectAll().where(these).execute())
+        await rewordEvent(db, toTaskEvent(row), replaceIn);
+    });
   },
 };

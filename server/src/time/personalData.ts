@@ -1,51 +1,39 @@
 import { sql } from 'kysely';
 import { replaceMentions } from '../deletion/mentions.ts';
+import { inPages } from '../deletion/pages.ts';
 import type { PersonalData } from '../deletion/personalData.ts';
 import { toTimeEvent } from './history.ts';
 
 export const timePersonalData: PersonalData = {
-  async export(db, { id }) {
-    const [entries, events] = await Promise.all([
-      db.selectFrom('timeEntries').selectAll().where('memberId', '=', id).orderBy('start').execute(),
-      db
-        .selectFrom('timeEvents')
-        .selectAll()
-        .where('memberId', '=', id)
-        .orderBy('weekStart')
-        .orderBy('position')
-        .execute(),
-    ]);
+  export(db, { id }) {
+    const entries = db.selectFrom('timeEntries').selectAll().where('memberId', '=', id);
+    const events = db.selectFrom('timeEvents').selectAll().where('memberId', '=', id);
     return {
-      timeEntries: entries.map((row) => ({ ...row, held: row.held === 1 })),
-      timeHistory: events.map(toTimeEvent),
+      timeEntries: inPages(entries, ['start', 'id'], (row) => ({ ...row, held: row.held === 1 })),
+      timeHistory: inPages(events, ['weekStart', 'position', 'id'], toTimeEvent),
     };
   },
 
-  async erase(db, { id, orgId }) {
-    await db.updateTable('timeEntries').set({ note: '', comment: '' }).where('memberId', '=', id).execute();
-    await db.updateTable('timeEvents').set({ reason: '' }).where('memberId', '=', id).execute();
+  async erase(eraser, id) {
+    await eraser.set({ table: 'timeEntries', where: sql`"memberId" = ${id}` }, { note: '', comment: '' });
 
     // What they wrote on others' hours. An edited entry keeps its comment but not its reviewer, so the history finds it.
-    const theirWords = sql`select 1 from "timeEvents" as said
-      where said."memberId" = "timeEntries"."memberId" and said."actorId" = ${id} and said.reason = comment`;
-    await db
-      .updateTable('timeEntries')
-      .set({ comment: '' })
-      .where('orgId', '=', orgId)
-      .where('comment', '!=', '')
-      .where(sql<boolean>`exists (${theirWords})`)
-      .execute();
-    await db
-      .updateTable('timeEvents')
-      .set({ reason: '' })
-      .where('orgId', '=', orgId)
-      .where('actorId', '=', id)
-      .execute();
+    await eraser.change({ table: 'timeEvents', where: sql`"actorId" = ${id} and reason != ''` }, async (db, these) => {
+      const remarks = db.selectFrom('timeEvents').select(['memberId', 'reason']).distinct().where(these);
+      for (const { memberId, reason } of await remarks.execute()) {
+        const theirs = db.updateTable('timeEntries').where('memberId', '=', memberId).where('comment', '=', reason);
+        await theirs.set({ comment: '' }).execute();
+      }
+    });
+    await eraser.set(
+      { table: 'timeEvents', where: sql`reason != '' and ("memberId" = ${id} or "actorId" = ${id})` },
+      { reason: '' },
+    );
   },
 
-  async eraseMentions(db, mentions) {
-    await replaceMentions(db, mentions, 'timeEntries', 'note');
-    await replaceMentions(db, mentions, 'timeEntries', 'comment');
-    await replaceMentions(db, mentions, 'timeEvents', 'reason');
+  async eraseMentions(eraser, mentions) {
+    await replaceMentions(eraser, mentions, 'timeEntries', 'note');
+    await replaceMentions(eraser, mentions, 'timeEntries', 'comment');
+    await replaceMentions(eraser, mentions, 'timeEvents', 'reason');
   },
 };

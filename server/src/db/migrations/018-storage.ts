@@ -17,4 +17,19 @@ alter table "idempotencyKeys" add column "answeredAt" text;
 `,
   dateAnswers,
   `create index kept_answers on "idempotencyKeys" ("answeredAt", "orgId") where "answeredAt" is not null`,
+  // Deleting a member would otherwise read every notice. The other two give an export its order.
+  `
+create index notices_by_actor on notices ("actorId") where "actorId" is not null;
+drop index task_events_by_member;
+create index task_events_by_member on "taskEvents" ("memberId", at, id);
+create index tasks_by_writer on "taskEvents" ("memberId", "taskId") where kind in ('created', 'edited');
+
+create table erasures (
+  id text primary key,
+  "requestId" text not null,
+  "orgId" text not null references organisations (id) on delete cascade,
+  "memberId" text,
+  phrases text not null
+);
+`,
 ];
