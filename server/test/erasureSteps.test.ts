@@ -36,7 +36,11 @@ const statuses = async ({ db }) =>
 /** Copies of one real record, each with a position of its own. */
 async function addRecords(server, people, count) {
   const model = await checkIn(server, people[0]);
-  const row = await server.db.selectFrom('attendance').selectAll().where('id', '=', model.id).executeTakeFirst();
+  const row = await server.db
+    .selectFrom('attendance')
+    .selectAll()
+    .where('id', '=', model.id)
+    .executeTakeFirst();
   await write(server, async (db) => {
     for (let made = 0; made < count; made += 100) {
       const rows = Array.from({ length: 100 }, (_, index) => {
@@ -47,7 +51,11 @@ async function addRecords(server, people, count) {
       // Rows that grow, as at a check-out, are moved about in their pages and leave copies there.
       for (const [index] of rows.entries()) {
         const flags = JSON.stringify(Array(1 + (index % 7)).fill('clock_skew'));
-        await db.updateTable('attendance').set({ flags }).where('id', '=', rows[(index * 37) % 100].id).execute();
+        await db
+          .updateTable('attendance')
+          .set({ flags })
+          .where('id', '=', rows[(index * 37) % 100].id)
+          .execute();
       }
     }
   });
@@ -84,7 +92,10 @@ test('a person’s erasure that is stopped half-way keeps them out, ends after a
   await site.server.runJobs();
   assert.deepEqual(await placesHolding(site.server, ['Marchbanks', person.email]), []);
   assert.deepEqual(await statuses(site.server), ['done']);
-  const kept = site.server.db.selectFrom('attendance').select('id').where('editReason', '=', 'Said of Olivia Hart');
+  const kept = site.server.db
+    .selectFrom('attendance')
+    .select('id')
+    .where('editReason', '=', 'Said of Olivia Hart');
   assert.equal((await kept.execute()).length, 1500);
 });
 
@@ -102,7 +113,9 @@ test('an organisation’s erasure that is stopped half-way lets nobody in, and e
 
   await assert.rejects(owner.get(''), { status: 404 });
   await assert.rejects(checkIn(site.server, worker), { status: 404 });
-  await assert.rejects((await signUp(site.server)).post('/invites/redeem', { code }), { code: 'invite_invalid' });
+  await assert.rejects((await signUp(site.server)).post('/invites/redeem', { code }), {
+    code: 'invite_invalid',
+  });
   assert.deepEqual((await owner.get('/me')).memberships, []);
   assert.deepEqual((await owner.get('/deletion-requests')).items, []);
 
@@ -132,7 +145,11 @@ test('a long reader delays the scrub, which says so once, writes nothing meanwhi
   const endReader = await openLongReader(data);
   await askAndWait(server, person);
   const logged = [];
-  const run = erasureJob(server.services, { warn: (line) => logged.push(line) }, new AbortController().signal);
+  const run = erasureJob(
+    server.services,
+    { warn: (line) => logged.push(line) },
+    new AbortController().signal,
+  );
   const logBytes = () => (isEmbedded ? statSync(`${databaseFile(data.dataDir)}-wal`).size : 0);
 
   const before = logBytes();
@@ -159,7 +176,8 @@ test('a scrub beside steady writes harms no row, and clears pages that were free
   let isScrubbed;
   const scrubbing = server.services.store.scrub().then((outcome) => (isScrubbed = outcome));
   let made = 0;
-  for (; isScrubbed === undefined && made < 150; made += 1) await owner.post('tasks', { title: `Task ${made}` });
+  for (; isScrubbed === undefined && made < 150; made += 1)
+    await owner.post('tasks', { title: `Task ${made}` });
   await scrubbing;
   assert.equal(isScrubbed || (await server.services.store.scrub()), true);
 
@@ -169,5 +187,7 @@ test('a scrub beside steady writes harms no row, and clears pages that were free
   assert.equal(items.length, made);
   assert.equal((await site.server.db.selectFrom('attendance').select('id').execute()).length, 1501);
   if (isEmbedded)
-    assert.deepEqual((await sql`pragma integrity_check`.execute(site.server.db)).rows, [{ integrity_check: 'ok' }]);
+    assert.deepEqual((await sql`pragma integrity_check`.execute(site.server.db)).rows, [
+      { integrity_check: 'ok' },
+    ]);
 });

@@ -39,10 +39,14 @@ test('three exports at once each hold every record once, as one indented JSON te
   assert.equal(text, JSON.stringify(exported, null, 2));
 
   const [held, second] = exported.organisations;
-  const distinct = (list) => [held[list].length, new Set(held[list].map((item) => JSON.stringify(item))).size];
+  const distinct = (list) => [
+    held[list].length,
+    new Set(held[list].map((item) => JSON.stringify(item))).size,
+  ];
   for (const list of ['attendance', 'attendanceHistory', 'timeEntries', 'leaveRequests'])
     assert.deepEqual(distinct(list), [COUNT, COUNT], list);
-  for (const list of ['leaveHistory', 'taskEvents']) assert.deepEqual(distinct(list), [2 * COUNT, 2 * COUNT], list);
+  for (const list of ['leaveHistory', 'taskEvents'])
+    assert.deepEqual(distinct(list), [2 * COUNT, 2 * COUNT], list);
   assert.deepEqual(distinct('tasks'), [3 * COUNT, 3 * COUNT]);
   assert.deepEqual([second.name, second.tasks], ['Second', []]);
 });

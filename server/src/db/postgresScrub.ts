@@ -29,7 +29,12 @@ async function outlastSnapshots(client: pg.Client, signal?: AbortSignal): Promis
 }
 
 /** Writes a table to a new file. False if it gave way to somebody who needed the table. */
-async function rewrite(client: pg.Client, watcher: pg.Client, table: string, signal?: AbortSignal): Promise<boolean> {
+async function rewrite(
+  client: pg.Client,
+  watcher: pg.Client,
+  table: string,
+  signal?: AbortSignal,
+): Promise<boolean> {
   // The planner's statistics hold sample values, so they are gathered afresh too.
   const statement = `vacuum (full, analyze) ${table}`;
   // It is found by its text, since behind a pooler a connection has no process of its own.

@@ -46,11 +46,13 @@ export function readLayout(fd: number): Layout {
   const pageCount = header.readUInt32BE(28);
   const [reservedBytes, autoVacuum] = [header.readUInt8(20), header.readUInt32BE(52)];
   if (reservedBytes || autoVacuum || pageCount >= MAX_PAGES)
-    throw new Error('The database file is over 128 GB, or another program has changed its form. It cannot be scrubbed.');
+    throw new Error(
+      'The database file is over 128 GB, or another program has changed its form. It cannot be scrubbed.',
+    );
 
   const isFreeLeaf = new Uint8Array(pageCount + 1);
   const trunkBytes = new Map<number, number>();
-  for (let number = header.readUInt32BE(32); number && !trunkBytes.has(number); ) {
+  for (let number = header.readUInt32BE(32); number && !trunkBytes.has(number);) {
     const trunk = readPage(fd, pageSize, number);
     const usedBytes = 8 + 4 * trunk.readUInt32BE(4);
     for (let at = 8; at < usedBytes; at += 4) isFreeLeaf[trunk.readUInt32BE(at)] = 1;

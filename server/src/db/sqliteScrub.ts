@@ -86,15 +86,15 @@ export class SqliteScrubber {
 
   /** The index only marks the words that leave it, until it is merged. A negative number starts a merge of all of it. */
   private async mergeSearchIndex(): Promise<void> {
-    const changes = (): number => this.writer.prepare<[], number>('select total_changes()').pluck().get() ?? 0;
+    const changes = (): number =>
+      this.writer.prepare<[], number>('select total_changes()').pluck().get() ?? 0;
     const merge = (pages: number): boolean => {
       const before = changes();
       this.writer.exec(`insert into "searchIndex" ("searchIndex", rank) values ('merge', ${pages})`);
       return changes() - before > 1;
     };
     let pages = -INDEX_PAGES_PER_MERGE;
-    while (await this.betweenCommits(() => merge(pages)))
-      pages = INDEX_PAGES_PER_MERGE;
+    while (await this.betweenCommits(() => merge(pages))) pages = INDEX_PAGES_PER_MERGE;
   }
 
   /** Reads the file while writes go on. What it finds is only a hint: each such page is judged again under the lock. */

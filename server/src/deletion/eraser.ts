@@ -82,7 +82,9 @@ export class Eraser {
     let keys: unknown[][] = [];
     for (let next = 0; ; await setImmediate()) {
       this.signal?.throwIfAborted();
-      const rest = sql<{ first: number | null }>`select min(rowid) as first from ${table} where rowid >= ${next}`;
+      const rest = sql<{
+        first: number | null;
+      }>`select min(rowid) as first from ${table} where rowid >= ${next}`;
       const first = (await rest.execute(this.store.db)).rows[0]?.first ?? null;
       if (first === null) return yield keys;
       next = first + ROWS_READ_AT_ONCE;
@@ -94,10 +96,14 @@ export class Eraser {
     }
   }
 
-  private async *findByKey(table: string, wanted: Condition, key: readonly string[]): AsyncGenerator<unknown[][]> {
+  private async *findByKey(
+    table: string,
+    wanted: Condition,
+    key: readonly string[],
+  ): AsyncGenerator<unknown[][]> {
     const columns = sql.join(key.map((name) => sql.ref(name)));
     const limit = 20 * MAX_ROWS_PER_WRITE;
-    for (let rest: Condition = sql`true`; ; ) {
+    for (let rest: Condition = sql`true`; ;) {
       const { rows } = await sql<Record<string, unknown>>`select ${columns} from ${sql.table(table)}
         where ${wanted} and ${rest} order by ${columns} limit ${limit}`.execute(this.store.db);
       const keys = rows.map((row) => key.map((name) => row[name]));

@@ -16,9 +16,18 @@ import type { ErasureRow } from './tables.ts';
 const DELETED_LAST = ['attendance', 'leaveRequests', 'tasks', 'taskSeries', 'members', 'branches'];
 const NOT_EMPTIED = ['deletionRequests', 'erasures'];
 
-async function eraseTraces(store: Store, eraser: Eraser, erasure: ErasureRow, memberId: string): Promise<void> {
+async function eraseTraces(
+  store: Store,
+  eraser: Eraser,
+  erasure: ErasureRow,
+  memberId: string,
+): Promise<void> {
   const { id, orgId, phrases } = erasure;
-  const former = await store.db.selectFrom('members').select('displayName').where('id', '=', memberId).executeTakeFirst();
+  const former = await store.db
+    .selectFrom('members')
+    .select('displayName')
+    .where('id', '=', memberId)
+    .executeTakeFirst();
   if (!former) return;
   const mentions = mentionsOf(JSON.parse(phrases) as string[], former.displayName);
   for (const holding of holdings) {
@@ -34,7 +43,9 @@ async function eraseTraces(store: Store, eraser: Eraser, erasure: ErasureRow, me
 
 async function eraseRows(store: Store, eraser: Eraser, orgId: string): Promise<void> {
   const tables = (await store.db.introspection.getTables())
-    .filter(({ name, columns }) => !NOT_EMPTIED.includes(name) && columns.some((column) => column.name === 'orgId'))
+    .filter(
+      ({ name, columns }) => !NOT_EMPTIED.includes(name) && columns.some((column) => column.name === 'orgId'),
+    )
     .map(({ name }) => name as keyof Tables)
     .sort((a, b) => DELETED_LAST.indexOf(a) - DELETED_LAST.indexOf(b));
   // Not every table has a key, so PostgreSQL goes by each row's place. The last write takes any row that has moved.
@@ -49,7 +60,9 @@ export async function finishErasures(store: Store, signal?: AbortSignal): Promis
   for (const erasure of await store.db.selectFrom('erasures').selectAll().orderBy('requestId').execute()) {
     const { orgId, memberId } = erasure;
     const eraser = new Eraser(store, orgId, signal);
-    const erasing = memberId ? eraseTraces(store, eraser, erasure, memberId) : eraseRows(store, eraser, orgId);
+    const erasing = memberId
+      ? eraseTraces(store, eraser, erasure, memberId)
+      : eraseRows(store, eraser, orgId);
     await erasing.catch((error: unknown) => failures.push(error));
   }
   if (failures.length > 0) throw failures[0];
@@ -75,7 +88,11 @@ export async function scrubAfterErasures(store: Store, signal?: AbortSignal): Pr
 
 /** Erases at once, asked for or not. An id that is unknown changes nothing. */
 export async function erasePerson({ store, settings, now }: Services, userId: string): Promise<void> {
-  const user = await store.db.selectFrom('users').select(['id', 'email']).where('id', '=', userId).executeTakeFirst();
+  const user = await store.db
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where('id', '=', userId)
+    .executeTakeFirst();
   if (!user) return;
   await eraseMailTo(settings, user.email);
   const orgIds = (await listMembersOfUser(store.db, userId)).map(({ orgId }) => orgId);

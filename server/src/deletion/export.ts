@@ -33,7 +33,11 @@ async function* writeList(pages: Pages, indent: string): AsyncGenerator<string> 
   yield before === '[' ? '[]' : `\n${indent}]`;
 }
 
-async function* writeOrganisation(db: Db, { member, organisation }: Membership, indent: string): AsyncGenerator<string> {
+async function* writeOrganisation(
+  db: Db,
+  { member, organisation }: Membership,
+  indent: string,
+): AsyncGenerator<string> {
   const spells = await db
     .selectFrom('memberSpells')
     .select(['fromDay', 'toDay'])

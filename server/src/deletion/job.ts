@@ -93,14 +93,20 @@ export async function completeErasures({ store }: Services, signal?: AbortSignal
 }
 
 /** `completeErasures` as the server runs it. A wait is logged when it starts, and not at each try. */
-export function erasureJob(services: Services, log: FastifyBaseLogger, signal: AbortSignal): () => Promise<void> {
+export function erasureJob(
+  services: Services,
+  log: FastifyBaseLogger,
+  signal: AbortSignal,
+): () => Promise<void> {
   let isWaiting = false;
   return async () => {
     if (signal.aborted) return;
     try {
       const isScrubbed = await completeErasures(services, signal);
       if (!isScrubbed && !isWaiting)
-        log.warn('Erased data is still in the files: a backup, a long read or steady use is in the way. Trying again.');
+        log.warn(
+          'Erased data is still in the files: a backup, a long read or steady use is in the way. Trying again.',
+        );
       if (isScrubbed && isWaiting) log.warn('Erased data has now left the files.');
       isWaiting = !isScrubbed;
     } catch (error) {

@@ -84,7 +84,11 @@ export async function shutOutPerson(
 }
 
 /** Does nothing to an organisation that is gone, or is being erased already. */
-export async function shutOutOrganisation({ db, announce }: Transaction, orgId: string, now: Instant): Promise<void> {
+export async function shutOutOrganisation(
+  { db, announce }: Transaction,
+  orgId: string,
+  now: Instant,
+): Promise<void> {
   const isThere = await db
     .selectFrom('organisations')
     .select('id')
@@ -97,7 +101,11 @@ export async function shutOutOrganisation({ db, announce }: Transaction, orgId: 
     .insertInto('erasures')
     .values({ id: requestId, requestId, orgId, memberId: null, phrases: '[]' })
     .execute();
-  await db.updateTable('members').set({ userId: null, status: 'deactivated' }).where('orgId', '=', orgId).execute();
+  await db
+    .updateTable('members')
+    .set({ userId: null, status: 'deactivated' })
+    .where('orgId', '=', orgId)
+    .execute();
   await db.deleteFrom('invites').where('orgId', '=', orgId).where('usedBy', 'is', null).execute();
   await db
     .updateTable('taskSeries')

@@ -19,7 +19,7 @@ function writingBy(memberId: string): Condition {
 async function* tasksOf(db: Db, memberId: string): Pages {
   const written = db.selectFrom('taskEvents').select('taskId').distinct().where(writingBy(memberId));
   const assigned = db.selectFrom('taskAssignees').select('taskId').where('memberId', '=', memberId);
-  for (let after = ''; ; ) {
+  for (let after = ''; ;) {
     const next = [
       ...(await written.where('taskId', '>', after).orderBy('taskId').limit(ITEMS_PER_PAGE).execute()),
       ...(await assigned.where('taskId', '>', after).orderBy('taskId').limit(ITEMS_PER_PAGE).execute()),
@@ -53,7 +53,11 @@ function erasing(words: readonly string[]): Reword {
 
 async function isInUse(db: Db, { finishedAt, seriesId }: Task): Promise<boolean> {
   if (!finishedAt || !seriesId) return !finishedAt;
-  const running = db.selectFrom('taskSeries').select('id').where('id', '=', seriesId).where('stoppedAt', 'is', null);
+  const running = db
+    .selectFrom('taskSeries')
+    .select('id')
+    .where('id', '=', seriesId)
+    .where('stoppedAt', 'is', null);
   return !!(await running.executeTakeFirst());
 }
 
@@ -76,7 +80,11 @@ async function eraseInstructions(db: Db, task: Task, memberId: string): Promise<
 export const tasksPersonalData: PersonalData = {
   export: (db, { id }) => ({
     tasks: tasksOf(db, id),
-    taskEvents: inPages(db.selectFrom('taskEvents').selectAll().where('memberId', '=', id), ['at', 'id'], toTaskEvent),
+    taskEvents: inPages(
+      db.selectFrom('taskEvents').selectAll().where('memberId', '=', id),
+      ['at', 'id'],
+      toTaskEvent,
+    ),
   }),
 
   async erase(eraser, id) {
@@ -86,12 +94,15 @@ export const tasksPersonalData: PersonalData = {
     );
     const stopped: Condition = sql`"stoppedAt" is not null and "createdBy" = ${id}`;
     await eraser.change({ table: 'taskSeries', where: stopped }, async (db, these) => {
-      for (const series of (await db.selectFrom('taskSeries').selectAll().where(these).execute()).map(toSeries))
+      for (const series of (await db.selectFrom('taskSeries').selectAll().where(these).execute()).map(
+        toSeries,
+      ))
         await rewordSeries(db, series, erasing(wordsOf(series)));
     });
     const written: Condition = sql`exists (select 1 from "taskEvents" where "taskId" = tasks.id and ${writingBy(id)})`;
     await eraser.change({ table: 'tasks', where: written }, async (db, these) => {
-      for (const row of await selectTasks(db).where(these).execute()) await eraseInstructions(db, toTask(row), id);
+      for (const row of await selectTasks(db).where(these).execute())
+        await eraseInstructions(db, toTask(row), id);
     });
   },
 
@@ -103,7 +114,8 @@ export const tasksPersonalData: PersonalData = {
         await rewordSeries(db, toSeries(row), replaceIn);
     });
     await eraser.change({ table: 'tasks', where }, async (db, these) => {
-      for (const row of await selectTasks(db).where(these).execute()) await rewordTask(db, toTask(row), replaceIn);
+      for (const row of await selectTasks(db).where(these).execute())
+        await rewordTask(db, toTask(row), replaceIn);
     });
     await eraser.change({ table: 'taskEvents', where: mayBeIn('text', 'changes') }, async (db, these) => {
       for (const row of await db.selectFrom('taskEvents').selectAll().where(these).execute())

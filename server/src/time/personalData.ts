@@ -18,13 +18,19 @@ export const timePersonalData: PersonalData = {
     await eraser.set({ table: 'timeEntries', where: sql`"memberId" = ${id}` }, { note: '', comment: '' });
 
     // What they wrote on others' hours. An edited entry keeps its comment but not its reviewer, so the history finds it.
-    await eraser.change({ table: 'timeEvents', where: sql`"actorId" = ${id} and reason != ''` }, async (db, these) => {
-      const remarks = db.selectFrom('timeEvents').select(['memberId', 'reason']).distinct().where(these);
-      for (const { memberId, reason } of await remarks.execute()) {
-        const theirs = db.updateTable('timeEntries').where('memberId', '=', memberId).where('comment', '=', reason);
-        await theirs.set({ comment: '' }).execute();
-      }
-    });
+    await eraser.change(
+      { table: 'timeEvents', where: sql`"actorId" = ${id} and reason != ''` },
+      async (db, these) => {
+        const remarks = db.selectFrom('timeEvents').select(['memberId', 'reason']).distinct().where(these);
+        for (const { memberId, reason } of await remarks.execute()) {
+          const theirs = db
+            .updateTable('timeEntries')
+            .where('memberId', '=', memberId)
+            .where('comment', '=', reason);
+          await theirs.set({ comment: '' }).execute();
+        }
+      },
+    );
     await eraser.set(
       { table: 'timeEvents', where: sql`reason != '' and ("memberId" = ${id} or "actorId" = ${id})` },
       { reason: '' },

@@ -37,4 +37,3 @@ export async function placesHolding(server, traces) {
     traces.filter((trace) => holds(bytes, trace)).map((trace) => `${trace} in ${name}`),
   );
 }
-
