@@ -7,6 +7,7 @@ export const statusOfCode = {
   module_off: 403,
   not_found: 404,
   seat_limit: 409,
+  limit_reached: 409,
   version_conflict: 409,
   bad_transition: 409,
   overlap: 409,

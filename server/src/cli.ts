@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
 import { addBackup } from './commands/backup.ts';
 import { addDemo } from './commands/demo.ts';
+import { addLimits } from './commands/limits.ts';
 import { addMove } from './commands/move.ts';
 import { addRestore } from './commands/restore.ts';
 import { addSeats } from './commands/seats.ts';
@@ -32,6 +33,7 @@ const program = new Command('gig-workforce')
 addServe(program, webDir);
 addDemo(program, webDir);
 addSeats(program);
+addLimits(program);
 addSignInLink(program);
 addBackup(program);
 addRestore(program);

@@ -6,6 +6,8 @@ export interface Settings {
   port: number;
   dataDir: string;
   databaseUrl?: string;
+  /** For the one connection that listens, where `databaseUrl` leads to a pooler in transaction mode. */
+  databaseListenUrl?: string;
   /** The base of links in mail. The listening address, if left out. */
   publicUrl?: string;
   smtpUrl?: string;
@@ -45,6 +47,7 @@ const environment = z.object({
   PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65535, PORT_RANGE).default(8080),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: serviceUrl(/^postgres(ql)?:\/\//, 'postgres://'),
+  DATABASE_LISTEN_URL: serviceUrl(/^postgres(ql)?:\/\//, 'postgres://'),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with https:// or http://' }).optional(),
   SMTP_URL: serviceUrl(/^smtps?:\/\//, 'smtp:// or smtps://'),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must hold an e-mail address').optional(),
@@ -78,6 +81,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     port: data.PORT,
     dataDir: path.resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
+    databaseListenUrl: data.DATABASE_LISTEN_URL,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
@@ -90,6 +94,7 @@ Settings come from the environment:
   HOST, PORT               where to listen (127.0.0.1, 8080)
   DATA_DIR                 the folder of the embedded database (./data)
   DATABASE_URL             PostgreSQL, in place of the embedded database
+  DATABASE_LISTEN_URL      the same database, past a pooler in transaction mode
   PUBLIC_URL               the address that people open, for links in mail
   SMTP_URL                 the mail server for sign-in links
   MAIL_FROM                the sender of that mail

@@ -1,7 +1,5 @@
 import { attendanceRoutes } from '@gig/core/attendance/routes';
-import { hasRole } from '@gig/core/permissions';
 import type { Api } from '../http/api.ts';
-import { asWritten } from '../longReads/threads.ts';
 import { addMissed, correct, markReviewed } from './corrections.ts';
 import { readRecordDetail } from './history.ts';
 import { checkIn, checkOut } from './punches.ts';
@@ -13,13 +11,8 @@ export function serveAttendance(api: Api): void {
     (writing, { params, body }) => checkOut(writing, params.id, body),
     'own',
   );
-  api.read(attendanceRoutes.list, (reading, { query }) => {
-    const wide = hasRole(reading.caller, 'manager') && !query.memberId && query.from < query.to;
-    return asWritten(reading, api.longReads.ifLarge('records', reading, query, { wide }));
-  });
-  api.read(attendanceRoutes.summary, (reading, { query }) =>
-    asWritten(reading, api.longReads.ifLarge('daySummary', reading, query, { wide: true })),
-  );
+  api.read(attendanceRoutes.list, (reading, { query }) => api.longReads.byCost('records', reading, query));
+  api.read(attendanceRoutes.summary, (reading, { query }) => api.longReads.byCost('daySummary', reading, query));
   api.read(attendanceRoutes.read, (reading, { params }) => readRecordDetail(reading, params.id));
   api.write(attendanceRoutes.add, (writing, { body }) => addMissed(writing, body));
   api.write(attendanceRoutes.correct, (writing, { params, body }) => correct(writing, params.id, body));

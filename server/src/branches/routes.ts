@@ -1,10 +1,9 @@
 import { branchRoutes } from '@gig/core/branches/routes';
 import type { Api } from '../http/api.ts';
-import { listBranches } from './queries.ts';
 import { addBranch, archiveBranch, changeBranch } from './service.ts';
 
 export function serveBranches(api: Api): void {
-  api.read(branchRoutes.list, (reading, { query }) => listBranches(reading, query));
+  api.read(branchRoutes.list, (reading, { query }) => api.longReads.byCost('branches', reading, query));
   api.read(branchRoutes.mapSettings, async () => ({
     browserKey: api.services.settings.googleMapsBrowserKey ?? null,
   }));

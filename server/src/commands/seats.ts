@@ -8,17 +8,17 @@ import type { Services } from '../services.ts';
 import { OperatorError } from '../settings.ts';
 import { withExistingData } from './existingData.ts';
 
-const MAX_SEATS = 1_000_000;
+const MAX_LIMIT = 1_000_000;
 
-function parseLimit(text: string): number {
+export function parseLimit(text: string): number {
   const limit = Number(text);
-  if (/^\d+$/.test(text.trim()) && limit >= 1 && limit <= MAX_SEATS) return limit;
-  throw new InvalidArgumentError(`Give a whole number from 1 to ${MAX_SEATS}.`);
+  if (/^\d+$/.test(text.trim()) && limit >= 1 && limit <= MAX_LIMIT) return limit;
+  throw new InvalidArgumentError(`Give a whole number from 1 to ${MAX_LIMIT}.`);
 }
 
 const comparable = (text: string): string => text.trim().normalize().toLowerCase();
 
-async function findOrganisations(db: Db, wanted: string | undefined): Promise<OrganisationRow[]> {
+export async function findOrganisations(db: Db, wanted: string | undefined): Promise<OrganisationRow[]> {
   const all = await db.selectFrom('organisations').selectAll().orderBy('name').orderBy('id').execute();
   if (wanted === undefined) return all;
   const ownedByAddress = await db

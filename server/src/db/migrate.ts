@@ -14,6 +14,7 @@ import deletion from './migrations/008-deletion.ts';
 import reports from './migrations/009-reports.ts';
 import taskSearch from './migrations/010-task-search.ts';
 import clocks from './migrations/021-clocks.ts';
+import limits from './migrations/020-limits.ts';
 import people11 from './migrations/011-people.ts';
 import attendance12 from './migrations/012-attendance.ts';
 import tasks13 from './migrations/013-tasks.ts';
@@ -48,6 +49,7 @@ const migrations: Record<string, Step | Step[]> = {
   '017-names': names17,
   '018-storage': storage18,
   '019-recovery': recovery19,
+  '020-limits': limits,
   '021-clocks': clocks,
 };
 

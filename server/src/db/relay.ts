@@ -4,7 +4,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Announcement } from '../events/announcements.ts';
+import { OperatorError } from '../settings.ts';
 import type { Relay, RelayListener } from './engine.ts';
+import type { Db } from './schema.ts';
 
 /** Every running server shares this advisory lock, so that a restore can tell that one is there. */
 export const IN_USE_LOCK = "hashtextextended('in use', 0)";
@@ -34,8 +36,31 @@ function payloadReader(self: string, listener: RelayListener): (notification: pg
   };
 }
 
+/** A pooler in transaction mode takes LISTEN without complaint, and then passes nothing on. */
+async function requireHearing(connection: pg.ClientConfig, db: Db): Promise<void> {
+  const channel = `probe_${randomUUID().replaceAll('-', '')}`;
+  const client = new pg.Client(connection).on('error', () => undefined);
+  try {
+    await client.connect();
+    await client.query(`listen ${channel}`);
+    await Promise.all([
+      once(client, 'notification', { signal: AbortSignal.timeout(PING_MS) }),
+      sql`select pg_notify(${channel}, '')`.execute(db),
+    ]);
+  } catch (error) {
+    const { name, message, code } = error as NodeJS.ErrnoException;
+    const reason = name === 'AbortError' ? 'none arrives' : message || code;
+    throw new OperatorError(
+      `Cannot listen for the database's events: ${reason}. With a pooler in transaction mode, set DATABASE_LISTEN_URL to the same database, reached directly or in session mode.`,
+    );
+  } finally {
+    await client.end();
+  }
+}
+
 /** Carries announcements between the servers of one database, with LISTEN and NOTIFY. */
-export async function openRelay(connection: pg.ClientConfig, listener: RelayListener): Promise<Relay> {
+export async function openRelay(connection: pg.ClientConfig, sender: Db, listener: RelayListener): Promise<Relay> {
+  await requireHearing(connection, sender);
   const self = randomUUID();
   const closing = new AbortController();
   const { signal } = closing;

@@ -6,6 +6,7 @@ import type { ClockTables } from '../clock/clock.ts';
 import type { DeletionTables } from '../deletion/tables.ts';
 import type { IdempotencyTables } from '../http/idempotency.ts';
 import type { LeaveTables } from '../leave/tables.ts';
+import type { LimitTables } from '../limits/tables.ts';
 import type { NoticeTables } from '../notices/tables.ts';
 import type { OrgTables } from '../orgs/tables.ts';
 import type { PeopleTables } from '../people/tables.ts';
@@ -25,6 +26,7 @@ export interface Tables
     TaskTables,
     TimeTables,
     LeaveTables,
+    LimitTables,
     DeletionTables {
   migrations: { name: string };
 }

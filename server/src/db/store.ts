@@ -5,6 +5,7 @@ import type { Settings } from '../settings.ts';
 import type { Engine, Lock, Relay } from './engine.ts';
 import { migrate } from './migrate.ts';
 import type { Db } from './schema.ts';
+import { inTurns } from './turns.ts';
 
 export interface Transaction {
   db: Db;
@@ -26,10 +27,11 @@ export interface Store {
 
 export async function openStore({
   databaseUrl,
+  databaseListenUrl,
   dataDir,
-}: Pick<Settings, 'databaseUrl' | 'dataDir'>): Promise<Store> {
+}: Pick<Settings, 'databaseUrl' | 'databaseListenUrl' | 'dataDir'>): Promise<Store> {
   const engine = databaseUrl
-    ? await (await import('./postgres.ts')).openPostgres(databaseUrl)
+    ? await (await import('./postgres.ts')).openPostgres(databaseUrl, databaseListenUrl)
     : (await import('./sqlite.ts')).openSqlite(dataDir);
   const committed = new EventEmitter<{ announcement: [Announcement]; gap: [] }>();
   const publish = (announcements: Announcement[]): void => {
@@ -45,13 +47,13 @@ export async function openStore({
     throw error;
   }
 
+  const transact = inTurns(engine, !databaseUrl);
   return {
     db: engine.reader,
     async write(lock, work) {
       const held: Announcement[] = [];
       const announce = (announcement: Announcement): void => void held.push(announcement);
-      const result = await engine
-        .transact(lock, async (db) => {
+      const result = await transact(lock, async (db) => {
           const worked = await work({ db, announce });
           if (relay && held.length > 0) await relay.send(db, held);
           return worked;

@@ -1,23 +1,6 @@
 import { homeRoutes } from '@gig/core/home/routes';
-import { readAttendanceHome } from '../attendance/home.ts';
 import type { Api } from '../http/api.ts';
-import { readLeaveHome } from '../leave/home.ts';
-import { readNoticesHome } from '../notices/home.ts';
-import { readSetupHome } from '../people/home.ts';
-import { readTasksHome } from '../tasks/home.ts';
-import { readTimeHome } from '../time/home.ts';
 
 export function serveHome(api: Api): void {
-  api.read(homeRoutes.read, async (reading) => {
-    const { modules } = reading.caller.organisation;
-    const [attendance, tasks, time, leave, notices, setup] = await Promise.all([
-      modules.attendance ? readAttendanceHome(reading) : undefined,
-      modules.tasks ? readTasksHome(reading) : undefined,
-      modules.time ? readTimeHome(reading) : undefined,
-      modules.leave ? readLeaveHome(reading) : undefined,
-      readNoticesHome(reading),
-      readSetupHome(reading),
-    ]);
-    return { attendance, tasks, time, leave, notices, setup };
-  });
+  api.read(homeRoutes.read, (reading) => api.longReads.byCost('home', reading, undefined));
 }

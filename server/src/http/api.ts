@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { DONE_HEADER, type Answer, type Received, type Route } from '@gig/core/route';
 import type { Instant } from '@gig/core/zone';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -6,12 +6,16 @@ import { LRUCache } from 'lru-cache';
 import { identifyCaller, requireRouteAccess } from '../access/caller.ts';
 import { findSession, hashBearerToken, type Session } from '../accounts/sessions.ts';
 import type { Db } from '../db/schema.ts';
+import type { Transaction } from '../db/store.ts';
+import { Backlog } from '../limits/backlog.ts';
+import { Usage } from '../limits/usage.ts';
 import { LongReads } from '../longReads/threads.ts';
 import type { Services } from '../services.ts';
-import type { Caller, Reading, Writing } from './context.ts';
+import type { Asking, Caller, Writing } from './context.ts';
 import { answerOnce } from './idempotency.ts';
 import { parse, readInput, readParams, writeHeaders } from './input.ts';
 import { describeRoute } from './openapi.ts';
+import { ReadTurns } from './readTurns.ts';
 
 export type Access = 'public' | 'signedIn' | 'member';
 
@@ -34,6 +38,13 @@ interface Claim {
 }
 
 const REMEMBERED_SIGN_INS = 20_000;
+/** About what a file that is sent in pieces holds at any moment. */
+const BYTES_OF_A_STREAM = 2 ** 20;
+
+function bytesHeldBy(answer: unknown): number {
+  if (answer instanceof Readable) return BYTES_OF_A_STREAM;
+  return typeof answer === 'string' || answer instanceof Uint8Array ? answer.length : 0;
+}
 
 function readClaim(request: FastifyRequest): Claim {
   const tokenHash = hashBearerToken(request);
@@ -47,12 +58,17 @@ export class Api {
   readonly services: Services;
   readonly longReads: LongReads;
   readonly routes: { route: Route; access: Access }[] = [];
+  readonly usage = new Usage();
+  /** Apart, so that unsent answers keep out no write, and other writes no punch. */
+  private readonly backlogs = { reads: new Backlog(), own: new Backlog(), any: new Backlog() };
+  private readonly readTurns: ReadTurns;
   private readonly memberIds = new LRUCache<string, string>({ max: REMEMBERED_SIGN_INS });
 
   constructor(app: FastifyInstance, services: Services) {
     this.app = app;
     this.services = services;
-    this.longReads = new LongReads(services.settings);
+    this.longReads = new LongReads(services.settings, this.backlogs.reads);
+    this.readTurns = new ReadTurns(!services.settings.databaseUrl);
     app.addHook('onClose', () => this.longReads.close());
   }
 
@@ -67,20 +83,24 @@ export class Api {
         hashBearerToken(exchange.request),
         this.services.clock.earliest(),
       );
+      await this.readTurns.take(session.userId, async () => undefined);
       return handler({ ...exchange, session }, readInput(route, exchange.request));
     });
   }
 
   /** A read under `/orgs/:org`. */
-  read<R extends Route>(route: R, handler: Handler<Reading & { reply: FastifyReply }, R>): void {
+  read<R extends Route>(route: R, handler: Handler<Asking, R>): void {
     this.bind(route, 'member', async ({ request, reply, now }) => {
       const claim = readClaim(request);
       const caller = await this.identify(this.services.store.db, claim);
       requireRouteAccess(caller, route, undefined);
-      return handler(
-        { db: this.services.store.db, caller, now, reply },
-        readInput(route, request, claim.params),
+      const input = readInput(route, request, claim.params);
+      const reading = { db: this.services.store.db, caller, now, reply };
+      const answer = await this.backlogs.reads.admit(claim.orgId, request, () =>
+        this.readTurns.take(claim.orgId, (stepAside) => handler({ ...reading, stepAside }, input)),
       );
+      this.backlogs.reads.holdUntilSent(claim.orgId, reply, bytesHeldBy(answer));
+      return answer;
     });
   }
 
@@ -95,7 +115,7 @@ export class Api {
       const memberId = await this.findMemberId(claim);
       const lock = { orgId, memberId: changes === 'own' ? memberId : undefined };
 
-      const answer = await this.services.store.write(lock, async (transaction) => {
+      const write = async (transaction: Transaction): Promise<string> => {
         // Under the lock, as the caller may have been removed or erased while this waited for its turn.
         const caller = await this.identify(transaction.db, claim);
         const { 'idempotency-key': key, 'made-at': madeAt } = parse(writeHeaders, request.headers);
@@ -104,10 +124,12 @@ export class Api {
         // The clock is read under the lock, so that histories are stamped in the order of their commits.
         const now = this.services.clock.confirmedBy((input as { body?: { sentAt?: Instant } }).body?.sentAt);
         const writing = { ...transaction, caller, now, madeAt };
-        const work = async (): Promise<unknown> => (await handler(writing, input)) ?? null;
+        const handle = async (metered: Writing): Promise<unknown> => (await handler(metered, input)) ?? null;
+        const work = (): Promise<unknown> => this.usage[changes === 'own' ? 'ofMember' : 'ofOrganisation'](writing, route, handle);
         if (!key) return JSON.stringify(await work());
         return answerOnce(writing, `${route.method} ${route.path} ${Object.values(params)}`, key, work);
-      });
+      };
+      const answer = await this.backlogs[changes].admit(orgId, request, () => this.services.store.write(lock, write));
       if (!route.response) return undefined;
       reply.type('application/json; charset=utf-8');
       return answer;
@@ -116,7 +138,11 @@ export class Api {
 
   /** A phone that is told that its sign-in has ended forgets it, so a clock that has just jumped ends none. */
   private identify(db: Db, { tokenHash, orgId }: Claim): Promise<Caller> {
-    return identifyCaller(db, tokenHash, orgId, this.services.clock.earliest());
+    return identifyCaller(db, tokenHash, orgId, this.services.clock.earliest()).catch((error: unknown) => {
+      // Somebody who has been removed takes no more of the organisation's turns.
+      this.memberIds.delete(tokenHash + orgId);
+      throw error;
+    });
   }
 
   /** Only to choose a lock, and to keep strangers from waiting for one. A sign-in's member never changes. */

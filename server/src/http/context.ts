@@ -1,6 +1,7 @@
 import type { Membership } from '@gig/core/accounts/schemas';
 import type { ModuleName } from '@gig/core/orgs/schemas';
 import type { Instant } from '@gig/core/zone';
+import type { FastifyReply } from 'fastify';
 import type { Db } from '../db/schema.ts';
 import type { Transaction } from '../db/store.ts';
 
@@ -13,6 +14,13 @@ export interface Reading {
   db: Db;
   caller: Caller;
   now: Instant;
+}
+
+/** A read on the main thread, with its request. */
+export interface Asking extends Reading {
+  reply: FastifyReply;
+  /** Lets the organisation's next read begin, as this one goes on elsewhere. */
+  stepAside: () => void;
 }
 
 export interface Writing extends Reading, Transaction {

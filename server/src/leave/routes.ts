@@ -1,18 +1,16 @@
 import { allowanceRoutes, leaveRoutes, workCalendarRoutes } from '@gig/core/leave/routes';
-import { asColleague, overseesAll } from '@gig/core/permissions';
 import type { Api } from '../http/api.ts';
-import { asWritten } from '../longReads/threads.ts';
 import { addAdjustment, removeAdjustment, setAllowance } from './allowances.ts';
 import { addLeave } from './asking.ts';
 import { listAllowances, readBalances } from './balances.ts';
 import { readCover } from './cover.ts';
-import { countQueue, listRequests, readDetail } from './queries.ts';
+import { countQueue, readDetail } from './queries.ts';
 import { addHoliday, changeHoliday, clearWorkWeek, removeHoliday, setWorkWeek } from './schedule.ts';
 import { changeDates, changeStatus, decideMany, recordSickness } from './service.ts';
 import { readWorkSchedule } from './workCalendar.ts';
 
 function serveRequests(api: Api): void {
-  api.read(leaveRoutes.list, (reading, { query }) => listRequests(reading, query));
+  api.read(leaveRoutes.list, (reading, { query }) => api.longReads.byCost('leaveRequests', reading, query));
   api.read(leaveRoutes.count, (reading, { query }) => countQueue(reading, query.branchId));
   api.read(leaveRoutes.read, (reading, { params }) => readDetail(reading, params.id));
   api.read(leaveRoutes.cover, async (reading, { params }) => ({
@@ -28,13 +26,10 @@ function serveRequests(api: Api): void {
 }
 
 function serveCalendar(api: Api): void {
-  api.read(leaveRoutes.calendar, (reading, { query }) => {
-    const wide = overseesAll(asColleague(reading.caller));
-    return asWritten(reading, api.longReads.ifLarge('calendar', reading, query, { wide }));
-  });
+  api.read(leaveRoutes.calendar, (reading, { query }) => api.longReads.byCost('calendar', reading, query));
   api.read(leaveRoutes.calendarFile, (reading, { query }) => {
     reading.reply.header('content-disposition', 'attachment; filename="leave.ics"');
-    return api.longReads.ifLarge('calendarFile', reading, query, { wide: true });
+    return api.longReads.inThread('calendarFile', reading, query);
   });
 }
 

@@ -1,13 +1,22 @@
+import type { PageQuery } from '@gig/core/fields';
 import { listRecords } from '../attendance/queries.ts';
 import { summariseDay } from '../attendance/summary.ts';
+import { listBranches } from '../branches/queries.ts';
+import { readHome } from '../home/queries.ts';
 import type { Reading } from '../http/context.ts';
 import { listAbsences } from '../leave/calendar.ts';
 import { writeCalendarFile } from '../leave/calendarFile.ts';
+import { listRequests } from '../leave/queries.ts';
+import { listNotices } from '../notices/queries.ts';
+import { listMembers } from '../people/queries.ts';
 import { writeAttendanceCsv, writeTimeEntriesCsv } from '../reports/recordRows.ts';
 import { readReport } from '../reports/report.ts';
 import { writeReportCsv } from '../reports/reportCsv.ts';
 import { readAssigneeHints } from '../tasks/hints.ts';
+import { listHistory as listTaskHistory } from '../tasks/history.ts';
 import { countByStatus, listTasks } from '../tasks/queries.ts';
+import { listSeries } from '../tasks/series.ts';
+import { listHistory as listTimeHistory } from '../time/history.ts';
 import { listEntries } from '../time/queries.ts';
 import { listTimesheets } from '../time/timesheets.ts';
 
@@ -23,6 +32,14 @@ const readers = {
   reportCsv: writeReportCsv,
   timeEntriesCsv: writeTimeEntriesCsv,
   attendanceCsv: writeAttendanceCsv,
+  home: asJson<undefined>(readHome),
+  members: asJson(listMembers),
+  branches: asJson(listBranches),
+  notices: asJson(listNotices),
+  leaveRequests: asJson(listRequests),
+  series: asJson(listSeries),
+  taskHistory: asJson((reading, { id, ...page }: PageQuery & { id: string }) => listTaskHistory(reading, id, page)),
+  timeHistory: asJson(listTimeHistory),
   records: asJson(listRecords),
   daySummary: asJson(summariseDay),
   tasks: asJson(listTasks),

@@ -1,21 +1,16 @@
 import path from 'node:path';
 import { Refusal } from '@gig/core/errors';
-import type { FastifyReply } from 'fastify';
 import type { Piscina } from 'piscina';
+import { Lanes } from '../db/lanes.ts';
 import type { DatabasePlace } from '../db/reader.ts';
-import type { Reading } from '../http/context.ts';
+import type { Asking } from '../http/context.ts';
+import type { Backlog } from '../limits/backlog.ts';
+import { Costs } from './cost.ts';
 import { runReader, type QueryOf, type ReaderName } from './readers.ts';
 import type { Job, Outcome } from './worker.ts';
 
-const MAX_THREADS = 2;
-const MAX_WAITING_JOBS = 200;
+const MAX_THREADS = 3;
 const IDLE_MS = 10 * 60_000;
-/** Up to here, a list or a count takes less time than starting a thread for it would. */
-const SEATS_OF_A_SMALL_ORGANISATION = 100;
-
-export function isLarge({ caller }: Reading): boolean {
-  return caller.organisation.seatLimit > SEATS_OF_A_SMALL_ORGANISATION;
-}
 
 async function startPool({ databaseUrl, dataDir }: DatabasePlace): Promise<Piscina<Job, Outcome>> {
   const { Piscina } = await import('piscina');
@@ -39,46 +34,78 @@ async function startPool({ databaseUrl, dataDir }: DatabasePlace): Promise<Pisci
 
 /** Keeps long reads off the thread that takes check-ins. No thread runs until it is needed, or for long after. */
 export class LongReads {
+  readonly costs = new Costs();
   private readonly place: DatabasePlace;
+  private readonly backlog: Backlog;
+  /** One thread is always left for the other organisations, and one for lists while reports are read. */
+  private readonly threadsOf = new Lanes(MAX_THREADS - 1);
+  private readonly allReports = new Lanes(MAX_THREADS - 1);
+  private readonly reportsOf = new Lanes(1);
   private starting?: Promise<Piscina<Job, Outcome>>;
 
-  constructor(place: DatabasePlace) {
+  constructor(place: DatabasePlace, backlog: Backlog) {
     this.place = place;
+    this.backlog = backlog;
   }
 
   async close(): Promise<void> {
     await (await this.starting)?.close();
   }
 
-  async inThread<Name extends ReaderName>(
+  /**
+   * A list or a count: in a thread if the organisation's reads can take long. It answers with JSON as its reader
+   * wrote it, since parsing a long answer here would hold up check-ins.
+   */
+  async byCost<Answer, Name extends ReaderName>(
     name: Name,
-    { caller, now }: Reading,
+    asking: Asking,
     query: QueryOf<Name>,
-  ): Promise<Uint8Array> {
-    const pool = await (this.starting ??= startPool(this.place));
-    if (pool.queueSize >= MAX_WAITING_JOBS)
-      throw new Refusal('server_error', 'The server is busy. Try again in a moment.');
-    const outcome = await pool.run({ name, caller, now, query });
-    if (outcome instanceof Uint8Array) return outcome;
-    throw new Refusal(...outcome);
+  ): Promise<Answer> {
+    if (await this.costs.areHigh(asking)) return asWritten(asking, this.run(name, asking, query));
+    const json = await runReader(name, asking, query);
+    this.costs.noteAnswer(asking, json.length);
+    return asWritten(asking, json);
   }
 
-  /** In a thread if the read is `wide`, passing over a whole organisation's rows, and that organisation is large. */
-  ifLarge<Name extends ReaderName>(
+  /** A report or a file, whose parts are read side by side. An organisation's reports take turns. */
+  inThreads<Name extends ReaderName>(
     name: Name,
-    reading: Reading,
+    asking: Asking,
+    parts: QueryOf<Name>[],
+  ): Promise<Uint8Array[]> {
+    asking.stepAside();
+    return this.reportsOf.run(asking.caller.organisation.id, () =>
+      this.allReports.run('', () => Promise.all(parts.map((query) => this.run(name, asking, query)))),
+    );
+  }
+
+  async inThread<Name extends ReaderName>(
+    name: Name,
+    asking: Asking,
     query: QueryOf<Name>,
-    { wide }: { wide: boolean },
-  ): Promise<string | Uint8Array> {
-    return wide && isLarge(reading) ? this.inThread(name, reading, query) : runReader(name, reading, query);
+  ): Promise<Uint8Array> {
+    const [answer] = await this.inThreads(name, asking, [query]);
+    return answer as Uint8Array;
+  }
+
+  private run(name: ReaderName, { caller, now, reply, stepAside }: Asking, query: unknown): Promise<Uint8Array> {
+    const orgId = caller.organisation.id;
+    stepAside();
+    return this.threadsOf.run(orgId, async () => {
+      // Answers may have piled up unsent while this waited. A file that has begun is finished.
+      if (!reply.raw.headersSent) this.backlog.requireRoom(orgId);
+      const pool = await (this.starting ??= startPool(this.place));
+      const outcome = await pool.run({ name, caller, now, query });
+      if (outcome instanceof Uint8Array) return outcome;
+      throw new Refusal(...outcome);
+    });
   }
 }
 
-/** Sends JSON as its reader wrote it: parsing a long answer here would hold up check-ins. */
-export function asWritten<Answer>(
-  { reply }: { reply: FastifyReply },
-  json: Promise<string | Uint8Array>,
+export async function asWritten<Answer>(
+  { reply }: Asking,
+  json: string | Promise<Uint8Array>,
 ): Promise<Answer> {
   reply.type('application/json; charset=utf-8');
-  return json as Promise<Answer>;
+  return (await json) as Answer;
 }

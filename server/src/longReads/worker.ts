@@ -1,6 +1,7 @@
 // The entry of a thread for long reads.
 import { workerData } from 'node:worker_threads';
 import { Refusal } from '@gig/core/errors';
+import { move } from 'piscina';
 import { openReader, type DatabasePlace } from '../db/reader.ts';
 import type { Reading } from '../http/context.ts';
 import { runReader, type ReaderName } from './readers.ts';
@@ -23,7 +24,7 @@ export default async function runJob({ name, query, caller, now }: Job): Promise
       .setIsolationLevel('repeatable read')
       .execute((db) => runReader(name, { db, caller, now }, query));
     // Encoded here, so that the main thread has only to pass the bytes on.
-    return new TextEncoder().encode(text);
+    return move(new TextEncoder().encode(text)) as Uint8Array;
   } catch (error) {
     if (error instanceof Refusal) return [error.code, error.message, error.fields];
     throw error;

@@ -3,11 +3,10 @@ import { limitGuesses } from '../accounts/throttle.ts';
 import type { Api } from '../http/api.ts';
 import { createInvite, listInvites, redeemInvite, revokeInvite } from './invites.ts';
 import { countSeats } from './membership.ts';
-import { listMembers } from './queries.ts';
 import { changeMember } from './service.ts';
 
 export function servePeople(api: Api): void {
-  api.read(peopleRoutes.list, (reading, { query }) => listMembers(reading, query));
+  api.read(peopleRoutes.list, (reading, { query }) => api.longReads.byCost('members', reading, query));
   api.write(peopleRoutes.change, (writing, { params, body }) => changeMember(writing, params.id, body));
   api.read(peopleRoutes.seats, ({ db, caller, now }) => countSeats(db, caller.organisation.id, now));
   api.read(peopleRoutes.listInvites, (reading, { query }) => listInvites(reading, query));

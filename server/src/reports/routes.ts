@@ -5,9 +5,10 @@ import { oversees } from '@gig/core/permissions';
 import { reportRoutes } from '@gig/core/reports/routes';
 import type { RecordsQuery, ReportQuery } from '@gig/core/reports/schemas';
 import { requireModule } from '../access/caller.ts';
+import { countOf } from '../db/counting.ts';
 import type { Api } from '../http/api.ts';
-import type { Reading } from '../http/context.ts';
-import { asWritten, isLarge } from '../longReads/threads.ts';
+import type { Asking, Reading } from '../http/context.ts';
+import { asWritten } from '../longReads/threads.ts';
 import { splitRange } from './scope.ts';
 
 const ROWS_PER_PIECE = 2_000;
@@ -34,25 +35,26 @@ function joinJsonObjects(first: Uint8Array, second: Uint8Array): Uint8Array {
 }
 
 /** A large organisation's short report is read by two threads at once. A long one leaves a thread free for lists. */
-async function writeReport({ longReads }: Api, reading: Reading, query: ReportQuery): Promise<Uint8Array> {
-  if (!isLarge(reading) || daysBetween(query.from, query.to) >= MOST_DAYS_IN_HALVES) {
+async function writeReport({ longReads }: Api, reading: Asking, query: ReportQuery): Promise<Uint8Array> {
+  if (daysBetween(query.from, query.to) >= MOST_DAYS_IN_HALVES || !(await longReads.costs.areHigh(reading))) {
     return longReads.inThread('report', reading, query);
   }
-  const [first, second] = await Promise.all([
-    longReads.inThread('report', reading, { ...query, sections: ['attendance'] }),
-    longReads.inThread('report', reading, { ...query, sections: ['tasks', 'time', 'leave'] }),
+  const halves = await longReads.inThreads('report', reading, [
+    { ...query, sections: ['attendance'] },
+    { ...query, sections: ['tasks', 'time', 'leave'] },
   ]);
-  return joinJsonObjects(first, second);
+  return halves.reduce(joinJsonObjects);
 }
 
 /** Reads a few days at a time as the client takes them, so that five years need no more memory than those. */
 async function* readInPieces(
   { longReads }: Api,
   name: 'timeEntriesCsv' | 'attendanceCsv',
-  reading: Reading,
+  reading: Asking,
   query: RecordsQuery,
 ): AsyncGenerator<Uint8Array> {
-  const people = query.memberId ? 1 : reading.caller.organisation.seatLimit;
+  const members = reading.db.selectFrom('members').where('orgId', '=', reading.caller.organisation.id);
+  const people = query.memberId ? 1 : await countOf(members);
   for (const range of splitRange(query, Math.min(Math.ceil(ROWS_PER_PIECE / people), MOST_DAYS_PER_PIECE))) {
     yield await longReads.inThread(name, reading, {
       ...query,
@@ -74,7 +76,7 @@ export function serveReports(api: Api): void {
   for (const name of ['timeEntriesCsv', 'attendanceCsv'] as const) {
     api.read(reportRoutes[name], async (reading, { query }) => {
       await requireBranch(reading, query);
-      return Readable.from(readInPieces(api, name, reading, query));
+      return Readable.from(readInPieces(api, name, reading, query), { highWaterMark: 1 });
     });
   }
 }

@@ -7,7 +7,7 @@ import { startOfDay } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { unindexed } from '../db/planning.ts';
 import type { Reading } from '../http/context.ts';
-import { isOnePersons, visibleParts, visibleWhole, type Narrowing } from './visibility.ts';
+import { visibleParts, visibleWhole, type Narrowing } from './visibility.ts';
 
 type Condition = Expression<SqlBool>;
 /** Tasks that are found in the list's order cannot come from an index of due times. */
@@ -35,12 +35,6 @@ function containing(word: string): Condition {
   const like = sql`like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
   return sql`(substr(tasks."searchText", 1, 200) ${like}
     or ((length(tasks."searchText") > 200) = true and tasks."searchText" ${like}))`;
-}
-
-/** Whether it may have to look through everybody's finished tasks, which only ever grow. */
-export function reachesHistory({ caller }: Reading, selection: TaskSelection): boolean {
-  const { status, due } = selection;
-  return (!status || isFinished(status)) && !isOfUnfinished(due) && !isOnePersons(caller, selection);
 }
 
 function dueConditions({ caller, now }: Reading, selection: TaskSelection, order: Order): Maybe[] {

@@ -1,23 +1,15 @@
-import { hasRole } from '@gig/core/permissions';
 import { timeRoutes } from '@gig/core/time/routes';
 import type { Api } from '../http/api.ts';
-import { asWritten } from '../longReads/threads.ts';
-import { listHistory } from './history.ts';
 import { readTaskTotals } from './queries.ts';
 import { reviewEntries, submitWeek } from './review.ts';
 import { addEntry, changeEntry, removeEntry } from './service.ts';
 import { readTimesheetPerson } from './timesheets.ts';
 
 export function serveTime(api: Api): void {
-  api.read(timeRoutes.list, (reading, { query }) => {
-    const wide = hasRole(reading.caller, 'manager') && !query.memberId;
-    return asWritten(reading, api.longReads.ifLarge('timeEntries', reading, query, { wide }));
-  });
+  api.read(timeRoutes.list, (reading, { query }) => api.longReads.byCost('timeEntries', reading, query));
   api.read(timeRoutes.taskTotals, (reading, { query }) => readTaskTotals(reading, query.taskId));
-  api.read(timeRoutes.timesheets, (reading, { query }) =>
-    asWritten(reading, api.longReads.ifLarge('timesheets', reading, query, { wide: true })),
-  );
-  api.read(timeRoutes.history, (reading, { query }) => listHistory(reading, query));
+  api.read(timeRoutes.timesheets, (reading, { query }) => api.longReads.byCost('timesheets', reading, query));
+  api.read(timeRoutes.history, (reading, { query }) => api.longReads.byCost('timeHistory', reading, query));
   api.read(timeRoutes.person, async (reading, { params }) => {
     const { id, displayName, role, branchIds, overseenByAll, status } = await readTimesheetPerson(
       reading,

@@ -1,0 +1,46 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { RateLimited } from '../http/errors.ts';
+
+const MAX_BYTES = 32 * 2 ** 20;
+const BYTES_PER_REQUEST = 8 * 2 ** 10;
+/** A body is held as text and as what was parsed from it. */
+const COPIES_OF_A_BODY = 4;
+const RETRY_MS = 5_000;
+/** A client that takes nothing of its answer for this long is cut off. */
+const UNREAD_MS = 60_000;
+
+/** The memory that each organisation's unanswered requests, and its answers on their way, hold in this server. */
+export class Backlog {
+  private readonly bytes = new Map<string, number>();
+
+  requireRoom(orgId: string): void {
+    if ((this.bytes.get(orgId) ?? 0) < MAX_BYTES) return;
+    throw new RateLimited('Your organisation has too many requests under way. Try again shortly.', RETRY_MS);
+  }
+
+  /** Counts a request until `respond` has ended, also if its client hangs up first. */
+  async admit<Result>(orgId: string, { headers, body }: FastifyRequest, respond: () => Promise<Result>): Promise<Result> {
+    this.requireRoom(orgId);
+    const bodyBytes = Number(headers['content-length'] ?? JSON.stringify(body ?? '').length);
+    const bytes = BYTES_PER_REQUEST + COPIES_OF_A_BODY * bodyBytes;
+    this.add(orgId, bytes);
+    try {
+      return await respond();
+    } finally {
+      this.add(orgId, -bytes);
+    }
+  }
+
+  holdUntilSent(orgId: string, { raw }: FastifyReply, bytes: number): void {
+    if (raw.destroyed || bytes < BYTES_PER_REQUEST) return;
+    raw.setTimeout(UNREAD_MS, () => raw.destroy());
+    this.add(orgId, bytes);
+    raw.once('close', () => this.add(orgId, -bytes));
+  }
+
+  private add(orgId: string, bytes: number): void {
+    const sum = (this.bytes.get(orgId) ?? 0) + bytes;
+    if (sum > 0) this.bytes.set(orgId, sum);
+    else this.bytes.delete(orgId);
+  }
+}

@@ -1,0 +1,46 @@
+import type { Organisation } from '@gig/core/orgs/schemas';
+import type { Db } from '../db/schema.ts';
+
+type Limited = Pick<Organisation, 'id' | 'seatLimit'>;
+
+/** What one organisation may ask of a server that others share, by the names that the operator's command takes. */
+export const limits = {
+  rounds: { unit: 'rounds of repeating tasks a day', base: 500, perSeat: 24 },
+  megabytes: { unit: 'MB of new records a day', base: 20, perSeat: 0.5 },
+  punches: { unit: 'punches a day for each person', base: 2_000, perSeat: 0 },
+  seconds: { unit: 'seconds of large changes an hour', base: 20, perSeat: 0 },
+};
+
+export type LimitName = keyof typeof limits;
+export const limitNames = Object.keys(limits) as LimitName[];
+
+export function usualLimit({ seatLimit }: Limited, name: LimitName): number {
+  return Math.floor(limits[name].base + limits[name].perSeat * seatLimit);
+}
+
+export async function readLimit(db: Db, organisation: Limited, name: LimitName): Promise<number> {
+  const raised = await db
+    .selectFrom('orgLimits')
+    .select('value')
+    .where('orgId', '=', organisation.id)
+    .where('name', '=', name)
+    .executeTakeFirst();
+  return Math.max(raised?.value ?? 0, usualLimit(organisation, name));
+}
+
+export function describeLimit(name: LimitName, limit: number): string {
+  return `${limit.toLocaleString('en')} ${limits[name].unit}`;
+}
+
+/** The words of a refusal, if `amount` is past the limit. Nothing is read while it is within the usual one. */
+export async function explainExcess(
+  db: Db,
+  organisation: Limited,
+  name: LimitName,
+  amount: number,
+): Promise<string | undefined> {
+  if (amount <= usualLimit(organisation, name)) return undefined;
+  const limit = await readLimit(db, organisation, name);
+  if (amount <= limit) return undefined;
+  return `Your organisation’s limit is ${describeLimit(name, limit)}. Whoever runs this server can raise it.`;
+}

@@ -1,0 +1,97 @@
+import { DAY_MS, HOUR_MS } from '@gig/core/days';
+import type { Route } from '@gig/core/route';
+import type { Instant } from '@gig/core/zone';
+import { LRUCache } from 'lru-cache';
+import { isSqlite } from '../db/planning.ts';
+import { LONG_WRITE_MS, workedMs } from '../db/turns.ts';
+import type { Writing } from '../http/context.ts';
+import { RateLimited } from '../http/errors.ts';
+import { meterInserts } from './insertMeter.ts';
+import { explainExcess, type LimitName } from './limits.ts';
+
+const REMEMBERED_COUNTS = 50_000;
+/** A write's key, and whatever else of it the meter does not see. */
+const MB_PER_WRITE = 0.001;
+/** So that one person who uses up the organisation's day does not stop their colleagues' hours and tasks. */
+const MB_FOR_EVERYBODY = 0.5;
+
+/** Sums that start again with each day or hour of UTC. */
+class Tally {
+  private readonly periodMs: number;
+  private readonly sums = new LRUCache<string, { period: number; sum: number }>({ max: REMEMBERED_COUNTS });
+
+  constructor(periodMs: number) {
+    this.periodMs = periodMs;
+  }
+
+  read(key: string, now: Instant): number {
+    const counted = this.sums.get(key);
+    return counted?.period === this.periodOf(now) ? counted.sum : 0;
+  }
+
+  add(key: string, now: Instant, amount: number): void {
+    this.sums.set(key, { period: this.periodOf(now), sum: this.read(key, now) + amount });
+  }
+
+  msLeft(now: Instant): number {
+    return this.periodMs - (Date.parse(now) % this.periodMs);
+  }
+
+  private periodOf(now: Instant): number {
+    return Math.floor(Date.parse(now) / this.periodMs);
+  }
+}
+
+/** What each organisation has asked of this server lately. It is kept in memory, so that it costs a punch nothing. */
+export class Usage {
+  readonly punches = new Tally(DAY_MS);
+  readonly megabytes = new Tally(DAY_MS);
+  readonly seconds = new Tally(HOUR_MS);
+
+  /** A write to the caller's own records. Only their own count can refuse it, whatever the organisation has done. */
+  async ofMember<Result>(writing: Writing, route: Route, work: (writing: Writing) => Promise<Result>): Promise<Result> {
+    // Reading notices does not use up punches.
+    const key = `${writing.caller.member.id} ${route.module}`;
+    await this.require(writing, 'punches', this.punches.read(key, writing.now) + 1);
+    const result = await work(writing);
+    this.punches.add(key, writing.now, 1);
+    return result;
+  }
+
+  async ofOrganisation<Result>(
+    writing: Writing,
+    route: Route,
+    work: (metered: Writing) => Promise<Result>,
+  ): Promise<Result> {
+    const { db, caller, now } = writing;
+    const { organisation, member } = caller;
+    // An account's share of all its free organisations is counted together, as anybody can found more.
+    const person = (organisation.plan === 'free' && member.userId) || member.id;
+    const own = this.megabytes.read(person, now);
+    if (own > MB_FOR_EVERYBODY && route.method !== 'DELETE') {
+      await this.require(writing, 'megabytes', Math.max(own, this.megabytes.read(organisation.id, now)));
+    }
+    // A queued write is short, and a phone's punches wait behind it.
+    if (!route.queued) await this.require(writing, 'seconds', this.seconds.read(organisation.id, now));
+
+    let megabytes = MB_PER_WRITE;
+    const start = workedMs();
+    try {
+      const result = await work({ ...writing, db: meterInserts(db, (bytes) => (megabytes += bytes / 1e6)) });
+      for (const key of [organisation.id, person]) this.megabytes.add(key, now, megabytes);
+      return result;
+    } finally {
+      const heldMs = workedMs() - start;
+      if (heldMs > LONG_WRITE_MS && isSqlite(db)) this.seconds.add(organisation.id, now, heldMs / 1000);
+    }
+  }
+
+  private async require(
+    { db, caller, now }: Writing,
+    name: Exclude<LimitName, 'rounds'>,
+    amount: number,
+  ): Promise<void> {
+    const excess = await explainExcess(db, caller.organisation, name, amount);
+    if (excess) throw new RateLimited(excess, this[name].msLeft(now));
+  }
+}

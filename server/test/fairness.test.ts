@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { test } from 'node:test';
+import { FEW_RECORDS } from '../src/longReads/cost.ts';
+import { checkIn } from './support/attendance.ts';
+import { foundCompany } from './support/company.ts';
+import { until } from './support/crew.ts';
+import { addTasks, fullSize } from './support/fullSize.ts';
+import { serverForFile } from './support/suite.ts';
+import { NOW } from './support/time.ts';
+
+const server = await serverForFile({ now: NOW });
+const { store } = server.services;
+
+/** Counts the answers that threads give while `work` runs, and the most that they had in hand for one organisation. */
+async function watchThreads(t, owner, work) {
+  await owner.get('reports?from=2026-06-01&to=2026-06-01');
+  const pool = await server.api.longReads.starting;
+  const run = pool.run.bind(pool);
+  const seen = { jobs: 0, most: 0 };
+  let running = 0;
+  const spy = t.mock.method(pool, 'run', (job) => {
+    seen.jobs += 1;
+    seen.most = Math.max(seen.most, (running += 1));
+    return run(job).finally(() => (running -= 1));
+  });
+  await work();
+  spy.mock.restore();
+  return seen;
+}
+
+test('another organisation’s punch does not wait behind a hundred waiting writes', async () => {
+  const [busy, other] = [await foundCompany(server), await foundCompany(server)];
+  let hasPunched = false;
+  let doneBefore = 0;
+  const writes = Array.from({ length: 100 }, () =>
+    store.write({ orgId: busy.id }, async () => {
+      if (hasPunched) return;
+      doneBefore += 1;
+      await new Promise((resolve) => setTimeout(resolve, 100));
+    }),
+  );
+  await checkIn(server, other.owner);
+  hasPunched = true;
+  await Promise.all(writes);
+  assert.ok(doneBefore < 50, `It waited for ${doneBefore}.`);
+});
+
+test('reads go to a thread by what an organisation holds, and not by its seats', async (t) => {
+  const roomy = await foundCompany(server, { seats: 5000 });
+  const crowded = await foundCompany(server);
+  await addTasks(server, crowded.owner, FEW_RECORDS);
+  const jobsFor = async ({ owner }) => (await watchThreads(t, owner, () => owner.get('home'))).jobs;
+  assert.deepEqual([await jobsFor(roomy), await jobsFor(crowded)], [0, 1]);
+});
+
+test('a few large records move an organisation’s reads to a thread too', async (t) => {
+  const { owner } = await foundCompany(server);
+  await addTasks(server, owner, 20, fullSize());
+  await owner.get('tasks');
+  assert.equal((await watchThreads(t, owner, () => owner.get('tasks'))).jobs, 1);
+});
+
+test('one organisation’s reads take two of the three threads at most, and its long reports one', async (t) => {
+  const { owner } = await foundCompany(server);
+  await addTasks(server, owner, FEW_RECORDS);
+  const mostFor = async (...paths) => {
+    const readAll = () => Promise.all(paths.flatMap((path) => Array.from({ length: 10 }, () => owner.get(path))));
+    return (await watchThreads(t, owner, readAll)).most;
+  };
+  const year = 'reports?from=2026-01-01&to=2026-12-31';
+  assert.equal(await mostFor(year), 1);
+  assert.ok((await mostFor(year, 'tasks?limit=1000', 'home')) <= 2);
+});
+
+test('answers that nobody takes hold a bounded amount, and stop neither punches nor other organisations', async (t) => {
+  const [{ id, owner }, other] = [await foundCompany(server), await foundCompany(server)];
+  await addTasks(server, owner, 1000, fullSize());
+  const deaf = [];
+  const hangUp = () => deaf.forEach((socket) => socket.destroy());
+  t.after(hangUp);
+  const status = async () => (await owner.send('GET', 'seats')).status;
+  while ((await status()) === 200) {
+    assert.ok(deaf.length < 4, 'Each holds 19 MB.');
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+    deaf.push(socket);
+    socket.write(
+      `GET /orgs/${id}/tasks?limit=1000 HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer ${owner.token}\r\n\r\n`,
+    );
+    await once(socket, 'readable');
+  }
+  await assert.rejects(owner.get('home'), { status: 429, message: /too many requests under way/ });
+  await checkIn(server, owner);
+  await other.owner.get('home');
+  hangUp();
+  await until(async () => (await status()) === 200);
+});
