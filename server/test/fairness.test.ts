@@ -66,7 +66,8 @@ test('one organisation’s reads take two of the three threads at most, and its 
   const { owner } = await foundCompany(server);
   await addTasks(server, owner, FEW_RECORDS);
   const mostFor = async (...paths) => {
-    const readAll = () => Promise.all(paths.flatMap((path) => Array.from({ length: 10 }, () => owner.get(path))));
+    const readAll = () =>
+      Promise.all(paths.flatMap((path) => Array.from({ length: 10 }, () => owner.get(path))));
     return (await watchThreads(t, owner, readAll)).most;
   };
   const year = 'reports?from=2026-01-01&to=2026-12-31';

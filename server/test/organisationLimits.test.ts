@@ -20,7 +20,11 @@ const patrol = {
   times: HOURLY,
 };
 const fullSeries = { ...fullSize(), times: HOURLY };
-const PAST_ROUNDS = { status: 409, code: 'limit_reached', message: /limit is 620 rounds of repeating tasks a day/ };
+const PAST_ROUNDS = {
+  status: 409,
+  code: 'limit_reached',
+  message: /limit is 620 rounds of repeating tasks a day/,
+};
 
 /** How many are taken before the first refusal, and that refusal. */
 async function untilRefused(send) {
@@ -55,7 +59,8 @@ test('an organisation that is past the limit on rounds keeps them, and can chang
 
   await owner.patch(`task-series/${made[0].id}`, { priority: 'high' });
   await assert.rejects(owner.patch(`task-series/${small.id}`, { times: ['06:00', '18:00'] }), PAST_ROUNDS);
-  const countTasks = async () => (await server.db.selectFrom('tasks').select('id').where('orgId', '=', id).execute()).length;
+  const countTasks = async () =>
+    (await server.db.selectFrom('tasks').select('id').where('orgId', '=', id).execute()).length;
   const before = await countTasks();
   server.advanceClock(HOUR_MS);
   await server.runJobs();
@@ -99,7 +104,10 @@ test('a person’s 2,001st punch of a day waits for tomorrow, and nobody else’
 test('past the hour’s seconds of large changes, what phones queue still passes', async () => {
   const { id, owner } = await foundCompany(server);
   usage.seconds.add(id, NOW, 21);
-  await assert.rejects(owner.post('task-series', patrol), { status: 429, message: /20 seconds of large changes/ });
+  await assert.rejects(owner.post('task-series', patrol), {
+    status: 429,
+    message: /20 seconds of large changes/,
+  });
   await owner.post('tasks', { title: 'Sweep' });
   await checkIn(server, owner);
   server.advanceClock(HOUR_MS);

@@ -12,7 +12,9 @@ export function serveAttendance(api: Api): void {
     'own',
   );
   api.read(attendanceRoutes.list, (reading, { query }) => api.longReads.byCost('records', reading, query));
-  api.read(attendanceRoutes.summary, (reading, { query }) => api.longReads.byCost('daySummary', reading, query));
+  api.read(attendanceRoutes.summary, (reading, { query }) =>
+    api.longReads.byCost('daySummary', reading, query),
+  );
   api.read(attendanceRoutes.read, (reading, { params }) => readRecordDetail(reading, params.id));
   api.write(attendanceRoutes.add, (writing, { body }) => addMissed(writing, body));
   api.write(attendanceRoutes.correct, (writing, { params, body }) => correct(writing, params.id, body));

@@ -59,7 +59,11 @@ async function requireHearing(connection: pg.ClientConfig, db: Db): Promise<void
 }
 
 /** Carries announcements between the servers of one database, with LISTEN and NOTIFY. */
-export async function openRelay(connection: pg.ClientConfig, sender: Db, listener: RelayListener): Promise<Relay> {
+export async function openRelay(
+  connection: pg.ClientConfig,
+  sender: Db,
+  listener: RelayListener,
+): Promise<Relay> {
   await requireHearing(connection, sender);
   const self = randomUUID();
   const closing = new AbortController();

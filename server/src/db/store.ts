@@ -54,13 +54,12 @@ export async function openStore({
       const held: Announcement[] = [];
       const announce = (announcement: Announcement): void => void held.push(announcement);
       const result = await transact(lock, async (db) => {
-          const worked = await work({ db, announce });
-          if (relay && held.length > 0) await relay.send(db, held);
-          return worked;
-        })
-        .catch((error: unknown) => {
-          throw engine.isTakenId(error) ? invalidField('id', 'This id is already in use.') : error;
-        });
+        const worked = await work({ db, announce });
+        if (relay && held.length > 0) await relay.send(db, held);
+        return worked;
+      }).catch((error: unknown) => {
+        throw engine.isTakenId(error) ? invalidField('id', 'This id is already in use.') : error;
+      });
       publish(held);
       return result;
     },

@@ -125,11 +125,14 @@ export class Api {
         const now = this.services.clock.confirmedBy((input as { body?: { sentAt?: Instant } }).body?.sentAt);
         const writing = { ...transaction, caller, now, madeAt };
         const handle = async (metered: Writing): Promise<unknown> => (await handler(metered, input)) ?? null;
-        const work = (): Promise<unknown> => this.usage[changes === 'own' ? 'ofMember' : 'ofOrganisation'](writing, route, handle);
+        const work = (): Promise<unknown> =>
+          this.usage[changes === 'own' ? 'ofMember' : 'ofOrganisation'](writing, route, handle);
         if (!key) return JSON.stringify(await work());
         return answerOnce(writing, `${route.method} ${route.path} ${Object.values(params)}`, key, work);
       };
-      const answer = await this.backlogs[changes].admit(orgId, request, () => this.services.store.write(lock, write));
+      const answer = await this.backlogs[changes].admit(orgId, request, () =>
+        this.services.store.write(lock, write),
+      );
       if (!route.response) return undefined;
       reply.type('application/json; charset=utf-8');
       return answer;

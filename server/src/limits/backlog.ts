@@ -19,7 +19,11 @@ export class Backlog {
   }
 
   /** Counts a request until `respond` has ended, also if its client hangs up first. */
-  async admit<Result>(orgId: string, { headers, body }: FastifyRequest, respond: () => Promise<Result>): Promise<Result> {
+  async admit<Result>(
+    orgId: string,
+    { headers, body }: FastifyRequest,
+    respond: () => Promise<Result>,
+  ): Promise<Result> {
     this.requireRoom(orgId);
     const bodyBytes = Number(headers['content-length'] ?? JSON.stringify(body ?? '').length);
     const bytes = BYTES_PER_REQUEST + COPIES_OF_A_BODY * bodyBytes;

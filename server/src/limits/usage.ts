@@ -49,7 +49,11 @@ export class Usage {
   readonly seconds = new Tally(HOUR_MS);
 
   /** A write to the caller's own records. Only their own count can refuse it, whatever the organisation has done. */
-  async ofMember<Result>(writing: Writing, route: Route, work: (writing: Writing) => Promise<Result>): Promise<Result> {
+  async ofMember<Result>(
+    writing: Writing,
+    route: Route,
+    work: (writing: Writing) => Promise<Result>,
+  ): Promise<Result> {
     // Reading notices does not use up punches.
     const key = `${writing.caller.member.id} ${route.module}`;
     await this.require(writing, 'punches', this.punches.read(key, writing.now) + 1);

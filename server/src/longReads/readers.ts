@@ -38,7 +38,9 @@ const readers = {
   notices: asJson(listNotices),
   leaveRequests: asJson(listRequests),
   series: asJson(listSeries),
-  taskHistory: asJson((reading, { id, ...page }: PageQuery & { id: string }) => listTaskHistory(reading, id, page)),
+  taskHistory: asJson((reading, { id, ...page }: PageQuery & { id: string }) =>
+    listTaskHistory(reading, id, page),
+  ),
   timeHistory: asJson(listTimeHistory),
   records: asJson(listRecords),
   daySummary: asJson(summariseDay),

@@ -88,7 +88,11 @@ export class LongReads {
     return answer as Uint8Array;
   }
 
-  private run(name: ReaderName, { caller, now, reply, stepAside }: Asking, query: unknown): Promise<Uint8Array> {
+  private run(
+    name: ReaderName,
+    { caller, now, reply, stepAside }: Asking,
+    query: unknown,
+  ): Promise<Uint8Array> {
     const orgId = caller.organisation.id;
     stepAside();
     return this.threadsOf.run(orgId, async () => {

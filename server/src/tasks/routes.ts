@@ -10,7 +10,9 @@ export function serveTasks(api: Api): void {
   api.read(taskRoutes.list, (reading, { query }) => api.longReads.byCost('tasks', reading, query));
   api.read(taskRoutes.count, (reading, { query }) => api.longReads.byCost('taskCounts', reading, query));
   api.read(taskRoutes.read, (reading, { params }) => readNamedTask(reading, params.id));
-  api.read(taskRoutes.history, (reading, { params, query }) => api.longReads.byCost('taskHistory', reading, { ...query, id: params.id }));
+  api.read(taskRoutes.history, (reading, { params, query }) =>
+    api.longReads.byCost('taskHistory', reading, { ...query, id: params.id }),
+  );
   api.read(taskRoutes.hints, (reading, { query }) => api.longReads.byCost('assigneeHints', reading, query));
   api.write(taskRoutes.add, (writing, { body }) => addTask(writing, body));
   api.write(taskRoutes.change, async (writing, { params, body }) =>
@@ -26,7 +28,11 @@ export function serveTasks(api: Api): void {
   api.write(taskRoutes.handOver, (writing, { body }) => handOver(writing, body));
 
   api.read(seriesRoutes.list, (reading, { query }) => api.longReads.byCost('series', reading, query));
-  api.write(seriesRoutes.add, (writing, { body }) => withinRoundLimit(writing, () => addSeries(writing, body)));
-  api.write(seriesRoutes.change, (writing, { params, body }) => withinRoundLimit(writing, () => changeSeries(writing, params.id, body)));
+  api.write(seriesRoutes.add, (writing, { body }) =>
+    withinRoundLimit(writing, () => addSeries(writing, body)),
+  );
+  api.write(seriesRoutes.change, (writing, { params, body }) =>
+    withinRoundLimit(writing, () => changeSeries(writing, params.id, body)),
+  );
   api.write(seriesRoutes.stop, (writing, { params }) => stopSeries(writing, params.id));
 }

@@ -14,7 +14,11 @@ export function fullSize() {
 /** Makes one task through the API, and copies its row. */
 export async function addTasks(server, owner, count, fields = { title: 'Round' }) {
   const { id } = await owner.post('tasks', fields);
-  const { sortKey, ...row } = await server.db.selectFrom('tasks').selectAll().where('id', '=', id).executeTakeFirst();
+  const { sortKey, ...row } = await server.db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
   const copies = Array.from({ length: count - 1 }, () => ({ ...row, id: randomUUID() }));
   await server.services.store.write({ orgId: owner.orgId }, ({ db }) =>
     db.insertInto('tasks').values(copies).execute(),
