@@ -57,7 +57,8 @@ export const workRows = {
   'PATCH attendance/:id': row(
     'manager',
     theirManager,
-    on('shift', (s) => ({ reason: 'Came early', inAt: at('09:00', s.shift.day) })),
+    on('shift', (s) => ({ reason: 'Came early', inAt: at('09:00', s.shift.day), branchId: s.branch.id })),
+    { atAnyBranch: true },
   ),
   'POST attendance/:id/review': row('manager', theirManager, on('shift')),
 
