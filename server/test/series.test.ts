@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { HOUR_MS } from '@gig/core/days';
+import { editBetween } from '@gig/core/edits';
 import { guardedSite, moveThrough, roundLines, roundsOf } from './support/rounds.ts';
 import { serverForFile } from './support/suite.ts';
 
@@ -127,4 +128,25 @@ test('two managers’ different times clash, and nothing of the second edit is s
   assert.partialDeepStrictEqual(await roundsOf(manager), [
     { title: series.title, dueAt: '2026-06-12T22:30:00.000Z' },
   ]);
+});
+
+test('two managers edit one series, and both keep their step, their person and their time', async () => {
+  const { owner, manager, wes, ana, repeat } = await guardedSite(server);
+  const series = await repeat({ times: ['22:00'], checklist: [{ text: 'Gate' }] });
+  const adding = (text, person, more) =>
+    editBetween(series, {
+      checklist: [...series.checklist, { text }],
+      assigneeIds: [wes.id, person.id],
+      ...more,
+    });
+  await change(owner, series, adding('Shed', ana, { times: ['22:30'] }));
+  const merged = await change(manager, series, adding('Roof', manager, { times: ['22:00'] }));
+  assert.deepEqual(merged.times, ['22:30']);
+  for (const { checklist, assigneeIds } of [merged, ...(await roundsOf(manager))]) {
+    assert.deepEqual(
+      checklist.map(({ text }) => text),
+      ['Gate', 'Shed', 'Roof'],
+    );
+    assert.deepEqual([...assigneeIds].sort(), [wes.id, ana.id, manager.id].sort());
+  }
 });

@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS, shiftDay } from '../days.ts';
 import { day, timeOnDay } from '../fields.ts';
 import { onTheClock } from '../typedClock.ts';
 import { dayIn, instantAt, scheduledAt, timeIn, toInstant, type Instant } from '../zone.ts';
-import { schedule } from './schedule.ts';
+import { schedule, type Schedule } from './schedule.ts';
 import { workFields } from './schemas.ts';
 
 /** The due time of a task that was given only a date. */
@@ -36,9 +36,12 @@ export function taskForm(zone: string): z.ZodType<CheckedTask, TypedTask> {
 
     passes('checklist', workFields.shape.checklist);
     let dueAt: Instant | null = null;
+    let repeat: Schedule | undefined;
     if (values.repeats) {
       passes('weekdays', schedule.shape.weekdays);
       passes('times', schedule.shape.times);
+      // In their stored order and spelling, so that an edit sends them only if they differ.
+      repeat = schedule.safeParse(values).data;
     } else if (
       (values.dueDay || values.dueTime) &&
       passes('dueDay', day) &&
@@ -47,7 +50,7 @@ export function taskForm(zone: string): z.ZodType<CheckedTask, TypedTask> {
       dueAt = instantAt(...onTheClock(values.dueDay, timeOnDay.parse(values.dueTime || END_OF_DAY)), zone);
       if (!dueAt) refuse('dueTime', 'The clocks skip this time. Choose another.');
     }
-    return { ...values, dueAt };
+    return { ...values, ...repeat, dueAt };
   });
 }
 

@@ -52,11 +52,15 @@ export const schedule = z.object({
 });
 export type Schedule = z.output<typeof schedule>;
 
+export function isMorning(time: string): boolean {
+  return /^(0\d|1[01]):[0-5]\d$/.test(time);
+}
+
 /** Whether a time that is typed after `previous` carries the same night on, as 02:00 does after 22:00. */
 export function continuesNight(previous: string | undefined, time: ClockTime): boolean {
-  if (!previous || !roundTime.safeParse(time).success) return false;
+  if (!previous || !isMorning(time)) return false;
   const gap = minutesOf(time) + DAY_MINUTES - minutesOf(tidyTime(previous));
-  return time < '12:00' && gap <= DAY_MINUTES / 2;
+  return gap <= DAY_MINUTES / 2;
 }
 
 /** A round's local date and time, which name it whatever the clocks or the zone do. */

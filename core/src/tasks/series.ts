@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { DAY_MS } from '../days.ts';
-import { seen } from '../edits.ts';
+import { mergeSets, seen } from '../edits.ts';
 import { id, instant, pageQuery, weekdays } from '../fields.ts';
-import { schedule, type Schedule } from './schedule.ts';
+import { schedule } from './schedule.ts';
 import { newWork, task, workFields, type Task, type TaskEdit } from './schemas.ts';
+import { mergeSteps } from './steps.ts';
 
 /** An occurrence is made this long before it is due, so that phones have it when they lose signal. */
 export const MADE_AHEAD_MS = DAY_MS;
@@ -38,6 +39,9 @@ export type NewSeries = z.output<typeof newSeries>;
 export const seriesChanges = workFields.extend(schedule.shape).partial().extend({ seen });
 export type SeriesChanges = z.output<typeof seriesChanges>;
 
+/** Times are not merged: two people who each move one round would get two. */
+export const seriesMerges = { assigneeIds: mergeSets, checklist: mergeSteps };
+
 export const seriesQuery = pageQuery.extend({ assigneeId: id.optional() });
 export type SeriesQuery = z.output<typeof seriesQuery>;
 
@@ -56,13 +60,5 @@ export function editForOccurrence(occurrence: Task, before: Series, edit: TaskEd
       ...people.filter((memberId) => !wasOn(memberId) || occurrence.assigneeIds.includes(memberId)),
     ],
     checklist: steps && [...steps, ...ownSteps],
-  };
-}
-
-/** Only what differs, so that saving never puts back days or times that somebody else changed. */
-export function scheduleEditBetween(before: Schedule, { weekdays, times }: Schedule): Partial<Schedule> {
-  return {
-    ...(String(weekdays) !== String(before.weekdays) && { weekdays }),
-    ...(String(times) !== String(before.times) && { times }),
   };
 }

@@ -1,9 +1,15 @@
 import { randomUUIDv7 } from 'node:crypto';
-import { mergeEdit, mergeSets } from '@gig/core/edits';
+import { mergeEdit } from '@gig/core/edits';
 import { notFound, Refusal } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
 import { mayManageTask } from '@gig/core/tasks/rules';
-import type { NewSeries, Series, SeriesChanges, SeriesQuery } from '@gig/core/tasks/series';
+import {
+  seriesMerges,
+  type NewSeries,
+  type Series,
+  type SeriesChanges,
+  type SeriesQuery,
+} from '@gig/core/tasks/series';
 import type { Instant } from '@gig/core/zone';
 import { overseenBranch } from '../access/visibility.ts';
 import { readPage } from '../db/paging.ts';
@@ -80,7 +86,7 @@ export async function addSeries(writing: Writing, fields: NewSeries): Promise<Se
 
 export async function changeSeries(writing: Writing, seriesId: string, sent: SeriesChanges): Promise<Series> {
   const before = await readRunningSeries(writing, seriesId);
-  const changes = mergeEdit(before, sent, { assigneeIds: mergeSets });
+  const changes = mergeEdit(before, sent, seriesMerges);
   const after = { ...before, ...changes, checklist: withStepIds(changes.checklist ?? before.checklist) };
   await checkPlacement(writing, after, before);
   await saveSeries(writing, before, after);

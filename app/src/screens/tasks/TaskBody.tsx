@@ -52,6 +52,7 @@ function Summary({ task, nameOf, history = [] }: Shown & { history?: NamedTaskEv
         <Fact label={t('tasks.fields.assigneeIds')} value={assigneesLabel(task, nameOf)} />
         {branch && <Fact label={t('tasks.fields.branchId')} value={branch.label} />}
       </Column>
+      {task.lapsed && <Callout tone="info" message={t('tasks.series.lapsed')} />}
       {task.status === 'blocked' && isBlock && !!lastMove?.text && (
         <Callout tone="warning" icon={iconOfStatus.blocked} message={lastMove.text} />
       )}

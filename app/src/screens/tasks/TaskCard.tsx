@@ -1,5 +1,6 @@
 import { allowedMoves, isFinished } from '@gig/core/tasks/rules';
 import type { NamedTask, TaskStatus } from '@gig/core/tasks/schemas';
+import { isMissed } from '@gig/core/tasks/selection';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -64,7 +65,9 @@ export function TaskCard({ task, nameOf, onPress, checked, current, shape = 'car
   const [isSelecting, isInLane, isRow] = [checked !== undefined, shape === 'lane', shape === 'row'];
   const isOwnToMove = !isFinished(task.status) && task.assigneeIds.includes(membership.member.id);
   const [next] = isOwnToMove && !isSelecting && !isInLane ? allowedMoves(membership, task) : [];
-  const chips = isInLane ? [] : [task.status === 'open' ? undefined : facts.status, priority, due];
+  const chips = isInLane
+    ? [isMissed(task) ? facts.status : undefined]
+    : [task.status === 'open' ? undefined : facts.status, priority, due];
   const notes = [...(isInLane ? [due, priority] : []), assignees, branch, progress, repeats];
 
   return (

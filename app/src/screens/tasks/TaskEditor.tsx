@@ -1,28 +1,25 @@
 import { Refusal } from '@gig/core/errors';
 import { taskForm, typedDue, type CheckedTask, type TypedTask } from '@gig/core/tasks/form';
 import { editBetween } from '@gig/core/tasks/rules';
-import { priorities, type NewTask, type Task } from '@gig/core/tasks/schemas';
-import { EVERY_DAY, scheduleEditBetween, type Series } from '@gig/core/tasks/series';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { NewTask, Task } from '@gig/core/tasks/schemas';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
-import { ChipsField, PickerField, TextField, ToggleField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
 import { showToast } from '../../components/Toast';
 import { useManagedBranches } from '../../services/branches';
 import { now, useZone } from '../../services/clock';
-import { changeSeries, createSeries, createTask, submitEdit } from '../../services/taskWrites';
-import { useAssigneeOptions } from './assigneeOptions';
-import { ChecklistField, DueFields, ScheduleFields } from './editorFields';
+import { createSeries, createTask, submitEdit } from '../../services/taskWrites';
+import { useMembership } from '../../stores/session';
 import { ChangesSince } from './History';
+import { TaskFields, typedWork } from './TaskFields';
 
-/** With none of the first three, it is a new task. */
+/** With neither of the first two, it is a new task. */
 export interface Editing {
   /** As it was when the editor opened. Saving is checked against that version. */
   task?: Task;
-  series?: Series;
   copyOf?: Task;
   defaults?: Partial<TypedTask>;
 }
@@ -31,34 +28,38 @@ interface Props extends Editing {
   latestVersion?: number;
   /** For a new task that was not accepted: why, and what saves it in place of a second one. */
   mending?: { reason?: string; onSave: (fields: NewTask) => Promise<void> };
-  footer?: ReactNode;
   onClose: () => void;
 }
 
-function initialValues({ task, series, copyOf, defaults }: Editing, zone: string): TypedTask {
-  const from = task ?? series ?? copyOf;
+function initialValues(
+  { task, copyOf, defaults }: Editing,
+  zone: string,
+  onlyBranchId: string | null,
+): TypedTask {
+  const from = task ?? copyOf;
   const copiedDueAt = copyOf?.dueAt && copyOf.dueAt > now() ? copyOf.dueAt : null;
-  return {
-    title: from?.title ?? '',
-    description: from?.description ?? '',
-    branchId: from?.branchId ?? null,
-    assigneeIds: from?.assigneeIds ?? [],
-    priority: from?.priority ?? 'normal',
-    checklist: from?.checklist.map(({ id, text }) => ({ id, text })) ?? [],
-    ...typedDue(task?.dueAt ?? copiedDueAt, zone),
-    repeats: !!series,
-    weekdays: series?.weekdays ?? EVERY_DAY,
-    times: series?.times ?? ['09:00'],
-    ...defaults,
-  };
+  const values = { ...typedWork(from), ...typedDue(task?.dueAt ?? copiedDueAt, zone), ...defaults };
+  return from ? values : { ...values, branchId: values.branchId ?? onlyBranchId };
 }
 
-export function TaskEditor({ latestVersion, mending, footer, onClose, ...editing }: Props): ReactElement {
+/** New work starts at the one branch that somebody runs, as with none every manager would see it. */
+function useOnlyBranchId(): string | null {
+  const { member, organisation } = useMembership();
+  const managed = useManagedBranches();
+  // A manager's are known before the list of branches has loaded.
+  const ids =
+    member.role === 'manager' && organisation.modules.branches
+      ? member.branchIds
+      : managed.map(({ id }) => id);
+  return (ids.length === 1 && ids[0]) || null;
+}
+
+export function TaskEditor({ latestVersion, mending, onClose, ...editing }: Props): ReactElement {
   const { t } = useTranslation();
-  const { task, series } = editing;
+  const { task } = editing;
   const zone = useZone();
-  const branches = useManagedBranches();
-  const [initial] = useState(() => initialValues(editing, zone));
+  const onlyBranchId = useOnlyBranchId();
+  const [initial] = useState(() => initialValues(editing, zone, mending ? null : onlyBranchId));
   const [hasLost, setLost] = useState(false);
 
   async function saveEdit(opened: Task, values: CheckedTask): Promise<void> {
@@ -76,24 +77,14 @@ export function TaskEditor({ latestVersion, mending, footer, onClose, ...editing
   const form = useForm(taskForm(zone), initial, async (values) => {
     if (task) return saveEdit(task, values);
     const { dueDay, dueTime, dueAt, repeats, weekdays, times, ...work } = values;
-    if (series)
-      await changeSeries(series.id, { ...editBetween(series, work), ...scheduleEditBetween(series, values) });
-    else if (mending) await mending.onSave({ ...work, dueAt });
+    if (mending) await mending.onSave({ ...work, dueAt });
     else {
       await (repeats ? createSeries({ ...work, weekdays, times }) : createTask({ ...work, dueAt }));
       showToast({ tone: 'success', title: t(repeats ? 'tasks.series.created' : 'tasks.created') });
     }
     return onClose();
   });
-  const [branchId, dueDay, repeats] = useWatch({
-    control: form.control,
-    name: ['branchId', 'dueDay', 'repeats'],
-  });
-  const people = useAssigneeOptions(
-    { branchId: branchId ?? undefined, day: repeats ? undefined : dueDay },
-    initial.assigneeIds,
-  );
-  const isNew = !task && !series;
+  const repeats = useWatch({ control: form.control, name: 'repeats' });
   const conflict = task && hasLost && (
     <Callout tone="warning" title={t('tasks.conflict.title')} message={t('tasks.conflict.editor')}>
       <ChangesSince taskId={task.id} version={task.version} />
@@ -105,58 +96,18 @@ export function TaskEditor({ latestVersion, mending, footer, onClose, ...editing
       // Starts the sheet from its top again, where the conflict shows.
       key={String(hasLost)}
       form={form}
-      title={t(
-        task ? 'tasks.edit' : series ? 'tasks.series.edit' : repeats ? 'tasks.series.add' : 'tasks.add',
-      )}
-      subtitle={series && t('tasks.series.editHelp')}
-      submitLabel={t(isNew ? 'tasks.create' : hasLost ? 'tasks.conflict.again' : 'common.save')}
-      footer={footer}
+      title={t(task ? 'tasks.edit' : repeats ? 'tasks.series.add' : 'tasks.add')}
+      submitLabel={t(!task ? 'tasks.create' : hasLost ? 'tasks.conflict.again' : 'common.save')}
       onClose={onClose}
     >
       {conflict}
       {!!mending?.reason && <Callout tone="info" message={mending.reason} />}
-      <TextField
+      <TaskFields
         form={form}
-        name="title"
-        label={t('tasks.fields.title')}
-        placeholder={t('tasks.form.titleHint')}
-        autoFocus={isNew && !mending}
+        initial={initial}
+        isFresh={!task && !mending}
+        showsBranch={!!(mending && initial.branchId)}
       />
-      {(branches.length > 0 || !!(mending && initial.branchId)) && (
-        <PickerField
-          form={form}
-          name="branchId"
-          label={t('tasks.fields.branchId')}
-          noneLabel={t('tasks.form.noBranch')}
-          options={branches.map(({ id, name }) => ({ value: id, label: name }))}
-        />
-      )}
-      {!repeats && <DueFields form={form} />}
-      {isNew && !mending && (
-        <ToggleField
-          form={form}
-          name="repeats"
-          label={t('tasks.form.repeats')}
-          help={repeats ? t('tasks.form.repeatsHelp') : undefined}
-        />
-      )}
-      {repeats && <ScheduleFields form={form} />}
-      <PickerField
-        form={form}
-        name="assigneeIds"
-        label={t('tasks.fields.assigneeIds')}
-        noneLabel={t('tasks.unassigned')}
-        options={people}
-        multiple
-      />
-      <ChipsField
-        form={form}
-        name="priority"
-        label={t('tasks.fields.priority')}
-        choices={priorities.map((value) => ({ value, label: t(`tasks.priority.${value}`) }))}
-      />
-      <TextField form={form} name="description" label={t('tasks.fields.description')} multiline />
-      <ChecklistField form={form} />
     </FormSheet>
   );
 }

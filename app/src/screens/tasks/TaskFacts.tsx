@@ -1,6 +1,6 @@
 import { isFinished } from '@gig/core/tasks/rules';
 import type { NamedTask } from '@gig/core/tasks/schemas';
-import { isOverdue } from '@gig/core/tasks/selection';
+import { isMissed, isOverdue } from '@gig/core/tasks/selection';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, IconNote } from '../../components/Chip';
@@ -25,12 +25,13 @@ export function useTaskFacts(task: NamedTask, nameOf: NameOf): Record<FactName, 
   const { organisation, member } = useMembership();
   const now = useNow();
   const { status, priority, assigneeIds, branchId, checklist } = task;
+  const standing = isMissed(task) ? 'missed' : status;
   const due = dueLabel(task, now, organisation.timeZone);
   const [done, total] = [checklist.filter(({ doneAt }) => doneAt).length, checklist.length];
   const fact = (label: string | false | null, icon: IconName, tone?: Tone): TaskFact | undefined =>
     label ? { label, icon, tone } : undefined;
   return {
-    status: { label: t(`tasks.status.${status}`), tone: toneOf.task[status] },
+    status: { label: t(`tasks.status.${standing}`), tone: toneOf.task[standing] },
     priority: fact(
       priority !== 'normal' && t(`tasks.priority.${priority}`),
       'flag-outline',

@@ -1,17 +1,14 @@
 import { dueShortcuts, typedDue, type TypedTask } from '@gig/core/tasks/form';
 import { MAX_CHECKLIST_ITEMS } from '@gig/core/tasks/schemas';
-import { MAX_TIMES_A_DAY } from '@gig/core/tasks/schedule';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button';
 import { Capsule, ScrollRow } from '../../components/Capsules';
-import { ClockInput } from '../../components/form/ClockInput';
 import { Field } from '../../components/form/Field';
 import { ClockField } from '../../components/form/fields';
 import { Input } from '../../components/form/Input';
 import type { Form } from '../../components/form/useForm';
-import { WeekdaysField } from '../../components/form/WeekdaysField';
 import { Column, Halves, Row } from '../../components/layout';
 import { useNow, useZone } from '../../services/clock';
 import { newId } from '../../services/device/newId';
@@ -66,7 +63,7 @@ interface LinesProps<Line> {
 }
 
 /** A short list of inputs that grows and shrinks. */
-function Lines<Line>({
+export function Lines<Line>({
   lines,
   onChange,
   max,
@@ -97,29 +94,6 @@ function Lines<Line>({
         </Row>
       ))}
       {add && <Button kind="soft" size="small" icon="add" label={addLabel} onPress={add} />}
-    </>
-  );
-}
-
-export function ScheduleFields({ form }: Props): ReactElement {
-  const { t } = useTranslation();
-  const times = useController({ control: form.control, name: 'times' });
-  return (
-    <>
-      <WeekdaysField form={form} name="weekdays" label={t('tasks.form.weekdays')} />
-      <Field label={t('tasks.form.times')} error={times.fieldState.error?.message}>
-        <Lines
-          lines={times.field.value}
-          onChange={times.field.onChange}
-          max={MAX_TIMES_A_DAY}
-          addLabel={t('tasks.form.addTime')}
-          blank={() => ''}
-          labelOf={(number) => t('tasks.form.time', { number })}
-          draw={(time, label, change) => (
-            <ClockInput mode="time" label={label} value={time} onChange={change} />
-          )}
-        />
-      </Field>
     </>
   );
 }
