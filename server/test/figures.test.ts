@@ -59,7 +59,7 @@ async function reportedHours(viewer, query) {
 
 for (const [seed, [timeZone, monday]] of places.entries()) {
   test(`hours agree on Home, in the week, in Reports and in both CSVs, in ${timeZone} from ${monday}`, async () => {
-    server.setClock(startOfDay(monday, timeZone));
+    server.setClock(startOfDay(shiftDay(monday, 14), timeZone));
     const { owner, manager, worker, branch, addBranch, hire } = await staffedSite(server, { timeZone });
     const yard = await addBranch({ name: 'Yard', ...north(5000) });
     const crew = [worker, await hire('worker', { branch: yard })];

@@ -8,9 +8,8 @@ import { timeRoutes } from '../../core/src/time/routes.ts';
 import { shiftInstant } from '../../core/src/zone.ts';
 import { foundCompany } from './support/company.ts';
 import { serverForFile } from './support/suite.ts';
-import { NOW } from './support/time.ts';
 
-const server = await serverForFile({ now: NOW });
+const server = await serverForFile({ now: '2026-10-30T12:00:00.000Z' });
 const timeZone = 'Europe/Berlin';
 
 // Three days around a Sunday on which the clocks go back.
@@ -29,17 +28,16 @@ const steps = fc.array(
 function writeFor({ kind, from, hours, breakMin }, shown) {
   const times = { start: hour(from), end: hour(from + hours), breakMin };
   const timer = shown.find(({ end }) => end === null);
-  const open = shown.filter(({ groupId }) =>
-    shown.every((piece) => piece.groupId !== groupId || piece.status === 'draft'),
-  );
+  const open = shown.filter(({ status }) => status === 'draft');
   const id = open[from % open.length]?.groupId;
+  const seen = { start: open.find(({ groupId }) => groupId === id)?.start };
   if (kind === 'timer' && !timer) return [timeRoutes.add, {}, { id: randomUUID(), start: times.start }];
   if (kind === 'stop' && timer) {
     const end = shiftInstant(timer.start, hours * 3_600_000);
     return [timeRoutes.change, { id: timer.id }, { end, onlyIfRunning: true }];
   }
-  if (kind === 'change' && id) return [timeRoutes.change, { id }, times];
-  if (kind === 'remove' && id) return [timeRoutes.remove, { id }, {}];
+  if (kind === 'change' && id) return [timeRoutes.change, { id }, { ...times, seen }];
+  if (kind === 'remove' && id) return [timeRoutes.remove, { id }, { seen }];
   if (kind === 'submit')
     return [timeRoutes.submit, {}, { weekStart: from % 2 ? '2026-10-19' : '2026-10-26' }];
   return [timeRoutes.add, {}, { id: randomUUID(), ...times }];

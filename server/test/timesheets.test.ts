@@ -7,6 +7,8 @@ import { at, log, MONDAY, NOW, weekOf } from './support/time.ts';
 
 const server = await serverForFile({ now: NOW });
 
+const [WEEK_BEFORE, SUNDAY] = ['2026-06-01', '2026-06-07'];
+
 async function aTeam() {
   const company = await foundCompany(server);
   return { company, worker: await company.hire('worker'), manager: await company.hire('manager') };
@@ -62,12 +64,107 @@ test('submitting locks a week, rejecting opens it, and approving makes it read-o
   );
 });
 
-test('one locked piece of a night locks the piece in the next week', async () => {
+async function aNightAcrossWeeks(worker, lockedWeek) {
+  const night = { start: at('22:00', SUNDAY), end: at('06:00'), breakMin: 30 };
+  const { items } = await worker.post('time-entries', night);
+  return {
+    night,
+    paths: items.map(({ id }) => `time-entries/${id}`),
+    locked: await submit(worker, { weekStart: lockedWeek }),
+  };
+}
+
+test('the rejected Monday half of a night can be changed and deleted, and the approved Sunday stays as it is', async () => {
+  const { worker, manager } = await aTeam();
+  const { night, paths, locked } = await aNightAcrossWeeks(worker, WEEK_BEFORE);
+  const [sunday, monday] = paths;
+  const approved = await review(manager, locked, 'approved');
+  await review(manager, await submit(worker), 'rejected');
+  const minutesAfter = async (saving) => (await saving).items.map(({ minutes }) => minutes);
+
+  assert.deepEqual(await minutesAfter(worker.patch(monday, { end: at('05:00') })), [120, 270]);
+  assert.deepEqual(
+    await minutesAfter(manager.patch(sunday, { ...night, end: at('04:00'), reason: 'Left' })),
+    [120, 210],
+  );
+  assert.deepEqual(await minutesAfter(worker.patch(monday, { start: at('01:00') })), [120, 150]);
+  for (const changes of [{ start: at('21:00', SUNDAY) }, { end: at('23:00', SUNDAY) }, { note: 'Mine' }])
+    await assert.rejects(worker.patch(sunday, changes), { code: 'locked' });
+  await assert.rejects(worker.patch(monday, { start: at('00:00'), end: at('15:00') }), {
+    message: /16 hours/,
+  });
+  await assert.rejects(worker.delete(sunday), { code: 'locked' });
+  assert.deepEqual((await worker.delete(monday)).items, approved);
+});
+
+test('an open Sunday half can be deleted, and the Monday is still reached by the entry’s id', async () => {
+  const { worker, manager } = await aTeam();
+  const { paths, locked } = await aNightAcrossWeeks(worker, MONDAY);
+  assert.deepEqual((await worker.delete(paths[0])).items, locked);
+  await review(manager, locked, 'rejected');
+  assert.partialDeepStrictEqual((await worker.patch(paths[0], { breakMin: 0 })).items, [
+    { id: locked[0].id, minutes: 360 },
+  ]);
+});
+
+test('a worker’s edit keeps a manager’s amendment, and clashes only where both changed one field', async () => {
+  const { worker, manager } = await aTeam();
+  const { id, start, end } = await log(worker, '09:00', '17:00');
+  const path = `time-entries/${id}`;
+  const seen = { start, end, note: '' };
+  await manager.patch(path, { end: at('16:00'), reason: 'Left early' });
+  assert.partialDeepStrictEqual((await worker.patch(path, { note: 'Gate', seen })).items, [
+    { minutes: 420, note: 'Gate' },
+  ]);
+  await assert.rejects(worker.patch(path, { end: at('18:00'), seen }), {
+    code: 'version_conflict',
+    theirs: { end: at('16:00') },
+  });
+  await assert.rejects(worker.delete(path, { seen: { start, end } }), { code: 'version_conflict' });
+});
+
+test('a submission takes only the entries that were shown, and none if their total has changed', async () => {
+  const { worker, manager } = await aTeam();
+  const { id } = await log(worker, '09:00', '17:00');
+  await log(manager, '18:00', '21:00', { memberId: worker.id, reason: 'Call-out' });
+  await assert.rejects(submit(worker, { seen: { groupIds: [id], minutes: 420 } }), {
+    message: /changed since/,
+  });
+  await submit(worker, { seen: { groupIds: [id], minutes: 480 } });
+  assert.deepEqual(await statusesOf(worker), ['submitted', 'draft']);
+});
+
+test('hours that end more than 24 hours ahead are refused, however they are sent', async () => {
   const { worker } = await aTeam();
-  const { items } = await worker.post('time-entries', { start: at('22:00', '2026-06-07'), end: at('06:00') });
-  await submit(worker, { weekStart: '2026-06-01' });
-  assert.deepEqual(await statusesOf(worker), ['draft']);
-  await assert.rejects(worker.patch(`time-entries/${items[1].id}`, { end: at('07:00') }), { code: 'locked' });
+  const tomorrow = { day: '2026-06-13' };
+  const december = { start: at('09:00', '2026-12-07'), end: at('17:00', '2026-12-07') };
+  const refusal = { code: 'invalid', message: /24 hours/ };
+  await assert.rejects(log(worker, '10:00', '18:01', tomorrow), refusal);
+  const { id } = await log(worker, '10:00', '18:00', tomorrow);
+  await assert.rejects(worker.patch(`time-entries/${id}`, december), refusal);
+  await assert.rejects(worker.post('time-entries', { start: december.start }), refusal);
+  const [timer] = (await worker.post('time-entries', { start: NOW })).items;
+  await assert.rejects(worker.patch(`time-entries/${timer.id}`, december), refusal);
+  assert.equal((await worker.patch(`time-entries/${timer.id}`, { end: december.end })).items[0].held, true);
+});
+
+test('the weeks that Reports and Home count are the weeks that they open', async () => {
+  const { worker, manager } = await aTeam();
+  for (const day of ['2026-05-18', '2026-05-25', WEEK_BEFORE, '2026-06-02'])
+    await log(worker, '09:00', '10:00', { day });
+  await review(manager, await submit(worker, { weekStart: WEEK_BEFORE }), 'rejected');
+  await log(worker, '09:00', '10:00', { day: '2026-06-03' });
+  await log(manager, '09:00', '10:00');
+  await worker.post('time-entries', { start: at('09:00') });
+
+  const range = 'from=2026-05-26&to=2026-06-12';
+  const { items } = await manager.get(`timesheets?status=unsubmitted&${range}`);
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    [`${manager.id}/${MONDAY}`, `${worker.id}/${WEEK_BEFORE}`],
+  );
+  assert.equal((await manager.get(`reports?${range}`)).time.unsubmittedWeeks, 2);
+  assert.deepEqual((await homeOf(worker)).countedWeeks.toSubmit, ['2026-05-25', '2026-05-18']);
 });
 
 test('a decision covers only the entries that the manager saw, as they saw them', async () => {
@@ -100,14 +197,17 @@ test('of two decisions at once, the first wins', async () => {
   assert.equal(outcomes.find(({ reason }) => reason).reason.code, 'bad_transition');
 });
 
-test('withdrawing an approval needs a comment, and rejects the entries', async () => {
+test('withdrawing an approval must be asked for, needs a comment, and rejects the entries', async () => {
   const { worker, manager } = await aTeam();
   await log(worker, '09:00', '12:00');
   const entries = await review(manager, await submit(worker), 'approved');
-  await assert.rejects(review(manager, entries, 'rejected', { comment: ' ' }), {
+  await assert.rejects(review(manager, entries, 'rejected', { comment: 'No' }), {
+    message: /already been approved/,
+  });
+  await assert.rejects(review(manager, entries, 'rejected', { comment: ' ', withdraw: true }), {
     fields: { comment: 'Say why the approval is withdrawn.' },
   });
-  await review(manager, entries, 'rejected', { comment: 'Wrong day' });
+  await review(manager, entries, 'rejected', { comment: 'Wrong day', withdraw: true });
   assert.deepEqual(await statusesOf(worker), ['rejected']);
   assert.partialDeepStrictEqual((await historyOf(worker, worker)).at(-1), {
     kind: 'withdrawn',

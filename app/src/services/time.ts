@@ -7,7 +7,7 @@ import type {
   TimeEvent,
   Timesheet,
   TimesheetPerson,
-  TimeStatus,
+  TimesheetQuery,
   TimeTotals,
 } from '@gig/core/time/schemas';
 import { inWeek } from '@gig/core/time/weeks';
@@ -79,8 +79,8 @@ export function useTaskTotals(taskId: string): Loadable<TimeTotals> {
   return useApi(timeRoutes.taskTotals, { query: { taskId } });
 }
 
-export function useTimesheets(status: TimeStatus, branchId: string | undefined): LoadableList<Timesheet> {
-  return useApiList(timeRoutes.timesheets, { query: { status, branchId } });
+export function useTimesheets(query: Partial<TimesheetQuery>): LoadableList<Timesheet> {
+  return useApiList(timeRoutes.timesheets, { query });
 }
 
 export function useTimesheetPerson(id: string): Loadable<TimesheetPerson> {

@@ -1,8 +1,9 @@
 import { Refusal } from '@gig/core/errors';
-import { draftEntry, joinPieces, placeEntry, withChanges, type Ownership } from '@gig/core/time/entries';
+import { openPieces, partsOf, requireOneEntry, settleChanges } from '@gig/core/time/changes';
+import { draftEntry, placeEntry, withChanges, type Ownership } from '@gig/core/time/entries';
 import { timeRoutes } from '@gig/core/time/routes';
-import type { TimeEntry } from '@gig/core/time/schemas';
-import { inWeek, isSubmittable, SUBMITTED } from '@gig/core/time/weeks';
+import type { TimeEntry, TimeEntryChanges } from '@gig/core/time/schemas';
+import { entriesToSubmit, inWeek, SUBMITTED } from '@gig/core/time/weeks';
 import { isWriteOf, type QueuedWrite, type WriteOf } from './queue/queuedWrite.ts';
 
 /** Whose entries these are, and who wrote the queue. */
@@ -24,18 +25,33 @@ function replacing(entries: readonly TimeEntry[], groupId: string, pieces: TimeE
   return [...entries.filter((entry) => entry.groupId !== groupId), ...pieces];
 }
 
+/** The entry that a change leaves. The app sends every field in `seen`, so none is missing. */
+export function fieldsAfter({ seen, ...changes }: TimeEntryChanges): TimeEntryChanges {
+  return {
+    ...seen,
+    ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
+  };
+}
+
 function afterChange(
   entries: TimeEntry[],
   { params: { id }, body }: WriteOf<typeof timeRoutes.change>,
   { writerId, ...ownership }: Ledger,
 ): TimeEntry[] {
-  const known = joinPieces(piecesOf(entries, id));
-  const isRunning = known?.end === null;
+  const pieces = piecesOf(entries, id);
+  const isRunning = pieces[0]?.end === null;
+  const isOwn = ownership.memberId === writerId;
   if (body.onlyIfRunning && !isRunning) return entries;
-  // An entry that is moved here from another week. Only a change to somebody else's has a reason.
-  const isOwnMove = !body.reason && ownership.memberId === writerId;
-  const whole = known ?? (isOwnMove && body.start && draftEntry({ ...ownership, id }, { start: body.start }));
-  return whole ? replacing(entries, id, foresee(withChanges(whole, body), entries, isRunning)) : entries;
+  if (pieces.length === 0) {
+    // An entry that is moved here from another week. Only a change to somebody else's has a reason.
+    const { start, ...fields } = fieldsAfter(body);
+    if (!isOwn || body.reason || !start) return entries;
+    return [...entries, ...foresee(draftEntry({ ...ownership, id }, { ...fields, start }), entries)];
+  }
+  const parts = partsOf(pieces, isOwn);
+  const changed = foresee(withChanges(parts.whole, settleChanges(body, parts)), entries, isRunning);
+  if (parts.locked.length > 0) requireOneEntry([...parts.locked, ...changed]);
+  return replacing(entries, id, [...parts.locked, ...changed]);
 }
 
 function afterWrite(entries: TimeEntry[], write: QueuedWrite, ledger: Ledger): TimeEntry[] {
@@ -56,9 +72,12 @@ function afterWrite(entries: TimeEntry[], write: QueuedWrite, ledger: Ledger): T
       ? replacing(entries, write.params.id, write.answer.items.filter(isTheirs))
       : afterChange(entries, write, ledger);
   }
-  if (isWriteOf(write, timeRoutes.remove)) return replacing(entries, write.params.id, []);
+  if (isWriteOf(write, timeRoutes.remove)) {
+    const removed = openPieces(piecesOf(entries, write.params.id), ledger.memberId === writerId);
+    return entries.filter((entry) => !removed.includes(entry));
+  }
   if (isWriteOf(write, timeRoutes.submit) && isTheirs(write.body)) {
-    const locked = inWeek(entries, write.body.weekStart).filter(isSubmittable);
+    const locked = entriesToSubmit(inWeek(entries, write.body.weekStart), write.body);
     return entries.map((entry) => (locked.includes(entry) ? { ...entry, ...SUBMITTED } : entry));
   }
   return entries;

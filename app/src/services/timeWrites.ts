@@ -1,8 +1,10 @@
 import { shiftDay, type Day } from '@gig/core/days';
+import { editedFieldsOf } from '@gig/core/time/changes';
 import { sumMinutes } from '@gig/core/time/entries';
 import { timeRoutes } from '@gig/core/time/routes';
 import type { Decision, TimeEntry, TimeEntryChanges } from '@gig/core/time/schemas';
 import type { Span } from '@gig/core/time/spans';
+import { shownForSubmission } from '@gig/core/time/weeks';
 import type { Instant } from '@gig/core/zone';
 import { formatDayRange, formatMoment } from '../locales/format';
 import { t } from '../locales/i18n';
@@ -54,13 +56,19 @@ export function addEntry(id: string, fields: EntryFields, timeZone: string, onBe
   );
 }
 
-export function changeEntry(entry: TimeEntry, fields: EntryFields, onBehalf?: OnBehalf): Outcome {
-  const input = { params: { id: entry.groupId }, body: { ...fields, reason: onBehalf?.reason } };
-  return submitWrite(timeRoutes.change, input, about('change', entry, fields.start, onBehalf));
+/** `seen` holds the unchanged fields too, so that the queued write can be shown and mended with nothing else at hand. */
+export function changeEntry(entry: TimeEntry, edit: TimeEntryChanges, onBehalf?: OnBehalf): Outcome {
+  const body = { ...edit, seen: { ...editedFieldsOf(entry), ...edit.seen }, reason: onBehalf?.reason };
+  const details = about('change', entry, edit.start ?? entry.start, onBehalf);
+  return submitWrite(timeRoutes.change, { params: { id: entry.groupId }, body }, details);
 }
 
 export function removeEntry(entry: TimeEntry, onBehalf?: OnBehalf): Outcome {
-  const input = { params: { id: entry.groupId }, body: { reason: onBehalf?.reason } };
+  const { start, end, breakMin } = entry;
+  const input = {
+    params: { id: entry.groupId },
+    body: { reason: onBehalf?.reason, seen: { start, end, breakMin } },
+  };
   return submitWrite(timeRoutes.remove, input, about('remove', entry, entry.start, onBehalf));
 }
 
@@ -79,11 +87,15 @@ export function stopTimer(timer: TimeEntry, end: Instant): Promise<void> {
 }
 
 /** Goes through the queue behind the week's own writes, and fails with any of them, so it never locks half a week. */
-export function submitWeek({ weekStart, around }: Week, memberId: string, onBehalf?: OnBehalf): Outcome {
+export function submitWeek(
+  { weekStart, entries, around }: Week,
+  memberId: string,
+  onBehalf?: OnBehalf,
+): Outcome {
   const what = t('time.writes.submit', { week: formatDayRange(weekStart, shiftDay(weekStart, 6)) });
   return submitWrite(
     timeRoutes.submit,
-    { body: { weekStart, memberId, reason: onBehalf?.reason } },
+    { body: { weekStart, memberId, reason: onBehalf?.reason, seen: shownForSubmission(entries) } },
     {
       label: labelled(what, onBehalf),
       subject: weekSubject(memberId, weekStart),
@@ -99,5 +111,8 @@ export function decide(
   comment: string,
 ): Promise<unknown> {
   const seen = shown[0] && { status: shown[0].status, minutes: sumMinutes(shown) };
-  return perform(timeRoutes.review, { body: { entryIds: shown.map(({ id }) => id), status, comment, seen } });
+  const withdraw = seen?.status === 'approved';
+  return perform(timeRoutes.review, {
+    body: { entryIds: shown.map(({ id }) => id), status, comment, seen, withdraw },
+  });
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../days.ts';
+import { DAY_MS, MINUTE_MS } from '../days.ts';
 import { invalidField, Refusal } from '../errors.ts';
 import { dayIn, msBetween, shiftInstant, type Instant } from '../zone.ts';
 import type { NewTimeEntry, TimeEntry, TimeEntryChanges, TimeStatus } from './schemas.ts';
@@ -33,7 +33,7 @@ export function sumMinutes(pieces: readonly Pick<TimeEntry, 'minutes'>[]): numbe
   return pieces.reduce((sum, { minutes }) => sum + minutes, 0);
 }
 
-/** Puts the pieces of one entry together again. They must be in order. */
+/** Puts the pieces of one entry together again. They must be in order. Time between them is a break. */
 export function joinPieces([first, ...rest]: readonly TimeEntry[]): TimeEntry | undefined {
   return (
     first &&
@@ -41,7 +41,8 @@ export function joinPieces([first, ...rest]: readonly TimeEntry[]): TimeEntry | 
       (whole, piece) => ({
         ...whole,
         end: piece.end,
-        breakMin: whole.breakMin + piece.breakMin,
+        breakMin:
+          whole.breakMin + msBetween(whole.end ?? piece.start, piece.start) / MINUTE_MS + piece.breakMin,
         minutes: whole.minutes + piece.minutes,
         comment: whole.comment || piece.comment,
       }),
@@ -100,12 +101,12 @@ export function placeEntry(whole: TimeEntry, { neighbours, isStop, pieceId }: Pl
   return splitByDay(span, whole.timeZone).map((piece, index) => ({
     ...whole,
     ...piece,
-    id: index === 0 ? whole.groupId : pieceId(index),
+    id: index === 0 ? whole.id : pieceId(index),
     held: false,
   }));
 }
 
-/** One locked piece locks them all. A manager may still amend what is submitted, but nobody what is approved. */
+/** A manager may still amend what is submitted, but nobody what is approved. */
 export function findLock(pieces: readonly { status: TimeStatus }[], isOwn: boolean): Refusal | undefined {
   if (pieces.some(({ status }) => status === 'approved')) {
     return new Refusal(
@@ -117,6 +118,12 @@ export function findLock(pieces: readonly { status: TimeStatus }[], isOwn: boole
     return new Refusal('locked', 'These hours are submitted. A manager can amend or reject them.');
   }
   return undefined;
+}
+
+/** Today's shift may be logged before it ends, and a slip of the month or year may not. */
+export function requireNotAhead({ start, end }: Pick<TimeEntry, 'start' | 'end'>, now: Instant): void {
+  if (msBetween(now, end ?? start) <= DAY_MS) return;
+  throw invalidField(end ? 'end' : 'start', 'Hours cannot end more than 24 hours from now. Check the date.');
 }
 
 export function requireReason(reason: string | undefined, isOwn: boolean): void {

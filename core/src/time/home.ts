@@ -9,6 +9,10 @@ export const timeHome = timeTotals.extend({
   timer: timeEntry.nullable(),
   weeksToMend: weeks.describe('The caller’s weeks with rejected hours or a held timer'),
   weeksToSubmit: weeks.describe('The caller’s other past weeks with drafts'),
+  countedWeeks: z
+    .object({ toMend: z.array(day), toSubmit: z.array(day) })
+    .optional()
+    .describe('The Mondays of those weeks, newest first'),
   weeksToApprove: z.int(),
 });
 export type TimeHome = z.output<typeof timeHome>;

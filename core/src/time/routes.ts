@@ -44,7 +44,7 @@ export const timeRoutes = {
     method: 'PATCH',
     path: '/orgs/:org/time-entries/:id',
     summary:
-      'Change all the pieces of an entry. An end stops a timer, and one under a minute leaves no piece',
+      'Change the pieces of an entry that are not locked. An end stops a timer, and one under a minute leaves no piece',
     queued: true,
     body: timeEntryChanges,
     response: pieces,
@@ -53,7 +53,7 @@ export const timeRoutes = {
     ...inTime,
     method: 'DELETE',
     path: '/orgs/:org/time-entries/:id',
-    summary: 'Delete all the pieces of an entry, which leaves none to answer with',
+    summary: 'Delete the pieces of an entry that are not locked, and answer with any that are',
     queued: true,
     body: timeEntryRemoval,
     response: pieces,

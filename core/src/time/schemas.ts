@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { weekdayOf } from '../days.ts';
+import { seen } from '../edits.ts';
 import { day, id, ids, instant, pagedDayRange, pageQuery, text } from '../fields.ts';
 import { member } from '../people/schemas.ts';
 import { wholeMinute } from './spans.ts';
@@ -8,14 +9,15 @@ const timeStatuses = ['draft', 'submitted', 'approved', 'rejected'] as const;
 const status = z.enum(timeStatuses);
 export type TimeStatus = z.output<typeof status>;
 
-const BREAK_RANGE = 'Use a break of 0 to 960 minutes.';
-export const breakMin = z.int('Enter whole minutes.').min(0, BREAK_RANGE).max(960, BREAK_RANGE);
+export const MAX_BREAK_MINUTES = 960;
+const BREAK_RANGE = `Use a break of 0 to ${MAX_BREAK_MINUTES} minutes.`;
+export const breakMin = z.int('Enter whole minutes.').min(0, BREAK_RANGE).max(MAX_BREAK_MINUTES, BREAK_RANGE);
 export const note = text(1000);
 export const reason = text(500);
 const minute = instant.overwrite(wholeMinute);
 const weekStart = day.refine((value) => weekdayOf(value) === 1, 'A week starts on a Monday.');
 
-/** One day's piece of an entry. The first piece's `id` is the `groupId`. */
+/** One day's piece of an entry. The `groupId` is the `id` that its first piece was given. */
 export const timeEntry = z.object({
   id,
   groupId: id,
@@ -60,21 +62,41 @@ export type NewTimeEntry = z.output<typeof newTimeEntry>;
 
 export const timeEntryChanges = entryFields.extend({
   onlyIfRunning: z.boolean().optional().describe('Leaves alone a timer that was stopped on another device'),
+  seen,
 });
 export type TimeEntryChanges = z.output<typeof timeEntryChanges>;
 
-export const timeEntryRemoval = entryFields.pick({ reason: true });
+export const timeEntryRemoval = entryFields.pick({ reason: true }).extend({
+  seen: seen.describe('The fields as they were shown. Nothing is deleted if one has changed'),
+});
+export type TimeEntryRemoval = z.output<typeof timeEntryRemoval>;
 
 export const timeEntryQuery = pagedDayRange.safeExtend({ memberId: id.optional() });
 export type TimeEntryQuery = z.output<typeof timeEntryQuery>;
 
-export const submission = z.object({ weekStart, memberId: id.optional(), reason: reason.optional() });
+export const submission = z.object({
+  weekStart,
+  memberId: id.optional(),
+  reason: reason.optional(),
+  seen: z
+    .object({ groupIds: ids, minutes: z.int() })
+    .optional()
+    .describe(
+      'The entries that were shown, and their total in the week. Only they are submitted, and none if it has changed',
+    ),
+});
 export type Submission = z.output<typeof submission>;
 
 export const decision = z.object({
   entryIds: ids.min(1, 'Name the entries that you decide on.'),
   status: z.enum(['approved', 'rejected'], 'Choose approved or rejected.'),
   comment: reason.default(''),
+  withdraw: z
+    .boolean()
+    .optional()
+    .describe(
+      'Rejecting approved hours withdraws the approval only with this, or with `seen.status` approved',
+    ),
   seen: z
     .object({ status, minutes: z.int() })
     .optional()
@@ -97,8 +119,15 @@ export const timesheet = z.object({
 export type Timesheet = z.output<typeof timesheet>;
 
 export const timesheetQuery = pageQuery.extend({
-  status: status.default('submitted'),
+  status: z
+    .enum([...timeStatuses, 'unsubmitted'])
+    .default('submitted')
+    .describe('`unsubmitted` is draft or rejected'),
   branchId: id.optional(),
+  from: day
+    .optional()
+    .describe('With a range, it lists the weeks that a report of it counts, the caller’s own too'),
+  to: day.optional(),
 });
 export type TimesheetQuery = z.output<typeof timesheetQuery>;
 

@@ -1,10 +1,17 @@
 import { mondayOf, type Day } from '../days.ts';
 import { invalidField, Refusal } from '../errors.ts';
 import { sumMinutes } from './entries.ts';
-import type { Decision, TimeEntry, TimeStatus, TimeTotals } from './schemas.ts';
+import type { Decision, Submission, TimeEntry, TimeStatus, TimeTotals } from './schemas.ts';
 
 /** What needs doing first stands for the week. */
 const STATUS_PRECEDENCE: TimeStatus[] = ['rejected', 'draft', 'submitted', 'approved'];
+
+function changedMeanwhile(): Refusal {
+  return new Refusal(
+    'bad_transition',
+    'These hours have changed since you opened them. Look at them once more.',
+  );
+}
 
 export function inWeek(entries: readonly TimeEntry[], weekStart: Day): TimeEntry[] {
   return entries.filter(({ day }) => mondayOf(day) === weekStart);
@@ -25,27 +32,46 @@ export function isSubmittable({ status, end, held }: TimeEntry): boolean {
   return (status === 'draft' || status === 'rejected') && end !== null && !held;
 }
 
+function minutesOf(week: readonly TimeEntry[], groupIds: readonly string[]): number {
+  return sumMinutes(week.filter(({ groupId }) => groupIds.includes(groupId)));
+}
+
+/** It names entries and not pieces, as a piece that is not synced yet has no id. */
+export function shownForSubmission(week: readonly TimeEntry[]): NonNullable<Submission['seen']> {
+  const groupIds = [...new Set(week.filter(isSubmittable).map(({ groupId }) => groupId))];
+  return { groupIds, minutes: minutesOf(week, groupIds) };
+}
+
+export function entriesToSubmit(week: readonly TimeEntry[], { seen }: Pick<Submission, 'seen'>): TimeEntry[] {
+  if (!seen) return week.filter(isSubmittable);
+  if (minutesOf(week, seen.groupIds) !== seen.minutes) throw changedMeanwhile();
+  return week.filter((entry) => isSubmittable(entry) && seen.groupIds.includes(entry.groupId));
+}
+
 export const SUBMITTED = { status: 'submitted', reviewedBy: null, comment: '' } as const;
 
-/** Submitted hours are approved or rejected. Rejecting approved ones withdraws the approval. */
-export function checkDecision(entries: readonly TimeEntry[], { status, comment, seen }: Decision): void {
+/** Submitted hours are approved or rejected. Rejecting approved ones withdraws the approval, if that was asked for. */
+export function checkDecision(
+  entries: readonly TimeEntry[],
+  { status, comment, seen, withdraw }: Decision,
+): void {
+  if (withdraw && status !== 'rejected')
+    throw invalidField('withdraw', 'Withdrawing an approval rejects it.');
+  const expected =
+    status === 'rejected' && (withdraw ?? seen?.status === 'approved') ? 'approved' : 'submitted';
   for (const entry of entries) {
-    const isOpen = entry.status === 'submitted' || (entry.status === 'approved' && status === 'rejected');
-    if (isOpen && (!seen || seen.status === entry.status)) continue;
+    if (entry.status === expected && (!seen || seen.status === expected)) continue;
     const message = {
       draft: 'These hours are not submitted.',
-      submitted: 'These hours have been submitted again. Look at them once more.',
+      submitted: seen
+        ? 'These hours have been submitted again. Look at them once more.'
+        : 'These hours are not approved.',
       approved: 'These hours have already been approved.',
       rejected: 'These hours have already been rejected.',
     }[entry.status];
     throw new Refusal('bad_transition', message);
   }
-  if (seen && seen.minutes !== sumMinutes(entries)) {
-    throw new Refusal(
-      'bad_transition',
-      'These hours have changed since you opened them. Look at them once more.',
-    );
-  }
+  if (seen && seen.minutes !== sumMinutes(entries)) throw changedMeanwhile();
   if (!comment && entries.some((entry) => entry.status === 'approved')) {
     throw invalidField('comment', 'Say why the approval is withdrawn.');
   }

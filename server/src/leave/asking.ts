@@ -23,13 +23,19 @@ async function readPersonToRecord({ db, caller }: Writing, memberId: string): Pr
 async function requireRoomToAsk(writing: Writing): Promise<void> {
   const { id: memberId, orgId } = writing.caller.member;
   if ((await countOf(visibleRequests(writing, { memberId, status: 'pending' }))) >= MAX_PENDING.person)
-    throw forbidden(`You have ${MAX_PENDING.person} pending requests. Cancel one, or wait for a decision.`);
+    throw new Refusal(
+      'limit_reached',
+      `You have ${MAX_PENDING.person} pending requests. Cancel one, or wait for a decision.`,
+    );
   const all = writing.db
     .selectFrom('leaveRequests')
     .where('orgId', '=', orgId)
     .where('status', '=', 'pending');
   if ((await countOf(all)) >= MAX_PENDING.organisation)
-    throw forbidden('Too many requests are waiting in your organisation. Ask a manager to decide some.');
+    throw new Refusal(
+      'limit_reached',
+      'Too many requests are waiting in your organisation. Ask a manager to decide some.',
+    );
 }
 
 /** What the caller sent before under this id. */

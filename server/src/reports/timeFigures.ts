@@ -1,5 +1,6 @@
 import type { TimeReport } from '@gig/core/reports/schemas';
 import { sql } from 'kysely';
+import { notRunning } from '../time/queries.ts';
 import { byMemberId, inRange, madeInScope, sumOf, type People, type ReportScope } from './scope.ts';
 
 // Statuses are written out rather than bound, as a partial index serves only a query that repeats its condition.
@@ -26,8 +27,7 @@ export async function readTimeFigures(scope: ReportScope, people: People): Promi
       sql<number>`count(distinct "weekStart") filter (where status = 'submitted')`.as('submitted'),
     ])
     .where(sql<boolean>`status != 'approved'`)
-    // A running timer cannot be submitted. The minutes come first, as the index holds them and not the end.
-    .where(sql<boolean>`(minutes > 0 or "end" is not null)`)
+    .where(notRunning)
     .execute();
 
   const [approvedOf, unapprovedOf] = [byMemberId(approved), byMemberId(unapproved)];

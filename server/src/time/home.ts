@@ -26,8 +26,8 @@ function readUnsubmittedWeeks({ db, caller }: Reading): Promise<{ weekStart: Day
   );
 }
 
-function summarise(weeks: { weekStart: Day }[]): TimeHome['weeksToMend'] {
-  return { count: weeks.length, latest: weeks[0]?.weekStart ?? null };
+function summarise(weeks: Day[]): TimeHome['weeksToMend'] {
+  return { count: weeks.length, latest: weeks[0] ?? null };
 }
 
 export async function readTimeHome(reading: Reading): Promise<TimeHome> {
@@ -39,12 +39,17 @@ export async function readTimeHome(reading: Reading): Promise<TimeHome> {
     readUnsubmittedWeeks(reading),
     countWeeksToApprove(reading),
   ]);
+  const toMend = unsubmitted.filter(({ faults }) => faults > 0).map((open) => open.weekStart);
+  const toSubmit = unsubmitted
+    .filter((open) => open.faults === 0 && open.weekStart < weekStart)
+    .map((open) => open.weekStart);
   return {
     ...totalsOf(week),
     weekStart,
     timer,
-    weeksToMend: summarise(unsubmitted.filter(({ faults }) => faults > 0)),
-    weeksToSubmit: summarise(unsubmitted.filter((open) => open.faults === 0 && open.weekStart < weekStart)),
+    weeksToMend: summarise(toMend),
+    weeksToSubmit: summarise(toSubmit),
+    countedWeeks: { toMend, toSubmit },
     weeksToApprove,
   };
 }

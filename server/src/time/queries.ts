@@ -27,6 +27,9 @@ export function visibleEntry({ caller }: Reading): Expression<SqlBool> {
     and ${visiblePerson(caller, 'timeEntries.memberId', 'timeEntries.branchId')})`;
 }
 
+/** A running timer cannot be submitted. The minutes come first, as the indexes hold them and not the end. */
+export const notRunning = sql<SqlBool>`(minutes > 0 or "end" is not null)`;
+
 function selectEntries({ db, caller }: Reading): EntrySelection {
   const taskTitle = caller.organisation.modules.tasks
     ? sql<string | null>`(select title from tasks where tasks.id = "taskId")`
@@ -73,8 +76,13 @@ export function readGroup(reading: Reading, groupId: string): Promise<TimeEntry[
   return readInOrder(selectEntries(reading).where('groupId', '=', groupId));
 }
 
-export async function readVisibleGroup(reading: Reading, pieceId: string): Promise<TimeEntry[]> {
-  const [piece] = await readEntries(reading, [pieceId]);
+/** By the id of a piece, or by the entry's own, which outlives its first piece. */
+export async function readVisibleGroup(reading: Reading, id: string): Promise<TimeEntry[]> {
+  const [piece] = await readInOrder(
+    selectEntries(reading)
+      .where(visibleEntry(reading))
+      .where((eb) => eb('id', '=', id).or('groupId', '=', id)),
+  );
   if (!piece) throw notFound();
   return readGroup(reading, piece.groupId);
 }

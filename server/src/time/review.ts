@@ -2,7 +2,7 @@ import { forbidden, notFound } from '@gig/core/errors';
 import { mayDecideFor } from '@gig/core/permissions';
 import { requireReason } from '@gig/core/time/entries';
 import type { Decision, Submission, TimeEntry } from '@gig/core/time/schemas';
-import { checkDecision, isSubmittable, SUBMITTED } from '@gig/core/time/weeks';
+import { checkDecision, entriesToSubmit, SUBMITTED } from '@gig/core/time/weeks';
 import type { Writing } from '../http/context.ts';
 import { readMembers } from '../people/queries.ts';
 import { announceEntries, recordStep } from './history.ts';
@@ -25,7 +25,7 @@ export async function submitWeek(writing: Writing, submission: Submission): Prom
   const person = await readTimesheetPerson(writing, memberId);
   requireReason(reason, memberId === member.id);
 
-  const entries = (await readWeek(writing, memberId, weekStart)).filter(isSubmittable);
+  const entries = entriesToSubmit(await readWeek(writing, memberId, weekStart), submission);
   await recordStep(writing, entries, 'submitted', reason);
   announceEntries(writing, person, entries);
   return mark(writing, entries, SUBMITTED);

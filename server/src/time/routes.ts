@@ -23,7 +23,7 @@ export function serveTime(api: Api): void {
     items: await changeEntry(writing, params.id, body),
   }));
   api.write(timeRoutes.remove, async (writing, { params, body }) => ({
-    items: await removeEntry(writing, params.id, body.reason),
+    items: await removeEntry(writing, params.id, body),
   }));
   api.write(timeRoutes.submit, async (writing, { body }) => ({ items: await submitWeek(writing, body) }));
   api.write(timeRoutes.review, async (writing, { body }) => ({ items: await reviewEntries(writing, body) }));

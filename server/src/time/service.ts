@@ -3,15 +3,17 @@ import { mondayOf } from '@gig/core/days';
 import { forbidden, invalidField, notFound, Refusal } from '@gig/core/errors';
 import type { Member } from '@gig/core/people/schemas';
 import { mayDecideFor } from '@gig/core/permissions';
+import { partsOf, requireAsSeen, requireOneEntry, settleChanges } from '@gig/core/time/changes';
 import {
   draftEntry,
   findLock,
   joinPieces,
   placeEntry,
+  requireNotAhead,
   requireReason,
   withChanges,
 } from '@gig/core/time/entries';
-import type { NewTimeEntry, TimeEntry, TimeEntryChanges } from '@gig/core/time/schemas';
+import type { NewTimeEntry, TimeEntry, TimeEntryChanges, TimeEntryRemoval } from '@gig/core/time/schemas';
 import { inWeek, statusOfWeek, SUBMITTED } from '@gig/core/time/weeks';
 import type { Writing } from '../http/context.ts';
 import { readMembers, readVisibleMember } from '../people/queries.ts';
@@ -37,10 +39,13 @@ async function openEntry(writing: Writing, pieceId: string): Promise<Opened> {
   return { pieces, whole, person, isOwn };
 }
 
-function requireChangeable({ pieces, isOwn }: Opened, reason: string | undefined): void {
-  const lock = findLock(pieces, isOwn);
-  if (lock) throw lock;
-  requireReason(reason, isOwn);
+/** An entry's id is also its first piece's. If that piece is locked, a write must show that it means the others. */
+function requireOpenPartMeant({ pieces, isOwn }: Opened, pieceId: string, isMeant: boolean): void {
+  const lock = findLock(
+    pieces.filter(({ id }) => id === pieceId),
+    isOwn,
+  );
+  if (lock && !isMeant) throw lock;
 }
 
 async function replacePieces(
@@ -50,11 +55,12 @@ async function replacePieces(
   after: readonly TimeEntry[],
 ): Promise<TimeEntry[]> {
   const { db } = writing;
-  if (before[0]) await db.deleteFrom('timeEntries').where('groupId', '=', before[0].groupId).execute();
+  const [first] = [...before, ...after];
+  const ids = before.map(({ id }) => id);
+  if (ids.length > 0) await db.deleteFrom('timeEntries').where('id', 'in', ids).execute();
+  if (after.length > 0) await db.insertInto('timeEntries').values(after.map(toRow)).execute();
   announceEntries(writing, person, [...before, ...after]);
-  if (!after[0]) return [];
-  await db.insertInto('timeEntries').values(after.map(toRow)).execute();
-  return readGroup(writing, after[0].groupId);
+  return first ? readGroup(writing, first.groupId) : [];
 }
 
 export async function addEntry(writing: Writing, fields: NewTimeEntry): Promise<TimeEntry[]> {
@@ -73,6 +79,7 @@ export async function addEntry(writing: Writing, fields: NewTimeEntry): Promise<
   const links = await newLinks(writing, person, fields);
   const ownership = { id, orgId: organisation.id, memberId, timeZone: organisation.timeZone };
   const whole = draftEntry(ownership, { ...fields, ...links });
+  requireNotAhead(whole, writing.now);
   const neighbours = await readNeighbours(writing, whole);
   const pieces = placeEntry(whole, { neighbours, isStop: false, pieceId: () => randomUUIDv7() });
   if (!isOwn) await recordChange(writing, [], pieces, reason);
@@ -82,16 +89,20 @@ export async function addEntry(writing: Writing, fields: NewTimeEntry): Promise<
 export async function changeEntry(
   writing: Writing,
   pieceId: string,
-  changes: TimeEntryChanges,
+  sent: TimeEntryChanges,
 ): Promise<TimeEntry[]> {
   const opened = await openEntry(writing, pieceId);
-  const { pieces: before, person, isOwn } = opened;
+  const { person, isOwn } = opened;
   const isRunning = opened.whole.end === null;
-  if (changes.onlyIfRunning && !isRunning) return before;
-  requireChangeable(opened, changes.reason);
+  if (sent.onlyIfRunning && !isRunning) return opened.pieces;
+  const parts = partsOf(opened.pieces, isOwn);
+  const { open: before, whole: was, locked } = parts;
+  const changes = settleChanges(sent, parts);
+  const movesTimes = (changes.start ?? was.start) !== was.start || (changes.end ?? was.end) !== was.end;
+  requireOpenPartMeant(opened, pieceId, movesTimes || sent.seen?.start === was.start);
+  requireReason(changes.reason, isOwn);
 
-  const links = await changedLinks(writing, changes, opened.whole);
-  const whole = withChanges(opened.whole, { ...changes, ...links });
+  const whole = withChanges(was, { ...changes, ...(await changedLinks(writing, changes, was)) });
   const after = placeEntry(whole, {
     neighbours: await readNeighbours(writing, whole),
     isStop: isRunning,
@@ -100,6 +111,9 @@ export async function changeEntry(
     // What a manager amends during a review stays in that review.
     statusOfWeek(inWeek(before, mondayOf(piece.day))) === 'submitted' ? { ...piece, ...SUBMITTED } : piece,
   );
+  // A timer that is held counts nothing, and stopping it must not fail.
+  if (after.some(({ held }) => !held)) requireNotAhead(whole, writing.now);
+  if (locked.length > 0) requireOneEntry([...locked, ...after]);
   if (!isOwn || !isRunning) await recordChange(writing, before, after, changes.reason);
   return replacePieces(writing, person, before, after);
 }
@@ -107,10 +121,13 @@ export async function changeEntry(
 export async function removeEntry(
   writing: Writing,
   pieceId: string,
-  reason: string | undefined,
+  { reason, seen }: TimeEntryRemoval,
 ): Promise<TimeEntry[]> {
   const opened = await openEntry(writing, pieceId);
-  requireChangeable(opened, reason);
-  await recordChange(writing, opened.pieces, [], reason);
-  return replacePieces(writing, opened.person, opened.pieces, []);
+  const { open, whole } = partsOf(opened.pieces, opened.isOwn);
+  requireOpenPartMeant(opened, pieceId, seen?.start === whole.start);
+  requireAsSeen(whole, seen);
+  requireReason(reason, opened.isOwn);
+  await recordChange(writing, open, [], reason);
+  return replacePieces(writing, opened.person, open, []);
 }

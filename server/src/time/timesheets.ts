@@ -1,3 +1,4 @@
+import { mondayOf } from '@gig/core/days';
 import { notFound } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
 import type { Member } from '@gig/core/people/schemas';
@@ -7,29 +8,36 @@ import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { amongOwnBranches, madeForBranch, notOfOwners, visiblePerson } from '../access/visibility.ts';
 import { countForBadge } from '../db/counting.ts';
 import { readPage } from '../db/paging.ts';
+import { unindexed } from '../db/planning.ts';
 import type { Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { readMembers } from '../people/queries.ts';
-import { visibleEntry } from './queries.ts';
+import { notRunning, visibleEntry } from './queries.ts';
 
 type Weeks = SelectQueryBuilder<Tables, 'timeEntries', Pick<Timesheet, 'weekStart' | 'memberId'>>;
 
-/** The weeks in which the caller has entries of this status to decide on. */
-function selectWeeks({ db, caller }: Reading, status: TimeStatus): Weeks {
-  const weeks = db
+/** The weeks in which the caller has entries of this status to decide on, or those that a report of a range counts. */
+function selectWeeks(
+  { db, caller }: Reading,
+  { status, from, to }: Pick<TimesheetQuery, 'status' | 'from' | 'to'>,
+): Weeks {
+  let weeks = db
     .selectFrom('timeEntries')
     .select(['weekStart', 'memberId'])
     .where('orgId', '=', caller.organisation.id)
-    .where('status', '=', status)
+    .where('status', 'in', status === 'unsubmitted' ? ['draft', 'rejected'] : [status])
     .where(visiblePerson(caller, 'timeEntries.memberId', 'timeEntries.branchId'))
     .groupBy(['weekStart', 'memberId']);
-  return hasRole(caller, 'owner') ? weeks : weeks.where('memberId', '!=', caller.member.id);
+  if (status === 'draft' || status === 'unsubmitted') weeks = weeks.where(notRunning);
+  if (from) weeks = weeks.where('weekStart', '>=', mondayOf(from)).where(unindexed('day'), '>=', from);
+  if (to) weeks = weeks.where('weekStart', '<=', to).where(unindexed('day'), '<=', to);
+  return from || to || hasRole(caller, 'owner') ? weeks : weeks.where('memberId', '!=', caller.member.id);
 }
 
 export async function countWeeksToApprove(reading: Reading): Promise<number> {
   const { db, caller } = reading;
   if (!hasRole(caller, 'manager')) return 0;
-  if (overseesAll(caller)) return countForBadge(db, selectWeeks(reading, 'submitted'));
+  if (overseesAll(caller)) return countForBadge(db, selectWeeks(reading, { status: 'submitted' }));
   // A manager's people and branches each have a small partial index, whose condition is repeated here.
   const waiting = db
     .selectFrom('timeEntries')
@@ -48,7 +56,8 @@ export async function countWeeksToApprove(reading: Reading): Promise<number> {
 
 export async function listTimesheets(reading: Reading, query: TimesheetQuery): Promise<Page<Timesheet>> {
   const { status, branchId } = query;
-  let weeks = selectWeeks(reading, status).select(({ fn }) => [
+  let weeks = selectWeeks(reading, query).select(({ fn }) => [
+    fn.max<TimeStatus>('status').as('leading'),
     fn.sum<number>('minutes').as('minutes'),
     fn.count<number>('day').distinct().as('days'),
     sql<string>`(select "displayName" from members where members.id = "memberId")`.as('displayName'),
@@ -56,7 +65,11 @@ export async function listTimesheets(reading: Reading, query: TimesheetQuery): P
   if (branchId) weeks = weeks.where(madeForBranch('timeEntries', branchId));
   const direction = status === 'submitted' ? 'asc' : 'desc';
   const page = await readPage(weeks, query, { by: ['weekStart', 'memberId'], direction });
-  const items = page.items.map((week) => ({ ...week, id: `${week.memberId}/${week.weekStart}`, status }));
+  const items = page.items.map(({ leading, ...week }) => ({
+    ...week,
+    id: `${week.memberId}/${week.weekStart}`,
+    status: leading,
+  }));
   return { ...page, items };
 }
 

@@ -44,6 +44,15 @@ export const time = {
     comesTo: 'Comes to {{hours}}',
     share: '{{hours}} on {{day}}',
     saved: '{{hours}} saved',
+    changed: 'Hours saved',
+    otherTask: 'Another task',
+    partLocked: 'The other part of this night is locked, and stays as it is.',
+    weekIs: {
+      approved: 'This week is approved already. These hours must be submitted and approved on their own.',
+      submitted: 'This week is submitted already. These hours must be submitted on their own.',
+    },
+    overTimer:
+      'A timer has been running since {{when}}. If it overlaps these hours when it stops, it is not counted until it is corrected.',
     savedHere: 'It is kept on this device, and sent when there is a connection.',
     delete: 'Delete entry',
     deleteTitle: 'Delete this entry?',

@@ -22,6 +22,7 @@ export function VerdictButtons({
   return (
     <Halves>
       <Button
+        guarded
         kind="softDanger"
         icon="close"
         label={t('leave.sheet.reject')}
@@ -29,6 +30,7 @@ export function VerdictButtons({
         onPress={() => onPress('rejected')}
       />
       <Button
+        guarded
         icon="checkmark"
         label={t('leave.sheet.approve')}
         disabled={disabled}
@@ -71,15 +73,15 @@ export function CancelAction({
   const today = useToday();
   const [isAsking, setAsking] = useState(false);
   const label = t('leave.sheet.cancel');
-  if (!isAsking) return <Button kind="secondary" label={label} onPress={() => setAsking(true)} />;
+  if (!isAsking) return <Button guarded kind="secondary" label={label} onPress={() => setAsking(true)} />;
   return (
     <>
       <Text role="alert" variant="rowTitle" center>
         {t('leave.sheet.cancelQuestion', { dates: describeSpan(request, today) })}
       </Text>
       <Halves>
-        <Button kind="secondary" label={t('leave.sheet.keep')} onPress={() => setAsking(false)} />
-        <Button kind="danger" label={label} busy={busy} onPress={onCancel} />
+        <Button guarded kind="secondary" label={t('leave.sheet.keep')} onPress={() => setAsking(false)} />
+        <Button guarded kind="danger" label={label} busy={busy} onPress={onCancel} />
       </Halves>
     </>
   );

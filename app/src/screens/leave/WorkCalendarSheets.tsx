@@ -44,7 +44,7 @@ function RemoveButton({ label, question, onRemove }: RemoveProps): ReactElement 
   const [isAsking, setAsking] = useState(false);
   return (
     <>
-      <Button kind="softDanger" label={label} onPress={() => setAsking(true)} />
+      <Button guarded kind="softDanger" label={label} onPress={() => setAsking(true)} />
       {isAsking && (
         <ConfirmSheet
           danger

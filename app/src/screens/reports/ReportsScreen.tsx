@@ -58,7 +58,7 @@ export function ReportsScreen(): ReactElement {
           <>
             {tasks && <TaskSection tasks={tasks} />}
             {attendance && <AttendanceSection attendance={attendance} />}
-            {time && <TimeSection time={time} branchId={query.branchId} attendance={attendance} />}
+            {time && <TimeSection time={time} query={query} attendance={attendance} />}
             {leave && <LeaveSection leave={leave} />}
           </>
         )}

@@ -5,7 +5,8 @@ import {
   type AttendanceReport,
   type LeaveReport,
   type TaskReport,
-  type TimeReport,
+  type ReportQuery,
+  TimeReport,
 } from '@gig/core/reports/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -136,9 +137,9 @@ export function AttendanceSection({ attendance }: { attendance: AttendanceReport
 export function TimeSection({
   time,
   attendance,
-  branchId,
+  query,
 }: {
-  branchId: string | undefined;
+  query: ReportQuery;
   time: TimeReport;
   attendance?: AttendanceReport;
 }): ReactElement {
@@ -192,7 +193,7 @@ export function TimeSection({
         tone="yellow"
         name={t('reports.time.unsubmitted')}
         figure={String(time.unsubmittedWeeks)}
-        onPress={() => go('time.review', { status: 'draft', branchId })}
+        onPress={() => go('time.review', { status: 'draft', ...query })}
         period={t('reports.time.perPerson')}
       />
       <KeyFigure
@@ -201,7 +202,7 @@ export function TimeSection({
         tone="violet"
         name={t('reports.time.unapproved')}
         figure={String(time.unapprovedWeeks)}
-        onPress={() => go('time.review', { status: 'submitted', branchId })}
+        onPress={() => go('time.review', { status: 'submitted', ...query })}
         period={t('reports.time.perPerson')}
       />
       {attendance && (

@@ -1,6 +1,8 @@
+import type { Values } from '@gig/core/edits';
+import { openPieces } from '@gig/core/time/changes';
 import { joinPieces } from '@gig/core/time/entries';
 import { timeRoutes } from '@gig/core/time/routes';
-import type { NewTimeEntry, TimesheetPerson } from '@gig/core/time/schemas';
+import type { NewTimeEntry, TimeEntryChanges, TimesheetPerson } from '@gig/core/time/schemas';
 import { dayIn, type Instant } from '@gig/core/zone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +13,7 @@ import { useZone } from '../../services/clock';
 import { isWriteOf, type QueuedWrite } from '../../services/queue/queuedWrite';
 import { queueOf } from '../../services/queue/writes';
 import { useTimesheetPerson, useWeek } from '../../services/time';
-import { piecesOf } from '../../services/timeOverlay';
+import { fieldsAfter, piecesOf } from '../../services/timeOverlay';
 import { useMembership } from '../../stores/session';
 import { EntrySheet } from '../time/EntrySheet';
 import { useWeekStart } from '../time/weeks';
@@ -22,6 +24,8 @@ export interface RefusedHours {
   writes: QueuedWrite[];
   /** What they come to together: a timer's start and its stop, or an entry and a later change to it. */
   typed: NewTimeEntry & { end: Instant };
+  /** The entry before the first of them. */
+  seen: Values | undefined;
 }
 
 /** The hours that a failed write holds, if it has both a start and an end. */
@@ -29,9 +33,10 @@ export function refusedHoursOf(write: QueuedWrite, unsent: readonly QueuedWrite[
   const writes = unsent.filter(({ subject, state }) => subject === write.subject && state === 'failed');
   if (!writes.every((each) => isWriteOf(each, timeRoutes.add) || isWriteOf(each, timeRoutes.change)))
     return undefined;
-  const typed: Partial<NewTimeEntry> = Object.assign({}, ...writes.map(({ body }) => body));
+  const bodies = writes.map(({ body }) => body as TimeEntryChanges);
+  const typed: Partial<NewTimeEntry> = Object.assign({}, ...bodies.map(fieldsAfter));
   const { start, end } = typed;
-  return start && end ? { writes, typed: { ...typed, start, end } } : undefined;
+  return start && end ? { writes, typed: { ...typed, start, end }, seen: bodies[0]?.seen } : undefined;
 }
 
 type Props = RefusedHours & { onClose: () => void };
@@ -46,13 +51,24 @@ function Waiting({ from, onClose }: { from: Loadable<unknown>; onClose: () => vo
   );
 }
 
-function HoursOf({ person, writes, typed, onClose }: Props & { person: TimesheetPerson }): ReactElement {
+function HoursOf({
+  person,
+  writes,
+  typed,
+  seen,
+  onClose,
+}: Props & { person: TimesheetPerson }): ReactElement {
   const { t } = useTranslation();
   const { member } = useMembership();
-  const date = dayIn(typed.start, useZone());
-  const week = useWeek(useWeekStart(date), person.id);
+  const zone = useZone();
+  const date = dayIn(typed.start, zone);
+  // The entry is still in the week where it was, if the refused change would have moved it.
+  const storedOn = typeof seen?.start === 'string' ? dayIn(seen.start, zone) : date;
+  const week = useWeek(useWeekStart(storedOn), person.id);
   const [first] = writes;
   if (!week.data || !first?.subject) return <Waiting from={week} onClose={onClose} />;
+
+  const pieces = piecesOf(week.data.around, first.subject);
 
   async function discardReplaced(): Promise<void> {
     for (const { key } of writes) await queueOf(member).discard(key);
@@ -64,7 +80,8 @@ function HoursOf({ person, writes, typed, onClose }: Props & { person: Timesheet
       title={t('sync.mendHours')}
       notice={reasonOf(first)}
       date={date}
-      entry={joinPieces(piecesOf(week.data.around, first.subject))}
+      entry={joinPieces(openPieces(pieces, person.id === member.id)) ?? joinPieces(pieces)}
+      seen={seen}
       span={{ start: typed.start, end: typed.end, breakMin: typed.breakMin ?? 0 }}
       branchId={typed.branchId}
       taskId={typed.taskId}

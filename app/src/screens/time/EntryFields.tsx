@@ -13,6 +13,7 @@ import { Halves } from '../../components/layout';
 import { formatDay, formatHours } from '../../locales/format';
 import { useBranches } from '../../services/branches';
 import { useMembership } from '../../stores/session';
+import { EntryWarnings } from './EntryWarnings';
 import { useTaskChoices } from './taskChoices';
 
 interface Props {
@@ -23,6 +24,7 @@ interface Props {
   /** The branches of the person whose hours these are. */
   branchIds: readonly string[];
   isOwn: boolean;
+  around: readonly TimeEntry[];
 }
 
 function readPieces(typed: unknown, zone: string, original: Span | undefined): DayPiece[] {
@@ -37,7 +39,7 @@ function readPieces(typed: unknown, zone: string, original: Span | undefined): D
 }
 
 /** What the typed times come to. Saving says what is wrong with times that come to nothing. */
-function Sum({ form, zone, original }: Pick<Props, 'form' | 'zone' | 'original'>): ReactElement | null {
+function Sum({ form, zone, original, entry, around }: Props): ReactElement | null {
   const { t } = useTranslation();
   const pieces = readPieces(useWatch({ control: form.control }), zone, original);
   if (pieces.length === 0) return null;
@@ -46,15 +48,19 @@ function Sum({ form, zone, original }: Pick<Props, 'form' | 'zone' | 'original'>
     t('time.form.share', { hours: formatHours(minutes), day: formatDay(day) }),
   );
   return (
-    <Callout
-      tone="info"
-      icon="time-outline"
-      message={pieces.length > 1 ? `${total}: ${shares.join(', ')}` : total}
-    />
+    <>
+      <Callout
+        tone="info"
+        icon="time-outline"
+        message={pieces.length > 1 ? `${total}: ${shares.join(', ')}` : total}
+      />
+      <EntryWarnings pieces={pieces} entry={entry} around={around} />
+    </>
   );
 }
 
-export function EntryFields({ form, zone, original, entry, branchIds, isOwn }: Props): ReactElement {
+export function EntryFields(props: Props): ReactElement {
+  const { form, entry, branchIds, isOwn } = props;
   const { t } = useTranslation();
   const { modules } = useMembership().organisation;
   const tasks = useTaskChoices(entry).filter(({ value }) => isOwn || value === entry?.taskId);
@@ -77,7 +83,7 @@ export function EntryFields({ form, zone, original, entry, branchIds, isOwn }: P
         inputMode="numeric"
         placeholder="0"
       />
-      <Sum form={form} zone={zone} original={original} />
+      <Sum {...props} />
       {!isOwn && (
         <TextField form={form} name="reason" label={t('time.form.reason')} help={t('time.form.reasonHelp')} />
       )}

@@ -1,3 +1,4 @@
+import { openPieces } from '@gig/core/time/changes';
 import { findLock, joinPieces } from '@gig/core/time/entries';
 import type { TimeEntry } from '@gig/core/time/schemas';
 import type { ReactElement } from 'react';
@@ -39,7 +40,8 @@ export function EntryRow({ piece, pieces, showsStatus, onEdit }: Props): ReactEl
   const { member } = useMembership();
   const taskTitle = useTaskTitle(piece);
   const whole = joinPieces(pieces) ?? piece;
-  const isLocked = !!findLock(pieces, piece.memberId === member.id);
+  const isOwn = piece.memberId === member.id;
+  const isLocked = !!findLock([piece], isOwn);
   const state = piece.end === null ? 'running' : piece.held ? 'held' : undefined;
   const hours = state ? '' : formatHours(piece.minutes);
   const aside = [
@@ -101,7 +103,7 @@ export function EntryRow({ piece, pieces, showsStatus, onEdit }: Props): ReactEl
   return (
     <TouchableBlock
       label={t('time.entry.edit', { day: formatDay(piece.day), facts: facts.filter(Boolean).join(', ') })}
-      onPress={() => onEdit(whole)}
+      onPress={() => onEdit(joinPieces(openPieces(pieces, isOwn)) ?? piece)}
       style={styles.row}
       testID="time-entry"
     >

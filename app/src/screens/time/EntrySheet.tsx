@@ -1,5 +1,6 @@
 import type { Day } from '@gig/core/days';
-import { requireReason } from '@gig/core/time/entries';
+import type { Values } from '@gig/core/edits';
+import { findLock, requireNotAhead, requireReason } from '@gig/core/time/entries';
 import { entryForm, toSpan, toTypedTimes, type EntryForm } from '@gig/core/time/form';
 import type { TimeEntry, TimesheetPerson } from '@gig/core/time/schemas';
 import { findFault, wholeMinute, workedMinutes, type Span } from '@gig/core/time/spans';
@@ -15,24 +16,27 @@ import { showToast } from '../../components/Toast';
 import { formatHours } from '../../locales/format';
 import { now } from '../../services/clock';
 import { newId } from '../../services/device/newId';
-import { useWeek } from '../../services/time';
+import { useRunningTimer, useWeek } from '../../services/time';
 import { addEntry, changeEntry, removeEntry } from '../../services/timeWrites';
 import { useMembership } from '../../stores/session';
 import { formatEntry } from './describe';
 import { EntryFields } from './EntryFields';
 import { onBehalfOf, StepSheet } from './StepSheet';
+import { useEntryEdit } from './useEntryEdit';
 import { useWeekStart } from './weeks';
 
 /** What the form opens with. */
 export interface EntryStart {
   date: Day;
-  /** The whole entry to change. Without one, the form adds an entry. */
+  /** The entry to change, less any locked piece. Without one, the form adds an entry. */
   entry?: TimeEntry;
   span?: Span;
   branchId?: string | null;
   taskId?: string | null;
   note?: string;
   reason?: string;
+  /** The entry as it was when a refused change to it was made. */
+  seen?: Values;
 }
 
 interface Props extends EntryStart {
@@ -46,14 +50,14 @@ interface Props extends EntryStart {
 }
 
 function initialValues(
-  { date, entry, branchId, taskId = entry?.taskId, note = entry?.note, reason = '' }: EntryStart,
+  { date, entry, branchId, taskId = entry?.taskId, note = entry?.note, reason = '', seen }: EntryStart,
   span: Span | undefined,
   zone: string,
 ): EntryForm {
   return {
     ...(span ? toTypedTimes(span, zone) : { date, start: '', end: '', endsNextDay: false, breakMin: '' }),
     taskId: taskId ?? null,
-    branchId: entry?.branchId ?? branchId ?? null,
+    branchId: (seen ? branchId : (entry?.branchId ?? branchId)) ?? null,
     note: note ?? '',
     reason,
   };
@@ -81,6 +85,10 @@ export function EntrySheet({
   const [isDeleting, setDeleting] = useState(false);
   const [date, setDate] = useState(opening.date);
   const week = useWeek(useWeekStart(date), person.id);
+  const around = week.data?.around ?? [];
+  const timer = useRunningTimer();
+  const edit = useEntryEdit(entry, zone, opening.seen);
+  const hasLockedPart = around.some((piece) => piece.groupId === groupId && findLock([piece], isOwn));
 
   async function save({
     taskId,
@@ -90,23 +98,32 @@ export function EntrySheet({
     ...times
   }: z.output<typeof entryForm>): Promise<void> {
     const span = toSpan(times, zone, original);
-    const fault = findFault(span, week.data?.around.filter((other) => other.groupId !== groupId) ?? []);
+    const fault = findFault(
+      span,
+      around.filter((other) => other.groupId !== groupId),
+    );
     if (fault) throw fault;
+    requireNotAhead(span, now());
     requireReason(reason, isOwn);
 
-    // A branch that is left alone is left to the server, which follows the task.
-    const fields = {
-      ...span,
-      taskId,
-      note,
-      branchId: branchId === (entry?.branchId ?? null) ? undefined : branchId,
-    };
     const onBehalf = onBehalfOf(person, isOwn, reason);
-    const outcome = await (entry
-      ? changeEntry(entry, fields, onBehalf)
-      : addEntry(groupId, fields, zone, onBehalf));
+    const fields = { ...span, taskId, note };
+    let outcome: Awaited<ReturnType<typeof addEntry>> | undefined;
+    if (!entry) {
+      // A branch that is left alone is left to the server, which follows the task.
+      outcome = await addEntry(groupId, { ...fields, branchId: branchId ?? undefined }, zone, onBehalf);
+    } else {
+      await edit.save({ ...fields, branchId }, async (changes) => {
+        outcome = await changeEntry(entry, changes, onBehalf);
+      });
+      // A held timer counts with the same times, once what it overlapped is gone.
+      if (!outcome && entry.held) outcome = await changeEntry(entry, {}, onBehalf);
+    }
     showToast({
-      title: t('time.form.saved', { hours: formatHours(workedMinutes(span)) }),
+      // A change is merged with anybody else's, so only a new entry's total is certain.
+      title: entry?.end
+        ? t('time.form.changed')
+        : t('time.form.saved', { hours: formatHours(workedMinutes(span)) }),
       message: outcome === 'pending' ? t('time.form.savedHere') : undefined,
     });
     (onSaved ?? onClose)();
@@ -118,7 +135,7 @@ export function EntrySheet({
   if (typedDate !== date) setDate(typedDate);
 
   const ownTitle = t(!entry ? 'time.add' : entry.end ? 'time.form.edit' : 'time.form.stop');
-  const hint = notice ?? (entry?.held ? t('time.week.heldHelp') : undefined);
+  const hint = notice ?? (entry?.held ? t('time.week.heldHelp') : hasLockedPart && t('time.form.partLocked'));
   return (
     <FormSheet
       form={form}
@@ -126,6 +143,7 @@ export function EntrySheet({
       subtitle={subtitle ?? (isOwn ? undefined : person.displayName)}
       submitLabel={t('common.save')}
       footer={footer}
+      clash={edit.clash}
       onClose={onClose}
     >
       {!!hint && <Callout tone="info" message={hint} />}
@@ -137,9 +155,11 @@ export function EntrySheet({
         entry={entry}
         branchIds={person.branchIds}
         isOwn={isOwn}
+        around={isOwn && timer ? [...around, timer] : around}
       />
       {entry && (
         <Button
+          guarded
           kind="softDanger"
           icon="trash-outline"
           label={t('time.form.delete')}

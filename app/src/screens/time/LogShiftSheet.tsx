@@ -45,7 +45,7 @@ function PartByPart({ shift, onClose, parts }: Props & { parts: ShiftPart[] }): 
       title={t('time.shift.title')}
       subtitle={isOneOfMany ? t('time.shift.part', { part: index + 1, parts: parts.length }) : undefined}
       notice={part.kind === 'whole' ? undefined : t(`time.shift.${part.kind}`)}
-      footer={isOneOfMany && <Button kind="plain" label={t('time.shift.skip')} onPress={next} />}
+      footer={isOneOfMany && <Button guarded kind="plain" label={t('time.shift.skip')} onPress={next} />}
       onSaved={next}
       onClose={onClose}
     />

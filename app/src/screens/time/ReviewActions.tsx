@@ -36,7 +36,7 @@ interface Props {
 }
 
 function useNextToApprove(person: TimesheetPerson, week: Week): Timesheet | undefined {
-  const { data: waiting } = useTimesheets('submitted', undefined);
+  const { data: waiting } = useTimesheets({ status: 'submitted' });
   return waiting?.find(({ memberId, weekStart }) => memberId !== person.id || weekStart !== week.weekStart);
 }
 
@@ -51,7 +51,10 @@ export function ReviewButtons({ person, week, onBegin }: Props): ReactElement {
   );
   const mayDecide = week.entries.every(({ branchId }) => mayDecideFor(membership, person, branchId));
   const has = (kind: ReviewStep['kind']): boolean => entriesFor({ kind, week }).length > 0;
-  const step = (kind: ReviewStep['kind']): { label: string; onPress: () => void; disabled: boolean } => ({
+  const step = (
+    kind: ReviewStep['kind'],
+  ): { label: string; onPress: () => void; disabled: boolean; guarded: true } => ({
+    guarded: true,
     label: t(kind === 'submit' ? 'time.submit.forOther' : `time.review.${kind}.action`),
     onPress: () => onBegin({ kind, week }),
     disabled: !mayDecide || week.isPartial || (isSyncing && kind !== 'submit'),
@@ -74,6 +77,7 @@ export function ReviewButtons({ person, week, onBegin }: Props): ReactElement {
             label={t('time.review.next')}
             spokenLabel={t('time.review.nextOf', { name: next.displayName })}
             icon="arrow-forward"
+            guarded
             onPress={() => setParams({ memberId: next.memberId, week: next.weekStart })}
           />
         )}

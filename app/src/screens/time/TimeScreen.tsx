@@ -16,6 +16,7 @@ import { useHome } from '../../services/home';
 import { useWeek, type Week } from '../../services/time';
 import { useMembership } from '../../stores/session';
 import { useLayout } from '../../theme/useLayout';
+import { CountedWeeks } from './CountedWeeks';
 import { EntrySheet, type EntryStart } from './EntrySheet';
 import { FooterButtons } from './FooterButtons';
 import { useShiftsWithNoHours } from './shifts';
@@ -76,6 +77,7 @@ export function TimeScreen(): ReactElement {
       )}
       <FooterButtons>
         <Button
+          guarded
           icon="paper-plane-outline"
           label={t('time.submit.action')}
           disabled={shown.isPartial}
@@ -97,6 +99,13 @@ export function TimeScreen(): ReactElement {
 
   return (
     <Screen title={t('time.title')} action={add} footer={footer}>
+      {(params.list === 'toMend' || params.list === 'toSubmit') && (
+        <CountedWeeks
+          list={params.list}
+          weekStart={weekStart}
+          onChange={(next) => setParams({ week: next })}
+        />
+      )}
       {isDesktop ? (
         <Row gap="md" align="stretch">
           <Column grow>{summary}</Column>

@@ -1,9 +1,10 @@
+import { dayRange } from '@gig/core/fields';
 import { mayDecideFor } from '@gig/core/permissions';
 import type { Timesheet, TimeStatus } from '@gig/core/time/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
-import { StatusTabs } from '../../components/Capsules';
+import { Capsule, StatusTabs } from '../../components/Capsules';
 import { BranchFilter } from '../../components/Filter';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { Row } from '../../components/layout';
@@ -11,7 +12,7 @@ import { PickerSheet } from '../../components/PickerSheet';
 import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { Text } from '../../components/Text';
-import { formatHours } from '../../locales/format';
+import { formatDayRange, formatHours } from '../../locales/format';
 import { go, useScreenParams } from '../../navigation/go';
 import { useHome } from '../../services/home';
 import { useMembers } from '../../services/people';
@@ -72,7 +73,13 @@ export function TimesheetsScreen(): ReactElement {
   const [params, setParams] = useScreenParams<'time.review'>();
   const status = TABS.find((tab) => tab === params.status) ?? 'submitted';
   const branchId = useMembership().organisation.modules.branches ? params.branchId : undefined;
-  const timesheets = useTimesheets(status, branchId);
+  // With a report's range it lists what that report counted, where rejected hours are not submitted either.
+  const range = dayRange.safeParse(params).data;
+  const timesheets = useTimesheets({
+    status: range && status === 'draft' ? 'unsubmitted' : status,
+    branchId,
+    ...range,
+  });
   const waiting = useHome().data?.time?.weeksToApprove;
   const [isPicking, setPicking] = useState(false);
   const open = {
@@ -103,13 +110,22 @@ export function TimesheetsScreen(): ReactElement {
             value,
             label: t(`time.review.tabs.${value}`),
             tone: toneOf.time[value],
-            count: value === 'submitted' && !branchId ? waiting : undefined,
+            count: value === 'submitted' && !branchId && !range ? waiting : undefined,
           }))}
           value={status}
           onChange={(next) => setParams({ status: next })}
         />
-        <Row>
+        <Row wrap>
           <BranchFilter value={branchId} onChange={(next) => setParams({ branchId: next })} />
+          {range && (
+            <Capsule
+              selected
+              role="button"
+              icon="close"
+              label={formatDayRange(range.from, range.to)}
+              onPress={() => setParams({ from: undefined, to: undefined })}
+            />
+          )}
         </Row>
       </ListScreen>
       {isPicking && <PersonPicker onClose={() => setPicking(false)} />}

@@ -105,9 +105,12 @@ function HoursThisWeek(): ReactElement {
 
 function chores({ time }: Home): Chore[] {
   if (!time) return [];
-  const ownWeeks = ({ count, latest }: typeof time.weeksToMend): Pick<Chore, 'count' | 'onPress'> => ({
+  const ownWeeks = (
+    list: 'toMend' | 'toSubmit',
+    { count, latest }: typeof time.weeksToMend,
+  ): Pick<Chore, 'count' | 'onPress'> => ({
     count,
-    onPress: () => go('time.main', { week: latest ?? undefined }),
+    onPress: () => go('time.main', { week: latest ?? undefined, list: count > 1 ? list : undefined }),
   });
   return [
     {
@@ -117,12 +120,17 @@ function chores({ time }: Home): Chore[] {
       count: time.weeksToApprove,
       onPress: () => go('time.review'),
     },
-    { title: t('time.home.toMend'), icon: 'create-outline', tone: 'danger', ...ownWeeks(time.weeksToMend) },
+    {
+      title: t('time.home.toMend'),
+      icon: 'create-outline',
+      tone: 'danger',
+      ...ownWeeks('toMend', time.weeksToMend),
+    },
     {
       title: t('time.home.toSubmit'),
       icon: 'paper-plane-outline',
       tone: 'orange',
-      ...ownWeeks(time.weeksToSubmit),
+      ...ownWeeks('toSubmit', time.weeksToSubmit),
     },
   ];
 }

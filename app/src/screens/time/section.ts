@@ -2,8 +2,8 @@ import type { Section } from '../../navigation/screens';
 
 declare module '../../navigation/screens' {
   interface ScreenParams {
-    'time.main': { week?: string } | undefined;
-    'time.review': { status?: string; branchId?: string } | undefined;
+    'time.main': { week?: string; list?: string } | undefined;
+    'time.review': { status?: string; branchId?: string; from?: string; to?: string } | undefined;
     'time.person': { memberId: string; week?: string };
   }
 }
