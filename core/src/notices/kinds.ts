@@ -1,10 +1,12 @@
 /** The part before the dot names what `subjectId` is the id of. */
 export const noticeKinds = [
   'task.assigned',
+  'task.unassigned',
   'task.changed',
   'task.noted',
   'task.blocked',
   'task.done',
+  'task.cancelled',
   'task.overdue',
   'leave.requested',
   'leave.approved',

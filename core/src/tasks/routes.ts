@@ -18,6 +18,7 @@ import {
   taskFilter,
   taskQuery,
   tick,
+  tickedTask,
 } from './schemas.ts';
 import { newSeries, series, seriesChanges, seriesQuery } from './series.ts';
 
@@ -63,7 +64,7 @@ export const taskRoutes = {
     ...forAnyone,
     method: 'PATCH',
     path: '/orgs/:org/tasks/:id',
-    summary: 'Move or edit a task. Its version rises by one',
+    summary: 'Move or edit a task. Its version rises by one. With `seen`, an edit merges with other people’s',
     queued: true,
     body: taskChanges,
     response: task,
@@ -85,7 +86,7 @@ export const taskRoutes = {
     summary: 'Tick or untick a step. The version stays',
     queued: true,
     body: tick,
-    response: task,
+    response: tickedTask,
   }),
   history: route({
     ...forAnyone,
@@ -100,7 +101,7 @@ export const taskRoutes = {
     method: 'POST',
     path: '/orgs/:org/tasks/bulk',
     summary:
-      'Reassign, reprioritise or cancel many tasks. Those that cannot change are listed with the reason',
+      'Reassign, reprioritise or cancel many unfinished tasks. Those that cannot change are listed with the reason',
     body: bulkChanges,
     response: bulkOutcome,
   }),

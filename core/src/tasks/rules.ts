@@ -6,7 +6,6 @@ import {
   type FieldChange,
   type NewTask,
   type Task,
-  type TaskChanges,
   type TaskEdit,
   type TaskStatus,
 } from './schemas.ts';
@@ -44,13 +43,7 @@ export function allowedMoves(
   return task.status === 'done' && !mayManageTask(viewer, task) ? [] : movesOf(task);
 }
 
-/** The version comes first, so that the loser of a race is told of the race and not of its result. */
-export function checkChanges(
-  viewer: Viewer,
-  task: Task,
-  { version, status, note, ...fields }: TaskChanges,
-): void {
-  if (version !== task.version) throw new Refusal('version_conflict', 'Task changed by someone else');
+export function checkEdit(viewer: Viewer, task: Task, { status, note, ...fields }: TaskEdit): void {
   if (Object.values(fields).some((value) => value !== undefined) && !mayManageTask(viewer, task)) {
     throw forbidden('Only a manager of its branch can edit a task.');
   }
@@ -161,4 +154,11 @@ export function replaceAssignee(
   toIds: readonly string[],
 ): string[] {
   return [...new Set([...current.filter((id) => id !== fromId), ...toIds])];
+}
+
+/** Why a change to many leaves this task out, if it does. */
+export function reasonToSkip(task: Task, fromMemberId: string | undefined): Refusal | undefined {
+  if (isFinished(task.status)) return new Refusal('bad_transition', `This task is ${task.status}.`);
+  const isOthers = fromMemberId && !task.assigneeIds.includes(fromMemberId);
+  return isOthers ? new Refusal('invalid', 'The person to replace is not on this task.') : undefined;
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { seen } from '../edits.ts';
 import { day, id, ids, instant, pageQuery, requiredText, text } from '../fields.ts';
 
 export const unfinishedStatuses = ['open', 'in_progress', 'blocked'] as const;
@@ -88,14 +89,18 @@ export type NewTask = z.output<typeof newTask>;
 export const taskChanges = workFields
   .extend({ dueAt: instant.nullable(), status, note: text(MAX_NOTE_LENGTH) })
   .partial()
-  .extend({ version });
+  .extend({ version, seen });
 export type TaskChanges = z.output<typeof taskChanges>;
-export type TaskEdit = Omit<TaskChanges, 'version'>;
+export type TaskEdit = Omit<TaskChanges, 'version' | 'seen'>;
 
 export const newNote = z.object({ id: id.optional(), text: requiredText(MAX_NOTE_LENGTH, 'Write a note.') });
 export type NewNote = z.output<typeof newNote>;
 
 export const tick = z.object({ done: z.boolean() });
+
+/** Somebody who was taken off the task meanwhile gets its id alone. */
+export const tickedTask = z.union([task, z.object({ id })]);
+export type TickedTask = z.output<typeof tickedTask>;
 
 export const trackedFields = [
   'status',
@@ -158,7 +163,7 @@ export const bulkChanges = z
       .min(1, 'Choose a task.')
       .max(MAX_TASKS_PER_WRITE, `Choose at most ${MAX_TASKS_PER_WRITE} tasks at a time.`),
     assigneeIds: assigneeIds.optional(),
-    /** With this, `assigneeIds` take this person's place and the other assignees stay. */
+    /** With this, `assigneeIds` take this person's place and the other assignees stay. Tasks without them are skipped. */
     fromMemberId: id.optional(),
     priority: priority.optional(),
     status: z.literal('cancelled').optional(),

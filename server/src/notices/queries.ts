@@ -10,6 +10,7 @@ import { visiblePerson } from '../access/visibility.ts';
 import { readPage } from '../db/paging.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
+import { readFormerTitles } from '../tasks/lostSight.ts';
 import { visibleTask } from '../tasks/visibility.ts';
 
 /** Clients choose ids, so the same one may name a task and a leave request. The kind says which is meant. */
@@ -17,14 +18,14 @@ function isSubject(topic: NoticeTopic, idColumn: string): Expression<SqlBool> {
   return sql`(${sql.ref(idColumn)} = notices."subjectId" and notices.kind like ${sql.lit(`${topic}.%`)})`;
 }
 
-/** The caller's notices whose subject they may still see, in a module that is on. */
+/** The caller's notices whose subject they may still see, or which say that they no longer do, in a module that is on. */
 export function readableNotices({ db, caller }: Reading): SelectQueryBuilder<Tables, 'notices', object> {
   const { member, organisation } = caller;
   const task = db
     .selectFrom('tasks')
     .select('tasks.id')
     .where(isSubject('task', 'tasks.id'))
-    .where(visibleTask(caller));
+    .where(sql<SqlBool>`(notices.kind = 'task.unassigned' or ${visibleTask(caller)})`);
   const leave = db
     .selectFrom('leaveRequests')
     .select('leaveRequests.id')
@@ -66,10 +67,14 @@ export async function listNotices(reading: Reading, page: PageQuery): Promise<Pa
     by: ['notices.createdAt', 'notices.id'],
     direction: 'desc',
   });
+  const lostIds = items.filter(({ kind }) => kind === 'task.unassigned').map(({ subjectId }) => subjectId);
+  const formerTitles = await readFormerTitles(reading, lostIds);
+  const titleIn = ({ kind, subjectId }: Pick<Notice, 'kind' | 'subjectId'>, present: string): string =>
+    (kind === 'task.unassigned' && formerTitles.get(subjectId)) || present;
   return {
     items: items.map(({ title, displayName, startDate, endDate, day, ...notice }) => ({
       ...notice,
-      task: title === null ? null : { title },
+      task: title === null ? null : { title: titleIn(notice, title) },
       leave: displayName !== null && startDate && endDate ? { displayName, startDate, endDate } : null,
       attendance: day === null ? null : { day },
     })),

@@ -1,5 +1,5 @@
 import { Refusal } from '@gig/core/errors';
-import { replaceAssignee } from '@gig/core/tasks/rules';
+import { reasonToSkip, replaceAssignee } from '@gig/core/tasks/rules';
 import {
   MAX_TASKS_PER_WRITE,
   type BulkChanges,
@@ -24,6 +24,8 @@ export async function changeMany(
   for (const { id, version } of tasks) {
     try {
       const task = await readVisibleTask(writing, id);
+      const reason = reasonToSkip(task, fromMemberId);
+      if (reason) throw reason;
       const assigneeIds =
         fromMemberId && edit.assigneeIds
           ? replaceAssignee(task.assigneeIds, fromMemberId, edit.assigneeIds)

@@ -2,6 +2,7 @@ import { seriesRoutes, taskRoutes } from '@gig/core/tasks/routes';
 import type { Api } from '../http/api.ts';
 import { withinRoundLimit } from '../limits/rounds.ts';
 import { changeMany, handOver } from './bulk.ts';
+import { readTaskToReportOn } from './lostSight.ts';
 import { readNamedTask, readVisibleTask } from './queries.ts';
 import { addSeries, changeSeries, stopSeries } from './series.ts';
 import { addNote, addTask, editTask, tickStep } from './service.ts';
@@ -19,7 +20,7 @@ export function serveTasks(api: Api): void {
     editTask(writing, await readVisibleTask(writing, params.id), body),
   );
   api.write(taskRoutes.addNote, async (writing, { params, body }) =>
-    addNote(writing, await readVisibleTask(writing, params.id), body),
+    addNote(writing, await readTaskToReportOn(writing, params.id), body),
   );
   api.write(taskRoutes.tick, (writing, { params, body }) =>
     tickStep(writing, params.id, params.itemId, body.done),

@@ -1,13 +1,15 @@
 import { randomUUIDv7 } from 'node:crypto';
 import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import { maySee } from '@gig/core/permissions';
+import { mergeChanges } from '@gig/core/tasks/edits';
 import {
   applyEdit,
   applyTick,
   changesBetween,
-  checkChanges,
+  checkEdit,
   isFinished,
   mayManageTask,
+  maySeeTask,
   startTask,
   type Act,
 } from '@gig/core/tasks/rules';
@@ -20,20 +22,20 @@ import {
   type TaskChanges,
   type TaskEdit,
   type TaskEvent,
+  type TickedTask,
 } from '@gig/core/tasks/schemas';
 import { requireOpenBranches } from '../branches/queries.ts';
 import type { Writing } from '../http/context.ts';
 import { readMembers } from '../people/queries.ts';
 import { recordEvent } from './history.ts';
-import { readVisibleTask } from './queries.ts';
+import { readTaskToReportOn } from './lostSight.ts';
 import { insertTask, updateTask } from './rows.ts';
 import { announceTask, dispatchOf, peopleOn, tell, tellOfChange } from './telling.ts';
 
 type Placement = Pick<Task, 'branchId' | 'assigneeIds'>;
 
-/** A queued write counts from its press, but a phone's clock cannot put it in the future or before the last change. */
-function actOn({ caller, now, madeAt = now }: Writing, task?: Task): Act {
-  const earliest = task?.updatedAt ?? now;
+/** A queued write counts from its press, but a phone's clock cannot put it in the future or before `earliest`. */
+function actOn({ caller, now, madeAt = now }: Writing, earliest = now): Act {
   const at = madeAt < earliest ? earliest : madeAt;
   return { memberId: caller.member.id, at: at > now ? now : at, newId: randomUUIDv7 };
 }
@@ -80,10 +82,12 @@ function kindOf({ field }: FieldChange): TaskEvent['kind'] {
 }
 
 /** Any refusal comes before the first row is written, so a caller may catch it and go on to other tasks. */
-export async function editTask(writing: Writing, before: Task, changes: TaskChanges): Promise<Task> {
+export async function editTask(writing: Writing, before: Task, sent: TaskChanges): Promise<Task> {
   const { db, caller } = writing;
-  checkChanges(caller, before, changes);
-  const act = actOn(writing, before);
+  // The race comes first, so that its loser is told of it and not of its result.
+  const changes = mergeChanges(before, sent);
+  checkEdit(caller, before, changes);
+  const act = actOn(writing, before.updatedAt);
   const after = applyEdit(before, changes, act);
   await checkPlacement(writing, after, before);
   if (after.branchId && isFinished(before.status) && !before.lapsed && !isFinished(after.status)) {
@@ -114,7 +118,7 @@ export function editAsItStands(writing: Writing, task: Task, edit: TaskEdit): Pr
 
 export async function addNote(writing: Writing, task: Task, note: NewNote): Promise<TaskEvent> {
   const { db } = writing;
-  const event = await recordEvent(db, task, { ...actOn(writing, task), ...note, kind: 'note' });
+  const event = await recordEvent(db, task, { ...actOn(writing, task.createdAt), ...note, kind: 'note' });
   const authors = await db
     .selectFrom('taskEvents')
     .select('memberId')
@@ -136,16 +140,20 @@ export async function tickStep(
   taskId: string,
   itemId: string,
   done: boolean,
-): Promise<Task> {
-  const before = await readVisibleTask(writing, taskId);
+): Promise<TickedTask> {
+  const before = await readTaskToReportOn(writing, taskId);
+  const isSeen = maySeeTask(writing.caller, before);
+  const answer = (task: Task): TickedTask => (isSeen ? task : { id: task.id });
   const item = before.checklist.find(({ id }) => id === itemId);
   if (!item) throw new Refusal('not_found', 'This step was taken off the checklist.');
-  if (done === !!item.doneAt) return before;
+  // Somebody who has lost the task can take back only a tick of their own.
+  const isSuccessors = !isSeen && !!item.doneBy && item.doneBy !== writing.caller.member.id;
+  if (done === !!item.doneAt || isSuccessors) return answer(before);
 
-  const act = actOn(writing, before);
+  const act = actOn(writing, before.createdAt);
   const after = applyTick(before, itemId, done, act);
   await updateTask(writing.db, before, after);
   await recordEvent(writing.db, after, { ...act, kind: done ? 'ticked' : 'unticked', text: item.text });
   announceTask(writing, after);
-  return after;
+  return answer(after);
 }

@@ -68,9 +68,12 @@ export async function tellOfTrouble(dispatch: Dispatch, kind: NoticeKind, task: 
 /** Each person gets one notice of a change: the one that says most. */
 export async function tellOfChange(dispatch: Dispatch, before: Task, after: Task): Promise<void> {
   const added = after.assigneeIds.filter((id) => !before.assigneeIds.includes(id));
-  const others = peopleOn(after).filter((id) => !added.includes(id));
+  const removed = before.assigneeIds.filter((id) => !after.assigneeIds.includes(id));
+  const others = peopleOn(after).filter((id) => !added.includes(id) && !removed.includes(id));
   const movedTo = after.status === before.status ? undefined : after.status;
   await tell(dispatch, 'task.assigned', after, added);
+  await tell(dispatch, 'task.unassigned', before, removed);
   if (movedTo === 'blocked') await tellOfTrouble(dispatch, 'task.blocked', after);
-  else await tell(dispatch, movedTo === 'done' ? 'task.done' : 'task.changed', after, others);
+  else if (movedTo === 'done' || movedTo === 'cancelled') await tell(dispatch, `task.${movedTo}`, after, others);
+  else await tell(dispatch, 'task.changed', after, others);
 }

@@ -12,10 +12,12 @@ export const notices = {
   leaveOf: '{{name}}, {{dates}}',
   task: {
     assigned: '{{actor}} assigned you a task',
+    unassigned: '{{actor}} took you off a task',
     changed: '{{actor}} changed a task',
     noted: '{{actor}} added a note',
     blocked: '{{actor}} marked a task as blocked',
     done: '{{actor}} finished a task',
+    cancelled: '{{actor}} cancelled a task',
     overdue: 'A task is overdue',
   },
   leave: {
@@ -40,10 +42,12 @@ export const notices = {
     leaveHeading: 'Leave',
     task: {
       assigned: 'A task is assigned to me',
+      unassigned: 'I am taken off a task',
       changed: 'A task is changed',
       noted: 'A note is added',
       blocked: 'A task is blocked',
       done: 'A task is done',
+      cancelled: 'A task is cancelled',
       overdue: 'A task is overdue',
     },
     leave: {

@@ -9,10 +9,12 @@ import type { Tone } from '../../theme/palette';
 
 export const lookOfKind: Record<NoticeKind, { name: IconName; tone: Tone }> = {
   'task.assigned': { name: 'person-add-outline', tone: 'info' },
+  'task.unassigned': { name: 'person-remove-outline', tone: 'neutral' },
   'task.changed': { name: 'create-outline', tone: 'violet' },
   'task.noted': { name: 'chatbubble-outline', tone: 'blue' },
   'task.blocked': { name: 'hand-left-outline', tone: 'warning' },
   'task.done': { name: 'checkmark-circle-outline', tone: 'success' },
+  'task.cancelled': { name: 'close-circle-outline', tone: 'neutral' },
   'task.overdue': { name: 'alarm-outline', tone: 'danger' },
   'leave.requested': { name: 'airplane-outline', tone: 'blue' },
   'leave.approved': { name: 'checkmark-circle-outline', tone: 'success' },
@@ -53,5 +55,6 @@ const openSubject: Record<NoticeTopic, (id: string) => void> = {
 export function openNotice({ id, kind, subjectId, readAt }: Notice): void {
   // With no connection it opens all the same, and stays unread.
   if (!readAt) markNoticesRead({ ids: [id] }).catch(() => undefined);
-  openSubject[topicOf(kind)](subjectId);
+  if (kind === 'task.unassigned') go('tasks.main');
+  else openSubject[topicOf(kind)](subjectId);
 }
