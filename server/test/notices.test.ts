@@ -23,6 +23,7 @@ async function crew() {
 }
 
 const noticesOf = async (person) => (await person.get('notices')).items;
+const kindsOf = async (person) => (await noticesOf(person)).map(({ kind }) => kind).sort();
 const unreadOf = async (person) => (await person.get('home')).notices.unread;
 
 test('a notice reaches its reader alone, in the words of the moment when it is read', async () => {
@@ -58,8 +59,25 @@ test('a notice goes, from the list and the count, once its reader may no longer 
   await owner.patch(`members/${worker.id}`, {
     branchIds: [(await company.addBranch({ name: 'Airport' })).id],
   });
-  for (const person of [worker, manager])
-    assert.deepEqual([await noticesOf(person), await unreadOf(person)], [[], 0]);
+  assert.deepEqual([await noticesOf(manager), await unreadOf(manager)], [[], 0]);
+  assert.deepEqual([await kindsOf(worker), await unreadOf(worker)], [['task.unassigned'], 1]);
+});
+
+test('somebody taken off a task is told, under the title that they knew', async () => {
+  const { manager, worker, assign } = await crew();
+  const { id } = await assign('Lock up');
+  await manager.patch(`tasks/${id}`, { version: 1, title: 'Lock the gates' });
+  await manager.patch(`tasks/${id}`, { version: 2, assigneeIds: [] });
+  const told = [{ kind: 'task.unassigned', actorName: manager.name, task: { title: 'Lock the gates' } }];
+  assert.partialDeepStrictEqual(await noticesOf(worker), told);
+  await manager.patch(`tasks/${id}`, { version: 3, title: 'Change the code to 4711' });
+  assert.partialDeepStrictEqual(await noticesOf(worker), told);
+});
+
+test('a cancellation says that it is one', async () => {
+  const { manager, worker, assign } = await crew();
+  await manager.patch(`tasks/${(await assign('Lock up')).id}`, { version: 1, status: 'cancelled' });
+  assert.deepEqual(await kindsOf(worker), ['task.assigned', 'task.cancelled']);
 });
 
 test('an id that a client reuses for another kind of thing shows nothing of the first', async () => {
@@ -78,7 +96,10 @@ test('an id that a client reuses for another kind of thing shows nothing of the 
   await manager.patch(`leave-requests/${task.id}`, { status: 'approved' });
   assert.deepEqual(
     (await noticesOf(worker)).map(({ kind, task }) => [kind, task]),
-    [['leave.approved', null]],
+    [
+      ['leave.approved', null],
+      ['task.unassigned', { title: 'Lock the gates' }],
+    ],
   );
 });
 

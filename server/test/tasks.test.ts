@@ -191,7 +191,12 @@ test('no event, notice or answer reaches somebody who may not see the task', asy
   await owner.patch('', { name: 'Renamed' });
   for (const stream of streams) await stream.next('org.changed').finally(stream.close);
   assert.equal(streams[0].events.filter(({ type }) => type === 'task.updated').length, 8);
-  assert.deepEqual(await noticesOf(wes), ['task.assigned', 'task.changed', 'task.overdue']);
+  assert.deepEqual(await noticesOf(wes), [
+    'task.assigned',
+    'task.changed',
+    'task.overdue',
+    'task.unassigned',
+  ]);
   assert.deepEqual(await noticesOf(manager), [
     'task.blocked',
     'task.changed',

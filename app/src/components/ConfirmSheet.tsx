@@ -15,6 +15,8 @@ interface Props extends Pick<SheetProps, 'title' | 'onClose' | 'children'> {
   /** The sheet closes if this succeeds, and shows the reason if not. */
   onConfirm: () => Promise<unknown>;
   danger?: boolean;
+  /** As a button's, for when a one-tap action may lie under the sheet. */
+  guarded?: boolean;
 }
 
 export function ConfirmSheet({
@@ -25,6 +27,7 @@ export function ConfirmSheet({
   onConfirm,
   onClose,
   danger,
+  guarded,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +36,13 @@ export function ConfirmSheet({
   const footer = (
     <Halves>
       <Button kind="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
-      <Button kind={danger ? 'danger' : 'primary'} label={confirmLabel} onPress={confirm} busy={busy} />
+      <Button
+        kind={danger ? 'danger' : 'primary'}
+        label={confirmLabel}
+        onPress={confirm}
+        guarded={guarded}
+        busy={busy}
+      />
     </Halves>
   );
   return (

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { Button, type Action } from './Button';
 import { iconOfMood, type Mood } from './Callout';
 import { Card } from './Card';
 import { IconSquare } from './Icon';
@@ -15,19 +16,36 @@ interface ToastContent {
   message?: string;
   tone?: Mood;
   onPress?: () => void;
+  /** A toast with a button stays until `hideToast`, and mere news does not take its place. */
+  action?: Action;
 }
+
+let shown: ToastContent | undefined;
 
 /** For news that needs no answer. A sheet covers it on a phone, so a sheet shows its errors inside. */
 export function showToast(content: ToastContent): void {
+  if (shown?.action && content.tone === 'info') return;
+  shown = content;
   AccessibilityInfo.announceForAccessibility([content.title, content.message].filter(Boolean).join('. '));
-  Toast.show({ type: 'card', props: content, visibilityTime: content.tone === 'danger' ? 7000 : 4000 });
+  Toast.show({
+    type: 'card',
+    props: content,
+    autoHide: !content.action,
+    visibilityTime: content.tone === 'danger' ? 7000 : 4000,
+  });
+}
+
+export function hideToast(content: ToastContent): void {
+  if (shown !== content) return;
+  shown = undefined;
+  Toast.hide();
 }
 
 export function showFailure(title: string): void {
   showToast({ title, tone: 'danger' });
 }
 
-function ToastCard({ title, message, tone = 'success', onPress }: ToastContent): ReactElement {
+function ToastCard({ title, message, tone = 'success', onPress, action }: ToastContent): ReactElement {
   const { colors } = useTheme();
   function open(): void {
     Toast.hide();
@@ -36,7 +54,7 @@ function ToastCard({ title, message, tone = 'success', onPress }: ToastContent):
   return (
     <Card
       shape="listCard"
-      press={{ label: [title, message].filter(Boolean).join(', '), onPress: open }}
+      press={action ? undefined : { label: [title, message].filter(Boolean).join(', '), onPress: open }}
       style={{
         flexDirection: 'row',
         alignItems: 'center',
@@ -49,6 +67,7 @@ function ToastCard({ title, message, tone = 'success', onPress }: ToastContent):
         <Text variant="rowTitle">{title}</Text>
         {!!message && <Text variant="secondary">{message}</Text>}
       </Column>
+      {action && <Button {...action} guarded kind="soft" size="small" />}
     </Card>
   );
 }

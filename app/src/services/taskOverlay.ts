@@ -1,8 +1,9 @@
 import type { Page } from '@gig/core/fields';
 import type { Member } from '@gig/core/people/schemas';
+import { mergeChanges } from '@gig/core/tasks/edits';
 import { taskRoutes } from '@gig/core/tasks/routes';
-import { applyEdit, applyTick, startTask } from '@gig/core/tasks/rules';
-import { namedTask, newTask, type NamedTask } from '@gig/core/tasks/schemas';
+import { applyEdit, applyTick, changesBetween, startTask, type Act } from '@gig/core/tasks/rules';
+import { namedTask, newTask, type NamedTask, type TaskChanges } from '@gig/core/tasks/schemas';
 import type { InfiniteData } from '@tanstack/react-query';
 import { queryClient } from './cache';
 import { newId } from './device/newId';
@@ -30,6 +31,16 @@ export function isTaskWrite({ path }: QueuedWrite): boolean {
   return path.startsWith(taskRoutes.list.path);
 }
 
+/** Changes that were made on an older version may have arrived already, may yet merge, or have lost their race. */
+function withOlderChanges(task: NamedTask, changes: TaskChanges, act: Act): NamedTask {
+  try {
+    const edit = mergeChanges(task, changes);
+    return changesBetween(task, edit).length > 0 ? applyEdit(task, edit, act) : task;
+  } catch {
+    return task;
+  }
+}
+
 function withWrite(task: NamedTask | undefined, write: QueuedWrite, member: Member): NamedTask | undefined {
   const act = { memberId: member.id, at: write.madeAt, newId };
   if (!task) {
@@ -38,9 +49,9 @@ function withWrite(task: NamedTask | undefined, write: QueuedWrite, member: Memb
   }
   const { itemId = '' } = write.params;
   if (isWriteOf(write, taskRoutes.tick)) return applyTick(task, itemId, write.body.done, act);
-  // An edit of an older version has either arrived already or lost its race.
-  if (!isWriteOf(write, taskRoutes.change) || write.body.version < task.version) return task;
-  if (write.answer) return { ...task, ...write.answer };
+  if (!isWriteOf(write, taskRoutes.change)) return task;
+  if (write.answer) return write.answer.version > task.version ? { ...task, ...write.answer } : task;
+  if (write.body.version < task.version) return withOlderChanges(task, write.body, act);
   return applyEdit({ ...task, version: write.body.version }, write.body, act);
 }
 

@@ -1,4 +1,6 @@
+import type { Edit } from '@gig/core/edits';
 import type { Member } from '@gig/core/people/schemas';
+import { moveOf, type TaskFields } from '@gig/core/tasks/edits';
 import { seriesRoutes, taskRoutes } from '@gig/core/tasks/routes';
 import {
   MAX_TASKS_PER_WRITE,
@@ -8,23 +10,25 @@ import {
   type HandOver,
   type NewTask,
   type Task,
-  type TaskEdit,
+  type TaskChanges,
+  type TaskStatus,
 } from '@gig/core/tasks/schemas';
 import type { NewSeries, SeriesChanges } from '@gig/core/tasks/series';
 import { t } from '../locales/i18n';
 import { perform } from './api';
 import { newId } from './device/newId';
+import { explain } from './http';
 import { isWriteOf, type QueuedWrite, type WriteDetails, type WriteOf } from './queue/queuedWrite';
+import { queueUndoable, type Undoable } from './queue/undoable';
 import { queueOf, queueWrite, submitWrite, useUnsentWrites } from './queue/writes';
 import { isTaskWrite } from './taskOverlay';
 
 type Edited = Pick<Task, 'id' | 'title' | 'version'>;
 
-/** An edit counts on the version that the one before it makes, so it fails if that one does. */
-function describeEdit({ id, title }: Edited, { status }: TaskEdit): WriteDetails {
-  const label = status
-    ? t('tasks.writes.moved', { title, status: t(`tasks.status.${status}`) })
-    : t('tasks.writes.edited', { title });
+/** A move counts on the version that the write before it makes, so it fails if that one does. An edit stands alone. */
+function describeChanges({ id, title }: Edited, status?: TaskStatus): WriteDetails {
+  if (!status) return { label: t('tasks.writes.edited', { title }), subject: id };
+  const label = t('tasks.writes.moved', { title, status: t(`tasks.status.${status}`) });
   return { label, subject: id, dependsOn: [id] };
 }
 
@@ -42,20 +46,38 @@ export function createTask(fields: NewTask): Promise<unknown> {
 }
 
 /** For a button: a refusal shows on the task later. */
-export function queueEdit(task: Edited, edit: TaskEdit): Promise<void> {
+export function queueChanges(task: Edited, body: TaskChanges, key?: string): Promise<void> {
   return queueWrite(
     taskRoutes.change,
-    { params: { id: task.id }, body: { ...edit, version: task.version } },
-    describeEdit(task, edit),
+    { params: { id: task.id }, body },
+    describeChanges(task, body.status),
+    key,
   );
 }
 
+export function queueMove(task: Task, status: TaskStatus, note?: string): Promise<void> {
+  return queueChanges(task, moveOf(task, status, note));
+}
+
+export function finishUndoably(member: Member, task: Task): Promise<Undoable> {
+  return queueUndoable(member, (key) => queueChanges(task, moveOf(task, 'done'), key));
+}
+
 /** For a form: a prompt refusal is thrown. */
-export function submitEdit(task: Edited, edit: TaskEdit): Promise<unknown> {
+export function submitEdit(task: Edited, edit: Edit<Partial<TaskFields>>): Promise<unknown> {
   return submitWrite(
     taskRoutes.change,
     { params: { id: task.id }, body: { ...edit, version: task.version } },
-    describeEdit(task, edit),
+    describeChanges(task),
+  );
+}
+
+/** Saves the reason that was given for a move which cannot be made. */
+export function sendAsNote({ subject = '', label }: QueuedWrite, text: string): Promise<void> {
+  return queueWrite(
+    taskRoutes.addNote,
+    { params: { id: subject }, body: { id: newId(), text } },
+    { label: t('tasks.writes.reason', { label }), subject },
   );
 }
 
@@ -108,6 +130,13 @@ export async function changeMany(
     const part = tasks.slice(start, start + MAX_TASKS_PER_WRITE).map(({ id, version }) => ({ id, version }));
     const { changedIds, skipped } = await perform(taskRoutes.changeMany, {
       body: { ...changes, tasks: part },
+    }).catch((error: unknown): BulkOutcome => {
+      if (start === 0) throw error;
+      // The parts before it have been changed, so the person must learn which tasks are left.
+      return {
+        changedIds: [],
+        skipped: part.map(({ id }) => ({ id, code: 'failed', message: explain(error) })),
+      };
     });
     outcome.changedIds.push(...changedIds);
     outcome.skipped.push(...skipped);

@@ -16,6 +16,7 @@ import type { Series } from '@gig/core/tasks/series';
 import { useMembership } from '../stores/session';
 import { useApi, useApiList, type Loadable, type LoadableList } from './api';
 import { useNow } from './clock';
+import { call } from './http';
 import { isWriteOf, type QueuedWrite } from './queue/queuedWrite';
 import { cachedTasks, ifReadable, isTaskWrite, withOwnWrites } from './taskOverlay';
 
@@ -70,6 +71,17 @@ export function useTasks(
     selection,
   );
   return { ...list, data };
+}
+
+export async function readAllTasks(selection: TaskSelection): Promise<NamedTask[]> {
+  const tasks = new Map<string, NamedTask>();
+  let cursor: string | undefined;
+  do {
+    const page = await call(taskRoutes.list, { query: { ...selection, limit: MAX_PAGE_SIZE, cursor } });
+    for (const task of page.items) tasks.set(task.id, task);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return [...tasks.values()];
 }
 
 export function useOwnUnfinishedTasks(): LoadableList<NamedTask> {

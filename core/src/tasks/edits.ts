@@ -4,14 +4,25 @@ import type { Task, TaskChanges, TaskEdit } from './schemas.ts';
 import { mergeSteps, withoutTicks, type Step } from './steps.ts';
 
 /** What the editor changes. */
-export type TaskFields = Pick<Task, 'title' | 'description' | 'branchId' | 'assigneeIds' | 'priority' | 'dueAt'> & {
+export type TaskFields = Pick<
+  Task,
+  'title' | 'description' | 'branchId' | 'assigneeIds' | 'priority' | 'dueAt'
+> & {
   checklist: Step[];
 };
 
 export const taskMerges = { assigneeIds: mergeSets<string>, checklist: mergeSteps };
 
 /** Without ticks, so that a tick is never taken for somebody's edit. */
-export function fieldsOf({ title, description, branchId, assigneeIds, priority, dueAt, checklist }: Task): TaskFields {
+export function fieldsOf({
+  title,
+  description,
+  branchId,
+  assigneeIds,
+  priority,
+  dueAt,
+  checklist,
+}: Task): TaskFields {
   return { title, description, branchId, assigneeIds, priority, dueAt, checklist: withoutTicks(checklist) };
 }
 

@@ -74,6 +74,7 @@ export async function tellOfChange(dispatch: Dispatch, before: Task, after: Task
   await tell(dispatch, 'task.assigned', after, added);
   await tell(dispatch, 'task.unassigned', before, removed);
   if (movedTo === 'blocked') await tellOfTrouble(dispatch, 'task.blocked', after);
-  else if (movedTo === 'done' || movedTo === 'cancelled') await tell(dispatch, `task.${movedTo}`, after, others);
+  else if (movedTo === 'done' || movedTo === 'cancelled')
+    await tell(dispatch, `task.${movedTo}`, after, others);
   else await tell(dispatch, 'task.changed', after, others);
 }

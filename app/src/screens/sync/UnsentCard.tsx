@@ -15,6 +15,7 @@ import { isTaskWrite } from '../../services/taskOverlay';
 import { useRefusedNewTask } from '../../services/taskWrites';
 import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
+import { WrittenFields } from '../tasks/Conflicts';
 import { factsOf, reasonOf } from './describeWrite';
 import { MendHours, refusedHoursOf } from './MendHours';
 import { MendTask } from './MendTask';
@@ -62,7 +63,9 @@ function Remedies({ write }: { write: QueuedWrite }): ReactElement {
           confirmLabel={t('common.discard')}
           onConfirm={() => queueOf(member).discard(key)}
           onClose={() => setDiscarding(false)}
-        />
+        >
+          {isTaskWrite(write) && <WrittenFields write={write} />}
+        </ConfirmSheet>
       )}
     </Row>
   );

@@ -1,4 +1,4 @@
-import { priorities, type BulkChanges, type Priority, type Task } from '@gig/core/tasks/schemas';
+import { priorities, type Priority, type Task } from '@gig/core/tasks/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -7,22 +7,26 @@ import { Row } from '../../components/layout';
 import { PickerSheet } from '../../components/PickerSheet';
 import { Text } from '../../components/Text';
 import { showFailure } from '../../components/Toast';
+import { formatCount } from '../../locales/counts';
 import { useAttempt } from '../../services/attempt';
-import { changeMany } from '../../services/taskWrites';
-import { ReassignSheet, showOutcome } from './ReassignSheet';
+import { ReassignSheet } from './ReassignSheet';
+import { useChangeMany } from './useChangeMany';
 
 interface Props {
   tasks: readonly Task[];
-  onSelectAll?: () => void;
+  /** How many can be selected. */
+  total: number | undefined;
+  /** The person whose tasks are shown. */
+  assigneeId?: string;
+  onSelectAll: () => Promise<void>;
   onDone: () => void;
 }
 
-export function BulkBar({ tasks, onSelectAll, onDone }: Props): ReactElement {
+export function BulkBar({ tasks, total, assigneeId, onSelectAll, onDone }: Props): ReactElement {
   const { t } = useTranslation();
-  const { attempt } = useAttempt(showFailure);
+  const { attempt, busy } = useAttempt(showFailure);
   const [asked, setAsked] = useState<'reassign' | 'reprioritise' | 'cancel'>();
-  const apply = (changes: Omit<BulkChanges, 'tasks'>): Promise<void> =>
-    changeMany(tasks, changes).then(showOutcome).then(onDone);
+  const { apply, report } = useChangeMany(tasks, onDone);
   const close = (): void => setAsked(undefined);
   return (
     <Row wrap style={{ justifyContent: 'space-between' }}>
@@ -30,8 +34,14 @@ export function BulkBar({ tasks, onSelectAll, onDone }: Props): ReactElement {
         <Text variant="rowTitle" aria-live="polite">
           {t('tasks.bulk.selected', { count: tasks.length })}
         </Text>
-        {onSelectAll && (
-          <Button size="small" kind="plain" label={t('tasks.bulk.all')} onPress={onSelectAll} />
+        {!!total && total !== tasks.length && (
+          <Button
+            size="small"
+            kind="plain"
+            label={t('tasks.bulk.all', { figure: formatCount(total) })}
+            busy={busy}
+            onPress={() => void attempt(onSelectAll)}
+          />
         )}
       </Row>
       <Row wrap>
@@ -41,12 +51,15 @@ export function BulkBar({ tasks, onSelectAll, onDone }: Props): ReactElement {
             size="small"
             kind={action === 'cancel' ? 'softDanger' : 'soft'}
             label={t(`tasks.bulk.${action}`)}
-            disabled={tasks.length === 0}
+            disabled={tasks.length === 0 || busy}
             onPress={() => setAsked(action)}
           />
         ))}
       </Row>
-      {asked === 'reassign' && <ReassignSheet tasks={tasks} onDone={onDone} onClose={close} />}
+      {report}
+      {asked === 'reassign' && (
+        <ReassignSheet tasks={tasks} suggestedId={assigneeId} onDone={onDone} onClose={close} />
+      )}
       {asked === 'reprioritise' && (
         <PickerSheet
           title={t('tasks.bulk.reprioritise')}

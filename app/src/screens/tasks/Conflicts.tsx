@@ -1,61 +1,137 @@
+import { settleClash, type Values } from '@gig/core/edits';
+import { renewChanges, taskMerges } from '@gig/core/tasks/edits';
 import { taskRoutes } from '@gig/core/tasks/routes';
 import { allowedMoves } from '@gig/core/tasks/rules';
-import type { NamedTask } from '@gig/core/tasks/schemas';
-import type { ReactElement } from 'react';
+import type { NamedTask, TaskChanges } from '@gig/core/tasks/schemas';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { Row } from '../../components/layout';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ClashChoice, type Clash } from '../../components/form/ClashChoice';
+import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { showFailure } from '../../components/Toast';
+import { showFailure, showToast } from '../../components/Toast';
 import { ruleMessage } from '../../locales/i18n';
 import { go } from '../../navigation/go';
 import { useAttempt } from '../../services/attempt';
 import { isWriteOf, type QueuedWrite } from '../../services/queue/queuedWrite';
 import { queueOf } from '../../services/queue/writes';
-import { queueEdit, useRefusedTaskWrites } from '../../services/taskWrites';
+import { queueChanges, sendAsNote, useRefusedTaskWrites } from '../../services/taskWrites';
 import { useMembership } from '../../stores/session';
+import { useWorkWords } from './editWords';
 import { ChangesSince } from './History';
+
+/** What the person put into a write to a task. */
+export function WrittenFields({ write }: { write: QueuedWrite }): ReactElement {
+  const { t } = useTranslation();
+  const body = write.body as Values;
+  const typed = body.note ?? body.text;
+  return (
+    <>
+      {Object.entries(useWorkWords() as Clash['words']).map(([name, words]) => {
+        if (!words || body[name] === undefined) return null;
+        const { label, show = String } = words;
+        return (
+          <Column key={name} gap="none">
+            <Text variant="secondary">{label}</Text>
+            <Text selectable>{show(body[name]) || t('common.clash.empty')}</Text>
+          </Column>
+        );
+      })}
+      {!!typed && <Text selectable>{String(typed)}</Text>}
+    </>
+  );
+}
 
 function Conflict({ write, task }: { write: QueuedWrite; task: NamedTask | undefined }): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
+  const words = useWorkWords() as Clash['words'];
   const { attempt, busy } = useAttempt(showFailure);
-  const edit =
-    isWriteOf(write, taskRoutes.change) && write.failure?.code === 'version_conflict'
-      ? write.body
-      : undefined;
-  const isPossible = task && edit && (!edit.status || allowedMoves(membership, task).includes(edit.status));
-  const typed = isWriteOf(write, taskRoutes.addNote) ? write.body.text : edit?.note;
-  const discard = (): Promise<void> => queueOf(membership.member).discard(write.key);
+  const [isDiscarding, setDiscarding] = useState(false);
+  const refused = isWriteOf(write, taskRoutes.change) ? write.body : undefined;
+  const lost = task && write.failure?.code === 'version_conflict' ? refused : undefined;
+  const isPossible = task && lost && (!lost.status || allowedMoves(membership, task).includes(lost.status));
+  const renewed = isPossible ? renewChanges(task, lost) : undefined;
+  const reason = renewed ? undefined : refused?.note;
 
+  const discard = (): Promise<void> => queueOf(membership.member).discard(write.key);
+  async function applyAgain(changes: TaskChanges): Promise<void> {
+    if (task && Object.keys(changes.seen ?? {}).length > 0) await queueChanges(task, changes);
+    await discard();
+  }
+  async function keepReason(text: string): Promise<void> {
+    await sendAsNote(write, text).then(discard);
+    showToast({ title: t('tasks.conflict.noted') });
+  }
+
+  const discarding = (
+    <>
+      <Button size="small" kind="secondary" label={t('common.discard')} onPress={() => setDiscarding(true)} />
+      {isDiscarding && (
+        <ConfirmSheet
+          danger
+          title={t('sync.discardTitle')}
+          message={t('sync.discardMessage', { label: write.label })}
+          confirmLabel={t('common.discard')}
+          onConfirm={discard}
+          onClose={() => setDiscarding(false)}
+        >
+          <WrittenFields write={write} />
+        </ConfirmSheet>
+      )}
+    </>
+  );
+
+  if (renewed?.theirs) {
+    const { changes, theirs } = renewed;
+    return (
+      <Column gap="sm">
+        <ClashChoice
+          // A choice holds only for the values that it was made between.
+          key={JSON.stringify(theirs)}
+          title={t('tasks.conflict.title')}
+          mine={changes}
+          theirs={theirs}
+          words={words}
+          onSettle={(kept) => void attempt(() => applyAgain(settleClash(changes, theirs, kept, taskMerges)))}
+        />
+        {discarding}
+      </Column>
+    );
+  }
   return (
     <Callout
       tone="warning"
       title={ruleMessage(write.failure?.message ?? '')}
       message={t('tasks.conflict.yours', { label: write.label })}
     >
-      {!!typed && <Text selectable>{typed}</Text>}
-      {task && edit && <ChangesSince taskId={task.id} version={edit.version} />}
-      {task && edit && !isPossible && <Text variant="secondary">{t('tasks.conflict.impossible')}</Text>}
+      <WrittenFields write={write} />
+      {task && lost && <ChangesSince taskId={task.id} version={lost.version} />}
+      {lost && !isPossible && <Text variant="secondary">{t('tasks.conflict.impossible')}</Text>}
       <Row wrap>
         {isWriteOf(write, taskRoutes.add) && (
           <Button size="small" label={t('sync.mend')} onPress={() => go('home.unsent')} />
         )}
-        {isPossible && (
+        {renewed && (
           <Button
+            guarded
             size="small"
             label={t('tasks.conflict.again')}
             busy={busy}
-            onPress={() => void attempt(() => queueEdit(task, edit).then(discard))}
+            onPress={() => void attempt(() => applyAgain(renewed.changes))}
           />
         )}
-        <Button
-          size="small"
-          kind="secondary"
-          label={t('common.discard')}
-          onPress={() => void attempt(discard)}
-        />
+        {!!reason && (
+          <Button
+            guarded
+            size="small"
+            label={t('tasks.conflict.asNote')}
+            onPress={() => void attempt(() => keepReason(reason))}
+          />
+        )}
+        {discarding}
       </Row>
     </Callout>
   );
@@ -65,26 +141,4 @@ function Conflict({ write, task }: { write: QueuedWrite; task: NamedTask | undef
 export function TaskConflict({ id, task }: { id: string; task: NamedTask | undefined }): ReactElement | null {
   const write = useRefusedTaskWrites().find(({ subject }) => subject === id);
   return write ? <Conflict key={write.key} write={write} task={task} /> : null;
-}
-
-/** For lists, which may not hold the task any more. */
-export function RefusedEdits({
-  onOpen,
-  exceptId,
-}: {
-  onOpen: (id: string) => void;
-  exceptId?: string;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  const write = useRefusedTaskWrites().find(({ subject }) => subject !== exceptId);
-  if (!write) return null;
-  const { subject = '', label, failure } = write;
-  return (
-    <Callout
-      tone="warning"
-      title={ruleMessage(failure?.message ?? '')}
-      message={t('tasks.conflict.yours', { label })}
-      action={{ label: t('tasks.open'), onPress: () => onOpen(subject) }}
-    />
-  );
 }

@@ -24,6 +24,7 @@ export function HandOverOffer({
 
   async function give(assigneeIds: string[]): Promise<void> {
     await handOverAll({ fromMemberId: member.id, assigneeIds });
+    setOpen(false);
     showToast({ tone: 'success', title: t('tasks.handOver.done') });
   }
 

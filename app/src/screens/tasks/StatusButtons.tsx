@@ -7,10 +7,9 @@ import { TextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
 import { Column, Halves } from '../../components/layout';
-import { showFailure } from '../../components/Toast';
-import { useAttempt } from '../../services/attempt';
-import { queueEdit } from '../../services/taskWrites';
+import { queueMove } from '../../services/taskWrites';
 import { useMembership } from '../../stores/session';
+import { useMove } from './useMove';
 import { iconOfStatus, moveLabel } from './wording';
 
 const reasonForm = taskChanges.pick({ note: true });
@@ -23,9 +22,7 @@ interface Move {
 
 function ReasonSheet({ task, status, onClose }: Move & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const form = useForm(reasonForm, { note: '' }, ({ note }) =>
-    queueEdit(task, { status, note }).then(onClose),
-  );
+  const form = useForm(reasonForm, { note: '' }, ({ note }) => queueMove(task, status, note).then(onClose));
   const label = moveLabel(task.status, status);
   return (
     <FormSheet
@@ -49,7 +46,7 @@ function ReasonSheet({ task, status, onClose }: Move & { onClose: () => void }):
 
 export function StatusButtons({ task }: { task: Task }): ReactElement {
   const membership = useMembership();
-  const { attempt } = useAttempt(showFailure);
+  const { move, question } = useMove();
   const [asked, setAsked] = useState<Move>();
   const moves = allowedMoves(membership, task);
 
@@ -57,6 +54,7 @@ export function StatusButtons({ task }: { task: Task }): ReactElement {
   const [main, ...others] = moves.map((status, place) => (
     <Button
       key={place}
+      guarded
       kind={
         status === 'cancelled'
           ? 'softDanger'
@@ -68,9 +66,7 @@ export function StatusButtons({ task }: { task: Task }): ReactElement {
       icon={iconOfStatus[status]}
       label={moveLabel(task.status, status)}
       onPress={() =>
-        status === 'blocked' || status === 'cancelled'
-          ? setAsked({ task, status })
-          : void attempt(() => queueEdit(task, { status }))
+        status === 'blocked' || status === 'cancelled' ? setAsked({ task, status }) : move(task, status)
       }
     />
   ));
@@ -80,6 +76,7 @@ export function StatusButtons({ task }: { task: Task }): ReactElement {
       {main}
       {others.length > 0 && <Halves>{others}</Halves>}
       {asked && <ReasonSheet {...asked} onClose={() => setAsked(undefined)} />}
+      {question}
     </Column>
   );
 }

@@ -11,6 +11,7 @@ import { Column, Row, Section } from '../../components/layout';
 import { Meter } from '../../components/Meter';
 import { EmptyState, Loaded, NotLoaded } from '../../components/states';
 import { SyncMark } from '../../components/SyncMark';
+import { useTapGuard } from '../../components/tapGuard';
 import { Heading, Text } from '../../components/Text';
 import { showFailure } from '../../components/Toast';
 import { TouchableBlock } from '../../components/Touchable';
@@ -65,6 +66,8 @@ function Checklist({ task, nameOf }: Shown): ReactElement {
   const { t } = useTranslation();
   const zone = useZone();
   const { attempt } = useAttempt(showFailure);
+  // A move changes the height of what is above, so a step may slide under its second tap.
+  const guard = useTapGuard();
   const [done, total] = [task.checklist.filter(({ doneAt }) => doneAt).length, task.checklist.length];
   const progress = (
     <Text variant="label" ink="secondary">
@@ -73,7 +76,7 @@ function Checklist({ task, nameOf }: Shown): ReactElement {
   );
   return (
     <Section title={t('tasks.fields.checklist')} trailing={progress}>
-      <Card style={{ gap: space.sm, paddingBottom: space.md }}>
+      <Card style={[{ gap: space.sm, paddingBottom: space.md }, guard]}>
         <Meter share={done / total} tone="success" />
         {task.checklist.map((step) => (
           <TouchableBlock

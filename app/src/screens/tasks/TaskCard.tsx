@@ -9,39 +9,35 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { SyncMark } from '../../components/SyncMark';
+import { useTapGuard } from '../../components/tapGuard';
 import { Text } from '../../components/Text';
-import { showFailure, showToast } from '../../components/Toast';
 import { TouchableBlock } from '../../components/Touchable';
 import { joinFacts } from '../../locales/format';
-import { useAttempt } from '../../services/attempt';
-import { queueEdit } from '../../services/taskWrites';
 import { useMembership } from '../../stores/session';
 import { radius, space } from '../../theme/tokens';
 import { toneOf } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
 import { FactChips, FactNotes, useTaskFacts } from './TaskFacts';
+import { useMove } from './useMove';
 import { iconOfStatus, moveLabel, type NameOf } from './wording';
 
 function NextStep({ task, status }: { task: NamedTask; status: TaskStatus }): ReactElement {
   const { t } = useTranslation();
-  const { attempt } = useAttempt(showFailure);
+  const { move, question } = useMove();
   const action = moveLabel(task.status, status);
-
-  async function move(): Promise<void> {
-    await queueEdit(task, { status });
-    // The card leaves the list, so it cannot say so itself.
-    if (status === 'done') showToast({ title: t('tasks.markedDone'), message: task.title });
-  }
-
   return (
-    <Button
-      size="small"
-      kind={status === 'done' ? 'primary' : 'soft'}
-      icon={iconOfStatus[status]}
-      label={action}
-      spokenLabel={t('tasks.actionOn', { action, title: task.title })}
-      onPress={() => void attempt(move)}
-    />
+    <>
+      <Button
+        guarded
+        size="small"
+        kind={status === 'done' ? 'primary' : 'soft'}
+        icon={iconOfStatus[status]}
+        label={action}
+        spokenLabel={t('tasks.actionOn', { action, title: task.title })}
+        onPress={() => move(task, status)}
+      />
+      {question}
+    </>
   );
 }
 
@@ -60,6 +56,8 @@ interface Props {
 export function TaskCard({ task, nameOf, onPress, checked, current, shape = 'card' }: Props): ReactElement {
   const { colors } = useTheme();
   const membership = useMembership();
+  // After Mark done, this card may slide under the second tap.
+  const guard = useTapGuard();
   const facts = useTaskFacts(task, nameOf);
   const { priority, due, assignees, branch, progress, repeats } = facts;
   const [isSelecting, isInLane, isRow] = [checked !== undefined, shape === 'lane', shape === 'row'];
@@ -75,7 +73,12 @@ export function TaskCard({ task, nameOf, onPress, checked, current, shape = 'car
       shape="listCard"
       testID={`task:${task.title}`}
       tone={task.status === 'in_progress' && !isInLane ? 'accent' : undefined}
-      style={[styles.card, isRow && styles.rowCard, (current || checked) && { borderColor: colors.accent }]}
+      style={[
+        styles.card,
+        isRow && styles.rowCard,
+        (current || checked) && { borderColor: colors.accent },
+        guard,
+      ]}
     >
       <TouchableBlock
         label={task.title}

@@ -1,6 +1,6 @@
 import { mayManageTask } from '@gig/core/tasks/rules';
 import { MAX_NOTE_LENGTH, type NamedTask } from '@gig/core/tasks/schemas';
-import { useRef, useState, type ComponentRef, type ReactElement, type RefObject } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { IconButton } from '../../components/Button';
@@ -8,7 +8,8 @@ import { Input } from '../../components/form/Input';
 import { Column, Row } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { showFailure } from '../../components/Toast';
+import { showFailure, showToast } from '../../components/Toast';
+import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { useScreenParams } from '../../navigation/go';
 import { useAttempt } from '../../services/attempt';
 import { useTask } from '../../services/tasks';
@@ -22,32 +23,42 @@ const PANEL_WIDTH = 360;
 
 type Scroller = ComponentRef<typeof ScrollView>;
 
-function Composer({
-  task,
-  scrollRef,
-}: {
+interface Draft {
+  text: string;
+  /** Kept, so that the note can still be sent if the task is taken away meanwhile. */
   task: NamedTask;
-  scrollRef: RefObject<Scroller | null>;
-}): ReactElement {
+}
+
+/** The field for a note. It is undefined while there is no task to write about. */
+function useComposer(
+  task: NamedTask | undefined,
+  scrollRef: RefObject<Scroller | null>,
+): { composer: ReactElement | undefined; hasDraft: boolean } {
   const { t } = useTranslation();
   const { attempt } = useAttempt(showFailure);
-  const [draft, setDraft] = useState('');
-  const send = (): void => void (draft.trim() && attempt(post));
-  async function post(): Promise<void> {
-    await addNote(task, draft.trim());
-    setDraft('');
+  const [draft, setDraft] = useState<Draft>();
+  const hasDraft = !!draft?.text.trim();
+  const question = useLeaveGuard(hasDraft);
+  const subject = task ?? draft?.task;
+  if (!subject) return { composer: undefined, hasDraft };
+
+  const send = (): void => void (draft && hasDraft && attempt(() => post(draft)));
+  async function post(typed: Draft): Promise<void> {
+    await addNote(typed.task, typed.text.trim());
+    setDraft(undefined);
+    if (!task) showToast({ title: t('tasks.conflict.noted') });
     // The note joins the end of the activity, once that has been drawn.
     requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
   }
   const label = t('tasks.history.note');
-  return (
+  const composer = (
     <Row>
       <Column grow>
         <Input
           label={label}
           placeholder={label}
-          value={draft}
-          onChangeText={setDraft}
+          value={draft?.text ?? ''}
+          onChangeText={(text) => setDraft({ text, task: subject })}
           onSubmitEditing={send}
           returnKeyType="send"
           blurOnSubmit={false}
@@ -58,11 +69,13 @@ function Composer({
         kind="primary"
         icon="send-outline"
         label={t('tasks.history.send')}
-        disabled={!draft.trim()}
+        disabled={!hasDraft}
         onPress={send}
       />
+      {question}
     </Row>
   );
+  return { composer, hasDraft };
 }
 
 function Tools({ task }: { task: NamedTask | undefined }): ReactElement {
@@ -92,13 +105,14 @@ function DetailPage({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const read = useTask(id);
   const scrollRef = useRef<Scroller>(null);
+  const { composer } = useComposer(read.data, scrollRef);
   return (
     <Screen
       narrow
       scrollRef={scrollRef}
       title={t('tasks.task')}
       trailing={<Tools task={read.data} />}
-      footer={read.data && <Composer task={read.data} scrollRef={scrollRef} />}
+      footer={composer}
     >
       <TaskBody id={id} read={read} />
     </Screen>
@@ -110,11 +124,23 @@ export function TaskDetailScreen(): ReactElement {
   return <DetailPage key={id} id={id} />;
 }
 
+interface PanelProps {
+  id: string;
+  /** Hears whether a note is half typed. */
+  onDraft: (hasDraft: boolean) => void;
+  onClose: () => void;
+}
+
 /** The same detail, beside a desktop's board or list. */
-export function TaskPanel({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
+export function TaskPanel({ id, onDraft, onClose }: PanelProps): ReactElement {
   const { t } = useTranslation();
   const read = useTask(id);
   const scrollRef = useRef<Scroller>(null);
+  const { composer, hasDraft } = useComposer(read.data, scrollRef);
+  useEffect(() => {
+    onDraft(hasDraft);
+    return () => onDraft(false);
+  }, [onDraft, hasDraft]);
   return (
     <Column role="complementary" aria-label={t('tasks.task')} gap="sm" style={{ width: PANEL_WIDTH }}>
       <Row>
@@ -132,7 +158,7 @@ export function TaskPanel({ id, onClose }: { id: string; onClose: () => void }):
       >
         <TaskBody id={id} read={read} />
       </ScrollView>
-      {read.data && <Composer task={read.data} scrollRef={scrollRef} />}
+      {composer}
     </Column>
   );
 }

@@ -1,4 +1,5 @@
 import { hasRole } from '@gig/core/permissions';
+import { isFinished } from '@gig/core/tasks/rules';
 import {
   statusFilters,
   unfinishedStatuses,
@@ -9,6 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderButton } from '../../components/Button';
 import { StatusTabs } from '../../components/Capsules';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Column, Row } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
 import { Screen } from '../../components/Screen';
@@ -23,11 +25,12 @@ import { useLayout } from '../../theme/useLayout';
 import { PeopleReserve } from '../sync/PeopleReserve';
 import { Board, CardStack } from './Board';
 import { BulkBar } from './BulkBar';
-import { RefusedEdits } from './Conflicts';
+import { RefusedEdits } from './RefusedEdits';
 import { TaskCard } from './TaskCard';
 import { TaskPanel } from './TaskDetail';
 import { TaskEditor } from './TaskEditor';
 import { TaskFilters, toFilter } from './TaskFilters';
+import { useSelection } from './useSelection';
 import { useNameOf } from './wording';
 
 const NO_FILTERS = {
@@ -55,20 +58,23 @@ export function TasksScreen(): ReactElement {
   const branches = useManagedBranches();
   const nameOf = useNameOf();
   const [isAdding, setAdding] = useState(false);
-  // Each is kept as it was when it was selected, so that a change meanwhile is not overwritten unseen.
-  const [selected, setSelected] = useState<NamedTask[]>();
+  const selection = useSelection({ ...filter, status });
+  const selected = selection.tasks;
+  const [hasDraft, setHasDraft] = useState(false);
+  const [leaving, setLeaving] = useState<{ task: string | undefined }>();
 
-  const openTask = (id: string): void => (isDesktop ? setParams({ task: id }) : go('tasks.detail', { id }));
+  const showInPanel = (task?: string): void =>
+    hasDraft && task !== params.task ? setLeaving({ task }) : setParams({ task });
+  const openTask = (id: string): void => (isDesktop ? showInPanel(id) : go('tasks.detail', { id }));
+  const assigneeId = filter.assigneeId === 'none' ? undefined : filter.assigneeId;
   const countOf = (name: StatusFilter): number | undefined =>
     counts &&
     (name === 'unfinished' ? unfinishedStatuses.reduce((sum, each) => sum + counts[each], 0) : counts[name]);
 
   function drawCard(task: NamedTask): ReactElement {
-    const checked = selected?.some(({ id }) => id === task.id);
-    const onPress = (): void =>
-      selected
-        ? setSelected(checked ? selected.filter(({ id }) => id !== task.id) : [...selected, task])
-        : openTask(task.id);
+    const isChecked = selected?.some(({ id }) => id === task.id);
+    const checked = isFinished(task.status) && !isChecked ? undefined : isChecked;
+    const onPress = (): void => (checked === undefined ? openTask(task.id) : selection.toggle(task));
     return (
       <TaskCard
         task={task}
@@ -114,19 +120,23 @@ export function TasksScreen(): ReactElement {
           label={t('tasks.series.title')}
           onPress={() => go('tasks.series')}
         />
-        <HeaderButton
-          icon={selected ? 'close' : 'checkmark-done-outline'}
-          kind={selected ? 'soft' : 'secondary'}
-          label={t(selected ? 'tasks.bulk.stop' : 'tasks.bulk.start')}
-          onPress={() => setSelected(selected ? undefined : [])}
-        />
+        {!isFinished(status) && (
+          <HeaderButton
+            icon={selected ? 'close' : 'checkmark-done-outline'}
+            kind={selected ? 'soft' : 'secondary'}
+            label={t(selected ? 'tasks.bulk.stop' : 'tasks.bulk.start')}
+            onPress={selected ? selection.stop : selection.start}
+          />
+        )}
       </>
     ),
     footer: selected && (
       <BulkBar
         tasks={selected}
-        onSelectAll={isBoard ? undefined : () => setSelected(list.data ?? [])}
-        onDone={() => setSelected(undefined)}
+        total={countOf(status)}
+        assigneeId={assigneeId}
+        onSelectAll={selection.selectAll}
+        onDone={selection.stop}
       />
     ),
   };
@@ -151,7 +161,7 @@ export function TasksScreen(): ReactElement {
   );
   const defaults = {
     branchId: filter.branchId ?? (branches.length === 1 ? branches[0]?.id : null) ?? null,
-    assigneeIds: filter.assigneeId && filter.assigneeId !== 'none' ? [filter.assigneeId] : [],
+    assigneeIds: assigneeId ? [assigneeId] : [],
   };
 
   return (
@@ -168,7 +178,12 @@ export function TasksScreen(): ReactElement {
               )}
             </Column>
             {!!params.task && (
-              <TaskPanel key={params.task} id={params.task} onClose={() => setParams({ task: undefined })} />
+              <TaskPanel
+                key={params.task}
+                id={params.task}
+                onDraft={setHasDraft}
+                onClose={() => showInPanel()}
+              />
             )}
           </Row>
         </Screen>
@@ -176,6 +191,17 @@ export function TasksScreen(): ReactElement {
         <ListScreen {...frame} list={list} renderItem={drawCard} empty={empty}>
           {controls}
         </ListScreen>
+      )}
+      {leaving && (
+        <ConfirmSheet
+          danger
+          title={t('common.discardQuestion')}
+          message={t('common.notSavedYet')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('common.keepEditing')}
+          onConfirm={async () => setParams(leaving)}
+          onClose={() => setLeaving(undefined)}
+        />
       )}
       {isManager && <PeopleReserve />}
       {isAdding && <TaskEditor defaults={defaults} onClose={() => setAdding(false)} />}

@@ -1,32 +1,41 @@
-import type { Task } from '@gig/core/tasks/schemas';
-import type { Step } from '@gig/core/tasks/steps';
+import { hasRole } from '@gig/core/permissions';
+import type { TaskFields } from '@gig/core/tasks/edits';
 import { useTranslation } from 'react-i18next';
 import type { FieldWords } from '../../components/form/ClashChoice';
-import { assigneesLabel, useNameOf } from './wording';
+import { formatMoment } from '../../locales/format';
+import { useBranches } from '../../services/branches';
+import { useZone } from '../../services/clock';
+import { useMembers } from '../../services/people';
+import { useMembership } from '../../stores/session';
 
-type Work = Pick<Task, 'title' | 'description' | 'branchId' | 'priority' | 'assigneeIds'> & {
-  checklist: Step[];
-};
-
-/** How a clash words the fields that a task and a series share. */
-export function useWorkWords(): FieldWords<Work> {
+/** How the fields of a task or a series read, where an edit of them is shown. */
+export function useWorkWords(): Required<FieldWords<TaskFields>> {
   const { t } = useTranslation();
-  const nameOf = useNameOf({ forSeries: true });
+  const zone = useZone();
+  const mayEdit = hasRole(useMembership(), 'manager');
+  const { data: members = [] } = useMembers(mayEdit);
+  const { data: branches = [] } = useBranches(mayEdit);
+  const nameOf = (id: string): string =>
+    members.find((member) => member.id === id)?.displayName ?? t('notices.somebody');
   return {
     title: { label: t('tasks.fields.title') },
     description: { label: t('tasks.fields.description') },
     branchId: {
       label: t('tasks.fields.branchId'),
-      show: (id) => (id ? nameOf(id) : t('tasks.form.noBranch')),
+      show: (id) => branches.find((branch) => branch.id === id)?.name ?? t('tasks.form.noBranch'),
     },
-    priority: { label: t('tasks.fields.priority'), show: (priority) => t(`tasks.priority.${priority}`) },
     assigneeIds: {
       label: t('tasks.fields.assigneeIds'),
-      show: (assigneeIds) => assigneesLabel({ assigneeIds }, nameOf),
+      show: (ids) => ids.map(nameOf).join(', ') || t('tasks.unassigned'),
+    },
+    priority: { label: t('tasks.fields.priority'), show: (priority) => t(`tasks.priority.${priority}`) },
+    dueAt: {
+      label: t('tasks.fields.dueAt'),
+      show: (dueAt) => (dueAt ? formatMoment(dueAt, zone) : t('tasks.due.undated')),
     },
     checklist: {
       label: t('tasks.fields.checklist'),
-      show: (steps) => steps.map(({ text }) => text).join('\n'),
+      show: (steps) => steps.map(({ text }, index) => `${index + 1}. ${text}`).join('\n'),
     },
   };
 }

@@ -12,7 +12,7 @@ import { useHome } from '../../services/home';
 import { useWithOwnWrites } from '../../services/tasks';
 import { useMembership } from '../../stores/session';
 import type { HomeParts } from '../home/parts';
-import { RefusedEdits } from './Conflicts';
+import { RefusedEdits } from './RefusedEdits';
 import { TaskCard } from './TaskCard';
 import { useNameOf } from './wording';
 

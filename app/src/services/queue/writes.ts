@@ -12,6 +12,7 @@ import { now } from '../clock';
 import { newId } from '../device/newId';
 import { onStoredElsewhere } from '../device/otherTabs';
 import { send } from '../http';
+import { whenReleased } from './holds';
 import type { QueuedWrite, WriteDetails } from './queuedWrite';
 import { QUEUE_PREFIX, WriteQueue } from './writeQueue';
 
@@ -31,6 +32,7 @@ export function queueOf(member: Pick<Member, 'id' | 'userId'>): WriteQueue {
       makeRoom: dropStoredCache,
       now,
       async send(request) {
+        await whenReleased(request);
         // One person's writes never go out under another's sign-in.
         if (useSession.getState().account?.user.id !== member.userId)
           throw new Refusal('unauthenticated', '');
