@@ -95,7 +95,7 @@ function Tools({ task }: { task: NamedTask | undefined }): ReactElement {
         </>
       )}
       {editing && (
-        <TaskEditor {...editing} latestVersion={task?.version} onClose={() => setEditing(undefined)} />
+        <TaskEditor {...editing} onClose={() => setEditing(undefined)} />
       )}
     </>
   );
