@@ -155,7 +155,7 @@ test('axe finds nothing while several are selected, under More, or with no conne
   const page = await open(demo.owner, '/tasks', { ...sizes['a small phone'], now });
   await walk(page, [/^More/], '/tasks');
   await button(page, 'Select tasks').click();
-  await button(page, 'Select all shown').click();
+  await button(page, /^Select all/).click();
   await audit(page, 'selected tasks');
   for (const name of ['Reassign', 'Set priority', 'Cancel tasks']) await walk(page, [name], '/tasks');
 

@@ -16,7 +16,9 @@ test('a double tap moves one task one step, and a worker can undo Mark done', as
   const [gate, lamp] = [await assign('Gate'), await assign('Lamp')];
   await wes.patch(`tasks/${lamp.id}`, { version: 1, status: 'in_progress' });
   const states = async () =>
-    (await manager.get('tasks')).items.map(({ title, status, version }) => `${title} ${status} ${version}`).sort();
+    (await manager.get('tasks')).items
+      .map(({ title, status, version }) => `${title} ${status} ${version}`)
+      .sort();
   const page = await open(wes, '/tasks');
   await tapTwice(button(page, 'Start: Gate'), 80);
   await tapTwice(button(page, 'Mark done: Gate'), 250);

@@ -87,10 +87,7 @@ test('a manager assigns with hints, and follows the worker on the board without 
   await expect(card(desk.getByRole('group', { name: 'Open' }), 'Check the fence')).toContainText('0 of 1');
 });
 
-test('an open editor keeps a colleague’s other changes, and shows both titles', async ({
-  server,
-  open,
-}) => {
+test('an open editor keeps a colleague’s other changes, and shows both titles', async ({ server, open }) => {
   const { owner, manager, assign } = await crew(server);
   const { id } = await assign('Fix the gate');
   const page = await open(manager, `/tasks/${id}`);

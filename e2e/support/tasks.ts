@@ -17,4 +17,3 @@ export async function crew(server) {
     manager.post('tasks', { title, branchId: branch.id, assigneeIds: [wes.id], ...fields });
   return { owner: company.owner, branch, manager, wes, ana, assign };
 }
-

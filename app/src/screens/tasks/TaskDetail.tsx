@@ -94,9 +94,7 @@ function Tools({ task }: { task: NamedTask | undefined }): ReactElement {
           <IconButton icon="create-outline" label={t('tasks.edit')} onPress={() => setEditing({ task })} />
         </>
       )}
-      {editing && (
-        <TaskEditor {...editing} onClose={() => setEditing(undefined)} />
-      )}
+      {editing && <TaskEditor {...editing} onClose={() => setEditing(undefined)} />}
     </>
   );
 }

@@ -59,14 +59,22 @@ export function TaskEditor({ mending, onClose, ...editing }: Props): ReactElemen
   const zone = useZone();
   const onlyBranchId = useOnlyBranchId();
   const [initial] = useState(() => initialValues(editing, zone, mending ? null : onlyBranchId));
-  const { save, clash } = useEdit<Partial<Fields>>(task ? fieldsOf(task) : {}, useWorkWords(), taskMerges);
+  const { save, clash } = useEdit<Fields>(
+    task ? fieldsOf(task) : { ...initial, dueAt: null },
+    useWorkWords(),
+    taskMerges,
+  );
 
   const form = useForm(taskForm(zone), initial, async (values) => {
     const { dueDay, dueTime, dueAt, repeats, weekdays, times, ...work } = values;
     if (task) {
       // The form has no seconds, so a due time that was not touched stays as it is.
       const isDueKept = dueDay === initial.dueDay && dueTime === initial.dueTime;
-      const fields = { ...work, assigneeIds: [...work.assigneeIds].sort(), dueAt: isDueKept ? task.dueAt : dueAt };
+      const fields = {
+        ...work,
+        assigneeIds: [...work.assigneeIds].sort(),
+        dueAt: isDueKept ? task.dueAt : dueAt,
+      };
       await save(fields, (edit) => submitEdit(task, edit));
     } else if (mending) await mending.onSave({ ...work, dueAt });
     else {
