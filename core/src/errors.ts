@@ -15,6 +15,7 @@ export const statusOfCode = {
   locked: 409,
   branch_in_use: 409,
   last_owner: 409,
+  restored: 409,
   too_large: 413,
   rate_limited: 429,
   server_error: 500,

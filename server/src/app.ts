@@ -16,6 +16,7 @@ import { serveNotices } from './notices/routes.ts';
 import { serveOrgs } from './orgs/routes.ts';
 import { servePeople } from './people/routes.ts';
 import { serveReports } from './reports/routes.ts';
+import { serveLostWrites } from './restores/lostWrites.ts';
 import type { Services } from './services.ts';
 import { serveTasks } from './tasks/routes.ts';
 import { serveTime } from './time/routes.ts';
@@ -38,6 +39,7 @@ const resources = [
   serveLeave,
   serveReports,
   serveDeletion,
+  serveLostWrites,
 ];
 
 export async function buildApi(services: Services): Promise<Api> {

@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import type { FastifyInstance } from 'fastify';
 import { buildApi } from './app.ts';
-import { claimDataFolder } from './db/dataFolder.ts';
+import { claimDataFolder, noteDatabase, refuseLostDatabase } from './db/dataFolder.ts';
 import { databaseFile } from './db/sqlite.ts';
-import { openStore } from './db/store.ts';
+import { openStore, type Store } from './db/store.ts';
 import { scheduleJobs } from './jobs.ts';
 import { servicesOf, type Services } from './services.ts';
 import { OperatorError, type Settings } from './settings.ts';
@@ -44,10 +44,18 @@ async function warnIfNotMoved({ settings, store }: Services): Promise<void> {
   );
 }
 
+async function openData(settings: Settings): Promise<Store> {
+  if (settings.databaseUrl) return openStore(settings);
+  refuseLostDatabase(settings.dataDir);
+  const store = await openStore(settings);
+  noteDatabase(settings.dataDir);
+  return store;
+}
+
 export async function startServer(settings: Settings): Promise<RunningServer> {
   // A second server on one SQLite file would never hear of the first one's changes.
   const claim = settings.databaseUrl ? undefined : claimDataFolder(settings.dataDir);
-  const store = await openStore(settings).catch((error: unknown) => {
+  const store = await openData(settings).catch((error: unknown) => {
     claim?.[Symbol.dispose]();
     throw error;
   });

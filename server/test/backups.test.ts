@@ -35,7 +35,10 @@ test('a backup taken under load restores whole', async (t) => {
 
   await spare.succeed(['restore', backup]);
   const contents = contentsOf(backup);
-  assert.deepEqual(contentsOf(await backUp(spare)), contents);
+  const toReview = (row) =>
+    row.status === 'open' ? { ...row, warnings: '["restored"]', needsReview: 1 } : row;
+  const attendance = contents.attendance.map((row) => JSON.stringify(toReview(JSON.parse(row))));
+  assert.deepEqual(contentsOf(await backUp(spare)), { ...contents, attendance });
 
   const restored = await readAllRecords(await spare.serve(), crew.company.owner);
   for (const { id, inAt, outAt } of before.values()) {

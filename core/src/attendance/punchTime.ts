@@ -14,9 +14,15 @@ export interface PunchTime {
 
 /** When a punch is taken to have been made, given the clock of whoever receives it. */
 export function timeOfPunch(
-  { at, sentAt, earlierSkewMs }: Pick<Punch, 'at' | 'sentAt' | 'earlierSkewMs'>,
+  { at, sentAt, earlierSkewMs, resent }: Pick<Punch, 'at' | 'sentAt' | 'earlierSkewMs' | 'resent'>,
   now: Instant,
 ): PunchTime {
+  // Today's clock says nothing about it. It still reads as late, since the server has only the phone's word for it.
+  if (resent && msBetween(now, resent.at) <= CLOCK_TOLERANCE_MS) {
+    const warnings: Warning[] = resent.clockSkew ? ['clock_skew'] : [];
+    if (msBetween(resent.at, now) > CLOCK_TOLERANCE_MS) warnings.push('synced_late');
+    return { at: resent.at, phoneAt: resent.clockSkew ? at : null, warnings };
+  }
   const waitedMs = msBetween(at, sentAt);
   if (waitedMs < -CLOCK_TOLERANCE_MS) {
     throw invalidField('at', 'This is dated after it was sent. Check the phone’s clock.');

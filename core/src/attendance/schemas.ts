@@ -6,7 +6,7 @@ import { day, id, instant, pagedDayRange, requiredText } from '../fields.ts';
 export const flagNames = ['outside', 'low_accuracy', 'no_checkout', 'late', 'edited'] as const;
 export type Flag = (typeof flagNames)[number];
 
-export const warningNames = ['clock_skew', 'mock_location', 'synced_late', 'overlap'] as const;
+export const warningNames = ['clock_skew', 'mock_location', 'synced_late', 'overlap', 'restored'] as const;
 export type Warning = (typeof warningNames)[number];
 
 const measure = z.number().nullable();
@@ -70,6 +70,10 @@ export const punch = z.object({
   lng: longitude,
   accuracyM: z.number().min(0, 'Accuracy is a distance in metres, 0 or more.').nullish(),
   mocked: z.boolean().optional(),
+  resent: z
+    .object({ at: instant, clockSkew: z.boolean() })
+    .optional()
+    .describe('For a punch that a restore took from the server: how it was counted the first time'),
 });
 export type Punch = z.output<typeof punch>;
 export type Fix = Pick<Punch, 'lat' | 'lng' | 'accuracyM' | 'mocked'>;

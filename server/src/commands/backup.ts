@@ -1,8 +1,8 @@
-import { existsSync, statSync } from 'node:fs';
+import { existsSync, globSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import type { Command } from 'commander';
 import { backUpSqlite } from '../db/backups/embedded.ts';
-import { timeStamp } from '../db/backups/files.ts';
+import { timeStamp, withFile } from '../db/backups/files.ts';
 import { OperatorError, readSettings } from '../settings.ts';
 import { requireDatabaseFile } from './existingData.ts';
 
@@ -15,6 +15,25 @@ function chooseFile(destination: string): string {
   return path.resolve(destination);
 }
 
+function holdsAccounts(file: string): Promise<boolean> {
+  return withFile(
+    file,
+    { readonly: true },
+    (connection) => !!connection.prepare('select 1 from users').get(),
+  );
+}
+
+/** A server on the wrong folder or database starts empty. Its nightly backups must not age out the good ones. */
+async function refuseEmptyAfterFull(file: string): Promise<void> {
+  if (await holdsAccounts(file)) return;
+  for (const earlier of globSync('workforce-*.sqlite', { cwd: path.dirname(file) })) {
+    const other = path.join(path.dirname(file), earlier);
+    if (!(await holdsAccounts(other).catch(() => false))) continue;
+    rmSync(file);
+    throw new OperatorError(`The database holds no account, unlike ${other}. Nothing was saved.`);
+  }
+}
+
 async function backup(destination: string): Promise<void> {
   const settings = readSettings(process.env);
   const file = chooseFile(destination);
@@ -24,6 +43,7 @@ async function backup(destination: string): Promise<void> {
   } else {
     await backUpSqlite(requireDatabaseFile(settings), file, console.error);
   }
+  await refuseEmptyAfterFull(file);
   console.log(`Saved ${file}`);
 }
 

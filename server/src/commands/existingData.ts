@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { refuseLostDatabase } from '../db/dataFolder.ts';
 import { databaseFile } from '../db/sqlite.ts';
 import { openStore } from '../db/store.ts';
 import { servicesOf, type Services } from '../services.ts';
@@ -7,6 +8,7 @@ import { OperatorError, readSettings, type Settings } from '../settings.ts';
 /** A command run in the wrong folder must say so, and not work on a new, empty database. */
 export function requireDatabaseFile({ dataDir }: Settings): string {
   const file = databaseFile(dataDir);
+  refuseLostDatabase(dataDir);
   if (existsSync(file)) return file;
   throw new OperatorError(`There is no database in ${dataDir}. Use the settings that the server runs with.`);
 }

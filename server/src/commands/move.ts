@@ -1,16 +1,26 @@
 import type { Command } from 'commander';
+import { requireSound } from '../db/backups/files.ts';
 import { claimDataFolder } from '../db/dataFolder.ts';
 import { OperatorError, readSettings } from '../settings.ts';
 import { requireDatabaseFile } from './existingData.ts';
-import { REPLACE_OPTION, restore } from './restore.ts';
+import { REPLACE_OPTION } from './restore.ts';
 
-async function move({ replace }: { replace?: boolean }): Promise<void> {
+async function move({ replace = false }: { replace?: boolean }): Promise<void> {
   const settings = readSettings(process.env);
   if (!settings.databaseUrl) throw new OperatorError('Set DATABASE_URL to the database to move to.');
   const file = requireDatabaseFile(settings);
   // A server that kept running would take writes that the move has already passed.
   using _claim = claimDataFolder(settings.dataDir);
-  await restore(settings, file, replace);
+  console.error(`Checking ${file} …`);
+  await requireSound(file);
+  const { restorePostgres } = await import('../db/backups/postgres.ts');
+  // Nothing is lost in a move, so the file goes over as it is.
+  await restorePostgres(settings.databaseUrl, {
+    dataDir: settings.dataDir,
+    replace,
+    progress: console.error,
+    withSource: (_replaced, install) => install(file),
+  });
   console.log(`Moved. Start the server with DATABASE_URL set, and delete ${file} once all is well.`);
 }
 

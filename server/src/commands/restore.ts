@@ -1,24 +1,28 @@
 import type { Command } from 'commander';
-import { restoreSqlite } from '../db/backups/embedded.ts';
+import { restoreSqlite, type Restoring } from '../db/backups/embedded.ts';
 import { requireSound } from '../db/backups/files.ts';
-import { readSettings, type Settings } from '../settings.ts';
+import type { Preparing } from '../restores/prepare.ts';
+import { readSettings } from '../settings.ts';
 
 export const REPLACE_OPTION = [
   '--replace',
   'if a database is already there, set it aside in DATA_DIR',
 ] as const;
 
-export async function restore(
-  { databaseUrl, dataDir }: Settings,
-  source: string,
-  replace = false,
-): Promise<void> {
-  console.error(`Checking ${source} …`);
+export async function restore(replace: boolean, preparing: Preparing): Promise<void> {
+  const { settings, source, progress } = preparing;
+  progress(`Checking ${source} …`);
   await requireSound(source);
-  const restoring = { source, dataDir, replace, progress: console.error };
-  if (!databaseUrl) return restoreSqlite(restoring);
+  const { withPrepared } = await import('../restores/prepare.ts');
+  const restoring: Restoring = {
+    dataDir: settings.dataDir,
+    replace,
+    progress,
+    withSource: (replaced, install) => withPrepared(preparing, replaced, install),
+  };
+  if (!settings.databaseUrl) return restoreSqlite(restoring);
   const { restorePostgres } = await import('../db/backups/postgres.ts');
-  return restorePostgres(databaseUrl, restoring);
+  return restorePostgres(settings.databaseUrl, restoring);
 }
 
 export function addRestore(program: Command): void {
@@ -27,8 +31,8 @@ export function addRestore(program: Command): void {
     .description('put a backup in place, with the server stopped')
     .argument('<file>', 'a backup of either kind of database')
     .option(...REPLACE_OPTION)
-    .action(async (file: string, { replace }: { replace?: boolean }) => {
-      await restore(readSettings(process.env), file, replace);
-      console.log('Restored. Start the server.');
+    .action(async (source: string, { replace = false }: { replace?: boolean }) => {
+      await restore(replace, { settings: readSettings(process.env), source, progress: console.error });
+      console.log('Restored. Start the server, and phones will send again what it lacks.');
     });
 }

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { scopeOfKey } from '@gig/core/restores/lostWrites';
 import { DONE_HEADER, type Answer, type Received, type Route } from '@gig/core/route';
 import type { Instant } from '@gig/core/zone';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -12,7 +13,7 @@ import { Usage } from '../limits/usage.ts';
 import { LongReads } from '../longReads/threads.ts';
 import type { Services } from '../services.ts';
 import type { Asking, Caller, Writing } from './context.ts';
-import { answerOnce } from './idempotency.ts';
+import { answerOnce, requireFollowed } from './idempotency.ts';
 import { parse, readInput, readParams, writeHeaders } from './input.ts';
 import { describeRoute } from './openapi.ts';
 import { ReadTurns } from './readTurns.ts';
@@ -118,7 +119,8 @@ export class Api {
       const write = async (transaction: Transaction): Promise<string> => {
         // Under the lock, as the caller may have been removed or erased while this waited for its turn.
         const caller = await this.identify(transaction.db, claim);
-        const { 'idempotency-key': key, 'made-at': madeAt } = parse(writeHeaders, request.headers);
+        const { 'idempotency-key': key, 'made-at': madeAt, follows } = parse(writeHeaders, request.headers);
+        await requireFollowed(transaction.db, caller.member, follows);
         requireRouteAccess(caller, route, madeAt);
         const input = readInput(route, request, params);
         // The clock is read under the lock, so that histories are stamped in the order of their commits.
@@ -128,7 +130,7 @@ export class Api {
         const work = (): Promise<unknown> =>
           this.usage[changes === 'own' ? 'ofMember' : 'ofOrganisation'](writing, route, handle);
         if (!key) return JSON.stringify(await work());
-        return answerOnce(writing, `${route.method} ${route.path} ${Object.values(params)}`, key, work);
+        return answerOnce(writing, scopeOfKey(route, params), key, work);
       };
       const answer = await this.backlogs[changes].admit(orgId, request, () =>
         this.services.store.write(lock, write),

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@gig/core/errors';
 import { route } from '@gig/core/route';
-import { sql } from 'kysely';
 import * as z from 'zod';
+import { watchForDamage } from '../db/soundness.ts';
 import type { Api } from './api.ts';
 
 /** A silent database must not make a monitor wait too. */
@@ -24,8 +24,19 @@ async function inTime(check: Promise<unknown>): Promise<void> {
 }
 
 export function serveHealth(api: Api): void {
+  const watch = watchForDamage(api.services);
+  api.app.addHook('onClose', watch.close);
+  let logged: string | undefined;
+
+  async function requireSound(): Promise<void> {
+    const damage = await watch.findDamage();
+    if (damage && damage !== logged) api.app.log.error(`${damage}. Restore a backup.`);
+    logged = damage;
+    if (damage) throw new Refusal('server_error', 'The database is damaged. The server’s log says where.');
+  }
+
   api.public(health, async () => {
-    await inTime(sql`select 1`.execute(api.services.store.db));
+    await inTime(requireSound());
     return { ok: true as const };
   });
 }

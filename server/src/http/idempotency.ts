@@ -1,11 +1,15 @@
 import { hash } from 'node:crypto';
 import { HOUR_MS } from '@gig/core/days';
+import { Refusal } from '@gig/core/errors';
+import type { Member } from '@gig/core/people/schemas';
 import { ANSWER_KEPT_HOURS, type AlreadyDone } from '@gig/core/repeats';
+import { NAME_SEPARATOR } from '@gig/core/restores/lostWrites';
 import { shiftInstant, type Instant } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { JsonText } from '../db/columns.ts';
 import { unindexed } from '../db/planning.ts';
 import { prepared } from '../db/prepared.ts';
+import type { Db } from '../db/schema.ts';
 import type { Store } from '../db/store.ts';
 import type { Services } from '../services.ts';
 import type { Writing } from './context.ts';
@@ -25,6 +29,7 @@ export interface IdempotencyTables {
   idempotencyKeys: KeyRow;
 }
 
+const MAX_FOLLOWED = 2;
 const ANSWERS_PER_WRITE = 100;
 /** A backlog must not hold up the other timed jobs. */
 const WRITES_PER_RUN = 500;
@@ -34,6 +39,14 @@ const selectAnswer = prepared((db, { orgId, storedKey }: Pick<KeyRow, 'orgId' | 
   db
     .selectFrom('idempotencyKeys')
     .select(['answer', 'recordId'])
+    .where('orgId', '=', orgId)
+    .where('storedKey', '=', storedKey),
+);
+
+const selectKey = prepared((db, { orgId, storedKey }: Pick<KeyRow, 'orgId' | 'storedKey'>) =>
+  db
+    .selectFrom('idempotencyKeys')
+    .select('orgId')
     .where('orgId', '=', orgId)
     .where('storedKey', '=', storedKey),
 );
@@ -77,6 +90,28 @@ export async function answerOnce(
   const answer = JSON.stringify(result);
   await insertAnswer(db, { orgId, storedKey, memberId, recordId: idOf(result), answer, answeredAt: now });
   return answer;
+}
+
+/** `name` is what `nameOfWrite` gives. */
+export async function holdsWrite(
+  db: Db,
+  { id, orgId }: Pick<Member, 'id' | 'orgId'>,
+  name: string,
+): Promise<boolean> {
+  const split = name.lastIndexOf(' ');
+  const storedKey = toStoredKey(id, name.slice(0, split), name.slice(split + 1));
+  return (await selectKey(db, { orgId, storedKey })).length > 0;
+}
+
+/** Keeps a new write from overtaking older ones that a restore took, and that its phone has yet to miss. */
+export async function requireFollowed(db: Db, member: Member, follows: string | undefined): Promise<void> {
+  for (const name of follows?.split(NAME_SEPARATOR, MAX_FOLLOWED) ?? []) {
+    if (await holdsWrite(db, member, name)) continue;
+    throw new Refusal(
+      'restored',
+      'The server was restored from a backup. Send the earlier writes again first.',
+    );
+  }
 }
 
 async function forgetAnswers(store: Store, which: Expression<SqlBool>, maxWrites = Infinity): Promise<void> {

@@ -17,6 +17,11 @@ export const writeHeaders = z.object({
       `A repeat changes nothing. It gets the first answer for ${ANSWER_KEPT_HOURS} hours, or until somebody is erased, and then { alreadyDone: true, id? } with the same status.`,
     ),
   'made-at': instant.optional(),
+  follows: z
+    .string()
+    .max(1000)
+    .optional()
+    .describe('Names an earlier write. Without that one, this gets 409 `restored`'),
 });
 
 export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {

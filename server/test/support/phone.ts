@@ -1,4 +1,5 @@
 import { randomUUIDv7 } from 'node:crypto';
+import { QUEUE_PREFIX } from '../../../app/src/services/queue/storedWrites.ts';
 import { WriteQueue } from '../../../app/src/services/queue/writeQueue.ts';
 import { exchange } from '../../../app/src/services/transport.ts';
 
@@ -11,6 +12,7 @@ const never = () => new Promise(() => {});
  */
 export function launchApp({
   memberId,
+  author,
   disk,
   now,
   send,
@@ -40,7 +42,7 @@ export function launchApp({
       getAllKeys: mortal('read', () => [...disk.keys()]),
       multiGet: async (keys) => keys.map((key) => [key, disk.get(key) ?? null]),
       setItem: mortal('save', (key, value) => {
-        if (isFull(value)) throw new Error('database or disk is full');
+        if (isFull(value, key)) throw new Error('database or disk is full');
         disk.set(key, value);
       }),
       removeItem: mortal('remove', (key) => void disk.delete(key)),
@@ -48,6 +50,7 @@ export function launchApp({
     makeRoom: async () => makeRoom(),
     send: mortal('send', send),
     now,
+    author: () => author,
     // The caller plays the timer, by calling `send` again.
     schedule: (_work, ms) => (waits.push(ms), () => {}),
     onChange() {},
@@ -82,5 +85,8 @@ export function writeOf(person, { method, path, events }, { params, body }, deta
 }
 
 export function storedWrites(disk) {
-  return [...disk.values()].map((value) => JSON.parse(value)).sort((a, b) => a.position - b.position);
+  return [...disk]
+    .filter(([key]) => key.startsWith(QUEUE_PREFIX))
+    .map(([, value]) => JSON.parse(value))
+    .sort((a, b) => a.position - b.position);
 }

@@ -50,7 +50,7 @@ function checkAnswer(request, reply, payload) {
  * The real server on throw-away data, with a clock to set and faults to inject.
  * Given `now`, the clock stands still there; otherwise it runs. Given `scratch`, it starts on that data.
  */
-export async function startStandIn({ now, scratch, ...settings } = {}) {
+export async function startStandIn({ now, scratch, listenOn = 0, ...settings } = {}) {
   const { remove, ...data } = scratch ?? (await createScratchData());
   const store = await openStore(data);
   let fixedMs = now === undefined ? undefined : Date.parse(now);
@@ -91,7 +91,7 @@ export async function startStandIn({ now, scratch, ...settings } = {}) {
   });
 
   return {
-    url: await api.app.listen({ host: '127.0.0.1', port: 0 }),
+    url: await api.app.listen({ host: '127.0.0.1', port: listenOn }),
     api,
     services,
     db: store.db,

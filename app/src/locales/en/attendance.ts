@@ -76,6 +76,7 @@ export const attendance = {
     mock_location: 'Mock location',
     synced_late: 'Synced late',
     overlap: 'Overlap',
+    restored: 'Open at a restore',
   },
   meanings: {
     outside: 'A reading was further from the branch than its radius and the GPS accuracy allow.',
@@ -83,6 +84,8 @@ export const attendance = {
     no_checkout: 'The record closed with no check-out, so it has no length.',
     late: 'The check-in was more than {{grace}} min after the {{start}} start.',
     edited: 'A manager added or changed this record.',
+    restored:
+      'It was still open in the backup that the server was restored from. Check when it really ended.',
     clock_skew: 'The phone’s clock was more than 5 minutes off.',
     mock_location: 'The phone said that an app supplied this position.',
     synced_late:

@@ -31,18 +31,27 @@ export interface QueuedWrite extends WriteDetails {
   failedWith?: string;
   /** Counts deliveries, so that a screen can tell whether its data already shows this one. */
   receipt?: number;
+  /** On a write that is pending or failed, it means that a restore took the write from the server. */
+  deliveredAt?: Instant;
   answer?: unknown;
 }
 
 export type NewWrite = Omit<
   QueuedWrite,
-  'position' | 'state' | 'failure' | 'failedWith' | 'receipt' | 'answer'
+  'position' | 'state' | 'failure' | 'failedWith' | 'receipt' | 'deliveredAt' | 'answer'
 >;
 
 export type WriteOf<R extends Route> = QueuedWrite & Sent<R> & { answer?: Answer<R> };
 
 export function isWriteOf<R extends Route>(write: QueuedWrite, route: R): write is WriteOf<R> {
   return write.method === route.method && write.path === route.path;
+}
+
+export interface QueueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
 }
 
 /** The device could not store a write, so it was not sent either. */

@@ -1,27 +1,24 @@
 import { Refusal } from '@gig/core/errors';
 import { isAlreadyDone } from '@gig/core/repeats';
-import type { Instant } from '@gig/core/zone';
+import { NAME_SEPARATOR, nameOfWrite } from '@gig/core/restores/lostWrites';
 import { backoffMs } from '../backoff.ts';
 import type { Request } from '../transport.ts';
+import { deliveryMs, KEPT_MS } from './archive.ts';
+import { adoptFormerWrites, findLost, readAllDelivered, readLastDelivered, requeue } from './lostWrites.ts';
 import { NotSaved, type NewWrite, type QueuedWrite } from './queuedWrite.ts';
+import { failingWith, waitingFor } from './dependents.ts';
+import { StoredWrites, type Device } from './storedWrites.ts';
 
-/** Delivered writes are kept for screens whose cached data is older than they are. */
+/** Delivered writes keep their answers for screens whose cached data is older than they are. */
 const DELIVERED_KEPT = 100;
-export const QUEUE_PREFIX = 'queue/1/';
+const ARCHIVED_TOGETHER = 25;
+/** What another phone has to send first can take days, so it is waited for with longer pauses than a network. */
+const PATIENCE = 5;
 
-export interface QueueStorage {
-  getAllKeys(): Promise<readonly string[]>;
-  multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
-
-export interface QueueSurroundings {
-  storage: QueueStorage;
-  /** Frees whatever storage can be spared, when a write does not fit. */
-  makeRoom(): Promise<void>;
+export interface QueueSurroundings extends Device {
+  /** Stays the same when the person joins the organisation anew. Unknown while somebody else is signed in. */
+  author(): string | undefined;
   send(request: Request): Promise<unknown>;
-  now(): Instant;
   /** Runs the work after a wait, and returns the way to call it off. */
   schedule(work: () => void, ms: number): () => void;
   onChange(writes: readonly QueuedWrite[]): void;
@@ -29,37 +26,39 @@ export interface QueueSurroundings {
 }
 
 function isFinal(error: unknown): error is Refusal {
-  return error instanceof Refusal && error.code !== 'unauthenticated' && error.code !== 'rate_limited';
+  return error instanceof Refusal && !['unauthenticated', 'rate_limited', 'restored'].includes(error.code);
 }
 
 /**
- * One member's writes: saved first, then sent in order, and never dropped unasked. Each is stored under a key of its
- * own and storage is read before each step, so two browser tabs cannot overwrite each other's.
+ * One member's writes: saved first, then sent in order, and never dropped unasked. Storage is read before each step,
+ * as two browser tabs share it.
  */
 export class WriteQueue {
-  private readonly prefix: string;
+  private readonly stored: StoredWrites;
   private readonly surroundings: QueueSurroundings;
-  private writes: QueuedWrite[] = [];
   private lastStep: Promise<unknown> = Promise.resolve();
   private sending: Promise<void> | undefined;
+  private checking: Promise<unknown> | undefined;
   private isSendWanted = false;
   private cancelRetry: (() => void) | undefined;
   private failures = 0;
+  private fruitlessOffers = 0;
   private isClosed = false;
 
   constructor(memberId: string, surroundings: QueueSurroundings) {
-    this.prefix = `${QUEUE_PREFIX}${memberId}/`;
+    this.stored = new StoredWrites(memberId, surroundings);
     this.surroundings = surroundings;
   }
 
-  read(): Promise<readonly QueuedWrite[]> {
-    return this.step(async () => this.writes);
+  /** `changed` is the storage key that another tab has written to. */
+  read(changed?: string): Promise<readonly QueuedWrite[]> {
+    return this.step(async () => this.stored.writes, changed);
   }
 
   /** Resolves once the write is stored, with no wait for the network. */
   async add(write: NewWrite): Promise<void> {
     await this.step(() =>
-      this.save({ ...write, position: this.highest('position') + 1, state: 'pending' }),
+      this.stored.save({ ...write, position: this.stored.next('position'), state: 'pending' }),
     ).catch((cause: unknown) => {
       throw new NotSaved('The write could not be stored.', { cause });
     });
@@ -68,12 +67,12 @@ export class WriteQueue {
 
   /** Sends a failed write again, with the one that it failed with and those that failed because of it. */
   async retry(key: string): Promise<void> {
-    await this.step(async () => {
-      const failed = this.writes.filter(({ state }) => state === 'failed');
+    await this.step(() => {
+      const failed = this.stored.writes.filter(({ state }) => state === 'failed');
       const cause = failed.find((write) => write.key === key)?.failedWith ?? key;
-      for (const { failure, failedWith, ...write } of failed)
-        if ([key, cause].includes(write.key) || failedWith === cause)
-          await this.save({ ...write, state: 'pending' });
+      return this.revive(
+        failed.filter((write) => [key, cause].includes(write.key) || write.failedWith === cause),
+      );
     });
     void this.send();
   }
@@ -81,13 +80,13 @@ export class WriteQueue {
   /** Gives a failed write a new body. It keeps its place, so that what builds on it can still follow. */
   amend(key: string, mended: Pick<QueuedWrite, 'body' | 'label'>): Promise<void> {
     return this.step(async () => {
-      const write = this.writes.find((each) => each.key === key && each.state === 'failed');
-      if (write) await this.save({ ...write, ...mended });
+      const write = this.stored.find(key);
+      if (write?.state === 'failed') await this.stored.save({ ...write, ...mended });
     });
   }
 
   discard(key: string): Promise<void> {
-    return this.step(() => this.remove(key));
+    return this.step(() => this.stored.remove(key));
   }
 
   /** Sends what is pending, and resolves when that is done or must wait. It never rejects. */
@@ -97,130 +96,157 @@ export class WriteQueue {
     return this.sending;
   }
 
-  /** Stops sending, and forgets the server's answers. Pending and failed writes stay. */
+  /** As `send`, for after a gap in the connection, in which the server may have been restored. No write waits for it. */
+  async catchUp(): Promise<void> {
+    this.checking ??= this.step(() => readLastDelivered(this.stored))
+      .then((last) => findLost(this.surroundings.send, this.stored.memberId, last))
+      .then(async ({ size }) => size > 0 && (await this.requeueLost()) && this.send())
+      // The next gap or write asks again.
+      .catch(() => undefined)
+      .finally(() => (this.checking = undefined));
+    await Promise.all([this.checking, this.send()]);
+  }
+
+  /** Stops sending, and forgets the server's answers. The writes stay. */
   close(): Promise<void> {
     this.isClosed = true;
     this.cancelRetry?.();
-    return this.step(() => this.forgetDelivered(0));
+    return this.step(() => this.stored.archiveDelivered(0));
   }
 
   private async sendWhileWanted(): Promise<void> {
     do {
       this.isSendWanted = false;
       this.cancelRetry?.();
+      let waitMs: number | undefined;
       try {
-        while (await this.sendNext()) this.failures = 0;
+        while ((await this.sendNext()) || (await this.offerRefusedAgain())) this.failures = 0;
+        if (this.refusedAfterRestore().length > 0) waitMs = PATIENCE * backoffMs((this.fruitlessOffers += 1));
       } catch (error) {
-        const waitMs = Math.max(
+        waitMs = Math.max(
           backoffMs((this.failures += 1)),
           (error as { retryAfterMs?: number }).retryAfterMs ?? 0,
         );
-        if (!this.isClosed) this.cancelRetry = this.surroundings.schedule(() => void this.send(), waitMs);
       }
+      if (waitMs && !this.isClosed)
+        this.cancelRetry = this.surroundings.schedule(() => void this.send(), waitMs);
     } while (this.isSendWanted);
     this.sending = undefined;
   }
 
   private async sendNext(): Promise<boolean> {
-    const write = (await this.read()).find(({ state }) => state === 'pending');
-    if (!write || this.isClosed) return false;
-    let answer: unknown;
-    try {
-      answer = await this.surroundings.send(this.toRequest(write));
-    } catch (error) {
-      if (!isFinal(error)) throw error;
-      await this.step(() => this.fail(write.key, error));
-      return true;
-    }
-    await this.step(() => this.deliver(write, answer));
+    const { send, author } = this.surroundings;
+    await this.read();
+    const name = author();
+    if (this.isClosed) return false;
+    if (name) await adoptFormerWrites(send, this.stored, name, (work) => this.step(work));
+    const write = this.stored.writes.find(({ state }) => state === 'pending');
+    if (!write) return false;
+    const refusal = await this.offer(write);
+    if (refusal) await this.step(() => this.fail(write.key, refusal));
     return true;
   }
 
-  private toRequest({ method, path, params, body, key, madeAt }: QueuedWrite): Request {
+  /** These were accepted once, so what they now lack may be a write that another phone has yet to send again. */
+  private refusedAfterRestore(): QueuedWrite[] {
+    const keptFrom = Date.parse(this.surroundings.now()) - KEPT_MS;
+    return this.stored.writes.filter(
+      (write) =>
+        write.state === 'failed' && write.deliveredAt && !write.failedWith && deliveryMs(write) >= keptFrom,
+    );
+  }
+
+  /** They go on showing as failed meanwhile. Says whether anything changed. */
+  private async offerRefusedAgain(): Promise<boolean> {
+    for (const write of this.refusedAfterRestore()) {
+      if (this.isClosed) break;
+      // A new write does not wait behind them.
+      if (this.stored.writes.some(({ state }) => state === 'pending') || !(await this.offer(write)))
+        return true;
+    }
+    return false;
+  }
+
+  /** Gives the server's refusal, if that is final. */
+  private async offer(write: QueuedWrite): Promise<Refusal | undefined> {
+    const follows = await readLastDelivered(this.stored);
+    let answer: unknown;
+    try {
+      answer = await this.surroundings.send(this.toRequest(write, follows));
+    } catch (error) {
+      if (isFinal(error)) return error;
+      if (error instanceof Refusal && error.code === 'restored' && (await this.requeueLost()))
+        return undefined;
+      throw error;
+    }
+    await this.step(() => this.deliver(write, answer));
+    return undefined;
+  }
+
+  private async requeueLost(): Promise<boolean> {
+    const delivered = await this.step(() => readAllDelivered(this.stored));
+    const lost = await findLost(this.surroundings.send, this.stored.memberId, delivered);
+    await this.step(() => requeue(this.stored, lost));
+    return lost.size > 0;
+  }
+
+  private toRequest(
+    { method, path, params, body, key, madeAt }: QueuedWrite,
+    follows: QueuedWrite[],
+  ): Request {
     const carriesClock = typeof body === 'object' && body !== null && 'sentAt' in body;
     return {
       route: { method, path },
       params,
       body: carriesClock ? { ...body, sentAt: this.surroundings.now() } : body,
-      headers: { 'Idempotency-Key': key, 'Made-At': madeAt },
+      headers: {
+        'Idempotency-Key': key,
+        'Made-At': madeAt,
+        ...(follows.length > 0 && { Follows: follows.map(nameOfWrite).join(NAME_SEPARATOR) }),
+      },
     };
   }
 
-  private async deliver(write: QueuedWrite, answer: unknown): Promise<void> {
-    const byAnotherTab = this.writes.find(({ key, state }) => key === write.key && state === 'delivered');
+  private async deliver({ failure, failedWith, ...write }: QueuedWrite, answer: unknown): Promise<void> {
+    const { stored } = this;
+    if (failure) await this.revive(waitingFor(stored.writes, write));
+    const byAnotherTab = stored.delivered.find(({ key }) => key === write.key);
     const delivered: QueuedWrite = byAnotherTab ?? {
       ...write,
       state: 'delivered',
-      receipt: this.highest('receipt') + 1,
+      receipt: stored.next('receipt'),
+      deliveredAt: this.surroundings.now(),
       // Without the record, screens go on showing what they expect until they have read it again.
       answer: isAlreadyDone(answer) ? undefined : answer,
     };
     // With no room for the answer, the write is let go: the server has it, and those behind it must not wait.
-    await this.save(delivered).catch(() => this.remove(write.key));
-    await this.forgetDelivered(this.isClosed ? 0 : DELIVERED_KEPT);
+    await stored.save(delivered).catch(() => stored.remove(write.key));
     this.surroundings.onSettled(delivered);
+    if (this.isClosed) await stored.archiveDelivered(0);
+    else if (stored.delivered.length >= DELIVERED_KEPT + ARCHIVED_TOGETHER)
+      await stored.archiveDelivered(DELIVERED_KEPT);
   }
 
   private async fail(key: string, refusal: Refusal): Promise<void> {
     // Last first: if the app dies half-way, no dependent is left to be sent without the write that it builds on.
-    for (const write of this.pendingWithDependents(key).reverse()) {
+    for (const write of failingWith(this.stored.writes, key, refusal).reverse()) {
       const failedWith = write.key === key ? undefined : key;
       const failed: QueuedWrite = { ...write, state: 'failed', failure: refusal.toBody(), failedWith };
-      await this.save(failed);
+      await this.stored.save(failed);
       this.surroundings.onSettled(failed);
     }
   }
 
-  private pendingWithDependents(key: string): QueuedWrite[] {
-    const chain: QueuedWrite[] = [];
-    for (const write of this.writes) {
-      const depends = chain.some(({ subject }) => subject && write.dependsOn?.includes(subject));
-      if (write.state === 'pending' && (write.key === key || depends)) chain.push(write);
-    }
-    return chain;
-  }
-
-  private async forgetDelivered(keep: number): Promise<void> {
-    const oldest = this.highest('receipt') - keep;
-    for (const { key, receipt } of this.writes)
-      if (receipt !== undefined && receipt <= oldest) await this.remove(key);
-  }
-
-  private highest(field: 'position' | 'receipt'): number {
-    return this.writes.reduce((highest, write) => Math.max(highest, write[field] ?? 0), 0);
-  }
-
-  private async save(write: QueuedWrite): Promise<void> {
-    const { storage, makeRoom } = this.surroundings;
-    const store = (): Promise<void> => storage.setItem(this.prefix + write.key, JSON.stringify(write));
-    await store().catch(() => makeRoom().then(store));
-    this.hold([...this.writes.filter(({ key }) => key !== write.key), write]);
-  }
-
-  private async remove(key: string): Promise<void> {
-    await this.surroundings.storage.removeItem(this.prefix + key);
-    this.hold(this.writes.filter((write) => write.key !== key));
-  }
-
-  private hold(writes: QueuedWrite[]): void {
-    this.writes = writes.sort((a, b) => a.position - b.position || (a.key < b.key ? -1 : 1));
-  }
-
-  /** Delivered writes are most of what is stored, and never change, so each is read only once. */
-  private async load(): Promise<void> {
-    const { storage } = this.surroundings;
-    const stored = (await storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
-    const unread = new Set(stored.map((key) => key.slice(this.prefix.length)));
-    const known = this.writes.filter(({ key, state }) => state === 'delivered' && unread.delete(key));
-    const read = unread.size > 0 ? await storage.multiGet([...unread].map((key) => this.prefix + key)) : [];
-    this.hold([...known, ...read.flatMap(([, value]) => (value ? [JSON.parse(value) as QueuedWrite] : []))]);
+  private async revive(failed: readonly QueuedWrite[]): Promise<void> {
+    for (const { failure, failedWith, ...write } of failed)
+      await this.stored.save({ ...write, state: 'pending' });
   }
 
   /** Runs after every earlier step, on what storage holds now. */
-  private step<Result>(work: () => Promise<Result>): Promise<Result> {
+  private step<Result>(work: () => Promise<Result>, changed?: string): Promise<Result> {
     const result = this.lastStep.then(async () => {
-      await this.load();
-      return work().finally(() => this.surroundings.onChange(this.writes));
+      await this.stored.load((key) => key === changed);
+      return work().finally(() => this.surroundings.onChange(this.stored.writes));
     });
     this.lastStep = result.catch(() => undefined);
     return result;

@@ -13,8 +13,11 @@ import { newId } from '../device/newId';
 import { onStoredElsewhere } from '../device/otherTabs';
 import { send } from '../http';
 import { whenReleased } from './holds';
+import { trimArchive } from './archive';
+import { authorOf } from './lostWrites';
 import type { QueuedWrite, WriteDetails } from './queuedWrite';
-import { QUEUE_PREFIX, WriteQueue } from './writeQueue';
+import { QUEUE_PREFIX } from './storedWrites';
+import { WriteQueue } from './writeQueue';
 
 /** How long a form stays open for the server's verdict, before leaving its write to the queue. */
 const FORM_WAIT_MS = 2500;
@@ -24,13 +27,17 @@ const NO_WRITES: readonly QueuedWrite[] = [];
 
 const queues = new Map<string, WriteQueue>();
 
-export function queueOf(member: Pick<Member, 'id' | 'userId'>): WriteQueue {
+export function queueOf(member: Pick<Member, 'id' | 'userId' | 'orgId'>): WriteQueue {
   const queue =
     queues.get(member.id) ??
     new WriteQueue(member.id, {
       storage: AsyncStorage,
       makeRoom: dropStoredCache,
       now,
+      author() {
+        const user = useSession.getState().account?.user;
+        return user?.id === member.userId ? authorOf(member.orgId, user.email) : undefined;
+      },
       async send(request) {
         await whenReleased(request);
         // One person's writes never go out under another's sign-in.
@@ -53,11 +60,12 @@ export function queueOf(member: Pick<Member, 'id' | 'userId'>): WriteQueue {
 /** Starts sending for each of the person's organisations, not only the one on screen. */
 export function openQueues(account: Account | null): void {
   for (const { member } of account?.memberships ?? [])
-    if (!queues.has(member.id)) void queueOf(member).send();
+    if (!queues.has(member.id)) void queueOf(member).catchUp();
+  trimArchive(AsyncStorage, now()).catch(() => undefined);
 }
 
 export function sendQueuesNow(): void {
-  for (const queue of queues.values()) void queue.send();
+  for (const queue of queues.values()) void queue.catchUp();
 }
 
 export async function closeQueues(): Promise<void> {
@@ -69,9 +77,9 @@ export async function closeQueues(): Promise<void> {
 let takeOver: ReturnType<typeof setTimeout> | undefined;
 onStoredElsewhere((key) => {
   if (!key.startsWith(QUEUE_PREFIX)) return;
-  for (const queue of queues.values()) void queue.read();
+  for (const queue of queues.values()) void queue.read(key);
   clearTimeout(takeOver);
-  takeOver = setTimeout(sendQueuesNow, TAKE_OVER_MS);
+  takeOver = setTimeout(() => queues.forEach((queue) => void queue.send()), TAKE_OVER_MS);
 });
 
 export async function latestReceipt(member: Member): Promise<number> {
@@ -133,7 +141,9 @@ function useOwnWrites(): readonly QueuedWrite[] {
 
 /** Pending writes, and those delivered after the receipt that an answer was stamped with. */
 export function useUnseenWrites(seenReceipt = 0): readonly QueuedWrite[] {
-  return useOwnWrites().filter(({ state, receipt = 0 }) => state === 'pending' || receipt > seenReceipt);
+  return useOwnWrites().filter(({ state, receipt = 0 }) =>
+    state === 'delivered' ? receipt > seenReceipt : state === 'pending',
+  );
 }
 
 /** Pending and failed writes. */

@@ -1,28 +1,31 @@
 import { existsSync, mkdirSync, renameSync } from 'node:fs';
 import path from 'node:path';
 import { OperatorError } from '../../settings.ts';
-import { claimDataFolder } from '../dataFolder.ts';
+import { claimDataFolder, isDamage, noteDatabase } from '../dataFolder.ts';
 import { databaseFile } from '../sqlite.ts';
 import { requireSound, snapshot, timeStamp, writeWhole, type Progress } from './files.ts';
 
 export interface Restoring {
-  source: string;
   dataDir: string;
   /** Whether a database that is already there may be set aside. */
   replace: boolean;
   progress: Progress;
+  /** Hands over the file to put in place, given the one that holds what it replaces. */
+  withSource(replaced: string | undefined, install: (source: string) => Promise<void>): Promise<void>;
 }
 
 export async function backUpSqlite(database: string, target: string, progress: Progress): Promise<void> {
   await writeWhole(target, async (draft) => {
     progress('Copying the database …');
-    await snapshot(database, draft);
+    await snapshot(database, draft).catch((error: unknown) => {
+      throw isDamage(error) ? new OperatorError(`${database} is damaged (${error.message}).`) : error;
+    });
     progress('Checking the copy …');
     await requireSound(draft, database);
   });
 }
 
-export async function restoreSqlite({ source, dataDir, replace, progress }: Restoring): Promise<void> {
+export async function restoreSqlite({ withSource, dataDir, replace, progress }: Restoring): Promise<void> {
   using _claim = claimDataFolder(dataDir);
   const database = databaseFile(dataDir);
   const present = (): string[] => ['', '-wal', '-shm'].map((end) => database + end).filter(existsSync);
@@ -31,12 +34,13 @@ export async function restoreSqlite({ source, dataDir, replace, progress }: Rest
   }
   await writeWhole(database, async (draft) => {
     progress('Copying the database …');
-    await snapshot(source, draft);
+    await withSource(existsSync(database) ? database : undefined, (source) => snapshot(source, draft));
     if (present().length === 0) return;
-    // Moved unopened, since it may be damaged.
+    // Moved as it is, since it may be damaged.
     const aside = path.join(dataDir, `replaced-${timeStamp()}`);
     mkdirSync(aside, { mode: 0o700 });
     for (const file of present()) renameSync(file, path.join(aside, path.basename(file)));
     progress(`What was there is kept in ${aside}`);
   });
+  noteDatabase(dataDir);
 }

@@ -2,6 +2,7 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import type Database from 'better-sqlite3';
 import { sql } from 'kysely';
+import pg from 'pg';
 import { OperatorError } from '../../settings.ts';
 import { applyMigrations, MIGRATION_LOCK, readApplied } from '../migrate.ts';
 import { openPostgres } from '../postgres.ts';
@@ -93,15 +94,30 @@ export async function backUpPostgres(url: string, target: string, progress: Prog
     .finally(() => engine.close());
 }
 
-async function setAside(db: Db, { dataDir, replace, progress }: Restoring): Promise<void> {
+async function setAside(db: Db, { dataDir, replace, progress }: Restoring): Promise<string> {
   if (!replace) {
     throw new OperatorError('DATABASE_URL already holds a database. Add --replace to set it aside.');
   }
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const aside = path.join(dataDir, `replaced-${timeStamp()}.sqlite`);
-  const tables = await exportAll(db, aside, () => undefined);
+  const tables = await exportAll(db, aside, () => undefined).catch((error: unknown) => {
+    if (!(error instanceof pg.DatabaseError)) throw error;
+    throw new OperatorError(
+      `The database at DATABASE_URL cannot be read, and so not kept: ${error.message}. Restore into a new one.`,
+    );
+  });
   progress(`What was there is kept in ${aside}`);
   await sql`drop table ${sql.join([...tables, 'migrations'].map((table) => sql.id(table)))}`.execute(db);
+  return aside;
+}
+
+function importAll(source: string, db: Db, progress: Progress): Promise<void> {
+  return withFile(source, { readonly: true }, async (from) => {
+    from.exec('begin');
+    await applyMigrations(db, await readApplied(withKysely(from)));
+    for (const table of tablesOf(from))
+      progress(`Copied ${table}: ${await importTable(from, db, table)} rows`);
+  });
 }
 
 /** One transaction, so a failure leaves PostgreSQL as it was. */
@@ -116,14 +132,8 @@ export async function restorePostgres(url: string, restoring: Restoring): Promis
       if (rows.length === 0) {
         throw new OperatorError('The database at DATABASE_URL is in use. Stop every server first.');
       }
-      if (await isSetUp(db)) await setAside(db, restoring);
-      await withFile(restoring.source, { readonly: true }, async (from) => {
-        from.exec('begin');
-        await applyMigrations(db, await readApplied(withKysely(from)));
-        for (const table of tablesOf(from)) {
-          restoring.progress(`Copied ${table}: ${await importTable(from, db, table)} rows`);
-        }
-      });
+      const replaced = (await isSetUp(db)) ? await setAside(db, restoring) : undefined;
+      await restoring.withSource(replaced, (source) => importAll(source, db, restoring.progress));
     })
     .finally(() => engine.close());
 }

@@ -54,6 +54,11 @@ export const accountRows = {
     sending(() => ({ currentPassword: PASSWORD, password: PASSWORD })),
   ),
   'GET /me/export': row('worker', anyAccount),
+  'POST /me/lost-writes': row(
+    'worker',
+    { ...inside(404, 404), deactivated: 404 },
+    sending((s) => ({ memberId: s.worker.id, names: ['POST /orgs/:org/tasks a key'] })),
+  ),
   'GET /time-zones': row('worker', anyAccount),
   'GET /events': row(
     'worker',

@@ -1,4 +1,5 @@
 import { exchange, Unreachable } from '../../../../app/src/services/transport.ts';
+import { backUpData, restoreData } from '../restoring.ts';
 import { createScratchData, startStandIn } from '../standIn.ts';
 
 const serverFaults = {
@@ -13,7 +14,7 @@ const serverFaults = {
 
 export const faultNames = [...Object.keys(serverFaults), 'drop', 'repeat', 'straggler'];
 
-/** The real server behind a network that fails on request. It can be restarted on the same data. */
+/** The real server behind a network that fails on request. It can be restarted on the same data, or on a backup. */
 export async function openNetwork(startsAt) {
   const { remove, ...data } = await createScratchData();
   const stragglers = new Set();
@@ -62,11 +63,14 @@ export async function openNetwork(startsAt) {
 
     drain: () => Promise.all(stragglers),
 
+    backUp: () => backUpData(data),
+
     /** Cuts every connection, with requests under way. */
-    async restart() {
+    async restart(backup) {
       const stopping = running;
       running = undefined;
       await stopping.close();
+      if (backup) await restoreData(data, backup, () => clock);
       await start();
     },
 

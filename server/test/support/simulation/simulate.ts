@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict';
 import { hash } from 'node:crypto';
+import { rmSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS } from '@gig/core/days';
 import { shiftInstant } from '@gig/core/zone';
+import { countOf } from '../../../src/db/counting.ts';
 import { foundCompany } from '../company.ts';
 import { openNetwork } from './network.ts';
 import { createWorker } from './worker.ts';
 
 const HOURS_BETWEEN_RESTARTS = 12;
+/** In each round of this many hours, two backups are taken, and restored in a row: the newer, and then either. */
+const ROUND = { hours: 40, backupsAt: [6, 10], restoresAt: [17, 18] };
 
 function chanceFrom(seed) {
   let draws = 0;
@@ -82,7 +86,9 @@ export async function simulate({ seed, actions, workers: headcount, onProgress =
   const chance = chanceFrom(seed);
   const ledger = [];
   const met = {};
-  const count = (what) => void (met[what] = (met[what] ?? 0) + 1);
+  const count = (what, times = 1) => void (met[what] = (met[what] ?? 0) + times);
+  const countKeys = () => countOf(network.db.selectFrom('idempotencyKeys'));
+  const backups = [];
   try {
     const company = await foundCompany(network, { seats: headcount + 1 });
     const branch = await company.addBranch();
@@ -98,12 +104,22 @@ export async function simulate({ seed, actions, workers: headcount, onProgress =
     for (let hour = 1; ledger.length < actions; hour += 1) {
       network.setClock(shiftInstant(network.now(), HOUR_MS));
       await network.runJobs();
-      await Promise.all(workers.map((worker) => worker.prepareHour()));
+      if (ROUND.backupsAt.includes(hour % ROUND.hours))
+        backups.push({ keys: await countKeys(), file: await network.backUp() });
+      await Promise.all(workers.map((worker) => worker.prepareHour(backups.length > 0)));
       const { id, version } = await company.owner.get(`tasks/${chance.pick(workers).task.id}`);
       await company.owner.patch(`tasks/${id}`, { version, title: `Rounds ${hour}` });
 
       const work = Promise.all(workers.map((worker) => worker.workHour()));
-      if (hour % HOURS_BETWEEN_RESTARTS === 0) {
+      const restores = ROUND.restoresAt.indexOf(hour % ROUND.hours) + 1;
+      if (restores > 0) {
+        const backup = restores === 1 ? backups.at(-1) : chance.pick(backups);
+        await sleep(chance.below(headcount * 2));
+        count('restore');
+        count('writesTakenByRestores', (await countKeys()) - backup.keys);
+        await network.restart(backup.file);
+        if (restores === ROUND.restoresAt.length) for (const { file } of backups.splice(0)) rmSync(file);
+      } else if (hour % HOURS_BETWEEN_RESTARTS === 0) {
         count('serverRestart');
         await sleep(chance.below(headcount * 2));
         await network.restart();

@@ -16,6 +16,8 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
   const disk = new Map();
   const discarded = new Set();
   const state = { isCalm: false, hoursOffline: 0, isSignedOut: false, isFull: false };
+  /** From a backup until the phone has caught up with its restore, the phone may hold a write's only copy. */
+  let mayHoldOnlyCopy = false;
   let shift;
   let lastEntry;
   let knownTask = task;
@@ -30,6 +32,7 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
   function launch() {
     const run = launchApp({
       memberId: person.id,
+      author: person.id,
       disk,
       now: network.now,
       send,
@@ -109,7 +112,10 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
   /** Reads the reasons, discards what failed, and looks at the task afresh. Says whether the task can be edited. */
   async function reviewFailures() {
     if (!holds('failed')) return true;
-    if (holds('pending')) return false;
+    // What a restore left failed is offered again unseen, and the answer to that may have been lost.
+    const isOffered = storedWrites(disk).some(({ failure, deliveredAt }) => failure && deliveredAt);
+    if (isOffered && state.hoursOffline === 0) await calmly(() => trySending(0));
+    if (holds('pending') || (isOffered && state.hoursOffline > 0)) return false;
     const failed = storedWrites(disk).filter((write) => write.state === 'failed');
     knownTask = await person.get(`tasks/${task.id}`);
     for (const { key, failure } of failed) {
@@ -120,9 +126,23 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
     return true;
   }
 
-  async function trySending(index) {
+  async function trySending(index, way = 'send') {
     const run = tab(index);
-    await run.outlast(run.queue.send());
+    await run.outlast(run.queue[way]());
+  }
+
+  async function calmly(work) {
+    Object.assign(state, { isCalm: true, isSignedOut: false, isFull: false });
+    await work();
+    state.isCalm = false;
+  }
+
+  async function signOut() {
+    count('signInExpired');
+    for (const run of tabs) {
+      await run.outlast(run.queue.close());
+      run.kill();
+    }
   }
 
   const holds = (state) => disk.values().some((value) => value.includes(`"state":"${state}"`));
@@ -131,13 +151,19 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
   return {
     task,
 
-    async prepareHour() {
+    async prepareHour(isRestoreAhead) {
+      if (isRestoreAhead) mayHoldOnlyCopy = true;
+      else if (mayHoldOnlyCopy && state.hoursOffline === 0 && chance.of(0.1)) {
+        await calmly(() => trySending(0, 'catchUp'));
+        mayHoldOnlyCopy = false;
+      }
       mayEditTask = await reviewFailures();
       state.hoursOffline =
         state.hoursOffline > 0 ? state.hoursOffline - 1 : chance.of(0.03) ? chance.below(30) : 0;
       state.isSignedOut = chance.of(0.02);
-      state.isFull = chance.of(0.01);
-      if (state.isSignedOut) count('signInExpired');
+      // A full phone lets go of delivered writes, which are then no longer promised.
+      state.isFull = !mayHoldOnlyCopy && chance.of(0.02);
+      if (state.isSignedOut) await signOut();
     },
 
     async workHour() {
@@ -147,13 +173,13 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
       if (mayEditTask && chance.of(0.4)) await editTask();
       const hasSecondTab = chance.of(0.05);
       if (hasSecondTab) count('secondTab');
-      await Promise.all([trySending(0), hasSecondTab && trySending(1)]);
+      await Promise.all([trySending(0, chance.of(0.2) ? 'catchUp' : 'send'), hasSecondTab && trySending(1)]);
       if (holds('pending') && chance.of(0.7)) await trySending(0);
     },
 
     async sendTheRest() {
-      Object.assign(state, { isCalm: true, hoursOffline: 0, isSignedOut: false, isFull: false });
-      await trySending(0);
+      state.hoursOffline = 0;
+      await calmly(() => trySending(0, 'catchUp'));
       return !holds('pending');
     },
   };

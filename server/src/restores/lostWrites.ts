@@ -1,0 +1,21 @@
+import { notFound } from '@gig/core/errors';
+import { findLostWrites } from '@gig/core/restores/lostWrites';
+import type { Api } from '../http/api.ts';
+import { holdsWrite } from '../http/idempotency.ts';
+
+export function serveLostWrites(api: Api): void {
+  const { db } = api.services.store;
+  // Open to somebody who was deactivated too, so that their phone can show what their manager must enter.
+  api.signedIn(findLostWrites, async ({ session }, { body: { memberId, names } }) => {
+    const member = await db
+      .selectFrom('members')
+      .select(['id', 'orgId', 'userId'])
+      .where('id', '=', memberId)
+      .executeTakeFirst();
+    if (!member) return { lost: [], isMemberLost: true };
+    if (member.userId !== session.userId) throw notFound();
+    const lost: number[] = [];
+    for (const [place, name] of names.entries()) if (!(await holdsWrite(db, member, name))) lost.push(place);
+    return { lost, isMemberLost: false };
+  });
+}
