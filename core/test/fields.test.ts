@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { displayName, email } from '../src/accounts/schemas.ts';
-import { splitPoint } from '../src/branches/form.ts';
+import { splitPoint } from '../src/branches/position.ts';
 import { day, instant, parseTypedNumber } from '../src/fields.ts';
 import { redemption } from '../src/people/schemas.ts';
 

@@ -6,6 +6,7 @@ import { closeStaleRecords } from './attendance/autoClose.ts';
 import { beginDueErasures, completeErasures, erasureJob } from './deletion/job.ts';
 import { forgetOldAnswers } from './http/idempotency.ts';
 import { forgetOldNotices } from './notices/service.ts';
+import { settleWhatWasLeftRunning } from './people/leftRunning.ts';
 import type { Services } from './services.ts';
 import { lapseRounds, makeRepeatingTasks, tellOfOverdueTasks } from './tasks/jobs.ts';
 
@@ -18,6 +19,8 @@ const jobs: ((services: Services) => Promise<void>)[] = [
   forgetOldAttempts,
   forgetOldAnswers,
   beginDueErasures,
+  // People
+  settleWhatWasLeftRunning,
   // Attendance
   closeStaleRecords,
   // Tasks

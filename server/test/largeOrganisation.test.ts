@@ -117,7 +117,7 @@ test('a task is among the unassigned exactly while it has no assignee', async ()
   }
 });
 
-test('somebody who loses their last branch is seen by every manager, and not before', async () => {
+test('somebody who loses their last branch is seen by no other manager', async () => {
   const { owner, manager, hire, addBranch } = await staffedSite(server);
   const branch = await addBranch({ name: 'Hilltop' });
   const other = await hire('manager', { branch });
@@ -126,10 +126,10 @@ test('somebody who loses their last branch is seen by every manager, and not bef
 
   assert.equal(await isSeen(), false);
   await setManagers([]);
-  assert.equal(await isSeen(), true);
+  assert.equal(await isSeen(), false);
   await setManagers([other.id]);
   assert.equal(await isSeen(), false);
   await owner.patch(`members/${other.id}`, { status: 'deactivated' });
   await owner.delete(`branches/${branch.id}`);
-  assert.equal(await isSeen(), true);
+  assert.equal(await isSeen(), false);
 });

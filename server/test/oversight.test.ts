@@ -126,7 +126,15 @@ for (const [where, prepare] of Object.entries({
       records,
       where === 'with Branches off' ? LISTS : [...LISTS, ...ofBranch],
     );
+    const calendar = async () => (await manager.get(`leave-calendar?${JUNE}&pending=include`)).items;
+    assert.deepEqual(await calendar(), []);
+
     await decide(owner, records.request, 'approved');
+    const [{ displayName, startDate, endDate, type }] = await calendar();
+    assert.deepEqual(
+      [displayName, startDate, endDate, type],
+      [owner.name, '2026-06-22', '2026-06-23', undefined],
+    );
     await assert.rejects(decide(manager, records.request, 'rejected'), { status: 404 });
   });
 }

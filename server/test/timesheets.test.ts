@@ -235,7 +235,7 @@ test('only an Owner decides on their own week, and a decision is all or nothing'
   });
 });
 
-test('a manager stops, adds, amends, deletes and submits for a leaver, each with a reason', async () => {
+test('a manager mends, adds, amends, deletes and submits for a leaver, each with a reason', async () => {
   const { company, worker, manager } = await aTeam();
   const [timer] = (await worker.post('time-entries', { start: at('06:00') })).items;
   await company.owner.patch(`members/${worker.id}`, { status: 'deactivated' });
@@ -259,7 +259,8 @@ test('a manager stops, adds, amends, deletes and submits for a leaver, each with
     { memberId, minutes: 435, status: 'submitted' },
   ]);
   assert.partialDeepStrictEqual(await historyOf(manager, worker), [
-    { kind: 'amended', reason: 'Left running', before: { end: null }, after: { end: at('08:00') } },
+    { kind: 'stopped', actorId: company.owner.id, minutes: 0 },
+    { kind: 'amended', reason: 'Left running', before: { end: NOW }, after: { end: at('08:00') } },
     { kind: 'added', reason: 'Last day', actorId: manager.id },
     { kind: 'submitted', reason: 'Final pay', minutes: 600 },
     { kind: 'amended', reason: 'Lunch', before: { breakMin: 0 }, after: { breakMin: 45 } },

@@ -10,7 +10,9 @@ import { deleteSavedFiles } from './device/saveFile';
 import { serverUrl } from './device/serverUrl';
 import { tokenVault } from './device/tokenVault';
 import { call, refusals } from './http';
+import { claimInvite, dropInvite } from './pendingInvite';
 import { closeQueues, openQueues } from './queue/writes';
+import { noteSignOut, sendSignOuts } from './signOuts';
 import { exchange } from './transport';
 
 const REMEMBERED_KEY = 'account';
@@ -61,6 +63,7 @@ export async function restoreSession(): Promise<void> {
   useSession.setState({ ...remembered, token, restored: true });
   openQueues(remembered.account);
   forgetOthersAnswers();
+  void sendSignOuts();
   // The app may have been ended halfway through signing out.
   if (!token && stored) await forgetPerson();
   if (!remembered.account?.memberships.some(({ member }) => member.status === 'active'))
@@ -72,6 +75,7 @@ export async function beginSession({ token }: SignedIn): Promise<void> {
   const account = (await exchange(serverUrl, token, { route: accountRoutes.me })) as Account;
   // A mailed link can be opened while somebody else is signed in.
   if (useSession.getState().token) await signOut();
+  await claimInvite(account.user.email);
   await tokenVault.save(token);
   remember({ token, account, chosenOrgId: null });
 }
@@ -90,13 +94,16 @@ export async function enterOrganisation(chosenOrgId: string): Promise<void> {
 
 /** Unsent writes stay on the device, and wait for their owner to sign in again. */
 async function forgetSession(): Promise<void> {
+  dropInvite();
   useSession.setState({ token: null, account: null, chosenOrgId: null });
   await Promise.all([tokenVault.clear(), forgetPerson(), closeQueues()]);
 }
 
-/** Works with no signal too: the device forgets the token, whether or not the server hears of it. */
+/** Works with no signal too: the device forgets the token at once, and tells the server as soon as it can. */
 export async function signOut(): Promise<void> {
-  void call(accountRoutes.signOut, {}).catch(() => undefined);
+  const sessionId = useSession.getState().account?.sessionId;
+  if (sessionId) await noteSignOut(sessionId).then(() => void sendSignOuts());
+  else void call(accountRoutes.signOut, {}).catch(() => undefined);
   await forgetSession();
 }
 
@@ -104,6 +111,7 @@ export async function signOut(): Promise<void> {
 async function followOtherTab(): Promise<void> {
   const token = await tokenVault.read();
   if (token === useSession.getState().token) return;
+  dropInvite();
   useSession.setState({ token, account: null, chosenOrgId: null });
   await Promise.all([clearCache(), closeQueues(), refreshAccount()]);
 }

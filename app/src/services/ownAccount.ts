@@ -4,6 +4,7 @@ import { deletionRoutes } from '@gig/core/deletion/routes';
 import type { Answer, Route } from '@gig/core/route';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useQueues } from '../stores/queue';
 import { useSession } from '../stores/session';
 import { refreshAccount } from './account';
@@ -13,7 +14,7 @@ import { serverUrl } from './device/serverUrl';
 import { call, send } from './http';
 import { exchange } from './transport';
 
-const WATCH_MS = 15_000;
+const WATCH_MS = 1500;
 
 /** As `useApi`, for a read with no input that belongs to no organisation. It is read afresh for each screen. */
 export function useAccountApi<R extends Route>(route: R): Omit<Loadable<Answer<R>>, 'unseen'> {
@@ -27,10 +28,14 @@ export function useAccountApi<R extends Route>(route: R): Omit<Loadable<Answer<R
   return { data, error, retry: () => void refetch() };
 }
 
-/** For a screen that no stream serves, and that gives way once the account changes. */
+/** For a screen that no stream serves, and that gives way once the account changes. It rests while out of view. */
 export function useAccountWatch(): void {
   useEffect(() => {
-    const timer = setInterval(() => void refreshAccount(), WATCH_MS);
+    let asking: Promise<unknown> | undefined;
+    const timer = setInterval(() => {
+      if (AppState.currentState !== 'background')
+        asking ??= refreshAccount().finally(() => (asking = undefined));
+    }, WATCH_MS);
     return () => clearInterval(timer);
   }, []);
 }

@@ -1,6 +1,6 @@
 import { MAX_PAGE_SIZE } from '@gig/core/fields';
 import { peopleRoutes } from '@gig/core/people/routes';
-import type { Invite, Member, MemberChanges, NewInvite, Seats } from '@gig/core/people/schemas';
+import type { Invite, Member, MemberChanges, NewInvite, OpenThings, Seats } from '@gig/core/people/schemas';
 import { perform, useApi, useApiList, type Loadable } from './api';
 import { serverUrl } from './device/serverUrl';
 
@@ -15,6 +15,10 @@ export function useMembers(enabled = true): Loadable<Member[]> {
 
 export function useOpenInvites(): Loadable<Invite[]> {
   return useApiList(peopleRoutes.listInvites, { query: { limit: MAX_PAGE_SIZE } }, { all: true });
+}
+
+export function useOpenThings(id: string): Loadable<OpenThings> {
+  return useApi(peopleRoutes.openThings, { params: { id } });
 }
 
 export function useSeats(): Loadable<Seats> {
@@ -38,7 +42,11 @@ export function changeMember(id: string, body: MemberChanges): Promise<Member> {
 }
 
 /** The successor comes first, so a failure in between leaves two Owners and never none. */
-export async function handOverOwnership(owner: Member, successor: Member): Promise<void> {
+export async function handOverOwnership(
+  owner: Member,
+  successor: Member,
+  branchIds?: string[],
+): Promise<void> {
   await changeMember(successor.id, { role: 'owner' });
-  await changeMember(owner.id, { role: 'manager' });
+  await changeMember(owner.id, { role: 'manager', branchIds });
 }

@@ -6,7 +6,8 @@ import {
   credentials,
   linkRequest,
   passwordChange,
-  profile,
+  profileChanges,
+  sessionEnd,
   signedIn,
   signedInByLink,
   signUp,
@@ -51,6 +52,12 @@ export const accountRoutes = {
     response: signedInByLink,
   }),
   signOut: route({ method: 'POST', path: '/auth/logout', summary: 'End this sign-in' }),
+  endSession: route({
+    method: 'POST',
+    path: '/auth/end-session',
+    summary: 'End a sign-in whose token the device has already forgotten',
+    body: sessionEnd,
+  }),
   me: route({
     method: 'GET',
     path: '/me',
@@ -62,7 +69,7 @@ export const accountRoutes = {
     path: '/me',
     summary: 'Change the person’s name, in every organisation',
     events: ['org.changed'],
-    body: profile,
+    body: profileChanges,
     response: user,
   }),
   passwordRule: route({

@@ -1,16 +1,19 @@
 import * as z from 'zod';
 import { clockRules } from '../clockRules/schema.ts';
-import { asItLooks, id, requiredText } from '../fields.ts';
+import { asItLooks, id, requiredText, text } from '../fields.ts';
+import { seen } from '../edits.ts';
 import { organisation } from '../orgs/schemas.ts';
 import { member } from '../people/schemas.ts';
+import { MAX_ADDRESS_LENGTH, plainAddress } from './address.ts';
 
-export const email = requiredText(254, 'Enter your e-mail address.')
+const ADDRESS = /^[^\s@<>()[\]\\:,;"]+@[^\s@<>()[\]\\:,;".]+(\.[^\s@<>()[\]\\:,;".]+)+$/;
+
+const typedEmail = requiredText(MAX_ADDRESS_LENGTH, 'Enter your e-mail address.')
   .overwrite(asItLooks)
   .toLowerCase()
-  .regex(
-    /^[^\s@<>()[\]\\:,;"]+@[^\s@<>()[\]\\:,;".]+(\.[^\s@<>()[\]\\:,;".]+)+$/,
-    'Enter an e-mail address, such as name@example.com.',
-  );
+  .refine((typed) => ADDRESS.test(plainAddress(typed)), 'Enter an e-mail address, such as name@example.com.');
+
+export const email = typedEmail.overwrite(plainAddress);
 
 export const displayName = requiredText(80, 'Enter your name.');
 
@@ -23,13 +26,19 @@ export type User = z.output<typeof user>;
 export const signUp = z.object({ displayName, email, password: newPassword });
 export type SignUp = z.output<typeof signUp>;
 
-export const credentials = z.object({ email, password: anyPassword.min(1, 'Enter your password.') });
+/** The address stays as typed: two older accounts may differ by its spelling alone. */
+export const credentials = z.object({
+  email: typedEmail,
+  password: anyPassword.min(1, 'Enter your password.'),
+});
 export type Credentials = z.output<typeof credentials>;
 
 export const signedIn = z.object({ token: z.string(), user });
 export type SignedIn = z.output<typeof signedIn>;
 
 export const profile = z.object({ displayName });
+export const profileChanges = profile.extend({ seen });
+export type ProfileChanges = z.output<typeof profileChanges>;
 
 export const passwordChange = z.object({ currentPassword: anyPassword.default(''), password: newPassword });
 export type PasswordChange = z.output<typeof passwordChange>;
@@ -57,8 +66,13 @@ export type SignedInByLink = z.output<typeof signedInByLink>;
 const membership = z.object({ member, organisation });
 export type Membership = z.output<typeof membership>;
 
+const sessionId = text(100).describe('It can end this sign-in, and do nothing else.');
+
+export const sessionEnd = z.object({ sessionId });
+
 export const account = z.object({
   user,
+  sessionId,
   memberships: z.array(membership),
   clockRules: z.record(z.string(), clockRules).describe('For each zone that their records can be in'),
 });

@@ -1,32 +1,32 @@
 import * as z from 'zod';
-import { asItLooks, parseTypedNumber, typedNumber } from '../fields.ts';
+import { typedNumber } from '../fields.ts';
+import { isLink, readDegrees, splitPoint, type Axis, type TypedPoint } from './position.ts';
 import { branchFields, latitude, longitude, radiusM } from './schemas.ts';
-
-export interface TypedPoint {
-  lat: string;
-  lng: string;
-}
-
-const DEGREES = String.raw`([+\-−]?\d{1,3}(?:[.,]\d+)?)\s*°?\s*`;
-const PAIR = new RegExp(String.raw`^\(?\s*${DEGREES}([NS])?[\s,;]+${DEGREES}([EW])?\s*\)?$`, 'i');
-const MAX_PAIR_LENGTH = 80;
-
-/** Splits a position as map apps copy it: "51.5074, -0.1278", "51,5074 -0,1278" or "51.5074° N, 0.1278° W". */
-export function splitPoint(typed: string): TypedPoint | null {
-  const isOneNumber = !Number.isNaN(parseTypedNumber(typed));
-  const match = isOneNumber || typed.length > MAX_PAIR_LENGTH ? null : PAIR.exec(asItLooks(typed));
-  if (!match) return null;
-  const [, lat = '', northOrSouth = '', lng = '', eastOrWest = ''] = match;
-  const signed = (degrees: string, side: string): string => (/[SW]/i.test(side) ? `-${degrees}` : degrees);
-  return { lat: signed(lat, northOrSouth), lng: signed(lng, eastOrWest) };
-}
 
 /** A whole position in either field fills both. */
 function spreadPoint<Typed extends TypedPoint>(typed: Typed): Typed {
   return { ...typed, ...(splitPoint(typed.lat) ?? splitPoint(typed.lng)) };
 }
 
-const point = z.object({ lat: typedNumber(latitude), lng: typedNumber(longitude) });
+function faultIn(typed: string, axis: Axis): string {
+  if (isLink(typed)) return 'This link holds no position. Open it, and copy the position from the map.';
+  if (Number.isNaN(readDegrees(typed, axis === 'lat' ? 'lng' : 'lat'))) return 'Enter a number.';
+  return axis === 'lat'
+    ? 'This is a longitude. Latitude is N or S.'
+    : 'This is a latitude. Longitude is E or W.';
+}
+
+function typedDegrees(axis: Axis, rule: z.ZodNumber): z.ZodType<number, string> {
+  return z
+    .string()
+    .refine((typed) => !Number.isNaN(readDegrees(typed, axis)), {
+      error: ({ input }) => faultIn(String(input), axis),
+    })
+    .transform((typed) => readDegrees(typed, axis))
+    .pipe(rule);
+}
+
+const point = z.object({ lat: typedDegrees('lat', latitude), lng: typedDegrees('lng', longitude) });
 export type Point = z.output<typeof point>;
 
 const typedRadius = z
@@ -47,6 +47,7 @@ export function readRadius(typed: string): number | null {
 const checkedBranch = branchFields.extend({
   ...point.shape,
   radiusM: typedRadius,
+  placeEverybody: z.boolean().optional(),
   shiftStart: z
     .string()
     .transform((typed) => typed || null)

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { attendanceHome } from '../attendance/home.ts';
 import { eventTypes } from '../events.ts';
+import { instant } from '../fields.ts';
 import { leaveHome } from '../leave/home.ts';
 import { noticesHome } from '../notices/home.ts';
 import { setupHome } from '../people/home.ts';
@@ -16,6 +17,9 @@ const home = z.object({
   leave: leaveHome.optional(),
   notices: noticesHome,
   setup: setupHome.optional(),
+  deletionDueAt: instant
+    .optional()
+    .describe('When the organisation is to be deleted, if an Owner has asked for that.'),
 });
 export type Home = z.output<typeof home>;
 

@@ -54,6 +54,7 @@ const leaveStep = z.object({
     'changed',
     'recounted',
     'turned_sick',
+    'lapsed',
   ]),
   actorId: id,
   actorName: z.string(),

@@ -1,6 +1,6 @@
 import { itemsOf } from '../fields.ts';
 import { route } from '../route.ts';
-import { newOrganisation, organisation, organisationChanges, zoneChoice } from './schemas.ts';
+import { newOrganisation, organisation, organisationChanges, running, zoneChoice } from './schemas.ts';
 
 export const orgRoutes = {
   create: route({
@@ -23,6 +23,14 @@ export const orgRoutes = {
     path: '/orgs/:org',
     summary: 'Read the organisation',
     response: organisation,
+  }),
+  running: route({
+    method: 'GET',
+    path: '/orgs/:org/running',
+    summary: 'Count the open records and running timers, which end if their module is switched off',
+    role: 'owner',
+    events: ['attendance.changed', 'time.changed'],
+    response: running,
   }),
   change: route({
     method: 'PATCH',

@@ -64,3 +64,7 @@ export const organisationChanges = z
   .object({ name, timeZone, modules: modules.partial(), lateGraceMin, seen })
   .partial();
 export type OrganisationChanges = z.output<typeof organisationChanges>;
+
+/** What switching a module off would end. */
+export const running = z.object({ checkedIn: z.int(), timers: z.int() });
+export type Running = z.output<typeof running>;

@@ -1,6 +1,16 @@
 import { pageOf, pageQuery } from '../fields.ts';
 import { route } from '../route.ts';
-import { invite, member, memberChanges, memberQuery, newInvite, redemption, seats } from './schemas.ts';
+import {
+  invite,
+  inviteOffer,
+  openThings,
+  member,
+  memberChanges,
+  memberQuery,
+  newInvite,
+  redemption,
+  seats,
+} from './schemas.ts';
 
 export const peopleRoutes = {
   list: route({
@@ -18,6 +28,14 @@ export const peopleRoutes = {
     events: ['org.changed'],
     body: memberChanges,
     response: member,
+  }),
+  openThings: route({
+    method: 'GET',
+    path: '/orgs/:org/members/:id/open',
+    summary: 'List what a person has open. Deactivating closes their record, timer and pending leave',
+    role: 'manager',
+    events: ['attendance.changed', 'time.changed', 'leave.changed'],
+    response: openThings,
   }),
   seats: route({
     method: 'GET',
@@ -51,10 +69,17 @@ export const peopleRoutes = {
     role: 'manager',
     events: ['org.changed'],
   }),
+  offer: route({
+    method: 'POST',
+    path: '/invites/look-up',
+    summary: 'Say which organisation and role an invite code is for, without using it',
+    body: redemption,
+    response: inviteOffer,
+  }),
   redeem: route({
     method: 'POST',
     path: '/invites/redeem',
-    summary: 'Join an organisation with an invite code',
+    summary: 'Join an organisation with an invite code. Repeating it gives the same member',
     events: ['org.changed'],
     body: redemption,
     response: member,

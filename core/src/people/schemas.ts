@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { seen } from '../edits.ts';
-import { asItLooks, id, ids, instant, pageQuery, text } from '../fields.ts';
+import { asItLooks, day, id, ids, instant, pageQuery, text } from '../fields.ts';
 
 export const roles = ['owner', 'manager', 'worker'] as const;
 const role = z.enum(roles, 'Choose a role.');
@@ -36,6 +36,17 @@ export const memberChanges = z
   .partial();
 export type MemberChanges = z.output<typeof memberChanges>;
 
+/** What somebody has open, in the modules that are on. Their tasks are in the task list. */
+export const openThings = z.object({
+  checkedInAt: z.iso.datetime().nullable(),
+  timerStart: instant.nullable(),
+  unapprovedWeeks: z.int(),
+  pendingLeave: z.array(z.object({ startDate: day, endDate: day })),
+  leaveAhead: z.int().describe('Approved requests that end after today.'),
+  invites: z.int().describe('Open invites that they made.'),
+});
+export type OpenThings = z.output<typeof openThings>;
+
 export const seats = z.object({ used: z.int(), limit: z.int() });
 export type Seats = z.output<typeof seats>;
 
@@ -65,12 +76,30 @@ export const newInvite = z.object({
 });
 export type NewInvite = z.output<typeof newInvite>;
 
-/** The code alone, or within the join link that it was shared as. */
+const HALF_CODE = `([${INVITE_ALPHABET}]{${INVITE_CODE_LENGTH / 2}})`;
+const CODE_AMONG_WORDS = new RegExp(`\\b${HALF_CODE}[ -]*${HALF_CODE}\\b`);
+
+/** The code alone, or within the link or the sentence that it came in. No code has an O, so none holds "code". */
 function readCode(typed: string): string {
-  const plain = asItLooks(typed);
-  return (/[?&]code=([\w-]+)/.exec(plain)?.[1] ?? plain).replace(/[\s‐-―−-]/g, '').toUpperCase();
+  const plain = asItLooks(typed)
+    .toUpperCase()
+    .replace(/[‐-―−]/g, '-');
+  const linked = /[?&]CODE=([\w-]+)/.exec(plain)?.[1];
+  const rest = linked ?? plain.replace(/^[^]*?CODE/, '');
+  const bare = rest.replace(/[^A-Z\d]/g, '');
+  const found =
+    bare.length !== INVITE_CODE_LENGTH && (CODE_AMONG_WORDS.exec(rest) ?? CODE_AMONG_WORDS.exec(plain));
+  return found ? found.slice(1).join('') : bare || plain;
 }
 
 export const redemption = z.object({
   code: text(500).overwrite(readCode).min(1, 'Enter the code from your manager.'),
 });
+
+/** What a code would make of whoever uses it. */
+export const inviteOffer = z.object({
+  organisationName: z.string(),
+  role,
+  branchName: z.string().nullable(),
+});
+export type InviteOffer = z.output<typeof inviteOffer>;

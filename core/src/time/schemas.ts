@@ -148,7 +148,7 @@ export const timeEvent = z.object({
   id,
   memberId: id,
   weekStart: day,
-  kind: z.enum(['added', 'amended', 'deleted', 'submitted', 'approved', 'rejected', 'withdrawn']),
+  kind: z.enum(['added', 'amended', 'deleted', 'stopped', 'submitted', 'approved', 'rejected', 'withdrawn']),
   actorId: id,
   actorName: z.string(),
   at: instant,

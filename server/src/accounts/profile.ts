@@ -1,5 +1,11 @@
-import { LINK_MINUTES, type PasswordChange, type User } from '@gig/core/accounts/schemas';
+import {
+  LINK_MINUTES,
+  type PasswordChange,
+  type ProfileChanges,
+  type User,
+} from '@gig/core/accounts/schemas';
 import { MINUTE_MS } from '@gig/core/days';
+import { mergeEdit } from '@gig/core/edits';
 import { invalidField } from '@gig/core/errors';
 import { msBetween } from '@gig/core/zone';
 import { orgChanged } from '../events/announcements.ts';
@@ -9,8 +15,9 @@ import { readUser } from './service.ts';
 import { endOtherSessions, findSession, type Session } from './sessions.ts';
 import { limitGuesses } from './throttle.ts';
 
-export function changeName({ store }: Services, userId: string, displayName: string): Promise<User> {
+export function changeName({ store }: Services, userId: string, edit: ProfileChanges): Promise<User> {
   return store.write({ name: userId }, async ({ db, announce }) => {
+    const { displayName } = mergeEdit(await readUser(db, userId), edit);
     await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
     const members = await db
       .updateTable('members')

@@ -1,11 +1,12 @@
 import type { AddressInfo } from 'node:net';
+import { plainAddress } from '@gig/core/accounts/address';
 import { accountRoutes } from '@gig/core/accounts/routes';
 import { Refusal } from '@gig/core/errors';
 import type { Api } from '../http/api.ts';
 import { mailSignInLink, signInByLink } from './links.ts';
 import { changeName, changePassword, passwordToProve } from './profile.ts';
 import { readAccount, signIn, signUp } from './service.ts';
-import { endSession, prolongSession } from './sessions.ts';
+import { endSession, endSessionById, prolongSession } from './sessions.ts';
 import { countAttempt, limitGuesses } from './throttle.ts';
 
 function serveSignIn(api: Api): void {
@@ -16,9 +17,10 @@ function serveSignIn(api: Api): void {
     return signUp(services, body);
   });
   api.public(accountRoutes.signIn, ({ request: { ip } }, { body }) => {
+    const address = plainAddress(body.email);
     const attempt = {
-      passwordsForAccountFromAddress: `${body.email} ${ip}`,
-      passwordsForAccount: body.email,
+      passwordsForAccountFromAddress: `${address} ${ip}`,
+      passwordsForAccount: address,
       passwordsFromAddress: ip,
     };
     return limitGuesses(services, attempt, () => signIn(services, body));
@@ -43,12 +45,13 @@ export function serveAccounts(api: Api): void {
   const { services } = api;
   serveSignIn(api);
   api.signedIn(accountRoutes.signOut, ({ session }) => endSession(services, session));
+  api.public(accountRoutes.endSession, (_, { body }) => endSessionById(services, body.sessionId));
   api.signedIn(accountRoutes.me, async ({ session, now }) => {
     await prolongSession(services, session, now);
-    return readAccount(services.store.db, session.userId);
+    return { ...(await readAccount(services.store.db, session.userId)), sessionId: session.tokenHash };
   });
   api.signedIn(accountRoutes.changeProfile, ({ session }, { body }) =>
-    changeName(services, session.userId, body.displayName),
+    changeName(services, session.userId, body),
   );
   api.signedIn(accountRoutes.passwordRule, async ({ session }) => ({
     needsCurrent: (await passwordToProve(services, session)) !== null,

@@ -1,4 +1,5 @@
 import { randomUUIDv7 } from 'node:crypto';
+import { plainAddress } from '@gig/core/accounts/address';
 import type { Account, Credentials, SignedIn, SignUp, User } from '@gig/core/accounts/schemas';
 import { invalidField, Refusal } from '@gig/core/errors';
 import type { Db } from '../db/schema.ts';
@@ -40,14 +41,23 @@ export async function signUp(
   });
 }
 
-export async function signIn(
-  { store, clock }: Services,
+/** The spelling as typed comes first. It has an account of its own only where the plain one was taken before. */
+async function findSigner(
+  db: Db,
   { email, password }: Credentials,
-): Promise<SignedIn> {
-  const found = await findUserByEmail(store.db, email);
-  const matches = await passwordMatches(password, found?.passwordHash);
+): Promise<AccountTables['users'] | undefined> {
+  for (const address of new Set([email, plainAddress(email)])) {
+    const found = await findUserByEmail(db, address);
+    if (await passwordMatches(password, found?.passwordHash)) return found;
+  }
+  return undefined;
+}
+
+export async function signIn({ store, clock }: Services, typed: Credentials): Promise<SignedIn> {
+  const found = await findSigner(store.db, typed);
   const mismatch = new Refusal('unauthenticated', 'That e-mail address and password do not match.');
-  if (!found || !matches) throw mismatch;
+  if (!found) throw mismatch;
+  const { email } = found;
   return store.write({ name: email }, async ({ db }) => {
     // The password may have been replaced while it was being checked.
     if ((await findUserByEmail(db, email))?.passwordHash !== found.passwordHash) throw mismatch;
@@ -55,7 +65,7 @@ export async function signIn(
   });
 }
 
-export async function readAccount(db: Db, userId: string): Promise<Account> {
+export async function readAccount(db: Db, userId: string): Promise<Omit<Account, 'sessionId'>> {
   const reading = (await listMembersOfUser(db, userId)).map(async (member) => ({
     member,
     organisation: toOrganisation(await readOrganisationRow(db, member.orgId)),

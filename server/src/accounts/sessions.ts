@@ -74,6 +74,16 @@ export function endSession({ store }: Services, { tokenHash, userId }: Session):
   });
 }
 
+/** A sign-in's id is its token's hash. One that has ended already is no fault. */
+export async function endSessionById(services: Services, tokenHash: string): Promise<void> {
+  const session = await services.store.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (session) await endSession(services, session);
+}
+
 export async function endOtherSessions(
   { db, announce }: Transaction,
   userId: string,

@@ -6,8 +6,7 @@ import type { Instant } from '@gig/core/zone';
 import type { Db } from '../db/schema.ts';
 import type { Transaction } from '../db/store.ts';
 import { orgChanged } from '../events/announcements.ts';
-import { readOrganisationRow } from '../orgs/queries.ts';
-import { recordSpell, revokeInvitesMadeBy } from '../people/membership.ts';
+import { deactivate } from '../people/leaving.ts';
 import { listMembersOfUser } from '../people/queries.ts';
 
 // The first write of an erasure. It ends all access, cannot be taken back, and notes the work that is left.
@@ -49,20 +48,19 @@ function isTheirsAlone({ displayName }: Member, others: readonly { displayName: 
 }
 
 /** Gives the name to look for in other people's text, if there is one. */
-async function makeFormer({ db }: Transaction, member: Member, now: Instant): Promise<string[]> {
+async function makeFormer(transaction: Transaction, member: Member, now: Instant): Promise<string[]> {
+  const { db } = transaction;
   const others = await db
     .selectFrom('members')
     .select(['userId', 'displayName'])
     .where('orgId', '=', member.orgId)
     .where('id', '!=', member.id)
     .execute();
-  await revokeInvitesMadeBy(db, member);
+  await deactivate(transaction, member, now);
   await eraseFromInvites(db, member, now);
 
   const displayName = formerMemberName(others.filter(({ userId }) => !userId).length + 1);
-  const former = { userId: null, displayName, status: 'deactivated' } as const;
-  await db.updateTable('members').set(former).where('id', '=', member.id).execute();
-  await recordSpell(db, await readOrganisationRow(db, member.orgId), { ...member, ...former }, now);
+  await db.updateTable('members').set({ userId: null, displayName }).where('id', '=', member.id).execute();
   return isTheirsAlone(member, others) ? [member.displayName] : [];
 }
 

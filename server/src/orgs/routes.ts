@@ -1,5 +1,6 @@
 import { orgRoutes } from '@gig/core/orgs/routes';
 import type { Api } from '../http/api.ts';
+import { countRunning } from '../people/openThings.ts';
 import { changeOrganisation, createOrganisation } from './service.ts';
 import { listZones } from './zones.ts';
 
@@ -9,5 +10,6 @@ export function serveOrgs(api: Api): void {
   );
   api.signedIn(orgRoutes.zones, async ({ now }) => ({ items: await listZones(now) }));
   api.read(orgRoutes.read, async ({ caller }) => caller.organisation);
+  api.read(orgRoutes.running, countRunning);
   api.write(orgRoutes.change, (writing, { body }) => changeOrganisation(writing, body));
 }

@@ -13,6 +13,7 @@ import {
 import { readUser } from '../accounts/service.ts';
 import { orgChanged } from '../events/announcements.ts';
 import type { Caller, Writing } from '../http/context.ts';
+import { settleStranded } from '../people/leftRunning.ts';
 import { enrol } from '../people/membership.ts';
 import { listMembersOfUser } from '../people/queries.ts';
 import type { Services } from '../services.ts';
@@ -64,6 +65,8 @@ export async function changeOrganisation(
   const changes = { ...settings, modulesOffSince: JSON.stringify(offSince) };
   await db.updateTable('organisations').set(changes).where('id', '=', row.id).execute();
   if (settings.timeZone) await rememberFormerZone(db, row.id, row.timeZone);
+  if (modules.attendance === false || modules.time === false)
+    await settleStranded({ db, announce }, row.id, now, caller.member);
   announce(orgChanged(row.id));
   return toOrganisation({ ...row, ...changes });
 }

@@ -8,6 +8,7 @@ import {
   INVITE_CODE_LENGTH,
   INVITE_DAYS,
   type Invite,
+  type InviteOffer,
   type Member,
   type NewInvite,
 } from '@gig/core/people/schemas';
@@ -21,10 +22,10 @@ import { readPage } from '../db/paging.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import { orgChanged } from '../events/announcements.ts';
 import type { Reading, Writing } from '../http/context.ts';
-import { readOrganisationRow } from '../orgs/queries.ts';
+import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
 import type { Services } from '../services.ts';
 import { enrol, requireFreeSeat } from './membership.ts';
-import { findMemberOfUser } from './queries.ts';
+import { findMemberOfUser, readMember } from './queries.ts';
 import { recordRoleChange } from './roleChanges.ts';
 
 type InviteQuery = SelectQueryBuilder<Tables, 'invites', Invite>;
@@ -105,17 +106,40 @@ export async function revokeInvite(writing: Writing, inviteId: string): Promise<
   writing.announce({ ...orgChanged(orgId), audience: { memberIds: [], overseersOf: [null] } });
 }
 
-export async function redeemInvite({ store, now }: Services, userId: string, code: string): Promise<Member> {
-  const findInvite = (db: Db): Promise<Invite> =>
-    openInvites(db, now())
-      .where('code', '=', code)
-      .executeTakeFirstOrThrow(() =>
-        refuseCode('This code is wrong, used or expired. Ask your manager for a new one.'),
-      );
+/** An open invite, or one that this person has joined with: the answer to their first press may have been lost. */
+function findInvite(db: Db, userId: string, code: string, now: Instant): Promise<Invite> {
+  const ownIds = db
+    .selectFrom('members')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', '=', 'active');
+  return db
+    .selectFrom('invites')
+    .selectAll()
+    .where('code', '=', code)
+    .where((eb) => eb.or([eb('usedBy', 'is', null).and('expiresAt', '>', now), eb('usedBy', 'in', ownIds)]))
+    .executeTakeFirstOrThrow(() =>
+      refuseCode('This code is wrong, used or expired. Ask your manager for a new one.'),
+    );
+}
 
-  const { orgId } = await findInvite(store.db);
+export async function lookUpInvite(
+  { store, now }: Services,
+  userId: string,
+  code: string,
+): Promise<InviteOffer> {
+  const { db } = store;
+  const { orgId, role, branchId } = await findInvite(db, userId, code, now());
+  const { name: organisationName, modules } = toOrganisation(await readOrganisationRow(db, orgId));
+  const branch = await db.selectFrom('branches').select('name').where('id', '=', branchId).executeTakeFirst();
+  return { organisationName, role, branchName: (modules.branches && branch?.name) || null };
+}
+
+export async function redeemInvite({ store, now }: Services, userId: string, code: string): Promise<Member> {
+  const { orgId } = await findInvite(store.db, userId, code, now());
   return store.write({ orgId }, async ({ db, announce }) => {
-    const { id, role, branchId } = await findInvite(db);
+    const { id, role, branchId, usedBy } = await findInvite(db, userId, code, now());
+    if (usedBy) return readMember(db, usedBy);
     const earlier = await findMemberOfUser(db, orgId, userId);
     if (earlier?.status === 'active') throw refuseCode('You already belong to this organisation.');
     const organisation = await readOrganisationRow(db, orgId);

@@ -61,13 +61,9 @@ export async function removeFromBranch(db: Db, branchId: string, memberIds?: str
 }
 
 /** The people with no branch whom the caller sees, Owners aside. */
-export function withoutBranch({
-  db,
-  caller,
-}: Reading): SelectQueryBuilder<Tables, 'members', { id: string }> {
+export function withoutBranch({ db, caller }: Reading): SelectQueryBuilder<Tables, 'members', object> {
   return db
     .selectFrom('members')
-    .select('id')
     .where('homeBranchId', 'is', null)
     .where('orgId', '=', caller.organisation.id)
     .where('role', '!=', 'owner')
@@ -77,6 +73,7 @@ export function withoutBranch({
 /** Read before a branch is added. A deleted branch's leavers stay out, as the new one's managers would see them. */
 export async function listAwaitingBranch(reading: Reading): Promise<string[]> {
   const people = await withoutBranch(reading)
+    .select('id')
     .where((eb) => eb('status', '=', 'active').or('unplaced', '=', 1))
     .execute();
   return people.map(({ id }) => id);

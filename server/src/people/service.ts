@@ -8,6 +8,7 @@ import { requireModule } from '../access/caller.ts';
 import { requireOpenBranches } from '../branches/queries.ts';
 import { orgChanged } from '../events/announcements.ts';
 import type { Writing } from '../http/context.ts';
+import { deactivate } from './leaving.ts';
 import { recordSpell, requireAnotherOwner, requireFreeSeat, revokeInvitesMadeBy } from './membership.ts';
 import { placeInBranches } from './placement.ts';
 import { readMember, readVisibleMember } from './queries.ts';
@@ -41,9 +42,9 @@ export async function changeMember(writing: Writing, memberId: string, edit: Mem
   if (before.userId === null) throw forbidden('This person’s account has been erased.');
   if (isActiveOwner(before) && !isActiveOwner(after)) await requireAnotherOwner(db, before);
 
-  if (after.status !== before.status) {
-    if (after.status === 'active') await requireFreeSeat(db, after.orgId, now);
-    else await revokeInvitesMadeBy(db, after);
+  if (after.status === 'deactivated') await deactivate(writing, before, now, caller.member);
+  else if (before.status === 'deactivated') {
+    await requireFreeSeat(db, after.orgId, now);
     await recordSpell(db, caller.organisation, after, now);
   }
   if (after.role !== before.role) {

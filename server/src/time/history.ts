@@ -68,6 +68,13 @@ export async function recordChange(
     await append(writing, weekStart, pieces, happening);
 }
 
+/** Notes a timer that was stopped for its person. */
+export async function recordStop(writing: Writing, pieces: readonly TimeEntry[]): Promise<void> {
+  const happening = { reason: '', minutes: sumMinutes(pieces), before: null, after: timesOf(pieces) };
+  for (const weekStart of new Set(pieces.map(({ day }) => mondayOf(day))))
+    await append(writing, weekStart, pieces, { ...happening, kind: 'stopped' });
+}
+
 /** Notes a submission or a decision, once for each of one person's weeks. */
 export async function recordStep(
   writing: Writing,

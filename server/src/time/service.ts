@@ -20,6 +20,7 @@ import { readMembers, readVisibleMember } from '../people/queries.ts';
 import { announceEntries, recordChange } from './history.ts';
 import { changedLinks, newLinks } from './links.ts';
 import { readGroup, readNeighbours, readRunningTimer, readVisibleGroup, toRow } from './queries.ts';
+import { isEarlierStop } from './stopping.ts';
 
 interface Opened {
   pieces: TimeEntry[];
@@ -94,7 +95,9 @@ export async function changeEntry(
   const opened = await openEntry(writing, pieceId);
   const { person, isOwn } = opened;
   const isRunning = opened.whole.end === null;
-  if (sent.onlyIfRunning && !isRunning) return opened.pieces;
+  const isStop =
+    isRunning || (!!sent.onlyIfRunning && (await isEarlierStop(writing, opened.whole, sent.end)));
+  if (sent.onlyIfRunning && !isStop) return opened.pieces;
   const parts = partsOf(opened.pieces, isOwn);
   const { open: before, whole: was, locked } = parts;
   const changes = settleChanges(sent, parts);
@@ -105,7 +108,7 @@ export async function changeEntry(
   const whole = withChanges(was, { ...changes, ...(await changedLinks(writing, changes, was)) });
   const after = placeEntry(whole, {
     neighbours: await readNeighbours(writing, whole),
-    isStop: isRunning,
+    isStop,
     pieceId: (index) => before[index]?.id ?? randomUUIDv7(),
   }).map((piece) =>
     // What a manager amends during a review stays in that review.

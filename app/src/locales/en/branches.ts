@@ -10,7 +10,7 @@ export const branches = {
   addressHelp: 'For people to read. The pin decides where a check-in counts.',
   latitude: 'Latitude',
   longitude: 'Longitude',
-  pasteHelp: 'Copy the position from any map and paste it whole, such as 51.5074, -0.1278.',
+  pasteHelp: 'Paste a position from any map, such as 51.5074, -0.1278, or the map’s link.',
   radius: 'Radius (m)',
   radiusHelp: '50 to 1000 m. A check-in beyond it is saved and flagged.',
   radiusFact: '{{radius}} m radius',
@@ -21,6 +21,8 @@ export const branches = {
   managers: 'Managers',
   noManagers: 'No manager',
   managersHelp: 'They see this branch’s people and records. Owners see every branch.',
+  placeEverybody: 'Put everybody in this branch',
+  placeEverybodyHelp: 'Managers then go on seeing them. Only Owners see somebody who is left with no branch.',
   people_one: '{{count}} person',
   people_other: '{{count}} people',
   map: 'Map of the branch',
@@ -31,6 +33,8 @@ export const branches = {
   delete: 'Delete branch',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'Nobody can check in here afterwards. Past records keep the branch’s name.',
+  deleteLastMessage:
+    'Past records keep the branch’s name. With no branch left, every manager sees the people who were never in one. Only Owners see those who were.',
   deleteConfirm: 'Delete',
   deleted: 'Branch deleted',
 } as const;

@@ -27,6 +27,7 @@ export const deletion = {
     title: 'Delete organisation',
     effect: 'Every record of {{name}} is erased, for everybody in it. People keep their accounts.',
     open: '{{name}} will be deleted',
+    coming: 'All its records, yours too, are erased on {{when}}. Keep a copy of what you need.',
   },
   members: {
     title: 'Requests from your people',

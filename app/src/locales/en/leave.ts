@@ -119,6 +119,7 @@ export const leave = {
     approved: '{{name}} approved it',
     rejected: '{{name}} rejected it',
     cancelled: '{{name}} cancelled it',
+    lapsed: 'Closed undecided, as they left',
     withdrawn: '{{name}} withdrew the approval',
     changed: '{{name}} changed the dates',
     turned_sick: '{{name}} changed it from {{type}} to Sick leave',

@@ -6,6 +6,12 @@ export const people = {
   allRoles: 'All roles',
   branches: 'Branches',
   noBranch: 'No branch',
+  homeBranch: 'Home branch',
+  homeBranchHelp: 'Their leave, their expected days and any hours with no branch count here.',
+  withNoBranch: {
+    worker: 'With no branch, only Owners see them and decide on their leave and hours.',
+    manager: 'With no branch, a manager oversees nobody.',
+  },
   you: '{{name}} (you)',
   invited: 'Invited',
   deactivated: 'Deactivated',
@@ -49,8 +55,27 @@ export const people = {
     action: 'Deactivate',
     title: 'Deactivate {{name}}?',
     message:
-      'They lose access at once, their seat is freed, and any open invites that they made are revoked. Their records stay, and you can reactivate them.',
+      'They lose access at once, and their seat is freed. Their records stay, and you can reactivate them.',
     done: '{{name}} is deactivated',
+  },
+  open: {
+    checkedIn: 'Checked in since {{when}}',
+    timer: 'Timer running since {{when}}',
+    weeks_one: '1 week of hours not approved',
+    weeks_other: '{{count}} weeks of hours not approved',
+    pendingLeave: 'Leave asked for {{dates}}',
+    leaveAhead_one: '1 approved leave ahead',
+    leaveAhead_other: '{{count}} approved leaves ahead',
+    invites_one: '1 open invite that they made',
+    invites_other: '{{count}} open invites that they made',
+    outcome: {
+      checkedInAt: 'Will be closed with no check-out, for review.',
+      timerStart: 'Will be stopped. Its hours are kept.',
+      unapprovedWeeks: 'Kept, for a manager to submit and approve.',
+      pendingLeave: 'Will be closed. Decide it first if it should count.',
+      leaveAhead: 'Counts up to today, and comes off the calendar after that.',
+      invites: 'Will be revoked.',
+    },
   },
   reactivate: {
     action: 'Reactivate',
@@ -61,11 +86,15 @@ export const people = {
   handOver: {
     action: 'Hand over ownership',
     title: 'Hand over to {{name}}?',
-    message: 'They become an Owner and you become a manager. Only an Owner can undo this.',
+    message:
+      'They become an Owner and you become a manager. Managers who share your branches then see your leave, hours and check-ins. Only an Owner can undo this.',
+    branches: 'Branches you will manage',
+    noBranch: 'With no branch, you will oversee nobody.',
     done: '{{name}} is now an Owner',
   },
   setup: {
     title: 'Get started',
+    unplaced: 'People to put in a branch',
     modules: 'Choose your modules',
     modulesHelp: 'Switch off what your crew does not need.',
     branch: 'Add your first site',

@@ -34,6 +34,18 @@ export const settings = {
     time: 'Log, submit and approve hours',
     leave: 'Request and approve time off',
     branches: 'Job sites, each with its fence and managers',
+    off: {
+      title: 'Switch {{name}} off?',
+      confirm: 'Switch off',
+      branches:
+        'Every manager will then see everybody’s tasks, hours, check-in positions and leave with its reasons, past records and leavers too. Only the Owners’ own records stay hidden. Check-ins are no longer measured against a site.',
+      attendance_one:
+        '1 person is checked in. Their record is closed with no check-out, and waits for review until Attendance is on again.',
+      attendance_other:
+        '{{count}} people are checked in. Their records are closed with no check-out, and wait for review until Attendance is on again.',
+      time_one: '1 timer is running. It is stopped now, and its hours so far are kept.',
+      time_other: '{{count}} timers are running. They are stopped now, and their hours so far are kept.',
+    },
   },
   signOut: {
     question: 'Sign out with unsent items?',

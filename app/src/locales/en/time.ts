@@ -139,6 +139,7 @@ export const time = {
     added: '{{name}} added {{hours}}',
     amended: '{{name}} amended an entry',
     deleted: '{{name}} deleted {{hours}}',
+    stopped: 'A timer was stopped, as they left or Time was switched off',
     submitted: '{{name}} submitted {{hours}}',
     approved: '{{name}} approved {{hours}}',
     rejected: '{{name}} rejected {{hours}}',

@@ -2,16 +2,20 @@ import { peopleRoutes } from '@gig/core/people/routes';
 import { redemption } from '@gig/core/people/schemas';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { TextField } from '../../components/form/fields';
 import { Submit } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
 import { enterOrganisation } from '../../services/account';
 import { call } from '../../services/http';
+import { dropInvite, holdInvite } from '../../services/pendingInvite';
 import { usePendingInvite } from '../../stores/pendingInvite';
 import { useSession } from '../../stores/session';
 import { AccountFooter } from './AccountFooter';
+import { useInviteOffer } from './useInviteOffer';
 import { WelcomeCard } from './WelcomeCard';
 
 /** The code is kept until there is an account to join with. */
@@ -19,7 +23,7 @@ function Invitation({ code }: { code: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   function goOn(screen: 'signUp' | 'signIn'): void {
-    if (code) usePendingInvite.setState({ code });
+    if (code) holdInvite(code);
     navigation.navigate(screen, undefined, { pop: true });
   }
   return (
@@ -33,16 +37,18 @@ function Invitation({ code }: { code: string | undefined }): ReactElement {
 function JoinForm({ code }: { code: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useForm(redemption, { code: code ?? '' }, async (body) => {
+  const form = useForm(redemption, { code: code ?? '' }, async (body): Promise<void> => {
+    if (refusal) throw refusal;
     await enterOrganisation((await call(peopleRoutes.redeem, { body })).orgId);
   });
+  const { offer, refusal } = useInviteOffer(useWatch({ control: form.control, name: 'code' }));
   const pending = usePendingInvite((invite) => invite.code);
   const { setValue } = form;
   useEffect(() => {
     if (code) setValue('code', code);
     if (!pending) return;
     if (!code) navigation.setParams({ code: pending });
-    usePendingInvite.setState({ code: null });
+    dropInvite();
   }, [code, pending, navigation, setValue]);
 
   return (
@@ -57,6 +63,17 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
         autoCorrect={false}
         autoComplete="off"
       />
+      {offer && (
+        <Callout
+          tone="info"
+          icon="business-outline"
+          title={offer.organisationName}
+          message={t(offer.branchName ? 'auth.join.offerAt' : 'auth.join.offer', {
+            role: t(`auth.join.as.${offer.role}`),
+            branch: offer.branchName ?? '',
+          })}
+        />
+      )}
       <Submit form={form} submitLabel={t('auth.join.submit')} />
       <Button
         kind="secondary"

@@ -11,6 +11,7 @@ import { useForm } from '../../components/form/useForm';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { call } from '../../services/http';
+import { holdInviteFor } from '../../services/pendingInvite';
 import { EmailField } from './EmailField';
 
 interface Props {
@@ -27,6 +28,7 @@ export function LinkRequestSheet({ email, forgotPassword, onClose }: Props): Rea
     await call(accountRoutes.requestLink, {
       body: { ...typed, forgotPassword, fromApp: Platform.OS !== 'web' },
     });
+    await holdInviteFor(typed.email);
     setSentTo(typed.email);
   });
 

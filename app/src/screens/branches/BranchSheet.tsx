@@ -6,14 +6,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { changedFields } from '../../components/form/changedFields';
-import { ClockField, PickerField, TextField } from '../../components/form/fields';
+import { ClockField, PickerField, TextField, ToggleField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
+import { useEdit } from '../../components/form/useEdit';
 import { useForm, type Form } from '../../components/form/useForm';
 import { Column } from '../../components/layout';
 import { showToast } from '../../components/Toast';
-import { addBranch, changeBranch, deleteBranch } from '../../services/branches';
-import { useMembers } from '../../services/people';
+import { addBranch, changeBranch, deleteBranch, useBranches } from '../../services/branches';
+import { useMembers, useOpenInvites } from '../../services/people';
 import { useMembership } from '../../stores/session';
 import { FenceFields } from './FenceFields';
 
@@ -26,6 +26,7 @@ function toTyped(branch: Branch | undefined): TypedBranch {
     radiusM: String(branch?.radiusM ?? DEFAULT_RADIUS_M),
     shiftStart: branch?.shiftStart ?? '',
     managerIds: branch?.managerIds ?? [],
+    placeEverybody: true,
   };
 }
 
@@ -77,16 +78,33 @@ function ManagersField({ form }: { form: Form<TypedBranch> }): ReactElement {
   );
 }
 
+/** Whether there is anybody but Owners, who need no branch. */
+function useHasCrew(): boolean {
+  const [{ data: members = [] }, { data: invites = [] }] = [useMembers(), useOpenInvites()];
+  return [...members, ...invites].some(({ role }) => role !== 'owner');
+}
+
 /** Edits `branch`, or with none adds one. */
 export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
   const [opened] = useState(branch);
   const [isDeleting, setDeleting] = useState(false);
-  const form = useForm(branchForm, toTyped(opened), async (fields) => {
+  const branchCount = useBranches().data?.length;
+  const hasCrew = useHasCrew();
+  const offersPlacing = !opened && branchCount === 0 && hasCrew;
+  const edit = useEdit<Partial<Branch>>(opened ?? {}, {
+    name: { label: t('branches.name') },
+    address: { label: t('branches.address') },
+    lat: { label: t('branches.latitude') },
+    lng: { label: t('branches.longitude') },
+    radiusM: { label: t('branches.radius') },
+    shiftStart: { label: t('branches.shiftStart') },
+  });
+  const form = useForm(branchForm, toTyped(opened), async ({ placeEverybody, ...fields }) => {
     await (opened
-      ? changeBranch(opened.id, changedFields<typeof fields>(opened, fields))
-      : addBranch(fields));
+      ? edit.save(fields, (changes) => changeBranch(opened.id, changes))
+      : addBranch({ ...fields, placeEverybody: offersPlacing && placeEverybody }));
     onClose();
     showToast({ title: t('branches.saved'), message: fields.name });
   });
@@ -102,7 +120,7 @@ export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () 
       <ConfirmSheet
         danger
         title={t('branches.deleteTitle', { name: opened.name })}
-        message={t('branches.deleteMessage')}
+        message={t(branchCount === 1 ? 'branches.deleteLastMessage' : 'branches.deleteMessage')}
         confirmLabel={t('branches.deleteConfirm')}
         onConfirm={() => remove(opened)}
         onClose={() => setDeleting(false)}
@@ -112,6 +130,7 @@ export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () 
   return (
     <FormSheet
       form={form}
+      clash={edit.clash}
       title={t(opened ? 'branches.edit' : 'branches.add')}
       submitLabel={t('common.save')}
       onClose={onClose}
@@ -120,6 +139,14 @@ export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () 
       <TextField form={form} name="address" label={t('branches.address')} help={t('branches.addressHelp')} />
       <FenceFields form={form} />
       {membership.organisation.modules.attendance && <ShiftStartField form={form} />}
+      {offersPlacing && (
+        <ToggleField
+          form={form}
+          name="placeEverybody"
+          label={t('branches.placeEverybody')}
+          help={t('branches.placeEverybodyHelp')}
+        />
+      )}
       {hasRole(membership, 'owner') && <ManagersField form={form} />}
       {opened && (
         <Button

@@ -1,10 +1,5 @@
-import {
-  readPoint,
-  readRadius,
-  splitPoint,
-  type TypedBranch,
-  type TypedPoint,
-} from '@gig/core/branches/form';
+import { readPoint, readRadius, type TypedBranch } from '@gig/core/branches/form';
+import { splitPoint, type TypedPoint } from '@gig/core/branches/position';
 import { DEFAULT_RADIUS_M } from '@gig/core/branches/schemas';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';

@@ -25,6 +25,7 @@ import { attendanceHomeParts } from '../attendance/homeParts';
 import { leaveHomeParts } from '../leave/homeParts';
 import { Bell } from '../notices/Bell';
 import { setupHomeParts } from '../people/homeParts';
+import { ComingDeletion } from '../settings/ComingDeletion';
 import { tasksHomeParts } from '../tasks/homeParts';
 import { timeHomeParts } from '../time/homeParts';
 import type { Chore } from './parts';
@@ -105,6 +106,7 @@ export function HomeScreen(): ReactElement {
       title={displayName}
       trailing={bellAndAvatar}
     >
+      <ComingDeletion />
       {parts.map(({ module, Lead }) => Lead && <Lead key={module ?? 'setup'} />)}
       <Loaded from={home}>
         {() => (

@@ -16,6 +16,7 @@ const lookOfStep: Record<LeaveStep['kind'], { icon: IconName; tone: Tone; setsDa
   approved: { icon: 'checkmark-outline', tone: 'success' },
   rejected: { icon: 'close-outline', tone: 'danger' },
   cancelled: { icon: 'close-outline', tone: 'neutral' },
+  lapsed: { icon: 'close-outline', tone: 'neutral' },
   withdrawn: { icon: 'arrow-undo-outline', tone: 'danger' },
   changed: { icon: 'calendar-outline', tone: 'info', setsDates: true },
   turned_sick: { icon: 'medkit-outline', tone: 'info', setsDates: true },

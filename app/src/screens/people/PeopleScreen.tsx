@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
-import { BranchFilter, Filter } from '../../components/Filter';
+import { Filter } from '../../components/Filter';
 import { SearchInput } from '../../components/form/Input';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { IconSquare } from '../../components/Icon';
@@ -12,6 +12,7 @@ import { Row } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { useScreenParams } from '../../navigation/go';
+import { useManagedBranches } from '../../services/branches';
 import { useMembers, useOpenInvites } from '../../services/people';
 import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
@@ -19,7 +20,7 @@ import { useLayout } from '../../theme/useLayout';
 import { InviteCodeSheet } from './InviteCodeSheet';
 import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
-import { buildRoster, filterRoster, type RosterEntry } from './roster';
+import { buildRoster, filterRoster, needsBranch, NO_BRANCH, type RosterEntry } from './roster';
 import { SeatCounter } from './SeatCounter';
 import { useBranchNames } from './useBranchNames';
 
@@ -72,6 +73,9 @@ export function PeopleScreen(): ReactElement {
 
   const roster = members.data && buildRoster(members.data, invites);
   const filters = { branch: modules.branches ? params.branch : undefined, role: params.role, search };
+  const branchOptions = useManagedBranches().map(({ id, name }) => ({ value: id, label: name }));
+  if (filters.branch === NO_BRANCH || (branchOptions.length > 0 && roster?.some(needsBranch)))
+    branchOptions.unshift({ value: NO_BRANCH, label: t('people.noBranch') });
   const member = members.data?.find(({ id }) => id === openMemberId);
   const invite = { label: t('people.invite.action'), onPress: () => setParams({ invite: 'new' }) };
 
@@ -113,7 +117,16 @@ export function PeopleScreen(): ReactElement {
           <>
             <SearchInput label={t('people.search')} value={search} onChange={setSearch} />
             <Row wrap>
-              <BranchFilter value={filters.branch} onChange={(branch) => setParams({ branch })} />
+              {branchOptions.length > 0 && (
+                <Filter
+                  title={t('common.branch')}
+                  anyLabel={t('common.allBranches')}
+                  icon="business-outline"
+                  options={branchOptions}
+                  value={filters.branch}
+                  onChange={(branch) => setParams({ branch })}
+                />
+              )}
               <Filter
                 title={t('people.role')}
                 anyLabel={t('people.allRoles')}

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { Section } from '../../components/layout';
+import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
 import { useHome } from '../../services/home';
 import type { HomeParts } from '../home/parts';
 
 function GetStarted(): ReactElement | null {
-  const { t } = useTranslation();
   const setup = useHome().data?.setup;
-  if (!setup) return null;
+  if (!setup?.needsBranch && !setup?.needsCrew) return null;
   return (
     <Section title={t('people.setup.title')}>
       <GroupedList>
@@ -45,4 +44,17 @@ function GetStarted(): ReactElement | null {
   );
 }
 
-export const setupHomeParts: HomeParts = { role: 'owner', Lead: GetStarted };
+export const setupHomeParts: HomeParts = {
+  role: 'owner',
+  Lead: GetStarted,
+  chores: ({ setup }) => [
+    {
+      title: t('people.setup.unplaced'),
+      count: setup?.unplaced ?? 0,
+      icon: 'business-outline',
+      tone: 'yellow',
+      onPress: () =>
+        setup?.needsBranch ? go('branches.main', { edit: 'new' }) : go('people.main', { branch: 'none' }),
+    },
+  ],
+};

@@ -32,6 +32,13 @@ export function buildRoster(members: Member[], invites: Invite[]): RosterEntry[]
   );
 }
 
+/** The branch filter's value for those whom only Owners oversee. */
+export const NO_BRANCH = 'none';
+
+export function needsBranch({ role, status, branchIds }: RosterEntry): boolean {
+  return branchIds.length === 0 && role !== 'owner' && status !== 'deactivated';
+}
+
 export function filterRoster(
   roster: RosterEntry[],
   { branch, role, search }: { branch?: string; role?: string; search: string },
@@ -39,7 +46,7 @@ export function filterRoster(
   const words = searchWords(search);
   return roster.filter(
     (entry) =>
-      (!branch || entry.branchIds.includes(branch)) &&
+      (!branch || (branch === NO_BRANCH ? needsBranch(entry) : entry.branchIds.includes(branch))) &&
       (!role || entry.role === role) &&
       words.every((word) => foldText(entry.name).includes(word)),
   );

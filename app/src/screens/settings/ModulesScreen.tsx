@@ -3,6 +3,7 @@ import { moduleNames, type ModuleName } from '@gig/core/orgs/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Toggle } from '../../components/form/Toggle';
 import { GroupedList } from '../../components/GroupedList';
 import { IconSquare } from '../../components/Icon';
@@ -18,6 +19,7 @@ import { branchesSection } from '../branches/section';
 import { leaveSection } from '../leave/section';
 import { tasksSection } from '../tasks/section';
 import { timeSection } from '../time/section';
+import { readEffectOfSwitchingOff } from './switchingOff';
 
 const sectionOfModule = {
   tasks: tasksSection,
@@ -31,12 +33,19 @@ function ModuleToggle({ name }: { name: ModuleName }): ReactElement {
   const { t } = useTranslation();
   const isOn = useMembership().organisation.modules[name];
   const [wanted, setWanted] = useState(isOn);
+  const [effect, setEffect] = useState<string>();
   const { attempt, busy } = useAttempt(showFailure);
   const { icon, tone } = sectionOfModule[name];
 
-  function change(value: boolean): Promise<unknown> {
-    setWanted(value);
+  function save(value: boolean): Promise<unknown> {
     return perform(orgRoutes.change, { body: { modules: { [name]: value } } });
+  }
+
+  async function change(value: boolean): Promise<void> {
+    setWanted(value);
+    const toConfirm = value ? undefined : await readEffectOfSwitchingOff(name);
+    if (toConfirm) setEffect(toConfirm);
+    else await save(value);
   }
 
   return (
@@ -49,6 +58,16 @@ function ModuleToggle({ name }: { name: ModuleName }): ReactElement {
         disabled={busy}
         onChange={(value) => void attempt(() => change(value))}
       />
+      {!!effect && (
+        <ConfirmSheet
+          danger
+          title={t('settings.modules.off.title', { name: t(`${name}.title`) })}
+          message={effect}
+          confirmLabel={t('settings.modules.off.confirm')}
+          onConfirm={() => save(false)}
+          onClose={() => setEffect(undefined)}
+        />
+      )}
     </View>
   );
 }

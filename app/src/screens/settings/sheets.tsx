@@ -28,11 +28,20 @@ const organisationForm = newOrganisation
 export function ProfileSheet({ onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { displayName } = useMembership().member;
-  const form = useForm(profile, { displayName }, (body) =>
-    perform(accountRoutes.changeProfile, { body }).then(onClose),
+  const edit = useEdit({ displayName }, { displayName: { label: t('auth.name') } });
+  const form = useForm(profile, { displayName }, (values) =>
+    edit
+      .save(values, (changes) => perform(accountRoutes.changeProfile, { body: { ...values, ...changes } }))
+      .then(onClose),
   );
   return (
-    <FormSheet form={form} title={t('settings.profile')} submitLabel={t('common.save')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      clash={edit.clash}
+      title={t('settings.profile')}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
       <NameField form={form} />
     </FormSheet>
   );

@@ -19,6 +19,7 @@ const lookOf: Record<TimeEvent['kind'], { icon: IconName; tone: Tone }> = {
   added: { icon: 'add', tone: 'neutral' },
   amended: { icon: 'create-outline', tone: 'neutral' },
   deleted: { icon: 'trash-outline', tone: 'neutral' },
+  stopped: { icon: 'stop', tone: 'neutral' },
   submitted: { icon: 'paper-plane-outline', tone: toneOf.time.submitted },
   approved: { icon: 'checkmark', tone: toneOf.time.approved },
   rejected: { icon: 'close', tone: toneOf.time.rejected },

@@ -1,5 +1,8 @@
+import { plainAddress } from '@gig/core/accounts/address';
+import type { Db } from '../schema.ts';
+
 // Somebody in several branches is at home in the one where they have checked in most.
-export default `
+const homeBranches = `
 alter table members add column "homeBranchId" text;
 update members set "homeBranchId" = (select min("branchId") from "memberBranches" where "memberId" = members.id);
 update members set "homeBranchId" = (
@@ -13,3 +16,17 @@ update members set "homeBranchId" = (
 create index members_by_home on members ("homeBranchId", id);
 create index members_owners on members ("orgId", role, id) where role = 'owner';
 `;
+
+/** No mail ever reached the plain spelling, so it is not proven. Where that is taken, the account keeps its own. */
+async function makeAddressesPlain(db: Db): Promise<void> {
+  const users = await db.selectFrom('users').select(['id', 'email']).orderBy('createdAt').execute();
+  const taken = new Set(users.map(({ email }) => email));
+  for (const user of users) {
+    const email = plainAddress(user.email);
+    if (taken.has(email) || !/^[^@]+@[^@]+\.[^@]+$/.test(email)) continue;
+    taken.add(email);
+    await db.updateTable('users').set({ email, emailProvenAt: null }).where('id', '=', user.id).execute();
+  }
+}
+
+export default [homeBranches, makeAddressesPlain];

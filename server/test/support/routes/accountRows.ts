@@ -41,6 +41,11 @@ export const accountRows = {
     sending((s) => ({ token: s.linkToken })),
   ),
   'POST /auth/logout': row('worker', anyAccount),
+  'POST /auth/end-session': row(
+    'worker',
+    anybody,
+    sending(() => ({ sessionId: 'one that has ended' })),
+  ),
   'GET /me': row('worker', anyAccount),
   'PATCH /me': row(
     'worker',
@@ -90,6 +95,8 @@ export const accountRows = {
     theirManager,
     on('worker', (s) => ({ branchIds: [s.branch.id], homeBranchId: s.branch.id })),
   ),
+  'GET members/:id/open': row('manager', theirManager, on('worker')),
+  'GET running': row('owner', owners),
   'GET seats': row('manager', anyManager, undefined, { sharedWith: 'otherManager' }),
   'GET invites': row('manager', anyManager),
   'POST invites': row(
@@ -100,6 +107,11 @@ export const accountRows = {
   ),
   'DELETE invites/:id': row('manager', theirManager, on('invite')),
   // Holding a code is the right to join, and to come back.
+  'POST /invites/look-up': row(
+    'newcomer',
+    anyAccount,
+    sending((s) => ({ code: s.code })),
+  ),
   'POST /invites/redeem': row(
     'newcomer',
     { ...anyAccount, otherManager: 400, colleague: 400 },
