@@ -17,6 +17,7 @@ export const statusOfCode = {
   last_owner: 409,
   restored: 409,
   too_large: 413,
+  mail_failed: 424,
   rate_limited: 429,
   server_error: 500,
 } as const;

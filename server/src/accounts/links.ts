@@ -4,12 +4,14 @@ import { LINK_MINUTES, LINK_PATH, type LinkRequest, type SignedInByLink } from '
 import { MINUTE_MS } from '@gig/core/days';
 import { Refusal } from '@gig/core/errors';
 import { shiftInstant } from '@gig/core/zone';
+import type { FastifyRequest } from 'fastify';
 import type { Db } from '../db/schema.ts';
 import type { Services } from '../services.ts';
 import type { Settings } from '../settings.ts';
-import { sendMail } from './mail.ts';
+import { MailFailure, sendMail } from './mail.ts';
 import { findUserByEmail, readUser } from './service.ts';
 import { endOtherSessions, hashToken, newToken, startSession } from './sessions.ts';
+import { countAttempt, giveBackAttempt } from './throttle.ts';
 
 const MAX_FIRST_NAME_LENGTH = 80;
 
@@ -39,7 +41,7 @@ export async function makeSignInLink(
   return link.href;
 }
 
-export async function mailSignInLink(services: Services, request: LinkRequest): Promise<void> {
+async function mailSignInLink(services: Services, request: LinkRequest): Promise<void> {
   const link = await makeSignInLink(services, request);
   const invitation = request.forgotPassword
     ? 'Sign in and choose a new password'
@@ -52,6 +54,26 @@ export async function mailSignInLink(services: Services, request: LinkRequest): 
     lines: [`${invitation}:`, '', link, '', terms],
     html: `<p><a href="${link.replaceAll('&', '&amp;')}">${invitation}</a></p><p>${terms}</p>`,
   });
+}
+
+/** Every address is mailed alike, with an account or without, so a failure says nothing of who has one. */
+export async function requestSignInLink(
+  services: Services,
+  { ip, log }: Pick<FastifyRequest, 'ip' | 'log'>,
+  request: LinkRequest,
+): Promise<void> {
+  await countAttempt(services, { mailsToAccount: request.email, mailsFromAddress: ip });
+  try {
+    await mailSignInLink(services, request);
+  } catch (error) {
+    // Saying that a mailbox does not exist would tell a stranger which ones do.
+    if (error instanceof MailFailure && error.isUnknownMailbox) return log.warn(error.message);
+    // The network address stays counted, which bounds the work that a stranger can give the mail server.
+    await giveBackAttempt(services, { mailsToAccount: request.email });
+    if (!(error instanceof MailFailure)) throw error;
+    log.error(error.message);
+    throw new Refusal('mail_failed', 'The link could not be sent. Check the address and try again, or tell whoever runs this server.');
+  }
 }
 
 export async function signInByLink({ store, now, clock }: Services, token: string): Promise<SignedInByLink> {

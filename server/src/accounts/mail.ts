@@ -3,8 +3,9 @@ import { glob, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Settings } from '../settings.ts';
 
-/** Shorter than the app's own patience, so that it hears of a mail server that is down. */
+/** For the whole exchange. Shorter than the app's own patience, so that it hears of a mail server that is down. */
 const SMTP_TIMEOUT_MS = 10_000;
+const ADDRESS = /\S+@\S+/g;
 
 export interface Mail {
   from: string;
@@ -13,6 +14,41 @@ export interface Mail {
   /** ASCII lines. */
   lines: string[];
   html: string;
+}
+
+interface SmtpError extends Error {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+  response?: string;
+}
+
+/** Servers use the same codes for a missing mailbox and for a refusal to relay, so only their words tell. */
+function namesNoMailbox({ command, responseCode = 0, response = '' }: SmtpError): boolean {
+  const words = response.replace(ADDRESS, '');
+  return (
+    command === 'RCPT TO' &&
+    responseCode >= 500 &&
+    /no such|(user|recipient|mailbox) (unknown|not found)|unknown (user|recipient|mailbox)|not exist/i.test(words) &&
+    !/sender|denied/i.test(words)
+  );
+}
+
+/** Its message is for the log, and names no address. */
+export class MailFailure extends Error {
+  /** The mail server works, and knows no such address. */
+  readonly isUnknownMailbox: boolean;
+
+  constructor(error: SmtpError) {
+    const said = error.name === 'AbortError' ? `It took over ${SMTP_TIMEOUT_MS / 1000} seconds.` : error.message.replace(ADDRESS, '(address)');
+    super(`The mail server did not take a message (${error.code}): ${said}`);
+    this.isUnknownMailbox = namesNoMailbox(error);
+  }
+}
+
+function holdsPassword(smtpUrl: string): boolean {
+  const { username, password, searchParams } = new URL(smtpUrl);
+  return !!(username || password) || [...searchParams.keys()].some((name) => name.startsWith('auth'));
 }
 
 function mailFolder({ dataDir }: Settings): string {
@@ -39,19 +75,11 @@ export async function sendMail(settings: Settings, { to, lines, ...mail }: Mail)
     return;
   }
 
-  const url = new URL(settings.smtpUrl);
-  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    if (!url.searchParams.has(option)) url.searchParams.set(option, String(SMTP_TIMEOUT_MS));
-  }
   try {
-    await createTransport(url.href).sendMail(message);
+    const transport = createTransport({ url: settings.smtpUrl, requireTLS: holdsPassword(settings.smtpUrl) });
+    await transport.sendMail({ ...message, signal: AbortSignal.timeout(SMTP_TIMEOUT_MS) });
   } catch (error) {
-    const { code, command, responseCode, message } = error as Error &
-      Record<string, string | number | undefined>;
-    // Saying that a mailbox does not exist would tell a stranger which ones do.
-    if (command === 'RCPT TO' && responseCode === 550) return;
-    // The error goes to the log, where the address must not.
-    throw new Error(`The mail server failed (${code}): ${message.replaceAll(to, 'the recipient')}`);
+    throw new MailFailure(error as SmtpError);
   }
 }
 

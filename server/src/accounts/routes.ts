@@ -3,7 +3,7 @@ import { plainAddress } from '@gig/core/accounts/address';
 import { accountRoutes } from '@gig/core/accounts/routes';
 import { Refusal } from '@gig/core/errors';
 import type { Api } from '../http/api.ts';
-import { mailSignInLink, signInByLink } from './links.ts';
+import { requestSignInLink, signInByLink } from './links.ts';
 import { changeName, changePassword, passwordToProve } from './profile.ts';
 import { readAccount, signIn, signUp } from './service.ts';
 import { endSession, endSessionById, prolongSession } from './sessions.ts';
@@ -26,10 +26,9 @@ function serveSignIn(api: Api): void {
     return limitGuesses(services, attempt, () => signIn(services, body));
   });
   api.public(accountRoutes.requestLink, async ({ request }, { body }) => {
-    await countAttempt(services, { mailsToAccount: body.email, mailsFromAddress: request.ip });
     // With PORT=0, only the listening socket knows the port.
     const { port } = (api.app.server.address() as AddressInfo | null) ?? services.settings;
-    await mailSignInLink({ ...services, settings: { ...services.settings, port } }, body);
+    await requestSignInLink({ ...services, settings: { ...services.settings, port } }, request, body);
     return {};
   });
   api.public(accountRoutes.verifyLink, ({ request }, { body }) =>

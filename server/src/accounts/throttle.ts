@@ -69,15 +69,8 @@ export function countAttempt({ store, now }: Services, attempt: Attempt): Promis
   });
 }
 
-/** A guess is counted before it is checked, so guesses sent together cannot outrun the limit. A right one is given back. */
-export async function limitGuesses<Result>(
-  services: Services,
-  attempt: Attempt,
-  guess: () => Promise<Result>,
-): Promise<Result> {
-  await countAttempt(services, attempt);
-  const result = await guess();
-  await services.store.write(LOCK, ({ db }) =>
+export async function giveBackAttempt({ store }: Services, attempt: Attempt): Promise<void> {
+  await store.write(LOCK, ({ db }) =>
     db
       .updateTable('attempts')
       .set((row) => ({ count: row('count', '-', 1) }))
@@ -89,6 +82,17 @@ export async function limitGuesses<Result>(
       .where('count', '>', 0)
       .execute(),
   );
+}
+
+/** A guess is counted before it is checked, so guesses sent together cannot outrun the limit. A right one is given back. */
+export async function limitGuesses<Result>(
+  services: Services,
+  attempt: Attempt,
+  guess: () => Promise<Result>,
+): Promise<Result> {
+  await countAttempt(services, attempt);
+  const result = await guess();
+  await giveBackAttempt(services, attempt);
   return result;
 }
 

@@ -3,7 +3,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback. It knows no mailbox that starts with "nobody". */
-export async function openMailbox() {
+export async function openMailbox(options) {
   const messages = [];
   const smtp = new SMTPServer({
     authOptional: true,
@@ -20,7 +20,10 @@ export async function openMailbox() {
       });
       done();
     },
+    ...options,
   });
+  // A client that hangs up, as on a certificate that it does not trust, is no fault of the test's.
+  smtp.on('error', () => undefined);
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   const latestTo = (email) => messages.findLast(({ recipients }) => recipients.includes(email));
   return {
