@@ -4,6 +4,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+const PARENT_CHECK_MS = 100;
 const ownNodeHome = fileURLToPath(new URL('../.node', import.meta.url));
 
 function isNewEnough() {
@@ -25,8 +26,19 @@ function provideNode() {
   process.exit(1);
 }
 
+/** npx passes a signal to a shell of its own, which ends without passing it on. */
+function stopWithParent() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, PARENT_CHECK_MS).unref();
+}
+
 /** Runs an entry point in this process if its Node is new enough, and otherwise on one that is. */
 export async function runOnNewNode(entry, args) {
+  if (process.env.npm_command === 'exec') stopWithParent();
   if (isNewEnough()) {
     process.argv = [process.execPath, entry, ...args];
     await import(pathToFileURL(entry).href);
