@@ -10,6 +10,7 @@ import { answerError } from './http/errors.ts';
 import { guardAnswers } from './http/headers.ts';
 import { serveHealth } from './http/health.ts';
 import { serveOpenApi } from './http/openapi.ts';
+import { proxyTrust } from './http/proxies.ts';
 import { serveWebApp } from './http/web.ts';
 import { serveLeave } from './leave/routes.ts';
 import { serveNotices } from './notices/routes.ts';
@@ -43,16 +44,17 @@ const resources = [
 ];
 
 export async function buildApi(services: Services): Promise<Api> {
-  const { trustProxy = 0 } = services.settings;
+  const proxies = proxyTrust(services.settings);
   const app = Fastify({
     logger: { level: 'warn', stream: process.stderr },
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: MAX_UPLOAD_MS,
-    trustProxy: typeof trustProxy === 'number' ? (_address, hop) => hop < trustProxy : trustProxy,
+    trustProxy: proxies.trusted,
     exposeHeadRoutes: false,
     frameworkErrors: answerError,
   });
   app.setErrorHandler(answerError);
+  proxies.watch?.(app);
   // Many clients name JSON as the type of every request, also of one with no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>

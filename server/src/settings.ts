@@ -13,7 +13,7 @@ export interface Settings {
   smtpUrl?: string;
   /** The sender of mail. `no-reply` at the host of the links, if left out. */
   mailFrom?: string;
-  /** How many proxies stand in front, or their addresses. Without it, `X-Forwarded-For` is ignored. */
+  /** How many proxies stand in front, or their addresses. Without it, only one on loopback is believed. */
   trustProxy?: number | string[];
   /** The built web app. Without it, only the API is served. */
   webDir?: string;
@@ -98,7 +98,7 @@ Settings come from the environment:
   PUBLIC_URL               the address that people open, for links in mail
   SMTP_URL                 the mail server for sign-in links
   MAIL_FROM                the sender of that mail
-  TRUST_PROXY              the proxies whose forwarded addresses are believed
+  TRUST_PROXY              the proxies whose forwarded addresses are believed (one on loopback)
   GOOGLE_MAPS_BROWSER_KEY  shows a map in the web app's branch form`;
 
 export const settingNames = Object.keys(environment.shape);

@@ -16,8 +16,12 @@ const MAIL_PASSWORD = 'open/sesame';
 
 function makeCertificate() {
   const folder = mkdtempSync(path.join(tmpdir(), 'gig-mail-'));
-  const request = 'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -keyout key -out cert -subj /CN=mail';
-  execFileSync('openssl', [...request.split(' '), '-addext', 'subjectAltName=IP:127.0.0.1'], { cwd: folder, stdio: 'ignore' });
+  const request =
+    'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -keyout key -out cert -subj /CN=mail';
+  execFileSync('openssl', [...request.split(' '), '-addext', 'subjectAltName=IP:127.0.0.1'], {
+    cwd: folder,
+    stdio: 'ignore',
+  });
   const [key, cert] = ['key', 'cert'].map((name) => readFileSync(path.join(folder, name), 'utf8'));
   rmSync(folder, { recursive: true });
   return { key, cert };
@@ -39,7 +43,10 @@ async function useMailServer(t, options, { scheme = 'smtp', password = MAIL_PASS
     ...options,
   });
   t.after(mailbox.close);
-  server.services.settings.smtpUrl = mailbox.url.replace('smtp://', `${scheme}://gig:${encodeURIComponent(password)}@`);
+  server.services.settings.smtpUrl = mailbox.url.replace(
+    'smtp://',
+    `${scheme}://gig:${encodeURIComponent(password)}@`,
+  );
   return { ...mailbox, logins };
 }
 
@@ -115,7 +122,10 @@ test('a mail server that trickles for ever is given up on, and hung up on', asyn
   const trickling = createServer((socket) => {
     socket.write('220 Ready\r\n');
     const drip = setInterval(() => socket.write('250-Still here\r\n'), 200);
-    socket.on('error', () => undefined).on('close', () => clearInterval(drip)).resume();
+    socket
+      .on('error', () => undefined)
+      .on('close', () => clearInterval(drip))
+      .resume();
   });
   await once(trickling.listen(0, '127.0.0.1'), 'listening');
   t.after(() => once(trickling.close(), 'close'));

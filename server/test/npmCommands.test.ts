@@ -17,8 +17,14 @@ async function serveThrough(t, ...args) {
   mkdirSync(path.join(folder, 'node_modules/.bin'), { recursive: true });
   const command = `#!/bin/sh\nexec node scripts/launch.js scripts/serve.ts`;
   writeFileSync(path.join(folder, 'node_modules/.bin/gig-workforce'), command, { mode: 0o700 });
-  writeFileSync(path.join(folder, 'package.json'), JSON.stringify({ type: 'module', scripts: manifest.scripts }));
-  writeFileSync(path.join(folder, 'scripts/serve.ts'), `process.argv.splice(2, 9, 'serve'); await import('${cli}');`);
+  writeFileSync(
+    path.join(folder, 'package.json'),
+    JSON.stringify({ type: 'module', scripts: manifest.scripts }),
+  );
+  writeFileSync(
+    path.join(folder, 'scripts/serve.ts'),
+    `process.argv.splice(2, 9, 'serve'); await import('${cli}');`,
+  );
   const server = await serve();
   return { ...server, isUp: () => fetch(`${server.url}/health`).then(Boolean, () => false) };
 }

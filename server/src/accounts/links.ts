@@ -72,7 +72,10 @@ export async function requestSignInLink(
     await giveBackAttempt(services, { mailsToAccount: request.email });
     if (!(error instanceof MailFailure)) throw error;
     log.error(error.message);
-    throw new Refusal('mail_failed', 'The link could not be sent. Check the address and try again, or tell whoever runs this server.');
+    throw new Refusal(
+      'mail_failed',
+      'The link could not be sent. Check the address and try again, or tell whoever runs this server.',
+    );
   }
 }
 

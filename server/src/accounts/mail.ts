@@ -29,7 +29,9 @@ function namesNoMailbox({ command, responseCode = 0, response = '' }: SmtpError)
   return (
     command === 'RCPT TO' &&
     responseCode >= 500 &&
-    /no such|(user|recipient|mailbox) (unknown|not found)|unknown (user|recipient|mailbox)|not exist/i.test(words) &&
+    /no such|(user|recipient|mailbox) (unknown|not found)|unknown (user|recipient|mailbox)|not exist/i.test(
+      words,
+    ) &&
     !/sender|denied/i.test(words)
   );
 }
@@ -40,7 +42,10 @@ export class MailFailure extends Error {
   readonly isUnknownMailbox: boolean;
 
   constructor(error: SmtpError) {
-    const said = error.name === 'AbortError' ? `It took over ${SMTP_TIMEOUT_MS / 1000} seconds.` : error.message.replace(ADDRESS, '(address)');
+    const said =
+      error.name === 'AbortError'
+        ? `It took over ${SMTP_TIMEOUT_MS / 1000} seconds.`
+        : error.message.replace(ADDRESS, '(address)');
     super(`The mail server did not take a message (${error.code}): ${said}`);
     this.isUnknownMailbox = namesNoMailbox(error);
   }
