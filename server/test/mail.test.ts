@@ -30,7 +30,7 @@ const trusted = makeCertificate();
 setDefaultCACertificates([trusted.cert]);
 
 /** Points the server at a mail server that wants a password, and gives the passwords that reached it. */
-async function useMailServer(t, options, { scheme = 'smtp', password = MAIL_PASSWORD } = {}) {
+async function mailThrough(t, options, { scheme = 'smtp', password = MAIL_PASSWORD } = {}) {
   const logins = [];
   const mailbox = await openMailbox({
     ...trusted,
@@ -66,7 +66,7 @@ const refusing = (words) => ({
 
 test('a link is delivered with a password, over TLS from the start or after STARTTLS', async (t) => {
   for (const scheme of ['smtps', 'smtp']) {
-    const mailbox = await useMailServer(t, { secure: scheme === 'smtps' }, { scheme });
+    const mailbox = await mailThrough(t, { secure: scheme === 'smtps' }, { scheme });
     assert.partialDeepStrictEqual(await askForLink(t, 'ana@example.com'), { status: 202, log: '' });
     assert.match(mailbox.linkFor('ana@example.com'), /#token=/);
     assert.deepEqual(mailbox.logins, [{ password: MAIL_PASSWORD, secure: true }]);
@@ -75,7 +75,7 @@ test('a link is delivered with a password, over TLS from the start or after STAR
 
 test('the password goes to no server that offers no STARTTLS, or whose certificate is not trusted', async (t) => {
   for (const options of [{ disabledCommands: ['STARTTLS'], allowInsecureAuth: true }, makeCertificate()]) {
-    const { logins } = await useMailServer(t, options);
+    const { logins } = await mailThrough(t, options);
     const { status, log } = await askForLink(t, 'ben@example.com');
     assert.deepEqual([status, logins], [424, []]);
     assert.match(log, /STARTTLS|certificate/);
@@ -83,7 +83,7 @@ test('the password goes to no server that offers no STARTTLS, or whose certifica
 });
 
 test('a wrong password is shown as a failure, and is not in the log', async (t) => {
-  await useMailServer(t, {}, { password: 'mistyped' });
+  await mailThrough(t, {}, { password: 'mistyped' });
   const { status, log } = await askForLink(t, 'ben@example.com');
   assert.equal(status, 424);
   assert.match(log, /EAUTH/);
@@ -93,7 +93,7 @@ test('a wrong password is shown as a failure, and is not in the log', async (t) 
 test('a refusal is shown and logged, alike with an account and without, and the log names nobody', async (t) => {
   const { email } = await signUp(server);
   for (const words of ['Relaying denied', 'Sender address rejected: User unknown']) {
-    await useMailServer(t, refusing(words));
+    await mailThrough(t, refusing(words));
     const [known, stranger] = [await askForLink(t, email), await askForLink(t, 'stranger@example.com')];
     assert.deepEqual([known.status, known.body.code], [424, 'mail_failed']);
     assert.deepEqual([stranger.status, stranger.body], [known.status, known.body]);
@@ -103,7 +103,7 @@ test('a refusal is shown and logged, alike with an account and without, and the 
 });
 
 test('a mailbox that does not exist is logged, and not given away', async (t) => {
-  await useMailServer(t, refusing('User unknown in relay recipient table'));
+  await mailThrough(t, refusing('User unknown in relay recipient table'));
   const { status, log } = await askForLink(t, 'gone@example.com');
   assert.equal(status, 202);
   assert.match(log, /User unknown/);
@@ -112,7 +112,7 @@ test('a mailbox that does not exist is logged, and not given away', async (t) =>
 test('failed sends leave the person all five of their links', async (t) => {
   const statuses = [];
   for (const options of [refusing('Relaying denied'), {}]) {
-    await useMailServer(t, options);
+    await mailThrough(t, options);
     for (let count = 0; count < 6; count += 1) statuses.push((await askForLink(t, 'cy@example.com')).status);
   }
   assert.deepEqual(statuses, [...Array(6).fill(424), ...Array(5).fill(202), 429]);
