@@ -61,7 +61,11 @@ describe('connections to PostgreSQL', { concurrency: 3 }, () => {
       locked.owner.post('notices/read', { ids: [] }),
     ]);
     const countWaiting = async () =>
-      (await holder.query('select 1 from pg_locks where not granted and database = (select oid from pg_database where datname = current_database())')).rowCount;
+      (
+        await holder.query(
+          'select 1 from pg_locks where not granted and database = (select oid from pg_database where datname = current_database())',
+        )
+      ).rowCount;
     await until(async () => (await countWaiting()) >= 7);
 
     await checkIn(server, other.owner);
@@ -95,7 +99,9 @@ describe('connections to PostgreSQL', { concurrency: 3 }, () => {
     const { owner } = await foundCompany(server);
     await checkIn(server, owner);
     await owner.get('reports?from=2026-06-01&to=2026-06-30');
-    const { rows } = await (await inspect(t, site)).query(`select distinct ssl from pg_stat_ssl join pg_stat_activity using (pid)
+    const { rows } = await (
+      await inspect(t, site)
+    ).query(`select distinct ssl from pg_stat_ssl join pg_stat_activity using (pid)
       where application_name = 'gig-workforce' and datname = current_database()`);
     assert.deepEqual(rows, [{ ssl: true }]);
   });

@@ -13,7 +13,7 @@ import { lapseRounds, makeRepeatingTasks, tellOfOverdueTasks } from './tasks/job
 const JOB_INTERVAL_MS = 30_000;
 
 /** Each decides what is due inside its own write, so running it twice, or on two servers, does no harm. */
-const jobs: ((services: Services) => Promise<void>)[] = [
+export const jobs: ((services: Services) => Promise<void>)[] = [
   // Accounts
   forgetExpiredSessions,
   forgetOldAttempts,

@@ -15,6 +15,11 @@ const MB_PER_WRITE = 0.001;
 /** So that one person who uses up the organisation's day does not stop their colleagues' hours and tasks. */
 const MB_FOR_EVERYBODY = 0.5;
 
+/** What an account adds to all its free organisations is counted together, as anybody can found more. */
+function authorOf({ caller: { organisation, member } }: Writing): string {
+  return (organisation.plan === 'free' && member.userId) || member.id;
+}
+
 /** Sums that start again with each day or hour of UTC. */
 class Tally {
   private readonly periodMs: number;
@@ -68,10 +73,8 @@ export class Usage {
     work: (metered: Writing) => Promise<Result>,
   ): Promise<Result> {
     const { db, caller, now } = writing;
-    const { organisation, member } = caller;
-    // An account's share of all its free organisations is counted together, as anybody can found more.
-    const person = (organisation.plan === 'free' && member.userId) || member.id;
-    const own = this.megabytes.read(person, now);
+    const { organisation } = caller;
+    const own = this.megabytes.read(authorOf(writing), now);
     if (own > MB_FOR_EVERYBODY && route.method !== 'DELETE') {
       await this.require(writing, 'megabytes', Math.max(own, this.megabytes.read(organisation.id, now)));
     }
@@ -82,12 +85,17 @@ export class Usage {
     const start = workedMs();
     try {
       const result = await work({ ...writing, db: meterInserts(db, (bytes) => (megabytes += bytes / 1e6)) });
-      for (const key of [organisation.id, person]) this.megabytes.add(key, now, megabytes);
+      this.addMegabytes(writing, megabytes);
       return result;
     } finally {
       const heldMs = workedMs() - start;
       if (heldMs > LONG_WRITE_MS && isSqlite(db)) this.seconds.add(organisation.id, now, heldMs / 1000);
     }
+  }
+
+  addMegabytes(writing: Writing, amount: number): void {
+    for (const key of [writing.caller.organisation.id, authorOf(writing)])
+      this.megabytes.add(key, writing.now, amount);
   }
 
   private async require(

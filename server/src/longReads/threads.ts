@@ -96,6 +96,7 @@ export class LongReads {
     const orgId = caller.organisation.id;
     stepAside();
     return this.threadsOf.run(orgId, async () => {
+      if (reply.raw.destroyed) throw new Refusal('server_error', 'Nobody waits for this answer any more.');
       // Answers may have piled up unsent while this waited. A file that has begun is finished.
       if (!reply.raw.headersSent) this.backlog.requireRoom(orgId);
       const pool = await (this.starting ??= startPool(this.place));

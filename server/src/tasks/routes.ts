@@ -30,10 +30,10 @@ export function serveTasks(api: Api): void {
 
   api.read(seriesRoutes.list, (reading, { query }) => api.longReads.byCost('series', reading, query));
   api.write(seriesRoutes.add, (writing, { body }) =>
-    withinRoundLimit(writing, () => addSeries(writing, body)),
+    withinRoundLimit(api.usage, writing, () => addSeries(writing, body)),
   );
   api.write(seriesRoutes.change, (writing, { params, body }) =>
-    withinRoundLimit(writing, () => changeSeries(writing, params.id, body)),
+    withinRoundLimit(api.usage, writing, () => changeSeries(writing, params.id, body), params.id),
   );
   api.write(seriesRoutes.stop, (writing, { params }) => stopSeries(writing, params.id));
 }
