@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { test } from 'node:test';
@@ -76,8 +77,16 @@ test('one organisation’s reads take two of the three threads at most, and its 
 });
 
 test('answers that nobody takes hold a bounded amount, and stop neither punches nor other organisations', async (t) => {
-  const [{ id, owner }, other] = [await foundCompany(server), await foundCompany(server)];
-  await addTasks(server, owner, 1000, fullSize());
+  const [{ id, owner, addBranch }, other] = [await foundCompany(server), await foundCompany(server)];
+  // Far more than the system's own buffers take.
+  const branch = await addBranch();
+  await store.write({ orgId: id }, ({ db }) =>
+    db
+      .updateTable('branches')
+      .set({ address: 'x'.repeat(19e6) })
+      .where('id', '=', branch.id)
+      .execute(),
+  );
   const deaf = [];
   const hangUp = () => deaf.forEach((socket) => socket.destroy());
   t.after(hangUp);
@@ -87,7 +96,7 @@ test('answers that nobody takes hold a bounded amount, and stop neither punches 
     const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
     deaf.push(socket);
     socket.write(
-      `GET /orgs/${id}/tasks?limit=1000 HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer ${owner.token}\r\n\r\n`,
+      `GET /orgs/${id}/branches HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer ${owner.token}\r\n\r\n`,
     );
     await once(socket, 'readable');
   }
@@ -96,4 +105,46 @@ test('answers that nobody takes hold a bounded amount, and stop neither punches 
   await other.owner.get('home');
   hangUp();
   await until(async () => (await status()) === 200);
+});
+
+test('a page of full-size tasks ends early, and its cursors lead through all of them', async () => {
+  const { owner } = await foundCompany(server);
+  await addTasks(server, owner, 250, fullSize());
+  const pages = [await owner.get('tasks?limit=1000')];
+  while (pages.at(-1).nextCursor)
+    pages.push(await owner.get(`tasks?limit=1000&cursor=${pages.at(-1).nextCursor}`));
+  assert.deepEqual(
+    pages.map(({ items }) => items.length),
+    [100, 100, 50],
+  );
+  assert.equal(new Set(pages.flatMap(({ items }) => items.map(({ id }) => id))).size, 250);
+});
+
+test('a change of many tasks is made in short writes, and a repeat that arrives meanwhile gets the same answer', async (t) => {
+  const { owner } = await foundCompany(server);
+  await addTasks(server, owner, 100);
+  const tasks = (await owner.get('tasks?limit=100')).items.map(({ id, version }) => ({ id, version }));
+  const writes = t.mock.method(store, 'write');
+  const key = { 'idempotency-key': randomUUID() };
+  const answers = await Promise.all(
+    [1, 2].map(() => owner.post('tasks/bulk', { tasks, priority: 'high' }, key)),
+  );
+  assert.ok(writes.mock.callCount() > 10);
+  for (const answer of answers)
+    assert.deepEqual(answer, { changedIds: tasks.map(({ id }) => id), skipped: [] });
+  assert.ok((await owner.get('tasks?limit=100')).items.every(({ version }) => version === 2));
+});
+
+test('a change of many tasks that fails half way changes none twice when it is sent again', async (t) => {
+  const { owner } = await foundCompany(server);
+  await addTasks(server, owner, 20);
+  const tasks = (await owner.get('tasks')).items.map(({ id, version }) => ({ id, version }));
+  const send = () => owner.post('tasks/bulk', { tasks, priority: 'high' }, { 'idempotency-key': 'once' });
+  t.mock.method(store, 'write').mock.mockImplementationOnce(() => Promise.reject(new Error('Disk full')), 1);
+  t.mock.method(process.stderr, 'write', () => true);
+  await assert.rejects(send(), { status: 500 });
+  await send();
+  assert.ok(
+    (await owner.get('tasks')).items.every(({ version, priority }) => version === 2 && priority === 'high'),
+  );
 });

@@ -1,13 +1,19 @@
 import { argon2, randomBytes, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import { Lanes } from '../db/lanes.ts';
 
 /** OWASP's recommended cost for Argon2id. Each hash records its own, so this can rise later. */
 const COST = { memory: 19_456, passes: 2 };
 
+/** Each takes a core and 19 MB, and a crew that signs in together must leave cores for punches. */
+const hashing = new Lanes(2);
+
 function derive(password: string, salt: Buffer, cost: typeof COST): Promise<Buffer> {
   // Keyboards differ in how they compose accents.
   const message = password.normalize('NFKC');
-  return promisify(argon2)('argon2id', { message, nonce: salt, parallelism: 1, tagLength: 32, ...cost });
+  return hashing.run('', () =>
+    promisify(argon2)('argon2id', { message, nonce: salt, parallelism: 1, tagLength: 32, ...cost }),
+  );
 }
 
 export async function hashPassword(password: string): Promise<string> {

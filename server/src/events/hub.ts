@@ -1,10 +1,15 @@
 import type { Writable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { HEARTBEAT_MS, type EventData } from '@gig/core/events';
 import type { Caller } from '../http/context.ts';
 import { reaches, type Announcement } from './announcements.ts';
 
 /** A reader this far behind is cut off. It reconnects and reads everything again, so it misses nothing. */
 const MAX_UNREAD_BYTES = 256 * 1024;
+
+/** A large organisation's streams are served in slices of this long, and requests between them. */
+const SLICE_MS = 1;
+const LISTENERS_PER_LOOK = 25;
 
 export interface Listener {
   output: Writable;
@@ -26,6 +31,8 @@ interface Room {
   listeners: Set<Listener>;
   /** Keeps events behind any access check that is under way. */
   turn: Promise<void>;
+  /** An `org.changed` has yet to begin its turn, and will stand for later ones too. */
+  isChanging?: boolean;
 }
 
 function send({ output }: Listener, frame: string): void {
@@ -33,13 +40,11 @@ function send({ output }: Listener, frame: string): void {
   else if (!output.writableEnded) output.write(frame);
 }
 
-async function recheck(listeners: Iterable<Listener>): Promise<void> {
-  for (const listener of listeners) {
-    try {
-      listener.caller = await listener.identify();
-    } catch {
-      listener.output.end();
-    }
+async function recheck(listener: Listener): Promise<void> {
+  try {
+    listener.caller = await listener.identify();
+  } catch {
+    listener.output.end();
   }
 }
 
@@ -55,8 +60,18 @@ export function createHub(): Hub {
     for (const { output } of everyListener()) output.end();
   }
 
-  function inTurn(room: Room, step: () => void | Promise<void>): void {
-    room.turn = room.turn.then(step);
+  let sliceEnd = 0;
+  function inTurn(room: Room, listeners: Iterable<Listener>, step: (listener: Listener) => unknown): void {
+    room.turn = room.turn.then(async () => {
+      let served = 0;
+      for (const listener of listeners) {
+        const pending = step(listener);
+        if (pending) await pending;
+        if ((served += 1) % LISTENERS_PER_LOOK > 0 || performance.now() < sliceEnd) continue;
+        await nextTurn();
+        sliceEnd = performance.now() + SLICE_MS;
+      }
+    });
   }
 
   const heartbeat = setInterval(() => {
@@ -74,7 +89,7 @@ export function createHub(): Hub {
         if (room.listeners.size === 0) rooms.delete(orgId);
       });
       // Access may have changed between the request's own check and this moment.
-      inTurn(room, () => recheck([listener]));
+      inTurn(room, [listener], recheck);
     },
 
     countStreamsOf({ member }) {
@@ -88,17 +103,22 @@ export function createHub(): Hub {
           const theirs = [...room.listeners].filter(
             ({ caller }) => caller.member.userId === announcement.userId,
           );
-          if (theirs.length > 0) inTurn(room, () => recheck(theirs));
+          if (theirs.length > 0) inTurn(room, theirs, recheck);
         }
         return;
       }
       const { type, orgId, ids, audience } = announcement;
       const room = rooms.get(orgId);
       if (!room) return;
-      if (type === 'org.changed') inTurn(room, () => recheck(room.listeners));
+      if (type === 'org.changed') {
+        if (room.isChanging) return;
+        room.isChanging = true;
+        room.turn = room.turn.then(() => void (room.isChanging = false));
+        inTurn(room, room.listeners, recheck);
+      }
       const frame = `event: ${type}\ndata: ${JSON.stringify({ orgId, ids } satisfies EventData)}\n\n`;
-      inTurn(room, () => {
-        for (const listener of room.listeners) if (reaches(audience, listener.caller)) send(listener, frame);
+      inTurn(room, room.listeners, (listener) => {
+        if (reaches(audience, listener.caller)) send(listener, frame);
       });
     },
 

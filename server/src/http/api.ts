@@ -6,13 +6,13 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { identifyCaller, requireRouteAccess } from '../access/caller.ts';
 import { findSession, hashBearerToken, type Session } from '../accounts/sessions.ts';
+import { Lanes } from '../db/lanes.ts';
 import type { Db } from '../db/schema.ts';
-import type { Transaction } from '../db/store.ts';
-import { Backlog } from '../limits/backlog.ts';
+import { Backlog, bodyBytesOf } from '../limits/backlog.ts';
 import { Usage } from '../limits/usage.ts';
 import { LongReads } from '../longReads/threads.ts';
 import type { Services } from '../services.ts';
-import type { Asking, Caller, Writing } from './context.ts';
+import { UNFINISHED, type Asking, type Caller, type NextPart, type Writing } from './context.ts';
 import { answerOnce, requireFollowed } from './idempotency.ts';
 import { parse, readInput, readParams, writeHeaders } from './input.ts';
 import { describeRoute } from './openapi.ts';
@@ -31,6 +31,11 @@ type Handled<R extends Route> = R extends { produces: string }
   : Answer<R>;
 type Handler<Context, R extends Route> = (context: Context, input: Received<R>) => Promise<Handled<R>>;
 
+/** Runs a handler in a transaction. Gives its answer as JSON, or nothing if it is `UNFINISHED`. */
+type Commit<R extends Route> = (
+  handler: (writing: Writing, input: Received<R>) => Promise<unknown>,
+) => Promise<string | undefined>;
+
 /** Who a request under `/orgs/:org` says that it comes from. */
 interface Claim {
   tokenHash: string;
@@ -39,6 +44,8 @@ interface Claim {
 }
 
 const REMEMBERED_SIGN_INS = 20_000;
+/** A write with a longer body takes too long to share a commit with a dozen of its kind. */
+const SHORT_BODY_BYTES = 4_096;
 /** About what a file that is sent in pieces holds at any moment. */
 const BYTES_OF_A_STREAM = 2 ** 20;
 
@@ -63,6 +70,7 @@ export class Api {
   /** Apart, so that unsent answers keep out no write, and other writes no punch. */
   private readonly backlogs = { reads: new Backlog(), own: new Backlog(), any: new Backlog() };
   private readonly readTurns: ReadTurns;
+  private readonly longWrites = new Lanes(1);
   private readonly memberIds = new LRUCache<string, string>({ max: REMEMBERED_SIGN_INS });
 
   constructor(app: FastifyInstance, services: Services) {
@@ -110,31 +118,66 @@ export class Api {
    * unless it says that it changes only the caller's own records.
    */
   write<R extends Route>(route: R, handler: Handler<Writing, R>, changes: 'own' | 'any' = 'any'): void {
+    this.bindWrite(route, changes, (commit) => commit(handler));
+  }
+
+  /**
+   * A write to many records that each stand alone, in several short transactions, between which punches get their
+   * turn. The key is stored with the last part, so each record must itself refuse to be changed twice.
+   */
+  writeInParts<R extends Route>(route: R, begin: (input: Received<R>) => NextPart<Answer<R>>): void {
+    // In turn for each member, so that a repeat waits for the first answer.
+    this.bindWrite(route, 'any', (commit, memberId) =>
+      this.longWrites.run(memberId, async () => {
+        let next: NextPart<Answer<R>> | undefined;
+        for (;;) {
+          const answer = await commit((writing, input) => (next ??= begin(input))(writing));
+          if (answer !== undefined) return answer;
+        }
+      }),
+    );
+  }
+
+  private bindWrite<R extends Route>(
+    route: R,
+    changes: 'own' | 'any',
+    respond: (commit: Commit<R>, memberId: string) => Promise<string | undefined>,
+  ): void {
     this.bind(route, 'member', async ({ request, reply }) => {
       const claim = readClaim(request);
       const { orgId, params } = claim;
       const memberId = await this.findMemberId(claim);
-      const lock = { orgId, memberId: changes === 'own' ? memberId : undefined };
+      const isShared = changes === 'own' && bodyBytesOf(request) <= SHORT_BODY_BYTES;
 
-      const write = async (transaction: Transaction): Promise<string> => {
-        // Under the lock, as the caller may have been removed or erased while this waited for its turn.
-        const caller = await this.identify(transaction.db, claim);
-        const { 'idempotency-key': key, 'made-at': madeAt, follows } = parse(writeHeaders, request.headers);
-        await requireFollowed(transaction.db, caller.member, follows);
-        requireRouteAccess(caller, route, madeAt);
-        const input = readInput(route, request, params);
-        // The clock is read under the lock, so that histories are stamped in the order of their commits.
-        const now = this.services.clock.confirmedBy((input as { body?: { sentAt?: Instant } }).body?.sentAt);
-        const writing = { ...transaction, caller, now, madeAt };
-        const handle = async (metered: Writing): Promise<unknown> => (await handler(metered, input)) ?? null;
-        const work = (): Promise<unknown> =>
-          this.usage[changes === 'own' ? 'ofMember' : 'ofOrganisation'](writing, route, handle);
-        if (!key) return JSON.stringify(await work());
-        return answerOnce(writing, scopeOfKey(route, params), key, work);
-      };
-      const answer = await this.backlogs[changes].admit(orgId, request, () =>
-        this.services.store.write(lock, write),
-      );
+      const commit: Commit<R> = (handler) =>
+        this.services.store.write(
+          { orgId, memberId: isShared ? memberId : undefined },
+          async (transaction) => {
+            // Under the lock, as the caller may have been removed or erased while this waited for its turn.
+            const caller = await this.identify(transaction.db, claim);
+            const {
+              'idempotency-key': key,
+              'made-at': madeAt,
+              follows,
+            } = parse(writeHeaders, request.headers);
+            await requireFollowed(transaction.db, caller.member, follows);
+            requireRouteAccess(caller, route, madeAt);
+            const input = readInput(route, request, params);
+            // The clock is read under the lock, so that histories are stamped in the order of their commits.
+            const now = this.services.clock.confirmedBy(
+              (input as { body?: { sentAt?: Instant } }).body?.sentAt,
+            );
+            const writing = { ...transaction, caller, now, madeAt };
+            const handle = async (metered: Writing): Promise<unknown> =>
+              (await handler(metered, input)) ?? null;
+            const work = (): Promise<unknown> =>
+              this.usage[changes === 'own' ? 'ofMember' : 'ofOrganisation'](writing, route, handle);
+            if (key) return answerOnce(writing, scopeOfKey(route, params), key, work);
+            const result = await work();
+            return result === UNFINISHED ? undefined : JSON.stringify(result);
+          },
+        );
+      const answer = await this.backlogs[changes].admit(orgId, request, () => respond(commit, memberId));
       if (!route.response) return undefined;
       reply.type('application/json; charset=utf-8');
       return answer;

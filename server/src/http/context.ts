@@ -23,6 +23,12 @@ export interface Asking extends Reading {
   stepAside: () => void;
 }
 
+/** What a part of a long write answers while more parts are to come. */
+export const UNFINISHED = Symbol('unfinished');
+
+/** Does the next part of a long write, in a transaction of its own. */
+export type NextPart<Answer> = (writing: Writing) => Promise<Answer | typeof UNFINISHED>;
+
 export interface Writing extends Reading, Transaction {
   /** When the person pressed the button, by their own clock, if the write came through a queue. */
   madeAt: Instant | undefined;

@@ -12,7 +12,7 @@ import { prepared } from '../db/prepared.ts';
 import type { Db } from '../db/schema.ts';
 import type { Store } from '../db/store.ts';
 import type { Services } from '../services.ts';
-import type { Writing } from './context.ts';
+import { UNFINISHED, type Writing } from './context.ts';
 
 interface KeyRow {
   orgId: string;
@@ -77,7 +77,7 @@ export async function answerOnce(
   route: string,
   key: string,
   work: () => Promise<unknown>,
-): Promise<JsonText> {
+): Promise<JsonText | undefined> {
   const { id: memberId, orgId } = caller.member;
   const storedKey = toStoredKey(memberId, route, key);
   const [earlier] = await selectAnswer(db, { orgId, storedKey });
@@ -87,6 +87,7 @@ export async function answerOnce(
   }
 
   const result = await work();
+  if (result === UNFINISHED) return undefined;
   const answer = JSON.stringify(result);
   await insertAnswer(db, { orgId, storedKey, memberId, recordId: idOf(result), answer, answeredAt: now });
   return answer;

@@ -5,8 +5,9 @@ import { addLeave } from './asking.ts';
 import { listAllowances, readBalances } from './balances.ts';
 import { readCover } from './cover.ts';
 import { countQueue, readDetail } from './queries.ts';
+import { decideInParts } from './decisions.ts';
 import { addHoliday, changeHoliday, clearWorkWeek, removeHoliday, setWorkWeek } from './schedule.ts';
-import { changeDates, changeStatus, decideMany, recordSickness } from './service.ts';
+import { changeDates, changeStatus, recordSickness } from './service.ts';
 import { readWorkSchedule } from './workCalendar.ts';
 
 function serveRequests(api: Api): void {
@@ -18,7 +19,7 @@ function serveRequests(api: Api): void {
   }));
   api.write(leaveRoutes.add, (writing, { body }) => addLeave(writing, body));
   api.write(leaveRoutes.changeStatus, (writing, { params, body }) => changeStatus(writing, params.id, body));
-  api.write(leaveRoutes.decideMany, (writing, { body }) => decideMany(writing, body));
+  api.writeInParts(leaveRoutes.decideMany, ({ body }) => decideInParts(body));
   api.write(leaveRoutes.changeDates, (writing, { params, body }) => changeDates(writing, params.id, body));
   api.write(leaveRoutes.recordSickness, (writing, { params, body }) =>
     recordSickness(writing, params.id, body),

@@ -9,6 +9,10 @@ const RETRY_MS = 5_000;
 /** A client that takes nothing of its answer for this long is cut off. */
 const UNREAD_MS = 60_000;
 
+export function bodyBytesOf({ headers, body }: FastifyRequest): number {
+  return Number(headers['content-length'] ?? JSON.stringify(body ?? '').length);
+}
+
 /** The memory that each organisation's unanswered requests, and its answers on their way, hold in this server. */
 export class Backlog {
   private readonly bytes = new Map<string, number>();
@@ -21,12 +25,11 @@ export class Backlog {
   /** Counts a request until `respond` has ended, also if its client hangs up first. */
   async admit<Result>(
     orgId: string,
-    { headers, body }: FastifyRequest,
+    request: FastifyRequest,
     respond: () => Promise<Result>,
   ): Promise<Result> {
     this.requireRoom(orgId);
-    const bodyBytes = Number(headers['content-length'] ?? JSON.stringify(body ?? '').length);
-    const bytes = BYTES_PER_REQUEST + COPIES_OF_A_BODY * bodyBytes;
+    const bytes = BYTES_PER_REQUEST + COPIES_OF_A_BODY * bodyBytesOf(request);
     this.add(orgId, bytes);
     try {
       return await respond();

@@ -1,4 +1,4 @@
-import type { PageQuery } from '@gig/core/fields';
+import type { Page, PageQuery } from '@gig/core/fields';
 import { listRecords } from '../attendance/queries.ts';
 import { summariseDay } from '../attendance/summary.ts';
 import { listBranches } from '../branches/queries.ts';
@@ -26,6 +26,27 @@ function asJson<Query>(read: Reader<Query, unknown>): Reader<Query, string> {
   return async (reading, query) => JSON.stringify(await read(reading, query));
 }
 
+const ITEMS_PER_STEP = 100;
+const LONG_PAGE_LENGTH = 1_000_000;
+
+/** For items that can each hold many kilobytes: a page ends early, with its cursor, once it is long. */
+function asShortPage<Query extends PageQuery>(read: Reader<Query, Page<unknown>>): Reader<Query, string> {
+  return async (reading, query) => {
+    const items: string[] = [];
+    let cursor: string | null | undefined = query.cursor;
+    for (let length = 0; cursor !== null && items.length < query.limit && length < LONG_PAGE_LENGTH;) {
+      const limit = Math.min(query.limit - items.length, ITEMS_PER_STEP);
+      const page: Page<unknown> = await read(reading, { ...query, limit, cursor });
+      for (const item of page.items.map((each) => JSON.stringify(each))) {
+        items.push(item);
+        length += item.length;
+      }
+      cursor = page.nextCursor;
+    }
+    return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(cursor)}}`;
+  };
+}
+
 /** The reads whose work grows with an organisation. Each answers with the text to send. */
 const readers = {
   report: asJson(readReport),
@@ -37,14 +58,14 @@ const readers = {
   branches: asJson(listBranches),
   notices: asJson(listNotices),
   leaveRequests: asJson(listRequests),
-  series: asJson(listSeries),
-  taskHistory: asJson((reading, { id, ...page }: PageQuery & { id: string }) =>
+  series: asShortPage(listSeries),
+  taskHistory: asShortPage((reading, { id, ...page }: PageQuery & { id: string }) =>
     listTaskHistory(reading, id, page),
   ),
   timeHistory: asJson(listTimeHistory),
   records: asJson(listRecords),
   daySummary: asJson(summariseDay),
-  tasks: asJson(listTasks),
+  tasks: asShortPage(listTasks),
   taskCounts: asJson(countByStatus),
   assigneeHints: asJson(readAssigneeHints),
   timeEntries: asJson(listEntries),

@@ -25,8 +25,8 @@ export function serveTasks(api: Api): void {
   api.write(taskRoutes.tick, (writing, { params, body }) =>
     tickStep(writing, params.id, params.itemId, body.done),
   );
-  api.write(taskRoutes.changeMany, (writing, { body }) => changeMany(writing, body));
-  api.write(taskRoutes.handOver, (writing, { body }) => handOver(writing, body));
+  api.writeInParts(taskRoutes.changeMany, ({ body }) => changeMany(body));
+  api.writeInParts(taskRoutes.handOver, ({ body }) => handOver(body));
 
   api.read(seriesRoutes.list, (reading, { query }) => api.longReads.byCost('series', reading, query));
   api.write(seriesRoutes.add, (writing, { body }) =>
