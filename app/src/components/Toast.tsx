@@ -9,6 +9,7 @@ import { iconOfMood, type Mood } from './Callout';
 import { Card } from './Card';
 import { IconSquare } from './Icon';
 import { Column } from './layout';
+import { useUnloadQuestion } from './leavingPage';
 import { Text } from './Text';
 
 interface ToastContent {
@@ -19,6 +20,9 @@ interface ToastContent {
   /** A toast with a button stays until `hideToast`, and mere news does not take its place. */
   action?: Action;
 }
+
+/** Clears the tab bar, and a field that is pinned above it. */
+const ABOVE_FOOTER = 168;
 
 let shown: ToastContent | undefined;
 
@@ -31,6 +35,8 @@ export function showToast(content: ToastContent): void {
     type: 'card',
     props: content,
     autoHide: !content.action,
+    // Within the thumb's reach, and off the Back button, since a tap does not dismiss it.
+    position: content.action ? 'bottom' : 'top',
     visibilityTime: content.tone === 'danger' ? 7000 : 4000,
   });
 }
@@ -47,6 +53,8 @@ export function showFailure(title: string): void {
 
 function ToastCard({ title, message, tone = 'success', onPress, action }: ToastContent): ReactElement {
   const { colors } = useTheme();
+  // What it offers to undo has not been sent yet, and a closed tab sends nothing.
+  useUnloadQuestion(!!action);
   function open(): void {
     Toast.hide();
     onPress?.();
@@ -81,6 +89,6 @@ const config = {
 };
 
 export function ToastHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
-  return <Toast type="card" config={config} topOffset={top + space.md} />;
+  const { top, bottom } = useSafeAreaInsets();
+  return <Toast type="card" config={config} topOffset={top + space.md} bottomOffset={bottom + ABOVE_FOOTER} />;
 }

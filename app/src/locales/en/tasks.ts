@@ -28,7 +28,7 @@ export const tasks = {
   unticked: {
     message_one: '{{count}} step is not ticked.',
     message_other: '{{count}} steps are not ticked.',
-    confirm: 'Mark done anyway',
+    confirm: 'Finish anyway',
     cancel: 'Not yet',
   },
   showLane: 'Show the column {{status}}',

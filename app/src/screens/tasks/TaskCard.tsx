@@ -23,7 +23,7 @@ import { iconOfStatus, moveLabel, type NameOf } from './wording';
 
 function NextStep({ task, status }: { task: NamedTask; status: TaskStatus }): ReactElement {
   const { t } = useTranslation();
-  const { move, question } = useMove();
+  const { move, question } = useMove({ isInList: true });
   const action = moveLabel(task.status, status);
   return (
     <>

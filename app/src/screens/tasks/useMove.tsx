@@ -22,16 +22,20 @@ function untickedIn({ checklist }: Task): Task['checklist'] {
 }
 
 /** Moves a task at one press. Finishing asks if steps are left, and those who cannot reopen it can undo it. */
-export function useMove(): Moving {
+export function useMove({ isInList = false } = {}): Moving {
   const { t } = useTranslation();
   const membership = useMembership();
   const { attempt } = useAttempt(showFailure);
   const [asked, setAsked] = useState<Task>();
 
   async function finish(task: Task): Promise<void> {
-    // Its card leaves the list, so cannot say so itself.
     const news = { title: t('tasks.markedDone'), message: task.title };
-    if (mayManageTask(membership, task)) return queueMove(task, 'done').then(() => showToast(news));
+    if (mayManageTask(membership, task)) {
+      await queueMove(task, 'done');
+      // The card leaves the list, so it cannot say so itself.
+      if (isInList) showToast(news);
+      return;
+    }
     const { undo, ended } = await finishUndoably(membership.member, task);
     const offer = { ...news, action: { label: t('tasks.undo'), onPress: () => void attempt(undo) } };
     showToast(offer);
