@@ -10,6 +10,7 @@ import { Card } from './Card';
 import { IconSquare } from './Icon';
 import { Column } from './layout';
 import { useUnloadQuestion } from './leavingPage';
+import { raiseTapGuard } from './tapGuard';
 import { Text } from './Text';
 
 interface ToastContent {
@@ -44,6 +45,8 @@ export function showToast(content: ToastContent): void {
 export function hideToast(content: ToastContent): void {
   if (shown !== content) return;
   shown = undefined;
+  // A tap that comes just too late for its button must not press what lay beneath.
+  raiseTapGuard();
   Toast.hide();
 }
 
@@ -90,5 +93,7 @@ const config = {
 
 export function ToastHost(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  return <Toast type="card" config={config} topOffset={top + space.md} bottomOffset={bottom + ABOVE_FOOTER} />;
+  return (
+    <Toast type="card" config={config} topOffset={top + space.md} bottomOffset={bottom + ABOVE_FOOTER} />
+  );
 }

@@ -8,11 +8,16 @@ const DEAF: ViewStyle = { pointerEvents: 'none' };
 // Shared by the whole app, since the second tap lands on whatever has taken the first one's place.
 const useGuard = create(() => ({ isUp: false }));
 
-/** Runs the press, unless another guarded one came a moment ago. */
-export function guardPress(press: () => void): void {
+export function raiseTapGuard(): void {
   if (useGuard.getState().isUp) return;
   useGuard.setState({ isUp: true });
   setTimeout(() => useGuard.setState({ isUp: false }), GUARD_MS);
+}
+
+/** Runs the press, unless another guarded one came a moment ago. */
+export function guardPress(press: () => void): void {
+  if (useGuard.getState().isUp) return;
+  raiseTapGuard();
   press();
 }
 
