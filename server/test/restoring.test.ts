@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { DAY_MS } from '@gig/core/days';
+import { DAY_MS, HOUR_MS } from '@gig/core/days';
 import { sql } from 'kysely';
 import { databaseFile } from '../src/db/sqlite.ts';
 import { checkIn } from './support/attendance.ts';
@@ -101,6 +101,27 @@ test('deactivations, roles, sign-outs, passwords and revoked invites since the b
     .where('memberId', '=', leaver.id)
     .execute();
   assert.deepEqual(spells, [{ toDay: '2026-06-12' }]);
+});
+
+test('what somebody who has left had running at the backup earns no hours up to the restore', async (t) => {
+  const { server, company } = await setUp(t);
+  const leaver = await company.hire('worker');
+  await checkIn(server, leaver);
+  await leaver.post('time-entries', { start: server.now() });
+  const backup = await server.backUp();
+  server.advanceClock(4 * HOUR_MS);
+  await company.owner.patch(`members/${leaver.id}`, { status: 'deactivated' });
+  server.advanceClock(6 * HOUR_MS);
+  await server.restore(backup);
+  await server.runJobs();
+
+  assert.deepEqual(
+    [
+      await server.db.selectFrom('attendance').select(['status', 'outAt', 'needsReview']).execute(),
+      await server.db.selectFrom('timeEntries').select(['held', 'minutes']).execute(),
+    ],
+    [[{ status: 'closed', outAt: null, needsReview: 1 }], [{ held: 1, minutes: 0 }]],
+  );
 });
 
 test('a request for deletion that was withdrawn since the backup stays withdrawn, and a new one stands', async (t) => {

@@ -83,7 +83,10 @@ export function carryStanding({ store, now }: Services, backup: Access, replaced
   });
 }
 
-/** Gives the name of somebody who must stay, as whoever took over from them joined after the backup. */
+/**
+ * The moment of leaving is not known, so what they had running is left to the timed job, which invents no hours. Gives
+ * the name of somebody who must stay, as whoever took over from them joined after the backup.
+ */
 function deactivate({ store, now }: Services, standing: MemberStanding): Promise<string | undefined> {
   const { id, orgId, toDay } = standing;
   return store.write(LOCK, async ({ db }) => {
