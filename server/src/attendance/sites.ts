@@ -1,4 +1,5 @@
 import type { Site } from '@gig/core/attendance/schemas';
+import { inNameOrder } from '@gig/core/names';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { prepared } from '../db/prepared.ts';
 import type { Db, Tables } from '../db/schema.ts';
@@ -49,12 +50,14 @@ export async function listSitesAround(
 export async function listSites({ db, caller }: Reading, limit: number): Promise<Site[]> {
   const { member, organisation } = caller;
   if (!organisation.modules.branches) return [];
-  return selectSites(db, organisation.id)
+  const chosen = await selectSites(db, organisation.id)
     .where('archived', '=', 0)
     .orderBy(isSiteOf(member.id), 'desc')
-    .orderBy('name')
+    .orderBy('id')
     .limit(limit)
     .execute();
+  const isOwn = ({ id }: Site): number => Number(member.branchIds.includes(id));
+  return inNameOrder(chosen, ({ name }) => name).sort((one, other) => isOwn(other) - isOwn(one));
 }
 
 /** A deleted branch too, as a record may outlive its branch. With the module off there is no geofence. */

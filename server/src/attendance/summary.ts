@@ -5,6 +5,7 @@ import {
   type RecordKind,
 } from '@gig/core/attendance/schemas';
 import { openRange } from '@gig/core/attendance/standing';
+import { inNameOrder } from '@gig/core/names';
 import { sql, type RawBuilder } from 'kysely';
 import { atHomeIn, visiblePerson } from '../access/visibility.ts';
 import { countOf } from '../db/counting.ts';
@@ -14,7 +15,7 @@ import { wasWorkerOn } from '../people/roleChanges.ts';
 import { ofKind, openOnDays, visibleRecords } from './queries.ts';
 
 /** Workers who were employed that day and have no record at any branch, nor a night shift that is still open. */
-function listAbsent(reading: Reading, { day, branchId }: DayQuery): Promise<DaySummary['absent']> {
+async function listAbsent(reading: Reading, { day, branchId }: DayQuery): Promise<DaySummary['absent']> {
   const { db, caller, now } = reading;
   const orgId = caller.organisation.id;
   const dayBefore = openRange(day).from;
@@ -38,7 +39,7 @@ function listAbsent(reading: Reading, { day, branchId }: DayQuery): Promise<DayS
     .where('id', 'not in', attending.where(openOnDays(now, { from: dayBefore, to: dayBefore })));
   if (caller.organisation.modules.leave) workers = workers.where('id', 'not in', onLeave);
   if (branchId) workers = workers.where(atHomeIn('members.id', branchId));
-  return workers.orderBy('displayName').execute();
+  return inNameOrder(await workers.orderBy('id').execute(), ({ displayName }) => displayName);
 }
 
 export async function summariseDay(reading: Reading, query: DayQuery): Promise<DaySummary> {

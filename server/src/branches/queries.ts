@@ -2,7 +2,7 @@ import type { Branch, BranchQuery } from '@gig/core/branches/schemas';
 import { invalidField, notFound } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { readPage } from '../db/paging.ts';
+import { readPageByName } from '../db/paging.ts';
 import { unindexed } from '../db/planning.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
@@ -31,7 +31,7 @@ export async function listBranches(reading: Reading, query: BranchQuery): Promis
   const branches = query.archived
     ? selectBranches(reading)
     : selectBranches(reading).where('archived', '=', 0);
-  const page = await readPage(branches, query, { by: ['name', 'id'] });
+  const page = await readPageByName(branches, query, 'name');
   return { ...page, items: page.items.map(toBranch) };
 }
 

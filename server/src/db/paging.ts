@@ -1,5 +1,6 @@
 import { invalidField } from '@gig/core/errors';
 import type { Page, PageQuery } from '@gig/core/fields';
+import { compareText, orderOfName } from '@gig/core/names';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 export interface PageOrder {
@@ -12,6 +13,10 @@ function readCursor(cursor: string, length: number): string[] {
   const values = Buffer.from(cursor, 'base64url').toString().split('\0');
   if (values.length !== length) throw invalidField('cursor', 'This cursor does not belong to this list.');
   return values;
+}
+
+function writeCursor(values: readonly unknown[]): string {
+  return Buffer.from(values.join('\0')).toString('base64url');
 }
 
 /** Pages by key rather than by offset, so a page costs the same at any depth and new rows shift nothing. */
@@ -32,6 +37,39 @@ export async function readPage<Schema, Table extends keyof Schema, Row extends o
   if (rows.length <= limit) return { items: rows, nextCursor: null };
 
   const last = rows[limit - 1] as Record<string, string>;
-  const key = by.map((name) => last[name.slice(name.indexOf('.') + 1)]).join('\0');
-  return { items: rows.slice(0, limit), nextCursor: Buffer.from(key).toString('base64url') };
+  const key = by.map((name) => last[name.slice(name.indexOf('.') + 1)]);
+  return { items: rows.slice(0, limit), nextCursor: writeCursor(key) };
+}
+
+/**
+ * As `readPage`, in order of a name. No collation gives that order on both databases, so the names alone are read
+ * and sorted here. It suits lists that an organisation's limits keep to some thousands.
+ */
+export async function readPageByName<Schema, Table extends keyof Schema, Row extends { id: string }>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  { limit, cursor }: PageQuery,
+  nameColumn: string,
+): Promise<Page<Row>> {
+  type Place = { id: string; name: string; order: string };
+  const placeOf = (name: string, id: string): Place => ({ id, name, order: orderOfName(name) });
+  const compare = (one: Place, other: Place): number =>
+    compareText(one.order, other.order) || compareText(one.id, other.id);
+
+  const named = query.clearSelect().select([sql<string>`id`.as('id'), sql.ref<string>(nameColumn).as('name')]);
+  let places = ((await named.execute()) as Omit<Place, 'order'>[]).map(({ id, name }) => placeOf(name, id));
+  if (cursor) {
+    const [name = '', id = ''] = readCursor(cursor, 2);
+    const last = placeOf(name, id);
+    places = places.filter((place) => compare(place, last) > 0);
+  }
+  const page = places.sort(compare).slice(0, limit);
+  const last = page.at(-1);
+  if (!last) return { items: [], nextCursor: null };
+
+  const rows = (await query.where(sql<boolean>`id in (${sql.join(page.map(({ id }) => id))})`).execute()) as Row[];
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return {
+    items: page.flatMap(({ id }) => byId.get(id) ?? []),
+    nextCursor: places.length > limit ? writeCursor([last.name, last.id]) : null,
+  };
 }

@@ -5,6 +5,7 @@ import {
   type OwnDeletionRequest,
 } from '@gig/core/deletion/schemas';
 import type { Page, PageQuery } from '@gig/core/fields';
+import { inNameOrder } from '@gig/core/names';
 import type { SelectQueryBuilder } from 'kysely';
 import { readPage } from '../db/paging.ts';
 import type { Db, Tables } from '../db/schema.ts';
@@ -46,7 +47,7 @@ export function listOwnedAlone(
     .select(['id', 'name'])
     .where('id', 'in', owned)
     .where('id', 'not in', shared)
-    .orderBy('name')
+    .orderBy('id')
     .execute();
 }
 
@@ -60,7 +61,7 @@ export async function listOwnRequests(db: Db, userId: string): Promise<OwnDeleti
     .orderBy('requestedAt')
     .execute();
   const ownedAlone = rows.length > 0 ? await listOwnedAlone(db, userId) : [];
-  const waitsFor = ownedAlone
+  const waitsFor = inNameOrder(ownedAlone, ({ name }) => name)
     .filter(({ id }) => !rows.some(({ orgId }) => orgId === id))
     .map(({ name }) => name);
   return rows.map((row) => ({ ...withDueDate(row), waitsFor: row.scope === 'me' ? waitsFor : [] }));

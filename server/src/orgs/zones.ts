@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { clockRulesOf, countryZones } from '@gig/core/clockRules/packaged';
 import type { ClockRules } from '@gig/core/clockRules/schema';
 import { MINUTE_MS } from '@gig/core/days';
+import { inNameOrder } from '@gig/core/names';
 import type { Organisation, ZoneChoice } from '@gig/core/orgs/schemas';
 import { offsetMs, type Instant } from '@gig/core/zone';
 import type { Db } from '../db/schema.ts';
@@ -49,7 +50,7 @@ async function nameZones(): Promise<NamedZone[]> {
     clockRulesOf(zone);
     await setImmediate();
   }
-  return named.sort((a, b) => a.place.localeCompare(b.place));
+  return inNameOrder(named, ({ place }) => place);
 }
 
 let naming: Promise<NamedZone[]> | undefined;

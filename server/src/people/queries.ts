@@ -5,7 +5,7 @@ import { maySee, oversees, type Scope } from '@gig/core/permissions';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { hasNoBranch, personInBranch, visiblePerson } from '../access/visibility.ts';
 import type { Bit } from '../db/columns.ts';
-import { readPage } from '../db/paging.ts';
+import { readPageByName } from '../db/paging.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import type { MemberRow } from './tables.ts';
@@ -76,7 +76,7 @@ export async function listMembers({ db, caller }: Reading, query: MemberQuery): 
   if (query.role) members = members.where('role', '=', query.role);
   if (query.status) members = members.where('status', '=', query.status);
   if (query.branchId) members = members.where(personInBranch('members.id', query.branchId));
-  const page = await readPage(members, query, { by: ['displayName', 'id'] });
+  const page = await readPageByName(members, query, 'displayName');
   return { ...page, items: page.items.map(toMember) };
 }
 

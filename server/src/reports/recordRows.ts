@@ -1,3 +1,4 @@
+import { compareText, inNameOrder } from '@gig/core/names';
 import type { RecordsQuery } from '@gig/core/reports/schemas';
 import { dayIn, timeIn } from '@gig/core/zone';
 import { sql, type AliasedRawBuilder, type Expression, type SqlBool } from 'kysely';
@@ -61,6 +62,10 @@ function countedBranch(table: string): AliasedRawBuilder<string | null, 'branch'
     where branches.id = coalesce(${sql.ref(`${table}.branchId`)}, (${home})))`.as('branch');
 }
 
+function byDayAndName<Row extends { day: string }>(rows: Row[], nameOf: (row: Row) => string): Row[] {
+  return inNameOrder(rows, nameOf).sort((one, other) => compareText(one.day, other.day));
+}
+
 async function readTimeEntryRows(scope: RecordsScope): Promise<Cell[][]> {
   const { modules } = scope.caller.organisation;
   const entries = await scope.db
@@ -79,7 +84,7 @@ async function readTimeEntryRows(scope: RecordsScope): Promise<Cell[][]> {
     .orderBy('memberId')
     .orderBy('start')
     .execute();
-  return entries.map(({ timeZone, ...entry }) => [
+  return byDayAndName(entries, ({ name }) => name).map(({ timeZone, ...entry }) => [
     entry.memberId,
     entry.name,
     entry.day,
@@ -107,7 +112,7 @@ async function readAttendanceRows(scope: RecordsScope): Promise<Cell[][]> {
     .orderBy('inAt')
     .execute();
   const metres = (measure: number | null): Cell => measure && Math.round(measure);
-  return rows.map((row) => {
+  return byDayAndName(rows, ({ displayName }) => displayName).map((row) => {
     const record = fromRow(row, scope.now);
     const { outAt, timeZone } = record;
     return [

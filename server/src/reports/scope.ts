@@ -1,5 +1,6 @@
 import { daysBetween, shiftDay } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
+import { inNameOrder } from '@gig/core/names';
 import type { ReportQuery } from '@gig/core/reports/schemas';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { atHomeIn, madeForBranch, notOfOwners, visiblePerson } from '../access/visibility.ts';
@@ -41,10 +42,9 @@ export async function readPeople({ db, caller }: Reading): Promise<People> {
     .selectFrom('members')
     .select(['id as memberId', 'displayName', 'role'])
     .where('orgId', '=', caller.organisation.id)
-    .orderBy('displayName')
     .orderBy('id')
     .execute();
-  return people.sort((a, b) => a.displayName.localeCompare(b.displayName, 'en'));
+  return inNameOrder(people, ({ displayName }) => displayName);
 }
 
 export function byMemberId<Row extends { memberId: string }>(rows: Row[]): Map<string, Row[]> {

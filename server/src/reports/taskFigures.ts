@@ -1,4 +1,5 @@
 import { shiftDay } from '@gig/core/days';
+import { inNameOrder } from '@gig/core/names';
 import { rateOf } from '@gig/core/reports/rates';
 import { countedTaskStatuses, type TaskReport } from '@gig/core/reports/schemas';
 import { startOfDay } from '@gig/core/zone';
@@ -64,11 +65,10 @@ async function splitByBranch({ db, caller }: ReportScope, groups: Group[]): Prom
     .selectFrom('branches')
     .select(['id', 'name'])
     .where('orgId', '=', caller.organisation.id)
-    .orderBy('name')
     .orderBy('id')
     .execute();
   const groupsOf = Map.groupBy(groups, ({ branchId }) => branchId);
-  return [...branches, { id: null, name: null }]
+  return [...inNameOrder(branches, ({ name }) => name), { id: null, name: null }]
     .map(({ id, name }) => ({ branchId: id, name, ...totalsOf(groupsOf.get(id ?? '') ?? []) }))
     .filter(({ total }) => total > 0);
 }

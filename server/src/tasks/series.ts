@@ -12,7 +12,7 @@ import {
 } from '@gig/core/tasks/series';
 import type { Instant } from '@gig/core/zone';
 import { overseenBranch } from '../access/visibility.ts';
-import { readPage } from '../db/paging.ts';
+import { readPageByName } from '../db/paging.ts';
 import type { Reading, Writing } from '../http/context.ts';
 import { cancelWaiting, followEdit } from './following.ts';
 import { findSeriesRow, makeOccurrences, toSeries } from './occurrences.ts';
@@ -28,7 +28,7 @@ export async function listSeries({ db, caller }: Reading, query: SeriesQuery): P
     .where('stoppedAt', 'is', null)
     .where(overseenBranch(caller, 'branchId'));
   if (query.assigneeId) running = running.where('assigneeIds', 'like', `%${query.assigneeId}%`);
-  const page = await readPage(running, query, { by: ['title', 'id'] });
+  const page = await readPageByName(running, query, 'title');
   return { ...page, items: page.items.map(toSeries) };
 }
 

@@ -14,6 +14,9 @@ import { Column } from '../../components/layout';
 import { showToast } from '../../components/Toast';
 import { addBranch, changeBranch, deleteBranch, useBranches } from '../../services/branches';
 import { useMembers, useOpenInvites } from '../../services/people';
+import { addBranch, changeBranch, deleteBranch } from '../../services/branches';
+import { useMembers } from '../../services/people';
+import { usePersonLabels } from '../../services/personLabels';
 import { useMembership } from '../../stores/session';
 import { FenceFields } from './FenceFields';
 
@@ -58,12 +61,13 @@ function ShiftStartField({ form }: { form: Form<TypedBranch> }): ReactElement {
 function ManagersField({ form }: { form: Form<TypedBranch> }): ReactElement {
   const { t } = useTranslation();
   const { data: members = [] } = useMembers();
+  const labelOf = usePersonLabels(members);
   const options = members
     .filter(({ role, status }) => role !== 'worker' && status === 'active')
-    .map(({ id, displayName, role }) => ({
-      value: id,
-      label: displayName,
-      detail: t(`common.roles.${role}`),
+    .map((member) => ({
+      value: member.id,
+      label: labelOf(member),
+      detail: t(`common.roles.${member.role}`),
     }));
   return (
     <PickerField

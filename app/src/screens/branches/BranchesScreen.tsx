@@ -1,4 +1,5 @@
 import type { Branch } from '@gig/core/branches/schemas';
+import { inNameOrder } from '@gig/core/names';
 import type { Member } from '@gig/core/people/schemas';
 import { oversees } from '@gig/core/permissions';
 import type { ReactElement } from 'react';
@@ -64,7 +65,7 @@ export function BranchesScreen(): ReactElement {
   const [{ edit }, setParams] = useScreenParams<'branches.main'>();
   const branches = useBranches();
   const { data: members } = useMembers();
-  const sorted = branches.data && [...branches.data].sort((a, b) => a.name.localeCompare(b.name));
+  const sorted = branches.data && inNameOrder(branches.data, ({ name }) => name);
   const edited = sorted?.find(({ id }) => id === edit && oversees(membership, [id]));
   const add = { label: t('branches.add'), onPress: () => setParams({ edit: NEW }) };
 

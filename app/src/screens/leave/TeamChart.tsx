@@ -1,6 +1,7 @@
 import { daysBetween, eachDay, lastOfMonth, type Day } from '@gig/core/days';
 import { absencesByDay } from '@gig/core/leave/cover';
 import type { Absence } from '@gig/core/leave/schemas';
+import { inNameOrder } from '@gig/core/names';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,7 +43,7 @@ function byPerson(absences: readonly Absence[]): Person[] {
     person.absences.push(absence);
     people.set(memberId, person);
   }
-  return [...people.values()].sort((one, other) => one.displayName.localeCompare(other.displayName));
+  return inNameOrder([...people.values()], ({ displayName }) => displayName);
 }
 
 function Bar({

@@ -1,9 +1,11 @@
 import type { Option } from '../../components/PickerSheet';
 import { useMembers } from '../../services/people';
+import { usePersonLabels } from '../../services/personLabels';
 
 export function useActivePeople(): Option[] {
-  const { data = [] } = useMembers();
-  return data
+  const { data } = useMembers();
+  const labelOf = usePersonLabels(data);
+  return (data ?? [])
     .filter(({ status }) => status === 'active')
-    .map(({ id, displayName }) => ({ value: id, label: displayName }));
+    .map((member) => ({ value: member.id, label: labelOf(member) }));
 }

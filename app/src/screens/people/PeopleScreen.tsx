@@ -14,6 +14,7 @@ import { EmptyState } from '../../components/states';
 import { useScreenParams } from '../../navigation/go';
 import { useManagedBranches } from '../../services/branches';
 import { useMembers, useOpenInvites } from '../../services/people';
+import { usePersonLabels } from '../../services/personLabels';
 import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
 import { useLayout } from '../../theme/useLayout';
@@ -47,7 +48,7 @@ function RosterRow({ entry: { id, name, role, status, member }, branches, onOpen
   return (
     <GroupedList>
       <ListRow
-        leading={member ? <Avatar name={name} /> : <IconSquare name="mail-outline" tone="info" round />}
+        leading={member ? <Avatar name={member.displayName} /> : <IconSquare name="mail-outline" tone="info" round />}
         title={title}
         subtitle={branches}
         spokenLabel={[title, roleName, branches, statusName].filter(Boolean).join(', ')}
@@ -70,8 +71,9 @@ export function PeopleScreen(): ReactElement {
   const members = useMembers();
   const { data: invites = [] } = useOpenInvites();
   const nameBranches = useBranchNames();
+  const labelOf = usePersonLabels(members.data);
 
-  const roster = members.data && buildRoster(members.data, invites);
+  const roster = members.data && buildRoster(members.data, invites, labelOf);
   const filters = { branch: modules.branches ? params.branch : undefined, role: params.role, search };
   const branchOptions = useManagedBranches().map(({ id, name }) => ({ value: id, label: name }));
   if (filters.branch === NO_BRANCH || (branchOptions.length > 0 && roster?.some(needsBranch)))

@@ -1,3 +1,4 @@
+import { inNameOrder } from '@gig/core/names';
 import { spellCode } from '@gig/core/people/invites';
 import type { Invite, Member, Role } from '@gig/core/people/schemas';
 import { foldText, searchWords } from '@gig/core/search';
@@ -16,9 +17,9 @@ export interface RosterEntry {
 
 const statusOrder: RosterEntry['status'][] = ['invited', 'active', 'deactivated'];
 
-export function buildRoster(members: Member[], invites: Invite[]): RosterEntry[] {
+export function buildRoster(members: Member[], invites: Invite[], labelOf: (member: Member) => string): RosterEntry[] {
   const entries: RosterEntry[] = [
-    ...members.map((member) => ({ ...member, name: member.displayName, member })),
+    ...members.map((member) => ({ ...member, name: labelOf(member), member })),
     ...invites.map((invite) => ({
       ...invite,
       name: invite.name || t('people.invite.unnamed', { code: spellCode(invite.code) }),
@@ -27,9 +28,8 @@ export function buildRoster(members: Member[], invites: Invite[]): RosterEntry[]
       invite,
     })),
   ];
-  return entries.sort(
-    (a, b) => statusOrder.indexOf(a.status) - statusOrder.indexOf(b.status) || a.name.localeCompare(b.name),
-  );
+  const ordered = inNameOrder(entries, ({ member, name }) => member?.displayName ?? name);
+  return statusOrder.flatMap((status) => ordered.filter((entry) => entry.status === status));
 }
 
 /** The branch filter's value for those whom only Owners oversee. */

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Filter, type FilterValue } from '../../components/Filter';
 import { useMembers } from '../../services/people';
+import { usePersonLabels } from '../../services/personLabels';
 
 const NOBODY = 'none';
 
@@ -10,7 +11,8 @@ export function AssigneeFilter({ value, onChange }: FilterValue): ReactElement {
   const { t } = useTranslation();
   const [wasOpened, setOpened] = useState(false);
   const members = useMembers(wasOpened || (!!value && value !== NOBODY));
-  const people = (members.data ?? []).map(({ id, displayName }) => ({ value: id, label: displayName }));
+  const labelOf = usePersonLabels(members.data);
+  const people = (members.data ?? []).map((member) => ({ value: member.id, label: labelOf(member) }));
   return (
     <Filter
       title={t('tasks.filters.assignee')}

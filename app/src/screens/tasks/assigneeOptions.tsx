@@ -5,6 +5,7 @@ import { Row } from '../../components/layout';
 import type { Option } from '../../components/PickerSheet';
 import { joinFacts } from '../../locales/format';
 import { useMembers } from '../../services/people';
+import { usePersonLabels } from '../../services/personLabels';
 import { useAssigneeHints } from '../../services/tasks';
 import { FactChips, type TaskFact } from './TaskFacts';
 
@@ -12,10 +13,12 @@ import { FactChips, type TaskFact } from './TaskFacts';
 export function useAssigneeOptions({ branchId, day }: HintQuery, keptIds: readonly string[] = []): Option[] {
   const { t } = useTranslation();
   const { data: members = [] } = useMembers();
+  const labelOf = usePersonLabels(members);
   const hints = useAssigneeHints({ branchId, day: dayRule.safeParse(day).data });
   return members
     .filter(({ id, status }) => status === 'active' || keptIds.includes(id))
-    .map(({ id, displayName, branchIds }) => {
+    .map((member) => {
+      const { id, branchIds } = member;
       const [isHere, isAway] = [hints?.checkedInIds?.includes(id), hints?.onLeaveIds?.includes(id)];
       const facts: (TaskFact | undefined)[] = [
         isHere
@@ -38,7 +41,7 @@ export function useAssigneeOptions({ branchId, day }: HintQuery, keptIds: readon
       );
       const hint = joinFacts(...facts.map((fact) => fact?.label));
       const rank = isAway ? 3 : isHere ? 0 : branchIds.includes(branchId ?? '') ? 1 : 2;
-      return { value: id, label: displayName, detail, hint, rank };
+      return { value: id, label: labelOf(member), detail, hint, rank };
     })
     .sort((a, b) => a.rank - b.rank);
 }

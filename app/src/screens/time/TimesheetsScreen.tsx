@@ -16,6 +16,7 @@ import { formatDayRange, formatHours } from '../../locales/format';
 import { go, useScreenParams } from '../../navigation/go';
 import { useHome } from '../../services/home';
 import { useMembers } from '../../services/people';
+import { usePersonLabels } from '../../services/personLabels';
 import { useTimesheets } from '../../services/time';
 import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
@@ -50,12 +51,14 @@ function TimesheetCard({ sheet }: { sheet: Timesheet }): ReactElement {
 function PersonPicker({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
-  const options = (useMembers().data ?? [])
+  const { data: members = [] } = useMembers();
+  const labelOf = usePersonLabels(members);
+  const options = members
     .filter((person) => mayDecideFor(membership, person))
-    .map(({ id, displayName, status }) => ({
-      value: id,
-      label: displayName,
-      detail: status === 'deactivated' ? t('time.review.left') : undefined,
+    .map((person) => ({
+      value: person.id,
+      label: labelOf(person),
+      detail: person.status === 'deactivated' ? t('time.review.left') : undefined,
     }));
   return (
     <PickerSheet
