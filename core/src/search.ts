@@ -1,7 +1,8 @@
 import { inPlainDigits } from './typedText.ts';
 
 /** Latin accents, Hebrew points, and Arabic vowels, hamzas and stretching. */
-const MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u0640\u064b-\u065f\u0670\u1ab0-\u1aff\u1dc0-\u1dff]/g;
+const MARKS =
+  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u0640\u064b-\u065f\u0670\u1ab0-\u1aff\u1dc0-\u1dff]/g;
 
 /** Letters that Unicode does not split into a base and a mark, and what people type for them. */
 const TYPED_FOR: Record<string, string> = {

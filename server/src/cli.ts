@@ -5,6 +5,7 @@ import { addBackup } from './commands/backup.ts';
 import { addDemo } from './commands/demo.ts';
 import { addLimits } from './commands/limits.ts';
 import { addMove } from './commands/move.ts';
+import { addOrganisations } from './commands/organisations.ts';
 import { addRestore } from './commands/restore.ts';
 import { addSeats } from './commands/seats.ts';
 import { addServe } from './commands/serve.ts';
@@ -32,6 +33,7 @@ const program = new Command('gig-workforce')
 
 addServe(program, webDir);
 addDemo(program, webDir);
+addOrganisations(program);
 addSeats(program);
 addLimits(program);
 addSignInLink(program);

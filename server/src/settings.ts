@@ -15,6 +15,8 @@ export interface Settings {
   mailFrom?: string;
   /** How many proxies stand in front, or their addresses. Without it, only one on loopback is believed. */
   trustProxy?: number | string[];
+  /** With `invited`, a new account needs an invite, and the operator adds organisations. */
+  signUp: 'open' | 'invited';
   /** The built web app. Without it, only the API is served. */
   webDir?: string;
   googleMapsBrowserKey?: string;
@@ -51,6 +53,7 @@ const environment = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with https:// or http://' }).optional(),
   SMTP_URL: serviceUrl(/^smtps?:\/\//, 'smtp:// or smtps://'),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must hold an e-mail address').optional(),
+  SIGN_UP: z.enum(['open', 'invited'], 'must be open or invited').default('open'),
   TRUST_PROXY: z
     .string()
     .transform(readProxies)
@@ -85,6 +88,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    signUp: data.SIGN_UP,
     trustProxy: data.TRUST_PROXY,
   };
 }
@@ -98,6 +102,7 @@ Settings come from the environment:
   PUBLIC_URL               the address that people open, for links in mail
   SMTP_URL                 the mail server for sign-in links
   MAIL_FROM                the sender of that mail
+  SIGN_UP                  open to anybody, or for the invited alone (open)
   TRUST_PROXY              the proxies whose forwarded addresses are believed (one on loopback)
   GOOGLE_MAPS_BROWSER_KEY  shows a map in the web app's branch form`;
 

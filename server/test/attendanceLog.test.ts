@@ -6,6 +6,7 @@ import { checkIn, checkOut, north, staffedSite } from './support/attendance.ts';
 import { foundCompany } from './support/company.ts';
 import { listen } from './support/stream.ts';
 import { serverForFile } from './support/suite.ts';
+import { eraseFrom, exportOf } from './support/traces.ts';
 
 const server = await serverForFile();
 const at = (time, day = '08') => new Date(`2026-06-${day}T${time}Z`).toISOString();
@@ -204,15 +205,15 @@ test('a reviewed record keeps its flags, and comes back only for something new',
 });
 
 test('erasing a person takes their coordinates and the reasons by or about them, and leaves the times', async () => {
-  const { id: orgId, worker, manager, owner } = await staffedSite(server);
+  const { worker, manager, owner } = await staffedSite(server);
   const [theirs, others] = [await checkIn(server, manager), await checkIn(server, worker)];
   await owner.patch(`attendance/${theirs.id}`, { voided: true, reason: 'Private matter' });
   await checkOut(server, manager, theirs);
   await manager.patch(`attendance/${others.id}`, { inAt: at('09:00'), reason: 'Private remark' });
-  const exported = await attendancePersonalData.export(server.db, manager.member);
+  const exported = await exportOf(server, attendancePersonalData, manager.member);
   assert.deepEqual([exported.attendance.length, exported.attendanceHistory.length], [1, 2]);
 
-  await server.services.store.write({ orgId }, ({ db }) => attendancePersonalData.erase(db, manager.member));
+  await eraseFrom(server, attendancePersonalData, manager.member);
   const [erased, kept] = [
     await owner.get(`attendance/${theirs.id}`),
     await owner.get(`attendance/${others.id}`),

@@ -17,6 +17,7 @@ import {
 } from './support/leave.ts';
 import { listen } from './support/stream.ts';
 import { serverForFile } from './support/suite.ts';
+import { eraseFrom, exportOf } from './support/traces.ts';
 
 const server = await serverForFile({ now: NOW });
 
@@ -102,7 +103,7 @@ test('the calendar file has an all-day event for each approval, and a name stays
 });
 
 test('erasing a person removes text by and about them, and keeps the dates', async () => {
-  const { id, worker, colleague, manager, owner } = await foundCrew(server);
+  const { worker, colleague, manager, owner } = await foundCrew(server);
   const own = await decide(owner, await ask(manager, FRIDAY, TUESDAY, { reason: 'Secret' }), 'approved', {
     comment: 'Secret',
   });
@@ -121,15 +122,15 @@ test('erasing a person removes text by and about them, and keeps the dates', asy
     days: 1,
     reason: 'Secret',
   });
-  const exportOf = () => leavePersonalData.export(server.db, manager.member);
-  const before = await exportOf();
+  const exported = () => exportOf(server, leavePersonalData, manager.member);
+  const before = await exported();
   assert.deepEqual(
     [before.leaveRequests.length, before.leaveHistory.length, before.leaveAdjustments[0].reason],
     [1, 2, 'Secret'],
   );
 
-  await server.services.store.write({ orgId: id }, ({ db }) => leavePersonalData.erase(db, manager.member));
+  await eraseFrom(server, leavePersonalData, manager.member);
   const after = await Promise.all([own, decided, recorded].map((request) => reread(owner, request)));
-  assert.doesNotMatch(JSON.stringify([after, await exportOf()]), /Secret/);
+  assert.doesNotMatch(JSON.stringify([after, await exported()]), /Secret/);
   assert.deepEqual([after[0].days, after[1].reason], [3, 'Wedding']);
 });

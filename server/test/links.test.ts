@@ -98,9 +98,17 @@ test('a sign-in by link may replace a forgotten password, for 15 minutes', async
 });
 
 test('with no SMTP server, Sign in is told so and the mail is a private file, linking to the public address', async () => {
-  assert.deepEqual(await anybody.get('/auth/options'), { sendsMail: true });
+  assert.deepEqual(await anybody.get('/auth/options'), {
+    sendsMail: true,
+    needsInvite: false,
+    mayFound: true,
+  });
   const visitor = clientFor(withoutSmtp);
-  assert.deepEqual(await visitor.get('/auth/options'), { sendsMail: false });
+  assert.deepEqual(await visitor.get('/auth/options'), {
+    sendsMail: false,
+    needsInvite: false,
+    mayFound: true,
+  });
   await visitor.post('/auth/magic-link', { email: 'ana@example.com' });
 
   const folder = path.join(withoutSmtp.services.settings.dataDir, 'mail');

@@ -26,7 +26,7 @@ const found = async (person, search) =>
 
 async function pageByPage(person, address, field) {
   const names = [];
-  for (let cursor = ''; cursor !== null; ) {
+  for (let cursor = ''; cursor !== null;) {
     const page = await person.get(`${address}limit=2${cursor && `&cursor=${cursor}`}`);
     names.push(...page.items.map((item) => item[field]));
     cursor = page.nextCursor;
@@ -45,7 +45,9 @@ test('tasks that the first release folded are found after the upgrade', async ()
   const { id: orgId, owner } = await foundCompany(server);
   const { id } = await owner.post('tasks', { title: 'Call Łukasz' });
   const write = (work) => server.services.store.write({ orgId }, ({ db }) => work(db));
-  await write((db) => db.updateTable('tasks').set({ searchText: 'CALL ŁUKASZ\n' }).where('id', '=', id).execute());
+  await write((db) =>
+    db.updateTable('tasks').set({ searchText: 'CALL ŁUKASZ\n' }).where('id', '=', id).execute(),
+  );
   assert.deepEqual(await found(owner, 'lukasz'), []);
   await write(foldTasksAgain);
   assert.deepEqual(await found(owner, 'lukasz'), ['Call Łukasz']);
@@ -71,16 +73,26 @@ test('people, branches and series come in that order in paged lists, reports and
 
   for (const worker of workers) await checkIn(server, worker);
   const { attendance, tasks } = await owner.get(`reports?${TODAY}`);
-  assert.deepEqual(attendance.byMember.map(({ displayName }) => displayName), IN_ORDER);
-  assert.deepEqual(tasks.byBranch.flatMap(({ name }) => name ?? []), IN_ORDER);
+  assert.deepEqual(
+    attendance.byMember.map(({ displayName }) => displayName),
+    IN_ORDER,
+  );
+  assert.deepEqual(
+    tasks.byBranch.flatMap(({ name }) => name ?? []),
+    IN_ORDER,
+  );
   const lines = (await owner.get(`attendance.csv?${TODAY}`)).trim().split('\n').slice(1);
-  assert.deepEqual(lines.map((line) => line.split(',')[1]), IN_ORDER);
+  assert.deepEqual(
+    lines.map((line) => line.split(',')[1]),
+    IN_ORDER,
+  );
 });
 
 test('a list pages through people of one name with no gap or repeat', async () => {
   const { owner, hire } = await foundCompany(server, { seats: 100 });
   const ids = [];
-  for (const name of ['Sam Lee', 'sam lee', 'Sám Lee', 'Sam Lee', 'Sam Lee']) ids.push((await hire('worker', { name })).id);
+  for (const name of ['Sam Lee', 'sam lee', 'Sám Lee', 'Sam Lee', 'Sam Lee'])
+    ids.push((await hire('worker', { name })).id);
   assert.deepEqual(await pageByPage(owner, 'members?role=worker&', 'id'), ids);
 });
 

@@ -4,6 +4,7 @@ import { timePersonalData } from '../src/time/personalData.ts';
 import { foundCompany } from './support/company.ts';
 import { serverForFile } from './support/suite.ts';
 import { at, log, MONDAY, NOW, weekOf } from './support/time.ts';
+import { eraseFrom, exportOf } from './support/traces.ts';
 
 const server = await serverForFile({ now: NOW });
 
@@ -320,13 +321,12 @@ test('weeks to review come oldest first, a page at a time, and only to managers'
 });
 
 test('erasing a person removes the words by and about them, and keeps the hours', async () => {
-  const { company, worker, manager } = await aTeam();
+  const { worker, manager } = await aTeam();
   const entry = await log(worker, '09:00', '12:00', { note: 'Saw the doctor' });
   await review(manager, await submit(worker), 'rejected', { comment: 'I was there too' });
   await worker.patch(`time-entries/${entry.id}`, { breakMin: 10 });
-  const erase = ({ member }) =>
-    server.services.store.write({ orgId: company.id }, ({ db }) => timePersonalData.erase(db, member));
-  const stored = async () => JSON.stringify(await timePersonalData.export(server.db, worker.member));
+  const erase = ({ member }) => eraseFrom(server, timePersonalData, member);
+  const stored = async () => JSON.stringify(await exportOf(server, timePersonalData, worker.member));
 
   assert.match(await stored(), /doctor.*there too/);
   await erase(manager);

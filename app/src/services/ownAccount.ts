@@ -28,6 +28,11 @@ export function useAccountApi<R extends Route>(route: R): Omit<Loadable<Answer<R
   return { data, error, retry: () => void refetch() };
 }
 
+/** False once the server has said that only its operator adds organisations. */
+export function useMayFound(): boolean {
+  return useAccountApi(accountRoutes.signInOptions).data?.mayFound !== false;
+}
+
 /** For a screen that no stream serves, and that gives way once the account changes. It rests while out of view. */
 export function useAccountWatch(): void {
   useEffect(() => {

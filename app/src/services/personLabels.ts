@@ -14,12 +14,13 @@ function wordPlace(place: number): string {
  * viewer may see, so that each has the same label in every list. It says nothing that those lists do not hold.
  */
 export function usePersonLabels(members: readonly Member[] | undefined): (member: Member) => string {
-  const { data: branches } = useBranches(!!members);
-    const facts: ((member: Member) => string)[] = [
-      ({ status }) => (status === 'active' ? '' : t('people.deactivated')),
-      ({ homeBranchId }) => branches?.find(({ id }) => id === homeBranchId)?.name ?? '',
-      ({ role }) => t(`common.roles.${role}`),
-    ];
-    const told = tellApart(members ?? [], facts, wordPlace);
-  return ({ id, displayName }) => (told.has(id) ? `${displayName} (${told.get(id)?.join(', ')})` : displayName);
+  const { data: branches } = useBranches(!!members?.length);
+  const facts: ((member: Member) => string)[] = [
+    ({ status }) => (status === 'active' ? '' : t('people.deactivated')),
+    ({ homeBranchId }) => branches?.find(({ id }) => id === homeBranchId)?.name ?? '',
+    ({ role }) => t(`common.roles.${role}`),
+  ];
+  const told = tellApart(members ?? [], facts, wordPlace);
+  return ({ id, displayName }) =>
+    told.has(id) ? `${displayName} (${told.get(id)?.join(', ')})` : displayName;
 }

@@ -33,8 +33,12 @@ export const accountRoutes = {
   signInOptions: route({
     method: 'GET',
     path: '/auth/options',
-    summary: 'Say whether this server can send sign-in links by e-mail',
-    response: z.object({ sendsMail: z.boolean() }),
+    summary: 'Say whether this server can send sign-in links by e-mail, and who may sign up',
+    response: z.object({
+      sendsMail: z.boolean(),
+      needsInvite: z.boolean().describe('A new account needs an invite’s code.'),
+      mayFound: z.boolean().describe('People can create organisations themselves.'),
+    }),
   }),
   requestLink: route({
     method: 'POST',

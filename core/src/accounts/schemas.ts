@@ -3,7 +3,7 @@ import { clockRules } from '../clockRules/schema.ts';
 import { asItLooks, id, requiredText, text } from '../fields.ts';
 import { seen } from '../edits.ts';
 import { organisation } from '../orgs/schemas.ts';
-import { member } from '../people/schemas.ts';
+import { member, redemption } from '../people/schemas.ts';
 import { MAX_ADDRESS_LENGTH, plainAddress } from './address.ts';
 
 const ADDRESS = /^[^\s@<>()[\]\\:,;"]+@[^\s@<>()[\]\\:,;".]+(\.[^\s@<>()[\]\\:,;".]+)+$/;
@@ -23,7 +23,14 @@ const newPassword = anyPassword.min(8, 'Use at least 8 characters.');
 export const user = z.object({ id, email: z.string(), displayName: z.string() });
 export type User = z.output<typeof user>;
 
-export const signUp = z.object({ displayName, email, password: newPassword });
+export const signUp = z.object({
+  displayName,
+  email,
+  password: newPassword,
+  code: redemption.shape.code
+    .optional()
+    .describe('An invite to join with at once. Needed where sign-up is closed.'),
+});
 export type SignUp = z.output<typeof signUp>;
 
 /** The address stays as typed: two older accounts may differ by its spelling alone. */

@@ -26,7 +26,8 @@ export function tellApart<Person extends Named>(
   wordPlace: (place: number) => string,
 ): Map<string, string[]> {
   const told = new Map<string, string[]>();
-  const tell = ({ id }: Person, fact: string): unknown => fact && told.set(id, [...(told.get(id) ?? []), fact]);
+  const tell = ({ id }: Person, fact: string): unknown =>
+    fact && told.set(id, [...(told.get(id) ?? []), fact]);
 
   function split(alike: Person[], [fact, ...later]: typeof facts): void {
     if (alike.length < 2) return;
@@ -39,6 +40,7 @@ export function tellApart<Person extends Named>(
     for (const group of groups) split(group, later);
   }
 
-  for (const namesakes of groupsOf(people, ({ displayName }) => orderOfName(displayName))) split(namesakes, facts);
+  for (const namesakes of groupsOf(people, ({ displayName }) => orderOfName(displayName)))
+    split(namesakes, facts);
   return told;
 }

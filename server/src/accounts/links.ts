@@ -8,6 +8,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Db } from '../db/schema.ts';
 import type { Services } from '../services.ts';
 import type { Settings } from '../settings.ts';
+import { requireOpenSignUp } from './admission.ts';
 import { MailFailure, sendMail } from './mail.ts';
 import { findUserByEmail, readUser } from './service.ts';
 import { endOtherSessions, hashToken, newToken, startSession } from './sessions.ts';
@@ -79,7 +80,10 @@ export async function requestSignInLink(
   }
 }
 
-export async function signInByLink({ store, now, clock }: Services, token: string): Promise<SignedInByLink> {
+export async function signInByLink(
+  { store, settings, now, clock }: Services,
+  token: string,
+): Promise<SignedInByLink> {
   const findLink = (db: Db): Promise<{ email: string }> =>
     db
       .selectFrom('signInLinks')
@@ -102,6 +106,7 @@ export async function signInByLink({ store, now, clock }: Services, token: strin
     const proof = { passwordHash: null, emailProvenAt: at };
     const passwordEnded = !!found && !found.emailProvenAt;
     if (!found) {
+      await requireOpenSignUp(db, settings);
       // The app asks for a real name next.
       const displayName = email.slice(0, Math.min(email.indexOf('@'), MAX_FIRST_NAME_LENGTH));
       await db

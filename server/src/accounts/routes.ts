@@ -3,18 +3,25 @@ import { plainAddress } from '@gig/core/accounts/address';
 import { accountRoutes } from '@gig/core/accounts/routes';
 import { Refusal } from '@gig/core/errors';
 import type { Api } from '../http/api.ts';
+import { mayFoundOrganisations, needsInvite } from './admission.ts';
 import { requestSignInLink, signInByLink } from './links.ts';
 import { changeName, changePassword, passwordToProve } from './profile.ts';
-import { readAccount, signIn, signUp } from './service.ts';
+import { readAccount, signIn } from './service.ts';
 import { endSession, endSessionById, prolongSession } from './sessions.ts';
+import { signUp } from './signUp.ts';
 import { countAttempt, limitGuesses } from './throttle.ts';
 
 function serveSignIn(api: Api): void {
   const { services } = api;
-  api.public(accountRoutes.signInOptions, async () => ({ sendsMail: !!services.settings.smtpUrl }));
+  api.public(accountRoutes.signInOptions, async () => ({
+    sendsMail: !!services.settings.smtpUrl,
+    needsInvite: await needsInvite(services.store.db, services.settings),
+    mayFound: await mayFoundOrganisations(services.store.db, services.settings),
+  }));
   api.public(accountRoutes.signUp, async ({ request }, { body }) => {
     await countAttempt(services, { signUpsFromAddress: request.ip });
-    return signUp(services, body);
+    if (!body.code) return signUp(services, body);
+    return limitGuesses(services, { codesFromAddress: request.ip }, () => signUp(services, body));
   });
   api.public(accountRoutes.signIn, ({ request: { ip } }, { body }) => {
     const address = plainAddress(body.email);

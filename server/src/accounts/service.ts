@@ -1,13 +1,12 @@
-import { randomUUIDv7 } from 'node:crypto';
 import { plainAddress } from '@gig/core/accounts/address';
-import type { Account, Credentials, SignedIn, SignUp, User } from '@gig/core/accounts/schemas';
-import { invalidField, Refusal } from '@gig/core/errors';
+import type { Account, Credentials, SignedIn, User } from '@gig/core/accounts/schemas';
+import { Refusal } from '@gig/core/errors';
 import type { Db } from '../db/schema.ts';
 import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
 import { readClockRules } from '../orgs/zones.ts';
 import { listMembersOfUser } from '../people/queries.ts';
 import type { Services } from '../services.ts';
-import { hashPassword, passwordMatches } from './passwords.ts';
+import { passwordMatches } from './passwords.ts';
 import { startSession } from './sessions.ts';
 import type { AccountTables } from './tables.ts';
 
@@ -21,24 +20,6 @@ export function readUser(db: Db, userId: string): Promise<User> {
     .select(['id', 'email', 'displayName'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-}
-
-export async function signUp(
-  { store, now, clock }: Services,
-  { email, displayName, password }: SignUp,
-): Promise<SignedIn> {
-  const passwordHash = await hashPassword(password);
-  return store.write({ name: email }, async ({ db }) => {
-    if (await findUserByEmail(db, email)) {
-      throw invalidField('email', 'This address already has an account. Sign in instead.');
-    }
-    const user = { id: randomUUIDv7(), email, displayName };
-    await db
-      .insertInto('users')
-      .values({ ...user, passwordHash, emailProvenAt: null, createdAt: now() })
-      .execute();
-    return { token: await startSession(db, user.id, clock.latest()), user };
-  });
 }
 
 /** The spelling as typed comes first. It has an account of its own only where the plain one was taken before. */

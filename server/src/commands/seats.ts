@@ -1,3 +1,4 @@
+import { inNameOrder } from '@gig/core/names';
 import { FREE_SEATS } from '@gig/core/orgs/schemas';
 import { InvalidArgumentError, type Command } from 'commander';
 import type { Db } from '../db/schema.ts';
@@ -19,7 +20,8 @@ export function parseLimit(text: string): number {
 const comparable = (text: string): string => text.trim().normalize().toLowerCase();
 
 export async function findOrganisations(db: Db, wanted: string | undefined): Promise<OrganisationRow[]> {
-  const all = await db.selectFrom('organisations').selectAll().orderBy('name').orderBy('id').execute();
+  const rows = await db.selectFrom('organisations').selectAll().orderBy('id').execute();
+  const all = inNameOrder(rows, ({ name }) => name);
   if (wanted === undefined) return all;
   const ownedByAddress = await db
     .selectFrom('members')

@@ -55,8 +55,12 @@ export async function readPageByName<Schema, Table extends keyof Schema, Row ext
   const compare = (one: Place, other: Place): number =>
     compareText(one.order, other.order) || compareText(one.id, other.id);
 
-  const named = query.clearSelect().select([sql<string>`id`.as('id'), sql.ref<string>(nameColumn).as('name')]);
-  let places = ((await named.execute()) as Omit<Place, 'order'>[]).map(({ id, name }) => placeOf(name, id));
+  const named = query
+    .clearSelect()
+    .select([sql<string>`id`.as('id'), sql.ref<string>(nameColumn).as('name')]);
+  let places = (await named.$castTo<Omit<Place, 'order'>>().execute()).map(({ id, name }) =>
+    placeOf(name, id),
+  );
   if (cursor) {
     const [name = '', id = ''] = readCursor(cursor, 2);
     const last = placeOf(name, id);
@@ -66,7 +70,9 @@ export async function readPageByName<Schema, Table extends keyof Schema, Row ext
   const last = page.at(-1);
   if (!last) return { items: [], nextCursor: null };
 
-  const rows = (await query.where(sql<boolean>`id in (${sql.join(page.map(({ id }) => id))})`).execute()) as Row[];
+  const rows = (await query
+    .where(sql<boolean>`id in (${sql.join(page.map(({ id }) => id))})`)
+    .execute()) as Row[];
   const byId = new Map(rows.map((row) => [row.id, row]));
   return {
     items: page.flatMap(({ id }) => byId.get(id) ?? []),

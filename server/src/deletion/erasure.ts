@@ -5,6 +5,7 @@ import type { Store } from '../db/store.ts';
 import { forgetAnswersOf } from '../http/idempotency.ts';
 import { listMembersOfUser } from '../people/queries.ts';
 import type { Services } from '../services.ts';
+import { withSmallMerge } from '../tasks/searchIndex.ts';
 import { Eraser } from './eraser.ts';
 import { holdings } from './holdings.ts';
 import { mentionsOf, replaceMentions } from './mentions.ts';
@@ -49,7 +50,14 @@ async function eraseRows(store: Store, eraser: Eraser, orgId: string): Promise<v
     .map(({ name }) => name as keyof Tables)
     .sort((a, b) => DELETED_LAST.indexOf(a) - DELETED_LAST.indexOf(b));
   // Not every table has a key, so PostgreSQL goes by each row's place. The last write takes any row that has moved.
-  for (const table of tables) await eraser.delete({ table, key: ['ctid'] });
+  for (const table of tables) {
+    const rows = { table, key: ['ctid'] };
+    if (table !== 'tasks') await eraser.delete(rows);
+    else
+      await eraser.change(rows, (db, these) =>
+        withSmallMerge(db, () => db.deleteFrom(table).where(these).execute()),
+      );
+  }
   await store.write({ orgId }, ({ db }) => db.deleteFrom('organisations').where('id', '=', orgId).execute());
 }
 

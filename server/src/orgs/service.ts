@@ -10,7 +10,10 @@ import {
   type Organisation,
   type OrganisationChanges,
 } from '@gig/core/orgs/schemas';
+import type { Instant } from '@gig/core/zone';
+import { mayFoundOrganisations } from '../accounts/admission.ts';
 import { readUser } from '../accounts/service.ts';
+import type { Db } from '../db/schema.ts';
 import { orgChanged } from '../events/announcements.ts';
 import type { Caller, Writing } from '../http/context.ts';
 import { settleStranded } from '../people/leftRunning.ts';
@@ -21,8 +24,27 @@ import { readOrganisationRow, toOrganisation } from './queries.ts';
 import type { OrganisationRow } from './tables.ts';
 import { rememberFormerZone } from './zones.ts';
 
+export async function insertOrganisation(
+  db: Db,
+  { id, name, timeZone }: Required<NewOrganisation>,
+  now: Instant,
+): Promise<OrganisationRow> {
+  const row: OrganisationRow = {
+    id,
+    name,
+    timeZone,
+    plan: 'free',
+    seatLimit: FREE_SEATS,
+    modulesOffSince: '{}',
+    lateGraceMin: DEFAULT_LATE_GRACE_MIN,
+    createdAt: now,
+  };
+  await db.insertInto('organisations').values(row).execute();
+  return row;
+}
+
 export function createOrganisation(
-  { store, now }: Services,
+  { store, settings, now }: Services,
   userId: string,
   { id = randomUUIDv7(), name, timeZone }: NewOrganisation,
 ): Promise<Organisation> {
@@ -35,17 +57,10 @@ export function createOrganisation(
     if (memberships.length >= MAX_ORGANISATIONS) {
       throw forbidden(`One account can be in at most ${MAX_ORGANISATIONS} organisations.`);
     }
-    const row: OrganisationRow = {
-      id,
-      name,
-      timeZone,
-      plan: 'free',
-      seatLimit: FREE_SEATS,
-      modulesOffSince: '{}',
-      lateGraceMin: DEFAULT_LATE_GRACE_MIN,
-      createdAt: now(),
-    };
-    await db.insertInto('organisations').values(row).execute();
+    if (!(await mayFoundOrganisations(db, settings))) {
+      throw forbidden('On this server, its operator adds organisations. Ask them for an invite code.');
+    }
+    const row = await insertOrganisation(db, { id, name, timeZone }, now());
     await enrol(db, row, await readUser(db, userId), { role: 'owner', branchIds: [] }, row.createdAt);
     return toOrganisation(row);
   });

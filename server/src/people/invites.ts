@@ -20,6 +20,7 @@ import { readUser } from '../accounts/service.ts';
 import { listOpenBranchRows, requireOpenBranches } from '../branches/queries.ts';
 import { readPage } from '../db/paging.ts';
 import type { Db, Tables } from '../db/schema.ts';
+import type { Transaction } from '../db/store.ts';
 import { orgChanged } from '../events/announcements.ts';
 import type { Reading, Writing } from '../http/context.ts';
 import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
@@ -107,7 +108,7 @@ export async function revokeInvite(writing: Writing, inviteId: string): Promise<
 }
 
 /** An open invite, or one that this person has joined with: the answer to their first press may have been lost. */
-function findInvite(db: Db, userId: string, code: string, now: Instant): Promise<Invite> {
+export function findInvite(db: Db, userId: string, code: string, now: Instant): Promise<Invite> {
   const ownIds = db
     .selectFrom('members')
     .select('id')
@@ -135,20 +136,45 @@ export async function lookUpInvite(
   return { organisationName, role, branchName: (modules.branches && branch?.name) || null };
 }
 
+/** The write must hold the invite's organisation. */
+export async function joinWithCode(
+  { db, announce }: Transaction,
+  userId: string,
+  code: string,
+  now: Instant,
+): Promise<Member> {
+  const { id, orgId, role, branchId, usedBy } = await findInvite(db, userId, code, now);
+  if (usedBy) return readMember(db, usedBy);
+  const earlier = await findMemberOfUser(db, orgId, userId);
+  if (earlier?.status === 'active') throw refuseCode('You already belong to this organisation.');
+  const organisation = await readOrganisationRow(db, orgId);
+  if (earlier) await recordRoleChange(db, organisation, earlier, role, now);
+  const placement = { id: earlier?.id, role, branchIds: branchId ? [branchId] : [] };
+  const member = await enrol(db, organisation, await readUser(db, userId), placement, now);
+  // The person's own name takes over, so erasing them leaves none here.
+  await db.updateTable('invites').set({ usedBy: member.id, name: '' }).where('id', '=', id).execute();
+  announce(orgChanged(orgId));
+  return member;
+}
+
 export async function redeemInvite({ store, now }: Services, userId: string, code: string): Promise<Member> {
   const { orgId } = await findInvite(store.db, userId, code, now());
-  return store.write({ orgId }, async ({ db, announce }) => {
-    const { id, role, branchId, usedBy } = await findInvite(db, userId, code, now());
-    if (usedBy) return readMember(db, usedBy);
-    const earlier = await findMemberOfUser(db, orgId, userId);
-    if (earlier?.status === 'active') throw refuseCode('You already belong to this organisation.');
-    const organisation = await readOrganisationRow(db, orgId);
-    if (earlier) await recordRoleChange(db, organisation, earlier, role, now());
-    const placement = { id: earlier?.id, role, branchIds: branchId ? [branchId] : [] };
-    const member = await enrol(db, organisation, await readUser(db, userId), placement, now());
-    // The person's own name takes over, so erasing them leaves none here.
-    await db.updateTable('invites').set({ usedBy: member.id, name: '' }).where('id', '=', id).execute();
-    announce(orgChanged(orgId));
-    return member;
-  });
+  return store.write({ orgId }, (transaction) => joinWithCode(transaction, userId, code, now()));
+}
+
+/** For an organisation that the operator has added. */
+export async function inviteFirstOwner(db: Db, orgId: string, now: Instant): Promise<Invite> {
+  const invite: Invite = {
+    id: randomUUIDv7(),
+    code: newCode(),
+    orgId,
+    role: 'owner',
+    branchId: null,
+    name: '',
+    expiresAt: shiftInstant(now, INVITE_DAYS * DAY_MS),
+    createdBy: null,
+    usedBy: null,
+  };
+  await db.insertInto('invites').values(invite).execute();
+  return invite;
 }

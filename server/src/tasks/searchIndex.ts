@@ -5,6 +5,8 @@ import type { Db } from '../db/schema.ts';
 
 /** Past this many, reading the tasks in the list's order is quicker than opening each. */
 export const MAX_LIKELY_TASKS = 500;
+const PAGES_PER_SMALL_MERGE = 2;
+const USUAL_AUTOMERGE = 4;
 
 /** The index holds runs of three characters. These few cover the word, and are quicker to intersect than all of them. */
 function trigramsOf(word: string): string[] {
@@ -28,4 +30,20 @@ export async function findLikelyTasks(db: Db, search = ''): Promise<Expression<S
   if (rows.length > MAX_LIKELY_TASKS) return undefined;
   const numbers = JSON.stringify(rows.map(({ rowid }) => rowid));
   return sql`tasks.id in (select "taskId" from "searchNumbers" where number in (select value from json_each(${numbers})))`;
+}
+
+/**
+ * For deleting tasks in bulk. Left to itself, the index would now and then merge for a second on end, so
+ * here it merges a little each time instead.
+ */
+export async function withSmallMerge(db: Db, work: () => Promise<unknown>): Promise<void> {
+  if (!isSqlite(db)) return void (await work());
+  const tell = (command: string, value: number): Promise<unknown> =>
+    sql`insert into "searchIndex" ("searchIndex", rank) values (${sql.lit(command)}, ${sql.lit(value)})`.execute(
+      db,
+    );
+  await tell('automerge', 0);
+  await work();
+  await tell('merge', PAGES_PER_SMALL_MERGE);
+  await tell('automerge', USUAL_AUTOMERGE);
 }

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { sql } from 'kysely';
+import { Eraser } from '../../src/deletion/eraser.ts';
 
 /** The files of each table, its long values and its indexes. Reading them needs a superuser. */
 async function postgresFiles(server) {
@@ -36,4 +37,16 @@ export async function placesHolding(server, traces) {
   return places.flatMap(([name, bytes]) =>
     traces.filter((trace) => holds(bytes, trace)).map((trace) => `${trace} in ${name}`),
   );
+}
+
+/** One module's part of a person's export. */
+export async function exportOf(server, holding, member) {
+  const lists = {};
+  for (const [name, pages] of Object.entries(holding.export(server.db, member)))
+    lists[name] = (await Array.fromAsync(pages)).flat();
+  return lists;
+}
+
+export function eraseFrom(server, holding, { orgId, id }) {
+  return holding.erase(new Eraser(server.services.store, orgId), id);
 }

@@ -46,6 +46,7 @@ export const auth = {
   signUp: {
     title: 'Create your account',
     subtitle: 'Then join your crew, or set up your own',
+    invitedOnly: 'This server is for invited people only. Ask your manager for a code.',
     submit: 'Create account',
     toSignIn: 'I already have an account',
   },

@@ -15,7 +15,12 @@ export const people = {
   you: '{{name}} (you)',
   invited: 'Invited',
   deactivated: 'Deactivated',
-  joined: { first: 'joined first', second: 'joined second', third: 'joined third', later: 'no. {{place}} to join' },
+  joined: {
+    first: 'joined first',
+    second: 'joined second',
+    third: 'joined third',
+    later: 'no. {{place}} to join',
+  },
   alone: 'Nobody else is here yet – invite your crew',
   noMatches: 'Nobody matches these filters.',
   clearFilters: 'Clear filters',

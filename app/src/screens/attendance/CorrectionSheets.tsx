@@ -28,6 +28,7 @@ import { addMissedRecord, saveCorrection } from '../../services/attendance';
 import { useBranches } from '../../services/branches';
 import { useZone } from '../../services/clock';
 import { useMembers } from '../../services/people';
+import { usePersonLabels } from '../../services/personLabels';
 import { useMembership } from '../../stores/session';
 import { formatTimes } from './describe';
 import { RecordChips } from './RecordRow';
@@ -188,7 +189,9 @@ export function MissedRecordSheet({ day, branchId, memberId, onAdded, onClose }:
   const { t } = useTranslation();
   const membership = useMembership();
   const zone = useZone();
-  const people = (useMembers().data ?? []).filter((person) => mayDecideFor(membership, person));
+  const { data: members = [] } = useMembers();
+  const labelOf = usePersonLabels(members);
+  const people = members.filter((person) => mayDecideFor(membership, person));
   const branches = useBranchOptions();
   const initial = {
     memberId: memberId ?? '',
@@ -231,7 +234,7 @@ export function MissedRecordSheet({ day, branchId, memberId, onAdded, onClose }:
         form={form}
         name="memberId"
         label={t('attendance.form.person')}
-        options={people.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+        options={people.map((person) => ({ value: person.id, label: labelOf(person) }))}
       />
       <TimesFields form={form} branches={branches} />
     </FormSheet>

@@ -6,15 +6,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { TextField } from '../../components/form/fields';
 import { Submit } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
 import { enterOrganisation } from '../../services/account';
 import { call } from '../../services/http';
+import { useMayFound } from '../../services/ownAccount';
 import { dropInvite, holdInvite } from '../../services/pendingInvite';
 import { usePendingInvite } from '../../stores/pendingInvite';
 import { useSession } from '../../stores/session';
 import { AccountFooter } from './AccountFooter';
+import { InviteCodeField } from './InviteCodeField';
 import { useInviteOffer } from './useInviteOffer';
 import { WelcomeCard } from './WelcomeCard';
 
@@ -42,6 +43,7 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
     await enterOrganisation((await call(peopleRoutes.redeem, { body })).orgId);
   });
   const { offer, refusal } = useInviteOffer(useWatch({ control: form.control, name: 'code' }));
+  const mayFound = useMayFound();
   const pending = usePendingInvite((invite) => invite.code);
   const { setValue } = form;
   useEffect(() => {
@@ -53,16 +55,7 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
 
   return (
     <WelcomeCard title={t('auth.join.title')} subtitle={t(code ? 'auth.join.hasCode' : 'auth.join.subtitle')}>
-      <TextField
-        form={form}
-        name="code"
-        label={t('auth.join.code')}
-        help={t('auth.join.codeHelp')}
-        icon="ticket-outline"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-      />
+      <InviteCodeField form={form} />
       {offer && (
         <Callout
           tone="info"
@@ -75,12 +68,14 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
         />
       )}
       <Submit form={form} submitLabel={t('auth.join.submit')} />
-      <Button
-        kind="secondary"
-        icon="business-outline"
-        label={t('auth.join.toCreate')}
-        onPress={() => navigation.navigate('createOrganisation', undefined, { pop: true })}
-      />
+      {mayFound && (
+        <Button
+          kind="secondary"
+          icon="business-outline"
+          label={t('auth.join.toCreate')}
+          onPress={() => navigation.navigate('createOrganisation', undefined, { pop: true })}
+        />
+      )}
       <AccountFooter />
     </WelcomeCard>
   );

@@ -1,7 +1,7 @@
 import { accountRoutes } from '@gig/core/accounts/routes';
 import { signUp } from '@gig/core/accounts/schemas';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { PasswordField } from '../../components/form/fields';
@@ -9,18 +9,36 @@ import { Submit } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
 import { beginSession } from '../../services/account';
 import { call } from '../../services/http';
+import { useAccountApi } from '../../services/ownAccount';
+import { dropInvite } from '../../services/pendingInvite';
+import { usePendingInvite } from '../../stores/pendingInvite';
 import { EmailField } from './EmailField';
+import { InviteCodeField } from './InviteCodeField';
 import { NameField } from './NameField';
 import { WelcomeCard } from './WelcomeCard';
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useForm(signUp, { displayName: '', email: '', password: '' }, (body) =>
-    call(accountRoutes.signUp, { body }).then(beginSession),
-  );
+  const needsInvite = !!useAccountApi(accountRoutes.signInOptions).data?.needsInvite;
+  const linked = usePendingInvite((invite) => invite.code);
+  const form = useForm(signUp, { displayName: '', email: '', password: '' }, async (body) => {
+    const signedIn = await call(accountRoutes.signUp, { body });
+    // They have joined with it, so Join has nothing left to do.
+    if (body.code) dropInvite();
+    await beginSession(signedIn);
+  });
+  const { setValue } = form;
+  useEffect(() => {
+    setValue('code', needsInvite ? (linked ?? '') : undefined);
+  }, [needsInvite, linked, setValue]);
+
   return (
-    <WelcomeCard title={t('auth.signUp.title')} subtitle={t('auth.signUp.subtitle')}>
+    <WelcomeCard
+      title={t('auth.signUp.title')}
+      subtitle={t(needsInvite ? 'auth.signUp.invitedOnly' : 'auth.signUp.subtitle')}
+    >
+      {needsInvite && <InviteCodeField form={form} />}
       <NameField form={form} />
       <EmailField form={form} />
       <PasswordField

@@ -14,8 +14,6 @@ import { Column } from '../../components/layout';
 import { showToast } from '../../components/Toast';
 import { addBranch, changeBranch, deleteBranch, useBranches } from '../../services/branches';
 import { useMembers, useOpenInvites } from '../../services/people';
-import { addBranch, changeBranch, deleteBranch } from '../../services/branches';
-import { useMembers } from '../../services/people';
 import { usePersonLabels } from '../../services/personLabels';
 import { useMembership } from '../../stores/session';
 import { FenceFields } from './FenceFields';

@@ -48,7 +48,9 @@ function RosterRow({ entry: { id, name, role, status, member }, branches, onOpen
   return (
     <GroupedList>
       <ListRow
-        leading={member ? <Avatar name={member.displayName} /> : <IconSquare name="mail-outline" tone="info" round />}
+        leading={
+          member ? <Avatar name={member.displayName} /> : <IconSquare name="mail-outline" tone="info" round />
+        }
         title={title}
         subtitle={branches}
         spokenLabel={[title, roleName, branches, statusName].filter(Boolean).join(', ')}

@@ -17,7 +17,11 @@ export interface RosterEntry {
 
 const statusOrder: RosterEntry['status'][] = ['invited', 'active', 'deactivated'];
 
-export function buildRoster(members: Member[], invites: Invite[], labelOf: (member: Member) => string): RosterEntry[] {
+export function buildRoster(
+  members: Member[],
+  invites: Invite[],
+  labelOf: (member: Member) => string,
+): RosterEntry[] {
   const entries: RosterEntry[] = [
     ...members.map((member) => ({ ...member, name: labelOf(member), member })),
     ...invites.map((invite) => ({

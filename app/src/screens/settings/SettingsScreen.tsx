@@ -13,7 +13,7 @@ import { Screen } from '../../components/Screen';
 import { showFailure } from '../../components/Toast';
 import { go } from '../../navigation/go';
 import { useAttempt } from '../../services/attempt';
-import { exportOwnData } from '../../services/ownAccount';
+import { exportOwnData, useMayFound } from '../../services/ownAccount';
 import { useUnsentWrites } from '../../services/queue/writes';
 import { useAppearance } from '../../stores/appearance';
 import { useMembership, useSession } from '../../stores/session';
@@ -87,6 +87,7 @@ function Organisations(): ReactElement {
   const navigation = useNavigation();
   const { member, organisation } = useMembership();
   const memberships = useSession((session) => session.account?.memberships);
+  const mayFound = useMayFound();
   return (
     <Section title={t('auth.yourOrganisations')}>
       <GroupedList>
@@ -107,12 +108,14 @@ function Organisations(): ReactElement {
           title={t('auth.joinAnother')}
           onPress={() => navigation.navigate('join')}
         />
-        <ListRow
-          icon="add"
-          tone="neutral"
-          title={t('auth.create.title')}
-          onPress={() => navigation.navigate('createOrganisation')}
-        />
+        {mayFound && (
+          <ListRow
+            icon="add"
+            tone="neutral"
+            title={t('auth.create.title')}
+            onPress={() => navigation.navigate('createOrganisation')}
+          />
+        )}
       </GroupedList>
     </Section>
   );

@@ -6,6 +6,7 @@ import { formatMoment } from '../../locales/format';
 import { useBranches } from '../../services/branches';
 import { useZone } from '../../services/clock';
 import { useMembers } from '../../services/people';
+import { usePersonLabels } from '../../services/personLabels';
 import { useMembership } from '../../stores/session';
 
 /** How the fields of a task or a series read, where an edit of them is shown. */
@@ -15,8 +16,11 @@ export function useWorkWords(): Required<FieldWords<TaskFields>> {
   const mayEdit = hasRole(useMembership(), 'manager');
   const { data: members = [] } = useMembers(mayEdit);
   const { data: branches = [] } = useBranches(mayEdit);
-  const nameOf = (id: string): string =>
-    members.find((member) => member.id === id)?.displayName ?? t('notices.somebody');
+  const labelOf = usePersonLabels(members);
+  function nameOf(id: string): string {
+    const member = members.find((each) => each.id === id);
+    return member ? labelOf(member) : t('notices.somebody');
+  }
   return {
     title: { label: t('tasks.fields.title') },
     description: { label: t('tasks.fields.description') },

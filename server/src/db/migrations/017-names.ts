@@ -12,10 +12,16 @@ export default async function foldTasksAgain(db: Db): Promise<void> {
     .where(sql<boolean>`length("searchText") != octet_length("searchText")`)
     .orderBy('id')
     .limit(TASKS_AT_ONCE);
-  for (let after: string | undefined = ''; after !== undefined; ) {
-    const rows: { id: string; title: string; description: string }[] = await tasks.where('id', '>', after).execute();
+  for (let after: string | undefined = ''; after !== undefined;) {
+    const rows: { id: string; title: string; description: string }[] = await tasks
+      .where('id', '>', after)
+      .execute();
     for (const task of rows)
-      await db.updateTable('tasks').set({ searchText: searchTextOf(task) }).where('id', '=', task.id).execute();
+      await db
+        .updateTable('tasks')
+        .set({ searchText: searchTextOf(task) })
+        .where('id', '=', task.id)
+        .execute();
     after = rows.at(-1)?.id;
   }
 }
