@@ -42,8 +42,8 @@ test('acceptance check 5: 600 m away is saved as outside, and highlighted live i
   server,
   open,
 }) => {
-  const { worker, manager, owner } = await staffedSite(server);
-  await checkIn(server, owner);
+  const { worker, manager } = await staffedSite(server);
+  await checkIn(server, manager);
   const log = await open(manager, '/attendance', { ...DESKTOP, now: NOW });
   await expect(rows(log)).toHaveCount(1);
   await expect(button(log, 'Not checked in, 1')).toBeVisible();
@@ -53,7 +53,7 @@ test('acceptance check 5: 600 m away is saved as outside, and highlighted live i
   await expect(state(phone)).toContainText('Outside geofence');
   const flagged = rows(log).filter({ hasText: worker.name });
   await expect(flagged).toContainText('Outside geofence');
-  expect(await ground(flagged)).not.toBe(await ground(rows(log).filter({ hasText: owner.name })));
+  expect(await ground(flagged)).not.toBe(await ground(rows(log).filter({ hasText: manager.name })));
   expect(await records(worker)).toMatchObject([{ inDistanceM: 600, flags: ['outside'] }]);
 
   await log.getByRole('tab', { name: 'Flagged, 1' }).click();
@@ -192,4 +192,55 @@ test('a manager adds a missed night shift, takes the worker’s own check-out, a
   await button(page, 'Void the record').click();
   await expect(button(page, 'Restore')).toBeVisible();
   expect(await records(worker)).toEqual([]);
+});
+
+test('a record leaves review only by a decision on what the manager saw', async ({ server, open }) => {
+  const { worker, manager, owner } = await staffedSite(server);
+  const record = await checkIn(server, worker, north(600));
+  server.setClock('2026-08-08T08:00:00Z');
+  const page = await open(manager, '/attendance/review', { now: server.now() });
+  await rows(page).dblclick({ delay: 150 });
+  await button(page, 'Add the check-out').click();
+  await field(page, 'Reason').fill('Left at midnight');
+  await button(page, 'Save correction').click();
+  await expect(shown(page, 'Give the check-out time.')).toBeVisible();
+
+  await field(page, 'Check-out time').fill('24:00');
+  await owner.patch(`attendance/${record.id}`, { outAt: '2026-06-08T17:00:00Z', reason: 'Left at five' });
+  await checkOut(server, worker, record, { at: '2026-06-08T18:00:00Z' });
+  await button(page, 'Save correction').click();
+  await expect(page.getByRole('radio', { name: /Mon 8 Jun, 17:00/ })).toBeVisible();
+  await page.getByRole('radio', { name: /Tue 9 Jun, 00:00/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Save/ }).click();
+  await expect(shown(page, 'The record is still to review.')).toBeVisible();
+  await expect(shown(page, '08:00 – 00:00 next day')).toBeVisible();
+
+  await button(page, 'Accept as it is').dblclick({ delay: 200 });
+  await expect(shown(page, 'Mina Patel accepted it as it is')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a phone that is 12 hours fast checks out, and next morning Home has moved on', async ({ server, open }) => {
+  const { worker } = await staffedSite(server);
+  const fast = { ...standing(20), now: '2026-06-08T20:00:00Z' };
+  const page = await open(worker, '/', { ...fast, permissions: [] });
+  await button(page, 'Check in').click();
+  await expect(shown(page, 'Nothing was recorded')).toBeVisible();
+  await page.context().grantPermissions(['geolocation']);
+  await sectionTab(page, 'Attendance').click();
+  await button(page, 'Check in').click();
+  await expect.poll(() => records(worker)).toMatchObject([{ status: 'open' }]);
+  await sectionTab(page, 'Home').click();
+  await expect(button(page, 'Check out')).toBeEnabled();
+  await expect(shown(page, 'Nothing was recorded')).toHaveCount(0);
+
+  server.setClock('2026-06-08T17:00:30Z');
+  await page.clock.fastForward('09:00:00');
+  await expect(state(page)).toContainText(/· (9\sh|8\sh\s59)/);
+  await button(page, 'Check out').click();
+  await expect.poll(() => records(worker)).toMatchObject([{ outAt: expect.stringContaining('08T17:00') }]);
+
+  server.setClock('2026-06-09T07:00:30Z');
+  await page.clock.fastForward('14:00:00');
+  await expect(state(page)).toContainText('Tuesday 9 JuneNot checked in');
 });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { checkIn, north, staffedSite } from '../../server/test/support/attendance.ts';
@@ -18,6 +18,15 @@ const clockedServer = { ...server, now: () => new Date().toISOString() };
 function position(metres, accuracy, more) {
   const { lat, lng } = north(metres);
   return { coords: { latitude: lat, longitude: lng, accuracy }, timestamp: Date.now(), ...more };
+}
+
+/** A press that comes right after another is taken for half of a double tap, and does nothing. */
+function pressUntil(name, findOutcome) {
+  return waitFor(async () => {
+    const button = screen.queryByRole('button', { name });
+    if (button) await fireEvent.press(button);
+    expect(findOutcome()).toBeOnTheScreen();
+  });
 }
 
 beforeEach(() => {
@@ -71,10 +80,9 @@ test('a manager reviews a flagged record and voids it', async () => {
   await screen.findByRole('heading', { name: 'Attendance to review' });
   await press(/^Wes Amari.*Outside geofence/);
   await screen.findByText('600 m');
-  await press('Void');
+  await pressUntil('Void', () => screen.getByLabelText('Reason'));
   await type('Reason', 'Checked in from home');
-  await press('Void the record');
-  expect(await screen.findByText('Mina Patel voided it')).toBeOnTheScreen();
+  await pressUntil('Void the record', () => screen.getByText('Mina Patel voided it'));
 });
 
 test('permission is asked for again only while it is missing or approximate', async () => {

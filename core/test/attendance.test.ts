@@ -186,6 +186,13 @@ test('queued punches end the record that a manager began, at each stage of their
   }
 });
 
+test('a queued check-in does not join a record that was closed early', () => {
+  const closed = { ...recordAt(at('08:00')), status: 'closed', flags: ['no_checkout'] };
+  const queue = [{ direction: 'in', recordId: 'again', punch: punch(at('09:00')) }];
+  const [newest] = previewPunches([closed], queue, { membership, sites: [home], now: at('09:00') });
+  assert.deepEqual([newest.id, newest.status], ['again', 'open']);
+});
+
 test('a phone that is 12 hours fast shows its check-out at the true time', () => {
   const queue = [{ direction: 'out', recordId: 'one', punch: punch(at('05:00', '09')) }];
   const surroundings = { membership, sites: [home], now: at('17:00'), skewMs: -12 * 3_600_000 };

@@ -96,9 +96,10 @@ test('the next day’s offline shift is not swallowed by a record left open on a
   const { worker, manager } = await staffedSite(server);
   server.setClock(monday('17:00'));
   await checkIn(server, worker);
-  server.setClock(tuesday('17:00'));
+  server.setClock(tuesday('08:30'));
   const id = randomUUID();
   await checkIn(server, worker, { id, at: tuesday('08:00'), mocked: true });
+  server.setClock(tuesday('17:00'));
   await assert.rejects(checkOut(server, manager, { id }), { code: 'not_found' });
   const record = await checkOut(server, worker, { id }, { at: tuesday('16:00') });
   assert.partialDeepStrictEqual(record, { id, warnings: ['mock_location'], needsReview: true });

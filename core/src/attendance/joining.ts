@@ -20,18 +20,21 @@ export function awaitsCheckOut({ inAt, outAt, voided }: StoredRecord, at: Instan
   return !voided && !outAt && inAt <= at && inAt >= staleBefore(at);
 }
 
-function takesCheckIn(record: StoredRecord, at: Instant): boolean {
-  const { inAt, outAt, voided } = record;
+function takesCheckIn(record: StoredRecord, at: Instant, now: Instant): boolean {
+  const { inAt, outAt, voided, status } = record;
   if (voided) return false;
   // A whole shift that a manager typed is a second account of the day, for them to compare with the person's own.
   if (outAt) return !wasTyped(record) && inAt <= at && at < outAt;
-  return at < inAt ? wasTyped(record) && msBetween(at, inAt) <= SAME_SHIFT_MS : awaitsCheckOut(record, at);
+  const isNear = Math.abs(msBetween(inAt, at)) <= SAME_SHIFT_MS;
+  if (at < inAt && !(isNear && wasTyped(record))) return false;
+  // One that was closed before its 16 hours were up told the person to check in again.
+  return inAt < staleBefore(now) ? isNear : status === 'open';
 }
 
 /** Which of the person's records a check-in made at `at` belongs to, if any. */
-export function findJoined<Row extends StoredRecord>(records: readonly Row[], at: Instant): Row | undefined {
+export function findJoined<Row extends StoredRecord>(records: readonly Row[], at: Instant, now: Instant): Row | undefined {
   const gap = ({ inAt }: Row): number => Math.abs(msBetween(inAt, at));
-  return records.filter((record) => takesCheckIn(record, at)).sort((a, b) => gap(a) - gap(b))[0];
+  return records.filter((record) => takesCheckIn(record, at, now)).sort((a, b) => gap(a) - gap(b))[0];
 }
 
 /** The record keeps its time. One that a manager began gains the reading, measured against `site`, its branch. */

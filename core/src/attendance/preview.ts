@@ -40,7 +40,7 @@ export function previewPunches(
     if (byId.has(recordId)) return undefined;
     const at = madeAt(punch);
     const out = punches.find((other) => other.direction === 'out' && other.recordId === recordId);
-    const joined = findJoined(liveRecords(), at);
+    const joined = findJoined(liveRecords(), at, now);
     return joined && !(out && isOtherShift(joined, madeAt(out.punch)))
       ? joinCheckIn(joined, siteOf(joined), punch, at)
       : judgeLateness(checkInRecord(recordId, membership, sites, punch, at), liveRecords());

@@ -54,7 +54,7 @@ export async function checkIn(
   const others = warnings.includes('synced_late')
     ? await listAround(db, { id, memberId: caller.member.id }, at)
     : [];
-  const stored = findJoined(others, at);
+  const stored = findJoined(others, at, now);
   if (!stored) return beginRecord(writing, id, punch);
 
   const site = await findSite(writing, stored.branchId);

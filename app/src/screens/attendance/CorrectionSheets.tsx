@@ -21,6 +21,7 @@ import { useEdit } from '../../components/form/useEdit';
 import { useForm, type Form } from '../../components/form/useForm';
 import { Column, Halves } from '../../components/layout';
 import type { Option } from '../../components/PickerSheet';
+import { guardPress } from '../../components/tapGuard';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { formatDay, formatMoment, joinFacts } from '../../locales/format';
@@ -149,10 +150,10 @@ export function VoidSheet({ record, onClose }: RecordSheetProps): ReactElement {
   const voided = !opened.voided;
   const verb = voided ? 'void' : 'restore';
   const form = useForm(reasonForm, { reason: '' }, async ({ reason }) => {
-    // The first press after a change is refused. The next one decides on the record as the sheet now shows it.
+    // The first press after a change is refused. The next, unless it is half of a double tap, decides on what the sheet now shows.
     if (record.voided !== voided) {
       await saveCorrection(isWarned ? record : opened, { reason, voided }).catch((error: unknown) => {
-        setWarned(error instanceof Refusal && error.code === 'version_conflict');
+        if (error instanceof Refusal && error.code === 'version_conflict') guardPress(() => setWarned(true));
         throw error;
       });
     }

@@ -88,7 +88,7 @@ export function RecordHistory({ record, onUseTime }: Props): ReactElement | null
             {!!event.reason && <Text>{t('attendance.events.reason', { reason: event.reason })}</Text>}
             {timeToUse(event, record) && (
               <Row>
-                <Button
+                <Button guarded
                   kind="soft"
                   size="small"
                   label={t('attendance.events.useTime')}

@@ -7,6 +7,7 @@ import { Chip } from '../../components/Chip';
 import { Icon, IconSquare } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { SyncMark } from '../../components/SyncMark';
+import { guardPress, useTapGuard } from '../../components/tapGuard';
 import { Text } from '../../components/Text';
 import { formatDay, joinFacts } from '../../locales/format';
 import { go } from '../../navigation/go';
@@ -62,14 +63,17 @@ export function RecordRow({ record, by }: Props): ReactElement {
   const isOnServer = !useUnsentWrites().some(
     ({ subject, state }) => subject === record.id && state === 'pending',
   );
+  // A second tap would land on the record's own buttons.
+  const open = (): void => guardPress(() => go('attendance.record', { id: record.id }));
+  const guard = useTapGuard();
 
   return (
     <Card
       shape="listCard"
       tone={tint}
       testID="attendance-row"
-      press={isOnServer ? { label, onPress: () => go('attendance.record', { id: record.id }) } : undefined}
-      style={{ flexDirection: 'row', alignItems: 'center', paddingVertical: space.md }}
+      press={isOnServer ? { label, onPress: open } : undefined}
+      style={{ flexDirection: 'row', alignItems: 'center', paddingVertical: space.md, ...guard }}
     >
       {by === 'day' ? (
         <IconSquare

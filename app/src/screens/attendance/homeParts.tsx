@@ -7,6 +7,7 @@ import { Chip } from '../../components/Chip';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { KeyFigure } from '../../components/KeyFigure';
 import { Section } from '../../components/layout';
+import { guardPress } from '../../components/tapGuard';
 import { joinFacts } from '../../locales/format';
 import { t as translate } from '../../locales/i18n';
 import { go } from '../../navigation/go';
@@ -52,7 +53,7 @@ function PersonIn({ record }: { record: AttendanceRecord }): ReactElement {
       spokenLabel={joinFacts(record.displayName, subtitle, gravest?.label)}
       leading={<Avatar name={record.displayName} />}
       trailing={gravest && <Chip label={gravest.label} tone={gravest.tone} />}
-      onPress={() => go('attendance.record', { id: record.id })}
+      onPress={() => guardPress(() => go('attendance.record', { id: record.id }))}
     />
   );
 }

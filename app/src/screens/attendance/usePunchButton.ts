@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform } from 'react-native';
 import type { IconName } from '../../components/Icon';
@@ -23,12 +23,25 @@ export interface PunchButton {
 
 const standingAfter = (recordId: string | undefined, isIn: boolean): string => `${recordId} ${isIn}`;
 
+const TURN_MS = 600;
+
+/** True just after news from elsewhere has turned the button round, when a finger may be on its way to the old one. */
+function useHasJustTurned(isIn: boolean): boolean {
+  const [wasIn, setWasIn] = useState(isIn);
+  useEffect(() => {
+    const timer = setTimeout(() => setWasIn(isIn), TURN_MS);
+    return () => clearTimeout(timer);
+  }, [isIn]);
+  return wasIn !== isIn;
+}
+
 export function usePunchButton(own: OwnAttendance): PunchButton {
   const { open, latest } = own;
   const standing = standingAfter(latest?.id, !!open);
   const { t } = useTranslation();
   const zone = useZone();
   const phase = usePunchPhase();
+  const hasJustTurned = useHasJustTurned(!!open);
   const { attempt } = useAttempt(showFailure);
   const [last, setLast] = useState<{ trouble: Trouble; standing: string } | null>(null);
 
@@ -48,7 +61,7 @@ export function usePunchButton(own: OwnAttendance): PunchButton {
     icon: open ? 'log-out-outline' : 'log-in-outline',
     onPress: () => void attempt(punch),
     busy: phase === 'locating',
-    disabled: phase === 'resting',
+    disabled: phase === 'resting' || hasJustTurned,
     trouble: last?.standing === standing ? last.trouble : null,
   };
 }
