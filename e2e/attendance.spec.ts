@@ -220,7 +220,10 @@ test('a record leaves review only by a decision on what the manager saw', async 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('a phone that is 12 hours fast checks out, and next morning Home has moved on', async ({ server, open }) => {
+test('a phone that is 12 hours fast checks out, and next morning Home has moved on', async ({
+  server,
+  open,
+}) => {
   const { worker } = await staffedSite(server);
   const fast = { ...standing(20), now: '2026-06-08T20:00:00Z' };
   const page = await open(worker, '/', { ...fast, permissions: [] });

@@ -162,7 +162,8 @@ test('a security firm lives a week of night shifts, from an empty server to payr
     await expect(visible(desk, 'attendance-row')).toHaveText([/Outside geofence/]);
     await desk.reload();
     await expect(desk.getByRole('tab', { name: 'Flagged, 1', selected: true })).toBeVisible();
-    await logShift(kofi, '30 min');
+    await button(kofi, 'Shifts to log, 1 shift has no hours yet').click();
+    await logShift(kofi, '30 min', /^Log Tue 9 Jun/);
     await synced(kofi);
   });
 

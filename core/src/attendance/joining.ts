@@ -32,7 +32,11 @@ function takesCheckIn(record: StoredRecord, at: Instant, now: Instant): boolean 
 }
 
 /** Which of the person's records a check-in made at `at` belongs to, if any. */
-export function findJoined<Row extends StoredRecord>(records: readonly Row[], at: Instant, now: Instant): Row | undefined {
+export function findJoined<Row extends StoredRecord>(
+  records: readonly Row[],
+  at: Instant,
+  now: Instant,
+): Row | undefined {
   const gap = ({ inAt }: Row): number => Math.abs(msBetween(inAt, at));
   return records.filter((record) => takesCheckIn(record, at, now)).sort((a, b) => gap(a) - gap(b))[0];
 }

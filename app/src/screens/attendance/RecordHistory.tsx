@@ -88,7 +88,8 @@ export function RecordHistory({ record, onUseTime }: Props): ReactElement | null
             {!!event.reason && <Text>{t('attendance.events.reason', { reason: event.reason })}</Text>}
             {timeToUse(event, record) && (
               <Row>
-                <Button guarded
+                <Button
+                  guarded
                   kind="soft"
                   size="small"
                   label={t('attendance.events.useTime')}

@@ -91,7 +91,8 @@ function NextToReview({ after }: { after: string }): ReactElement | null {
   const { data: waiting } = useRecordsToReview();
   const next = waiting?.find(({ id }) => id !== after);
   return next ? (
-    <Button guarded
+    <Button
+      guarded
       icon="arrow-forward"
       label={t('attendance.review.next')}
       onPress={() => setParams({ id: next.id })}
@@ -136,14 +137,16 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
         {mayCorrect && (lacksCheckOut || needsReview) && (
           <Pair>
             {lacksCheckOut && (
-              <Button guarded
+              <Button
+                guarded
                 icon="log-out-outline"
                 label={t('attendance.form.addCheckOut')}
                 onPress={() => setSheet({ name: 'correct', addsCheckOut: true })}
               />
             )}
             {needsReview && (
-              <Button guarded
+              <Button
+                guarded
                 kind={lacksCheckOut ? 'soft' : 'primary'}
                 icon="checkmark"
                 label={t('attendance.review.accept')}
@@ -156,14 +159,16 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
         {mayCorrect && (
           <Halves>
             {!voided && (
-              <Button guarded
+              <Button
+                guarded
                 kind="soft"
                 icon="create-outline"
                 label={t('attendance.form.correct')}
                 onPress={() => setSheet({ name: 'correct' })}
               />
             )}
-            <Button guarded
+            <Button
+              guarded
               kind={voided ? 'soft' : 'softDanger'}
               icon={voided ? 'refresh-outline' : 'ban-outline'}
               label={t(voided ? 'attendance.form.restore' : 'attendance.form.void')}
