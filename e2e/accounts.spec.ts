@@ -179,3 +179,48 @@ test('a screen that cannot be drawn offers the way back to Home', async ({ serve
   await expect(heading(page, owner.name)).toBeVisible();
   await page.close();
 });
+
+test('an invite waits for no later person on a shared device, and Join says what it is for', async ({
+  server,
+  open,
+}) => {
+  const { owner, addBranch } = await foundCompany(server);
+  const { code } = await owner.post('invites', { role: 'manager', branchId: (await addBranch()).id });
+  const later = await signUp(server);
+  const page = await open(null, `/join?code=${code}`);
+  await button(page, 'I already have an account').click();
+  await page.goto('/');
+  await field(page, 'E-mail').fill(later.email);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await expect(field(page, 'Invite code')).toHaveValue('');
+
+  await page.goto(`/join?code=${code}`);
+  await expect(shown(page, 'Harbour Security')).toBeVisible();
+  await expect(shown(page, 'You join as a manager at Dockside.')).toBeVisible();
+  await button(page, 'Sign out').click();
+  await field(page, 'E-mail').fill(later.email);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await expect(field(page, 'Invite code')).toHaveValue('');
+
+  await field(page, 'Invite code').fill(`Code: ${code}.`);
+  server.loseAnswer({ match: /redeem/ });
+  await button(page, 'Join').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  server.heal();
+  await button(page, 'Join').click();
+  await expect(heading(page, later.name)).toBeVisible();
+});
+
+test('signing out with no signal ends the sign-in once there is one', async ({ server, open }) => {
+  const { owner } = await foundCompany(server);
+  const page = await open(owner, '/settings');
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(owner.token);
+  await page.context().setOffline(false);
+  await expect.poll(async () => (await owner.send('GET', '/me')).status).toBe(401);
+});

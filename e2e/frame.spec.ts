@@ -33,7 +33,7 @@ test('a worker has no manager’s sections, and a link to one leads Home', async
   await expect(sectionTab(page, 'People')).toHaveCount(0);
 });
 
-test('an ended sign-in returns to Sign in, and a deactivated person reads "Access removed"', async ({
+test('an ended sign-in returns to Sign in, and a deactivated person reads "Access removed" until they are back', async ({
   server,
   open,
 }) => {
@@ -44,6 +44,8 @@ test('an ended sign-in returns to Sign in, and a deactivated person reads "Acces
 
   await company.owner.patch(`members/${leaver.id}`, { status: 'deactivated' });
   await expect(leavers.getByRole('heading', { name: 'Access removed' })).toBeVisible();
+  await company.owner.patch(`members/${leaver.id}`, { status: 'active' });
+  await expect(sectionTab(leavers, 'Home')).toBeVisible();
   await other.post('/auth/logout');
   await expect(button(others, 'Sign in')).toBeVisible();
 });

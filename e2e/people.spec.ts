@@ -1,3 +1,4 @@
+import { checkIn, staffedSite } from '../server/test/support/attendance.ts';
 import { button, DESKTOP, expect, field, foundCompany, shown, signUp, test } from './support/fixtures.ts';
 
 const dialog = (page) => page.getByRole('dialog');
@@ -89,5 +90,50 @@ test('an Owner finds, moves, deactivates and reactivates somebody, and hands ove
     await button(page, step).click();
     await expect(shown(page, outcome)).toBeVisible();
   }
-  expect((await owner.get('/me')).memberships[0].member.role).toBe('manager');
+  const { role, branchIds } = (await owner.get('/me')).memberships[0].member;
+  expect([role, branchIds.length]).toEqual(['manager', 2]);
+});
+
+test('the first branch takes everybody in, and Home asks for somebody who has lost theirs', async ({
+  server,
+  open,
+}) => {
+  const { owner, hire } = await foundCompany(server);
+  const worker = await hire('worker');
+  const page = await open(owner, '/branches?edit=new');
+  await field(page, 'Name').fill('Dockside');
+  await field(page, 'Latitude').fill(`51°30'26.6"N 0°07'40.1"W`);
+  await expect(page.getByRole('switch', { name: /^Put everybody/ })).toBeChecked();
+  await button(page, 'Save').click();
+  await expect(shown(page, '1 person')).toBeVisible();
+
+  await owner.patch(`members/${worker.id}`, { branchIds: [] });
+  await page.goto('/');
+  await button(page, /^People to put in a branch/).click();
+  await expect(button(page, /^Olivia Hart/)).toBeHidden();
+  await button(page, 'Wes Amari, Worker, No branch').click();
+  await expect(shown(page, /only Owners see them/)).toBeVisible();
+});
+
+test('deactivating, and switching a module off, first say what they will end', async ({ server, open }) => {
+  const { owner, manager, worker } = await staffedSite(server);
+  for (const person of [manager, worker]) await checkIn(server, person);
+  const page = await open(owner, '/people');
+  await button(page, /^Wes Amari/).click();
+  await button(page, 'Deactivate').click();
+  await expect(shown(page, /^Checked in since/)).toBeVisible();
+  await button(page, 'Deactivate').click();
+  await expect(shown(page, 'Wes Amari is deactivated')).toBeVisible();
+
+  await page.goto('/settings/modules');
+  for (const [name, effect] of [
+    ['Attendance', /^1 person is checked in/],
+    ['Branches', /^Every manager will then see/],
+  ]) {
+    const toggle = page.getByRole('switch', { name });
+    await toggle.click();
+    await expect(shown(page, effect)).toBeVisible();
+    await button(page, 'Switch off').click();
+    await expect(toggle).not.toBeChecked();
+  }
 });

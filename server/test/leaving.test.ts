@@ -125,6 +125,9 @@ test('everybody is told that the organisation is to be deleted, until that is wi
   const { id, owner, worker } = await atWork();
   const request = await owner.post('/deletion-requests', { scope: 'organisation', orgId: id });
   assert.equal((await worker.get('home')).deletionDueAt, request.dueAt);
+  const kinds = async () => (await worker.get('notices')).items.map(({ kind }) => kind);
+  assert.deepEqual(await kinds(), ['deletion.coming']);
   await owner.delete(`/deletion-requests/${request.id}`);
   assert.equal((await worker.get('home')).deletionDueAt, undefined);
+  assert.deepEqual(await kinds(), []);
 });

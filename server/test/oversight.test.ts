@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkIn, north } from './support/attendance.ts';
+import { checkIn, checkOut, north } from './support/attendance.ts';
 import { foundCompany } from './support/company.ts';
 import { ask, decide, foundCrew, JUNE } from './support/leave.ts';
 import { listen } from './support/stream.ts';
@@ -187,6 +187,7 @@ test('what names no branch counts at the home branch, so the branches add up to 
       await rowsIn('attendance.csv'),
       attendance.expected,
       day.absentCount,
+      (await owner.get(`attendance?${query}`)).items.length,
     ];
   }
   const [whole, dock, other] = [await figuresOf(), await figuresOf(branch), await figuresOf(yard)];
@@ -205,6 +206,28 @@ test('what names no branch counts at the home branch, so the branches add up to 
 
   await owner.patch(`members/${worker.id}`, { homeBranchId: yard.id });
   assert.deepEqual((await figuresOf(yard)).slice(0, 5), [600, 2, 1, 2, 1]);
+});
+
+test('a day worked at two branches counts once, where it began', async () => {
+  const { owner, worker, branch, yard } = await twoBranches();
+  for (const site of [yard, branch]) {
+    const shift = await checkIn(server, worker, north(0, site));
+    server.advanceClock(60_000);
+    await checkOut(server, worker, shift, north(0, site));
+    server.advanceClock(60_000);
+  }
+  const daysAt = async ({ id }) => {
+    const { attended, expected } = (await owner.get(`reports?${JUNE}&branchId=${id}`)).attendance;
+    return [attended, expected];
+  };
+  // The one day expected at the home branch is the colleague's.
+  assert.deepEqual(
+    [await daysAt(yard), await daysAt(branch)],
+    [
+      [1, 1],
+      [0, 1],
+    ],
+  );
 });
 
 test('a home branch is always one of the person’s own', async () => {

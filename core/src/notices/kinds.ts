@@ -18,6 +18,7 @@ export const noticeKinds = [
   'attendance.voided',
   'attendance.restored',
   'deletion.requested',
+  'deletion.coming',
 ] as const;
 
 export type NoticeKind = (typeof noticeKinds)[number];

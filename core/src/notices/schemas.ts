@@ -36,6 +36,7 @@ const optionalKind = z
     'attendance.voided',
     'attendance.restored',
     'deletion.requested',
+    'deletion.coming',
   ]);
 export const optionalKinds = optionalKind.options;
 export type OptionalKind = z.output<typeof optionalKind>;

@@ -68,11 +68,12 @@ export class AttendanceTally {
 
   /** Only those given to `expect` count, once each. A day on which they were not due adds to both sides. */
   attend(day: Day, memberIds: readonly string[]): void {
-    const place = this.placeOf(day);
-    for (const memberId of memberIds) {
-      const marks = this.marksOf.get(memberId);
-      if (marks && marks[place] !== NO_WORKER) marks[place] = ATTENDED;
-    }
+    this.mark(day, memberIds, ATTENDED);
+  }
+
+  /** The day counts in another branch's tally, so on neither side of this one. */
+  attendElsewhere(day: Day, memberIds: readonly string[]): void {
+    this.mark(day, memberIds, OFF);
   }
 
   count(): { byPeriod: AttendanceReport['byPeriod']; byWorker: Map<string, Counts> } {
@@ -92,6 +93,14 @@ export class AttendanceTally {
       byWorker.set(memberId, counts);
     }
     return { byPeriod, byWorker };
+  }
+
+  private mark(day: Day, memberIds: readonly string[], mark: number): void {
+    const place = this.placeOf(day);
+    for (const memberId of memberIds) {
+      const marks = this.marksOf.get(memberId);
+      if (marks && marks[place] !== NO_WORKER) marks[place] = mark;
+    }
   }
 
   /** Where these days start and stop within the range, as `slice` takes it. */

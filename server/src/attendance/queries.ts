@@ -6,7 +6,7 @@ import type { DayRange, Page } from '@gig/core/fields';
 import { hasRole } from '@gig/core/permissions';
 import { shiftInstant, type Instant } from '@gig/core/zone';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { visiblePerson } from '../access/visibility.ts';
+import { madeForBranch, visiblePerson } from '../access/visibility.ts';
 import { readPage } from '../db/paging.ts';
 import { unindexed } from '../db/planning.ts';
 import { prepared } from '../db/prepared.ts';
@@ -61,7 +61,7 @@ export function visibleRecords(
   among: Records = db.selectFrom('attendance').where('attendance.orgId', '=', caller.organisation.id),
 ): Records {
   const records = among.where(visiblePerson(caller, 'attendance.memberId', 'attendance.branchId'));
-  return branchId ? records.where('attendance.branchId', '=', branchId) : records;
+  return branchId ? records.where(madeForBranch('attendance', branchId)) : records;
 }
 
 const names = [

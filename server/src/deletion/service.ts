@@ -15,6 +15,9 @@ import type { DeletionRequestRow } from './tables.ts';
 /** Requests are made, withdrawn and carried out one at a time. */
 export const DELETION_LOCK = { name: 'deletion' };
 
+/** A statement takes only so many values. */
+const NOTICES_AT_ONCE = 1000;
+
 async function requireOwner(db: Db, orgId: string, userId: string): Promise<Member> {
   const member = await findMemberOfUser(db, orgId, userId);
   if (!member) throw notFound();
@@ -31,6 +34,28 @@ async function requireSuccessors(db: Db, userId: string, open: DeletionRequest[]
     'last_owner',
     `You are the last Owner of ${orphaned.name}. First make somebody else an Owner, or ask for the organisation to be deleted.`,
   );
+}
+
+/** The Owners have a notice of their own, which says who asked. */
+async function warnEverybody(
+  transaction: Transaction,
+  orgId: string,
+  request: DeletionRequestRow,
+): Promise<void> {
+  const members = await transaction.db
+    .selectFrom('members')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('status', '=', 'active')
+    .where('role', '!=', 'owner')
+    .execute();
+  while (members.length > 0) {
+    const to = members.splice(0, NOTICES_AT_ONCE).map(({ id }) => id);
+    await sendNotice(
+      { ...transaction, now: request.requestedAt },
+      { orgId, kind: 'deletion.coming', subjectId: request.id, actorId: null, to },
+    );
+  }
 }
 
 /** Asking again gives the open request, and does not move its date. */
@@ -71,7 +96,10 @@ export function requestDeletion(
         },
       );
     }
-    if (orgId) announce(orgChanged(orgId));
+    if (orgId) {
+      await warnEverybody(transaction, orgId, row);
+      announce(orgChanged(orgId));
+    }
     return withDueDate(row);
   });
 }

@@ -48,7 +48,7 @@ export function readableNotices({ db, caller }: Reading): SelectQueryBuilder<Tab
         ...(organisation.modules.tasks ? [exists(task)] : []),
         ...(organisation.modules.leave ? [exists(leave)] : []),
         ...(organisation.modules.attendance ? [exists(attendance)] : []),
-        ...(member.role === 'owner' ? [exists(deletion)] : []),
+        exists(member.role === 'owner' ? deletion : deletion.where('scope', '=', 'organisation')),
       ]),
     );
 }

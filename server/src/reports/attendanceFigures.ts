@@ -3,7 +3,7 @@ import { AttendanceTally } from '@gig/core/reports/attendanceTally';
 import { rateOf } from '@gig/core/reports/rates';
 import type { AttendanceReport } from '@gig/core/reports/schemas';
 import { dayIn } from '@gig/core/zone';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { staleOpen } from '../attendance/queries.ts';
 import { unindexed } from '../db/planning.ts';
 import { approvedLeave } from '../leave/queries.ts';
@@ -22,6 +22,10 @@ import {
 } from './scope.ts';
 
 const DAYS_PER_QUERY = 31;
+
+const isFirstOfDay = sql<SqlBool>`coalesce((select earlier.day from attendance as earlier
+  where earlier."memberId" = attendance."memberId" and earlier."inAt" < attendance."inAt" and earlier.voided = 0
+  order by earlier."inAt" desc limit 1), '') != attendance.day`;
 
 function countInto(counts: Map<string, number>, memberIds: string[]): void {
   for (const memberId of memberIds) counts.set(memberId, (counts.get(memberId) ?? 0) + 1);
@@ -71,21 +75,28 @@ async function readAttended(
 ): Promise<Map<string, number>> {
   const { db, caller, branchId } = scope;
   const madeHere = madeInScope(scope, 'attendance');
-  // A branch's own people count as present wherever they checked in: covering elsewhere is no absence.
+  // A day counts at the branch of its first check-in alone, so it is no absence at the person's home branch.
   const counted = branchId ? sql<SqlBool>`(${madeHere} or ${ofOwnPeople(scope, 'attendance')})` : madeHere;
+  const list = (condition: Expression<unknown>): RawBuilder<string | null> =>
+    sql`${lists.column} filter (where ${condition})`;
   const lateOf = new Map<string, number>();
   for (const range of splitRange(scope, DAYS_PER_QUERY)) {
     const days = await db
       .selectFrom('attendance')
-      .select(['day', lists.column.as('attended')])
-      .select(sql<string | null>`${lists.column} filter (where late = 1 and ${madeHere})`.as('late'))
+      .select([
+        'day',
+        (branchId ? list(sql`${madeHere} and ${isFirstOfDay}`) : lists.column).as('attended'),
+        (branchId ? list(sql`not ${madeHere}`) : sql<null>`null`).as('elsewhere'),
+        list(sql`late = 1 and ${madeHere}`).as('late'),
+      ])
       .where('orgId', '=', caller.organisation.id)
       .where(inRange(range))
       .where(counted)
       .where(sql<SqlBool>`voided = 0`)
       .groupBy('day')
       .execute();
-    for (const { day, attended, late } of days) {
+    for (const { day, attended, elsewhere, late } of days) {
+      tally.attendElsewhere(day, lists.idsIn(elsewhere));
       tally.attend(day, lists.idsIn(attended));
       countInto(lateOf, lists.idsIn(late));
     }

@@ -33,7 +33,10 @@ export const notices = {
     voided: '{{actor}} voided your attendance record',
     restored: '{{actor}} restored your attendance record',
   },
-  deletion: { requested: '{{actor}} asked for data to be deleted' },
+  deletion: {
+    requested: '{{actor}} asked for data to be deleted',
+    coming: 'This organisation is to be deleted. Export your data first',
+  },
   preferences: {
     title: 'Notification preferences',
     subtitle: 'What appears under the bell on Home',

@@ -25,6 +25,7 @@ export const lookOfKind: Record<NoticeKind, { name: IconName; tone: Tone }> = {
   'attendance.corrected': { name: 'create-outline', tone: 'violet' },
   'attendance.voided': { name: 'ban-outline', tone: 'neutral' },
   'attendance.restored': { name: 'refresh-outline', tone: 'info' },
+  'deletion.coming': { name: 'trash-outline', tone: 'danger' },
   'deletion.requested': { name: 'trash-outline', tone: 'danger' },
 };
 
