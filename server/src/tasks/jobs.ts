@@ -77,9 +77,9 @@ async function whereverFound(services: Services, wanted: Expression<SqlBool>, ch
   await takeTurns(services, new Map(organisations.map(({ id }) => [id, [chore]])));
 }
 
-/** A ticked step is a beginning too. */
+/** A ticked step is a beginning too. `lapsed` picks the index that holds rounds alone. */
 function neverBegun(now: Instant): Expression<SqlBool> {
-  return sql`status = 'open' and "seriesId" is not null and "dueAt" <= ${shiftInstant(now, -LAPSES_AFTER_MS)}
+  return sql`status = 'open' and lapsed = 0 and "seriesId" is not null and "dueAt" <= ${shiftInstant(now, -LAPSES_AFTER_MS)}
     and checklist not like '%"doneAt":"%'`;
 }
 

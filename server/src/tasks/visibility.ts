@@ -12,17 +12,25 @@ export const MAX_PARTS = 6;
 
 const unassigned: Condition = sql`tasks.unassigned = 1`;
 
-function assignedTo(memberId: string, { isUnfinished }: Narrowing = {}): Condition {
+function assignedTo(memberId: string, { isUnfinished }: Narrowing): Condition {
   const among = isUnfinished ? sql`and "unfinishedKey" is not null` : sql``;
   return sql`tasks.id in (select "taskId" from "taskAssignees" where "memberId" = ${memberId} ${among})`;
 }
 
 /** The SQL twin of core's `maySeeTask`. The query must also name the organisation. */
-export function visibleTask(viewer: Viewer, narrowing?: Narrowing): Condition {
+function overseenOr(own: Condition, viewer: Viewer): Condition {
   if (overseesAll(viewer)) return sql`true`;
-  const own = assignedTo(viewer.member.id, narrowing);
   if (viewer.member.role === 'worker') return own;
   return sql`(${overseenBranch(viewer, 'tasks.branchId')} or ${own})`;
+}
+
+/** For a task that the query has found by its id. It does not read the viewer's other assignments. */
+export function visibleTask(viewer: Viewer): Condition {
+  const memberId = viewer.member.id;
+  return overseenOr(
+    sql`exists (select 1 from "taskAssignees" where "taskId" = tasks.id and "memberId" = ${memberId})`,
+    viewer,
+  );
 }
 
 /** Spelt as in the index, where '' stands for no branch. */
@@ -44,7 +52,7 @@ export function visibleWhole(viewer: Membership, narrowing: Narrowing, few?: Con
   const conditions = [
     sql`${orgId} = ${viewer.organisation.id}`,
     few,
-    visibleTask(viewer, narrowing),
+    overseenOr(assignedTo(viewer.member.id, narrowing), viewer),
     branchId && sql`${branchKey} = ${branchId}`,
     assigneeId === 'none' ? unassigned : assigneeId && assignedTo(assigneeId, narrowing),
   ];

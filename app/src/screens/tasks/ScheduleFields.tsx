@@ -74,7 +74,7 @@ export function ScheduleFields({ form }: Props): ReactElement {
   function drawLine(line: TimeLine, label: string, change: (line: TimeLine) => void): ReactElement {
     const { isNextMorning } = splitTime(timesOf(lines)[lines.indexOf(line)] ?? '');
     return (
-      <Row role="group" aria-label={label}>
+      <Row>
         <Column grow>
           <ClockInput
             mode="time"

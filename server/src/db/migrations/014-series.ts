@@ -8,7 +8,7 @@ const columns = `
 alter table tasks add column lapsed integer not null default 0;
 drop index tasks_falling_due;
 create index tasks_falling_due on tasks ("orgId", "overdueTold", "finishedAt", "dueAt") where "finishedAt" is null and "overdueTold" = 0;
-create index open_rounds on tasks ("orgId", status, "dueAt", "seriesId") where status = 'open' and "seriesId" is not null;
+create index open_rounds on tasks ("orgId", status, lapsed, "dueAt") where status = 'open' and "seriesId" is not null;
 
 alter table "taskSeries" add column "lookedAt" text;
 
