@@ -84,3 +84,27 @@ test('refused hours for somebody else are mended with their reason, and stay tha
   await expect(shown(page, ALL_SENT)).toBeVisible();
   expect(await weekOf(worker)).toMatchObject([{ start: at('09:00'), minutes: 120 }, { start: at('11:00') }]);
 });
+
+test('a queued change that meets a manager’s amendment is mended with both values in view', async ({
+  server,
+  open,
+}) => {
+  const { manager, worker } = await staffedSite(server);
+  const [{ id }] = (await worker.post('time-entries', { start: at('09:00'), end: at('17:00') })).items;
+  const page = await open(worker, '/time', { now: NOW });
+  await page.getByTestId('time-entry').click();
+  server.fail({ match: new RegExp(`^PATCH .*${id}$`) });
+  await field(page, 'End').fill('18:00');
+  await field(page, 'Note (optional)').fill('Stayed for the lorry');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await manager.patch(`time-entries/${id}?direct`, { end: at('16:00'), breakMin: 30, reason: 'Gate log' });
+  await sendWhatWaits(server, page);
+  await button(page, MEND).click();
+  await button(page, 'Save').click();
+  await page.getByRole('radio', { name: /^End, Theirs: .*16:00/ }).click();
+  await button(page, 'Save these choices').click();
+  await expect(shown(page, ALL_SENT)).toBeVisible();
+  expect(await weekOf(worker)).toMatchObject([{ minutes: 390, note: 'Stayed for the lorry' }]);
+});

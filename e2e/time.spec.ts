@@ -1,4 +1,4 @@
-import { log, MONDAY, NOW, weekOf } from '../server/test/support/time.ts';
+import { at, log, MONDAY, NOW, weekOf } from '../server/test/support/time.ts';
 import {
   button,
   DESKTOP,
@@ -45,14 +45,16 @@ test('acceptance check 8: with only time on, 09:00 to 17:30 less 30 minutes adds
   const worker = await (
     await foundCompany(server, { modules: ONLY_TIME, timeZone: 'Asia/Kolkata' })
   ).hire('worker');
-  const page = await open(worker, '/time', { now: NOW, timezoneId: 'America/Toronto' });
+  // The Sunday, as its night cannot be logged more than a day ahead.
+  server.setClock('2026-06-14T18:00:00Z');
+  const page = await open(worker, '/time', { now: server.now(), timezoneId: 'America/Toronto' });
   await expect(total(page)).toHaveText('0.00 h');
   await expect(shown(page, 'No hours this week')).toBeVisible();
   await typeHours(page, '09:00', '17:30', { breakMin: '30' });
   await save(page);
   await expect(entries(page)).toContainText([/09:00 – 17:30.*8\.00 h/]);
   await expect(total(page)).toHaveText('8.00 h');
-  expect((await weekOf(worker))[0].start).toBe('2026-06-12T03:30:00.000Z');
+  expect((await weekOf(worker))[0].start).toBe('2026-06-14T03:30:00.000Z');
 
   await typeHours(page, '22:00', '06:00', { date: '2026-06-14' });
   await button(page, 'Save').click();
@@ -279,4 +281,76 @@ test('a timer and an entry are logged against a task', async ({ server, open }) 
   await expect
     .poll(() => weekOf(worker))
     .toMatchObject([{ taskId: task.id }, { taskId: task.id, end: null }]);
+});
+
+test('an open form keeps a manager’s amendment, and Submit sends what its dialog showed', async ({
+  server,
+  open,
+}) => {
+  const { owner, hire } = await foundCompany(server);
+  const worker = await hire('worker');
+  const { id } = await log(worker, '09:00', '17:00');
+  const amend = (changes) => owner.patch(`time-entries/${id}`, { ...changes, reason: 'As on the gate log' });
+  const page = await open(worker, '/time', { now: NOW });
+  await entries(page).click();
+  await field(page, 'End').fill('18:00');
+  await amend({ start: at('08:00'), end: at('16:00') });
+  await button(page, 'Save').click();
+  await page.getByRole('radio', { name: /^End, Yours: .*18:00/ }).click();
+  await button(page, 'Save these choices').click();
+  await expect(total(page)).toHaveText('10.00 h');
+
+  await button(page, 'Submit week').click();
+  await amend({ breakMin: 120 });
+  await log(owner, '19:00', '22:00', { memberId: worker.id, reason: 'Call-out' });
+  await expect(total(page)).toHaveText('11.00 h');
+  await expect(sheet(page)).toContainText('10.00 h will go');
+  await button(page, 'Submit').click();
+  await expect(sheet(page)).toContainText('These hours have changed');
+  await expect(sheet(page)).toContainText('11.00 h will go');
+  await button(page, 'Submit').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await weekOf(worker)).toMatchObject([{ status: 'submitted' }, { status: 'submitted' }]);
+});
+
+test('the form warns of an approved week and a running timer, and opens the unlocked half of a night', async ({
+  server,
+  open,
+}) => {
+  const { owner, hire } = await foundCompany(server);
+  const worker = await hire('worker');
+  const { items } = await worker.post('time-entries', { start: at('22:00', '2026-06-07'), end: at('06:00') });
+  await worker.post('timesheets/submit', { weekStart: '2026-06-01' });
+  await owner.post('timesheets/review', { entryIds: [items[0].id], status: 'approved' });
+  await worker.post('time-entries', { start: at('15:00', '2026-06-12') });
+  const page = await open(worker, '/time', { now: NOW });
+  await entries(page).first().click();
+  await expect(sheet(page)).toContainText('The other part of this night is locked');
+  await field(page, 'End').fill('05:00');
+  await save(page);
+  await expect(total(page)).toHaveText('5.00 h');
+
+  await typeHours(page, '14:00', '16:00');
+  await expect(sheet(page)).toContainText('A timer has been running since');
+  await field(page, 'Date').fill('2026-06-03');
+  await expect(sheet(page)).toContainText('This week is approved already.');
+  await field(page, 'Date').fill('2026-12-03');
+  await button(page, 'Save').click();
+  await expect(sheet(page)).toContainText('more than 24 hours from now');
+});
+
+test('the counts of weeks on Home and in Reports open the weeks that they counted', async ({
+  server,
+  open,
+}) => {
+  const { owner, hire } = await foundCompany(server);
+  const worker = await hire('worker');
+  for (const day of ['2026-04-06', '2026-06-01']) await log(worker, '09:00', '17:00', { day });
+  const workers = await open(worker, '/', { now: NOW });
+  await button(workers, 'Past weeks to submit, 2').click();
+  await expect(workers.getByRole('radio')).toHaveText([/^1 Jun/, /^6 Apr/]);
+
+  const page = await open(owner, '/reports?from=2026-06-01&to=2026-06-12', { now: NOW });
+  await page.getByTestId('figure:Weeks not submitted').click();
+  await expect(button(page, /^Wes Amari, /)).toHaveAccessibleName(/1 Jun – 7 Jun/);
 });

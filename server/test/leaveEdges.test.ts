@@ -82,6 +82,21 @@ test('pieces are joined across a weekend, a holiday and a half day, however far 
   assert.equal((await calendarOf(colleague)).length, 2);
 });
 
+test('a manager sees an Owner’s sickness as a colleague does, also in the events about it', async () => {
+  const { manager, owner, branch } = await foundCrew(server);
+  await owner.patch(`members/${owner.id}`, { branchIds: [branch.id] });
+  const holiday = await decide(owner, await ask(owner, FRIDAY, TUESDAY), 'approved');
+  const sick = await fallSick(owner, holiday, TUESDAY, TUESDAY);
+  const stream = await listen(server, manager);
+  await owner.put(`leave-requests/${sick.id}/dates`, { startDate: TUESDAY, endDate: '2026-06-17' });
+  assert.deepEqual((await stream.next('leave.changed')).ids, [holiday.id]);
+  stream.close();
+  assert.deepEqual(
+    (await calendarOf(manager)).map(({ id, endDate, type }) => [id, endDate, type]),
+    [[holiday.id, '2026-06-17', undefined]],
+  );
+});
+
 test('sickness over a whole holiday makes it approved sick leave, and the history names what it was', async () => {
   const { worker, manager } = await foundCrew(server);
   const holiday = await record(manager, worker, FRIDAY, TUESDAY);

@@ -4,10 +4,11 @@ import type { DayRange } from '@gig/core/fields';
 import { joinForColleagues, worksBetween, type Approval } from '@gig/core/leave/colleagues';
 import { employedParts } from '@gig/core/leave/employment';
 import { standingStatuses } from '@gig/core/leave/rules';
-import type { Absence, CalendarQuery, Span } from '@gig/core/leave/schemas';
+import type { Absence, CalendarQuery, LeaveRequest, Span } from '@gig/core/leave/schemas';
 import { asColleague, hasRole } from '@gig/core/permissions';
 import { sql } from 'kysely';
 import { visiblePerson } from '../access/visibility.ts';
+import { countOf } from '../db/counting.ts';
 import type { Reading } from '../http/context.ts';
 import { endsBeforeLeaving, readSpells } from './employment.ts';
 import { personName, visibleRequests, type Requests } from './queries.ts';
@@ -18,6 +19,10 @@ import { readWorkingDays } from './workCalendar.ts';
 const MAX_ABSENCES = 20_000;
 /** How far beyond a range leave is read, to find what adjoins it. */
 const MARGIN_DAYS = 14;
+
+function widen({ from, to }: DayRange): DayRange {
+  return { from: shiftDay(from, -MARGIN_DAYS), to: shiftDay(to, MARGIN_DAYS) };
+}
 
 function touches({ from, to }: DayRange): (span: Span) => boolean {
   return ({ startDate, endDate }) => startDate <= to && endDate >= from;
@@ -47,7 +52,7 @@ async function readAbsences({ db, caller }: Reading, requests: Requests): Promis
 }
 
 /** The approved leave of everybody whose name and dates the caller may see. */
-function colleaguesLeave(reading: Reading, filter: Partial<CalendarQuery>): Requests {
+function colleaguesLeave(reading: Reading, filter: Partial<CalendarQuery> & { memberId?: string }): Requests {
   return visibleRequests(
     { ...reading, caller: asColleague(reading.caller) },
     { ...filter, status: 'approved' },
@@ -60,7 +65,7 @@ async function listJoined(
   { from, to, branchId }: CalendarQuery,
   narrow: (requests: Requests) => Requests = (requests) => requests,
 ): Promise<Absence[]> {
-  const wider = { from: shiftDay(from, -MARGIN_DAYS), to: shiftDay(to, MARGIN_DAYS) };
+  const wider = widen({ from, to });
   const read = async (requests: Requests): Promise<Approval[]> =>
     (await readAbsences(reading, requests)).map(({ type, ...approval }) => approval);
   const near = await read(narrow(colleaguesLeave(reading, { ...wider, branchId })));
@@ -101,4 +106,14 @@ export async function listAbsences(reading: Reading, query: CalendarQuery): Prom
 /** Everybody's as a colleague sees it, whoever asks. */
 export async function listNamesAndDates(reading: Reading, query: CalendarQuery): Promise<Absence[]> {
   return (await listJoined(reading, query)).sort(soonestFirst);
+}
+
+/** The id under which colleagues see a request: that of the entry which it is part of. */
+export async function idForColleagues(reading: Reading, request: LeaveRequest): Promise<string> {
+  const { id, memberId, startDate: from, endDate: to, status } = request;
+  if (status !== 'approved') return id;
+  const wider = widen({ from, to });
+  if ((await countOf(colleaguesLeave(reading, { ...wider, memberId }))) <= 1) return id;
+  const [entry] = await listJoined(reading, { from, to }, (all) => all.where('memberId', '=', memberId));
+  return entry?.id ?? id;
 }

@@ -67,14 +67,14 @@ export function visibleRequests(
   return requests;
 }
 
-async function toRequests({ db, caller }: Reading, rows: NamedRow[]): Promise<LeaveRequest[]> {
-  const requests = rows.map(({ counted, ...row }) => {
-    const request = { ...row, halfDay: row.halfDay === 1, overAllowance: false };
-    return { ...request, daysByYear: sharesByYear({ ...request, counted }) };
-  });
+function toRequest({ counted, ...row }: NamedRow): LeaveRequest {
+  const request = { ...row, halfDay: row.halfDay === 1, overAllowance: false };
+  return { ...request, daysByYear: sharesByYear({ ...request, counted }) };
+}
 
+async function markOverAllowance({ db, caller }: Reading, requests: readonly LeaveRequest[]): Promise<void> {
   const pending = requests.filter(({ status, days }) => status === 'pending' && days > 0);
-  if (pending.length === 0) return requests;
+  if (pending.length === 0) return;
   const { balanceOf } = await readLedger(
     db,
     caller.organisation.id,
@@ -86,7 +86,6 @@ async function toRequests({ db, caller }: Reading, rows: NamedRow[]): Promise<Le
       isOverdrawn(balanceOf(request.memberId, request.type, year).left),
     );
   }
-  return requests;
 }
 
 export async function listRequests(reading: Reading, query: LeaveQuery): Promise<Page<LeaveRequest>> {
@@ -94,13 +93,21 @@ export async function listRequests(reading: Reading, query: LeaveQuery): Promise
     by: ['startDate', 'id'],
     direction: query.order === 'latest' ? 'desc' : 'asc',
   });
-  return { ...page, items: await toRequests(reading, page.items) };
+  const items = page.items.map(toRequest);
+  await markOverAllowance(reading, items);
+  return { ...page, items };
+}
+
+/** Without `overAllowance`, which costs more than all the rest. */
+export async function readRequestToChange(reading: Reading, requestId: string): Promise<LeaveRequest> {
+  return toRequest(
+    await withNames(visibleRequests(reading)).where('id', '=', requestId).executeTakeFirstOrThrow(notFound),
+  );
 }
 
 export async function readRequest(reading: Reading, requestId: string): Promise<LeaveRequest> {
-  const rows = await withNames(visibleRequests(reading)).where('id', '=', requestId).execute();
-  const [request] = await toRequests(reading, rows);
-  if (!request) throw notFound();
+  const request = await readRequestToChange(reading, requestId);
+  await markOverAllowance(reading, [request]);
   return request;
 }
 

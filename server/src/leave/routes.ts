@@ -3,7 +3,6 @@ import type { Api } from '../http/api.ts';
 import { addAdjustment, removeAdjustment, setAllowance } from './allowances.ts';
 import { addLeave } from './asking.ts';
 import { listAllowances, readBalances } from './balances.ts';
-import { readCover } from './cover.ts';
 import { countQueue, readDetail } from './queries.ts';
 import { decideInParts } from './decisions.ts';
 import { addHoliday, changeHoliday, clearWorkWeek, removeHoliday, setWorkWeek } from './schedule.ts';
@@ -14,9 +13,7 @@ function serveRequests(api: Api): void {
   api.read(leaveRoutes.list, (reading, { query }) => api.longReads.byCost('leaveRequests', reading, query));
   api.read(leaveRoutes.count, (reading, { query }) => countQueue(reading, query.branchId));
   api.read(leaveRoutes.read, (reading, { params }) => readDetail(reading, params.id));
-  api.read(leaveRoutes.cover, async (reading, { params }) => ({
-    items: await readCover(reading, params.id),
-  }));
+  api.read(leaveRoutes.cover, (reading, { params }) => api.longReads.byCost('cover', reading, params.id));
   api.write(leaveRoutes.add, (writing, { body }) => addLeave(writing, body));
   api.write(leaveRoutes.changeStatus, (writing, { params, body }) => changeStatus(writing, params.id, body));
   api.writeInParts(leaveRoutes.decideMany, ({ body }) => decideInParts(body));

@@ -13,7 +13,7 @@ import type {
 import type { Member } from '@gig/core/people/schemas';
 import type { Writing } from '../http/context.ts';
 import { readVisibleMember } from '../people/queries.ts';
-import { readCountedLeave, readRequest } from './queries.ts';
+import { readCountedLeave, readRequestToChange } from './queries.ts';
 import { insertRequest, reviseRequest } from './records.ts';
 import { publish, requireDecider, requireFreeDates } from './steps.ts';
 import { readWorkingDays } from './workCalendar.ts';
@@ -44,7 +44,7 @@ export async function changeStatus(
   requestId: string,
   change: StatusChange,
 ): Promise<LeaveRequest> {
-  return applyStatus(writing, await readRequest(writing, requestId), change);
+  return applyStatus(writing, await readRequestToChange(writing, requestId), change);
 }
 
 export async function decideMany(
@@ -54,7 +54,7 @@ export async function decideMany(
   const results: DecisionResults = { items: [], skipped: [] };
   for (const { id, version } of requests) {
     try {
-      const request = await readRequest(writing, id);
+      const request = await readRequestToChange(writing, id);
       requireStatus(request, 'pending');
       results.items.push(await applyStatus(writing, request, { ...change, version }));
     } catch (error) {
@@ -71,7 +71,7 @@ async function readApproval(
   requestId: string,
   seenVersion: number | undefined,
 ): Promise<{ request: LeaveRequest; person: Member }> {
-  const request = await readRequest(writing, requestId);
+  const request = await readRequestToChange(writing, requestId);
   const person = await readVisibleMember(writing, request.memberId);
   requireDecider(writing, person);
   requireStatus(request, 'approved', seenVersion);

@@ -7,6 +7,7 @@ import { mayDecideFor, scopeOfPerson } from '@gig/core/permissions';
 import type { Writing } from '../http/context.ts';
 import { sendNotice } from '../notices/send.ts';
 import { listOverseers } from '../people/queries.ts';
+import { idForColleagues } from './calendar.ts';
 import { readRequest, visibleRequests } from './queries.ts';
 
 // What asking, deciding and changing leave have in common.
@@ -28,9 +29,13 @@ export async function publish(
   const told = isForManagers ? await listOverseers(db, caller.organisation, scope) : [person];
   const to = told.map(({ id }) => id);
   await sendNotice(writing, { orgId, kind, subjectId: requestId, actorId: caller.member.id, to });
-  const audience = { memberIds: [person.id], overseersOf: scope, withColleagues: changesCalendar };
-  announce({ type: 'leave.changed', orgId, ids: [requestId], audience });
-  return readRequest(writing, requestId);
+  const request = await readRequest(writing, requestId);
+  const shownAs = changesCalendar ? await idForColleagues(writing, request) : undefined;
+  const event = { type: 'leave.changed', orgId } as const;
+  const audience = { memberIds: [person.id], overseersOf: scope };
+  if (shownAs !== requestId) announce({ ...event, ids: [requestId], audience });
+  if (shownAs) announce({ ...event, ids: [shownAs], audience: { ...audience, withColleagues: true } });
+  return request;
 }
 
 export async function requireFreeDates(

@@ -6,6 +6,7 @@ import { readHome } from '../home/queries.ts';
 import type { Reading } from '../http/context.ts';
 import { listAbsences } from '../leave/calendar.ts';
 import { writeCalendarFile } from '../leave/calendarFile.ts';
+import { readCover } from '../leave/cover.ts';
 import { listRequests } from '../leave/queries.ts';
 import { listNotices } from '../notices/queries.ts';
 import { listMembers } from '../people/queries.ts';
@@ -73,6 +74,7 @@ const readers = {
   calendar: asJson(async (...asked: Parameters<typeof writeCalendarFile>) => ({
     items: await listAbsences(...asked),
   })),
+  cover: asJson(async (reading, requestId: string) => ({ items: await readCover(reading, requestId) })),
   calendarFile: writeCalendarFile,
 };
 

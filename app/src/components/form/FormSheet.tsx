@@ -11,6 +11,8 @@ interface SubmitProps<Typed extends FieldValues> {
   form: Form<Typed>;
   submitLabel: string;
   danger?: boolean;
+  /** For a button that may mean something else by the time of a second tap. */
+  guarded?: boolean;
 }
 
 /** The form's main button, under any failure that belongs to no one field. */
@@ -18,6 +20,7 @@ export function Submit<Typed extends FieldValues>({
   form,
   submitLabel,
   danger,
+  guarded,
 }: SubmitProps<Typed>): ReactElement {
   const { isSubmitting, errors } = useFormState({ control: form.control });
   return (
@@ -28,6 +31,7 @@ export function Submit<Typed extends FieldValues>({
         label={submitLabel}
         onPress={form.submit}
         busy={isSubmitting}
+        guarded={guarded}
       />
     </>
   );
@@ -38,6 +42,7 @@ export function FormSheet<Typed extends FieldValues>({
   form,
   submitLabel,
   danger,
+  guarded,
   footer,
   dirty,
   clash,
@@ -47,7 +52,7 @@ export function FormSheet<Typed extends FieldValues>({
   const { isDirty } = useFormState({ control: form.control });
   const buttons = (
     <>
-      <Submit form={form} submitLabel={submitLabel} danger={danger} />
+      <Submit form={form} submitLabel={submitLabel} danger={danger} guarded={guarded} />
       {footer}
     </>
   );

@@ -59,7 +59,8 @@ export function AskSheet({ recording, onClose }: { recording?: boolean; onClose:
   const { memberId, type, ...typed } = useWatch({ control: form.control });
   const { isSubmitting } = useFormState({ control: form.control });
   const requests = useRequestsOf(memberId || undefined);
-  const earlier = findEarlierSending({ ...form.getValues(), halfDay: !!typed.halfDay, id }, requests, ownId);
+  const { startDate = '', endDate = '', halfDay = false } = typed;
+  const earlier = type && findEarlierSending({ id, type, startDate, endDate, halfDay }, requests, ownId);
   const preview = memberId && type && (
     <>
       {earlier && !isSubmitting && <Callout tone="success" message={t('leave.form.arrived')} />}

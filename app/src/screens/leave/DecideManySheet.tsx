@@ -76,6 +76,7 @@ export function DecideManySheet({ onDecided, ...props }: Props & { onDecided: ()
       <Button
         kind={status === 'rejected' ? 'danger' : 'primary'}
         label={t(status === 'approved' ? 'leave.sheet.approve' : 'leave.sheet.reject')}
+        guarded
         busy={busy}
         onPress={() => void attempt(decide)}
       />

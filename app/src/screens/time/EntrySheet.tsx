@@ -142,6 +142,7 @@ export function EntrySheet({
       title={title ?? ownTitle}
       subtitle={subtitle ?? (isOwn ? undefined : person.displayName)}
       submitLabel={t('common.save')}
+      guarded={!!onSaved}
       footer={footer}
       clash={edit.clash}
       onClose={onClose}

@@ -42,7 +42,7 @@ export function StepSheet({
     sheet.onClose();
   });
   return (
-    <FormSheet {...sheet} form={form} submitLabel={confirmLabel}>
+    <FormSheet {...sheet} guarded form={form} submitLabel={confirmLabel}>
       <Text>{message}</Text>
       {children}
       {asks && (

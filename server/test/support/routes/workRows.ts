@@ -140,7 +140,7 @@ export const workRows = {
   'POST timesheets/submit': row(
     'worker',
     thoseConcerned,
-    sending((s) => ({ weekStart: MONDAY, ...forWorker(s) })),
+    sending((s) => ({ weekStart: MONDAY, seen: { groupIds: [s.entry.id], minutes: 180 }, ...forWorker(s) })),
   ),
   'POST timesheets/review': row(
     'manager',
