@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Membership } from '@gig/core/accounts/schemas';
 import type { Instant } from '@gig/core/zone';
 import { readAccount } from '../accounts/service.ts';
@@ -8,12 +8,13 @@ import { holdings } from './holdings.ts';
 import type { Pages } from './personalData.ts';
 
 const INDENT = '  ';
+const REST_MS = 2;
 
 let lastTurn: Promise<unknown> = Promise.resolve();
 
-/** However many exports are under way, one page is read in each turn of the event loop. */
+/** However many exports are under way, their pages take turns, with a rest between for other requests. */
 function nextTurn(): Promise<unknown> {
-  return (lastTurn = lastTurn.then(() => setImmediate()));
+  return (lastTurn = lastTurn.then(() => sleep(REST_MS)));
 }
 
 function toJson(value: unknown, indent: string): string {
