@@ -98,7 +98,7 @@ export class WriteQueue {
 
   /** As `send`, for after a gap in the connection, in which the server may have been restored. No write waits for it. */
   async catchUp(): Promise<void> {
-    this.checking ??= this.step(() => readLastDelivered(this.stored))
+    this.checking ??= this.lastDelivered()
       .then((last) => findLost(this.surroundings.send, this.stored.memberId, last))
       .then(async ({ size }) => size > 0 && (await this.requeueLost()) && this.send())
       // The next gap or write asks again.
@@ -136,13 +136,14 @@ export class WriteQueue {
 
   private async sendNext(): Promise<boolean> {
     const { send, author } = this.surroundings;
-    await this.read();
+    // Before the write is chosen: read after it, they might reflect a requeuing that the choice had missed.
+    const follows = await this.lastDelivered();
     const name = author();
     if (this.isClosed) return false;
     if (name) await adoptFormerWrites(send, this.stored, name, (work) => this.step(work));
-    const write = this.stored.writes.find(({ state }) => state === 'pending');
+    const write = (await this.read()).find(({ state }) => state === 'pending');
     if (!write) return false;
-    const refusal = await this.offer(write);
+    const refusal = await this.offer(write, follows);
     if (refusal) await this.step(() => this.fail(write.key, refusal));
     return true;
   }
@@ -160,16 +161,16 @@ export class WriteQueue {
   private async offerRefusedAgain(): Promise<boolean> {
     for (const write of this.refusedAfterRestore()) {
       if (this.isClosed) break;
+      const follows = await this.lastDelivered();
       // A new write does not wait behind them.
-      if (this.stored.writes.some(({ state }) => state === 'pending') || !(await this.offer(write)))
+      if (this.stored.writes.some(({ state }) => state === 'pending') || !(await this.offer(write, follows)))
         return true;
     }
     return false;
   }
 
   /** Gives the server's refusal, if that is final. */
-  private async offer(write: QueuedWrite): Promise<Refusal | undefined> {
-    const follows = await readLastDelivered(this.stored);
+  private async offer(write: QueuedWrite, follows: QueuedWrite[]): Promise<Refusal | undefined> {
     let answer: unknown;
     try {
       answer = await this.surroundings.send(this.toRequest(write, follows));
@@ -181,6 +182,10 @@ export class WriteQueue {
     }
     await this.step(() => this.deliver(write, answer));
     return undefined;
+  }
+
+  private lastDelivered(): Promise<QueuedWrite[]> {
+    return this.step(() => readLastDelivered(this.stored));
   }
 
   private async requeueLost(): Promise<boolean> {

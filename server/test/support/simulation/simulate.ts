@@ -25,18 +25,23 @@ async function readStoredTimes(db) {
   const [records, pieces, history] = await Promise.all([
     db.selectFrom('attendance').select(['id', 'inAt', 'outAt']).execute(),
     db.selectFrom('timeEntries').select(['groupId', 'start', 'end']).execute(),
-    db.selectFrom('taskEvents').select(['taskId', 'text', 'at']).orderBy('position').execute(),
+    db.selectFrom('taskEvents').select(['taskId', 'kind', 'text', 'at']).orderBy('position').execute(),
   ]);
   const recordsById = Map.groupBy(records, ({ id }) => id);
   const piecesById = Map.groupBy(pieces, ({ groupId }) => groupId);
   const lastChangeOf = new Map();
+  const lastNoteOf = new Map();
   const events = [];
   for (const event of history) {
     if (event.text) events.push({ ...event, previousAt: lastChangeOf.get(event.taskId) });
-    lastChangeOf.set(event.taskId, event.at);
+    if (event.kind !== 'note') lastChangeOf.set(event.taskId, event.at);
+    else {
+      assert.ok(event.at >= (lastNoteOf.get(event.taskId) ?? ''), `The note ${event.text} was overtaken.`);
+      lastNoteOf.set(event.taskId, event.at);
+    }
   }
   const eventsByText = Map.groupBy(events, ({ text }) => text);
-  // A task's history never runs backwards: an edit that arrives after a newer one takes that one's time.
+  // An edit that arrives after a newer one takes that one's time. A note keeps its own.
   function eventTimes(text, madeAt) {
     const copies = eventsByText.get(text) ?? [];
     return [copies.map(({ at }) => at), copies[0]?.previousAt > madeAt ? copies[0].previousAt : madeAt];
@@ -56,7 +61,7 @@ async function readStoredTimes(db) {
         piecesById.get(body.id)?.map(({ start, end }) => start + end),
         body.start + body.end,
       ],
-      taskNote: ({ body, madeAt }) => eventTimes(body.text, madeAt),
+      taskNote: ({ body, madeAt }) => [eventTimes(body.text, madeAt)[0], madeAt],
       taskMove: ({ body, madeAt }) => eventTimes(body.note, madeAt),
     },
   };
