@@ -2,11 +2,14 @@ import { argon2, randomBytes, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import { Lanes } from '../db/lanes.ts';
 
-/** OWASP's recommended cost for Argon2id. Each hash records its own, so this can rise later. */
-const COST = { memory: 19_456, passes: 2 };
+/**
+ * One of OWASP's recommended costs for Argon2id. Each hash records its own, so this can rise later. It is past 32 MB
+ * since glibc gives such a block back at once, and would keep a smaller one for each thread that had used it.
+ */
+const COST = { memory: 47_104, passes: 1 };
 
-/** Each takes a core and 19 MB, and a crew that signs in together must leave cores for punches. */
-const hashing = new Lanes(2);
+/** Each takes a core and that memory, and a crew that signs in together must leave both for punches. */
+const hashing = new Lanes(1);
 
 function derive(password: string, salt: Buffer, cost: typeof COST): Promise<Buffer> {
   // Keyboards differ in how they compose accents.
