@@ -11,8 +11,9 @@ import type { Writing } from '../http/context.ts';
 import type { Services } from '../services.ts';
 import { readPreferences } from './queries.ts';
 
-/** Keeps each run of the job short, as check-ins wait for the same writer. */
-const MAX_FORGOTTEN_AT_ONCE = 2000;
+/** Keeps each write short, as check-ins wait for the same writer. */
+const FORGOTTEN_PER_WRITE = 200;
+const WRITES_PER_RUN = 50;
 
 export async function markRead(
   { db, caller, now }: Writing,
@@ -41,12 +42,15 @@ export async function changePreferences(
 }
 
 export async function forgetOldNotices({ store, now }: Services): Promise<void> {
-  await store.write({ name: 'notices' }, ({ db }) => {
-    const old = db
-      .selectFrom('notices')
-      .select('id')
-      .where('createdAt', '<', shiftInstant(now(), -NOTICE_KEPT_DAYS * DAY_MS))
-      .limit(MAX_FORGOTTEN_AT_ONCE);
-    return db.deleteFrom('notices').where('id', 'in', old).execute();
-  });
+  for (let writes = 0; writes < WRITES_PER_RUN; writes += 1) {
+    const { numDeletedRows } = await store.write({ name: 'notices' }, ({ db }) => {
+      const old = db
+        .selectFrom('notices')
+        .select('id')
+        .where('createdAt', '<', shiftInstant(now(), -NOTICE_KEPT_DAYS * DAY_MS))
+        .limit(FORGOTTEN_PER_WRITE);
+      return db.deleteFrom('notices').where('id', 'in', old).executeTakeFirstOrThrow();
+    });
+    if (numDeletedRows < FORGOTTEN_PER_WRITE) return;
+  }
 }

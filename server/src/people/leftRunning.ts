@@ -14,7 +14,9 @@ import { readMembers } from './queries.ts';
 // What runs on though nobody can end it: its person has left, or its module is off.
 
 /** Keeps each write short, so that check-ins do not wait behind it. */
-const PEOPLE_PER_WRITE = 200;
+const PEOPLE_PER_WRITE = 15;
+/** Whoever switches a module off should see that done at once, in all but a large organisation. */
+const PEOPLE_PER_REQUEST = 200;
 
 // For a query of `members`. Each is written as its partial index is.
 const isCheckedIn = sql<SqlBool>`exists (select 1 from attendance
@@ -47,7 +49,7 @@ async function endOfLastDay({ db, caller, now }: Writing, { id, orgId }: Member)
   return end < now ? end : now;
 }
 
-/** Settles a few hundred people, and says whether there may be more. The timed job does those. */
+/** Settles some people, and says whether there may be more. The timed job does those. */
 export async function settleStranded(
   transaction: Transaction,
   orgId: string,
@@ -55,7 +57,8 @@ export async function settleStranded(
   actor?: Member,
 ): Promise<boolean> {
   const { db } = transaction;
-  const found = await selectStranded(db).where('orgId', '=', orgId).limit(PEOPLE_PER_WRITE).execute();
+  const limit = actor ? PEOPLE_PER_REQUEST : PEOPLE_PER_WRITE;
+  const found = await selectStranded(db).where('orgId', '=', orgId).limit(limit).execute();
   for (const person of await readMembers(
     db,
     orgId,
@@ -71,7 +74,7 @@ export async function settleStranded(
     if (offSince.attendance) await closeForReview(writing, person);
     if (offSince.time) await stopTimerOf(writing, person, { at: offSince.time });
   }
-  return found.length === PEOPLE_PER_WRITE;
+  return found.length === limit;
 }
 
 /** A queued write can arrive after its module was switched off, and an older database or a backup can hold anything. */
