@@ -186,3 +186,12 @@ test('a round of a false future that somebody worked on is kept, and is not made
   await runAt('2026-06-20T18:00:00Z');
   assert.deepEqual(await roundLines(wes), ['06-20 20:00 open', '06-20 22:00 open']);
 });
+
+test('Home shows the first five of a person’s own and of a manager’s overdue, in the order of their lists', async () => {
+  const { branch, manager, wes, assign } = await guardedSite(server);
+  for (let hour = 17; hour > 10; hour -= 1)
+    await assign({ dueAt: `2026-06-12T${hour}:00:00Z`, branchId: hour % 2 ? branch.id : null });
+  const { items } = await manager.get('tasks?due=overdue&limit=5');
+  assert.deepEqual((await manager.get('home')).tasks.overdue, { items, count: 7 });
+  assert.deepEqual((await wes.get('home')).tasks.today, { items, count: 7 });
+});

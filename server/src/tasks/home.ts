@@ -4,7 +4,8 @@ import { todayEndsAt } from '@gig/core/tasks/selection';
 import { sql, type SqlBool } from 'kysely';
 import { countForBadge } from '../db/counting.ts';
 import type { Reading } from '../http/context.ts';
-import { countTasks, listTasks, nameTasks, selectTasks } from './queries.ts';
+import { countTasks, nameTasks, selectTasks } from './queries.ts';
+import { selectedParts } from './selection.ts';
 
 type FirstFew = TasksHome['today'];
 
@@ -25,9 +26,18 @@ async function readOwnToday({ db, caller, now }: Reading): Promise<FirstFew> {
   };
 }
 
+/** Asks each part for its own first few, as PostgreSQL would sort the whole of a backlog to merge them. */
 async function readOverdue(reading: Reading): Promise<FirstFew> {
-  const { items, nextCursor } = await listTasks(reading, { due: 'overdue', limit: TASKS_ON_HOME });
-  return { items, count: nextCursor ? await countTasks(reading, { due: 'overdue' }) : items.length };
+  const { db } = reading;
+  const inOrder = selectTasks(db).orderBy('finishedAt').orderBy('sortKey').orderBy('id');
+  const rows = [];
+  for (const part of selectedParts(reading, { due: 'overdue' }, 'listed'))
+    rows.push(...(await inOrder.where(part).limit(sql.lit(TASKS_ON_HOME)).execute()));
+  rows.sort((a, b) => (a.sortKey + a.id < b.sortKey + b.id ? -1 : 1));
+  return {
+    items: await nameTasks(db, rows.slice(0, TASKS_ON_HOME)),
+    count: rows.length < TASKS_ON_HOME ? rows.length : await countTasks(reading, { due: 'overdue' }),
+  };
 }
 
 export async function readTasksHome(reading: Reading): Promise<TasksHome> {
