@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { Refusal, statusOfCode } from '@gig/core/errors';
 import { scopeOfKey } from '@gig/core/restores/lostWrites';
 import { DONE_HEADER, type Answer, type Received, type Route } from '@gig/core/route';
 import type { Instant } from '@gig/core/zone';
@@ -13,7 +14,7 @@ import { Usage } from '../limits/usage.ts';
 import { LongReads } from '../longReads/threads.ts';
 import type { Services } from '../services.ts';
 import { UNFINISHED, type Asking, type Caller, type NextPart, type Writing } from './context.ts';
-import { answerOnce, requireFollowed } from './idempotency.ts';
+import { answerIfDone, answerOnce, requireFollowed } from './idempotency.ts';
 import { parse, readInput, readParams, writeHeaders } from './input.ts';
 import { describeRoute } from './openapi.ts';
 import { ReadTurns } from './readTurns.ts';
@@ -143,8 +144,7 @@ export class Api {
     changes: 'own' | 'any',
     respond: (commit: Commit<R>, memberId: string) => Promise<string | undefined>,
   ): void {
-    this.bind(route, 'member', async ({ request, reply }) => {
-      const claim = readClaim(request);
+    const carryOut = async (request: FastifyRequest, claim: Claim): Promise<string | undefined> => {
       const { orgId, params } = claim;
       const memberId = await this.findMemberId(claim);
       const isShared = changes === 'own' && bodyBytesOf(request) <= SHORT_BODY_BYTES;
@@ -177,7 +177,19 @@ export class Api {
             return result === UNFINISHED ? undefined : JSON.stringify(result);
           },
         );
-      const answer = await this.backlogs[changes].admit(orgId, request, () => respond(commit, memberId));
+      return this.backlogs[changes].admit(orgId, request, () => respond(commit, memberId));
+    };
+
+    this.bind(route, 'member', async ({ request, reply }) => {
+      const claim = readClaim(request);
+      const answer = await carryOut(request, claim).catch(async (error: unknown) => {
+        const key = request.headers['idempotency-key'];
+        const hasNoRight = error instanceof Refusal && statusOfCode[error.code] === 403;
+        const name = `${scopeOfKey(route, claim.params)} ${key}`;
+        const done = key && hasNoRight && (await answerIfDone(this.services.store.db, claim, name));
+        if (!done) throw error;
+        return done;
+      });
       if (!route.response) return undefined;
       reply.type('application/json; charset=utf-8');
       return answer;

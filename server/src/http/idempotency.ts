@@ -104,6 +104,23 @@ export async function holdsWrite(
   return (await selectKey(db, { orgId, storedKey })).length > 0;
 }
 
+/** Somebody who has lost the right to a write is still told if it was done, or their phone would show it as failed. */
+export async function answerIfDone(
+  db: Db,
+  { tokenHash, orgId }: { tokenHash: string; orgId: string },
+  name: string,
+): Promise<JsonText | undefined> {
+  const author = await db
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.userId', 'sessions.userId')
+    .select(['members.id', 'members.orgId'])
+    .where('tokenHash', '=', tokenHash)
+    .where('members.orgId', '=', orgId)
+    .executeTakeFirst();
+  const done: AlreadyDone = { alreadyDone: true };
+  return author && (await holdsWrite(db, author, name)) ? JSON.stringify(done) : undefined;
+}
+
 /** Keeps a new write from overtaking older ones that a restore took, and that its phone has yet to miss. */
 export async function requireFollowed(db: Db, member: Member, follows: string | undefined): Promise<void> {
   for (const name of follows?.split(NAME_SEPARATOR, MAX_FOLLOWED) ?? []) {
