@@ -1,7 +1,7 @@
 import '../../src/setup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import { App } from '../../src/App';
 import { clearCache } from '../../src/services/cache';
 import { tokenVault } from '../../src/services/device/tokenVault';
@@ -37,12 +37,28 @@ export async function openApp(person) {
   await render(<App />);
 }
 
+function takesTaps(element) {
+  return (
+    !element ||
+    (StyleSheet.flatten(element.props.style)?.pointerEvents !== 'none' && takesTaps(element.parent))
+  );
+}
+
+/** Waits as a person would for the moment to pass in which a second tap is not taken. */
+function whenReady(find) {
+  return waitFor(() => {
+    const element = find();
+    if (!takesTaps(element)) throw new Error('It takes no tap yet.');
+    return element;
+  });
+}
+
 export async function press(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEvent.press(await whenReady(() => screen.getByRole(role, { name })));
 }
 
 export async function type(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEvent.changeText(await whenReady(() => screen.getByLabelText(label)), text);
 }
 
 export function openTab(title) {
