@@ -1,3 +1,4 @@
+import { globSync, rmSync } from 'node:fs';
 import { exchange, Unreachable } from '../../../../app/src/services/transport.ts';
 import { backUpData, restoreData } from '../restoring.ts';
 import { createScratchData, startStandIn } from '../standIn.ts';
@@ -71,6 +72,7 @@ export async function openNetwork(startsAt) {
       running = undefined;
       await stopping.close();
       if (backup) await restoreData(data, backup, () => clock);
+      for (const aside of globSync(`${data.dataDir}/replaced-*`)) rmSync(aside, { recursive: true });
       await start();
     },
 
