@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@gig/core/days';
+import { ANSWER_KEPT_HOURS } from '@gig/core/repeats';
 import { shiftInstant } from '@gig/core/zone';
 import { afterStep, totalMs } from '../src/clock/jumps.ts';
 import { checkIn, checkOut, staffedSite } from './support/attendance.ts';
@@ -89,6 +91,35 @@ test('a punch from a phone with the right time is stored at that time, also befo
   const at = shiftInstant(NOW, MINUTE_MS);
   const { outAt, flags, warnings } = await checkOut(server, worker, record, { at, sentAt: at });
   assert.deepEqual({ outAt, flags, warnings }, { outAt: at, flags: [], warnings: [] });
+});
+
+test('a server that comes back from an outage on a wrong clock stores punches at the phones’ time', async (t) => {
+  for (const days of [8, -365]) {
+    const { server, runAt, worker, manager } = await watchedServer(t);
+    const record = await checkIn(server, worker);
+    await runAt(days * DAY_MS);
+    const at = shiftInstant(NOW, 3 * HOUR_MS);
+    const ended = await checkOut(server, worker, record, { at, sentAt: at });
+    const begun = await checkIn(server, manager, { at, sentAt: at });
+    assert.deepEqual([ended.outAt, ended.needsReview, begun.inAt, begun.needsReview], [at, false, at, false]);
+  }
+});
+
+test('after an outage of a few hours, a phone that is set back into it is still found out', async (t) => {
+  const { server, runAt, worker } = await watchedServer(t);
+  await runAt(3 * HOUR_MS);
+  const at = shiftInstant(NOW, HOUR_MS);
+  const { inAt, warnings } = await checkIn(server, worker, { at, sentAt: at });
+  assert.deepEqual([inAt, warnings], [server.now(), ['clock_skew']]);
+});
+
+test('an answer that was kept under a clock that ran ahead is forgotten in its usual time', async (t) => {
+  const { server, runAt, runFor, manager } = await watchedServer(t);
+  await runAt(365 * DAY_MS);
+  await manager.post('tasks', { title: 'Gate' }, { 'idempotency-key': randomUUID() });
+  await runAt(0);
+  await runFor(ANSWER_KEPT_HOURS * HOUR_MS);
+  assert.deepEqual(await server.db.selectFrom('idempotencyKeys').select('answer').execute(), [{ answer: '' }]);
 });
 
 test('a deletion asked for on a clock that is behind keeps its whole week', async (t) => {

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@gig/core/days';
+import { DAY_MS, MINUTE_MS } from '@gig/core/days';
 import { msBetween, shiftInstant, type Instant } from '@gig/core/zone';
 import type { JsonText } from '../db/columns.ts';
 import type { Store } from '../db/store.ts';
@@ -39,7 +39,12 @@ export class Clock {
   /** The time before the jump if a phone's clock bears it out, and otherwise the machine's. */
   confirmedBy(phoneNow: Instant | undefined): Instant {
     const [now, former] = this.both();
-    return phoneNow && Math.abs(msBetween(former, phoneNow)) <= AGREEMENT_MS ? former : now;
+    if (!phoneNow) return now;
+    const aheadMs = msBetween(former, phoneNow);
+    if (Math.abs(aheadMs) <= AGREEMENT_MS) return former;
+    // A wrong clock often comes with a restart, and only the phone knows how long the server was off.
+    const fitsOutage = aheadMs > 0 && aheadMs <= DAY_MS;
+    return fitsOutage && Math.abs(msBetween(now, phoneNow)) > DAY_MS ? phoneNow : now;
   }
 
   /** Sets the clock against its last stored reading, and stores this one. */

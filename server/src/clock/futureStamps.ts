@@ -16,6 +16,7 @@ const stamps: Stamp[] = [
   ['invites', 'expiresAt', INVITE_DAYS * DAY_MS],
   ['deletionRequests', 'requestedAt', 0],
   ['notices', 'createdAt', 0],
+  ['idempotencyKeys', 'answeredAt', 0],
 ];
 
 /** After a clock that ran ahead: what it stamped would otherwise outlast its time by as much. */
