@@ -31,8 +31,9 @@ const MINUTES = /^(-?\d+)(?:m(?:in(?:ute)?s?)?\.?)?$/;
 const HOURS_AND_MINUTES = /^(\d*):([0-5]\d)(?::00)?$/;
 const WITH_HOURS = /^(\d+|\d*[.,]\d+)h(?:(?:ou)?rs?)?(?:([0-5]?\d)(?:m(?:in(?:ute)?s?)?)?)?$/;
 
-/** Reads a length in minutes: "30", "30 min", "0:30", "1h30" or "1.5 h". "1.00" could be either unit, and is null. */
+/** Reads a length in minutes: "30", "30 min", "0:30", "1h30" or "1.5 h". "1.00" and "1 30" are unclear, and null. */
 export function readMinutes(typed: string): number | null {
+  if (/\d\s+\d/.test(inPlainDigits(typed))) return null;
   const plain = squeeze(typed);
   if (MINUTES.test(plain)) return parseInt(plain, 10);
   const [, hours, minutes = '0'] = HOURS_AND_MINUTES.exec(plain) ?? WITH_HOURS.exec(plain) ?? [];

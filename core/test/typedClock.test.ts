@@ -90,6 +90,6 @@ test('a break is read in minutes or in hours and minutes, and one that could be 
   };
   for (const [minutes, typed] of Object.entries(spellings))
     for (const each of typed) assert.equal(read(each).data?.breakMin, Number(minutes), each);
-  for (const typed of ['1.00', '1,00', '0.5', '1.30', '0:75'])
+  for (const typed of ['1.00', '1,00', '0.5', '1.30', '1 30', '0:75'])
     assert.match(read(typed).error.issues[0].message, /hours and minutes, such as 1:00/, typed);
 });
