@@ -69,6 +69,16 @@ test('a correction saved after a new flag arrived is stored, and leaves the reco
   assert.deepEqual(await toReview(manager), []);
 });
 
+test('a record that is to review for a check-out that was not applied stays so after the next one', async () => {
+  const { worker, manager } = await staffedSite(server);
+  const record = await checkIn(server, worker);
+  server.setClock(at('10:00'));
+  await change(manager, record, { inAt: at('09:00') });
+  await checkOut(server, worker, record, { at: at('08:30') });
+  await checkOut(server, worker, record);
+  assert.deepEqual(await toReview(manager), [record.id]);
+});
+
 test('accepting and voiding are refused once a punch has arrived that the manager did not see', async () => {
   const { worker, manager } = await staffedSite(server);
   const record = await checkIn(server, worker, north(600));

@@ -92,6 +92,39 @@ test('a refused check-in that is sent again later makes no second record, before
   assert.deepEqual(await week(worker), [closed]);
 });
 
+test('a refused check-in joins the record that a manager began, also once the person has checked out of it', async () => {
+  const company = await staffedSite(server);
+  const { worker } = company;
+  const record = await addCheckIn(company, monday('08:00'));
+  const at = monday('07:58');
+  await assert.rejects(checkIn(server, worker, { at }), { code: 'already_checked_in' });
+  server.setClock(monday('17:00'));
+  await checkOut(server, worker, record, { accuracyM: 300 });
+  await syncShift(worker, monday('05:00'), monday('07:00'), north(600));
+  const joined = await checkIn(server, worker, { at, ...north(40) });
+  assert.deepEqual(
+    [joined.id, joined.inDistanceM, joined.flags],
+    [record.id, 40, ['low_accuracy', 'edited']],
+  );
+  assert.deepEqual(await spans(worker), [
+    [monday('08:00'), monday('17:00')],
+    [monday('05:00'), monday('07:00')],
+  ]);
+});
+
+test('a refused check-in that was made just before the other device’s makes no second record', async () => {
+  const { worker } = await staffedSite(server);
+  const record = await checkIn(server, worker);
+  const at = monday('07:57');
+  await assert.rejects(checkIn(server, worker, { at }), { code: 'already_checked_in' });
+  server.setClock(monday('08:10'));
+  await checkIn(server, worker, { at });
+  assert.deepEqual(await week(worker), [record]);
+
+  await syncShift(worker, at, monday('07:59'));
+  assert.deepEqual((await week(worker))[0], record);
+});
+
 test('the next day’s offline shift is not swallowed by a record left open on another device', async () => {
   const { worker, manager } = await staffedSite(server);
   server.setClock(monday('17:00'));

@@ -119,7 +119,9 @@ test('an answer that was kept under a clock that ran ahead is forgotten in its u
   await manager.post('tasks', { title: 'Gate' }, { 'idempotency-key': randomUUID() });
   await runAt(0);
   await runFor(ANSWER_KEPT_HOURS * HOUR_MS);
-  assert.deepEqual(await server.db.selectFrom('idempotencyKeys').select('answer').execute(), [{ answer: '' }]);
+  assert.deepEqual(await server.db.selectFrom('idempotencyKeys').select('answer').execute(), [
+    { answer: '' },
+  ]);
 });
 
 test('a deletion asked for on a clock that is behind keeps its whole week', async (t) => {

@@ -1,9 +1,9 @@
 import { HOUR_MS } from '../days.ts';
 import { invalidField } from '../errors.ts';
 import { dayIn, msBetween, type Instant } from '../zone.ts';
-import { distanceM, flagsOfFix } from './geofence.ts';
+import { distanceM, fixAt, flagsOfFix } from './geofence.ts';
 import { CLOCK_TOLERANCE_MS } from './punchTime.ts';
-import type { Correction, Fix, RecordTimes, Site, StoredRecord } from './schemas.ts';
+import type { Correction, RecordTimes, Site, StoredRecord } from './schemas.ts';
 import { staleBefore, withFlags } from './standing.ts';
 
 export const MAX_RECORD_MS = 24 * HOUR_MS;
@@ -40,11 +40,6 @@ export function correctRecord<Row extends StoredRecord>(record: Row, changes: Co
     status: runs ? 'open' : 'closed',
     flags: withFlags(record.flags, { edited: true, no_checkout: isUnfinished && !runs }),
   };
-}
-
-function fixAt(record: StoredRecord, end: 'in' | 'out'): Fix | undefined {
-  const [lat, lng] = [record[`${end}Lat`], record[`${end}Lng`]];
-  return lat === null || lng === null ? undefined : { lat, lng, accuracyM: record[`${end}AccuracyM`] };
 }
 
 /** Books the record to another branch or to none, and measures its readings against that. */

@@ -1,4 +1,4 @@
-import type { Fix, Flag, Site } from './schemas.ts';
+import type { Fix, Flag, Site, StoredRecord } from './schemas.ts';
 
 const EARTH_RADIUS_M = 6_371_000;
 const WORST_GOOD_ACCURACY_M = 100;
@@ -44,6 +44,11 @@ export function chooseSite(sites: readonly Site[], ownIds: readonly string[], fi
   const holds = (site: Site): boolean => isInside(site, fix);
   const choices = [own.filter(holds), own.filter((site) => mayBeAt(site, fix)), sites.filter(holds), own];
   return nearest(choices.find(({ length }) => length > 0) ?? [], fix);
+}
+
+export function fixAt(record: StoredRecord, end: 'in' | 'out'): Fix | undefined {
+  const [lat, lng] = [record[`${end}Lat`], record[`${end}Lng`]];
+  return lat === null || lng === null ? undefined : { lat, lng, accuracyM: record[`${end}AccuracyM`] };
 }
 
 export function flagsOfFix(site: Site | undefined, fix: Fix): Flag[] {

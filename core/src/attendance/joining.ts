@@ -1,7 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '../days.ts';
 import { msBetween, type Instant } from '../zone.ts';
+import { fixAt, flagsOfFix } from './geofence.ts';
 import { checkInMarks, inReading } from './punches.ts';
-import { timeOfPunch } from './punchTime.ts';
+import { CLOCK_TOLERANCE_MS, timeOfPunch } from './punchTime.ts';
 import type { Punch, Site, StoredRecord } from './schemas.ts';
 import { joinWarnings, raisesDoubt, staleBefore, withFlags } from './standing.ts';
 
@@ -21,14 +22,14 @@ export function awaitsCheckOut({ inAt, outAt, voided }: StoredRecord, at: Instan
 }
 
 function takesCheckIn(record: StoredRecord, at: Instant, now: Instant): boolean {
-  const { inAt, outAt, voided, status } = record;
-  if (voided) return false;
+  const { inAt, outAt, outLat, voided, status } = record;
+  // A check-in that was refused as a second one may have been on its way while the first was made.
+  const leadMs = wasTyped(record) ? SAME_SHIFT_MS : CLOCK_TOLERANCE_MS;
+  if (voided || msBetween(at, inAt) > leadMs) return false;
   // A whole shift that a manager typed is a second account of the day, for them to compare with the person's own.
-  if (outAt) return !wasTyped(record) && inAt <= at && at < outAt;
-  const isNear = Math.abs(msBetween(inAt, at)) <= SAME_SHIFT_MS;
-  if (at < inAt && !(isNear && wasTyped(record))) return false;
+  if (outAt) return at < outAt && !(wasTyped(record) && outLat === null);
   // One that was closed before its 16 hours were up told the person to check in again.
-  return inAt < staleBefore(now) ? isNear : status === 'open';
+  return inAt < staleBefore(now) ? msBetween(inAt, at) <= SAME_SHIFT_MS : status === 'open';
 }
 
 /** Which of the person's records a check-in made at `at` belongs to, if any. */
@@ -68,8 +69,13 @@ export function isOtherShift({ inAt }: StoredRecord, outAt: Instant): boolean {
 }
 
 /** Gives back the reading that a record had from such a check-in. Whether it is to review stays as it is. */
-export function withoutReading<Row extends StoredRecord>(record: Row): Row {
+export function withoutReading<Row extends StoredRecord>(record: Row, site: Site | undefined): Row {
   const blank = { inLat: null, inLng: null, inAccuracyM: null, inDistanceM: null, inPhoneAt: null };
   const flags = withFlags(record.flags, { outside: false, low_accuracy: false });
-  return { ...record, ...blank, flags };
+  const outFix = fixAt(record, 'out');
+  return {
+    ...record,
+    ...blank,
+    flags: withFlags([...flags, ...(outFix ? flagsOfFix(site, outFix) : [])], {}),
+  };
 }

@@ -119,12 +119,14 @@ export function checkOutRecord<Row extends StoredRecord>(
     warnings: joinWarnings(time.warnings, mockWarning(punch), isBackwards ? ['clock_skew'] : []),
   };
   const kept = { flags: withFlags(record.flags, { no_checkout: false }), warnings: record.warnings };
+  // The only doubt that a check-out answers is the lack of one.
+  const isSettled = record.flags.includes('no_checkout') && !raisesDoubt(kept);
   return {
     ...record,
     status: 'closed',
     flags: withFlags([...kept.flags, ...earned.flags], {}),
     warnings: joinWarnings(kept.warnings, earned.warnings),
-    needsReview: raisesDoubt(earned) || (record.needsReview && raisesDoubt(kept)),
+    needsReview: raisesDoubt(earned) || (record.needsReview && !isSettled),
     outAt: isBackwards ? record.inAt : time.at,
     outLat: punch.lat,
     outLng: punch.lng,

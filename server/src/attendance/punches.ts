@@ -19,6 +19,7 @@ import { asOf } from '@gig/core/attendance/standing';
 import { forbidden, Refusal } from '@gig/core/errors';
 import type { Writing } from '../http/context.ts';
 import { settleOpenRecord } from './autoClose.ts';
+import { countEvents } from './history.ts';
 import { findKeptCheckIn, keepCheckIn, keepCheckOut } from './keptPunches.ts';
 import { listAround, mayMeetAnother, overlapsAnother, rejudgeAfter, withLateness } from './neighbours.ts';
 import { findOwnRecord, readStoredRecord } from './queries.ts';
@@ -78,8 +79,10 @@ async function followCheckIn(writing: Writing, id: string, checkOut: Punch): Pro
   const { at } = timeOfCheckOut(joined, checkOut, now);
   if (at < kept.punch.at || !isOtherShift(joined, at)) return joined;
 
-  if (kept.punch.at < joined.inAt && !joined.outAt) {
-    await updateRecord(db, joined, withoutReading(joined));
+  // Only a record that a manager added took its reading from the check-in.
+  const hasItsPosition = joined.inLat === kept.punch.lat && joined.inLng === kept.punch.lng;
+  if (at < joined.inAt && hasItsPosition && (await countEvents(db, joined.id, 'added')) > 0) {
+    await updateRecord(db, joined, withoutReading(joined, await findSite(writing, joined.branchId)));
     announceRecord(writing, caller.member, joined);
   }
   return beginRecord(writing, id, kept.punch);

@@ -1,4 +1,5 @@
 import type { RecordDetail, RecordEvent, RecordTimes } from '@gig/core/attendance/schemas';
+import { wholeMinute } from '@gig/core/time/spans';
 import type { Instant } from '@gig/core/zone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { TimelineStep } from '../../components/TimelineStep';
 import { formatMoment, joinFacts } from '../../locales/format';
 import { t as translate } from '../../locales/i18n';
 import type { Tone } from '../../theme/palette';
+import { space } from '../../theme/tokens';
 import { formatDistance, formatSpan } from './describe';
 
 const lookOfKind: Record<RecordEvent['kind'], { icon: IconName; tone: Tone }> = {
@@ -56,10 +58,12 @@ function describeChanges({ kind, before, after, reading }: RecordEvent, zone: st
   return [...lines, translate('attendance.events.branchChange', names)];
 }
 
-/** The time of a kept punch, if the record has another. */
+/** The time of a kept punch, if the record shows another. */
 function timeToUse({ kind, after }: RecordEvent, record: RecordDetail): Partial<RecordTimes> | undefined {
   const field = fieldOfKept[kind];
-  const isOffered = field && record.mayCorrect && !record.voided && after[field] !== record[field];
+  const asShown = (at: Instant | null): Instant | null => at && wholeMinute(at);
+  const isOffered =
+    field && record.mayCorrect && !record.voided && asShown(after[field]) !== asShown(record[field]);
   return isOffered ? { [field]: after[field] } : undefined;
 }
 
@@ -87,7 +91,7 @@ export function RecordHistory({ record, onUseTime }: Props): ReactElement | null
             ))}
             {!!event.reason && <Text>{t('attendance.events.reason', { reason: event.reason })}</Text>}
             {timeToUse(event, record) && (
-              <Row>
+              <Row style={{ marginVertical: space.xs }}>
                 <Button
                   guarded
                   kind="soft"
