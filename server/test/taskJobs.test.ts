@@ -66,6 +66,23 @@ test('a round that was done with no signal counts as done at the press, though i
   assert.partialDeepStrictEqual(await figuresOf(owner), { done: 1, total: 1, byStatus: { missed: 0 } });
 });
 
+test('cancelling a lapsed round keeps its reason, and it is missed unless the press came before it was due', async () => {
+  const { owner, manager, wes, repeat } = await guardedSite(server);
+  await repeat({ weekdays: [5], times: ['22:00', '23:00'] });
+  const [early, late] = await roundsOf(wes);
+  await runAt('2026-06-16T09:00:00Z');
+  const cancel = { version: 1, status: 'cancelled', note: 'The site is shut' };
+  await wes.patch(`tasks/${early.id}`, cancel, { 'made-at': '2026-06-12T19:00:00Z' });
+  await manager.patch(`tasks/${late.id}`, cancel);
+  for (const { id } of [early, late])
+    assert.partialDeepStrictEqual((await manager.get(`tasks/${id}/events`)).items.at(-1), {
+      text: cancel.note,
+      changes: [{ field: 'status', from: 'open', to: 'cancelled' }],
+    });
+  assert.partialDeepStrictEqual(await figuresOf(owner), { total: 1, byStatus: { missed: 1 } });
+  assert.equal((await figuresOf(owner, '2026-06-15', '2026-06-21')).total, 0);
+});
+
 test('a lapsed round that is given a new time is open again', async () => {
   const { manager, repeat } = await guardedSite(server);
   await repeat({ weekdays: [5], times: ['22:00'] });

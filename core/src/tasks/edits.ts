@@ -1,5 +1,6 @@
 import { mergeEdit, mergeSets, type Values } from '../edits.ts';
 import { Refusal } from '../errors.ts';
+import { statusToMoveFrom } from './rules.ts';
 import type { Task, TaskChanges, TaskEdit } from './schemas.ts';
 import { mergeSteps, withoutTicks, type Step } from './steps.ts';
 
@@ -37,7 +38,7 @@ function changedMeanwhile(theirs?: Values): Refusal {
 export function mergeChanges(task: Task, { version, ...changes }: TaskChanges): TaskEdit {
   const { seen, status, note, ...fields } = changes;
   const needsVersion = !seen || !!status || Object.keys(fields).some((name) => !(name in seen));
-  const hasMoved = !!status && !!seen?.status && seen.status !== (task.lapsed ? 'open' : task.status);
+  const hasMoved = !!status && !!seen?.status && seen.status !== statusToMoveFrom(task);
   if ((needsVersion && version !== task.version) || hasMoved) throw changedMeanwhile();
   try {
     return mergeEdit(fieldsOf(task), changes, taskMerges);
@@ -48,7 +49,7 @@ export function mergeChanges(task: Task, { version, ...changes }: TaskChanges): 
 
 /** A move of the task as the person sees it. */
 export function moveOf(task: Task, status: Task['status'], note?: string): TaskChanges {
-  return { status, note, version: task.version, seen: { status: task.lapsed ? 'open' : task.status } };
+  return { status, note, version: task.version, seen: { status: statusToMoveFrom(task) } };
 }
 
 /** Changes that were refused, aimed at the task as it is now. Where they cannot be merged, `theirs` says what it holds. */

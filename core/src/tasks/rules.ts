@@ -18,9 +18,9 @@ const movesFrom: Record<TaskStatus, readonly TaskStatus[]> = {
   cancelled: [],
 };
 
-/** A lapsed round may have been done in time, on a phone that had no signal. */
-function movesOf({ status, lapsed }: Pick<Task, 'status' | 'lapsed'>): readonly TaskStatus[] {
-  return movesFrom[lapsed ? 'open' : status];
+/** What a move starts from. A lapsed round counts as open, as it may have been seen to in time with no signal. */
+export function statusToMoveFrom({ status, lapsed }: Pick<Task, 'status' | 'lapsed'>): TaskStatus {
+  return lapsed ? 'open' : status;
 }
 
 export function isFinished(status: string | undefined): boolean {
@@ -40,7 +40,7 @@ export function allowedMoves(
   viewer: Viewer,
   task: Pick<Task, 'branchId' | 'status' | 'lapsed'>,
 ): readonly TaskStatus[] {
-  return task.status === 'done' && !mayManageTask(viewer, task) ? [] : movesOf(task);
+  return task.status === 'done' && !mayManageTask(viewer, task) ? [] : movesFrom[statusToMoveFrom(task)];
 }
 
 export function checkEdit(viewer: Viewer, task: Task, { status, note, ...fields }: TaskEdit): void {
@@ -48,7 +48,7 @@ export function checkEdit(viewer: Viewer, task: Task, { status, note, ...fields 
     throw forbidden('Only a manager of its branch can edit a task.');
   }
   if (!status) return;
-  if (!movesOf(task).includes(status)) {
+  if (!movesFrom[statusToMoveFrom(task)].includes(status)) {
     const [from, to] = [task.status, status].map((name) => name.replace('_', ' '));
     throw new Refusal('bad_transition', `A task that is ${from} cannot be marked ${to}.`);
   }
@@ -98,6 +98,8 @@ export function applyEdit<Edited extends Task>(task: Edited, edit: TaskEdit, { a
   // A lapsed round that is given another time is wanted again.
   const isRevived = task.lapsed && edit.dueAt !== undefined && edit.dueAt !== task.dueAt;
   const status = edit.status ?? (isRevived ? 'open' : task.status);
+  // A round may have been called off before it lapsed, by a phone that tells of it only now.
+  const finishedAt = task.finishedAt && !(edit.status && at < task.finishedAt) ? task.finishedAt : at;
   return {
     ...task,
     title: edit.title ?? task.title,
@@ -109,7 +111,7 @@ export function applyEdit<Edited extends Task>(task: Edited, edit: TaskEdit, { a
     checklist: mergeChecklist(task.checklist, edit.checklist, newId),
     status,
     lapsed: task.lapsed && !edit.status && !isRevived,
-    finishedAt: isFinished(status) ? (task.finishedAt ?? at) : null,
+    finishedAt: isFinished(status) ? finishedAt : null,
     updatedAt: at,
     version: task.version + 1,
   };

@@ -39,8 +39,8 @@ function tidyTime(typed: string): string {
 const roundTime = z
   .string()
   .overwrite(tidyTime)
-  .regex(/^([01]\d|2[0-3]):[0-5]\d(\+1)?$/, 'Choose a time, such as 09:00.')
-  .describe('A local time. "02:00+1" is on the morning after each of the weekdays.');
+  .regex(/^((0\d|1[01]):[0-5]\d(\+1)?|(1[2-9]|2[0-3]):[0-5]\d)$/, 'Choose a time, such as 09:00.')
+  .describe('A local time. One before noon may be on the morning after each of the weekdays: "02:00+1".');
 
 export const schedule = z.object({
   weekdays,

@@ -4,7 +4,7 @@ import { mergeSets, seen } from '../edits.ts';
 import { id, instant, pageQuery, weekdays } from '../fields.ts';
 import { schedule } from './schedule.ts';
 import { newWork, task, workFields, type Task, type TaskEdit } from './schemas.ts';
-import { mergeSteps } from './steps.ts';
+import { mergeSteps, type Step } from './steps.ts';
 
 /** An occurrence is made this long before it is due, so that phones have it when they lose signal. */
 export const MADE_AHEAD_MS = DAY_MS;
@@ -45,20 +45,22 @@ export const seriesMerges = { assigneeIds: mergeSets, checklist: mergeSteps };
 export const seriesQuery = pageQuery.extend({ assigneeId: id.optional() });
 export type SeriesQuery = z.output<typeof seriesQuery>;
 
-/** An edit of a series as it reaches one occurrence, which keeps the stand-ins and the steps given to it alone. */
+/** A step of the round's own that is worded as one of the series' is that step, so that it is not there twice. */
+function stepsOf({ checklist }: Task, seriesSteps: Step[]): Step[] {
+  const steps = checklist.map(
+    ({ id, text }) =>
+      (!seriesSteps.some((step) => step.id === id) && seriesSteps.find((step) => step.text === text)) || { id, text },
+  );
+  return steps.filter(({ id }, place) => place === steps.findIndex((step) => step.id === id));
+}
+
+/** An edit of a series as it reaches one occurrence, which keeps what was done to its own people and steps. */
 export function editForOccurrence(occurrence: Task, before: Series, edit: TaskEdit): TaskEdit {
   const { assigneeIds: people, checklist: steps } = edit;
-  const wasOn = (memberId: string): boolean => before.assigneeIds.includes(memberId);
-  const seriesSteps = [...before.checklist, ...(steps ?? [])];
-  const ownSteps = occurrence.checklist.filter(
-    (own) => !seriesSteps.some((step) => step.id === own.id || step.text === own.text),
-  );
   return {
     ...edit,
-    assigneeIds: people && [
-      ...occurrence.assigneeIds.filter((memberId) => !wasOn(memberId) && !people.includes(memberId)),
-      ...people.filter((memberId) => !wasOn(memberId) || occurrence.assigneeIds.includes(memberId)),
-    ],
-    checklist: steps && [...steps, ...ownSteps],
+    assigneeIds: people && mergeSets(before.assigneeIds, people, occurrence.assigneeIds),
+    checklist:
+      steps && mergeSteps(before.checklist, stepsOf(occurrence, [...before.checklist, ...steps]), steps, 'theirs'),
   };
 }

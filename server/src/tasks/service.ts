@@ -11,6 +11,7 @@ import {
   mayManageTask,
   maySeeTask,
   startTask,
+  statusToMoveFrom,
   type Act,
 } from '@gig/core/tasks/rules';
 import {
@@ -95,7 +96,9 @@ export async function editTask(writing: Writing, before: Task, sent: TaskChanges
   }
 
   await updateTask(db, before, after);
-  const changed = changesBetween(before, after);
+  // Lapsing has no line in the history, so the line that ends it starts from open.
+  const from = after.lapsed ? before : { ...before, status: statusToMoveFrom(before) };
+  const changed = changesBetween(from, after);
   for (const kind of new Set(changed.map(kindOf))) {
     const text = kind === 'status' ? changes.note : '';
     await recordEvent(db, after, {
@@ -106,7 +109,7 @@ export async function editTask(writing: Writing, before: Task, sent: TaskChanges
     });
   }
   announceTask(writing, after, before);
-  if (changed.length > 0) await tellOfChange(dispatchOf(writing), before, after);
+  if (changed.length > 0) await tellOfChange(dispatchOf(writing), from, after);
   if (changes.note && !changes.status) await addNote(writing, after, { text: changes.note });
   return after;
 }
