@@ -13,7 +13,7 @@ test('a night’s rounds are previewed, and start at the manager’s one branch'
   for (const day of ['Tue', 'Thu', 'Sat', 'Sun']) await checkbox(page, day).click();
   await field(page, 'Time 1').fill('22:00');
   await button(page, 'Add a time').click();
-  await field(page, 'Time 2').pressSequentially('2:00');
+  await field(page, 'Time 2').fill('2:00');
   const preview = page.getByRole('group', { name: 'Next rounds' });
   await expect(preview).toHaveText(
     /Fri 12 Jun, 22:00.*Sat 13 Jun, 02:00.*Mon 15 Jun, 22:00.*Tue 16 Jun, 02:00/,
@@ -21,6 +21,9 @@ test('a night’s rounds are previewed, and start at the manager’s one branch'
   await checkbox(page, 'Next morning').click();
   await expect(preview).toHaveText(/Fri 12 Jun, 22:00.*Mon 15 Jun, 02:00/);
   await checkbox(page, 'Next morning').click();
+  await field(page, 'Time 2').fill('23:30');
+  await expect(preview).toHaveText(/Fri 12 Jun, 22:00.*Fri 12 Jun, 23:30/);
+  await field(page, 'Time 2').fill('02:00');
   await button(page, 'Create task').click();
   await expect(button(page, 'Night round, Mon, Wed, Fri at 22:00, 02:00 next morning')).toBeVisible();
   expect((await manager.get('task-series')).items[0].branchId).toBe(branch.id);

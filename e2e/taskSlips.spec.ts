@@ -1,4 +1,4 @@
-import { button, DESKTOP, expect, field, shown, test } from './support/fixtures.ts';
+import { button, DESKTOP, expect, field, sectionTab, shown, test } from './support/fixtures.ts';
 import { card, checkbox, CONFLICT, crew, dialog } from './support/tasks.ts';
 
 async function tapTwice(control, gapMs) {
@@ -52,11 +52,29 @@ test('unticked steps and a half-typed note are asked about, and the note outlive
   await field(page, 'Add a note').fill('Wire is live');
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
+  await assign('Lamp');
+  await button(page, /assigned you a task/).click();
+  await expect(field(page, 'Add a note')).toHaveValue('');
+  await button(page, 'Back').click();
+  await button(page, 'Gate').click();
   await manager.patch(`tasks/${id}`, { version: 2, assigneeIds: [ana.id] });
   await expect(shown(page, `${manager.name} took you off a task`)).toBeVisible();
   await expect(checkbox(page, 'Oil the hinge')).toBeHidden();
   await button(page, 'Send note').click();
   await expect.poll(async () => (await ana.get(`tasks/${id}/events`)).items.at(-1).text).toBe('Wire is live');
+});
+
+test('a browser’s Back asks about a half-typed note beside the board', async ({ server, open }) => {
+  const { manager, assign } = await crew(server);
+  await assign('Gate');
+  const page = await open(manager, '/', DESKTOP);
+  await sectionTab(page, 'Tasks').click();
+  await button(page, 'Gate').click();
+  await field(page, 'Add a note').fill('Wire is');
+  await page.evaluate(() => history.back());
+  await button(page, 'Discard').click();
+  await button(page, 'Gate').click();
+  await expect(field(page, 'Add a note')).toHaveValue('');
 });
 
 test('an offline edit shows both texts after sync, keeps both steps, and is not discarded unasked', async ({

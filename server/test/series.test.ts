@@ -43,7 +43,8 @@ test('24:00 ends the weekday, and one moment that is named twice is one round', 
   const { times } = await repeat({ times: ['24:00', '02:00+1', '02:00'] });
   assert.deepEqual(times, ['02:00', '00:00+1', '02:00+1']);
   assert.deepEqual(await roundLines(wes), ['06-13 00:00 open', '06-13 02:00 open']);
-  for (const time of ['02:00+2', '23:30+1']) await assert.rejects(repeat({ times: [time] }), { code: 'invalid' });
+  for (const time of ['02:00+2', '23:30+1'])
+    await assert.rejects(repeat({ times: [time] }), { code: 'invalid' });
 });
 
 test('moving 22:00 to 22:30 keeps that night’s stand-in and extra step', async () => {
@@ -65,14 +66,25 @@ test('moving 22:00 to 22:30 keeps that night’s stand-in and extra step', async
 
 test('a new step of the series undoes no rewording or removal of a step in tonight’s round', async () => {
   const { manager, wes, repeat } = await guardedSite(server);
-  const series = await repeat({ times: ['22:00'], checklist: ['Gate', 'Shed', 'Lamp'].map((text) => ({ text })) });
+  const series = await repeat({
+    times: ['22:00'],
+    checklist: ['Gate', 'Shed', 'Lamp'].map((text) => ({ text })),
+  });
   const [gate, shed, lamp] = series.checklist;
   const [{ id, version }] = await roundsOf(manager);
-  await manager.patch(`tasks/${id}`, { version, checklist: [{ ...gate, text: 'Side gate' }, lamp, { text: 'Roof' }] });
+  await manager.patch(`tasks/${id}`, {
+    version,
+    checklist: [{ ...gate, text: 'Side gate' }, lamp, { text: 'Roof' }],
+  });
   await wes.put(`tasks/${id}/checklist/${gate.id}`, { done: true });
-  await change(manager, series, { checklist: [gate, shed, { ...lamp, text: 'Lamps' }, { text: 'Roof' }, { text: 'Yard' }] });
+  await change(manager, series, {
+    checklist: [gate, shed, { ...lamp, text: 'Lamps' }, { text: 'Roof' }, { text: 'Yard' }],
+  });
   const [{ checklist }] = await roundsOf(manager);
-  assert.deepEqual(checklist.map(({ text }) => text), ['Side gate', 'Lamps', 'Roof', 'Yard']);
+  assert.deepEqual(
+    checklist.map(({ text }) => text),
+    ['Side gate', 'Lamps', 'Roof', 'Yard'],
+  );
   assert.equal(checklist[0].doneBy, wes.id);
 });
 

@@ -71,6 +71,8 @@ function ToastCard({ title, message, tone = 'success', onPress, action }: ToastC
         alignItems: 'center',
         padding: space.md,
         boxShadow: colors.raisedShadow,
+        // It lies over a list, and must not pass for the top of the card beneath it.
+        ...(action && { borderWidth: 2, borderColor: colors.tones[tone].ink }),
       }}
     >
       <IconSquare name={iconOfMood[tone]} tone={tone} size={36} round />

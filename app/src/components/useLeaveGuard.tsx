@@ -5,7 +5,7 @@ import { ConfirmSheet } from './ConfirmSheet';
 import { useUnloadQuestion } from './leavingPage';
 
 /** Asks before Back takes away a screen on which something was typed. Draw what it returns. A sheet asks by itself. */
-export function useLeaveGuard(isDirty: boolean): ReactElement | null {
+export function useLeaveGuard(isDirty: boolean, onDiscard: () => void): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [question, setQuestion] = useState<{ leave: () => void }>();
@@ -19,7 +19,10 @@ export function useLeaveGuard(isDirty: boolean): ReactElement | null {
       message={t('common.notSavedYet')}
       confirmLabel={t('common.discard')}
       cancelLabel={t('common.keepEditing')}
-      onConfirm={async () => question.leave()}
+      onConfirm={async () => {
+        question.leave();
+        onDiscard();
+      }}
       onClose={() => setQuestion(undefined)}
     />
   );

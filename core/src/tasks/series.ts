@@ -49,7 +49,10 @@ export type SeriesQuery = z.output<typeof seriesQuery>;
 function stepsOf({ checklist }: Task, seriesSteps: Step[]): Step[] {
   const steps = checklist.map(
     ({ id, text }) =>
-      (!seriesSteps.some((step) => step.id === id) && seriesSteps.find((step) => step.text === text)) || { id, text },
+      (!seriesSteps.some((step) => step.id === id) && seriesSteps.find((step) => step.text === text)) || {
+        id,
+        text,
+      },
   );
   return steps.filter(({ id }, place) => place === steps.findIndex((step) => step.id === id));
 }
@@ -61,6 +64,7 @@ export function editForOccurrence(occurrence: Task, before: Series, edit: TaskEd
     ...edit,
     assigneeIds: people && mergeSets(before.assigneeIds, people, occurrence.assigneeIds),
     checklist:
-      steps && mergeSteps(before.checklist, stepsOf(occurrence, [...before.checklist, ...steps]), steps, 'theirs'),
+      steps &&
+      mergeSteps(before.checklist, stepsOf(occurrence, [...before.checklist, ...steps]), steps, 'theirs'),
   };
 }

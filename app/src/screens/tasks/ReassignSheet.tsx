@@ -1,4 +1,5 @@
 import { invalidField } from '@gig/core/errors';
+import { inNameOrder } from '@gig/core/names';
 import { workFields, type HintQuery, type Names, type Task } from '@gig/core/tasks/schemas';
 import { dayIn } from '@gig/core/zone';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -11,6 +12,8 @@ import { OptionList } from '../../components/PickerSheet';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useZone } from '../../services/clock';
+import { useMembers } from '../../services/people';
+import { usePersonLabels } from '../../services/personLabels';
 import { useAssigneeOptions } from './assigneeOptions';
 import { useChangeMany } from './useChangeMany';
 
@@ -78,11 +81,14 @@ function WhomToReplace({
   onChange: (value?: string) => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const { data: members } = useMembers();
+  const labelOf = usePersonLabels(members);
   const people = [...new Set(tasks.flatMap(({ assigneeIds }) => assigneeIds))].map((id) => {
     const theirs = tasks.filter(({ assigneeIds }) => assigneeIds.includes(id));
+    const member = members?.find((one) => one.id === id);
     return {
       value: id,
-      label: theirs[0]?.names?.[id] ?? t('notices.somebody'),
+      label: member ? labelOf(member) : (theirs[0]?.names?.[id] ?? t('notices.somebody')),
       detail: t('tasks.bulk.onTasks', { count: theirs.length }),
     };
   });
@@ -91,7 +97,10 @@ function WhomToReplace({
       <Text variant="rowTitle">{t('tasks.bulk.from')}</Text>
       <OptionList
         title={t('tasks.bulk.from')}
-        options={[{ value: EVERYBODY, label: t('tasks.bulk.everybody') }, ...people]}
+        options={[
+          { value: EVERYBODY, label: t('tasks.bulk.everybody') },
+          ...inNameOrder(people, ({ label }) => label),
+        ]}
         selected={value ? [value] : []}
         onChange={([chosen]) => onChange(chosen)}
       />

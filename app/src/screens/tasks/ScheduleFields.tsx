@@ -37,13 +37,13 @@ interface TimeLine {
 
 function lineOf(written: string): TimeLine {
   const stored = splitTime(written);
-  return stored.isNextMorning || isMorning(stored.time) ? stored : { time: stored.time };
+  return isMorning(stored.time) ? stored : { time: stored.time };
 }
 
 function timesOf(lines: TimeLine[]): string[] {
   const times: string[] = [];
   for (const { time, isNextMorning = continuesNight(times.at(-1), time) } of lines)
-    times.push(time && joinTime({ time, isNextMorning }));
+    times.push(time && joinTime({ time, isNextMorning: isNextMorning && isMorning(time) }));
   return times;
 }
 

@@ -1,11 +1,13 @@
 import { mayManageTask } from '@gig/core/tasks/rules';
 import { MAX_NOTE_LENGTH, type NamedTask } from '@gig/core/tasks/schemas';
-import { useEffect, useRef, useState, type ComponentRef, type ReactElement, type RefObject } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState, type ComponentRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Input } from '../../components/form/Input';
 import { Column, Row } from '../../components/layout';
+import { useBackInSheet } from '../../components/leavingPage';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showFailure, showToast } from '../../components/Toast';
@@ -14,6 +16,7 @@ import { useScreenParams } from '../../navigation/go';
 import { useAttempt } from '../../services/attempt';
 import { useTask } from '../../services/tasks';
 import { addNote } from '../../services/taskWrites';
+import { useNoteDraft, type NoteDraft } from '../../stores/noteDrafts';
 import { useMembership } from '../../stores/session';
 import { space } from '../../theme/tokens';
 import { TaskBody } from './TaskBody';
@@ -23,27 +26,22 @@ const PANEL_WIDTH = 360;
 
 type Scroller = ComponentRef<typeof ScrollView>;
 
-interface Draft {
-  text: string;
-  /** Kept, so that the note can still be sent if the task is taken away meanwhile. */
-  task: NamedTask;
-}
-
 /** The field for a note. It is undefined while there is no task to write about. */
 function useComposer(
+  id: string,
   task: NamedTask | undefined,
   scrollRef: RefObject<Scroller | null>,
-): { composer: ReactElement | undefined; hasDraft: boolean } {
+): ReactElement | undefined {
   const { t } = useTranslation();
   const { attempt } = useAttempt(showFailure);
-  const [draft, setDraft] = useState<Draft>();
+  const [draft, setDraft] = useNoteDraft(id);
   const hasDraft = !!draft?.text.trim();
-  const question = useLeaveGuard(hasDraft);
+  const question = useLeaveGuard(hasDraft, () => setDraft(undefined));
   const subject = task ?? draft?.task;
-  if (!subject) return { composer: undefined, hasDraft };
+  if (!subject) return undefined;
 
   const send = (): void => void (draft && hasDraft && attempt(() => post(draft)));
-  async function post(typed: Draft): Promise<void> {
+  async function post(typed: NoteDraft): Promise<void> {
     await addNote(typed.task, typed.text.trim());
     setDraft(undefined);
     if (!task) showToast({ title: t('tasks.conflict.noted') });
@@ -51,7 +49,7 @@ function useComposer(
     requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
   }
   const label = t('tasks.history.note');
-  const composer = (
+  return (
     <Row>
       <Column grow>
         <Input
@@ -75,7 +73,6 @@ function useComposer(
       {question}
     </Row>
   );
-  return { composer, hasDraft };
 }
 
 function Tools({ task }: { task: NamedTask | undefined }): ReactElement {
@@ -103,7 +100,7 @@ function DetailPage({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const read = useTask(id);
   const scrollRef = useRef<Scroller>(null);
-  const { composer } = useComposer(read.data, scrollRef);
+  const composer = useComposer(id, read.data, scrollRef);
   return (
     <Screen
       narrow
@@ -124,21 +121,18 @@ export function TaskDetailScreen(): ReactElement {
 
 interface PanelProps {
   id: string;
-  /** Hears whether a note is half typed. */
-  onDraft: (hasDraft: boolean) => void;
   onClose: () => void;
 }
 
 /** The same detail, beside a desktop's board or list. */
-export function TaskPanel({ id, onDraft, onClose }: PanelProps): ReactElement {
+export function TaskPanel({ id, onClose }: PanelProps): ReactElement {
   const { t } = useTranslation();
   const read = useTask(id);
   const scrollRef = useRef<Scroller>(null);
-  const { composer, hasDraft } = useComposer(read.data, scrollRef);
-  useEffect(() => {
-    onDraft(hasDraft);
-    return () => onDraft(false);
-  }, [onDraft, hasDraft]);
+  const composer = useComposer(id, read.data, scrollRef);
+  // The panel is no screen of its own, so a browser's Back would take it away unasked.
+  const [draft] = useNoteDraft(id);
+  useBackInSheet(useIsFocused() && !!draft?.text.trim(), onClose);
   return (
     <Column role="complementary" aria-label={t('tasks.task')} gap="sm" style={{ width: PANEL_WIDTH }}>
       <Row>

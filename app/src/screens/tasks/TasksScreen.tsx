@@ -19,6 +19,7 @@ import { go, useScreenParams } from '../../navigation/go';
 import { useManagedBranches } from '../../services/branches';
 import { useToday } from '../../services/clock';
 import { useTaskCounts, useTasks } from '../../services/tasks';
+import { useNoteDraft } from '../../stores/noteDrafts';
 import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
 import { useLayout } from '../../theme/useLayout';
@@ -60,11 +61,11 @@ export function TasksScreen(): ReactElement {
   const [isAdding, setAdding] = useState(false);
   const selection = useSelection({ ...filter, status });
   const selected = selection.tasks;
-  const [hasDraft, setHasDraft] = useState(false);
+  const [draft, setDraft] = useNoteDraft(params.task);
   const [leaving, setLeaving] = useState<{ task: string | undefined }>();
 
   const showInPanel = (task?: string): void =>
-    hasDraft && task !== params.task ? setLeaving({ task }) : setParams({ task });
+    draft?.text.trim() && task !== params.task ? setLeaving({ task }) : setParams({ task });
   const openTask = (id: string): void => (isDesktop ? showInPanel(id) : go('tasks.detail', { id }));
   const assigneeId = filter.assigneeId === 'none' ? undefined : filter.assigneeId;
   const countOf = (name: StatusFilter): number | undefined =>
@@ -177,14 +178,7 @@ export function TasksScreen(): ReactElement {
                 <CardStack list={list} drawCard={drawCard} empty={empty} />
               )}
             </Column>
-            {!!params.task && (
-              <TaskPanel
-                key={params.task}
-                id={params.task}
-                onDraft={setHasDraft}
-                onClose={() => showInPanel()}
-              />
-            )}
+            {!!params.task && <TaskPanel key={params.task} id={params.task} onClose={() => showInPanel()} />}
           </Row>
         </Screen>
       ) : (
@@ -199,7 +193,10 @@ export function TasksScreen(): ReactElement {
           message={t('common.notSavedYet')}
           confirmLabel={t('common.discard')}
           cancelLabel={t('common.keepEditing')}
-          onConfirm={async () => setParams(leaving)}
+          onConfirm={async () => {
+            setDraft(undefined);
+            setParams(leaving);
+          }}
           onClose={() => setLeaving(undefined)}
         />
       )}

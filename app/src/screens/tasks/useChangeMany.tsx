@@ -6,7 +6,9 @@ import { Column } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
+import { formatMoment, joinFacts } from '../../locales/format';
 import { ruleMessage } from '../../locales/i18n';
+import { useZone } from '../../services/clock';
 import { changeMany } from '../../services/taskWrites';
 
 interface Changing {
@@ -18,6 +20,7 @@ interface Changing {
 /** `onDone` comes once the person knows the outcome. */
 export function useChangeMany(tasks: readonly Task[], onDone: () => void): Changing {
   const { t } = useTranslation();
+  const zone = useZone();
   const [outcome, setOutcome] = useState<BulkOutcome>();
   const changed = ({ changedIds }: BulkOutcome): string =>
     t('tasks.bulk.changed', { count: changedIds.length });
@@ -29,6 +32,12 @@ export function useChangeMany(tasks: readonly Task[], onDone: () => void): Chang
     return onDone();
   }
 
+  // The rounds of a series share their title.
+  function nameOf(id: string): string {
+    const { title, dueAt } = tasks.find((task) => task.id === id) ?? {};
+    return joinFacts(title, dueAt ? formatMoment(dueAt, zone) : undefined);
+  }
+
   const report = outcome && (
     <Sheet
       title={t('tasks.bulk.skipped', { count: outcome.skipped.length })}
@@ -38,7 +47,7 @@ export function useChangeMany(tasks: readonly Task[], onDone: () => void): Chang
     >
       {outcome.skipped.map(({ id, message }) => (
         <Column key={id} gap="none">
-          <Text variant="rowTitle">{tasks.find((task) => task.id === id)?.title}</Text>
+          <Text variant="rowTitle">{nameOf(id)}</Text>
           <Text variant="secondary">{ruleMessage(message)}</Text>
         </Column>
       ))}
