@@ -46,6 +46,32 @@ test('a round that nobody began lapses a day after it was due, and counts as mis
   assert.partialDeepStrictEqual(await figuresOf(owner), { total: 4, overdue: 3, byStatus: { missed: 1 } });
 });
 
+test('a round that fell due while the module was off is not missed', async () => {
+  const { owner, wes, repeat } = await guardedSite(server);
+  await repeat({ weekdays: [5], times: ['19:00', '22:00'] });
+  server.setClock('2026-06-12T20:00:00Z');
+  await owner.patch('', { modules: { tasks: false } });
+  await runAt('2026-06-14T22:00:00Z');
+  await owner.patch('', { modules: { tasks: true } });
+  assert.deepEqual((await roundsOf(wes)).map(isMissed), [true, false]);
+  assert.partialDeepStrictEqual(await figuresOf(owner), { total: 1, byStatus: { missed: 1 } });
+});
+
+test('a round keeps its own description when its series gets another', async () => {
+  const { owner, wes, repeat } = await guardedSite(server);
+  const series = await repeat({ weekdays: [5], times: ['21:00', '22:00'] });
+  const [{ id, version }] = await roundsOf(wes);
+  await owner.patch(`tasks/${id}`, { version, description: 'The dog is out tonight' });
+  await owner.patch(`task-series/${series.id}`, { description: 'Take a torch', priority: 'high' });
+  assert.deepEqual(
+    (await roundsOf(wes)).map(({ description, priority }) => [description, priority]),
+    [
+      ['The dog is out tonight', 'high'],
+      ['Take a torch', 'high'],
+    ],
+  );
+});
+
 test('a round that was done with no signal counts as done at the press, though it has lapsed meanwhile', async () => {
   const { owner, wes, repeat } = await guardedSite(server);
   await repeat({ weekdays: [5], times: ['22:00'], checklist: [{ text: 'Gate' }] });

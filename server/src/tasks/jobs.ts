@@ -2,7 +2,8 @@ import { nextOccurrences } from '@gig/core/tasks/schedule';
 import { LAPSES_AFTER_MS, MADE_AHEAD_MS } from '@gig/core/tasks/series';
 import { shiftInstant, type Instant } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { toOrganisation } from '../orgs/queries.ts';
+import type { Caller } from '../http/context.ts';
+import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
 import type { Services } from '../services.ts';
 import { futureFrom, undoFalseFuture } from './falseFuture.ts';
 import { findSeriesRow, makeOccurrences, toSeries } from './occurrences.ts';
@@ -92,9 +93,13 @@ async function lapseSome(dispatch: Dispatch): Promise<boolean> {
     .orderBy('dueAt')
     .limit(LAPSES_PER_WRITE)
     .execute();
+  const { modulesOffSince } = await readOrganisationRow(db, organisation.id);
+  const { tasks: offSince } = JSON.parse(modulesOffSince) as Caller['modulesOffSince'];
   for (const { id, dueAt } of rows) {
     // Dated when it was to lapse, so that a backlog counts in its own weeks and not in today's report.
-    const finishedAt = shiftInstant(dueAt ?? now, LAPSES_AFTER_MS);
+    const lapsedAt = shiftInstant(dueAt ?? now, LAPSES_AFTER_MS);
+    // One that fell due while the module was off ended then, and so was not missed.
+    const finishedAt = offSince && offSince < lapsedAt ? offSince : lapsedAt;
     await db
       .updateTable('tasks')
       .set({ status: 'cancelled', lapsed: 1, finishedAt })
