@@ -220,6 +220,21 @@ test('a record leaves review only by a decision on what the manager saw', async 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('moving a visitor’s record to their own branch leads back to the log', async ({ server, open }) => {
+  const { manager, addBranch, hire } = await staffedSite(server);
+  const depot = await addBranch({ name: 'Depot', ...north(3000) });
+  await checkIn(server, await hire('worker', { branch: depot }));
+  const page = await open(manager, '/attendance', { now: NOW });
+  await rows(page).click();
+  await button(page, 'Correct').click();
+  await button(page, 'Branch: Dockside').click();
+  await page.getByRole('radio', { name: 'Depot' }).click();
+  await field(page, 'Reason').fill('Worked at the depot');
+  await button(page, 'Save correction').click();
+  await expect(shown(page, 'The record has left your branches')).toBeVisible();
+  await expect(shown(page, 'No check-ins yet today')).toBeVisible();
+});
+
 test('a phone that is 12 hours fast checks out, and next morning Home has moved on', async ({
   server,
   open,

@@ -173,6 +173,7 @@ export const attendance = {
     correctSubmit: 'Save correction',
     corrected: 'Correction saved',
     stillToReview: 'The record is still to review.',
+    handedOver: 'The record has left your branches, so you no longer see it.',
     unchanged: 'Nothing is changed yet. Change a time or the branch, or close this form.',
     void: 'Void',
     voidTitle: 'Void the record',

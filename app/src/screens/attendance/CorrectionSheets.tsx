@@ -10,8 +10,9 @@ import {
 } from '@gig/core/attendance/typedTimes';
 import type { Day } from '@gig/core/days';
 import { Refusal } from '@gig/core/errors';
-import { mayDecideFor } from '@gig/core/permissions';
+import { mayDecideFor, oversees } from '@gig/core/permissions';
 import type { Instant } from '@gig/core/zone';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -89,6 +90,13 @@ function TimesFields<Typed extends TimesForm>({
   );
 }
 
+/** A manager sees somebody who covered at their branch only for as long as the record is booked there. */
+function useIsOutOfSight({ memberId }: AttendanceRecord): (branchId: string | null) => boolean {
+  const membership = useMembership();
+  const isVisitor = useMembers().data?.every(({ id }) => id !== memberId) ?? false;
+  return (branchId) => isVisitor && !oversees(membership, branchId ? [branchId] : []);
+}
+
 interface RecordSheetProps {
   record: RecordDetail;
   onClose: () => void;
@@ -105,6 +113,8 @@ export function CorrectionSheet({ record, suggested, addsCheckOut, onClose }: Co
   const [opened] = useState(record);
   const { timeZone, branchId } = opened;
   const branches = useBranchOptions(record);
+  const navigation = useNavigation();
+  const isOutOfSight = useIsOutOfSight(record);
   const show = (at: Instant | null): string => (at ? formatMoment(at, timeZone) : '');
   const { save, clash } = useEdit(opened, {
     inAt: { label: t('attendance.form.inAt'), show },
@@ -122,9 +132,14 @@ export function CorrectionSheet({ record, suggested, addsCheckOut, onClose }: Co
     if (inAt === opened.inAt && outAt === opened.outAt && typed.branchId === branchId)
       throw new Refusal('invalid', t('attendance.form.unchanged'));
     await save({ inAt, outAt: outAt ?? undefined, branchId: typed.branchId }, async (edit) => {
-      const { needsReview } = await saveCorrection(opened, { ...edit, reason: typed.reason });
-      const message = needsReview ? t('attendance.form.stillToReview') : undefined;
-      showToast({ title: t('attendance.form.corrected'), message });
+      const saved = await saveCorrection(opened, { ...edit, reason: typed.reason });
+      const isGone = isOutOfSight(saved.branchId);
+      const note = isGone ? 'handedOver' : saved.needsReview && 'stillToReview';
+      showToast({
+        title: t('attendance.form.corrected'),
+        message: note ? t(`attendance.form.${note}`) : undefined,
+      });
+      if (isGone) navigation.goBack();
     });
     onClose();
   });
