@@ -213,6 +213,35 @@ test('an invite waits for no later person on a shared device, and Join says what
   await expect(heading(page, later.name)).toBeVisible();
 });
 
+mailing(
+  'an invite that is left open is not for whoever comes later, or signs in with another address',
+  async ({ server, open, mailbox }) => {
+    const { code } = await (await foundCompany(server)).owner.post('invites', { role: 'manager' });
+    const later = await signUp(server);
+    const waysToLeaveIt = [
+      async (page) => {
+        await page.clock.fastForward('16:00');
+        await button(page, 'I already have an account').click();
+      },
+      async (page) => {
+        await button(page, 'I already have an account').click();
+        await askForLink(page, 'E-mail me a link', 'ines@example.com');
+        expect(mailbox.linkFor('ines@example.com')).toBeTruthy();
+        await button(page, 'Close').click();
+      },
+    ];
+    for (const leave of waysToLeaveIt) {
+      const page = await open(null, `/join?code=${code}`, { now: Date.now() });
+      await expect(heading(page, 'Join your crew')).toBeVisible();
+      await leave(page);
+      await field(page, 'E-mail').fill(later.email);
+      await field(page, 'Password').fill(PASSWORD);
+      await button(page, 'Sign in').click();
+      await expect(field(page, 'Invite code')).toHaveValue('');
+    }
+  },
+);
+
 test('signing out with no signal ends the sign-in once there is one', async ({ server, open }) => {
   const { owner } = await foundCompany(server);
   const page = await open(owner, '/settings');

@@ -7,6 +7,8 @@ import { usePendingInvite } from '../stores/pendingInvite';
 // and only for the next sign-in.
 
 const STORED_KEY = 'pending-invite';
+/** One long timer would stand still while the device sleeps. */
+const CHECK_MS = 1000;
 
 interface Stored {
   email?: string;
@@ -14,22 +16,29 @@ interface Stored {
   heldAt?: number;
 }
 
+let check: ReturnType<typeof setInterval> | undefined;
+
 function isRecent(heldAt = 0): boolean {
   return Math.abs(Date.now() - heldAt) < LINK_MINUTES * MINUTE_MS;
 }
 
-export function holdInvite(code: string): void {
-  usePendingInvite.setState({ code, heldAt: Date.now() });
+/** The wait counts from when the link was opened, since whoever presses on may have come later. */
+export function holdInvite(code: string, openedAt: number): void {
+  dropInvite();
+  if (!isRecent(openedAt)) return;
+  usePendingInvite.setState({ code });
+  check = setInterval(() => isRecent(openedAt) || dropInvite(), CHECK_MS);
 }
 
 export function dropInvite(): void {
+  clearInterval(check);
   usePendingInvite.setState({ code: null });
 }
 
 /** A mailed link opens a new page, so the code is stored, for that address alone. */
 export async function holdInviteFor(email: string): Promise<void> {
-  const { code, heldAt } = usePendingInvite.getState();
-  if (!code || !isRecent(heldAt)) return;
+  const { code } = usePendingInvite.getState();
+  if (!code) return;
   const stored: Stored = { email, code, heldAt: Date.now() };
   // With storage full, they open the invite again.
   await AsyncStorage.setItem(STORED_KEY, JSON.stringify(stored)).catch(() => undefined);
@@ -39,6 +48,7 @@ export async function holdInviteFor(email: string): Promise<void> {
 export async function claimInvite(email: string): Promise<void> {
   const stored = JSON.parse((await AsyncStorage.getItem(STORED_KEY)) ?? '{}') as Stored;
   await AsyncStorage.removeItem(STORED_KEY);
-  if (stored.code && stored.email === email && isRecent(stored.heldAt)) holdInvite(stored.code);
-  else if (!isRecent(usePendingInvite.getState().heldAt)) dropInvite();
+  if (!stored.code || !isRecent(stored.heldAt)) return;
+  if (stored.email === email) holdInvite(stored.code, Date.now());
+  else if (stored.code === usePendingInvite.getState().code) dropInvite();
 }

@@ -1,7 +1,7 @@
 import { peopleRoutes } from '@gig/core/people/routes';
 import { redemption } from '@gig/core/people/schemas';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -23,8 +23,9 @@ import { WelcomeCard } from './WelcomeCard';
 function Invitation({ code }: { code: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [openedAt] = useState(Date.now);
   function goOn(screen: 'signUp' | 'signIn'): void {
-    if (code) holdInvite(code);
+    if (code) holdInvite(code, openedAt);
     navigation.navigate(screen, undefined, { pop: true });
   }
   return (
@@ -85,5 +86,5 @@ export function JoinScreen(): ReactElement {
   const { code } = (useRoute().params ?? {}) as { code?: unknown };
   const linked = typeof code === 'string' ? code : undefined;
   const isSignedIn = useSession((session) => session.token !== null);
-  return isSignedIn ? <JoinForm code={linked} /> : <Invitation code={linked} />;
+  return isSignedIn ? <JoinForm code={linked} /> : <Invitation key={linked} code={linked} />;
 }
