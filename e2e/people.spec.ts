@@ -105,7 +105,7 @@ test('the first branch takes everybody in, and Home asks for somebody who has lo
   await field(page, 'Latitude').fill(`51°30'26.6"N 0°07'40.1"W`);
   await expect(page.getByRole('switch', { name: /^Put everybody/ })).toBeChecked();
   await button(page, 'Save').click();
-  await expect(shown(page, '1 person')).toBeVisible();
+  await expect(shown(page, '2 people')).toBeVisible();
 
   await owner.patch(`members/${worker.id}`, { branchIds: [] });
   await page.goto('/');

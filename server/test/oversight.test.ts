@@ -152,7 +152,10 @@ test('managers oversee all others until the first branch, which can take everybo
     const invited = (await manager.get('invites')).items.map(({ branchId }) => branchId);
     assert.deepEqual(invited, placeEverybody ? [branch.id] : []);
     assert.equal((await owner.get('home')).setup?.unplaced, placeEverybody ? undefined : 2);
-    assert.equal((await worker.get('members')).items[0].homeBranchId, placeEverybody ? branch.id : null);
+    for (const person of [worker, owner]) {
+      const [{ member }] = (await person.get('/me')).memberships;
+      assert.equal(member.homeBranchId, placeEverybody ? branch.id : null);
+    }
   }
 });
 
@@ -206,6 +209,44 @@ test('what names no branch counts at the home branch, so the branches add up to 
 
   await owner.patch(`members/${worker.id}`, { homeBranchId: yard.id });
   assert.deepEqual((await figuresOf(yard)).slice(0, 5), [600, 2, 1, 2, 1]);
+});
+
+test('what counts at no branch is reported as such, to Owners, and makes up the total', async () => {
+  const { owner, manager, worker, colleague, branch } = await foundCrew(server);
+  await owner.patch(`members/${colleague.id}`, { branchIds: [] });
+  await log(worker, '09:00', '10:00', { branchId: null });
+  await log(owner, '09:00', '11:00', { branchId: null });
+  await log(colleague, '09:00', '13:00', { branchId: null });
+  await decide(owner, await ask(owner, '2026-06-22', '2026-06-23'), 'approved');
+  await owner.post('tasks', { title: 'Order salt' });
+
+  async function figuresOf(filter) {
+    const { time, leave, attendance, tasks } = await owner.get(`reports?${JUNE}${filter}`);
+    const file = await owner.get(`time-entries.csv?${JUNE}${filter}`);
+    const weeks = await owner.get(`timesheets?status=unsubmitted&${JUNE}${filter}`);
+    const rows = file.trim().split('\n').length - 1;
+    return [time.totalMinutes, leave.totalDays, attendance.expected, tasks.total, rows, weeks.items.length];
+  }
+  assert.deepEqual(await figuresOf(`&branchId=${branch.id}`), [60, 0, 1, 0, 1, 1]);
+  assert.deepEqual(await figuresOf('&branchId=none'), [360, 2, 1, 1, 2, 2]);
+  assert.deepEqual(await figuresOf(''), [420, 2, 2, 1, 3, 3]);
+  assert.match(await owner.get(`reports.csv?${JUNE}&branchId=none`), /Report,,No branch,From/);
+  await assert.rejects(manager.get(`reports?${JUNE}&branchId=none`), { code: 'forbidden' });
+});
+
+test('an Owner who is in a branch does not keep its manager from deleting it', async () => {
+  const { hire, addBranch } = await foundCompany(server);
+  const manager = await hire('manager');
+  const { id } = await addBranch({ placeEverybody: true });
+  assert.equal((await manager.delete(`branches/${id}`)).archived, true);
+});
+
+test('two people’s moves of a pin clash, and never mix into a third place', async () => {
+  const { owner, manager, branch } = await foundCrew(server);
+  const pin = { lat: branch.lat, lng: branch.lng };
+  const move = (by, to) => by.patch(`branches/${branch.id}`, { pin: { ...pin, ...to }, seen: { pin } });
+  assert.equal((await move(owner, { lat: 51.6 })).lat, 51.6);
+  await assert.rejects(move(manager, { lng: -0.2 }), { theirs: { pin: { ...pin, lat: 51.6 } } });
 });
 
 test('a day worked at two branches counts once, where it began', async () => {

@@ -4,6 +4,12 @@ import { clockTime, id, ids, pageQuery, requiredText, text } from '../fields.ts'
 
 export const DEFAULT_RADIUS_M = 150;
 
+/** In a filter, it stands for what counts at no branch. */
+export const NO_BRANCH = 'none';
+export const branchOrNone = z
+  .union([id, z.literal(NO_BRANCH)], 'This is not an id.')
+  .describe('A branch, or `none` for what counts at no branch.');
+
 const LATITUDE_RANGE = 'Latitude runs from -90 to 90.';
 const LONGITUDE_RANGE = 'Longitude runs from -180 to 180.';
 const RADIUS_RANGE = 'Use a radius of 50 to 1000 m.';
@@ -43,11 +49,19 @@ export const newBranch = branchFields.partial({ managerIds: true, shiftStart: tr
   placeEverybody: z
     .boolean()
     .optional()
-    .describe('Puts in it the people and open invites that have no branch, Owners aside.'),
+    .describe(
+      'Puts in it the people and open invites that have no branch, and in a first branch the Owners.',
+    ),
 });
 export type NewBranch = z.output<typeof newBranch>;
 
-export const branchChanges = branchFields.partial().extend({ seen });
+export const branchChanges = branchFields.partial().extend({
+  pin: branchFields
+    .pick({ lat: true, lng: true })
+    .optional()
+    .describe('`lat` and `lng` as one field, so that two people’s moves clash and never mix.'),
+  seen,
+});
 export type BranchChanges = z.output<typeof branchChanges>;
 
 export const mapSettings = z.object({ browserKey: z.string().nullable() });

@@ -1,8 +1,9 @@
 import * as z from 'zod';
+import { branchOrNone } from '../branches/schemas.ts';
 import { day, dayRange, id } from '../fields.ts';
 import { leaveTypes } from '../leave/schemas.ts';
 
-export const reportQuery = dayRange.safeExtend({ branchId: id.optional() });
+export const reportQuery = dayRange.safeExtend({ branchId: branchOrNone.optional() });
 export type ReportQuery = z.output<typeof reportQuery>;
 
 export const recordsQuery = reportQuery.safeExtend({ memberId: id.optional() });

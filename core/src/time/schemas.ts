@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { branchOrNone } from '../branches/schemas.ts';
 import { weekdayOf } from '../days.ts';
 import { seen } from '../edits.ts';
 import { day, id, ids, instant, pagedDayRange, pageQuery, text } from '../fields.ts';
@@ -123,7 +124,7 @@ export const timesheetQuery = pageQuery.extend({
     .enum([...timeStatuses, 'unsubmitted'])
     .default('submitted')
     .describe('`unsubmitted` is draft or rejected'),
-  branchId: id.optional(),
+  branchId: branchOrNone.optional(),
   from: day
     .optional()
     .describe('With a range, it lists the weeks that a report of it counts, the caller’s own too'),

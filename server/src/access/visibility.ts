@@ -1,4 +1,5 @@
 import type { Membership } from '@gig/core/accounts/schemas';
+import { NO_BRANCH } from '@gig/core/branches/schemas';
 import { hasRole, overseesAll, type Viewer } from '@gig/core/permissions';
 import { sql, type Expression, type SqlBool } from 'kysely';
 
@@ -67,6 +68,8 @@ export function personInBranch(memberColumn: string, branchId: string): Expressi
 
 /** For a branch's figures, in which everybody counts once. */
 export function atHomeIn(memberColumn: string, branchId: string): Expression<SqlBool> {
+  if (branchId === NO_BRANCH)
+    return sql`(select based."homeBranchId" from members as based where based.id = ${sql.ref(memberColumn)}) is null`;
   return sql`${sql.ref(memberColumn)} in (select based.id from members as based where based."homeBranchId" = ${branchId})`;
 }
 

@@ -6,7 +6,7 @@ import { hasRole, oversees } from '@gig/core/permissions';
 import { orgChanged } from '../events/announcements.ts';
 import type { Writing } from '../http/context.ts';
 import { addToBranch, listAwaitingBranch, placeOpenInvites, removeFromBranch } from '../people/placement.ts';
-import { readMembers } from '../people/queries.ts';
+import { listOwnerIds, readMembers } from '../people/queries.ts';
 import { listOpenBranchRows, readOpenBranch } from './queries.ts';
 
 async function readEditableBranch(writing: Writing, branchId: string): Promise<Branch> {
@@ -42,11 +42,13 @@ export async function addBranch(
 ): Promise<Branch> {
   const { db, caller, announce } = writing;
   const orgId = caller.organisation.id;
-  if (placeEverybody && (await listOpenBranchRows(db, orgId)).length > 0 && !hasRole(caller, 'owner'))
+  const isFirst = (await listOpenBranchRows(db, orgId)).length === 0;
+  if (placeEverybody && !isFirst && !hasRole(caller, 'owner'))
     throw forbidden(
       'Somebody has added a branch meanwhile. Only an Owner can now place those who have none.',
     );
   const awaiting = placeEverybody ? await listAwaitingBranch(writing) : [];
+  if (placeEverybody && isFirst) awaiting.push(...(await listOwnerIds(db, orgId)));
   await db
     .insertInto('branches')
     .values({ shiftStart: null, ...fields, id, orgId, archived: 0 })
@@ -70,18 +72,19 @@ export async function addBranch(
 
 export async function changeBranch(writing: Writing, branchId: string, edit: BranchChanges): Promise<Branch> {
   const branch = await readEditableBranch(writing, branchId);
-  const { managerIds, ...fields } = mergeEdit(branch, edit, { managerIds: mergeSets });
+  const current = { ...branch, pin: { lat: branch.lat, lng: branch.lng } };
+  const { managerIds, pin, ...fields } = mergeEdit(current, edit, { managerIds: mergeSets });
   if (managerIds) await changeManagers(writing, branch, managerIds);
   await writing.db
     .updateTable('branches')
-    .set({ name: branch.name, ...fields })
+    .set({ name: branch.name, ...fields, ...pin })
     .where('id', '=', branchId)
     .execute();
   writing.announce(orgChanged(branch.orgId));
   return readOpenBranch(writing, branchId);
 }
 
-/** What still belongs to a branch, in words. The one deleting it does not count: a manager could never delete theirs. */
+/** What still belongs to a branch, in words. Owners and the one deleting it do not count, as a manager cannot move them. */
 async function findBelongings({ db, caller, now }: Writing, { id, orgId }: Branch): Promise<string[]> {
   const belongings = {
     people: db
@@ -90,6 +93,7 @@ async function findBelongings({ db, caller, now }: Writing, { id, orgId }: Branc
       .select('members.id')
       .where('branchId', '=', id)
       .where('status', '=', 'active')
+      .where('role', '!=', 'owner')
       .where('memberId', '!=', caller.member.id)
       .limit(1),
     'open invites': db

@@ -80,6 +80,17 @@ export async function listMembers({ db, caller }: Reading, query: MemberQuery): 
   return { ...page, items: page.items.map(toMember) };
 }
 
+export async function listOwnerIds(db: Db, orgId: string): Promise<string[]> {
+  const owners = await db
+    .selectFrom('members')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('role', '=', 'owner')
+    .where('status', '=', 'active')
+    .execute();
+  return owners.map(({ id }) => id);
+}
+
 /** The active Owners and managers who oversee something. */
 export async function listOverseers(
   db: Db,

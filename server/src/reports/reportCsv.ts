@@ -1,3 +1,4 @@
+import { NO_BRANCH } from '@gig/core/branches/schemas';
 import { decimalHours } from '@gig/core/hours';
 import { wholePercent } from '@gig/core/reports/rates';
 import type {
@@ -12,6 +13,7 @@ import { toCsv, type Cell } from './csv.ts';
 import { readReport } from './report.ts';
 
 const HEADER = ['Module', 'Id', 'Name', 'Figure', 'Value'];
+const NO_BRANCH_NAME = 'No branch';
 const TOTAL = [null, 'Total'];
 
 type Figures = Record<string, Cell>;
@@ -42,7 +44,7 @@ function taskLines(tasks: TaskReport): Cell[][] {
       ...counts(tasks),
       ...labelled('Status', tasks.byStatus),
     }),
-    ...tasks.byBranch.flatMap((row) => lines([row.branchId, row.name ?? 'No branch'], counts(row))),
+    ...tasks.byBranch.flatMap((row) => lines([row.branchId, row.name ?? NO_BRANCH_NAME], counts(row))),
   ];
 }
 
@@ -81,16 +83,24 @@ function leaveLines(leave: LeaveReport): Cell[][] {
   ];
 }
 
+async function readSubject({ db, caller }: Reading, branchId: string | undefined): Promise<Cell[]> {
+  if (branchId === NO_BRANCH) return [null, NO_BRANCH_NAME];
+  const { id, name } = branchId
+    ? await db
+        .selectFrom('branches')
+        .select(['id', 'name'])
+        .where('id', '=', branchId)
+        .executeTakeFirstOrThrow()
+    : caller.organisation;
+  return [id, name];
+}
+
 /** One figure on each row, so that the file is a single table whichever modules are on. */
 export async function writeReportCsv(reading: Reading, query: ReportQuery): Promise<string> {
   const { from, to, branchId } = query;
   const { tasks, attendance, time, leave } = await readReport(reading, query);
-  const branches = reading.db.selectFrom('branches').select(['id', 'name']);
-  const subject = branchId
-    ? await branches.where('id', '=', branchId).executeTakeFirstOrThrow()
-    : reading.caller.organisation;
   const sections = {
-    Report: lines([subject.id, subject.name], { From: from, To: to }),
+    Report: lines(await readSubject(reading, branchId), { From: from, To: to }),
     Tasks: tasks && taskLines(tasks),
     Attendance: attendance && attendanceLines(attendance),
     Time: time && timeLines(time),

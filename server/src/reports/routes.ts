@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { NO_BRANCH } from '@gig/core/branches/schemas';
 import { daysBetween } from '@gig/core/days';
 import { forbidden, notFound } from '@gig/core/errors';
 import { oversees } from '@gig/core/permissions';
@@ -16,16 +17,17 @@ const MOST_DAYS_PER_PIECE = 31;
 const MOST_DAYS_IN_HALVES = 92;
 
 async function requireBranch({ db, caller }: Reading, { branchId }: ReportQuery): Promise<void> {
-  if (branchId) {
-    requireModule(caller, 'branches');
+  if (!branchId) return;
+  requireModule(caller, 'branches');
+  if (branchId !== NO_BRANCH) {
     await db
       .selectFrom('branches')
       .select('id')
       .where('orgId', '=', caller.organisation.id)
       .where('id', '=', branchId)
       .executeTakeFirstOrThrow(notFound);
-    if (!oversees(caller, [branchId])) throw forbidden('You can only report on your own branches.');
   }
+  if (!oversees(caller, [branchId])) throw forbidden('You can only report on your own branches.');
 }
 
 function joinJsonObjects(first: Uint8Array, second: Uint8Array): Uint8Array {

@@ -1,4 +1,5 @@
 import type { Membership } from '@gig/core/accounts/schemas';
+import { NO_BRANCH } from '@gig/core/branches/schemas';
 import { overseesAll, type Viewer } from '@gig/core/permissions';
 import type { TaskFilter } from '@gig/core/tasks/schemas';
 import { sql, type Expression, type SqlBool } from 'kysely';
@@ -53,7 +54,7 @@ export function visibleWhole(viewer: Membership, narrowing: Narrowing, few?: Con
     sql`${orgId} = ${viewer.organisation.id}`,
     few,
     overseenOr(assignedTo(viewer.member.id, narrowing), viewer),
-    branchId && sql`${branchKey} = ${branchId}`,
+    branchId && sql`${branchKey} = ${branchId === NO_BRANCH ? '' : branchId}`,
     assigneeId === 'none' ? unassigned : assigneeId && assignedTo(assigneeId, narrowing),
   ];
   return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;

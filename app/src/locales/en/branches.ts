@@ -8,6 +8,7 @@ export const branches = {
   name: 'Name',
   address: 'Address',
   addressHelp: 'For people to read. The pin decides where a check-in counts.',
+  pin: 'Position',
   latitude: 'Latitude',
   longitude: 'Longitude',
   pasteHelp: 'Paste a position from any map, such as 51.5074, -0.1278, or the map’s link.',

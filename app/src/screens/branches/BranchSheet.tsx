@@ -1,4 +1,4 @@
-import { branchForm, type TypedBranch } from '@gig/core/branches/form';
+import { branchForm, type Point, type TypedBranch } from '@gig/core/branches/form';
 import { DEFAULT_RADIUS_M, type Branch } from '@gig/core/branches/schemas';
 import { hasRole } from '@gig/core/permissions';
 import { useState, type ReactElement } from 'react';
@@ -80,7 +80,7 @@ function ManagersField({ form }: { form: Form<TypedBranch> }): ReactElement {
   );
 }
 
-/** Whether there is anybody but Owners, who need no branch. */
+/** Whether there is anybody but Owners, who go in a first branch unasked. */
 function useHasCrew(): boolean {
   const [{ data: members = [] }, { data: invites = [] }] = [useMembers(), useOpenInvites()];
   return [...members, ...invites].some(({ role }) => role !== 'owner');
@@ -94,19 +94,19 @@ export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () 
   const [isDeleting, setDeleting] = useState(false);
   const branchCount = useBranches().data?.length;
   const hasCrew = useHasCrew();
-  const offersPlacing = !opened && branchCount === 0 && hasCrew;
-  const edit = useEdit<Partial<Branch>>(opened ?? {}, {
+  const isFirst = !opened && branchCount === 0;
+  const stored = opened && { ...opened, pin: { lat: opened.lat, lng: opened.lng } };
+  const edit = useEdit<Partial<Branch & { pin: Point }>>(stored ?? {}, {
     name: { label: t('branches.name') },
     address: { label: t('branches.address') },
-    lat: { label: t('branches.latitude') },
-    lng: { label: t('branches.longitude') },
+    pin: { label: t('branches.pin'), show: (pin) => `${pin?.lat}, ${pin?.lng}` },
     radiusM: { label: t('branches.radius') },
     shiftStart: { label: t('branches.shiftStart') },
   });
-  const form = useForm(branchForm, toTyped(opened), async ({ placeEverybody, ...fields }) => {
+  const form = useForm(branchForm, toTyped(opened), async ({ placeEverybody, lat, lng, ...fields }) => {
     await (opened
-      ? edit.save(fields, (changes) => changeBranch(opened.id, changes))
-      : addBranch({ ...fields, placeEverybody: offersPlacing && placeEverybody }));
+      ? edit.save({ ...fields, pin: { lat, lng } }, (changes) => changeBranch(opened.id, changes))
+      : addBranch({ ...fields, lat, lng, placeEverybody: isFirst && placeEverybody }));
     onClose();
     showToast({ title: t('branches.saved'), message: fields.name });
   });
@@ -141,7 +141,7 @@ export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () 
       <TextField form={form} name="address" label={t('branches.address')} help={t('branches.addressHelp')} />
       <FenceFields form={form} />
       {membership.organisation.modules.attendance && <ShiftStartField form={form} />}
-      {offersPlacing && (
+      {isFirst && hasCrew && (
         <ToggleField
           form={form}
           name="placeEverybody"

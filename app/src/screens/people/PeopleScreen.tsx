@@ -1,3 +1,4 @@
+import { NO_BRANCH } from '@gig/core/branches/schemas';
 import { roles, type Invite } from '@gig/core/people/schemas';
 import { mayEditPerson } from '@gig/core/permissions';
 import { useState, type ReactElement } from 'react';
@@ -21,7 +22,7 @@ import { useLayout } from '../../theme/useLayout';
 import { InviteCodeSheet } from './InviteCodeSheet';
 import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
-import { buildRoster, filterRoster, needsBranch, NO_BRANCH, type RosterEntry } from './roster';
+import { buildRoster, filterRoster, needsBranch, type RosterEntry } from './roster';
 import { SeatCounter } from './SeatCounter';
 import { useBranchNames } from './useBranchNames';
 

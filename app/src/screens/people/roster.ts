@@ -1,3 +1,4 @@
+import { NO_BRANCH } from '@gig/core/branches/schemas';
 import { inNameOrder } from '@gig/core/names';
 import { spellCode } from '@gig/core/people/invites';
 import type { Invite, Member, Role } from '@gig/core/people/schemas';
@@ -36,9 +37,7 @@ export function buildRoster(
   return statusOrder.flatMap((status) => ordered.filter((entry) => entry.status === status));
 }
 
-/** The branch filter's value for those whom only Owners oversee. */
-export const NO_BRANCH = 'none';
-
+/** Only Owners oversee them. */
 export function needsBranch({ role, status, branchIds }: RosterEntry): boolean {
   return branchIds.length === 0 && role !== 'owner' && status !== 'deactivated';
 }

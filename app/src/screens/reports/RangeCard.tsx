@@ -1,4 +1,5 @@
 import { dayRange, type DayRange } from '@gig/core/fields';
+import { hasRole } from '@gig/core/permissions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/Capsules';
@@ -8,6 +9,7 @@ import { ClockInput } from '../../components/form/ClockInput';
 import { Field, FieldError } from '../../components/form/Field';
 import { Column, Halves, Row } from '../../components/layout';
 import { useToday } from '../../services/clock';
+import { useMembership } from '../../stores/session';
 import { useLayout } from '../../theme/useLayout';
 import { periodNames, periodsAround } from './periods';
 
@@ -20,6 +22,7 @@ interface Props {
 
 export function RangeCard({ range, onRange, branchId, onBranch }: Props): ReactElement {
   const { t } = useTranslation();
+  const isOwner = hasRole(useMembership(), 'owner');
   // A phone has no width to spare for a card's padding.
   const Frame = useLayout().isPhone ? Column : Card;
   const periods = periodsAround(useToday());
@@ -58,7 +61,7 @@ export function RangeCard({ range, onRange, branchId, onBranch }: Props): ReactE
             ))}
           </Halves>
         </Column>
-        <BranchFilter value={branchId} onChange={onBranch} />
+        <BranchFilter offersNone={isOwner} value={branchId} onChange={onBranch} />
       </Row>
       <FieldError message={issue?.message} />
     </Frame>
