@@ -313,6 +313,24 @@ test('an open form keeps a manager’s amendment, and Submit sends what its dial
   expect(await weekOf(worker)).toMatchObject([{ status: 'submitted' }, { status: 'submitted' }]);
 });
 
+test('an open form tells of an amendment, and finds no overlap in times that it will not send', async ({
+  server,
+  open,
+}) => {
+  const { owner, hire } = await foundCompany(server);
+  const worker = await hire('worker');
+  const { id } = await log(worker, '09:00', '17:00');
+  const page = await open(worker, '/time', { now: NOW });
+  await entries(page).click();
+  await field(page, 'End').fill('18:00');
+  await owner.patch(`time-entries/${id}`, { start: at('11:00'), reason: 'Two jobs' });
+  await log(owner, '09:00', '10:00', { memberId: worker.id, reason: 'Two jobs' });
+  await expect(total(page)).toHaveText('7.00 h');
+  await expect(sheet(page)).toContainText('changed to Mon 8 Jun, 11:00 – 17:00');
+  await save(page);
+  await expect(total(page)).toHaveText('8.00 h');
+});
+
 test('the form warns of an approved week and a running timer, and opens the unlocked half of a night', async ({
   server,
   open,

@@ -46,6 +46,7 @@ export const time = {
     saved: '{{hours}} saved',
     changed: 'Hours saved',
     otherTask: 'Another task',
+    amended: 'These hours have been changed to {{when}}. Only what you change here is saved.',
     partLocked: 'The other part of this night is locked, and stays as it is.',
     weekIs: {
       approved: 'This week is approved already. These hours must be submitted and approved on their own.',

@@ -5,7 +5,7 @@ import { entryForm, toSpan, toTypedTimes, type EntryForm } from '@gig/core/time/
 import type { TimeEntry, TimesheetPerson } from '@gig/core/time/schemas';
 import { findFault, wholeMinute, workedMinutes, type Span } from '@gig/core/time/spans';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { Button } from '../../components/Button';
@@ -22,6 +22,7 @@ import { useMembership } from '../../stores/session';
 import { formatEntry } from './describe';
 import { EntryFields } from './EntryFields';
 import { onBehalfOf, StepSheet } from './StepSheet';
+import { useAmendment } from './useAmendment';
 import { useEntryEdit } from './useEntryEdit';
 import { useWeekStart } from './weeks';
 
@@ -88,6 +89,7 @@ export function EntrySheet({
   const around = week.data?.around ?? [];
   const timer = useRunningTimer();
   const edit = useEntryEdit(entry, zone, opening.seen);
+  const amended = useAmendment(person.id, opening);
   const hasLockedPart = around.some((piece) => piece.groupId === groupId && findLock([piece], isOwn));
 
   async function save({
@@ -98,10 +100,8 @@ export function EntrySheet({
     ...times
   }: z.output<typeof entryForm>): Promise<void> {
     const span = toSpan(times, zone, original);
-    const fault = findFault(
-      span,
-      around.filter((other) => other.groupId !== groupId),
-    );
+    // After an amendment the form holds times that will not be sent, so only the server can find an overlap.
+    const fault = findFault(span, amended ? [] : around.filter((other) => other.groupId !== groupId));
     if (fault) throw fault;
     requireNotAhead(span, now());
     requireReason(reason, isOwn);
@@ -133,6 +133,7 @@ export function EntrySheet({
   // The typed date's week is read, so that an overlap is found with no connection too.
   const typedDate = useWatch({ control: form.control, name: 'date' });
   if (typedDate !== date) setDate(typedDate);
+  const { isSubmitting } = useFormState({ control: form.control });
 
   const ownTitle = t(!entry ? 'time.add' : entry.end ? 'time.form.edit' : 'time.form.stop');
   const hint = notice ?? (entry?.held ? t('time.week.heldHelp') : hasLockedPart && t('time.form.partLocked'));
@@ -148,6 +149,9 @@ export function EntrySheet({
       onClose={onClose}
     >
       {!!hint && <Callout tone="info" message={hint} />}
+      {amended && !isSubmitting && (
+        <Callout tone="warning" message={t('time.form.amended', { when: formatEntry(amended) })} />
+      )}
       {!!entry?.comment && <Callout tone="warning" title={t('time.week.comment')} message={entry.comment} />}
       <EntryFields
         form={form}
