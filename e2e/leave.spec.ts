@@ -188,8 +188,14 @@ test('an approval can be shortened, turned into sickness and withdrawn, with its
   await day(page, 'Monday 15 June').click();
   await day(page, 'Tuesday 16 June').click();
   await expect(sheet(page)).toContainText('2 sick days1 day stays as it was approved.');
+  // Its answer is lost, and the second press must not be refused for what the first one did.
+  server.loseAnswer({ match: /^POST .*sickness/ });
   await button(page, 'Record sickness').click();
   await expect(shown(page, 'Fri 12 Jun – Sun 14 Jun · 1 day')).toBeVisible();
+  await expect(sheet(page)).toContainText('No connection');
+  server.heal();
+  await button(page, 'Record sickness').click();
+  await expect(page.getByRole('dialog')).toHaveCount(1);
 
   await button(page, 'Withdraw approval').click();
   await expect(field(page, 'Comment')).toBeVisible();

@@ -1,3 +1,4 @@
+import { Refusal } from '@gig/core/errors';
 import { datesOf, requireOtherDates } from '@gig/core/leave/rules';
 import { dateChange, sickness, withdrawal, type LeaveDates, type LeaveDetail } from '@gig/core/leave/schemas';
 import { useState, type ReactElement } from 'react';
@@ -51,13 +52,20 @@ export function ChangeDatesSheet({ request, onClose }: Props): ReactElement {
   );
 }
 
-export function SicknessSheet({ request, onClose }: Props): ReactElement {
+export function SicknessSheet({ request: live, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  // The request is live, so this is the version whose dates and count are on show.
+  // It holds still from a press until a refusal, so that a sending whose answer was lost is repeated as it was.
+  const [atPress, setAtPress] = useState<LeaveDetail>();
+  const request = atPress ?? live;
   const { id, memberId, version } = request;
-  const form = useForm(sickness, { startDate: '', endDate: '', comment: '' }, (sick) =>
-    recordSickness(id, { ...sick, version }).then(onClose),
-  );
+  const form = useForm(sickness, { startDate: '', endDate: '', comment: '' }, async (sick) => {
+    setAtPress(request);
+    await recordSickness(id, { ...sick, version }).catch((error: unknown) => {
+      if (error instanceof Refusal) setAtPress(undefined);
+      throw error;
+    });
+    onClose();
+  });
   const typed = useWatch({ control: form.control });
   return (
     <PreviewedSheet
