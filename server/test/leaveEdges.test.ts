@@ -149,6 +149,20 @@ test('a leaver’s leave ends on their last day, on the calendar and in the file
   await assert.rejects(decide(manager, pending, 'approved'), { message: /has left/ });
 });
 
+test('an approval that runs past the day on which somebody left names that day, until they are back', async () => {
+  const { worker, manager, owner } = await foundCrew(server);
+  await record(manager, worker, '2026-06-01');
+  await record(manager, worker, '2026-06-08', FRIDAY);
+  await record(manager, worker, '2026-06-22');
+  await ask(worker, '2026-06-29');
+  async function leftOnAfter(status) {
+    await owner.patch(`members/${worker.id}`, { status });
+    return (await manager.get('leave-requests')).items.map(({ leftOn }) => leftOn);
+  }
+  assert.deepEqual(await leftOnAfter('deactivated'), [null, '2026-06-08', '2026-06-08', null]);
+  assert.deepEqual(await leftOnAfter('active'), [null, null, null, null]);
+});
+
 test('a request that is sent again under its id replaces itself, until somebody else has acted on it', async () => {
   const { worker, colleague, manager } = await foundCrew(server);
   const same = { id: randomUUID(), replace: true };

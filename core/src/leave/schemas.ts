@@ -36,6 +36,7 @@ export const leaveRequest = z.object({
   reviewerName: z.string().nullable(),
   comment: z.string().nullable(),
   overAllowance: z.boolean().describe('It is pending, and takes the person past an allowance.'),
+  leftOn: day.nullable().describe('The day on which the person left, if it is approved for days after that.'),
   createdAt: instant,
   version: z.int(),
 });

@@ -1,3 +1,4 @@
+import type { Day } from '@gig/core/days';
 import type { Spell } from '@gig/core/leave/employment';
 import { sql } from 'kysely';
 import type { Db } from '../db/schema.ts';
@@ -6,6 +7,15 @@ import type { Db } from '../db/schema.ts';
 export const endsBeforeLeaving = sql<boolean>`not exists (select 1 from "memberSpells" as spell
   where spell."orgId" = "leaveRequests"."orgId" and spell."memberId" = "leaveRequests"."memberId"
     and spell."toDay" < "leaveRequests"."endDate")`;
+
+/** The day on which an approval's person left, unless they were there on its last day. */
+export const leftOn = sql<Day | null>`case when status = 'approved' then (
+  select max(spell."toDay") from "memberSpells" as spell
+  where spell."orgId" = "leaveRequests"."orgId" and spell."memberId" = "leaveRequests"."memberId"
+    and spell."fromDay" <= "leaveRequests"."endDate"
+  having count(*) = count(spell."toDay") and max(spell."toDay") < "leaveRequests"."endDate") end`.as(
+  'leftOn',
+);
 
 /** Gives the spells of each person whose leave may need cutting. It reads nothing if there is none. */
 export async function readSpells(

@@ -13,10 +13,11 @@ import { unindexed } from '../db/planning.ts';
 import type { Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { readLedger } from './balances.ts';
+import { leftOn } from './employment.ts';
 import type { LeaveRequestRow } from './tables.ts';
 
 export type Requests<Row = object> = SelectQueryBuilder<Tables, 'leaveRequests', Row>;
-type NamedRow = LeaveRequestRow & Pick<LeaveRequest, 'version' | 'displayName' | 'reviewerName'>;
+type NamedRow = LeaveRequestRow & Pick<LeaveRequest, 'version' | 'displayName' | 'reviewerName' | 'leftOn'>;
 
 export const personName = sql<string>`(select "displayName" from members
   where members.id = "leaveRequests"."memberId")`.as('displayName');
@@ -25,7 +26,7 @@ const reviewerName = sql<string | null>`(select "displayName" from members
   where members.id = "leaveRequests"."reviewerId")`.as('reviewerName');
 
 function withNames(requests: Requests): Requests<NamedRow> {
-  return requests.selectAll().select([personName, reviewerName]);
+  return requests.selectAll().select([personName, reviewerName, leftOn]);
 }
 
 /** Found by their ends, as few requests end after a recent date and nearly all start before it. */

@@ -5,7 +5,7 @@ import type { Holiday } from '@gig/core/leave/workSchedule';
 import type { Generated } from 'kysely';
 import type { Bit, JsonText } from '../db/columns.ts';
 
-type Derived = 'displayName' | 'reviewerName' | 'daysByYear' | 'overAllowance';
+type Derived = 'displayName' | 'reviewerName' | 'daysByYear' | 'overAllowance' | 'leftOn';
 
 export interface LeaveRequestRow extends Omit<LeaveRequest, Derived | 'halfDay' | 'version'> {
   halfDay: Bit;

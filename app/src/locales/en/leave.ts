@@ -29,6 +29,7 @@ export const leave = {
     rejected: 'Rejected',
     cancelled: 'Cancelled',
   },
+  leftOn: 'Left on {{day}}, so later days do not count',
   decidedBy: '{{status}} by {{name}}',
   form: {
     firstDay: 'First day',

@@ -7,7 +7,7 @@ import { Chip } from '../../components/Chip';
 import { IconSquare } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { joinFacts } from '../../locales/format';
+import { formatDay, joinFacts } from '../../locales/format';
 import { t as translate } from '../../locales/i18n';
 import { useToday } from '../../services/clock';
 import { space } from '../../theme/tokens';
@@ -25,6 +25,10 @@ export function describeDecision({ status, reviewerName }: LeaveRequest): string
   return translate('leave.decidedBy', { status: translate(`leave.status.${status}`), name: reviewerName });
 }
 
+export function describeLeaving({ leftOn }: LeaveRequest): string | null {
+  return leftOn && translate('leave.leftOn', { day: formatDay(leftOn) });
+}
+
 interface Props {
   request: LeaveRequest;
   /** Leads with the person, as a queue does. */
@@ -40,7 +44,7 @@ export function RequestCard({ request, named, selected, onPress }: Props): React
   const { displayName, type, status, reason, comment, overAllowance } = request;
   const dates = describeSpan(request, useToday());
   const what = joinFacts(t(`leave.typeNames.${type}`), describeDays(request.days));
-  const decision = joinFacts(describeDecision(request), comment);
+  const decision = joinFacts(describeLeaving(request), describeDecision(request), comment);
   const spoken = [
     named && displayName,
     dates,

@@ -20,13 +20,15 @@ import { describeDays, describeSpan, lookOfType } from './describe';
 import { DueTasks } from './DueTasks';
 import { History } from './History';
 import { ApprovalActions, CancelAction, CommentInput, VerdictButtons, type Verdict } from './RequestActions';
-import { describeDecision, StatusChip } from './RequestCard';
+import { describeDecision, describeLeaving, StatusChip } from './RequestCard';
 
 function RequestFacts({ request, isDecider }: { request: LeaveDetail; isDecider: boolean }): ReactElement {
   const { t } = useTranslation();
   const { modules } = useMembership().organisation;
   const stands = standingStatuses.includes(request.status);
   const decision = describeDecision(request);
+  const leaving = describeLeaving(request);
+  const needsCover = stands && isDecider && !leaving;
   return (
     <Column gap="sm">
       <Text variant="rowTitle">{describeSpan(request, useToday())}</Text>
@@ -35,6 +37,7 @@ function RequestFacts({ request, isDecider }: { request: LeaveDetail; isDecider:
         <Chip label={t(`leave.typeNames.${request.type}`)} icon={lookOfType[request.type].icon} />
         <Chip label={describeDays(request.days)} icon="time-outline" />
       </Row>
+      {!!leaving && <Callout tone="info" message={leaving} />}
       {!!request.reason && <Text>{request.reason}</Text>}
       {!!decision && (
         <Column gap="none">
@@ -43,8 +46,8 @@ function RequestFacts({ request, isDecider }: { request: LeaveDetail; isDecider:
         </Column>
       )}
       {stands && <RequestBalances request={request} />}
-      {stands && isDecider && <CoverFacts requestId={request.id} />}
-      {stands && isDecider && modules.tasks && <DueTasks request={request} />}
+      {needsCover && <CoverFacts requestId={request.id} />}
+      {needsCover && modules.tasks && <DueTasks request={request} />}
       <History steps={request.history} />
     </Column>
   );
