@@ -1,6 +1,7 @@
 import { hash, randomUUIDv7 } from 'node:crypto';
 import { glob, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings.ts';
 
 /** For the whole exchange. Shorter than the app's own patience, so that it hears of a mail server that is down. */
@@ -66,7 +67,6 @@ function fileEnding(address: string): string {
 }
 
 export async function sendMail(settings: Settings, { to, lines, ...mail }: Mail): Promise<void> {
-  const { createTransport } = await import('nodemailer');
   // Left unencoded, so that a link can be copied straight out of a mail file.
   const raw = ['Content-Type: text/plain; charset=us-ascii', '', ...lines].join('\r\n');
   const message = { ...mail, to: { name: '', address: to }, text: { raw } };

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { Refusal } from '@gig/core/errors';
-import type { Piscina } from 'piscina';
+import { Piscina } from 'piscina';
 import { Lanes } from '../db/lanes.ts';
 import type { DatabasePlace } from '../db/reader.ts';
 import type { Asking } from '../http/context.ts';
@@ -12,8 +12,7 @@ import type { Job, Outcome } from './worker.ts';
 const MAX_THREADS = 3;
 const IDLE_MS = 10 * 60_000;
 
-async function startPool({ databaseUrl, dataDir }: DatabasePlace): Promise<Piscina<Job, Outcome>> {
-  const { Piscina } = await import('piscina');
+function startPool({ databaseUrl, dataDir }: DatabasePlace): Piscina<Job, Outcome> {
   return (
     new Piscina({
       // It lies beside this file in the sources, and beside its chunk in the bundle.
@@ -41,7 +40,7 @@ export class LongReads {
   private readonly threadsOf = new Lanes(MAX_THREADS - 1);
   private readonly allReports = new Lanes(MAX_THREADS - 1);
   private readonly reportsOf = new Lanes(1);
-  private starting?: Promise<Piscina<Job, Outcome>>;
+  private pool?: Piscina<Job, Outcome>;
 
   constructor(place: DatabasePlace, backlog: Backlog) {
     this.place = place;
@@ -49,7 +48,7 @@ export class LongReads {
   }
 
   async close(): Promise<void> {
-    await (await this.starting)?.close();
+    await this.pool?.close();
   }
 
   /**
@@ -99,8 +98,8 @@ export class LongReads {
       if (reply.raw.destroyed) throw new Refusal('server_error', 'Nobody waits for this answer any more.');
       // Answers may have piled up unsent while this waited. A file that has begun is finished.
       if (!reply.raw.headersSent) this.backlog.requireRoom(orgId);
-      const pool = await (this.starting ??= startPool(this.place));
-      const outcome = await pool.run({ name, caller, now, query });
+      this.pool ??= startPool(this.place);
+      const outcome = await this.pool.run({ name, caller, now, query });
       if (outcome instanceof Uint8Array) return outcome;
       throw new Refusal(...outcome);
     });
