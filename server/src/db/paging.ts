@@ -19,21 +19,27 @@ function writeCursor(values: readonly unknown[]): string {
   return Buffer.from(values.join('\0')).toString('base64url');
 }
 
-/** Pages by key rather than by offset, so a page costs the same at any depth and new rows shift nothing. */
-export async function readPage<Schema, Table extends keyof Schema, Row extends object>(
+/** The rows of a page, and one more if there is a next. */
+export function selectPage<Schema, Table extends keyof Schema, Row extends object>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   { limit, cursor }: PageQuery,
   { by, direction = 'asc' }: PageOrder,
-): Promise<Page<Row>> {
+): SelectQueryBuilder<Schema, Table, Row> {
   const columns = by.map((name) => sql.ref(name));
-  let paged = columns.reduce((ordered, column) => ordered.orderBy(column, direction), query);
-  if (cursor) {
-    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-    paged = paged.where(
-      sql<boolean>`(${sql.join(columns)}) ${beyond} (${sql.join(readCursor(cursor, by.length))})`,
-    );
-  }
-  const rows = (await paged.limit(limit + 1).execute()) as Row[];
+  const first = columns.reduce((ordered, column) => ordered.orderBy(column, direction), query).limit(limit + 1);
+  if (!cursor) return first;
+  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+  return first.where(sql<boolean>`(${sql.join(columns)}) ${beyond} (${sql.join(readCursor(cursor, by.length))})`);
+}
+
+/** Pages by key rather than by offset, so a page costs the same at any depth and new rows shift nothing. */
+export async function readPage<Schema, Table extends keyof Schema, Row extends object>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  page: PageQuery,
+  order: PageOrder,
+): Promise<Page<Row>> {
+  const [{ limit }, { by }] = [page, order];
+  const rows = (await selectPage(query, page, order).execute()) as Row[];
   if (rows.length <= limit) return { items: rows, nextCursor: null };
 
   const last = rows[limit - 1] as Record<string, string>;

@@ -13,7 +13,8 @@ import {
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Bit } from '../db/columns.ts';
 import { countForBadge } from '../db/counting.ts';
-import { readPage } from '../db/paging.ts';
+import { readPage, selectPage, type PageOrder } from '../db/paging.ts';
+import { isSqlite } from '../db/planning.ts';
 import type { Db, Tables } from '../db/schema.ts';
 import type { Reading } from '../http/context.ts';
 import { withNames } from './names.ts';
@@ -86,21 +87,24 @@ export async function readNamedTask(reading: Reading, taskId: string): Promise<N
   return task as NamedTask;
 }
 
-/** Both databases merge such parts as they read them, and stop at a limit. */
-function inParts<Row>(tasks: Tasks<Row>, parts: Expression<SqlBool>[]): Tasks<Row> {
-  return parts.map((part) => tasks.where(part)).reduce((all, part) => all.unionAll(part));
+function unionOf<Row>(parts: Tasks<Row>[]): Tasks<Row> {
+  return parts.reduce((all, part) => all.unionAll(part));
 }
 
 export async function listTasks(reading: Reading, query: TaskQuery): Promise<Page<NamedTask>> {
   const { db } = reading;
   const parts = selectedParts(reading, query, 'listed', await findLikelyTasks(db, query.search));
-  let tasks = db.selectFrom(inParts(selectTasks(db), parts).as('tasks')).selectAll();
+  const order: PageOrder = { by: ['sortKey', 'id'], direction: isFinished(query.status) ? 'desc' : 'asc' };
+  const from = (tasks: Tasks<SelectedRow>): Tasks<SelectedRow> =>
+    db.selectFrom(tasks.as('tasks')).selectAll().$castTo<SelectedRow>() as Tasks<SelectedRow>;
   // It is null in every row, but PostgreSQL takes the order from their index only if it is named.
-  if (statusOf(query) === 'unfinished') tasks = tasks.orderBy('finishedAt');
-  const page = await readPage(tasks, query, {
-    by: ['sortKey', 'id'],
-    direction: isFinished(query.status) ? 'desc' : 'asc',
-  });
+  const ordered = (tasks: Tasks<SelectedRow>): Tasks<SelectedRow> =>
+    statusOf(query) === 'unfinished' ? tasks.orderBy('finishedAt') : tasks;
+  // SQLite merges the parts as it reads them. PostgreSQL would sort them whole, so each is cut to a page first.
+  const pieces = parts
+    .map((part) => selectTasks(db).where(part))
+    .map((part) => (isSqlite(db) ? part : from(selectPage(ordered(part), query, order))));
+  const page = await readPage(ordered(from(unionOf(pieces))), query, order);
   return { ...page, items: await nameTasks(db, page.items) };
 }
 
@@ -109,7 +113,8 @@ export function countTasks(reading: Reading, selection: TaskSelection): Promise<
   // Asking for the list's order keeps a search on the indexes that hold the words.
   const isSearch = !!selection.search;
   const rows = db.selectFrom('tasks').select(isSearch ? 'sortKey' : 'orgId');
-  const tasks = db.selectFrom(inParts(rows, selectedParts(reading, selection, 'any')).as('tasks'));
+  const parts = selectedParts(reading, selection, 'any').map((part) => rows.where(part));
+  const tasks = db.selectFrom(unionOf(parts).as('tasks'));
   return countForBadge(db, isSearch ? tasks.select('sortKey').orderBy('sortKey') : tasks);
 }
 
