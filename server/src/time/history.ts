@@ -8,38 +8,43 @@ import type { RecordedTimes, TimeEntry, TimeEvent, TimeEventQuery } from '@gig/c
 import { sql } from 'kysely';
 import { visiblePerson } from '../access/visibility.ts';
 import type { JsonText } from '../db/columns.ts';
-import { countOf } from '../db/counting.ts';
 import { readPage } from '../db/paging.ts';
 import type { Reading, Writing } from '../http/context.ts';
 import type { TimeEventRow } from './tables.ts';
 
 type Happening = Pick<TimeEventRow, 'kind' | 'reason' | 'minutes' | 'before' | 'after'>;
 
-async function append(
-  { db, caller, now }: Writing,
-  weekStart: Day,
-  [first, ...others]: readonly TimeEntry[],
-  happening: Happening,
-): Promise<void> {
-  if (!first) return;
-  const { orgId, memberId } = first;
-  const count = await countOf(
-    db.selectFrom('timeEvents').where('memberId', '=', memberId).where('weekStart', '=', weekStart),
-  );
-  await db
-    .insertInto('timeEvents')
-    .values({
-      ...happening,
-      id: randomUUIDv7(),
-      orgId,
-      memberId,
-      branchId: others.every(({ branchId }) => branchId === first.branchId) ? first.branchId : null,
-      weekStart,
-      position: String(count).padStart(8, '0'),
-      actorId: caller.member.id,
-      at: now,
-    })
-    .execute();
+/** What happened to some of one person's entries, for the history of one of their weeks. */
+interface Line extends Happening {
+  weekStart: Day;
+  entries: readonly TimeEntry[];
+}
+
+/** At most one line for each person's week. It takes two statements, as a decision may cover a thousand weeks. */
+async function append({ db, caller, now }: Writing, lines: readonly Line[]): Promise<void> {
+  const rows = lines.flatMap(({ entries: [first, ...others], ...line }) => {
+    if (!first) return [];
+    const { orgId, memberId } = first;
+    const branchId = others.every((other) => other.branchId === first.branchId) ? first.branchId : null;
+    return { ...line, id: randomUUIDv7(), orgId, memberId, branchId, actorId: caller.member.id, at: now };
+  });
+  if (rows.length === 0) return;
+  const weeks = sql.join(rows.map(({ memberId, weekStart }) => sql`(${memberId}, ${weekStart})`));
+  const counted = await sql<{ memberId: string; weekStart: Day; count: number }>`
+    select column1 as "memberId", column2 as "weekStart",
+      (select count(*) from "timeEvents" where "memberId" = column1 and "weekStart" = column2) as count
+    from (values ${weeks}) as weeks`.execute(db);
+  const counts = new Map(counted.rows.map(({ memberId, weekStart, count }) => [memberId + weekStart, count]));
+  const placed = rows.map((row) => ({
+    ...row,
+    position: String(counts.get(row.memberId + row.weekStart)).padStart(8, '0'),
+  }));
+  await db.insertInto('timeEvents').values(placed).execute();
+}
+
+function inEachWeek(entries: readonly TimeEntry[], happening: Happening): Line[] {
+  const weekStarts = new Set(entries.map(({ day }) => mondayOf(day)));
+  return [...weekStarts].map((weekStart) => ({ ...happening, weekStart, entries }));
 }
 
 function timesOf(pieces: readonly TimeEntry[]): JsonText | null {
@@ -64,32 +69,27 @@ export async function recordChange(
     before: timesOf(before),
     after: timesOf(after),
   };
-  for (const weekStart of new Set(pieces.map(({ day }) => mondayOf(day))))
-    await append(writing, weekStart, pieces, happening);
+  await append(writing, inEachWeek(pieces, happening));
 }
 
 /** Notes a timer that was stopped for its person. */
 export async function recordStop(writing: Writing, pieces: readonly TimeEntry[]): Promise<void> {
   const happening = { reason: '', minutes: sumMinutes(pieces), before: null, after: timesOf(pieces) };
-  for (const weekStart of new Set(pieces.map(({ day }) => mondayOf(day))))
-    await append(writing, weekStart, pieces, { ...happening, kind: 'stopped' });
+  await append(writing, inEachWeek(pieces, { ...happening, kind: 'stopped' }));
 }
 
-/** Notes a submission or a decision, once for each of one person's weeks. */
+/** Notes a submission or a decision, once for each person's week. */
 export async function recordStep(
   writing: Writing,
   entries: readonly TimeEntry[],
   kind: TimeEvent['kind'],
   reason = '',
 ): Promise<void> {
-  for (const [weekStart, week] of Map.groupBy(entries, ({ day }) => mondayOf(day)))
-    await append(writing, weekStart, week, {
-      kind,
-      reason,
-      minutes: sumMinutes(week),
-      before: null,
-      after: null,
-    });
+  const weeks = Map.groupBy(entries, ({ memberId, day }) => memberId + mondayOf(day));
+  const lines = [...weeks.values()].flatMap((week) =>
+    inEachWeek(week, { kind, reason, minutes: sumMinutes(week), before: null, after: null }),
+  );
+  await append(writing, lines);
 }
 
 /** Tells the person, and whoever oversees them or the branch of one of these entries. */

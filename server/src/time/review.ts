@@ -48,10 +48,8 @@ export async function reviewEntries(writing: Writing, decision: Decision): Promi
   }
   checkDecision(entries, decision);
 
-  for (const { person, theirs } of weeks) {
-    for (const [was, some] of Map.groupBy(theirs, (entry) => entry.status))
-      await recordStep(writing, some, was === 'approved' ? 'withdrawn' : status, comment);
-    announceEntries(writing, person, theirs);
-  }
+  for (const [was, some] of Map.groupBy(entries, (entry) => entry.status))
+    await recordStep(writing, some, was === 'approved' ? 'withdrawn' : status, comment);
+  for (const { person, theirs } of weeks) announceEntries(writing, person, theirs);
   return mark(writing, entries, { status, reviewedBy: caller.member.id, comment });
 }

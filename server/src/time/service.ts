@@ -1,6 +1,7 @@
 import { randomUUIDv7 } from 'node:crypto';
 import { mondayOf } from '@gig/core/days';
 import { forbidden, invalidField, notFound, Refusal } from '@gig/core/errors';
+import { MAX_IDS } from '@gig/core/fields';
 import type { Member } from '@gig/core/people/schemas';
 import { mayDecideFor } from '@gig/core/permissions';
 import { partsOf, requireAsSeen, requireOneEntry, settleChanges } from '@gig/core/time/changes';
@@ -15,6 +16,7 @@ import {
 } from '@gig/core/time/entries';
 import type { NewTimeEntry, TimeEntry, TimeEntryChanges, TimeEntryRemoval } from '@gig/core/time/schemas';
 import { inWeek, statusOfWeek, SUBMITTED } from '@gig/core/time/weeks';
+import { countOf } from '../db/counting.ts';
 import type { Writing } from '../http/context.ts';
 import { readMembers, readVisibleMember } from '../people/queries.ts';
 import { announceEntries, recordChange } from './history.ts';
@@ -49,6 +51,13 @@ function requireOpenPartMeant({ pieces, isOwn }: Opened, pieceId: string, isMean
   if (lock && !isMeant) throw lock;
 }
 
+/** A week is submitted and decided in one write, which can name only so many entries. */
+async function requireRoomInWeek({ db }: Writing, { memberId, day }: TimeEntry): Promise<void> {
+  const week = db.selectFrom('timeEntries').where('memberId', '=', memberId).where('weekStart', '=', mondayOf(day));
+  if ((await countOf(week)) <= MAX_IDS) return;
+  throw new Refusal('limit_reached', `A week holds at most ${MAX_IDS.toLocaleString('en')} entries.`);
+}
+
 async function replacePieces(
   writing: Writing,
   person: Member,
@@ -60,6 +69,8 @@ async function replacePieces(
   const ids = before.map(({ id }) => id);
   if (ids.length > 0) await db.deleteFrom('timeEntries').where('id', 'in', ids).execute();
   if (after.length > 0) await db.insertInto('timeEntries').values(after.map(toRow)).execute();
+  for (const piece of after)
+    if (inWeek(before, mondayOf(piece.day)).length === 0) await requireRoomInWeek(writing, piece);
   announceEntries(writing, person, [...before, ...after]);
   return first ? readGroup(writing, first.groupId) : [];
 }
