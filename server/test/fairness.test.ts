@@ -7,7 +7,9 @@ import { FEW_RECORDS } from '../src/longReads/cost.ts';
 import { checkIn } from './support/attendance.ts';
 import { foundCompany } from './support/company.ts';
 import { until } from './support/crew.ts';
-import { addTasks, fullSize } from './support/fullSize.ts';
+import { addTasks, fullSize, HOURLY } from './support/fullSize.ts';
+import { ask, decide, reread } from './support/leave.ts';
+import { roundsOf } from './support/rounds.ts';
 import { serverForFile } from './support/suite.ts';
 import { NOW } from './support/time.ts';
 
@@ -17,7 +19,7 @@ const { store } = server.services;
 /** Counts the answers that threads give while `work` runs, and the most that they had in hand for one organisation. */
 async function watchThreads(t, owner, work) {
   await owner.get('reports?from=2026-06-01&to=2026-06-01');
-  const pool = await server.api.longReads.starting;
+  const { pool } = server.api.longReads;
   const run = pool.run.bind(pool);
   const seen = { jobs: 0, most: 0 };
   let running = 0;
@@ -140,11 +142,90 @@ test('a change of many tasks that fails half way changes none twice when it is s
   await addTasks(server, owner, 20);
   const tasks = (await owner.get('tasks')).items.map(({ id, version }) => ({ id, version }));
   const send = () => owner.post('tasks/bulk', { tasks, priority: 'high' }, { 'idempotency-key': 'once' });
-  t.mock.method(store, 'write').mock.mockImplementationOnce(() => Promise.reject(new Error('Disk full')), 1);
-  t.mock.method(process.stderr, 'write', () => true);
+  failWrite(t, 1);
   await assert.rejects(send(), { status: 500 });
   await send();
   assert.ok(
     (await owner.get('tasks')).items.every(({ version, priority }) => version === 2 && priority === 'high'),
   );
+});
+
+/** Makes one of the coming writes fail, counting from 0. */
+function failWrite(t, index) {
+  t.mock
+    .method(store, 'write')
+    .mock.mockImplementationOnce(() => Promise.reject(new Error('Disk full')), index);
+  t.mock.method(process.stderr, 'write', () => true);
+}
+
+async function withFullSeries() {
+  const { id: orgId, owner } = await foundCompany(server, { seats: 100 });
+  const { id } = await owner.post('task-series', { ...fullSize(), times: HOURLY.slice(0, 6) });
+  await server.runJobs();
+  return { orgId, owner, path: `task-series/${id}`, before: await roundsOf(owner) };
+}
+
+const HALF_PAST = HOURLY.slice(0, 6).map((time) => time.replace(':00', ':30'));
+const onSqlite = !server.services.settings.databaseUrl;
+
+test('an edit of a large series reaches each round once, also if it fails half way and is sent again', async (t) => {
+  const { owner, path, before } = await withFullSeries();
+  const edit = () => owner.patch(path, { title: 'Patrol', times: HALF_PAST }, { 'idempotency-key': 'once' });
+  failWrite(t, onSqlite ? 2 : 0);
+  await assert.rejects(edit(), { status: 500 });
+  await server.runJobs();
+  await edit();
+  await server.runJobs();
+  assert.equal(before.length, 6);
+  assert.deepEqual(
+    (await roundsOf(owner)).map(({ id, title, dueAt }) => [id, title, dueAt]),
+    before.map(({ id, dueAt }) => [id, 'Patrol', dueAt.replace(':00:', ':30:')]),
+  );
+  for (const { id } of before) {
+    const { items } = await owner.get(`tasks/${id}/events`);
+    assert.deepEqual(items.map(({ kind }) => kind).sort(), ['created', 'edited']);
+  }
+});
+
+test('of two edits of a large series at once, the loser changes no round', async () => {
+  const { owner, path, before } = await withFullSeries();
+  const seen = { title: before[0].title };
+  const answers = await Promise.all(
+    ['One', 'Two'].map((title) => owner.send('PATCH', path, { title, seen })),
+  );
+  assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 409]);
+  const { title } = answers.find(({ status }) => status === 200).body;
+  assert.ok((await roundsOf(owner)).every((round) => round.title === title && round.version === 2));
+});
+
+test('stopping a large series cancels every round, though a limit is passed on the way', async (t) => {
+  const { orgId, owner, path } = await withFullSeries();
+  const write = store.write;
+  const writes = t.mock.method(store, 'write', (...asked) =>
+    write(...asked).finally(() => server.api.usage.seconds.add(orgId, NOW, 21)),
+  );
+  await owner.delete(path);
+  assert.equal(writes.mock.callCount(), onSqlite ? 6 : 1);
+  assert.deepEqual(
+    (await roundsOf(owner)).map(({ status }) => status),
+    Array(6).fill('cancelled'),
+  );
+});
+
+test('a holiday reaches hundreds of pending requests in parts, and approval recounts one that it missed', async (t) => {
+  const { id: orgId, owner, hire } = await foundCompany(server);
+  const { id } = await ask(await hire('worker'), '2026-07-06', '2026-07-10');
+  const requests = server.db.selectFrom('leaveRequests').selectAll().where('orgId', '=', orgId);
+  const row = await requests.executeTakeFirst();
+  const copies = Array.from({ length: 399 }, () => ({ ...row, id: randomUUID() }));
+  await store.write({ orgId }, ({ db }) => db.insertInto('leaveRequests').values(copies).execute());
+
+  await owner.post('holidays', { date: '2026-07-06', name: 'Fair' });
+  assert.equal((await requests.where('days', '=', 4).execute()).length, 400);
+  assert.equal((await reread(owner, { id })).version, 2);
+
+  failWrite(t, 1);
+  await assert.rejects(owner.post('holidays', { date: '2026-07-07', name: 'Gala' }), { status: 500 });
+  const missed = await requests.where('days', '=', 4).executeTakeFirstOrThrow();
+  assert.equal((await decide(owner, missed, 'approved')).days, 3);
 });

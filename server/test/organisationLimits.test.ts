@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@gig/core/days';
+import { MAX_IDS } from '@gig/core/fields';
 import { checkIn, checkOut } from './support/attendance.ts';
 import { installation } from './support/command.ts';
 import { clientFor, foundCompany } from './support/company.ts';
@@ -90,6 +91,15 @@ test('past the day’s megabytes their author is refused until tomorrow, and pun
   await owner.post('tasks', { title: 'Mop' });
 });
 
+test('past the day’s megabytes a queued write is refused outright, so that no punch waits behind it', async () => {
+  const { id, owner } = await foundCompany(server);
+  for (const key of [id, owner.user.id]) usage.megabytes.add(key, NOW, 23);
+  const send = () => owner.post('tasks', { title: 'Sweep' }, { 'idempotency-key': 'kept' });
+  await assert.rejects(send(), { status: 409, code: 'limit_reached', message: /22 MB .* tomorrow/ });
+  server.advanceClock(DAY_MS);
+  assert.equal((await send()).title, 'Sweep');
+});
+
 test('a person’s 2,001st punch of a day waits for tomorrow, and nobody else’s does', async () => {
   const { owner, hire } = await foundCompany(server);
   const worker = await hire('worker');
@@ -112,6 +122,26 @@ test('past the hour’s seconds of large changes, what phones queue still passes
   await checkIn(server, owner);
   server.advanceClock(HOUR_MS);
   await owner.post('task-series', patrol);
+});
+
+test('a week holds as many time entries as one decision can name', async () => {
+  const { id: orgId, owner } = await foundCompany(server);
+  await log(owner, '06:00', '07:00');
+  const row = await server.db
+    .selectFrom('timeEntries')
+    .selectAll()
+    .where('orgId', '=', orgId)
+    .executeTakeFirst();
+  const copies = Array.from({ length: MAX_IDS - 2 }, () => randomUUID()).map((id) => ({
+    ...row,
+    id,
+    groupId: id,
+  }));
+  await server.services.store.write({ orgId }, ({ db }) =>
+    db.insertInto('timeEntries').values(copies).execute(),
+  );
+  await log(owner, '08:00', '09:00');
+  await assert.rejects(log(owner, '10:00', '11:00'), { code: 'limit_reached', message: /1,000 entries/ });
 });
 
 test('the operator sees the limits and raises one while the server runs', async (t) => {

@@ -26,10 +26,14 @@ export function selectPage<Schema, Table extends keyof Schema, Row extends objec
   { by, direction = 'asc' }: PageOrder,
 ): SelectQueryBuilder<Schema, Table, Row> {
   const columns = by.map((name) => sql.ref(name));
-  const first = columns.reduce((ordered, column) => ordered.orderBy(column, direction), query).limit(limit + 1);
+  const first = columns
+    .reduce((ordered, column) => ordered.orderBy(column, direction), query)
+    .limit(limit + 1);
   if (!cursor) return first;
   const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-  return first.where(sql<boolean>`(${sql.join(columns)}) ${beyond} (${sql.join(readCursor(cursor, by.length))})`);
+  return first.where(
+    sql<boolean>`(${sql.join(columns)}) ${beyond} (${sql.join(readCursor(cursor, by.length))})`,
+  );
 }
 
 /** Pages by key rather than by offset, so a page costs the same at any depth and new rows shift nothing. */

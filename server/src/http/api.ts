@@ -102,12 +102,15 @@ export class Api {
   read<R extends Route>(route: R, handler: Handler<Asking, R>): void {
     this.bind(route, 'member', async ({ request, reply, now }) => {
       const claim = readClaim(request);
-      const caller = await this.identify(this.services.store.db, claim);
-      requireRouteAccess(caller, route, undefined);
-      const input = readInput(route, request, claim.params);
-      const reading = { db: this.services.store.db, caller, now, reply };
+      const { db } = this.services.store;
+      await this.findMemberId(claim);
       const answer = await this.backlogs.reads.admit(claim.orgId, request, () =>
-        this.readTurns.take(claim.orgId, (stepAside) => handler({ ...reading, stepAside }, input)),
+        this.readTurns.take(claim.orgId, async (stepAside) => {
+          // In its turn, or an organisation's waiting reads would take every connection for this.
+          const caller = await this.identify(db, claim);
+          requireRouteAccess(caller, route, undefined);
+          return handler({ db, caller, now, reply, stepAside }, readInput(route, request, claim.params));
+        }),
       );
       this.backlogs.reads.holdUntilSent(claim.orgId, reply, bytesHeldBy(answer));
       return answer;
@@ -127,9 +130,9 @@ export class Api {
    * turn. The key is stored with the last part, so each record must itself refuse to be changed twice.
    */
   writeInParts<R extends Route>(route: R, begin: (input: Received<R>) => NextPart<Answer<R>>): void {
-    // In turn for each member, so that a repeat waits for the first answer.
-    this.bindWrite(route, 'any', (commit, memberId) =>
-      this.longWrites.run(memberId, async () => {
+    // One at a time in an organisation, so that a repeat waits for the first answer, and two edits do not mix.
+    this.bindWrite(route, 'any', (commit, orgId) =>
+      this.longWrites.run(orgId, async () => {
         let next: NextPart<Answer<R>> | undefined;
         for (;;) {
           const answer = await commit((writing, input) => (next ??= begin(input))(writing));
@@ -142,12 +145,13 @@ export class Api {
   private bindWrite<R extends Route>(
     route: R,
     changes: 'own' | 'any',
-    respond: (commit: Commit<R>, memberId: string) => Promise<string | undefined>,
+    respond: (commit: Commit<R>, orgId: string) => Promise<string | undefined>,
   ): void {
     const carryOut = async (request: FastifyRequest, claim: Claim): Promise<string | undefined> => {
       const { orgId, params } = claim;
       const memberId = await this.findMemberId(claim);
       const isShared = changes === 'own' && bodyBytesOf(request) <= SHORT_BODY_BYTES;
+      let isBegun = false;
 
       const commit: Commit<R> = (handler) =>
         this.services.store.write(
@@ -170,14 +174,19 @@ export class Api {
             const writing = { ...transaction, caller, now, madeAt };
             const handle = async (metered: Writing): Promise<unknown> =>
               (await handler(metered, input)) ?? null;
-            const work = (): Promise<unknown> =>
-              this.usage[changes === 'own' ? 'ofMember' : 'ofOrganisation'](writing, route, handle);
+            const work = async (): Promise<unknown> => {
+              if (changes === 'own') return this.usage.ofMember(writing, route, handle);
+              // No limit stops a write in parts half way.
+              if (!isBegun) await this.usage.requireRoom(writing, route);
+              isBegun = true;
+              return this.usage.ofOrganisation(writing, handle);
+            };
             if (key) return answerOnce(writing, scopeOfKey(route, params), key, work);
             const result = await work();
             return result === UNFINISHED ? undefined : JSON.stringify(result);
           },
         );
-      return this.backlogs[changes].admit(orgId, request, () => respond(commit, memberId));
+      return this.backlogs[changes].admit(orgId, request, () => respond(commit, orgId));
     };
 
     this.bind(route, 'member', async ({ request, reply }) => {
@@ -205,7 +214,7 @@ export class Api {
     });
   }
 
-  /** Only to choose a lock, and to keep strangers from waiting for one. A sign-in's member never changes. */
+  /** Only to choose a lock, and to keep strangers out of an organisation's turns. A sign-in's member never changes. */
   private async findMemberId(claim: Claim): Promise<string> {
     const key = claim.tokenHash + claim.orgId;
     let memberId = this.memberIds.get(key);

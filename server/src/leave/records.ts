@@ -6,8 +6,6 @@ import { toBit } from '../db/columns.ts';
 import type { Writing } from '../http/context.ts';
 import type { LeaveRequestRow } from './tables.ts';
 
-const RECOUNTED_AT_ONCE = 500;
-
 // Every change to a request passes through here, so its counted days and its history cannot fall behind it.
 
 type Stored = Pick<LeaveRequest, 'id' | 'orgId' | 'version' | 'startDate' | 'endDate' | 'days'>;
@@ -82,20 +80,18 @@ export async function reviseRequest(
   await appendStep(writing, { ...request, ...changes }, step);
 }
 
-/** As `reviseRequest`, for many requests in a few statements. */
+/** As `reviseRequest`, for many requests in two statements. */
 export async function storeRecounts(
   { db, caller, now }: Writing,
   recounts: readonly (CountedLeave & { id: string })[],
 ): Promise<void> {
-  for (let at = 0; at < recounts.length; at += RECOUNTED_AT_ONCE) {
-    const some = recounts.slice(at, at + RECOUNTED_AT_ONCE);
-    // Its numbers of days are cast, as PostgreSQL takes a bound value in such a list for text.
-    const rows = some.map((leave) => sql`(${leave.id}, ${leave.counted}, ${daysOf(leave)})`);
-    await sql`update "leaveRequests"
-      set counted = recount.column2, days = cast(recount.column3 as double precision), version = version + 1
-      from (values ${sql.join(rows)}) as recount where id = recount.column1`.execute(db);
-    await sql`insert into "leaveSteps" ("orgId", "requestId", version, kind, "actorId", at, "startDate", "endDate", days)
-      select "orgId", id, version, 'recounted', ${caller.member.id}, ${now}, "startDate", "endDate", days
-      from "leaveRequests" where id in (${sql.join(some.map(({ id }) => id))})`.execute(db);
-  }
+  if (recounts.length === 0) return;
+  // Its numbers of days are cast, as PostgreSQL takes a bound value in such a list for text.
+  const rows = recounts.map((leave) => sql`(${leave.id}, ${leave.counted}, ${daysOf(leave)})`);
+  await sql`update "leaveRequests"
+    set counted = recount.column2, days = cast(recount.column3 as double precision), version = version + 1
+    from (values ${sql.join(rows)}) as recount where id = recount.column1`.execute(db);
+  await sql`insert into "leaveSteps" ("orgId", "requestId", version, kind, "actorId", at, "startDate", "endDate", days)
+    select "orgId", id, version, 'recounted', ${caller.member.id}, ${now}, "startDate", "endDate", days
+    from "leaveRequests" where id in (${sql.join(recounts.map(({ id }) => id))})`.execute(db);
 }

@@ -1,10 +1,13 @@
 import { allowanceRoutes, leaveRoutes, workCalendarRoutes } from '@gig/core/leave/routes';
+import type { Answer, Received, Route } from '@gig/core/route';
 import type { Api } from '../http/api.ts';
+import type { Writing } from '../http/context.ts';
 import { addAdjustment, removeAdjustment, setAllowance } from './allowances.ts';
 import { addLeave } from './asking.ts';
 import { listAllowances, readBalances } from './balances.ts';
 import { countQueue, readDetail } from './queries.ts';
 import { decideInParts } from './decisions.ts';
+import { withRecounts } from './recounting.ts';
 import { addHoliday, changeHoliday, clearWorkWeek, removeHoliday, setWorkWeek } from './schedule.ts';
 import { changeDates, changeStatus, recordSickness } from './service.ts';
 import { readWorkSchedule } from './workCalendar.ts';
@@ -44,13 +47,20 @@ function serveAllowances(api: Api): void {
 function serveWorkCalendar(api: Api): void {
   const { read, setWeek, clearWeek } = workCalendarRoutes;
   api.read(read, ({ db, caller }) => readWorkSchedule(db, caller.organisation.id, caller));
-  api.write(setWeek, (writing, { body }) => setWorkWeek(writing, body));
-  api.write(clearWeek, (writing, { params }) => clearWorkWeek(writing, params.memberId));
-  api.write(workCalendarRoutes.addHoliday, (writing, { body }) => addHoliday(writing, body));
-  api.write(workCalendarRoutes.changeHoliday, (writing, { params, body }) =>
+  const changeCalendar = <R extends Route>(
+    route: R,
+    change: (writing: Writing, input: Received<R>) => Promise<Answer<R>>,
+  ): void => api.writeInParts(route, (input) => withRecounts((writing) => change(writing, input)));
+
+  changeCalendar(setWeek, (writing, { body }) => setWorkWeek(writing, body));
+  changeCalendar(clearWeek, (writing, { params }) => clearWorkWeek(writing, params.memberId));
+  changeCalendar(workCalendarRoutes.addHoliday, (writing, { body }) => addHoliday(writing, body));
+  changeCalendar(workCalendarRoutes.changeHoliday, (writing, { params, body }) =>
     changeHoliday(writing, params.id, body),
   );
-  api.write(workCalendarRoutes.removeHoliday, (writing, { params }) => removeHoliday(writing, params.id));
+  changeCalendar(workCalendarRoutes.removeHoliday, (writing, { params }) =>
+    removeHoliday(writing, params.id),
+  );
 }
 
 export function serveLeave(api: Api): void {

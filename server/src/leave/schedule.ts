@@ -8,49 +8,10 @@ import {
   type NewHoliday,
   type WorkWeekChange,
 } from '@gig/core/leave/workSchedule';
-import { orgChanged, personAndOverseers } from '../events/announcements.ts';
 import type { Writing } from '../http/context.ts';
-import { readMembers, readVisibleMember } from '../people/queries.ts';
+import { readVisibleMember } from '../people/queries.ts';
 import { readChosenPerson } from './allowances.ts';
-import { storeRecounts } from './records.ts';
-import { readWorkingDays, readWorkSchedule } from './workCalendar.ts';
-
-const MAX_TOLD_APART = 20;
-
-/** An event for each person, or for many people one that names no request. */
-async function announceRecounts(
-  { db, caller, announce }: Writing,
-  requests: readonly { id: string; memberId: string }[],
-): Promise<void> {
-  const event = { type: 'leave.changed', orgId: caller.organisation.id } as const;
-  const requestsOf = Map.groupBy(requests, ({ memberId }) => memberId);
-  if (requestsOf.size === 0) return;
-  if (requestsOf.size > MAX_TOLD_APART) return announce({ ...event, ids: [], audience: 'everyone' });
-  for (const person of await readMembers(db, event.orgId, [...requestsOf.keys()])) {
-    const ids = requestsOf.get(person.id)?.map(({ id }) => id) ?? [];
-    announce({ ...event, ids, audience: personAndOverseers(person) });
-  }
-}
-
-/** Pending leave follows a change of the work calendar. Decided leave never does. */
-async function applyCalendarChange(writing: Writing): Promise<void> {
-  const { db, caller, announce } = writing;
-  const orgId = caller.organisation.id;
-  const workingDays = await readWorkingDays(db, orgId);
-  const pending = await db
-    .selectFrom('leaveRequests')
-    .select(['id', 'memberId', 'startDate', 'endDate', 'halfDay', 'counted'])
-    .where('orgId', '=', orgId)
-    .where('status', '=', 'pending')
-    .execute();
-  const recounts = pending.flatMap((request) => {
-    const counted = workingDays(request.memberId, request);
-    return counted === request.counted ? [] : { ...request, halfDay: request.halfDay === 1, counted };
-  });
-  await storeRecounts(writing, recounts);
-  await announceRecounts(writing, recounts);
-  announce(orgChanged(orgId));
-}
+import { readWorkSchedule } from './workCalendar.ts';
 
 async function deleteWeek({ db, caller }: Writing, memberId: string | null): Promise<void> {
   await db
@@ -73,13 +34,11 @@ export async function setWorkWeek(
     .insertInto('workWeeks')
     .values({ orgId: writing.caller.organisation.id, memberId, weekdays: JSON.stringify(weekdays) })
     .execute();
-  await applyCalendarChange(writing);
 }
 
 export async function clearWorkWeek(writing: Writing, memberId: string): Promise<void> {
   await readVisibleMember(writing, memberId);
   await deleteWeek(writing, memberId);
-  await applyCalendarChange(writing);
 }
 
 async function deleteHoliday({ db, caller }: Writing, holidayId: string): Promise<Holiday> {
@@ -105,7 +64,6 @@ export async function addHoliday(
     .insertInto('holidays')
     .values({ ...fields, id, orgId })
     .execute();
-  await applyCalendarChange(writing);
   return { ...fields, id };
 }
 
@@ -117,5 +75,4 @@ export async function changeHoliday(writing: Writing, id: string, changes: Holid
 
 export async function removeHoliday(writing: Writing, holidayId: string): Promise<void> {
   await deleteHoliday(writing, holidayId);
-  await applyCalendarChange(writing);
 }

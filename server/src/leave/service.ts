@@ -15,6 +15,7 @@ import type { Writing } from '../http/context.ts';
 import { readVisibleMember } from '../people/queries.ts';
 import { readCountedLeave, readRequestToChange } from './queries.ts';
 import { insertRequest, reviseRequest } from './records.ts';
+import { listRecounts } from './recounting.ts';
 import { publish, requireDecider, requireFreeDates } from './steps.ts';
 import { readWorkingDays } from './workCalendar.ts';
 
@@ -34,7 +35,12 @@ async function applyStatus(
   if (kind === 'approved' && person.status !== 'active')
     throw new Refusal('bad_transition', `${person.displayName} has left, so this cannot be approved.`);
   const fields = status === 'cancelled' ? { status } : { status, reviewerId: callerId, comment };
-  await reviseRequest(writing, request, { kind, comment, fields });
+  // A change of the calendar may be under way, or have been cut short, and not have reached this request.
+  const [dates] =
+    kind === 'approved'
+      ? await listRecounts(writing, await readWorkingDays(writing.db, request.orgId), [request.id])
+      : [];
+  await reviseRequest(writing, request, { kind, comment, fields, dates });
   const notice = status === 'pending' ? 'leave.changed' : (`leave.${status}` as const);
   return publish(writing, person, request.id, notice, kind === 'approved' || kind === 'withdrawn');
 }

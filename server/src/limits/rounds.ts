@@ -10,12 +10,6 @@ import type { Usage } from './usage.ts';
 const BYTES_PER_ROUND = sql.lit(2_000);
 const MB_PER_ROUND = 0.003;
 
-/** In a day. */
-interface Rounds {
-  atMost: number;
-  onAverage: number;
-}
-
 /** Anybody can found many free organisations, so those that have an Owner in common share one limit. */
 async function listSharers({ db, caller: { organisation } }: Writing): Promise<string[]> {
   if (organisation.plan !== 'free') return [organisation.id];
@@ -42,33 +36,39 @@ function itemsIn(list: string): RawBuilder<number> {
 const dailyRounds = sql<number>`${itemsIn('times')} * (1 +
   (octet_length(description) + octet_length(checklist) + octet_length("assigneeIds")) / ${BYTES_PER_ROUND})`;
 
-async function countRounds(db: Db, column: 'id' | 'orgId', ids: string[]): Promise<Rounds> {
+const weeklyRounds = sql<number>`${dailyRounds} * ${itemsIn('weekdays')}`;
+
+/** Of a series that need not be stored yet. */
+function countRounds(db: Db, series: Series): Promise<{ daily: number; weekly: number }> {
+  const lists = (['times', 'weekdays', 'checklist', 'assigneeIds'] as const).map((name) =>
+    sql.val(JSON.stringify(series[name])).as(name),
+  );
   return db
-    .selectFrom('taskSeries')
-    .select(sql<number>`coalesce(sum(${dailyRounds}), 0)`.as('atMost'))
-    .select(sql<number>`coalesce(sum(${dailyRounds} * ${itemsIn('weekdays')}), 0) / 7.0`.as('onAverage'))
-    .where(column, 'in', ids)
-    .where('stoppedAt', 'is', null)
+    .selectFrom(db.selectNoFrom([...lists, sql.val(series.description).as('description')]).as('series'))
+    .select([dailyRounds.as('daily'), weeklyRounds.as('weekly')])
     .executeTakeFirstOrThrow();
 }
 
-/** Undoes a change to a series that adds rounds past the limit. An organisation that is past it can make any other. */
-export async function withinRoundLimit(
+/** Refuses a series or an edit that adds rounds past the limit. An organisation that is past it can make any other. */
+export async function admitRounds(
   usage: Usage,
   writing: Writing,
-  change: () => Promise<Series>,
-  seriesId = '',
-): Promise<Series> {
+  after: Series,
+  before?: Series,
+): Promise<void> {
   const { db, caller } = writing;
-  const before = await countRounds(db, 'id', [seriesId]);
-  const series = await change();
-  const after = await countRounds(db, 'id', [series.id]);
-  if (after.onAverage > before.onAverage) {
-    const all = await countRounds(db, 'orgId', await listSharers(writing));
-    const excess = await explainExcess(db, caller.organisation, 'rounds', all.onAverage);
+  const { daily, weekly } = await countRounds(db, after);
+  const added = weekly - (before ? (await countRounds(db, before)).weekly : 0);
+  if (added > 0) {
+    const stored = await db
+      .selectFrom('taskSeries')
+      .select(sql<number>`coalesce(sum(${weeklyRounds}), 0)`.as('weekly'))
+      .where('orgId', 'in', await listSharers(writing))
+      .where('stoppedAt', 'is', null)
+      .executeTakeFirstOrThrow();
+    const excess = await explainExcess(db, caller.organisation, 'rounds', (stored.weekly + added) / 7);
     if (excess) throw new Refusal('limit_reached', `${excess} A round with a lot of text counts as several.`);
   }
   // The job makes the coming day's rounds, and would make them afresh for each series or time that is put in.
-  usage.addMegabytes(writing, after.atMost * MB_PER_ROUND);
-  return series;
+  usage.addMegabytes(writing, daily * MB_PER_ROUND);
 }

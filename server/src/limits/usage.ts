@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@gig/core/days';
+import { Refusal } from '@gig/core/errors';
 import type { Route } from '@gig/core/route';
 import type { Instant } from '@gig/core/zone';
 import { LRUCache } from 'lru-cache';
@@ -67,20 +68,26 @@ export class Usage {
     return result;
   }
 
+  /** A phone's punches wait behind a queued write that gets a 429, so such a write passes or is refused outright. */
+  async requireRoom(writing: Writing, route: Route): Promise<void> {
+    const { db, caller, now } = writing;
+    const { organisation } = caller;
+    if (!route.queued) await this.require(writing, 'seconds', this.seconds.read(organisation.id, now));
+    const own = this.megabytes.read(authorOf(writing), now);
+    if (own <= MB_FOR_EVERYBODY || route.method === 'DELETE') return;
+    const used = Math.max(own, this.megabytes.read(organisation.id, now));
+    if (!route.queued) return this.require(writing, 'megabytes', used);
+    const excess = await explainExcess(db, organisation, 'megabytes', used);
+    if (excess) throw new Refusal('limit_reached', `${excess} Or try again tomorrow.`);
+  }
+
+  /** Counts any other write, or a part of one. */
   async ofOrganisation<Result>(
     writing: Writing,
-    route: Route,
     work: (metered: Writing) => Promise<Result>,
   ): Promise<Result> {
     const { db, caller, now } = writing;
     const { organisation } = caller;
-    const own = this.megabytes.read(authorOf(writing), now);
-    if (own > MB_FOR_EVERYBODY && route.method !== 'DELETE') {
-      await this.require(writing, 'megabytes', Math.max(own, this.megabytes.read(organisation.id, now)));
-    }
-    // A queued write is short, and a phone's punches wait behind it.
-    if (!route.queued) await this.require(writing, 'seconds', this.seconds.read(organisation.id, now));
-
     let megabytes = MB_PER_WRITE;
     const start = workedMs();
     try {

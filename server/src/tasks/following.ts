@@ -4,8 +4,9 @@ import { dueAtOf, slotAfterEdit, type Slot } from '@gig/core/tasks/schedule';
 import type { Task, TaskEdit } from '@gig/core/tasks/schemas';
 import { editForOccurrence, type Series } from '@gig/core/tasks/series';
 import { dayIn } from '@gig/core/zone';
-import { unindexed } from '../db/planning.ts';
+import { isSqlite, unindexed } from '../db/planning.ts';
 import type { Writing } from '../http/context.ts';
+import { roundsPerWrite } from './occurrences.ts';
 import { selectTasks, toTask } from './queries.ts';
 import { editAsItStands } from './service.ts';
 
@@ -43,40 +44,61 @@ async function setSlot({ db }: Writing, task: Task, slot: Slot | null): Promise<
   await db.updateTable('tasks').set({ slot }).where('id', '=', task.id).execute();
 }
 
-/**
- * The round takes the new time's name, so that no second one is made for it. It takes its due time too, unless it is
- * finished, was given a time of its own, or would be overdue at once.
- */
-async function moveRound(writing: Writing, task: Task, from: Slot, to: Slot): Promise<TaskEdit> {
-  const { caller, now } = writing;
+/** A moved round takes the new due time, unless it is finished, was given a time of its own, or would be overdue at once. */
+function editForMove({ caller, now }: Writing, task: Task, from: Slot, to: Slot): TaskEdit {
   const { timeZone } = caller.organisation;
-  await setSlot(writing, task, to);
   const dueAt = dueAtOf(to, timeZone);
   const follows = !isFinished(task.status) && task.dueAt === dueAtOf(from, timeZone) && dueAt > now;
   return follows && mayManageTask(caller, task) ? { dueAt } : {};
 }
 
-export async function followEdit(writing: Writing, before: Series, after: Series): Promise<void> {
+/** On PostgreSQL no other organisation waits for a write, and another server's edit could come between two parts. */
+function roundsPerPart({ db }: Writing, ...series: Series[]): number {
+  return isSqlite(db) ? Math.min(...series.map(roundsPerWrite)) : Infinity;
+}
+
+/** Edits a part's worth of the rounds that are not among `editedIds`, and adds them. True once none is left. */
+export async function followEdit(
+  writing: Writing,
+  before: Series,
+  after: Series,
+  editedIds: Set<string>,
+): Promise<boolean> {
   const edit = editBetween(before, after);
   const rounds = await listRounds(writing, before.id);
   const taken = new Set(rounds.map(({ slot }) => slot));
+  const moved: Round[] = [];
+  const most = editedIds.size + roundsPerPart(writing, before, after);
   for (const { task, slot } of rounds) {
     const to = slot && slotAfterEdit(before, after, slot);
     const isMoved = slot && to && !taken.has(to);
-    if (isMoved) taken.add(to);
-    const move = isMoved ? await moveRound(writing, task, slot, to) : {};
+    if (isMoved) {
+      taken.add(to);
+      moved.push({ task, slot: to });
+    }
+    if (editedIds.has(task.id)) continue;
+    const move = isMoved ? editForMove(writing, task, slot, to) : {};
     const waits = isWaiting(writing, { ...task, dueAt: move.dueAt ?? task.dueAt });
-    if (waits && !isMoved && to !== slot) {
+    const isDropped = waits && !isMoved && to !== slot;
+    if (!isDropped && !move.dueAt && !(waits && Object.keys(edit).length > 0)) continue;
+    if (editedIds.size >= most) return false;
+    editedIds.add(task.id);
+    if (isDropped) {
       await editAsItStands(writing, task, { status: 'cancelled' });
       await setSlot(writing, task, null);
-    } else if (move.dueAt || (waits && Object.keys(edit).length > 0)) {
+    } else {
       await editAsItStands(writing, task, { ...(waits && editForOccurrence(task, before, edit)), ...move });
     }
   }
+  // They take their new names in the write that saves the series, so that no second round is made for either time.
+  for (const { task, slot } of moved) await setSlot(writing, task, slot);
+  return true;
 }
 
-export async function cancelWaiting(writing: Writing, seriesId: string): Promise<void> {
-  for (const { task } of await listRounds(writing, seriesId)) {
-    if (isWaiting(writing, task)) await editAsItStands(writing, task, { status: 'cancelled' });
-  }
+/** Cancels a part's worth. True once none is left. */
+export async function cancelWaiting(writing: Writing, series: Series): Promise<boolean> {
+  const waiting = (await listRounds(writing, series.id)).filter(({ task }) => isWaiting(writing, task));
+  for (const { task } of waiting.splice(0, roundsPerPart(writing, series)))
+    await editAsItStands(writing, task, { status: 'cancelled' });
+  return waiting.length === 0;
 }

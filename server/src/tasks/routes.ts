@@ -1,6 +1,5 @@
 import { seriesRoutes, taskRoutes } from '@gig/core/tasks/routes';
 import type { Api } from '../http/api.ts';
-import { withinRoundLimit } from '../limits/rounds.ts';
 import { changeMany, handOver } from './bulk.ts';
 import { readTaskToReportOn } from './lostSight.ts';
 import { readNamedTask, readVisibleTask } from './queries.ts';
@@ -29,11 +28,7 @@ export function serveTasks(api: Api): void {
   api.writeInParts(taskRoutes.handOver, ({ body }) => handOver(body));
 
   api.read(seriesRoutes.list, (reading, { query }) => api.longReads.byCost('series', reading, query));
-  api.write(seriesRoutes.add, (writing, { body }) =>
-    withinRoundLimit(api.usage, writing, () => addSeries(writing, body)),
-  );
-  api.write(seriesRoutes.change, (writing, { params, body }) =>
-    withinRoundLimit(api.usage, writing, () => changeSeries(writing, params.id, body), params.id),
-  );
-  api.write(seriesRoutes.stop, (writing, { params }) => stopSeries(writing, params.id));
+  api.write(seriesRoutes.add, (writing, { body }) => addSeries(writing, body, api.usage));
+  api.writeInParts(seriesRoutes.change, ({ params, body }) => changeSeries(params.id, body, api.usage));
+  api.writeInParts(seriesRoutes.stop, ({ params }) => stopSeries(params.id));
 }

@@ -13,7 +13,9 @@ import {
 import type { Instant } from '@gig/core/zone';
 import { overseenBranch } from '../access/visibility.ts';
 import { readPageByName } from '../db/paging.ts';
-import type { Reading, Writing } from '../http/context.ts';
+import { UNFINISHED, type NextPart, type Reading, type Writing } from '../http/context.ts';
+import { admitRounds } from '../limits/rounds.ts';
+import type { Usage } from '../limits/usage.ts';
 import { cancelWaiting, followEdit } from './following.ts';
 import { findSeriesRow, makeOccurrences, toSeries } from './occurrences.ts';
 import { checkPlacement } from './service.ts';
@@ -67,7 +69,7 @@ export async function saveSeries(writing: Writing, before: Series, after: Series
   announceSeries(writing, after, before);
 }
 
-export async function addSeries(writing: Writing, fields: NewSeries): Promise<Series> {
+export async function addSeries(writing: Writing, fields: NewSeries, usage: Usage): Promise<Series> {
   const { db, caller, now } = writing;
   const series: Series = {
     ...fields,
@@ -78,25 +80,37 @@ export async function addSeries(writing: Writing, fields: NewSeries): Promise<Se
     stoppedAt: null,
   };
   await checkPlacement(writing, series);
+  await admitRounds(usage, writing, series);
   await db.insertInto('taskSeries').values(toRow(series, now)).execute();
   announceSeries(writing, series);
   await makeOccurrences(dispatchOf(writing), series.id);
   return series;
 }
 
-export async function changeSeries(writing: Writing, seriesId: string, sent: SeriesChanges): Promise<Series> {
-  const before = await readRunningSeries(writing, seriesId);
-  const changes = mergeEdit(before, sent, seriesMerges);
-  const after = { ...before, ...changes, checklist: withStepIds(changes.checklist ?? before.checklist) };
-  await checkPlacement(writing, after, before);
-  await saveSeries(writing, before, after);
-  await followEdit(writing, before, after);
-  await makeOccurrences(dispatchOf(writing), seriesId);
-  return after;
+/** The series itself changes in the last part, so an edit that failed half way can be sent again. */
+export function changeSeries(seriesId: string, sent: SeriesChanges, usage: Usage): NextPart<Series> {
+  const editedIds = new Set<string>();
+  let changes: Partial<Series> | undefined;
+  return async (writing) => {
+    const before = await readRunningSeries(writing, seriesId);
+    if (!changes) {
+      const { checklist, ...merged } = mergeEdit(before, sent, seriesMerges);
+      changes = { ...merged, ...(checklist && { checklist: withStepIds(checklist) }) };
+      await checkPlacement(writing, { ...before, ...changes }, before);
+      await admitRounds(usage, writing, { ...before, ...changes }, before);
+    }
+    const after = { ...before, ...changes };
+    if (!(await followEdit(writing, before, after, editedIds))) return UNFINISHED;
+    await saveSeries(writing, before, after);
+    await makeOccurrences(dispatchOf(writing), seriesId);
+    return after;
+  };
 }
 
-export async function stopSeries(writing: Writing, seriesId: string): Promise<void> {
-  const series = await readRunningSeries(writing, seriesId);
-  await saveSeries(writing, series, { ...series, stoppedAt: writing.now });
-  await cancelWaiting(writing, seriesId);
+export function stopSeries(seriesId: string): NextPart<void> {
+  return async (writing) => {
+    const series = await readRunningSeries(writing, seriesId);
+    if (!(await cancelWaiting(writing, series))) return UNFINISHED;
+    return saveSeries(writing, series, { ...series, stoppedAt: writing.now });
+  };
 }

@@ -53,7 +53,10 @@ function requireOpenPartMeant({ pieces, isOwn }: Opened, pieceId: string, isMean
 
 /** A week is submitted and decided in one write, which can name only so many entries. */
 async function requireRoomInWeek({ db }: Writing, { memberId, day }: TimeEntry): Promise<void> {
-  const week = db.selectFrom('timeEntries').where('memberId', '=', memberId).where('weekStart', '=', mondayOf(day));
+  const week = db
+    .selectFrom('timeEntries')
+    .where('memberId', '=', memberId)
+    .where('weekStart', '=', mondayOf(day));
   if ((await countOf(week)) <= MAX_IDS) return;
   throw new Refusal('limit_reached', `A week holds at most ${MAX_IDS.toLocaleString('en')} entries.`);
 }
