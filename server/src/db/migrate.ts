@@ -13,17 +13,14 @@ import notices from './migrations/007-notices.ts';
 import deletion from './migrations/008-deletion.ts';
 import reports from './migrations/009-reports.ts';
 import taskSearch from './migrations/010-task-search.ts';
-import clocks from './migrations/021-clocks.ts';
-import limits from './migrations/020-limits.ts';
-import people11 from './migrations/011-people.ts';
-import attendance12 from './migrations/012-attendance.ts';
-import tasks13 from './migrations/013-tasks.ts';
-import series14 from './migrations/014-series.ts';
-import leave15 from './migrations/015-leave.ts';
-import time16 from './migrations/016-time.ts';
-import names17 from './migrations/017-names.ts';
-import storage18 from './migrations/018-storage.ts';
-import recovery19 from './migrations/019-recovery.ts';
+import homeBranches from './migrations/011-home-branches.ts';
+import backToReview from './migrations/012-back-to-review.ts';
+import lapsing from './migrations/013-lapsing.ts';
+import countedDays from './migrations/014-counted-days.ts';
+import searchFolding from './migrations/015-search-folding.ts';
+import erasure from './migrations/016-erasure.ts';
+import limits from './migrations/017-limits.ts';
+import clocks from './migrations/018-clocks.ts';
 
 /** SQL that both databases accept, each one's own, or code. */
 type Step = string | Record<'sqlite' | 'postgres', string> | ((db: Db) => Promise<void>);
@@ -40,17 +37,14 @@ const migrations: Record<string, Step | Step[]> = {
   '008-deletion': deletion,
   '009-reports': reports,
   '010-task-search': { sqlite: taskSearch, postgres: '' },
-  '011-people': people11,
-  '012-attendance': attendance12,
-  '013-tasks': tasks13,
-  '014-series': series14,
-  '015-leave': leave15,
-  '016-time': time16,
-  '017-names': names17,
-  '018-storage': storage18,
-  '019-recovery': recovery19,
-  '020-limits': limits,
-  '021-clocks': clocks,
+  '011-home-branches': homeBranches,
+  '012-back-to-review': backToReview,
+  '013-lapsing': lapsing,
+  '014-counted-days': countedDays,
+  '015-search-folding': searchFolding,
+  '016-erasure': erasure,
+  '017-limits': limits,
+  '018-clocks': clocks,
 };
 
 export const MIGRATION_LOCK = { name: 'migrations' };
