@@ -36,30 +36,12 @@ export async function identifyCaller(
     await findSession(db, tokenHash, now);
     throw notFound();
   }
-  const {
-    memberId: id,
-    userId,
-    displayName,
-    role,
-    status,
-    homeBranchId,
-    branchList,
-    overseenByAll,
-    ...row
-  } = found;
+  const { memberId: id, userId, displayName, role, status, ...rest } = found;
+  const { homeBranchId, branchList, overseenByAll, ...row } = rest;
+  const placed = { homeBranchId, branchList, overseenByAll };
   if (status !== 'active') throw accessRemoved();
   return {
-    member: toMember({
-      id,
-      orgId,
-      userId,
-      displayName,
-      role,
-      status,
-      homeBranchId,
-      branchList,
-      overseenByAll,
-    }),
+    member: toMember({ id, orgId, userId, displayName, role, status, ...placed }),
     organisation: toOrganisation(row),
     modulesOffSince: JSON.parse(row.modulesOffSince) as Caller['modulesOffSince'],
   };

@@ -10,7 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderButton } from '../../components/Button';
 import { StatusTabs } from '../../components/Capsules';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DiscardSheet } from '../../components/DiscardSheet';
 import { Column, Row } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
 import { Screen } from '../../components/Screen';
@@ -187,13 +187,8 @@ export function TasksScreen(): ReactElement {
         </ListScreen>
       )}
       {leaving && (
-        <ConfirmSheet
-          danger
-          title={t('common.discardQuestion')}
-          message={t('common.notSavedYet')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.keepEditing')}
-          onConfirm={async () => {
+        <DiscardSheet
+          onDiscard={() => {
             setDraft(undefined);
             setParams(leaving);
           }}
