@@ -76,6 +76,7 @@ test('a backup that is cut short, is no database, or comes from a newer release 
       /is damaged, or is not a Gig Workforce/,
     );
   }
+  assert.match((await site.run(['restore', site.folder, '--replace'])).err, /is a folder/);
   writeFileSync(backup, whole);
   new Database(backup).exec("insert into migrations values ('999-future')").close();
   assert.match((await site.run(['restore', backup, '--replace'])).err, NEWER);

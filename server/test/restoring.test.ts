@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@gig/core/days';
 import { sql } from 'kysely';
 import { databaseFile } from '../src/db/sqlite.ts';
+import { beginErasingOrganisation, eraseOrganisation } from '../src/deletion/erasure.ts';
+import { insertOrganisation } from '../src/orgs/service.ts';
+import { inviteFirstOwner } from '../src/people/invites.ts';
 import { checkIn } from './support/attendance.ts';
 import { clientFor, foundCompany, PASSWORD, signUp } from './support/company.ts';
 import { startRestorable } from './support/restoring.ts';
@@ -205,4 +209,42 @@ test('where the replaced database cannot be read, the restore says what has not 
   assert.match(said, UNKNOWN);
   assert.match(said, /unless withdrawn again: 1/);
   assert.equal(await statusOf(company.owner), 200);
+});
+
+test('a database that an earlier restore set aside is not taken to know what followed that restore', async (t) => {
+  const { server, company } = await setUp(t);
+  const worker = await company.hire('worker');
+  const backup = await server.backUp();
+  assert.doesNotMatch(await server.restore(backup), /Repeat any/);
+  await company.owner.patch(`members/${worker.id}`, { status: 'deactivated' });
+  if (server.databaseUrl) await sql`drop schema public cascade; create schema public`.execute(server.db);
+  const said = await server.restore(
+    backup,
+    () => server.databaseUrl || writeFileSync(databaseFile(server.dataDir), ''),
+  );
+  assert.match(said, /knows nothing after the restore that set it aside\. Repeat any erasure, deactivation/);
+});
+
+test('an organisation that awaited its Owner at the backup stays removed, and only one that is stuck is named', async (t) => {
+  const { server } = await setUp(t);
+  const add = (name, id = randomUUID()) =>
+    server.services.store.write({ orgId: id }, async ({ db }) => {
+      await insertOrganisation(db, { id, name, timeZone: 'Europe/London' }, server.now());
+      return inviteFirstOwner(db, id, server.now());
+    });
+  const [removed, joined] = [await add('Removed'), await add('Joined'), await add('Waiting')];
+  const halfErased = await foundCompany(server, { name: 'Half erased' });
+  await beginErasingOrganisation(server.services, halfErased.id);
+  const backup = await server.backUp();
+  await (await signUp(server, 'Xanthe Voss')).post('/invites/redeem', { code: joined.code });
+  await eraseOrganisation(server.services, removed.orgId);
+
+  const said = await server.restore(backup);
+  assert.deepEqual(said.match(/.*no Owner.*/g), [
+    'Joined had no Owner yet at the backup, and its code no longer works. Remove it, and add it again.',
+  ]);
+  assert.deepEqual(
+    await server.db.selectFrom('organisations').where('id', '=', removed.orgId).selectAll().execute(),
+    [],
+  );
 });

@@ -27,7 +27,9 @@ async function setLimit(
 async function limits(services: Services, wanted: string, name?: LimitName, value?: number): Promise<void> {
   const [organisation, another] = await findOrganisations(services.store.db, wanted);
   if (!organisation || another) {
-    throw new OperatorError(`Several organisations match. Give the id of one, from: gig-workforce seats`);
+    throw new OperatorError(
+      'Several organisations match. Give the id of one, from: gig-workforce organisations',
+    );
   }
   if (name && value !== undefined) await setLimit(services, organisation, name, value);
   for (const each of name ? [name] : limitNames) {

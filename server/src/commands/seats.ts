@@ -38,7 +38,7 @@ export async function findOrganisations(db: Db, wanted: string | undefined): Pro
     all.filter(({ name }) => comparable(name) === comparable(wanted)),
   ].find((matches) => matches.length > 0);
   if (found) return found;
-  throw new OperatorError(`No organisation matches "${wanted}". List them with: gig-workforce seats`);
+  throw new OperatorError(`No organisation matches "${wanted}". List them with: gig-workforce organisations`);
 }
 
 async function describe({ store, now }: Services, { id, name }: OrganisationRow): Promise<string> {

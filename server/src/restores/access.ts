@@ -4,7 +4,7 @@ import Database from 'better-sqlite3';
 import { withFile } from '../db/backups/files.ts';
 import type { DeletionRequestRow } from '../deletion/tables.ts';
 
-// Who may get in, as a database file has it. Only the first release's columns are read, so a file of any release will do.
+// Who may get in, as a database file has it. Only the first release's columns are needed, so a file of any release will do.
 
 interface Credentials {
   id: string;
@@ -49,10 +49,11 @@ function readTables(connection: Database.Database): Access {
         .all()
         .map((row) => [row.id, row]),
     );
+  const hasErasures = connection.prepare("select 1 from sqlite_schema where name = 'erasures'").get();
+  const beingErased = hasErasures ? 'select "orgId" from erasures where "memberId" is null' : '';
   return {
     users: byId('select id, "passwordHash", "emailProvenAt" from users'),
-    // One with no account left in it is being erased.
-    organisations: byId('select distinct "orgId" as id from members where "userId" is not null'),
+    organisations: byId(`select id from organisations where id not in (${beingErased})`),
     members: byId(
       `select id, "orgId", "userId", role, status, ${ofLastSpell('fromDay')}, ${ofLastSpell('toDay')} from members`,
     ),

@@ -131,15 +131,19 @@ export async function carryEndings(
   };
 }
 
-export async function listOwnerless(db: Db): Promise<string[]> {
-  const owners = db
-    .selectFrom('members')
+/** Those that nobody can run. One that awaits its first Owner, or is being erased, is as it should be. */
+export async function listOwnerless(db: Db): Promise<{ name: string; isEmpty: boolean }[]> {
+  const members = db.selectFrom('members').select('orgId');
+  const awaiting = db
+    .selectFrom('invites')
     .select('orgId')
-    .where((where) => where.and({ role: 'owner', status: 'active' }));
+    .where((where) => where.and({ role: 'owner', createdBy: null, usedBy: null }));
   const ownerless = await db
     .selectFrom('organisations')
-    .select('name')
-    .where('id', 'not in', owners)
+    .select((row) => ['name', row('id', 'not in', members).as('isEmpty')])
+    .where('id', 'not in', members.where('role', '=', 'owner').where('status', '=', 'active'))
+    .where('id', 'not in', awaiting)
+    .where('id', 'not in', db.selectFrom('erasures').select('orgId').where('memberId', 'is', null))
     .execute();
-  return ownerless.map(({ name }) => name);
+  return ownerless.map(({ name, isEmpty }) => ({ name, isEmpty: !!isEmpty }));
 }

@@ -20,6 +20,9 @@ export interface Preparing {
   now?: () => Instant;
 }
 
+const REPEAT =
+  'Repeat any erasure, deactivation, change of role or password, sign-out and revoked invite since';
+
 function listSetAside(dataDir: string): string[] {
   const found = globSync(['replaced-*.sqlite', 'replaced-*/workforce.sqlite'], { cwd: dataDir });
   return found
@@ -61,23 +64,32 @@ async function carryOverFrom(file: string, services: Services, progress: Progres
 
 async function bringUpToDate(
   services: Services,
-  candidates: readonly string[],
+  replaced: string | undefined,
+  setAside: readonly string[],
   progress: Progress,
 ): Promise<void> {
   const { store } = services;
   progress(`Records that were open, and go to review: ${await sendOpenRecordsToReview(store)}`);
-  let isKnown = false;
+  let isKnown = !!replaced && (await carryOverFrom(replaced, services, progress));
   // After one restore, only the database that it set aside may know what followed the next one's backup.
-  for (const file of candidates) isKnown ||= await carryOverFrom(file, services, progress);
+  for (const file of setAside) {
+    if (isKnown) break;
+    isKnown = await carryOverFrom(file, services, progress);
+    if (isKnown) progress(`${file} knows nothing after the restore that set it aside. ${REPEAT} then.`);
+  }
   if (!isKnown) {
     const open = await countOf(store.db.selectFrom('deletionRequests').where('userId', 'is not', null));
     progress(
-      'No readable database here knows what happened after the backup. Repeat any erasure, deactivation, change of role or password, sign-out and revoked invite since.' +
+      `No readable database here knows what happened after the backup. ${REPEAT}.` +
         (open > 0 ? ` Requests for deletion that will be carried out unless withdrawn again: ${open}.` : ''),
     );
   }
-  for (const name of await listOwnerless(store.db))
-    progress(`${name} is left with no Owner. Restore a newer backup.`);
+  for (const { name, isEmpty } of await listOwnerless(store.db))
+    progress(
+      isEmpty
+        ? `${name} had no Owner yet at the backup, and its code no longer works. Remove it, and add it again.`
+        : `${name} is left with no Owner. Restore a newer backup.`,
+    );
 }
 
 /**
@@ -96,8 +108,8 @@ export async function withPrepared(
   try {
     await snapshot(source, databaseFile(workshop.dataDir));
     const store = await openStore(workshop);
-    const candidates = new Set([...(replaced ? [replaced] : []), ...listSetAside(settings.dataDir)]);
-    await bringUpToDate(servicesOf(workshop, store, now), [...candidates], progress).finally(() =>
+    const setAside = listSetAside(settings.dataDir).filter((file) => file !== replaced);
+    await bringUpToDate(servicesOf(workshop, store, now), replaced, setAside, progress).finally(() =>
       store.close(),
     );
     await install(databaseFile(workshop.dataDir));

@@ -1,4 +1,14 @@
-import { closeSync, existsSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
+import {
+  accessSync,
+  closeSync,
+  constants,
+  existsSync,
+  fsyncSync,
+  openSync,
+  renameSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { OperatorError } from '../../settings.ts';
@@ -54,6 +64,9 @@ export function snapshot(source: string, target: string): Promise<void> {
 /** Refuses a file that is damaged, is not ours, or comes from a newer release. */
 export async function requireSound(file: string, name = file): Promise<void> {
   if (!existsSync(file)) throw new OperatorError(`There is no file ${name}.`);
+  if (statSync(file).isDirectory()) throw new OperatorError(`${name} is a folder. Give one of its files.`);
+  // SQLite's own refusal names neither the file nor the reason.
+  accessSync(file, constants.R_OK);
   const unsound = new OperatorError(`${name} is damaged, or is not a Gig Workforce database.`);
   await withFile(file, { readonly: true }, async (connection) => {
     await readApplied(withKysely(connection));
