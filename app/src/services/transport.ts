@@ -4,6 +4,9 @@ import axios, { type AxiosResponse } from 'axios';
 
 const TIMEOUT_MS = 15_000;
 const FILE_TIMEOUT_MS = 120_000;
+/** A crew's passwords are checked in turn, and whoever gives up goes to the back of the line. */
+const PASSWORD_TIMEOUT_MS = 45_000;
+const PASSWORD_PATHS = ['/auth/login', '/auth/signup'];
 
 /** The request may or may not have been carried out, and is worth sending again. */
 export class Unreachable extends Error {
@@ -59,6 +62,11 @@ function readAnswer(response: AxiosResponse<string>, { produces }: Request['rout
   throw Refusal.from(body as ErrorBody);
 }
 
+function timeoutOf({ produces, path }: Request['route']): number {
+  if (produces) return FILE_TIMEOUT_MS;
+  return PASSWORD_PATHS.includes(path) ? PASSWORD_TIMEOUT_MS : TIMEOUT_MS;
+}
+
 /** Gives the answer, or throws a `Refusal` or `Unreachable`. */
 export async function exchange(serverUrl: string, token: string | null, request: Request): Promise<unknown> {
   const { route, params = {}, query, body, headers } = request;
@@ -70,7 +78,7 @@ export async function exchange(serverUrl: string, token: string | null, request:
       params: query,
       data: route.method === 'GET' ? undefined : (body ?? {}),
       headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
-      timeout: route.produces ? FILE_TIMEOUT_MS : TIMEOUT_MS,
+      timeout: timeoutOf(route),
       responseType: 'text',
       validateStatus: null,
     })

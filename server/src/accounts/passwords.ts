@@ -8,7 +8,7 @@ import { Lanes } from '../db/lanes.ts';
  */
 const COST = { memory: 47_104, passes: 1 };
 
-/** Each takes a core and that memory for up to 90 ms. Two leave room for punches, and let 200 people in before the app gives up. */
+/** Each takes a core and that memory for up to 90 ms. Two leave room for punches, and let 200 people in within 10 seconds. */
 const hashing = new Lanes(2);
 
 function derive(password: string, salt: Buffer, cost: typeof COST): Promise<Buffer> {
