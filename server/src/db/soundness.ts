@@ -51,7 +51,8 @@ async function glanceAt(db: Db, tables: readonly string[]): Promise<string | und
 /** Each question costs one small query. The embedded database is also read whole, now and then, on a thread. */
 export function watchForDamage({ settings, store }: Services): DamageWatch {
   const file = databaseFile(settings.dataDir);
-  let tables: Promise<string[]> | undefined;
+  // At the start, as replaying the migrations would hold up punches.
+  const tables = listTables();
   let glance: { at: number; damage: string | undefined } | undefined;
   let reader: Worker | undefined;
   let firstRead: Promise<unknown> | undefined;
@@ -72,7 +73,7 @@ export function watchForDamage({ settings, store }: Services): DamageWatch {
   }
 
   async function glanceNow(): Promise<string | undefined> {
-    const names = await (tables ??= listTables());
+    const names = await tables;
     if (settings.databaseUrl) return glanceAt(store.db, names);
     // On a connection of its own, as the server's have the pages in memory.
     return withFile(file, { readonly: true }, (connection) => glanceAt(withKysely(connection), names)).catch(

@@ -12,6 +12,9 @@ import { editAsItStands } from './service.ts';
 
 // How the rounds that are already made follow an edit of their series.
 
+/** Editing a round, with its history and its notices, takes as long as making this many. */
+const EDIT_COST = 4;
+
 interface Round {
   task: Task;
   slot: Slot | null;
@@ -54,7 +57,7 @@ function editForMove({ caller, now }: Writing, task: Task, from: Slot, to: Slot)
 
 /** On PostgreSQL no other organisation waits for a write, and another server's edit could come between two parts. */
 function roundsPerPart({ db }: Writing, ...series: Series[]): number {
-  return isSqlite(db) ? Math.min(...series.map(roundsPerWrite)) : Infinity;
+  return isSqlite(db) ? Math.ceil(Math.min(...series.map(roundsPerWrite)) / EDIT_COST) : Infinity;
 }
 
 /** Edits a part's worth of the rounds that are not among `editedIds`, and adds them. True once none is left. */
