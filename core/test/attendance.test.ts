@@ -199,6 +199,11 @@ test('a phone that is 12 hours fast shows its check-out at the true time', () =>
   assert.equal(previewPunches([recordAt(at('08:00'))], queue, surroundings)[0].outAt, at('17:00'));
 });
 
+test('a phone that was 12 hours slow and has been put right still offers the check-out', () => {
+  const surroundings = { membership, sites: [home], now: at('05:00', '09'), skewMs: 12 * 3_600_000 };
+  assert.equal(previewPunches([recordAt(at('08:00'))], [], surroundings)[0].status, 'open');
+});
+
 test('a time that a manager leaves alone keeps its instant, and one that the clocks skipped is refused', () => {
   const zone = 'Europe/Berlin';
   const shown = { inAt: '2026-10-24T20:00:41.000Z', outAt: '2026-10-25T01:30:00.000Z' };

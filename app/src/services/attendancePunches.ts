@@ -6,6 +6,7 @@ import { isPresent } from '@gig/core/attendance/standing';
 import { firstOfMonth, type Day } from '@gig/core/days';
 import type { Home } from '@gig/core/home/routes';
 import { dayIn, shiftInstant, type Instant } from '@gig/core/zone';
+import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import { formatMoment } from '../locales/format';
 import { t } from '../locales/i18n';
@@ -38,10 +39,15 @@ interface ServerClock {
   skewMs: number;
 }
 
-function useServerClock({ data, answeredAt }: Loadable<Home>): ServerClock {
+function useServerClock({ data, answeredAt, retry }: Loadable<Home>): ServerClock {
   const serverAt = data?.attendance?.now;
   const skewMs = answeredAt && serverAt ? skewBetween(answeredAt, serverAt) : 0;
-  const shifted = shiftInstant(useNow(), skewMs);
+  const phoneNow = useNow();
+  // Home is read every minute, so a longer gap may mean that the phone's clock was set.
+  const isOutdated = !!answeredAt && skewMs !== 0 && skewBetween(answeredAt, phoneNow) !== 0;
+  const measureAgain = useEffectEvent(retry);
+  useEffect(() => void (isOutdated && measureAgain()), [isOutdated]);
+  const shifted = shiftInstant(phoneNow, skewMs);
   return { now: serverAt && serverAt > shifted ? serverAt : shifted, skewMs };
 }
 

@@ -60,5 +60,7 @@ export function previewPunches(
     const record = local.answer ?? (local.direction === 'in' ? checkIn(local) : checkOut(local));
     if (record) byId.set(record.id, record);
   }
-  return [...byId.values()].map((record) => asOf(record, now)).sort((a, b) => (a.inAt < b.inAt ? 1 : -1));
+  // A slow phone may have been put right since, so a record is given up only when both clocks say so.
+  const earliest = shiftInstant(now, -Math.max(skewMs, 0));
+  return [...byId.values()].map((record) => asOf(record, earliest)).sort((a, b) => (a.inAt < b.inAt ? 1 : -1));
 }

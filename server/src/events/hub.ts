@@ -61,10 +61,16 @@ export function createHub(): Hub {
   }
 
   let sliceEnd = 0;
-  function inTurn(room: Room, listeners: Iterable<Listener>, step: (listener: Listener) => unknown): void {
+  /** Only those who are `concerned` count towards a pause: a punch's event reaches few, and must not fall behind. */
+  function inTurn(
+    room: Room,
+    concerned: (listener: Listener) => boolean,
+    step: (listener: Listener) => Promise<void> | void,
+  ): void {
     room.turn = room.turn.then(async () => {
       let served = 0;
-      for (const listener of listeners) {
+      for (const listener of room.listeners) {
+        if (!concerned(listener)) continue;
         const pending = step(listener);
         if (pending) await pending;
         if ((served += 1) % LISTENERS_PER_LOOK > 0 || performance.now() < sliceEnd) continue;
@@ -89,7 +95,7 @@ export function createHub(): Hub {
         if (room.listeners.size === 0) rooms.delete(orgId);
       });
       // Access may have changed between the request's own check and this moment.
-      inTurn(room, [listener], recheck);
+      room.turn = room.turn.then(() => recheck(listener));
     },
 
     countStreamsOf({ member }) {
@@ -100,10 +106,8 @@ export function createHub(): Hub {
     publish(announcement) {
       if (announcement.type === 'sessions.ended') {
         for (const room of rooms.values()) {
-          const theirs = [...room.listeners].filter(
-            ({ caller }) => caller.member.userId === announcement.userId,
-          );
-          if (theirs.length > 0) inTurn(room, theirs, recheck);
+          const isTheirs = ({ caller }: Listener): boolean => caller.member.userId === announcement.userId;
+          if ([...room.listeners].some(isTheirs)) inTurn(room, isTheirs, recheck);
         }
         return;
       }
@@ -114,12 +118,10 @@ export function createHub(): Hub {
         if (room.isChanging) return;
         room.isChanging = true;
         room.turn = room.turn.then(() => void (room.isChanging = false));
-        inTurn(room, room.listeners, recheck);
+        inTurn(room, () => true, recheck);
       }
       const frame = `event: ${type}\ndata: ${JSON.stringify({ orgId, ids } satisfies EventData)}\n\n`;
-      inTurn(room, room.listeners, (listener) => {
-        if (reaches(audience, listener.caller)) send(listener, frame);
-      });
+      inTurn(room, ({ caller }) => reaches(audience, caller), (listener) => send(listener, frame));
     },
 
     endStreams,
