@@ -9,7 +9,7 @@ import { findStoredOpen, staleOpen } from './queries.ts';
 import { announceRecord, updateRecord } from './rows.ts';
 
 /** Keeps each write short, so that check-ins do not wait behind it. */
-const PEOPLE_PER_WRITE = 40;
+const PEOPLE_PER_WRITE = 15;
 
 /** Stores the closing of the person's open record if it is stale. Otherwise it returns that record. */
 export async function settleOpenRecord(

@@ -30,7 +30,7 @@ export interface IdempotencyTables {
 }
 
 const MAX_FOLLOWED = 2;
-const ANSWERS_PER_WRITE = 100;
+const ANSWERS_PER_WRITE = 50;
 /** A backlog must not hold up the other timed jobs. */
 const WRITES_PER_RUN = 500;
 const TIME_OF_A_UUID_V7 = /^[\da-f]{8}-[\da-f]{4}-(?=7)/;

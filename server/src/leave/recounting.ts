@@ -10,7 +10,7 @@ import { readWorkingDays } from './workCalendar.ts';
 
 type Recount = CountedLeave & { id: string; memberId: string };
 
-const REQUESTS_PER_PART = 150;
+const REQUESTS_PER_PART = 60;
 const MAX_TOLD_APART = 20;
 
 /** An event for each person, or for many people one that names no request. */

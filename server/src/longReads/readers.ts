@@ -27,8 +27,8 @@ function asJson<Query>(read: Reader<Query, unknown>): Reader<Query, string> {
   return async (reading, query) => JSON.stringify(await read(reading, query));
 }
 
-const ITEMS_PER_STEP = 100;
-const LONG_PAGE_LENGTH = 1_000_000;
+const ITEMS_PER_STEP = 50;
+const LONG_PAGE_LENGTH = 750_000;
 
 /** For items that can each hold many kilobytes: a page ends early, with its cursor, once it is long. */
 function asShortPage<Query extends PageQuery>(read: Reader<Query, Page<unknown>>): Reader<Query, string> {

@@ -60,7 +60,12 @@ export class LongReads {
     asking: Asking,
     query: QueryOf<Name>,
   ): Promise<Answer> {
-    if (await this.costs.areHigh(asking)) return asWritten(asking, this.run(name, asking, query));
+    if (await this.costs.areHigh(asking)) {
+      const bytes = await this.run(name, asking, query);
+      // Frees them once they are sent. The collector would let some 100 MB of such answers pile up first.
+      asking.reply.raw.once('finish', () => (bytes.buffer as ArrayBuffer).transfer(0));
+      return asWritten(asking, bytes);
+    }
     const json = await runReader(name, asking, query);
     this.costs.noteAnswer(asking, json.length);
     return asWritten(asking, json);
@@ -108,7 +113,7 @@ export class LongReads {
 
 export async function asWritten<Answer>(
   { reply }: Asking,
-  json: string | Promise<Uint8Array>,
+  json: string | Uint8Array | Promise<Uint8Array>,
 ): Promise<Answer> {
   reply.type('application/json; charset=utf-8');
   return (await json) as Answer;

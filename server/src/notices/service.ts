@@ -12,7 +12,7 @@ import type { Services } from '../services.ts';
 import { readPreferences } from './queries.ts';
 
 /** Keeps each write short, as check-ins wait for the same writer. */
-const FORGOTTEN_PER_WRITE = 200;
+const FORGOTTEN_PER_WRITE = 100;
 const WRITES_PER_RUN = 50;
 
 export async function markRead(

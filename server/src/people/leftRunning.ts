@@ -14,7 +14,7 @@ import { readMembers } from './queries.ts';
 // What runs on though nobody can end it: its person has left, or its module is off.
 
 /** Keeps each write short, so that check-ins do not wait behind it. */
-const PEOPLE_PER_WRITE = 15;
+const PEOPLE_PER_WRITE = 6;
 /** Whoever switches a module off should see that done at once, in all but a large organisation. */
 const PEOPLE_PER_REQUEST = 200;
 

@@ -1,7 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { notFound } from '@gig/core/errors';
 import { findLostWrites } from '@gig/core/restores/lostWrites';
 import type { Api } from '../http/api.ts';
 import { holdsWrite } from '../http/idempotency.ts';
+
+/** SQLite works on this thread, so punches get their turn after this many. */
+const NAMES_PER_TURN = 25;
 
 export function serveLostWrites(api: Api): void {
   const { db } = api.services.store;
@@ -15,7 +19,10 @@ export function serveLostWrites(api: Api): void {
     if (!member) return { lost: [], isMemberLost: true };
     if (member.userId !== session.userId) throw notFound();
     const lost: number[] = [];
-    for (const [place, name] of names.entries()) if (!(await holdsWrite(db, member, name))) lost.push(place);
+    for (const [place, name] of names.entries()) {
+      if (!(await holdsWrite(db, member, name))) lost.push(place);
+      if (place % NAMES_PER_TURN === NAMES_PER_TURN - 1) await nextTurn();
+    }
     return { lost, isMemberLost: false };
   });
 }

@@ -12,7 +12,7 @@ import type { SeriesRow } from './tables.ts';
 import { announceTask, tellOfTrouble, type Dispatch } from './telling.ts';
 import { takeTurns, type Chore } from './turns.ts';
 
-const LAPSES_PER_WRITE = 20;
+const LAPSES_PER_WRITE = 8;
 /** Each may send fifty people a notice. */
 const OVERDUE_PER_WRITE = 5;
 

@@ -3,7 +3,7 @@ import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
 import type { Dispatch } from './telling.ts';
 
 /** What is left waits for the next run, so that a backlog delays neither the other jobs nor a stop. */
-const TURNS_PER_RUN = 400;
+const TURNS_PER_RUN = 1000;
 
 /** One short write. It answers true to be called again. */
 export type Chore = (dispatch: Dispatch) => Promise<boolean>;
