@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { attemptLimits } from '../server/src/accounts/throttle.ts';
 import { openStore } from '../server/src/db/store.ts';
 import { runJobs } from '../server/src/jobs.ts';
+import { servicesOf } from '../server/src/services.ts';
 import { readSettings } from '../server/src/settings.ts';
 import { checkIn, checkOut } from '../server/test/support/attendance.ts';
 import { installation } from '../server/test/support/command.ts';
@@ -108,7 +109,7 @@ test('a timed job that two servers run together is done once', async (t) => {
 
   const now = () => new Date(Date.now() + 17 * 3_600_000).toISOString();
   await Promise.all(
-    stores.map((store) => runJobs({ settings: readSettings(site.env), store, now }, assert.ifError)),
+    stores.map((store) => runJobs(servicesOf(readSettings(site.env), store, now), assert.ifError)),
   );
   await owner.patch('', { name: 'Marker' });
   await until(() => closings.some(({ type }) => type === 'org.changed'));

@@ -62,5 +62,7 @@ export function previewPunches(
   }
   // A slow phone may have been put right since, so a record is given up only when both clocks say so.
   const earliest = shiftInstant(now, -Math.max(skewMs, 0));
-  return [...byId.values()].map((record) => asOf(record, earliest)).sort((a, b) => (a.inAt < b.inAt ? 1 : -1));
+  return [...byId.values()]
+    .map((record) => asOf(record, earliest))
+    .sort((a, b) => (a.inAt < b.inAt ? 1 : -1));
 }

@@ -121,7 +121,11 @@ export function createHub(): Hub {
         inTurn(room, () => true, recheck);
       }
       const frame = `event: ${type}\ndata: ${JSON.stringify({ orgId, ids } satisfies EventData)}\n\n`;
-      inTurn(room, ({ caller }) => reaches(audience, caller), (listener) => send(listener, frame));
+      inTurn(
+        room,
+        ({ caller }) => reaches(audience, caller),
+        (listener) => send(listener, frame),
+      );
     },
 
     endStreams,
