@@ -152,7 +152,7 @@ test('a backlog lapses in short writes, in its own weeks, and another organisati
   const ours = turns.filter(({ orgId }) => [busy.company.id, quiet.company.id].includes(orgId));
   assert.deepEqual(
     ours.filter(({ orgId }) => orgId === busy.company.id).map(({ count }) => count),
-    [20, 20, 20, 12],
+    Array(9).fill(8),
   );
   assert.ok(ours.findIndex(({ orgId }) => orgId === quiet.company.id) < 2);
   assert.equal((await figuresOf(busy.owner)).byStatus.missed, 72);
