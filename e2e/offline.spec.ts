@@ -101,7 +101,7 @@ test('a whole shift is done with no network, across restarts, in tabs that were 
   expect((await worker.get(`time-entries?${TODAY}`)).items.map(({ minutes }) => minutes)).toEqual([60, 480]);
 });
 
-test('refused hours show their reason, and can be mended, retried or discarded', async ({ server, open }) => {
+test('refused hours show their reason, and can be fixed, retried or discarded', async ({ server, open }) => {
   const { worker } = await staffedSite(server);
   const page = await open(worker, '/', ON_SITE);
   await whenKeptOffline(page, ['time-entries']);
@@ -127,7 +127,7 @@ test('refused hours show their reason, and can be mended, retried or discarded',
   ]);
 });
 
-test('a task that was never opened is moved offline, and its conflict is mended on the task', async ({
+test('a task that was never opened is moved offline, and its conflict is fixed on the task', async ({
   server,
   open,
 }) => {

@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { HEAD_START_MS } from '../app/src/screens/sync/useHeadStart.ts';
+import { FIRST_SCREEN_MS } from '../app/src/screens/sync/useAfterFirstScreen.ts';
 import { staffedSite } from '../server/test/support/attendance.ts';
 import { button, DESKTOP, expect, field, sectionTab, shown, SITE, test } from './support/fixtures.ts';
 
@@ -116,7 +116,7 @@ test('the task board asks for no people until its filter is opened, and names th
   await page.addInitScript((heldMs) => {
     const start = window.setTimeout;
     window.setTimeout = (work, ms, ...rest) => (ms === heldMs ? 0 : start(work, ms, ...rest));
-  }, HEAD_START_MS);
+  }, FIRST_SCREEN_MS);
   await page.goto('/tasks');
   await expect(page.getByTestId('task:Fix the gate')).toContainText(worker.name);
   expect(asked).toEqual([]);

@@ -111,7 +111,7 @@ test('three 20-minute entries are 1.00 h on Home and in the week, though an answ
   expect(await weekOf(worker)).toHaveLength(3);
 });
 
-test('a timer survives a restart, and a forgotten one is held until it is mended', async ({
+test('a timer survives a restart, and a forgotten one is held until it is fixed', async ({
   server,
   open,
 }) => {
@@ -211,7 +211,7 @@ test('"Log this shift" is filled in from the punches, and leaves out what is log
   await expect(button(page, 'Log this shift')).toHaveCount(0);
 });
 
-test('a week is submitted, rejected, mended, approved beside its punches, and reopened', async ({
+test('a week is submitted, rejected, fixed, approved beside its punches, and reopened', async ({
   server,
   open,
 }) => {

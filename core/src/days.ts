@@ -8,7 +8,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-export function shiftDay(day: Day, days: number): Day {
+export function plusDays(day: Day, days: number): Day {
   return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
@@ -17,7 +17,7 @@ export function daysBetween(from: Day, to: Day): number {
 }
 
 export function eachDay(from: Day, to: Day): Day[] {
-  return Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, index) => shiftDay(from, index));
+  return Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, index) => plusDays(from, index));
 }
 
 export function weekdayOf(day: Day): Weekday {
@@ -25,7 +25,7 @@ export function weekdayOf(day: Day): Weekday {
 }
 
 export function mondayOf(day: Day): Day {
-  return shiftDay(day, 1 - weekdayOf(day));
+  return plusDays(day, 1 - weekdayOf(day));
 }
 
 export function firstOfMonth(day: Day, monthsLater = 0): Day {
@@ -36,5 +36,5 @@ export function firstOfMonth(day: Day, monthsLater = 0): Day {
 }
 
 export function lastOfMonth(day: Day): Day {
-  return shiftDay(firstOfMonth(day, 1), -1);
+  return plusDays(firstOfMonth(day, 1), -1);
 }

@@ -1,4 +1,4 @@
-import { shiftDay, type Day } from './days.ts';
+import { plusDays, type Day } from './days.ts';
 import { inPlainDigits } from './typedText.ts';
 import type { ClockTime } from './zone.ts';
 
@@ -24,7 +24,7 @@ export function readClockTime(typed: string): ClockTime | null {
 
 /** The date and time that a clock shows at `time` on `day`, or on the day after. 24:00 ends `day` either way. */
 export function onTheClock(day: Day, time: ClockTime, isNextDay = false): [Day, ClockTime] {
-  return time === DAY_END ? [shiftDay(day, 1), '00:00'] : [shiftDay(day, isNextDay ? 1 : 0), time];
+  return time === DAY_END ? [plusDays(day, 1), '00:00'] : [plusDays(day, isNextDay ? 1 : 0), time];
 }
 
 const MINUTES = /^(-?\d+)(?:m(?:in(?:ute)?s?)?\.?)?$/;

@@ -12,7 +12,7 @@ export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
 }
 
-export function shiftInstant(at: Instant, ms: number): Instant {
+export function plusMs(at: Instant, ms: number): Instant {
   return toInstant(Date.parse(at) + ms);
 }
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import * as fc from 'fast-check';
-import { mondayOf, shiftDay } from '../src/days.ts';
+import { mondayOf, plusDays } from '../src/days.ts';
 import { dayIn, instantAt, knownZone, scheduledAt, startOfDay, timeIn, toInstant } from '../src/zone.ts';
 
 const zones = [
@@ -35,7 +35,7 @@ for (const hostZone of ['UTC', 'Asia/Dubai', 'Europe/Berlin', 'America/Toronto',
     });
 
     test('a week runs from Monday to Sunday', () => {
-      assert.deepEqual(['2026-03-29', shiftDay('2026-03-29', 1)].map(mondayOf), ['2026-03-23', '2026-03-30']);
+      assert.deepEqual(['2026-03-29', plusDays('2026-03-29', 1)].map(mondayOf), ['2026-03-23', '2026-03-30']);
     });
 
     test('wall clocks agree with Intl, and lead back to their instant or an earlier twin', async () => {

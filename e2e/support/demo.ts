@@ -1,7 +1,7 @@
 import { OWNER, SITES } from '../../server/src/demo/company.ts';
 import { emailOf } from '../../server/src/demo/people.ts';
 import { seedDemo } from '../../server/src/demo/seed.ts';
-import { readSettings } from '../../server/src/settings.ts';
+import { readSettings } from '../../server/src/platform/settings.ts';
 import { clientFor, PASSWORD } from '../../server/test/support/company.ts';
 import { createScratchData, startStandIn } from '../../server/test/support/standIn.ts';
 import { test as base, WEB_DIR } from './fixtures.ts';

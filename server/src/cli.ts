@@ -10,7 +10,7 @@ import { addRestore } from './commands/restore.ts';
 import { addSeats } from './commands/seats.ts';
 import { addServe } from './commands/serve.ts';
 import { addSignInLink } from './commands/signInLink.ts';
-import { OperatorError, SETTINGS_HELP } from './settings.ts';
+import { OperatorError, SETTINGS_HELP } from './platform/settings.ts';
 
 // The same from server/src in a checkout and from server/dist in the package.
 const webDir = path.resolve(import.meta.dirname, '../../app/dist');

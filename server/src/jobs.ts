@@ -1,14 +1,14 @@
 import type { Instant } from '@gig/core/zone';
 import type { FastifyBaseLogger } from 'fastify';
-import { forgetExpiredSessions } from './accounts/sessions.ts';
-import { forgetOldAttempts } from './accounts/throttle.ts';
-import { closeStaleRecords } from './attendance/autoClose.ts';
-import { beginDueErasures, completeErasures, erasureJob } from './deletion/job.ts';
-import { forgetOldAnswers } from './http/idempotency.ts';
-import { forgetOldNotices } from './notices/service.ts';
-import { settleWhatWasLeftRunning } from './people/leftRunning.ts';
-import type { Services } from './services.ts';
-import { lapseRounds, makeRepeatingTasks, tellOfOverdueTasks } from './tasks/jobs.ts';
+import { forgetExpiredSessions } from './modules/accounts/sessions.ts';
+import { forgetOldAttempts } from './modules/accounts/throttle.ts';
+import { closeStaleRecords } from './modules/attendance/autoClose.ts';
+import { beginDueErasures, completeErasures, erasureJob } from './modules/deletion/job.ts';
+import { forgetOldAnswers } from './platform/http/idempotency.ts';
+import { forgetOldNotices } from './modules/notices/service.ts';
+import { settleWhatWasLeftRunning } from './modules/people/leftRunning.ts';
+import type { Services } from './platform/services.ts';
+import { lapseRounds, makeRepeatingTasks, tellOfOverdueTasks } from './modules/tasks/jobs.ts';
 
 const JOB_INTERVAL_MS = 30_000;
 

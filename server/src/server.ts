@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
 import type { FastifyInstance } from 'fastify';
 import { buildApi } from './app.ts';
-import { claimDataFolder, noteDatabase, refuseLostDatabase } from './db/dataFolder.ts';
-import { databaseFile } from './db/sqlite.ts';
-import { openStore, type Store } from './db/store.ts';
+import { claimDataFolder, noteDatabase, refuseLostDatabase } from './platform/db/dataFolder.ts';
+import { databaseFile } from './platform/db/sqlite.ts';
+import { openStore, type Store } from './platform/db/store.ts';
 import { scheduleJobs } from './jobs.ts';
-import { servicesOf, type Services } from './services.ts';
-import { OperatorError, type Settings } from './settings.ts';
+import { servicesOf, type Services } from './platform/services.ts';
+import { OperatorError, type Settings } from './platform/settings.ts';
 
 /** How long requests in flight get to finish when the server stops. */
 const GRACE_MS = 10_000;

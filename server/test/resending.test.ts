@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { attendanceRoutes } from '@gig/core/attendance/routes';
 import { DAY_MS, HOUR_MS } from '@gig/core/days';
 import { taskRoutes } from '@gig/core/tasks/routes';
-import { shiftInstant } from '@gig/core/zone';
+import { plusMs } from '@gig/core/zone';
 import { trimArchive } from '../../app/src/services/queue/archive.ts';
 import { authorOf } from '../../app/src/services/queue/lostWrites.ts';
 import { clientFor, foundCompany, SITE } from './support/company.ts';
@@ -22,7 +22,7 @@ async function setUp(t) {
   function phoneOf(person, { skewMs = 0, disk = new Map() } = {}) {
     const sent = [];
     const phone = { disk, sent, skewMs, states: () => storedWrites(disk).map(({ state }) => state) };
-    const now = () => shiftInstant(server.now(), phone.skewMs);
+    const now = () => plusMs(server.now(), phone.skewMs);
     const send = (request) => (sent.push(request), sendAs(server, person)(request));
     const author = authorOf(person.orgId, person.email);
     phone.open = (options) => launchApp({ memberId: person.id, author, disk, now, send, ...options });
@@ -319,9 +319,9 @@ test('delivered writes are kept for 14 days and within a million characters, and
   assert.deepEqual([(await notesOn(task)).at(-1), bundlesOn(disk).length], ['New', bundles - 1]);
 
   const storage = { getAllKeys: async () => [...disk.keys()], removeItem: async (key) => disk.delete(key) };
-  await trimArchive(storage, shiftInstant(server.now(), 14 * DAY_MS));
+  await trimArchive(storage, plusMs(server.now(), 14 * DAY_MS));
   assert.ok(bundlesOn(disk).length > 0);
-  await trimArchive(storage, shiftInstant(server.now(), 14 * DAY_MS + 1));
+  await trimArchive(storage, plusMs(server.now(), 14 * DAY_MS + 1));
   assert.deepEqual(bundlesOn(disk), []);
 });
 

@@ -5,7 +5,7 @@ import * as fc from 'fast-check';
 import { layOver } from '../../app/src/services/timeOverlay.ts';
 import { fillPath } from '../../core/src/route.ts';
 import { timeRoutes } from '../../core/src/time/routes.ts';
-import { shiftInstant } from '../../core/src/zone.ts';
+import { plusMs } from '../../core/src/zone.ts';
 import { foundCompany } from './support/company.ts';
 import { serverForFile } from './support/suite.ts';
 
@@ -13,7 +13,7 @@ const server = await serverForFile({ now: '2026-10-30T12:00:00.000Z' });
 const timeZone = 'Europe/Berlin';
 
 // Three days around a Sunday on which the clocks go back.
-const hour = (hours) => shiftInstant('2026-10-24T00:00:00.000Z', hours * 3_600_000);
+const hour = (hours) => plusMs('2026-10-24T00:00:00.000Z', hours * 3_600_000);
 const steps = fc.array(
   fc.record({
     kind: fc.constantFrom('add', 'add', 'timer', 'stop', 'change', 'remove', 'submit'),
@@ -33,7 +33,7 @@ function writeFor({ kind, from, hours, breakMin }, shown) {
   const seen = { start: open.find(({ groupId }) => groupId === id)?.start };
   if (kind === 'timer' && !timer) return [timeRoutes.add, {}, { id: randomUUID(), start: times.start }];
   if (kind === 'stop' && timer) {
-    const end = shiftInstant(timer.start, hours * 3_600_000);
+    const end = plusMs(timer.start, hours * 3_600_000);
     return [timeRoutes.change, { id: timer.id }, { end, onlyIfRunning: true }];
   }
   if (kind === 'change' && id) return [timeRoutes.change, { id }, { ...times, seen }];

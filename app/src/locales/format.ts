@@ -1,4 +1,4 @@
-import { MINUTE_MS, shiftDay, type Day, type Weekday } from '@gig/core/days';
+import { MINUTE_MS, plusDays, type Day, type Weekday } from '@gig/core/days';
 import { decimalHours } from '@gig/core/hours';
 import { dayIn, timeIn, type Instant } from '@gig/core/zone';
 import { format } from 'date-fns/format';
@@ -21,7 +21,7 @@ export function formatDay(day: Day, style: keyof typeof dayPatterns = 'short'): 
 }
 
 export function formatWeekday(weekday: Weekday): string {
-  return formatDay(shiftDay(A_SUNDAY, weekday), 'weekday');
+  return formatDay(plusDays(A_SUNDAY, weekday), 'weekday');
 }
 
 export function formatDayRange(from: Day, to: Day): string {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNoticeToasts } from '../screens/notices/useNoticeToasts';
 import { ConnectionBanner } from '../screens/sync/ConnectionBanner';
-import { OfflineReserve } from '../screens/sync/OfflineReserve';
+import { OfflinePrefetch } from '../screens/sync/OfflinePrefetch';
 import { UnsentSign } from '../screens/sync/UnsentSign';
 import { useLiveUpdates } from '../services/live';
 import { useMembership } from '../stores/session';
@@ -15,7 +15,7 @@ import { LaterScreen } from './LaterScreen';
 import { isShownTo, type Section } from './screens';
 import { sections } from './sections';
 import { Sidebar } from './Sidebar';
-import { stackOptions, Stowable } from './stowing';
+import { stackOptions, HiddenUnlessFocused } from './HiddenUnlessFocused';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -30,7 +30,9 @@ function SectionStack({ screens }: Section): ReactElement {
         .map(({ name, component: Shown }) => (
           <Stack.Screen key={name} name={name}>
             {() => (
-              <Stowable>{typeof Shown === 'string' ? <LaterScreen name={Shown} /> : <Shown />}</Stowable>
+              <HiddenUnlessFocused>
+                {typeof Shown === 'string' ? <LaterScreen name={Shown} /> : <Shown />}
+              </HiddenUnlessFocused>
             )}
           </Stack.Screen>
         ))}
@@ -52,7 +54,7 @@ export function OrganisationFrame(): ReactElement {
       <View style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <ConnectionBanner />
         <UnsentSign />
-        <OfflineReserve />
+        <OfflinePrefetch />
         <Tabs.Navigator
           backBehavior="history"
           screenOptions={{ headerShown: false, tabBarPosition: isPhone ? 'bottom' : 'left' }}

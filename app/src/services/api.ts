@@ -63,13 +63,13 @@ interface Read<Data> {
 const UNUSED_MS = 5 * 60_000;
 /** Events keep answers fresh. This catches what only the clock changes, such as a task falling overdue. */
 const REREAD_MS = 60_000;
-const PATIENCE_MS = 10_000;
+const PREFETCH_REFRESH_MS = 10_000;
 /** A read that took longer spent that time in an app that was asleep. */
 const PROMPT_MS = 60_000;
 const THIS_LAUNCH = Math.random();
 
 /** True around reads that no screen shows, which are made only to be there offline. */
-export const InReserve = createContext(false);
+export const Prefetching = createContext(false);
 
 function useRead<Data>(
   route: Route,
@@ -79,9 +79,9 @@ function useRead<Data>(
   const membership = useMembership();
   const { member, organisation } = membership;
   const isFocused = useIsFocused();
-  const isInReserve = use(InReserve);
-  // A manager hears of everybody's punches and tasks, of which few touch their own reserve.
-  const isPatient = isInReserve && hasRole(membership, 'manager');
+  const isPrefetch = use(Prefetching);
+  // A manager hears of everybody's punches and tasks, of which few touch what they keep for offline.
+  const refreshesByTimer = isPrefetch && hasRole(membership, 'manager');
   return {
     async ask(request: { params?: object }) {
       await whenStreamSettled();
@@ -99,8 +99,8 @@ function useRead<Data>(
       subscribed: isFocused && enabled,
       gcTime: offline ? KEPT_OFFLINE_MS : UNUSED_MS,
       refetchInterval: ({ state }) =>
-        isInReserve ? isPatient && state.isInvalidated && PATIENCE_MS : REREAD_MS,
-      meta: { events: route.events ?? [], offline, isPatient },
+        isPrefetch ? refreshesByTimer && state.isInvalidated && PREFETCH_REFRESH_MS : REREAD_MS,
+      meta: { events: route.events ?? [], offline, refreshesByTimer },
     },
   };
 }

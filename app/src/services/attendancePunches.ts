@@ -1,11 +1,11 @@
 import { previewPunches, type LocalPunch } from '@gig/core/attendance/preview';
 import { skewBetween } from '@gig/core/attendance/punchTime';
 import { attendanceRoutes } from '@gig/core/attendance/routes';
-import type { AttendanceRecord, Site } from '@gig/core/attendance/schemas';
+import type { AttendanceRecord, PunchBranch } from '@gig/core/attendance/schemas';
 import { isPresent } from '@gig/core/attendance/standing';
 import { firstOfMonth, type Day } from '@gig/core/days';
 import type { Home } from '@gig/core/home/routes';
-import { dayIn, shiftInstant, type Instant } from '@gig/core/zone';
+import { dayIn, plusMs, type Instant } from '@gig/core/zone';
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import { formatMoment } from '../locales/format';
@@ -47,7 +47,7 @@ function useServerClock({ data, answeredAt, retry }: Loadable<Home>): ServerCloc
   const isOutdated = !!answeredAt && skewMs !== 0 && skewBetween(answeredAt, phoneNow) !== 0;
   const measureAgain = useEffectEvent(retry);
   useEffect(() => void (isOutdated && measureAgain()), [isOutdated]);
-  const shifted = shiftInstant(phoneNow, skewMs);
+  const shifted = plusMs(phoneNow, skewMs);
   return { now: serverAt && serverAt > shifted ? serverAt : shifted, skewMs };
 }
 
@@ -55,12 +55,12 @@ function usePreview(
   records: AttendanceRecord[],
   unseen: readonly QueuedWrite[],
   clock: ServerClock,
-  sites: Site[] = [],
+  branches: PunchBranch[] = [],
 ): AttendanceRecord[] {
   return previewPunches(records, unseen.flatMap(toLocalPunches), {
     ...clock,
     membership: useMembership(),
-    sites,
+    branches,
   });
 }
 
@@ -72,7 +72,7 @@ export interface OwnAttendance extends ServerClock {
   latest: AttendanceRecord | undefined;
   /** `latest`, unless that is a shift of the past. */
   present: AttendanceRecord | undefined;
-  ownSites: Site[];
+  ownBranches: PunchBranch[];
   /** The days of check-ins that Home's answer does not hold yet. */
   unsentDays: Day[];
 }
@@ -83,15 +83,15 @@ export function useOwnAttendance(): OwnAttendance {
   const home = useHome();
   const { data, unseen } = home;
   const clock = useServerClock(home);
-  const { recent = [], sites = [] } = data?.attendance ?? {};
-  const records = usePreview(recent, unseen, clock, sites).filter(({ voided }) => !voided);
+  const { recent = [], sites: branches = [] } = data?.attendance ?? {};
+  const records = usePreview(recent, unseen, clock, branches).filter(({ voided }) => !voided);
   const open = records.find(({ status }) => status === 'open');
-  const ownSites = sites.filter(({ id }) => member.branchIds.includes(id));
+  const ownBranches = branches.filter(({ id }) => member.branchIds.includes(id));
   const isCounted = (day: Day): boolean => recent.some((record) => record.day === day && !record.voided);
   const unsentDays = [...new Set(records.map(({ day }) => day))].filter((day) => !isCounted(day));
   const latest = open ?? records[0];
   const present = latest && isPresent(latest, clock.now) ? latest : undefined;
-  return { ...clock, isKnown: !!data || records.length > 0, open, latest, present, ownSites, unsentDays };
+  return { ...clock, isKnown: !!data || records.length > 0, open, latest, present, ownBranches, unsentDays };
 }
 
 /** The person's own records with their queued punches. Home's few stand in until the list has come. */
@@ -106,9 +106,9 @@ export function useOwnHistory(): LoadableList<AttendanceRecord> {
     { query: { ...range, memberId: member.id, voided: 'include' } },
     { offline: true },
   );
-  const { recent, sites } = home.data?.attendance ?? {};
+  const { recent, sites: branches } = home.data?.attendance ?? {};
   const known = list.data ?? recent;
-  const records = usePreview(known ?? [], list.data ? list.unseen : home.unseen, clock, sites);
+  const records = usePreview(known ?? [], list.data ? list.unseen : home.unseen, clock, branches);
   return { ...list, data: known || records.length > 0 ? records : undefined };
 }
 
@@ -117,7 +117,7 @@ export const usePunchPhase = create<'ready' | 'locating' | 'resting'>(() => 'rea
 
 /** The wait for a fix is not held against the person. Time spent on the permission question is. */
 function timeOfPress(pressedAt: Instant): Instant {
-  const earliest = shiftInstant(now(), -FIX_TIME_LIMIT_MS);
+  const earliest = plusMs(now(), -FIX_TIME_LIMIT_MS);
   return pressedAt > earliest ? pressedAt : earliest;
 }
 
@@ -130,7 +130,7 @@ async function locateAndQueue({ open, skewMs }: OwnAttendance, zone: string): Pr
 
   const at = timeOfPress(pressedAt);
   const body = { ...result.fix, at, sentAt: at, earlierSkewMs: skewMs || undefined };
-  const moment = formatMoment(shiftInstant(at, skewMs), zone);
+  const moment = formatMoment(plusMs(at, skewMs), zone);
   const id = open?.id ?? newId();
   if (open) {
     const details = { label: t('attendance.queued.out', { moment }), subject: id, dependsOn: [id] };

@@ -19,7 +19,7 @@ export interface CacheMeta extends Record<string, unknown> {
   events: readonly EventType[];
   offline: boolean;
   /** It catches up with events by a timer of its own. */
-  isPatient?: boolean;
+  refreshesByTimer?: boolean;
 }
 
 declare module '@tanstack/react-query' {
@@ -99,7 +99,7 @@ async function refreshSoon(query: Query): Promise<void> {
   awaitingRefresh.delete(query);
   const begun = { at: Date.now(), gapMs };
   refreshes.set(query, begun);
-  const isAwaited = query.observers.some(({ options }) => !options.meta?.isPatient);
+  const isAwaited = query.observers.some(({ options }) => !options.meta?.refreshesByTimer);
   await queryClient.invalidateQueries({
     queryKey: query.queryKey,
     exact: true,

@@ -8,7 +8,7 @@ import type {
 } from '@gig/core/leave/allowances';
 import { yearOf } from '@gig/core/leave/counting';
 import { allowanceRoutes, workCalendarRoutes } from '@gig/core/leave/routes';
-import type { LeaveType, Span } from '@gig/core/leave/schemas';
+import type { LeaveType, LeaveSpan } from '@gig/core/leave/schemas';
 import type { WorkCalendar } from '@gig/core/leave/workingDays';
 import {
   toWorkCalendar,
@@ -57,7 +57,7 @@ export function useBalances(memberId: string, year: number): Loadable<Balances> 
 export function useBalancesOver(
   memberId: string,
   type: LeaveType,
-  { startDate, endDate }: Span,
+  { startDate, endDate }: LeaveSpan,
 ): Loadable<Balance[]> {
   const year = yearOf(startDate);
   const query = { memberId, year, years: yearOf(endDate) - year + 1 };

@@ -110,8 +110,8 @@ export function useRefusedNewTask(taskId: string | undefined): NewTaskWrite | un
     .find(({ subject }) => subject === taskId);
 }
 
-/** Sends it again as mended, and then the edits, notes and ticks that failed for want of the task. */
-export async function mendNewTask(
+/** Sends it again as fixed, and then the edits, notes and ticks that failed for want of the task. */
+export async function fixNewTask(
   member: Member,
   { key, subject }: NewTaskWrite,
   fields: NewTask,

@@ -1,4 +1,4 @@
-import { shiftDay, type Day } from '@gig/core/days';
+import { plusDays, type Day } from '@gig/core/days';
 import { Refusal } from '@gig/core/errors';
 import { MAX_PAGE_SIZE } from '@gig/core/fields';
 import { timeRoutes } from '@gig/core/time/routes';
@@ -49,8 +49,8 @@ function useIsCutOff({ data, error }: Loadable<unknown>): boolean {
 export function useWeek(weekStart: Day, memberId?: string, enabled = true): Loadable<Week> {
   const ledger = useLedger(memberId);
   const query = {
-    from: shiftDay(weekStart, -MARGIN_DAYS),
-    to: shiftDay(weekStart, 6 + MARGIN_DAYS),
+    from: plusDays(weekStart, -MARGIN_DAYS),
+    to: plusDays(weekStart, 6 + MARGIN_DAYS),
     memberId: ledger.memberId,
     limit: MAX_PAGE_SIZE,
   };

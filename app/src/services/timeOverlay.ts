@@ -16,7 +16,7 @@ export function piecesOf(entries: readonly TimeEntry[], groupId: string): TimeEn
 }
 
 /** What the server is expected to store. Throws the rule that it would refuse with. */
-export function foresee(whole: TimeEntry, entries: readonly TimeEntry[], isStop = false): TimeEntry[] {
+export function previewEntry(whole: TimeEntry, entries: readonly TimeEntry[], isStop = false): TimeEntry[] {
   const neighbours = entries.filter(({ groupId }) => groupId !== whole.groupId);
   return placeEntry(whole, { neighbours, isStop, pieceId: (index) => `${whole.groupId}/${index}` });
 }
@@ -46,10 +46,10 @@ function afterChange(
     // An entry that is moved here from another week. Only a change to somebody else's has a reason.
     const { start, ...fields } = fieldsAfter(body);
     if (!isOwn || body.reason || !start) return entries;
-    return [...entries, ...foresee(draftEntry({ ...ownership, id }, { ...fields, start }), entries)];
+    return [...entries, ...previewEntry(draftEntry({ ...ownership, id }, { ...fields, start }), entries)];
   }
   const parts = partsOf(pieces, isOwn);
-  const changed = foresee(withChanges(parts.whole, settleChanges(body, parts)), entries, isRunning);
+  const changed = previewEntry(withChanges(parts.whole, settleChanges(body, parts)), entries, isRunning);
   if (parts.locked.length > 0) requireOneEntry([...parts.locked, ...changed]);
   return replacing(entries, id, [...parts.locked, ...changed]);
 }
@@ -64,7 +64,7 @@ function afterWrite(entries: TimeEntry[], write: QueuedWrite, ledger: Ledger): T
     if (!id || !isTheirs(write.body) || piecesOf(entries, id).length > 0) return entries;
     return [
       ...entries,
-      ...(write.answer?.items ?? foresee(draftEntry({ ...ownership, id }, write.body), entries)),
+      ...(write.answer?.items ?? previewEntry(draftEntry({ ...ownership, id }, write.body), entries)),
     ];
   }
   if (isWriteOf(write, timeRoutes.change)) {

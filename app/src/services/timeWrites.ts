@@ -1,9 +1,9 @@
-import { shiftDay, type Day } from '@gig/core/days';
+import { plusDays, type Day } from '@gig/core/days';
 import { editedFieldsOf } from '@gig/core/time/changes';
 import { sumMinutes } from '@gig/core/time/entries';
 import { timeRoutes } from '@gig/core/time/routes';
 import type { Decision, TimeEntry, TimeEntryChanges } from '@gig/core/time/schemas';
-import type { Span } from '@gig/core/time/spans';
+import type { WorkSpan } from '@gig/core/time/spans';
 import { shownForSubmission } from '@gig/core/time/weeks';
 import type { Instant } from '@gig/core/zone';
 import { formatDayRange, formatMoment } from '../locales/format';
@@ -15,7 +15,7 @@ import { queueWrite, submitWrite } from './queue/writes';
 import type { Week } from './time';
 
 type Outcome = Promise<'delivered' | 'pending'>;
-type EntryFields = Span & Pick<TimeEntryChanges, 'taskId' | 'branchId' | 'note'>;
+type EntryFields = WorkSpan & Pick<TimeEntryChanges, 'taskId' | 'branchId' | 'note'>;
 
 /** Set when a manager acts for somebody else. */
 export interface OnBehalf {
@@ -56,7 +56,7 @@ export function addEntry(id: string, fields: EntryFields, timeZone: string, onBe
   );
 }
 
-/** `seen` holds the unchanged fields too, so that the queued write can be shown and mended with nothing else at hand. */
+/** `seen` holds the unchanged fields too, so that the queued write can be shown and fixed with nothing else at hand. */
 export function changeEntry(entry: TimeEntry, edit: TimeEntryChanges, onBehalf?: OnBehalf): Outcome {
   const body = { ...edit, seen: { ...editedFieldsOf(entry), ...edit.seen }, reason: onBehalf?.reason };
   const details = about('change', entry, edit.start ?? entry.start, onBehalf);
@@ -92,7 +92,7 @@ export function submitWeek(
   memberId: string,
   onBehalf?: OnBehalf,
 ): Outcome {
-  const what = t('time.writes.submit', { week: formatDayRange(weekStart, shiftDay(weekStart, 6)) });
+  const what = t('time.writes.submit', { week: formatDayRange(weekStart, plusDays(weekStart, 6)) });
   return submitWrite(
     timeRoutes.submit,
     { body: { weekStart, memberId, reason: onBehalf?.reason, seen: shownForSubmission(entries) } },

@@ -3,7 +3,7 @@ import { invalidField } from '../errors.ts';
 import { dayIn, msBetween, type Instant } from '../zone.ts';
 import { distanceM, fixAt, flagsOfFix } from './geofence.ts';
 import { CLOCK_TOLERANCE_MS } from './punchTime.ts';
-import type { Correction, RecordTimes, Site, StoredRecord } from './schemas.ts';
+import type { Correction, RecordTimes, PunchBranch, StoredRecord } from './schemas.ts';
 import { staleBefore, withFlags } from './standing.ts';
 
 export const MAX_RECORD_MS = 24 * HOUR_MS;
@@ -43,16 +43,16 @@ export function correctRecord<Row extends StoredRecord>(record: Row, changes: Co
 }
 
 /** Books the record to another branch or to none, and measures its readings against that. */
-export function moveRecord<Row extends StoredRecord>(record: Row, site: Site | undefined): Row {
+export function moveRecord<Row extends StoredRecord>(record: Row, branch: PunchBranch | undefined): Row {
   const [inFix, outFix] = [fixAt(record, 'in'), fixAt(record, 'out')];
-  const outside = [inFix, outFix].some((fix) => fix && flagsOfFix(site, fix).includes('outside'));
+  const outside = [inFix, outFix].some((fix) => fix && flagsOfFix(branch, fix).includes('outside'));
   return {
     ...record,
-    branchId: site?.id ?? null,
-    branchName: site?.name ?? null,
-    shiftStart: site?.shiftStart ?? null,
-    inDistanceM: site && inFix ? distanceM(site, inFix) : null,
-    outDistanceM: site && outFix ? distanceM(site, outFix) : null,
+    branchId: branch?.id ?? null,
+    branchName: branch?.name ?? null,
+    shiftStart: branch?.shiftStart ?? null,
+    inDistanceM: branch && inFix ? distanceM(branch, inFix) : null,
+    outDistanceM: branch && outFix ? distanceM(branch, outFix) : null,
     flags: withFlags(record.flags, { outside }),
   };
 }

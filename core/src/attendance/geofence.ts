@@ -1,4 +1,4 @@
-import type { Fix, Flag, Site, StoredRecord } from './schemas.ts';
+import type { Fix, Flag, PunchBranch, StoredRecord } from './schemas.ts';
 
 const EARTH_RADIUS_M = 6_371_000;
 const WORST_GOOD_ACCURACY_M = 100;
@@ -24,25 +24,34 @@ export function isLowAccuracy(accuracyM: Fix['accuracyM']): boolean {
   return (accuracyM ?? Infinity) > WORST_GOOD_ACCURACY_M;
 }
 
-function isInside(site: Site, fix: Fix): boolean {
-  return distanceM(site, fix) <= site.radiusM + (fix.accuracyM ?? 0);
+function isInside(branch: PunchBranch, fix: Fix): boolean {
+  return distanceM(branch, fix) <= branch.radiusM + (fix.accuracyM ?? 0);
 }
 
-function nearest(sites: readonly Site[], fix: Fix): Site | undefined {
-  return [...sites].sort((a, b) => distanceM(a, fix) - distanceM(b, fix) || (a.id < b.id ? -1 : 1))[0];
+function nearest(branches: readonly PunchBranch[], fix: Fix): PunchBranch | undefined {
+  return [...branches].sort((a, b) => distanceM(a, fix) - distanceM(b, fix) || (a.id < b.id ? -1 : 1))[0];
 }
 
 /** A rough reading fits many fences, so it shows that somebody is covering only if their own branch is far off. */
-function mayBeAt(site: Site, fix: Fix): boolean {
+function mayBeAt(branch: PunchBranch, fix: Fix): boolean {
   const { accuracyM } = fix;
-  return isLowAccuracy(accuracyM) && distanceM(site, fix) <= site.radiusM + WORST_MISS * (accuracyM ?? 0);
+  return isLowAccuracy(accuracyM) && distanceM(branch, fix) <= branch.radiusM + WORST_MISS * (accuracyM ?? 0);
 }
 
 /** One of the person's own that holds them, else one that they are covering at, else the nearest of their own. */
-export function chooseSite(sites: readonly Site[], ownIds: readonly string[], fix: Fix): Site | undefined {
-  const own = sites.filter(({ id }) => ownIds.includes(id));
-  const holds = (site: Site): boolean => isInside(site, fix);
-  const choices = [own.filter(holds), own.filter((site) => mayBeAt(site, fix)), sites.filter(holds), own];
+export function chooseBranch(
+  branches: readonly PunchBranch[],
+  ownIds: readonly string[],
+  fix: Fix,
+): PunchBranch | undefined {
+  const own = branches.filter(({ id }) => ownIds.includes(id));
+  const holds = (branch: PunchBranch): boolean => isInside(branch, fix);
+  const choices = [
+    own.filter(holds),
+    own.filter((branch) => mayBeAt(branch, fix)),
+    branches.filter(holds),
+    own,
+  ];
   return nearest(choices.find(({ length }) => length > 0) ?? [], fix);
 }
 
@@ -51,9 +60,9 @@ export function fixAt(record: StoredRecord, end: 'in' | 'out'): Fix | undefined 
   return lat === null || lng === null ? undefined : { lat, lng, accuracyM: record[`${end}AccuracyM`] };
 }
 
-export function flagsOfFix(site: Site | undefined, fix: Fix): Flag[] {
+export function flagsOfFix(branch: PunchBranch | undefined, fix: Fix): Flag[] {
   const flags: Flag[] = [];
-  if (site && !isInside(site, fix)) flags.push('outside');
+  if (branch && !isInside(branch, fix)) flags.push('outside');
   if (isLowAccuracy(fix.accuracyM)) flags.push('low_accuracy');
   return flags;
 }

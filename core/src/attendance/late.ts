@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, shiftDay } from '../days.ts';
+import { HOUR_MS, MINUTE_MS, plusDays } from '../days.ts';
 import { dayIn, msBetween, scheduledAt, type ClockTime, type Instant } from '../zone.ts';
 import type { RecordTimes, StoredRecord } from './schemas.ts';
 import { withFlags } from './standing.ts';
@@ -14,7 +14,7 @@ function nearestStart(at: Instant, shiftStart: ClockTime, zone: string): Instant
   const distanceMs = Math.abs(msBetween(sameDay, at));
   if (distanceMs < SURELY_NEAREST_MS) return sameDay;
   const isAhead = sameDay > at;
-  const other = scheduledAt(shiftDay(day, isAhead ? -1 : 1), shiftStart, zone);
+  const other = scheduledAt(plusDays(day, isAhead ? -1 : 1), shiftStart, zone);
   const gainMs = distanceMs - Math.abs(msBetween(other, at));
   // In a tie, the earlier one.
   return gainMs > 0 || (gainMs === 0 && isAhead) ? other : sameDay;

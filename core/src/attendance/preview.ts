@@ -1,9 +1,9 @@
 import type { Membership } from '../accounts/schemas.ts';
-import { shiftInstant, type Instant } from '../zone.ts';
-import { awaitsCheckOut, findJoined, isOtherShift, joinCheckIn } from './joining.ts';
+import { plusMs, type Instant } from '../zone.ts';
+import { awaitsCheckOut, findJoined, isOtherRecord, joinCheckIn } from './joining.ts';
 import { judgeLateness } from './late.ts';
 import { checkInRecord, checkOutRecord, takesCheckOut } from './punches.ts';
-import type { AttendanceRecord, Punch, Site } from './schemas.ts';
+import type { AttendanceRecord, Punch, PunchBranch } from './schemas.ts';
 import { asOf } from './standing.ts';
 
 /** A punch made on this phone that the records at hand may not show yet. */
@@ -17,7 +17,7 @@ export interface LocalPunch {
 
 interface Surroundings {
   membership: Membership;
-  sites: readonly Site[];
+  branches: readonly PunchBranch[];
   /** By the server's clock. */
   now: Instant;
   /** How far the server's clock is ahead of the phone's, by which the punches are dated. */
@@ -28,12 +28,12 @@ interface Surroundings {
 export function previewPunches(
   records: readonly AttendanceRecord[],
   punches: readonly LocalPunch[],
-  { membership, sites, now, skewMs = 0 }: Surroundings,
+  { membership, branches, now, skewMs = 0 }: Surroundings,
 ): AttendanceRecord[] {
   const byId = new Map(records.map((record) => [record.id, record]));
-  const siteOf = ({ branchId }: AttendanceRecord): Site | undefined =>
-    sites.find(({ id }) => id === branchId);
-  const madeAt = ({ sentAt }: Punch): Instant => shiftInstant(sentAt, skewMs);
+  const branchOf = ({ branchId }: AttendanceRecord): PunchBranch | undefined =>
+    branches.find(({ id }) => id === branchId);
+  const madeAt = ({ sentAt }: Punch): Instant => plusMs(sentAt, skewMs);
   const liveRecords = (): AttendanceRecord[] => [...byId.values()].filter(({ voided }) => !voided);
 
   function checkIn({ recordId, punch }: LocalPunch): AttendanceRecord | undefined {
@@ -41,9 +41,9 @@ export function previewPunches(
     const at = madeAt(punch);
     const out = punches.find((other) => other.direction === 'out' && other.recordId === recordId);
     const joined = findJoined(liveRecords(), at, now);
-    return joined && !(out && isOtherShift(joined, madeAt(out.punch)))
-      ? joinCheckIn(joined, siteOf(joined), punch, at)
-      : judgeLateness(checkInRecord(recordId, membership, sites, punch, at), liveRecords());
+    return joined && !(out && isOtherRecord(joined, madeAt(out.punch)))
+      ? joinCheckIn(joined, branchOf(joined), punch, at)
+      : judgeLateness(checkInRecord(recordId, membership, branches, punch, at), liveRecords());
   }
 
   function checkOut({ recordId, punch }: LocalPunch): AttendanceRecord | undefined {
@@ -52,7 +52,7 @@ export function previewPunches(
     // Its own record may have joined another, or been voided and replaced.
     const record = named && !named.voided ? named : liveRecords().find((other) => awaitsCheckOut(other, at));
     return record && takesCheckOut(record, punch, at)
-      ? checkOutRecord(record, siteOf(record), punch, at)
+      ? checkOutRecord(record, branchOf(record), punch, at)
       : undefined;
   }
 
@@ -61,7 +61,7 @@ export function previewPunches(
     if (record) byId.set(record.id, record);
   }
   // A slow phone may have been put right since, so a record is given up only when both clocks say so.
-  const earliest = shiftInstant(now, -Math.max(skewMs, 0));
+  const earliest = plusMs(now, -Math.max(skewMs, 0));
   return [...byId.values()]
     .map((record) => asOf(record, earliest))
     .sort((a, b) => (a.inAt < b.inAt ? 1 : -1));

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../days.ts';
 import { invalidField } from '../errors.ts';
-import { msBetween, shiftInstant, type Instant } from '../zone.ts';
+import { msBetween, plusMs, type Instant } from '../zone.ts';
 import type { Punch, StoredRecord, Warning } from './schemas.ts';
 
 export const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
@@ -32,7 +32,7 @@ export function timeOfPunch(
   // The clock may have changed since an older punch was made, so today's difference alone says nothing about it.
   const isSteady = !!earlierSkewMs && Math.abs(skewMs - earlierSkewMs) <= CLOCK_TOLERANCE_MS;
   const wasSkewed = isSkewed && (waitedMs <= CLOCK_TOLERANCE_MS || at > now || isSteady);
-  const settledAt = wasSkewed ? shiftInstant(at, skewMs) : at;
+  const settledAt = wasSkewed ? plusMs(at, skewMs) : at;
 
   const warnings: Warning[] = isSkewed ? ['clock_skew'] : [];
   if (Math.max(waitedMs, msBetween(settledAt, now)) > CLOCK_TOLERANCE_MS) warnings.push('synced_late');

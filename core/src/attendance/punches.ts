@@ -1,8 +1,8 @@
 import type { Membership } from '../accounts/schemas.ts';
 import { dayIn, type Instant } from '../zone.ts';
-import { chooseSite, distanceM, flagsOfFix } from './geofence.ts';
+import { chooseBranch, distanceM, flagsOfFix } from './geofence.ts';
 import { timeOfCheckOut, timeOfPunch, type PunchTime } from './punchTime.ts';
-import type { AttendanceRecord, Punch, Site, StoredRecord, Warning } from './schemas.ts';
+import type { AttendanceRecord, Punch, PunchBranch, StoredRecord, Warning } from './schemas.ts';
 import {
   closeUnfinished,
   joinWarnings,
@@ -16,7 +16,7 @@ import {
 export function blankRecord(
   id: string,
   { member, organisation }: Membership,
-  site: Site | undefined,
+  branch: PunchBranch | undefined,
   inAt: Instant,
 ): AttendanceRecord {
   return {
@@ -24,11 +24,11 @@ export function blankRecord(
     orgId: organisation.id,
     memberId: member.id,
     displayName: member.displayName,
-    branchId: site?.id ?? null,
-    branchName: site?.name ?? null,
+    branchId: branch?.id ?? null,
+    branchName: branch?.name ?? null,
     day: dayIn(inAt, organisation.timeZone),
     timeZone: organisation.timeZone,
-    shiftStart: site?.shiftStart ?? null,
+    shiftStart: branch?.shiftStart ?? null,
     lateGraceMin: organisation.lateGraceMin,
     inAt,
     inLat: null,
@@ -53,18 +53,18 @@ export function blankRecord(
 
 const mockWarning = ({ mocked }: Punch): Warning[] => (mocked ? ['mock_location'] : []);
 
-export function checkInMarks(site: Site | undefined, punch: Punch, time: PunchTime): Marks {
-  return { flags: flagsOfFix(site, punch), warnings: joinWarnings(time.warnings, mockWarning(punch)) };
+export function checkInMarks(branch: PunchBranch | undefined, punch: Punch, time: PunchTime): Marks {
+  return { flags: flagsOfFix(branch, punch), warnings: joinWarnings(time.warnings, mockWarning(punch)) };
 }
 
 type InReading = Pick<StoredRecord, 'inLat' | 'inLng' | 'inAccuracyM' | 'inDistanceM' | 'inPhoneAt'>;
 
-export function inReading(site: Site | undefined, punch: Punch, time: PunchTime): InReading {
+export function inReading(branch: PunchBranch | undefined, punch: Punch, time: PunchTime): InReading {
   return {
     inLat: punch.lat,
     inLng: punch.lng,
     inAccuracyM: punch.accuracyM ?? null,
-    inDistanceM: site ? distanceM(site, punch) : null,
+    inDistanceM: branch ? distanceM(branch, punch) : null,
     inPhoneAt: time.phoneAt,
   };
 }
@@ -73,16 +73,16 @@ export function inReading(site: Site | undefined, punch: Punch, time: PunchTime)
 export function checkInRecord(
   id: string,
   membership: Membership,
-  sites: readonly Site[],
+  branches: readonly PunchBranch[],
   punch: Punch,
   now: Instant,
 ): AttendanceRecord {
   const time = timeOfPunch(punch, now);
-  const site = chooseSite(sites, membership.member.branchIds, punch);
-  const marks = checkInMarks(site, punch, time);
+  const branch = chooseBranch(branches, membership.member.branchIds, punch);
+  const marks = checkInMarks(branch, punch, time);
   return {
-    ...blankRecord(id, membership, site, time.at),
-    ...inReading(site, punch, time),
+    ...blankRecord(id, membership, branch, time.at),
+    ...inReading(branch, punch, time),
     ...marks,
     needsReview: raisesDoubt(marks),
   };
@@ -104,10 +104,10 @@ export function takesCheckOut(record: StoredRecord, punch: Punch, now: Instant):
   return at >= record.inAt || !record.flags.includes('edited');
 }
 
-/** `site` is the record's branch. */
+/** `branch` is the record's branch. */
 export function checkOutRecord<Row extends StoredRecord>(
   record: Row,
-  site: Site | undefined,
+  branch: PunchBranch | undefined,
   punch: Punch,
   now: Instant,
 ): Row {
@@ -115,7 +115,7 @@ export function checkOutRecord<Row extends StoredRecord>(
   // Only a clock that was set back can put the check-out first. The record then ends where it began.
   const isBackwards = time.at < record.inAt;
   const earned = {
-    flags: flagsOfFix(site, punch),
+    flags: flagsOfFix(branch, punch),
     warnings: joinWarnings(time.warnings, mockWarning(punch), isBackwards ? ['clock_skew'] : []),
   };
   const kept = { flags: withFlags(record.flags, { no_checkout: false }), warnings: record.warnings };
@@ -131,7 +131,7 @@ export function checkOutRecord<Row extends StoredRecord>(
     outLat: punch.lat,
     outLng: punch.lng,
     outAccuracyM: punch.accuracyM ?? null,
-    outDistanceM: site ? distanceM(site, punch) : null,
+    outDistanceM: branch ? distanceM(branch, punch) : null,
     outPhoneAt: isBackwards ? punch.at : time.phoneAt,
   };
 }

@@ -49,7 +49,7 @@ export type AttendanceRecord = z.output<typeof attendanceRecord>;
 export type StoredRecord = Omit<AttendanceRecord, 'displayName' | 'branchName'>;
 
 /** What a punch needs to know of a branch. */
-export const site = z.object({
+export const punchBranch = z.object({
   id,
   name: z.string(),
   lat: z.number(),
@@ -57,7 +57,7 @@ export const site = z.object({
   radiusM: z.int(),
   shiftStart: z.string().nullable(),
 });
-export type Site = z.output<typeof site>;
+export type PunchBranch = z.output<typeof punchBranch>;
 
 export const punch = z.object({
   at: instant.describe('When the button was pressed, by the phone’s clock'),

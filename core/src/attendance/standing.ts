@@ -1,6 +1,6 @@
-import { HOUR_MS, shiftDay, type Day } from '../days.ts';
+import { HOUR_MS, plusDays, type Day } from '../days.ts';
 import type { DayRange } from '../fields.ts';
-import { dayIn, msBetween, shiftInstant, type Instant } from '../zone.ts';
+import { dayIn, msBetween, plusMs, type Instant } from '../zone.ts';
 import { flagNames, warningNames, type Flag, type StoredRecord, type Warning } from './schemas.ts';
 
 export const MAX_OPEN_MS = 16 * HOUR_MS;
@@ -8,7 +8,7 @@ const JUST_ENDED_MS = 4 * HOUR_MS;
 
 /** An open record whose check-in is before this counts as closed. */
 export function staleBefore(now: Instant): Instant {
-  return shiftInstant(now, -MAX_OPEN_MS);
+  return plusMs(now, -MAX_OPEN_MS);
 }
 
 export function withFlags(flags: readonly Flag[], changes: Partial<Record<Flag, boolean>>): Flag[] {
@@ -55,5 +55,5 @@ export function isVerified({ inDistanceM, voided, flags, warnings }: StoredRecor
 
 /** The days on which a record that is open during `day` can have begun. */
 export function openRange(day: Day): DayRange {
-  return { from: shiftDay(day, -1), to: day };
+  return { from: plusDays(day, -1), to: day };
 }

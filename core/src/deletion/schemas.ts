@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { DAY_MS } from '../days.ts';
 import { asItLooks, id, instant } from '../fields.ts';
 import { foldText } from '../search.ts';
-import { shiftInstant, type Instant } from '../zone.ts';
+import { plusMs, type Instant } from '../zone.ts';
 
 export const WITHDRAWAL_DAYS = 7;
 
@@ -39,7 +39,7 @@ export const newDeletionRequest = z
 export type NewDeletionRequest = z.output<typeof newDeletionRequest>;
 
 export function deletionDueAt(requestedAt: Instant): Instant {
-  return shiftInstant(requestedAt, WITHDRAWAL_DAYS * DAY_MS);
+  return plusMs(requestedAt, WITHDRAWAL_DAYS * DAY_MS);
 }
 
 export function formerMemberName(number: number): string {

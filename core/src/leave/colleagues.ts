@@ -1,4 +1,4 @@
-import { shiftDay, type Day } from '../days.ts';
+import { plusDays, type Day } from '../days.ts';
 import type { Instant } from '../zone.ts';
 import type { Absence } from './schemas.ts';
 import { WORKED, type WorkingDays } from './workingDays.ts';
@@ -6,7 +6,7 @@ import { WORKED, type WorkingDays } from './workingDays.ts';
 export type Approval = Omit<Absence, 'type'> & { createdAt: Instant };
 
 export function worksBetween(workingDays: WorkingDays, memberId: string, after: Day, before: Day): boolean {
-  const gap = { startDate: shiftDay(after, 1), endDate: shiftDay(before, -1) };
+  const gap = { startDate: plusDays(after, 1), endDate: plusDays(before, -1) };
   return gap.startDate <= gap.endDate && workingDays(memberId, gap).includes(WORKED);
 }
 

@@ -1,6 +1,6 @@
-import { daysBetween, shiftDay, type Day } from '../days.ts';
+import { daysBetween, plusDays, type Day } from '../days.ts';
 import { invalidField } from '../errors.ts';
-import type { LeaveDates, Span, YearShare } from './schemas.ts';
+import type { LeaveDates, LeaveSpan, YearShare } from './schemas.ts';
 import { cutMarks, OFF, WORKED, type Marks, type WorkingDays } from './workingDays.ts';
 
 /** Leave with the dates that it costs. A later change of the work week cannot recount what is stored like this. */
@@ -12,16 +12,16 @@ export function yearOf(day: Day): number {
   return Number(day.slice(0, 4));
 }
 
-export function spanOfYear(year: number): Span {
+export function spanOfYear(year: number): LeaveSpan {
   return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
 
-export function covers({ startDate, endDate }: Span, day: Day): boolean {
+export function covers({ startDate, endDate }: LeaveSpan, day: Day): boolean {
   return startDate <= day && day <= endDate;
 }
 
 /** The dates that two spans share, if any. */
-export function sharedSpan(one: Span, other: Span): Span | undefined {
+export function sharedSpan(one: LeaveSpan, other: LeaveSpan): LeaveSpan | undefined {
   const startDate = one.startDate > other.startDate ? one.startDate : other.startDate;
   const endDate = one.endDate < other.endDate ? one.endDate : other.endDate;
   return startDate <= endDate ? { startDate, endDate } : undefined;
@@ -58,12 +58,12 @@ export function daysOf({ counted, halfDay }: CountedLeave): number {
 }
 
 /** The part of it that lies within a span. */
-export function cutLeave(leave: CountedLeave, span: Span): CountedLeave | undefined {
+export function cutLeave(leave: CountedLeave, span: LeaveSpan): CountedLeave | undefined {
   const part = sharedSpan(leave, span);
   return part && { ...part, halfDay: leave.halfDay, counted: cutMarks(leave.counted, leave.startDate, part) };
 }
 
-export function daysWithin(leave: CountedLeave, span: Span): number {
+export function daysWithin(leave: CountedLeave, span: LeaveSpan): number {
   const part = cutLeave(leave, span);
   return part ? daysOf(part) : 0;
 }
@@ -81,7 +81,7 @@ export function sharesByYear(leave: CountedLeave): YearShare[] {
 }
 
 export function listCountedDates({ startDate, counted }: CountedLeave): Day[] {
-  return [...counted].flatMap((mark, index) => (mark === WORKED ? shiftDay(startDate, index) : []));
+  return [...counted].flatMap((mark, index) => (mark === WORKED ? plusDays(startDate, index) : []));
 }
 
 /** The reverse of `listCountedDates`, for a request as the API gives it. */
@@ -95,7 +95,7 @@ export function toCountedLeave(request: LeaveDates & { countedDates: readonly Da
 /** Cuts sick days out of leave. What would remain with no day to count is dropped. */
 export function splitBySickness(
   leave: CountedLeave,
-  dates: Span,
+  dates: LeaveSpan,
 ): { sick: CountedLeave; remains: CountedLeave[] } {
   for (const field of ['startDate', 'endDate'] as const) {
     if (!covers(leave, dates[field])) throw invalidField(field, 'Choose a day within this leave.');
@@ -104,8 +104,8 @@ export function splitBySickness(
   if (!sick || daysOf(sick) === 0)
     throw invalidField('startDate', 'None of these days costs any leave. Choose a working day.');
   const remains = [
-    { startDate: leave.startDate, endDate: shiftDay(dates.startDate, -1) },
-    { startDate: shiftDay(dates.endDate, 1), endDate: leave.endDate },
+    { startDate: leave.startDate, endDate: plusDays(dates.startDate, -1) },
+    { startDate: plusDays(dates.endDate, 1), endDate: leave.endDate },
   ].flatMap((span) => cutLeave(leave, span) ?? []);
   return { sick, remains: remains.filter((part) => daysOf(part) > 0) };
 }

@@ -1,16 +1,16 @@
-import { shiftDay, type Day } from '../days.ts';
-import type { Span } from './schemas.ts';
+import { plusDays, type Day } from '../days.ts';
+import type { LeaveSpan } from './schemas.ts';
 
 /** From joining to deactivation, both days included. */
-export interface Spell {
+export interface Employment {
   fromDay: Day;
   toDay: Day | null;
 }
 
 /** The parts of leave that count. What was booked for after somebody left does not, unless they were back by then. */
-export function employedParts(leave: Span, spells: readonly Spell[]): Span[] {
-  const parts: Span[] = [];
-  const inOrder = [...spells].sort((one, other) => one.fromDay.localeCompare(other.fromDay));
+export function employedParts(leave: LeaveSpan, employments: readonly Employment[]): LeaveSpan[] {
+  const parts: LeaveSpan[] = [];
+  const inOrder = [...employments].sort((one, other) => one.fromDay.localeCompare(other.fromDay));
   if (inOrder.length === 0) return [{ startDate: leave.startDate, endDate: leave.endDate }];
   inOrder.forEach(({ fromDay, toDay }, index) => {
     // Leave from before they first joined is a record that was brought along.
@@ -18,7 +18,7 @@ export function employedParts(leave: Span, spells: readonly Spell[]): Span[] {
     const endDate = toDay && toDay < leave.endDate ? toDay : leave.endDate;
     if (endDate < startDate) return;
     const last = parts.at(-1);
-    if (!last || shiftDay(last.endDate, 1) < startDate) parts.push({ startDate, endDate });
+    if (!last || plusDays(last.endDate, 1) < startDate) parts.push({ startDate, endDate });
     else if (endDate > last.endDate) last.endDate = endDate;
   });
   return parts;

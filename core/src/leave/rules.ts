@@ -7,7 +7,7 @@ import type {
   LeaveStatus,
   LeaveStep,
   NewLeave,
-  Span,
+  LeaveSpan,
   StatusChange,
 } from './schemas.ts';
 
@@ -19,7 +19,10 @@ function inWords(day: Day): string {
 }
 
 /** Any shared date is an overlap, between half days too. */
-export function requireNoOverlap(wanted: Span, others: readonly (Span & { status: LeaveStatus })[]): void {
+export function requireNoOverlap(
+  wanted: LeaveSpan,
+  others: readonly (LeaveSpan & { status: LeaveStatus })[],
+): void {
   const clash = others.find(
     ({ status, startDate, endDate }) =>
       standingStatuses.includes(status) && startDate <= wanted.endDate && wanted.startDate <= endDate,

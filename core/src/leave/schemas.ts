@@ -81,7 +81,7 @@ const span = z
     path: ['endDate'],
     error: 'Ask for at most 2 years at a time.',
   });
-export type Span = z.output<typeof span>;
+export type LeaveSpan = z.output<typeof span>;
 
 export const leaveDates = span
   .safeExtend({ halfDay: z.boolean().default(false) })

@@ -1,5 +1,5 @@
 import { daysBetween, weekdayOf, type Day, type Weekday } from '../days.ts';
-import type { Span } from './schemas.ts';
+import type { LeaveSpan } from './schemas.ts';
 
 export const DEFAULT_WORK_WEEK: readonly Weekday[] = [1, 2, 3, 4, 5];
 
@@ -26,11 +26,11 @@ export type Marks = string;
 export const [WORKED, OFF] = ['1', '0'];
 
 /** The marks of a span, out of those that begin on `firstDay`. */
-export function cutMarks(marks: Marks, firstDay: Day, { startDate, endDate }: Span): Marks {
+export function cutMarks(marks: Marks, firstDay: Day, { startDate, endDate }: LeaveSpan): Marks {
   return marks.slice(daysBetween(firstDay, startDate), daysBetween(firstDay, endDate) + 1);
 }
 
-export type WorkingDays = (memberId: string, span: Span) => Marks;
+export type WorkingDays = (memberId: string, span: LeaveSpan) => Marks;
 
 /** Whole weeks from a Monday, which hold every date that the API accepts with a year to spare. */
 const [FIRST_MONDAY, WEEKS_MARKED] = ['1999-01-04', 103 * 53];

@@ -6,7 +6,7 @@ export function grantableRoles(viewer: Viewer): Role[] {
 }
 
 /** In two halves, to be read aloud. Joining ignores the dash. */
-export function spellCode(code: string): string {
+export function formatInviteCode(code: string): string {
   const half = INVITE_CODE_LENGTH / 2;
   return `${code.slice(0, half)}-${code.slice(half)}`;
 }

@@ -1,6 +1,6 @@
 import { daysBetween, eachDay, firstOfMonth, mondayOf, type Day } from '../days.ts';
 import type { DayRange } from '../fields.ts';
-import type { Span } from '../leave/schemas.ts';
+import type { LeaveSpan } from '../leave/schemas.ts';
 import { isWorkingDay, workWeekOf, type WorkCalendar } from '../leave/workingDays.ts';
 import type { Role } from '../people/schemas.ts';
 import type { AttendanceReport } from './schemas.ts';
@@ -19,8 +19,8 @@ export interface RoleChange {
 export interface WorkerDays {
   memberId: string;
   /** From joining to deactivation, both days included. They may overlap. */
-  spells: readonly { fromDay: Day; toDay: Day | null }[];
-  onLeave: readonly Span[];
+  employments: readonly { fromDay: Day; toDay: Day | null }[];
+  onLeave: readonly LeaveSpan[];
   isWorkerNow: boolean;
   /** Earliest first. */
   roleChanges: readonly RoleChange[];
@@ -48,10 +48,10 @@ export class AttendanceTally {
     this.days = eachDay(from, to);
   }
 
-  expect({ memberId, spells, onLeave, isWorkerNow, roleChanges }: WorkerDays): void {
+  expect({ memberId, employments, onLeave, isWorkerNow, roleChanges }: WorkerDays): void {
     const marks = new Int8Array(this.days.length);
     const dueDays = this.dueDays(memberId);
-    for (const { fromDay, toDay } of spells) {
+    for (const { fromDay, toDay } of employments) {
       const [start, end] = this.placesOf(fromDay, toDay ?? this.today);
       marks.set(dueDays.subarray(start, end), start);
     }

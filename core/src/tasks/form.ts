@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { HOUR_MS, MINUTE_MS, shiftDay } from '../days.ts';
+import { HOUR_MS, MINUTE_MS, plusDays } from '../days.ts';
 import { day, timeOnDay } from '../fields.ts';
 import { onTheClock } from '../typedClock.ts';
 import { dayIn, instantAt, scheduledAt, timeIn, toInstant, type Instant } from '../zone.ts';
@@ -67,6 +67,6 @@ export function dueShortcuts(
     none: null,
     inAnHour: toInstant(Math.ceil((Date.parse(now) + HOUR_MS) / SHORTCUT_STEP_MS) * SHORTCUT_STEP_MS),
     today: scheduledAt(today, END_OF_DAY, zone),
-    tomorrow: scheduledAt(shiftDay(today, 1), '09:00', zone),
+    tomorrow: scheduledAt(plusDays(today, 1), '09:00', zone),
   };
 }

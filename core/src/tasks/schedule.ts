@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { DAY_MS, eachDay, shiftDay, weekdayOf, type Day } from '../days.ts';
+import { DAY_MS, eachDay, plusDays, weekdayOf, type Day } from '../days.ts';
 import { timeOnDay, weekdays } from '../fields.ts';
 import { DAY_END, onTheClock } from '../typedClock.ts';
-import { dayIn, scheduledAt, shiftInstant, type ClockTime, type Instant } from '../zone.ts';
+import { dayIn, scheduledAt, plusMs, type ClockTime, type Instant } from '../zone.ts';
 
 export const MAX_TIMES_A_DAY = 24;
 
@@ -88,7 +88,7 @@ export function occurrencesBetween(
   until: Instant,
 ): Occurrence[] {
   // A skipped time moves forward, and may land on another of the series' times or on the next day.
-  const slots = eachDay(shiftDay(dayIn(after, zone), -2), dayIn(until, zone))
+  const slots = eachDay(plusDays(dayIn(after, zone), -2), dayIn(until, zone))
     .filter((day) => weekdays.includes(weekdayOf(day)))
     .flatMap((day) => times.map((time) => slotOn(day, time)))
     .sort();
@@ -101,9 +101,9 @@ export function occurrencesBetween(
 /** The first `count`, which are fewer only if the clocks skip a whole day. */
 export function nextOccurrences(repeat: Schedule, zone: string, after: Instant, count: number): Occurrence[] {
   // Most series repeat daily, and each day that is looked at costs.
-  const soon = occurrencesBetween(repeat, zone, after, shiftInstant(after, DAY_MS));
+  const soon = occurrencesBetween(repeat, zone, after, plusMs(after, DAY_MS));
   const weeks = Math.ceil(count / (repeat.weekdays.length * repeat.times.length));
-  const until = shiftInstant(after, (7 * weeks + 1) * DAY_MS);
+  const until = plusMs(after, (7 * weeks + 1) * DAY_MS);
   return (soon.length >= count ? soon : occurrencesBetween(repeat, zone, after, until)).slice(0, count);
 }
 
@@ -112,7 +112,7 @@ export function timeOfSlot({ weekdays, times }: Schedule, slot: Slot): string | 
   const day = slot.slice(0, 10);
   return times.find((written) => {
     const { time, isNextMorning } = splitTime(written);
-    return time === slot.slice(11) && weekdays.includes(weekdayOf(shiftDay(day, isNextMorning ? -1 : 0)));
+    return time === slot.slice(11) && weekdays.includes(weekdayOf(plusDays(day, isNextMorning ? -1 : 0)));
   });
 }
 
@@ -123,7 +123,7 @@ function timesOnlyIn(some: Schedule, others: Schedule): string[] {
 }
 
 /** 23:30 to 00:30 is an hour later, whether or not it is marked as the next morning. 09:00 to 22:00 is not the day before. */
-function shiftBetween(from: string, to: string): number {
+function minutesMoved(from: string, to: string): number {
   const minutes = minutesOf(to) - minutesOf(from);
   return Math.abs(minutes) > 0.75 * DAY_MINUTES ? minutes - Math.sign(minutes) * DAY_MINUTES : minutes;
 }
@@ -131,7 +131,7 @@ function shiftBetween(from: string, to: string): number {
 /** As many of `times` as there are `others`: those that lie nearest to one, in their order. */
 function nearestTo(others: string[], times: string[]): string[] {
   const distance = (time: string): number =>
-    Math.min(...others.map((other) => Math.abs(shiftBetween(time, other))));
+    Math.min(...others.map((other) => Math.abs(minutesMoved(time, other))));
   const nearest = [...times].sort((a, b) => distance(a) - distance(b)).slice(0, others.length);
   return times.filter((time) => nearest.includes(time));
 }
@@ -146,7 +146,7 @@ export function slotAfterEdit(before: Schedule, after: Schedule, slot: Slot): Sl
   const from = timeOfSlot(before, slot);
   const to = from && nearestTo(gone, come)[nearestTo(come, gone).indexOf(from)];
   if (!to) return undefined;
-  const minutes = minutesOf(slot.slice(11)) + shiftBetween(from, to);
-  const moved = `${shiftDay(slot.slice(0, 10), Math.floor(minutes / DAY_MINUTES))} ${splitTime(to).time}`;
+  const minutes = minutesOf(slot.slice(11)) + minutesMoved(from, to);
+  const moved = `${plusDays(slot.slice(0, 10), Math.floor(minutes / DAY_MINUTES))} ${splitTime(to).time}`;
   return timeOfSlot(after, moved) ? moved : undefined;
 }

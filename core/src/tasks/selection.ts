@@ -1,6 +1,6 @@
-import { HOUR_MS, shiftDay } from '../days.ts';
+import { HOUR_MS, plusDays } from '../days.ts';
 import { searchWords, foldText } from '../search.ts';
-import { dayIn, shiftInstant, startOfDay, type Instant } from '../zone.ts';
+import { dayIn, plusMs, startOfDay, type Instant } from '../zone.ts';
 import { isFinished } from './rules.ts';
 import type { Task, TaskSelection } from './schemas.ts';
 
@@ -22,8 +22,8 @@ export function isMissed({
 
 /** The last due time that counts among today's tasks. */
 export function todayEndsAt(now: Instant, zone: string): Instant {
-  const lastOfDay = shiftInstant(startOfDay(shiftDay(dayIn(now, zone), 1), zone), -1);
-  const reach = shiftInstant(now, TODAY_REACH_MS);
+  const lastOfDay = plusMs(startOfDay(plusDays(dayIn(now, zone), 1), zone), -1);
+  const reach = plusMs(now, TODAY_REACH_MS);
   return reach > lastOfDay ? reach : lastOfDay;
 }
 

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../days.ts';
 import { invalidField, Refusal } from '../errors.ts';
-import { dayIn, msBetween, shiftInstant, type Instant } from '../zone.ts';
+import { dayIn, msBetween, plusMs, type Instant } from '../zone.ts';
 import type { NewTimeEntry, TimeEntry, TimeEntryChanges, TimeStatus } from './schemas.ts';
 import { findFault, splitByDay, type Neighbour } from './spans.ts';
 
@@ -51,7 +51,7 @@ export function joinPieces([first, ...rest]: readonly TimeEntry[]): TimeEntry | 
   );
 }
 
-/** A changed entry is a draft again. It keeps the manager's comment, which says what to mend. */
+/** A changed entry is a draft again. It keeps the manager's comment, which says what to fix. */
 export function withChanges(whole: TimeEntry, changes: TimeEntryChanges): TimeEntry {
   const {
     start = whole.start,
@@ -132,5 +132,5 @@ export function requireReason(reason: string | undefined, isOwn: boolean): void 
 
 /** The moment by which an entry is matched to a shift: its middle, or for a timer the end of its first minute. */
 export function momentOfWork({ start, end }: Pick<NewTimeEntry, 'start' | 'end'>): Instant {
-  return shiftInstant(start, end ? msBetween(start, end) / 2 : MINUTE_MS);
+  return plusMs(start, end ? msBetween(start, end) / 2 : MINUTE_MS);
 }

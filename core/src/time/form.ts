@@ -5,7 +5,7 @@ import { day, id, timeOnDay, typedMinutes } from '../fields.ts';
 import { onTheClock } from '../typedClock.ts';
 import { dayIn, instantAt, timeIn, type ClockTime, type Instant } from '../zone.ts';
 import { breakMin, note, reason } from './schemas.ts';
-import type { Span } from './spans.ts';
+import type { WorkSpan } from './spans.ts';
 
 export const typedTimes = z.object({
   date: day,
@@ -21,7 +21,7 @@ export const typedTimes = z.object({
 export const entryForm = typedTimes.extend({ taskId: id.nullable(), branchId: id.nullable(), note, reason });
 export type EntryForm = z.input<typeof entryForm>;
 
-export function toTypedTimes({ start, end, breakMin }: Span, zone: string): z.input<typeof typedTimes> {
+export function toTypedTimes({ start, end, breakMin }: WorkSpan, zone: string): z.input<typeof typedTimes> {
   const date = dayIn(start, zone);
   return {
     date,
@@ -42,7 +42,7 @@ function readTime(field: 'start' | 'end', date: Day, time: ClockTime, zone: stri
  * The span that the form describes. A time that still reads as in `original` keeps its instant, so that the second
  * of a repeated hour does not turn into the first when something else is edited.
  */
-export function toSpan(typed: z.output<typeof typedTimes>, zone: string, original?: Span): Span {
+export function toSpan(typed: z.output<typeof typedTimes>, zone: string, original?: WorkSpan): WorkSpan {
   const was = original && toTypedTimes(original, zone);
   const kept = was?.date === typed.date ? original : undefined;
   const start =

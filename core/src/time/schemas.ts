@@ -33,7 +33,7 @@ export const timeEntry = z.object({
   end: instant.nullable().describe('Null while the timer runs'),
   breakMin: z.int(),
   minutes: z.int().describe('Less the break. Zero while running or held'),
-  held: z.boolean().describe('A stopped timer that overlaps or is too long, uncounted until it is mended'),
+  held: z.boolean().describe('A stopped timer that overlaps or is too long, uncounted until it is fixed'),
   note: z.string(),
   status,
   reviewedBy: id.nullable(),

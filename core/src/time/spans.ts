@@ -1,17 +1,17 @@
-import { MINUTE_MS, shiftDay, type Day } from '../days.ts';
+import { MINUTE_MS, plusDays, type Day } from '../days.ts';
 import { invalidField, Refusal } from '../errors.ts';
 import { dayIn, msBetween, startOfDay, timeIn, toInstant, type Instant } from '../zone.ts';
 
 export const MAX_ENTRY_MINUTES = 16 * 60;
 
 /** A stretch of work. Both ends are on whole minutes. */
-export interface Span {
+export interface WorkSpan {
   start: Instant;
   end: Instant;
   breakMin: number;
 }
 
-export interface DayPiece extends Span {
+export interface DayPiece extends WorkSpan {
   day: Day;
   minutes: number;
 }
@@ -28,17 +28,17 @@ export function wholeMinute(at: Instant): Instant {
   return toInstant(Math.floor(Date.parse(at) / MINUTE_MS) * MINUTE_MS);
 }
 
-export function workedMinutes({ start, end, breakMin }: Span): number {
+export function workedMinutes({ start, end, breakMin }: WorkSpan): number {
   return msBetween(start, end) / MINUTE_MS - breakMin;
 }
 
 /** Entries that only touch do not overlap. Running and held timers take up no time yet. */
-export function overlaps(span: Pick<Span, 'start' | 'end'>, other: Neighbour): boolean {
+export function overlaps(span: Pick<WorkSpan, 'start' | 'end'>, other: Neighbour): boolean {
   return other.end !== null && !other.held && other.start < span.end && span.start < other.end;
 }
 
 /** The first rule that the span breaks. */
-export function findFault(span: Span, neighbours: readonly Neighbour[]): Refusal | undefined {
+export function findFault(span: WorkSpan, neighbours: readonly Neighbour[]): Refusal | undefined {
   if (span.end <= span.start) return invalidField('end', 'The end must be after the start.');
   const minutes = workedMinutes(span);
   if (minutes <= 0) return invalidField('breakMin', 'The break must be shorter than the entry.');
@@ -53,10 +53,10 @@ export function findFault(span: Span, neighbours: readonly Neighbour[]): Refusal
 }
 
 /** Cuts at each midnight. The break comes off the longest piece and spills over; an empty piece is dropped. */
-export function splitByDay({ start, end, breakMin }: Span, zone: string): DayPiece[] {
+export function splitByDay({ start, end, breakMin }: WorkSpan, zone: string): DayPiece[] {
   const pieces: DayPiece[] = [];
-  for (let day = dayIn(start, zone), from = start; from < end; day = shiftDay(day, 1)) {
-    const midnight = startOfDay(shiftDay(day, 1), zone);
+  for (let day = dayIn(start, zone), from = start; from < end; day = plusDays(day, 1)) {
+    const midnight = startOfDay(plusDays(day, 1), zone);
     // Where the clocks go back across midnight, a date returns after the next one has begun.
     if (midnight <= from) continue;
     const piece = { start: from, end: midnight < end ? midnight : end, breakMin: 0 };
@@ -75,9 +75,9 @@ export function splitByDay({ start, end, breakMin }: Span, zone: string): DayPie
 
 /** The parts of a stretch that no entry covers, in order. */
 export function findGaps(
-  stretch: Pick<Span, 'start' | 'end'>,
+  stretch: Pick<WorkSpan, 'start' | 'end'>,
   neighbours: readonly Neighbour[],
-): Pick<Span, 'start' | 'end'>[] {
+): Pick<WorkSpan, 'start' | 'end'>[] {
   const covering = neighbours
     .filter((other) => overlaps(stretch, other))
     .sort((a, b) => msBetween(b.start, a.start));

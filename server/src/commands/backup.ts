@@ -1,9 +1,9 @@
 import { existsSync, globSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import type { Command } from 'commander';
-import { backUpSqlite } from '../db/backups/embedded.ts';
-import { timeStamp, withFile } from '../db/backups/files.ts';
-import { OperatorError, readSettings } from '../settings.ts';
+import { backUpSqlite } from '../platform/db/backups/embedded.ts';
+import { timeStamp, withFile } from '../platform/db/backups/files.ts';
+import { OperatorError, readSettings } from '../platform/settings.ts';
 import { requireDatabaseFile } from './existingData.ts';
 
 function chooseFile(destination: string): string {
@@ -38,7 +38,7 @@ async function backup(destination: string): Promise<void> {
   const settings = readSettings(process.env);
   const file = chooseFile(destination);
   if (settings.databaseUrl) {
-    const { backUpPostgres } = await import('../db/backups/postgres.ts');
+    const { backUpPostgres } = await import('../platform/db/backups/postgres.ts');
     await backUpPostgres(settings.databaseUrl, file, console.error);
   } else {
     await backUpSqlite(requireDatabaseFile(settings), file, console.error);

@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
-import { refuseLostDatabase } from '../db/dataFolder.ts';
-import { databaseFile } from '../db/sqlite.ts';
-import { openStore } from '../db/store.ts';
-import { servicesOf, type Services } from '../services.ts';
-import { OperatorError, readSettings, type Settings } from '../settings.ts';
+import { refuseLostDatabase } from '../platform/db/dataFolder.ts';
+import { databaseFile } from '../platform/db/sqlite.ts';
+import { openStore } from '../platform/db/store.ts';
+import { servicesOf, type Services } from '../platform/services.ts';
+import { OperatorError, readSettings, type Settings } from '../platform/settings.ts';
 
 /** A command run in the wrong folder must say so, and not work on a new, empty database. */
 export function requireDatabaseFile({ dataDir }: Settings): string {

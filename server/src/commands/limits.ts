@@ -1,8 +1,14 @@
 import { Argument, type Command } from 'commander';
-import { describeLimit, limitNames, readLimit, usualLimit, type LimitName } from '../limits/limits.ts';
-import type { OrganisationRow } from '../orgs/tables.ts';
-import type { Services } from '../services.ts';
-import { OperatorError } from '../settings.ts';
+import {
+  describeLimit,
+  limitNames,
+  readLimit,
+  usualLimit,
+  type LimitName,
+} from '../platform/limits/limits.ts';
+import type { OrganisationRow } from '../modules/orgs/tables.ts';
+import type { Services } from '../platform/services.ts';
+import { OperatorError } from '../platform/settings.ts';
 import { withExistingData } from './existingData.ts';
 import { findOrganisations, parseLimit } from './seats.ts';
 

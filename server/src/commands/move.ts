@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
-import { requireSound } from '../db/backups/files.ts';
-import { claimDataFolder } from '../db/dataFolder.ts';
-import { OperatorError, readSettings } from '../settings.ts';
+import { requireSound } from '../platform/db/backups/files.ts';
+import { claimDataFolder } from '../platform/db/dataFolder.ts';
+import { OperatorError, readSettings } from '../platform/settings.ts';
 import { requireDatabaseFile } from './existingData.ts';
 import { REPLACE_OPTION } from './restore.ts';
 
@@ -13,7 +13,7 @@ async function move({ replace = false }: { replace?: boolean }): Promise<void> {
   using _claim = claimDataFolder(settings.dataDir);
   console.error(`Checking ${file} …`);
   await requireSound(file);
-  const { restorePostgres } = await import('../db/backups/postgres.ts');
+  const { restorePostgres } = await import('../platform/db/backups/postgres.ts');
   // Nothing is lost in a move, so the file goes over as it is.
   await restorePostgres(settings.databaseUrl, {
     dataDir: settings.dataDir,

@@ -1,19 +1,19 @@
 import { randomUUIDv7 } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { newOrganisation } from '@gig/core/orgs/schemas';
-import { spellCode } from '@gig/core/people/invites';
+import { formatInviteCode } from '@gig/core/people/invites';
 import { INVITE_DAYS } from '@gig/core/people/schemas';
 import type { Command } from 'commander';
-import { claimDataFolder } from '../db/dataFolder.ts';
-import { beginErasingOrganisation } from '../deletion/erasure.ts';
-import { completeErasures } from '../deletion/job.ts';
-import { selectActiveOwners } from '../deletion/queries.ts';
-import { insertOrganisation } from '../orgs/service.ts';
-import type { OrganisationRow } from '../orgs/tables.ts';
-import { inviteFirstOwner } from '../people/invites.ts';
-import { countSeats } from '../people/membership.ts';
-import type { Services } from '../services.ts';
-import { OperatorError } from '../settings.ts';
+import { claimDataFolder } from '../platform/db/dataFolder.ts';
+import { beginErasingOrganisation } from '../modules/deletion/erasure.ts';
+import { completeErasures } from '../modules/deletion/job.ts';
+import { selectActiveOwners } from '../modules/deletion/queries.ts';
+import { insertOrganisation } from '../modules/orgs/service.ts';
+import type { OrganisationRow } from '../modules/orgs/tables.ts';
+import { inviteFirstOwner } from '../modules/people/invites.ts';
+import { countSeats } from '../modules/people/membership.ts';
+import type { Services } from '../platform/services.ts';
+import { OperatorError } from '../platform/settings.ts';
 import { withExistingData } from './existingData.ts';
 import { findOrganisations } from './seats.ts';
 
@@ -63,7 +63,7 @@ async function add({ store, now }: Services, name: string, timeZone: string): Pr
     return inviteFirstOwner(db, id, now());
   });
   console.error(`Added ${id}. Whoever joins with this code within ${INVITE_DAYS} days becomes its Owner.`);
-  console.log(spellCode(code));
+  console.log(formatInviteCode(code));
 }
 
 /** Nothing while a server has the embedded database: a second writer would keep its requests waiting. */

@@ -1,8 +1,8 @@
 import type { Command } from 'commander';
-import { restoreSqlite, type Restoring } from '../db/backups/embedded.ts';
-import { requireSound } from '../db/backups/files.ts';
-import type { Preparing } from '../restores/prepare.ts';
-import { readSettings } from '../settings.ts';
+import { restoreSqlite, type Restoring } from '../platform/db/backups/embedded.ts';
+import { requireSound } from '../platform/db/backups/files.ts';
+import type { Preparing } from '../modules/restores/prepare.ts';
+import { readSettings } from '../platform/settings.ts';
 
 export const REPLACE_OPTION = [
   '--replace',
@@ -13,7 +13,7 @@ export async function restore(replace: boolean, preparing: Preparing): Promise<v
   const { settings, source, progress } = preparing;
   progress(`Checking ${source} …`);
   await requireSound(source);
-  const { withPrepared } = await import('../restores/prepare.ts');
+  const { withPrepared } = await import('../modules/restores/prepare.ts');
   const restoring: Restoring = {
     dataDir: settings.dataDir,
     replace,
@@ -21,7 +21,7 @@ export async function restore(replace: boolean, preparing: Preparing): Promise<v
     withSource: (replaced, install) => withPrepared(preparing, replaced, install),
   };
   if (!settings.databaseUrl) return restoreSqlite(restoring);
-  const { restorePostgres } = await import('../db/backups/postgres.ts');
+  const { restorePostgres } = await import('../platform/db/backups/postgres.ts');
   return restorePostgres(settings.databaseUrl, restoring);
 }
 

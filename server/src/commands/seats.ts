@@ -1,12 +1,12 @@
 import { inNameOrder } from '@gig/core/names';
 import { FREE_SEATS } from '@gig/core/orgs/schemas';
 import { InvalidArgumentError, type Command } from 'commander';
-import type { Db } from '../db/schema.ts';
-import { orgChanged } from '../events/announcements.ts';
-import type { OrganisationRow } from '../orgs/tables.ts';
-import { countSeats } from '../people/membership.ts';
-import type { Services } from '../services.ts';
-import { OperatorError } from '../settings.ts';
+import type { Db } from '../platform/db/schema.ts';
+import { orgChanged } from '../platform/events/announcements.ts';
+import type { OrganisationRow } from '../modules/orgs/tables.ts';
+import { countSeats } from '../modules/people/membership.ts';
+import type { Services } from '../platform/services.ts';
+import { OperatorError } from '../platform/settings.ts';
 import { withExistingData } from './existingData.ts';
 
 const MAX_LIMIT = 1_000_000;

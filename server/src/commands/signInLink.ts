@@ -1,9 +1,9 @@
 import { email as emailAddress, LINK_MINUTES } from '@gig/core/accounts/schemas';
 import type { Command } from 'commander';
-import { makeSignInLink } from '../accounts/links.ts';
-import { findUserByEmail } from '../accounts/service.ts';
-import type { Services } from '../services.ts';
-import { OperatorError } from '../settings.ts';
+import { makeSignInLink } from '../modules/accounts/links.ts';
+import { findUserByEmail } from '../modules/accounts/service.ts';
+import type { Services } from '../platform/services.ts';
+import { OperatorError } from '../platform/settings.ts';
 import { withExistingData } from './existingData.ts';
 
 async function printLink(services: Services, typed: string): Promise<void> {

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { clientFor, foundCompany, SITE } from './company.ts';
 
-const PATIENCE_MS = 60_000;
+const PREFETCH_REFRESH_MS = 60_000;
 
 export async function until(condition) {
-  const deadline = Date.now() + PATIENCE_MS;
+  const deadline = Date.now() + PREFETCH_REFRESH_MS;
   while (!(await condition())) {
     assert.ok(Date.now() < deadline, `Gave up waiting for ${condition}`);
     await sleep(5);

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { restore } from '../../src/commands/restore.ts';
-import { backUpSqlite } from '../../src/db/backups/embedded.ts';
-import { backUpPostgres } from '../../src/db/backups/postgres.ts';
-import { databaseFile } from '../../src/db/sqlite.ts';
-import { readSettings } from '../../src/settings.ts';
+import { backUpSqlite } from '../../src/platform/db/backups/embedded.ts';
+import { backUpPostgres } from '../../src/platform/db/backups/postgres.ts';
+import { databaseFile } from '../../src/platform/db/sqlite.ts';
+import { readSettings } from '../../src/platform/settings.ts';
 import { createScratchData, startStandIn } from './standIn.ts';
 
 /** What the `backup` command does. Gives the file. */

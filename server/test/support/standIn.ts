@@ -7,10 +7,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { alreadyDone, isAlreadyDone } from '@gig/core/repeats';
 import pg from 'pg';
 import { buildApi } from '../../src/app.ts';
-import { openStore } from '../../src/db/store.ts';
+import { openStore } from '../../src/platform/db/store.ts';
 import { runJobs } from '../../src/jobs.ts';
-import { servicesOf } from '../../src/services.ts';
-import { readSettings } from '../../src/settings.ts';
+import { servicesOf } from '../../src/platform/services.ts';
+import { readSettings } from '../../src/platform/settings.ts';
 
 const scratchRoot = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();
 

@@ -1,4 +1,4 @@
-import { shiftDay } from '../../../core/src/days.ts';
+import { plusDays } from '../../../core/src/days.ts';
 
 export const MONDAY = '2026-06-08';
 /** The Friday of that week. */
@@ -15,5 +15,5 @@ export async function log(person, start, end, { day, ...fields } = {}) {
 /** The entries of a week that the viewer sees, of everybody or of one person. */
 export async function weekOf(viewer, monday = MONDAY, person = undefined) {
   const filter = person ? `&memberId=${person.id}` : '';
-  return (await viewer.get(`time-entries?from=${monday}&to=${shiftDay(monday, 6)}${filter}`)).items;
+  return (await viewer.get(`time-entries?from=${monday}&to=${plusDays(monday, 6)}${filter}`)).items;
 }

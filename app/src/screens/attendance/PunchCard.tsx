@@ -16,7 +16,7 @@ import { space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { formatDistance } from './describe';
 import { LocationTrouble } from './LocationTrouble';
-import { LogShift } from './LogShift';
+import { LogRecord } from './LogRecord';
 import { PunchState } from './PunchState';
 import { useBranchName } from './RecordRow';
 import { usePunchButton } from './usePunchButton';
@@ -48,16 +48,16 @@ function AccuracyBadge({ accuracyM }: Pick<LastReading, 'accuracyM'>): ReactElem
 }
 
 /** The branch and the last reading. Nothing is read until the button is pressed. */
-function Whereabouts({ own: { latest, ownSites, isKnown } }: { own: OwnAttendance }): ReactElement {
+function Whereabouts({ own: { latest, ownBranches, isKnown } }: { own: OwnAttendance }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { modules } = useMembership().organisation;
   const recordBranch = useBranchName(latest);
   const reading = latest && lastReadingOf(latest);
-  const name = ownSites[0]?.name ?? null;
-  const ownBranches =
-    name && ownSites.length > 1
-      ? t('attendance.where.branchCount', { name, count: ownSites.length - 1 })
+  const name = ownBranches[0]?.name ?? null;
+  const ownNames =
+    name && ownBranches.length > 1
+      ? t('attendance.where.branchCount', { name, count: ownBranches.length - 1 })
       : name;
   return (
     <Row gap="md" style={{ borderTopWidth: 1, borderTopColor: colors.hairline, paddingTop: space.lg }}>
@@ -65,7 +65,7 @@ function Whereabouts({ own: { latest, ownSites, isKnown } }: { own: OwnAttendanc
       <Column grow gap="xs">
         <Text variant="rowTitle">
           {recordBranch ??
-            ownBranches ??
+            ownNames ??
             t(modules.branches && isKnown ? 'attendance.where.noBranch' : 'attendance.where.position')}
         </Text>
         {reading && (
@@ -102,7 +102,7 @@ export function PunchCard(): ReactElement {
       <Column>
         <Button {...button} size="hero" kind={own.open ? 'danger' : 'primary'} />
         {trouble && <LocationTrouble trouble={trouble} />}
-        <LogShift record={own.present} />
+        <LogRecord record={own.present} />
         <Text variant="secondary" center>
           {t('attendance.where.privacy')}
         </Text>

@@ -16,7 +16,7 @@ export function PunchState({ own }: { own: OwnAttendance }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLocating = usePunchPhase() === 'locating';
-  const { open, latest, present, ownSites, isKnown, now } = own;
+  const { open, latest, present, ownBranches, isKnown, now } = own;
   const today = dayIn(now, useZone());
 
   function describe(): string {
@@ -30,7 +30,7 @@ export function PunchState({ own }: { own: OwnAttendance }): ReactElement {
     if (present) return joinFacts(present.day !== today && formatDay(present.day), formatTimes(present));
     if (latest?.needsReview && !latest.outAt)
       return t('attendance.state.missed', { day: formatDay(latest.day) });
-    const time = ownSites.length === 1 && ownSites[0]?.shiftStart;
+    const time = ownBranches.length === 1 && ownBranches[0]?.shiftStart;
     return time ? t('attendance.state.shiftStart', { time }) : t('attendance.state.prompt');
   }
 

@@ -18,7 +18,7 @@ import { useZone } from '../../services/clock';
 import { useLayout } from '../../theme/useLayout';
 import { CorrectionSheet, VoidSheet } from './CorrectionSheets';
 import { formatDistance, formatLength, formatSpan, formatTimes, marksOf } from './describe';
-import { LogShift } from './LogShift';
+import { LogRecord } from './LogRecord';
 import { RecordHistory } from './RecordHistory';
 import { RecordChips, useBranchName } from './RecordRow';
 
@@ -177,7 +177,7 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
           </Halves>
         )}
         {wasToReview && !needsReview && <NextToReview after={record.id} />}
-        <LogShift record={record} />
+        <LogRecord record={record} />
       </Card>
       <Meanings record={record} />
       <Pair>

@@ -1,5 +1,5 @@
 import { openRange } from '@gig/core/attendance/standing';
-import { shiftDay, type Day } from '@gig/core/days';
+import { plusDays, type Day } from '@gig/core/days';
 import { day as dayField, id as idField } from '@gig/core/fields';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -109,7 +109,7 @@ export function TeamLog({ children }: PropsWithChildren): ReactElement {
           title={formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'long' : 'withYear')}
           previousLabel={t('attendance.log.previousDay')}
           nextLabel={t('attendance.log.nextDay')}
-          onStep={(direction) => showDay(shiftDay(day, direction))}
+          onStep={(direction) => showDay(plusDays(day, direction))}
           isLast={day >= today}
         >
           {day === today && <Text variant="secondary">{t('common.today')}</Text>}

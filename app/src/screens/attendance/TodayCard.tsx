@@ -9,7 +9,7 @@ import { useOwnAttendance } from '../../services/attendancePunches';
 import { radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { LocationTrouble } from './LocationTrouble';
-import { LogShift } from './LogShift';
+import { LogRecord } from './LogRecord';
 import { PunchState } from './PunchState';
 import { usePunchButton } from './usePunchButton';
 
@@ -39,7 +39,7 @@ export function TodayCard(): ReactElement {
         </Touchable>
       </Row>
       {trouble && <LocationTrouble trouble={trouble} />}
-      <LogShift record={own.present} />
+      <LogRecord record={own.present} />
     </Card>
   );
 }

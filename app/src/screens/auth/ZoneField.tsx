@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@gig/core/days';
 import { orgRoutes } from '@gig/core/orgs/routes';
-import { shiftInstant, timeIn } from '@gig/core/zone';
+import { plusMs, timeIn } from '@gig/core/zone';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +40,7 @@ export function ZoneField<Typed extends { timeZone: string }>({
   // The zone that the form opened with leads the list, under whichever of its names the device uses.
   const first = { label: cityOf(firstZone), ...listed.find(({ isFirst }) => isFirst), value: firstZone };
   const chosen = data?.items.find((choice) => choice.zone === zone || choice.formerZone === zone);
-  const time = chosen ? timeIn(shiftInstant(now, chosen.offsetMin * MINUTE_MS), 'UTC') : timeIn(now, zone);
+  const time = chosen ? timeIn(plusMs(now, chosen.offsetMin * MINUTE_MS), 'UTC') : timeIn(now, zone);
   return (
     <>
       <PickerField

@@ -2,7 +2,7 @@ import { firstOfMonth, type Day } from '@gig/core/days';
 import { day as validDay } from '@gig/core/fields';
 import { covers } from '@gig/core/leave/counting';
 import { standingStatuses } from '@gig/core/leave/rules';
-import type { Span } from '@gig/core/leave/schemas';
+import type { LeaveSpan } from '@gig/core/leave/schemas';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ import { useRequestsOf } from '../../services/leave';
 import { useWorkCalendar } from '../../services/leaveSettings';
 import { Legend, MonthGrid, MonthStepper, noteOfDayOff, type DayNote } from './MonthGrid';
 
-type Dates = Span & { halfDay?: boolean };
+type Dates = LeaveSpan & { halfDay?: boolean };
 
 interface Props<Typed extends Dates> {
   form: Form<Typed>;

@@ -12,7 +12,7 @@ import {
   leaveDates,
   sickness,
   type LeaveRequest,
-  type Span,
+  type LeaveSpan,
   type LeaveDates,
   type LeaveDetail,
   type LeaveType,
@@ -97,7 +97,7 @@ export function SicknessPreview({
   typed,
   request,
 }: {
-  typed: Partial<Span>;
+  typed: Partial<LeaveSpan>;
   request: LeaveDetail;
 }): ReactElement | null {
   const { t } = useTranslation();

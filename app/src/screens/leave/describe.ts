@@ -1,5 +1,5 @@
 import type { Day } from '@gig/core/days';
-import { leaveTypes, type LeaveType, type Span } from '@gig/core/leave/schemas';
+import { leaveTypes, type LeaveType, type LeaveSpan } from '@gig/core/leave/schemas';
 import type { Choice } from '../../components/Capsules';
 import type { IconName } from '../../components/Icon';
 import { formatDayRange } from '../../locales/format';
@@ -22,7 +22,7 @@ export function describeDays(count: number): string {
 }
 
 /** Names the year of anything outside today's. */
-export function describeSpan({ startDate, endDate }: Span, today: Day): string {
+export function describeSpan({ startDate, endDate }: LeaveSpan, today: Day): string {
   const year = startDate.slice(0, 4);
   const range = formatDayRange(startDate, endDate);
   return endDate.startsWith(year) && !today.startsWith(year) ? `${range} ${year}` : range;

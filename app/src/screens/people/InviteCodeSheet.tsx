@@ -1,4 +1,4 @@
-import { spellCode } from '@gig/core/people/invites';
+import { formatInviteCode } from '@gig/core/people/invites';
 import type { Invite } from '@gig/core/people/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ export function InviteCodeSheet({ invite, onClose }: { invite: Invite; onClose: 
   const { attempt, error } = useAttempt();
   const [isCopied, setCopied] = useState(false);
   const [isRevoking, setRevoking] = useState(false);
-  const [code, link] = [spellCode(invite.code), joinLink(invite)];
+  const [code, link] = [formatInviteCode(invite.code), joinLink(invite)];
 
   async function share(): Promise<void> {
     const outcome = await shareText(

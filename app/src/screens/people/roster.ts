@@ -1,6 +1,6 @@
 import { NO_BRANCH } from '@gig/core/branches/schemas';
 import { inNameOrder } from '@gig/core/names';
-import { spellCode } from '@gig/core/people/invites';
+import { formatInviteCode } from '@gig/core/people/invites';
 import type { Invite, Member, Role } from '@gig/core/people/schemas';
 import { foldText, searchWords } from '@gig/core/search';
 import { t } from '../../locales/i18n';
@@ -27,7 +27,7 @@ export function buildRoster(
     ...members.map((member) => ({ ...member, name: labelOf(member), member })),
     ...invites.map((invite) => ({
       ...invite,
-      name: invite.name || t('people.invite.unnamed', { code: spellCode(invite.code) }),
+      name: invite.name || t('people.invite.unnamed', { code: formatInviteCode(invite.code) }),
       branchIds: invite.branchId ? [invite.branchId] : [],
       status: 'invited' as const,
       invite,

@@ -1,4 +1,4 @@
-import { shiftDay } from '@gig/core/days';
+import { plusDays } from '@gig/core/days';
 import { reportRoutes } from '@gig/core/reports/routes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ export function RecordExports({
   const { t } = useTranslation();
   const { modules } = useMembership().organisation;
   const to = useToday();
-  const query = { from: shiftDay(to, -EXPORTED_DAYS), to, memberId: person?.memberId };
+  const query = { from: plusDays(to, -EXPORTED_DAYS), to, memberId: person?.memberId };
   return (
     <>
       {files

@@ -17,14 +17,14 @@ import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
 import { WrittenFields } from '../tasks/Conflicts';
 import { factsOf, reasonOf } from './describeWrite';
-import { MendHours, refusedHoursOf } from './MendHours';
-import { MendTask } from './MendTask';
+import { FixHours, refusedHoursOf } from './FixHours';
+import { FixTask } from './FixTask';
 
 function Remedies({ write }: { write: QueuedWrite }): ReactElement {
   const { t } = useTranslation();
   const { member, organisation } = useMembership();
   const unsent = useUnsentWrites();
-  const [isMending, setMending] = useState(false);
+  const [isFixing, setFixing] = useState(false);
   const { attempt } = useAttempt(showFailure);
   const [isDiscarding, setDiscarding] = useState(false);
   const { key, label } = write;
@@ -35,11 +35,10 @@ function Remedies({ write }: { write: QueuedWrite }): ReactElement {
   const hours = organisation.modules.time ? refusedHoursOf(write, unsent) : undefined;
   const taskId = organisation.modules.tasks && isTaskWrite(write) ? write.subject : undefined;
   const newTask = useRefusedNewTask(taskId);
-  const mend =
-    hours || newTask ? () => setMending(true) : taskId && (() => go('tasks.detail', { id: taskId }));
+  const fix = hours || newTask ? () => setFixing(true) : taskId && (() => go('tasks.detail', { id: taskId }));
   return (
     <Row wrap>
-      {!!mend && <Button {...named(t('sync.mend'))} size="small" icon="create-outline" onPress={mend} />}
+      {!!fix && <Button {...named(t('sync.fix'))} size="small" icon="create-outline" onPress={fix} />}
       <Button
         {...named(t('common.retry'))}
         kind="secondary"
@@ -53,8 +52,8 @@ function Remedies({ write }: { write: QueuedWrite }): ReactElement {
         size="small"
         onPress={() => setDiscarding(true)}
       />
-      {isMending && hours && <MendHours {...hours} onClose={() => setMending(false)} />}
-      {isMending && newTask && <MendTask write={newTask} onClose={() => setMending(false)} />}
+      {isFixing && hours && <FixHours {...hours} onClose={() => setFixing(false)} />}
+      {isFixing && newTask && <FixTask write={newTask} onClose={() => setFixing(false)} />}
       {isDiscarding && (
         <ConfirmSheet
           danger

@@ -7,7 +7,7 @@ import { explain } from '../../services/http';
 import type { QueuedWrite } from '../../services/queue/queuedWrite';
 
 /** The fields of queued bodies that are worth reading out. */
-interface Telling {
+interface DescribedFields {
   lat?: number;
   lng?: number;
   accuracyM?: number | null;
@@ -20,7 +20,7 @@ interface Telling {
   text?: string;
 }
 
-function positionOf({ lat, lng, accuracyM }: Telling): string | false {
+function positionOf({ lat, lng, accuracyM }: DescribedFields): string | false {
   if (lat === undefined || lng === undefined) return false;
   // Not `lng`, which i18next takes for a language.
   const point = { latitude: lat.toFixed(5), longitude: lng.toFixed(5) };
@@ -31,7 +31,7 @@ function positionOf({ lat, lng, accuracyM }: Telling): string | false {
 
 /** What a manager would need to enter it by hand. */
 export function factsOf({ body, madeAt }: QueuedWrite, zone: string): string[] {
-  const fields = (body ?? {}) as Telling;
+  const fields = (body ?? {}) as DescribedFields;
   const { start, end, breakMin, title, description, note, text } = fields;
   return [
     t('sync.made', { when: formatMoment(madeAt, zone) }),

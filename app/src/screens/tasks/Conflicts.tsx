@@ -112,7 +112,7 @@ function Conflict({ write, task }: { write: QueuedWrite; task: NamedTask | undef
       {lost && !isPossible && <Text variant="secondary">{t('tasks.conflict.impossible')}</Text>}
       <Row wrap>
         {isWriteOf(write, taskRoutes.add) && (
-          <Button size="small" label={t('sync.mend')} onPress={() => go('home.unsent')} />
+          <Button size="small" label={t('sync.fix')} onPress={() => go('home.unsent')} />
         )}
         {renewed && (
           <Button

@@ -26,7 +26,7 @@ export interface Editing {
 
 interface Props extends Editing {
   /** For a new task that was not accepted: why, and what saves it in place of a second one. */
-  mending?: { reason?: string; onSave: (fields: NewTask) => Promise<void> };
+  fixing?: { reason?: string; onSave: (fields: NewTask) => Promise<void> };
   onClose: () => void;
 }
 
@@ -53,12 +53,12 @@ function useOnlyBranchId(): string | null {
   return (ids.length === 1 && ids[0]) || null;
 }
 
-export function TaskEditor({ mending, onClose, ...editing }: Props): ReactElement {
+export function TaskEditor({ fixing, onClose, ...editing }: Props): ReactElement {
   const { t } = useTranslation();
   const { task } = editing;
   const zone = useZone();
   const onlyBranchId = useOnlyBranchId();
-  const [initial] = useState(() => initialValues(editing, zone, mending ? null : onlyBranchId));
+  const [initial] = useState(() => initialValues(editing, zone, fixing ? null : onlyBranchId));
   const { save, clash } = useEdit<Fields>(
     task ? fieldsOf(task) : { ...initial, dueAt: null },
     useWorkWords(),
@@ -76,7 +76,7 @@ export function TaskEditor({ mending, onClose, ...editing }: Props): ReactElemen
         dueAt: isDueKept ? task.dueAt : dueAt,
       };
       await save(fields, (edit) => submitEdit(task, edit));
-    } else if (mending) await mending.onSave({ ...work, dueAt });
+    } else if (fixing) await fixing.onSave({ ...work, dueAt });
     else {
       await (repeats ? createSeries({ ...work, weekdays, times }) : createTask({ ...work, dueAt }));
       showToast({ tone: 'success', title: t(repeats ? 'tasks.series.created' : 'tasks.created') });
@@ -93,12 +93,12 @@ export function TaskEditor({ mending, onClose, ...editing }: Props): ReactElemen
       clash={clash && { ...clash, title: t('tasks.conflict.title') }}
       onClose={onClose}
     >
-      {!!mending?.reason && <Callout tone="info" message={mending.reason} />}
+      {!!fixing?.reason && <Callout tone="info" message={fixing.reason} />}
       <TaskFields
         form={form}
         initial={initial}
-        isFresh={!task && !mending}
-        showsBranch={!!(mending && initial.branchId)}
+        isFresh={!task && !fixing}
+        showsBranch={!!(fixing && initial.branchId)}
       />
     </FormSheet>
   );

@@ -1,4 +1,4 @@
-import { shiftDay, type Day } from '@gig/core/days';
+import { plusDays, type Day } from '@gig/core/days';
 import { hasRole } from '@gig/core/permissions';
 import { MAX_SEARCH_LENGTH, taskFilter, type TaskFilter } from '@gig/core/tasks/schemas';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
@@ -21,8 +21,8 @@ export type FilterParams = Partial<Record<'branch' | 'assignee' | 'due' | 'date'
 /** A part of the URL that makes no sense is left out. */
 export function toFilter({ branch, assignee, due, date = '', search }: FilterParams, today: Day): TaskFilter {
   const ranges: Record<string, [Day, Day]> = {
-    tomorrow: [shiftDay(today, 1), shiftDay(today, 1)],
-    week: [today, shiftDay(today, 6)],
+    tomorrow: [plusDays(today, 1), plusDays(today, 1)],
+    week: [today, plusDays(today, 6)],
     date: [date, date],
   };
   const range = ranges[due ?? ''];

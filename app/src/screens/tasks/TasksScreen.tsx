@@ -23,7 +23,7 @@ import { useNoteDraft } from '../../stores/noteDrafts';
 import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
 import { useLayout } from '../../theme/useLayout';
-import { PeopleReserve } from '../sync/PeopleReserve';
+import { PeoplePrefetch } from '../sync/PeoplePrefetch';
 import { Board, CardStack } from './Board';
 import { BulkBar } from './BulkBar';
 import { RefusedEdits } from './RefusedEdits';
@@ -195,7 +195,7 @@ export function TasksScreen(): ReactElement {
           onClose={() => setLeaving(undefined)}
         />
       )}
-      {isManager && <PeopleReserve />}
+      {isManager && <PeoplePrefetch />}
       {isAdding && <TaskEditor defaults={defaults} onClose={() => setAdding(false)} />}
     </>
   );

@@ -1,6 +1,6 @@
 import type { Names, Task, TaskStatus } from '@gig/core/tasks/schemas';
 import { isOverdue } from '@gig/core/tasks/selection';
-import { shiftDay } from '@gig/core/days';
+import { plusDays } from '@gig/core/days';
 import { dayIn, timeIn, type Instant } from '@gig/core/zone';
 import type { IconName } from '../../components/Icon';
 import { formatDay, formatMoment } from '../../locales/format';
@@ -32,7 +32,7 @@ export function dueLabel(task: Task, now: Instant, zone: string): string | null 
   // Short enough for a column of the board.
   if (isOverdue(task, now))
     return t('tasks.overdueSince', { when: isToday ? time : `${formatDay(day, 'dayAndMonth')}, ${time}` });
-  if (day === shiftDay(today, 1)) return t('tasks.tomorrowAt', { time });
+  if (day === plusDays(today, 1)) return t('tasks.tomorrowAt', { time });
   return isToday ? t('tasks.todayAt', { time }) : formatMoment(dueAt, zone);
 }
 

@@ -2,7 +2,7 @@ import { Refusal } from '@gig/core/errors';
 import { sumMinutes } from '@gig/core/time/entries';
 import { toSpan, typedTimes, type EntryForm } from '@gig/core/time/form';
 import type { TimeEntry } from '@gig/core/time/schemas';
-import { findFault, splitByDay, type DayPiece, type Span } from '@gig/core/time/spans';
+import { findFault, splitByDay, type DayPiece, type WorkSpan } from '@gig/core/time/spans';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ import { useTaskChoices } from './taskChoices';
 interface Props {
   form: Form<EntryForm>;
   zone: string;
-  original: Span | undefined;
+  original: WorkSpan | undefined;
   entry: TimeEntry | undefined;
   /** The branches of the person whose hours these are. */
   branchIds: readonly string[];
@@ -27,7 +27,7 @@ interface Props {
   around: readonly TimeEntry[];
 }
 
-function readPieces(typed: unknown, zone: string, original: Span | undefined): DayPiece[] {
+function readPieces(typed: unknown, zone: string, original: WorkSpan | undefined): DayPiece[] {
   const times = typedTimes.safeParse(typed).data;
   try {
     const span = times && toSpan(times, zone, original);

@@ -3,7 +3,7 @@ import type { Values } from '@gig/core/edits';
 import { findLock, requireNotAhead, requireReason } from '@gig/core/time/entries';
 import { entryForm, toSpan, toTypedTimes, type EntryForm } from '@gig/core/time/form';
 import type { TimeEntry, TimesheetPerson } from '@gig/core/time/schemas';
-import { findFault, wholeMinute, workedMinutes, type Span } from '@gig/core/time/spans';
+import { findFault, wholeMinute, workedMinutes, type WorkSpan } from '@gig/core/time/spans';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export interface EntryStart {
   date: Day;
   /** The entry to change, less any locked piece. Without one, the form adds an entry. */
   entry?: TimeEntry;
-  span?: Span;
+  span?: WorkSpan;
   branchId?: string | null;
   taskId?: string | null;
   note?: string;
@@ -52,7 +52,7 @@ interface Props extends EntryStart {
 
 function initialValues(
   { date, entry, branchId, taskId = entry?.taskId, note = entry?.note, reason = '', seen }: EntryStart,
-  span: Span | undefined,
+  span: WorkSpan | undefined,
   zone: string,
 ): EntryForm {
   return {

@@ -1,5 +1,5 @@
-import { shiftDay, type Day } from '@gig/core/days';
-import { hasNoHours, isFinished } from '@gig/core/time/shifts';
+import { plusDays, type Day } from '@gig/core/days';
+import { hasNoHours, isFinished } from '@gig/core/time/partsToLog';
 import { dayIn, timeIn } from '@gig/core/zone';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ export function ReviewedDays({ memberId, ...days }: Props): ReactElement {
   const { modules } = useMembership().organisation;
   const { weekStart } = days.week;
   // A night that began on the Sunday before accounts for Monday's first hours.
-  const range = { from: shiftDay(weekStart, -1), to: shiftDay(weekStart, 6) };
+  const range = { from: plusDays(weekStart, -1), to: plusDays(weekStart, 6) };
   const { data: records, error, retry } = useAttendanceRecords({ ...range, memberId });
   if (!modules.attendance) return <WeekDays {...days} />;
 

@@ -19,8 +19,8 @@ import { useLayout } from '../../theme/useLayout';
 import { CountedWeeks } from './CountedWeeks';
 import { EntrySheet, type EntryStart } from './EntrySheet';
 import { FooterButtons } from './FooterButtons';
-import { useShiftsWithNoHours } from './shifts';
-import { ShiftsToLog } from './ShiftsToLog';
+import { useRecordsWithNoHours } from './unloggedRecords';
+import { RecordsToLog } from './RecordsToLog';
 import { SubmitSheet } from './SubmitSheet';
 import { TimerCard } from './TimerCard';
 import { WeekDays } from './WeekDays';
@@ -66,7 +66,7 @@ export function TimeScreen(): ReactElement {
   const addOn = (date: Day): void => setEditing({ date });
   const add = { label: t('time.add'), onPress: () => addOn(likelyDay) };
   const shown = week.data;
-  const unlogged = useShiftsWithNoHours(shown);
+  const unlogged = useRecordsWithNoHours(shown);
   const isThisWeek = useWeekStart() === weekStart;
   const footer = shown?.entries.some(isSubmittable) && (
     <>
@@ -125,7 +125,7 @@ export function TimeScreen(): ReactElement {
         {(data) => (
           <>
             <WeekNotices week={data} isOwn />
-            <ShiftsToLog shifts={unlogged} />
+            <RecordsToLog records={unlogged} />
             {data.entries.length > 0 || data.isPartial || unlogged.length > 0 ? (
               <WeekDays
                 week={data}

@@ -1,4 +1,4 @@
-import { eachDay, shiftDay, type Day } from '@gig/core/days';
+import { eachDay, plusDays, type Day } from '@gig/core/days';
 import type { TimeEntry } from '@gig/core/time/schemas';
 import { totalsOf } from '@gig/core/time/weeks';
 import type { ReactElement, ReactNode } from 'react';
@@ -124,7 +124,7 @@ function TableHeader({ hasPunches }: { hasPunches: boolean }): ReactElement {
 export function WeekDays(props: Props): ReactElement {
   const { isDesktop } = useLayout();
   const { weekStart } = props.week;
-  const days = eachDay(weekStart, shiftDay(weekStart, 6)).map((day) => (
+  const days = eachDay(weekStart, plusDays(weekStart, 6)).map((day) => (
     <DayOfWeek key={day} day={day} {...props} />
   ));
   if (!isDesktop) return <Column gap="sm">{days}</Column>;

@@ -1,4 +1,4 @@
-import { shiftDay, type Day } from '@gig/core/days';
+import { plusDays, type Day } from '@gig/core/days';
 import { sumMinutes } from '@gig/core/time/entries';
 import { statusOfWeek, totalsOf } from '@gig/core/time/weeks';
 import type { ReactElement } from 'react';
@@ -37,7 +37,7 @@ export function WeekSummary({ memberId, weekStart, week, onChange, leadsBack }: 
         title={formatWeek(weekStart)}
         previousLabel={t('time.week.previous')}
         nextLabel={t('time.week.next')}
-        onStep={(direction) => onChange(shiftDay(weekStart, 7 * direction))}
+        onStep={(direction) => onChange(plusDays(weekStart, 7 * direction))}
       >
         {isCurrent && <Text variant="secondary">{t('time.week.current')}</Text>}
       </Stepper>

@@ -1,7 +1,7 @@
-import { mondayOf, shiftDay, type Day } from '@gig/core/days';
+import { mondayOf, plusDays, type Day } from '@gig/core/days';
 import type { Home } from '@gig/core/home/routes';
 import { hasRole } from '@gig/core/permissions';
-import { isFinished } from '@gig/core/time/shifts';
+import { isFinished } from '@gig/core/time/partsToLog';
 import { totalsOf } from '@gig/core/time/weeks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,26 +17,26 @@ import { useHome } from '../../services/home';
 import { useWeek } from '../../services/time';
 import { useMembership } from '../../stores/session';
 import type { Chore, HomeParts } from '../home/parts';
-import { useHeadStartOver } from '../sync/useHeadStart';
+import { useAfterFirstScreen } from '../sync/useAfterFirstScreen';
 import { EntrySheet } from './EntrySheet';
-import { useShiftsWithNoHours } from './shifts';
+import { useRecordsWithNoHours } from './unloggedRecords';
 import { RunningTimerCard, TimerCard } from './TimerCard';
 import { useTimer } from './useTimer';
 import { useWeekStart } from './weeks';
 
-function ShiftsOfWeek({ weekStart }: { weekStart: Day }): ReactElement | null {
+function UnloggedOfWeek({ weekStart }: { weekStart: Day }): ReactElement | null {
   const { t } = useTranslation();
   const { present } = useOwnAttendance();
-  const shifts = useShiftsWithNoHours(useWeek(weekStart).data);
+  const records = useRecordsWithNoHours(useWeek(weekStart).data);
   // The card above already offers the shift that has just ended.
-  if (shifts.every(({ id }) => id === present?.id)) return null;
+  if (records.every(({ id }) => id === present?.id)) return null;
   return (
     <GroupedList>
       <ListRow
         icon="time-outline"
         tone="warning"
         title={t('time.shift.toLog')}
-        subtitle={t('time.shift.noHours', { count: shifts.length })}
+        subtitle={t('time.shift.noHours', { count: records.length })}
         onPress={() => go('time.main', { week: weekStart })}
       />
     </GroupedList>
@@ -44,11 +44,11 @@ function ShiftsOfWeek({ weekStart }: { weekStart: Day }): ReactElement | null {
 }
 
 /** Looks at the week of the last finished shift alone, so that somebody who never checks in costs no request. */
-function ShiftReminder(): ReactElement | null {
+function UnloggedReminder(): ReactElement | null {
   const last = useHome().data?.attendance?.recent.find(isFinished);
-  const lastWeek = shiftDay(useWeekStart(), -7);
-  const mayAsk = useHeadStartOver();
-  return mayAsk && last && last.day >= lastWeek ? <ShiftsOfWeek weekStart={mondayOf(last.day)} /> : null;
+  const lastWeek = plusDays(useWeekStart(), -7);
+  const mayAsk = useAfterFirstScreen();
+  return mayAsk && last && last.day >= lastWeek ? <UnloggedOfWeek weekStart={mondayOf(last.day)} /> : null;
 }
 
 function LogFromHome(): ReactElement {
@@ -72,7 +72,7 @@ function Lead(): ReactElement {
   return (
     <>
       {timer.running && <RunningTimerCard timer={timer} entry={timer.running} />}
-      <ShiftReminder />
+      <UnloggedReminder />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { formatMoment } from '../../locales/format';
 import { useBranches } from '../../services/branches';
 import { useTaskChoices } from './taskChoices';
 
-/** `seen` is what a refused change had seen, so that mending it still shows what somebody else did meanwhile. */
+/** `seen` is what a refused change had seen, so that fixing it still shows what somebody else did meanwhile. */
 export function useEntryEdit(
   entry: TimeEntry | undefined,
   zone: string,

@@ -8,7 +8,7 @@ import { go } from '../../navigation/go';
 import { useAttempt } from '../../services/attempt';
 import { now, useZone } from '../../services/clock';
 import { useRunningTimer, useWeek } from '../../services/time';
-import { foresee } from '../../services/timeOverlay';
+import { previewEntry } from '../../services/timeOverlay';
 import { startTimer, stopTimer } from '../../services/timeWrites';
 import { useWeekStart } from './weeks';
 
@@ -33,7 +33,7 @@ export function useTimer(): Timer {
   async function stopAt(end: string): Promise<void> {
     if (!running) return;
     await stopTimer(running, end);
-    const pieces = foresee({ ...running, end }, week.data?.around ?? [], true);
+    const pieces = previewEntry({ ...running, end }, week.data?.around ?? [], true);
     if (pieces.length === 0) return showToast({ title: t('time.timer.dropped'), tone: 'info' });
     if (!pieces[0]?.held)
       return showToast({ title: t('time.form.saved', { hours: formatHours(sumMinutes(pieces)) }) });

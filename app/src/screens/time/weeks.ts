@@ -1,4 +1,4 @@
-import { mondayOf, shiftDay, type Day } from '@gig/core/days';
+import { mondayOf, plusDays, type Day } from '@gig/core/days';
 import { day } from '@gig/core/fields';
 import { formatDay } from '../../locales/format';
 import { t } from '../../locales/i18n';
@@ -11,7 +11,7 @@ export function useWeekStart(date?: string): Day {
 }
 
 export function formatWeek(weekStart: Day): string {
-  const sunday = shiftDay(weekStart, 6);
+  const sunday = plusDays(weekStart, 6);
   const to = `${formatDay(sunday, 'dayAndMonth')} ${sunday.slice(0, 4)}`;
   return t('time.range', { from: formatDay(weekStart, 'dayAndMonth'), to });
 }

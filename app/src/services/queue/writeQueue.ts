@@ -78,10 +78,10 @@ export class WriteQueue {
   }
 
   /** Gives a failed write a new body. It keeps its place, so that what builds on it can still follow. */
-  amend(key: string, mended: Pick<QueuedWrite, 'body' | 'label'>): Promise<void> {
+  amend(key: string, fixed: Pick<QueuedWrite, 'body' | 'label'>): Promise<void> {
     return this.step(async () => {
       const write = this.stored.find(key);
-      if (write?.state === 'failed') await this.stored.save({ ...write, ...mended });
+      if (write?.state === 'failed') await this.stored.save({ ...write, ...fixed });
     });
   }
 

@@ -1,4 +1,4 @@
-import { makeSignInLink } from '../../../src/accounts/links.ts';
+import { makeSignInLink } from '../../../src/modules/accounts/links.ts';
 import { checkIn, north } from '../attendance.ts';
 import { foundCompany } from '../company.ts';
 import { allow, ask, record } from '../leave.ts';

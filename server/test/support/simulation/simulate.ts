@@ -3,8 +3,8 @@ import { hash } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS } from '@gig/core/days';
-import { shiftInstant } from '@gig/core/zone';
-import { countOf } from '../../../src/db/counting.ts';
+import { plusMs } from '@gig/core/zone';
+import { countOf } from '../../../src/platform/db/counting.ts';
 import { foundCompany } from '../company.ts';
 import { openNetwork } from './network.ts';
 import { createWorker } from './worker.ts';
@@ -107,7 +107,7 @@ export async function simulate({ seed, actions, workers: headcount, onProgress =
     }
 
     for (let hour = 1; ledger.length < actions; hour += 1) {
-      network.setClock(shiftInstant(network.now(), HOUR_MS));
+      network.setClock(plusMs(network.now(), HOUR_MS));
       await network.runJobs();
       if (ROUND.backupsAt.includes(hour % ROUND.hours))
         backups.push({ keys: await countKeys(), file: await network.backUp() });

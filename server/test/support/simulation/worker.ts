@@ -3,7 +3,7 @@ import { attendanceRoutes } from '@gig/core/attendance/routes';
 import { HOUR_MS, MINUTE_MS } from '@gig/core/days';
 import { taskRoutes } from '@gig/core/tasks/routes';
 import { timeRoutes } from '@gig/core/time/routes';
-import { msBetween, shiftInstant } from '@gig/core/zone';
+import { msBetween, plusMs } from '@gig/core/zone';
 import { NotSaved } from '../../../../app/src/services/queue/queuedWrite.ts';
 import { SITE } from '../company.ts';
 import { launchApp, storedWrites, writeOf } from '../phone.ts';
@@ -74,7 +74,7 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
 
   async function punch() {
     const now = network.now();
-    const body = { ...SITE, accuracyM: 10, at: shiftInstant(now, -chance.below(MINUTE_MS)), sentAt: now };
+    const body = { ...SITE, accuracyM: 10, at: plusMs(now, -chance.below(MINUTE_MS)), sentAt: now };
     if (shift) {
       const details = { subject: shift.id, dependsOn: [shift.id] };
       if (await act('checkOut', attendanceRoutes.checkOut, { params: { id: shift.id }, body }, details))
@@ -89,7 +89,7 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
   async function logTime() {
     const id = randomUUIDv7();
     const isMistake = !!lastEntry && chance.of(0.05);
-    const span = isMistake ? lastEntry : { start: shiftInstant(network.now(), -HOUR_MS), end: network.now() };
+    const span = isMistake ? lastEntry : { start: plusMs(network.now(), -HOUR_MS), end: network.now() };
     if (
       await act('timeEntry', timeRoutes.add, { body: { id, ...span } }, { subject: id, mayFail: isMistake })
     )

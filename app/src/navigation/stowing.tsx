@@ -1,9 +1,0 @@
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { PropsWithChildren, ReactNode } from 'react';
-
-export const stackOptions: NativeStackNavigationOptions = { headerShown: false };
-
-/** Puts a screen away while another is in view. A phone's navigators do that themselves. */
-export function Stowable({ children }: PropsWithChildren): ReactNode {
-  return children;
-}

@@ -1,6 +1,0 @@
-import { homeRoutes } from '@gig/core/home/routes';
-import type { Api } from '../http/api.ts';
-
-export function serveHome(api: Api): void {
-  api.read(homeRoutes.read, (reading) => api.longReads.byCost('home', reading, undefined));
-}

@@ -1,0 +1,78 @@
+import {
+  LINK_MINUTES,
+  type PasswordChange,
+  type ProfileChanges,
+  type User,
+} from '@gig/core/accounts/schemas';
+import { MINUTE_MS } from '@gig/core/days';
+import { mergeEdit } from '@gig/core/edits';
+import { invalidField } from '@gig/core/errors';
+import { msBetween } from '@gig/core/zone';
+import { orgChanged } from '../../platform/events/announcements.ts';
+import type { Services } from '../../platform/services.ts';
+import { hashPassword, passwordMatches } from './passwords.ts';
+import { readUser } from './service.ts';
+import { endOtherSessions, findSession, type Session } from './sessions.ts';
+import { limitGuesses } from './throttle.ts';
+
+export function changeName({ store }: Services, userId: string, edit: ProfileChanges): Promise<User> {
+  return store.write({ name: userId }, async ({ db, announce }) => {
+    const { displayName } = mergeEdit(await readUser(db, userId), edit);
+    await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
+    const members = await db
+      .updateTable('members')
+      .set({ displayName })
+      .where('userId', '=', userId)
+      .returning('orgId')
+      .execute();
+    for (const { orgId } of members) announce(orgChanged(orgId));
+    return readUser(db, userId);
+  });
+}
+
+/** The hash that a password change must match. There is none just after a sign-in by link, or with no password yet. */
+export async function passwordToProve(
+  { store, now }: Services,
+  { userId, linkUsedAt }: Session,
+): Promise<string | null> {
+  if (linkUsedAt && msBetween(linkUsedAt, now()) < LINK_MINUTES * MINUTE_MS) return null;
+  const user = await store.db
+    .selectFrom('users')
+    .select('passwordHash')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return user?.passwordHash ?? null;
+}
+
+export async function changePassword(
+  services: Services,
+  session: Session,
+  { currentPassword, password }: PasswordChange,
+): Promise<void> {
+  const { store, clock } = services;
+  const { userId, tokenHash } = session;
+  const toProve = await passwordToProve(services, session);
+  if (toProve) {
+    if (!currentPassword) throw invalidField('currentPassword', 'Enter your current password.');
+    await limitGuesses(
+      services,
+      { passwordsForAccountFromAddress: tokenHash, passwordsForAccount: userId },
+      async () => {
+        if (!(await passwordMatches(currentPassword, toProve))) {
+          throw invalidField('currentPassword', 'This is not your current password.');
+        }
+      },
+    );
+  }
+  const passwordHash = await hashPassword(password);
+  const { email } = await readUser(store.db, userId);
+  await store.write({ name: email }, async (transaction) => {
+    const { db } = transaction;
+    // This sign-in may have been ended while the password was being hashed.
+    await findSession(db, tokenHash, clock.earliest());
+    await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+    await db.updateTable('sessions').set({ linkUsedAt: null }).where('tokenHash', '=', tokenHash).execute();
+    await db.deleteFrom('signInLinks').where('email', '=', email).execute();
+    await endOtherSessions(transaction, userId, tokenHash);
+  });
+}

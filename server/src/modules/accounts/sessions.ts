@@ -1,0 +1,106 @@
+import { hash, randomBytes } from 'node:crypto';
+import { DAY_MS } from '@gig/core/days';
+import { Refusal } from '@gig/core/errors';
+import { msBetween, plusMs, type Instant } from '@gig/core/zone';
+import type { FastifyRequest } from 'fastify';
+import type { Db } from '../../platform/db/schema.ts';
+import type { Transaction } from '../../platform/db/store.ts';
+import type { Services } from '../../platform/services.ts';
+import type { AccountTables } from './tables.ts';
+
+export type Session = AccountTables['sessions'];
+
+/** A sign-in ends after this long without the app being opened. */
+export const SESSION_MS = 90 * DAY_MS;
+
+function signInNeeded(): Refusal {
+  return new Refusal('unauthenticated', 'Sign in to continue.');
+}
+
+export function newToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+/** Only hashes are stored, so a copy of the database signs nobody in. */
+export function hashToken(token: string): string {
+  return hash('sha256', token, 'base64url');
+}
+
+export function hashBearerToken(request: FastifyRequest): string {
+  const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw signInNeeded();
+  return hashToken(token);
+}
+
+export async function startSession(
+  db: Db,
+  userId: string,
+  now: Instant,
+  linkUsedAt: Instant | null = null,
+): Promise<string> {
+  const token = newToken();
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId, expiresAt: plusMs(now, SESSION_MS), linkUsedAt })
+    .execute();
+  return token;
+}
+
+export function findSession(db: Db, tokenHash: string, now: Instant): Promise<Session> {
+  return db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirstOrThrow(signInNeeded);
+}
+
+/** Writes at most once a day for each sign-in. */
+export async function prolongSession({ store }: Services, session: Session, now: Instant): Promise<void> {
+  if (msBetween(now, session.expiresAt) > SESSION_MS - DAY_MS) return;
+  await store.write({ name: session.userId }, ({ db }) =>
+    db
+      .updateTable('sessions')
+      .set({ expiresAt: plusMs(now, SESSION_MS) })
+      .where('tokenHash', '=', session.tokenHash)
+      .execute(),
+  );
+}
+
+export function endSession({ store }: Services, { tokenHash, userId }: Session): Promise<void> {
+  return store.write({ name: userId }, async ({ db, announce }) => {
+    await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+    announce({ type: 'sessions.ended', userId });
+  });
+}
+
+/** A sign-in's id is its token's hash. One that has ended already is no fault. */
+export async function endSessionById(services: Services, tokenHash: string): Promise<void> {
+  const session = await services.store.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (session) await endSession(services, session);
+}
+
+export async function endOtherSessions(
+  { db, announce }: Transaction,
+  userId: string,
+  keptTokenHash = '',
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('tokenHash', '!=', keptTokenHash)
+    .execute();
+  announce({ type: 'sessions.ended', userId });
+}
+
+/** Sign-ins and sign-in links. */
+export async function forgetExpiredSessions({ store, now }: Services): Promise<void> {
+  await store.write({ name: 'sessions' }, async ({ db }) => {
+    await db.deleteFrom('sessions').where('expiresAt', '<=', now()).execute();
+    await db.deleteFrom('signInLinks').where('expiresAt', '<=', now()).execute();
+  });
+}

@@ -1,0 +1,78 @@
+import type { AttendanceHome } from '@gig/core/attendance/home';
+import { REVIEW_RANGE } from '@gig/core/attendance/review';
+import type { AttendanceRecord } from '@gig/core/attendance/schemas';
+import { mondayOf } from '@gig/core/days';
+import { hasRole } from '@gig/core/permissions';
+import { dayIn, startOfDay } from '@gig/core/zone';
+import { countForBadge, countOf } from '../../platform/db/counting.ts';
+import type { Reading } from '../../platform/http/context.ts';
+import {
+  decidable,
+  recordsOf,
+  staleOpen,
+  stillOpen,
+  storedForReview,
+  visibleRecords,
+  withNames,
+  type Records,
+} from './queries.ts';
+import { fromRow } from './rows.ts';
+import { listPunchBranches } from './punchBranches.ts';
+
+const OWN_RECORDS = 3;
+const PEOPLE_NAMED = 5;
+/** Past this, a check-in at somebody else's branch gets its branch only once the server has it. */
+const MAX_BRANCHES = 100;
+
+async function readLatest({ now }: Reading, records: Records, limit: number): Promise<AttendanceRecord[]> {
+  const rows = await withNames(records).orderBy('inAt', 'desc').limit(limit).execute();
+  return rows.map((row) => fromRow(row, now));
+}
+
+async function readOwn(reading: Reading): Promise<AttendanceRecord[]> {
+  const { db, caller, now } = reading;
+  const own = recordsOf(db, caller.member.id).where('voided', '=', 0);
+  const recent = await readLatest(reading, own, OWN_RECORDS);
+  // Only check-ins that overlapped the open record can be newer than it.
+  const mayHideOpen =
+    recent.length === OWN_RECORDS && recent.every(({ warnings }) => warnings.includes('overlap'));
+  return mayHideOpen && recent.every(({ status }) => status === 'closed')
+    ? [...recent, ...(await readLatest(reading, own.where(stillOpen(now)), 1))]
+    : recent;
+}
+
+async function countDaysThisWeek({ db, caller, now }: Reading): Promise<number> {
+  const { timeZone } = caller.organisation;
+  const days = await recordsOf(db, caller.member.id)
+    .select('day')
+    .distinct()
+    .where('inAt', '>=', startOfDay(mondayOf(dayIn(now, timeZone)), timeZone))
+    .where('voided', '=', 0)
+    .execute();
+  return days.length;
+}
+
+async function readTeam(reading: Reading): Promise<AttendanceHome['team']> {
+  const { db, now } = reading;
+  const { from } = REVIEW_RANGE;
+  const open = visibleRecords(reading).where(stillOpen(now));
+  const theirs = visibleRecords(reading).where(decidable(reading));
+  // Counted apart, so that each count has a small partial index to itself.
+  const [checkedIn, latest, marked, stale] = await Promise.all([
+    countOf(open),
+    readLatest(reading, open, PEOPLE_NAMED),
+    countForBadge(db, theirs.where(storedForReview).where('day', '>=', from)),
+    countForBadge(db, theirs.where(staleOpen(now)).where('needsReview', '=', 0).where('inAt', '>=', from)),
+  ]);
+  return { checkedIn, latest, toReview: marked + stale };
+}
+
+export async function readAttendanceHome(reading: Reading): Promise<AttendanceHome> {
+  const [recent, sites, daysThisWeek, team] = await Promise.all([
+    readOwn(reading),
+    listPunchBranches(reading, MAX_BRANCHES),
+    countDaysThisWeek(reading),
+    hasRole(reading.caller, 'manager') ? readTeam(reading) : undefined,
+  ]);
+  return { recent, sites, daysThisWeek, now: reading.now, team };
+}

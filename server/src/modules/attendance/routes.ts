@@ -1,0 +1,22 @@
+import { attendanceRoutes } from '@gig/core/attendance/routes';
+import type { Api } from '../../platform/http/api.ts';
+import { addMissed, correct, markReviewed } from './corrections.ts';
+import { readRecordDetail } from './history.ts';
+import { checkIn, checkOut } from './punches.ts';
+
+export function serveAttendance(api: Api): void {
+  api.write(attendanceRoutes.checkIn, (writing, { body }) => checkIn(writing, body), 'own');
+  api.write(
+    attendanceRoutes.checkOut,
+    (writing, { params, body }) => checkOut(writing, params.id, body),
+    'own',
+  );
+  api.read(attendanceRoutes.list, (reading, { query }) => api.longReads.byCost('records', reading, query));
+  api.read(attendanceRoutes.summary, (reading, { query }) =>
+    api.longReads.byCost('daySummary', reading, query),
+  );
+  api.read(attendanceRoutes.read, (reading, { params }) => readRecordDetail(reading, params.id));
+  api.write(attendanceRoutes.add, (writing, { body }) => addMissed(writing, body));
+  api.write(attendanceRoutes.correct, (writing, { params, body }) => correct(writing, params.id, body));
+  api.write(attendanceRoutes.review, (writing, { params, body }) => markReviewed(writing, params.id, body));
+}

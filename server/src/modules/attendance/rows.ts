@@ -1,0 +1,80 @@
+import type { AttendanceRecord, Flag, StoredRecord, Warning } from '@gig/core/attendance/schemas';
+import { asOf } from '@gig/core/attendance/standing';
+import type { Person } from '@gig/core/permissions';
+import type { Instant } from '@gig/core/zone';
+import { LRUCache } from 'lru-cache';
+import { toBit } from '../../platform/db/columns.ts';
+import { prepared } from '../../platform/db/prepared.ts';
+import type { Db } from '../../platform/db/schema.ts';
+import type { Transaction } from '../../platform/db/store.ts';
+import { personAndOverseers } from '../../platform/events/announcements.ts';
+import type { AttendanceRow } from './tables.ts';
+
+type Decoded<Row> = Omit<Row, keyof AttendanceRow> & StoredRecord;
+
+/** Turns the row itself into its record, as copying a thousand of them takes longer than reading them. */
+export function decodeRow<Row extends AttendanceRow>(row: Row): Decoded<Row> {
+  return Object.assign(row, {
+    late: undefined,
+    flags: JSON.parse(row.flags) as Flag[],
+    warnings: JSON.parse(row.warnings) as Warning[],
+    voided: row.voided === 1,
+    needsReview: row.needsReview === 1,
+  }) as unknown as Decoded<Row>;
+}
+
+/** A row's record as it stands at `now`, with the 16-hour rule applied. */
+export function fromRow<Row extends AttendanceRow>(row: Row, now: Instant): Decoded<Row> {
+  return asOf(decodeRow(row), now);
+}
+
+function toRow({
+  displayName,
+  branchName,
+  ...record
+}: StoredRecord & Partial<AttendanceRecord>): AttendanceRow {
+  return {
+    ...record,
+    flags: JSON.stringify(record.flags),
+    warnings: JSON.stringify(record.warnings),
+    late: toBit(record.flags.includes('late')),
+    voided: toBit(record.voided),
+    needsReview: toBit(record.needsReview),
+  };
+}
+
+const insertRow = prepared((db, row: AttendanceRow) => db.insertInto('attendance').values(row));
+
+type Changes = Partial<AttendanceRow> & Pick<AttendanceRow, 'id'>;
+
+/** By the names of the columns that they set. */
+const updates = new LRUCache<string, (db: Db, changes: Changes) => Promise<unknown>>({
+  max: 100,
+  memoMethod: () =>
+    prepared((db, { id, ...changes }: Changes) =>
+      db.updateTable('attendance').set(changes).where('id', '=', id),
+    ),
+});
+
+export async function insertRecord(db: Db, record: StoredRecord): Promise<void> {
+  await insertRow(db, toRow(record));
+}
+
+/** Writes only the columns that differ from `stored`, so that the indexes on the others are left alone. */
+export async function updateRecord(db: Db, stored: StoredRecord, record: StoredRecord): Promise<void> {
+  const [before, after] = [toRow(stored), toRow(record)];
+  const names = (Object.keys(after) as (keyof AttendanceRow)[]).filter(
+    (name) => before[name] !== after[name],
+  );
+  if (names.length === 0) return;
+  const changes = Object.fromEntries(names.map((name) => [name, after[name]]));
+  await updates.memo(names.join())(db, { ...changes, id: record.id });
+}
+
+export function announceRecord(
+  { announce }: Transaction,
+  person: Person,
+  { id, orgId, branchId }: StoredRecord,
+): void {
+  announce({ type: 'attendance.changed', orgId, ids: [id], audience: personAndOverseers(person, branchId) });
+}

@@ -1,0 +1,26 @@
+import type { RecordEvent, StoredRecord } from '@gig/core/attendance/schemas';
+import type { Bit, JsonText } from '../../platform/db/columns.ts';
+
+/** A row still `open` 16 hours after its check-in counts as closed, with `no_checkout`. Read it through `fromRow`. */
+export interface AttendanceRow extends Omit<StoredRecord, 'flags' | 'warnings' | 'voided' | 'needsReview'> {
+  flags: JsonText;
+  warnings: JsonText;
+  /** Repeats the `late` flag, so that reports count it from an index. */
+  late: Bit;
+  voided: Bit;
+  needsReview: Bit;
+}
+
+interface AttendanceEventRow extends Pick<RecordEvent, 'id' | 'kind' | 'memberId' | 'at' | 'reason'> {
+  orgId: string;
+  recordId: string;
+  position: number;
+  before: JsonText | null;
+  after: JsonText;
+  reading: JsonText | null;
+}
+
+export interface AttendanceTables {
+  attendance: AttendanceRow;
+  attendanceEvents: AttendanceEventRow;
+}

@@ -1,0 +1,146 @@
+import { randomUUIDv7 } from 'node:crypto';
+import type { Branch, BranchChanges, NewBranch } from '@gig/core/branches/schemas';
+import { mergeEdit, mergeSets } from '@gig/core/edits';
+import { forbidden, invalidField, Refusal } from '@gig/core/errors';
+import { hasRole, oversees } from '@gig/core/permissions';
+import { orgChanged } from '../../platform/events/announcements.ts';
+import type { Writing } from '../../platform/http/context.ts';
+import { addToBranch, listAwaitingBranch, placeOpenInvites, removeFromBranch } from '../people/placement.ts';
+import { listOwnerIds, readMembers } from '../people/queries.ts';
+import { listOpenBranchRows, readOpenBranch } from './queries.ts';
+
+async function readEditableBranch(writing: Writing, branchId: string): Promise<Branch> {
+  const branch = await readOpenBranch(writing, branchId);
+  if (!oversees(writing.caller, [branch.id])) throw forbidden('You can only change your own branches.');
+  return branch;
+}
+
+async function addManagers({ db, caller }: Writing, branchId: string, memberIds: string[]): Promise<void> {
+  const orgId = caller.organisation.id;
+  const found = await readMembers(db, orgId, memberIds);
+  if (
+    found.filter(({ role, status }) => role !== 'worker' && status === 'active').length < memberIds.length
+  ) {
+    throw invalidField('managerIds', 'Only an active manager or Owner can manage a branch.');
+  }
+  await addToBranch(db, orgId, branchId, memberIds);
+}
+
+async function changeManagers(writing: Writing, branch: Branch, managerIds: string[]): Promise<void> {
+  const added = managerIds.filter((id) => !branch.managerIds.includes(id));
+  const removed = branch.managerIds.filter((id) => !managerIds.includes(id));
+  if (added.length + removed.length > 0 && !hasRole(writing.caller, 'owner')) {
+    throw forbidden('Only an Owner can choose who manages a branch.');
+  }
+  await addManagers(writing, branch.id, added);
+  await removeFromBranch(writing.db, branch.id, removed);
+}
+
+export async function addBranch(
+  writing: Writing,
+  { id = randomUUIDv7(), managerIds = [], placeEverybody, ...fields }: NewBranch,
+): Promise<Branch> {
+  const { db, caller, announce } = writing;
+  const orgId = caller.organisation.id;
+  const isFirst = (await listOpenBranchRows(db, orgId)).length === 0;
+  if (placeEverybody && !isFirst && !hasRole(caller, 'owner'))
+    throw forbidden(
+      'Somebody has added a branch meanwhile. Only an Owner can now place those who have none.',
+    );
+  const awaiting = placeEverybody ? await listAwaitingBranch(writing) : [];
+  if (placeEverybody && isFirst) awaiting.push(...(await listOwnerIds(db, orgId)));
+  await db
+    .insertInto('branches')
+    .values({ shiftStart: null, ...fields, id, orgId, archived: 0 })
+    .execute();
+  const ownIds = hasRole(caller, 'owner') ? [] : [caller.member.id];
+  await addManagers(writing, id, ownIds);
+  await changeManagers(writing, await readOpenBranch(writing, id), [...new Set([...ownIds, ...managerIds])]);
+  if (placeEverybody) {
+    const managers = new Set([...ownIds, ...managerIds]);
+    await addToBranch(
+      db,
+      orgId,
+      id,
+      awaiting.filter((memberId) => !managers.has(memberId)),
+    );
+    await placeOpenInvites(writing, id);
+  }
+  announce(orgChanged(orgId));
+  return readOpenBranch(writing, id);
+}
+
+export async function changeBranch(writing: Writing, branchId: string, edit: BranchChanges): Promise<Branch> {
+  const branch = await readEditableBranch(writing, branchId);
+  const current = { ...branch, pin: { lat: branch.lat, lng: branch.lng } };
+  const { managerIds, pin, ...fields } = mergeEdit(current, edit, { managerIds: mergeSets });
+  if (managerIds) await changeManagers(writing, branch, managerIds);
+  await writing.db
+    .updateTable('branches')
+    .set({ name: branch.name, ...fields, ...pin })
+    .where('id', '=', branchId)
+    .execute();
+  writing.announce(orgChanged(branch.orgId));
+  return readOpenBranch(writing, branchId);
+}
+
+/** What still belongs to a branch, in words. Owners and the one deleting it do not count, as a manager cannot move them. */
+async function findBelongings({ db, caller, now }: Writing, { id, orgId }: Branch): Promise<string[]> {
+  const belongings = {
+    people: db
+      .selectFrom('memberBranches')
+      .innerJoin('members', 'members.id', 'memberId')
+      .select('members.id')
+      .where('branchId', '=', id)
+      .where('status', '=', 'active')
+      .where('role', '!=', 'owner')
+      .where('memberId', '!=', caller.member.id)
+      .limit(1),
+    'open invites': db
+      .selectFrom('invites')
+      .select('id')
+      .where('orgId', '=', orgId)
+      .where('branchId', '=', id)
+      .where('usedBy', 'is', null)
+      .where('expiresAt', '>', now)
+      .limit(1),
+    'open tasks': db
+      .selectFrom('tasks')
+      .select('id')
+      .where('orgId', '=', orgId)
+      .where('branchId', '=', id)
+      .where('finishedAt', 'is', null)
+      .limit(1),
+    'repeating tasks': db
+      .selectFrom('taskSeries')
+      .select('id')
+      .where('orgId', '=', orgId)
+      .where('branchId', '=', id)
+      .where('stoppedAt', 'is', null)
+      .limit(1),
+  };
+  const found: string[] = [];
+  for (const [name, query] of Object.entries(belongings))
+    if (await query.executeTakeFirst()) found.push(name);
+  return found;
+}
+
+export async function archiveBranch(writing: Writing, branchId: string): Promise<Branch> {
+  const { db, caller, announce } = writing;
+  const branch = await readEditableBranch(writing, branchId);
+  const belongings = await findBelongings(writing, branch);
+  if (belongings.length > 0) {
+    const areHidden = !caller.organisation.modules.tasks && belongings.some((name) => name.endsWith('tasks'));
+    const remedy = areHidden
+      ? 'Tasks is switched off: an Owner must switch it on to move them.'
+      : 'Move them first.';
+    throw new Refusal(
+      'branch_in_use',
+      `This branch still has ${new Intl.ListFormat('en-GB').format(belongings)}. ${remedy}`,
+    );
+  }
+  await db.updateTable('branches').set({ archived: 1 }).where('id', '=', branchId).execute();
+  await removeFromBranch(db, branchId);
+  announce(orgChanged(branch.orgId));
+  return { ...branch, managerIds: [], archived: true };
+}

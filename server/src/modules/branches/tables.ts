@@ -1,0 +1,10 @@
+import type { Branch } from '@gig/core/branches/schemas';
+import type { Bit } from '../../platform/db/columns.ts';
+
+export interface BranchRow extends Omit<Branch, 'managerIds' | 'archived'> {
+  archived: Bit;
+}
+
+export interface BranchTables {
+  branches: BranchRow;
+}

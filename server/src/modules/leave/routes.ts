@@ -1,0 +1,71 @@
+import { allowanceRoutes, leaveRoutes, workCalendarRoutes } from '@gig/core/leave/routes';
+import type { Answer, Received, Route } from '@gig/core/route';
+import type { Api } from '../../platform/http/api.ts';
+import type { Writing } from '../../platform/http/context.ts';
+import { addAdjustment, removeAdjustment, setAllowance } from './allowances.ts';
+import { addLeave } from './asking.ts';
+import { listAllowances, readBalances } from './balances.ts';
+import { countQueue, readDetail } from './queries.ts';
+import { decideInParts } from './decisions.ts';
+import { withRecounts } from './recounting.ts';
+import { addHoliday, changeHoliday, clearWorkWeek, removeHoliday, setWorkWeek } from './schedule.ts';
+import { changeDates, changeStatus, recordSickness } from './service.ts';
+import { readWorkSchedule } from './workCalendar.ts';
+
+function serveRequests(api: Api): void {
+  api.read(leaveRoutes.list, (reading, { query }) => api.longReads.byCost('leaveRequests', reading, query));
+  api.read(leaveRoutes.count, (reading, { query }) => countQueue(reading, query.branchId));
+  api.read(leaveRoutes.read, (reading, { params }) => readDetail(reading, params.id));
+  api.read(leaveRoutes.cover, (reading, { params }) => api.longReads.byCost('cover', reading, params.id));
+  api.write(leaveRoutes.add, (writing, { body }) => addLeave(writing, body));
+  api.write(leaveRoutes.changeStatus, (writing, { params, body }) => changeStatus(writing, params.id, body));
+  api.writeInParts(leaveRoutes.decideMany, ({ body }) => decideInParts(body));
+  api.write(leaveRoutes.changeDates, (writing, { params, body }) => changeDates(writing, params.id, body));
+  api.write(leaveRoutes.recordSickness, (writing, { params, body }) =>
+    recordSickness(writing, params.id, body),
+  );
+}
+
+function serveCalendar(api: Api): void {
+  api.read(leaveRoutes.calendar, (reading, { query }) => api.longReads.byCost('calendar', reading, query));
+  api.read(leaveRoutes.calendarFile, (reading, { query }) => {
+    reading.reply.header('content-disposition', 'attachment; filename="leave.ics"');
+    return api.longReads.inThread('calendarFile', reading, query);
+  });
+}
+
+function serveAllowances(api: Api): void {
+  api.read(allowanceRoutes.balances, (reading, { query }) => readBalances(reading, query));
+  api.read(allowanceRoutes.list, async ({ db, caller }) => ({
+    items: await listAllowances(db, caller.organisation.id),
+  }));
+  api.write(allowanceRoutes.set, (writing, { body }) => setAllowance(writing, body));
+  api.write(allowanceRoutes.adjust, (writing, { body }) => addAdjustment(writing, body));
+  api.write(allowanceRoutes.removeAdjustment, (writing, { params }) => removeAdjustment(writing, params.id));
+}
+
+function serveWorkCalendar(api: Api): void {
+  const { read, setWeek, clearWeek } = workCalendarRoutes;
+  api.read(read, ({ db, caller }) => readWorkSchedule(db, caller.organisation.id, caller));
+  const changeCalendar = <R extends Route>(
+    route: R,
+    change: (writing: Writing, input: Received<R>) => Promise<Answer<R>>,
+  ): void => api.writeInParts(route, (input) => withRecounts((writing) => change(writing, input)));
+
+  changeCalendar(setWeek, (writing, { body }) => setWorkWeek(writing, body));
+  changeCalendar(clearWeek, (writing, { params }) => clearWorkWeek(writing, params.memberId));
+  changeCalendar(workCalendarRoutes.addHoliday, (writing, { body }) => addHoliday(writing, body));
+  changeCalendar(workCalendarRoutes.changeHoliday, (writing, { params, body }) =>
+    changeHoliday(writing, params.id, body),
+  );
+  changeCalendar(workCalendarRoutes.removeHoliday, (writing, { params }) =>
+    removeHoliday(writing, params.id),
+  );
+}
+
+export function serveLeave(api: Api): void {
+  serveRequests(api);
+  serveCalendar(api);
+  serveAllowances(api);
+  serveWorkCalendar(api);
+}

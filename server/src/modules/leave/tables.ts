@@ -1,0 +1,26 @@
+import type { Adjustment, Allowance } from '@gig/core/leave/allowances';
+import type { LeaveRequest, LeaveStep } from '@gig/core/leave/schemas';
+import type { Marks } from '@gig/core/leave/workingDays';
+import type { Holiday } from '@gig/core/leave/workSchedule';
+import type { Generated } from 'kysely';
+import type { Bit, JsonText } from '../../platform/db/columns.ts';
+
+type Derived = 'displayName' | 'reviewerName' | 'daysByYear' | 'overAllowance' | 'leftOn';
+
+export interface LeaveRequestRow extends Omit<LeaveRequest, Derived | 'halfDay' | 'version'> {
+  halfDay: Bit;
+  /** Which of its dates cost leave. */
+  counted: Marks;
+}
+
+type InOrganisation<Row> = Row & { orgId: string };
+
+export interface LeaveTables {
+  leaveRequests: LeaveRequestRow & { version: Generated<number> };
+  leaveSteps: InOrganisation<Omit<LeaveStep, 'actorName'> & { requestId: string }>;
+  leaveAllowances: InOrganisation<Allowance>;
+  leaveAdjustments: InOrganisation<Adjustment & { createdBy: string }>;
+  /** The row with no member is the organisation's. */
+  workWeeks: InOrganisation<{ memberId: string | null; weekdays: JsonText }>;
+  holidays: InOrganisation<Holiday>;
+}

@@ -1,0 +1,16 @@
+import { notFound } from '@gig/core/errors';
+import { moduleNames, type Modules, type Organisation } from '@gig/core/orgs/schemas';
+import type { Db } from '../../platform/db/schema.ts';
+import type { OrganisationRow } from './tables.ts';
+
+export function readOrganisationRow(db: Db, orgId: string): Promise<OrganisationRow> {
+  return db.selectFrom('organisations').selectAll().where('id', '=', orgId).executeTakeFirstOrThrow(notFound);
+}
+
+export function toOrganisation({ modulesOffSince, ...row }: OrganisationRow): Organisation {
+  const off = JSON.parse(modulesOffSince) as object;
+  return {
+    ...row,
+    modules: Object.fromEntries(moduleNames.map((name) => [name, !(name in off)])) as Modules,
+  };
+}

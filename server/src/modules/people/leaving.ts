@@ -1,0 +1,44 @@
+import type { Member } from '@gig/core/people/schemas';
+import type { Instant } from '@gig/core/zone';
+import { closeForReview } from '../attendance/closing.ts';
+import type { Transaction } from '../../platform/db/store.ts';
+import type { Caller, Writing } from '../../platform/http/context.ts';
+import { lapsePendingLeave } from '../leave/lapsing.ts';
+import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
+import { stopTimerOf, type Ending } from '../time/stopping.ts';
+import { recordEmployment, revokeInvitesMadeBy } from './membership.ts';
+
+/** A history needs somebody: whoever brought the change about, or failing that the person whom it concerns. */
+export async function actingFor(
+  { db, announce }: Transaction,
+  member: Member,
+  now: Instant,
+): Promise<Writing> {
+  const row = await readOrganisationRow(db, member.orgId);
+  const modulesOffSince = JSON.parse(row.modulesOffSince) as Caller['modulesOffSince'];
+  const caller = { member, organisation: toOrganisation(row), modulesOffSince };
+  return { db, announce, now, madeAt: undefined, caller };
+}
+
+/** Also in modules that are off, as what is open there would return with them. */
+export async function settleLeaver(writing: Writing, person: Member, ending: Ending): Promise<void> {
+  await closeForReview(writing, person);
+  await stopTimerOf(writing, person, ending);
+  await lapsePendingLeave(writing, person);
+}
+
+/** Every way of leaving ends here. Whoever calls it announces that the organisation changed. */
+export async function deactivate(
+  transaction: Transaction,
+  member: Member,
+  now: Instant,
+  actor = member,
+): Promise<void> {
+  if (member.status !== 'active') return;
+  const writing = await actingFor(transaction, actor, now);
+  const { db, caller } = writing;
+  await db.updateTable('members').set({ status: 'deactivated' }).where('id', '=', member.id).execute();
+  await recordEmployment(db, caller.organisation, { id: member.id, status: 'deactivated' }, now);
+  await revokeInvitesMadeBy(db, member);
+  await settleLeaver(writing, member, { at: now });
+}

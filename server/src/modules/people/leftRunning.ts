@@ -1,0 +1,89 @@
+import { plusDays } from '@gig/core/days';
+import type { Member } from '@gig/core/people/schemas';
+import { startOfDay, type Instant } from '@gig/core/zone';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { closeForReview } from '../attendance/closing.ts';
+import type { Db, Tables } from '../../platform/db/schema.ts';
+import type { Transaction } from '../../platform/db/store.ts';
+import type { Writing } from '../../platform/http/context.ts';
+import type { Services } from '../../platform/services.ts';
+import { stopTimerOf } from '../time/stopping.ts';
+import { actingFor, settleLeaver } from './leaving.ts';
+import { readMembers } from './queries.ts';
+
+// What runs on though nobody can end it: its person has left, or its module is off.
+
+/** Keeps each write short, so that check-ins do not wait behind it. */
+const PEOPLE_PER_WRITE = 6;
+/** Whoever switches a module off should see that done at once, in all but a large organisation. */
+const PEOPLE_PER_REQUEST = 200;
+
+// For a query of `members`. Each is written as its partial index is.
+const isCheckedIn = sql<SqlBool>`exists (select 1 from attendance
+  where attendance."memberId" = members.id and attendance.status = 'open')`;
+export const hasTimer = sql<SqlBool>`exists (select 1 from "timeEntries" as timer
+  where timer."memberId" = members.id and timer."end" is null)`;
+const hasPendingLeave = sql<SqlBool>`exists (select 1 from "leaveRequests" as asked
+  where asked."memberId" = members.id and asked."orgId" = members."orgId" and asked.status = 'pending')`;
+
+function isOff(module: string): Expression<SqlBool> {
+  return sql`members."orgId" in (select id from organisations where "modulesOffSince" like ${`%"${module}"%`})`;
+}
+
+function selectStranded(db: Db): SelectQueryBuilder<Tables, 'members', { id: string; orgId: string }> {
+  const hasLeft = sql`members.status = 'deactivated'`;
+  return db.selectFrom('members').select(['id', 'orgId']).where(sql<SqlBool>`(
+    (${hasLeft} and (${isCheckedIn} or ${hasTimer} or ${hasPendingLeave}))
+    or (${isOff('attendance')} and ${isCheckedIn}) or (${isOff('time')} and ${hasTimer}))`);
+}
+
+/** Only the day of somebody's leaving is stored. */
+async function endOfLastDay({ db, caller, now }: Writing, { id, orgId }: Member): Promise<Instant> {
+  const { lastDay } = await db
+    .selectFrom('memberSpells')
+    .select(({ fn }) => fn.max('toDay').as('lastDay'))
+    .where('orgId', '=', orgId)
+    .where('memberId', '=', id)
+    .executeTakeFirstOrThrow();
+  const end = lastDay ? startOfDay(plusDays(lastDay, 1), caller.organisation.timeZone) : now;
+  return end < now ? end : now;
+}
+
+/** Settles some people, and says whether there may be more. The timed job does those. */
+export async function settleStranded(
+  transaction: Transaction,
+  orgId: string,
+  now: Instant,
+  actor?: Member,
+): Promise<boolean> {
+  const { db } = transaction;
+  const limit = actor ? PEOPLE_PER_REQUEST : PEOPLE_PER_WRITE;
+  const found = await selectStranded(db).where('orgId', '=', orgId).limit(limit).execute();
+  for (const person of await readMembers(
+    db,
+    orgId,
+    found.map(({ id }) => id),
+  )) {
+    const writing = await actingFor(transaction, actor ?? person, now);
+    const offSince = writing.caller.modulesOffSince;
+    if (person.status !== 'active')
+      await settleLeaver(writing, person, {
+        at: await endOfLastDay(writing, person),
+        isLatestPossible: true,
+      });
+    if (offSince.attendance) await closeForReview(writing, person);
+    if (offSince.time) await stopTimerOf(writing, person, { at: offSince.time });
+  }
+  return found.length === limit;
+}
+
+/** A queued write can arrive after its module was switched off, and an older database or a backup can hold anything. */
+export async function settleWhatWasLeftRunning({ store, now }: Services): Promise<void> {
+  // An organisation with no Owner is being erased.
+  const owned = sql<SqlBool>`exists (select 1 from members as boss
+    where boss."orgId" = members."orgId" and boss.role = 'owner' and boss.status = 'active')`;
+  const stranded = await selectStranded(store.db).where(owned).execute();
+  for (const orgId of new Set(stranded.map((person) => person.orgId))) {
+    while (await store.write({ orgId }, (transaction) => settleStranded(transaction, orgId, now())));
+  }
+}

@@ -1,0 +1,112 @@
+import { randomUUIDv7 } from 'node:crypto';
+import type { User } from '@gig/core/accounts/schemas';
+import { Refusal } from '@gig/core/errors';
+import type { Organisation } from '@gig/core/orgs/schemas';
+import { roles, type Member, type Role, type Seats } from '@gig/core/people/schemas';
+import { dayIn, type Instant } from '@gig/core/zone';
+import { countOf } from '../../platform/db/counting.ts';
+import type { Db } from '../../platform/db/schema.ts';
+import { readOrganisationRow } from '../orgs/queries.ts';
+import { placeInBranches } from './placement.ts';
+import { readMember } from './queries.ts';
+import type { MemberRow } from './tables.ts';
+
+type ZonedOrganisation = Pick<Organisation, 'id' | 'timeZone'>;
+
+export async function countSeats(db: Db, orgId: string, now: Instant): Promise<Seats> {
+  const members = db.selectFrom('members').where('orgId', '=', orgId).where('status', '=', 'active');
+  const invites = db
+    .selectFrom('invites')
+    .where('orgId', '=', orgId)
+    .where('usedBy', 'is', null)
+    .where('expiresAt', '>', now);
+  const { seatLimit } = await readOrganisationRow(db, orgId);
+  return { used: (await countOf(members)) + (await countOf(invites)), limit: seatLimit };
+}
+
+export async function requireFreeSeat(db: Db, orgId: string, now: Instant): Promise<void> {
+  const { used, limit } = await countSeats(db, orgId, now);
+  if (used >= limit) throw new Refusal('seat_limit', 'Seat limit reached');
+}
+
+export async function requireAnotherOwner(
+  db: Db,
+  { orgId, id }: Pick<Member, 'orgId' | 'id'>,
+): Promise<void> {
+  await db
+    .selectFrom('members')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('role', '=', 'owner')
+    .where('status', '=', 'active')
+    .where('id', '!=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('last_owner', 'Make somebody else an Owner first.'));
+}
+
+/** Records the day on which somebody starts or stops being expected at work. */
+export async function recordEmployment(
+  db: Db,
+  organisation: ZonedOrganisation,
+  { id: memberId, status }: Pick<Member, 'id' | 'status'>,
+  now: Instant,
+): Promise<void> {
+  const today = dayIn(now, organisation.timeZone);
+  if (status === 'active') {
+    await db
+      .insertInto('memberSpells')
+      .values({ orgId: organisation.id, memberId, fromDay: today, toDay: null })
+      .execute();
+  } else {
+    await db
+      .updateTable('memberSpells')
+      .set({ toDay: today })
+      .where('orgId', '=', organisation.id)
+      .where('memberId', '=', memberId)
+      .where('toDay', 'is', null)
+      .execute();
+  }
+}
+
+/** Somebody who is shown out or demoted must not be able to walk back in with a code that they made. */
+export async function revokeInvitesMadeBy(
+  db: Db,
+  { orgId, id }: Pick<Member, 'orgId' | 'id'>,
+  stillGrantable: readonly Role[] = [],
+): Promise<void> {
+  const lost = roles.filter((role) => !stillGrantable.includes(role));
+  if (lost.length === 0) return;
+  await db
+    .deleteFrom('invites')
+    .where('orgId', '=', orgId)
+    .where('createdBy', '=', id)
+    .where('role', 'in', lost)
+    .where('usedBy', 'is', null)
+    .execute();
+}
+
+/** Makes a person an active member. One who comes back keeps their id, and so their records. */
+export async function enrol(
+  db: Db,
+  organisation: ZonedOrganisation,
+  user: User,
+  { id = randomUUIDv7(), role, branchIds }: Pick<Member, 'role' | 'branchIds'> & { id?: string },
+  now: Instant,
+): Promise<Member> {
+  const row: MemberRow = {
+    id,
+    orgId: organisation.id,
+    userId: user.id,
+    displayName: user.displayName,
+    role,
+    status: 'active',
+    homeBranchId: null,
+  };
+  await db
+    .insertInto('members')
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ role, status: 'active' }))
+    .execute();
+  await placeInBranches(db, { ...row, branchIds });
+  await recordEmployment(db, organisation, row, now);
+  return readMember(db, id);
+}

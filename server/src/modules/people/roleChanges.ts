@@ -1,0 +1,47 @@
+import type { Day } from '@gig/core/days';
+import type { Organisation } from '@gig/core/orgs/schemas';
+import type { Member, Role } from '@gig/core/people/schemas';
+import type { RoleChange } from '@gig/core/reports/attendanceTally';
+import { dayIn, type Instant } from '@gig/core/zone';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Db } from '../../platform/db/schema.ts';
+
+// Attendance is expected of workers alone. These rows keep a promotion from rewriting the days before it.
+
+/** The new role holds for the whole of that day. */
+export async function recordRoleChange(
+  db: Db,
+  { timeZone }: Pick<Organisation, 'timeZone'>,
+  { id: memberId, orgId, role: formerRole }: Member,
+  role: Role,
+  now: Instant,
+): Promise<void> {
+  if (role === formerRole) return;
+  await db
+    .insertInto('roleChanges')
+    .values({ orgId, memberId, day: dayIn(now, timeZone), formerRole })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Earliest first. */
+export function listRoleChanges(
+  db: Db,
+  orgId: string,
+  after: Day,
+): Promise<(RoleChange & { memberId: string })[]> {
+  return db
+    .selectFrom('roleChanges')
+    .select(['memberId', 'day', 'formerRole'])
+    .where('orgId', '=', orgId)
+    .where('day', '>', after)
+    .orderBy('day')
+    .execute();
+}
+
+/** For a query of `members`. */
+export function wasWorkerOn(day: Day): Expression<SqlBool> {
+  return sql`coalesce((select "formerRole" from "roleChanges" as later
+    where later."orgId" = members."orgId" and later."memberId" = members.id and later.day > ${day}
+    order by later.day limit 1), members.role) = 'worker'`;
+}

@@ -1,0 +1,69 @@
+import { mergeEdit, mergeSets } from '@gig/core/edits';
+import { forbidden, invalidField } from '@gig/core/errors';
+import { homeAmong } from '@gig/core/people/homeBranch';
+import { grantableRoles } from '@gig/core/people/invites';
+import type { Member, MemberChanges } from '@gig/core/people/schemas';
+import { hasRole, mayEditPerson, oversees } from '@gig/core/permissions';
+import { requireModule } from '../access/caller.ts';
+import { requireOpenBranches } from '../branches/queries.ts';
+import { orgChanged } from '../../platform/events/announcements.ts';
+import type { Writing } from '../../platform/http/context.ts';
+import { deactivate } from './leaving.ts';
+import { recordEmployment, requireAnotherOwner, requireFreeSeat, revokeInvitesMadeBy } from './membership.ts';
+import { placeInBranches } from './placement.ts';
+import { readMember, readVisibleMember } from './queries.ts';
+import { recordRoleChange } from './roleChanges.ts';
+
+function isActiveOwner({ role, status }: Member): boolean {
+  return role === 'owner' && status === 'active';
+}
+
+async function moveBranches({ db, caller }: Writing, before: Member, after: Member): Promise<void> {
+  const added = after.branchIds.filter((branchId) => !before.branchIds.includes(branchId));
+  const removed = before.branchIds.filter((branchId) => !after.branchIds.includes(branchId));
+  await requireOpenBranches(db, after.orgId, added, 'branchIds');
+  if (![...added, ...removed].every((branchId) => oversees(caller, [branchId]))) {
+    throw forbidden('You can only move people in and out of your own branches.');
+  }
+  const [from, to] = [before.homeBranchId, homeAmong(after.branchIds, after.homeBranchId)];
+  if (from !== to && from !== null && !oversees(caller, [from]))
+    throw forbidden('Only an Owner, or a manager of their home branch, can change it.');
+  await placeInBranches(db, after);
+}
+
+export async function changeMember(writing: Writing, memberId: string, edit: MemberChanges): Promise<Member> {
+  const { db, caller, now, announce } = writing;
+  const before = await readVisibleMember(writing, memberId);
+  if (!mayEditPerson(caller, before)) throw forbidden('Only an Owner can change a manager or an Owner.');
+  const changes = mergeEdit(before, edit, { branchIds: mergeSets });
+  const after = { ...before, ...changes };
+  if (after.role !== before.role && !hasRole(caller, 'owner'))
+    throw forbidden('Only an Owner can change roles.');
+  if (before.userId === null) throw forbidden('This person’s account has been erased.');
+  if (isActiveOwner(before) && !isActiveOwner(after)) await requireAnotherOwner(db, before);
+
+  if (after.status === 'deactivated') await deactivate(writing, before, now, caller.member);
+  else if (before.status === 'deactivated') {
+    await requireFreeSeat(db, after.orgId, now);
+    await recordEmployment(db, caller.organisation, after, now);
+  }
+  if (after.role !== before.role) {
+    const maker = { ...caller, member: after };
+    await revokeInvitesMadeBy(db, after, hasRole(maker, 'manager') ? grantableRoles(maker) : []);
+  }
+  await recordRoleChange(db, caller.organisation, before, after.role, now);
+  if (changes.branchIds || changes.homeBranchId) {
+    requireModule(caller, 'branches');
+    if (changes.homeBranchId && !after.branchIds.includes(changes.homeBranchId))
+      throw invalidField('homeBranchId', 'Choose one of this person’s branches.');
+    after.homeBranchId ??= before.homeBranchId;
+    await moveBranches(writing, before, after);
+  }
+  await db
+    .updateTable('members')
+    .set({ role: after.role, status: after.status })
+    .where('id', '=', memberId)
+    .execute();
+  announce(orgChanged(after.orgId));
+  return readMember(db, memberId);
+}

@@ -1,0 +1,84 @@
+import { Readable } from 'node:stream';
+import { NO_BRANCH } from '@gig/core/branches/schemas';
+import { daysBetween } from '@gig/core/days';
+import { forbidden, notFound } from '@gig/core/errors';
+import { oversees } from '@gig/core/permissions';
+import { reportRoutes } from '@gig/core/reports/routes';
+import type { RecordsQuery, ReportQuery } from '@gig/core/reports/schemas';
+import { requireModule } from '../access/caller.ts';
+import { countOf } from '../../platform/db/counting.ts';
+import type { Api } from '../../platform/http/api.ts';
+import type { Asking, Reading } from '../../platform/http/context.ts';
+import { asWritten } from '../../platform/longReads/threads.ts';
+import { splitRange } from './scope.ts';
+
+const ROWS_PER_PIECE = 2_000;
+const MOST_DAYS_PER_PIECE = 31;
+const MOST_DAYS_IN_HALVES = 92;
+
+async function requireBranch({ db, caller }: Reading, { branchId }: ReportQuery): Promise<void> {
+  if (!branchId) return;
+  requireModule(caller, 'branches');
+  if (branchId !== NO_BRANCH) {
+    await db
+      .selectFrom('branches')
+      .select('id')
+      .where('orgId', '=', caller.organisation.id)
+      .where('id', '=', branchId)
+      .executeTakeFirstOrThrow(notFound);
+  }
+  if (!oversees(caller, [branchId])) throw forbidden('You can only report on your own branches.');
+}
+
+function joinJsonObjects(first: Uint8Array, second: Uint8Array): Uint8Array {
+  if (first.length === '{}'.length) return second;
+  if (second.length === '{}'.length) return first;
+  return Buffer.concat([first.subarray(0, -1), Buffer.from(','), second.subarray(1)]);
+}
+
+/** A large organisation's short report is read by two threads at once. A long one leaves a thread free for lists. */
+async function writeReport({ longReads }: Api, reading: Asking, query: ReportQuery): Promise<Uint8Array> {
+  if (daysBetween(query.from, query.to) >= MOST_DAYS_IN_HALVES || !(await longReads.costs.areHigh(reading))) {
+    return longReads.inThread('report', reading, query);
+  }
+  const halves = await longReads.inThreads('report', reading, [
+    { ...query, sections: ['attendance'] },
+    { ...query, sections: ['tasks', 'time', 'leave'] },
+  ]);
+  return halves.reduce(joinJsonObjects);
+}
+
+/** Reads a few days at a time as the client takes them, so that five years need no more memory than those. */
+async function* readInPieces(
+  { longReads }: Api,
+  name: 'timeEntriesCsv' | 'attendanceCsv',
+  reading: Asking,
+  query: RecordsQuery,
+): AsyncGenerator<Uint8Array> {
+  const members = reading.db.selectFrom('members').where('orgId', '=', reading.caller.organisation.id);
+  const people = query.memberId ? 1 : await countOf(members);
+  for (const range of splitRange(query, Math.min(Math.ceil(ROWS_PER_PIECE / people), MOST_DAYS_PER_PIECE))) {
+    yield await longReads.inThread(name, reading, {
+      ...query,
+      ...range,
+      continues: range.from !== query.from,
+    });
+  }
+}
+
+export function serveReports(api: Api): void {
+  api.read(reportRoutes.read, async (reading, { query }) => {
+    await requireBranch(reading, query);
+    return asWritten(reading, writeReport(api, reading, query));
+  });
+  api.read(reportRoutes.csv, async (reading, { query }) => {
+    await requireBranch(reading, query);
+    return api.longReads.inThread('reportCsv', reading, query);
+  });
+  for (const name of ['timeEntriesCsv', 'attendanceCsv'] as const) {
+    api.read(reportRoutes[name], async (reading, { query }) => {
+      await requireBranch(reading, query);
+      return Readable.from(readInPieces(api, name, reading, query), { highWaterMark: 1 });
+    });
+  }
+}

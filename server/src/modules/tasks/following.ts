@@ -1,0 +1,107 @@
+import { plusDays } from '@gig/core/days';
+import { editBetween, isFinished, mayManageTask } from '@gig/core/tasks/rules';
+import { dueAtOf, slotAfterEdit, type Slot } from '@gig/core/tasks/schedule';
+import type { Task, TaskEdit } from '@gig/core/tasks/schemas';
+import { editForOccurrence, type Series } from '@gig/core/tasks/series';
+import { dayIn } from '@gig/core/zone';
+import { isSqlite, unindexed } from '../../platform/db/planning.ts';
+import type { Writing } from '../../platform/http/context.ts';
+import { roundsPerWrite } from './occurrences.ts';
+import { selectTasks, toTask } from './queries.ts';
+import { editAsItStands } from './service.ts';
+
+// How the rounds that are already made follow an edit of their series.
+
+/** Editing a round, with its history and its notices, takes as long as making this many. */
+const EDIT_COST = 4;
+
+interface Round {
+  task: Task;
+  slot: Slot | null;
+}
+
+/** Those that a time may be moved from or to, and earlier ones that were put off until later. */
+async function listRounds({ db, caller, now }: Writing, seriesId: string): Promise<Round[]> {
+  const { id: orgId, timeZone } = caller.organisation;
+  const rounds = selectTasks(db).select('slot');
+  const recent = await rounds
+    .where('seriesId', '=', seriesId)
+    .where('slot', '>=', plusDays(dayIn(now, timeZone), -1))
+    .execute();
+  const putOff = await rounds
+    .where('orgId', '=', orgId)
+    .where('status', '=', 'open')
+    .where('dueAt', '>', now)
+    .where(unindexed('seriesId'), '=', seriesId)
+    .execute();
+  const distinct = new Map([...recent, ...putOff].map((row) => [row.id, row]));
+  return [...distinct.values()].map(({ slot, ...row }) => ({ task: toTask(row), slot }));
+}
+
+/** Nobody has started it, and it is not yet due. */
+function isWaiting({ caller, now }: Writing, task: Task): boolean {
+  return task.status === 'open' && !!task.dueAt && task.dueAt > now && mayManageTask(caller, task);
+}
+
+async function setSlot({ db }: Writing, task: Task, slot: Slot | null): Promise<void> {
+  await db.updateTable('tasks').set({ slot }).where('id', '=', task.id).execute();
+}
+
+/** A moved round takes the new due time, unless it is finished, was given a time of its own, or would be overdue at once. */
+function editForMove({ caller, now }: Writing, task: Task, from: Slot, to: Slot): TaskEdit {
+  const { timeZone } = caller.organisation;
+  const dueAt = dueAtOf(to, timeZone);
+  const follows = !isFinished(task.status) && task.dueAt === dueAtOf(from, timeZone) && dueAt > now;
+  return follows && mayManageTask(caller, task) ? { dueAt } : {};
+}
+
+/** On PostgreSQL no other organisation waits for a write, and another server's edit could come between two parts. */
+function roundsPerPart({ db }: Writing, ...series: Series[]): number {
+  return isSqlite(db) ? Math.ceil(Math.min(...series.map(roundsPerWrite)) / EDIT_COST) : Infinity;
+}
+
+/** Edits a part's worth of the rounds that are not among `editedIds`, and adds them. True once none is left. */
+export async function followEdit(
+  writing: Writing,
+  before: Series,
+  after: Series,
+  editedIds: Set<string>,
+): Promise<boolean> {
+  const edit = editBetween(before, after);
+  const rounds = await listRounds(writing, before.id);
+  const taken = new Set(rounds.map(({ slot }) => slot));
+  const moved: Round[] = [];
+  const most = editedIds.size + roundsPerPart(writing, before, after);
+  for (const { task, slot } of rounds) {
+    const to = slot && slotAfterEdit(before, after, slot);
+    const isMoved = slot && to && !taken.has(to);
+    if (isMoved) {
+      taken.add(to);
+      moved.push({ task, slot: to });
+    }
+    if (editedIds.has(task.id)) continue;
+    const move = isMoved ? editForMove(writing, task, slot, to) : {};
+    const waits = isWaiting(writing, { ...task, dueAt: move.dueAt ?? task.dueAt });
+    const isDropped = waits && !isMoved && to !== slot;
+    if (!isDropped && !move.dueAt && !(waits && Object.keys(edit).length > 0)) continue;
+    if (editedIds.size >= most) return false;
+    editedIds.add(task.id);
+    if (isDropped) {
+      await editAsItStands(writing, task, { status: 'cancelled' });
+      await setSlot(writing, task, null);
+    } else {
+      await editAsItStands(writing, task, { ...(waits && editForOccurrence(task, before, edit)), ...move });
+    }
+  }
+  // They take their new names in the write that saves the series, so that no second round is made for either time.
+  for (const { task, slot } of moved) await setSlot(writing, task, slot);
+  return true;
+}
+
+/** Cancels a part's worth. True once none is left. */
+export async function cancelWaiting(writing: Writing, series: Series): Promise<boolean> {
+  const waiting = (await listRounds(writing, series.id)).filter(({ task }) => isWaiting(writing, task));
+  for (const { task } of waiting.splice(0, roundsPerPart(writing, series)))
+    await editAsItStands(writing, task, { status: 'cancelled' });
+  return waiting.length === 0;
+}

@@ -1,0 +1,80 @@
+import type { NoticeKind } from '@gig/core/notices/kinds';
+import type { Organisation } from '@gig/core/orgs/schemas';
+import { maySeeTask } from '@gig/core/tasks/rules';
+import type { Task } from '@gig/core/tasks/schemas';
+import type { Instant } from '@gig/core/zone';
+import type { Transaction } from '../../platform/db/store.ts';
+import type { Writing } from '../../platform/http/context.ts';
+import { sendNotice } from '../notices/send.ts';
+import { listOverseers, readMembers } from '../people/queries.ts';
+
+/** A write to an organisation's tasks, by a member or, with no `actorId`, by the clock. */
+export interface Dispatch extends Transaction {
+  organisation: Organisation;
+  actorId: string | null;
+  now: Instant;
+}
+
+export function dispatchOf({ db, announce, now, caller }: Writing): Dispatch {
+  return { db, announce, now, organisation: caller.organisation, actorId: caller.member.id };
+}
+
+type Seen = Pick<Task, 'id' | 'orgId' | 'branchId' | 'assigneeIds'>;
+
+/** Reaches those who see the task, and those who saw it `before`. */
+export function announceTask({ announce }: Transaction, task: Seen, before: Seen = task): void {
+  announce({
+    type: 'task.updated',
+    orgId: task.orgId,
+    ids: [task.id],
+    audience: {
+      memberIds: [...before.assigneeIds, ...task.assigneeIds],
+      overseersOf: [before.branchId, task.branchId],
+    },
+  });
+}
+
+/** Sends a notice to those of `memberIds` who are active and may see the task. */
+export async function tell(
+  dispatch: Dispatch,
+  kind: NoticeKind,
+  task: Task,
+  memberIds: readonly string[],
+): Promise<void> {
+  const { db, organisation, actorId } = dispatch;
+  const members = await readMembers(
+    db,
+    task.orgId,
+    memberIds.filter((id) => id !== actorId),
+  );
+  const to = members
+    .filter((member) => member.status === 'active' && maySeeTask({ member, organisation }, task))
+    .map(({ id }) => id);
+  await sendNotice(dispatch, { orgId: task.orgId, kind, subjectId: task.id, actorId, to });
+}
+
+export function peopleOn(task: Task): string[] {
+  return [...task.assigneeIds, task.createdBy];
+}
+
+/** Trouble also goes to those who run the task's branch, since its creator may be off shift. */
+export async function tellOfTrouble(dispatch: Dispatch, kind: NoticeKind, task: Task): Promise<void> {
+  const { branchId } = task;
+  const overseers = branchId ? await listOverseers(dispatch.db, dispatch.organisation, [branchId]) : [];
+  const managers = overseers.filter(({ branchIds }) => branchIds.some((id) => id === branchId));
+  await tell(dispatch, kind, task, [...peopleOn(task), ...managers.map(({ id }) => id)]);
+}
+
+/** Each person gets one notice of a change: the one that says most. */
+export async function tellOfChange(dispatch: Dispatch, before: Task, after: Task): Promise<void> {
+  const added = after.assigneeIds.filter((id) => !before.assigneeIds.includes(id));
+  const removed = before.assigneeIds.filter((id) => !after.assigneeIds.includes(id));
+  const others = peopleOn(after).filter((id) => !added.includes(id) && !removed.includes(id));
+  const movedTo = after.status === before.status ? undefined : after.status;
+  await tell(dispatch, 'task.assigned', after, added);
+  await tell(dispatch, 'task.unassigned', before, removed);
+  if (movedTo === 'blocked') await tellOfTrouble(dispatch, 'task.blocked', after);
+  else if (movedTo === 'done' || movedTo === 'cancelled')
+    await tell(dispatch, `task.${movedTo}`, after, others);
+  else await tell(dispatch, 'task.changed', after, others);
+}

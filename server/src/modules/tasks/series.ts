@@ -1,0 +1,116 @@
+import { randomUUIDv7 } from 'node:crypto';
+import { mergeEdit } from '@gig/core/edits';
+import { notFound, Refusal } from '@gig/core/errors';
+import type { Page } from '@gig/core/fields';
+import { mayManageTask } from '@gig/core/tasks/rules';
+import {
+  seriesMerges,
+  type NewSeries,
+  type Series,
+  type SeriesChanges,
+  type SeriesQuery,
+} from '@gig/core/tasks/series';
+import type { Instant } from '@gig/core/zone';
+import { overseenBranch } from '../access/visibility.ts';
+import { readPageByName } from '../../platform/db/paging.ts';
+import { UNFINISHED, type NextPart, type Reading, type Writing } from '../../platform/http/context.ts';
+import { admitRounds } from '../../platform/limits/rounds.ts';
+import type { Usage } from '../../platform/limits/usage.ts';
+import { cancelWaiting, followEdit } from './following.ts';
+import { findSeriesRow, makeOccurrences, toSeries } from './occurrences.ts';
+import { checkPlacement } from './service.ts';
+import type { SeriesRow } from './tables.ts';
+import { announceTask, dispatchOf } from './notify.ts';
+
+export async function listSeries({ db, caller }: Reading, query: SeriesQuery): Promise<Page<Series>> {
+  let running = db
+    .selectFrom('taskSeries')
+    .selectAll()
+    .where('orgId', '=', caller.organisation.id)
+    .where('stoppedAt', 'is', null)
+    .where(overseenBranch(caller, 'branchId'));
+  if (query.assigneeId) running = running.where('assigneeIds', 'like', `%${query.assigneeId}%`);
+  const page = await readPageByName(running, query, 'title');
+  return { ...page, items: page.items.map(toSeries) };
+}
+
+async function readRunningSeries({ db, caller }: Reading, seriesId: string): Promise<Series> {
+  const row = await findSeriesRow(db, seriesId);
+  if (row?.orgId !== caller.organisation.id || !mayManageTask(caller, row)) throw notFound();
+  if (row.stoppedAt) throw new Refusal('locked', 'This repeating task has been stopped.');
+  return toSeries(row);
+}
+
+function toRow(series: Series, now: Instant): SeriesRow {
+  return {
+    ...series,
+    assigneeIds: JSON.stringify(series.assigneeIds),
+    checklist: JSON.stringify(series.checklist),
+    weekdays: JSON.stringify(series.weekdays),
+    times: JSON.stringify(series.times),
+    since: now,
+    nextDueAt: now,
+    lookedAt: null,
+  };
+}
+
+function withStepIds(checklist: NewSeries['checklist']): Series['checklist'] {
+  return checklist.map(({ id = randomUUIDv7(), text }) => ({ id, text }));
+}
+
+/** Only managers read a series, so its assignees hear of its tasks alone. */
+function announceSeries(writing: Writing, series: Series, before = series): void {
+  announceTask(writing, { ...series, assigneeIds: [] }, { ...before, assigneeIds: [] });
+}
+
+export async function saveSeries(writing: Writing, before: Series, after: Series): Promise<void> {
+  const { id, orgId, ...row } = toRow(after, writing.now);
+  await writing.db.updateTable('taskSeries').set(row).where('id', '=', id).execute();
+  announceSeries(writing, after, before);
+}
+
+export async function addSeries(writing: Writing, fields: NewSeries, usage: Usage): Promise<Series> {
+  const { db, caller, now } = writing;
+  const series: Series = {
+    ...fields,
+    id: fields.id ?? randomUUIDv7(),
+    orgId: caller.organisation.id,
+    checklist: withStepIds(fields.checklist),
+    createdBy: caller.member.id,
+    stoppedAt: null,
+  };
+  await checkPlacement(writing, series);
+  await admitRounds(usage, writing, series);
+  await db.insertInto('taskSeries').values(toRow(series, now)).execute();
+  announceSeries(writing, series);
+  await makeOccurrences(dispatchOf(writing), series.id);
+  return series;
+}
+
+/** The series itself changes in the last part, so an edit that failed half way can be sent again. */
+export function changeSeries(seriesId: string, sent: SeriesChanges, usage: Usage): NextPart<Series> {
+  const editedIds = new Set<string>();
+  let changes: Partial<Series> | undefined;
+  return async (writing) => {
+    const before = await readRunningSeries(writing, seriesId);
+    if (!changes) {
+      const { checklist, ...merged } = mergeEdit(before, sent, seriesMerges);
+      changes = { ...merged, ...(checklist && { checklist: withStepIds(checklist) }) };
+      await checkPlacement(writing, { ...before, ...changes }, before);
+      await admitRounds(usage, writing, { ...before, ...changes }, before);
+    }
+    const after = { ...before, ...changes };
+    if (!(await followEdit(writing, before, after, editedIds))) return UNFINISHED;
+    await saveSeries(writing, before, after);
+    await makeOccurrences(dispatchOf(writing), seriesId);
+    return after;
+  };
+}
+
+export function stopSeries(seriesId: string): NextPart<void> {
+  return async (writing) => {
+    const series = await readRunningSeries(writing, seriesId);
+    if (!(await cancelWaiting(writing, series))) return UNFINISHED;
+    return saveSeries(writing, series, { ...series, stoppedAt: writing.now });
+  };
+}

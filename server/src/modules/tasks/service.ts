@@ -1,0 +1,162 @@
+import { randomUUIDv7 } from 'node:crypto';
+import { forbidden, invalidField, Refusal } from '@gig/core/errors';
+import { maySee } from '@gig/core/permissions';
+import { mergeChanges } from '@gig/core/tasks/edits';
+import {
+  applyEdit,
+  applyTick,
+  changesBetween,
+  checkEdit,
+  isFinished,
+  mayManageTask,
+  maySeeTask,
+  startTask,
+  statusToMoveFrom,
+  type Act,
+} from '@gig/core/tasks/rules';
+import {
+  MAX_ASSIGNEES,
+  type FieldChange,
+  type NewNote,
+  type NewTask,
+  type Task,
+  type TaskChanges,
+  type TaskEdit,
+  type TaskEvent,
+  type TickedTask,
+} from '@gig/core/tasks/schemas';
+import { requireOpenBranches } from '../branches/queries.ts';
+import type { Writing } from '../../platform/http/context.ts';
+import { readMembers } from '../people/queries.ts';
+import { recordEvent } from './history.ts';
+import { readTaskToReportOn } from './lostSight.ts';
+import { insertTask, updateTask } from './rows.ts';
+import { announceTask, dispatchOf, peopleOn, tell, tellOfChange } from './notify.ts';
+
+type Placement = Pick<Task, 'branchId' | 'assigneeIds'>;
+
+/** A queued write counts from its press, but a phone's clock cannot put it in the future or before `earliest`. */
+function actOn({ caller, now, madeAt = now }: Writing, earliest = now): Act {
+  const at = madeAt < earliest ? earliest : madeAt;
+  return { memberId: caller.member.id, at: at > now ? now : at, newId: randomUUIDv7 };
+}
+
+export async function requireAssignable(
+  { db, caller }: Writing,
+  memberIds: readonly string[],
+): Promise<void> {
+  const found = await readMembers(db, caller.organisation.id, memberIds);
+  if (
+    found.filter((member) => member.status === 'active' && maySee(caller, member)).length < memberIds.length
+  ) {
+    throw invalidField('assigneeIds', 'Choose among the active people of your branches.');
+  }
+}
+
+/** Checks only what is new, so that a task with a leaver on it can still be edited. */
+export async function checkPlacement(writing: Writing, after: Placement, before?: Placement): Promise<void> {
+  const { db, caller } = writing;
+  if (after.branchId && after.branchId !== before?.branchId) {
+    await requireOpenBranches(db, caller.organisation.id, [after.branchId], 'branchId');
+    if (!mayManageTask(caller, after)) throw forbidden('You can only give tasks to your own branches.');
+  }
+  if (after.assigneeIds.length > MAX_ASSIGNEES) {
+    throw invalidField('assigneeIds', `A task can have at most ${MAX_ASSIGNEES} people.`);
+  }
+  await requireAssignable(
+    writing,
+    after.assigneeIds.filter((id) => !before?.assigneeIds.includes(id)),
+  );
+}
+
+export async function addTask(writing: Writing, fields: NewTask): Promise<Task> {
+  const task = startTask(writing.caller.organisation.id, fields, actOn(writing));
+  await checkPlacement(writing, task);
+  await insertTask(writing.db, task);
+  announceTask(writing, task);
+  await tell(dispatchOf(writing), 'task.assigned', task, task.assigneeIds);
+  return task;
+}
+
+function kindOf({ field }: FieldChange): TaskEvent['kind'] {
+  return field === 'status' ? 'status' : field === 'assigneeIds' ? 'reassigned' : 'edited';
+}
+
+/** Any refusal comes before the first row is written, so a caller may catch it and go on to other tasks. */
+export async function editTask(writing: Writing, before: Task, sent: TaskChanges): Promise<Task> {
+  const { db, caller } = writing;
+  // The race comes first, so that its loser is told of it and not of its result.
+  const changes = mergeChanges(before, sent);
+  checkEdit(caller, before, changes);
+  const act = actOn(writing, before.updatedAt);
+  const after = applyEdit(before, changes, act);
+  await checkPlacement(writing, after, before);
+  if (after.branchId && isFinished(before.status) && !before.lapsed && !isFinished(after.status)) {
+    await requireOpenBranches(db, after.orgId, [after.branchId], 'branchId');
+  }
+
+  await updateTask(db, before, after);
+  // Lapsing has no line in the history, so the line that ends it starts from open.
+  const from = after.lapsed ? before : { ...before, status: statusToMoveFrom(before) };
+  const changed = changesBetween(from, after);
+  for (const kind of new Set(changed.map(kindOf))) {
+    const text = kind === 'status' ? changes.note : '';
+    await recordEvent(db, after, {
+      ...act,
+      kind,
+      text,
+      changes: changed.filter((one) => kindOf(one) === kind),
+    });
+  }
+  announceTask(writing, after, before);
+  if (changed.length > 0) await tellOfChange(dispatchOf(writing), from, after);
+  if (changes.note && !changes.status) await addNote(writing, after, { text: changes.note });
+  return after;
+}
+
+/** For an edit that follows from something else, such as a hand-over, and so has no version to lose a race with. */
+export function editAsItStands(writing: Writing, task: Task, edit: TaskEdit): Promise<Task> {
+  return editTask(writing, task, { ...edit, version: task.version });
+}
+
+export async function addNote(writing: Writing, task: Task, note: NewNote): Promise<TaskEvent> {
+  const { db } = writing;
+  const event = await recordEvent(db, task, { ...actOn(writing, task.createdAt), ...note, kind: 'note' });
+  const authors = await db
+    .selectFrom('taskEvents')
+    .select('memberId')
+    .distinct()
+    .where('taskId', '=', task.id)
+    .where('kind', '=', 'note')
+    .execute();
+  announceTask(writing, task);
+  await tell(dispatchOf(writing), 'task.noted', task, [
+    ...peopleOn(task),
+    ...authors.map(({ memberId }) => memberId),
+  ]);
+  return event;
+}
+
+/** Also on a finished task: the tick may have waited in a queue while somebody else finished it. */
+export async function tickStep(
+  writing: Writing,
+  taskId: string,
+  itemId: string,
+  done: boolean,
+): Promise<TickedTask> {
+  const before = await readTaskToReportOn(writing, taskId);
+  const isSeen = maySeeTask(writing.caller, before);
+  const answer = (task: Task): TickedTask => (isSeen ? task : { id: task.id });
+  const item = before.checklist.find(({ id }) => id === itemId);
+  if (!item) throw new Refusal('not_found', 'This step was taken off the checklist.');
+  // Somebody who has lost the task can take back only a tick of their own.
+  const isSuccessors = !isSeen && !!item.doneBy && item.doneBy !== writing.caller.member.id;
+  if (done === !!item.doneAt || isSuccessors) return answer(before);
+
+  const act = actOn(writing, before.createdAt);
+  const after = applyTick(before, itemId, done, act);
+  await updateTask(writing.db, before, after);
+  await recordEvent(writing.db, after, { ...act, kind: done ? 'ticked' : 'unticked', text: item.text });
+  announceTask(writing, after);
+  return answer(after);
+}

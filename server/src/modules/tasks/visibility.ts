@@ -1,0 +1,79 @@
+import type { Membership } from '@gig/core/accounts/schemas';
+import { NO_BRANCH } from '@gig/core/branches/schemas';
+import { overseesAll, type Viewer } from '@gig/core/permissions';
+import type { TaskFilter } from '@gig/core/tasks/schemas';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { overseenBranch } from '../access/visibility.ts';
+import { unindexed } from '../../platform/db/planning.ts';
+
+type Condition = Expression<SqlBool>;
+
+/** A manager of more branches than this sees enough of the organisation's tasks to read them together. */
+export const MAX_PARTS = 6;
+
+const unassigned: Condition = sql`tasks.unassigned = 1`;
+
+function assignedTo(memberId: string, { isUnfinished }: Narrowing): Condition {
+  const among = isUnfinished ? sql`and "unfinishedKey" is not null` : sql``;
+  return sql`tasks.id in (select "taskId" from "taskAssignees" where "memberId" = ${memberId} ${among})`;
+}
+
+/** The SQL twin of core's `maySeeTask`. The query must also name the organisation. */
+function overseenOr(own: Condition, viewer: Viewer): Condition {
+  if (overseesAll(viewer)) return sql`true`;
+  if (viewer.member.role === 'worker') return own;
+  return sql`(${overseenBranch(viewer, 'tasks.branchId')} or ${own})`;
+}
+
+/** For a task that the query has found by its id. It does not read the viewer's other assignments. */
+export function visibleTask(viewer: Viewer): Condition {
+  const memberId = viewer.member.id;
+  return overseenOr(
+    sql`exists (select 1 from "taskAssignees" where "taskId" = tasks.id and "memberId" = ${memberId})`,
+    viewer,
+  );
+}
+
+/** Spelt as in the index, where '' stands for no branch. */
+export const branchKey = sql<string>`coalesce(tasks."branchId", '')`;
+
+export interface Narrowing extends Pick<TaskFilter, 'branchId' | 'assigneeId'> {
+  /** The query wants unfinished tasks alone, so a person's history need not be read. */
+  isUnfinished?: boolean;
+}
+
+export function isOnePersons({ member }: Viewer, { assigneeId = 'none' }: Narrowing): boolean {
+  return member.role === 'worker' || assigneeId !== 'none';
+}
+
+/** The organisation's tasks that the viewer may see, narrowed to a branch, an assignee or a `few` that are known. */
+export function visibleWhole(viewer: Membership, narrowing: Narrowing, few?: Condition): Condition {
+  const { branchId, assigneeId } = narrowing;
+  const orgId = few || isOnePersons(viewer, narrowing) ? unindexed('tasks.orgId') : sql.ref('tasks.orgId');
+  const conditions = [
+    sql`${orgId} = ${viewer.organisation.id}`,
+    few,
+    overseenOr(assignedTo(viewer.member.id, narrowing), viewer),
+    branchId && sql`${branchKey} = ${branchId === NO_BRANCH ? '' : branchId}`,
+    assigneeId === 'none' ? unassigned : assigneeId && assignedTo(assigneeId, narrowing),
+  ];
+  return sql`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+}
+
+/** The same tasks in parts that do not overlap. An index serves each part of a manager's, and not the whole. */
+export function visibleParts(viewer: Membership, narrowing: Narrowing, few?: Condition): Condition[] {
+  const { member, organisation } = viewer;
+  if (few || isOnePersons(viewer, narrowing) || overseesAll(viewer) || narrowing.branchId) {
+    return [visibleWhole(viewer, narrowing, few)];
+  }
+  const keys = ['', ...member.branchIds];
+  const among = (some: string[]): Condition => sql`${branchKey} in (${sql.join(some)})`;
+  const overseen = (keys.length > MAX_PARTS ? [keys] : keys.map((key) => [key])).map(
+    (some) => sql<SqlBool>`tasks."orgId" = ${organisation.id} and ${among(some)}`,
+  );
+  if (narrowing.assigneeId) return overseen.map((part) => sql`${part} and ${unassigned}`);
+  return [
+    ...overseen,
+    sql`${visibleWhole(viewer, { ...narrowing, assigneeId: member.id })} and not ${among(keys)}`,
+  ];
+}

@@ -1,0 +1,55 @@
+import { forbidden, notFound } from '@gig/core/errors';
+import { mayDecideFor } from '@gig/core/permissions';
+import { requireReason } from '@gig/core/time/entries';
+import type { Decision, Submission, TimeEntry } from '@gig/core/time/schemas';
+import { checkDecision, entriesToSubmit, SUBMITTED } from '@gig/core/time/weeks';
+import type { Writing } from '../../platform/http/context.ts';
+import { readMembers } from '../people/queries.ts';
+import { announceEntries, recordStep } from './history.ts';
+import { readEntries, readWeek } from './queries.ts';
+import { readTimesheetPerson } from './timesheets.ts';
+
+async function mark(
+  { db }: Writing,
+  entries: readonly TimeEntry[],
+  marks: Pick<TimeEntry, 'status' | 'reviewedBy' | 'comment'>,
+): Promise<TimeEntry[]> {
+  const ids = entries.map(({ id }) => id);
+  if (ids.length > 0) await db.updateTable('timeEntries').set(marks).where('id', 'in', ids).execute();
+  return entries.map((entry) => ({ ...entry, ...marks }));
+}
+
+export async function submitWeek(writing: Writing, submission: Submission): Promise<TimeEntry[]> {
+  const { member } = writing.caller;
+  const { weekStart, memberId = member.id, reason } = submission;
+  const person = await readTimesheetPerson(writing, memberId);
+  requireReason(reason, memberId === member.id);
+
+  const entries = entriesToSubmit(await readWeek(writing, memberId, weekStart), submission);
+  await recordStep(writing, entries, 'submitted', reason);
+  announceEntries(writing, person, entries);
+  return mark(writing, entries, SUBMITTED);
+}
+
+export async function reviewEntries(writing: Writing, decision: Decision): Promise<TimeEntry[]> {
+  const { db, caller } = writing;
+  const { entryIds, status, comment } = decision;
+  const entries = await readEntries(writing, entryIds);
+  if (entries.length < entryIds.length) throw notFound();
+  const byPerson = Map.groupBy(entries, ({ memberId }) => memberId);
+  const people = await readMembers(db, caller.organisation.id, [...byPerson.keys()]);
+  const weeks = people.map((person) => ({ person, theirs: byPerson.get(person.id) ?? [] }));
+  if (
+    !weeks.every(({ person, theirs }) =>
+      theirs.every(({ branchId }) => mayDecideFor(caller, person, branchId)),
+    )
+  ) {
+    throw forbidden('Somebody else must decide on your own hours.');
+  }
+  checkDecision(entries, decision);
+
+  for (const [was, some] of Map.groupBy(entries, (entry) => entry.status))
+    await recordStep(writing, some, was === 'approved' ? 'withdrawn' : status, comment);
+  for (const { person, theirs } of weeks) announceEntries(writing, person, theirs);
+  return mark(writing, entries, { status, reviewedBy: caller.member.id, comment });
+}

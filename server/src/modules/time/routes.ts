@@ -1,0 +1,30 @@
+import { timeRoutes } from '@gig/core/time/routes';
+import type { Api } from '../../platform/http/api.ts';
+import { readTaskTotals } from './queries.ts';
+import { reviewEntries, submitWeek } from './review.ts';
+import { addEntry, changeEntry, removeEntry } from './service.ts';
+import { readTimesheetPerson } from './timesheets.ts';
+
+export function serveTime(api: Api): void {
+  api.read(timeRoutes.list, (reading, { query }) => api.longReads.byCost('timeEntries', reading, query));
+  api.read(timeRoutes.taskTotals, (reading, { query }) => readTaskTotals(reading, query.taskId));
+  api.read(timeRoutes.timesheets, (reading, { query }) => api.longReads.byCost('timesheets', reading, query));
+  api.read(timeRoutes.history, (reading, { query }) => api.longReads.byCost('timeHistory', reading, query));
+  api.read(timeRoutes.person, async (reading, { params }) => {
+    const { id, displayName, role, branchIds, overseenByAll, status } = await readTimesheetPerson(
+      reading,
+      params.id,
+    );
+    return { id, displayName, role, branchIds, overseenByAll, status };
+  });
+
+  api.write(timeRoutes.add, async (writing, { body }) => ({ items: await addEntry(writing, body) }));
+  api.write(timeRoutes.change, async (writing, { params, body }) => ({
+    items: await changeEntry(writing, params.id, body),
+  }));
+  api.write(timeRoutes.remove, async (writing, { params, body }) => ({
+    items: await removeEntry(writing, params.id, body),
+  }));
+  api.write(timeRoutes.submit, async (writing, { body }) => ({ items: await submitWeek(writing, body) }));
+  api.write(timeRoutes.review, async (writing, { body }) => ({ items: await reviewEntries(writing, body) }));
+}

@@ -1,0 +1,46 @@
+import type { Day } from '@gig/core/days';
+import type { TimeEvent, TimeStatus } from '@gig/core/time/schemas';
+import type { Instant } from '@gig/core/zone';
+import type { Bit, JsonText } from '../../platform/db/columns.ts';
+
+/** One day's piece of an entry. */
+export interface TimeEntryRow {
+  id: string;
+  groupId: string;
+  orgId: string;
+  memberId: string;
+  taskId: string | null;
+  branchId: string | null;
+  /** The piece's date in `timeZone`, the organisation's zone when the entry was made. */
+  day: Day;
+  /** The Monday of `day`, so that weeks are listed from an index. */
+  weekStart: Day;
+  timeZone: string;
+  start: Instant;
+  /** Null while the timer runs. */
+  end: Instant | null;
+  breakMin: number;
+  /** Less the break. Zero while running or held, so a total only has to leave out rejected pieces. */
+  minutes: number;
+  /** A stopped timer that overlaps or is too long, kept uncounted for its owner to fix. */
+  held: Bit;
+  note: string;
+  status: TimeStatus;
+  reviewedBy: string | null;
+  comment: string;
+}
+
+export interface TimeEventRow extends Omit<TimeEvent, 'actorName' | 'before' | 'after'> {
+  orgId: string;
+  /** The branch that all its entries share, whose managers may read it too. */
+  branchId: string | null;
+  /** Its zero-padded number within the person's week, which orders events of the same instant. */
+  position: string;
+  before: JsonText | null;
+  after: JsonText | null;
+}
+
+export interface TimeTables {
+  timeEntries: TimeEntryRow;
+  timeEvents: TimeEventRow;
+}
