@@ -1,5 +1,5 @@
 import { HEARTBEAT_MS } from '@gig/core/events';
-import { DESKTOP, expect, foundCompany, sectionTab, shown, test } from './support/fixtures.ts';
+import { DESKTOP, expect, foundCompany, sectionTab, shown, test } from '../support/fixtures.ts';
 
 const STREAM = { match: /^GET \/events/ };
 const POLL_MS = 15_000;

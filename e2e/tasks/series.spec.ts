@@ -1,5 +1,5 @@
-import { guardedSite } from '../server/test/support/rounds.ts';
-import { button, expect, field, shown, test } from './support/fixtures.ts';
+import { guardedSite } from '../../server/test/support/rounds.ts';
+import { button, expect, field, shown, test } from '../support/fixtures.ts';
 
 const FRIDAY = '2026-06-12T08:00:00Z';
 const checkbox = (scope, name) => scope.getByRole('checkbox', { name, exact: true });

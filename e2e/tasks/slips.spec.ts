@@ -1,5 +1,5 @@
-import { button, DESKTOP, expect, field, sectionTab, shown, test } from './support/fixtures.ts';
-import { card, checkbox, CONFLICT, crew, dialog } from './support/tasks.ts';
+import { button, DESKTOP, expect, field, sectionTab, shown, test } from '../support/fixtures.ts';
+import { card, checkbox, CONFLICT, crew, dialog } from '../support/tasks.ts';
 
 async function tapTwice(control, gapMs) {
   await control.hover();

@@ -1,5 +1,5 @@
-import { checkIn, checkOut, north, staffedSite } from '../server/test/support/attendance.ts';
-import { button, DESKTOP, expect, field, sectionTab, shown, test } from './support/fixtures.ts';
+import { checkIn, checkOut, north, staffedSite } from '../../server/test/support/attendance.ts';
+import { button, DESKTOP, expect, field, sectionTab, shown, test } from '../support/fixtures.ts';
 
 const NOW = '2026-06-08T08:00:00.000Z';
 const records = async (person) => (await person.get('attendance?from=2026-06-07&to=2026-06-09')).items;

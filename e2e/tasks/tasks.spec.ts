@@ -1,5 +1,5 @@
-import { button, DESKTOP, expect, field, shown, test } from './support/fixtures.ts';
-import { card, checkbox, CONFLICT, crew, dialog, NOW } from './support/tasks.ts';
+import { button, DESKTOP, expect, field, shown, test } from '../support/fixtures.ts';
+import { card, checkbox, CONFLICT, crew, dialog, NOW } from '../support/tasks.ts';
 
 async function choose(page, label, ...names) {
   await button(page, new RegExp(`^${label}:`)).click();

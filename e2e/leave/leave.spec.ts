@@ -10,8 +10,8 @@ import {
   record,
   SATURDAY,
   TUESDAY,
-} from '../server/test/support/leave.ts';
-import { button, DESKTOP, expect, field, sectionTab, shown, test } from './support/fixtures.ts';
+} from '../../server/test/support/leave.ts';
+import { button, DESKTOP, expect, field, sectionTab, shown, test } from '../support/fixtures.ts';
 
 const now = NOW;
 const sheet = (page) => page.getByRole('dialog').last();

@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
-import { FIRST_SCREEN_MS } from '../app/src/screens/sync/useAfterFirstScreen.ts';
-import { staffedSite } from '../server/test/support/attendance.ts';
-import { button, DESKTOP, expect, field, sectionTab, shown, SITE, test } from './support/fixtures.ts';
+import { FIRST_SCREEN_MS } from '../../app/src/screens/sync/useAfterFirstScreen.ts';
+import { staffedSite } from '../../server/test/support/attendance.ts';
+import { button, DESKTOP, expect, field, sectionTab, shown, SITE, test } from '../support/fixtures.ts';
 
 const FIRST_SCREEN_BYTES = 520_000;
 const LATER_SCREENS = /laterScreens-\w+\.js$/;

@@ -1,5 +1,5 @@
-import { checkIn, staffedSite } from '../server/test/support/attendance.ts';
-import { button, DESKTOP, expect, field, foundCompany, shown, signUp, test } from './support/fixtures.ts';
+import { checkIn, staffedSite } from '../../server/test/support/attendance.ts';
+import { button, DESKTOP, expect, field, foundCompany, shown, signUp, test } from '../support/fixtures.ts';
 
 const dialog = (page) => page.getByRole('dialog');
 

@@ -1,4 +1,4 @@
-import { startRestorable } from '../server/test/support/restoring.ts';
+import { startRestorable } from '../../server/test/support/restoring.ts';
 import {
   button,
   DESKTOP,
@@ -8,7 +8,7 @@ import {
   SITE,
   test as base,
   WEB_DIR,
-} from './support/fixtures.ts';
+} from '../support/fixtures.ts';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.

@@ -1,10 +1,10 @@
 import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { writeServiceWorker } from '../scripts/service-worker.ts';
-import { staffedSite } from '../server/test/support/attendance.ts';
-import { startStandIn } from '../server/test/support/standIn.ts';
-import { button, expect, field, sectionTab, shown, SITE, test } from './support/fixtures.ts';
+import { writeServiceWorker } from '../../scripts/service-worker.ts';
+import { staffedSite } from '../../server/test/support/attendance.ts';
+import { startStandIn } from '../../server/test/support/standIn.ts';
+import { button, expect, field, sectionTab, shown, SITE, test, WEB_DIR } from '../support/fixtures.ts';
 
 const at = (time) => `2026-06-08T${time}:00.000Z`;
 const TODAY = 'from=2026-06-08&to=2026-06-08';
@@ -266,7 +266,7 @@ const released = test.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   server: async ({}, use) => {
     const webDir = mkdtempSync(path.join(tmpdir(), 'gig-web-'));
-    cpSync(path.resolve(import.meta.dirname, '../app/dist'), webDir, {
+    cpSync(WEB_DIR, webDir, {
       recursive: true,
       filter: (file) => !/\.(br|gz)$/.test(file),
     });

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { log, NOW } from '../server/test/support/time.ts';
-import { button, DESKTOP, expect, field, foundCompany, shown, test } from './support/fixtures.ts';
+import { log, NOW } from '../../server/test/support/time.ts';
+import { button, DESKTOP, expect, field, foundCompany, shown, test } from '../support/fixtures.ts';
 
 const figure = (page, name) => page.getByTestId(`figure:${name}`).filter({ visible: true });
 

@@ -1,4 +1,4 @@
-import { at, log, MONDAY, NOW, weekOf } from '../server/test/support/time.ts';
+import { at, log, MONDAY, NOW, weekOf } from '../../server/test/support/time.ts';
 import {
   button,
   DESKTOP,
@@ -9,7 +9,7 @@ import {
   shown,
   SITE,
   test,
-} from './support/fixtures.ts';
+} from '../support/fixtures.ts';
 
 const ONLY_TIME = { tasks: false, attendance: false, leave: false, branches: false };
 

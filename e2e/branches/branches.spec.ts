@@ -1,4 +1,4 @@
-import { button, DESKTOP, expect, field, foundCompany, shown, test } from './support/fixtures.ts';
+import { button, DESKTOP, expect, field, foundCompany, shown, test } from '../support/fixtures.ts';
 
 test('a branch is edited, and can be deleted only once nobody belongs to it', async ({ server, open }) => {
   const { owner, hire, addBranch } = await foundCompany(server);

@@ -1,4 +1,13 @@
-import { button, DESKTOP, expect, field, foundCompany, sectionTab, shown, test } from './support/fixtures.ts';
+import {
+  button,
+  DESKTOP,
+  expect,
+  field,
+  foundCompany,
+  sectionTab,
+  shown,
+  test,
+} from '../support/fixtures.ts';
 
 test('a link that is opened while signed out is followed after signing in', async ({ server, open }) => {
   const { owner } = await foundCompany(server);

@@ -11,7 +11,7 @@ import {
   shown,
   SITE,
   test,
-} from './support/fixtures.ts';
+} from '../support/fixtures.ts';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 

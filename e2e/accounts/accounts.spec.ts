@@ -1,4 +1,4 @@
-import { openMailbox } from '../server/test/support/mailbox.ts';
+import { openMailbox } from '../../server/test/support/mailbox.ts';
 import {
   button,
   expect,
@@ -9,7 +9,7 @@ import {
   shown,
   signUp,
   test,
-} from './support/fixtures.ts';
+} from '../support/fixtures.ts';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 

@@ -1,4 +1,4 @@
-import { button, DESKTOP, expect, field, PHONE, sectionTab, shown, test } from './support/fixtures.ts';
+import { button, DESKTOP, expect, field, PHONE, sectionTab, shown, test } from '../support/fixtures.ts';
 import {
   createOrganisation,
   expectPayroll,
@@ -18,7 +18,7 @@ import {
   tick,
   type,
   visible,
-} from './support/week.ts';
+} from '../support/week.ts';
 
 const DOCK = { name: 'Dockside Depot', lat: 51.5, lng: -0.02, typed: '51.5, -0.02', start: '2200' };
 const MALL = { name: 'Northgate Mall', lat: 51.55, lng: -0.1, typed: '51,55 -0,1', start: '10 pm' };

@@ -1,10 +1,10 @@
 import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import { staffedSite } from '../server/test/support/attendance.ts';
-import { DEMO_NOW as now, test } from './support/demo.ts';
-import { button, DESKTOP, expect, field, foundCompany, sectionTab } from './support/fixtures.ts';
-import { toursOf } from './support/tour.ts';
+import { staffedSite } from '../../server/test/support/attendance.ts';
+import { DEMO_NOW as now, test } from '../support/demo.ts';
+import { button, DESKTOP, expect, field, foundCompany, sectionTab } from '../support/fixtures.ts';
+import { toursOf } from '../support/tour.ts';
 
 const sizes = { 'a small phone': { viewport: { width: 360, height: 740 } }, 'a desktop': DESKTOP };
 const sheets = (page) => page.locator('[aria-modal]');
@@ -96,7 +96,7 @@ for (const role of ['visitor', 'leaver', 'worker', 'owner']) {
 }
 
 test('the tour leaves out no screen', async ({ demo }) => {
-  const source = path.resolve(import.meta.dirname, '../app/src');
+  const source = path.resolve(import.meta.dirname, '../../app/src');
   const matches = (files, pattern) =>
     globSync(files, { cwd: source }).flatMap((file) =>
       [...readFileSync(path.join(source, file), 'utf8').matchAll(pattern)].map(([, found]) => found),

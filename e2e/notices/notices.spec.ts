@@ -1,4 +1,4 @@
-import { button, expect, foundCompany, sectionTab, shown, test } from './support/fixtures.ts';
+import { button, expect, foundCompany, sectionTab, shown, test } from '../support/fixtures.ts';
 
 test('the bell keeps what came while the app was closed, and a tap opens the subject', async ({
   server,

@@ -1,4 +1,4 @@
-import { button, expect, field, foundCompany, PASSWORD, shown, test } from './support/fixtures.ts';
+import { button, expect, field, foundCompany, PASSWORD, shown, test } from '../support/fixtures.ts';
 
 test('two people with one name are told apart in a filter and in People, where search folds letters', async ({
   server,

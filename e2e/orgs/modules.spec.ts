@@ -1,5 +1,5 @@
 import { moduleNames } from '@gig/core/orgs/schemas';
-import { everyCombination } from '../server/test/support/modules.ts';
+import { everyCombination } from '../../server/test/support/modules.ts';
 import {
   button,
   DESKTOP,
@@ -10,7 +10,7 @@ import {
   sectionTab,
   shown,
   test,
-} from './support/fixtures.ts';
+} from '../support/fixtures.ts';
 
 const titleOf = (name) => name[0].toUpperCase() + name.slice(1);
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });

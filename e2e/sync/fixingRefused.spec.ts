@@ -1,7 +1,7 @@
-import { sync } from '../app/src/locales/en/sync.ts';
-import { staffedSite } from '../server/test/support/attendance.ts';
-import { at, weekOf } from '../server/test/support/time.ts';
-import { button, expect, field, shown, test } from './support/fixtures.ts';
+import { sync } from '../../app/src/locales/en/sync.ts';
+import { staffedSite } from '../../server/test/support/attendance.ts';
+import { at, weekOf } from '../../server/test/support/time.ts';
+import { button, expect, field, shown, test } from '../support/fixtures.ts';
 
 const NOW = at('18:00');
 const WRITES = { match: /^(POST|PATCH) \/orgs\/.*(tasks|time-entries)/ };

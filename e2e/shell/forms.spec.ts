@@ -1,5 +1,5 @@
-import { checkIn, staffedSite } from '../server/test/support/attendance.ts';
-import { button, expect, field, foundCompany, shown, test } from './support/fixtures.ts';
+import { checkIn, staffedSite } from '../../server/test/support/attendance.ts';
+import { button, expect, field, foundCompany, shown, test } from '../support/fixtures.ts';
 
 async function openOrganisationSheet(open, owner) {
   const page = await open(owner, '/');
