@@ -9,7 +9,8 @@ import { tablesOf, withFile } from './backups/files.ts';
 import { isDamage } from './dataFolder.ts';
 import { applyMigrations } from './migrate.ts';
 import type { Db } from './schema.ts';
-import { databaseFile, withKysely } from './sqlite.ts';
+import { databaseFile } from './sqlite.ts';
+import { withKysely } from './sqliteKysely.ts';
 
 const GLANCE_EVERY_MS = 1000;
 const READ_EVERY_MS = 60_000;

@@ -1,11 +1,9 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { Kysely, SqliteDialect, SqliteQueryCompiler, type QueryCompiler } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import type { Engine } from './engine.ts';
-import { directRunners } from './prepared.ts';
-import type { Db, Tables } from './schema.ts';
+import type { Db } from './schema.ts';
+import { withKysely } from './sqliteKysely.ts';
 import { SqliteScrubber } from './sqliteScrub.ts';
 
 const MAX_WRITES_PER_COMMIT = 256;
@@ -31,38 +29,6 @@ function holdsUnbounded(writes: readonly WaitingWrite[]): boolean {
 
 export function databaseFile(dataDir: string): string {
   return path.join(dataDir, 'workforce.sqlite');
-}
-
-/** SQLite plans most queries again at each new value of a bare parameter, and never for one behind a plus. */
-class PlannedOnceCompiler extends SqliteQueryCompiler {
-  protected override getCurrentParameterPlaceholder(): string {
-    return '+?';
-  }
-}
-
-class PlannedOnceDialect extends SqliteDialect {
-  override createQueryCompiler(): QueryCompiler {
-    return new PlannedOnceCompiler();
-  }
-}
-
-export function withKysely(connection: Database.Database): Db {
-  const statements = new LRUCache<string, Database.Statement>({
-    max: 500,
-    memoMethod: (sql) => connection.prepare(sql),
-  });
-  const database = {
-    prepare: (sql: string) => statements.memo(sql),
-    close: () => connection.close(),
-  };
-  const db = new Kysely<Tables>({ dialect: new PlannedOnceDialect({ database }) });
-  directRunners.set(db, (sql, parameters) => {
-    const statement = statements.memo(sql);
-    if (statement.reader) return statement.all(parameters);
-    statement.run(parameters);
-    return [];
-  });
-  return db;
 }
 
 export function openSqliteReader(dataDir: string): Db {

@@ -13,7 +13,7 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { OperatorError } from '../../settings.ts';
 import { readApplied } from '../migrate.ts';
-import { withKysely } from '../sqlite.ts';
+import { withKysely } from '../sqliteKysely.ts';
 
 /** Told what is being done, as it happens. */
 export type Progress = (line: string) => void;

@@ -8,7 +8,7 @@ import { applyMigrations, MIGRATION_LOCK, readApplied } from '../migrate.ts';
 import { openPostgres } from '../postgres.ts';
 import { IN_USE_LOCK } from '../relay.ts';
 import type { Db } from '../schema.ts';
-import { withKysely } from '../sqlite.ts';
+import { withKysely } from '../sqliteKysely.ts';
 import type { Restoring } from './embedded.ts';
 import { requireSound, tablesOf, timeStamp, withFile, writeWhole, type Progress } from './files.ts';
 
