@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { test } from 'node:test';
+import { migrations } from '../server/src/migrations/index.ts';
 import { attemptLimits } from '../server/src/modules/accounts/throttle.ts';
 import { openStore } from '../server/src/platform/db/store.ts';
 import { runJobs } from '../server/src/jobs.ts';
@@ -27,7 +28,7 @@ async function twoServers(t) {
 
 async function twoStores(t, site) {
   const settings = readSettings(site.env);
-  const stores = await Promise.all([openStore(settings), openStore(settings)]);
+  const stores = await Promise.all([openStore(settings, migrations), openStore(settings, migrations)]);
   t.after(() => Promise.all(stores.map((store) => store.close())));
   return stores;
 }

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import type { FastifyInstance } from 'fastify';
+import { migrations } from './migrations/index.ts';
 import { buildApi } from './app.ts';
 import { claimDataFolder, noteDatabase, refuseLostDatabase } from './platform/db/dataFolder.ts';
 import { databaseFile } from './platform/db/sqlite.ts';
@@ -45,9 +46,9 @@ async function warnIfNotMoved({ settings, store }: Services): Promise<void> {
 }
 
 async function openData(settings: Settings): Promise<Store> {
-  if (settings.databaseUrl) return openStore(settings);
+  if (settings.databaseUrl) return openStore(settings, migrations);
   refuseLostDatabase(settings.dataDir);
-  const store = await openStore(settings);
+  const store = await openStore(settings, migrations);
   noteDatabase(settings.dataDir);
   return store;
 }

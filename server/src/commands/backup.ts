@@ -1,6 +1,7 @@
 import { existsSync, globSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import type { Command } from 'commander';
+import { migrations } from '../migrations/index.ts';
 import { backUpSqlite } from '../platform/db/backups/embedded.ts';
 import { timeStamp, withFile } from '../platform/db/backups/files.ts';
 import { OperatorError, readSettings } from '../platform/settings.ts';
@@ -39,9 +40,9 @@ async function backup(destination: string): Promise<void> {
   const file = chooseFile(destination);
   if (settings.databaseUrl) {
     const { backUpPostgres } = await import('../platform/db/backups/postgres.ts');
-    await backUpPostgres(settings.databaseUrl, file, console.error);
+    await backUpPostgres(settings.databaseUrl, file, migrations, console.error);
   } else {
-    await backUpSqlite(requireDatabaseFile(settings), file, console.error);
+    await backUpSqlite(requireDatabaseFile(settings), file, migrations, console.error);
   }
   await refuseEmptyAfterFull(file);
   console.log(`Saved ${file}`);

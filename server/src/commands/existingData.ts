@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { migrations } from '../migrations/index.ts';
 import { refuseLostDatabase } from '../platform/db/dataFolder.ts';
 import { databaseFile } from '../platform/db/sqlite.ts';
 import { openStore } from '../platform/db/store.ts';
@@ -17,7 +18,7 @@ export function requireDatabaseFile({ dataDir }: Settings): string {
 export async function withExistingData(work: (services: Services) => Promise<void>): Promise<void> {
   const settings = readSettings(process.env);
   if (!settings.databaseUrl) requireDatabaseFile(settings);
-  const store = await openStore(settings);
+  const store = await openStore(settings, migrations);
   try {
     await work(servicesOf(settings, store));
   } finally {

@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { migrations } from '../migrations/index.ts';
 import { requireSound } from '../platform/db/backups/files.ts';
 import { claimDataFolder } from '../platform/db/dataFolder.ts';
 import { OperatorError, readSettings } from '../platform/settings.ts';
@@ -12,10 +13,10 @@ async function move({ replace = false }: { replace?: boolean }): Promise<void> {
   // A server that kept running would take writes that the move has already passed.
   using _claim = claimDataFolder(settings.dataDir);
   console.error(`Checking ${file} …`);
-  await requireSound(file);
+  await requireSound(file, migrations);
   const { restorePostgres } = await import('../platform/db/backups/postgres.ts');
   // Nothing is lost in a move, so the file goes over as it is.
-  await restorePostgres(settings.databaseUrl, {
+  await restorePostgres(settings.databaseUrl, migrations, {
     dataDir: settings.dataDir,
     replace,
     progress: console.error,

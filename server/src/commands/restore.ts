@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { migrations } from '../migrations/index.ts';
 import { restoreSqlite, type Restoring } from '../platform/db/backups/embedded.ts';
 import { requireSound } from '../platform/db/backups/files.ts';
 import type { Preparing } from '../modules/restores/prepare.ts';
@@ -12,7 +13,7 @@ export const REPLACE_OPTION = [
 export async function restore(replace: boolean, preparing: Preparing): Promise<void> {
   const { settings, source, progress } = preparing;
   progress(`Checking ${source} …`);
-  await requireSound(source);
+  await requireSound(source, migrations);
   const { withPrepared } = await import('../modules/restores/prepare.ts');
   const restoring: Restoring = {
     dataDir: settings.dataDir,
@@ -22,7 +23,7 @@ export async function restore(replace: boolean, preparing: Preparing): Promise<v
   };
   if (!settings.databaseUrl) return restoreSqlite(restoring);
   const { restorePostgres } = await import('../platform/db/backups/postgres.ts');
-  return restorePostgres(settings.databaseUrl, restoring);
+  return restorePostgres(settings.databaseUrl, migrations, restoring);
 }
 
 export function addRestore(program: Command): void {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { REVIEW_RANGE, sightOf } from '@gig/core/attendance/review';
 import { sql } from 'kysely';
-import backToReview from '../../src/platform/db/migrations/012-back-to-review.ts';
+import backToReview from '../../src/migrations/012-back-to-review.ts';
 import { checkIn, checkOut, north, staffedSite } from '../support/attendance.ts';
 import { foundCompany } from '../support/company.ts';
 import { serverForFile } from '../support/suite.ts';

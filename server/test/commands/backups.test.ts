@@ -3,6 +3,7 @@ import { globSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
+import { migrations } from '../../src/migrations/index.ts';
 import { databaseFile } from '../../src/platform/db/sqlite.ts';
 import { openStore } from '../../src/platform/db/store.ts';
 import { installation } from '../support/command.ts';
@@ -86,7 +87,7 @@ test('a backup that is cut short, is no database, or comes from a newer release 
 test('a database from a newer release is refused, and left untouched', async (t) => {
   const site = await installation(t);
   const { dataDir, env } = site;
-  const store = await openStore({ dataDir, databaseUrl: env.DATABASE_URL });
+  const store = await openStore({ dataDir, databaseUrl: env.DATABASE_URL }, migrations);
   // With one of ours missing too, a server that went ahead would try to migrate.
   await store.write({ name: 'test' }, ({ db }) =>
     db.updateTable('migrations').set({ name: '999-future' }).where('name', '=', '008-deletion').execute(),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inNameOrder } from '@gig/core/names';
 import { tellApart } from '@gig/core/people/namesakes';
-import foldTasksAgain from '../../src/platform/db/migrations/015-search-folding.ts';
+import foldTasksAgain from '../../src/migrations/015-search-folding.ts';
 import { checkIn } from '../support/attendance.ts';
 import { foundCompany } from '../support/company.ts';
 import { serverForFile } from '../support/suite.ts';

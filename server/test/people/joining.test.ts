@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import migration from '../../src/platform/db/migrations/011-home-branches.ts';
+import migration from '../../src/migrations/011-home-branches.ts';
 import { clientFor, foundCompany, PASSWORD, signUp } from '../support/company.ts';
 import { listen } from '../support/stream.ts';
 import { serverForFile } from '../support/suite.ts';

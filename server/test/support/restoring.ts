@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
+import { migrations } from '../../src/migrations/index.ts';
 import { restore } from '../../src/commands/restore.ts';
 import { backUpSqlite } from '../../src/platform/db/backups/embedded.ts';
 import { backUpPostgres } from '../../src/platform/db/backups/postgres.ts';
@@ -10,8 +11,8 @@ import { createScratchData, startStandIn } from './standIn.ts';
 /** What the `backup` command does. Gives the file. */
 export async function backUpData({ dataDir, databaseUrl }) {
   const file = path.join(dataDir, `backup-${randomUUID()}.sqlite`);
-  if (databaseUrl) await backUpPostgres(databaseUrl, file, () => {});
-  else await backUpSqlite(databaseFile(dataDir), file, () => {});
+  if (databaseUrl) await backUpPostgres(databaseUrl, file, migrations, () => {});
+  else await backUpSqlite(databaseFile(dataDir), file, migrations, () => {});
   return file;
 }
 

@@ -6,6 +6,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { alreadyDone, isAlreadyDone } from '@gig/core/repeats';
 import pg from 'pg';
+import { migrations } from '../../src/migrations/index.ts';
 import { buildApi } from '../../src/app.ts';
 import { openStore } from '../../src/platform/db/store.ts';
 import { runJobs } from '../../src/jobs.ts';
@@ -52,7 +53,7 @@ function checkAnswer(request, reply, payload) {
  */
 export async function startStandIn({ now, scratch, listenOn = 0, ...settings } = {}) {
   const { remove, ...data } = scratch ?? (await createScratchData());
-  const store = await openStore(data);
+  const store = await openStore(data, migrations);
   let fixedMs = now === undefined ? undefined : Date.parse(now);
   let aheadMs = 0;
   const services = servicesOf({ ...readSettings({}), ...data, ...settings }, store, () =>

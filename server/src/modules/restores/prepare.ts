@@ -2,6 +2,7 @@ import { globSync, mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import type { Instant } from '@gig/core/zone';
 import Database from 'better-sqlite3';
+import { migrations } from '../../migrations/index.ts';
 import { sendOpenRecordsToReview } from '../attendance/restored.ts';
 import { snapshot, type Progress } from '../../platform/db/backups/files.ts';
 import { countOf } from '../../platform/db/counting.ts';
@@ -107,7 +108,7 @@ export async function withPrepared(
   mkdirSync(workshop.dataDir, { recursive: true, mode: 0o700 });
   try {
     await snapshot(source, databaseFile(workshop.dataDir));
-    const store = await openStore(workshop);
+    const store = await openStore(workshop, migrations);
     const setAside = listSetAside(settings.dataDir).filter((file) => file !== replaced);
     await bringUpToDate(servicesOf(workshop, store, now), replaced, setAside, progress).finally(() =>
       store.close(),

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import type { Services } from '../services.ts';
 import { tablesOf, withFile } from './backups/files.ts';
 import { isDamage } from './dataFolder.ts';
-import { applyMigrations } from './migrate.ts';
+import { applyMigrations, type Migrations } from './migrate.ts';
 import type { Db } from './schema.ts';
 import { databaseFile } from './sqlite.ts';
 import { withKysely } from './sqliteKysely.ts';
@@ -27,9 +27,9 @@ export interface DamageWatch {
   close(): Promise<void>;
 }
 
-function listTables(): Promise<string[]> {
+function listTables(migrations: Migrations): Promise<string[]> {
   return withFile(':memory:', {}, async (connection) => {
-    await applyMigrations(withKysely(connection));
+    await applyMigrations(withKysely(connection), migrations);
     return tablesOf(connection);
   });
 }
@@ -53,7 +53,7 @@ async function glanceAt(db: Db, tables: readonly string[]): Promise<string | und
 export function watchForDamage({ settings, store }: Services): DamageWatch {
   const file = databaseFile(settings.dataDir);
   // At the start, as replaying the migrations would hold up punches.
-  const tables = listTables();
+  const tables = listTables(store.migrations);
   let glance: { at: number; damage: string | undefined } | undefined;
   let reader: Worker | undefined;
   let firstRead: Promise<unknown> | undefined;

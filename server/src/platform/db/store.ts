@@ -3,7 +3,7 @@ import { invalidField } from '@gig/core/errors';
 import type { Announcement } from '../events/announcements.ts';
 import type { Settings } from '../settings.ts';
 import type { Engine, Lock, Relay } from './engine.ts';
-import { migrate } from './migrate.ts';
+import { migrate, type Migrations } from './migrate.ts';
 import type { Db } from './schema.ts';
 import { inTurns } from './turns.ts';
 
@@ -16,6 +16,8 @@ export interface Transaction {
 export interface Store {
   /** Sees committed data only. Inside a write, use the transaction's `db`. */
   db: Db;
+  /** What the database has been brought up to. */
+  migrations: Migrations;
   /** All or nothing, and on disk when it resolves. The work must wait for nothing but its own queries. */
   write<Result>(lock: Lock, work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   scrub: Engine['scrub'];
@@ -25,11 +27,14 @@ export interface Store {
   close(): Promise<void>;
 }
 
-export async function openStore({
-  databaseUrl,
-  databaseListenUrl,
-  dataDir,
-}: Pick<Settings, 'databaseUrl' | 'databaseListenUrl' | 'dataDir'>): Promise<Store> {
+export async function openStore(
+  {
+    databaseUrl,
+    databaseListenUrl,
+    dataDir,
+  }: Pick<Settings, 'databaseUrl' | 'databaseListenUrl' | 'dataDir'>,
+  migrations: Migrations,
+): Promise<Store> {
   const engine = databaseUrl
     ? await (await import('./postgres.ts')).openPostgres(databaseUrl, databaseListenUrl)
     : (await import('./sqlite.ts')).openSqlite(dataDir);
@@ -40,7 +45,7 @@ export async function openStore({
   let relay: Relay | undefined;
   try {
     relay = await engine.openRelay?.({ onAnnouncements: publish, onGap: () => committed.emit('gap') });
-    await migrate(engine);
+    await migrate(engine, migrations);
   } catch (error) {
     await relay?.close();
     await engine.close();
@@ -50,6 +55,7 @@ export async function openStore({
   const transact = inTurns(engine, !databaseUrl);
   return {
     db: engine.reader,
+    migrations,
     async write(lock, work) {
       const held: Announcement[] = [];
       const announce = (announcement: Announcement): void => void held.push(announcement);

@@ -2,6 +2,7 @@ import { existsSync, mkdirSync, renameSync } from 'node:fs';
 import path from 'node:path';
 import { OperatorError } from '../../settings.ts';
 import { claimDataFolder, isDamage, noteDatabase } from '../dataFolder.ts';
+import type { Migrations } from '../migrate.ts';
 import { databaseFile } from '../sqlite.ts';
 import { requireSound, snapshot, timeStamp, writeWhole, type Progress } from './files.ts';
 
@@ -14,14 +15,19 @@ export interface Restoring {
   withSource(replaced: string | undefined, install: (source: string) => Promise<void>): Promise<void>;
 }
 
-export async function backUpSqlite(database: string, target: string, progress: Progress): Promise<void> {
+export async function backUpSqlite(
+  database: string,
+  target: string,
+  migrations: Migrations,
+  progress: Progress,
+): Promise<void> {
   await writeWhole(target, async (draft) => {
     progress('Copying the database …');
     await snapshot(database, draft).catch((error: unknown) => {
       throw isDamage(error) ? new OperatorError(`${database} is damaged (${error.message}).`) : error;
     });
     progress('Checking the copy …');
-    await requireSound(draft, database);
+    await requireSound(draft, migrations, database);
   });
 }
 

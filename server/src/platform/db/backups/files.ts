@@ -12,8 +12,8 @@ import {
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { OperatorError } from '../../settings.ts';
-import { readApplied } from '../migrate.ts';
 import { withKysely } from '../sqliteKysely.ts';
+import { readApplied, type Migrations } from '../migrate.ts';
 
 /** Told what is being done, as it happens. */
 export type Progress = (line: string) => void;
@@ -62,14 +62,14 @@ export function snapshot(source: string, target: string): Promise<void> {
 }
 
 /** Refuses a file that is damaged, is not ours, or comes from a newer release. */
-export async function requireSound(file: string, name = file): Promise<void> {
+export async function requireSound(file: string, migrations: Migrations, name = file): Promise<void> {
   if (!existsSync(file)) throw new OperatorError(`There is no file ${name}.`);
   if (statSync(file).isDirectory()) throw new OperatorError(`${name} is a folder. Give one of its files.`);
   // SQLite's own refusal names neither the file nor the reason.
   accessSync(file, constants.R_OK);
   const unsound = new OperatorError(`${name} is damaged, or is not a Gig Workforce database.`);
   await withFile(file, { readonly: true }, async (connection) => {
-    await readApplied(withKysely(connection));
+    await readApplied(withKysely(connection), migrations);
     if (connection.pragma('integrity_check', { simple: true }) !== 'ok') throw unsound;
     if (connection.pragma('foreign_key_check', { simple: true }) !== undefined) throw unsound;
   }).catch((error: unknown) => {

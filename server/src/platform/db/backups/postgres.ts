@@ -4,7 +4,7 @@ import type Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { OperatorError } from '../../settings.ts';
-import { applyMigrations, MIGRATION_LOCK, readApplied } from '../migrate.ts';
+import { applyMigrations, MIGRATION_LOCK, readApplied, type Migrations } from '../migrate.ts';
 import { openPostgres } from '../postgres.ts';
 import { IN_USE_LOCK } from '../relay.ts';
 import type { Db } from '../schema.ts';
@@ -47,19 +47,24 @@ async function exportTable(from: Db, to: Database.Database, table: string): Prom
 }
 
 /** Writes all that `from` sees to a new file, and returns the names of the tables. */
-async function exportAll(from: Db, target: string, progress: Progress): Promise<string[]> {
-  const applied = await readApplied(from);
+async function exportAll(
+  from: Db,
+  target: string,
+  migrations: Migrations,
+  progress: Progress,
+): Promise<string[]> {
+  const applied = await readApplied(from, migrations);
   let tables: string[] = [];
   await writeWhole(target, async (draft) => {
     await withFile(draft, {}, async (to) => {
       to.exec('pragma journal_mode = off; pragma foreign_keys = off; begin');
-      await applyMigrations(withKysely(to), applied);
+      await applyMigrations(withKysely(to), migrations, applied);
       tables = tablesOf(to);
       for (const table of tables) progress(`Copied ${table}: ${await exportTable(from, to, table)} rows`);
       to.exec('commit');
     });
     progress('Checking the copy …');
-    await requireSound(draft, 'The copy');
+    await requireSound(draft, migrations, 'The copy');
   });
   return tables;
 }
@@ -81,7 +86,12 @@ async function importTable(from: Database.Database, to: Db, table: string): Prom
   return count;
 }
 
-export async function backUpPostgres(url: string, target: string, progress: Progress): Promise<void> {
+export async function backUpPostgres(
+  url: string,
+  target: string,
+  migrations: Migrations,
+  progress: Progress,
+): Promise<void> {
   const engine = await openPostgres(url);
   await engine.reader
     .transaction()
@@ -89,18 +99,22 @@ export async function backUpPostgres(url: string, target: string, progress: Prog
     .execute(async (db) => {
       await allowPauses(db);
       if (!(await isSetUp(db))) throw new OperatorError('The database at DATABASE_URL is empty.');
-      await exportAll(db, target, progress);
+      await exportAll(db, target, migrations, progress);
     })
     .finally(() => engine.close());
 }
 
-async function setAside(db: Db, { dataDir, replace, progress }: Restoring): Promise<string> {
+async function setAside(
+  db: Db,
+  migrations: Migrations,
+  { dataDir, replace, progress }: Restoring,
+): Promise<string> {
   if (!replace) {
     throw new OperatorError('DATABASE_URL already holds a database. Add --replace to set it aside.');
   }
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const aside = path.join(dataDir, `replaced-${timeStamp()}.sqlite`);
-  const tables = await exportAll(db, aside, () => undefined).catch((error: unknown) => {
+  const tables = await exportAll(db, aside, migrations, () => undefined).catch((error: unknown) => {
     if (!(error instanceof pg.DatabaseError)) throw error;
     throw new OperatorError(
       `The database at DATABASE_URL cannot be read, and so not kept: ${error.message}. Restore into a new one.`,
@@ -111,17 +125,21 @@ async function setAside(db: Db, { dataDir, replace, progress }: Restoring): Prom
   return aside;
 }
 
-function importAll(source: string, db: Db, progress: Progress): Promise<void> {
+function importAll(source: string, db: Db, migrations: Migrations, progress: Progress): Promise<void> {
   return withFile(source, { readonly: true }, async (from) => {
     from.exec('begin');
-    await applyMigrations(db, await readApplied(withKysely(from)));
+    await applyMigrations(db, migrations, await readApplied(withKysely(from), migrations));
     for (const table of tablesOf(from))
       progress(`Copied ${table}: ${await importTable(from, db, table)} rows`);
   });
 }
 
 /** One transaction, so a failure leaves PostgreSQL as it was. */
-export async function restorePostgres(url: string, restoring: Restoring): Promise<void> {
+export async function restorePostgres(
+  url: string,
+  migrations: Migrations,
+  restoring: Restoring,
+): Promise<void> {
   const engine = await openPostgres(url);
   await engine
     .transact(MIGRATION_LOCK, async (db) => {
@@ -132,8 +150,8 @@ export async function restorePostgres(url: string, restoring: Restoring): Promis
       if (rows.length === 0) {
         throw new OperatorError('The database at DATABASE_URL is in use. Stop every server first.');
       }
-      const replaced = (await isSetUp(db)) ? await setAside(db, restoring) : undefined;
-      await restoring.withSource(replaced, (source) => importAll(source, db, restoring.progress));
+      const replaced = (await isSetUp(db)) ? await setAside(db, migrations, restoring) : undefined;
+      await restoring.withSource(replaced, (source) => importAll(source, db, migrations, restoring.progress));
     })
     .finally(() => engine.close());
 }

@@ -1,5 +1,5 @@
 import { plainAddress } from '@gig/core/accounts/address';
-import type { Db } from '../schema.ts';
+import type { Db } from '../platform/db/schema.ts';
 
 // Somebody in several branches is at home in the one where they have checked in most.
 const homeBranches = `

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { isSqlite } from '../planning.ts';
-import type { Db } from '../schema.ts';
+import { isSqlite } from '../platform/db/planning.ts';
+import type { Db } from '../platform/db/schema.ts';
 
 /** Earlier answers have no date, so their day starts now. */
 async function dateAnswers(db: Db): Promise<void> {

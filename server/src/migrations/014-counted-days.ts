@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db } from '../schema.ts';
+import type { Db } from '../platform/db/schema.ts';
 
 const DAY_MS = 86_400_000;
 const IDS_AT_ONCE = 1000;

@@ -1,6 +1,6 @@
 import { searchTextOf } from '@gig/core/tasks/selection';
 import { sql } from 'kysely';
-import type { Db } from '../schema.ts';
+import type { Db } from '../platform/db/schema.ts';
 
 const TASKS_AT_ONCE = 500;
 

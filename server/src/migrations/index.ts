@@ -1,0 +1,41 @@
+import type { Migrations } from '../platform/db/migrate.ts';
+import accounts from './001-accounts.ts';
+import organisations from './002-organisations.ts';
+import attendance from './003-attendance.ts';
+import tasks from './004-tasks.ts';
+import time from './005-time.ts';
+import leave from './006-leave.ts';
+import notices from './007-notices.ts';
+import deletion from './008-deletion.ts';
+import reports from './009-reports.ts';
+import taskSearch from './010-task-search.ts';
+import homeBranches from './011-home-branches.ts';
+import backToReview from './012-back-to-review.ts';
+import lapsing from './013-lapsing.ts';
+import countedDays from './014-counted-days.ts';
+import searchFolding from './015-search-folding.ts';
+import erasure from './016-erasure.ts';
+import limits from './017-limits.ts';
+import clocks from './018-clocks.ts';
+
+/** In order. A released migration never changes: add another. */
+export const migrations: Migrations = {
+  '001-accounts': accounts,
+  '002-organisations': organisations,
+  '003-attendance': attendance,
+  '004-tasks': tasks,
+  '005-time': time,
+  '006-leave': leave,
+  '007-notices': notices,
+  '008-deletion': deletion,
+  '009-reports': reports,
+  '010-task-search': { sqlite: taskSearch, postgres: '' },
+  '011-home-branches': homeBranches,
+  '012-back-to-review': backToReview,
+  '013-lapsing': lapsing,
+  '014-counted-days': countedDays,
+  '015-search-folding': searchFolding,
+  '016-erasure': erasure,
+  '017-limits': limits,
+  '018-clocks': clocks,
+};
