@@ -16,7 +16,9 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-  testEnvironment: '<rootDir>/test/support/environment.js',
+  // Those need no phone, and run under `node --test`.
+  testPathIgnorePatterns: ['\\.node\\.test\\.ts$'],
+  testEnvironment: '<rootDir>/test/support/environment.cjs',
   setupFilesAfterEnv: ['<rootDir>/test/support/device.ts'],
   transformIgnorePatterns: [`/node_modules/(?!(${transformed.join('|')}))`, '/@react-native/babel-preset/'],
   // A phone's own network layer cannot run here, so axios uses Node's.

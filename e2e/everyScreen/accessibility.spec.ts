@@ -102,7 +102,7 @@ test('the tour leaves out no screen', async ({ demo }) => {
       [...readFileSync(path.join(source, file), 'utf8').matchAll(pattern)].map(([, found]) => found),
     );
   const inSections = matches('screens/*/section.ts', /path: '(.*?)'/g);
-  const outside = matches('navigation/linking.ts', /^ {6}\w+: '(.*?)',$/gm);
+  const outside = matches('shell/linking.ts', /^ {6}\w+: '(.*?)',$/gm);
   expect(inSections).toContain('tasks/:id');
   expect(outside).toContain('sign-in');
   const toured = Object.values(await toursOf(demo)).flatMap((tour) => tour.map((stop) => stop.path));

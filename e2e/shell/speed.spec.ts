@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { FIRST_SCREEN_MS } from '../../app/src/screens/sync/useAfterFirstScreen.ts';
+import { FIRST_SCREEN_MS } from '../../app/src/services/useAfterFirstScreen.ts';
 import { staffedSite } from '../../server/test/support/attendance.ts';
 import { button, DESKTOP, expect, field, sectionTab, shown, SITE, test } from '../support/fixtures.ts';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttempt } from '../services/attempt';
+import { useAttempt } from '../services/api/useAttempt';
 import { Button } from './Button';
 import { Callout } from './Callout';
 import { Halves } from './layout';

@@ -2,7 +2,7 @@ import { NO_BRANCH } from '@gig/core/branches/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Loadable } from '../services/api';
-import { useManagedBranches } from '../services/branches';
+import { useManagedBranches } from '../services/branches/branches';
 import { Capsule } from './Capsules';
 import type { IconName } from './Icon';
 import { PickerSheet, type Option } from './PickerSheet';

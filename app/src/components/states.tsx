@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Loadable } from '../services/api';
-import { explain } from '../services/http';
+import { explain } from '../services/api/http';
 import type { Tone } from '../theme/palette';
 import { radius, space } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { formatCount } from '../locales/counts';
 import { useHome } from '../services/home';
 import { go } from './go';
-import type { Section } from './screens';
+import type { Section } from './routes';
 
 /** The sections that the person's role and modules allow. */
 export const ShownSections = createContext<Section[]>([]);

@@ -4,7 +4,7 @@ import {
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import type { ScreenName, ScreenParams } from './screens';
+import type { ScreenName, ScreenParams } from './routes';
 
 export const navigationRef = createNavigationContainerRef();
 

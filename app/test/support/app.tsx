@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 import { App } from '../../src/App';
-import { clearCache } from '../../src/services/cache';
+import { clearCache } from '../../src/services/api/cache';
 import { tokenVault } from '../../src/services/device/tokenVault';
 import { closeQueues } from '../../src/services/queue/writes';
 import { useSession } from '../../src/stores/session';

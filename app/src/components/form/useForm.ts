@@ -10,7 +10,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
-import { explain } from '../../services/http';
+import { explain } from '../../services/api/http';
 
 export interface Form<Typed extends FieldValues> {
   control: Control<Typed>;

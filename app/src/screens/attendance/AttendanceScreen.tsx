@@ -6,11 +6,11 @@ import { Section } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { useScreenParams } from '../../navigation/go';
-import { useOwnHistory } from '../../services/attendancePunches';
+import { useOwnHistory } from '../../services/attendance/punches';
 import { useMembership } from '../../stores/session';
-import { PunchCard } from './PunchCard';
+import { PunchCard } from './punch/PunchCard';
 import { RecordRow } from './RecordRow';
-import { TeamLog } from './TeamLog';
+import { TeamLog } from './teamLog/TeamLog';
 
 function OwnLog({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { go } from '../../navigation/go';
-import { useRecordsToReview } from '../../services/attendance';
+import { useRecordsToReview } from '../../services/attendance/records';
 import { RecordRow } from './RecordRow';
 
 export function ReviewScreen(): ReactElement {

@@ -11,13 +11,13 @@ import { guardPress } from '../../components/tapGuard';
 import { joinFacts } from '../../locales/format';
 import { t as translate } from '../../locales/i18n';
 import { go } from '../../navigation/go';
-import { useOwnAttendance } from '../../services/attendancePunches';
+import { useOwnAttendance } from '../../services/attendance/punches';
 import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
 import type { HomeParts } from '../home/parts';
 import { formatTimes, marksOf, tintOf } from './describe';
 import { useBranchName } from './RecordRow';
-import { TodayCard } from './TodayCard';
+import { TodayCard } from './punch/TodayCard';
 
 const showWhoIsIn = (): void => go('attendance.main', { only: 'open' });
 

@@ -1,6 +1,6 @@
-import type { Section } from '../../navigation/screens';
+import type { Section } from '../../navigation/routes';
 
-declare module '../../navigation/screens' {
+declare module '../../navigation/routes' {
   interface ScreenParams {
     'attendance.main': { view?: string; day?: string; branchId?: string; only?: string } | undefined;
     'attendance.review': undefined;

@@ -12,9 +12,9 @@ import { useEdit } from '../../components/form/useEdit';
 import { useForm, type Form } from '../../components/form/useForm';
 import { Column } from '../../components/layout';
 import { showToast } from '../../components/Toast';
-import { addBranch, changeBranch, deleteBranch, useBranches } from '../../services/branches';
-import { useMembers, useOpenInvites } from '../../services/people';
-import { usePersonLabels } from '../../services/personLabels';
+import { addBranch, changeBranch, deleteBranch, useBranches } from '../../services/branches/branches';
+import { useMembers, useOpenInvites } from '../../services/people/people';
+import { usePersonLabels } from '../../services/people/personLabels';
 import { useMembership } from '../../stores/session';
 import { FenceFields } from './FenceFields';
 

@@ -1,5 +1,5 @@
 import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
-import { useBrowserMapKey } from '../../services/branches';
+import { useBrowserMapKey } from '../../services/branches/branches';
 import type { FenceMapProps } from './fenceView';
 
 // Fetched only where there is a key. If that fails, the drawing stays.

@@ -1,6 +1,6 @@
-import type { Section } from '../../navigation/screens';
+import type { Section } from '../../navigation/routes';
 
-declare module '../../navigation/screens' {
+declare module '../../navigation/routes' {
   interface ScreenParams {
     /** `edit` is a branch's id, or `new`. */
     'branches.main': { edit?: string } | undefined;

@@ -1,7 +1,7 @@
 import type { Home } from '@gig/core/home/routes';
 import type { ComponentType } from 'react';
 import type { IconName } from '../../components/Icon';
-import type { Audience } from '../../navigation/screens';
+import type { Audience } from '../../navigation/routes';
 import type { Tone } from '../../theme/palette';
 
 export interface Chore {

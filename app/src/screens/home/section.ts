@@ -1,7 +1,7 @@
-import type { Section } from '../../navigation/screens';
+import type { Section } from '../../navigation/routes';
 import { HomeScreen } from './HomeScreen';
 
-declare module '../../navigation/screens' {
+declare module '../../navigation/routes' {
   interface ScreenParams {
     'home.notices': undefined;
     'home.noticePreferences': undefined;

@@ -9,13 +9,13 @@ import { ListScreen } from '../../components/ListScreen';
 import { EmptyState, Loaded } from '../../components/states';
 import { go, useScreenParams } from '../../navigation/go';
 import { useToday } from '../../services/clock';
-import { useOwnRequests } from '../../services/leave';
-import { useBalances } from '../../services/leaveSettings';
+import { useOwnRequests } from '../../services/leave/requests';
+import { useBalances } from '../../services/leave/settings';
 import { useMembership } from '../../stores/session';
-import { AskSheet } from './AskSheet';
-import { Adjustments, BalanceCards, YearStepper } from './Balances';
-import { LinkedRequest } from './LinkedRequest';
-import { RequestCard } from './RequestCard';
+import { AskSheet } from './ask/AskSheet';
+import { Adjustments, BalanceCards, YearStepper } from './allowances/Balances';
+import { LinkedRequest } from './request/LinkedRequest';
+import { RequestCard } from './request/RequestCard';
 
 function OwnBalances(): ReactElement {
   const { t } = useTranslation();

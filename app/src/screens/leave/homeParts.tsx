@@ -9,7 +9,7 @@ import { go } from '../../navigation/go';
 import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
 import type { HomeParts } from '../home/parts';
-import { AbsenceList } from './AbsenceList';
+import { AbsenceList } from './calendar/AbsenceList';
 import { describeSpan } from './describe';
 import { openRequest } from './openRequest';
 

@@ -1,6 +1,6 @@
-import type { Section } from '../../navigation/screens';
+import type { Section } from '../../navigation/routes';
 
-declare module '../../navigation/screens' {
+declare module '../../navigation/routes' {
   interface ScreenParams {
     'leave.main': { request?: string; tab?: string; branch?: string } | undefined;
     'leave.mine': { request?: string } | undefined;

@@ -9,10 +9,10 @@ import { Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/states';
 import { showFailure } from '../../components/Toast';
-import { explain } from '../../services/http';
-import { changeNoticePreferences, useNoticePreferences } from '../../services/notices';
+import { explain } from '../../services/api/http';
+import { changeNoticePreferences, useNoticePreferences } from '../../services/notices/notices';
 import { useMembership } from '../../stores/session';
-import { lookOfKind } from './presentation';
+import { lookOfKind } from './describe';
 
 const groups = [
   { module: 'tasks', topic: 'task' },

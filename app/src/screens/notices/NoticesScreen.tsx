@@ -13,12 +13,12 @@ import { showFailure } from '../../components/Toast';
 import { formatCount } from '../../locales/counts';
 import { formatMoment } from '../../locales/format';
 import { go } from '../../navigation/go';
-import { useAttempt } from '../../services/attempt';
+import { useAttempt } from '../../services/api/useAttempt';
 import { useZone } from '../../services/clock';
 import { useHome } from '../../services/home';
-import { markNoticesRead, useNotices } from '../../services/notices';
+import { markNoticesRead, useNotices } from '../../services/notices/notices';
 import { space } from '../../theme/tokens';
-import { lookOfKind, openNotice, wordsOf } from './presentation';
+import { lookOfKind, openNotice, wordsOf } from './describe';
 
 function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   const { t } = useTranslation();

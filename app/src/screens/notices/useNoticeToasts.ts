@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { showToast } from '../../components/Toast';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
-import { pushGateway, type PushMessage } from '../../services/pushGateway';
+import { pushGateway, type PushMessage } from '../../services/notices/pushGateway';
 import { useMembership } from '../../stores/session';
-import { openNotice, wordsOf } from './presentation';
+import { openNotice, wordsOf } from './describe';
 
 function toast({ notices }: PushMessage): void {
   const [newest] = notices;

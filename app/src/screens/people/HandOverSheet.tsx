@@ -8,8 +8,8 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
-import { useManagedBranches } from '../../services/branches';
-import { handOverOwnership } from '../../services/people';
+import { useManagedBranches } from '../../services/branches/branches';
+import { handOverOwnership } from '../../services/people/people';
 import { useMembership } from '../../stores/session';
 import type { StepProps } from './StatusSheets';
 

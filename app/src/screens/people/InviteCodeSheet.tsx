@@ -12,9 +12,9 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { formatMoment } from '../../locales/format';
-import { useAttempt } from '../../services/attempt';
+import { useAttempt } from '../../services/api/useAttempt';
 import { shareText } from '../../services/device/shareText';
-import { joinLink, revokeInvite } from '../../services/people';
+import { joinLink, revokeInvite } from '../../services/people/people';
 import { useMembership } from '../../stores/session';
 import { useBranchNames } from './useBranchNames';
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
 import { PickerField } from '../../components/form/fields';
 import type { Form } from '../../components/form/useForm';
-import { useBranches, useManagedBranches } from '../../services/branches';
+import { useBranches, useManagedBranches } from '../../services/branches/branches';
 import { useMembership } from '../../stores/session';
 
 export type Placement = Pick<Member, 'role' | 'branchIds' | 'homeBranchId'>;

@@ -9,8 +9,8 @@ import { Loaded } from '../../components/states';
 import { showToast } from '../../components/Toast';
 import { formatDayRange, formatMoment } from '../../locales/format';
 import { useZone } from '../../services/clock';
-import { changeMember, useOpenThings } from '../../services/people';
-import { HandOverOffer } from '../tasks/HandOverOffer';
+import { changeMember, useOpenThings } from '../../services/people/people';
+import { HandOverOffer } from '../tasks/reassign/HandOverOffer';
 import { useSeatAdvice } from './SeatCounter';
 
 export interface StepProps {

@@ -1,6 +1,6 @@
-import type { Section } from '../../navigation/screens';
+import type { Section } from '../../navigation/routes';
 
-declare module '../../navigation/screens' {
+declare module '../../navigation/routes' {
   interface ScreenParams {
     'people.main': { branch?: string; role?: string; invite?: 'new' } | undefined;
   }

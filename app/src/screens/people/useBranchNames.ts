@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useBranches } from '../../services/branches';
+import { useBranches } from '../../services/branches/branches';
 import { useMembership } from '../../stores/session';
 
 /** Names a person's branches. It says nothing where the organisation uses none. */

@@ -8,9 +8,9 @@ import { GroupedList, ListRow } from '../../components/GroupedList';
 import type { IconName } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { formatDayRange } from '../../locales/format';
-import { isShownTo } from '../../navigation/screens';
-import { useAttempt } from '../../services/attempt';
-import { exportCsv, type CsvKind } from '../../services/reports';
+import { isShownTo } from '../../navigation/routes';
+import { useAttempt } from '../../services/api/useAttempt';
+import { exportCsv, type CsvKind } from '../../services/reports/reports';
 import { useMembership } from '../../stores/session';
 
 const files: { kind: CsvKind; icon: IconName }[] = [

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/states';
 import { go, useScreenParams } from '../../navigation/go';
 import { useToday } from '../../services/clock';
-import { useReport } from '../../services/reports';
+import { useReport } from '../../services/reports/reports';
 import { useMembership } from '../../stores/session';
 import { ExportSheet } from './ExportSheet';
 import { AttendanceSection, LeaveSection, TaskSection, TimeSection } from './moduleSections';

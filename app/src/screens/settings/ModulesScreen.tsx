@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showFailure } from '../../components/Toast';
 import { perform } from '../../services/api';
-import { useAttempt } from '../../services/attempt';
+import { useAttempt } from '../../services/api/useAttempt';
 import { useMembership } from '../../stores/session';
 import { space } from '../../theme/tokens';
 import { attendanceSection } from '../attendance/section';

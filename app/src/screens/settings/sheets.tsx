@@ -12,10 +12,10 @@ import { useForm } from '../../components/form/useForm';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { perform } from '../../services/api';
-import { useAccountApi } from '../../services/ownAccount';
+import { useAccountApi } from '../../services/accounts/queries';
 import { useMembership } from '../../stores/session';
-import { NameField } from '../auth/NameField';
-import { ZoneField } from '../auth/ZoneField';
+import { NameField } from '../accounts/NameField';
+import { ZoneField } from '../accounts/ZoneField';
 
 interface Props {
   onClose: () => void;

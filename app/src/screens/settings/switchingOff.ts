@@ -2,7 +2,7 @@ import { orgRoutes } from '@gig/core/orgs/routes';
 import type { ModuleName } from '@gig/core/orgs/schemas';
 import { branchRoutes } from '@gig/core/branches/routes';
 import { t } from '../../locales/i18n';
-import { call } from '../../services/http';
+import { call } from '../../services/api/http';
 
 /** What switching a module off would do now, beyond hiding it. Undefined if that is all. */
 export async function readEffectOfSwitchingOff(name: ModuleName): Promise<string | undefined> {

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { catchUp } from '../../services/live';
+import { catchUp } from '../../services/stream/liveUpdates';
 import { useConnection } from '../../stores/connection';
 import { space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';

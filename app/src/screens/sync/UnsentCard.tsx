@@ -8,17 +8,17 @@ import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { showFailure } from '../../components/Toast';
 import { go } from '../../navigation/go';
-import { useAttempt } from '../../services/attempt';
+import { useAttempt } from '../../services/api/useAttempt';
 import type { QueuedWrite } from '../../services/queue/queuedWrite';
 import { queueOf, useUnsentWrites } from '../../services/queue/writes';
-import { isTaskWrite } from '../../services/taskOverlay';
-import { useRefusedNewTask } from '../../services/taskWrites';
+import { isTaskWrite } from '../../services/tasks/overlay';
+import { useRefusedNewTask } from '../../services/tasks/writes';
 import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
-import { WrittenFields } from '../tasks/Conflicts';
+import { WrittenFields } from '../tasks/detail/Conflicts';
 import { factsOf, reasonOf } from './describeWrite';
-import { FixHours, refusedHoursOf } from './FixHours';
-import { FixTask } from './FixTask';
+import { FixHours, refusedHoursOf } from '../time/entry/FixHours';
+import { FixTask } from '../tasks/editor/FixTask';
 
 function Remedies({ write }: { write: QueuedWrite }): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Column, Section } from '../../components/layout';
 import { showFailure, showToast } from '../../components/Toast';
-import { useAttempt } from '../../services/attempt';
+import { useAttempt } from '../../services/api/useAttempt';
 import { shareText } from '../../services/device/shareText';
 import { useUnsentWrites } from '../../services/queue/writes';
 import { useMembership } from '../../stores/session';

@@ -3,7 +3,7 @@ import { Refusal } from '@gig/core/errors';
 import type { Instant } from '@gig/core/zone';
 import { formatMoment } from '../../locales/format';
 import { t } from '../../locales/i18n';
-import { explain } from '../../services/http';
+import { explain } from '../../services/api/http';
 import type { QueuedWrite } from '../../services/queue/queuedWrite';
 
 /** The fields of queued bodies that are worth reading out. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
 import { ruleMessage } from '../../locales/i18n';
-import { useRefusedTaskWrites } from '../../services/taskWrites';
+import { useRefusedTaskWrites } from '../../services/tasks/writes';
 
 /** For lists, which may not hold the task any more. */
 export function RefusedEdits({

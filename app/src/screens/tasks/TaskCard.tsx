@@ -19,7 +19,7 @@ import { toneOf } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';
 import { FactChips, FactNotes, useTaskFacts } from './TaskFacts';
 import { useMove } from './useMove';
-import { iconOfStatus, moveLabel, type NameOf } from './wording';
+import { iconOfStatus, moveLabel, type NameOf } from './describe';
 
 function NextStep({ task, status }: { task: NamedTask; status: TaskStatus }): ReactElement {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { useNow } from '../../services/clock';
 import { useMembership } from '../../stores/session';
 import type { Tone } from '../../theme/palette';
 import { toneOf } from '../../theme/tones';
-import { assigneesLabel, dueLabel, type NameOf } from './wording';
+import { assigneesLabel, dueLabel, type NameOf } from './describe';
 
 export interface TaskFact {
   label: string;

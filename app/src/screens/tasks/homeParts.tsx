@@ -9,12 +9,12 @@ import { formatCount } from '../../locales/counts';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
 import { useHome } from '../../services/home';
-import { useWithOwnWrites } from '../../services/tasks';
+import { useWithOwnWrites } from '../../services/tasks/queries';
 import { useMembership } from '../../stores/session';
 import type { HomeParts } from '../home/parts';
 import { RefusedEdits } from './RefusedEdits';
 import { TaskCard } from './TaskCard';
-import { useNameOf } from './wording';
+import { useNameOf } from './describe';
 
 const openTask = (id: string): void => go('tasks.detail', { id });
 const openOverdue = (): void => go('tasks.main', { due: 'overdue' });

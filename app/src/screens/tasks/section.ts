@@ -1,7 +1,7 @@
-import type { Section } from '../../navigation/screens';
-import type { FilterParams } from './TaskFilters';
+import type { Section } from '../../navigation/routes';
+import type { FilterParams } from './board/TaskFilters';
 
-declare module '../../navigation/screens' {
+declare module '../../navigation/routes' {
   interface ScreenParams {
     /** `task` is the one whose detail is open beside the board. */
     'tasks.main': (FilterParams & { status?: string; task?: string }) | undefined;

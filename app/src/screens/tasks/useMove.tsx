@@ -7,8 +7,8 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { hideToast, showFailure, showToast } from '../../components/Toast';
-import { useAttempt } from '../../services/attempt';
-import { finishUndoably, queueMove } from '../../services/taskWrites';
+import { useAttempt } from '../../services/api/useAttempt';
+import { finishUndoably, queueMove } from '../../services/tasks/writes';
 import { useMembership } from '../../stores/session';
 
 interface Moving {

@@ -11,17 +11,17 @@ import { KeyFigure } from '../../components/KeyFigure';
 import { formatHours } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
-import { useOwnAttendance } from '../../services/attendancePunches';
+import { useOwnAttendance } from '../../services/attendance/punches';
 import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
-import { useWeek } from '../../services/time';
+import { useWeek } from '../../services/time/queries';
 import { useMembership } from '../../stores/session';
 import type { Chore, HomeParts } from '../home/parts';
-import { useAfterFirstScreen } from '../sync/useAfterFirstScreen';
-import { EntrySheet } from './EntrySheet';
-import { useRecordsWithNoHours } from './unloggedRecords';
-import { RunningTimerCard, TimerCard } from './TimerCard';
-import { useTimer } from './useTimer';
+import { useAfterFirstScreen } from '../../services/useAfterFirstScreen';
+import { EntrySheet } from './entry/EntrySheet';
+import { useRecordsWithNoHours } from './records/unloggedRecords';
+import { RunningTimerCard, TimerCard } from './timer/TimerCard';
+import { useTimer } from './timer/useTimer';
 import { useWeekStart } from './weeks';
 
 function UnloggedOfWeek({ weekStart }: { weekStart: Day }): ReactElement | null {

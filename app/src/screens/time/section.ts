@@ -1,6 +1,6 @@
-import type { Section } from '../../navigation/screens';
+import type { Section } from '../../navigation/routes';
 
-declare module '../../navigation/screens' {
+declare module '../../navigation/routes' {
   interface ScreenParams {
     'time.main': { week?: string; list?: string } | undefined;
     'time.review': { status?: string; branchId?: string; from?: string; to?: string } | undefined;

@@ -1,6 +1,6 @@
 import type { TimeEntry } from '@gig/core/time/schemas';
 import type { Option } from '../../components/PickerSheet';
-import { useOwnUnfinishedTasks } from '../../services/tasks';
+import { useOwnUnfinishedTasks } from '../../services/tasks/queries';
 import { useMembership } from '../../stores/session';
 
 /** The person's unfinished tasks, and that of an entry, which may be finished by now. None with the module off. */

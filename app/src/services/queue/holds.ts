@@ -1,5 +1,5 @@
 import { Refusal } from '@gig/core/errors';
-import type { Request } from '../transport';
+import type { Request } from '../api/transport';
 
 /** Stored writes that wait while they can be undone, by key. Only in memory: the next launch sends them at once. */
 export const holds = new Map<string, Promise<'send' | 'undone'>>();

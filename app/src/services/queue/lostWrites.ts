@@ -1,7 +1,7 @@
 import { Refusal } from '@gig/core/errors';
 import { findLostWrites, MAX_WRITES_ASKED, nameOfWrite } from '@gig/core/restores/lostWrites';
 import type { Answer } from '@gig/core/route';
-import type { Request } from '../transport.ts';
+import type { Request } from '../api/transport.ts';
 import { readBundle } from './archive.ts';
 import type { QueuedWrite } from './queuedWrite.ts';
 import { byReceipt, StoredWrites, withoutAnswer } from './storedWrites.ts';

@@ -1,8 +1,8 @@
 import { Refusal } from '@gig/core/errors';
 import { isAlreadyDone } from '@gig/core/repeats';
 import { NAME_SEPARATOR, nameOfWrite } from '@gig/core/restores/lostWrites';
-import { backoffMs } from '../backoff.ts';
-import type { Request } from '../transport.ts';
+import { backoffMs } from '../api/backoff.ts';
+import type { Request } from '../api/transport.ts';
 import { deliveryMs, KEPT_MS } from './archive.ts';
 import { adoptFormerWrites, findLost, readAllDelivered, readLastDelivered, requeue } from './lostWrites.ts';
 import { NotSaved, type NewWrite, type QueuedWrite } from './queuedWrite.ts';

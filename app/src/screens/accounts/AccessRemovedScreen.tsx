@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { use, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { useAccountWatch } from '../../services/accounts/queries';
+import { MembershipContext } from '../../stores/session';
+import { UnsentList } from '../sync/UnsentList';
+import { AccountFooter } from './AccountFooter';
+import { WelcomeCard } from './WelcomeCard';
+
+export function AccessRemovedScreen(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const organisation = use(MembershipContext)?.organisation;
+  useAccountWatch();
+  if (!organisation) return null;
+  return (
+    <WelcomeCard
+      title={t('auth.removed.title')}
+      subtitle={t('auth.removed.subtitle', { name: organisation.name })}
+    >
+      <UnsentList />
+      <Button label={t('auth.joinAnother')} onPress={() => navigation.navigate('join')} />
+      <AccountFooter exceptOrgId={organisation.id} />
+    </WelcomeCard>
+  );
+}

@@ -1,0 +1,118 @@
+import { accountRoutes } from '@gig/core/accounts/routes';
+import { LINK_PATH, passwordChange, profile, type SignedInByLink } from '@gig/core/accounts/schemas';
+import { useRoute } from '@react-navigation/native';
+import Constants from 'expo-constants';
+import { getLinkingURL, openURL } from 'expo-linking';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { PasswordField } from '../../components/form/fields';
+import { Submit } from '../../components/form/FormSheet';
+import { useForm } from '../../components/form/useForm';
+import { goToLanding } from '../../navigation/landing';
+import { beginSession } from '../../services/session/session';
+import { perform } from '../../services/api';
+import { useAttempt } from '../../services/api/useAttempt';
+import { verifyLink } from '../../services/accounts/queries';
+import { useSession } from '../../stores/session';
+import { NameField } from './NameField';
+import { WelcomeCard } from './WelcomeCard';
+
+type Step = 'tap' | 'name' | 'passwordEnded' | 'passwordForgotten' | 'done';
+
+/** Read at the press, as a newer link may have been opened over this screen. */
+function readToken(): string {
+  return /#token=([\w-]+)/.exec(getLinkingURL() ?? '')?.[1] ?? '';
+}
+
+/** Opening the link uses nothing up, since mail scanners open links too. */
+function Tap({ onSignedIn }: { onSignedIn: (next: Step) => void }): ReactElement {
+  const { t } = useTranslation();
+  const { from, then } = (useRoute().params ?? {}) as { from?: string; then?: string };
+  const present = useSession((session) => session.account?.user.email);
+  const { attempt, busy, error } = useAttempt();
+  // The link is spent once it is verified, so a retry goes on from there.
+  const verified = useRef<SignedInByLink>(null);
+  const offersApp = Platform.OS === 'web' && from === 'app';
+
+  async function signIn(): Promise<void> {
+    const answer = verified.current ?? (await verifyLink(readToken()));
+    verified.current = answer;
+    await beginSession(answer);
+    if (answer.isNew) onSignedIn('name');
+    else if (answer.passwordEnded) onSignedIn('passwordEnded');
+    else onSignedIn(then === 'password' ? 'passwordForgotten' : 'done');
+  }
+
+  function openApp(): void {
+    const query = then === 'password' ? '?then=password' : '';
+    void openURL(`${String(Constants.expoConfig?.scheme)}://${LINK_PATH}${query}#token=${readToken()}`);
+  }
+
+  return (
+    <WelcomeCard title={t('auth.link.title')} subtitle={t('auth.link.subtitle')}>
+      {!!present && !busy && !error && (
+        <Callout tone="info" message={t('auth.link.replaces', { email: present })} />
+      )}
+      {!!error && <Callout tone="danger" message={error} />}
+      {offersApp && <Button icon="phone-portrait-outline" label={t('auth.link.openApp')} onPress={openApp} />}
+      <Button
+        kind={offersApp ? 'secondary' : 'primary'}
+        label={t(offersApp ? 'auth.link.inBrowser' : 'auth.signIn.title')}
+        onPress={() => void attempt(signIn)}
+        busy={busy}
+      />
+      <Button kind="plain" label={t('common.cancel')} onPress={goToLanding} />
+    </WelcomeCard>
+  );
+}
+
+function AskName({ onDone }: { onDone: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm(profile, { displayName: '' }, (body) =>
+    perform(accountRoutes.changeProfile, { body }).then(onDone),
+  );
+  return (
+    <WelcomeCard title={t('auth.link.nameTitle')} subtitle={t('auth.link.nameSubtitle')}>
+      <NameField form={form} />
+      <Submit form={form} submitLabel={t('auth.link.continue')} />
+    </WelcomeCard>
+  );
+}
+
+function OfferPassword({ reason, onDone }: { reason: string; onDone: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm(passwordChange.pick({ password: true }), { password: '' }, (body) =>
+    perform(accountRoutes.changePassword, { body }).then(onDone),
+  );
+  return (
+    <WelcomeCard title={t('auth.link.passwordTitle')} subtitle={reason}>
+      <PasswordField
+        form={form}
+        name="password"
+        isNew
+        label={t('auth.newPassword')}
+        help={t('auth.passwordHelp')}
+      />
+      <Submit form={form} submitLabel={t('auth.savePassword')} />
+      <Button kind="plain" label={t('auth.link.notNow')} onPress={onDone} />
+    </WelcomeCard>
+  );
+}
+
+export function SignInLinkScreen(): ReactElement | null {
+  const { t } = useTranslation();
+  const [step, setStep] = useState<Step>('tap');
+  // After drawing, when the signed-in screens exist.
+  useEffect(() => {
+    if (step === 'done') goToLanding();
+  }, [step]);
+
+  const finish = (): void => setStep('done');
+  if (step === 'done') return null;
+  if (step === 'tap') return <Tap onSignedIn={setStep} />;
+  if (step === 'name') return <AskName onDone={finish} />;
+  return <OfferPassword reason={t(`auth.link.${step}`)} onDone={finish} />;
+}

@@ -1,0 +1,119 @@
+import type { TypedTask } from '@gig/core/tasks/form';
+import {
+  continuesNight,
+  isMorning,
+  joinTime,
+  MAX_TIMES_A_DAY,
+  nextOccurrences,
+  schedule,
+  splitTime,
+} from '@gig/core/tasks/schedule';
+import { EVERY_DAY } from '@gig/core/tasks/series';
+import { useState, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Capsule } from '../../../components/Capsules';
+import { Chip } from '../../../components/Chip';
+import { ClockInput } from '../../../components/form/ClockInput';
+import { Field } from '../../../components/form/Field';
+import type { Form } from '../../../components/form/useForm';
+import { WeekdaysField } from '../../../components/form/WeekdaysField';
+import { Column, Row } from '../../../components/layout';
+import { formatMoment } from '../../../locales/format';
+import { useNow, useZone } from '../../../services/clock';
+import { Lines } from './editorFields';
+
+const ROUNDS_IN_PREVIEW = 4;
+
+interface Props {
+  form: Form<TypedTask>;
+}
+
+interface TimeLine {
+  time: string;
+  /** Until somebody says, it follows from the time above. */
+  isNextMorning?: boolean;
+}
+
+function lineOf(written: string): TimeLine {
+  const stored = splitTime(written);
+  return isMorning(stored.time) ? stored : { time: stored.time };
+}
+
+function timesOf(lines: TimeLine[]): string[] {
+  const times: string[] = [];
+  for (const { time, isNextMorning = continuesNight(times.at(-1), time) } of lines)
+    times.push(time && joinTime({ time, isNextMorning: isNextMorning && isMorning(time) }));
+  return times;
+}
+
+function NextRounds({ form }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const [zone, now] = [useZone(), useNow()];
+  const [weekdays, times] = useWatch({ control: form.control, name: ['weekdays', 'times'] });
+  const typed = schedule.safeParse({ weekdays, times: times.filter(Boolean) }).data;
+  const label = t('tasks.form.nextRounds');
+  if (!typed) return null;
+  return (
+    <Field label={label}>
+      <Row wrap role="group" aria-label={label}>
+        {nextOccurrences(typed, zone, now, ROUNDS_IN_PREVIEW).map(({ dueAt }) => (
+          <Chip key={dueAt} label={formatMoment(dueAt, zone)} />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+export function ScheduleFields({ form }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name: 'times' });
+  const isDaily = useWatch({ control: form.control, name: 'weekdays' }).length === EVERY_DAY.length;
+  const [lines, setLines] = useState(() => field.value.map(lineOf));
+
+  function drawLine(line: TimeLine, label: string, change: (line: TimeLine) => void): ReactElement {
+    const { isNextMorning } = splitTime(timesOf(lines)[lines.indexOf(line)] ?? '');
+    return (
+      <Row>
+        <Column grow>
+          <ClockInput
+            mode="time"
+            label={label}
+            value={line.time}
+            onChange={(time) => change({ ...line, time })}
+          />
+        </Column>
+        {(isNextMorning || (isMorning(line.time) && !isDaily)) && (
+          <Capsule
+            role="checkbox"
+            icon="moon-outline"
+            label={t('tasks.form.nextMorning')}
+            selected={isNextMorning}
+            onPress={() => change({ ...line, isNextMorning: !isNextMorning })}
+          />
+        )}
+      </Row>
+    );
+  }
+
+  return (
+    <>
+      <WeekdaysField form={form} name="weekdays" label={t('tasks.form.weekdays')} />
+      <Field label={t('tasks.form.times')} error={fieldState.error?.message}>
+        <Lines
+          lines={lines}
+          onChange={(changed) => {
+            setLines(changed);
+            field.onChange(timesOf(changed));
+          }}
+          max={MAX_TIMES_A_DAY}
+          addLabel={t('tasks.form.addTime')}
+          blank={() => ({ time: '' })}
+          labelOf={(number) => t('tasks.form.time', { number })}
+          draw={drawLine}
+        />
+      </Field>
+      <NextRounds form={form} />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Series } from '@gig/core/tasks/series';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconNote } from '../../../components/Chip';
+import { GroupedList, ListRow } from '../../../components/GroupedList';
+import { Row } from '../../../components/layout';
+import { ListScreen } from '../../../components/ListScreen';
+import { EmptyState } from '../../../components/states';
+import { useSeries } from '../../../services/tasks/queries';
+import { useMembership } from '../../../stores/session';
+import { SeriesEditor } from './SeriesEditor';
+import { daysLabel, timesLabel } from './describeSeries';
+import { TaskEditor } from '../editor/TaskEditor';
+import { assigneesLabel, useNameOf } from '../describe';
+
+export function SeriesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const list = useSeries();
+  const nameOf = useNameOf({ forSeries: true });
+  const hasBranches = useMembership().organisation.modules.branches;
+  const [editing, setEditing] = useState<Series | 'new'>();
+  const close = (): void => setEditing(undefined);
+  const add = { label: t('tasks.series.add'), onPress: () => setEditing('new') };
+
+  function drawSeries(series: Series): ReactElement {
+    const { title, weekdays, times } = series;
+    const branch = hasBranches && series.branchId && nameOf(series.branchId);
+    return (
+      <GroupedList>
+        <ListRow
+          icon="repeat-outline"
+          tone="green"
+          title={title}
+          subtitle={t('tasks.series.when', { days: daysLabel(weekdays), times: timesLabel(times) })}
+          onPress={() => setEditing(series)}
+        >
+          <Row wrap>
+            <IconNote icon="person-outline" label={assigneesLabel(series, nameOf)} />
+            {!!branch && <IconNote icon="business-outline" label={branch} />}
+          </Row>
+        </ListRow>
+      </GroupedList>
+    );
+  }
+
+  return (
+    <>
+      <ListScreen
+        narrow
+        title={t('tasks.series.title')}
+        action={add}
+        list={list}
+        renderItem={drawSeries}
+        empty={<EmptyState icon="repeat-outline" tone="green" hint={t('tasks.series.empty')} action={add} />}
+      />
+      {editing === 'new' && <TaskEditor defaults={{ repeats: true }} onClose={close} />}
+      {editing && editing !== 'new' && <SeriesEditor series={editing} onClose={close} />}
+    </>
+  );
+}

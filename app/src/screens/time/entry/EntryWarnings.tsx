@@ -1,0 +1,42 @@
+import { mondayOf } from '@gig/core/days';
+import type { TimeEntry } from '@gig/core/time/schemas';
+import type { DayPiece } from '@gig/core/time/spans';
+import { inWeek } from '@gig/core/time/weeks';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../components/Callout';
+import { formatMoment } from '../../../locales/format';
+
+interface Props {
+  /** What the typed times come to. */
+  pieces: readonly DayPiece[];
+  /** The entry that is being changed. */
+  entry: TimeEntry | undefined;
+  /** The person's entries around those times, and their running timer. */
+  around: readonly TimeEntry[];
+}
+
+/** What saving these times will mean for the person's other hours. None of it stops the save. */
+export function EntryWarnings({ pieces, entry, around }: Props): ReactElement {
+  const { t } = useTranslation();
+  const others = around.filter(({ groupId }) => groupId !== entry?.groupId);
+  const newWeeks = pieces
+    .map(({ day }) => mondayOf(day))
+    .filter((week) => !entry || week !== mondayOf(entry.day));
+  const beside = newWeeks.flatMap((week) => inWeek(others, week));
+  const closed = (['approved', 'submitted'] as const).find((status) =>
+    beside.some((other) => other.status === status),
+  );
+  const timer = others.find(({ start, end }) => end === null && pieces.some((piece) => piece.end > start));
+  return (
+    <>
+      {closed && <Callout tone="warning" message={t(`time.form.weekIs.${closed}`)} />}
+      {timer && (
+        <Callout
+          tone="warning"
+          message={t('time.form.overTimer', { when: formatMoment(timer.start, timer.timeZone) })}
+        />
+      )}
+    </>
+  );
+}

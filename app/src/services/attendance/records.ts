@@ -1,0 +1,54 @@
+import { attendanceRoutes } from '@gig/core/attendance/routes';
+import { REVIEW_RANGE, sightOf } from '@gig/core/attendance/review';
+import type {
+  AttendanceRecord,
+  Correction,
+  DayQuery,
+  DaySummary,
+  MissedRecord,
+  RecordDetail,
+  RecordQuery,
+} from '@gig/core/attendance/schemas';
+import { MAX_PAGE_SIZE, type DayRange } from '@gig/core/fields';
+import { perform, useApi, useApiList, type Loadable, type LoadableList } from '../api';
+
+type RecordFilter = DayRange & Pick<RecordQuery, 'memberId' | 'branchId'>;
+
+/** Every record in the range that is not void, newest first. It reads nothing with the module off. */
+export function useAttendanceRecords(filter: RecordFilter): Loadable<AttendanceRecord[]> {
+  return useApiList(attendanceRoutes.list, { query: { ...filter, limit: MAX_PAGE_SIZE } }, { all: true });
+}
+
+/** A page at a time, void records included. */
+export function useAttendanceLog(
+  filter: RecordFilter & Pick<RecordQuery, 'only'>,
+): LoadableList<AttendanceRecord> {
+  return useApiList(attendanceRoutes.list, { query: { ...filter, voided: 'include' } });
+}
+
+export function useRecordsToReview(): LoadableList<AttendanceRecord> {
+  return useAttendanceLog({ ...REVIEW_RANGE, only: 'review' });
+}
+
+export function useDaySummary(query: DayQuery): Loadable<DaySummary> {
+  return useApi(attendanceRoutes.summary, { query });
+}
+
+export function useRecordDetail(id: string): Loadable<RecordDetail> {
+  return useApi(attendanceRoutes.read, { params: { id } });
+}
+
+export function addMissedRecord(body: MissedRecord): Promise<AttendanceRecord> {
+  return perform(attendanceRoutes.add, { body });
+}
+
+/** `shown` is the record as the manager saw it, which is all that their decision covers. */
+export function saveCorrection(shown: RecordDetail, changes: Correction): Promise<AttendanceRecord> {
+  const seen = { ...sightOf(shown, shown.history.length), ...changes.seen };
+  return perform(attendanceRoutes.correct, { params: { id: shown.id }, body: { ...changes, seen } });
+}
+
+export function markReviewed(shown: RecordDetail): Promise<AttendanceRecord> {
+  const seen = sightOf(shown, shown.history.length);
+  return perform(attendanceRoutes.review, { params: { id: shown.id }, body: { seen } });
+}

@@ -1,0 +1,38 @@
+import { branchRoutes } from '@gig/core/branches/routes';
+import type { Branch, BranchChanges, NewBranch } from '@gig/core/branches/schemas';
+import { MAX_PAGE_SIZE } from '@gig/core/fields';
+import { oversees } from '@gig/core/permissions';
+import { useMembership } from '../../stores/session';
+import { perform, useApi, useApiList, type Loadable } from '../api';
+
+export function useBranches(enabled = true): Loadable<Branch[]> {
+  return useApiList(
+    branchRoutes.list,
+    { query: { limit: MAX_PAGE_SIZE } },
+    { all: true, enabled, offline: true },
+  );
+}
+
+/** The branches that the person manages. Empty while they load, and with the module off. */
+export function useManagedBranches(): Branch[] {
+  const membership = useMembership();
+  const { data = [] } = useBranches();
+  return membership.organisation.modules.branches ? data.filter(({ id }) => oversees(membership, [id])) : [];
+}
+
+/** The operator's Google Maps key for browsers. Null while it loads, and when there is none. */
+export function useBrowserMapKey(): string | null {
+  return useApi(branchRoutes.mapSettings, {}).data?.browserKey ?? null;
+}
+
+export function addBranch(body: NewBranch): Promise<Branch> {
+  return perform(branchRoutes.add, { body });
+}
+
+export function changeBranch(id: string, body: BranchChanges): Promise<Branch> {
+  return perform(branchRoutes.change, { params: { id }, body });
+}
+
+export function deleteBranch(id: string): Promise<Branch> {
+  return perform(branchRoutes.archive, { params: { id } });
+}

@@ -1,0 +1,25 @@
+// Every screen but Home and those on the way in. A browser fetches them as one file, after its first screen.
+export { AttendanceScreen } from '../screens/attendance/AttendanceScreen';
+export { RecordScreen } from '../screens/attendance/record/RecordScreen';
+export { ReviewScreen } from '../screens/attendance/ReviewScreen';
+export { AccessRemovedScreen } from '../screens/accounts/AccessRemovedScreen';
+export { BranchesScreen } from '../screens/branches/BranchesScreen';
+export { AllowancesScreen } from '../screens/leave/allowances/AllowancesScreen';
+export { CalendarScreen } from '../screens/leave/calendar/CalendarScreen';
+export { LeaveScreen } from '../screens/leave/LeaveScreen';
+export { MyLeaveScreen } from '../screens/leave/MyLeaveScreen';
+export { WorkCalendarScreen } from '../screens/leave/workCalendar/WorkCalendarScreen';
+export { NoticePreferencesScreen } from '../screens/notices/NoticePreferencesScreen';
+export { NoticesScreen } from '../screens/notices/NoticesScreen';
+export { PeopleScreen } from '../screens/people/PeopleScreen';
+export { ReportsScreen } from '../screens/reports/ReportsScreen';
+export { DeletionsScreen } from '../screens/deletion/DeletionsScreen';
+export { ModulesScreen } from '../screens/settings/ModulesScreen';
+export { SettingsScreen } from '../screens/settings/SettingsScreen';
+export { UnsentScreen } from '../screens/sync/UnsentScreen';
+export { SeriesScreen } from '../screens/tasks/series/SeriesScreen';
+export { TaskDetailScreen } from '../screens/tasks/detail/TaskDetailScreen';
+export { TasksScreen } from '../screens/tasks/board/TasksScreen';
+export { PersonWeekScreen } from '../screens/time/review/PersonWeekScreen';
+export { TimeScreen } from '../screens/time/week/TimeScreen';
+export { TimesheetsScreen } from '../screens/time/review/TimesheetsScreen';

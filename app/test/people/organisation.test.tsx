@@ -1,0 +1,63 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { foundCompany, openApp, press, server, type } from '../support/app';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { extra: { googleMapsApiKey: 'a-key' } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+
+test('an Owner pins a first site on the map, and shares an invite', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const { owner } = await foundCompany(server);
+  await openApp(owner);
+  await press(/^Add your first site/);
+  await type('Name', 'Dockside');
+  // The map is covered until it has tiles, so no touch could tell it so.
+  await act(screen.getByLabelText('Map of the branch', { includeHiddenElements: true }).props.onMapLoaded);
+  await fireEvent.press(await screen.findByLabelText('Map of the branch'), {
+    nativeEvent: { coordinate: { latitude: 51.5074, longitude: -0.1278 } },
+  });
+  await press('Save');
+  await screen.findByRole('button', { name: 'Dockside' });
+  expect((await owner.get('branches')).items).toMatchObject([{ lat: 51.5074, lng: -0.1278 }]);
+
+  await openApp(owner);
+  await press(/^Invite your crew/);
+  await screen.findByRole('button', { name: 'Branch: Dockside' });
+  await press('Create code');
+  await press('Share invite');
+  const [{ code }] = (await owner.get('invites')).items;
+  expect(share.mock.calls[0][0].message).toContain(`${server.url}/join?code=${code}`);
+});
+
+test('a manager deactivates a worker', async () => {
+  const { hire } = await foundCompany(server);
+  const [manager] = [await hire('manager'), await hire('worker')];
+  await openApp(manager);
+  await press('People');
+  await press('Wes Amari, Worker');
+  await press('Deactivate');
+  await press('Deactivate');
+  expect(await screen.findByText('2 of 5')).toBeOnTheScreen();
+});
+
+test('a manager reads the report and shares it as a file', async () => {
+  const { owner, hire } = await foundCompany(server);
+  await owner.post('tasks', { title: 'Lock the gate' });
+  await openApp(await hire('manager'));
+  await press('Reports');
+  expect(await screen.findByText('0 of 1 done')).toBeOnTheScreen();
+  await press('Export');
+  await press(/^Report,/);
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(
+      expect.stringMatching(/report-.*\.csv$/),
+      expect.objectContaining({ mimeType: 'text/csv' }),
+    ),
+  );
+});
