@@ -11,7 +11,7 @@ export async function bundleServer(): Promise<void> {
   await build({
     absWorkingDir: root,
     // A thread's entry is looked for beside the code that starts it.
-    entryPoints: globSync(['server/src/cli.ts', 'server/src/**/{worker,*Worker}.ts'], { cwd: root }),
+    entryPoints: globSync(['server/src/cli.ts', 'server/src/**/*Worker.ts'], { cwd: root }),
     entryNames: '[name]',
     outdir,
     bundle: true,

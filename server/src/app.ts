@@ -1,10 +1,6 @@
+import path from 'node:path';
 import Fastify from 'fastify';
-import { serveAccounts } from './modules/accounts/routes.ts';
-import { serveAttendance } from './modules/attendance/routes.ts';
-import { serveBranches } from './modules/branches/routes.ts';
-import { serveDeletion } from './modules/deletion/routes.ts';
-import { serveEvents } from './modules/stream/routes.ts';
-import { serveHome } from './modules/home/routes.ts';
+import { identity } from './modules/people/index.ts';
 import { Api } from './platform/http/api.ts';
 import { answerError } from './platform/http/errors.ts';
 import { guardAnswers } from './platform/http/headers.ts';
@@ -12,36 +8,13 @@ import { serveHealth } from './platform/http/health.ts';
 import { serveOpenApi } from './platform/http/openapi.ts';
 import { proxyTrust } from './platform/http/proxies.ts';
 import { serveWebApp } from './platform/http/web.ts';
-import { serveLeave } from './modules/leave/routes.ts';
-import { serveNotices } from './modules/notices/routes.ts';
-import { serveOrgs } from './modules/orgs/routes.ts';
-import { servePeople } from './modules/people/routes.ts';
-import { serveReports } from './modules/reports/routes.ts';
-import { serveLostWrites } from './modules/restores/lostWrites.ts';
 import type { Services } from './platform/services.ts';
-import { serveTasks } from './modules/tasks/routes.ts';
-import { serveTime } from './modules/time/routes.ts';
 
 const MAX_BODY_BYTES = 256 * 1024;
 const MAX_UPLOAD_MS = 120_000;
 
-const resources = [
-  serveHealth,
-  serveAccounts,
-  serveOrgs,
-  servePeople,
-  serveBranches,
-  serveEvents,
-  serveHome,
-  serveNotices,
-  serveAttendance,
-  serveTasks,
-  serveTime,
-  serveLeave,
-  serveReports,
-  serveDeletion,
-  serveLostWrites,
-];
+/** It lies beside this file in the sources, and beside its chunk in the bundle. */
+const THREAD_ENTRY = path.join(import.meta.dirname, `readingWorker${path.extname(import.meta.filename)}`);
 
 export async function buildApi(services: Services): Promise<Api> {
   const proxies = proxyTrust(services.settings);
@@ -64,7 +37,8 @@ export async function buildApi(services: Services): Promise<Api> {
   await serveOpenApi(app);
   await serveWebApp(app, services.settings);
 
-  const api = new Api(app, services);
-  for (const serve of resources) serve(api);
+  const api = new Api(app, services, identity, THREAD_ENTRY);
+  serveHealth(api);
+  for (const module of services.modules) module.routes(api);
   return api;
 }

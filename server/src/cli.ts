@@ -6,7 +6,7 @@ import { addDemo } from './commands/demo.ts';
 import { addLimits } from './commands/limits.ts';
 import { addMove } from './commands/move.ts';
 import { addOrganisations } from './commands/organisations.ts';
-import { addRestore } from './commands/restore.ts';
+import { addRestore } from './commands/restore/command.ts';
 import { addSeats } from './commands/seats.ts';
 import { addServe } from './commands/serve.ts';
 import { addSignInLink } from './commands/signInLink.ts';

@@ -1,13 +1,14 @@
 import { existsSync } from 'node:fs';
 import type { FastifyInstance } from 'fastify';
-import { migrations } from './migrations/index.ts';
 import { buildApi } from './app.ts';
+import { migrations } from './migrations/index.ts';
 import { claimDataFolder, noteDatabase, refuseLostDatabase } from './platform/db/dataFolder.ts';
 import { databaseFile } from './platform/db/sqlite.ts';
 import { openStore, type Store } from './platform/db/store.ts';
-import { scheduleJobs } from './jobs.ts';
-import { servicesOf, type Services } from './platform/services.ts';
+import { scheduleJobs } from './platform/jobs.ts';
+import type { Services } from './platform/services.ts';
 import { OperatorError, type Settings } from './platform/settings.ts';
+import { servicesOf } from './services.ts';
 
 /** How long requests in flight get to finish when the server stops. */
 const GRACE_MS = 10_000;

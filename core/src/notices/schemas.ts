@@ -18,6 +18,8 @@ export const notice = z.object({
 });
 export type Notice = z.output<typeof notice>;
 
+export const noSubject = { task: null, leave: null, attendance: null } satisfies Partial<Notice>;
+
 export const noticesRead = z
   .object({
     ids: ids.optional(),

@@ -3,8 +3,9 @@ import { migrations } from '../migrations/index.ts';
 import { refuseLostDatabase } from '../platform/db/dataFolder.ts';
 import { databaseFile } from '../platform/db/sqlite.ts';
 import { openStore } from '../platform/db/store.ts';
-import { servicesOf, type Services } from '../platform/services.ts';
+import type { Services } from '../platform/services.ts';
 import { OperatorError, readSettings, type Settings } from '../platform/settings.ts';
+import { servicesOf } from '../services.ts';
 
 /** A command run in the wrong folder must say so, and not work on a new, empty database. */
 export function requireDatabaseFile({ dataDir }: Settings): string {

@@ -1,4 +1,5 @@
 import { Argument, type Command } from 'commander';
+import type { OrganisationRow } from '../modules/orgs/index.ts';
 import {
   describeLimit,
   limitNames,
@@ -6,7 +7,6 @@ import {
   usualLimit,
   type LimitName,
 } from '../platform/limits/limits.ts';
-import type { OrganisationRow } from '../modules/orgs/tables.ts';
 import type { Services } from '../platform/services.ts';
 import { OperatorError } from '../platform/settings.ts';
 import { withExistingData } from './existingData.ts';

@@ -4,7 +4,7 @@ import { requireSound } from '../platform/db/backups/files.ts';
 import { claimDataFolder } from '../platform/db/dataFolder.ts';
 import { OperatorError, readSettings } from '../platform/settings.ts';
 import { requireDatabaseFile } from './existingData.ts';
-import { REPLACE_OPTION } from './restore.ts';
+import { REPLACE_OPTION } from './restore/command.ts';
 
 async function move({ replace = false }: { replace?: boolean }): Promise<void> {
   const settings = readSettings(process.env);

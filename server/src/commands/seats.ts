@@ -1,10 +1,10 @@
 import { inNameOrder } from '@gig/core/names';
 import { FREE_SEATS } from '@gig/core/orgs/schemas';
 import { InvalidArgumentError, type Command } from 'commander';
+import type { OrganisationRow } from '../modules/orgs/index.ts';
+import { countSeats } from '../modules/people/index.ts';
 import type { Db } from '../platform/db/schema.ts';
 import { orgChanged } from '../platform/events/announcements.ts';
-import type { OrganisationRow } from '../modules/orgs/tables.ts';
-import { countSeats } from '../modules/people/membership.ts';
 import type { Services } from '../platform/services.ts';
 import { OperatorError } from '../platform/settings.ts';
 import { withExistingData } from './existingData.ts';

@@ -1,7 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import type { Command } from 'commander';
-import type { RunningServer } from '../server.ts';
 import { readSettings, type Settings } from '../platform/settings.ts';
+import type { RunningServer } from '../server.ts';
 
 /** Past the time that requests get to finish. What has not been acknowledged by then, the apps send again. */
 const STOP_WITHIN_MS = 15_000;

@@ -1,7 +1,6 @@
 import { email as emailAddress, LINK_MINUTES } from '@gig/core/accounts/schemas';
 import type { Command } from 'commander';
-import { makeSignInLink } from '../modules/accounts/links.ts';
-import { findUserByEmail } from '../modules/accounts/service.ts';
+import { findUserByEmail, makeSignInLink } from '../modules/accounts/index.ts';
 import type { Services } from '../platform/services.ts';
 import { OperatorError } from '../platform/settings.ts';
 import { withExistingData } from './existingData.ts';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { plusDays } from '@gig/core/days';
 import { exportAccount } from '../../src/modules/deletion/export.ts';
-import { ITEMS_PER_PAGE } from '../../src/modules/deletion/pages.ts';
+import { ITEMS_PER_PAGE } from '../../src/platform/personalData/pages.ts';
 import { foundCompany, signUp, SITE } from '../support/company.ts';
 import { serverForFile } from '../support/suite.ts';
 
@@ -60,7 +60,7 @@ test('an account with no organisation exports an empty list', async () => {
 });
 
 test('an export reads no further than its client has taken', async () => {
-  const stream = await exportAccount(server.db, manager.user.id, NOW);
+  const stream = await exportAccount(server.services, manager.user.id, NOW);
   const pieces = stream[Symbol.asyncIterator]();
   await pieces.next();
   await download(manager);

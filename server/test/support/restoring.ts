@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { migrations } from '../../src/migrations/index.ts';
-import { restore } from '../../src/commands/restore.ts';
+import { restore } from '../../src/commands/restore/command.ts';
 import { backUpSqlite } from '../../src/platform/db/backups/embedded.ts';
 import { backUpPostgres } from '../../src/platform/db/backups/postgres.ts';
 import { databaseFile } from '../../src/platform/db/sqlite.ts';

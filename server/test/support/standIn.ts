@@ -6,12 +6,13 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { alreadyDone, isAlreadyDone } from '@gig/core/repeats';
 import pg from 'pg';
-import { migrations } from '../../src/migrations/index.ts';
 import { buildApi } from '../../src/app.ts';
+import { migrations } from '../../src/migrations/index.ts';
 import { openStore } from '../../src/platform/db/store.ts';
-import { runJobs } from '../../src/jobs.ts';
-import { servicesOf } from '../../src/platform/services.ts';
+import { completeErasures } from '../../src/modules/deletion/job.ts';
+import { runJobs } from '../../src/platform/jobs.ts';
 import { readSettings } from '../../src/platform/settings.ts';
+import { servicesOf } from '../../src/services.ts';
 
 const scratchRoot = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();
 
@@ -113,10 +114,12 @@ export async function startStandIn({ now, scratch, listenOn = 0, ...settings } =
     dropStreams: () => streams.forEach((stream) => stream.destroy()),
     /** The open streams stay connected and say nothing more, as when a signal is lost. */
     silenceStreams: () => streams.forEach((stream) => (stream.write = () => true)),
-    runJobs: () =>
-      runJobs(services, (error) => {
+    async runJobs() {
+      await runJobs(services, (error) => {
         throw error;
-      }),
+      });
+      await completeErasures(services);
+    },
     setSeats: (orgId, seatLimit) =>
       store.write({ orgId }, ({ db }) =>
         db.updateTable('organisations').set({ seatLimit }).where('id', '=', orgId).execute(),

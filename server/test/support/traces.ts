@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { sql } from 'kysely';
-import { Eraser } from '../../src/modules/deletion/eraser.ts';
+import { Eraser } from '../../src/platform/personalData/eraser.ts';
 
 /** The files of each table, its long values and its indexes. Reading them needs a superuser. */
 async function postgresFiles(server) {

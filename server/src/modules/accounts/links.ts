@@ -6,12 +6,13 @@ import { Refusal } from '@gig/core/errors';
 import { plusMs } from '@gig/core/zone';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../../platform/db/schema.ts';
+import { hashToken, newToken } from '../../platform/http/tokens.ts';
+import { MailFailure, sendMail } from '../../platform/mail.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Settings } from '../../platform/settings.ts';
 import { requireOpenSignUp } from './admission.ts';
-import { MailFailure, sendMail } from './mail.ts';
 import { findUserByEmail, readUser } from './service.ts';
-import { endOtherSessions, hashToken, newToken, startSession } from './sessions.ts';
+import { endOtherSessions, startSession } from './sessions.ts';
 import { countAttempt, giveBackAttempt } from './throttle.ts';
 
 const MAX_FIRST_NAME_LENGTH = 80;

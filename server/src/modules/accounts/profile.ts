@@ -9,10 +9,11 @@ import { mergeEdit } from '@gig/core/edits';
 import { invalidField } from '@gig/core/errors';
 import { msBetween } from '@gig/core/zone';
 import { orgChanged } from '../../platform/events/announcements.ts';
+import type { Session } from '../../platform/http/context.ts';
 import type { Services } from '../../platform/services.ts';
 import { hashPassword, passwordMatches } from './passwords.ts';
 import { readUser } from './service.ts';
-import { endOtherSessions, findSession, type Session } from './sessions.ts';
+import { endOtherSessions, findSession } from './sessions.ts';
 import { limitGuesses } from './throttle.ts';
 
 export function changeName({ store }: Services, userId: string, edit: ProfileChanges): Promise<User> {

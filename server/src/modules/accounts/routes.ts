@@ -6,9 +6,8 @@ import type { Api } from '../../platform/http/api.ts';
 import { mayFoundOrganisations, needsInvite } from './admission.ts';
 import { requestSignInLink, signInByLink } from './links.ts';
 import { changeName, changePassword, passwordToProve } from './profile.ts';
-import { readAccount, signIn } from './service.ts';
-import { endSession, endSessionById, prolongSession } from './sessions.ts';
-import { signUp } from './signUp.ts';
+import { signIn } from './service.ts';
+import { endSession, endSessionById } from './sessions.ts';
 import { countAttempt, limitGuesses } from './throttle.ts';
 
 function serveSignIn(api: Api): void {
@@ -18,11 +17,6 @@ function serveSignIn(api: Api): void {
     needsInvite: await needsInvite(services.store.db, services.settings),
     mayFound: await mayFoundOrganisations(services.store.db, services.settings),
   }));
-  api.public(accountRoutes.signUp, async ({ request }, { body }) => {
-    await countAttempt(services, { signUpsFromAddress: request.ip });
-    if (!body.code) return signUp(services, body);
-    return limitGuesses(services, { codesFromAddress: request.ip }, () => signUp(services, body));
-  });
   api.public(accountRoutes.signIn, ({ request: { ip } }, { body }) => {
     const address = plainAddress(body.email);
     const attempt = {
@@ -52,10 +46,6 @@ export function serveAccounts(api: Api): void {
   serveSignIn(api);
   api.signedIn(accountRoutes.signOut, ({ session }) => endSession(services, session));
   api.public(accountRoutes.endSession, (_, { body }) => endSessionById(services, body.sessionId));
-  api.signedIn(accountRoutes.me, async ({ session, now }) => {
-    await prolongSession(services, session, now);
-    return { ...(await readAccount(services.store.db, session.userId)), sessionId: session.tokenHash };
-  });
   api.signedIn(accountRoutes.changeProfile, ({ session }, { body }) =>
     changeName(services, session.userId, body),
   );

@@ -1,16 +1,12 @@
 import { plainAddress } from '@gig/core/accounts/address';
-import type { Account, Credentials, SignedIn, User } from '@gig/core/accounts/schemas';
+import type { Credentials, SignedIn, User } from '@gig/core/accounts/schemas';
 import { Refusal } from '@gig/core/errors';
-import type { Db } from '../../platform/db/schema.ts';
-import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
-import { readClockRules } from '../orgs/zones.ts';
-import { listMembersOfUser } from '../people/queries.ts';
+import type { Db, Tables } from '../../platform/db/schema.ts';
 import type { Services } from '../../platform/services.ts';
 import { passwordMatches } from './passwords.ts';
 import { startSession } from './sessions.ts';
-import type { AccountTables } from './tables.ts';
 
-export function findUserByEmail(db: Db, email: string): Promise<AccountTables['users'] | undefined> {
+export function findUserByEmail(db: Db, email: string): Promise<Tables['users'] | undefined> {
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
@@ -23,10 +19,7 @@ export function readUser(db: Db, userId: string): Promise<User> {
 }
 
 /** The spelling as typed comes first. It has an account of its own only where the plain one was taken before. */
-async function findSigner(
-  db: Db,
-  { email, password }: Credentials,
-): Promise<AccountTables['users'] | undefined> {
+async function findSigner(db: Db, { email, password }: Credentials): Promise<Tables['users'] | undefined> {
   for (const address of new Set([email, plainAddress(email)])) {
     const found = await findUserByEmail(db, address);
     if (await passwordMatches(password, found?.passwordHash)) return found;
@@ -44,18 +37,4 @@ export async function signIn({ store, clock }: Services, typed: Credentials): Pr
     if ((await findUserByEmail(db, email))?.passwordHash !== found.passwordHash) throw mismatch;
     return { token: await startSession(db, found.id, clock.latest()), user: await readUser(db, found.id) };
   });
-}
-
-export async function readAccount(db: Db, userId: string): Promise<Omit<Account, 'sessionId'>> {
-  const reading = (await listMembersOfUser(db, userId)).map(async (member) => ({
-    member,
-    organisation: toOrganisation(await readOrganisationRow(db, member.orgId)),
-  }));
-  const memberships = await Promise.all(reading);
-  const organisations = memberships.map(({ organisation }) => organisation);
-  return {
-    memberships,
-    user: await readUser(db, userId),
-    clockRules: await readClockRules(db, organisations),
-  };
 }

@@ -1,36 +1,13 @@
-import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@gig/core/days';
-import { Refusal } from '@gig/core/errors';
 import { msBetween, plusMs, type Instant } from '@gig/core/zone';
-import type { FastifyRequest } from 'fastify';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Transaction } from '../../platform/db/store.ts';
+import type { Session } from '../../platform/http/context.ts';
+import { newToken, hashToken, signInNeeded } from '../../platform/http/tokens.ts';
 import type { Services } from '../../platform/services.ts';
-import type { AccountTables } from './tables.ts';
-
-export type Session = AccountTables['sessions'];
 
 /** A sign-in ends after this long without the app being opened. */
 export const SESSION_MS = 90 * DAY_MS;
-
-function signInNeeded(): Refusal {
-  return new Refusal('unauthenticated', 'Sign in to continue.');
-}
-
-export function newToken(): string {
-  return randomBytes(32).toString('base64url');
-}
-
-/** Only hashes are stored, so a copy of the database signs nobody in. */
-export function hashToken(token: string): string {
-  return hash('sha256', token, 'base64url');
-}
-
-export function hashBearerToken(request: FastifyRequest): string {
-  const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!token) throw signInNeeded();
-  return hashToken(token);
-}
 
 export async function startSession(
   db: Db,

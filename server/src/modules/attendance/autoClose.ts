@@ -3,8 +3,8 @@ import { asOf } from '@gig/core/attendance/standing';
 import type { Member } from '@gig/core/people/schemas';
 import type { Instant } from '@gig/core/zone';
 import type { Transaction } from '../../platform/db/store.ts';
-import { readMembers } from '../people/queries.ts';
 import type { Services } from '../../platform/services.ts';
+import { readMembers } from '../people/index.ts';
 import { findStoredOpen, staleOpen } from './queries.ts';
 import { announceRecord, updateRecord } from './rows.ts';
 

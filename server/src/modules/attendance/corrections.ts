@@ -14,16 +14,15 @@ import { mergeEdit, type Values } from '@gig/core/edits';
 import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import type { Member } from '@gig/core/people/schemas';
 import { mayDecideFor } from '@gig/core/permissions';
-import { requireOpenBranches } from '../branches/queries.ts';
 import type { Writing } from '../../platform/http/context.ts';
-import { sendNotice } from '../notices/send.ts';
-import { readVisibleMember } from '../people/queries.ts';
+import { sendNotice } from '../notices/index.ts';
+import { readVisibleMember, requireOpenBranches } from '../people/index.ts';
 import { settleOpenRecord } from './autoClose.ts';
 import { appendEvent, countEvents, type NewEvent } from './history.ts';
 import { overlapsAnother, rejudgeAfter, withLateness } from './neighbours.ts';
+import { findPunchBranch } from './punchBranches.ts';
 import { readStoredRecord } from './queries.ts';
 import { announceRecord, insertRecord, updateRecord } from './rows.ts';
-import { findPunchBranch } from './punchBranches.ts';
 
 async function readCorrectablePerson(
   writing: Writing,

@@ -7,7 +7,7 @@ import type { JsonText } from '../../platform/db/columns.ts';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Reading, Writing } from '../../platform/http/context.ts';
-import { readVisibleMember } from '../people/queries.ts';
+import { readVisibleMember } from '../people/index.ts';
 import { readStoredRecord } from './queries.ts';
 
 type State = RecordEvent['after'];

@@ -6,6 +6,7 @@ import { hasRole } from '@gig/core/permissions';
 import { dayIn, startOfDay } from '@gig/core/zone';
 import { countForBadge, countOf } from '../../platform/db/counting.ts';
 import type { Reading } from '../../platform/http/context.ts';
+import { listPunchBranches } from './punchBranches.ts';
 import {
   decidable,
   recordsOf,
@@ -17,7 +18,6 @@ import {
   type Records,
 } from './queries.ts';
 import { fromRow } from './rows.ts';
-import { listPunchBranches } from './punchBranches.ts';
 
 const OWN_RECORDS = 3;
 const PEOPLE_NAMED = 5;

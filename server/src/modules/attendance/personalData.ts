@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/schema.ts';
-import { replaceMentions } from '../deletion/mentions.ts';
-import { inPages, rowsInPages } from '../deletion/pages.ts';
-import type { Pages, PersonalData } from '../deletion/personalData.ts';
+import { replaceMentions } from '../../platform/personalData/mentions.ts';
+import { inPages, rowsInPages } from '../../platform/personalData/pages.ts';
+import type { Pages, PersonalData } from '../../platform/personalData/personalData.ts';
 import { listEvents } from './history.ts';
 import { recordsOf, withNames } from './queries.ts';
 import { decodeRow } from './rows.ts';

@@ -22,9 +22,9 @@ import { settleOpenRecord } from './autoClose.ts';
 import { countEvents } from './history.ts';
 import { findKeptCheckIn, keepCheckIn, keepCheckOut } from './keptPunches.ts';
 import { listAround, mayMeetAnother, overlapsAnother, rejudgeAfter, withLateness } from './neighbours.ts';
+import { findPunchBranch, listBranchesAround } from './punchBranches.ts';
 import { findOwnRecord, readStoredRecord } from './queries.ts';
 import { announceRecord, insertRecord, updateRecord } from './rows.ts';
-import { findPunchBranch, listBranchesAround } from './punchBranches.ts';
 
 async function beginRecord(writing: Writing, id: string, punch: Punch): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;

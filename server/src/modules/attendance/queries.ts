@@ -6,12 +6,12 @@ import type { DayRange, Page } from '@gig/core/fields';
 import { hasRole } from '@gig/core/permissions';
 import { plusMs, type Instant } from '@gig/core/zone';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { madeForBranch, visiblePerson } from '../access/visibility.ts';
 import { readPage } from '../../platform/db/paging.ts';
 import { unindexed } from '../../platform/db/planning.ts';
 import { prepared } from '../../platform/db/prepared.ts';
 import type { Db, Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
+import { madeForBranch, visiblePerson } from '../people/index.ts';
 import { decodeRow, fromRow } from './rows.ts';
 import type { AttendanceRow } from './tables.ts';
 

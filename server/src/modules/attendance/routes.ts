@@ -1,8 +1,13 @@
 import { attendanceRoutes } from '@gig/core/attendance/routes';
 import type { Api } from '../../platform/http/api.ts';
+import { asJson } from '../../platform/longReads/readers.ts';
 import { addMissed, correct, markReviewed } from './corrections.ts';
 import { readRecordDetail } from './history.ts';
 import { checkIn, checkOut } from './punches.ts';
+import { listRecords } from './queries.ts';
+import { summariseDay } from './summary.ts';
+
+export const longReads = { records: asJson(listRecords), daySummary: asJson(summariseDay) };
 
 export function serveAttendance(api: Api): void {
   api.write(attendanceRoutes.checkIn, (writing, { body }) => checkIn(writing, body), 'own');
@@ -11,9 +16,11 @@ export function serveAttendance(api: Api): void {
     (writing, { params, body }) => checkOut(writing, params.id, body),
     'own',
   );
-  api.read(attendanceRoutes.list, (reading, { query }) => api.longReads.byCost('records', reading, query));
+  api.read(attendanceRoutes.list, (reading, { query }) =>
+    api.longReads.byCost(longReads.records, reading, query),
+  );
   api.read(attendanceRoutes.summary, (reading, { query }) =>
-    api.longReads.byCost('daySummary', reading, query),
+    api.longReads.byCost(longReads.daySummary, reading, query),
   );
   api.read(attendanceRoutes.read, (reading, { params }) => readRecordDetail(reading, params.id));
   api.write(attendanceRoutes.add, (writing, { body }) => addMissed(writing, body));

@@ -7,11 +7,10 @@ import {
 import { openRange } from '@gig/core/attendance/standing';
 import { inNameOrder } from '@gig/core/names';
 import { sql, type RawBuilder } from 'kysely';
-import { atHomeIn, visiblePerson } from '../access/visibility.ts';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Reading } from '../../platform/http/context.ts';
-import { approvedLeave } from '../leave/queries.ts';
-import { wasWorkerOn } from '../people/roleChanges.ts';
+import { approvedLeave } from '../leave/index.ts';
+import { atHomeIn, visiblePerson, wasWorkerOn } from '../people/index.ts';
 import { ofKind, openOnDays, visibleRecords } from './queries.ts';
 
 /** Workers who were employed that day and have no record at any branch, nor a night shift that is still open. */

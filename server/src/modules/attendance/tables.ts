@@ -20,7 +20,9 @@ interface AttendanceEventRow extends Pick<RecordEvent, 'id' | 'kind' | 'memberId
   reading: JsonText | null;
 }
 
-export interface AttendanceTables {
-  attendance: AttendanceRow;
-  attendanceEvents: AttendanceEventRow;
+declare module '../../platform/db/schema.ts' {
+  interface Tables {
+    attendance: AttendanceRow;
+    attendanceEvents: AttendanceEventRow;
+  }
 }

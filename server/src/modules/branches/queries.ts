@@ -1,10 +1,10 @@
 import type { Branch, BranchQuery } from '@gig/core/branches/schemas';
-import { invalidField, notFound } from '@gig/core/errors';
+import { notFound } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { readPageByName } from '../../platform/db/paging.ts';
 import { unindexed } from '../../platform/db/planning.ts';
-import type { Db, Tables } from '../../platform/db/schema.ts';
+import type { Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
 import type { BranchRow } from './tables.ts';
 
@@ -42,21 +42,4 @@ export async function readOpenBranch(reading: Reading, branchId: string): Promis
       .where('archived', '=', 0)
       .executeTakeFirstOrThrow(notFound),
   );
-}
-
-export function listOpenBranchRows(db: Db, orgId: string): Promise<BranchRow[]> {
-  return db.selectFrom('branches').selectAll().where('orgId', '=', orgId).where('archived', '=', 0).execute();
-}
-
-/** Checks branch ids that came in a body, and blames `field` for one that is foreign or deleted. */
-export async function requireOpenBranches(
-  db: Db,
-  orgId: string,
-  branchIds: readonly string[],
-  field: string,
-): Promise<void> {
-  if (branchIds.length === 0) return;
-  const open = new Set((await listOpenBranchRows(db, orgId)).map(({ id }) => id));
-  if (!branchIds.every((id) => open.has(id)))
-    throw invalidField(field, 'This branch does not exist any more.');
 }

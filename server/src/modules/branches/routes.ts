@@ -1,9 +1,15 @@
 import { branchRoutes } from '@gig/core/branches/routes';
 import type { Api } from '../../platform/http/api.ts';
+import { asJson } from '../../platform/longReads/readers.ts';
+import { listBranches } from './queries.ts';
 import { addBranch, archiveBranch, changeBranch } from './service.ts';
 
+export const longReads = { branches: asJson(listBranches) };
+
 export function serveBranches(api: Api): void {
-  api.read(branchRoutes.list, (reading, { query }) => api.longReads.byCost('branches', reading, query));
+  api.read(branchRoutes.list, (reading, { query }) =>
+    api.longReads.byCost(longReads.branches, reading, query),
+  );
   api.read(branchRoutes.mapSettings, async () => ({
     browserKey: api.services.settings.googleMapsBrowserKey ?? null,
   }));

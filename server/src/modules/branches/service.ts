@@ -5,9 +5,16 @@ import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import { hasRole, oversees } from '@gig/core/permissions';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import type { Writing } from '../../platform/http/context.ts';
-import { addToBranch, listAwaitingBranch, placeOpenInvites, removeFromBranch } from '../people/placement.ts';
-import { listOwnerIds, readMembers } from '../people/queries.ts';
-import { listOpenBranchRows, readOpenBranch } from './queries.ts';
+import {
+  addToBranch,
+  listAwaitingBranch,
+  listOpenBranchRows,
+  listOwnerIds,
+  placeOpenInvites,
+  readMembers,
+  removeFromBranch,
+} from '../people/index.ts';
+import { readOpenBranch } from './queries.ts';
 
 async function readEditableBranch(writing: Writing, branchId: string): Promise<Branch> {
   const branch = await readOpenBranch(writing, branchId);

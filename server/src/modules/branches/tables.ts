@@ -5,6 +5,8 @@ export interface BranchRow extends Omit<Branch, 'managerIds' | 'archived'> {
   archived: Bit;
 }
 
-export interface BranchTables {
-  branches: BranchRow;
+declare module '../../platform/db/schema.ts' {
+  interface Tables {
+    branches: BranchRow;
+  }
 }

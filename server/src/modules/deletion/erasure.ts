@@ -1,24 +1,21 @@
 import { sql } from 'kysely';
-import { eraseMailTo } from '../accounts/mail.ts';
 import type { Tables } from '../../platform/db/schema.ts';
 import type { Store } from '../../platform/db/store.ts';
 import { forgetAnswersOf } from '../../platform/http/idempotency.ts';
-import { listMembersOfUser } from '../people/queries.ts';
+import { eraseMailTo } from '../../platform/mail.ts';
+import { personalDataOf } from '../../platform/module.ts';
+import { Eraser } from '../../platform/personalData/eraser.ts';
+import { mentionsOf, replaceMentions } from '../../platform/personalData/mentions.ts';
 import type { Services } from '../../platform/services.ts';
-import { withSmallMerge } from '../tasks/searchIndex.ts';
-import { Eraser } from './eraser.ts';
-import { holdings } from './holdings.ts';
-import { mentionsOf, replaceMentions } from './mentions.ts';
+import { listMembersOfUser } from '../people/index.ts';
 import { DELETION_LOCK } from './service.ts';
 import { shutOutOrganisation, shutOutPerson } from './shutOut.ts';
 import type { ErasureRow } from './tables.ts';
 
-/** Tables that others point at, in the order in which they can go with nothing left to cascade to. */
-const DELETED_LAST = ['attendance', 'leaveRequests', 'tasks', 'taskSeries', 'members', 'branches'];
 const NOT_EMPTIED = ['deletionRequests', 'erasures'];
 
 async function eraseTraces(
-  store: Store,
+  { store, modules }: Services,
   eraser: Eraser,
   erasure: ErasureRow,
   memberId: string,
@@ -31,9 +28,9 @@ async function eraseTraces(
     .executeTakeFirst();
   if (!former) return;
   const mentions = mentionsOf(JSON.parse(phrases) as string[], former.displayName);
-  for (const holding of holdings) {
-    await holding.erase(eraser, memberId);
-    await holding.eraseMentions?.(eraser, mentions);
+  for (const data of personalDataOf(modules)) {
+    await data.erase(eraser, memberId);
+    await data.eraseMentions?.(eraser, mentions);
   }
   await replaceMentions(eraser, mentions, 'invites', 'name');
   await eraser.delete({ table: 'idempotencyKeys', where: sql`"memberId" = ${memberId}`, key: ['storedKey'] });
@@ -42,35 +39,37 @@ async function eraseTraces(
   await store.write({ orgId }, ({ db }) => db.deleteFrom('erasures').where('id', '=', id).execute());
 }
 
-async function eraseRows(store: Store, eraser: Eraser, orgId: string): Promise<void> {
-  const tables = (await store.db.introspection.getTables())
-    .filter(
-      ({ name, columns }) => !NOT_EMPTIED.includes(name) && columns.some((column) => column.name === 'orgId'),
-    )
-    .map(({ name }) => name as keyof Tables)
-    .sort((a, b) => DELETED_LAST.indexOf(a) - DELETED_LAST.indexOf(b));
+async function eraseRows({ store, modules }: Services, eraser: Eraser, orgId: string): Promise<void> {
+  const notYet = [...NOT_EMPTIED, ...modules.flatMap(({ mainTables = [] }) => mainTables)];
   // Not every table has a key, so PostgreSQL goes by each row's place. The last write takes any row that has moved.
-  for (const table of tables) {
-    const rows = { table, key: ['ctid'] };
-    if (table !== 'tasks') await eraser.delete(rows);
-    else
-      await eraser.change(rows, (db, these) =>
-        withSmallMerge(db, () => db.deleteFrom(table).where(these).execute()),
-      );
+  const key = ['ctid'];
+  for (const { name, columns } of await store.db.introspection.getTables()) {
+    if (!notYet.includes(name) && columns.some((column) => column.name === 'orgId'))
+      await eraser.delete({ table: name as keyof Tables, key });
+  }
+  // From the top down, so that no delete has rows left to cascade to.
+  for (const { mainTables = [], personalData } of modules.toReversed()) {
+    for (const table of mainTables) {
+      await eraser.change({ table, key }, (db, these) => {
+        const deleteRows = (): Promise<unknown> => db.deleteFrom(table).where(these).execute();
+        return personalData?.whileDeleting?.(db, deleteRows) ?? deleteRows();
+      });
+    }
   }
   await store.write({ orgId }, ({ db }) => db.deleteFrom('organisations').where('id', '=', orgId).execute());
 }
 
 /** Ends each erasure that has begun. It may be stopped at any point, and run on two servers at once. */
-export async function finishErasures(store: Store, signal?: AbortSignal): Promise<void> {
+export async function finishErasures(services: Services, signal?: AbortSignal): Promise<void> {
+  const { store } = services;
   // One that fails must not hold up those behind it.
   const failures: unknown[] = [];
   for (const erasure of await store.db.selectFrom('erasures').selectAll().orderBy('requestId').execute()) {
     const { orgId, memberId } = erasure;
     const eraser = new Eraser(store, orgId, signal);
     const erasing = memberId
-      ? eraseTraces(store, eraser, erasure, memberId)
-      : eraseRows(store, eraser, orgId);
+      ? eraseTraces(services, eraser, erasure, memberId)
+      : eraseRows(services, eraser, orgId);
     await erasing.catch((error: unknown) => failures.push(error));
   }
   if (failures.length > 0) throw failures[0];
@@ -95,7 +94,8 @@ export async function scrubAfterErasures(store: Store, signal?: AbortSignal): Pr
 }
 
 /** Erases at once, asked for or not. An id that is unknown changes nothing. */
-export async function erasePerson({ store, settings, now }: Services, userId: string): Promise<void> {
+export async function erasePerson(services: Services, userId: string): Promise<void> {
+  const { store, settings, modules, now } = services;
   const user = await store.db
     .selectFrom('users')
     .select(['id', 'email'])
@@ -104,18 +104,20 @@ export async function erasePerson({ store, settings, now }: Services, userId: st
   if (!user) return;
   await eraseMailTo(settings, user.email);
   const orgIds = (await listMembersOfUser(store.db, userId)).map(({ orgId }) => orgId);
-  await store.write({ ...DELETION_LOCK, orgIds }, (transaction) => shutOutPerson(transaction, user, now()));
-  await finishErasures(store);
+  await store.write({ ...DELETION_LOCK, orgIds }, (transaction) =>
+    shutOutPerson(modules, transaction, user, now()),
+  );
+  await finishErasures(services);
 }
 
-export function beginErasingOrganisation({ store, now }: Services, orgId: string): Promise<void> {
+export function beginErasingOrganisation({ store, modules, now }: Services, orgId: string): Promise<void> {
   return store.write({ ...DELETION_LOCK, orgIds: [orgId] }, (transaction) =>
-    shutOutOrganisation(transaction, orgId, now()),
+    shutOutOrganisation(modules, transaction, orgId, now()),
   );
 }
 
 /** As `erasePerson`. */
 export async function eraseOrganisation(services: Services, orgId: string): Promise<void> {
   await beginErasingOrganisation(services, orgId);
-  await finishErasures(services.store);
+  await finishErasures(services);
 }

@@ -2,10 +2,10 @@ import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Membership } from '@gig/core/accounts/schemas';
 import type { Instant } from '@gig/core/zone';
-import { readAccount } from '../accounts/service.ts';
-import type { Db } from '../../platform/db/schema.ts';
-import { holdings } from './holdings.ts';
-import type { Pages } from './personalData.ts';
+import { personalDataOf } from '../../platform/module.ts';
+import type { Pages } from '../../platform/personalData/personalData.ts';
+import type { Services } from '../../platform/services.ts';
+import { readAccount } from '../people/index.ts';
 
 const INDENT = '  ';
 const REST_MS = 2;
@@ -35,7 +35,7 @@ async function* writeList(pages: Pages, indent: string): AsyncGenerator<string> 
 }
 
 async function* writeOrganisation(
-  db: Db,
+  { store: { db }, modules }: Services,
   { member, organisation }: Membership,
   indent: string,
 ): AsyncGenerator<string> {
@@ -50,8 +50,8 @@ async function* writeOrganisation(
     { name: organisation.name, timeZone: organisation.timeZone, member, spells: employments },
     indent,
   );
-  for (const holding of holdings) {
-    for (const [name, pages] of Object.entries(holding.export(db, member))) {
+  for (const data of personalDataOf(modules)) {
+    for (const [name, pages] of Object.entries(data.export(db, member))) {
       yield `,\n${indent}${INDENT}"${name}": `;
       yield* writeList(pages, indent + INDENT);
     }
@@ -65,14 +65,18 @@ function leftOpen(fields: object, indent: string): string {
 }
 
 /** One JSON text, read from the database only as fast as the client takes it, and with no transaction held open. */
-export async function exportAccount(db: Db, userId: string, exportedAt: Instant): Promise<Readable> {
-  const { user, memberships } = await readAccount(db, userId);
+export async function exportAccount(
+  services: Services,
+  userId: string,
+  exportedAt: Instant,
+): Promise<Readable> {
+  const { user, memberships } = await readAccount(services.store.db, userId);
   async function* write(): AsyncGenerator<string> {
     const indent = INDENT + INDENT;
     yield `${leftOpen({ exportedAt, user }, '')},\n${INDENT}"organisations": [`;
     for (const [index, membership] of memberships.entries()) {
       yield `${index > 0 ? ',' : ''}\n${indent}`;
-      yield* writeOrganisation(db, membership, indent);
+      yield* writeOrganisation(services, membership, indent);
     }
     yield memberships.length > 0 ? `\n${INDENT}]\n}` : ']\n}';
   }

@@ -1,11 +1,11 @@
 import { deletionDueAt } from '@gig/core/deletion/schemas';
 import type { FastifyBaseLogger } from 'fastify';
-import { eraseMailTo } from '../accounts/mail.ts';
-import { readUser } from '../accounts/service.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Transaction } from '../../platform/db/store.ts';
-import { findMemberOfUser, listMembersOfUser } from '../people/queries.ts';
+import { eraseMailTo } from '../../platform/mail.ts';
 import type { Services } from '../../platform/services.ts';
+import { readUser } from '../accounts/index.ts';
+import { findMemberOfUser, listMembersOfUser } from '../people/index.ts';
 import { finishErasures, scrubAfterErasures } from './erasure.ts';
 import { listOwnedAlone } from './queries.ts';
 import { DELETION_LOCK, dropRequest } from './service.ts';
@@ -45,7 +45,7 @@ async function settleOrganisation(
   await whileOpen(services, request, [orgId], async (transaction) => {
     const { db } = transaction;
     if (!(await isStillOwner(db, orgId, request.userId))) return dropRequest(transaction, request);
-    if (isDue) await shutOutOrganisation(transaction, orgId, services.now());
+    if (isDue) await shutOutOrganisation(services.modules, transaction, orgId, services.now());
   });
 }
 
@@ -58,7 +58,7 @@ async function settlePerson(services: Services, request: DeletionRequestRow, use
   const orgIds = (await listMembersOfUser(store.db, userId)).map(({ orgId }) => orgId);
   await whileOpen(services, request, orgIds, async (transaction) => {
     if ((await listOwnedAlone(transaction.db, userId)).length === 0)
-      await shutOutPerson(transaction, user, now());
+      await shutOutPerson(services.modules, transaction, user, now());
   });
 }
 
@@ -84,10 +84,10 @@ export async function beginDueErasures(services: Services): Promise<void> {
 }
 
 /** The long part, which runs beside the other jobs. False if the files' scrub has to wait. */
-export async function completeErasures({ store }: Services, signal?: AbortSignal): Promise<boolean> {
+export async function completeErasures(services: Services, signal?: AbortSignal): Promise<boolean> {
   const failures: unknown[] = [];
-  await finishErasures(store, signal).catch((error: unknown) => failures.push(error));
-  const isScrubbed = await scrubAfterErasures(store, signal);
+  await finishErasures(services, signal).catch((error: unknown) => failures.push(error));
+  const isScrubbed = await scrubAfterErasures(services.store, signal);
   if (failures.length > 0) throw failures[0];
   return isScrubbed;
 }

@@ -22,6 +22,6 @@ export function serveDeletion(api: Api): void {
   api.read(deletionRoutes.listOfMembers, (reading, { query }) => listRequestsOfMembers(reading, query));
   api.signedIn(deletionRoutes.exportOwnData, ({ session, now, reply: { raw } }) => {
     raw.setTimeout(UNREAD_MS, () => raw.destroy());
-    return exportAccount(db, session.userId, now);
+    return exportAccount(services, session.userId, now);
   });
 }

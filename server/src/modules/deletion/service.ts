@@ -2,13 +2,13 @@ import { randomUUIDv7 } from 'node:crypto';
 import type { DeletionRequest, NewDeletionRequest } from '@gig/core/deletion/schemas';
 import { forbidden, notFound, Refusal } from '@gig/core/errors';
 import type { Member } from '@gig/core/people/schemas';
-import { accessRemoved } from '../access/caller.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Transaction } from '../../platform/db/store.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
-import { sendNotice } from '../notices/send.ts';
-import { findMemberOfUser, listMembersOfUser } from '../people/queries.ts';
+import { accessRemoved } from '../../platform/http/access.ts';
 import type { Services } from '../../platform/services.ts';
+import { sendNotice } from '../notices/index.ts';
+import { findMemberOfUser, listMembersOfUser } from '../people/index.ts';
 import { listOwnedAlone, listOwnRequests, selectActiveOwners, withDueDate } from './queries.ts';
 import type { DeletionRequestRow } from './tables.ts';
 

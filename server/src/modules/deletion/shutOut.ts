@@ -6,8 +6,8 @@ import type { Instant } from '@gig/core/zone';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Transaction } from '../../platform/db/store.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
-import { deactivate } from '../people/leaving.ts';
-import { listMembersOfUser } from '../people/queries.ts';
+import { personalDataOf, type Modules } from '../../platform/module.ts';
+import { deactivate, listMembersOfUser } from '../people/index.ts';
 
 // The first write of an erasure. It ends all access, cannot be taken back, and notes the work that is left.
 
@@ -48,7 +48,12 @@ function isTheirsAlone({ displayName }: Member, others: readonly { displayName: 
 }
 
 /** Gives the name to look for in other people's text, if there is one. */
-async function makeFormer(transaction: Transaction, member: Member, now: Instant): Promise<string[]> {
+async function makeFormer(
+  modules: Modules,
+  transaction: Transaction,
+  member: Member,
+  now: Instant,
+): Promise<string[]> {
   const { db } = transaction;
   const others = await db
     .selectFrom('members')
@@ -56,7 +61,7 @@ async function makeFormer(transaction: Transaction, member: Member, now: Instant
     .where('orgId', '=', member.orgId)
     .where('id', '!=', member.id)
     .execute();
-  await deactivate(transaction, member, now);
+  await deactivate(modules, transaction, member, now);
   await eraseFromInvites(db, member, now);
 
   const displayName = formerMemberName(others.filter(({ userId }) => !userId).length + 1);
@@ -65,6 +70,7 @@ async function makeFormer(transaction: Transaction, member: Member, now: Instant
 }
 
 export async function shutOutPerson(
+  modules: Modules,
   transaction: Transaction,
   { id: userId, email }: { id: string; email: string },
   now: Instant,
@@ -73,7 +79,7 @@ export async function shutOutPerson(
   const requestId = await closeRequest(db, { scope: 'me', userId }, now);
   for (const member of await listMembersOfUser(db, userId)) {
     const { id: memberId, orgId } = member;
-    const phrases = JSON.stringify([email, ...(await makeFormer(transaction, member, now))]);
+    const phrases = JSON.stringify([email, ...(await makeFormer(modules, transaction, member, now))]);
     await db.insertInto('erasures').values({ id: memberId, requestId, orgId, memberId, phrases }).execute();
     announce(orgChanged(orgId));
   }
@@ -83,6 +89,7 @@ export async function shutOutPerson(
 
 /** Does nothing to an organisation that is gone, or is being erased already. */
 export async function shutOutOrganisation(
+  modules: Modules,
   { db, announce }: Transaction,
   orgId: string,
   now: Instant,
@@ -105,11 +112,6 @@ export async function shutOutOrganisation(
     .where('orgId', '=', orgId)
     .execute();
   await db.deleteFrom('invites').where('orgId', '=', orgId).where('usedBy', 'is', null).execute();
-  await db
-    .updateTable('taskSeries')
-    .set({ stoppedAt: now })
-    .where('orgId', '=', orgId)
-    .where('stoppedAt', 'is', null)
-    .execute();
+  for (const data of personalDataOf(modules)) await data.stopOrganisation?.(db, orgId, now);
   announce(orgChanged(orgId));
 }

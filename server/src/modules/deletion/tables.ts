@@ -17,7 +17,9 @@ export interface ErasureRow {
   phrases: JsonText;
 }
 
-export interface DeletionTables {
-  deletionRequests: DeletionRequestRow;
-  erasures: ErasureRow;
+declare module '../../platform/db/schema.ts' {
+  interface Tables {
+    deletionRequests: DeletionRequestRow;
+    erasures: ErasureRow;
+  }
 }

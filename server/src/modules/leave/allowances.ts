@@ -13,7 +13,7 @@ import { yearOf } from '@gig/core/leave/counting';
 import type { Member } from '@gig/core/people/schemas';
 import { personAndOverseers } from '../../platform/events/announcements.ts';
 import type { Writing } from '../../platform/http/context.ts';
-import { readMembers } from '../people/queries.ts';
+import { readMembers } from '../people/index.ts';
 import { listAllowances } from './balances.ts';
 
 /** Checks a `memberId` that came in an Owner's body. */

@@ -6,7 +6,7 @@ import type { Member } from '@gig/core/people/schemas';
 import { hasRole, maySee } from '@gig/core/permissions';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Writing } from '../../platform/http/context.ts';
-import { readMembers } from '../people/queries.ts';
+import { readMembers } from '../people/index.ts';
 import { readRequest, visibleRequests } from './queries.ts';
 import { insertRequest, reviseRequest } from './records.ts';
 import { publish, requireFreeDates } from './steps.ts';

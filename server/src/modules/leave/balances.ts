@@ -14,7 +14,7 @@ import { dayIn } from '@gig/core/zone';
 import { unindexed } from '../../platform/db/planning.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
-import { readVisibleMember } from '../people/queries.ts';
+import { readVisibleMember } from '../people/index.ts';
 import { readDaysUsed } from './daysUsed.ts';
 
 /** Given members, only the allowances that can apply to them. */

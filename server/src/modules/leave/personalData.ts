@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import type { Condition } from '../deletion/eraser.ts';
-import { replaceMentions } from '../deletion/mentions.ts';
-import { inOnePage, inPages } from '../deletion/pages.ts';
-import type { Pages, PersonalData } from '../deletion/personalData.ts';
+import type { Condition } from '../../platform/personalData/eraser.ts';
+import { replaceMentions } from '../../platform/personalData/mentions.ts';
+import { inOnePage, inPages } from '../../platform/personalData/pages.ts';
+import type { Pages, PersonalData } from '../../platform/personalData/personalData.ts';
 
 const STEP_KEY = ['orgId', 'requestId', 'version'];
 

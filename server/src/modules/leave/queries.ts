@@ -6,12 +6,12 @@ import type { LeaveDetail, LeaveQuery, LeaveRequest, QueueCounts } from '@gig/co
 import { hasRole, overseesAll } from '@gig/core/permissions';
 import { dayIn } from '@gig/core/zone';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { personInBranch, visiblePerson } from '../access/visibility.ts';
 import { countForBadge } from '../../platform/db/counting.ts';
 import { readPage } from '../../platform/db/paging.ts';
 import { unindexed } from '../../platform/db/planning.ts';
 import type { Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
+import { personInBranch, visiblePerson } from '../people/index.ts';
 import { readLedger } from './balances.ts';
 import { leftOn } from './employment.ts';
 import type { LeaveRequestRow } from './tables.ts';

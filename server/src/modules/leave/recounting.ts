@@ -2,7 +2,7 @@ import type { CountedLeave } from '@gig/core/leave/counting';
 import type { WorkingDays } from '@gig/core/leave/workingDays';
 import { orgChanged, personAndOverseers } from '../../platform/events/announcements.ts';
 import { UNFINISHED, type NextPart, type Writing } from '../../platform/http/context.ts';
-import { readMembers } from '../people/queries.ts';
+import { readMembers } from '../people/index.ts';
 import { storeRecounts } from './records.ts';
 import { readWorkingDays } from './workCalendar.ts';
 

@@ -1,22 +1,38 @@
 import { allowanceRoutes, leaveRoutes, workCalendarRoutes } from '@gig/core/leave/routes';
+import type { CalendarQuery } from '@gig/core/leave/schemas';
 import type { Answer, Received, Route } from '@gig/core/route';
 import type { Api } from '../../platform/http/api.ts';
 import type { Writing } from '../../platform/http/context.ts';
+import { asJson } from '../../platform/longReads/readers.ts';
 import { addAdjustment, removeAdjustment, setAllowance } from './allowances.ts';
 import { addLeave } from './asking.ts';
 import { listAllowances, readBalances } from './balances.ts';
-import { countQueue, readDetail } from './queries.ts';
+import { listAbsences } from './calendar.ts';
+import { writeCalendarFile } from './calendarFile.ts';
+import { readCover } from './cover.ts';
 import { decideInParts } from './decisions.ts';
+import { countQueue, listRequests, readDetail } from './queries.ts';
 import { withRecounts } from './recounting.ts';
 import { addHoliday, changeHoliday, clearWorkWeek, removeHoliday, setWorkWeek } from './schedule.ts';
 import { changeDates, changeStatus, recordSickness } from './service.ts';
 import { readWorkSchedule } from './workCalendar.ts';
 
+export const longReads = {
+  leaveRequests: asJson(listRequests),
+  cover: asJson(async (reading, requestId: string) => ({ items: await readCover(reading, requestId) })),
+  calendar: asJson(async (reading, query: CalendarQuery) => ({ items: await listAbsences(reading, query) })),
+  calendarFile: writeCalendarFile,
+};
+
 function serveRequests(api: Api): void {
-  api.read(leaveRoutes.list, (reading, { query }) => api.longReads.byCost('leaveRequests', reading, query));
+  api.read(leaveRoutes.list, (reading, { query }) =>
+    api.longReads.byCost(longReads.leaveRequests, reading, query),
+  );
   api.read(leaveRoutes.count, (reading, { query }) => countQueue(reading, query.branchId));
   api.read(leaveRoutes.read, (reading, { params }) => readDetail(reading, params.id));
-  api.read(leaveRoutes.cover, (reading, { params }) => api.longReads.byCost('cover', reading, params.id));
+  api.read(leaveRoutes.cover, (reading, { params }) =>
+    api.longReads.byCost(longReads.cover, reading, params.id),
+  );
   api.write(leaveRoutes.add, (writing, { body }) => addLeave(writing, body));
   api.write(leaveRoutes.changeStatus, (writing, { params, body }) => changeStatus(writing, params.id, body));
   api.writeInParts(leaveRoutes.decideMany, ({ body }) => decideInParts(body));
@@ -27,10 +43,12 @@ function serveRequests(api: Api): void {
 }
 
 function serveCalendar(api: Api): void {
-  api.read(leaveRoutes.calendar, (reading, { query }) => api.longReads.byCost('calendar', reading, query));
+  api.read(leaveRoutes.calendar, (reading, { query }) =>
+    api.longReads.byCost(longReads.calendar, reading, query),
+  );
   api.read(leaveRoutes.calendarFile, (reading, { query }) => {
     reading.reply.header('content-disposition', 'attachment; filename="leave.ics"');
-    return api.longReads.inThread('calendarFile', reading, query);
+    return api.longReads.inThread(longReads.calendarFile, reading, query);
   });
 }
 

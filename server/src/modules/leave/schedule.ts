@@ -9,7 +9,7 @@ import {
   type WorkWeekChange,
 } from '@gig/core/leave/workSchedule';
 import type { Writing } from '../../platform/http/context.ts';
-import { readVisibleMember } from '../people/queries.ts';
+import { readVisibleMember } from '../people/index.ts';
 import { readChosenPerson } from './allowances.ts';
 import { readWorkSchedule } from './workCalendar.ts';
 

@@ -12,7 +12,7 @@ import type {
 } from '@gig/core/leave/schemas';
 import type { Member } from '@gig/core/people/schemas';
 import type { Writing } from '../../platform/http/context.ts';
-import { readVisibleMember } from '../people/queries.ts';
+import { readVisibleMember } from '../people/index.ts';
 import { readCountedLeave, readRequestToChange } from './queries.ts';
 import { insertRequest, reviseRequest } from './records.ts';
 import { listRecounts } from './recounting.ts';

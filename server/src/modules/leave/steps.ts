@@ -5,8 +5,8 @@ import type { NoticeKind } from '@gig/core/notices/kinds';
 import type { Member } from '@gig/core/people/schemas';
 import { mayDecideFor, scopeOfPerson } from '@gig/core/permissions';
 import type { Writing } from '../../platform/http/context.ts';
-import { sendNotice } from '../notices/send.ts';
-import { listOverseers } from '../people/queries.ts';
+import { sendNotice } from '../notices/index.ts';
+import { listOverseers } from '../people/index.ts';
 import { idForColleagues } from './calendar.ts';
 import { readRequest, visibleRequests } from './queries.ts';
 

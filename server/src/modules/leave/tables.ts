@@ -15,12 +15,14 @@ export interface LeaveRequestRow extends Omit<LeaveRequest, Derived | 'halfDay' 
 
 type InOrganisation<Row> = Row & { orgId: string };
 
-export interface LeaveTables {
-  leaveRequests: LeaveRequestRow & { version: Generated<number> };
-  leaveSteps: InOrganisation<Omit<LeaveStep, 'actorName'> & { requestId: string }>;
-  leaveAllowances: InOrganisation<Allowance>;
-  leaveAdjustments: InOrganisation<Adjustment & { createdBy: string }>;
-  /** The row with no member is the organisation's. */
-  workWeeks: InOrganisation<{ memberId: string | null; weekdays: JsonText }>;
-  holidays: InOrganisation<Holiday>;
+declare module '../../platform/db/schema.ts' {
+  interface Tables {
+    leaveRequests: LeaveRequestRow & { version: Generated<number> };
+    leaveSteps: InOrganisation<Omit<LeaveStep, 'actorName'> & { requestId: string }>;
+    leaveAllowances: InOrganisation<Allowance>;
+    leaveAdjustments: InOrganisation<Adjustment & { createdBy: string }>;
+    /** The row with no member is the organisation's. */
+    workWeeks: InOrganisation<{ memberId: string | null; weekdays: JsonText }>;
+    holidays: InOrganisation<Holiday>;
+  }
 }

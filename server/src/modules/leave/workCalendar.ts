@@ -7,8 +7,8 @@ import {
   type WorkingDays,
 } from '@gig/core/leave/workingDays';
 import { toWorkCalendar, type WorkSchedule } from '@gig/core/leave/workSchedule';
-import { visiblePerson } from '../access/visibility.ts';
 import type { Db } from '../../platform/db/schema.ts';
+import { visiblePerson } from '../people/index.ts';
 
 /** Given a viewer, it has the own weeks only of people whom they may see. */
 export async function readWorkSchedule(db: Db, orgId: string, viewer?: Membership): Promise<WorkSchedule> {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { inOnePage, inPages } from '../deletion/pages.ts';
-import type { PersonalData } from '../deletion/personalData.ts';
+import { inOnePage, inPages } from '../../platform/personalData/pages.ts';
+import type { PersonalData } from '../../platform/personalData/personalData.ts';
 import { readPreferences } from './queries.ts';
 
 /** Other people's notices hold this person's id alone, and so follow the erasure of their name. */

@@ -1,10 +1,15 @@
 import { noticeRoutes } from '@gig/core/notices/routes';
 import type { Api } from '../../platform/http/api.ts';
-import { readPreferences } from './queries.ts';
+import { asJson } from '../../platform/longReads/readers.ts';
+import { listNotices, readPreferences } from './queries.ts';
 import { changePreferences, markRead } from './service.ts';
 
+export const longReads = { notices: asJson(listNotices) };
+
 export function serveNotices(api: Api): void {
-  api.read(noticeRoutes.list, (reading, { query }) => api.longReads.byCost('notices', reading, query));
+  api.read(noticeRoutes.list, (reading, { query }) =>
+    api.longReads.byCost(longReads.notices, reading, query),
+  );
   api.write(noticeRoutes.markRead, (writing, { body }) => markRead(writing, body), 'own');
   api.read(noticeRoutes.preferences, ({ db, caller }) => readPreferences(db, caller.member.id));
   api.write(noticeRoutes.changePreferences, (writing, { body }) => changePreferences(writing, body), 'own');

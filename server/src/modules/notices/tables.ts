@@ -13,8 +13,10 @@ export interface NoticeRow {
   readAt: Instant | null;
 }
 
-export interface NoticeTables {
-  notices: NoticeRow;
-  /** The kinds that a member has switched off. Every other kind is on. */
-  mutedNotices: { orgId: string; memberId: string; kind: NoticeKind };
+declare module '../../platform/db/schema.ts' {
+  interface Tables {
+    notices: NoticeRow;
+    /** The kinds that a member has switched off. Every other kind is on. */
+    mutedNotices: { orgId: string; memberId: string; kind: NoticeKind };
+  }
 }

@@ -6,7 +6,9 @@ export interface OrganisationRow extends Omit<Organisation, 'modules'> {
   modulesOffSince: JsonText;
 }
 
-export interface OrgTables {
-  organisations: OrganisationRow;
-  formerZones: { orgId: string; timeZone: string };
+declare module '../../platform/db/schema.ts' {
+  interface Tables {
+    organisations: OrganisationRow;
+    formerZones: { orgId: string; timeZone: string };
+  }
 }

@@ -1,10 +1,10 @@
 import type { SetupHome } from '@gig/core/people/home';
 import { hasRole } from '@gig/core/permissions';
 import { sql, type SqlBool } from 'kysely';
-import { hasNoBranch } from '../access/visibility.ts';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Reading } from '../../platform/http/context.ts';
 import { withoutBranch } from './placement.ts';
+import { hasNoBranch } from './visibility.ts';
 
 /** Nothing once the organisation is set up, or for anybody but an Owner. */
 export async function readSetupHome(reading: Reading): Promise<SetupHome | undefined> {

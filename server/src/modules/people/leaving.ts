@@ -1,11 +1,9 @@
 import type { Member } from '@gig/core/people/schemas';
 import type { Instant } from '@gig/core/zone';
-import { closeForReview } from '../attendance/closing.ts';
 import type { Transaction } from '../../platform/db/store.ts';
 import type { Caller, Writing } from '../../platform/http/context.ts';
-import { lapsePendingLeave } from '../leave/lapsing.ts';
-import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
-import { stopTimerOf, type Ending } from '../time/stopping.ts';
+import type { Ending, Modules } from '../../platform/module.ts';
+import { readOrganisationRow, toOrganisation } from '../orgs/index.ts';
 import { recordEmployment, revokeInvitesMadeBy } from './membership.ts';
 
 /** A history needs somebody: whoever brought the change about, or failing that the person whom it concerns. */
@@ -21,14 +19,18 @@ export async function actingFor(
 }
 
 /** Also in modules that are off, as what is open there would return with them. */
-export async function settleLeaver(writing: Writing, person: Member, ending: Ending): Promise<void> {
-  await closeForReview(writing, person);
-  await stopTimerOf(writing, person, ending);
-  await lapsePendingLeave(writing, person);
+export async function settleLeaver(
+  modules: Modules,
+  writing: Writing,
+  person: Member,
+  ending: Ending,
+): Promise<void> {
+  for (const { openWork } of modules) await openWork?.close(writing, person, ending);
 }
 
 /** Every way of leaving ends here. Whoever calls it announces that the organisation changed. */
 export async function deactivate(
+  modules: Modules,
   transaction: Transaction,
   member: Member,
   now: Instant,
@@ -40,5 +42,5 @@ export async function deactivate(
   await db.updateTable('members').set({ status: 'deactivated' }).where('id', '=', member.id).execute();
   await recordEmployment(db, caller.organisation, { id: member.id, status: 'deactivated' }, now);
   await revokeInvitesMadeBy(db, member);
-  await settleLeaver(writing, member, { at: now });
+  await settleLeaver(modules, writing, member, { at: now });
 }

@@ -2,12 +2,11 @@ import { plusDays } from '@gig/core/days';
 import type { Member } from '@gig/core/people/schemas';
 import { startOfDay, type Instant } from '@gig/core/zone';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { closeForReview } from '../attendance/closing.ts';
 import type { Db, Tables } from '../../platform/db/schema.ts';
 import type { Transaction } from '../../platform/db/store.ts';
 import type { Writing } from '../../platform/http/context.ts';
+import type { Modules } from '../../platform/module.ts';
 import type { Services } from '../../platform/services.ts';
-import { stopTimerOf } from '../time/stopping.ts';
 import { actingFor, settleLeaver } from './leaving.ts';
 import { readMembers } from './queries.ts';
 
@@ -18,23 +17,26 @@ const PEOPLE_PER_WRITE = 6;
 /** Whoever switches a module off should see that done at once, in all but a large organisation. */
 const PEOPLE_PER_REQUEST = 200;
 
-// For a query of `members`. Each is written as its partial index is.
-const isCheckedIn = sql<SqlBool>`exists (select 1 from attendance
-  where attendance."memberId" = members.id and attendance.status = 'open')`;
-export const hasTimer = sql<SqlBool>`exists (select 1 from "timeEntries" as timer
-  where timer."memberId" = members.id and timer."end" is null)`;
-const hasPendingLeave = sql<SqlBool>`exists (select 1 from "leaveRequests" as asked
-  where asked."memberId" = members.id and asked."orgId" = members."orgId" and asked.status = 'pending')`;
-
 function isOff(module: string): Expression<SqlBool> {
   return sql`members."orgId" in (select id from organisations where "modulesOffSince" like ${`%"${module}"%`})`;
 }
 
-function selectStranded(db: Db): SelectQueryBuilder<Tables, 'members', { id: string; orgId: string }> {
-  const hasLeft = sql`members.status = 'deactivated'`;
-  return db.selectFrom('members').select(['id', 'orgId']).where(sql<SqlBool>`(
-    (${hasLeft} and (${isCheckedIn} or ${hasTimer} or ${hasPendingLeave}))
-    or (${isOff('attendance')} and ${isCheckedIn}) or (${isOff('time')} and ${hasTimer}))`);
+function selectStranded(
+  db: Db,
+  modules: Modules,
+): SelectQueryBuilder<Tables, 'members', { id: string; orgId: string }> {
+  const cases = modules.flatMap(({ openWork, switchedBy }) => {
+    if (!openWork) return [];
+    const reasons = [
+      sql`members.status = 'deactivated'`,
+      openWork.closesWithModule && switchedBy && isOff(switchedBy),
+    ];
+    return sql`((${sql.join(reasons.filter(Boolean), sql` or `)}) and ${openWork.isOpen})`;
+  });
+  return db
+    .selectFrom('members')
+    .select(['id', 'orgId'])
+    .where(sql<SqlBool>`(${sql.join(cases, sql` or `)})`);
 }
 
 /** Only the day of somebody's leaving is stored. */
@@ -50,7 +52,8 @@ async function endOfLastDay({ db, caller, now }: Writing, { id, orgId }: Member)
 }
 
 /** Settles some people, and says whether there may be more. The timed job does those. */
-export async function settleStranded(
+async function settleStranded(
+  modules: Modules,
   transaction: Transaction,
   orgId: string,
   now: Instant,
@@ -58,7 +61,7 @@ export async function settleStranded(
 ): Promise<boolean> {
   const { db } = transaction;
   const limit = actor ? PEOPLE_PER_REQUEST : PEOPLE_PER_WRITE;
-  const found = await selectStranded(db).where('orgId', '=', orgId).limit(limit).execute();
+  const found = await selectStranded(db, modules).where('orgId', '=', orgId).limit(limit).execute();
   for (const person of await readMembers(
     db,
     orgId,
@@ -67,23 +70,30 @@ export async function settleStranded(
     const writing = await actingFor(transaction, actor ?? person, now);
     const offSince = writing.caller.modulesOffSince;
     if (person.status !== 'active')
-      await settleLeaver(writing, person, {
+      await settleLeaver(modules, writing, person, {
         at: await endOfLastDay(writing, person),
         isLatestPossible: true,
       });
-    if (offSince.attendance) await closeForReview(writing, person);
-    if (offSince.time) await stopTimerOf(writing, person, { at: offSince.time });
+    for (const { openWork, switchedBy } of modules) {
+      const at = switchedBy && offSince[switchedBy];
+      if (at && openWork?.closesWithModule) await openWork.close(writing, person, { at });
+    }
   }
   return found.length === limit;
 }
 
+export function settleAfterSwitchingOff(writing: Writing, modules: Modules): Promise<boolean> {
+  const { member } = writing.caller;
+  return settleStranded(modules, writing, member.orgId, writing.now, member);
+}
+
 /** A queued write can arrive after its module was switched off, and an older database or a backup can hold anything. */
-export async function settleWhatWasLeftRunning({ store, now }: Services): Promise<void> {
+export async function settleWhatWasLeftRunning({ store, modules, now }: Services): Promise<void> {
   // An organisation with no Owner is being erased.
   const owned = sql<SqlBool>`exists (select 1 from members as boss
     where boss."orgId" = members."orgId" and boss.role = 'owner' and boss.status = 'active')`;
-  const stranded = await selectStranded(store.db).where(owned).execute();
+  const stranded = await selectStranded(store.db, modules).where(owned).execute();
   for (const orgId of new Set(stranded.map((person) => person.orgId))) {
-    while (await store.write({ orgId }, (transaction) => settleStranded(transaction, orgId, now())));
+    while (await store.write({ orgId }, (transaction) => settleStranded(modules, transaction, orgId, now())));
   }
 }

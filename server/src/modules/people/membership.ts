@@ -6,7 +6,7 @@ import { roles, type Member, type Role, type Seats } from '@gig/core/people/sche
 import { dayIn, type Instant } from '@gig/core/zone';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Db } from '../../platform/db/schema.ts';
-import { readOrganisationRow } from '../orgs/queries.ts';
+import { readOrganisationRow } from '../orgs/index.ts';
 import { placeInBranches } from './placement.ts';
 import { readMember } from './queries.ts';
 import type { MemberRow } from './tables.ts';

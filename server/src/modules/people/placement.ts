@@ -2,9 +2,9 @@ import { homeAmong } from '@gig/core/people/homeBranch';
 import type { Member } from '@gig/core/people/schemas';
 import { hasRole } from '@gig/core/permissions';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { visiblePerson } from '../access/visibility.ts';
 import type { Db, Tables } from '../../platform/db/schema.ts';
 import type { Reading, Writing } from '../../platform/http/context.ts';
+import { visiblePerson } from './visibility.ts';
 
 // Every change to who is in which branch is made here, so that a home branch is always one of the person's own.
 

@@ -3,12 +3,12 @@ import type { Page } from '@gig/core/fields';
 import type { Member, MemberQuery } from '@gig/core/people/schemas';
 import { maySee, oversees, type Scope } from '@gig/core/permissions';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { hasNoBranch, personInBranch, visiblePerson } from '../access/visibility.ts';
 import type { Bit } from '../../platform/db/columns.ts';
 import { readPageByName } from '../../platform/db/paging.ts';
 import type { Db, Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
 import type { MemberRow } from './tables.ts';
+import { hasNoBranch, personInBranch, visiblePerson } from './visibility.ts';
 
 type MemberWithBranches = MemberRow & { branchList: string | null; overseenByAll: Bit };
 

@@ -4,12 +4,13 @@ import { homeAmong } from '@gig/core/people/homeBranch';
 import { grantableRoles } from '@gig/core/people/invites';
 import type { Member, MemberChanges } from '@gig/core/people/schemas';
 import { hasRole, mayEditPerson, oversees } from '@gig/core/permissions';
-import { requireModule } from '../access/caller.ts';
-import { requireOpenBranches } from '../branches/queries.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
+import { requireModule } from '../../platform/http/access.ts';
 import type { Writing } from '../../platform/http/context.ts';
+import type { Modules } from '../../platform/module.ts';
 import { deactivate } from './leaving.ts';
 import { recordEmployment, requireAnotherOwner, requireFreeSeat, revokeInvitesMadeBy } from './membership.ts';
+import { requireOpenBranches } from './openBranches.ts';
 import { placeInBranches } from './placement.ts';
 import { readMember, readVisibleMember } from './queries.ts';
 import { recordRoleChange } from './roleChanges.ts';
@@ -31,7 +32,12 @@ async function moveBranches({ db, caller }: Writing, before: Member, after: Memb
   await placeInBranches(db, after);
 }
 
-export async function changeMember(writing: Writing, memberId: string, edit: MemberChanges): Promise<Member> {
+export async function changeMember(
+  writing: Writing,
+  memberId: string,
+  edit: MemberChanges,
+  modules: Modules,
+): Promise<Member> {
   const { db, caller, now, announce } = writing;
   const before = await readVisibleMember(writing, memberId);
   if (!mayEditPerson(caller, before)) throw forbidden('Only an Owner can change a manager or an Owner.');
@@ -42,7 +48,7 @@ export async function changeMember(writing: Writing, memberId: string, edit: Mem
   if (before.userId === null) throw forbidden('This person’s account has been erased.');
   if (isActiveOwner(before) && !isActiveOwner(after)) await requireAnotherOwner(db, before);
 
-  if (after.status === 'deactivated') await deactivate(writing, before, now, caller.member);
+  if (after.status === 'deactivated') await deactivate(modules, writing, before, now, caller.member);
   else if (before.status === 'deactivated') {
     await requireFreeSeat(db, after.orgId, now);
     await recordEmployment(db, caller.organisation, after, now);

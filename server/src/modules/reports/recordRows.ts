@@ -2,12 +2,11 @@ import { compareText, inNameOrder } from '@gig/core/names';
 import type { RecordsQuery } from '@gig/core/reports/schemas';
 import { dayIn, timeIn } from '@gig/core/zone';
 import { sql, type AliasedRawBuilder, type Expression, type SqlBool } from 'kysely';
-import { withNames } from '../attendance/queries.ts';
-import { fromRow } from '../attendance/rows.ts';
+import { toCsv, type Cell } from '../../platform/csv.ts';
 import { unindexed } from '../../platform/db/planning.ts';
 import type { Reading } from '../../platform/http/context.ts';
-import { toCsv, type Cell } from './csv.ts';
-import { inRange, madeInScope } from './scope.ts';
+import { fromRow, withNames } from '../attendance/index.ts';
+import { inRange, madeInScope } from '../people/index.ts';
 
 type RecordsScope = Reading & RecordsQuery;
 

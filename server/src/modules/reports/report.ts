@@ -1,25 +1,26 @@
-import { moduleNames, type ModuleName } from '@gig/core/orgs/schemas';
-import type { Report, ReportQuery } from '@gig/core/reports/schemas';
+import { report, type Report, type ReportQuery } from '@gig/core/reports/schemas';
 import type { Reading } from '../../platform/http/context.ts';
-import { readAttendanceFigures } from './attendanceFigures.ts';
-import { readLeaveFigures } from './leaveFigures.ts';
-import { readPeople } from './scope.ts';
-import { readTaskFigures } from './taskFigures.ts';
-import { readTimeFigures } from './timeFigures.ts';
+import { switchedOn, type Modules, type ReportSection } from '../../platform/module.ts';
+import { readPeople } from '../people/index.ts';
+
+export const sectionNames = report.keyof().options;
+
+/** In the report's order. */
+export function sectionsOf(modules: Modules, names: readonly string[] = sectionNames): ReportSection[] {
+  const sections = modules.flatMap((module) => module.report ?? []);
+  return names.flatMap((name) => sections.filter((section) => section.name === name));
+}
 
 /** Reads the sections, of those named, whose modules are on. */
 export async function readReport(
   reading: Reading,
-  { sections = moduleNames, ...query }: ReportQuery & { sections?: readonly ModuleName[] },
+  { sections, ...query }: ReportQuery & { sections?: readonly (keyof Report)[] },
+  modules: Modules,
 ): Promise<Report> {
   const scope = { ...reading, ...query };
-  const wants = (name: ModuleName): boolean =>
-    sections.includes(name) && scope.caller.organisation.modules[name];
   const people = await readPeople(scope);
-  return {
-    tasks: wants('tasks') ? await readTaskFigures(scope) : undefined,
-    attendance: wants('attendance') ? await readAttendanceFigures(scope, people) : undefined,
-    time: wants('time') ? await readTimeFigures(scope, people) : undefined,
-    leave: wants('leave') ? await readLeaveFigures(scope, people) : undefined,
-  };
+  const figures: Report = {};
+  for (const { name, read } of sectionsOf(switchedOn(modules, reading.caller.organisation), sections))
+    Object.assign(figures, { [name]: await read(scope, people) });
+  return figures;
 }

@@ -5,16 +5,27 @@ import { forbidden, notFound } from '@gig/core/errors';
 import { oversees } from '@gig/core/permissions';
 import { reportRoutes } from '@gig/core/reports/routes';
 import type { RecordsQuery, ReportQuery } from '@gig/core/reports/schemas';
-import { requireModule } from '../access/caller.ts';
 import { countOf } from '../../platform/db/counting.ts';
+import { requireModule } from '../../platform/http/access.ts';
 import type { Api } from '../../platform/http/api.ts';
 import type { Asking, Reading } from '../../platform/http/context.ts';
+import { asJson } from '../../platform/longReads/readers.ts';
 import { asWritten } from '../../platform/longReads/threads.ts';
-import { splitRange } from './scope.ts';
+import { splitRange } from '../people/index.ts';
+import { writeTimeEntriesCsv, writeAttendanceCsv } from './recordRows.ts';
+import { readReport, sectionNames } from './report.ts';
+import { writeReportCsv } from './reportCsv.ts';
 
 const ROWS_PER_PIECE = 2_000;
 const MOST_DAYS_PER_PIECE = 31;
 const MOST_DAYS_IN_HALVES = 92;
+
+export const longReads = {
+  report: asJson(readReport),
+  reportCsv: writeReportCsv,
+  timeEntriesCsv: writeTimeEntriesCsv,
+  attendanceCsv: writeAttendanceCsv,
+};
 
 async function requireBranch({ db, caller }: Reading, { branchId }: ReportQuery): Promise<void> {
   if (!branchId) return;
@@ -37,20 +48,23 @@ function joinJsonObjects(first: Uint8Array, second: Uint8Array): Uint8Array {
 }
 
 /** A large organisation's short report is read by two threads at once. A long one leaves a thread free for lists. */
-async function writeReport({ longReads }: Api, reading: Asking, query: ReportQuery): Promise<Uint8Array> {
-  if (daysBetween(query.from, query.to) >= MOST_DAYS_IN_HALVES || !(await longReads.costs.areHigh(reading))) {
-    return longReads.inThread('report', reading, query);
+async function writeReport(api: Api, reading: Asking, query: ReportQuery): Promise<Uint8Array> {
+  if (
+    daysBetween(query.from, query.to) >= MOST_DAYS_IN_HALVES ||
+    !(await api.longReads.costs.areHigh(reading))
+  ) {
+    return api.longReads.inThread(longReads.report, reading, query);
   }
-  const halves = await longReads.inThreads('report', reading, [
+  const halves = await api.longReads.inThreads(longReads.report, reading, [
     { ...query, sections: ['attendance'] },
-    { ...query, sections: ['tasks', 'time', 'leave'] },
+    { ...query, sections: sectionNames.filter((name) => name !== 'attendance') },
   ]);
   return halves.reduce(joinJsonObjects);
 }
 
 /** Reads a few days at a time as the client takes them, so that five years need no more memory than those. */
 async function* readInPieces(
-  { longReads }: Api,
+  api: Api,
   name: 'timeEntriesCsv' | 'attendanceCsv',
   reading: Asking,
   query: RecordsQuery,
@@ -58,7 +72,7 @@ async function* readInPieces(
   const members = reading.db.selectFrom('members').where('orgId', '=', reading.caller.organisation.id);
   const people = query.memberId ? 1 : await countOf(members);
   for (const range of splitRange(query, Math.min(Math.ceil(ROWS_PER_PIECE / people), MOST_DAYS_PER_PIECE))) {
-    yield await longReads.inThread(name, reading, {
+    yield await api.longReads.inThread(longReads[name], reading, {
       ...query,
       ...range,
       continues: range.from !== query.from,
@@ -73,7 +87,7 @@ export function serveReports(api: Api): void {
   });
   api.read(reportRoutes.csv, async (reading, { query }) => {
     await requireBranch(reading, query);
-    return api.longReads.inThread('reportCsv', reading, query);
+    return api.longReads.inThread(longReads.reportCsv, reading, query);
   });
   for (const name of ['timeEntriesCsv', 'attendanceCsv'] as const) {
     api.read(reportRoutes[name], async (reading, { query }) => {

@@ -1,8 +1,8 @@
 import type { Writable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { HEARTBEAT_MS, type EventData } from '@gig/core/events';
-import type { Caller } from '../../platform/http/context.ts';
 import { reaches, type Announcement } from '../../platform/events/announcements.ts';
+import type { Caller } from '../../platform/http/context.ts';
 
 /** A reader this far behind is cut off. It reconnects and reads everything again, so it misses nothing. */
 const MAX_UNREAD_BYTES = 256 * 1024;

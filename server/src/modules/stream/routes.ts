@@ -1,9 +1,9 @@
 import { Refusal } from '@gig/core/errors';
 import { HEARTBEAT_MS } from '@gig/core/events';
 import { MAX_STREAMS_PER_PERSON, streamRoutes } from '@gig/core/stream/routes';
-import { identifyCaller } from '../access/caller.ts';
 import type { Api } from '../../platform/http/api.ts';
 import type { Caller } from '../../platform/http/context.ts';
+import { identifyCaller } from '../people/index.ts';
 import { createHub } from './hub.ts';
 
 export function serveEvents(api: Api): void {

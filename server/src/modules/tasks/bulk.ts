@@ -8,9 +8,8 @@ import {
   type HandOverOutcome,
   type Task,
 } from '@gig/core/tasks/schemas';
-import { overseenBranch } from '../access/visibility.ts';
 import { UNFINISHED, type NextPart, type Writing } from '../../platform/http/context.ts';
-import { readVisibleMember } from '../people/queries.ts';
+import { overseenBranch, readVisibleMember } from '../people/index.ts';
 import { findSeriesRow, toSeries } from './occurrences.ts';
 import { readVisibleTask, selectTasks, toTask } from './queries.ts';
 import { selectedTasks } from './selection.ts';

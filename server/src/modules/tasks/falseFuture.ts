@@ -3,10 +3,10 @@ import { MADE_AHEAD_MS } from '@gig/core/tasks/series';
 import { dayIn, plusMs, type Instant } from '@gig/core/zone';
 import { sql, type SqlBool } from 'kysely';
 import { unindexed } from '../../platform/db/planning.ts';
+import { announceTask, type Dispatch } from './notify.ts';
 import { roundsPerWrite, toSeries } from './occurrences.ts';
 import { selectTasks, toTask } from './queries.ts';
 import type { SeriesRow } from './tables.ts';
-import { announceTask, type Dispatch } from './notify.ts';
 
 /** Two servers' clocks may differ by this much with neither being wrong. */
 const DRIFT_MS = 5 * MINUTE_MS;

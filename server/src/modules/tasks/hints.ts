@@ -1,9 +1,9 @@
 import type { Day } from '@gig/core/days';
 import type { AssigneeHints, HintQuery } from '@gig/core/tasks/schemas';
-import { visiblePerson } from '../access/visibility.ts';
-import { listCheckedIn } from '../attendance/queries.ts';
 import type { Reading } from '../../platform/http/context.ts';
-import { approvedLeave } from '../leave/queries.ts';
+import { listCheckedIn } from '../attendance/index.ts';
+import { approvedLeave } from '../leave/index.ts';
+import { visiblePerson } from '../people/index.ts';
 
 function listOnLeave(reading: Reading, day: Day): Promise<{ memberId: string }[]> {
   return approvedLeave(reading, { from: day, to: day }).select('memberId').execute();

@@ -3,13 +3,13 @@ import { LAPSES_AFTER_MS, MADE_AHEAD_MS } from '@gig/core/tasks/series';
 import { plusMs, type Instant } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Caller } from '../../platform/http/context.ts';
-import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
 import type { Services } from '../../platform/services.ts';
+import { readOrganisationRow, toOrganisation } from '../orgs/index.ts';
 import { futureFrom, undoFalseFuture } from './falseFuture.ts';
+import { announceTask, tellOfTrouble, type Dispatch } from './notify.ts';
 import { findSeriesRow, makeOccurrences, toSeries } from './occurrences.ts';
 import { selectTasks, toTask } from './queries.ts';
 import type { SeriesRow } from './tables.ts';
-import { announceTask, tellOfTrouble, type Dispatch } from './notify.ts';
 import { takeTurns, type Chore } from './turns.ts';
 
 const LAPSES_PER_WRITE = 8;
@@ -36,7 +36,9 @@ async function advanceSeries(dispatch: Dispatch, seriesId: string): Promise<bool
   return false;
 }
 
-export async function makeRepeatingTasks(services: Services): Promise<void> {
+export async function makeRepeatingTasks(cautious: Services): Promise<void> {
+  // After a jump of the clock, rounds must go on, and those made too early can be taken back.
+  const services = { ...cautious, now: () => cautious.clock.latest() };
   const { db } = services.store;
   const now = services.now();
   const due = await db

@@ -5,8 +5,8 @@ import type { Task } from '@gig/core/tasks/schemas';
 import type { Instant } from '@gig/core/zone';
 import type { Transaction } from '../../platform/db/store.ts';
 import type { Writing } from '../../platform/http/context.ts';
-import { sendNotice } from '../notices/send.ts';
-import { listOverseers, readMembers } from '../people/queries.ts';
+import { sendNotice } from '../notices/index.ts';
+import { listOverseers, readMembers } from '../people/index.ts';
 
 /** A write to an organisation's tasks, by a member or, with no `actorId`, by the clock. */
 export interface Dispatch extends Transaction {

@@ -5,10 +5,10 @@ import { nextOccurrences, occurrencesBetween, type Occurrence } from '@gig/core/
 import { MADE_AHEAD_MS, type Series } from '@gig/core/tasks/series';
 import { plusMs } from '@gig/core/zone';
 import type { Db } from '../../platform/db/schema.ts';
-import { readMembers } from '../people/queries.ts';
+import { readMembers } from '../people/index.ts';
+import { announceTask, tell, type Dispatch } from './notify.ts';
 import { insertTask } from './rows.ts';
 import type { SeriesRow } from './tables.ts';
-import { announceTask, tell, type Dispatch } from './notify.ts';
 
 /** After a longer outage, nobody could still do the rounds that were missed. */
 const CATCH_UP_MS = DAY_MS;

@@ -2,13 +2,14 @@ import { ERASED_WORDS } from '@gig/core/deletion/schemas';
 import type { Task, TaskEvent } from '@gig/core/tasks/schemas';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/schema.ts';
-import type { Condition } from '../deletion/eraser.ts';
-import { inPages, ITEMS_PER_PAGE } from '../deletion/pages.ts';
-import type { Pages, PersonalData } from '../deletion/personalData.ts';
+import type { Condition } from '../../platform/personalData/eraser.ts';
+import { inPages, ITEMS_PER_PAGE } from '../../platform/personalData/pages.ts';
+import type { Pages, PersonalData } from '../../platform/personalData/personalData.ts';
 import { toTaskEvent } from './history.ts';
 import { toSeries } from './occurrences.ts';
 import { selectTasks, toTask } from './queries.ts';
 import { isWorded, rewordEvent, rewordSeries, rewordTask, wordsOf, type Reword } from './rewording.ts';
+import { withSmallMerge } from './searchIndex.ts';
 
 /** The events by which somebody may have put words into a task. Spelt as its partial index is. */
 function writingBy(memberId: string): Condition {
@@ -122,4 +123,14 @@ export const tasksPersonalData: PersonalData = {
         await rewordEvent(db, toTaskEvent(row), replaceIn);
     });
   },
+
+  stopOrganisation: (db, orgId, now) =>
+    db
+      .updateTable('taskSeries')
+      .set({ stoppedAt: now })
+      .where('orgId', '=', orgId)
+      .where('stoppedAt', 'is', null)
+      .execute(),
+
+  whileDeleting: withSmallMerge,
 };

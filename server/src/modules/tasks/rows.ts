@@ -1,5 +1,5 @@
-import { searchTextOf } from '@gig/core/tasks/selection';
 import type { Task } from '@gig/core/tasks/schemas';
+import { searchTextOf } from '@gig/core/tasks/selection';
 import { toBit, type Bit } from '../../platform/db/columns.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import { recordEvent } from './history.ts';

@@ -11,16 +11,16 @@ import {
   type SeriesQuery,
 } from '@gig/core/tasks/series';
 import type { Instant } from '@gig/core/zone';
-import { overseenBranch } from '../access/visibility.ts';
 import { readPageByName } from '../../platform/db/paging.ts';
 import { UNFINISHED, type NextPart, type Reading, type Writing } from '../../platform/http/context.ts';
-import { admitRounds } from '../../platform/limits/rounds.ts';
 import type { Usage } from '../../platform/limits/usage.ts';
+import { overseenBranch } from '../people/index.ts';
 import { cancelWaiting, followEdit } from './following.ts';
+import { announceTask, dispatchOf } from './notify.ts';
 import { findSeriesRow, makeOccurrences, toSeries } from './occurrences.ts';
+import { admitRounds } from './roundLimit.ts';
 import { checkPlacement } from './service.ts';
 import type { SeriesRow } from './tables.ts';
-import { announceTask, dispatchOf } from './notify.ts';
 
 export async function listSeries({ db, caller }: Reading, query: SeriesQuery): Promise<Page<Series>> {
   let running = db

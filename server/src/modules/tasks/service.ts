@@ -25,13 +25,12 @@ import {
   type TaskEvent,
   type TickedTask,
 } from '@gig/core/tasks/schemas';
-import { requireOpenBranches } from '../branches/queries.ts';
 import type { Writing } from '../../platform/http/context.ts';
-import { readMembers } from '../people/queries.ts';
+import { readMembers, requireOpenBranches } from '../people/index.ts';
 import { recordEvent } from './history.ts';
 import { readTaskToReportOn } from './lostSight.ts';
-import { insertTask, updateTask } from './rows.ts';
 import { announceTask, dispatchOf, peopleOn, tell, tellOfChange } from './notify.ts';
+import { insertTask, updateTask } from './rows.ts';
 
 type Placement = Pick<Task, 'branchId' | 'assigneeIds'>;
 

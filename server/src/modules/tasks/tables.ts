@@ -49,9 +49,11 @@ interface AssigneeTable {
   unfinishedKey: GeneratedAlways<string | null>;
 }
 
-export interface TaskTables {
-  tasks: TaskTable;
-  taskAssignees: AssigneeTable;
-  taskEvents: TaskEventRow;
-  taskSeries: SeriesRow;
+declare module '../../platform/db/schema.ts' {
+  interface Tables {
+    tasks: TaskTable;
+    taskAssignees: AssigneeTable;
+    taskEvents: TaskEventRow;
+    taskSeries: SeriesRow;
+  }
 }

@@ -1,5 +1,5 @@
 import type { Services } from '../../platform/services.ts';
-import { readOrganisationRow, toOrganisation } from '../orgs/queries.ts';
+import { readOrganisationRow, toOrganisation } from '../orgs/index.ts';
 import type { Dispatch } from './notify.ts';
 
 /** What is left waits for the next run, so that a backlog delays neither the other jobs nor a stop. */

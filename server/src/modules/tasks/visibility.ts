@@ -3,8 +3,8 @@ import { NO_BRANCH } from '@gig/core/branches/schemas';
 import { overseesAll, type Viewer } from '@gig/core/permissions';
 import type { TaskFilter } from '@gig/core/tasks/schemas';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { overseenBranch } from '../access/visibility.ts';
 import { unindexed } from '../../platform/db/planning.ts';
+import { overseenBranch } from '../people/index.ts';
 
 type Condition = Expression<SqlBool>;
 

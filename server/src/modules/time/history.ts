@@ -6,10 +6,10 @@ import { scopeOfPerson } from '@gig/core/permissions';
 import { joinPieces, sumMinutes } from '@gig/core/time/entries';
 import type { RecordedTimes, TimeEntry, TimeEvent, TimeEventQuery } from '@gig/core/time/schemas';
 import { sql } from 'kysely';
-import { visiblePerson } from '../access/visibility.ts';
 import type { JsonText } from '../../platform/db/columns.ts';
 import { readPage } from '../../platform/db/paging.ts';
 import type { Reading, Writing } from '../../platform/http/context.ts';
+import { visiblePerson } from '../people/index.ts';
 import type { TimeEventRow } from './tables.ts';
 
 type Happening = Pick<TimeEventRow, 'kind' | 'reason' | 'minutes' | 'before' | 'after'>;

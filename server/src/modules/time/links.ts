@@ -6,9 +6,9 @@ import type { Task } from '@gig/core/tasks/schemas';
 import { momentOfWork } from '@gig/core/time/entries';
 import type { NewTimeEntry, TimeEntry } from '@gig/core/time/schemas';
 import type { Instant } from '@gig/core/zone';
-import { recordsOf } from '../attendance/queries.ts';
 import type { Writing } from '../../platform/http/context.ts';
-import { findTask } from '../tasks/queries.ts';
+import { recordsOf } from '../attendance/index.ts';
+import { findTask } from '../tasks/index.ts';
 
 type Links = Pick<TimeEntry, 'taskId' | 'branchId'>;
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { replaceMentions } from '../deletion/mentions.ts';
-import { inPages } from '../deletion/pages.ts';
-import type { PersonalData } from '../deletion/personalData.ts';
+import { replaceMentions } from '../../platform/personalData/mentions.ts';
+import { inPages } from '../../platform/personalData/pages.ts';
+import type { PersonalData } from '../../platform/personalData/personalData.ts';
 import { toTimeEvent } from './history.ts';
 
 export const timePersonalData: PersonalData = {

@@ -5,11 +5,11 @@ import type { TimeEntry, TimeEntryQuery, TimeTotals } from '@gig/core/time/schem
 import { totalsOf } from '@gig/core/time/weeks';
 import { plusMs, toInstant } from '@gig/core/zone';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { visiblePerson } from '../access/visibility.ts';
 import { toBit } from '../../platform/db/columns.ts';
 import { readPage } from '../../platform/db/paging.ts';
 import type { Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
+import { visiblePerson } from '../people/index.ts';
 import type { TimeEntryRow } from './tables.ts';
 
 /** No piece is this long, which lets a search by start find every piece that covers an instant. */

@@ -4,7 +4,7 @@ import { requireReason } from '@gig/core/time/entries';
 import type { Decision, Submission, TimeEntry } from '@gig/core/time/schemas';
 import { checkDecision, entriesToSubmit, SUBMITTED } from '@gig/core/time/weeks';
 import type { Writing } from '../../platform/http/context.ts';
-import { readMembers } from '../people/queries.ts';
+import { readMembers } from '../people/index.ts';
 import { announceEntries, recordStep } from './history.ts';
 import { readEntries, readWeek } from './queries.ts';
 import { readTimesheetPerson } from './timesheets.ts';

@@ -1,15 +1,29 @@
 import { timeRoutes } from '@gig/core/time/routes';
 import type { Api } from '../../platform/http/api.ts';
-import { readTaskTotals } from './queries.ts';
+import { asJson } from '../../platform/longReads/readers.ts';
+import { listHistory } from './history.ts';
+import { listEntries, readTaskTotals } from './queries.ts';
 import { reviewEntries, submitWeek } from './review.ts';
 import { addEntry, changeEntry, removeEntry } from './service.ts';
-import { readTimesheetPerson } from './timesheets.ts';
+import { listTimesheets, readTimesheetPerson } from './timesheets.ts';
+
+export const longReads = {
+  timeEntries: asJson(listEntries),
+  timesheets: asJson(listTimesheets),
+  timeHistory: asJson(listHistory),
+};
 
 export function serveTime(api: Api): void {
-  api.read(timeRoutes.list, (reading, { query }) => api.longReads.byCost('timeEntries', reading, query));
+  api.read(timeRoutes.list, (reading, { query }) =>
+    api.longReads.byCost(longReads.timeEntries, reading, query),
+  );
   api.read(timeRoutes.taskTotals, (reading, { query }) => readTaskTotals(reading, query.taskId));
-  api.read(timeRoutes.timesheets, (reading, { query }) => api.longReads.byCost('timesheets', reading, query));
-  api.read(timeRoutes.history, (reading, { query }) => api.longReads.byCost('timeHistory', reading, query));
+  api.read(timeRoutes.timesheets, (reading, { query }) =>
+    api.longReads.byCost(longReads.timesheets, reading, query),
+  );
+  api.read(timeRoutes.history, (reading, { query }) =>
+    api.longReads.byCost(longReads.timeHistory, reading, query),
+  );
   api.read(timeRoutes.person, async (reading, { params }) => {
     const { id, displayName, role, branchIds, overseenByAll, status } = await readTimesheetPerson(
       reading,

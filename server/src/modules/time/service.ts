@@ -18,7 +18,7 @@ import type { NewTimeEntry, TimeEntry, TimeEntryChanges, TimeEntryRemoval } from
 import { inWeek, statusOfWeek, SUBMITTED } from '@gig/core/time/weeks';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Writing } from '../../platform/http/context.ts';
-import { readMembers, readVisibleMember } from '../people/queries.ts';
+import { readMembers, readVisibleMember } from '../people/index.ts';
 import { announceEntries, recordChange } from './history.ts';
 import { changedLinks, newLinks } from './links.ts';
 import { readGroup, readNeighbours, readRunningTimer, readVisibleGroup, toRow } from './queries.ts';

@@ -5,14 +5,9 @@ import type { RecordedTimes, TimeEntry } from '@gig/core/time/schemas';
 import { wholeMinute } from '@gig/core/time/spans';
 import type { Instant } from '@gig/core/zone';
 import type { Reading, Writing } from '../../platform/http/context.ts';
+import type { Ending } from '../../platform/module.ts';
 import { announceEntries, recordStop } from './history.ts';
 import { readNeighbours, readRunningTimer, toRow } from './queries.ts';
-
-export interface Ending {
-  at: Instant;
-  /** It ended by then, but nobody knows when. */
-  isLatestPossible?: boolean;
-}
 
 /** For somebody who can no longer stop it. With an end that is not known, it is held, and counts nothing until fixed. */
 export async function stopTimerOf(

@@ -40,7 +40,9 @@ export interface TimeEventRow extends Omit<TimeEvent, 'actorName' | 'before' | '
   after: JsonText | null;
 }
 
-export interface TimeTables {
-  timeEntries: TimeEntryRow;
-  timeEvents: TimeEventRow;
+declare module '../../platform/db/schema.ts' {
+  interface Tables {
+    timeEntries: TimeEntryRow;
+    timeEvents: TimeEventRow;
+  }
 }

@@ -5,13 +5,12 @@ import type { Member } from '@gig/core/people/schemas';
 import { hasRole, maySee, overseesAll } from '@gig/core/permissions';
 import type { Timesheet, TimesheetQuery, TimeStatus } from '@gig/core/time/schemas';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { amongOwnBranches, madeForBranch, notOfOwners, visiblePerson } from '../access/visibility.ts';
 import { countForBadge } from '../../platform/db/counting.ts';
 import { readPage } from '../../platform/db/paging.ts';
 import { unindexed } from '../../platform/db/planning.ts';
 import type { Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
-import { readMembers } from '../people/queries.ts';
+import { amongOwnBranches, madeForBranch, notOfOwners, readMembers, visiblePerson } from '../people/index.ts';
 import { notRunning, visibleEntry } from './queries.ts';
 
 type Weeks = SelectQueryBuilder<Tables, 'timeEntries', Pick<Timesheet, 'weekStart' | 'memberId'>>;

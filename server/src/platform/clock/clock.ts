@@ -2,12 +2,14 @@ import { DAY_MS, MINUTE_MS } from '@gig/core/days';
 import { msBetween, plusMs, type Instant } from '@gig/core/zone';
 import type { JsonText } from '../db/columns.ts';
 import type { Store } from '../db/store.ts';
-import { pullBackFutureStamps } from './futureStamps.ts';
+import { pullBackFutureStamps, type Stamp } from './futureStamps.ts';
 import { afterStep, isJump, totalMs, type Jump } from './jumps.ts';
 
-export interface ClockTables {
-  /** One row, shared by all servers. */
-  serverClock: { id: number; readAt: Instant; jumps: JsonText };
+declare module '../db/schema.ts' {
+  interface Tables {
+    /** One row, shared by all servers. */
+    serverClock: { id: number; readAt: Instant; jumps: JsonText };
+  }
 }
 
 const AGREEMENT_MS = 2 * MINUTE_MS;
@@ -18,10 +20,12 @@ const AGREEMENT_MS = 2 * MINUTE_MS;
  */
 export class Clock {
   private readonly now: () => Instant;
+  private readonly stamps: readonly Stamp[];
   private last: { readAt: Instant; jumps: readonly Jump[] } | undefined;
 
-  constructor(now: () => Instant) {
+  constructor(now: () => Instant, stamps: readonly Stamp[]) {
     this.now = now;
+    this.stamps = stamps;
   }
 
   /** For judging that something has ended or is due, where that cannot be undone. */
@@ -68,7 +72,7 @@ export class Clock {
         .execute();
       return isJump(stepMs) ? stepMs < 0 : totalMs(before) < totalMs(jumps);
     });
-    if (isEarlierBelieved) await pullBackFutureStamps(store, this.latest());
+    if (isEarlierBelieved) await pullBackFutureStamps(store, this.stamps, this.latest());
   }
 
   private both(): [now: Instant, former: Instant] {

@@ -1,23 +1,19 @@
 import { Readable } from 'node:stream';
-import { Refusal, statusOfCode } from '@gig/core/errors';
-import { scopeOfKey } from '@gig/core/restores/lostWrites';
 import { DONE_HEADER, type Answer, type Received, type Route } from '@gig/core/route';
 import type { Instant } from '@gig/core/zone';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { LRUCache } from 'lru-cache';
-import { identifyCaller, requireRouteAccess } from '../../modules/access/caller.ts';
-import { findSession, hashBearerToken, type Session } from '../../modules/accounts/sessions.ts';
-import { Lanes } from '../db/lanes.ts';
-import type { Db } from '../db/schema.ts';
-import { Backlog, bodyBytesOf } from '../limits/backlog.ts';
+import type { JsonText } from '../db/columns.ts';
+import { Backlog } from '../limits/backlog.ts';
 import { Usage } from '../limits/usage.ts';
 import { LongReads } from '../longReads/threads.ts';
 import type { Services } from '../services.ts';
-import { UNFINISHED, type Asking, type Caller, type NextPart, type Writing } from './context.ts';
-import { answerIfDone, answerOnce, requireFollowed } from './idempotency.ts';
-import { parse, readInput, readParams, writeHeaders } from './input.ts';
+import { requireRouteAccess } from './access.ts';
+import { Callers, readClaim, type Identity } from './callers.ts';
+import type { Asking, NextPart, Session, Writing } from './context.ts';
+import { readInput } from './input.ts';
 import { describeRoute } from './openapi.ts';
 import { ReadTurns } from './readTurns.ts';
+import { Writes, type Changes } from './writes.ts';
 
 export type Access = 'public' | 'signedIn' | 'member';
 
@@ -32,33 +28,12 @@ type Handled<R extends Route> = R extends { produces: string }
   : Answer<R>;
 type Handler<Context, R extends Route> = (context: Context, input: Received<R>) => Promise<Handled<R>>;
 
-/** Runs a handler in a transaction. Gives its answer as JSON, or nothing if it is `UNFINISHED`. */
-type Commit<R extends Route> = (
-  handler: (writing: Writing, input: Received<R>) => Promise<unknown>,
-) => Promise<string | undefined>;
-
-/** Who a request under `/orgs/:org` says that it comes from. */
-interface Claim {
-  tokenHash: string;
-  orgId: string;
-  params: Record<string, string>;
-}
-
-const REMEMBERED_SIGN_INS = 20_000;
-/** A write with a longer body takes too long to share a commit with a dozen of its kind. */
-const SHORT_BODY_BYTES = 4_096;
 /** About what a file that is sent in pieces holds at any moment. */
 const BYTES_OF_A_STREAM = 2 ** 20;
 
 function bytesHeldBy(answer: unknown): number {
   if (answer instanceof Readable) return BYTES_OF_A_STREAM;
   return typeof answer === 'string' || answer instanceof Uint8Array ? answer.length : 0;
-}
-
-function readClaim(request: FastifyRequest): Claim {
-  const tokenHash = hashBearerToken(request);
-  const params = readParams(request);
-  return { tokenHash, orgId: params.org ?? '', params };
 }
 
 /** Binds core's routes to handlers. Each way of binding does its access check before the input is read. */
@@ -68,17 +43,19 @@ export class Api {
   readonly longReads: LongReads;
   readonly routes: { route: Route; access: Access }[] = [];
   readonly usage = new Usage();
-  /** Apart, so that unsent answers keep out no write, and other writes no punch. */
-  private readonly backlogs = { reads: new Backlog(), own: new Backlog(), any: new Backlog() };
+  private readonly unsentAnswers = new Backlog();
   private readonly readTurns: ReadTurns;
-  private readonly longWrites = new Lanes(1);
-  private readonly memberIds = new LRUCache<string, string>({ max: REMEMBERED_SIGN_INS });
+  private readonly callers: Callers;
+  private readonly writes: Writes;
 
-  constructor(app: FastifyInstance, services: Services) {
+  /** `threadEntry` is the file that a reading thread starts from. */
+  constructor(app: FastifyInstance, services: Services, identity: Identity, threadEntry: string) {
     this.app = app;
     this.services = services;
-    this.longReads = new LongReads(services.settings, this.backlogs.reads);
+    this.longReads = new LongReads(services, this.unsentAnswers, threadEntry);
     this.readTurns = new ReadTurns(!services.settings.databaseUrl);
+    this.callers = new Callers(services, identity);
+    this.writes = new Writes(services, this.callers, this.usage);
     app.addHook('onClose', () => this.longReads.close());
   }
 
@@ -88,11 +65,7 @@ export class Api {
 
   signedIn<R extends Route>(route: R, handler: Handler<Exchange & { session: Session }, R>): void {
     this.bind(route, 'signedIn', async (exchange) => {
-      const session = await findSession(
-        this.services.store.db,
-        hashBearerToken(exchange.request),
-        this.services.clock.earliest(),
-      );
+      const session = await this.callers.findSession(exchange.request);
       await this.readTurns.take(session.userId, async () => undefined);
       return handler({ ...exchange, session }, readInput(route, exchange.request));
     });
@@ -103,16 +76,16 @@ export class Api {
     this.bind(route, 'member', async ({ request, reply, now }) => {
       const claim = readClaim(request);
       const { db } = this.services.store;
-      await this.findMemberId(claim);
-      const answer = await this.backlogs.reads.admit(claim.orgId, request, () =>
+      await this.callers.findMemberId(claim);
+      const answer = await this.unsentAnswers.admit(claim.orgId, request, () =>
         this.readTurns.take(claim.orgId, async (stepAside) => {
           // In its turn, or an organisation's waiting reads would take every connection for this.
-          const caller = await this.identify(db, claim);
+          const caller = await this.callers.identify(db, claim);
           requireRouteAccess(caller, route, undefined);
           return handler({ db, caller, now, reply, stepAside }, readInput(route, request, claim.params));
         }),
       );
-      this.backlogs.reads.holdUntilSent(claim.orgId, reply, bytesHeldBy(answer));
+      this.unsentAnswers.holdUntilSent(claim.orgId, reply, bytesHeldBy(answer));
       return answer;
     });
   }
@@ -121,8 +94,8 @@ export class Api {
    * A write under `/orgs/:org`, in one transaction with its idempotency key. It has the organisation to itself,
    * unless it says that it changes only the caller's own records.
    */
-  write<R extends Route>(route: R, handler: Handler<Writing, R>, changes: 'own' | 'any' = 'any'): void {
-    this.bindWrite(route, changes, (commit) => commit(handler));
+  write<R extends Route>(route: R, handler: Handler<Writing, R>, changes: Changes = 'any'): void {
+    this.bindWrite(route, (request) => this.writes.whole(route, request, handler, changes));
   }
 
   /**
@@ -130,99 +103,16 @@ export class Api {
    * turn. The key is stored with the last part, so each record must itself refuse to be changed twice.
    */
   writeInParts<R extends Route>(route: R, begin: (input: Received<R>) => NextPart<Answer<R>>): void {
-    // One at a time in an organisation, so that a repeat waits for the first answer, and two edits do not mix.
-    this.bindWrite(route, 'any', (commit, orgId) =>
-      this.longWrites.run(orgId, async () => {
-        let next: NextPart<Answer<R>> | undefined;
-        for (;;) {
-          const answer = await commit((writing, input) => (next ??= begin(input))(writing));
-          if (answer !== undefined) return answer;
-        }
-      }),
-    );
+    this.bindWrite(route, (request) => this.writes.inParts(route, request, begin));
   }
 
-  private bindWrite<R extends Route>(
-    route: R,
-    changes: 'own' | 'any',
-    respond: (commit: Commit<R>, orgId: string) => Promise<string | undefined>,
-  ): void {
-    const carryOut = async (request: FastifyRequest, claim: Claim): Promise<string | undefined> => {
-      const { orgId, params } = claim;
-      const memberId = await this.findMemberId(claim);
-      const isShared = changes === 'own' && bodyBytesOf(request) <= SHORT_BODY_BYTES;
-      let isBegun = false;
-
-      const commit: Commit<R> = (handler) =>
-        this.services.store.write(
-          { orgId, memberId: isShared ? memberId : undefined },
-          async (transaction) => {
-            // Under the lock, as the caller may have been removed or erased while this waited for its turn.
-            const caller = await this.identify(transaction.db, claim);
-            const {
-              'idempotency-key': key,
-              'made-at': madeAt,
-              follows,
-            } = parse(writeHeaders, request.headers);
-            await requireFollowed(transaction.db, caller.member, follows);
-            requireRouteAccess(caller, route, madeAt);
-            const input = readInput(route, request, params);
-            // The clock is read under the lock, so that histories are stamped in the order of their commits.
-            const now = this.services.clock.confirmedBy(
-              (input as { body?: { sentAt?: Instant } }).body?.sentAt,
-            );
-            const writing = { ...transaction, caller, now, madeAt };
-            const handle = async (metered: Writing): Promise<unknown> =>
-              (await handler(metered, input)) ?? null;
-            const work = async (): Promise<unknown> => {
-              if (changes === 'own') return this.usage.ofMember(writing, route, handle);
-              // No limit stops a write in parts half way.
-              if (!isBegun) await this.usage.requireRoom(writing, route);
-              isBegun = true;
-              return this.usage.ofOrganisation(writing, handle);
-            };
-            if (key) return answerOnce(writing, scopeOfKey(route, params), key, work);
-            const result = await work();
-            return result === UNFINISHED ? undefined : JSON.stringify(result);
-          },
-        );
-      return this.backlogs[changes].admit(orgId, request, () => respond(commit, orgId));
-    };
-
+  private bindWrite(route: Route, write: (request: FastifyRequest) => Promise<JsonText | undefined>): void {
     this.bind(route, 'member', async ({ request, reply }) => {
-      const claim = readClaim(request);
-      const answer = await carryOut(request, claim).catch(async (error: unknown) => {
-        const key = request.headers['idempotency-key'];
-        const hasNoRight = error instanceof Refusal && statusOfCode[error.code] === 403;
-        const name = `${scopeOfKey(route, claim.params)} ${key}`;
-        const done = key && hasNoRight && (await answerIfDone(this.services.store.db, claim, name));
-        if (!done) throw error;
-        return done;
-      });
+      const answer = await write(request);
       if (!route.response) return undefined;
       reply.type('application/json; charset=utf-8');
       return answer;
     });
-  }
-
-  /** A phone that is told that its sign-in has ended forgets it, so a clock that has just jumped ends none. */
-  private identify(db: Db, { tokenHash, orgId }: Claim): Promise<Caller> {
-    return identifyCaller(db, tokenHash, orgId, this.services.clock.earliest()).catch((error: unknown) => {
-      // Somebody who has been removed takes no more of the organisation's turns.
-      this.memberIds.delete(tokenHash + orgId);
-      throw error;
-    });
-  }
-
-  /** Only to choose a lock, and to keep strangers out of an organisation's turns. A sign-in's member never changes. */
-  private async findMemberId(claim: Claim): Promise<string> {
-    const key = claim.tokenHash + claim.orgId;
-    let memberId = this.memberIds.get(key);
-    if (!memberId) {
-      memberId = (await this.identify(this.services.store.db, claim)).member.id;
-      this.memberIds.set(key, memberId);
-    }
-    return memberId;
   }
 
   private bind(route: Route, access: Access, respond: (exchange: Exchange) => Promise<unknown>): void {

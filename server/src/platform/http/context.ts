@@ -5,6 +5,14 @@ import type { FastifyReply } from 'fastify';
 import type { Db } from '../db/schema.ts';
 import type { Transaction } from '../db/store.ts';
 
+export interface Session {
+  tokenHash: string;
+  userId: string;
+  expiresAt: Instant;
+  /** Set on a sign-in by link, which may replace a forgotten password for a short while. */
+  linkUsedAt: Instant | null;
+}
+
 /** An active member of the organisation that a request names. */
 export interface Caller extends Membership {
   modulesOffSince: Partial<Record<ModuleName, Instant>>;

@@ -25,8 +25,10 @@ interface KeyRow {
   answeredAt: Instant | null;
 }
 
-export interface IdempotencyTables {
-  idempotencyKeys: KeyRow;
+declare module '../db/schema.ts' {
+  interface Tables {
+    idempotencyKeys: KeyRow;
+  }
 }
 
 const MAX_FOLLOWED = 2;
@@ -102,23 +104,6 @@ export async function holdsWrite(
   const split = name.lastIndexOf(' ');
   const storedKey = toStoredKey(id, name.slice(0, split), name.slice(split + 1));
   return (await selectKey(db, { orgId, storedKey })).length > 0;
-}
-
-/** Somebody who has lost the right to a write is still told if it was done, or their phone would show it as failed. */
-export async function answerIfDone(
-  db: Db,
-  { tokenHash, orgId }: { tokenHash: string; orgId: string },
-  name: string,
-): Promise<JsonText | undefined> {
-  const author = await db
-    .selectFrom('sessions')
-    .innerJoin('members', 'members.userId', 'sessions.userId')
-    .select(['members.id', 'members.orgId'])
-    .where('tokenHash', '=', tokenHash)
-    .where('members.orgId', '=', orgId)
-    .executeTakeFirst();
-  const done: AlreadyDone = { alreadyDone: true };
-  return author && (await holdsWrite(db, author, name)) ? JSON.stringify(done) : undefined;
 }
 
 /** Keeps a new write from overtaking older ones that a restore took, and that its phone has yet to miss. */

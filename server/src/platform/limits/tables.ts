@@ -1,6 +1,8 @@
 import type { LimitName } from './limits.ts';
 
-export interface LimitTables {
-  /** The limits that the operator has raised. */
-  orgLimits: { orgId: string; name: LimitName; value: number };
+declare module '../db/schema.ts' {
+  interface Tables {
+    /** The limits that the operator has raised. */
+    orgLimits: { orgId: string; name: LimitName; value: number };
+  }
 }

@@ -1,22 +1,21 @@
-import path from 'node:path';
 import { Refusal } from '@gig/core/errors';
 import { Piscina } from 'piscina';
 import { Lanes } from '../db/lanes.ts';
 import type { DatabasePlace } from '../db/reader.ts';
 import type { Asking } from '../http/context.ts';
 import type { Backlog } from '../limits/backlog.ts';
+import type { Services } from '../services.ts';
 import { Costs } from './cost.ts';
-import { runReader, type QueryOf, type ReaderName } from './readers.ts';
-import type { Job, Outcome } from './worker.ts';
+import type { ReadJob, Outcome } from './inThread.ts';
+import { longReadsOf, type LongRead } from './readers.ts';
 
 const MAX_THREADS = 3;
 const IDLE_MS = 10 * 60_000;
 
-function startPool({ databaseUrl, dataDir }: DatabasePlace): Piscina<Job, Outcome> {
+function startPool({ databaseUrl, dataDir }: DatabasePlace, filename: string): Piscina<ReadJob, Outcome> {
   return (
     new Piscina({
-      // It lies beside this file in the sources, and beside its chunk in the bundle.
-      filename: path.join(import.meta.dirname, `worker${path.extname(import.meta.filename)}`),
+      filename,
       workerData: { databaseUrl, dataDir },
       minThreads: 0,
       maxThreads: MAX_THREADS,
@@ -33,17 +32,22 @@ function startPool({ databaseUrl, dataDir }: DatabasePlace): Piscina<Job, Outcom
 
 /** Keeps long reads off the thread that takes check-ins. No thread runs until it is needed, or for long after. */
 export class LongReads {
-  readonly costs = new Costs();
-  private readonly place: DatabasePlace;
+  readonly costs: Costs;
+  private readonly services: Services;
+  private readonly threadEntry: string;
+  private readonly registered: LongRead<never>[];
   private readonly backlog: Backlog;
   /** One thread is always left for the other organisations, and one for lists while reports are read. */
   private readonly threadsOf = new Lanes(MAX_THREADS - 1);
   private readonly allReports = new Lanes(MAX_THREADS - 1);
   private readonly reportsOf = new Lanes(1);
-  private pool?: Piscina<Job, Outcome>;
+  private pool?: Piscina<ReadJob, Outcome>;
 
-  constructor(place: DatabasePlace, backlog: Backlog) {
-    this.place = place;
+  constructor(services: Services, backlog: Backlog, threadEntry: string) {
+    this.costs = new Costs(services.modules.flatMap(({ mainTables = [] }) => mainTables));
+    this.services = services;
+    this.threadEntry = threadEntry;
+    this.registered = longReadsOf(services.modules);
     this.backlog = backlog;
   }
 
@@ -55,45 +59,33 @@ export class LongReads {
    * A list or a count: in a thread if the organisation's reads can take long. It answers with JSON as its reader
    * wrote it, since parsing a long answer here would hold up check-ins.
    */
-  async byCost<Answer, Name extends ReaderName>(
-    name: Name,
-    asking: Asking,
-    query: QueryOf<Name>,
-  ): Promise<Answer> {
+  async byCost<Answer, Query>(read: LongRead<Query>, asking: Asking, query: NoInfer<Query>): Promise<Answer> {
     if (await this.costs.areHigh(asking)) {
-      const bytes = await this.run(name, asking, query);
+      const bytes = await this.run(read, asking, query);
       // Frees them once they are sent. The collector would let some 100 MB of such answers pile up first.
       asking.reply.raw.once('finish', () => (bytes.buffer as ArrayBuffer).transfer(0));
       return asWritten(asking, bytes);
     }
-    const json = await runReader(name, asking, query);
+    const json = await read(asking, query, this.services.modules);
     this.costs.noteAnswer(asking, json.length);
     return asWritten(asking, json);
   }
 
   /** A report or a file, whose parts are read side by side. An organisation's reports take turns. */
-  inThreads<Name extends ReaderName>(
-    name: Name,
-    asking: Asking,
-    parts: QueryOf<Name>[],
-  ): Promise<Uint8Array[]> {
+  inThreads<Query>(read: LongRead<Query>, asking: Asking, parts: NoInfer<Query>[]): Promise<Uint8Array[]> {
     asking.stepAside();
     return this.reportsOf.run(asking.caller.organisation.id, () =>
-      this.allReports.run('', () => Promise.all(parts.map((query) => this.run(name, asking, query)))),
+      this.allReports.run('', () => Promise.all(parts.map((query) => this.run(read, asking, query)))),
     );
   }
 
-  async inThread<Name extends ReaderName>(
-    name: Name,
-    asking: Asking,
-    query: QueryOf<Name>,
-  ): Promise<Uint8Array> {
-    const [answer] = await this.inThreads(name, asking, [query]);
+  async inThread<Query>(read: LongRead<Query>, asking: Asking, query: NoInfer<Query>): Promise<Uint8Array> {
+    const [answer] = await this.inThreads(read, asking, [query]);
     return answer as Uint8Array;
   }
 
   private run(
-    name: ReaderName,
+    read: LongRead<never>,
     { caller, now, reply, stepAside }: Asking,
     query: unknown,
   ): Promise<Uint8Array> {
@@ -103,8 +95,8 @@ export class LongReads {
       if (reply.raw.destroyed) throw new Refusal('server_error', 'Nobody waits for this answer any more.');
       // Answers may have piled up unsent while this waited. A file that has begun is finished.
       if (!reply.raw.headersSent) this.backlog.requireRoom(orgId);
-      this.pool ??= startPool(this.place);
-      const outcome = await this.pool.run({ name, caller, now, query });
+      this.pool ??= startPool(this.services.settings, this.threadEntry);
+      const outcome = await this.pool.run({ place: this.registered.indexOf(read), caller, now, query });
       if (outcome instanceof Uint8Array) return outcome;
       throw new Refusal(...outcome);
     });

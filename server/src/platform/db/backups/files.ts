@@ -12,8 +12,8 @@ import {
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { OperatorError } from '../../settings.ts';
-import { withKysely } from '../sqliteKysely.ts';
 import { readApplied, type Migrations } from '../migrate.ts';
+import { withKysely } from '../sqliteKysely.ts';
 
 /** Told what is being done, as it happens. */
 export type Progress = (line: string) => void;

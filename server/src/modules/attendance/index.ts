@@ -1,0 +1,26 @@
+import type { Module } from '../../platform/module.ts';
+import { closeStaleRecords } from './autoClose.ts';
+import { readAttendanceHome } from './home.ts';
+import { recordSubject } from './noticeSubject.ts';
+import { openRecord } from './openWork.ts';
+import { attendancePersonalData } from './personalData.ts';
+import { attendanceReport } from './report.ts';
+import { serveAttendance, longReads } from './routes.ts';
+
+/** Check-ins and check-outs, and their corrections. */
+export const attendanceModule: Module = {
+  switchedBy: 'attendance',
+  routes: serveAttendance,
+  longReads,
+  jobs: [closeStaleRecords],
+  mainTables: ['attendance'],
+  home: async (reading) => ({ attendance: await readAttendanceHome(reading) }),
+  report: attendanceReport,
+  noticeSubject: recordSubject,
+  openWork: openRecord,
+  personalData: attendancePersonalData,
+};
+
+export { listCheckedIn, recordsOf, withNames } from './queries.ts';
+export { sendOpenRecordsToReview } from './restored.ts';
+export { fromRow } from './rows.ts';

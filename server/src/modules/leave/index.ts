@@ -1,0 +1,23 @@
+import type { Module } from '../../platform/module.ts';
+import { readLeaveHome } from './home.ts';
+import { leaveSubject } from './noticeSubject.ts';
+import { pendingLeave } from './openWork.ts';
+import { leavePersonalData } from './personalData.ts';
+import { leaveReport } from './report.ts';
+import { serveLeave, longReads } from './routes.ts';
+
+/** Requests, allowances, and the calendar of working days. */
+export const leaveModule: Module = {
+  switchedBy: 'leave',
+  routes: serveLeave,
+  longReads,
+  mainTables: ['leaveRequests'],
+  home: async (reading) => ({ leave: await readLeaveHome(reading) }),
+  report: leaveReport,
+  noticeSubject: leaveSubject,
+  openWork: pendingLeave,
+  personalData: leavePersonalData,
+};
+
+export { approvedLeave } from './queries.ts';
+export { readWorkCalendar } from './workCalendar.ts';

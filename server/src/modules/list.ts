@@ -1,0 +1,35 @@
+import type { Modules } from '../platform/module.ts';
+import { accountsModule } from './accounts/index.ts';
+import { attendanceModule } from './attendance/index.ts';
+import { branchesModule } from './branches/index.ts';
+import { deletionModule } from './deletion/index.ts';
+import { homeModule } from './home/index.ts';
+import { joiningModule } from './joining/index.ts';
+import { leaveModule } from './leave/index.ts';
+import { noticesModule } from './notices/index.ts';
+import { orgsModule } from './orgs/index.ts';
+import { peopleModule } from './people/index.ts';
+import { reportsModule } from './reports/index.ts';
+import { restoresModule } from './restores/index.ts';
+import { streamModule } from './stream/index.ts';
+import { tasksModule } from './tasks/index.ts';
+import { timeModule } from './time/index.ts';
+
+/** A module may import only those before it, through their `index.ts`. ESLint takes that order from here. */
+export const modules: Modules = [
+  accountsModule,
+  orgsModule,
+  peopleModule,
+  branchesModule,
+  joiningModule,
+  noticesModule,
+  leaveModule,
+  attendanceModule,
+  tasksModule,
+  timeModule,
+  reportsModule,
+  homeModule,
+  deletionModule,
+  restoresModule,
+  streamModule,
+];

@@ -1,0 +1,50 @@
+import type { Module } from '../../platform/module.ts';
+import { readSetupHome } from './home.ts';
+import { settleWhatWasLeftRunning, settleAfterSwitchingOff } from './leftRunning.ts';
+import { servePeople, longReads } from './routes.ts';
+
+/** Members: who they are, where they belong, whom they may see, and their leaving. */
+export const peopleModule: Module = {
+  routes: servePeople,
+  longReads,
+  jobs: [settleWhatWasLeftRunning],
+  mainTables: ['members'],
+  home: async (reading) => ({ setup: await readSetupHome(reading) }),
+  afterSwitchingOff: settleAfterSwitchingOff,
+};
+
+export { readAccount } from './account.ts';
+export { identifyCaller, identity } from './caller.ts';
+export { deactivate } from './leaving.ts';
+export { countSeats, enrol, recordEmployment, requireFreeSeat, revokeInvitesMadeBy } from './membership.ts';
+export { listOpenBranchRows, requireOpenBranches } from './openBranches.ts';
+export { addToBranch, listAwaitingBranch, placeOpenInvites, removeFromBranch } from './placement.ts';
+export {
+  findMemberOfUser,
+  listMembersOfUser,
+  listOverseers,
+  listOwnerIds,
+  readMember,
+  readMembers,
+  readVisibleMember,
+} from './queries.ts';
+export {
+  byMemberId,
+  inRange,
+  madeInScope,
+  ofOwnPeople,
+  readPeople,
+  splitRange,
+  sumOf,
+} from './reportScope.ts';
+export { listRoleChanges, recordRoleChange, wasWorkerOn } from './roleChanges.ts';
+export {
+  amongOwnBranches,
+  atHomeIn,
+  hasNoBranch,
+  madeForBranch,
+  notOfOwners,
+  overseenBranch,
+  personInBranch,
+  visiblePerson,
+} from './visibility.ts';

@@ -1,0 +1,22 @@
+import type { Module } from '../../platform/module.ts';
+import { readTasksHome } from './home.ts';
+import { makeRepeatingTasks, lapseRounds, tellOfOverdueTasks } from './jobs.ts';
+import { taskSubject } from './noticeSubject.ts';
+import { tasksPersonalData } from './personalData.ts';
+import { taskReport } from './report.ts';
+import { serveTasks, longReads } from './routes.ts';
+
+/** Tasks, and the series that repeat them. */
+export const tasksModule: Module = {
+  switchedBy: 'tasks',
+  routes: serveTasks,
+  longReads,
+  jobs: [makeRepeatingTasks, lapseRounds, tellOfOverdueTasks],
+  mainTables: ['tasks', 'taskSeries'],
+  home: async (reading) => ({ tasks: await readTasksHome(reading) }),
+  report: taskReport,
+  noticeSubject: taskSubject,
+  personalData: tasksPersonalData,
+};
+
+export { findTask } from './queries.ts';

@@ -1,0 +1,74 @@
+import { Refusal } from '@gig/core/errors';
+import type { Series } from '@gig/core/tasks/series';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../platform/db/schema.ts';
+import type { Writing } from '../../platform/http/context.ts';
+import { explainExcess } from '../../platform/limits/limits.ts';
+import type { Usage } from '../../platform/limits/usage.ts';
+
+/** A round counts once more for each this many bytes that it copies from its series. */
+const BYTES_PER_ROUND = sql.lit(2_000);
+const MB_PER_ROUND = 0.003;
+
+/** Anybody can found many free organisations, so those that have an Owner in common share one limit. */
+async function listSharers({ db, caller: { organisation } }: Writing): Promise<string[]> {
+  if (organisation.plan !== 'free') return [organisation.id];
+  const sharers = await db
+    .selectFrom('members as here')
+    .innerJoin('members as there', 'there.userId', 'here.userId')
+    .innerJoin('organisations', 'organisations.id', 'there.orgId')
+    .select('there.orgId')
+    .where('here.orgId', '=', organisation.id)
+    .where('here.role', '=', 'owner')
+    .where('here.status', '=', 'active')
+    .where('there.role', '=', 'owner')
+    .where('there.status', '=', 'active')
+    .where('plan', '=', 'free')
+    .execute();
+  return [organisation.id, ...sharers.map(({ orgId }) => orgId)];
+}
+
+function itemsIn(list: string): RawBuilder<number> {
+  return sql`(1 + length(${sql.ref(list)}) - length(replace(${sql.ref(list)}, ',', '')))`;
+}
+
+/** Of one series, on a day on which it runs. */
+const dailyRounds = sql<number>`${itemsIn('times')} * (1 +
+  (octet_length(description) + octet_length(checklist) + octet_length("assigneeIds")) / ${BYTES_PER_ROUND})`;
+
+const weeklyRounds = sql<number>`${dailyRounds} * ${itemsIn('weekdays')}`;
+
+/** Of a series that need not be stored yet. */
+function countRounds(db: Db, series: Series): Promise<{ daily: number; weekly: number }> {
+  const lists = (['times', 'weekdays', 'checklist', 'assigneeIds'] as const).map((name) =>
+    sql.val(JSON.stringify(series[name])).as(name),
+  );
+  return db
+    .selectFrom(db.selectNoFrom([...lists, sql.val(series.description).as('description')]).as('series'))
+    .select([dailyRounds.as('daily'), weeklyRounds.as('weekly')])
+    .executeTakeFirstOrThrow();
+}
+
+/** Refuses a series or an edit that adds rounds past the limit. An organisation that is past it can make any other. */
+export async function admitRounds(
+  usage: Usage,
+  writing: Writing,
+  after: Series,
+  before?: Series,
+): Promise<void> {
+  const { db, caller } = writing;
+  const { daily, weekly } = await countRounds(db, after);
+  const added = weekly - (before ? (await countRounds(db, before)).weekly : 0);
+  if (added > 0) {
+    const stored = await db
+      .selectFrom('taskSeries')
+      .select(sql<number>`coalesce(sum(${weeklyRounds}), 0)`.as('weekly'))
+      .where('orgId', 'in', await listSharers(writing))
+      .where('stoppedAt', 'is', null)
+      .executeTakeFirstOrThrow();
+    const excess = await explainExcess(db, caller.organisation, 'rounds', (stored.weekly + added) / 7);
+    if (excess) throw new Refusal('limit_reached', `${excess} A round with a lot of text counts as several.`);
+  }
+  // The job makes the coming day's rounds, and would make them afresh for each series or time that is put in.
+  usage.addMegabytes(writing, daily * MB_PER_ROUND);
+}

@@ -1,0 +1,18 @@
+import type { Module } from '../../platform/module.ts';
+import { readTimeHome } from './home.ts';
+import { runningTimer } from './openWork.ts';
+import { timePersonalData } from './personalData.ts';
+import { timeReport } from './report.ts';
+import { serveTime, longReads } from './routes.ts';
+
+/** Hours, timers, and the approval of weeks. */
+export const timeModule: Module = {
+  switchedBy: 'time',
+  routes: serveTime,
+  longReads,
+  mainTables: ['timeEntries'],
+  home: async (reading) => ({ time: await readTimeHome(reading) }),
+  report: timeReport,
+  openWork: runningTimer,
+  personalData: timePersonalData,
+};

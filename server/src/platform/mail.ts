@@ -1,0 +1,97 @@
+import { hash, randomUUIDv7 } from 'node:crypto';
+import { glob, mkdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Settings } from './settings.ts';
+
+/** For the whole exchange. Shorter than the app's own patience, so that it hears of a mail server that is down. */
+const SMTP_TIMEOUT_MS = 10_000;
+const ADDRESS = /\S+@\S+/g;
+
+export interface Mail {
+  from: string;
+  to: string;
+  subject: string;
+  /** ASCII lines. */
+  lines: string[];
+  html: string;
+}
+
+interface SmtpError extends Error {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+  response?: string;
+}
+
+/** Servers use the same codes for a missing mailbox and for a refusal to relay, so only their words tell. */
+function namesNoMailbox({ command, responseCode = 0, response = '' }: SmtpError): boolean {
+  const words = response.replace(ADDRESS, '');
+  return (
+    command === 'RCPT TO' &&
+    responseCode >= 500 &&
+    /no such|(user|recipient|mailbox) (unknown|not found)|unknown (user|recipient|mailbox)|not exist/i.test(
+      words,
+    ) &&
+    !/sender|denied/i.test(words)
+  );
+}
+
+/** Its message is for the log, and names no address. */
+export class MailFailure extends Error {
+  /** The mail server works, and knows no such address. */
+  readonly isUnknownMailbox: boolean;
+
+  constructor(error: SmtpError) {
+    const said =
+      error.name === 'AbortError'
+        ? `It took over ${SMTP_TIMEOUT_MS / 1000} seconds.`
+        : error.message.replace(ADDRESS, '(address)');
+    super(`The mail server did not take a message (${error.code}): ${said}`);
+    this.isUnknownMailbox = namesNoMailbox(error);
+  }
+}
+
+function holdsPassword(smtpUrl: string): boolean {
+  const { username, password, searchParams } = new URL(smtpUrl);
+  return !!(username || password) || [...searchParams.keys()].some((name) => name.startsWith('auth'));
+}
+
+function mailFolder({ dataDir }: Settings): string {
+  return path.join(dataDir, 'mail');
+}
+
+/** Ends each file's name, so that one person's mail can be found without reading everybody's. */
+function fileEnding(address: string): string {
+  return `-${hash('sha256', address).slice(0, 16)}.eml`;
+}
+
+export async function sendMail(settings: Settings, { to, lines, ...mail }: Mail): Promise<void> {
+  // Not at the top, where each reading thread would load it too.
+  const { createTransport } = await import('nodemailer');
+  // Left unencoded, so that a link can be copied straight out of a mail file.
+  const raw = ['Content-Type: text/plain; charset=us-ascii', '', ...lines].join('\r\n');
+  const message = { ...mail, to: { name: '', address: to }, text: { raw } };
+
+  if (!settings.smtpUrl) {
+    const composed = await createTransport({ streamTransport: true, buffer: true }).sendMail(message);
+    await mkdir(mailFolder(settings), { recursive: true, mode: 0o700 });
+    await writeFile(path.join(mailFolder(settings), randomUUIDv7() + fileEnding(to)), composed.message, {
+      mode: 0o600,
+    });
+    return;
+  }
+
+  try {
+    const transport = createTransport({ url: settings.smtpUrl, requireTLS: holdsPassword(settings.smtpUrl) });
+    await transport.sendMail({ ...message, signal: AbortSignal.timeout(SMTP_TIMEOUT_MS) });
+  } catch (error) {
+    throw new MailFailure(error as SmtpError);
+  }
+}
+
+export async function eraseMailTo(settings: Settings, address: string): Promise<void> {
+  const folder = mailFolder(settings);
+  for await (const file of glob(`*${fileEnding(address)}`, { cwd: folder })) {
+    await rm(path.join(folder, file), { force: true });
+  }
+}

@@ -1,0 +1,93 @@
+import type { Home } from '@gig/core/home/routes';
+import type { Notice, NoticeTopic } from '@gig/core/notices/schemas';
+import type { ModuleName, Organisation, Running } from '@gig/core/orgs/schemas';
+import type { Member, OpenThings } from '@gig/core/people/schemas';
+import type { Report, ReportQuery } from '@gig/core/reports/schemas';
+import type { Instant } from '@gig/core/zone';
+import type { Expression, SqlBool } from 'kysely';
+import type { Stamp } from './clock/futureStamps.ts';
+import type { Cell } from './csv.ts';
+import type { Tables } from './db/schema.ts';
+import { Api } from './http/api.ts';
+import type { Reading, Writing } from './http/context.ts';
+import type { Job, LongJob } from './jobs.ts';
+import type { LongRead } from './longReads/readers.ts';
+import type { PersonalData } from './personalData/personalData.ts';
+
+/** What a module registers. Whatever concerns all modules walks the list of these, and imports none of them. */
+export interface Module {
+  /** The Owner's switch for it. Without one it is always on. */
+  switchedBy?: ModuleName;
+  routes(api: Api): void;
+  /** The reads that its routes may hand to a reading thread. */
+  longReads?: Record<string, LongRead<never>>;
+  jobs?: Job[];
+  longJob?: LongJob;
+  /** Its tables that grow with use or that others point at. An organisation's erasure empties them last, in this order. */
+  mainTables?: (keyof Tables)[];
+  stamps?: Stamp[];
+  home?(reading: Reading, modules: Modules): Promise<Partial<Home>>;
+  report?: ReportSection;
+  noticeSubject?: NoticeSubject;
+  openWork?: OpenWork;
+  personalData?: PersonalData;
+  /** Called in the write that switches any module off. */
+  afterSwitchingOff?(writing: Writing, modules: Modules): Promise<unknown>;
+}
+
+/** Each comes after those that it depends on. */
+export type Modules = readonly Module[];
+
+/** Its branch, if it has one, is one that the caller oversees. */
+export type ReportScope = Reading & ReportQuery;
+
+export type People = { memberId: string; displayName: string; role: string }[];
+
+export interface ReportSection {
+  name: keyof Report;
+  read(scope: ReportScope, people: People): Promise<Report[keyof Report]>;
+  /** Its rows of the report's file. */
+  toRows(section: NonNullable<Report[keyof Report]>): Cell[][];
+}
+
+/** The kind of record that a module's notices are about. */
+export interface NoticeSubject {
+  topic: NoticeTopic;
+  /** For a query of `notices`: finds the notice's subject, if the caller may still be told of it. */
+  selectVisible(reading: Reading): Expression<unknown>;
+  /** What each notice says of its subject, in their order. */
+  describe?(reading: Reading, notices: Pick<Notice, 'kind' | 'subjectId'>[]): Promise<Partial<Notice>[]>;
+}
+
+export interface Ending {
+  at: Instant;
+  /** It ended by then, but nobody knows when. */
+  isLatestPossible?: boolean;
+}
+
+/** What somebody can have under way in a module, and must be closed for them when they leave. */
+export interface OpenWork {
+  /** For a query of `members`. */
+  isOpen: Expression<SqlBool>;
+  close(writing: Writing, person: Member, ending: Ending): Promise<void>;
+  /** Switching the module off closes it too. */
+  closesWithModule: boolean;
+  /** For whoever is about to deactivate this person. */
+  describe(reading: Reading, memberId: string): Promise<Partial<OpenThings>>;
+  /** For whoever is about to switch the module off. */
+  count?(reading: Reading): Promise<Partial<Running>>;
+}
+
+export function switchedOn(modules: Modules, organisation: Organisation): Modules {
+  return modules.filter(({ switchedBy }) => !switchedBy || organisation.modules[switchedBy]);
+}
+
+/** Joins the modules' parts of one answer. */
+export async function joinParts<Whole>(parts: (Promise<Partial<Whole>> | undefined)[]): Promise<Whole> {
+  return Object.assign({}, ...(await Promise.all(parts))) as Whole;
+}
+
+/** Whether or not their modules are switched on. */
+export function personalDataOf(modules: Modules): PersonalData[] {
+  return modules.flatMap(({ personalData }) => personalData ?? []);
+}
