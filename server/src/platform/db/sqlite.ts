@@ -4,16 +4,13 @@ import Database from 'better-sqlite3';
 import type { Engine } from './engine.ts';
 import type { Db } from './schema.ts';
 import { withKysely } from './sqliteKysely.ts';
+import { SqliteLog } from './sqliteLog.ts';
 import { SqliteScrubber } from './sqliteScrub.ts';
 
 const MAX_WRITES_PER_COMMIT = 256;
-/**
- * A savepoint keeps a copy of each page that its write changes, and memory is quicker for that. Punches change the same
- * pages in turn, so a long log has each copied to the database only once.
- */
-const FOR_FEW_PAGES = 'pragma temp_store = memory; pragma wal_autocheckpoint = 4000';
-/** An erasure's pages all differ. They are copied a few at a time, as everybody waits for that. */
-const FOR_MANY_PAGES = 'pragma temp_store = file; pragma wal_autocheckpoint = 250';
+/** A savepoint keeps a copy of each page that its write changes, and memory is quicker for that. */
+const FOR_FEW_PAGES = 'pragma temp_store = memory';
+const FOR_MANY_PAGES = 'pragma temp_store = file';
 
 interface WaitingWrite {
   /** Does the work, and returns the way to answer its caller after the commit. */
@@ -63,7 +60,8 @@ export function openSqlite(dataDir: string): Engine {
 
   const waiting: WaitingWrite[] = [];
   let draining: Promise<void> | undefined;
-  const scrubber = new SqliteScrubber(writing);
+  const log = new SqliteLog(writing);
+  const scrubber = new SqliteScrubber(writing, log);
 
   async function runInSavepoint(write: WaitingWrite): Promise<() => void> {
     savepoint.run();
@@ -100,10 +98,13 @@ export function openSqlite(dataDir: string): Engine {
   }
 
   async function drain(): Promise<void> {
+    // Lets every request that has already arrived join the commit.
+    await new Promise(setImmediate);
     while (waiting.length > 0) {
-      // Lets every request that has already arrived join this commit.
-      await new Promise(setImmediate);
       await commitTogether();
+      // The answers leave first.
+      await new Promise(setImmediate);
+      await log.keepShort();
     }
     draining = undefined;
   }
@@ -126,8 +127,7 @@ export function openSqlite(dataDir: string): Engine {
     async close() {
       await draining;
       reading.close();
-      writing.close();
-      await scrubber.close();
+      await log.close();
     },
   };
 }

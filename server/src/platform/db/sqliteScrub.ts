@@ -1,7 +1,8 @@
 import { writeSync } from 'node:fs';
-import { open, type FileHandle } from 'node:fs/promises';
+import type { FileHandle } from 'node:fs/promises';
 import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import type Database from 'better-sqlite3';
+import type { SqliteLog } from './sqliteLog.ts';
 import { readLayout, readPage, type Layout } from './sqlitePages.ts';
 
 const PAGES_READ_AT_ONCE = 256;
@@ -18,12 +19,12 @@ class InTheWay extends Error {}
  */
 export class SqliteScrubber {
   private readonly writer: Database.Database;
-  /** Closing any handle of a file drops this process's locks on it, so this one outlives the connections. */
-  private file: Promise<FileHandle> | undefined;
+  private readonly log: SqliteLog;
   private signal: AbortSignal | undefined;
 
-  constructor(writer: Database.Database) {
+  constructor(writer: Database.Database, log: SqliteLog) {
     this.writer = writer;
+    this.log = log;
   }
 
   async scrub(signal?: AbortSignal): Promise<boolean> {
@@ -34,7 +35,7 @@ export class SqliteScrubber {
       // The first pass may only end a merge that began before the erasure.
       await this.mergeSearchIndex();
       await this.mergeSearchIndex();
-      await this.clearUnusedBytes(await (this.file ??= open(this.writer.name, 'r+')));
+      await this.clearUnusedBytes(await this.log.file());
       await this.withEmptyLog(() => undefined);
       return true;
     } catch (error) {
@@ -43,25 +44,10 @@ export class SqliteScrubber {
     }
   }
 
-  async close(): Promise<void> {
-    await (await this.file?.catch(() => undefined))?.close();
-  }
-
   private async betweenCommits<Result>(step: () => Result): Promise<Result> {
     await sleep(REST_MS, undefined, { signal: this.signal });
     while (this.writer.inTransaction) await setImmediate();
     return step();
-  }
-
-  /** It never waits for a reader, as this thread would wait with it. */
-  private emptyLog(): boolean {
-    const patience = this.writer.pragma('busy_timeout', { simple: true }) as number;
-    this.writer.pragma('busy_timeout = 0');
-    try {
-      return this.writer.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
-    } finally {
-      this.writer.pragma(`busy_timeout = ${patience}`);
-    }
   }
 
   /** With the write lock held and nothing in the log, no connection of any process can change the database's file. */
@@ -70,7 +56,7 @@ export class SqliteScrubber {
     for (let waitedMs = 0; waitedMs < READER_WAIT_MS; waitedMs += REST_MS) {
       const done = await this.betweenCommits(() => {
         const before = commitsOfOthers();
-        if (!this.emptyLog()) return undefined;
+        if (!this.log.empty()) return undefined;
         this.writer.exec('begin immediate');
         try {
           return commitsOfOthers() === before ? { result: work() } : undefined;
@@ -94,7 +80,10 @@ export class SqliteScrubber {
       return changes() - before > 1;
     };
     let pages = -INDEX_PAGES_PER_MERGE;
-    while (await this.betweenCommits(() => merge(pages))) pages = INDEX_PAGES_PER_MERGE;
+    while (await this.betweenCommits(() => merge(pages))) {
+      pages = INDEX_PAGES_PER_MERGE;
+      await this.log.keepShort();
+    }
   }
 
   /** Reads the file while writes go on. What it finds is only a hint: each such page is judged again under the lock. */

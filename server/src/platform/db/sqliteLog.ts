@@ -1,0 +1,110 @@
+import { once } from 'node:events';
+import { open, type FileHandle } from 'node:fs/promises';
+import path from 'node:path';
+import { Worker } from 'node:worker_threads';
+import type Database from 'better-sqlite3';
+
+const PAGES_PER_COPY = 500;
+/** Few enough for everybody to wait while they are copied. */
+const FEW_PAGES = 100;
+/** From here, the log starts again as soon as few of its pages are left to copy. */
+const LONG_LOG_PAGES = 4_000;
+/** From here, the writer is outrunning the thread, and waits until the log can start again. */
+export const LONGEST_LOG_PAGES = 12_000;
+
+/** As SQLite gives it: the pages in the log, and how many of them are in the database file too. */
+interface Progress {
+  log: number;
+  checkpointed: number;
+}
+
+function reachedEnd({ log, checkpointed }: Progress): boolean {
+  return checkpointed === log;
+}
+
+/**
+ * Checkpoints. SQLite would do them inside a commit, with everybody waiting, so a thread does them beside the writer.
+ * The log starts again only once all of it is copied, so under constant load the writer copies the last few pages.
+ */
+export class SqliteLog {
+  private readonly writer: Database.Database;
+  private readonly progress: Database.Statement<[], Progress>;
+  private readonly checkpoint: Database.Statement<[], Progress>;
+  private thread: Worker | undefined;
+  private handle: Promise<FileHandle> | undefined;
+  private copying: Promise<void> | undefined;
+  /** A reader kept the last copy from the end of the log, and what it lets go of may be many pages. */
+  private wasHeldBack = false;
+
+  constructor(writer: Database.Database) {
+    this.writer = writer;
+    writer.pragma('wal_autocheckpoint = 0');
+    this.progress = writer.prepare('pragma wal_checkpoint(NOOP)');
+    this.checkpoint = writer.prepare('pragma wal_checkpoint(PASSIVE)');
+  }
+
+  /** The database file. Closing any handle of it drops this process's locks, so this one outlives the connections. */
+  file(): Promise<FileHandle> {
+    return (this.handle ??= open(this.writer.name, 'r+'));
+  }
+
+  /** To be called between commits. The next must wait for it. */
+  async keepShort(): Promise<void> {
+    if (this.writer.inTransaction) return;
+    try {
+      if (this.copying && !this.wasHeldBack && this.read().log >= LONGEST_LOG_PAGES) await this.copying;
+      if (this.copying || this.writer.inTransaction) return;
+      const { log, checkpointed } = this.read();
+      const left = log - checkpointed;
+      if (log >= LONG_LOG_PAGES && !this.wasHeldBack && (left <= FEW_PAGES || log >= LONGEST_LOG_PAGES)) {
+        this.wasHeldBack = !reachedEnd(this.checkpoint.get() as Progress);
+      } else if (left >= PAGES_PER_COPY || (log >= LONG_LOG_PAGES && left > 0)) {
+        this.copying = this.copyOnThread(checkpointed).finally(() => (this.copying = undefined));
+      }
+    } catch {
+      // As after a failure of SQLite's own checkpoints, the pages are safe in the log, and the next commit tries again.
+    }
+  }
+
+  /** Copies all of the log and cuts it to nothing. It never waits for a reader, as this thread would wait with it. */
+  empty(): boolean {
+    const patience = this.writer.pragma('busy_timeout', { simple: true }) as number;
+    this.writer.pragma('busy_timeout = 0');
+    try {
+      return this.writer.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
+    } finally {
+      this.writer.pragma(`busy_timeout = ${patience}`);
+    }
+  }
+
+  /** Closes the writer too, which must come after the thread's connection and before the file. */
+  async close(): Promise<void> {
+    await this.copying;
+    await this.thread?.terminate();
+    this.writer.close();
+    await (await this.handle?.catch(() => undefined))?.close();
+  }
+
+  private read(): Progress {
+    return this.progress.get() as Progress;
+  }
+
+  private async copyOnThread(copiedBefore: number): Promise<void> {
+    // It lies beside this file in the sources, and beside its chunk in the bundle.
+    const entry = path.join(import.meta.dirname, `checkpointWorker${path.extname(import.meta.filename)}`);
+    try {
+      const thread = (this.thread ??= new Worker(entry, { workerData: this.writer.name }));
+      thread.unref();
+      thread.postMessage(null);
+      const [progress] = (await once(thread, 'message')) as [Progress];
+      this.wasHeldBack = !reachedEnd(progress);
+      // SQLite flushes the file only if no commit came meanwhile, and would leave that to the writer's last few pages.
+      if (progress.checkpointed > copiedBefore) await (await this.file()).datasync();
+    } catch {
+      // The next copy gets a new thread. If none succeeds, the writer copies the log at its longest.
+      await this.thread?.terminate();
+      this.thread = undefined;
+      this.wasHeldBack = false;
+    }
+  }
+}
