@@ -1,11 +1,8 @@
-import { sql } from 'kysely';
-import { isSqlite } from '../platform/db/planning.ts';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../platform/db/schema.ts';
 
 /** Earlier answers have no date, so their day starts now. */
-async function dateAnswers(db: Db): Promise<void> {
-  // PostgreSQL refuses JSON that holds half of a surrogate pair.
-  const json = isSqlite(db) ? sql`answer` : sql`replace(answer, '\\ud', '\\u0')::json`;
+async function dateAnswers(db: Db, json: RawBuilder<unknown>): Promise<void> {
   await sql`update "idempotencyKeys"
     set "recordId" = ${json} ->> 'id', "answeredAt" = ${new Date().toISOString()}`.execute(db);
 }
@@ -15,7 +12,11 @@ export default [
 alter table "idempotencyKeys" add column "recordId" text;
 alter table "idempotencyKeys" add column "answeredAt" text;
 `,
-  dateAnswers,
+  {
+    sqlite: (db: Db) => dateAnswers(db, sql`answer`),
+    // PostgreSQL refuses JSON that holds half of a surrogate pair.
+    postgres: (db: Db) => dateAnswers(db, sql`replace(answer, '\\ud', '\\u0')::json`),
+  },
   `create index kept_answers on "idempotencyKeys" ("answeredAt", "orgId") where "answeredAt" is not null`,
   // Deleting a member would otherwise read every notice. The other two give an export its order.
   `

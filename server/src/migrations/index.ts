@@ -18,7 +18,10 @@ import erasure from './016-erasure.ts';
 import limits from './017-limits.ts';
 import clocks from './018-clocks.ts';
 
-/** In order. A released migration never changes: add another. */
+/**
+ * In order. A released migration never changes: add another. So that live code cannot change one either, it imports no
+ * rule and no table's type: it has its own copy of what it needs, and writes its queries as SQL.
+ */
 export const migrations: Migrations = {
   '001-accounts': accounts,
   '002-organisations': organisations,
@@ -29,7 +32,7 @@ export const migrations: Migrations = {
   '007-notices': notices,
   '008-deletion': deletion,
   '009-reports': reports,
-  '010-task-search': { sqlite: taskSearch, postgres: '' },
+  '010-task-search': { sqlite: taskSearch, postgres: [] },
   '011-home-branches': homeBranches,
   '012-back-to-review': backToReview,
   '013-lapsing': lapsing,

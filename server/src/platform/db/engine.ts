@@ -1,4 +1,5 @@
 import type { Announcement } from '../events/announcements.ts';
+import type { Migrations } from './migrate.ts';
 import type { Db } from './schema.ts';
 
 /**
@@ -29,6 +30,8 @@ export interface Scrubbing {
 export interface Engine {
   /** Sees committed data only. */
   reader: Db;
+  /** Runs those that the database has not had, all or none. Call it before any write. */
+  migrate(migrations: Migrations): Promise<void>;
   /** Resolves once the work is on disk. The work must wait for nothing but its own queries. */
   transact<Result>(lock: Lock, work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Rids the files of what deleted rows left in them. It holds nobody up, and gives false if others are in the way. */

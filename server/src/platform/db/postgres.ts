@@ -3,6 +3,7 @@ import { Kysely, PostgresDialect, sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import { OperatorError } from '../settings.ts';
 import type { Engine, Lock } from './engine.ts';
+import { migratePostgres, MIGRATION_LOCK } from './migrate.ts';
 import { postgresScrubber } from './postgresScrub.ts';
 import { openRelay } from './relay.ts';
 import type { Db, Tables } from './schema.ts';
@@ -69,14 +70,17 @@ export async function openPostgres(url: string, listenUrl = url): Promise<Engine
     throw new OperatorError(`Cannot use the database at DATABASE_URL: ${message || code}`);
   });
 
-  return {
-    reader: db,
     // A migration or a restore, under a named lock, may rightly wait long for one answer.
-    transact: (lock, work) =>
+    const transact: Engine['transact'] = (lock, work) =>
       ('name' in lock ? db : writer).transaction().execute(async (transaction) => {
         await acquire(transaction, lock);
         return work(transaction);
-      }),
+      });
+
+  return {
+    reader: db,
+    migrate: (migrations) => transact(MIGRATION_LOCK, (locked) => migratePostgres(locked, migrations)),
+    transact,
     scrub: postgresScrubber(connection),
     openRelay: (listener) => openRelay({ ...connection, connectionString: listenUrl }, db, listener),
     isTakenId: (error) =>

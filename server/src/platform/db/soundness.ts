@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import type { Services } from '../services.ts';
 import { tablesOf, withFile } from './backups/files.ts';
 import { isDamage } from './dataFolder.ts';
-import { applyMigrations, type Migrations } from './migrate.ts';
+import { migrateSqlite, type Migrations } from './migrate.ts';
 import type { Db } from './schema.ts';
 import { databaseFile } from './sqlite.ts';
 import { withKysely } from './sqliteKysely.ts';
@@ -29,7 +29,7 @@ export interface DamageWatch {
 
 function listTables(migrations: Migrations): Promise<string[]> {
   return withFile(':memory:', {}, async (connection) => {
-    await applyMigrations(withKysely(connection), migrations);
+    await migrateSqlite(connection, migrations);
     return tablesOf(connection);
   });
 }

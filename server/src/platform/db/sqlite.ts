@@ -2,6 +2,7 @@ import { closeSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import type { Engine } from './engine.ts';
+import { migrateSqlite } from './migrate.ts';
 import type { Db } from './schema.ts';
 import { withKysely } from './sqliteKysely.ts';
 import { SqliteLog } from './sqliteLog.ts';
@@ -16,7 +17,7 @@ interface WaitingWrite {
   /** Does the work, and returns the way to answer its caller after the commit. */
   run: () => Promise<() => void>;
   reject: (error: unknown) => void;
-  /** It may change any number of pages, as a migration or an erasure does. */
+  /** It may change any number of pages, as an erasure does. */
   isUnbounded: boolean;
 }
 
@@ -111,6 +112,7 @@ export function openSqlite(dataDir: string): Engine {
 
   return {
     reader: withKysely(reading),
+    migrate: (migrations) => migrateSqlite(writing, migrations),
     transact: (lock, work) =>
       new Promise((resolve, reject) => {
         const run = async (): Promise<() => void> => {

@@ -3,7 +3,7 @@ import { invalidField } from '@gig/core/errors';
 import type { Announcement } from '../events/announcements.ts';
 import type { Settings } from '../settings.ts';
 import type { Engine, Lock, Relay } from './engine.ts';
-import { migrate, type Migrations } from './migrate.ts';
+import type { Migrations } from './migrate.ts';
 import type { Db } from './schema.ts';
 import { inTurns } from './turns.ts';
 
@@ -45,7 +45,7 @@ export async function openStore(
   let relay: Relay | undefined;
   try {
     relay = await engine.openRelay?.({ onAnnouncements: publish, onGap: () => committed.emit('gap') });
-    await migrate(engine, migrations);
+    await engine.migrate(migrations);
   } catch (error) {
     await relay?.close();
     await engine.close();

@@ -4,7 +4,7 @@ import type Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { OperatorError } from '../../settings.ts';
-import { applyMigrations, MIGRATION_LOCK, readApplied, type Migrations } from '../migrate.ts';
+import { migratePostgres, migrateSqlite, MIGRATION_LOCK, readApplied, type Migrations } from '../migrate.ts';
 import { openPostgres } from '../postgres.ts';
 import { IN_USE_LOCK } from '../relay.ts';
 import type { Db } from '../schema.ts';
@@ -57,8 +57,9 @@ async function exportAll(
   let tables: string[] = [];
   await writeWhole(target, async (draft) => {
     await withFile(draft, {}, async (to) => {
-      to.exec('pragma journal_mode = off; pragma foreign_keys = off; begin');
-      await applyMigrations(withKysely(to), migrations, applied);
+      to.pragma('journal_mode = off');
+      await migrateSqlite(to, applied);
+      to.exec('pragma foreign_keys = off; begin');
       tables = tablesOf(to);
       for (const table of tables) progress(`Copied ${table}: ${await exportTable(from, to, table)} rows`);
       to.exec('commit');
@@ -128,7 +129,7 @@ async function setAside(
 function importAll(source: string, db: Db, migrations: Migrations, progress: Progress): Promise<void> {
   return withFile(source, { readonly: true }, async (from) => {
     from.exec('begin');
-    await applyMigrations(db, migrations, await readApplied(withKysely(from), migrations));
+    await migratePostgres(db, await readApplied(withKysely(from), migrations));
     for (const table of tablesOf(from))
       progress(`Copied ${table}: ${await importTable(from, db, table)} rows`);
   });
