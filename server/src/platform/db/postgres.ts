@@ -70,12 +70,12 @@ export async function openPostgres(url: string, listenUrl = url): Promise<Engine
     throw new OperatorError(`Cannot use the database at DATABASE_URL: ${message || code}`);
   });
 
-    // A migration or a restore, under a named lock, may rightly wait long for one answer.
-    const transact: Engine['transact'] = (lock, work) =>
-      ('name' in lock ? db : writer).transaction().execute(async (transaction) => {
-        await acquire(transaction, lock);
-        return work(transaction);
-      });
+  // A migration or a restore, under a named lock, may rightly wait long for one answer.
+  const transact: Engine['transact'] = (lock, work) =>
+    ('name' in lock ? db : writer).transaction().execute(async (transaction) => {
+      await acquire(transaction, lock);
+      return work(transaction);
+    });
 
   return {
     reader: db,
