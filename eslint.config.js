@@ -1,6 +1,8 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
+import { coreRules } from './eslint/core.js';
+import { serverRules } from './eslint/server.js';
 
 const forbidImports = (files, group, message) => ({
   files,
@@ -35,35 +37,8 @@ export default defineConfig(
     },
   },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
-  {
-    files: ['core/src/**'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              regex: '^(?!\\.|zod$|date-fns/|moment-timezone$|#)|/(app|server)/',
-              message: 'Core is pure: no I/O, app or server.',
-            },
-          ],
-        },
-      ],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector:
-            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
-          message: 'Core has no clock: take the time as an argument.',
-        },
-      ],
-    },
-  },
-  forbidImports(
-    ['server/src/**'],
-    ['**/app/src/**'],
-    'The server shares code with the app only through core.',
-  ),
+  coreRules,
+  serverRules,
   forbidImports(['app/src/**'], ['**/server/**'], 'The app shares code with the server only through core.'),
   forbidImports(
     ['app/src/components/**'],
