@@ -3,7 +3,7 @@ import { root } from './run.ts';
 
 /** Metro bundles all that a package exports, and the app uses little of these. */
 const LIBRARIES = [
-  '@hookform/resolvers/zod',
+  '@hookform/resolvers',
   '@tanstack/query-async-storage-persister',
   '@tanstack/react-query',
   '@tanstack/react-query-persist-client',

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { Refusal } from './errors.ts';
+import { editClash } from './errors.ts';
+import { commonMessages } from './messages.ts';
 
 /** A field of every edit's body. */
 export const seen = z
@@ -66,7 +67,7 @@ export function mergeEdit<Sent extends { seen?: Values }>(
     if (changes[name] === undefined) theirs[name] = stored ?? null;
   }
   if (Object.keys(theirs).length === 0) return changes as Omit<Sent, 'seen'>;
-  throw Refusal.from({ code: 'version_conflict', message: 'Changed by someone else', theirs });
+  throw editClash(commonMessages.changedMeanwhile, theirs);
 }
 
 /**

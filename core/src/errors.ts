@@ -1,3 +1,7 @@
+import type * as z from 'zod';
+import { commonMessages } from './messages.ts';
+import type { Message, Reason, ReceivedMessage } from './wording.ts';
+
 export const statusOfCode = {
   invalid: 400,
   invite_invalid: 400,
@@ -24,13 +28,11 @@ export const statusOfCode = {
 
 export type ErrorCode = keyof typeof statusOfCode;
 
-/** A message for each field at fault, keyed by the field's dotted path. */
-export type FieldMessages = Record<string, string>;
-
-export interface ErrorBody {
+export interface ErrorBody extends ReceivedMessage {
   code: ErrorCode;
-  message: string;
-  fields?: FieldMessages;
+  /** The English for each field at fault, keyed by the field's dotted path. */
+  fields?: Record<string, string>;
+  fieldReasons?: Record<string, Reason>;
   /** What somebody else has put in the fields that an edit also changes. */
   theirs?: Record<string, unknown>;
 }
@@ -38,33 +40,58 @@ export interface ErrorBody {
 /** A rule saying no. Rules throw it on the server and in the app's previews, and the API answers with it. */
 export class Refusal extends Error {
   readonly code: ErrorCode;
-  readonly fields: FieldMessages | undefined;
+  readonly reason: ErrorBody['reason'];
+  readonly fields: ErrorBody['fields'];
+  readonly fieldReasons: ErrorBody['fieldReasons'];
   theirs: ErrorBody['theirs'];
 
-  static from({ code, message, fields, theirs }: ErrorBody): Refusal {
-    return Object.assign(new Refusal(code, message, fields), { theirs });
+  /** One that has travelled as plain values: from the server, the phone's storage or another thread. */
+  static from({ code, message, reason, fields, fieldReasons, theirs }: ErrorBody): Refusal {
+    return Object.assign(new this(code, { message, reason } as Message), { fields, fieldReasons, theirs });
   }
 
-  constructor(code: ErrorCode, message: string, fields?: FieldMessages) {
+  constructor(code: ErrorCode, { message, reason }: Message, fields?: Record<string, Message>) {
     super(message);
     this.name = 'Refusal';
     this.code = code;
-    this.fields = fields;
+    this.reason = reason;
+    const faults = fields && Object.entries(fields);
+    this.fields = faults && Object.fromEntries(faults.map(([name, fault]) => [name, fault.message]));
+    this.fieldReasons = faults && Object.fromEntries(faults.map(([name, fault]) => [name, fault.reason]));
+  }
+
+  fieldMessages(): [field: string, message: ReceivedMessage][] {
+    return Object.entries(this.fields ?? {}).map(([name, message]) => [
+      name,
+      { message, reason: this.fieldReasons?.[name] },
+    ]);
   }
 
   toBody(): ErrorBody {
-    return { code: this.code, message: this.message, fields: this.fields, theirs: this.theirs };
+    const { code, message, reason, fields, fieldReasons, theirs } = this;
+    return { code, message, reason, fields, fieldReasons, theirs };
   }
 }
 
-export function invalidField(field: string, message: string): Refusal {
+export function invalidField(field: string, message: Message): Refusal {
   return new Refusal('invalid', message, { [field]: message });
 }
 
 export function notFound(): Refusal {
-  return new Refusal('not_found', 'This does not exist, or you cannot see it.');
+  return new Refusal('not_found', commonMessages.notFound);
 }
 
-export function forbidden(message = 'Your role does not allow this.'): Refusal {
+export function forbidden(message: Message = commonMessages.forbidden): Refusal {
   return new Refusal('forbidden', message);
+}
+
+/** An edit that met somebody else's. */
+export function editClash(message: Message, theirs: ErrorBody['theirs']): Refusal {
+  return Object.assign(new Refusal('version_conflict', message), { theirs });
+}
+
+/** A check that was given no message is one that only a faulty client can fail, and zod's own English says how. */
+export function messageOfIssue(issue: z.core.$ZodIssue & { reason?: Reason }): Message {
+  const { reason = commonMessages.malformed({ check: issue.code }).reason, message } = issue;
+  return { message, reason };
 }

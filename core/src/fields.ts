@@ -1,13 +1,17 @@
 import * as z from 'zod';
 import { daysBetween } from './days.ts';
+import { commonMessages } from './messages.ts';
 import { DAY_END, readClockTime, readMinutes } from './typedClock.ts';
 import { inPlainDigits, isBlank } from './typedText.ts';
+import { saying, type Message } from './wording.ts';
 
 export { asItLooks } from './typedText.ts';
 
+const whenMissing = saying(commonMessages.required);
+
 z.config({
   customError: (issue) =>
-    issue.code === 'invalid_type' && issue.input === undefined ? 'Fill this in.' : undefined,
+    issue.code === 'invalid_type' && issue.input === undefined ? whenMissing.error(issue) : undefined,
 });
 
 export const MAX_PAGE_SIZE = 1000;
@@ -17,13 +21,13 @@ export const MAX_IDS = 1000;
 const MAX_RANGE_DAYS = 5 * 365 + 2;
 
 const inKnownYears = (value: string): boolean => value >= '2000' && value < '2100';
-const UNKNOWN_YEAR = 'Use a date between the years 2000 and 2099.';
+const UNKNOWN_YEAR = saying(commonMessages.unknownYear);
 
-export const id = z.guid('This is not an id.').toLowerCase();
+export const id = z.guid(saying(commonMessages.notAnId)).toLowerCase();
 
 export const ids = z
   .array(id)
-  .max(MAX_IDS, `Choose at most ${MAX_IDS}.`)
+  .max(MAX_IDS, saying(commonMessages.tooManyChosen({ count: MAX_IDS })))
   .overwrite((list) => [...new Set(list)]);
 
 const ISO_INSTANT = /^([\d-]{10})[T ](\d\d:\d\d)(:\d\d(?:[.,]\d+)?)?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
@@ -43,7 +47,7 @@ export const instant = z
     z.iso.datetime({
       offset: true,
       abort: true,
-      error: 'Give a date and time with its offset, such as 2026-06-12T09:00:00Z.',
+      ...saying(commonMessages.notAnInstant),
     }),
   )
   .overwrite((value) => (IN_UTC_WITH_MS.test(value) ? value : new Date(value).toISOString()))
@@ -52,23 +56,23 @@ export const instant = z
 export const day = z.iso
   .date({
     abort: true,
-    error: (issue) => (issue.input ? 'Give a real date, written as 2026-06-12.' : 'Choose a date.'),
+    ...saying((input) => (input ? commonMessages.notADate : commonMessages.chooseDate)),
   })
-  .refine(inKnownYears, { abort: true, error: UNKNOWN_YEAR });
+  .refine(inKnownYears, { abort: true, ...UNKNOWN_YEAR });
 
-const WEEKDAY_RANGE = 'A weekday runs from 1 (Monday) to 7 (Sunday).';
+const WEEKDAY_RANGE = saying(commonMessages.weekdayRange);
 
 export const weekdays = z
   .array(z.int(WEEKDAY_RANGE).min(1, WEEKDAY_RANGE).max(7, WEEKDAY_RANGE))
-  .min(1, 'Choose at least one day.')
-  .max(7, 'A week has seven days.')
+  .min(1, saying(commonMessages.chooseWeekday))
+  .max(7, saying(commonMessages.tooManyWeekdays))
   .overwrite((chosen) => [...new Set(chosen)].sort());
 
 /** A time on a given date, which may be the 24:00 that ends it. `onTheClock` places it. */
 export const timeOnDay = z
   .string()
   .overwrite((typed) => readClockTime(typed) ?? typed)
-  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Choose a time, such as 09:00.');
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, saying(commonMessages.chooseTime({ example: '09:00' })));
 
 /** A time that comes round every day, so that 24:00 is 00:00. */
 export const clockTime = timeOnDay.overwrite((time) => (time === DAY_END ? '00:00' : time));
@@ -77,12 +81,12 @@ export function text(maxLength: number): z.ZodString {
   return z
     .string()
     .overwrite((typed) => (isBlank(typed) ? '' : typed.trim()))
-    .max(maxLength, `Use at most ${maxLength} characters.`)
-    .refine((value) => !value.includes('\0'), 'Remove the hidden control character.');
+    .max(maxLength, saying(commonMessages.tooLong({ count: maxLength })))
+    .refine((value) => !value.includes('\0'), saying(commonMessages.controlCharacter));
 }
 
-export function requiredText(maxLength: number, whenEmpty: string): z.ZodString {
-  return text(maxLength).min(1, whenEmpty);
+export function requiredText(maxLength: number, whenEmpty: Message): z.ZodString {
+  return text(maxLength).min(1, saying(whenEmpty));
 }
 
 /** Reads a number as people type it: with spaces, a decimal comma or an Arabic keypad. Anything else is NaN. */
@@ -95,14 +99,18 @@ export function parseTypedNumber(typed: string): number {
 export function typedNumber<Rule extends z.ZodType<unknown, number>>(
   rule: Rule,
 ): z.ZodType<z.output<Rule>, string> {
-  return z.string().transform(parseTypedNumber).pipe(z.number('Enter a number.')).pipe(rule);
+  return z
+    .string()
+    .transform(parseTypedNumber)
+    .pipe(z.number(saying(commonMessages.notANumber)))
+    .pipe(rule);
 }
 
 /** As `typedNumber`, for a length in minutes. */
 export function typedMinutes<Rule extends z.ZodType<unknown, number>>(
   rule: Rule,
 ): z.ZodType<z.output<Rule>, string> {
-  const minutes = z.number('Enter whole minutes, such as 30, or hours and minutes, such as 1:00.');
+  const minutes = z.number(saying(commonMessages.notALength));
   return z.string().transform(readMinutes).pipe(minutes).pipe(rule);
 }
 
@@ -111,7 +119,7 @@ export const pageQuery = z.object({
     .number<number>()
     .int()
     .min(1)
-    .max(MAX_PAGE_SIZE, `Ask for at most ${MAX_PAGE_SIZE} items.`)
+    .max(MAX_PAGE_SIZE, saying(commonMessages.pageTooLarge({ count: MAX_PAGE_SIZE })))
     .default(50),
   cursor: z.string().max(2000).optional(),
 });
@@ -132,7 +140,7 @@ export function itemsOf<Item extends z.ZodType>(item: Item): z.ZodType<{ items: 
 
 const inclusiveDays = z
   .object({ from: day, to: day })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The end must not be before the start.' });
+  .refine(({ from, to }) => from <= to, { path: ['to'], ...saying(commonMessages.endBeforeStart) });
 
 /** For a list, whose pages bound it. Add to a range with `safeExtend`, which keeps the checks. */
 export const pagedDayRange = inclusiveDays.safeExtend(pageQuery.shape);
@@ -140,6 +148,6 @@ export const pagedDayRange = inclusiveDays.safeExtend(pageQuery.shape);
 /** For what is read whole, such as a report or a calendar. */
 export const dayRange = inclusiveDays.refine(({ from, to }) => daysBetween(from, to) < MAX_RANGE_DAYS, {
   path: ['to'],
-  error: 'Choose at most 5 years.',
+  ...saying(commonMessages.rangeTooLong),
 });
 export type DayRange = z.output<typeof dayRange>;

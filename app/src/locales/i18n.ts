@@ -34,7 +34,7 @@ const en = {
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en; rules: Record<string, string> };
+    resources: { translation: typeof en; messages: Record<string, string> };
   }
 }
 
@@ -48,11 +48,3 @@ void i18next.use(initReactI18next).init({
 
 /** For text outside components. Inside them, use `useTranslation`. */
 export const t = i18next.t;
-
-/** Core words its rules' messages in English, for the API and the forms alike. A translation is keyed by that sentence. */
-export function ruleMessage(sentence: string): string {
-  const translated: unknown = i18next.getResource(i18next.language, 'rules', sentence, {
-    keySeparator: false,
-  });
-  return typeof translated === 'string' ? translated : sentence;
-}

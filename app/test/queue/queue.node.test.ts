@@ -142,7 +142,7 @@ test('a refusal fails the write and those that depend on it, and the rest go on'
   const deliver = sendAs(server, worker);
   const refuseCheckIn = (request) =>
     request.route.path === checkIn.path
-      ? Promise.reject(new Refusal('forbidden', 'Not now.'))
+      ? Promise.reject(Refusal.from({ code: 'forbidden', message: 'Not now.' }))
       : deliver(request);
   await launch({ send: refuseCheckIn }).queue.send();
   assert.deepEqual(states(), ['failed', 'failed', 'delivered']);

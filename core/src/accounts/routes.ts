@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { requiredText } from '../fields.ts';
 import { route } from '../route.ts';
+import { accountsMessages } from './messages.ts';
 import {
   account,
   credentials,
@@ -52,7 +53,7 @@ export const accountRoutes = {
     method: 'POST',
     path: '/auth/magic-link/verify',
     summary: 'Sign in with a link’s token, creating the account if the address is new',
-    body: z.object({ token: requiredText(200, 'This link is incomplete. Ask for a new one.') }),
+    body: z.object({ token: requiredText(200, accountsMessages.incompleteLink) }),
     response: signedInByLink,
   }),
   signOut: route({ method: 'POST', path: '/auth/logout', summary: 'End this sign-in' }),

@@ -2,23 +2,26 @@ import * as z from 'zod';
 import { clockRules } from '../clockRules/schema.ts';
 import { asItLooks, id, requiredText, text } from '../fields.ts';
 import { seen } from '../edits.ts';
+import { commonMessages } from '../messages.ts';
 import { organisation } from '../orgs/schemas.ts';
 import { member, redemption } from '../people/schemas.ts';
+import { saying } from '../wording.ts';
 import { MAX_ADDRESS_LENGTH, plainAddress } from './address.ts';
+import { accountsMessages } from './messages.ts';
 
 const ADDRESS = /^[^\s@<>()[\]\\:,;"]+@[^\s@<>()[\]\\:,;".]+(\.[^\s@<>()[\]\\:,;".]+)+$/;
 
-const typedEmail = requiredText(MAX_ADDRESS_LENGTH, 'Enter your e-mail address.')
+const typedEmail = requiredText(MAX_ADDRESS_LENGTH, accountsMessages.enterEmail)
   .overwrite(asItLooks)
   .toLowerCase()
-  .refine((typed) => ADDRESS.test(plainAddress(typed)), 'Enter an e-mail address, such as name@example.com.');
+  .refine((typed) => ADDRESS.test(plainAddress(typed)), saying(accountsMessages.notAnEmail));
 
 export const email = typedEmail.overwrite(plainAddress);
 
-export const displayName = requiredText(80, 'Enter your name.');
+export const displayName = requiredText(80, accountsMessages.enterName);
 
-const anyPassword = z.string().max(200, 'Use at most 200 characters.');
-const newPassword = anyPassword.min(8, 'Use at least 8 characters.');
+const anyPassword = z.string().max(200, saying(commonMessages.tooLong({ count: 200 })));
+const newPassword = anyPassword.min(8, saying(commonMessages.tooShort({ count: 8 })));
 
 export const user = z.object({ id, email: z.string(), displayName: z.string() });
 export type User = z.output<typeof user>;
@@ -36,7 +39,7 @@ export type SignUp = z.output<typeof signUp>;
 /** The address stays as typed: two older accounts may differ by its spelling alone. */
 export const credentials = z.object({
   email: typedEmail,
-  password: anyPassword.min(1, 'Enter your password.'),
+  password: anyPassword.min(1, saying(accountsMessages.enterPassword)),
 });
 export type Credentials = z.output<typeof credentials>;
 

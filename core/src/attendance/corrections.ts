@@ -2,6 +2,7 @@ import { HOUR_MS } from '../days.ts';
 import { invalidField } from '../errors.ts';
 import { dayIn, msBetween, type Instant } from '../zone.ts';
 import { distanceM, fixAt, flagsOfFix } from './geofence.ts';
+import { attendanceMessages } from './messages.ts';
 import { CLOCK_TOLERANCE_MS } from './punchTime.ts';
 import type { Correction, RecordTimes, PunchBranch, StoredRecord } from './schemas.ts';
 import { staleBefore, withFlags } from './standing.ts';
@@ -11,13 +12,12 @@ export const MAX_RECORD_MS = 24 * HOUR_MS;
 function checkTimes({ inAt, outAt }: RecordTimes, changes: Correction, now: Instant): void {
   for (const field of ['inAt', 'outAt'] as const) {
     const at = changes[field];
-    if (at && msBetween(now, at) > CLOCK_TOLERANCE_MS)
-      throw invalidField(field, 'This time has not come yet.');
+    if (at && msBetween(now, at) > CLOCK_TOLERANCE_MS) throw invalidField(field, attendanceMessages.inFuture);
   }
   if (!outAt) return;
   const blamed = changes.outAt ? 'outAt' : 'inAt';
-  if (outAt <= inAt) throw invalidField(blamed, 'The check-out must be after the check-in.');
-  if (msBetween(inAt, outAt) > MAX_RECORD_MS) throw invalidField(blamed, 'A record lasts at most 24 hours.');
+  if (outAt <= inAt) throw invalidField(blamed, attendanceMessages.outBeforeIn);
+  if (msBetween(inAt, outAt) > MAX_RECORD_MS) throw invalidField(blamed, attendanceMessages.tooLong);
 }
 
 /**

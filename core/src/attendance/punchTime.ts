@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../days.ts';
 import { invalidField } from '../errors.ts';
 import { msBetween, plusMs, type Instant } from '../zone.ts';
+import { attendanceMessages } from './messages.ts';
 import type { Punch, StoredRecord, Warning } from './schemas.ts';
 
 export const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
@@ -25,7 +26,7 @@ export function timeOfPunch(
   }
   const waitedMs = msBetween(at, sentAt);
   if (waitedMs < -CLOCK_TOLERANCE_MS) {
-    throw invalidField('at', 'This is dated after it was sent. Check the phone’s clock.');
+    throw invalidField('at', attendanceMessages.datedAfterSending);
   }
   const skewMs = msBetween(sentAt, now);
   const isSkewed = Math.abs(skewMs) > CLOCK_TOLERANCE_MS;

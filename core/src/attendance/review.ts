@@ -1,6 +1,7 @@
 import { isSame, type Values } from '../edits.ts';
 import { Refusal } from '../errors.ts';
 import type { DayRange } from '../fields.ts';
+import { attendanceMessages } from './messages.ts';
 import type { StoredRecord } from './schemas.ts';
 import { raisesDoubt } from './standing.ts';
 
@@ -20,7 +21,7 @@ export function isAsSeen(sight: Values, seen: Values = {}): boolean {
 }
 
 export function changedUnseen(): Refusal {
-  return new Refusal('version_conflict', 'This record changed while you were looking at it. Check it again.');
+  return new Refusal('version_conflict', attendanceMessages.changedMeanwhile);
 }
 
 /** Whether a record is to review once a correction has turned `before` into `after`. */

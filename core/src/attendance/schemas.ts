@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { latitude, longitude } from '../branches/schemas.ts';
 import { seen } from '../edits.ts';
 import { day, id, instant, pagedDayRange, requiredText } from '../fields.ts';
+import { saying } from '../wording.ts';
+import { attendanceMessages } from './messages.ts';
 
 export const flagNames = ['outside', 'low_accuracy', 'no_checkout', 'late', 'edited'] as const;
 export type Flag = (typeof flagNames)[number];
@@ -68,7 +70,7 @@ export const punch = z.object({
     .describe('How far the server’s clock was ahead of the phone’s, when last compared before the press'),
   lat: latitude,
   lng: longitude,
-  accuracyM: z.number().min(0, 'Accuracy is a distance in metres, 0 or more.').nullish(),
+  accuracyM: z.number().min(0, saying(attendanceMessages.negativeAccuracy)).nullish(),
   mocked: z.boolean().optional(),
   resent: z
     .object({ at: instant, clockSkew: z.boolean() })
@@ -81,7 +83,7 @@ export type Fix = Pick<Punch, 'lat' | 'lng' | 'accuracyM' | 'mocked'>;
 export const newCheckIn = punch.extend({ id: id.optional() });
 export type NewCheckIn = z.output<typeof newCheckIn>;
 
-export const correctionReason = requiredText(500, 'Give a reason. It is kept in the record’s history.');
+export const correctionReason = requiredText(500, attendanceMessages.giveReason);
 
 const seenOfRecord = seen.describe(
   'Any of `inAt`, `outAt`, `branchId`, `voided`, `flags`, `warnings` and `historyLength`, as they were read. If one has changed since, accepting, voiding and restoring answer 409 version_conflict. So does correcting that same field, with its value in `theirs`; any other correction is stored and leaves the record to review.',

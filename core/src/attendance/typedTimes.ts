@@ -2,15 +2,18 @@ import * as z from 'zod';
 import type { Day } from '../days.ts';
 import { invalidField } from '../errors.ts';
 import { day, timeOnDay } from '../fields.ts';
+import { commonMessages } from '../messages.ts';
 import { onTheClock } from '../typedClock.ts';
+import { saying } from '../wording.ts';
 import { dayIn, instantAt, timeIn, type ClockTime, type Instant } from '../zone.ts';
+import { attendanceMessages } from './messages.ts';
 import { correctionReason, type RecordTimes } from './schemas.ts';
 
 /** A record's times as a manager types them. The time fields bear the API's names, so its refusals land on them. */
 export const timesForm = z.object({
   day,
   inAt: timeOnDay,
-  outAt: z.union([z.literal(''), timeOnDay], 'Choose a time, such as 17:00.'),
+  outAt: z.union([z.literal(''), timeOnDay], saying(commonMessages.chooseTime({ example: '17:00' }))),
   endsNextDay: z.boolean(),
   branchId: z.string().nullable(),
   reason: correctionReason,
@@ -20,11 +23,11 @@ type TypedTimes = Omit<TimesForm, 'reason' | 'branchId'>;
 
 export const checkOutForm = timesForm.refine(({ outAt }) => outAt !== '', {
   path: ['outAt'],
-  error: 'Give the check-out time.',
+  ...saying(attendanceMessages.giveCheckOut),
 });
 
 export const missedForm = timesForm.extend({
-  memberId: z.string('Choose a person.').min(1, 'Choose a person.'),
+  memberId: z.string(saying(commonMessages.choosePerson)).min(1, saying(commonMessages.choosePerson)),
 });
 
 export const reasonForm = timesForm.pick({ reason: true });
@@ -44,20 +47,16 @@ export function fromTypedTimes(typed: TypedTimes, zone: string, shown?: RecordTi
     const before = shown?.[field];
     if (before && dayIn(before, zone) === date && timeIn(before, zone) === time) return before;
     const at = instantAt(date, time, zone);
-    if (!at) throw invalidField(field, 'The clocks went forward then, so this time did not exist.');
+    if (!at) throw invalidField(field, attendanceMessages.skippedTime);
     return at;
   }
 
   const inAt = read('inAt', ...onTheClock(typed.day, typed.inAt));
   if (typed.outAt) {
     const outAt = read('outAt', ...onTheClock(typed.day, typed.outAt, typed.endsNextDay));
-    if (outAt < inAt)
-      throw invalidField(
-        'outAt',
-        'The check-out must be after the check-in. Past midnight, switch on “Ends next day”.',
-      );
+    if (outAt < inAt) throw invalidField('outAt', attendanceMessages.outBeforeInTyped);
     return { inAt, outAt };
   }
-  if (shown?.outAt) throw invalidField('outAt', 'Give the check-out time, or void the record.');
+  if (shown?.outAt) throw invalidField('outAt', attendanceMessages.giveCheckOutOrVoid);
   return { inAt, outAt: null };
 }

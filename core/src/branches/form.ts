@@ -1,5 +1,8 @@
 import * as z from 'zod';
 import { typedNumber } from '../fields.ts';
+import { commonMessages } from '../messages.ts';
+import { saying, type Message } from '../wording.ts';
+import { branchesMessages } from './messages.ts';
 import { isLink, readDegrees, splitPoint, type Axis, type TypedPoint } from './position.ts';
 import { branchFields, latitude, longitude, radiusM } from './schemas.ts';
 
@@ -8,20 +11,19 @@ function spreadPoint<Typed extends TypedPoint>(typed: Typed): Typed {
   return { ...typed, ...(splitPoint(typed.lat) ?? splitPoint(typed.lng)) };
 }
 
-function faultIn(typed: string, axis: Axis): string {
-  if (isLink(typed)) return 'This link holds no position. Open it, and copy the position from the map.';
-  if (Number.isNaN(readDegrees(typed, axis === 'lat' ? 'lng' : 'lat'))) return 'Enter a number.';
-  return axis === 'lat'
-    ? 'This is a longitude. Latitude is N or S.'
-    : 'This is a latitude. Longitude is E or W.';
+function faultIn(typed: string, axis: Axis): Message {
+  if (isLink(typed)) return branchesMessages.linkWithoutPosition;
+  if (Number.isNaN(readDegrees(typed, axis === 'lat' ? 'lng' : 'lat'))) return commonMessages.notANumber;
+  return axis === 'lat' ? branchesMessages.longitudeForLatitude : branchesMessages.latitudeForLongitude;
 }
 
 function typedDegrees(axis: Axis, rule: z.ZodNumber): z.ZodType<number, string> {
   return z
     .string()
-    .refine((typed) => !Number.isNaN(readDegrees(typed, axis)), {
-      error: ({ input }) => faultIn(String(input), axis),
-    })
+    .refine(
+      (typed) => !Number.isNaN(readDegrees(typed, axis)),
+      saying((input) => faultIn(String(input), axis)),
+    )
     .transform((typed) => readDegrees(typed, axis))
     .pipe(rule);
 }

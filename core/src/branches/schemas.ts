@@ -1,22 +1,28 @@
 import * as z from 'zod';
 import { seen } from '../edits.ts';
 import { clockTime, id, ids, pageQuery, requiredText, text } from '../fields.ts';
+import { commonMessages } from '../messages.ts';
+import { saying } from '../wording.ts';
+import { branchesMessages } from './messages.ts';
 
 export const DEFAULT_RADIUS_M = 150;
 
 /** In a filter, it stands for what counts at no branch. */
 export const NO_BRANCH = 'none';
 export const branchOrNone = z
-  .union([id, z.literal(NO_BRANCH)], 'This is not an id.')
+  .union([id, z.literal(NO_BRANCH)], saying(commonMessages.notAnId))
   .describe('A branch, or `none` for what counts at no branch.');
 
-const LATITUDE_RANGE = 'Latitude runs from -90 to 90.';
-const LONGITUDE_RANGE = 'Longitude runs from -180 to 180.';
-const RADIUS_RANGE = 'Use a radius of 50 to 1000 m.';
+const LATITUDE_RANGE = saying(branchesMessages.latitudeRange);
+const LONGITUDE_RANGE = saying(branchesMessages.longitudeRange);
+const RADIUS_RANGE = saying(branchesMessages.radiusRange({ minM: 50, maxM: 1000 }));
 
 export const latitude = z.number().min(-90, LATITUDE_RANGE).max(90, LATITUDE_RANGE);
 export const longitude = z.number().min(-180, LONGITUDE_RANGE).max(180, LONGITUDE_RANGE);
-export const radiusM = z.int('Enter whole metres.').min(50, RADIUS_RANGE).max(1000, RADIUS_RANGE);
+export const radiusM = z
+  .int(saying(branchesMessages.notWholeMetres))
+  .min(50, RADIUS_RANGE)
+  .max(1000, RADIUS_RANGE);
 
 export const branch = z.object({
   id,
@@ -33,7 +39,7 @@ export const branch = z.object({
 export type Branch = z.output<typeof branch>;
 
 export const branchFields = z.object({
-  name: requiredText(120, 'Enter the branch’s name.'),
+  name: requiredText(120, branchesMessages.enterName),
   address: text(300),
   lat: latitude,
   lng: longitude,

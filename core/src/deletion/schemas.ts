@@ -2,7 +2,9 @@ import * as z from 'zod';
 import { DAY_MS } from '../days.ts';
 import { asItLooks, id, instant } from '../fields.ts';
 import { foldText } from '../search.ts';
+import { saying } from '../wording.ts';
 import { plusMs, type Instant } from '../zone.ts';
+import { deletionMessages } from './messages.ts';
 
 export const WITHDRAWAL_DAYS = 7;
 
@@ -34,7 +36,7 @@ export const newDeletionRequest = z
   .object({ id: id.optional(), scope, orgId: id.nullish() })
   .refine((wanted) => wanted.scope === 'me' || !!wanted.orgId, {
     path: ['orgId'],
-    error: 'Name the organisation to delete.',
+    ...saying(deletionMessages.nameOrganisation),
   });
 export type NewDeletionRequest = z.output<typeof newDeletionRequest>;
 
@@ -58,6 +60,6 @@ export function typedConfirmation(phrase: string): z.ZodType<{ typed: string }, 
   return z.object({
     typed: z
       .string()
-      .refine((typed) => plainly(typed) === plainly(phrase), 'This does not match. Type it as shown.'),
+      .refine((typed) => plainly(typed) === plainly(phrase), saying(deletionMessages.phraseDiffers)),
   });
 }

@@ -1,21 +1,23 @@
 import * as z from 'zod';
 import { seen } from '../edits.ts';
 import { day, id, requiredText } from '../fields.ts';
+import { saying } from '../wording.ts';
+import { leaveMessages } from './messages.ts';
 import { leaveType, type LeaveType, type YearShare } from './schemas.ts';
 
 const MAX_YEARS_AT_ONCE = 3;
-const YEAR_RANGE = 'Use a year from 2000 to 2099.';
-const ALLOWANCE_RANGE = 'Use 0 to 366 days.';
-const ADJUSTMENT_RANGE = 'Add or take away at most 366 days.';
+const YEAR_RANGE = saying(leaveMessages.yearRange);
+const ALLOWANCE_RANGE = saying(leaveMessages.allowanceRange);
+const ADJUSTMENT_RANGE = saying(leaveMessages.adjustmentRange);
 
 const year = z.coerce.number<number>(YEAR_RANGE).int(YEAR_RANGE).min(2000, YEAR_RANGE).max(2099, YEAR_RANGE);
-const dayCount = z.number().multipleOf(0.01, 'Use at most two decimal places.');
+const dayCount = z.number().multipleOf(0.01, saying(leaveMessages.tooManyDecimals));
 
 export const allowedDays = dayCount.min(0, ALLOWANCE_RANGE).max(366, ALLOWANCE_RANGE);
 export const adjustedDays = dayCount
   .min(-366, ADJUSTMENT_RANGE)
   .max(366, ADJUSTMENT_RANGE)
-  .refine((days) => days !== 0, 'Enter a number of days other than 0.');
+  .refine((days) => days !== 0, saying(leaveMessages.zeroDays));
 
 /** Holds from its year until a later one replaces it, so raising an allowance never rewrites past balances. */
 export const allowance = z.object({
@@ -35,7 +37,7 @@ export const newAdjustment = z.object({
   type: leaveType,
   date: day,
   days: adjustedDays,
-  reason: requiredText(300, 'Give a reason, such as a carry-over.'),
+  reason: requiredText(300, leaveMessages.giveAdjustmentReason),
 });
 export type NewAdjustment = z.output<typeof newAdjustment>;
 

@@ -1,5 +1,6 @@
 import { daysBetween, plusDays, type Day } from '../days.ts';
 import { invalidField } from '../errors.ts';
+import { leaveMessages } from './messages.ts';
 import type { LeaveDates, LeaveSpan, YearShare } from './schemas.ts';
 import { cutMarks, OFF, WORKED, type Marks, type WorkingDays } from './workingDays.ts';
 
@@ -46,8 +47,7 @@ export function countLeave(
 /** As `countLeave`, for dates that somebody has just chosen. */
 export function countChosenLeave(...chosen: Parameters<typeof countLeave>): CountedLeave {
   const leave = countLeave(...chosen);
-  if (leave.halfDay && leave.counted === OFF)
-    throw invalidField('halfDay', 'A half day must be on a working day.');
+  if (leave.halfDay && leave.counted === OFF) throw invalidField('halfDay', leaveMessages.halfDayOff);
   return leave;
 }
 
@@ -98,11 +98,10 @@ export function splitBySickness(
   dates: LeaveSpan,
 ): { sick: CountedLeave; remains: CountedLeave[] } {
   for (const field of ['startDate', 'endDate'] as const) {
-    if (!covers(leave, dates[field])) throw invalidField(field, 'Choose a day within this leave.');
+    if (!covers(leave, dates[field])) throw invalidField(field, leaveMessages.outsideLeave);
   }
   const sick = cutLeave(leave, dates);
-  if (!sick || daysOf(sick) === 0)
-    throw invalidField('startDate', 'None of these days costs any leave. Choose a working day.');
+  if (!sick || daysOf(sick) === 0) throw invalidField('startDate', leaveMessages.costsNothing);
   const remains = [
     { startDate: leave.startDate, endDate: plusDays(dates.startDate, -1) },
     { startDate: plusDays(dates.endDate, 1), endDate: leave.endDate },

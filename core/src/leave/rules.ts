@@ -1,6 +1,7 @@
-import { format } from 'date-fns/format';
-import type { Day } from '../days.ts';
 import { invalidField, Refusal } from '../errors.ts';
+import { commonMessages } from '../messages.ts';
+import type { Message } from '../wording.ts';
+import { leaveMessages } from './messages.ts';
 import type {
   LeaveDates,
   LeaveRequest,
@@ -14,10 +15,6 @@ import type {
 /** The statuses in which leave holds its dates and counts against a balance. */
 export const standingStatuses: readonly LeaveStatus[] = ['pending', 'approved'];
 
-function inWords(day: Day): string {
-  return format(new Date(`${day}T12:00:00`), 'd MMM yyyy');
-}
-
 /** Any shared date is an overlap, between half days too. */
 export function requireNoOverlap(
   wanted: LeaveSpan,
@@ -29,9 +26,10 @@ export function requireNoOverlap(
   );
   if (!clash) return;
   const { status, startDate, endDate } = clash;
-  const when =
-    startDate === endDate ? `on ${inWords(startDate)}` : `from ${inWords(startDate)} to ${inWords(endDate)}`;
-  const message = `These dates overlap ${status} leave ${when}.`;
+  const message =
+    startDate === endDate
+      ? leaveMessages.overlapsDay({ status, day: startDate })
+      : leaveMessages.overlapsDays({ status, from: startDate, to: endDate });
   throw new Refusal('overlap', message, { startDate: message });
 }
 
@@ -44,8 +42,7 @@ export function hasSameDates(one: LeaveDates, other: LeaveDates): boolean {
 }
 
 export function requireOtherDates(request: LeaveDates, wanted: LeaveDates): void {
-  if (hasSameDates(request, wanted))
-    throw invalidField('endDate', 'These are the dates that it has already.');
+  if (hasSameDates(request, wanted)) throw invalidField('endDate', leaveMessages.sameDates);
 }
 
 /** The request that a form has made already, though its answer was lost: by its id, or typed again after a restart. */
@@ -64,30 +61,34 @@ export function findEarlierSending(
 
 type Standing = Pick<LeaveRequest, 'status' | 'version' | 'displayName' | 'reviewerName'>;
 
-function whatHappened({ status, displayName, reviewerName }: Standing): string {
-  if (status === 'pending') return `${displayName}’s request is still pending.`;
-  if (status === 'cancelled') return `${displayName} has already cancelled this request.`;
-  return `${reviewerName} has already ${status} ${displayName}’s request.`;
+function whatHappened({ status, displayName: name, reviewerName: reviewer }: Standing): Message {
+  if (status === 'pending') return leaveMessages.stillPending({ name });
+  if (status === 'cancelled') return leaveMessages.alreadyCancelled({ name });
+  return status === 'approved'
+    ? leaveMessages.alreadyApproved({ reviewer, name })
+    : leaveMessages.alreadyRejected({ reviewer, name });
 }
 
 /** Tells the loser of a race what happened. */
 export function requireStatus(request: Standing, status: LeaveStatus, seenVersion?: number): void {
   if (request.status !== status) throw new Refusal('bad_transition', whatHappened(request));
   if (seenVersion !== undefined && seenVersion !== request.version)
-    throw new Refusal('version_conflict', 'This request has just changed. Look at it again.');
+    throw new Refusal('version_conflict', leaveMessages.changedMeanwhile);
 }
 
 /** Rejecting approved leave withdraws it. That needs a comment, and is never done by one who may have seen it as pending. */
 export function stepFor(request: Standing, change: StatusChange): LeaveStep['kind'] {
   const { status, comment, version, withdraw } = change;
-  if (status === 'pending') throw new Refusal('bad_transition', 'A request cannot be made pending again.');
-  if (withdraw && status !== 'rejected')
-    throw invalidField('withdraw', 'Withdrawing an approval rejects it.');
+  if (status === 'pending') throw new Refusal('bad_transition', leaveMessages.pendingAgain);
+  if (withdraw && status !== 'rejected') throw invalidField('withdraw', commonMessages.withdrawalRejects);
   const sawApproval = request.status === 'approved' && version === request.version;
   if (status === 'rejected' && (withdraw ?? sawApproval)) {
     requireStatus(request, 'approved', version);
     if (comment) return 'withdrawn';
-    throw new Refusal('bad_transition', `${whatHappened(request)} Add a comment to withdraw the approval.`);
+    throw new Refusal(
+      'bad_transition',
+      leaveMessages.commentToWithdraw({ reviewer: request.reviewerName, name: request.displayName }),
+    );
   }
   requireStatus(request, 'pending', status === 'cancelled' ? undefined : version);
   return status;

@@ -2,6 +2,9 @@ import * as z from 'zod';
 import { daysBetween } from '../days.ts';
 import { seen } from '../edits.ts';
 import { day, dayRange, id, instant, pageQuery, requiredText, text } from '../fields.ts';
+import { commonMessages } from '../messages.ts';
+import { receivedMessage, saying } from '../wording.ts';
+import { leaveMessages } from './messages.ts';
 
 const MAX_REQUEST_DAYS = 2 * 365 + 1;
 const MAX_NOTE_LENGTH = 1000;
@@ -10,7 +13,7 @@ export const MAX_DECIDED_AT_ONCE = 100;
 export const MAX_PENDING = { person: 100, organisation: 3000 };
 
 export const leaveTypes = ['annual', 'sick', 'unpaid', 'other'] as const;
-export const leaveType = z.enum(leaveTypes, 'Choose a type of leave.');
+export const leaveType = z.enum(leaveTypes, saying(leaveMessages.chooseType));
 export type LeaveType = z.output<typeof leaveType>;
 
 const leaveStatus = z.enum(['pending', 'approved', 'rejected', 'cancelled']);
@@ -75,11 +78,11 @@ const span = z
   .object({ startDate: day, endDate: day })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ['endDate'],
-    error: 'The last day must not be before the first.',
+    ...saying(leaveMessages.lastBeforeFirst),
   })
   .refine(({ startDate, endDate }) => daysBetween(startDate, endDate) < MAX_REQUEST_DAYS, {
     path: ['endDate'],
-    error: 'Ask for at most 2 years at a time.',
+    ...saying(leaveMessages.tooLong),
   });
 export type LeaveSpan = z.output<typeof span>;
 
@@ -87,7 +90,7 @@ export const leaveDates = span
   .safeExtend({ halfDay: z.boolean().default(false) })
   .refine(({ startDate, endDate, halfDay }) => !halfDay || startDate === endDate, {
     path: ['halfDay'],
-    error: 'A half day is one date. Make the first and last day the same.',
+    ...saying(leaveMessages.halfDayOverDays),
   });
 export type LeaveDates = z.output<typeof leaveDates>;
 
@@ -106,7 +109,7 @@ export const newLeave = leaveDates.safeExtend({
 });
 export type NewLeave = z.output<typeof newLeave>;
 
-export const recordedLeave = newLeave.safeExtend({ memberId: z.guid('Choose a person.') });
+export const recordedLeave = newLeave.safeExtend({ memberId: z.guid(saying(commonMessages.choosePerson)) });
 
 export const statusChange = z.object({
   status: leaveStatus,
@@ -120,7 +123,7 @@ export const statusChange = z.object({
 export type StatusChange = z.output<typeof statusChange>;
 
 export const withdrawal = z.object({
-  comment: requiredText(MAX_NOTE_LENGTH, 'Say why the approval is withdrawn.'),
+  comment: requiredText(MAX_NOTE_LENGTH, commonMessages.withdrawalNeedsComment),
 });
 
 export const dateChange = leaveDates.safeExtend({
@@ -138,8 +141,8 @@ export type Sickness = z.output<typeof sickness>;
 export const decisions = z.object({
   requests: z
     .array(z.object({ id, version }))
-    .min(1, 'Choose at least one request.')
-    .max(MAX_DECIDED_AT_ONCE, `Decide at most ${MAX_DECIDED_AT_ONCE} at once.`),
+    .min(1, saying(leaveMessages.chooseRequest))
+    .max(MAX_DECIDED_AT_ONCE, saying(leaveMessages.tooManyToDecide({ count: MAX_DECIDED_AT_ONCE }))),
   status: leaveStatus.extract(['approved', 'rejected']),
   comment,
 });
@@ -147,7 +150,7 @@ export type Decisions = z.output<typeof decisions>;
 
 export const decisionResults = z.object({
   items: z.array(leaveRequest),
-  skipped: z.array(z.object({ id, message: z.string() })),
+  skipped: z.array(z.object({ id, ...receivedMessage.shape })),
 });
 export type DecisionResults = z.output<typeof decisionResults>;
 

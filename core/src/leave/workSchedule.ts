@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { seen } from '../edits.ts';
 import { day, id, requiredText, weekdays } from '../fields.ts';
+import { leaveMessages } from './messages.ts';
 import type { WorkCalendar } from './workingDays.ts';
 
 export const MAX_HOLIDAYS = 1000;
@@ -12,7 +13,7 @@ export type WorkWeekChange = z.output<typeof workWeekChange>;
 export const holiday = z.object({ id, date: day, name: z.string() });
 export type Holiday = z.output<typeof holiday>;
 
-export const holidayFields = z.object({ date: day, name: requiredText(80, 'Enter the holiday’s name.') });
+export const holidayFields = z.object({ date: day, name: requiredText(80, leaveMessages.enterHolidayName) });
 export type HolidayFields = z.output<typeof holidayFields>;
 
 export const holidayChanges = holidayFields.partial().extend({ seen });

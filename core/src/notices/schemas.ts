@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { day, id, ids, instant } from '../fields.ts';
+import { saying } from '../wording.ts';
 import { noticeKinds, type NoticeKind } from './kinds.ts';
+import { noticesMessages } from './messages.ts';
 
 export const NOTICE_KEPT_DAYS = 90;
 
@@ -26,7 +28,10 @@ export const noticesRead = z
     /** Everything up to the newest that the reader saw, so that one arriving meanwhile stays unread. */
     through: instant.optional(),
   })
-  .refine(({ ids, through }) => !ids !== !through, { path: ['ids'], error: 'Give either ids or through.' });
+  .refine(({ ids, through }) => !ids !== !through, {
+    path: ['ids'],
+    ...saying(noticesMessages.idsOrThrough),
+  });
 export type NoticesRead = z.output<typeof noticesRead>;
 
 /** An Owner is always told of a deletion request, and anybody of a change to the records that their pay rests on. */

@@ -1,7 +1,10 @@
 import * as z from 'zod';
 import { seen } from '../edits.ts';
 import { id, instant, requiredText } from '../fields.ts';
+import { commonMessages } from '../messages.ts';
+import { saying } from '../wording.ts';
 import { knownZone } from '../zone.ts';
+import { orgsMessages } from './messages.ts';
 
 export const moduleNames = ['tasks', 'attendance', 'time', 'leave', 'branches'] as const;
 export type ModuleName = (typeof moduleNames)[number];
@@ -32,13 +35,13 @@ export const organisation = z.object({
 });
 export type Organisation = z.output<typeof organisation>;
 
-const name = requiredText(120, 'Enter the organisation’s name.');
+const name = requiredText(120, orgsMessages.enterName);
 
 const timeZone = z
   .string()
   .max(64)
   .overwrite((typed) => knownZone(typed) ?? typed)
-  .refine((zone) => knownZone(zone) !== null, 'Choose a time zone, such as Europe/London.');
+  .refine((zone) => knownZone(zone) !== null, saying(orgsMessages.chooseZone));
 
 export const zoneChoice = z.object({
   zone: z.string(),
@@ -53,9 +56,9 @@ export const zoneChoice = z.object({
 export type ZoneChoice = z.output<typeof zoneChoice>;
 
 export const lateGraceMin = z
-  .int('Enter whole minutes.')
-  .min(0, 'Use 0 to 240 minutes.')
-  .max(240, 'Use 0 to 240 minutes.');
+  .int(saying(commonMessages.notWholeMinutes))
+  .min(0, saying(orgsMessages.graceRange))
+  .max(240, saying(orgsMessages.graceRange));
 
 export const newOrganisation = z.object({ id: id.optional(), name, timeZone });
 export type NewOrganisation = z.output<typeof newOrganisation>;

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import { seen } from '../edits.ts';
 import { asItLooks, day, id, ids, instant, pageQuery, text } from '../fields.ts';
+import { saying } from '../wording.ts';
+import { peopleMessages } from './messages.ts';
 
 export const roles = ['owner', 'manager', 'worker'] as const;
-const role = z.enum(roles, 'Choose a role.');
+const role = z.enum(roles, saying(peopleMessages.chooseRole));
 export type Role = z.output<typeof role>;
 
 const status = z.enum(['active', 'deactivated']);
@@ -93,7 +95,7 @@ function readCode(typed: string): string {
 }
 
 export const redemption = z.object({
-  code: text(500).overwrite(readCode).min(1, 'Enter the code from your manager.'),
+  code: text(500).overwrite(readCode).min(1, saying(peopleMessages.enterCode)),
 });
 
 /** What a code would make of whoever uses it. */

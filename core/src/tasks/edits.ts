@@ -1,5 +1,6 @@
 import { mergeEdit, mergeSets, type Values } from '../edits.ts';
-import { Refusal } from '../errors.ts';
+import { editClash, Refusal } from '../errors.ts';
+import { tasksMessages } from './messages.ts';
 import { statusToMoveFrom } from './rules.ts';
 import type { Task, TaskChanges, TaskEdit } from './schemas.ts';
 import { mergeSteps, withoutTicks, type Step } from './steps.ts';
@@ -28,7 +29,7 @@ export function fieldsOf({
 }
 
 function changedMeanwhile(theirs?: Values): Refusal {
-  return Refusal.from({ code: 'version_conflict', message: 'Task changed by someone else', theirs });
+  return editClash(tasksMessages.changedMeanwhile, theirs);
 }
 
 /**

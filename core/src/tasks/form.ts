@@ -1,8 +1,11 @@
 import * as z from 'zod';
 import { HOUR_MS, MINUTE_MS, plusDays } from '../days.ts';
+import { messageOfIssue } from '../errors.ts';
 import { day, timeOnDay } from '../fields.ts';
 import { onTheClock } from '../typedClock.ts';
+import type { Message } from '../wording.ts';
 import { dayIn, instantAt, scheduledAt, timeIn, toInstant, type Instant } from '../zone.ts';
+import { tasksMessages } from './messages.ts';
 import { schedule, type Schedule } from './schedule.ts';
 import { workFields } from './schemas.ts';
 
@@ -26,12 +29,12 @@ export type CheckedTask = z.output<typeof typed> & { dueAt: Instant | null };
 /** The one editor of tasks and series. Times are typed on the clocks of `zone`. */
 export function taskForm(zone: string): z.ZodType<CheckedTask, TypedTask> {
   return typed.transform((values, context) => {
-    const refuse = (field: keyof TypedTask, message: string): void =>
-      context.addIssue({ code: 'custom', path: [field], message });
+    const refuse = (field: keyof TypedTask, message: Message): void =>
+      context.addIssue({ code: 'custom', path: [field], ...message });
     const passes = (field: keyof TypedTask, rule: z.ZodType): boolean => {
-      const message = rule.safeParse(values[field]).error?.issues[0]?.message;
-      if (message) refuse(field, message);
-      return !message;
+      const issue = rule.safeParse(values[field]).error?.issues[0];
+      if (issue) refuse(field, messageOfIssue(issue));
+      return !issue;
     };
 
     passes('checklist', workFields.shape.checklist);
@@ -48,7 +51,7 @@ export function taskForm(zone: string): z.ZodType<CheckedTask, TypedTask> {
       (!values.dueTime || passes('dueTime', timeOnDay))
     ) {
       dueAt = instantAt(...onTheClock(values.dueDay, timeOnDay.parse(values.dueTime || END_OF_DAY)), zone);
-      if (!dueAt) refuse('dueTime', 'The clocks skip this time. Choose another.');
+      if (!dueAt) refuse('dueTime', tasksMessages.skippedTime);
     }
     return { ...values, ...repeat, dueAt };
   });

@@ -1,6 +1,7 @@
 import { forbidden, Refusal } from '../errors.ts';
 import { oversees, type Viewer } from '../permissions.ts';
 import type { Instant } from '../zone.ts';
+import { tasksMessages } from './messages.ts';
 import {
   trackedFields,
   type FieldChange,
@@ -45,14 +46,13 @@ export function allowedMoves(
 
 export function checkEdit(viewer: Viewer, task: Task, { status, note, ...fields }: TaskEdit): void {
   if (Object.values(fields).some((value) => value !== undefined) && !mayManageTask(viewer, task)) {
-    throw forbidden('Only a manager of its branch can edit a task.');
+    throw forbidden(tasksMessages.managerEdits);
   }
   if (!status) return;
   if (!movesFrom[statusToMoveFrom(task)].includes(status)) {
-    const [from, to] = [task.status, status].map((name) => name.replace('_', ' '));
-    throw new Refusal('bad_transition', `A task that is ${from} cannot be marked ${to}.`);
+    throw new Refusal('bad_transition', tasksMessages.cannotMove({ from: task.status, to: status }));
   }
-  if (!allowedMoves(viewer, task).includes(status)) throw forbidden('Only a manager can reopen a task.');
+  if (!allowedMoves(viewer, task).includes(status)) throw forbidden(tasksMessages.managerReopens);
 }
 
 type Listed = TaskEdit['checklist'];
@@ -146,7 +146,7 @@ export function changesBetween(before: TaskEdit, after: TaskEdit): FieldChange[]
 }
 
 /** Only what differs, so that saving never puts back a field that somebody else changed. */
-export function editBetween(before: TaskEdit, after: TaskEdit): TaskEdit {
+export function changedFields(before: TaskEdit, after: TaskEdit): TaskEdit {
   return Object.fromEntries(changesBetween(before, after).map(({ field }) => [field, after[field]]));
 }
 
@@ -160,7 +160,8 @@ export function replaceAssignee(
 
 /** Why a change to many leaves this task out, if it does. */
 export function reasonToSkip(task: Task, fromMemberId: string | undefined): Refusal | undefined {
-  if (isFinished(task.status)) return new Refusal('bad_transition', `This task is ${task.status}.`);
+  if (isFinished(task.status))
+    return new Refusal('bad_transition', tasksMessages.finished({ status: task.status }));
   const isOthers = fromMemberId && !task.assigneeIds.includes(fromMemberId);
-  return isOthers ? new Refusal('invalid', 'The person to replace is not on this task.') : undefined;
+  return isOthers ? new Refusal('invalid', tasksMessages.notOnTask) : undefined;
 }

@@ -1,8 +1,11 @@
 import * as z from 'zod';
 import { DAY_MS, eachDay, plusDays, weekdayOf, type Day } from '../days.ts';
 import { timeOnDay, weekdays } from '../fields.ts';
+import { commonMessages } from '../messages.ts';
 import { DAY_END, onTheClock } from '../typedClock.ts';
+import { saying } from '../wording.ts';
 import { dayIn, scheduledAt, plusMs, type ClockTime, type Instant } from '../zone.ts';
+import { tasksMessages } from './messages.ts';
 
 export const MAX_TIMES_A_DAY = 24;
 
@@ -39,15 +42,18 @@ function tidyTime(typed: string): string {
 const roundTime = z
   .string()
   .overwrite(tidyTime)
-  .regex(/^((0\d|1[01]):[0-5]\d(\+1)?|(1[2-9]|2[0-3]):[0-5]\d)$/, 'Choose a time, such as 09:00.')
+  .regex(
+    /^((0\d|1[01]):[0-5]\d(\+1)?|(1[2-9]|2[0-3]):[0-5]\d)$/,
+    saying(commonMessages.chooseTime({ example: '09:00' })),
+  )
   .describe('A local time. One before noon may be on the morning after each of the weekdays: "02:00+1".');
 
 export const schedule = z.object({
   weekdays,
   times: z
     .array(roundTime)
-    .min(1, 'Add at least one time.')
-    .max(MAX_TIMES_A_DAY, `Use at most ${MAX_TIMES_A_DAY} times a day.`)
+    .min(1, saying(tasksMessages.addTime))
+    .max(MAX_TIMES_A_DAY, saying(tasksMessages.tooManyTimes({ count: MAX_TIMES_A_DAY })))
     .overwrite((times) => [...new Set(times)].sort((a, b) => minutesOf(a) - minutesOf(b))),
 });
 export type Schedule = z.output<typeof schedule>;

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { seen } from '../edits.ts';
 import { day, id, ids, instant, pageQuery, requiredText, text } from '../fields.ts';
+import { receivedMessage, saying } from '../wording.ts';
+import { tasksMessages } from './messages.ts';
 
 export const unfinishedStatuses = ['open', 'in_progress', 'blocked'] as const;
 export const taskStatuses = [...unfinishedStatuses, 'done', 'cancelled'] as const;
@@ -16,10 +18,10 @@ export const MAX_SEARCH_LENGTH = 120;
 /** A longer selection is sent in parts, so that no write keeps check-ins waiting. */
 export const MAX_TASKS_PER_WRITE = 100;
 
-const status = z.enum(taskStatuses, 'Choose a status.');
-const priority = z.enum(priorities, 'Choose a priority.');
-const version = z.int('Send the version that you last read.').min(0);
-const assigneeIds = ids.max(MAX_ASSIGNEES, `Choose at most ${MAX_ASSIGNEES} people.`);
+const status = z.enum(taskStatuses, saying(tasksMessages.chooseStatus));
+const priority = z.enum(priorities, saying(tasksMessages.choosePriority));
+const version = z.int(saying(tasksMessages.sendVersion)).min(0);
+const assigneeIds = ids.max(MAX_ASSIGNEES, saying(tasksMessages.tooManyPeople({ count: MAX_ASSIGNEES })));
 
 const checklistItem = z.object({ id, text: z.string(), doneBy: id.nullable(), doneAt: instant.nullable() });
 export type ChecklistItem = z.output<typeof checklistItem>;
@@ -53,20 +55,20 @@ export type Names = z.output<typeof names>;
 export const namedTask = task.extend({ names });
 export type NamedTask = z.output<typeof namedTask>;
 
-const checklistText = requiredText(200, 'Describe this step.');
+const checklistText = requiredText(200, tasksMessages.describeStep);
 
 /** An item that keeps its id keeps its tick. */
 const checklist = z
   .array(z.object({ id: id.optional(), text: checklistText }))
-  .max(MAX_CHECKLIST_ITEMS, `Use at most ${MAX_CHECKLIST_ITEMS} steps.`)
+  .max(MAX_CHECKLIST_ITEMS, saying(tasksMessages.tooManySteps({ count: MAX_CHECKLIST_ITEMS })))
   .refine(
     (items) => new Set(items.map((item, index) => item.id ?? index)).size === items.length,
-    'Give each step an id of its own.',
+    saying(tasksMessages.repeatedStepId),
   );
 
 /** What a task and a series of tasks have in common. */
 export const workFields = z.object({
-  title: requiredText(120, 'Enter a title.'),
+  title: requiredText(120, tasksMessages.enterTitle),
   description: text(4000),
   branchId: id.nullable(),
   assigneeIds,
@@ -93,7 +95,10 @@ export const taskChanges = workFields
 export type TaskChanges = z.output<typeof taskChanges>;
 export type TaskEdit = Omit<TaskChanges, 'version' | 'seen'>;
 
-export const newNote = z.object({ id: id.optional(), text: requiredText(MAX_NOTE_LENGTH, 'Write a note.') });
+export const newNote = z.object({
+  id: id.optional(),
+  text: requiredText(MAX_NOTE_LENGTH, tasksMessages.writeNote),
+});
 export type NewNote = z.output<typeof newNote>;
 
 export const tick = z.object({ done: z.boolean() });
@@ -136,7 +141,7 @@ export type NamedTaskEvent = z.output<typeof namedTaskEvent>;
 
 export const taskFilter = z.object({
   branchId: id.optional(),
-  assigneeId: z.union([id, z.literal('none')], 'Give a member’s id, or "none".').optional(),
+  assigneeId: z.union([id, z.literal('none')], saying(tasksMessages.notAnAssignee)).optional(),
   /** `today` is Home's rule, which takes in overdue and undated tasks. */
   due: z.enum(['overdue', 'today', 'undated']).optional(),
   /** The first and last due dates. */
@@ -160,20 +165,20 @@ export const bulkChanges = z
   .object({
     tasks: z
       .array(z.object({ id, version }))
-      .min(1, 'Choose a task.')
-      .max(MAX_TASKS_PER_WRITE, `Choose at most ${MAX_TASKS_PER_WRITE} tasks at a time.`),
+      .min(1, saying(tasksMessages.chooseTask))
+      .max(MAX_TASKS_PER_WRITE, saying(tasksMessages.tooManyTasks({ count: MAX_TASKS_PER_WRITE }))),
     assigneeIds: assigneeIds.optional(),
     /** With this, `assigneeIds` take this person's place and the other assignees stay. Tasks without them are skipped. */
     fromMemberId: id.optional(),
     priority: priority.optional(),
     status: z.literal('cancelled').optional(),
   })
-  .refine((body) => body.assigneeIds ?? body.priority ?? body.status, 'Say what to change.');
+  .refine((body) => body.assigneeIds ?? body.priority ?? body.status, saying(tasksMessages.nothingToChange));
 export type BulkChanges = z.output<typeof bulkChanges>;
 
 export const bulkOutcome = z.object({
   changedIds: z.array(id),
-  skipped: z.array(z.object({ id, code: z.string(), message: z.string() })),
+  skipped: z.array(z.object({ id, code: z.string(), ...receivedMessage.shape })),
 });
 export type BulkOutcome = z.output<typeof bulkOutcome>;
 
@@ -181,7 +186,7 @@ export const handOver = z
   .object({ fromMemberId: id, assigneeIds })
   .refine((body) => !body.assigneeIds.includes(body.fromMemberId), {
     path: ['assigneeIds'],
-    error: 'Choose somebody else.',
+    ...saying(tasksMessages.chooseSomebodyElse),
   });
 export type HandOver = z.output<typeof handOver>;
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { DAY_MS } from '../days.ts';
 import { mergeSets, seen } from '../edits.ts';
 import { id, instant, pageQuery, weekdays } from '../fields.ts';
-import { editBetween } from './rules.ts';
+import { changedFields } from './rules.ts';
 import { schedule } from './schedule.ts';
 import { newWork, task, workFields, type Task, type TaskEdit } from './schemas.ts';
 import { mergeSteps, type Step } from './steps.ts';
@@ -61,7 +61,7 @@ function stepsOf({ checklist }: Task, seriesSteps: Step[]): Step[] {
 /** An edit of a series as it reaches one occurrence, which keeps whatever was changed on it alone. */
 export function editForOccurrence(occurrence: Task, before: Series, edit: TaskEdit): TaskEdit {
   const { assigneeIds: people, checklist: steps } = edit;
-  const own = editBetween(before, occurrence);
+  const own = changedFields(before, occurrence);
   const untouched = Object.entries(edit).filter(([field]) => !(field in own));
   return {
     ...Object.fromEntries(untouched),

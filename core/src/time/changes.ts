@@ -1,6 +1,7 @@
 import { isSame, mergeEdit, type Values } from '../edits.ts';
 import { notFound, Refusal } from '../errors.ts';
 import { findLock, joinPieces } from './entries.ts';
+import { timeMessages } from './messages.ts';
 import { MAX_BREAK_MINUTES, type TimeEntry, type TimeEntryChanges } from './schemas.ts';
 import { findFault } from './spans.ts';
 
@@ -48,10 +49,7 @@ export function settleChanges(sent: TimeEntryChanges, parts: EntryParts): TimeEn
   const times = [changes.start, changes.end].filter((at) => at !== undefined);
   const { start, end } = fixed;
   if (times.every((at) => (start < parts.whole.start ? at >= end : at <= start))) return changes;
-  throw new Refusal(
-    'locked',
-    'The other part of this night is locked, so these hours must stay on their side of it.',
-  );
+  throw new Refusal('locked', timeMessages.crossesLockedPart);
 }
 
 /** Both parts must still make one entry, as they are changed together once both are open. */
@@ -64,19 +62,12 @@ export function requireOneEntry(pieces: readonly TimeEntry[]): void {
   if (!start || !end) return;
   const fault = findFault({ start, end, breakMin }, []);
   if (fault) throw fault;
-  if (breakMin > MAX_BREAK_MINUTES)
-    throw new Refusal(
-      'locked',
-      'The other part of this night is locked. To move this part so far, delete it and add it again.',
-    );
+  if (breakMin > MAX_BREAK_MINUTES) throw new Refusal('locked', timeMessages.farFromLockedPart);
 }
 
 /** Nobody deletes other hours than those that they were asked about. */
 export function requireAsSeen(whole: TimeEntry, seen: Values = {}): void {
   const current: Values = editedFieldsOf(whole);
   if (Object.keys(current).every((name) => !(name in seen) || isSame(current[name], seen[name]))) return;
-  throw new Refusal(
-    'version_conflict',
-    'These hours have changed since you opened them. Look at them once more.',
-  );
+  throw new Refusal('version_conflict', timeMessages.changedMeanwhile);
 }

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../days.ts';
 import { invalidField, Refusal } from '../errors.ts';
 import { dayIn, msBetween, plusMs, type Instant } from '../zone.ts';
+import { timeMessages } from './messages.ts';
 import type { NewTimeEntry, TimeEntry, TimeEntryChanges, TimeStatus } from './schemas.ts';
 import { findFault, splitByDay, type Neighbour } from './spans.ts';
 
@@ -109,13 +110,10 @@ export function placeEntry(whole: TimeEntry, { neighbours, isStop, pieceId }: Pl
 /** A manager may still amend what is submitted, but nobody what is approved. */
 export function findLock(pieces: readonly { status: TimeStatus }[], isOwn: boolean): Refusal | undefined {
   if (pieces.some(({ status }) => status === 'approved')) {
-    return new Refusal(
-      'locked',
-      'These hours are approved. A manager must withdraw the approval before they change.',
-    );
+    return new Refusal('locked', timeMessages.lockedApproved);
   }
   if (isOwn && pieces.some(({ status }) => status === 'submitted')) {
-    return new Refusal('locked', 'These hours are submitted. A manager can amend or reject them.');
+    return new Refusal('locked', timeMessages.lockedSubmitted);
   }
   return undefined;
 }
@@ -123,11 +121,11 @@ export function findLock(pieces: readonly { status: TimeStatus }[], isOwn: boole
 /** Today's shift may be logged before it ends, and a slip of the month or year may not. */
 export function requireNotAhead({ start, end }: Pick<TimeEntry, 'start' | 'end'>, now: Instant): void {
   if (msBetween(now, end ?? start) <= DAY_MS) return;
-  throw invalidField(end ? 'end' : 'start', 'Hours cannot end more than 24 hours from now. Check the date.');
+  throw invalidField(end ? 'end' : 'start', timeMessages.tooFarAhead);
 }
 
 export function requireReason(reason: string | undefined, isOwn: boolean): void {
-  if (!isOwn && !reason) throw invalidField('reason', 'Give a reason. It goes into their history.');
+  if (!isOwn && !reason) throw invalidField('reason', timeMessages.giveReason);
 }
 
 /** The moment by which an entry is matched to a shift: its middle, or for a timer the end of its first minute. */

@@ -4,6 +4,7 @@ import { invalidField } from '../errors.ts';
 import { day, id, timeOnDay, typedMinutes } from '../fields.ts';
 import { onTheClock } from '../typedClock.ts';
 import { dayIn, instantAt, timeIn, type ClockTime, type Instant } from '../zone.ts';
+import { timeMessages } from './messages.ts';
 import { breakMin, note, reason } from './schemas.ts';
 import type { WorkSpan } from './spans.ts';
 
@@ -34,7 +35,7 @@ export function toTypedTimes({ start, end, breakMin }: WorkSpan, zone: string): 
 
 function readTime(field: 'start' | 'end', date: Day, time: ClockTime, zone: string): Instant {
   const at = instantAt(date, time, zone);
-  if (!at) throw invalidField(field, 'The clocks skipped this time on that date.');
+  if (!at) throw invalidField(field, timeMessages.skippedTime);
   return at;
 }
 
@@ -54,7 +55,7 @@ export function toSpan(typed: z.output<typeof typedTimes>, zone: string, origina
       ? kept.end
       : readTime('end', ...onTheClock(typed.date, typed.end, typed.endsNextDay), zone);
   if (end < start && !typed.endsNextDay) {
-    throw invalidField('end', 'The end must be after the start. Past midnight, switch on “Ends next day”.');
+    throw invalidField('end', timeMessages.endBeforeStartTyped);
   }
   return { start, end, breakMin: typed.breakMin };
 }

@@ -3,7 +3,10 @@ import { branchOrNone } from '../branches/schemas.ts';
 import { weekdayOf } from '../days.ts';
 import { seen } from '../edits.ts';
 import { day, id, ids, instant, pagedDayRange, pageQuery, text } from '../fields.ts';
+import { commonMessages } from '../messages.ts';
 import { member } from '../people/schemas.ts';
+import { saying } from '../wording.ts';
+import { timeMessages } from './messages.ts';
 import { wholeMinute } from './spans.ts';
 
 const timeStatuses = ['draft', 'submitted', 'approved', 'rejected'] as const;
@@ -11,12 +14,15 @@ const status = z.enum(timeStatuses);
 export type TimeStatus = z.output<typeof status>;
 
 export const MAX_BREAK_MINUTES = 960;
-const BREAK_RANGE = `Use a break of 0 to ${MAX_BREAK_MINUTES} minutes.`;
-export const breakMin = z.int('Enter whole minutes.').min(0, BREAK_RANGE).max(MAX_BREAK_MINUTES, BREAK_RANGE);
+const BREAK_RANGE = saying(timeMessages.breakRange({ count: MAX_BREAK_MINUTES }));
+export const breakMin = z
+  .int(saying(commonMessages.notWholeMinutes))
+  .min(0, BREAK_RANGE)
+  .max(MAX_BREAK_MINUTES, BREAK_RANGE);
 export const note = text(1000);
 export const reason = text(500);
 const minute = instant.overwrite(wholeMinute);
-const weekStart = day.refine((value) => weekdayOf(value) === 1, 'A week starts on a Monday.');
+const weekStart = day.refine((value) => weekdayOf(value) === 1, saying(timeMessages.notAMonday));
 
 /** One day's piece of an entry. The `groupId` is the `id` that its first piece was given. */
 export const timeEntry = z.object({
@@ -89,8 +95,8 @@ export const submission = z.object({
 export type Submission = z.output<typeof submission>;
 
 export const decision = z.object({
-  entryIds: ids.min(1, 'Name the entries that you decide on.'),
-  status: z.enum(['approved', 'rejected'], 'Choose approved or rejected.'),
+  entryIds: ids.min(1, saying(timeMessages.nameEntries)),
+  status: z.enum(['approved', 'rejected'], saying(timeMessages.chooseDecision)),
   comment: reason.default(''),
   withdraw: z
     .boolean()

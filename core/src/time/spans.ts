@@ -1,6 +1,7 @@
 import { MINUTE_MS, plusDays, type Day } from '../days.ts';
 import { invalidField, Refusal } from '../errors.ts';
 import { dayIn, msBetween, startOfDay, timeIn, toInstant, type Instant } from '../zone.ts';
+import { timeMessages } from './messages.ts';
 
 export const MAX_ENTRY_MINUTES = 16 * 60;
 
@@ -39,16 +40,17 @@ export function overlaps(span: Pick<WorkSpan, 'start' | 'end'>, other: Neighbour
 
 /** The first rule that the span breaks. */
 export function findFault(span: WorkSpan, neighbours: readonly Neighbour[]): Refusal | undefined {
-  if (span.end <= span.start) return invalidField('end', 'The end must be after the start.');
+  if (span.end <= span.start) return invalidField('end', timeMessages.endBeforeStart);
   const minutes = workedMinutes(span);
-  if (minutes <= 0) return invalidField('breakMin', 'The break must be shorter than the entry.');
-  if (minutes > MAX_ENTRY_MINUTES)
-    return invalidField('end', 'An entry can be at most 16 hours, after its break.');
+  if (minutes <= 0) return invalidField('breakMin', timeMessages.breakTooLong);
+  if (minutes > MAX_ENTRY_MINUTES) return invalidField('end', timeMessages.tooLong);
 
   const clash = neighbours.find((other) => overlaps(span, other));
   if (!clash?.end) return undefined;
-  const [from, to] = [clash.start, clash.end].map((at) => timeIn(at, clash.timeZone));
-  const message = `This overlaps the entry from ${from} to ${to}.`;
+  const message = timeMessages.overlap({
+    from: timeIn(clash.start, clash.timeZone),
+    to: timeIn(clash.end, clash.timeZone),
+  });
   return new Refusal('overlap', message, { start: message });
 }
 

@@ -1,16 +1,15 @@
 import { mondayOf, type Day } from '../days.ts';
 import { invalidField, Refusal } from '../errors.ts';
+import { commonMessages } from '../messages.ts';
 import { sumMinutes } from './entries.ts';
+import { timeMessages } from './messages.ts';
 import type { Decision, Submission, TimeEntry, TimeStatus, TimeTotals } from './schemas.ts';
 
 /** What needs doing first stands for the week. */
 const STATUS_PRECEDENCE: TimeStatus[] = ['rejected', 'draft', 'submitted', 'approved'];
 
 function changedMeanwhile(): Refusal {
-  return new Refusal(
-    'bad_transition',
-    'These hours have changed since you opened them. Look at them once more.',
-  );
+  return new Refusal('bad_transition', timeMessages.changedMeanwhile);
 }
 
 export function inWeek(entries: readonly TimeEntry[], weekStart: Day): TimeEntry[] {
@@ -55,24 +54,21 @@ export function checkDecision(
   entries: readonly TimeEntry[],
   { status, comment, seen, withdraw }: Decision,
 ): void {
-  if (withdraw && status !== 'rejected')
-    throw invalidField('withdraw', 'Withdrawing an approval rejects it.');
+  if (withdraw && status !== 'rejected') throw invalidField('withdraw', commonMessages.withdrawalRejects);
   const expected =
     status === 'rejected' && (withdraw ?? seen?.status === 'approved') ? 'approved' : 'submitted';
   for (const entry of entries) {
     if (entry.status === expected && (!seen || seen.status === expected)) continue;
     const message = {
-      draft: 'These hours are not submitted.',
-      submitted: seen
-        ? 'These hours have been submitted again. Look at them once more.'
-        : 'These hours are not approved.',
-      approved: 'These hours have already been approved.',
-      rejected: 'These hours have already been rejected.',
+      draft: timeMessages.notSubmitted,
+      submitted: seen ? timeMessages.submittedAgain : timeMessages.notApproved,
+      approved: timeMessages.alreadyApproved,
+      rejected: timeMessages.alreadyRejected,
     }[entry.status];
     throw new Refusal('bad_transition', message);
   }
   if (seen && seen.minutes !== sumMinutes(entries)) throw changedMeanwhile();
   if (!comment && entries.some((entry) => entry.status === 'approved')) {
-    throw invalidField('comment', 'Say why the approval is withdrawn.');
+    throw invalidField('comment', commonMessages.withdrawalNeedsComment);
   }
 }

@@ -1,12 +1,7 @@
+import { describeLimit } from '@gig/core/serverMessages';
 import { Argument, type Command } from 'commander';
 import type { OrganisationRow } from '../modules/orgs/index.ts';
-import {
-  describeLimit,
-  limitNames,
-  readLimit,
-  usualLimit,
-  type LimitName,
-} from '../platform/limits/limits.ts';
+import { limitNames, readLimit, usualLimit, type LimitName } from '../platform/limits/limits.ts';
 import type { Services } from '../platform/services.ts';
 import { OperatorError } from '../platform/settings.ts';
 import { withExistingData } from './existingData.ts';

@@ -24,6 +24,7 @@ test('after ten wrong passwords, also sent together, an account waits 15 minutes
   assert.deepEqual(refused.body, {
     code: 'rate_limited',
     message: 'Too many attempts. Try again in 15 minutes.',
+    reason: { code: 'accounts.tooManyAttempts', params: { count: 15 } },
   });
   assert.equal(refused.headers.get('retry-after'), '900');
   assert.equal((await logIn(server, colleague.email, PASSWORD)).status, 200);

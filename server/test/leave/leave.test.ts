@@ -174,8 +174,16 @@ test('deciding many skips what cannot be decided, and never withdraws an approva
     ],
   );
   assert.deepEqual(skipped, [
-    { id: ids[1], message: 'Mina Patel has already approved Wes Amari’s request.' },
-    { id: ids[2], message: 'Another manager or an Owner must decide your own leave.' },
+    {
+      id: ids[1],
+      message: 'Mina Patel has already approved Wes Amari’s request.',
+      reason: { code: 'leave.alreadyApproved', params: { reviewer: 'Mina Patel', name: 'Wes Amari' } },
+    },
+    {
+      id: ids[2],
+      message: 'Another manager or an Owner must decide your own leave.',
+      reason: { code: 'leave.ownLeave' },
+    },
   ]);
 });
 
@@ -187,7 +195,13 @@ test('deciding many skips a request that was recounted after the manager saw it'
     await manager.post('leave-decisions', { requests: [{ id, version }], status: 'approved' }),
     {
       items: [],
-      skipped: [{ id, message: 'This request has just changed. Look at it again.' }],
+      skipped: [
+        {
+          id,
+          message: 'This request has just changed. Look at it again.',
+          reason: { code: 'leave.changedMeanwhile' },
+        },
+      ],
     },
   );
 });

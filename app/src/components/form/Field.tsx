@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ruleMessage } from '../../locales/i18n';
 import { Column } from '../layout';
 import { Text } from '../Text';
 
@@ -7,7 +6,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   if (!message) return null;
   return (
     <Text role="alert" aria-live="assertive" variant="secondary" ink="danger">
-      {ruleMessage(message)}
+      {message}
     </Text>
   );
 }

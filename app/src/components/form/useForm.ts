@@ -1,5 +1,5 @@
 import { Refusal } from '@gig/core/errors';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { wordMessage } from '../../locales/messages';
 import { useEffect, useRef } from 'react';
 import {
   useForm as useHookForm,
@@ -11,6 +11,7 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 import { explain } from '../../services/api/http';
+import { resolverFor } from './resolver';
 
 export interface Form<Typed extends FieldValues> {
   control: Control<Typed>;
@@ -29,7 +30,7 @@ export function useForm<Typed extends FieldValues, Checked>(
   initial: NoInfer<Typed>,
   onSubmit: (values: Checked) => Promise<unknown>,
 ): Form<Typed> {
-  const form = useHookForm({ resolver: zodResolver(schema), defaultValues: initial as DefaultValues<Typed> });
+  const form = useHookForm({ resolver: resolverFor(schema), defaultValues: initial as DefaultValues<Typed> });
   const isSubmitting = useRef(false);
 
   // One field's error can be put right in another, as an end date's is by moving the start.
@@ -48,10 +49,10 @@ export function useForm<Typed extends FieldValues, Checked>(
   );
 
   function showFailure(error: unknown): void {
-    const fields = error instanceof Refusal ? Object.entries(error.fields ?? {}) : [];
+    const fields = error instanceof Refusal ? error.fieldMessages() : [];
     const known = fields.filter(([name]) => name in initial);
     for (const [name, message] of known)
-      form.setError(name as Path<Typed>, { message }, { shouldFocus: true });
+      form.setError(name as Path<Typed>, { message: wordMessage(message) }, { shouldFocus: true });
     if (known.length === 0) form.setError('root', { message: explain(error) });
   }
 

@@ -174,7 +174,6 @@ export const attendance = {
     corrected: 'Correction saved',
     stillToReview: 'The record is still to review.',
     handedOver: 'The record has left your branches, so you no longer see it.',
-    unchanged: 'Nothing is changed yet. Change a time or the branch, or close this form.',
     void: 'Void',
     voidTitle: 'Void the record',
     voidHelp: 'A void record counts for nothing. It stays in the log, and can be restored.',

@@ -44,7 +44,6 @@ export const common = {
     offline: 'No connection. Try again when you have signal.',
     server: 'The server is having trouble. Try again in a moment.',
     notSaved: 'This was not saved: the device has no storage left. Free some space and try again.',
-    alreadySaved: 'This was already saved the first time. You can close this.',
     unknown: 'Something went wrong. Try again.',
   },
 } as const;

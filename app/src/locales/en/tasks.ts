@@ -149,7 +149,6 @@ export const tasks = {
     everybody: 'Everybody',
     onTasks_one: 'On {{count}} of these. The others on it stay.',
     onTasks_other: 'On {{count}} of these. The others on them stay.',
-    chooseFrom: 'Choose whom to take off.',
     to: 'Give to',
     goesTo: 'Goes to {{names}}.',
     toNobody: 'With nobody chosen, nobody takes the work over.',

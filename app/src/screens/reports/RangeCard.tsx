@@ -1,3 +1,4 @@
+import { messageOfIssue } from '@gig/core/errors';
 import { dayRange, type DayRange } from '@gig/core/fields';
 import { hasRole } from '@gig/core/permissions';
 import { useState, type ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { BranchFilter } from '../../components/Filter';
 import { ClockInput } from '../../components/form/ClockInput';
 import { Field, FieldError } from '../../components/form/Field';
 import { Column, Halves, Row } from '../../components/layout';
+import { wordMessage } from '../../locales/messages';
 import { useToday } from '../../services/clock';
 import { useMembership } from '../../stores/session';
 import { useLayout } from '../../theme/useLayout';
@@ -63,7 +65,7 @@ export function RangeCard({ range, onRange, branchId, onBranch }: Props): ReactE
         </Column>
         <BranchFilter offersNone={isOwner} value={branchId} onChange={onBranch} />
       </Row>
-      <FieldError message={issue?.message} />
+      <FieldError message={issue && wordMessage(messageOfIssue(issue))} />
     </Frame>
   );
 }

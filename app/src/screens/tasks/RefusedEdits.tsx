@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
-import { ruleMessage } from '../../locales/i18n';
+import { wordMessage } from '../../locales/messages';
 import { useRefusedTaskWrites } from '../../services/tasks/writes';
 
 /** For lists, which may not hold the task any more. */
@@ -19,7 +19,7 @@ export function RefusedEdits({
   return (
     <Callout
       tone="warning"
-      title={ruleMessage(failure?.message ?? '')}
+      title={failure ? wordMessage(failure) : ''}
       message={t('tasks.conflict.yours', { label })}
       action={{ label: t('tasks.open'), onPress: () => onOpen(subject) }}
     />

@@ -1,8 +1,10 @@
 import { Refusal, type ErrorCode } from '@gig/core/errors';
+import { commonMessages } from '@gig/core/messages';
 import { isAlreadyDone } from '@gig/core/repeats';
 import type { Answer, Route, Sent } from '@gig/core/route';
 import { EventEmitter } from 'eventemitter3';
-import { ruleMessage, t } from '../../locales/i18n';
+import { t } from '../../locales/i18n';
+import { wordMessage } from '../../locales/messages';
 import { useConnection } from '../../stores/connection';
 import { currentMembership, useSession } from '../../stores/session';
 import { reportError } from '../device/crashReports';
@@ -54,7 +56,7 @@ export async function callOnce<R extends Route>(route: R, input: Sent<R>): Promi
   try {
     const answer = await send({ route, ...(input as object), headers: { 'Idempotency-Key': key } });
     // The caller may need the record, which the server no longer has an answer for.
-    if (isAlreadyDone(answer)) throw new Refusal('bad_transition', t('common.errors.alreadySaved'));
+    if (isAlreadyDone(answer)) throw new Refusal('bad_transition', commonMessages.alreadySaved);
     return answer as Answer<R>;
   } catch (error) {
     failedWrite = { wording, key };
@@ -70,6 +72,6 @@ export function explain(error: unknown): string {
     reportError(error);
     return t('common.errors.unknown');
   }
-  const [fieldMessage] = error.code === 'invalid' ? Object.values(error.fields ?? {}) : [];
-  return ruleMessage(fieldMessage ?? error.message);
+  const [atField] = error.code === 'invalid' ? error.fieldMessages() : [];
+  return wordMessage(atField?.[1] ?? error);
 }

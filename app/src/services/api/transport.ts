@@ -56,10 +56,10 @@ function readAnswer(response: AxiosResponse<string>, { produces }: Request['rout
   const body = hasType(response, 'application/json') ? parseJson(response.data) : undefined;
   if (!body) throw new Unreachable('offline', retryAfterMs);
   if (status < 300) return body;
-  const { code, message, fields } = body as ErrorBody;
-  if (statusOfCode[code] !== status) throw new Unreachable('server', retryAfterMs);
-  if (status === 429) throw Object.assign(new Throttled(code, message, fields), { retryAfterMs });
-  throw Refusal.from(body as ErrorBody);
+  const refusal = body as ErrorBody;
+  if (statusOfCode[refusal.code] !== status) throw new Unreachable('server', retryAfterMs);
+  if (status === 429) throw Object.assign(Throttled.from(refusal), { retryAfterMs });
+  throw Refusal.from(refusal);
 }
 
 function timeoutOf({ produces, path }: Request['route']): number {

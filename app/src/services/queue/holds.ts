@@ -1,4 +1,4 @@
-import { Refusal } from '@gig/core/errors';
+import { notFound } from '@gig/core/errors';
 import type { Request } from '../api/transport';
 
 /** Stored writes that wait while they can be undone, by key. Only in memory: the next launch sends them at once. */
@@ -7,5 +7,5 @@ export const holds = new Map<string, Promise<'send' | 'undone'>>();
 export async function whenReleased({ headers }: Request): Promise<void> {
   const outcome = await holds.get(headers?.['Idempotency-Key'] ?? '');
   // It has left the queue, so this marks nothing as failed.
-  if (outcome === 'undone') throw new Refusal('not_found', '');
+  if (outcome === 'undone') throw notFound();
 }

@@ -1,5 +1,6 @@
 import type { Account } from '@gig/core/accounts/schemas';
 import { Refusal } from '@gig/core/errors';
+import { commonMessages } from '@gig/core/messages';
 import type { Member } from '@gig/core/people/schemas';
 import type { Route, Sent } from '@gig/core/route';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -42,7 +43,7 @@ export function queueOf(member: Pick<Member, 'id' | 'userId' | 'orgId'>): WriteQ
         await whenReleased(request);
         // One person's writes never go out under another's sign-in.
         if (useSession.getState().account?.user.id !== member.userId)
-          throw new Refusal('unauthenticated', '');
+          throw new Refusal('unauthenticated', commonMessages.signInNeeded);
         return send(request);
       },
       schedule(work, ms) {
@@ -89,7 +90,7 @@ export async function latestReceipt(member: Member): Promise<number> {
 
 function currentMember(): Member {
   const membership = currentMembership();
-  if (!membership) throw new Refusal('unauthenticated', 'Sign in to continue.');
+  if (!membership) throw new Refusal('unauthenticated', commonMessages.signInNeeded);
   return membership.member;
 }
 

@@ -1,3 +1,4 @@
+import { accountsServerMessages } from '@gig/core/accounts/serverMessages';
 import { forbidden } from '@gig/core/errors';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Settings } from '../../platform/settings.ts';
@@ -16,8 +17,5 @@ export async function mayFoundOrganisations(db: Db, { signUp }: Settings): Promi
 }
 
 export async function requireOpenSignUp(db: Db, settings: Settings): Promise<void> {
-  if (await needsInvite(db, settings))
-    throw forbidden(
-      'This server is for invited people only. Create your account with the invite code from your manager.',
-    );
+  if (await needsInvite(db, settings)) throw forbidden(accountsServerMessages.invitedOnly);
 }

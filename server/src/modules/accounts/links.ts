@@ -1,6 +1,7 @@
 import { randomUUIDv7 } from 'node:crypto';
 import { isIPv6 } from 'node:net';
 import { LINK_MINUTES, LINK_PATH, type LinkRequest, type SignedInByLink } from '@gig/core/accounts/schemas';
+import { accountsServerMessages } from '@gig/core/accounts/serverMessages';
 import { MINUTE_MS } from '@gig/core/days';
 import { Refusal } from '@gig/core/errors';
 import { plusMs } from '@gig/core/zone';
@@ -74,10 +75,7 @@ export async function requestSignInLink(
     await giveBackAttempt(services, { mailsToAccount: request.email });
     if (!(error instanceof MailFailure)) throw error;
     log.error(error.message);
-    throw new Refusal(
-      'mail_failed',
-      'The link could not be sent. Check the address and try again, or tell whoever runs this server.',
-    );
+    throw new Refusal('mail_failed', accountsServerMessages.linkNotSent);
   }
 }
 
@@ -91,9 +89,7 @@ export async function signInByLink(
       .select('email')
       .where('tokenHash', '=', hashToken(token))
       .where('expiresAt', '>', now())
-      .executeTakeFirstOrThrow(
-        () => new Refusal('unauthenticated', 'This link has been used or has expired. Ask for a new one.'),
-      );
+      .executeTakeFirstOrThrow(() => new Refusal('unauthenticated', accountsServerMessages.linkSpent));
 
   const { email } = await findLink(store.db);
   return store.write({ name: email }, async (transaction) => {

@@ -4,6 +4,7 @@ import {
   type ProfileChanges,
   type User,
 } from '@gig/core/accounts/schemas';
+import { accountsServerMessages } from '@gig/core/accounts/serverMessages';
 import { MINUTE_MS } from '@gig/core/days';
 import { mergeEdit } from '@gig/core/edits';
 import { invalidField } from '@gig/core/errors';
@@ -54,13 +55,13 @@ export async function changePassword(
   const { userId, tokenHash } = session;
   const toProve = await passwordToProve(services, session);
   if (toProve) {
-    if (!currentPassword) throw invalidField('currentPassword', 'Enter your current password.');
+    if (!currentPassword) throw invalidField('currentPassword', accountsServerMessages.enterCurrentPassword);
     await limitGuesses(
       services,
       { passwordsForAccountFromAddress: tokenHash, passwordsForAccount: userId },
       async () => {
         if (!(await passwordMatches(currentPassword, toProve))) {
-          throw invalidField('currentPassword', 'This is not your current password.');
+          throw invalidField('currentPassword', accountsServerMessages.wrongCurrentPassword);
         }
       },
     );

@@ -1,5 +1,6 @@
 import { plainAddress } from '@gig/core/accounts/address';
 import type { Credentials, SignedIn, User } from '@gig/core/accounts/schemas';
+import { accountsServerMessages } from '@gig/core/accounts/serverMessages';
 import { Refusal } from '@gig/core/errors';
 import type { Db, Tables } from '../../platform/db/schema.ts';
 import type { Services } from '../../platform/services.ts';
@@ -29,7 +30,7 @@ async function findSigner(db: Db, { email, password }: Credentials): Promise<Tab
 
 export async function signIn({ store, clock }: Services, typed: Credentials): Promise<SignedIn> {
   const found = await findSigner(store.db, typed);
-  const mismatch = new Refusal('unauthenticated', 'That e-mail address and password do not match.');
+  const mismatch = new Refusal('unauthenticated', accountsServerMessages.wrongPassword);
   if (!found) throw mismatch;
   const { email } = found;
   return store.write({ name: email }, async ({ db }) => {

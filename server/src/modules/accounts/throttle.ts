@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { accountsServerMessages } from '@gig/core/accounts/serverMessages';
 import { MINUTE_MS } from '@gig/core/days';
 import { msBetween, plusMs } from '@gig/core/zone';
 import { RateLimited } from '../../platform/http/errors.ts';
@@ -62,10 +63,7 @@ export function countAttempt({ store, now }: Services, attempt: Attempt): Promis
     }
     if (waitMs === 0) return;
     const minutes = Math.ceil(waitMs / MINUTE_MS);
-    throw new RateLimited(
-      `Too many attempts. Try again in ${minutes === 1 ? 'a minute' : `${minutes} minutes`}.`,
-      waitMs,
-    );
+    throw new RateLimited(accountsServerMessages.tooManyAttempts({ count: minutes }), waitMs);
   });
 }
 

@@ -9,6 +9,7 @@ import type {
   MissedRecord,
   StoredRecord,
 } from '@gig/core/attendance/schemas';
+import { attendanceServerMessages } from '@gig/core/attendance/serverMessages';
 import { asOf, closeUnfinished } from '@gig/core/attendance/standing';
 import { mergeEdit, type Values } from '@gig/core/edits';
 import { forbidden, invalidField, Refusal } from '@gig/core/errors';
@@ -31,17 +32,14 @@ async function readCorrectablePerson(
 ): Promise<Member> {
   const person = await readVisibleMember(writing, memberId, branchId);
   if (!mayDecideFor(writing.caller, person, branchId)) {
-    throw forbidden('Another manager or an Owner must correct or review your own attendance.');
+    throw forbidden(attendanceServerMessages.ownRecord);
   }
   return person;
 }
 
 async function requireRoom({ db, now }: Writing, record: StoredRecord): Promise<void> {
   if (!record.voided && (await overlapsAnother(db, record, now))) {
-    throw new Refusal(
-      'overlap',
-      'These times overlap another record of this person. Correct or void that one first.',
-    );
+    throw new Refusal('overlap', attendanceServerMessages.overlap);
   }
 }
 
@@ -81,7 +79,7 @@ async function withBranch(
 ): Promise<AttendanceRecord> {
   if (branchId === undefined || branchId === record.branchId) return record;
   if (!writing.caller.organisation.modules.branches)
-    throw invalidField('branchId', 'Switch Branches on to change a record’s branch.');
+    throw invalidField('branchId', attendanceServerMessages.branchesOff);
   if (branchId) await requireOpenBranches(writing.db, record.orgId, [branchId], 'branchId');
   return moveRecord(record, await findPunchBranch(writing, branchId));
 }
@@ -147,10 +145,9 @@ export async function addMissed(
   const typed = correctRecord(blank, { inAt, outAt: outAt ?? undefined, reason }, now);
   const record = await withLateness(db, { ...typed, needsReview: isLeftToReview(blank, typed, true) });
   if (record.status === 'open') {
-    if (member.status !== 'active')
-      throw invalidField('outAt', 'This person has left, so give their check-out too.');
+    if (member.status !== 'active') throw invalidField('outAt', attendanceServerMessages.personHasLeft);
     if (await settleOpenRecord(writing, member, now))
-      throw new Refusal('already_checked_in', 'This person is already checked in.');
+      throw new Refusal('already_checked_in', attendanceServerMessages.personCheckedIn);
   }
   await requireRoom(writing, record);
 

@@ -1,5 +1,6 @@
 import { randomUUIDv7 } from 'node:crypto';
 import type { RecordDetail, RecordEvent } from '@gig/core/attendance/schemas';
+import { attendanceServerMessages } from '@gig/core/attendance/serverMessages';
 import { asOf } from '@gig/core/attendance/standing';
 import { Refusal } from '@gig/core/errors';
 import { mayDecideFor } from '@gig/core/permissions';
@@ -32,7 +33,7 @@ export async function appendEvent(
 ): Promise<void> {
   const position = await countEvents(db, recordId);
   if (position >= (reading ? MAX_EVENTS_FOR_PUNCH : MAX_EVENTS)) {
-    throw new Refusal('locked', 'This record has been changed too many times.');
+    throw new Refusal('locked', attendanceServerMessages.changedTooOften);
   }
   const stateText = ({ inAt, outAt, branchName }: State): JsonText =>
     JSON.stringify({ inAt, outAt, branchName: isMoved ? branchName : undefined });

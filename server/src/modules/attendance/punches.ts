@@ -15,6 +15,7 @@ import {
 } from '@gig/core/attendance/punches';
 import { timeOfCheckOut, timeOfPunch } from '@gig/core/attendance/punchTime';
 import type { AttendanceRecord, NewCheckIn, Punch } from '@gig/core/attendance/schemas';
+import { attendanceServerMessages } from '@gig/core/attendance/serverMessages';
 import { asOf } from '@gig/core/attendance/standing';
 import { forbidden, Refusal } from '@gig/core/errors';
 import type { Writing } from '../../platform/http/context.ts';
@@ -34,7 +35,7 @@ async function beginRecord(writing: Writing, id: string, punch: Punch): Promise<
 
   // A phone that runs a little fast sees the 16 hours end first, and must not be refused for that.
   const open = await settleOpenRecord(writing, caller.member, record.inAt > now ? record.inAt : now);
-  if (open && isFresh) throw new Refusal('already_checked_in', 'You are already checked in.');
+  if (open && isFresh) throw new Refusal('already_checked_in', attendanceServerMessages.alreadyCheckedIn);
   record = asOf(await withLateness(db, record), now);
   if (!isFresh && ((open && record.status === 'open') || (await mayMeetAnother(db, record)))) {
     record = asOverlapping(record);
@@ -74,7 +75,7 @@ async function followCheckIn(writing: Writing, id: string, checkOut: Punch): Pro
   if (!joined) {
     // It refuses a record that the caller may not see as one that does not exist.
     await readStoredRecord(writing, id);
-    throw forbidden('You can only check yourself out. Correct the record instead.');
+    throw forbidden(attendanceServerMessages.othersCheckOut);
   }
   const { at } = timeOfCheckOut(joined, checkOut, now);
   if (at < kept.punch.at || !isOtherRecord(joined, at)) return joined;

@@ -1,5 +1,6 @@
 import { randomUUIDv7 } from 'node:crypto';
 import type { Branch, BranchChanges, NewBranch } from '@gig/core/branches/schemas';
+import { branchesServerMessages, type Belonging } from '@gig/core/branches/serverMessages';
 import { mergeEdit, mergeSets } from '@gig/core/edits';
 import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import { hasRole, oversees } from '@gig/core/permissions';
@@ -18,7 +19,7 @@ import { readOpenBranch } from './queries.ts';
 
 async function readEditableBranch(writing: Writing, branchId: string): Promise<Branch> {
   const branch = await readOpenBranch(writing, branchId);
-  if (!oversees(writing.caller, [branch.id])) throw forbidden('You can only change your own branches.');
+  if (!oversees(writing.caller, [branch.id])) throw forbidden(branchesServerMessages.notYours);
   return branch;
 }
 
@@ -28,7 +29,7 @@ async function addManagers({ db, caller }: Writing, branchId: string, memberIds:
   if (
     found.filter(({ role, status }) => role !== 'worker' && status === 'active').length < memberIds.length
   ) {
-    throw invalidField('managerIds', 'Only an active manager or Owner can manage a branch.');
+    throw invalidField('managerIds', branchesServerMessages.notAManager);
   }
   await addToBranch(db, orgId, branchId, memberIds);
 }
@@ -37,7 +38,7 @@ async function changeManagers(writing: Writing, branch: Branch, managerIds: stri
   const added = managerIds.filter((id) => !branch.managerIds.includes(id));
   const removed = branch.managerIds.filter((id) => !managerIds.includes(id));
   if (added.length + removed.length > 0 && !hasRole(writing.caller, 'owner')) {
-    throw forbidden('Only an Owner can choose who manages a branch.');
+    throw forbidden(branchesServerMessages.ownerChoosesManagers);
   }
   await addManagers(writing, branch.id, added);
   await removeFromBranch(writing.db, branch.id, removed);
@@ -51,9 +52,7 @@ export async function addBranch(
   const orgId = caller.organisation.id;
   const isFirst = (await listOpenBranchRows(db, orgId)).length === 0;
   if (placeEverybody && !isFirst && !hasRole(caller, 'owner'))
-    throw forbidden(
-      'Somebody has added a branch meanwhile. Only an Owner can now place those who have none.',
-    );
+    throw forbidden(branchesServerMessages.noLongerFirst);
   const awaiting = placeEverybody ? await listAwaitingBranch(writing) : [];
   if (placeEverybody && isFirst) awaiting.push(...(await listOwnerIds(db, orgId)));
   await db
@@ -92,7 +91,7 @@ export async function changeBranch(writing: Writing, branchId: string, edit: Bra
 }
 
 /** What still belongs to a branch, in words. Owners and the one deleting it do not count, as a manager cannot move them. */
-async function findBelongings({ db, caller, now }: Writing, { id, orgId }: Branch): Promise<string[]> {
+async function findBelongings({ db, caller, now }: Writing, { id, orgId }: Branch): Promise<Belonging[]> {
   const belongings = {
     people: db
       .selectFrom('memberBranches')
@@ -103,7 +102,7 @@ async function findBelongings({ db, caller, now }: Writing, { id, orgId }: Branc
       .where('role', '!=', 'owner')
       .where('memberId', '!=', caller.member.id)
       .limit(1),
-    'open invites': db
+    invites: db
       .selectFrom('invites')
       .select('id')
       .where('orgId', '=', orgId)
@@ -111,14 +110,14 @@ async function findBelongings({ db, caller, now }: Writing, { id, orgId }: Branc
       .where('usedBy', 'is', null)
       .where('expiresAt', '>', now)
       .limit(1),
-    'open tasks': db
+    tasks: db
       .selectFrom('tasks')
       .select('id')
       .where('orgId', '=', orgId)
       .where('branchId', '=', id)
       .where('finishedAt', 'is', null)
       .limit(1),
-    'repeating tasks': db
+    series: db
       .selectFrom('taskSeries')
       .select('id')
       .where('orgId', '=', orgId)
@@ -126,9 +125,9 @@ async function findBelongings({ db, caller, now }: Writing, { id, orgId }: Branc
       .where('stoppedAt', 'is', null)
       .limit(1),
   };
-  const found: string[] = [];
-  for (const [name, query] of Object.entries(belongings))
-    if (await query.executeTakeFirst()) found.push(name);
+  const found: Belonging[] = [];
+  for (const name of Object.keys(belongings) as Belonging[])
+    if (await belongings[name].executeTakeFirst()) found.push(name);
   return found;
 }
 
@@ -137,14 +136,12 @@ export async function archiveBranch(writing: Writing, branchId: string): Promise
   const branch = await readEditableBranch(writing, branchId);
   const belongings = await findBelongings(writing, branch);
   if (belongings.length > 0) {
-    const areHidden = !caller.organisation.modules.tasks && belongings.some((name) => name.endsWith('tasks'));
-    const remedy = areHidden
-      ? 'Tasks is switched off: an Owner must switch it on to move them.'
-      : 'Move them first.';
-    throw new Refusal(
-      'branch_in_use',
-      `This branch still has ${new Intl.ListFormat('en-GB').format(belongings)}. ${remedy}`,
-    );
+    const hasTasks = belongings.includes('tasks') || belongings.includes('series');
+    const message =
+      hasTasks && !caller.organisation.modules.tasks
+        ? branchesServerMessages.inUseByHiddenTasks({ belongings })
+        : branchesServerMessages.inUse({ belongings });
+    throw new Refusal('branch_in_use', message);
   }
   await db.updateTable('branches').set({ archived: 1 }).where('id', '=', branchId).execute();
   await removeFromBranch(db, branchId);

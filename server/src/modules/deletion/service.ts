@@ -1,5 +1,6 @@
 import { randomUUIDv7 } from 'node:crypto';
 import type { DeletionRequest, NewDeletionRequest } from '@gig/core/deletion/schemas';
+import { deletionServerMessages } from '@gig/core/deletion/serverMessages';
 import { forbidden, notFound, Refusal } from '@gig/core/errors';
 import type { Member } from '@gig/core/people/schemas';
 import type { Db } from '../../platform/db/schema.ts';
@@ -22,7 +23,7 @@ async function requireOwner(db: Db, orgId: string, userId: string): Promise<Memb
   const member = await findMemberOfUser(db, orgId, userId);
   if (!member) throw notFound();
   if (member.status !== 'active') throw accessRemoved();
-  if (member.role !== 'owner') throw forbidden('Only an Owner decides whether the organisation is deleted.');
+  if (member.role !== 'owner') throw forbidden(deletionServerMessages.ownerDecides);
   return member;
 }
 
@@ -30,10 +31,7 @@ async function requireSuccessors(db: Db, userId: string, open: DeletionRequest[]
   const ownedAlone = await listOwnedAlone(db, userId, { ignoreLeavers: true });
   const orphaned = ownedAlone.find(({ id }) => !open.some(({ orgId }) => orgId === id));
   if (!orphaned) return;
-  throw new Refusal(
-    'last_owner',
-    `You are the last Owner of ${orphaned.name}. First make somebody else an Owner, or ask for the organisation to be deleted.`,
-  );
+  throw new Refusal('last_owner', deletionServerMessages.lastOwner({ organisation: orphaned.name }));
 }
 
 /** The Owners have a notice of their own, which says who asked. */

@@ -7,6 +7,7 @@ import {
   type NewOrganisation,
   type Organisation,
 } from '@gig/core/orgs/schemas';
+import { orgsServerMessages } from '@gig/core/orgs/serverMessages';
 import type { Instant } from '@gig/core/zone';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Services } from '../../platform/services.ts';
@@ -45,10 +46,10 @@ export function createOrganisation(
       return toOrganisation(await readOrganisationRow(db, id));
     }
     if (memberships.length >= MAX_ORGANISATIONS) {
-      throw forbidden(`One account can be in at most ${MAX_ORGANISATIONS} organisations.`);
+      throw forbidden(orgsServerMessages.tooMany({ count: MAX_ORGANISATIONS }));
     }
     if (!(await mayFoundOrganisations(db, settings))) {
-      throw forbidden('On this server, its operator adds organisations. Ask them for an invite code.');
+      throw forbidden(orgsServerMessages.operatorAdds);
     }
     const row = await insertOrganisation(db, { id, name, timeZone }, now());
     await enrol(db, row, await readUser(db, userId), { role: 'owner', branchIds: [] }, row.createdAt);

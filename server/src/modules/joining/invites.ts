@@ -12,7 +12,9 @@ import {
   type Member,
   type NewInvite,
 } from '@gig/core/people/schemas';
+import { peopleServerMessages } from '@gig/core/people/serverMessages';
 import { hasRole, oversees, overseesAll } from '@gig/core/permissions';
+import type { Message } from '@gig/core/wording';
 import { plusMs, type Instant } from '@gig/core/zone';
 import type { SelectQueryBuilder } from 'kysely';
 import { readPage } from '../../platform/db/paging.ts';
@@ -44,7 +46,7 @@ function newCode(): string {
   ).join('');
 }
 
-function refuseCode(message: string): Refusal {
+function refuseCode(message: Message): Refusal {
   return new Refusal('invite_invalid', message, { code: message });
 }
 
@@ -68,14 +70,14 @@ async function chooseBranch({ db, caller }: Writing, { role, branchId }: NewInvi
   if (!organisation.modules.branches) return null;
   if (branchId) {
     await requireOpenBranches(db, organisation.id, [branchId], 'branchId');
-    if (!oversees(caller, [branchId])) throw forbidden('You can only invite people to your own branches.');
+    if (!oversees(caller, [branchId])) throw forbidden(peopleServerMessages.inviteToOthersBranch);
     return branchId;
   }
   const branches = await listOpenBranchRows(db, organisation.id);
   if (role === 'owner' || branches.length === 0) return null;
   throw branches.some(({ id }) => oversees(caller, [id]))
-    ? invalidField('branchId', 'Choose a branch.')
-    : forbidden('You can only invite people to your own branches, and you manage none yet.');
+    ? invalidField('branchId', peopleServerMessages.chooseBranch)
+    : forbidden(peopleServerMessages.inviteWithNoBranch);
 }
 
 export function listInvites(reading: Reading, query: PageQuery): Promise<Page<Invite>> {
@@ -84,7 +86,7 @@ export function listInvites(reading: Reading, query: PageQuery): Promise<Page<In
 
 export async function createInvite(writing: Writing, wanted: NewInvite): Promise<Invite> {
   const { db, caller, now, announce } = writing;
-  if (!grantableRoles(caller).includes(wanted.role)) throw forbidden('A manager can only invite workers.');
+  if (!grantableRoles(caller).includes(wanted.role)) throw forbidden(peopleServerMessages.inviteWorkersOnly);
   const orgId = caller.organisation.id;
   await requireFreeSeat(db, orgId, now);
   const invite: Invite = {
@@ -125,9 +127,7 @@ export function findInvite(db: Db, userId: string, code: string, now: Instant): 
     .selectAll()
     .where('code', '=', code)
     .where((eb) => eb.or([eb('usedBy', 'is', null).and('expiresAt', '>', now), eb('usedBy', 'in', ownIds)]))
-    .executeTakeFirstOrThrow(() =>
-      refuseCode('This code is wrong, used or expired. Ask your manager for a new one.'),
-    );
+    .executeTakeFirstOrThrow(() => refuseCode(peopleServerMessages.wrongCode));
 }
 
 export async function lookUpInvite(
@@ -152,7 +152,7 @@ export async function joinWithCode(
   const { id, orgId, role, branchId, usedBy } = await findInvite(db, userId, code, now);
   if (usedBy) return readMember(db, usedBy);
   const earlier = await findMemberOfUser(db, orgId, userId);
-  if (earlier?.status === 'active') throw refuseCode('You already belong to this organisation.');
+  if (earlier?.status === 'active') throw refuseCode(peopleServerMessages.alreadyMember);
   const organisation = await readOrganisationRow(db, orgId);
   if (earlier) await recordRoleChange(db, organisation, earlier, role, now);
   const placement = { id: earlier?.id, role, branchIds: branchId ? [branchId] : [] };

@@ -1,5 +1,6 @@
 import { randomUUIDv7 } from 'node:crypto';
 import type { SignedIn, SignUp } from '@gig/core/accounts/schemas';
+import { accountsServerMessages } from '@gig/core/accounts/serverMessages';
 import { invalidField } from '@gig/core/errors';
 import type { Services } from '../../platform/services.ts';
 import { findUserByEmail, hashPassword, requireOpenSignUp, startSession } from '../accounts/index.ts';
@@ -17,7 +18,7 @@ export async function signUp(
   return store.write({ name: email, orgIds }, async (transaction) => {
     const { db } = transaction;
     if (await findUserByEmail(db, email)) {
-      throw invalidField('email', 'This address already has an account. Sign in instead.');
+      throw invalidField('email', accountsServerMessages.emailTaken);
     }
     await db
       .insertInto('users')

@@ -10,6 +10,7 @@ import {
   type NewAdjustment,
 } from '@gig/core/leave/allowances';
 import { yearOf } from '@gig/core/leave/counting';
+import { leaveServerMessages } from '@gig/core/leave/serverMessages';
 import type { Member } from '@gig/core/people/schemas';
 import { personAndOverseers } from '../../platform/events/announcements.ts';
 import type { Writing } from '../../platform/http/context.ts';
@@ -19,7 +20,7 @@ import { listAllowances } from './balances.ts';
 /** Checks a `memberId` that came in an Owner's body. */
 export async function readChosenPerson({ db, caller }: Writing, memberId: string): Promise<Member> {
   const [person] = await readMembers(db, caller.organisation.id, [memberId]);
-  if (!person) throw invalidField('memberId', 'Choose somebody in this organisation.');
+  if (!person) throw invalidField('memberId', leaveServerMessages.notAMember);
   return person;
 }
 
@@ -62,10 +63,7 @@ export async function addAdjustment(
   const allowances = await listAllowances(db, person.orgId, [person.id]);
   const year = yearOf(fields.date);
   if (allowanceOf(allowances, person.id, fields.type, year) === null)
-    throw invalidField(
-      'type',
-      `This type has no allowance in ${year} to adjust. Set one first; it may be 0.`,
-    );
+    throw invalidField('type', leaveServerMessages.noAllowance({ year }));
   await db
     .insertInto('leaveAdjustments')
     .values({ ...fields, id, orgId: person.orgId, createdBy: caller.member.id })

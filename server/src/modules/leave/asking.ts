@@ -2,6 +2,7 @@ import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import { countChosenLeave } from '@gig/core/leave/counting';
 import { hasSameDates, requireStatus } from '@gig/core/leave/rules';
 import { MAX_PENDING, type LeaveRequest, type NewLeave } from '@gig/core/leave/schemas';
+import { leaveServerMessages } from '@gig/core/leave/serverMessages';
 import type { Member } from '@gig/core/people/schemas';
 import { hasRole, maySee } from '@gig/core/permissions';
 import { countOf } from '../../platform/db/counting.ts';
@@ -13,29 +14,23 @@ import { publish, requireFreeDates } from './steps.ts';
 import { readWorkingDays } from './workCalendar.ts';
 
 async function readPersonToRecord({ db, caller }: Writing, memberId: string): Promise<Member> {
-  if (!hasRole(caller, 'manager')) throw forbidden('Only a manager can record leave for somebody else.');
+  if (!hasRole(caller, 'manager')) throw forbidden(leaveServerMessages.managerRecords);
   const [person] = await readMembers(db, caller.organisation.id, [memberId]);
   if (!person || !maySee(caller, person) || person.status !== 'active')
-    throw invalidField('memberId', 'Choose an active person whom you manage.');
+    throw invalidField('memberId', leaveServerMessages.notYourPerson);
   return person;
 }
 
 async function requireRoomToAsk(writing: Writing): Promise<void> {
   const { id: memberId, orgId } = writing.caller.member;
   if ((await countOf(visibleRequests(writing, { memberId, status: 'pending' }))) >= MAX_PENDING.person)
-    throw new Refusal(
-      'limit_reached',
-      `You have ${MAX_PENDING.person} pending requests. Cancel one, or wait for a decision.`,
-    );
+    throw new Refusal('limit_reached', leaveServerMessages.tooManyPending({ count: MAX_PENDING.person }));
   const all = writing.db
     .selectFrom('leaveRequests')
     .where('orgId', '=', orgId)
     .where('status', '=', 'pending');
   if ((await countOf(all)) >= MAX_PENDING.organisation)
-    throw new Refusal(
-      'limit_reached',
-      'Too many requests are waiting in your organisation. Ask a manager to decide some.',
-    );
+    throw new Refusal('limit_reached', leaveServerMessages.queueFull);
 }
 
 /** What the caller sent before under this id. */
@@ -54,10 +49,7 @@ async function findEarlier(writing: Writing, id: string): Promise<LeaveRequest |
 async function requireUntouched(writing: Writing, earlier: LeaveRequest, person: Member): Promise<void> {
   const { member } = writing.caller;
   if (earlier.memberId !== person.id)
-    throw invalidField(
-      'memberId',
-      `This was recorded for ${earlier.displayName} already. Withdraw that first.`,
-    );
+    throw invalidField('memberId', leaveServerMessages.recordedForAnother({ name: earlier.displayName }));
   if (person.id === member.id) return requireStatus(earlier, 'pending');
   requireStatus(earlier, 'approved');
   const byOthers = writing.db
@@ -66,7 +58,7 @@ async function requireUntouched(writing: Writing, earlier: LeaveRequest, person:
     .where('requestId', '=', earlier.id)
     .where('actorId', '!=', member.id);
   if ((await countOf(byOthers)) > 0)
-    throw new Refusal('version_conflict', 'This was recorded already, and has been changed since.');
+    throw new Refusal('version_conflict', leaveServerMessages.recordedAndChanged);
 }
 
 /** A form whose answer was lost is sent again under its id, perhaps changed. It must not run into itself. */

@@ -5,6 +5,7 @@ import { joinForColleagues, worksBetween, type Approval } from '@gig/core/leave/
 import { employedParts } from '@gig/core/leave/employment';
 import { standingStatuses } from '@gig/core/leave/rules';
 import type { Absence, CalendarQuery, LeaveRequest, LeaveSpan } from '@gig/core/leave/schemas';
+import { leaveServerMessages } from '@gig/core/leave/serverMessages';
 import { asColleague, hasRole } from '@gig/core/permissions';
 import { sql } from 'kysely';
 import { countOf } from '../../platform/db/counting.ts';
@@ -39,8 +40,7 @@ async function readAbsences({ db, caller }: Reading, requests: Requests): Promis
     .select(sql<number>`case when ${endsBeforeLeaving} then 0 else 1 end`.as('hasLeft'))
     .limit(MAX_ABSENCES + 1)
     .execute();
-  if (rows.length > MAX_ABSENCES)
-    throw invalidField('to', 'This range holds too much leave. Choose a shorter one, or one branch.');
+  if (rows.length > MAX_ABSENCES) throw invalidField('to', leaveServerMessages.tooMuchInRange);
   const ofLeavers = rows.filter(({ hasLeft }) => hasLeft);
   const employmentsOf = await readEmployments(db, caller.organisation.id, ofLeavers);
   return rows.flatMap(({ hasLeft, ...row }) => {

@@ -1,6 +1,7 @@
 import { randomUUIDv7 } from 'node:crypto';
 import { mergeEdit } from '@gig/core/edits';
 import { invalidField, notFound } from '@gig/core/errors';
+import { leaveServerMessages } from '@gig/core/leave/serverMessages';
 import {
   MAX_HOLIDAYS,
   type Holiday,
@@ -57,9 +58,9 @@ export async function addHoliday(
   const orgId = writing.caller.organisation.id;
   const { holidays } = await readWorkSchedule(writing.db, orgId);
   const taken = holidays.find(({ date }) => date === fields.date);
-  if (taken) throw invalidField('date', `This date is a holiday already: ${taken.name}.`);
+  if (taken) throw invalidField('date', leaveServerMessages.alreadyHoliday({ holiday: taken.name }));
   if (holidays.length >= MAX_HOLIDAYS)
-    throw invalidField('date', `There can be at most ${MAX_HOLIDAYS} holidays. Remove an old one first.`);
+    throw invalidField('date', leaveServerMessages.tooManyHolidays({ count: MAX_HOLIDAYS }));
   await writing.db
     .insertInto('holidays')
     .values({ ...fields, id, orgId })

@@ -10,6 +10,7 @@ import type {
   Sickness,
   StatusChange,
 } from '@gig/core/leave/schemas';
+import { leaveServerMessages } from '@gig/core/leave/serverMessages';
 import type { Member } from '@gig/core/people/schemas';
 import type { Writing } from '../../platform/http/context.ts';
 import { readVisibleMember } from '../people/index.ts';
@@ -29,11 +30,11 @@ async function applyStatus(
   const callerId = writing.caller.member.id;
   const person = await readVisibleMember(writing, request.memberId);
   if (status !== 'cancelled') requireDecider(writing, person);
-  else if (person.id !== callerId) throw forbidden('Only the person who asked can cancel a request.');
+  else if (person.id !== callerId) throw forbidden(leaveServerMessages.askerCancels);
 
   const kind = stepFor(request, change);
   if (kind === 'approved' && person.status !== 'active')
-    throw new Refusal('bad_transition', `${person.displayName} has left, so this cannot be approved.`);
+    throw new Refusal('bad_transition', leaveServerMessages.personHasLeft({ name: person.displayName }));
   const fields = status === 'cancelled' ? { status } : { status, reviewerId: callerId, comment };
   // A change of the calendar may be under way, or have been cut short, and not have reached this request.
   const [dates] =
@@ -66,7 +67,7 @@ export async function decideMany(
     } catch (error) {
       // A refusal comes before its request's first write, so there is nothing to undo.
       if (!(error instanceof Refusal)) throw error;
-      results.skipped.push({ id, message: error.message });
+      results.skipped.push({ id, message: error.message, reason: error.reason });
     }
   }
   return results;
@@ -112,7 +113,7 @@ export async function recordSickness(
 ): Promise<LeaveRequest> {
   const { request, person } = await readApproval(writing, requestId, version);
   const { memberId, type, reason } = request;
-  if (type === 'sick') throw new Refusal('bad_transition', 'This is sick leave already.');
+  if (type === 'sick') throw new Refusal('bad_transition', leaveServerMessages.alreadySick);
   const { sick, remains } = splitBySickness(await readCountedLeave(writing, requestId), dates);
   const [kept, resumed] = remains;
   const isShorter = (['startDate', 'endDate'] as const).some((edge) =>

@@ -1,6 +1,7 @@
 import { forbidden } from '@gig/core/errors';
 import { requireNoOverlap } from '@gig/core/leave/rules';
 import type { LeaveRequest, LeaveSpan } from '@gig/core/leave/schemas';
+import { leaveServerMessages } from '@gig/core/leave/serverMessages';
 import type { NoticeKind } from '@gig/core/notices/kinds';
 import type { Member } from '@gig/core/people/schemas';
 import { mayDecideFor, scopeOfPerson } from '@gig/core/permissions';
@@ -56,5 +57,5 @@ export async function requireFreeDates(
 
 export function requireDecider({ caller }: Writing, person: Member): void {
   if (mayDecideFor(caller, person)) return;
-  throw forbidden('Another manager or an Owner must decide your own leave.');
+  throw forbidden(leaveServerMessages.ownLeave);
 }

@@ -3,6 +3,7 @@ import type { User } from '@gig/core/accounts/schemas';
 import { Refusal } from '@gig/core/errors';
 import type { Organisation } from '@gig/core/orgs/schemas';
 import { roles, type Member, type Role, type Seats } from '@gig/core/people/schemas';
+import { peopleServerMessages } from '@gig/core/people/serverMessages';
 import { dayIn, type Instant } from '@gig/core/zone';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Db } from '../../platform/db/schema.ts';
@@ -26,7 +27,7 @@ export async function countSeats(db: Db, orgId: string, now: Instant): Promise<S
 
 export async function requireFreeSeat(db: Db, orgId: string, now: Instant): Promise<void> {
   const { used, limit } = await countSeats(db, orgId, now);
-  if (used >= limit) throw new Refusal('seat_limit', 'Seat limit reached');
+  if (used >= limit) throw new Refusal('seat_limit', peopleServerMessages.seatLimit);
 }
 
 export async function requireAnotherOwner(
@@ -40,7 +41,7 @@ export async function requireAnotherOwner(
     .where('role', '=', 'owner')
     .where('status', '=', 'active')
     .where('id', '!=', id)
-    .executeTakeFirstOrThrow(() => new Refusal('last_owner', 'Make somebody else an Owner first.'));
+    .executeTakeFirstOrThrow(() => new Refusal('last_owner', peopleServerMessages.lastOwner));
 }
 
 /** Records the day on which somebody starts or stops being expected at work. */

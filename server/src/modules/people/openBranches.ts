@@ -1,3 +1,4 @@
+import { branchesServerMessages } from '@gig/core/branches/serverMessages';
 import { invalidField } from '@gig/core/errors';
 import type { Db, Tables } from '../../platform/db/schema.ts';
 
@@ -16,6 +17,5 @@ export async function requireOpenBranches(
 ): Promise<void> {
   if (branchIds.length === 0) return;
   const open = new Set((await listOpenBranchRows(db, orgId)).map(({ id }) => id));
-  if (!branchIds.every((id) => open.has(id)))
-    throw invalidField(field, 'This branch does not exist any more.');
+  if (!branchIds.every((id) => open.has(id))) throw invalidField(field, branchesServerMessages.gone);
 }

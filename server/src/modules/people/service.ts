@@ -3,6 +3,7 @@ import { forbidden, invalidField } from '@gig/core/errors';
 import { homeAmong } from '@gig/core/people/homeBranch';
 import { grantableRoles } from '@gig/core/people/invites';
 import type { Member, MemberChanges } from '@gig/core/people/schemas';
+import { peopleServerMessages } from '@gig/core/people/serverMessages';
 import { hasRole, mayEditPerson, oversees } from '@gig/core/permissions';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { requireModule } from '../../platform/http/access.ts';
@@ -24,11 +25,11 @@ async function moveBranches({ db, caller }: Writing, before: Member, after: Memb
   const removed = before.branchIds.filter((branchId) => !after.branchIds.includes(branchId));
   await requireOpenBranches(db, after.orgId, added, 'branchIds');
   if (![...added, ...removed].every((branchId) => oversees(caller, [branchId]))) {
-    throw forbidden('You can only move people in and out of your own branches.');
+    throw forbidden(peopleServerMessages.moveOutsideBranches);
   }
   const [from, to] = [before.homeBranchId, homeAmong(after.branchIds, after.homeBranchId)];
   if (from !== to && from !== null && !oversees(caller, [from]))
-    throw forbidden('Only an Owner, or a manager of their home branch, can change it.');
+    throw forbidden(peopleServerMessages.homeBranchNotYours);
   await placeInBranches(db, after);
 }
 
@@ -40,12 +41,12 @@ export async function changeMember(
 ): Promise<Member> {
   const { db, caller, now, announce } = writing;
   const before = await readVisibleMember(writing, memberId);
-  if (!mayEditPerson(caller, before)) throw forbidden('Only an Owner can change a manager or an Owner.');
+  if (!mayEditPerson(caller, before)) throw forbidden(peopleServerMessages.ownerChangesManagers);
   const changes = mergeEdit(before, edit, { branchIds: mergeSets });
   const after = { ...before, ...changes };
   if (after.role !== before.role && !hasRole(caller, 'owner'))
-    throw forbidden('Only an Owner can change roles.');
-  if (before.userId === null) throw forbidden('This person’s account has been erased.');
+    throw forbidden(peopleServerMessages.ownerChangesRoles);
+  if (before.userId === null) throw forbidden(peopleServerMessages.erased);
   if (isActiveOwner(before) && !isActiveOwner(after)) await requireAnotherOwner(db, before);
 
   if (after.status === 'deactivated') await deactivate(modules, writing, before, now, caller.member);
@@ -61,7 +62,7 @@ export async function changeMember(
   if (changes.branchIds || changes.homeBranchId) {
     requireModule(caller, 'branches');
     if (changes.homeBranchId && !after.branchIds.includes(changes.homeBranchId))
-      throw invalidField('homeBranchId', 'Choose one of this person’s branches.');
+      throw invalidField('homeBranchId', peopleServerMessages.notTheirBranch);
     after.homeBranchId ??= before.homeBranchId;
     await moveBranches(writing, before, after);
   }

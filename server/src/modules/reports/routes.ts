@@ -5,6 +5,7 @@ import { forbidden, notFound } from '@gig/core/errors';
 import { oversees } from '@gig/core/permissions';
 import { reportRoutes } from '@gig/core/reports/routes';
 import type { RecordsQuery, ReportQuery } from '@gig/core/reports/schemas';
+import { reportsServerMessages } from '@gig/core/reports/serverMessages';
 import { countOf } from '../../platform/db/counting.ts';
 import { requireModule } from '../../platform/http/access.ts';
 import type { Api } from '../../platform/http/api.ts';
@@ -38,7 +39,7 @@ async function requireBranch({ db, caller }: Reading, { branchId }: ReportQuery)
       .where('id', '=', branchId)
       .executeTakeFirstOrThrow(notFound);
   }
-  if (!oversees(caller, [branchId])) throw forbidden('You can only report on your own branches.');
+  if (!oversees(caller, [branchId])) throw forbidden(reportsServerMessages.notYourBranch);
 }
 
 function joinJsonObjects(first: Uint8Array, second: Uint8Array): Uint8Array {

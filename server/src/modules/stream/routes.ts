@@ -1,6 +1,7 @@
 import { Refusal } from '@gig/core/errors';
 import { HEARTBEAT_MS } from '@gig/core/events';
 import { MAX_STREAMS_PER_PERSON, streamRoutes } from '@gig/core/stream/routes';
+import { streamServerMessages } from '@gig/core/stream/serverMessages';
 import type { Api } from '../../platform/http/api.ts';
 import type { Caller } from '../../platform/http/context.ts';
 import { identifyCaller } from '../people/index.ts';
@@ -19,10 +20,7 @@ export function serveEvents(api: Api): void {
     const caller = await identify();
     if (hub.countStreamsOf(caller) >= MAX_STREAMS_PER_PERSON) {
       reply.header('retry-after', HEARTBEAT_MS / 1000);
-      throw new Refusal(
-        'rate_limited',
-        `You have ${MAX_STREAMS_PER_PERSON} live connections open. Close one.`,
-      );
+      throw new Refusal('rate_limited', streamServerMessages.tooMany({ count: MAX_STREAMS_PER_PERSON }));
     }
     const output = reply.hijack().raw;
     if (output.destroyed) return;

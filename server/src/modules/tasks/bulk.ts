@@ -55,7 +55,7 @@ export function changeMany({ tasks, fromMemberId, ...edit }: BulkChanges): NextP
         return weightOf(task, edit.assigneeIds ?? []);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
-        outcome.skipped.push({ id, code: error.code, message: error.message });
+        outcome.skipped.push({ id, code: error.code, message: error.message, reason: error.reason });
         return 1;
       }
     });

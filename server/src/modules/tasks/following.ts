@@ -1,5 +1,5 @@
 import { plusDays } from '@gig/core/days';
-import { editBetween, isFinished, mayManageTask } from '@gig/core/tasks/rules';
+import { changedFields, isFinished, mayManageTask } from '@gig/core/tasks/rules';
 import { dueAtOf, slotAfterEdit, type Slot } from '@gig/core/tasks/schedule';
 import type { Task, TaskEdit } from '@gig/core/tasks/schemas';
 import { editForOccurrence, type Series } from '@gig/core/tasks/series';
@@ -67,7 +67,7 @@ export async function followEdit(
   after: Series,
   editedIds: Set<string>,
 ): Promise<boolean> {
-  const edit = editBetween(before, after);
+  const edit = changedFields(before, after);
   const rounds = await listRounds(writing, before.id);
   const taken = new Set(rounds.map(({ slot }) => slot));
   const moved: Round[] = [];

@@ -1,9 +1,10 @@
 import { Refusal } from '@gig/core/errors';
+import { commonServerMessages } from '@gig/core/serverMessages';
 import type { Series } from '@gig/core/tasks/series';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Writing } from '../../platform/http/context.ts';
-import { explainExcess } from '../../platform/limits/limits.ts';
+import { findPassedLimit } from '../../platform/limits/limits.ts';
 import type { Usage } from '../../platform/limits/usage.ts';
 
 /** A round counts once more for each this many bytes that it copies from its series. */
@@ -66,8 +67,8 @@ export async function admitRounds(
       .where('orgId', 'in', await listSharers(writing))
       .where('stoppedAt', 'is', null)
       .executeTakeFirstOrThrow();
-    const excess = await explainExcess(db, caller.organisation, 'rounds', (stored.weekly + added) / 7);
-    if (excess) throw new Refusal('limit_reached', `${excess} A round with a lot of text counts as several.`);
+    const limit = await findPassedLimit(db, caller.organisation, 'rounds', (stored.weekly + added) / 7);
+    if (limit) throw new Refusal('limit_reached', commonServerMessages.roundsLimit({ count: limit }));
   }
   // The job makes the coming day's rounds, and would make them afresh for each series or time that is put in.
   usage.addMegabytes(writing, daily * MB_PER_ROUND);

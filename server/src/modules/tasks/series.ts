@@ -10,6 +10,7 @@ import {
   type SeriesChanges,
   type SeriesQuery,
 } from '@gig/core/tasks/series';
+import { tasksServerMessages } from '@gig/core/tasks/serverMessages';
 import type { Instant } from '@gig/core/zone';
 import { readPageByName } from '../../platform/db/paging.ts';
 import { UNFINISHED, type NextPart, type Reading, type Writing } from '../../platform/http/context.ts';
@@ -37,7 +38,7 @@ export async function listSeries({ db, caller }: Reading, query: SeriesQuery): P
 async function readRunningSeries({ db, caller }: Reading, seriesId: string): Promise<Series> {
   const row = await findSeriesRow(db, seriesId);
   if (row?.orgId !== caller.organisation.id || !mayManageTask(caller, row)) throw notFound();
-  if (row.stoppedAt) throw new Refusal('locked', 'This repeating task has been stopped.');
+  if (row.stoppedAt) throw new Refusal('locked', tasksServerMessages.seriesStopped);
   return toSeries(row);
 }
 

@@ -25,6 +25,7 @@ import {
   type TaskEvent,
   type TickedTask,
 } from '@gig/core/tasks/schemas';
+import { tasksServerMessages } from '@gig/core/tasks/serverMessages';
 import type { Writing } from '../../platform/http/context.ts';
 import { readMembers, requireOpenBranches } from '../people/index.ts';
 import { recordEvent } from './history.ts';
@@ -48,7 +49,7 @@ export async function requireAssignable(
   if (
     found.filter((member) => member.status === 'active' && maySee(caller, member)).length < memberIds.length
   ) {
-    throw invalidField('assigneeIds', 'Choose among the active people of your branches.');
+    throw invalidField('assigneeIds', tasksServerMessages.notYourPeople);
   }
 }
 
@@ -57,10 +58,10 @@ export async function checkPlacement(writing: Writing, after: Placement, before?
   const { db, caller } = writing;
   if (after.branchId && after.branchId !== before?.branchId) {
     await requireOpenBranches(db, caller.organisation.id, [after.branchId], 'branchId');
-    if (!mayManageTask(caller, after)) throw forbidden('You can only give tasks to your own branches.');
+    if (!mayManageTask(caller, after)) throw forbidden(tasksServerMessages.notYourBranch);
   }
   if (after.assigneeIds.length > MAX_ASSIGNEES) {
-    throw invalidField('assigneeIds', `A task can have at most ${MAX_ASSIGNEES} people.`);
+    throw invalidField('assigneeIds', tasksServerMessages.taskFull({ count: MAX_ASSIGNEES }));
   }
   await requireAssignable(
     writing,
@@ -147,7 +148,7 @@ export async function tickStep(
   const isSeen = maySeeTask(writing.caller, before);
   const answer = (task: Task): TickedTask => (isSeen ? task : { id: task.id });
   const item = before.checklist.find(({ id }) => id === itemId);
-  if (!item) throw new Refusal('not_found', 'This step was taken off the checklist.');
+  if (!item) throw new Refusal('not_found', tasksServerMessages.stepGone);
   // Somebody who has lost the task can take back only a tick of their own.
   const isSuccessors = !isSeen && !!item.doneBy && item.doneBy !== writing.caller.member.id;
   if (done === !!item.doneAt || isSuccessors) return answer(before);

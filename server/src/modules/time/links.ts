@@ -5,6 +5,7 @@ import { maySeeTask } from '@gig/core/tasks/rules';
 import type { Task } from '@gig/core/tasks/schemas';
 import { momentOfWork } from '@gig/core/time/entries';
 import type { NewTimeEntry, TimeEntry } from '@gig/core/time/schemas';
+import { timeServerMessages } from '@gig/core/time/serverMessages';
 import type { Instant } from '@gig/core/zone';
 import type { Writing } from '../../platform/http/context.ts';
 import { recordsOf } from '../attendance/index.ts';
@@ -18,7 +19,7 @@ async function readLoggableTask(writing: Writing, taskId: string): Promise<Task 
   if (task && maySeeTask(caller, task)) return task;
   // The task went to somebody else while the write waited in a queue. The hours are kept without it.
   if (task && madeAt && madeAt <= task.updatedAt) return undefined;
-  throw invalidField('taskId', 'Choose one of your own tasks.');
+  throw invalidField('taskId', timeServerMessages.notYourTask);
 }
 
 /** A deleted branch will do, as hours are logged after they are worked. */
@@ -28,7 +29,7 @@ async function requireBranch({ db, caller }: Writing, branchId: string): Promise
     .select('id')
     .where('id', '=', branchId)
     .where('orgId', '=', caller.organisation.id)
-    .executeTakeFirstOrThrow(() => invalidField('branchId', 'This branch does not exist.'));
+    .executeTakeFirstOrThrow(() => invalidField('branchId', timeServerMessages.unknownBranch));
 }
 
 /** Where the person was checked in at that moment. */

@@ -2,6 +2,7 @@ import { forbidden, notFound } from '@gig/core/errors';
 import { mayDecideFor } from '@gig/core/permissions';
 import { requireReason } from '@gig/core/time/entries';
 import type { Decision, Submission, TimeEntry } from '@gig/core/time/schemas';
+import { timeServerMessages } from '@gig/core/time/serverMessages';
 import { checkDecision, entriesToSubmit, SUBMITTED } from '@gig/core/time/weeks';
 import type { Writing } from '../../platform/http/context.ts';
 import { readMembers } from '../people/index.ts';
@@ -44,7 +45,7 @@ export async function reviewEntries(writing: Writing, decision: Decision): Promi
       theirs.every(({ branchId }) => mayDecideFor(caller, person, branchId)),
     )
   ) {
-    throw forbidden('Somebody else must decide on your own hours.');
+    throw forbidden(timeServerMessages.ownHours);
   }
   checkDecision(entries, decision);
 

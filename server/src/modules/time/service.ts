@@ -4,6 +4,7 @@ import { forbidden, invalidField, notFound, Refusal } from '@gig/core/errors';
 import { MAX_IDS } from '@gig/core/fields';
 import type { Member } from '@gig/core/people/schemas';
 import { mayDecideFor } from '@gig/core/permissions';
+import { commonServerMessages } from '@gig/core/serverMessages';
 import { partsOf, requireAsSeen, requireOneEntry, settleChanges } from '@gig/core/time/changes';
 import {
   draftEntry,
@@ -15,6 +16,7 @@ import {
   withChanges,
 } from '@gig/core/time/entries';
 import type { NewTimeEntry, TimeEntry, TimeEntryChanges, TimeEntryRemoval } from '@gig/core/time/schemas';
+import { timeServerMessages } from '@gig/core/time/serverMessages';
 import { inWeek, statusOfWeek, SUBMITTED } from '@gig/core/time/weeks';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Writing } from '../../platform/http/context.ts';
@@ -58,7 +60,7 @@ async function requireRoomInWeek({ db }: Writing, { memberId, day }: TimeEntry):
     .where('memberId', '=', memberId)
     .where('weekStart', '=', mondayOf(day));
   if ((await countOf(week)) <= MAX_IDS) return;
-  throw new Refusal('limit_reached', `A week holds at most ${MAX_IDS.toLocaleString('en')} entries.`);
+  throw new Refusal('limit_reached', timeServerMessages.weekFull({ count: MAX_IDS }));
 }
 
 async function replacePieces(
@@ -84,11 +86,11 @@ export async function addEntry(writing: Writing, fields: NewTimeEntry): Promise<
   const isOwn = memberId === member.id;
   const person = isOwn ? member : await readVisibleMember(writing, memberId);
   requireReason(reason, isOwn);
-  if ((await readGroup(writing, id)).length > 0) throw invalidField('id', 'This id is already in use.');
+  if ((await readGroup(writing, id)).length > 0) throw invalidField('id', commonServerMessages.idTaken);
   if (!fields.end) {
-    if (!isOwn) throw invalidField('end', 'Give an end. Only the person can start their timer.');
+    if (!isOwn) throw invalidField('end', timeServerMessages.othersTimer);
     if (await readRunningTimer(writing, memberId))
-      throw new Refusal('overlap', 'A timer is already running.');
+      throw new Refusal('overlap', timeServerMessages.timerRunning);
   }
 
   const links = await newLinks(writing, person, fields);

@@ -1,6 +1,7 @@
 import { invalidField } from '@gig/core/errors';
 import type { Page, PageQuery } from '@gig/core/fields';
 import { compareText, orderOfName } from '@gig/core/names';
+import { commonServerMessages } from '@gig/core/serverMessages';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 export interface PageOrder {
@@ -11,7 +12,7 @@ export interface PageOrder {
 
 function readCursor(cursor: string, length: number): string[] {
   const values = Buffer.from(cursor, 'base64url').toString().split('\0');
-  if (values.length !== length) throw invalidField('cursor', 'This cursor does not belong to this list.');
+  if (values.length !== length) throw invalidField('cursor', commonServerMessages.foreignCursor);
   return values;
 }
 

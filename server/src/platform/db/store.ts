@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { invalidField } from '@gig/core/errors';
+import { commonServerMessages } from '@gig/core/serverMessages';
 import type { Announcement } from '../events/announcements.ts';
 import type { Settings } from '../settings.ts';
 import type { Engine, Lock, Relay } from './engine.ts';
@@ -64,7 +65,7 @@ export async function openStore(
         if (relay && held.length > 0) await relay.send(db, held);
         return worked;
       }).catch((error: unknown) => {
-        throw engine.isTakenId(error) ? invalidField('id', 'This id is already in use.') : error;
+        throw engine.isTakenId(error) ? invalidField('id', commonServerMessages.idTaken) : error;
       });
       publish(held);
       return result;

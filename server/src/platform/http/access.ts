@@ -2,18 +2,19 @@ import { forbidden, Refusal } from '@gig/core/errors';
 import type { ModuleName } from '@gig/core/orgs/schemas';
 import { hasRole } from '@gig/core/permissions';
 import type { Route } from '@gig/core/route';
+import { commonServerMessages } from '@gig/core/serverMessages';
 import type { Instant } from '@gig/core/zone';
 import type { Caller } from './context.ts';
 
 export function accessRemoved(): Refusal {
-  return new Refusal('access_removed', 'Access removed');
+  return new Refusal('access_removed', commonServerMessages.accessRemoved);
 }
 
 /** Given `queuedAt`, a write that was made before the module was switched off still passes. */
 export function requireModule(caller: Caller, module: ModuleName, queuedAt?: Instant): void {
   const offSince = caller.modulesOffSince[module];
   if (offSince && !(queuedAt && queuedAt <= offSince)) {
-    throw new Refusal('module_off', 'This part of the app is switched off for your organisation.');
+    throw new Refusal('module_off', commonServerMessages.moduleOff);
   }
 }
 

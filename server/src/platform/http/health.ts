@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@gig/core/errors';
 import { route } from '@gig/core/route';
+import { commonServerMessages } from '@gig/core/serverMessages';
 import * as z from 'zod';
 import { watchForDamage } from '../db/soundness.ts';
 import type { Api } from './api.ts';
@@ -18,7 +19,7 @@ const health = route({
 async function inTime(check: Promise<unknown>): Promise<void> {
   const checked = new AbortController();
   const late = sleep(ANSWER_WITHIN_MS, undefined, { signal: checked.signal }).then(() => {
-    throw new Refusal('server_error', 'The database does not answer.');
+    throw new Refusal('server_error', commonServerMessages.databaseSilent);
   });
   await Promise.race([check, late]).finally(() => checked.abort());
 }
@@ -32,7 +33,7 @@ export function serveHealth(api: Api): void {
     const damage = await watch.findDamage();
     if (damage && damage !== logged) api.app.log.error(`${damage}. Restore a backup.`);
     logged = damage;
-    if (damage) throw new Refusal('server_error', 'The database is damaged. The server’s log says where.');
+    if (damage) throw new Refusal('server_error', commonServerMessages.databaseDamaged);
   }
 
   api.public(health, async () => {

@@ -4,6 +4,7 @@ import { Refusal } from '@gig/core/errors';
 import type { Member } from '@gig/core/people/schemas';
 import { ANSWER_KEPT_HOURS, type AlreadyDone } from '@gig/core/repeats';
 import { NAME_SEPARATOR } from '@gig/core/restores/lostWrites';
+import { commonServerMessages } from '@gig/core/serverMessages';
 import { plusMs, type Instant } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { JsonText } from '../db/columns.ts';
@@ -110,10 +111,7 @@ export async function holdsWrite(
 export async function requireFollowed(db: Db, member: Member, follows: string | undefined): Promise<void> {
   for (const name of follows?.split(NAME_SEPARATOR, MAX_FOLLOWED) ?? []) {
     if (await holdsWrite(db, member, name)) continue;
-    throw new Refusal(
-      'restored',
-      'The server was restored from a backup. Send the earlier writes again first.',
-    );
+    throw new Refusal('restored', commonServerMessages.restored);
   }
 }
 

@@ -1,7 +1,9 @@
-import { notFound, Refusal, type FieldMessages } from '@gig/core/errors';
+import { messageOfIssue, notFound, Refusal } from '@gig/core/errors';
 import { id, instant } from '@gig/core/fields';
+import { commonMessages } from '@gig/core/messages';
 import { ANSWER_KEPT_HOURS } from '@gig/core/repeats';
 import type { Received, Route } from '@gig/core/route';
+import type { Message } from '@gig/core/wording';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
@@ -27,12 +29,12 @@ export const writeHeaders = z.object({
 export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const parsed = schema.safeParse(input);
   if (parsed.success) return parsed.data;
-  const fields: FieldMessages = {};
-  for (const { path, message } of parsed.error.issues.slice(0, MAX_FIELD_MESSAGES)) {
-    fields[path.join('.') || 'body'] ??= message;
-  }
-  const summary = Object.entries(fields).map(([field, message]) => `${field}: ${message}`);
-  throw new Refusal('invalid', summary.join(' '), fields);
+  const fields: Record<string, Message> = {};
+  const faults = parsed.error.issues.slice(0, MAX_FIELD_MESSAGES);
+  for (const issue of faults) fields[issue.path.join('.') || 'body'] ??= messageOfIssue(issue);
+  const summary = Object.entries(fields).map(([field, { message }]) => `${field}: ${message}`);
+  const [first = commonMessages.required] = Object.values(fields);
+  throw new Refusal('invalid', { ...first, message: summary.join(' ') }, fields);
 }
 
 export function readParams(request: FastifyRequest): Record<string, string> {

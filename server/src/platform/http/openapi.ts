@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import { statusOfCode } from '@gig/core/errors';
 import { id } from '@gig/core/fields';
 import type { Route } from '@gig/core/route';
+import { reason, receivedMessage } from '@gig/core/wording';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
@@ -9,8 +10,9 @@ import { writeHeaders } from './input.ts';
 
 const errorBody = z.object({
   code: z.enum(Object.keys(statusOfCode)),
-  message: z.string(),
+  ...receivedMessage.shape,
   fields: z.record(z.string(), z.string()).optional(),
+  fieldReasons: z.record(z.string(), reason).optional().describe('The reason for each of `fields`.'),
   theirs: z.record(z.string(), z.unknown()).optional(),
 });
 

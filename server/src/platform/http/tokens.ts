@@ -1,9 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
 import { Refusal } from '@gig/core/errors';
+import { commonMessages } from '@gig/core/messages';
 import type { FastifyRequest } from 'fastify';
 
 export function signInNeeded(): Refusal {
-  return new Refusal('unauthenticated', 'Sign in to continue.');
+  return new Refusal('unauthenticated', commonMessages.signInNeeded);
 }
 
 export function newToken(): string {

@@ -1,3 +1,4 @@
+import { commonServerMessages } from '@gig/core/serverMessages';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { RateLimited } from '../http/errors.ts';
 
@@ -19,7 +20,7 @@ export class Backlog {
 
   requireRoom(orgId: string): void {
     if ((this.bytes.get(orgId) ?? 0) < MAX_BYTES) return;
-    throw new RateLimited('Your organisation has too many requests under way. Try again shortly.', RETRY_MS);
+    throw new RateLimited(commonServerMessages.tooManyUnderWay, RETRY_MS);
   }
 
   /** Counts a request until `respond` has ended, also if its client hangs up first. */

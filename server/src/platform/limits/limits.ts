@@ -5,10 +5,10 @@ type Limited = Pick<Organisation, 'id' | 'seatLimit'>;
 
 /** What one organisation may ask of a server that others share, by the names that the operator's command takes. */
 export const limits = {
-  rounds: { unit: 'rounds of repeating tasks a day', base: 500, perSeat: 24 },
-  megabytes: { unit: 'MB of new records a day', base: 20, perSeat: 0.5 },
-  punches: { unit: 'punches a day for each person', base: 2_000, perSeat: 0 },
-  seconds: { unit: 'seconds of large changes an hour', base: 20, perSeat: 0 },
+  rounds: { base: 500, perSeat: 24 },
+  megabytes: { base: 20, perSeat: 0.5 },
+  punches: { base: 2_000, perSeat: 0 },
+  seconds: { base: 20, perSeat: 0 },
 };
 
 export type LimitName = keyof typeof limits;
@@ -28,19 +28,14 @@ export async function readLimit(db: Db, organisation: Limited, name: LimitName):
   return Math.max(raised?.value ?? 0, usualLimit(organisation, name));
 }
 
-export function describeLimit(name: LimitName, limit: number): string {
-  return `${limit.toLocaleString('en')} ${limits[name].unit}`;
-}
-
-/** The words of a refusal, if `amount` is past the limit. Nothing is read while it is within the usual one. */
-export async function explainExcess(
+/** The limit, if `amount` is past it. Nothing is read while it is within the usual one. */
+export async function findPassedLimit(
   db: Db,
   organisation: Limited,
   name: LimitName,
   amount: number,
-): Promise<string | undefined> {
+): Promise<number | undefined> {
   if (amount <= usualLimit(organisation, name)) return undefined;
   const limit = await readLimit(db, organisation, name);
-  if (amount <= limit) return undefined;
-  return `Your organisation’s limit is ${describeLimit(name, limit)}. Whoever runs this server can raise it.`;
+  return amount > limit ? limit : undefined;
 }

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@gig/core/days';
 import { Refusal } from '@gig/core/errors';
 import type { Route } from '@gig/core/route';
+import { commonServerMessages } from '@gig/core/serverMessages';
 import type { Instant } from '@gig/core/zone';
 import { LRUCache } from 'lru-cache';
 import { isSqlite } from '../db/planning.ts';
@@ -8,7 +9,7 @@ import { LONG_WRITE_MS, workedMs } from '../db/turns.ts';
 import type { Writing } from '../http/context.ts';
 import { RateLimited } from '../http/errors.ts';
 import { meterInserts } from './insertMeter.ts';
-import { explainExcess, type LimitName } from './limits.ts';
+import { findPassedLimit, type LimitName } from './limits.ts';
 
 const REMEMBERED_COUNTS = 50_000;
 /** A write's key, and whatever else of it the meter does not see. */
@@ -77,8 +78,8 @@ export class Usage {
     if (own <= MB_FOR_EVERYBODY || route.method === 'DELETE') return;
     const used = Math.max(own, this.megabytes.read(organisation.id, now));
     if (!route.queued) return this.require(writing, 'megabytes', used);
-    const excess = await explainExcess(db, organisation, 'megabytes', used);
-    if (excess) throw new Refusal('limit_reached', `${excess} Or try again tomorrow.`);
+    const limit = await findPassedLimit(db, organisation, 'megabytes', used);
+    if (limit) throw new Refusal('limit_reached', commonServerMessages.megabytesLimitToday({ count: limit }));
   }
 
   /** Counts any other write, or a part of one. */
@@ -110,7 +111,8 @@ export class Usage {
     name: Exclude<LimitName, 'rounds'>,
     amount: number,
   ): Promise<void> {
-    const excess = await explainExcess(db, caller.organisation, name, amount);
-    if (excess) throw new RateLimited(excess, this[name].msLeft(now));
+    const limit = await findPassedLimit(db, caller.organisation, name, amount);
+    if (limit)
+      throw new RateLimited(commonServerMessages[`${name}Limit`]({ count: limit }), this[name].msLeft(now));
   }
 }

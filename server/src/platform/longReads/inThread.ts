@@ -1,5 +1,5 @@
 import { workerData } from 'node:worker_threads';
-import { Refusal } from '@gig/core/errors';
+import { Refusal, type ErrorBody } from '@gig/core/errors';
 import { move } from 'piscina';
 import { openReader, type DatabasePlace } from '../db/reader.ts';
 import type { Reading } from '../http/context.ts';
@@ -13,7 +13,7 @@ export interface ReadJob extends Omit<Reading, 'db'> {
 }
 
 /** A refusal travels as plain values, since an error loses its class between threads. */
-export type Outcome = Uint8Array | ConstructorParameters<typeof Refusal>;
+export type Outcome = Uint8Array | ErrorBody;
 
 /** Gives what a reading thread does with each job. It reads one snapshot, so hours approved meanwhile count once. */
 export async function openThread(modules: Modules): Promise<(job: ReadJob) => Promise<Outcome>> {
@@ -29,7 +29,7 @@ export async function openThread(modules: Modules): Promise<(job: ReadJob) => Pr
       // Encoded here, so that the main thread has only to pass the bytes on.
       return move(new TextEncoder().encode(text)) as Uint8Array;
     } catch (error) {
-      if (error instanceof Refusal) return [error.code, error.message, error.fields];
+      if (error instanceof Refusal) return error.toBody();
       throw error;
     }
   };

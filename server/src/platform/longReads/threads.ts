@@ -1,4 +1,5 @@
 import { Refusal } from '@gig/core/errors';
+import { commonServerMessages } from '@gig/core/serverMessages';
 import { Piscina } from 'piscina';
 import { Lanes } from '../db/lanes.ts';
 import type { DatabasePlace } from '../db/reader.ts';
@@ -92,13 +93,13 @@ export class LongReads {
     const orgId = caller.organisation.id;
     stepAside();
     return this.threadsOf.run(orgId, async () => {
-      if (reply.raw.destroyed) throw new Refusal('server_error', 'Nobody waits for this answer any more.');
+      if (reply.raw.destroyed) throw new Refusal('server_error', commonServerMessages.clientGone);
       // Answers may have piled up unsent while this waited. A file that has begun is finished.
       if (!reply.raw.headersSent) this.backlog.requireRoom(orgId);
       this.pool ??= startPool(this.services.settings, this.threadEntry);
       const outcome = await this.pool.run({ place: this.registered.indexOf(read), caller, now, query });
       if (outcome instanceof Uint8Array) return outcome;
-      throw new Refusal(...outcome);
+      throw Refusal.from(outcome);
     });
   }
 }

@@ -1,3 +1,4 @@
+import { attendanceMessages } from '@gig/core/attendance/messages';
 import type { AttendanceRecord, RecordDetail, RecordTimes } from '@gig/core/attendance/schemas';
 import {
   checkOutForm,
@@ -130,7 +131,7 @@ export function CorrectionSheet({ record, suggested, addsCheckOut, onClose }: Co
   const form = useForm(addsCheckOut ? checkOutForm : timesForm, initial, async (typed) => {
     const { inAt, outAt } = fromTypedTimes(typed, timeZone, shown);
     if (inAt === opened.inAt && outAt === opened.outAt && typed.branchId === branchId)
-      throw new Refusal('invalid', t('attendance.form.unchanged'));
+      throw new Refusal('invalid', attendanceMessages.unchanged);
     await save({ inAt, outAt: outAt ?? undefined, branchId: typed.branchId }, async (edit) => {
       const saved = await saveCorrection(opened, { ...edit, reason: typed.reason });
       const isGone = isOutOfSight(saved.branchId);

@@ -23,7 +23,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout';
 import { joinFacts } from '../../../locales/format';
-import { ruleMessage } from '../../../locales/i18n';
+import { wordFirstIssue } from '../../../locales/messages';
 import { useToday } from '../../../services/clock';
 import { explain } from '../../../services/api/http';
 import { useRequestsOf } from '../../../services/leave/requests';
@@ -89,7 +89,7 @@ export function LeavePreview({
   if (!typed.startDate || !typed.endDate) return null;
   const { data, error } = leaveDates.safeParse(typed);
   if (data) return <Outcome {...props} dates={data} />;
-  return <Callout tone="danger" message={ruleMessage(error.issues[0]?.message ?? '')} />;
+  return <Callout tone="danger" message={wordFirstIssue(error)} />;
 }
 
 /** How many days the sickness gives back, and what stays of the leave. */
@@ -103,7 +103,7 @@ export function SicknessPreview({
   const { t } = useTranslation();
   if (!typed.startDate || !typed.endDate) return null;
   const { data, error } = sickness.safeParse(typed);
-  if (!data) return <Callout tone="danger" message={ruleMessage(error.issues[0]?.message ?? '')} />;
+  if (!data) return <Callout tone="danger" message={wordFirstIssue(error)} />;
   let days: number;
   try {
     days = daysOf(splitBySickness(toCountedLeave(request), data).sick);

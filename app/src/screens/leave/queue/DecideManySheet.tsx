@@ -9,7 +9,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
 import { joinFacts } from '../../../locales/format';
-import { ruleMessage } from '../../../locales/i18n';
+import { wordMessage } from '../../../locales/messages';
 import { useAttempt } from '../../../services/api/useAttempt';
 import { useToday } from '../../../services/clock';
 import { decideMany } from '../../../services/leave/requests';
@@ -34,7 +34,7 @@ function SkippedSheet({ requests, status, items, skipped, onClose }: Props & Dec
       onClose={onClose}
     >
       <GroupedList>
-        {skipped.map(({ id, message }) => {
+        {skipped.map(({ id, ...why }) => {
           const request = requests.find((each) => each.id === id);
           return (
             <ListRow
@@ -43,7 +43,7 @@ function SkippedSheet({ requests, status, items, skipped, onClose }: Props & Dec
               tone="warning"
               title={joinFacts(request?.displayName, request && describeSpan(request, today))}
             >
-              <Text variant="secondary">{ruleMessage(message)}</Text>
+              <Text variant="secondary">{wordMessage(why)}</Text>
             </ListRow>
           );
         })}

@@ -12,7 +12,7 @@ import { ClashChoice, type Clash } from '../../../components/form/ClashChoice';
 import { Column, Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { showFailure, showToast } from '../../../components/Toast';
-import { ruleMessage } from '../../../locales/i18n';
+import { wordMessage } from '../../../locales/messages';
 import { go } from '../../../navigation/go';
 import { useAttempt } from '../../../services/api/useAttempt';
 import { isWriteOf, type QueuedWrite } from '../../../services/queue/queuedWrite';
@@ -104,7 +104,7 @@ function Conflict({ write, task }: { write: QueuedWrite; task: NamedTask | undef
   return (
     <Callout
       tone="warning"
-      title={ruleMessage(write.failure?.message ?? '')}
+      title={write.failure ? wordMessage(write.failure) : ''}
       message={t('tasks.conflict.yours', { label: write.label })}
     >
       <WrittenFields write={write} />

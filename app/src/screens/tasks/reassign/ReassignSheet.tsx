@@ -1,5 +1,6 @@
 import { invalidField } from '@gig/core/errors';
 import { inNameOrder } from '@gig/core/names';
+import { tasksMessages } from '@gig/core/tasks/messages';
 import { workFields, type HintQuery, type Names, type Task } from '@gig/core/tasks/schemas';
 import { dayIn } from '@gig/core/zone';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -132,7 +133,7 @@ export function ReassignSheet({ tasks, fromMemberId, suggestedId, onDone, onClos
   const replacedId = chosen === EVERYBODY ? undefined : chosen;
 
   async function give(assigneeIds: string[]): Promise<void> {
-    if (!chosen) throw invalidField('from', t('tasks.bulk.chooseFrom'));
+    if (!chosen) throw invalidField('from', tasksMessages.chooseFrom);
     await apply({ assigneeIds, fromMemberId: replacedId });
   }
 

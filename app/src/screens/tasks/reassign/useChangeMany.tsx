@@ -7,7 +7,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
 import { formatMoment, joinFacts } from '../../../locales/format';
-import { ruleMessage } from '../../../locales/i18n';
+import { wordMessage } from '../../../locales/messages';
 import { useZone } from '../../../services/clock';
 import { changeMany } from '../../../services/tasks/writes';
 
@@ -45,10 +45,10 @@ export function useChangeMany(tasks: readonly Task[], onDone: () => void): Chang
       footer={<Button label={t('common.done')} onPress={onDone} />}
       onClose={onDone}
     >
-      {outcome.skipped.map(({ id, message }) => (
+      {outcome.skipped.map(({ id, ...why }) => (
         <Column key={id} gap="none">
           <Text variant="rowTitle">{nameOf(id)}</Text>
-          <Text variant="secondary">{ruleMessage(message)}</Text>
+          <Text variant="secondary">{wordMessage(why)}</Text>
         </Column>
       ))}
     </Sheet>

@@ -1,0 +1,40 @@
+import { accountsMessages } from './accounts/messages.ts';
+import { accountsServerMessages } from './accounts/serverMessages.ts';
+import { attendanceMessages } from './attendance/messages.ts';
+import { attendanceServerMessages } from './attendance/serverMessages.ts';
+import { branchesMessages } from './branches/messages.ts';
+import { branchesServerMessages } from './branches/serverMessages.ts';
+import { deletionMessages } from './deletion/messages.ts';
+import { deletionServerMessages } from './deletion/serverMessages.ts';
+import { leaveMessages } from './leave/messages.ts';
+import { leaveServerMessages } from './leave/serverMessages.ts';
+import { commonMessages } from './messages.ts';
+import { noticesMessages } from './notices/messages.ts';
+import { orgsMessages } from './orgs/messages.ts';
+import { orgsServerMessages } from './orgs/serverMessages.ts';
+import { peopleMessages } from './people/messages.ts';
+import { peopleServerMessages } from './people/serverMessages.ts';
+import { reportsServerMessages } from './reports/serverMessages.ts';
+import { commonServerMessages } from './serverMessages.ts';
+import { streamServerMessages } from './stream/serverMessages.ts';
+import { tasksMessages } from './tasks/messages.ts';
+import { tasksServerMessages } from './tasks/serverMessages.ts';
+import { timeMessages } from './time/messages.ts';
+import { timeServerMessages } from './time/serverMessages.ts';
+
+/** Every message by its module, which is what a translation has to cover. */
+export const allMessages = {
+  accounts: { ...accountsMessages, ...accountsServerMessages },
+  attendance: { ...attendanceMessages, ...attendanceServerMessages },
+  branches: { ...branchesMessages, ...branchesServerMessages },
+  common: { ...commonMessages, ...commonServerMessages },
+  deletion: { ...deletionMessages, ...deletionServerMessages },
+  leave: { ...leaveMessages, ...leaveServerMessages },
+  notices: noticesMessages,
+  orgs: { ...orgsMessages, ...orgsServerMessages },
+  people: { ...peopleMessages, ...peopleServerMessages },
+  reports: reportsServerMessages,
+  stream: streamServerMessages,
+  tasks: { ...tasksMessages, ...tasksServerMessages },
+  time: { ...timeMessages, ...timeServerMessages },
+};

@@ -1,0 +1,18 @@
+import { defineMessages } from '../wording.ts';
+
+export const peopleServerMessages = defineMessages('people', {
+  inviteToOthersBranch: 'You can only invite people to your own branches.',
+  inviteWithNoBranch: 'You can only invite people to your own branches, and you manage none yet.',
+  chooseBranch: 'Choose a branch.',
+  inviteWorkersOnly: 'A manager can only invite workers.',
+  wrongCode: 'This code is wrong, used or expired. Ask your manager for a new one.',
+  alreadyMember: 'You already belong to this organisation.',
+  seatLimit: 'Seat limit reached',
+  lastOwner: 'Make somebody else an Owner first.',
+  moveOutsideBranches: 'You can only move people in and out of your own branches.',
+  homeBranchNotYours: 'Only an Owner, or a manager of their home branch, can change it.',
+  ownerChangesManagers: 'Only an Owner can change a manager or an Owner.',
+  ownerChangesRoles: 'Only an Owner can change roles.',
+  erased: 'This person’s account has been erased.',
+  notTheirBranch: 'Choose one of this person’s branches.',
+});
