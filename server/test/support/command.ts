@@ -14,6 +14,7 @@ export async function installation(t, settings = {}, [program, ...lead] = fromSo
   const dataDir = path.join(folder, 'data');
   const env = {
     PATH: process.env.PATH,
+    NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE,
     PORT: '0',
     DATA_DIR: dataDir,
     DATABASE_URL: databaseUrl,

@@ -38,14 +38,19 @@ export function clientFor(server, { token, orgId } = {}) {
   };
 }
 
-export async function signUp(server, displayName = 'Sam Okafor') {
+async function newPerson(server, displayName, makeAccount) {
   const email = `person${(accounts += 1)}.${Math.random().toString(36).slice(2, 8)}@example.com`;
-  const { token, user } = await clientFor(server).post('/auth/signup', {
-    email,
-    password: PASSWORD,
-    displayName,
-  });
+  const { token, user } = await makeAccount({ email, password: PASSWORD, displayName });
   return { ...clientFor(server, { token }), token, user, email, password: PASSWORD, name: displayName };
+}
+
+export function signUp(server, displayName = 'Sam Okafor') {
+  return newPerson(server, displayName, (fields) => clientFor(server).post('/auth/signup', fields));
+}
+
+/** Signing up hashes a password, which takes longer than most tests. A stand-in can add the account without that. */
+function somebodyNew(server, displayName) {
+  return server.addAccount ? newPerson(server, displayName, server.addAccount) : signUp(server, displayName);
 }
 
 function asMember(server, person, member) {
@@ -53,12 +58,12 @@ function asMember(server, person, member) {
   return { ...person, ...clientFor(server, { token: person.token, orgId }), id, orgId, member };
 }
 
-/** An organisation with its Owner, made through the API. */
+/** An organisation with its Owner. */
 export async function foundCompany(
   server,
   { name = 'Harbour Security', timeZone = 'UTC', modules, seats } = {},
 ) {
-  const founder = await signUp(server, 'Olivia Hart');
+  const founder = await somebodyNew(server, 'Olivia Hart');
   const { id } = await founder.post('/orgs', { name, timeZone });
   const owner = asMember(server, founder, (await founder.get('/me')).memberships[0].member);
   if (modules) await owner.patch('', { modules });
@@ -72,7 +77,7 @@ export async function foundCompany(
     /** Invites and joins somebody. `branch` is needed once the organisation has one. */
     async hire(role, { branch, name: displayName } = {}) {
       const { code } = await owner.post('invites', { role, branchId: branch?.id });
-      const person = await signUp(server, displayName ?? (role === 'worker' ? 'Wes Amari' : 'Mina Patel'));
+      const person = await somebodyNew(server, displayName ?? (role === 'worker' ? 'Wes Amari' : 'Mina Patel'));
       return asMember(server, person, await person.post('/invites/redeem', { code }));
     },
   };

@@ -13,6 +13,7 @@ import { completeErasures } from '../../src/modules/deletion/job.ts';
 import { runJobs } from '../../src/platform/jobs.ts';
 import { readSettings } from '../../src/platform/settings.ts';
 import { servicesOf } from '../../src/services.ts';
+import { addAccount } from './accounts.ts';
 
 const scratchRoot = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();
 
@@ -120,6 +121,7 @@ export async function startStandIn({ now, scratch, listenOn = 0, ...settings } =
       });
       await completeErasures(services);
     },
+    addAccount: (fields) => addAccount(services, fields),
     setSeats: (orgId, seatLimit) =>
       store.write({ orgId }, ({ db }) =>
         db.updateTable('organisations').set({ seatLimit }).where('id', '=', orgId).execute(),
