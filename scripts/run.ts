@@ -3,11 +3,13 @@ import path from 'node:path';
 
 export const root = path.resolve(import.meta.dirname, '..');
 
-const toolEnv = {
+export const toolEnv = {
   // app/.env holds the keys of a phone build, which must not reach the web app.
   EXPO_NO_DOTENV: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
+  // Hundreds of processes and threads load the same code, and would each strip its types and compile it again.
+  NODE_COMPILE_CACHE: path.join(root, 'node_modules/.cache/node'),
   PATH: path.join(root, 'node_modules/.bin') + path.delimiter + process.env.PATH,
 };
 

@@ -60,8 +60,11 @@ test('installed from npm pack, the command serves the app and takes a check-in',
   await requireWorking(t, project);
 });
 
-test('installed from a git URL, it does the same', async (t) => {
-  const project = emptyProject(t);
-  await npm(project, 'install', `git+${pathToFileURL(root)}`);
-  await requireWorking(t, project);
-});
+// It installs every package and builds the web app once more, in a clone.
+if (process.env.FULL_MATRIX) {
+  test('installed from a git URL, it does the same', async (t) => {
+    const project = emptyProject(t);
+    await npm(project, 'install', `git+${pathToFileURL(root)}`);
+    await requireWorking(t, project);
+  });
+}

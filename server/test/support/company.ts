@@ -77,7 +77,10 @@ export async function foundCompany(
     /** Invites and joins somebody. `branch` is needed once the organisation has one. */
     async hire(role, { branch, name: displayName } = {}) {
       const { code } = await owner.post('invites', { role, branchId: branch?.id });
-      const person = await somebodyNew(server, displayName ?? (role === 'worker' ? 'Wes Amari' : 'Mina Patel'));
+      const person = await somebodyNew(
+        server,
+        displayName ?? (role === 'worker' ? 'Wes Amari' : 'Mina Patel'),
+      );
       return asMember(server, person, await person.post('/invites/redeem', { code }));
     },
   };

@@ -1,0 +1,3 @@
+import { buildWebApp } from './setup.ts';
+
+await buildWebApp(...process.argv.slice(2));
