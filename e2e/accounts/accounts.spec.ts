@@ -244,7 +244,7 @@ mailing(
 
 test('signing out with no signal ends the sign-in once there is one', async ({ server, open }) => {
   const { owner } = await foundCompany(server);
-  const page = await open(owner, '/settings');
+  const page = await open(owner, '/settings', { installed: true });
   await expect(button(page, 'Sign out')).toBeVisible();
   await page.context().setOffline(true);
   await button(page, 'Sign out').click();

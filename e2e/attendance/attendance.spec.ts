@@ -93,9 +93,8 @@ test('acceptance check 7: an offline check-in is pending, then reaches the log w
 }) => {
   const { worker, manager } = await staffedSite(server);
   const log = await open(manager, '/attendance', { ...DESKTOP, now: NOW });
-  const page = await open(worker, '/', standing(80));
+  const page = await open(worker, '/', { ...standing(80), installed: true });
   await expect(state(page)).toContainText('Not checked in');
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
   server.dropStreams();
   await sectionTab(page, 'Attendance').click();

@@ -1,4 +1,14 @@
-import { button, DESKTOP, expect, field, PHONE, sectionTab, shown, test } from '../support/fixtures.ts';
+import {
+  button,
+  DESKTOP,
+  expect,
+  field,
+  PHONE,
+  sectionTab,
+  shown,
+  SMALL_PHONE,
+  test,
+} from '../support/fixtures.ts';
 import {
   createOrganisation,
   expectPayroll,
@@ -10,7 +20,6 @@ import {
   logShift,
   pick,
   sheet,
-  SMALL_PHONE,
   standAt,
   startWeek,
   submitWeek,
@@ -25,6 +34,7 @@ const MALL = { name: 'Northgate Mall', lat: 51.55, lng: -0.1, typed: '51,55 -0,1
 const HILL = { name: 'Hilltop Data Centre', lat: 51.6, lng: -0.2, typed: '51.6° N, 0.2° W', start: '7' };
 const [OWNER, MANAGER] = ['Olivia Hart', 'Mina Patel'];
 const [KOFI, ZOE, TOMAS] = ['Kofi Mensah', 'Zoë Brandt', 'Tomás Silva'];
+const INSTALLED = { ...SMALL_PHONE, installed: true };
 
 /** 21:55–06:00 and 22:00–06:00, and 22:20–06:05, each less 30 minutes; 06:58–15:00 less 45. */
 const HOURS = { [KOFI]: '15.08', [ZOE]: '7.25', [TOMAS]: '7.28' };
@@ -63,7 +73,7 @@ test('a security firm lives a week of night shifts, from an empty server to payr
   await finish(desk, 'Save');
   await goTo(mina, 'People');
   const kofi = await join(week, KOFI, await invite(mina, 'Kofi', { site: DOCK }), SMALL_PHONE);
-  const zoe = await join(week, ZOE, await invite(mina, 'Zoë', { site: MALL }), SMALL_PHONE);
+  const zoe = await join(week, ZOE, await invite(mina, 'Zoë', { site: MALL }), INSTALLED);
   const tomas = await join(week, TOMAS, await invite(mina, 'Tomás', { site: HILL }), SMALL_PHONE);
   await expect(shown(desk, '5 of 5')).toBeVisible();
 
@@ -228,7 +238,7 @@ test('a firm with only time logging lives a week, from an empty server to payrol
   }
   await goTo(desk, 'People');
   const kofi = await join(week, KOFI, await invite(desk, 'Kofi'), SMALL_PHONE);
-  const zoe = await join(week, ZOE, await invite(desk, 'Zoë'), SMALL_PHONE);
+  const zoe = await join(week, ZOE, await invite(desk, 'Zoë'), INSTALLED);
   const hoursOnHome = (page) => visible(page, 'figure:Hours this week');
 
   await test.step('One worker uses the timer on Home, and the other types hours with no signal', async () => {

@@ -64,7 +64,7 @@ test('a worker sees days off, overlaps and the balance before sending, loses not
   await owner.post('holidays', { date: MONDAY, name: 'Harbour Day' });
   await allow(owner, 4);
   await record(owner, worker, '2026-06-22');
-  const page = await open(worker, '/leave', { now });
+  const page = await open(worker, '/leave', { now, installed: true });
   await expect(page.getByTestId('balance:annual')).toContainText('3 days leftAllowed4Taken1Pending0');
   await expect(page.getByTestId('balance:sick')).toContainText('0 days taken');
 

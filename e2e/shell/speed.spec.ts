@@ -12,12 +12,8 @@ const ON_SITE = {
   geolocation: { latitude: SITE.lat, longitude: SITE.lng, accuracy: 12 },
 };
 
-/** A browser that has not opened the app yet. It has no service worker, which would answer before any route. */
-async function openBlank(open, person) {
-  const page = await open(person, '/icon-192.png', ON_SITE);
-  await page.addInitScript(() => delete Navigator.prototype.serviceWorker);
-  return page;
-}
+/** A browser that has not opened the app yet. */
+const openBlank = (open, person) => open(person, '/icon-192.png', ON_SITE);
 
 test.beforeEach(({ server }) => server.setClock(NOW));
 
@@ -136,7 +132,7 @@ test('the task board asks for no people until its filter is opened, and names th
 
 test('a manager who has seen the tasks can assign one with no connection', async ({ server, open }) => {
   const { worker, manager } = await staffedSite(server);
-  const page = await open(manager, '/tasks', { now: NOW });
+  const page = await open(manager, '/tasks', { now: NOW, installed: true });
   await expect.poll(() => page.evaluate(() => localStorage.getItem('cache'))).toContain('/members');
   await page.context().setOffline(true);
   await button(page, 'New task').first().click();

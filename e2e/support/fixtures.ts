@@ -6,11 +6,16 @@ export { expect };
 export { foundCompany, PASSWORD, signUp, SITE } from '../../server/test/support/company.ts';
 
 export const WEB_DIR = path.resolve(import.meta.dirname, '../../app/dist');
+export const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
 export const PHONE = { viewport: { width: 390, height: 844 } };
 export const DESKTOP = { viewport: { width: 1360, height: 900 } };
+/** Before a release every combination runs, where CI takes a fixed sample. */
+export const FULL_MATRIX = process.env.FULL_MATRIX === '1';
 
 // The browser itself reports every refused or failed request, which tests cause on purpose.
 const NETWORK_NOISE = /^Failed to load resource/;
+
+const storeToken = (token) => localStorage.setItem('session-token', token);
 
 export const test = base.extend({
   /** The real server with the built app, on data of this test's own. */
@@ -24,18 +29,15 @@ export const test = base.extend({
   /**
    * Opens the app in a browser of its own, signed in as `person` if there is one. `now` starts the browser's clock
    * there, and other options go to Playwright's context. A console error or warning fails the test.
+   *
+   * A test that goes offline asks for `installed`, which waits until the service worker holds the app. Other browsers
+   * have none, as over plain HTTP: it costs a second each time, and would answer before any `page.route`.
    */
   open: async ({ browser, server }, use) => {
     const contexts = [];
     const complaints = [];
-    await use(async (person, address = '/', { now, ...options } = {}) => {
-      const localStorage = person ? [{ name: 'session-token', value: person.token }] : [];
-      const context = await browser.newContext({
-        ...PHONE,
-        baseURL: server.url,
-        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
-        ...options,
-      });
+    await use(async (person, address = '/', { now, installed = false, ...options } = {}) => {
+      const context = await browser.newContext({ ...PHONE, baseURL: server.url, ...options });
       contexts.push(context);
       context.on('weberror', (error) => complaints.push(error.error().stack));
       context.on('console', (message) => {
@@ -44,8 +46,13 @@ export const test = base.extend({
         if (isComplaint) complaints.push(message.text());
       });
       if (now) await context.clock.install({ time: new Date(now) });
+      if (!installed) await context.addInitScript(() => delete Navigator.prototype.serviceWorker);
       const page = await context.newPage();
+      // Playwright's `storageState` would start another page, with a process of its own, just to store this.
+      const signIn = person && (await page.addInitScript(storeToken, person.token));
       await page.goto(address);
+      await signIn?.dispose();
+      if (installed) await page.waitForFunction(() => navigator.serviceWorker.controller);
       return page;
     });
     for (const context of contexts) await context.close();

@@ -2,8 +2,6 @@ import { readFile } from 'node:fs/promises';
 import { north } from '../../server/test/support/attendance.ts';
 import { button, expect, field, PASSWORD, sectionTab, shown } from './fixtures.ts';
 
-export const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
-
 const DATES = { Mon: '08', Tue: '09', Wed: '10', Thu: '11', Fri: '12', Sat: '13', Sun: '14', nextMon: '15' };
 /** How often a screen reads the clock. */
 const TICK_MS = 15_000;

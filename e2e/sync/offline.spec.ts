@@ -11,6 +11,7 @@ const TODAY = 'from=2026-06-08&to=2026-06-08';
 const WRITES = { match: /^(POST|PATCH) \/orgs\/.*(attendance|time-entries)/ };
 const ON_SITE = {
   now: at('08:00'),
+  installed: true,
   permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],
   geolocation: { latitude: SITE.lat, longitude: SITE.lng, accuracy: 12 },
 };
@@ -22,7 +23,6 @@ const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 const waiting = (page, count) => button(page, new RegExp(`^${count} items? waiting`));
 
 async function whenKeptOffline(page, routes) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
   for (const route of routes)
     await expect.poll(() => page.evaluate(() => localStorage.cache)).toContain(`"/orgs/:org/${route}"`);
 }

@@ -83,7 +83,7 @@ test('an offline edit shows both texts after sync, keeps both steps, and is not 
 }) => {
   const { owner, manager, assign } = await crew(server);
   const { id } = await assign('Gate');
-  const page = await open(manager, `/tasks/${id}`);
+  const page = await open(manager, `/tasks/${id}`, { installed: true });
   await button(page, 'Edit task').click();
   await page.context().setOffline(true);
   server.dropStreams();

@@ -111,7 +111,7 @@ test('offline, a worker opens tasks never visited, edits chain, and a conflict s
 }) => {
   const { manager, wes, assign } = await crew(server);
   const [gate, lamp] = [await assign('Fix the gate'), await assign('Change the lamp')];
-  const page = await open(wes, '/tasks');
+  const page = await open(wes, '/tasks', { installed: true });
   await expect(card(page, gate.title)).toBeVisible();
   await page.context().setOffline(true);
   server.dropStreams();

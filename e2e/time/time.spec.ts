@@ -144,7 +144,7 @@ test('a timer survives a restart, and a forgotten one is held until it is fixed'
 test('a timer, an entry and the submission made offline arrive in order', async ({ server, open }) => {
   const worker = await (await foundCompany(server)).hire('worker');
   await log(worker, '09:00', '10:00');
-  const page = await open(worker, '/time', { now: NOW });
+  const page = await open(worker, '/time', { now: NOW, installed: true });
   await expect(total(page)).toHaveText('1.00 h');
   await expect(button(page, 'Start timer')).toBeEnabled();
   await page.context().setOffline(true);
