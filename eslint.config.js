@@ -2,6 +2,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
 import { coreRules } from './eslint/core.js';
+import { messageRules } from './eslint/messages.js';
 import { serverRules } from './eslint/server.js';
 
 const forbidImports = (files, group, message) => ({
@@ -39,6 +40,7 @@ export default defineConfig(
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   coreRules,
   serverRules,
+  messageRules,
   forbidImports(['app/src/**'], ['**/server/**'], 'The app shares code with the server only through core.'),
   forbidImports(
     ['app/src/components/**'],

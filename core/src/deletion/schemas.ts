@@ -8,7 +8,7 @@ import { deletionMessages } from './messages.ts';
 
 export const WITHDRAWAL_DAYS = 7;
 
-const scope = z.enum(['me', 'organisation'], 'Choose "me" or "organisation".');
+const scope = z.enum(['me', 'organisation'], saying(deletionMessages.chooseScope));
 export type DeletionScope = z.output<typeof scope>;
 
 export const deletionRequest = z.object({
