@@ -31,20 +31,22 @@ export function isSubmittable({ status, end, held }: TimeEntry): boolean {
   return (status === 'draft' || status === 'rejected') && end !== null && !held;
 }
 
-function minutesOf(week: readonly TimeEntry[], groupIds: readonly string[]): number {
-  return sumMinutes(week.filter(({ groupId }) => groupIds.includes(groupId)));
+function piecesOf(week: readonly TimeEntry[], groupIds: readonly string[]): TimeEntry[] {
+  const wanted = new Set(groupIds);
+  return week.filter(({ groupId }) => wanted.has(groupId));
 }
 
 /** It names entries and not pieces, as a piece that is not synced yet has no id. */
 export function shownForSubmission(week: readonly TimeEntry[]): NonNullable<Submission['seen']> {
   const groupIds = [...new Set(week.filter(isSubmittable).map(({ groupId }) => groupId))];
-  return { groupIds, minutes: minutesOf(week, groupIds) };
+  return { groupIds, minutes: sumMinutes(piecesOf(week, groupIds)) };
 }
 
 export function entriesToSubmit(week: readonly TimeEntry[], { seen }: Pick<Submission, 'seen'>): TimeEntry[] {
   if (!seen) return week.filter(isSubmittable);
-  if (minutesOf(week, seen.groupIds) !== seen.minutes) throw changedMeanwhile();
-  return week.filter((entry) => isSubmittable(entry) && seen.groupIds.includes(entry.groupId));
+  const shown = piecesOf(week, seen.groupIds);
+  if (sumMinutes(shown) !== seen.minutes) throw changedMeanwhile();
+  return shown.filter(isSubmittable);
 }
 
 export const SUBMITTED = { status: 'submitted', reviewedBy: null, comment: '' } as const;

@@ -17,6 +17,7 @@ import searchFolding from './015-search-folding.ts';
 import erasure from './016-erasure.ts';
 import limits from './017-limits.ts';
 import clocks from './018-clocks.ts';
+import shortScans from './019-short-scans.ts';
 
 /**
  * In order. A released migration never changes: add another. So that live code cannot change one either, it imports no
@@ -41,4 +42,5 @@ export const migrations: Migrations = {
   '016-erasure': erasure,
   '017-limits': limits,
   '018-clocks': clocks,
+  '019-short-scans': shortScans,
 };

@@ -1,5 +1,7 @@
 import { DAY_MS } from '@gig/core/days';
 import { msBetween, plusMs, type Instant } from '@gig/core/zone';
+import { sql } from 'kysely';
+import { forgetRows } from '../../platform/db/forgetting.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Transaction } from '../../platform/db/store.ts';
 import type { Session } from '../../platform/http/context.ts';
@@ -76,8 +78,6 @@ export async function endOtherSessions(
 
 /** Sign-ins and sign-in links. */
 export async function forgetExpiredSessions({ store, now }: Services): Promise<void> {
-  await store.write({ name: 'sessions' }, async ({ db }) => {
-    await db.deleteFrom('sessions').where('expiresAt', '<=', now()).execute();
-    await db.deleteFrom('signInLinks').where('expiresAt', '<=', now()).execute();
-  });
+  for (const table of ['sessions', 'signInLinks'] as const)
+    await forgetRows(store, table, 'tokenHash', sql`"expiresAt" <= ${now()}`);
 }

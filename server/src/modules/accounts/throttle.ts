@@ -2,6 +2,8 @@ import { hash } from 'node:crypto';
 import { accountsServerMessages } from '@gig/core/accounts/serverMessages';
 import { MINUTE_MS } from '@gig/core/days';
 import { msBetween, plusMs } from '@gig/core/zone';
+import { sql } from 'kysely';
+import { forgetRows } from '../../platform/db/forgetting.ts';
 import { RateLimited } from '../../platform/http/errors.ts';
 import type { Services } from '../../platform/services.ts';
 
@@ -95,5 +97,5 @@ export async function limitGuesses<Result>(
 }
 
 export async function forgetOldAttempts({ store, now }: Services): Promise<void> {
-  await store.write(LOCK, ({ db }) => db.deleteFrom('attempts').where('resetAt', '<=', now()).execute());
+  await forgetRows(store, 'attempts', 'keyHash', sql`"resetAt" <= ${now()}`);
 }

@@ -7,13 +7,11 @@ import {
   type PreferenceChanges,
 } from '@gig/core/notices/schemas';
 import { plusMs } from '@gig/core/zone';
+import { sql } from 'kysely';
+import { forgetRows } from '../../platform/db/forgetting.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import type { Services } from '../../platform/services.ts';
 import { readPreferences } from './queries.ts';
-
-/** Keeps each write short, as check-ins wait for the same writer. */
-const FORGOTTEN_PER_WRITE = 100;
-const WRITES_PER_RUN = 50;
 
 export async function markRead(
   { db, caller, now }: Writing,
@@ -41,16 +39,6 @@ export async function changePreferences(
   return preferences;
 }
 
-export async function forgetOldNotices({ store, now }: Services): Promise<void> {
-  for (let writes = 0; writes < WRITES_PER_RUN; writes += 1) {
-    const { numDeletedRows } = await store.write({ name: 'notices' }, ({ db }) => {
-      const old = db
-        .selectFrom('notices')
-        .select('id')
-        .where('createdAt', '<', plusMs(now(), -NOTICE_KEPT_DAYS * DAY_MS))
-        .limit(FORGOTTEN_PER_WRITE);
-      return db.deleteFrom('notices').where('id', 'in', old).executeTakeFirstOrThrow();
-    });
-    if (numDeletedRows < FORGOTTEN_PER_WRITE) return;
-  }
+export function forgetOldNotices({ store, now }: Services): Promise<void> {
+  return forgetRows(store, 'notices', 'id', sql`"createdAt" < ${plusMs(now(), -NOTICE_KEPT_DAYS * DAY_MS)}`);
 }

@@ -17,7 +17,7 @@ const CHARACTERS_PER_WRITE = 30_000;
 const ROUND_COST = 1000;
 const ASSIGNEE_COST = 100;
 
-export function toSeries({ since, nextDueAt, lookedAt, ...row }: SeriesRow): Series {
+export function toSeries({ since, nextDueAt, lookedAt, weeklyRounds, ...row }: SeriesRow): Series {
   return {
     ...row,
     assigneeIds: JSON.parse(row.assigneeIds) as Series['assigneeIds'],

@@ -1,14 +1,13 @@
 import { Refusal } from '@gig/core/errors';
 import { commonServerMessages } from '@gig/core/serverMessages';
 import type { Series } from '@gig/core/tasks/series';
-import { sql, type RawBuilder } from 'kysely';
-import type { Db } from '../../platform/db/schema.ts';
+import { sql } from 'kysely';
 import type { Writing } from '../../platform/http/context.ts';
 import { findPassedLimit } from '../../platform/limits/limits.ts';
 import type { Usage } from '../../platform/limits/usage.ts';
 
 /** A round counts once more for each this many bytes that it copies from its series. */
-const BYTES_PER_ROUND = sql.lit(2_000);
+const BYTES_PER_ROUND = 2_000;
 const MB_PER_ROUND = 0.003;
 
 /** Anybody can found many free organisations, so those that have an Owner in common share one limit. */
@@ -29,25 +28,14 @@ async function listSharers({ db, caller: { organisation } }: Writing): Promise<s
   return [organisation.id, ...sharers.map(({ orgId }) => orgId)];
 }
 
-function itemsIn(list: string): RawBuilder<number> {
-  return sql`(1 + length(${sql.ref(list)}) - length(replace(${sql.ref(list)}, ',', '')))`;
+/** On a day on which it runs. */
+function dailyRoundsOf({ times, description, checklist, assigneeIds }: Series): number {
+  const bytes = Buffer.byteLength(description + JSON.stringify(checklist) + JSON.stringify(assigneeIds));
+  return times.length * (1 + Math.floor(bytes / BYTES_PER_ROUND));
 }
 
-/** Of one series, on a day on which it runs. */
-const dailyRounds = sql<number>`${itemsIn('times')} * (1 +
-  (octet_length(description) + octet_length(checklist) + octet_length("assigneeIds")) / ${BYTES_PER_ROUND})`;
-
-const weeklyRounds = sql<number>`${dailyRounds} * ${itemsIn('weekdays')}`;
-
-/** Of a series that need not be stored yet. */
-function countRounds(db: Db, series: Series): Promise<{ daily: number; weekly: number }> {
-  const lists = (['times', 'weekdays', 'checklist', 'assigneeIds'] as const).map((name) =>
-    sql.val(JSON.stringify(series[name])).as(name),
-  );
-  return db
-    .selectFrom(db.selectNoFrom([...lists, sql.val(series.description).as('description')]).as('series'))
-    .select([dailyRounds.as('daily'), weeklyRounds.as('weekly')])
-    .executeTakeFirstOrThrow();
+export function weeklyRoundsOf(series: Series): number {
+  return dailyRoundsOf(series) * series.weekdays.length;
 }
 
 /** Refuses a series or an edit that adds rounds past the limit. An organisation that is past it can make any other. */
@@ -58,12 +46,11 @@ export async function admitRounds(
   before?: Series,
 ): Promise<void> {
   const { db, caller } = writing;
-  const { daily, weekly } = await countRounds(db, after);
-  const added = weekly - (before ? (await countRounds(db, before)).weekly : 0);
+  const added = weeklyRoundsOf(after) - (before ? weeklyRoundsOf(before) : 0);
   if (added > 0) {
     const stored = await db
       .selectFrom('taskSeries')
-      .select(sql<number>`coalesce(sum(${weeklyRounds}), 0)`.as('weekly'))
+      .select(sql<number>`coalesce(sum("weeklyRounds"), 0)`.as('weekly'))
       .where('orgId', 'in', await listSharers(writing))
       .where('stoppedAt', 'is', null)
       .executeTakeFirstOrThrow();
@@ -71,5 +58,5 @@ export async function admitRounds(
     if (limit) throw new Refusal('limit_reached', commonServerMessages.roundsLimit({ count: limit }));
   }
   // The job makes the coming day's rounds, and would make them afresh for each series or time that is put in.
-  usage.addMegabytes(writing, daily * MB_PER_ROUND);
+  usage.addMegabytes(writing, dailyRoundsOf(after) * MB_PER_ROUND);
 }

@@ -6,6 +6,8 @@ import type { Db } from '../../platform/db/schema.ts';
 /** Past this many, reading the tasks in the list's order is quicker than opening each. */
 export const MAX_LIKELY_TASKS = 500;
 const PAGES_PER_SMALL_MERGE = 2;
+/** The merges must keep up with what is added, which is merged again at each level of the index. */
+const CHARACTERS_PER_MERGED_PAGE = 250;
 const USUAL_AUTOMERGE = 4;
 
 /** The index holds runs of three characters. These few cover the word, and are quicker to intersect than all of them. */
@@ -33,10 +35,10 @@ export async function findLikelyTasks(db: Db, search = ''): Promise<Expression<S
 }
 
 /**
- * For deleting tasks in bulk. Left to itself, the index would now and then merge for a second on end, so
- * here it merges a little each time instead.
+ * For work that deletes tasks, or gives one the `added` text. Left to itself, the index would now and then merge
+ * hundreds of pages with everybody waiting, so here it merges a few each time instead.
  */
-export async function withSmallMerge(db: Db, work: () => Promise<unknown>): Promise<void> {
+export async function withSmallMerge(db: Db, work: () => Promise<unknown>, added = ''): Promise<void> {
   if (!isSqlite(db)) return void (await work());
   const tell = (command: string, value: number): Promise<unknown> =>
     sql`insert into "searchIndex" ("searchIndex", rank) values (${sql.lit(command)}, ${sql.lit(value)})`.execute(
@@ -44,6 +46,6 @@ export async function withSmallMerge(db: Db, work: () => Promise<unknown>): Prom
     );
   await tell('automerge', 0);
   await work();
-  await tell('merge', PAGES_PER_SMALL_MERGE);
+  await tell('merge', PAGES_PER_SMALL_MERGE + Math.ceil(added.length / CHARACTERS_PER_MERGED_PAGE));
   await tell('automerge', USUAL_AUTOMERGE);
 }

@@ -19,7 +19,7 @@ import { overseenBranch } from '../people/index.ts';
 import { cancelWaiting, followEdit } from './following.ts';
 import { announceTask, dispatchOf } from './notify.ts';
 import { findSeriesRow, makeOccurrences, toSeries } from './occurrences.ts';
-import { admitRounds } from './roundLimit.ts';
+import { admitRounds, weeklyRoundsOf } from './roundLimit.ts';
 import { checkPlacement } from './service.ts';
 import type { SeriesRow } from './tables.ts';
 
@@ -52,6 +52,7 @@ function toRow(series: Series, now: Instant): SeriesRow {
     since: now,
     nextDueAt: now,
     lookedAt: null,
+    weeklyRounds: weeklyRoundsOf(series),
   };
 }
 

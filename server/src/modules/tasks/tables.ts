@@ -39,6 +39,8 @@ export interface SeriesRow extends Omit<Series, SeriesList>, Record<SeriesList, 
   nextDueAt: Instant;
   /** What the clock said when the job last set those two. Null after an edit, until the job has looked again. */
   lookedAt: Instant | null;
+  /** What it counts towards the organisation's limit. */
+  weeklyRounds: number;
 }
 
 interface AssigneeTable {

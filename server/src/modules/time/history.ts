@@ -43,7 +43,8 @@ async function append({ db, caller, now }: Writing, lines: readonly Line[]): Pro
 }
 
 function inEachWeek(entries: readonly TimeEntry[], happening: Happening): Line[] {
-  const weekStarts = new Set(entries.map(({ day }) => mondayOf(day)));
+  const days = new Set(entries.map(({ day }) => day));
+  const weekStarts = new Set([...days].map(mondayOf));
   return [...weekStarts].map((weekStart) => ({ ...happening, weekStart, entries }));
 }
 

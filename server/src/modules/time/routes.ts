@@ -13,6 +13,15 @@ export const longReads = {
   timeHistory: asJson(listHistory),
 };
 
+/** Far more than a real week holds, and stored in a few milliseconds. */
+const ENTRIES_WITHOUT_REST = 200;
+/** Each further entry holds the writer for under a hundredth of this. */
+const REST_PER_ENTRY_MS = 10;
+
+function restAfter({ items }: { items: unknown[] }): number {
+  return (items.length - ENTRIES_WITHOUT_REST) * REST_PER_ENTRY_MS;
+}
+
 export function serveTime(api: Api): void {
   api.read(timeRoutes.list, (reading, { query }) =>
     api.longReads.byCost(longReads.timeEntries, reading, query),
@@ -39,6 +48,14 @@ export function serveTime(api: Api): void {
   api.write(timeRoutes.remove, async (writing, { params, body }) => ({
     items: await removeEntry(writing, params.id, body),
   }));
-  api.write(timeRoutes.submit, async (writing, { body }) => ({ items: await submitWeek(writing, body) }));
-  api.write(timeRoutes.review, async (writing, { body }) => ({ items: await reviewEntries(writing, body) }));
+  api.writePaced(
+    timeRoutes.submit,
+    async (writing, { body }) => ({ items: await submitWeek(writing, body) }),
+    restAfter,
+  );
+  api.writePaced(
+    timeRoutes.review,
+    async (writing, { body }) => ({ items: await reviewEntries(writing, body) }),
+    restAfter,
+  );
 }

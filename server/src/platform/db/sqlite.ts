@@ -1,5 +1,6 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import type { Engine } from './engine.ts';
 import { migrateSqlite } from './migrate.ts';
@@ -21,10 +22,6 @@ interface WaitingWrite {
   isUnbounded: boolean;
 }
 
-function holdsUnbounded(writes: readonly WaitingWrite[]): boolean {
-  return writes.some(({ isUnbounded }) => isUnbounded);
-}
-
 export function databaseFile(dataDir: string): string {
   return path.join(dataDir, 'workforce.sqlite');
 }
@@ -36,7 +33,7 @@ export function openSqliteReader(dataDir: string): Db {
   return withKysely(connection);
 }
 
-/** One writer that commits all waiting writes together, so that they share one flush to disk. */
+/** One writer that commits waiting writes together, so that they share one flush to disk. */
 export function openSqlite(dataDir: string): Engine {
   const file = databaseFile(dataDir);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -59,7 +56,9 @@ export function openSqlite(dataDir: string): Engine {
   const savepoint = writing.prepare('savepoint one_write');
   const release = writing.prepare('release one_write');
 
-  const waiting: WaitingWrite[] = [];
+  // They take turns, and share no commit, so that a punch waits for one long write at most.
+  const punches: WaitingWrite[] = [];
+  const others: WaitingWrite[] = [];
   let draining: Promise<void> | undefined;
   const log = new SqliteLog(writing);
   const scrubber = new SqliteScrubber(writing, log);
@@ -78,18 +77,12 @@ export function openSqlite(dataDir: string): Engine {
     }
   }
 
-  async function commitTogether(): Promise<void> {
-    const batch = waiting.splice(0, MAX_WRITES_PER_COMMIT);
+  async function commitTogether(batch: WaitingWrite[]): Promise<void> {
     try {
-      writing.exec(`${holdsUnbounded(batch) ? FOR_MANY_PAGES : FOR_FEW_PAGES}; begin immediate`);
+      const isUnbounded = batch.some((write) => write.isUnbounded);
+      writing.exec(`${isUnbounded ? FOR_MANY_PAGES : FOR_FEW_PAGES}; begin immediate`);
       const answers: (() => void)[] = [];
-      for (const write of batch) {
-        answers.push(await runInSavepoint(write));
-        if (answers.length < batch.length) continue;
-        // Requests that arrived meanwhile join this commit too.
-        await new Promise(setImmediate);
-        if (!holdsUnbounded(waiting)) batch.push(...waiting.splice(0, MAX_WRITES_PER_COMMIT - batch.length));
-      }
+      for (const write of batch) answers.push(await runInSavepoint(write));
       writing.exec('commit');
       for (const answer of answers) answer();
     } catch (error) {
@@ -100,12 +93,15 @@ export function openSqlite(dataDir: string): Engine {
 
   async function drain(): Promise<void> {
     // Lets every request that has already arrived join the commit.
-    await new Promise(setImmediate);
-    while (waiting.length > 0) {
-      await commitTogether();
-      // The answers leave first.
-      await new Promise(setImmediate);
-      await log.keepShort();
+    await nextTurn();
+    while (punches.length + others.length > 0) {
+      for (const waiting of [punches, others]) {
+        if (waiting.length === 0) continue;
+        await commitTogether(waiting.splice(0, MAX_WRITES_PER_COMMIT));
+        // The answers leave, and more requests arrive.
+        await nextTurn();
+        await log.keepShort();
+      }
     }
     draining = undefined;
   }
@@ -119,6 +115,7 @@ export function openSqlite(dataDir: string): Engine {
           const result = await work(writer);
           return () => resolve(result);
         };
+        const waiting = 'orgId' in lock && lock.memberId ? punches : others;
         waiting.push({ run, reject, isUnbounded: 'name' in lock });
         draining ??= drain();
       }),

@@ -106,6 +106,18 @@ export class Api {
     this.bindWrite(route, (request) => this.writes.inParts(route, request, begin));
   }
 
+  /**
+   * A write that can be long, and must be stored whole. `restAfter` gives the milliseconds for which the organisation's
+   * next one of these waits, so that they delay few of the other organisations' punches.
+   */
+  writePaced<R extends Route>(
+    route: R,
+    handler: Handler<Writing, R>,
+    restAfter: (answer: Handled<R>) => number,
+  ): void {
+    this.bindWrite(route, (request) => this.writes.paced(route, request, handler, restAfter));
+  }
+
   private bindWrite(route: Route, write: (request: FastifyRequest) => Promise<JsonText | undefined>): void {
     this.bind(route, 'member', async ({ request, reply }) => {
       const answer = await write(request);

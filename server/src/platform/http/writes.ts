@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal, statusOfCode } from '@gig/core/errors';
 import type { AlreadyDone } from '@gig/core/repeats';
 import { scopeOfKey } from '@gig/core/restores/lostWrites';
@@ -22,7 +23,7 @@ const SHORT_BODY_BYTES = 4_096;
 /** Whether a write changes the caller's own records alone, or may change anybody's. */
 export type Changes = 'own' | 'any';
 
-type Handler<R extends Route> = (writing: Writing, input: Received<R>) => Promise<unknown>;
+type Handler<R extends Route, Result = unknown> = (writing: Writing, input: Received<R>) => Promise<Result>;
 
 /** Runs a handler in a transaction. Gives its answer, or nothing if it is `UNFINISHED`. */
 type Commit<R extends Route> = (handler: Handler<R>) => Promise<JsonText | undefined>;
@@ -35,6 +36,7 @@ export class Writes {
   /** Apart, so that other writes keep out no punch. */
   private readonly backlogs = { own: new Backlog(), any: new Backlog() };
   private readonly longWrites = new Lanes(1);
+  private readonly pacedWrites = new Lanes(1);
 
   constructor(services: Services, callers: Callers, usage: Usage) {
     this.services = services;
@@ -65,6 +67,25 @@ export class Writes {
           if (answer !== undefined) return answer;
         }
       }),
+    );
+  }
+
+  paced<R extends Route, Result>(
+    route: R,
+    request: FastifyRequest,
+    handler: Handler<R, Result>,
+    restAfter: (result: Result) => number,
+  ): Promise<JsonText | undefined> {
+    let restMs = 0;
+    const weighed: Handler<R> = async (writing, input) => {
+      const result = await handler(writing, input);
+      restMs = restAfter(result);
+      return result;
+    };
+    const rest = (): Promise<void> | undefined =>
+      restMs > 0 ? sleep(restMs, undefined, { ref: false }) : undefined;
+    return this.carryOut(route, request, 'any', (commit, orgId) =>
+      this.pacedWrites.run(orgId, () => commit(weighed), rest),
     );
   }
 
