@@ -1,12 +1,15 @@
 import { globSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import type { BuildOptions } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
 import { root } from './run.ts';
 
 /** Node runs no TypeScript under node_modules, so the package holds a bundle of the server and core. */
-export async function bundleServer(): Promise<void> {
+export async function bundleServer(
+  outdir = path.join(root, 'server/dist'),
+  options?: BuildOptions,
+): Promise<void> {
   const { build } = await import('esbuild');
-  const outdir = path.join(root, 'server/dist');
   rmSync(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: root,
@@ -21,5 +24,6 @@ export async function bundleServer(): Promise<void> {
     target: 'node24',
     external: Object.keys(manifest.dependencies),
     logLevel: 'warning',
+    ...options,
   });
 }

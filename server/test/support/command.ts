@@ -1,20 +1,21 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { bundledCommand } from './bundledCommand.ts';
 import { createScratchData } from './standIn.ts';
-
-const fromSources = [process.execPath, path.resolve(import.meta.dirname, '../../src/cli.ts')];
 
 /**
  * The command as an operator runs it, in processes of its own, on throw-away data that goes when the test ends.
  * `settings` are added to its environment. A setting that is undefined is left out.
  */
-export async function installation(t, settings = {}, [program, ...lead] = fromSources) {
+export async function installation(t, settings = {}, commandLine) {
+  const { entry, compileCache } = await bundledCommand();
+  const [program, ...lead] = commandLine ?? [process.execPath, entry];
   const { dataDir: folder, databaseUrl, remove } = await createScratchData();
   const dataDir = path.join(folder, 'data');
   const env = {
     PATH: process.env.PATH,
-    NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE,
+    NODE_COMPILE_CACHE: compileCache,
     PORT: '0',
     DATA_DIR: dataDir,
     DATABASE_URL: databaseUrl,
