@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { listCountedDates } from '../../../core/src/leave/counting.ts';
 import { searchTextOf } from '../../../core/src/tasks/selection.ts';
+import { toSeries } from '../../src/modules/tasks/occurrences.ts';
+import { weeklyRoundsOf } from '../../src/modules/tasks/roundLimit.ts';
 import { clientFor, PASSWORD } from '../support/company.ts';
 import { startStandIn } from '../support/standIn.ts';
 import { comparable, migrationsUpTo, rowsOf } from '../support/upgrades/databases.ts';
@@ -90,6 +92,10 @@ test('the zone that an organisation has left is noted', () => {
 
 test('every task is folded as today’s rule folds it, so a change to that rule needs a migration', () => {
   for (const task of upgraded.tasks) assert.equal(task.searchText.trim(), searchTextOf(task).trim());
+});
+
+test('every series counts towards the limit on rounds as today’s rule counts it', () => {
+  for (const row of upgraded.taskSeries) assert.equal(row.weeklyRounds, weeklyRoundsOf(toSeries(row)));
 });
 
 test('the Owner signs in, finds the year’s tasks, and is told the hours that were approved', async () => {
