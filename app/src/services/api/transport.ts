@@ -1,9 +1,10 @@
 import { Refusal, statusOfCode, type ErrorBody } from '@gig/core/errors';
 import { DONE_HEADER, fillPath, type Route } from '@gig/core/route';
-import axios, { type AxiosResponse } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 const TIMEOUT_MS = 15_000;
-const FILE_TIMEOUT_MS = 120_000;
+/** A large file may take any time, so long as it keeps coming. */
+const FILE_SILENCE_MS = 120_000;
 /** A crew's passwords are checked in turn, and whoever gives up goes to the back of the line. */
 const PASSWORD_TIMEOUT_MS = 45_000;
 const PASSWORD_PATHS = ['/auth/login', '/auth/signup'];
@@ -62,14 +63,29 @@ function readAnswer(response: AxiosResponse<string>, { produces }: Request['rout
   throw Refusal.from(refusal);
 }
 
-function timeoutOf({ produces, path }: Request['route']): number {
-  if (produces) return FILE_TIMEOUT_MS;
-  return PASSWORD_PATHS.includes(path) ? PASSWORD_TIMEOUT_MS : TIMEOUT_MS;
+/** When to give up. `timeout` is for the whole answer, so a file has a timer that each piece of it starts again. */
+function patienceFor({ produces, path }: Request['route']): { config: AxiosRequestConfig; end?: () => void } {
+  if (!produces)
+    return { config: { timeout: PASSWORD_PATHS.includes(path) ? PASSWORD_TIMEOUT_MS : TIMEOUT_MS } };
+  const silence = new AbortController();
+  const start = (): ReturnType<typeof setTimeout> => setTimeout(() => silence.abort(), FILE_SILENCE_MS);
+  let timer: ReturnType<typeof start> | undefined = start();
+  function onDownloadProgress(): void {
+    clearTimeout(timer);
+    // The last piece may be reported after the end.
+    timer &&= start();
+  }
+  function end(): void {
+    clearTimeout(timer);
+    timer = undefined;
+  }
+  return { config: { signal: silence.signal, onDownloadProgress }, end };
 }
 
 /** Gives the answer, or throws a `Refusal` or `Unreachable`. */
 export async function exchange(serverUrl: string, token: string | null, request: Request): Promise<unknown> {
   const { route, params = {}, query, body, headers } = request;
+  const patience = patienceFor(route);
   const response = await axios
     .request<string>({
       baseURL: serverUrl,
@@ -78,12 +94,13 @@ export async function exchange(serverUrl: string, token: string | null, request:
       params: query,
       data: route.method === 'GET' ? undefined : (body ?? {}),
       headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
-      timeout: timeoutOf(route),
+      ...patience.config,
       responseType: 'text',
       validateStatus: null,
     })
     .catch((error: { code?: string }) => {
-      throw new Unreachable(error.code === 'ECONNABORTED' ? 'server' : 'offline');
-    });
+      throw new Unreachable(error.code === 'ECONNABORTED' || axios.isCancel(error) ? 'server' : 'offline');
+    })
+    .finally(patience.end);
   return readAnswer(response, route);
 }
