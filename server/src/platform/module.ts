@@ -1,3 +1,4 @@
+import type { Belonging } from '@gig/core/branches/serverMessages';
 import type { Home } from '@gig/core/home/routes';
 import type { Notice, NoticeTopic } from '@gig/core/notices/schemas';
 import type { ModuleName, Organisation, Running } from '@gig/core/orgs/schemas';
@@ -30,6 +31,7 @@ export interface Module {
   report?: ReportSection;
   noticeSubject?: NoticeSubject;
   openWork?: OpenWork;
+  belongingsOf?(reading: Reading, branchId: string): Belongings;
   personalData?: PersonalData;
   /** Called in the write that switches any module off. */
   afterSwitchingOff?(writing: Writing, modules: Modules): Promise<unknown>;
@@ -58,6 +60,9 @@ export interface NoticeSubject {
   /** What each notice says of its subject, in their order. */
   describe?(reading: Reading, notices: Pick<Notice, 'kind' | 'subjectId'>[]): Promise<Partial<Notice>[]>;
 }
+
+/** Queries for what keeps a branch from being deleted. */
+export type Belongings = Partial<Record<Belonging, Expression<unknown>>>;
 
 export interface Ending {
   at: Instant;

@@ -15,5 +15,7 @@ export function serveBranches(api: Api): void {
   }));
   api.write(branchRoutes.add, (writing, { body }) => addBranch(writing, body));
   api.write(branchRoutes.change, (writing, { params, body }) => changeBranch(writing, params.id, body));
-  api.write(branchRoutes.archive, (writing, { params }) => archiveBranch(writing, params.id));
+  api.write(branchRoutes.archive, (writing, { params }) =>
+    archiveBranch(writing, params.id, api.services.modules),
+  );
 }

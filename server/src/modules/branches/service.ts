@@ -1,11 +1,12 @@
 import { randomUUIDv7 } from 'node:crypto';
 import type { Branch, BranchChanges, NewBranch } from '@gig/core/branches/schemas';
-import { branchesServerMessages, type Belonging } from '@gig/core/branches/serverMessages';
+import { branchesServerMessages } from '@gig/core/branches/serverMessages';
 import { mergeEdit, mergeSets } from '@gig/core/edits';
 import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import { hasRole, oversees } from '@gig/core/permissions';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import type { Writing } from '../../platform/http/context.ts';
+import type { Modules } from '../../platform/module.ts';
 import {
   addToBranch,
   listAwaitingBranch,
@@ -15,6 +16,7 @@ import {
   readMembers,
   removeFromBranch,
 } from '../people/index.ts';
+import { findBelongings } from './belongings.ts';
 import { readOpenBranch } from './queries.ts';
 
 async function readEditableBranch(writing: Writing, branchId: string): Promise<Branch> {
@@ -90,51 +92,10 @@ export async function changeBranch(writing: Writing, branchId: string, edit: Bra
   return readOpenBranch(writing, branchId);
 }
 
-/** What still belongs to a branch, in words. Owners and the one deleting it do not count, as a manager cannot move them. */
-async function findBelongings({ db, caller, now }: Writing, { id, orgId }: Branch): Promise<Belonging[]> {
-  const belongings = {
-    people: db
-      .selectFrom('memberBranches')
-      .innerJoin('members', 'members.id', 'memberId')
-      .select('members.id')
-      .where('branchId', '=', id)
-      .where('status', '=', 'active')
-      .where('role', '!=', 'owner')
-      .where('memberId', '!=', caller.member.id)
-      .limit(1),
-    invites: db
-      .selectFrom('invites')
-      .select('id')
-      .where('orgId', '=', orgId)
-      .where('branchId', '=', id)
-      .where('usedBy', 'is', null)
-      .where('expiresAt', '>', now)
-      .limit(1),
-    tasks: db
-      .selectFrom('tasks')
-      .select('id')
-      .where('orgId', '=', orgId)
-      .where('branchId', '=', id)
-      .where('finishedAt', 'is', null)
-      .limit(1),
-    series: db
-      .selectFrom('taskSeries')
-      .select('id')
-      .where('orgId', '=', orgId)
-      .where('branchId', '=', id)
-      .where('stoppedAt', 'is', null)
-      .limit(1),
-  };
-  const found: Belonging[] = [];
-  for (const name of Object.keys(belongings) as Belonging[])
-    if (await belongings[name].executeTakeFirst()) found.push(name);
-  return found;
-}
-
-export async function archiveBranch(writing: Writing, branchId: string): Promise<Branch> {
+export async function archiveBranch(writing: Writing, branchId: string, modules: Modules): Promise<Branch> {
   const { db, caller, announce } = writing;
   const branch = await readEditableBranch(writing, branchId);
-  const belongings = await findBelongings(writing, branch);
+  const belongings = await findBelongings(writing, branch.id, modules);
   if (belongings.length > 0) {
     const hasTasks = belongings.includes('tasks') || belongings.includes('series');
     const message =

@@ -1,4 +1,5 @@
 import type { Module } from '../../platform/module.ts';
+import { tasksAt } from './belongings.ts';
 import { readTasksHome } from './home.ts';
 import { makeRepeatingTasks, lapseRounds, tellOfOverdueTasks } from './jobs.ts';
 import { taskSubject } from './noticeSubject.ts';
@@ -16,6 +17,7 @@ export const tasksModule: Module = {
   home: async (reading) => ({ tasks: await readTasksHome(reading) }),
   report: taskReport,
   noticeSubject: taskSubject,
+  belongingsOf: tasksAt,
   personalData: tasksPersonalData,
 };
 
