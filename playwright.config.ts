@@ -19,6 +19,10 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM ?? findChromium() },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM ?? findChromium(),
+      // A test's page is gone before optimised code would repay its compiling.
+      args: ['--js-flags=--disable-optimizing-compilers'],
+    },
   },
 });

@@ -1,4 +1,5 @@
 import { checkIn, checkOut, north, staffedSite } from '../../server/test/support/attendance.ts';
+import { tapTwice } from '../support/clock.ts';
 import { button, DESKTOP, expect, field, sectionTab, shown, test } from '../support/fixtures.ts';
 
 const NOW = '2026-06-08T08:00:00.000Z';
@@ -21,7 +22,7 @@ test('acceptance check 4: 80 m from a 150 m fence is inside, and a double tap ne
   const { worker } = await staffedSite(server);
   const page = await open(worker, '/attendance', standing(80));
   await expect(shown(page, 'Dockside')).toBeVisible();
-  await button(page, 'Check in').dblclick({ delay: 150 });
+  await tapTwice(button(page, 'Check in'), 150);
   await expect(shown(page, '80 m away')).toBeVisible();
   await expect(shown(page, 'GPS ±20 m')).toBeVisible();
   await expect(button(page, 'Check out')).toBeEnabled();
@@ -198,7 +199,7 @@ test('a record leaves review only by a decision on what the manager saw', async 
   const record = await checkIn(server, worker, north(600));
   server.setClock('2026-08-08T08:00:00Z');
   const page = await open(manager, '/attendance/review', { now: server.now() });
-  await rows(page).dblclick({ delay: 150 });
+  await tapTwice(rows(page), 150);
   await button(page, 'Add the check-out').click();
   await field(page, 'Reason').fill('Left at midnight');
   await button(page, 'Save correction').click();
@@ -214,7 +215,7 @@ test('a record leaves review only by a decision on what the manager saw', async 
   await expect(shown(page, 'The record is still to review.')).toBeVisible();
   await expect(shown(page, '08:00 – 00:00 next day')).toBeVisible();
 
-  await button(page, 'Accept as it is').dblclick({ delay: 200 });
+  await tapTwice(button(page, 'Accept as it is'), 200);
   await expect(shown(page, 'Mina Patel accepted it as it is')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -39,7 +39,7 @@ const INSTALLED = { ...SMALL_PHONE, installed: true };
 /** 21:55–06:00 and 22:00–06:00, and 22:20–06:05, each less 30 minutes; 06:58–15:00 less 45. */
 const HOURS = { [KOFI]: '15.08', [ZOE]: '7.25', [TOMAS]: '7.28' };
 
-test.describe.configure({ timeout: 15 * 60_000 });
+test.describe.configure({ timeout: 5 * 60_000 });
 
 test('a security firm lives a week of night shifts, from an empty server to payroll', async ({
   server,

@@ -11,6 +11,7 @@ import {
   SATURDAY,
   TUESDAY,
 } from '../../server/test/support/leave.ts';
+import { tapTwice } from '../support/clock.ts';
 import { button, DESKTOP, expect, field, sectionTab, shown, test } from '../support/fixtures.ts';
 
 const now = NOW;
@@ -93,7 +94,7 @@ test('a worker sees days off, overlaps and the balance before sending, loses not
   await page.context().setOffline(false);
   await button(page, 'Send request').click();
   await button(page, /5 days, Pending, Over allowance/).click();
-  await button(page, 'Cancel request').dblclick({ delay: 60, position: { x: 300, y: 20 } });
+  await tapTwice(button(page, 'Cancel request'), 60, { position: { x: 300, y: 20 } });
   await expect(shown(page, 'Cancel your request for Fri 12 Jun – Fri 19 Jun?')).toBeVisible();
   await button(page, 'Cancel request').click();
   await button(page, /5 days, Cancelled/).click();

@@ -1,4 +1,5 @@
 import { HEARTBEAT_MS } from '@gig/core/events';
+import { passTimeUntil, stopClock } from '../support/clock.ts';
 import { DESKTOP, expect, foundCompany, sectionTab, shown, test } from '../support/fixtures.ts';
 
 const STREAM = { match: /^GET \/events/ };
@@ -16,22 +17,12 @@ function watchRequests(page) {
 
 /** Opens Home with the stream live, then stops the page's clock, so that its timers run only when the test says. */
 async function openLiveHome(server, open, person) {
-  const page = await open(person, '/', { ...DESKTOP, now: server.now() });
+  const page = await open(person, '/icon-192.png', { ...DESKTOP, now: server.now() });
+  await Promise.all([page.waitForResponse(/\/events/), page.goto('/')]);
   await expect(shown(page, 'At a glance')).toBeVisible();
   await page.clock.runFor(5000);
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 3000));
+  await stopClock(page);
   return page;
-}
-
-/** Lets the page's time pass in small steps until the check holds, and gives how much that took. */
-async function passTimeUntil(page, check, stepMs = 250) {
-  let passedMs = 0;
-  await expect(async () => {
-    await page.clock.runFor(stepMs);
-    passedMs += stepMs;
-    expect(await check()).toBe(true);
-  }).toPass({ intervals: [20], timeout: 60_000 });
-  return passedMs;
 }
 
 function setVisibility(page, state) {

@@ -1,15 +1,6 @@
+import { passTimeUntil, tapTwice } from '../support/clock.ts';
 import { button, DESKTOP, expect, field, sectionTab, shown, test } from '../support/fixtures.ts';
-import { card, checkbox, CONFLICT, crew, dialog } from '../support/tasks.ts';
-
-async function tapTwice(control, gapMs) {
-  await control.hover();
-  const { mouse } = control.page();
-  for (const waitMs of [gapMs, 0]) {
-    await mouse.down();
-    await mouse.up();
-    await control.page().waitForTimeout(waitMs);
-  }
-}
+import { card, checkbox, CONFLICT, crew, dialog, NOW } from '../support/tasks.ts';
 
 test('a double tap moves one task one step, and a worker can undo Mark done', async ({ server, open }) => {
   const { manager, wes, assign } = await crew(server);
@@ -19,11 +10,15 @@ test('a double tap moves one task one step, and a worker can undo Mark done', as
     (await manager.get('tasks')).items
       .map(({ title, status, version }) => `${title} ${status} ${version}`)
       .sort();
-  const page = await open(wes, '/tasks');
+  const page = await open(wes, '/tasks', { now: NOW });
   await tapTwice(button(page, 'Start: Gate'), 80);
-  await tapTwice(button(page, 'Mark done: Gate'), 250);
-  await expect(card(page, 'Gate')).toBeHidden();
-  await button(page, 'Undo').click();
+  await tapTwice(button(page, 'Mark done: Gate'), 250, {
+    async after() {
+      await passTimeUntil(page, () => card(page, 'Gate').isHidden(), 1);
+      await page.clock.runFor(1000);
+      await button(page, 'Undo').click();
+    },
+  });
   await expect(card(page, 'Gate')).toBeVisible();
 
   await button(page, 'Mark done: Lamp').click();

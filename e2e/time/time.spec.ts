@@ -1,4 +1,5 @@
 import { at, log, MONDAY, NOW, weekOf } from '../../server/test/support/time.ts';
+import { tapTwice } from '../support/clock.ts';
 import {
   button,
   DESKTOP,
@@ -124,7 +125,7 @@ test('a timer survives a restart, and a forgotten one is held until it is fixed'
   await page.goto('/');
   await expect(page.getByTestId('timer')).toContainText('1 h 30 min');
   await page.clock.setSystemTime('2026-06-12T19:30:00Z');
-  await button(page, 'Stop timer').dblclick();
+  await tapTwice(button(page, 'Stop timer'), 0);
   await expect(page.getByTestId('figure:Hours this week')).toContainText('1.50 h');
 
   await sectionTab(page, 'Time').click();
