@@ -1,8 +1,5 @@
-import { NO_BRANCH } from '@gig/core/branches/schemas';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Loadable } from '../services/api';
-import { useManagedBranches } from '../services/branches/branches';
 import { Capsule } from './Capsules';
 import type { IconName } from './Icon';
 import { PickerSheet, type Option } from './PickerSheet';
@@ -56,26 +53,5 @@ export function Filter({
         />
       )}
     </>
-  );
-}
-
-/** Draws nothing for somebody with no branch to choose. */
-export function BranchFilter({
-  offersNone,
-  ...props
-}: FilterValue & { offersNone?: boolean }): ReactElement | null {
-  const { t } = useTranslation();
-  const options = useManagedBranches().map(({ id, name }) => ({ value: id, label: name }));
-  if (options.length === 0) return null;
-  if (offersNone || props.value === NO_BRANCH)
-    options.push({ value: NO_BRANCH, label: t('people.noBranch') });
-  return (
-    <Filter
-      {...props}
-      title={t('common.branch')}
-      anyLabel={t('common.allBranches')}
-      icon="business-outline"
-      options={options}
-    />
   );
 }

@@ -1,13 +1,9 @@
-import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { formatCount } from '../locales/counts';
 import { useHome } from '../services/home';
 import { go } from './go';
-import type { Section } from './routes';
-
-/** The sections that the person's role and modules allow. */
-export const ShownSections = createContext<Section[]>([]);
+import { useShownSections, type Section } from './section';
 
 export interface Destination extends Omit<Section, 'count'> {
   title: string;
@@ -20,11 +16,11 @@ export interface Destination extends Omit<Section, 'count'> {
 export function useDestinations(): Destination[] {
   const { t } = useTranslation();
   const { data: home } = useHome();
-  return use(ShownSections).map((section) => {
+  return useShownSections().map((section) => {
     const title = t(`${section.name}.title`);
     const count = (home && section.count?.(home)) ?? 0;
     const label = count > 0 ? t('common.withCount', { label: title, figure: formatCount(count) }) : title;
-    return { ...section, title, label, count, open: () => go(section.screens[0].name as 'home.main') };
+    return { ...section, title, label, count, open: () => go(section.screens[0].name) };
   });
 }
 

@@ -42,9 +42,7 @@ function Awaited(): ReactElement {
   );
 }
 
-export function LaterScreen({ name }: { name: keyof Screens }): ReactElement {
+export function LaterScreen({ name }: { name: string }): ReactElement {
   const screens = useFetched((fetched) => fetched.screens);
-  if (!screens) return <Awaited />;
-  const Shown = screens[name];
-  return <Shown />;
+  return screens ? <screens.NamedScreen name={name} /> : <Awaited />;
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AllSections, isShownTo, type Section } from '../navigation/section';
 import { useNoticeToasts } from '../screens/notices/useNoticeToasts';
 import { ConnectionBanner } from '../screens/sync/ConnectionBanner';
 import { OfflinePrefetch } from './OfflinePrefetch';
@@ -10,9 +11,7 @@ import { UnsentSign } from '../screens/sync/UnsentSign';
 import { useLiveUpdates } from '../services/stream/liveUpdates';
 import { useMembership } from '../stores/session';
 import { useLayout } from '../theme/useLayout';
-import { ShownSections } from '../navigation/destinations';
 import { LaterScreen } from './LaterScreen';
-import { isShownTo, type Section } from '../navigation/routes';
 import { sections } from './sections';
 import { Sidebar } from './Sidebar';
 import { stackOptions, HiddenUnlessFocused } from './HiddenUnlessFocused';
@@ -50,7 +49,7 @@ export function OrganisationFrame(): ReactElement {
   useNoticeToasts();
 
   return (
-    <ShownSections value={shown}>
+    <AllSections value={sections}>
       <View style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <ConnectionBanner />
         <UnsentSign />
@@ -67,6 +66,6 @@ export function OrganisationFrame(): ReactElement {
           ))}
         </Tabs.Navigator>
       </View>
-    </ShownSections>
+    </AllSections>
   );
 }

@@ -1,11 +1,7 @@
 import { LINK_PATH } from '@gig/core/accounts/schemas';
-import {
-  getStateFromPath,
-  type LinkingOptions,
-  type NavigatorScreenParams,
-  type ParamListBase,
-} from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import type { RootParams } from '../navigation/routes';
 import { serverUrl } from '../services/device/serverUrl';
 import { sections } from './sections';
 
@@ -16,19 +12,6 @@ const sectionPaths = sections.map(({ name, screens }) => [
     screens: Object.fromEntries(screens.map((screen) => [screen.name, screen.path])),
   },
 ]);
-
-type Outside = 'signIn' | 'signUp' | 'signInLink' | 'join' | 'createOrganisation' | 'accessRemoved';
-type RootParams = Record<Outside, object | undefined> & {
-  organisation: NavigatorScreenParams<ParamListBase>;
-};
-
-declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the root's screens from here.
-  namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
-    interface RootParamList extends RootParams {}
-  }
-}
 
 export const linking: LinkingOptions<RootParams> = {
   prefixes: [createURL('/'), serverUrl],

@@ -1,3 +1,5 @@
+import { fillSlots } from '../components/Slot';
+import type { Section } from '../navigation/section';
 import { attendanceSection } from '../screens/attendance/section';
 import { branchesSection } from '../screens/branches/section';
 import { homeSection } from '../screens/home/section';
@@ -7,9 +9,8 @@ import { reportsSection } from '../screens/reports/section';
 import { settingsSection } from '../screens/settings/section';
 import { tasksSection } from '../screens/tasks/section';
 import { timeSection } from '../screens/time/section';
-import type { Section } from '../navigation/routes';
 
-/** The one list behind the tab bar, the sidebar, Home's tiles and the URLs. */
+/** The one list behind the tab bar, the sidebar, Home, the URLs and what is kept for use offline. */
 export const sections: Section[] = [
   homeSection,
   attendanceSection,
@@ -21,3 +22,5 @@ export const sections: Section[] = [
   branchesSection,
   settingsSection,
 ];
+
+fillSlots('first', sections.flatMap(({ fills }) => fills ?? []));

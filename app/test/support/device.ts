@@ -5,6 +5,13 @@ globalThis.fetch = globalThis.standIn.fetch;
 
 jest.mock('expo/fetch', () => ({ fetch: globalThis.standIn.fetch }));
 jest.mock('../../src/services/device/serverUrl', () => ({ serverUrl: globalThis.standIn.url }));
+// Jest lacks Metro's `require.context`.
+jest.mock('../../src/shell/screenFiles', () => ({
+  screenFiles: jest
+    .requireActual('node:fs')
+    .globSync(`${__dirname}/../../src/screens/**/*Screen.tsx`)
+    .map((file) => jest.requireActual(file)),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -135,11 +135,6 @@ export const leave = {
     alsoAsked_one: '{{count}} of them has asked for it too.',
     alsoAsked_other: '{{count}} of them have asked for it too.',
     nobodyElse: 'Nobody else is away or has asked for these days.',
-    tasks: 'Tasks due then',
-    noTasks: 'No unfinished tasks are due on these days.',
-    reassign: 'Reassign',
-    reassignOne: 'Reassign {{title}}',
-    reassignAll: 'Reassign all {{count}}',
   },
   calendar: {
     title: 'Team calendar',

@@ -174,6 +174,13 @@ export const tasks = {
     stop: 'Stop repeating',
     stopWarning: 'No more are made, and its open tasks that are not yet due are cancelled.',
   },
+  dueOnLeave: {
+    title: 'Tasks due then',
+    none: 'No unfinished tasks are due on these days.',
+    reassign: 'Reassign',
+    reassignOne: 'Reassign {{title}}',
+    reassignAll: 'Reassign all {{count}}',
+  },
   handOver: {
     message: '{{name}} still has work. Unfinished tasks: {{tasks}}. Repeating tasks: {{series}}.',
     action: 'Hand over',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useAccountWatch } from '../../services/accounts/queries';
 import { MembershipContext } from '../../stores/session';
-import { UnsentList } from '../sync/UnsentList';
+import { UnsentList } from '../sync';
 import { AccountFooter } from './AccountFooter';
 import { WelcomeCard } from './WelcomeCard';
 

@@ -5,7 +5,7 @@ import { GroupedList } from '../../components/GroupedList';
 import { Column, Row, Section } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useSession } from '../../stores/session';
-import { OpenRequests, RequestSheet } from '../deletion/deletionRequests';
+import { DeletionSheet, OpenDeletions } from '../deletion';
 import { SignOutButton } from './SignOutButton';
 import { OrganisationRow } from './OrganisationRow';
 
@@ -27,7 +27,7 @@ export function AccountFooter({ exceptOrgId }: { exceptOrgId?: string }): ReactE
           </GroupedList>
         </Section>
       )}
-      <OpenRequests />
+      <OpenDeletions />
       <Column gap="none">
         <Text variant="secondary" center>
           {t('auth.signedInAs', { email: account.user.email })}
@@ -37,7 +37,7 @@ export function AccountFooter({ exceptOrgId }: { exceptOrgId?: string }): ReactE
           <Button kind="plain" size="small" label={t('deletion.request')} onPress={() => setAsking(true)} />
         </Row>
       </Column>
-      {isAsking && <RequestSheet onClose={() => setAsking(false)} />}
+      {isAsking && <DeletionSheet onClose={() => setAsking(false)} />}
     </>
   );
 }

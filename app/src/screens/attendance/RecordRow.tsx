@@ -1,47 +1,21 @@
 import type { AttendanceRecord } from '@gig/core/attendance/schemas';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
 import { Icon, IconSquare } from '../../components/Icon';
-import { Column, Row } from '../../components/layout';
-import { SyncMark } from '../../components/SyncMark';
+import { Column } from '../../components/layout';
 import { guardPress, useTapGuard } from '../../components/tapGuard';
 import { Text } from '../../components/Text';
 import { formatDay, joinFacts } from '../../locales/format';
 import { go } from '../../navigation/go';
 import { useToday } from '../../services/clock';
 import { useUnsentWrites } from '../../services/queue/writes';
-import { useMembership } from '../../stores/session';
 import { space } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 import { chipsOf, formatTimes, tintOf } from './describe';
-
-export function useBranchName(record: AttendanceRecord | undefined): string | null {
-  return (useMembership().organisation.modules.branches && record?.branchName) || null;
-}
-
-export function RecordChips({
-  record,
-  children,
-}: PropsWithChildren<{ record: AttendanceRecord }>): ReactElement {
-  const isUnsent = useUnsentWrites().some(({ subject }) => subject === record.id);
-  return (
-    <Row wrap gap="xs">
-      {chipsOf(record, isUnsent).map(({ label, tone }) => (
-        <Chip
-          key={label}
-          label={label}
-          tone={tone}
-          icon={tone === 'success' ? 'shield-checkmark-outline' : undefined}
-        />
-      ))}
-      {children}
-      <SyncMark subject={record.id} />
-    </Row>
-  );
-}
+import { RecordChips } from './RecordChips';
+import { useBranchName } from './useBranchName';
 
 interface Props {
   record: AttendanceRecord;

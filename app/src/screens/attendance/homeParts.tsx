@@ -11,13 +11,13 @@ import { guardPress } from '../../components/tapGuard';
 import { joinFacts } from '../../locales/format';
 import { t as translate } from '../../locales/i18n';
 import { go } from '../../navigation/go';
+import type { HomeParts } from '../../navigation/section';
 import { useOwnAttendance } from '../../services/attendance/punches';
 import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
-import type { HomeParts } from '../home/parts';
 import { formatTimes, marksOf, tintOf } from './describe';
-import { useBranchName } from './RecordRow';
 import { TodayCard } from './punch/TodayCard';
+import { useBranchName } from './useBranchName';
 
 const showWhoIsIn = (): void => go('attendance.main', { only: 'open' });
 
@@ -92,7 +92,7 @@ function WhoIsIn(): ReactElement | null {
 }
 
 export const attendanceHomeParts: HomeParts = {
-  module: 'attendance',
+  order: 20,
   Lead: TodayCard,
   Figures,
   chores: ({ attendance }) => [

@@ -1,10 +1,23 @@
-import type { Section } from '../../navigation/routes';
+import type { AttendanceRecord } from '@gig/core/attendance/schemas';
+import type { Day } from '@gig/core/days';
+import type { Section } from '../../navigation/section';
+import { useOwnHistory } from '../../services/attendance/punches';
+import { attendanceHomeParts } from './homeParts';
 
 declare module '../../navigation/routes' {
   interface ScreenParams {
     'attendance.main': { view?: string; day?: string; branchId?: string; only?: string } | undefined;
     'attendance.review': undefined;
     'attendance.record': { id: string };
+  }
+}
+
+declare module '../../components/Slot' {
+  interface Slots {
+    /** Under a record, and under the button that checks in. It is on Home too. */
+    'attendance.underRecord': { record: AttendanceRecord | undefined };
+    /** Under the counts of the team's log. */
+    'attendance.teamDay': { day: Day; branchId?: string };
   }
 }
 
@@ -25,4 +38,6 @@ export const attendanceSection: Section = {
     { name: 'attendance.record', path: 'attendance/records/:id', component: 'RecordScreen' },
   ],
   count: (home) => home.attendance?.team?.toReview,
+  home: attendanceHomeParts,
+  useOfflineReads: useOwnHistory,
 };

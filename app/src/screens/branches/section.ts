@@ -1,4 +1,5 @@
-import type { Section } from '../../navigation/routes';
+import type { Section } from '../../navigation/section';
+import { useBranches } from '../../services/branches/branches';
 
 declare module '../../navigation/routes' {
   interface ScreenParams {
@@ -15,4 +16,5 @@ export const branchesSection: Section = {
   module: 'branches',
   role: 'manager',
   screens: [{ name: 'branches.main', path: 'branches', component: 'BranchesScreen' }],
+  useOfflineReads: useBranches,
 };

@@ -14,7 +14,8 @@ import { useApiList } from '../../services/api';
 import { useZone } from '../../services/clock';
 import { useAccountApi } from '../../services/accounts/queries';
 import { useMembership } from '../../stores/session';
-import { OpenRequests, RequestSheet } from './deletionRequests';
+import { DeletionSheet } from './DeletionSheet';
+import { OpenDeletions } from './OpenDeletions';
 import { RecordExports } from './RecordExports';
 
 function MemberRequest({ memberId, displayName, dueAt }: MemberDeletionRequest): ReactElement {
@@ -64,7 +65,7 @@ export function DeletionsScreen(): ReactElement {
 
   return (
     <Screen narrow title={t('deletion.title')}>
-      <OpenRequests />
+      <OpenDeletions />
       {isOwner && <MemberRequests />}
       {offered.map((scope) => (
         <Section key={scope} title={t(`deletion.${scope}.heading`)}>
@@ -79,11 +80,11 @@ export function DeletionsScreen(): ReactElement {
           </Card>
         </Section>
       ))}
-      {asking === 'me' && <RequestSheet onClose={() => setAsking(null)} />}
+      {asking === 'me' && <DeletionSheet onClose={() => setAsking(null)} />}
       {asking === 'organisation' && (
-        <RequestSheet organisation={organisation} onClose={() => setAsking(null)}>
+        <DeletionSheet organisation={organisation} onClose={() => setAsking(null)}>
           <RecordExports />
-        </RequestSheet>
+        </DeletionSheet>
       )}
     </Screen>
   );

@@ -15,22 +15,14 @@ import { TouchableBlock } from '../../components/Touchable';
 import { formatCount } from '../../locales/counts';
 import { useDestinations } from '../../navigation/destinations';
 import { go } from '../../navigation/go';
-import { isShownTo } from '../../navigation/routes';
+import { isShownTo, useShownSections, type Chore } from '../../navigation/section';
 import { useNow, useZone } from '../../services/clock';
 import { useHome } from '../../services/home';
 import { useMembership } from '../../stores/session';
 import { space, TARGET } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
-import { attendanceHomeParts } from '../attendance/homeParts';
-import { leaveHomeParts } from '../leave/homeParts';
-import { Bell } from '../notices/Bell';
-import { setupHomeParts } from '../people/homeParts';
-import { ComingDeletion } from '../deletion/ComingDeletion';
-import { tasksHomeParts } from '../tasks/homeParts';
-import { timeHomeParts } from '../time/homeParts';
-import type { Chore } from './parts';
-
-const allParts = [setupHomeParts, attendanceHomeParts, tasksHomeParts, timeHomeParts, leaveHomeParts];
+import { ComingDeletion } from '../deletion';
+import { Bell } from '../notices';
 
 function NeedsAction({ chores }: { chores: Chore[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -82,7 +74,7 @@ export function HomeScreen(): ReactElement {
   const membership = useMembership();
   const home = useHome();
   const time = timeIn(useNow(), useZone());
-  const parts = allParts.filter((part) => isShownTo(membership, part));
+  const parts = useShownSections().flatMap(({ name, home }) => (home && isShownTo(membership, home) ? { ...home, name } : [])).sort((a, b) => a.order - b.order);
   const { displayName } = membership.member;
 
   const { isPhone, isDesktop } = useLayout();
@@ -90,7 +82,7 @@ export function HomeScreen(): ReactElement {
   const hasColumns = isDesktop && !!home.data?.attendance?.team;
   const chores = parts.flatMap(({ chores }) => (home.data && chores?.(home.data)) ?? []);
   const needsAction = <NeedsAction chores={chores.filter(({ count }) => count > 0)} />;
-  const lists = parts.map(({ module, List }) => List && <List key={module} />);
+  const lists = parts.map(({ name, List }) => List && <List key={name} />);
   const bellAndAvatar = (
     <>
       <Bell />
@@ -107,14 +99,14 @@ export function HomeScreen(): ReactElement {
       trailing={bellAndAvatar}
     >
       <ComingDeletion />
-      {parts.map(({ module, Lead }) => Lead && <Lead key={module ?? 'setup'} />)}
+      {parts.map(({ name, Lead }) => Lead && <Lead key={name} />)}
       <Loaded from={home}>
         {() => (
           <>
             {!hasColumns && needsAction}
             {parts.some(({ Figures }) => Figures) && (
               <Section title={t('home.atAGlance')}>
-                <Grid>{parts.map(({ module, Figures }) => Figures && <Figures key={module} />)}</Grid>
+                <Grid>{parts.map(({ name, Figures }) => Figures && <Figures key={name} />)}</Grid>
               </Section>
             )}
           </>

@@ -1,8 +1,9 @@
-import type { Section } from '../../navigation/routes';
+import type { Section } from '../../navigation/section';
 import { HomeScreen } from './HomeScreen';
 
 declare module '../../navigation/routes' {
   interface ScreenParams {
+    'home.main': undefined;
     'home.notices': undefined;
     'home.noticePreferences': undefined;
     'home.unsent': undefined;

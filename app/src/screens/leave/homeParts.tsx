@@ -6,9 +6,9 @@ import { Section } from '../../components/layout';
 import { formatCount } from '../../locales/counts';
 import { t as translate } from '../../locales/i18n';
 import { go } from '../../navigation/go';
+import type { HomeParts } from '../../navigation/section';
 import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
-import type { HomeParts } from '../home/parts';
 import { AbsenceList } from './calendar/AbsenceList';
 import { describeSpan } from './describe';
 import { openRequest } from './openRequest';
@@ -58,7 +58,7 @@ function AwayToday(): ReactElement | null {
 }
 
 export const leaveHomeParts: HomeParts = {
-  module: 'leave',
+  order: 50,
   Figures: PendingFigure,
   List: AwayToday,
   chores: ({ leave }) => [

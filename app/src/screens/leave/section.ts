@@ -1,4 +1,6 @@
-import type { Section } from '../../navigation/routes';
+import type { LeaveRequest } from '@gig/core/leave/schemas';
+import type { Section } from '../../navigation/section';
+import { leaveHomeParts } from './homeParts';
 
 declare module '../../navigation/routes' {
   interface ScreenParams {
@@ -7,6 +9,13 @@ declare module '../../navigation/routes' {
     'leave.calendar': { request?: string; month?: string; branch?: string } | undefined;
     'leave.allowances': { person?: string } | undefined;
     'leave.workCalendar': undefined;
+  }
+}
+
+declare module '../../components/Slot' {
+  interface Slots {
+    /** In a request, with what its approver should know of the days away. */
+    'leave.cover': { request: LeaveRequest };
   }
 }
 
@@ -34,4 +43,5 @@ export const leaveSection: Section = {
       role: 'owner',
     },
   ],
+  home: leaveHomeParts,
 };

@@ -5,12 +5,12 @@ import { Callout } from '../../components/Callout';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import type { IconName } from '../../components/Icon';
+import { Slot } from '../../components/Slot';
 import { Loaded } from '../../components/states';
 import { showToast } from '../../components/Toast';
 import { formatDayRange, formatMoment } from '../../locales/format';
 import { useZone } from '../../services/clock';
 import { changeMember, useOpenThings } from '../../services/people/people';
-import { HandOverOffer } from '../tasks/reassign/HandOverOffer';
 import { useSeatAdvice } from './SeatCounter';
 
 export interface StepProps {
@@ -87,7 +87,7 @@ export function DeactivateSheet(props: StepProps): ReactElement {
   return (
     <StatusSheet {...props} step="deactivate">
       <Loaded from={things}>{(open) => <OpenList open={open} />}</Loaded>
-      <HandOverOffer member={props.member} />
+      <Slot name="people.deactivation" props={{ member: props.member }} />
     </StatusSheet>
   );
 }

@@ -3,8 +3,8 @@ import { GroupedList, ListRow } from '../../components/GroupedList';
 import { Section } from '../../components/layout';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
+import type { HomeParts } from '../../navigation/section';
 import { useHome } from '../../services/home';
-import type { HomeParts } from '../home/parts';
 
 function GetStarted(): ReactElement | null {
   const setup = useHome().data?.setup;
@@ -45,6 +45,7 @@ function GetStarted(): ReactElement | null {
 }
 
 export const setupHomeParts: HomeParts = {
+  order: 10,
   role: 'owner',
   Lead: GetStarted,
   chores: ({ setup }) => [

@@ -1,8 +1,17 @@
-import type { Section } from '../../navigation/routes';
+import type { Member } from '@gig/core/people/schemas';
+import type { Section } from '../../navigation/section';
+import { setupHomeParts } from './homeParts';
 
 declare module '../../navigation/routes' {
   interface ScreenParams {
     'people.main': { branch?: string; role?: string; invite?: 'new' } | undefined;
+  }
+}
+
+declare module '../../components/Slot' {
+  interface Slots {
+    /** In the question before somebody is deactivated. */
+    'people.deactivation': { member: Member };
   }
 }
 
@@ -13,4 +22,5 @@ export const peopleSection: Section = {
   tone: 'yellow',
   role: 'manager',
   screens: [{ name: 'people.main', path: 'people', component: 'PeopleScreen' }],
+  home: setupHomeParts,
 };

@@ -8,7 +8,7 @@ import { GroupedList, ListRow } from '../../components/GroupedList';
 import type { IconName } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { formatDayRange } from '../../locales/format';
-import { isShownTo } from '../../navigation/routes';
+import { isShownTo } from '../../navigation/section';
 import { useAttempt } from '../../services/api/useAttempt';
 import { exportCsv, type CsvKind } from '../../services/reports/reports';
 import { useMembership } from '../../stores/session';

@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/Capsules';
 import { Card } from '../../components/Card';
-import { BranchFilter } from '../../components/Filter';
 import { ClockInput } from '../../components/form/ClockInput';
 import { Field, FieldError } from '../../components/form/Field';
 import { Column, Halves, Row } from '../../components/layout';
@@ -13,6 +12,7 @@ import { wordMessage } from '../../locales/messages';
 import { useToday } from '../../services/clock';
 import { useMembership } from '../../stores/session';
 import { useLayout } from '../../theme/useLayout';
+import { BranchFilter } from '../branches';
 import { periodNames, periodsAround } from './periods';
 
 interface Props {

@@ -1,6 +1,6 @@
 import { orgRoutes } from '@gig/core/orgs/routes';
 import { moduleNames, type ModuleName } from '@gig/core/orgs/schemas';
-import { useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -10,24 +10,12 @@ import { IconSquare } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showFailure } from '../../components/Toast';
+import { AllSections } from '../../navigation/section';
 import { perform } from '../../services/api';
 import { useAttempt } from '../../services/api/useAttempt';
 import { useMembership } from '../../stores/session';
 import { space } from '../../theme/tokens';
-import { attendanceSection } from '../attendance/section';
-import { branchesSection } from '../branches/section';
-import { leaveSection } from '../leave/section';
-import { tasksSection } from '../tasks/section';
-import { timeSection } from '../time/section';
 import { readEffectOfSwitchingOff } from './switchingOff';
-
-const sectionOfModule = {
-  tasks: tasksSection,
-  attendance: attendanceSection,
-  time: timeSection,
-  leave: leaveSection,
-  branches: branchesSection,
-};
 
 function ModuleToggle({ name }: { name: ModuleName }): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +23,7 @@ function ModuleToggle({ name }: { name: ModuleName }): ReactElement {
   const [wanted, setWanted] = useState(isOn);
   const [effect, setEffect] = useState<string>();
   const { attempt, busy } = useAttempt(showFailure);
-  const { icon, tone } = sectionOfModule[name];
+  const section = use(AllSections).find(({ module }) => module === name);
 
   function save(value: boolean): Promise<unknown> {
     return perform(orgRoutes.change, { body: { modules: { [name]: value } } });
@@ -53,7 +41,7 @@ function ModuleToggle({ name }: { name: ModuleName }): ReactElement {
       <Toggle
         label={t(`${name}.title`)}
         help={t(`settings.modules.${name}`)}
-        leading={<IconSquare name={icon} tone={tone} />}
+        leading={section && <IconSquare name={section.icon} tone={section.tone} />}
         value={busy ? wanted : isOn}
         disabled={busy}
         onChange={(value) => void attempt(() => change(value))}

@@ -18,11 +18,9 @@ import { useUnsentWrites } from '../../services/queue/writes';
 import { useAppearance } from '../../stores/appearance';
 import { useMembership, useSession } from '../../stores/session';
 import { space } from '../../theme/tokens';
-import { OrganisationRow } from '../accounts/OrganisationRow';
-import { cityOf } from '../accounts/ZoneField';
-import { OpenRequests } from '../deletion/deletionRequests';
+import { cityOf, OrganisationRow, SignOutButton } from '../accounts';
+import { OpenDeletions } from '../deletion';
 import { OrganisationSheet, PasswordSheet, ProfileSheet } from './sheets';
-import { SignOutButton } from '../accounts/SignOutButton';
 
 const sheets = { profile: ProfileSheet, password: PasswordSheet, organisation: OrganisationSheet };
 const appearances = ['system', 'light', 'dark'] as const;
@@ -156,7 +154,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen narrow title={t('settings.title')}>
-      <OpenRequests />
+      <OpenDeletions />
       <GroupedList>
         <ListRow
           leading={<Avatar name={member.displayName} />}

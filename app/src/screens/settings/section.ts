@@ -1,4 +1,4 @@
-import type { Section } from '../../navigation/routes';
+import type { Section } from '../../navigation/section';
 
 declare module '../../navigation/routes' {
   interface ScreenParams {

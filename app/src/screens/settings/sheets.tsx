@@ -14,8 +14,7 @@ import { showToast } from '../../components/Toast';
 import { perform } from '../../services/api';
 import { useAccountApi } from '../../services/accounts/queries';
 import { useMembership } from '../../stores/session';
-import { NameField } from '../accounts/NameField';
-import { ZoneField } from '../accounts/ZoneField';
+import { NameField, ZoneField } from '../accounts';
 
 interface Props {
   onClose: () => void;

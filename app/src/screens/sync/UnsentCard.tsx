@@ -1,59 +1,46 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconSquare } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
+import { Slot } from '../../components/Slot';
 import { Text } from '../../components/Text';
 import { showFailure } from '../../components/Toast';
-import { go } from '../../navigation/go';
 import { useAttempt } from '../../services/api/useAttempt';
 import type { QueuedWrite } from '../../services/queue/queuedWrite';
-import { queueOf, useUnsentWrites } from '../../services/queue/writes';
-import { isTaskWrite } from '../../services/tasks/overlay';
-import { useRefusedNewTask } from '../../services/tasks/writes';
+import { queueOf } from '../../services/queue/writes';
 import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
-import { WrittenFields } from '../tasks/detail/Conflicts';
 import { factsOf, reasonOf } from './describeWrite';
-import { FixHours, refusedHoursOf } from '../time/entry/FixHours';
-import { FixTask } from '../tasks/editor/FixTask';
+import { WriteButton } from './WriteButton';
+
+declare module '../../components/Slot' {
+  interface Slots {
+    /** A `FixButton`, from the module whose failed write this is. */
+    'sync.fix': { write: QueuedWrite };
+    /** What would be lost, in the question before a failed write is discarded. */
+    'sync.discard': { write: QueuedWrite };
+  }
+}
 
 function Remedies({ write }: { write: QueuedWrite }): ReactElement {
   const { t } = useTranslation();
-  const { member, organisation } = useMembership();
-  const unsent = useUnsentWrites();
-  const [isFixing, setFixing] = useState(false);
+  const { member } = useMembership();
   const { attempt } = useAttempt(showFailure);
   const [isDiscarding, setDiscarding] = useState(false);
   const { key, label } = write;
-  const named = (action: string): { label: string; spokenLabel: string } => ({
-    label: action,
-    spokenLabel: t('sync.actOn', { action, label }),
-  });
-  const hours = organisation.modules.time ? refusedHoursOf(write, unsent) : undefined;
-  const taskId = organisation.modules.tasks && isTaskWrite(write) ? write.subject : undefined;
-  const newTask = useRefusedNewTask(taskId);
-  const fix = hours || newTask ? () => setFixing(true) : taskId && (() => go('tasks.detail', { id: taskId }));
   return (
     <Row wrap>
-      {!!fix && <Button {...named(t('sync.fix'))} size="small" icon="create-outline" onPress={fix} />}
-      <Button
-        {...named(t('common.retry'))}
+      <Slot name="sync.fix" props={{ write }} />
+      <WriteButton
+        write={write}
+        label={t('common.retry')}
         kind="secondary"
-        size="small"
         icon="refresh"
         onPress={() => void attempt(() => queueOf(member).retry(key))}
       />
-      <Button
-        {...named(t('common.discard'))}
-        kind="softDanger"
-        size="small"
-        onPress={() => setDiscarding(true)}
-      />
-      {isFixing && hours && <FixHours {...hours} onClose={() => setFixing(false)} />}
-      {isFixing && newTask && <FixTask write={newTask} onClose={() => setFixing(false)} />}
+      <WriteButton write={write} label={t('common.discard')} kind="softDanger" onPress={() => setDiscarding(true)} />
       {isDiscarding && (
         <ConfirmSheet
           danger
@@ -63,7 +50,7 @@ function Remedies({ write }: { write: QueuedWrite }): ReactElement {
           onConfirm={() => queueOf(member).discard(key)}
           onClose={() => setDiscarding(false)}
         >
-          {isTaskWrite(write) && <WrittenFields write={write} />}
+          <Slot name="sync.discard" props={{ write }} />
         </ConfirmSheet>
       )}
     </Row>

@@ -8,10 +8,10 @@ import { Section } from '../../components/layout';
 import { formatCount } from '../../locales/counts';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
+import type { HomeParts } from '../../navigation/section';
 import { useHome } from '../../services/home';
 import { useWithOwnWrites } from '../../services/tasks/queries';
 import { useMembership } from '../../stores/session';
-import type { HomeParts } from '../home/parts';
 import { RefusedEdits } from './RefusedEdits';
 import { TaskCard } from './TaskCard';
 import { useNameOf } from './describe';
@@ -91,7 +91,7 @@ function List(): ReactElement {
 }
 
 export const tasksHomeParts: HomeParts = {
-  module: 'tasks',
+  order: 30,
   Figures,
   List,
   chores: ({ tasks }) => [

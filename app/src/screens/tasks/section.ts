@@ -1,5 +1,8 @@
-import type { Section } from '../../navigation/routes';
+import type { Task } from '@gig/core/tasks/schemas';
+import type { Section } from '../../navigation/section';
+import { useOwnUnfinishedTasks } from '../../services/tasks/queries';
 import type { FilterParams } from './board/TaskFilters';
+import { tasksHomeParts } from './homeParts';
 
 declare module '../../navigation/routes' {
   interface ScreenParams {
@@ -7,6 +10,13 @@ declare module '../../navigation/routes' {
     'tasks.main': (FilterParams & { status?: string; task?: string }) | undefined;
     'tasks.series': undefined;
     'tasks.detail': { id: string };
+  }
+}
+
+declare module '../../components/Slot' {
+  interface Slots {
+    /** In a task's detail. */
+    'tasks.aboveHistory': { task: Task };
   }
 }
 
@@ -22,4 +32,6 @@ export const tasksSection: Section = {
     { name: 'tasks.detail', path: 'tasks/:id', component: 'TaskDetailScreen' },
   ],
   count: ({ tasks }) => (tasks?.overdue ?? tasks?.today)?.count,
+  home: tasksHomeParts,
+  useOfflineReads: useOwnUnfinishedTasks,
 };

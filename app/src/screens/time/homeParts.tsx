@@ -11,12 +11,12 @@ import { KeyFigure } from '../../components/KeyFigure';
 import { formatHours } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
+import type { Chore, HomeParts } from '../../navigation/section';
 import { useOwnAttendance } from '../../services/attendance/punches';
 import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
 import { useWeek } from '../../services/time/queries';
 import { useMembership } from '../../stores/session';
-import type { Chore, HomeParts } from '../home/parts';
 import { useAfterFirstScreen } from '../../services/useAfterFirstScreen';
 import { EntrySheet } from './entry/EntrySheet';
 import { useRecordsWithNoHours } from './records/unloggedRecords';
@@ -136,7 +136,7 @@ function chores({ time }: Home): Chore[] {
 }
 
 export const timeHomeParts: HomeParts = {
-  module: 'time',
+  order: 40,
   Lead,
   Figures: HoursThisWeek,
   chores,

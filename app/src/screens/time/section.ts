@@ -1,4 +1,8 @@
-import type { Section } from '../../navigation/routes';
+import type { Section } from '../../navigation/section';
+import { useWeek } from '../../services/time/queries';
+import { timeHomeParts } from './homeParts';
+import { LogRecord } from './records/LogRecord';
+import { useWeekStart } from './weeks';
 
 declare module '../../navigation/routes' {
   interface ScreenParams {
@@ -25,4 +29,7 @@ export const timeSection: Section = {
     },
   ],
   count: ({ time }) => time && time.weeksToApprove + time.weeksToMend.count,
+  home: timeHomeParts,
+  fills: { 'attendance.underRecord': LogRecord },
+  useOfflineReads: () => useWeek(useWeekStart()),
 };

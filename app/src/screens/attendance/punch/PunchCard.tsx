@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { IconSquare } from '../../../components/Icon';
 import { Column, Row } from '../../../components/layout';
+import { Slot } from '../../../components/Slot';
 import { Text } from '../../../components/Text';
 import { formatMoment } from '../../../locales/format';
 import { useOwnAttendance, type OwnAttendance } from '../../../services/attendance/punches';
@@ -15,10 +16,9 @@ import { useMembership } from '../../../stores/session';
 import { space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { formatDistance } from '../describe';
+import { useBranchName } from '../useBranchName';
 import { LocationTrouble } from './LocationTrouble';
-import { LogRecord } from '../../time/records/LogRecord';
 import { PunchState } from './PunchState';
-import { useBranchName } from '../RecordRow';
 import { usePunchButton } from './usePunchButton';
 
 interface LastReading {
@@ -102,7 +102,7 @@ export function PunchCard(): ReactElement {
       <Column>
         <Button {...button} size="hero" kind={own.open ? 'danger' : 'primary'} />
         {trouble && <LocationTrouble trouble={trouble} />}
-        <LogRecord record={own.present} />
+        <Slot name="attendance.underRecord" props={{ record: own.present }} />
         <Text variant="secondary" center>
           {t('attendance.where.privacy')}
         </Text>

@@ -10,7 +10,8 @@ import { useZone } from '../../../services/clock';
 import { radius } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { formatDistance, formatTimes } from '../describe';
-import { RecordChips, useBranchName } from '../RecordRow';
+import { RecordChips } from '../RecordChips';
+import { useBranchName } from '../useBranchName';
 
 export function PunchState({ own }: { own: OwnAttendance }): ReactElement {
   const { t } = useTranslation();

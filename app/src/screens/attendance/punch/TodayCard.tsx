@@ -3,13 +3,13 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/layout';
+import { Slot } from '../../../components/Slot';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useOwnAttendance } from '../../../services/attendance/punches';
 import { radius, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { LocationTrouble } from './LocationTrouble';
-import { LogRecord } from '../../time/records/LogRecord';
 import { PunchState } from './PunchState';
 import { usePunchButton } from './usePunchButton';
 
@@ -39,7 +39,7 @@ export function TodayCard(): ReactElement {
         </Touchable>
       </Row>
       {trouble && <LocationTrouble trouble={trouble} />}
-      <LogRecord record={own.present} />
+      <Slot name="attendance.underRecord" props={{ record: own.present }} />
     </Card>
   );
 }

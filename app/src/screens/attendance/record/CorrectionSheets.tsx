@@ -34,7 +34,7 @@ import { useMembers } from '../../../services/people/people';
 import { usePersonLabels } from '../../../services/people/personLabels';
 import { useMembership } from '../../../stores/session';
 import { formatTimes } from '../describe';
-import { RecordChips } from '../RecordRow';
+import { RecordChips } from '../RecordChips';
 
 function ReasonField<Typed extends { reason: string }>({ form }: { form: Form<Typed> }): ReactElement {
   const { t } = useTranslation();

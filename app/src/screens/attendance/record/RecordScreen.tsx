@@ -7,6 +7,7 @@ import { Chip } from '../../../components/Chip';
 import { Fact } from '../../../components/GroupedList';
 import { Column, Halves, Section } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
+import { Slot } from '../../../components/Slot';
 import { Loaded } from '../../../components/states';
 import { Text } from '../../../components/Text';
 import { showFailure, showToast } from '../../../components/Toast';
@@ -16,11 +17,11 @@ import { useAttempt } from '../../../services/api/useAttempt';
 import { markReviewed, useRecordDetail, useRecordsToReview } from '../../../services/attendance/records';
 import { useZone } from '../../../services/clock';
 import { useLayout } from '../../../theme/useLayout';
+import { RecordChips } from '../RecordChips';
+import { useBranchName } from '../useBranchName';
 import { CorrectionSheet, VoidSheet } from './CorrectionSheets';
 import { formatDistance, formatLength, formatSpan, formatTimes, marksOf } from '../describe';
-import { LogRecord } from '../../time/records/LogRecord';
 import { RecordHistory } from './RecordHistory';
-import { RecordChips, useBranchName } from '../RecordRow';
 
 /** About a metre. */
 const COORDINATE_DIGITS = 5;
@@ -177,7 +178,7 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
           </Halves>
         )}
         {wasToReview && !needsReview && <NextToReview after={record.id} />}
-        <LogRecord record={record} />
+        <Slot name="attendance.underRecord" props={{ record }} />
       </Card>
       <Meanings record={record} />
       <Pair>

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import type { Action } from '../../../components/Button';
 import { Capsule } from '../../../components/Capsules';
-import { BranchFilter } from '../../../components/Filter';
 import { ClockField } from '../../../components/form/fields';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useForm } from '../../../components/form/useForm';
 import { Row } from '../../../components/layout';
 import { ListScreen } from '../../../components/ListScreen';
+import { Slot } from '../../../components/Slot';
 import { EmptyState } from '../../../components/states';
 import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
@@ -21,7 +21,7 @@ import { useAttendanceLog, useDaySummary } from '../../../services/attendance/re
 import { useToday } from '../../../services/clock';
 import { useHome } from '../../../services/home';
 import { useMembership } from '../../../stores/session';
-import { OnLeave } from '../../leave/calendar/OnLeave';
+import { BranchFilter } from '../../branches';
 import { AbsentSheet } from './AbsentSheet';
 import { MissedRecordSheet } from '../record/CorrectionSheets';
 import { DayCounts, logKinds } from './DayCounts';
@@ -155,7 +155,7 @@ export function TeamLog({ children }: PropsWithChildren): ReactElement {
             />
           )}
         </Row>
-        <OnLeave day={day} branchId={branchId} />
+        <Slot name="attendance.teamDay" props={{ day, branchId }} />
       </ListScreen>
       {sheet?.name === 'day' && <DaySheet day={day} onChoose={showDay} onClose={close} />}
       {sheet?.name === 'absent' && summary && (

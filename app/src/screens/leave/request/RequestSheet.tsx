@@ -7,6 +7,7 @@ import { Callout } from '../../../components/Callout';
 import { Chip } from '../../../components/Chip';
 import { Column, Row } from '../../../components/layout';
 import { Sheet } from '../../../components/Sheet';
+import { Slot } from '../../../components/Slot';
 import { Loaded } from '../../../components/states';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
@@ -17,14 +18,12 @@ import { useMembership } from '../../../stores/session';
 import { RequestBalances } from '../allowances/Balances';
 import { CoverFacts } from './CoverFacts';
 import { describeDays, describeSpan, lookOfType } from '../describe';
-import { DueTasks } from '../../tasks/reassign/DueTasks';
 import { History } from './History';
 import { ApprovalActions, CancelAction, CommentInput, VerdictButtons, type Verdict } from './RequestActions';
 import { describeDecision, describeLeaving, StatusChip } from './RequestCard';
 
 function RequestFacts({ request, isDecider }: { request: LeaveDetail; isDecider: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { modules } = useMembership().organisation;
   const stands = standingStatuses.includes(request.status);
   const decision = describeDecision(request);
   const leaving = describeLeaving(request);
@@ -47,7 +46,7 @@ function RequestFacts({ request, isDecider }: { request: LeaveDetail; isDecider:
       )}
       {stands && <RequestBalances request={request} />}
       {needsCover && <CoverFacts requestId={request.id} />}
-      {needsCover && modules.tasks && <DueTasks request={request} />}
+      {needsCover && <Slot name="leave.cover" props={{ request }} />}
       <History steps={request.history} />
     </Column>
   );

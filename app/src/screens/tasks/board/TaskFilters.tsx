@@ -4,13 +4,14 @@ import { MAX_SEARCH_LENGTH, taskFilter, type TaskFilter } from '@gig/core/tasks/
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollRow } from '../../../components/Capsules';
-import { BranchFilter, Filter } from '../../../components/Filter';
+import { Filter } from '../../../components/Filter';
 import { ClockInput } from '../../../components/form/ClockInput';
 import { SearchInput } from '../../../components/form/Input';
 import { Column, Row } from '../../../components/layout';
 import { useToday } from '../../../services/clock';
 import { useMembership } from '../../../stores/session';
 import { useLayout } from '../../../theme/useLayout';
+import { BranchFilter } from '../../branches';
 import { AssigneeFilter } from './AssigneeFilter';
 
 const TYPING_PAUSE_MS = 250;

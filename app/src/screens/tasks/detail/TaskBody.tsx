@@ -9,6 +9,7 @@ import { Fact } from '../../../components/GroupedList';
 import { Icon } from '../../../components/Icon';
 import { Column, Row, Section } from '../../../components/layout';
 import { Meter } from '../../../components/Meter';
+import { Slot } from '../../../components/Slot';
 import { EmptyState, Loaded, NotLoaded } from '../../../components/states';
 import { SyncMark } from '../../../components/SyncMark';
 import { useTapGuard } from '../../../components/tapGuard';
@@ -22,7 +23,6 @@ import { useZone } from '../../../services/clock';
 import { useTaskHistory } from '../../../services/tasks/queries';
 import { toggleStep } from '../../../services/tasks/writes';
 import { radius, space } from '../../../theme/tokens';
-import { TaskTime } from '../../time/timer/TaskTime';
 import { TaskConflict } from './Conflicts';
 import { HistoryEntry } from './History';
 import { StatusButtons } from './StatusButtons';
@@ -123,7 +123,7 @@ export function TaskBody({ id, read }: { id: string; read: Loadable<NamedTask> }
         <>
           <Summary task={task} nameOf={nameOf} history={history.data} />
           {task.checklist.length > 0 && <Checklist task={task} nameOf={nameOf} />}
-          <TaskTime task={task} />
+          <Slot name="tasks.aboveHistory" props={{ task }} />
           <Section title={t('tasks.history.title')}>
             <Loaded from={history}>
               {(events) => events.map((event) => <HistoryEntry key={event.id} event={event} />)}

@@ -1,14 +1,18 @@
 import { typedDue } from '@gig/core/tasks/form';
 import { newTask } from '@gig/core/tasks/schemas';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { go } from '../../../navigation/go';
 import { useZone } from '../../../services/clock';
-import { fixNewTask, type NewTaskWrite } from '../../../services/tasks/writes';
+import type { QueuedWrite } from '../../../services/queue/queuedWrite';
+import { isTaskWrite } from '../../../services/tasks/overlay';
+import { fixNewTask, useRefusedNewTask, type NewTaskWrite } from '../../../services/tasks/writes';
 import { useMembership } from '../../../stores/session';
+import { FixButton, reasonOf } from '../../sync';
+import { WrittenFields } from '../detail/Conflicts';
 import { TaskEditor } from './TaskEditor';
-import { reasonOf } from '../../sync/describeWrite';
 
 /** The task editor, opened with a new task that was not accepted. */
-export function FixTask({ write, onClose }: { write: NewTaskWrite; onClose: () => void }): ReactElement {
+function RefusedTaskEditor({ write, onClose }: { write: NewTaskWrite; onClose: () => void }): ReactElement {
   const { member } = useMembership();
   const zone = useZone();
   const { id, dueAt, checklist, ...work } = newTask.parse(write.body);
@@ -23,4 +27,23 @@ export function FixTask({ write, onClose }: { write: NewTaskWrite; onClose: () =
       onClose={onClose}
     />
   );
+}
+
+/** Opens the editor for a task that was never made, and the task itself for a change to it. */
+export function FixTask({ write }: { write: QueuedWrite }): ReactElement | null {
+  const { modules } = useMembership().organisation;
+  const [isOpen, setOpen] = useState(false);
+  const id = modules.tasks && isTaskWrite(write) ? write.subject : undefined;
+  const unmade = useRefusedNewTask(id);
+  if (!id) return null;
+  return (
+    <>
+      <FixButton write={write} onPress={() => (unmade ? setOpen(true) : go('tasks.detail', { id }))} />
+      {isOpen && unmade && <RefusedTaskEditor write={unmade} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+export function DiscardedFields({ write }: { write: QueuedWrite }): ReactElement | null {
+  return isTaskWrite(write) ? <WrittenFields write={write} /> : null;
 }

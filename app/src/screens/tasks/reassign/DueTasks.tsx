@@ -10,16 +10,16 @@ import { Text } from '../../../components/Text';
 import { formatMoment } from '../../../locales/format';
 import { useZone } from '../../../services/clock';
 import { useTasks } from '../../../services/tasks/queries';
+import { useMembership } from '../../../stores/session';
 import { ReassignSheet } from './ReassignSheet';
 
 const MAX_NAMED = 5;
 
-/** The person's unfinished tasks that fall due while they would be away. */
-export function DueTasks({
-  request: { memberId, startDate, endDate },
-}: {
+interface Props {
   request: LeaveRequest;
-}): ReactElement {
+}
+
+function DueTaskList({ request: { memberId, startDate, endDate } }: Props): ReactElement {
   const { t } = useTranslation();
   const zone = useZone();
   const due = useTasks(
@@ -37,8 +37,8 @@ export function DueTasks({
         <Button
           kind="soft"
           size="small"
-          label={t('leave.cover.reassign')}
-          spokenLabel={t('leave.cover.reassignOne', { title: task.title })}
+          label={t('tasks.dueOnLeave.reassign')}
+          spokenLabel={t('tasks.dueOnLeave.reassignOne', { title: task.title })}
           onPress={() => setMoving([task])}
         />
       }
@@ -46,18 +46,18 @@ export function DueTasks({
   );
 
   return (
-    <Section title={t('leave.cover.tasks')}>
+    <Section title={t('tasks.dueOnLeave.title')}>
       <Loaded from={due}>
         {(tasks) =>
           tasks.length === 0 ? (
-            <Text variant="secondary">{t('leave.cover.noTasks')}</Text>
+            <Text variant="secondary">{t('tasks.dueOnLeave.none')}</Text>
           ) : (
             <GroupedList>
               {tasks.slice(0, MAX_NAMED).map(drawTask)}
               {tasks.length > 1 && (
                 <Button
                   kind="plain"
-                  label={t('leave.cover.reassignAll', { count: tasks.length })}
+                  label={t('tasks.dueOnLeave.reassignAll', { count: tasks.length })}
                   onPress={() => setMoving(tasks)}
                 />
               )}
@@ -70,4 +70,9 @@ export function DueTasks({
       )}
     </Section>
   );
+}
+
+/** The person's unfinished tasks that fall due while they would be away. */
+export function DueTasks({ request }: Props): ReactElement | null {
+  return useMembership().organisation.modules.tasks ? <DueTaskList request={request} /> : null;
 }

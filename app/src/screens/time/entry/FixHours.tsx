@@ -4,22 +4,22 @@ import { joinPieces } from '@gig/core/time/entries';
 import { timeRoutes } from '@gig/core/time/routes';
 import type { NewTimeEntry, TimeEntryChanges, TimesheetPerson } from '@gig/core/time/schemas';
 import { dayIn, type Instant } from '@gig/core/zone';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../components/Sheet';
 import { NotLoaded } from '../../../components/states';
 import type { Loadable } from '../../../services/api';
 import { useZone } from '../../../services/clock';
 import { isWriteOf, type QueuedWrite } from '../../../services/queue/queuedWrite';
-import { queueOf } from '../../../services/queue/writes';
+import { queueOf, useUnsentWrites } from '../../../services/queue/writes';
 import { useTimesheetPerson, useWeek } from '../../../services/time/queries';
 import { fieldsAfter, piecesOf } from '../../../services/time/overlay';
 import { useMembership } from '../../../stores/session';
+import { FixButton, reasonOf } from '../../sync';
 import { EntrySheet } from './EntrySheet';
 import { useWeekStart } from '../weeks';
-import { reasonOf } from '../../sync/describeWrite';
 
-export interface RefusedHours {
+interface RefusedHours {
   /** The failed writes to one entry, which the fixed entry replaces. */
   writes: QueuedWrite[];
   /** What they come to together: a timer's start and its stop, or an entry and a later change to it. */
@@ -29,7 +29,7 @@ export interface RefusedHours {
 }
 
 /** The hours that a failed write holds, if it has both a start and an end. */
-export function refusedHoursOf(write: QueuedWrite, unsent: readonly QueuedWrite[]): RefusedHours | undefined {
+function refusedHoursOf(write: QueuedWrite, unsent: readonly QueuedWrite[]): RefusedHours | undefined {
   const writes = unsent.filter(({ subject, state }) => subject === write.subject && state === 'failed');
   if (!writes.every((each) => isWriteOf(each, timeRoutes.add) || isWriteOf(each, timeRoutes.change)))
     return undefined;
@@ -103,12 +103,26 @@ function HoursOfAnother({ memberId, ...props }: Props & { memberId: string }): R
 }
 
 /** The time log's own form, opened with what was typed. */
-export function FixHours(props: Props): ReactElement {
+function RefusedHoursSheet(props: Props): ReactElement {
   const { member } = useMembership();
   const memberId = props.writes[0]?.forMemberId;
   return memberId ? (
     <HoursOfAnother {...props} memberId={memberId} />
   ) : (
     <HoursOf {...props} person={member} />
+  );
+}
+
+export function FixHours({ write }: { write: QueuedWrite }): ReactElement | null {
+  const { modules } = useMembership().organisation;
+  const unsent = useUnsentWrites();
+  const [isOpen, setOpen] = useState(false);
+  const hours = modules.time && refusedHoursOf(write, unsent);
+  if (!hours) return null;
+  return (
+    <>
+      <FixButton write={write} onPress={() => setOpen(true)} />
+      {isOpen && <RefusedHoursSheet {...hours} onClose={() => setOpen(false)} />}
+    </>
   );
 }

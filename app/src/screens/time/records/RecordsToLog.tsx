@@ -6,7 +6,7 @@ import { GroupedList, ListRow } from '../../../components/GroupedList';
 import { Section } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { formatDay } from '../../../locales/format';
-import { formatTimes } from '../../attendance/describe';
+import { formatTimes } from '../../attendance';
 import { LogRecordSheet } from './LogRecordSheet';
 
 export function RecordsToLog({ records }: { records: (AttendanceRecord & FinishedRecord)[] }): ReactElement {

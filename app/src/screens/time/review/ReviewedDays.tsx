@@ -10,8 +10,7 @@ import { Column, Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { useAttendanceRecords } from '../../../services/attendance/records';
 import { useMembership } from '../../../stores/session';
-import { formatTimes } from '../../attendance/describe';
-import { RecordChips } from '../../attendance/RecordRow';
+import { formatTimes, RecordChips } from '../../attendance';
 import { WeekDays } from '../week/WeekDays';
 
 type Props = Omit<ComponentProps<typeof WeekDays>, 'punchesOn'> & { memberId: string };

@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar';
 import { Capsule, StatusTabs } from '../../../components/Capsules';
-import { BranchFilter } from '../../../components/Filter';
 import { GroupedList, ListRow } from '../../../components/GroupedList';
 import { Row } from '../../../components/layout';
 import { PickerSheet } from '../../../components/PickerSheet';
@@ -20,6 +19,7 @@ import { usePersonLabels } from '../../../services/people/personLabels';
 import { useTimesheets } from '../../../services/time/queries';
 import { useMembership } from '../../../stores/session';
 import { toneOf } from '../../../theme/tones';
+import { BranchFilter } from '../../branches';
 import { formatWeek } from '../weeks';
 
 const TABS: TimeStatus[] = ['submitted', 'draft', 'approved', 'rejected'];

@@ -1,0 +1,2 @@
+export { formatTimes } from './describe';
+export { RecordChips } from './RecordChips';

@@ -1,0 +1,1 @@
+export { BranchFilter } from './BranchFilter';

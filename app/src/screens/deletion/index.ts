@@ -1,0 +1,3 @@
+export { ComingDeletion } from './ComingDeletion';
+export { DeletionSheet } from './DeletionSheet';
+export { OpenDeletions } from './OpenDeletions';

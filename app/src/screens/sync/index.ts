@@ -1,0 +1,3 @@
+export { reasonOf } from './describeWrite';
+export { UnsentList } from './UnsentList';
+export { FixButton } from './WriteButton';

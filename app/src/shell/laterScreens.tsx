@@ -1,0 +1,17 @@
+// All that Home and the ways in do not need. A browser fetches it as one file, after its first screen.
+import type { ComponentType, ReactElement } from 'react';
+import { fillSlots } from '../components/Slot';
+import { leaveFills } from '../screens/leave/laterFills';
+import { tasksFills } from '../screens/tasks/laterFills';
+import { timeFills } from '../screens/time/laterFills';
+import { screenFiles } from './screenFiles';
+
+fillSlots('later', [leaveFills, tasksFills, timeFills]);
+
+const screens: Record<string, ComponentType> = Object.assign({}, ...screenFiles);
+
+export function NamedScreen({ name }: { name: string }): ReactElement {
+  const Shown = screens[name];
+  if (!Shown) throw new Error(`No file ${name}.tsx exports ${name}.`);
+  return <Shown />;
+}
