@@ -7,15 +7,15 @@ import { ToastHost } from './components/Toast';
 import { RootNavigator } from './shell/RootNavigator';
 import { ErrorBoundary } from './shell/ErrorBoundary';
 import { forgetOthersAnswers, restoreSession } from './services/session/session';
-import { distrustCache, persistOptions, queryClient } from './services/api/cache';
+import { markCacheStale, persistOptions, queryClient } from './services/api/cache';
 import { useSession } from './stores/session';
 import { useFontsReady } from './theme/fonts';
 import { useTheme } from './theme/useTheme';
 
 /** The cache and the session are restored side by side, and either may come first. */
-function vetRestoredCache(): Promise<void> {
+function checkRestoredCache(): Promise<void> {
   forgetOthersAnswers();
-  return distrustCache();
+  return markCacheStale();
 }
 
 export function App(): ReactElement {
@@ -30,7 +30,7 @@ export function App(): ReactElement {
         <PersistQueryClientProvider
           client={queryClient}
           persistOptions={persistOptions}
-          onSuccess={vetRestoredCache}
+          onSuccess={checkRestoredCache}
         >
           <StatusBar style={isDark ? 'light' : 'dark'} />
           {fontsReady && restored && (

@@ -6,7 +6,7 @@ import { radius, space } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { useTheme } from '../theme/useTheme';
 import { OnWash } from '../theme/useWash';
-import { outOfTabOrder, useSheetFocus } from './browserAids';
+import { outOfTabOrder, useSheetFocus } from './accessibility';
 import { Button, IconButton } from './Button';
 import { Column, Halves, Row } from './layout';
 import { useBackInSheet } from './leavingPage';

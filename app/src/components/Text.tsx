@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { typeScale } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { usePageTitle } from './browserAids';
+import { usePageTitle } from './accessibility';
 
 export type Ink = Tone | 'text' | 'secondary' | 'onFill';
 

@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TARGET } from '../theme/tokens';
-import { controlProps, type Control } from './browserAids';
+import { controlProps, type Control } from './accessibility';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'>, Omit<Control, 'role'> {
   /** What a screen reader says. Nothing can be made pressable without it. */

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { attendance } from './en/attendance';
-import { auth } from './en/auth';
+import { accounts } from './en/accounts';
 import { branches } from './en/branches';
 import { common } from './en/common';
 import { deletion } from './en/deletion';
@@ -17,7 +17,7 @@ import { time } from './en/time';
 
 const en = {
   attendance,
-  auth,
+  accounts,
   branches,
   common,
   deletion,

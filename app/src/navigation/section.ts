@@ -28,7 +28,7 @@ export interface ScreenEntry extends Audience {
 
 type OpensWithoutParams = { [Name in ScreenName]: undefined extends ScreenParams[Name] ? Name : never }[ScreenName];
 
-export interface Chore {
+export interface PendingAction {
   title: string;
   count: number;
   icon: IconName;
@@ -47,7 +47,7 @@ export interface HomeParts {
   /** `KeyFigure`s for the grid. */
   Figures?: ComponentType;
   /** Rows of the "Needs action" card. Those that count zero are left out. */
-  chores?: (home: Home) => Chore[];
+  pendingActions?: (home: Home) => PendingAction[];
   /** A `Section` under the figures. */
   List?: ComponentType;
 }

@@ -31,10 +31,10 @@ export class ErrorBoundary extends Component<Props, State> {
     if (!this.state.isBroken) return this.props.children(this.state.hasCrashed);
     const restart = (): void => this.setState({ isBroken: false });
     return (
-      <WelcomeCard title={t('auth.crash.title')} subtitle={t('auth.crash.subtitle')}>
-        <Button label={t('auth.crash.restart')} onPress={restart} />
+      <WelcomeCard title={t('accounts.crash.title')} subtitle={t('accounts.crash.subtitle')}>
+        <Button label={t('accounts.crash.restart')} onPress={restart} />
         {!!useSession.getState().token && (
-          <Button kind="plain" label={t('auth.signOut')} onPress={() => void signOut().then(restart)} />
+          <Button kind="plain" label={t('accounts.signOut')} onPress={() => void signOut().then(restart)} />
         )}
       </WelcomeCard>
     );

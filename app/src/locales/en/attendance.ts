@@ -4,8 +4,6 @@ export const attendance = {
   checkIn: 'Check in',
   checkOut: 'Check out',
   locating: 'Finding your position…',
-  logShift: 'Log this shift',
-  shiftLogged: 'This shift is in your hours',
   queued: { in: 'Check-in, {{moment}}', out: 'Check-out, {{moment}}' },
   state: {
     unknown: 'Ready',

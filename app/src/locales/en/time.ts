@@ -150,7 +150,9 @@ export const time = {
     now: 'Now: {{times}}',
     earlier: 'Show earlier',
   },
-  shift: {
+  records: {
+    logThis: 'Log this shift',
+    logged: 'This shift is in your hours',
     title: 'Log this shift',
     toLog: 'Shifts to log',
     toLogHelp: 'Checking in adds no hours by itself.',
@@ -174,7 +176,7 @@ export const time = {
     hours: 'Hours this week',
     ownHours: 'Your hours this week',
     toApprove: 'Weeks to approve',
-    toMend: 'Weeks with hours to correct',
+    toCorrect: 'Weeks with hours to correct',
     toSubmit: 'Past weeks to submit',
   },
   writes: {

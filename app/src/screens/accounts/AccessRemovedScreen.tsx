@@ -16,11 +16,11 @@ export function AccessRemovedScreen(): ReactElement | null {
   if (!organisation) return null;
   return (
     <WelcomeCard
-      title={t('auth.removed.title')}
-      subtitle={t('auth.removed.subtitle', { name: organisation.name })}
+      title={t('accounts.removed.title')}
+      subtitle={t('accounts.removed.subtitle', { name: organisation.name })}
     >
       <UnsentList />
-      <Button label={t('auth.joinAnother')} onPress={() => navigation.navigate('join')} />
+      <Button label={t('accounts.joinAnother')} onPress={() => navigation.navigate('join')} />
       <AccountFooter exceptOrgId={organisation.id} />
     </WelcomeCard>
   );

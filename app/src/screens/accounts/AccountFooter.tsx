@@ -19,7 +19,7 @@ export function AccountFooter({ exceptOrgId }: { exceptOrgId?: string }): ReactE
   return (
     <>
       {memberships.length > 0 && (
-        <Section title={t('auth.yourOrganisations')}>
+        <Section title={t('accounts.yourOrganisations')}>
           <GroupedList>
             {memberships.map((membership) => (
               <OrganisationRow key={membership.member.id} {...membership} />
@@ -30,7 +30,7 @@ export function AccountFooter({ exceptOrgId }: { exceptOrgId?: string }): ReactE
       <OpenDeletions />
       <Column gap="none">
         <Text variant="secondary" center>
-          {t('auth.signedInAs', { email: account.user.email })}
+          {t('accounts.signedInAs', { email: account.user.email })}
         </Text>
         <Row wrap gap="none" style={{ justifyContent: 'center' }}>
           <SignOutButton small />

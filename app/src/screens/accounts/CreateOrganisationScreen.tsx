@@ -28,20 +28,20 @@ export function CreateOrganisationScreen(): ReactElement {
     await enterOrganisation(id);
   });
   return (
-    <WelcomeCard title={t('auth.create.title')} subtitle={t('auth.create.subtitle')}>
+    <WelcomeCard title={t('accounts.create.title')} subtitle={t('accounts.create.subtitle')}>
       <TextField
         form={form}
         name="name"
-        label={t('auth.create.name')}
+        label={t('accounts.create.name')}
         icon="business-outline"
         autoCapitalize="words"
         autoComplete="organization"
       />
-      <ZoneField form={form} help={t('auth.create.timeZoneHelp')} />
-      <Submit form={form} submitLabel={t('auth.create.submit')} />
+      <ZoneField form={form} help={t('accounts.create.timeZoneHelp')} />
+      <Submit form={form} submitLabel={t('accounts.create.submit')} />
       <Button
         kind="plain"
-        label={t('auth.create.toJoin')}
+        label={t('accounts.create.toJoin')}
         onPress={() => navigation.navigate('join', undefined, { pop: true })}
       />
       <AccountFooter />

@@ -10,7 +10,7 @@ export function EmailField<Typed extends { email: string }>({ form }: { form: Fo
     <TextField
       form={form}
       name={'email' as Path<Typed>}
-      label={t('auth.email')}
+      label={t('accounts.email')}
       icon="mail-outline"
       inputMode="email"
       autoCapitalize="none"

@@ -14,8 +14,8 @@ export function InviteCodeField<Typed extends { code?: string }>({
     <TextField
       form={form}
       name={'code' as Path<Typed>}
-      label={t('auth.join.code')}
-      help={t('auth.join.codeHelp')}
+      label={t('accounts.join.code')}
+      help={t('accounts.join.codeHelp')}
       icon="ticket-outline"
       autoCapitalize="characters"
       autoCorrect={false}

@@ -10,7 +10,7 @@ import { Submit } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
 import { enterOrganisation } from '../../services/session/session';
 import { call } from '../../services/api/http';
-import { useMayFound } from '../../services/accounts/queries';
+import { useMayCreateOrganisation } from '../../services/accounts/queries';
 import { dropInvite, holdInvite } from '../../services/session/pendingInvite';
 import { usePendingInvite } from '../../stores/pendingInvite';
 import { useSession } from '../../stores/session';
@@ -29,9 +29,9 @@ function Invitation({ code }: { code: string | undefined }): ReactElement {
     navigation.navigate(screen, undefined, { pop: true });
   }
   return (
-    <WelcomeCard title={t('auth.join.title')} subtitle={t('auth.join.needsAccount')}>
-      <Button label={t('auth.signIn.toSignUp')} onPress={() => goOn('signUp')} />
-      <Button kind="secondary" label={t('auth.signUp.toSignIn')} onPress={() => goOn('signIn')} />
+    <WelcomeCard title={t('accounts.join.title')} subtitle={t('accounts.join.needsAccount')}>
+      <Button label={t('accounts.signIn.toSignUp')} onPress={() => goOn('signUp')} />
+      <Button kind="secondary" label={t('accounts.signUp.toSignIn')} onPress={() => goOn('signIn')} />
     </WelcomeCard>
   );
 }
@@ -44,7 +44,7 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
     await enterOrganisation((await call(peopleRoutes.redeem, { body })).orgId);
   });
   const { offer, refusal } = useInviteOffer(useWatch({ control: form.control, name: 'code' }));
-  const mayFound = useMayFound();
+  const mayFound = useMayCreateOrganisation();
   const pending = usePendingInvite((invite) => invite.code);
   const { setValue } = form;
   useEffect(() => {
@@ -55,25 +55,25 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
   }, [code, pending, navigation, setValue]);
 
   return (
-    <WelcomeCard title={t('auth.join.title')} subtitle={t(code ? 'auth.join.hasCode' : 'auth.join.subtitle')}>
+    <WelcomeCard title={t('accounts.join.title')} subtitle={t(code ? 'accounts.join.hasCode' : 'accounts.join.subtitle')}>
       <InviteCodeField form={form} />
       {offer && (
         <Callout
           tone="info"
           icon="business-outline"
           title={offer.organisationName}
-          message={t(offer.branchName ? 'auth.join.offerAt' : 'auth.join.offer', {
-            role: t(`auth.join.as.${offer.role}`),
+          message={t(offer.branchName ? 'accounts.join.offerAt' : 'accounts.join.offer', {
+            role: t(`accounts.join.as.${offer.role}`),
             branch: offer.branchName ?? '',
           })}
         />
       )}
-      <Submit form={form} submitLabel={t('auth.join.submit')} />
+      <Submit form={form} submitLabel={t('accounts.join.submit')} />
       {mayFound && (
         <Button
           kind="secondary"
           icon="business-outline"
-          label={t('auth.join.toCreate')}
+          label={t('accounts.join.toCreate')}
           onPress={() => navigation.navigate('createOrganisation', undefined, { pop: true })}
         />
       )}

@@ -35,13 +35,13 @@ export function LinkRequestSheet({ email, forgotPassword, onClose }: Props): Rea
   // On a phone the link's own screen opens over Sign in, and a sheet would cover it.
   if (!isFocused) return null;
   const footer = sentTo ? (
-    <Button kind="secondary" label={t('auth.request.again')} onPress={() => setSentTo(null)} />
+    <Button kind="secondary" label={t('accounts.request.again')} onPress={() => setSentTo(null)} />
   ) : (
-    <Submit form={form} submitLabel={t('auth.request.submit')} />
+    <Submit form={form} submitLabel={t('accounts.request.submit')} />
   );
   return (
     <Sheet
-      title={t(forgotPassword ? 'auth.signIn.forgot' : 'auth.request.title')}
+      title={t(forgotPassword ? 'accounts.signIn.forgot' : 'accounts.request.title')}
       onClose={onClose}
       footer={footer}
     >
@@ -49,12 +49,12 @@ export function LinkRequestSheet({ email, forgotPassword, onClose }: Props): Rea
         <Callout
           tone="success"
           icon="mail-open-outline"
-          title={t('auth.request.sentTitle')}
-          message={t('auth.request.sent', { email: sentTo, minutes: LINK_MINUTES })}
+          title={t('accounts.request.sentTitle')}
+          message={t('accounts.request.sent', { email: sentTo, minutes: LINK_MINUTES })}
         />
       ) : (
         <>
-          <Text ink="secondary">{t(forgotPassword ? 'auth.request.forgotHelp' : 'auth.request.help')}</Text>
+          <Text ink="secondary">{t(forgotPassword ? 'accounts.request.forgotHelp' : 'accounts.request.help')}</Text>
           <EmailField form={form} />
         </>
       )}

@@ -14,8 +14,8 @@ export function NameField<Typed extends { displayName: string }>({
     <TextField
       form={form}
       name={'displayName' as Path<Typed>}
-      label={t('auth.name')}
-      help={t('auth.nameHelp')}
+      label={t('accounts.name')}
+      help={t('accounts.nameHelp')}
       icon="person-outline"
       autoCapitalize="words"
       autoComplete="name"

@@ -16,12 +16,12 @@ export function OpeningScreen(): ReactElement {
   const { attempt, busy } = useAttempt();
   useAccountWatch();
   return (
-    <WelcomeCard title={t('auth.opening.title')}>
+    <WelcomeCard title={t('accounts.opening.title')}>
       {trouble ? (
         <>
           <Callout tone="warning" icon="cloud-offline-outline" message={t(`common.errors.${trouble.kind}`)} />
           <Button label={t('common.retry')} onPress={() => void attempt(refreshAccount)} busy={busy} />
-          <Button kind="plain" label={t('auth.signOut')} onPress={() => void signOut()} />
+          <Button kind="plain" label={t('accounts.signOut')} onPress={() => void signOut()} />
         </>
       ) : (
         <Skeleton rows={2} />

@@ -19,7 +19,7 @@ export function OrganisationRow({ member, organisation }: Membership): ReactElem
       icon="business-outline"
       tone={isActive ? 'accent' : 'neutral'}
       title={organisation.name}
-      subtitle={t(isActive ? `common.roles.${member.role}` : 'auth.removed.title')}
+      subtitle={t(isActive ? `common.roles.${member.role}` : 'accounts.removed.title')}
       onPress={open}
     />
   );

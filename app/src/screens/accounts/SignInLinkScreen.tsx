@@ -52,15 +52,15 @@ function Tap({ onSignedIn }: { onSignedIn: (next: Step) => void }): ReactElement
   }
 
   return (
-    <WelcomeCard title={t('auth.link.title')} subtitle={t('auth.link.subtitle')}>
+    <WelcomeCard title={t('accounts.link.title')} subtitle={t('accounts.link.subtitle')}>
       {!!present && !busy && !error && (
-        <Callout tone="info" message={t('auth.link.replaces', { email: present })} />
+        <Callout tone="info" message={t('accounts.link.replaces', { email: present })} />
       )}
       {!!error && <Callout tone="danger" message={error} />}
-      {offersApp && <Button icon="phone-portrait-outline" label={t('auth.link.openApp')} onPress={openApp} />}
+      {offersApp && <Button icon="phone-portrait-outline" label={t('accounts.link.openApp')} onPress={openApp} />}
       <Button
         kind={offersApp ? 'secondary' : 'primary'}
-        label={t(offersApp ? 'auth.link.inBrowser' : 'auth.signIn.title')}
+        label={t(offersApp ? 'accounts.link.inBrowser' : 'accounts.signIn.title')}
         onPress={() => void attempt(signIn)}
         busy={busy}
       />
@@ -75,9 +75,9 @@ function AskName({ onDone }: { onDone: () => void }): ReactElement {
     perform(accountRoutes.changeProfile, { body }).then(onDone),
   );
   return (
-    <WelcomeCard title={t('auth.link.nameTitle')} subtitle={t('auth.link.nameSubtitle')}>
+    <WelcomeCard title={t('accounts.link.nameTitle')} subtitle={t('accounts.link.nameSubtitle')}>
       <NameField form={form} />
-      <Submit form={form} submitLabel={t('auth.link.continue')} />
+      <Submit form={form} submitLabel={t('accounts.link.continue')} />
     </WelcomeCard>
   );
 }
@@ -88,16 +88,16 @@ function OfferPassword({ reason, onDone }: { reason: string; onDone: () => void 
     perform(accountRoutes.changePassword, { body }).then(onDone),
   );
   return (
-    <WelcomeCard title={t('auth.link.passwordTitle')} subtitle={reason}>
+    <WelcomeCard title={t('accounts.link.passwordTitle')} subtitle={reason}>
       <PasswordField
         form={form}
         name="password"
         isNew
-        label={t('auth.newPassword')}
-        help={t('auth.passwordHelp')}
+        label={t('accounts.newPassword')}
+        help={t('accounts.passwordHelp')}
       />
-      <Submit form={form} submitLabel={t('auth.savePassword')} />
-      <Button kind="plain" label={t('auth.link.notNow')} onPress={onDone} />
+      <Submit form={form} submitLabel={t('accounts.savePassword')} />
+      <Button kind="plain" label={t('accounts.link.notNow')} onPress={onDone} />
     </WelcomeCard>
   );
 }
@@ -114,5 +114,5 @@ export function SignInLinkScreen(): ReactElement | null {
   if (step === 'done') return null;
   if (step === 'tap') return <Tap onSignedIn={setStep} />;
   if (step === 'name') return <AskName onDone={finish} />;
-  return <OfferPassword reason={t(`auth.link.${step}`)} onDone={finish} />;
+  return <OfferPassword reason={t(`accounts.link.${step}`)} onDone={finish} />;
 }

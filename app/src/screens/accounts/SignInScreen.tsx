@@ -9,9 +9,9 @@ import { Submit } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
 import { Column } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { useAccountApi } from '../../services/api/useAccountApi';
 import { beginSession } from '../../services/session/session';
 import { call } from '../../services/api/http';
-import { useAccountApi } from '../../services/accounts/queries';
 import { EmailField } from './EmailField';
 import { LinkRequestSheet } from './LinkRequestSheet';
 import { WelcomeCard } from './WelcomeCard';
@@ -29,31 +29,31 @@ export function SignInScreen(): ReactElement {
   const lacksMail = options?.sendsMail === false;
 
   return (
-    <WelcomeCard title={t('auth.signIn.title')} subtitle={t('auth.signIn.subtitle')}>
+    <WelcomeCard title={t('accounts.signIn.title')} subtitle={t('accounts.signIn.subtitle')}>
       <EmailField form={form} />
-      <PasswordField form={form} name="password" label={t('auth.password')} />
-      <Submit form={form} submitLabel={t('auth.signIn.title')} />
+      <PasswordField form={form} name="password" label={t('accounts.password')} />
+      <Submit form={form} submitLabel={t('accounts.signIn.title')} />
       {!lacksMail && (
         <Button
           kind="secondary"
           icon="mail-outline"
-          label={t('auth.signIn.byLink')}
+          label={t('accounts.signIn.byLink')}
           onPress={() => askForLink(false)}
         />
       )}
       <Column gap="none">
         {!lacksMail && (
-          <Button kind="plain" label={t('auth.signIn.forgot')} onPress={() => askForLink(true)} />
+          <Button kind="plain" label={t('accounts.signIn.forgot')} onPress={() => askForLink(true)} />
         )}
         <Button
           kind="plain"
-          label={t('auth.signIn.toSignUp')}
+          label={t('accounts.signIn.toSignUp')}
           onPress={() => navigation.navigate('signUp')}
         />
       </Column>
       {lacksMail && (
         <Text variant="secondary" center>
-          {t('auth.signIn.noLinks')}
+          {t('accounts.signIn.noLinks')}
         </Text>
       )}
       {linkWanted && <LinkRequestSheet {...linkWanted} onClose={() => setLinkWanted(null)} />}

@@ -14,7 +14,7 @@ export function SignOutButton({ small }: { small?: boolean }): ReactElement {
     <>
       <Button
         {...(small ? { kind: 'plain', size: 'small' } : { kind: 'softDanger', icon: 'log-out-outline' })}
-        label={t('auth.signOut')}
+        label={t('accounts.signOut')}
         onPress={() => (count > 0 ? setAsking(true) : void signOut())}
       />
       {isAsking && (
@@ -22,7 +22,7 @@ export function SignOutButton({ small }: { small?: boolean }): ReactElement {
           danger
           title={t('settings.signOut.question')}
           message={count > 0 ? t('settings.signOut.unsent', { count }) : t('settings.signOut.allSent')}
-          confirmLabel={t('auth.signOut')}
+          confirmLabel={t('accounts.signOut')}
           onConfirm={signOut}
           onClose={() => setAsking(false)}
         />

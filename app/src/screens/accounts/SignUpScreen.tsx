@@ -7,9 +7,9 @@ import { Button } from '../../components/Button';
 import { PasswordField } from '../../components/form/fields';
 import { Submit } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
+import { useAccountApi } from '../../services/api/useAccountApi';
 import { beginSession } from '../../services/session/session';
 import { call } from '../../services/api/http';
-import { useAccountApi } from '../../services/accounts/queries';
 import { dropInvite } from '../../services/session/pendingInvite';
 import { usePendingInvite } from '../../stores/pendingInvite';
 import { EmailField } from './EmailField';
@@ -35,8 +35,8 @@ export function SignUpScreen(): ReactElement {
 
   return (
     <WelcomeCard
-      title={t('auth.signUp.title')}
-      subtitle={t(needsInvite ? 'auth.signUp.invitedOnly' : 'auth.signUp.subtitle')}
+      title={t('accounts.signUp.title')}
+      subtitle={t(needsInvite ? 'accounts.signUp.invitedOnly' : 'accounts.signUp.subtitle')}
     >
       {needsInvite && <InviteCodeField form={form} />}
       <NameField form={form} />
@@ -45,13 +45,13 @@ export function SignUpScreen(): ReactElement {
         form={form}
         name="password"
         isNew
-        label={t('auth.password')}
-        help={t('auth.passwordHelp')}
+        label={t('accounts.password')}
+        help={t('accounts.passwordHelp')}
       />
-      <Submit form={form} submitLabel={t('auth.signUp.submit')} />
+      <Submit form={form} submitLabel={t('accounts.signUp.submit')} />
       <Button
         kind="plain"
-        label={t('auth.signUp.toSignIn')}
+        label={t('accounts.signUp.toSignIn')}
         onPress={() => navigation.navigate('signIn', undefined, { pop: true })}
       />
     </WelcomeCard>

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
 import { PickerField } from '../../components/form/fields';
 import type { Form } from '../../components/form/useForm';
+import { useAccountApi } from '../../services/api/useAccountApi';
 import { useNow } from '../../services/clock';
 import { explain } from '../../services/api/http';
-import { useAccountApi } from '../../services/accounts/queries';
 
 export function cityOf(zone: string): string {
   return zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ');
@@ -46,8 +46,8 @@ export function ZoneField<Typed extends { timeZone: string }>({
       <PickerField
         form={form}
         name={name}
-        label={t('auth.create.timeZone')}
-        help={`${t('auth.create.timeThere', { time })} ${help}`}
+        label={t('accounts.create.timeZone')}
+        help={`${t('accounts.create.timeThere', { time })} ${help}`}
         options={[first, ...listed.filter(({ isFirst }) => !isFirst)]}
       />
       {error && !data && (

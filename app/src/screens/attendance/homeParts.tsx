@@ -95,7 +95,7 @@ export const attendanceHomeParts: HomeParts = {
   order: 20,
   Lead: TodayCard,
   Figures,
-  chores: ({ attendance }) => [
+  pendingActions: ({ attendance }) => [
     {
       title: translate('attendance.review.title'),
       count: attendance?.team?.toReview ?? 0,

@@ -11,7 +11,7 @@ import { Column } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { perform } from '../../services/api';
-import { exportOwnData } from '../../services/accounts/queries';
+import { exportOwnData } from '../../services/deletion/exportOwnData';
 import { ExportButton } from './ExportButton';
 
 interface SheetProps extends PropsWithChildren {

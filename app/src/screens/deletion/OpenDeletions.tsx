@@ -8,8 +8,8 @@ import { Row } from '../../components/layout';
 import { showFailure, showToast } from '../../components/Toast';
 import { formatMoment } from '../../locales/format';
 import { perform } from '../../services/api';
+import { useAccountApi } from '../../services/api/useAccountApi';
 import { useAttempt } from '../../services/api/useAttempt';
-import { useAccountApi } from '../../services/accounts/queries';
 import { currentMembership, useSession } from '../../stores/session';
 import { space } from '../../theme/tokens';
 

@@ -15,7 +15,7 @@ import { TouchableBlock } from '../../components/Touchable';
 import { formatCount } from '../../locales/counts';
 import { useDestinations } from '../../navigation/destinations';
 import { go } from '../../navigation/go';
-import { isShownTo, useShownSections, type Chore } from '../../navigation/section';
+import { isShownTo, useShownSections, type PendingAction } from '../../navigation/section';
 import { useNow, useZone } from '../../services/clock';
 import { useHome } from '../../services/home';
 import { useMembership } from '../../stores/session';
@@ -24,13 +24,13 @@ import { useLayout } from '../../theme/useLayout';
 import { ComingDeletion } from '../deletion';
 import { Bell } from '../notices';
 
-function NeedsAction({ chores }: { chores: Chore[] }): ReactElement | null {
+function NeedsAction({ pendingActions }: { pendingActions: PendingAction[] }): ReactElement | null {
   const { t } = useTranslation();
-  if (chores.length === 0) return null;
+  if (pendingActions.length === 0) return null;
   return (
     <Section title={t('home.needsAction')}>
       <GroupedList>
-        {chores.map(({ count, ...row }) => (
+        {pendingActions.map(({ count, ...row }) => (
           <ListRow
             key={row.title}
             {...row}
@@ -80,8 +80,8 @@ export function HomeScreen(): ReactElement {
   const { isPhone, isDesktop } = useLayout();
   // Only here is there always a list to fill a second column: who is in.
   const hasColumns = isDesktop && !!home.data?.attendance?.team;
-  const chores = parts.flatMap(({ chores }) => (home.data && chores?.(home.data)) ?? []);
-  const needsAction = <NeedsAction chores={chores.filter(({ count }) => count > 0)} />;
+  const pendingActions = parts.flatMap(({ pendingActions }) => (home.data && pendingActions?.(home.data)) ?? []);
+  const needsAction = <NeedsAction pendingActions={pendingActions.filter(({ count }) => count > 0)} />;
   const lists = parts.map(({ name, List }) => List && <List key={name} />);
   const bellAndAvatar = (
     <>

@@ -12,8 +12,9 @@ import { useToday } from '../../services/clock';
 import { useOwnRequests } from '../../services/leave/requests';
 import { useBalances } from '../../services/leave/settings';
 import { useMembership } from '../../stores/session';
-import { AskSheet } from './ask/AskSheet';
-import { Adjustments, BalanceCards, YearStepper } from './allowances/Balances';
+import { Adjustments } from './allowances/Adjustments';
+import { NewLeaveSheet } from './form/NewLeaveSheet';
+import { BalanceCards, YearStepper } from './allowances/Balances';
 import { LinkedRequest } from './request/LinkedRequest';
 import { RequestCard } from './request/RequestCard';
 
@@ -69,7 +70,7 @@ export function MyLeaveScreen(): ReactElement {
         <OwnBalances />
         <Section title={t('leave.requests')} />
       </ListScreen>
-      {isAsking && <AskSheet onClose={() => setAsking(false)} />}
+      {isAsking && <NewLeaveSheet onClose={() => setAsking(false)} />}
       <LinkedRequest />
     </>
   );

@@ -61,7 +61,7 @@ export const leaveHomeParts: HomeParts = {
   order: 50,
   Figures: PendingFigure,
   List: AwayToday,
-  chores: ({ leave }) => [
+  pendingActions: ({ leave }) => [
     {
       title: translate('leave.home.toDecide'),
       count: leave?.team?.toDecide ?? 0,

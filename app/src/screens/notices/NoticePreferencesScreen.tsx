@@ -12,7 +12,7 @@ import { showFailure } from '../../components/Toast';
 import { explain } from '../../services/api/http';
 import { changeNoticePreferences, useNoticePreferences } from '../../services/notices/notices';
 import { useMembership } from '../../stores/session';
-import { lookOfKind } from './describe';
+import { lookOfKind } from './lookOfKind';
 
 const groups = [
   { module: 'tasks', topic: 'task' },

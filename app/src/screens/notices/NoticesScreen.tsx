@@ -18,7 +18,8 @@ import { useZone } from '../../services/clock';
 import { useHome } from '../../services/home';
 import { markNoticesRead, useNotices } from '../../services/notices/notices';
 import { space } from '../../theme/tokens';
-import { lookOfKind, openNotice, wordsOf } from './describe';
+import { openNotice, wordsOf } from './describe';
+import { lookOfKind } from './lookOfKind';
 
 function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { showToast } from '../../components/Toast';
 import { formatMoment } from '../../locales/format';
 import { useAttempt } from '../../services/api/useAttempt';
 import { shareText } from '../../services/device/shareText';
-import { joinLink, revokeInvite } from '../../services/people/people';
+import { joinLink, revokeInvite } from '../../services/people/invites';
 import { useMembership } from '../../stores/session';
 import { useBranchNames } from './useBranchNames';
 

@@ -7,7 +7,7 @@ import { PickerField, TextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
 import { useManagedBranches } from '../../services/branches/branches';
-import { createInvite } from '../../services/people/people';
+import { createInvite } from '../../services/people/invites';
 import { useMembership } from '../../stores/session';
 import { RoleField } from './RoleField';
 import { useSeatAdvice } from './SeatCounter';

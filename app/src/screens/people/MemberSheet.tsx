@@ -13,7 +13,7 @@ import { showToast } from '../../components/Toast';
 import { useManagedBranches } from '../../services/branches/branches';
 import { changeMember } from '../../services/people/people';
 import { useMembership } from '../../stores/session';
-import { HandOverSheet } from './HandOverSheet';
+import { OwnershipSheet } from './OwnershipSheet';
 import { PlacementFields, type Placement } from './PlacementFields';
 import { RoleField } from './RoleField';
 import { DeactivateSheet, ReactivateSheet } from './StatusSheets';
@@ -21,7 +21,7 @@ import { useBranchNames } from './useBranchNames';
 
 const placement = memberChanges.pick({ role: true, branchIds: true, homeBranchId: true }).required();
 
-const sheetOfStep = { deactivate: DeactivateSheet, reactivate: ReactivateSheet, handOver: HandOverSheet };
+const sheetOfStep = { deactivate: DeactivateSheet, reactivate: ReactivateSheet, handOver: OwnershipSheet };
 
 export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -42,8 +42,8 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
     showToast({ title: t('people.saved'), message: member.displayName });
   });
   if (step) {
-    const StepSheet = sheetOfStep[step];
-    return <StepSheet member={member} onDone={onClose} onClose={() => setStep(undefined)} />;
+    const WeekStepSheet = sheetOfStep[step];
+    return <WeekStepSheet member={member} onDone={onClose} onClose={() => setStep(undefined)} />;
   }
 
   const isOwner = hasRole(membership, 'owner');

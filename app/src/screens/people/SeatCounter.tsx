@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/layout';
 import { Meter } from '../../components/Meter';
 import { Text } from '../../components/Text';
-import { useSeats } from '../../services/people/people';
+import { useSeats } from '../../services/people/invites';
 import { useMembership } from '../../stores/session';
 import { space } from '../../theme/tokens';
 

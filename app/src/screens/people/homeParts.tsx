@@ -48,7 +48,7 @@ export const setupHomeParts: HomeParts = {
   order: 10,
   role: 'owner',
   Lead: GetStarted,
-  chores: ({ setup }) => [
+  pendingActions: ({ setup }) => [
     {
       title: t('people.setup.unplaced'),
       count: setup?.unplaced ?? 0,

@@ -9,9 +9,12 @@ import { useToday } from '../../services/clock';
 import { useReport } from '../../services/reports/reports';
 import { useMembership } from '../../stores/session';
 import { ExportSheet } from './ExportSheet';
-import { AttendanceSection, LeaveSection, TaskSection, TimeSection } from './moduleSections';
+import { TimeSection } from './sections/TimeSection';
 import { periodsAround } from './periods';
 import { RangeCard } from './RangeCard';
+import { AttendanceSection } from './sections/AttendanceSection';
+import { LeaveSection } from './sections/LeaveSection';
+import { TaskSection } from './sections/TaskSection';
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -13,14 +13,16 @@ import { Screen } from '../../components/Screen';
 import { showFailure } from '../../components/Toast';
 import { go } from '../../navigation/go';
 import { useAttempt } from '../../services/api/useAttempt';
-import { exportOwnData, useMayFound } from '../../services/accounts/queries';
+import { useMayCreateOrganisation } from '../../services/accounts/queries';
+import { exportOwnData } from '../../services/deletion/exportOwnData';
 import { useUnsentWrites } from '../../services/queue/writes';
 import { useAppearance } from '../../stores/appearance';
 import { useMembership, useSession } from '../../stores/session';
 import { space } from '../../theme/tokens';
 import { cityOf, OrganisationRow, SignOutButton } from '../accounts';
 import { OpenDeletions } from '../deletion';
-import { OrganisationSheet, PasswordSheet, ProfileSheet } from './sheets';
+import { OrganisationSheet } from './OrganisationSheet';
+import { PasswordSheet, ProfileSheet } from './accountSheets';
 
 const sheets = { profile: ProfileSheet, password: PasswordSheet, organisation: OrganisationSheet };
 const appearances = ['system', 'light', 'dark'] as const;
@@ -85,9 +87,9 @@ function Organisations(): ReactElement {
   const navigation = useNavigation();
   const { member, organisation } = useMembership();
   const memberships = useSession((session) => session.account?.memberships);
-  const mayFound = useMayFound();
+  const mayFound = useMayCreateOrganisation();
   return (
-    <Section title={t('auth.yourOrganisations')}>
+    <Section title={t('accounts.yourOrganisations')}>
       <GroupedList>
         <ListRow
           icon="business-outline"
@@ -103,14 +105,14 @@ function Organisations(): ReactElement {
         <ListRow
           icon="ticket-outline"
           tone="neutral"
-          title={t('auth.joinAnother')}
+          title={t('accounts.joinAnother')}
           onPress={() => navigation.navigate('join')}
         />
         {mayFound && (
           <ListRow
             icon="add"
             tone="neutral"
-            title={t('auth.create.title')}
+            title={t('accounts.create.title')}
             onPress={() => navigation.navigate('createOrganisation')}
           />
         )}
@@ -166,7 +168,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon="lock-closed-outline"
           tone="yellow"
-          title={t('auth.password')}
+          title={t('accounts.password')}
           onPress={() => setOpenSheet('password')}
         />
         <ListRow

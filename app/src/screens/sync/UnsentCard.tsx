@@ -24,7 +24,7 @@ declare module '../../components/Slot' {
   }
 }
 
-function Remedies({ write }: { write: QueuedWrite }): ReactElement {
+function FailedWriteActions({ write }: { write: QueuedWrite }): ReactElement {
   const { t } = useTranslation();
   const { member } = useMembership();
   const { attempt } = useAttempt(showFailure);
@@ -71,7 +71,7 @@ export function UnsentCard({ write }: { write: QueuedWrite }): ReactElement {
           <Text variant="secondary">{factsOf(write, organisation.timeZone).join('\n')}</Text>
         </Column>
       </Row>
-      {!!reason && member.status === 'active' && <Remedies write={write} />}
+      {!!reason && member.status === 'active' && <FailedWriteActions write={write} />}
     </Card>
   );
 }

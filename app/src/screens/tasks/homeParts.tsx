@@ -94,7 +94,7 @@ export const tasksHomeParts: HomeParts = {
   order: 30,
   Figures,
   List,
-  chores: ({ tasks }) => [
+  pendingActions: ({ tasks }) => [
     {
       title: t('tasks.home.blocked'),
       count: tasks?.blockedCount ?? 0,

@@ -1,5 +1,6 @@
 import type { SlotFills } from '../../components/Slot';
-import { DiscardedFields, FixTask } from './editor/FixTask';
+import { DiscardedFields } from './detail/DiscardedFields';
+import { FixTask } from './editor/FixTask';
 import { DueTasks } from './reassign/DueTasks';
 import { HandOverOffer } from './reassign/HandOverOffer';
 

@@ -11,7 +11,7 @@ import { KeyFigure } from '../../components/KeyFigure';
 import { formatHours } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
-import type { Chore, HomeParts } from '../../navigation/section';
+import type { PendingAction, HomeParts } from '../../navigation/section';
 import { useOwnAttendance } from '../../services/attendance/punches';
 import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
@@ -28,22 +28,22 @@ function UnloggedOfWeek({ weekStart }: { weekStart: Day }): ReactElement | null 
   const { t } = useTranslation();
   const { present } = useOwnAttendance();
   const records = useRecordsWithNoHours(useWeek(weekStart).data);
-  // The card above already offers the shift that has just ended.
+  // The card above already offers the record that has just ended.
   if (records.every(({ id }) => id === present?.id)) return null;
   return (
     <GroupedList>
       <ListRow
         icon="time-outline"
         tone="warning"
-        title={t('time.shift.toLog')}
-        subtitle={t('time.shift.noHours', { count: records.length })}
+        title={t('time.records.toLog')}
+        subtitle={t('time.records.noHours', { count: records.length })}
         onPress={() => go('time.main', { week: weekStart })}
       />
     </GroupedList>
   );
 }
 
-/** Looks at the week of the last finished shift alone, so that somebody who never checks in costs no request. */
+/** Looks at the week of the last finished record alone, so that somebody who never checks in costs no request. */
 function UnloggedReminder(): ReactElement | null {
   const last = useHome().data?.attendance?.recent.find(isFinished);
   const lastWeek = plusDays(useWeekStart(), -7);
@@ -103,12 +103,12 @@ function HoursThisWeek(): ReactElement {
   );
 }
 
-function chores({ time }: Home): Chore[] {
+function pendingActions({ time }: Home): PendingAction[] {
   if (!time) return [];
   const ownWeeks = (
     list: 'toMend' | 'toSubmit',
     { count, latest }: typeof time.weeksToMend,
-  ): Pick<Chore, 'count' | 'onPress'> => ({
+  ): Pick<PendingAction, 'count' | 'onPress'> => ({
     count,
     onPress: () => go('time.main', { week: latest ?? undefined, list: count > 1 ? list : undefined }),
   });
@@ -121,7 +121,7 @@ function chores({ time }: Home): Chore[] {
       onPress: () => go('time.review'),
     },
     {
-      title: t('time.home.toMend'),
+      title: t('time.home.toCorrect'),
       icon: 'create-outline',
       tone: 'danger',
       ...ownWeeks('toMend', time.weeksToMend),
@@ -139,5 +139,5 @@ export const timeHomeParts: HomeParts = {
   order: 40,
   Lead,
   Figures: HoursThisWeek,
-  chores,
+  pendingActions,
 };

@@ -9,7 +9,7 @@ import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack
 const MAX_STORED_CHARACTERS = 600_000;
 /** Events that arrive within this time cause one refetch. */
 const BURST_MS = 120;
-/** While events keep coming, as at the start of a shift, a read is repeated no more often than this. */
+/** While events keep coming, as when a crew checks in, a read is repeated no more often than this. */
 const LEAST_GAP_MS = 700;
 /** A slow read rests for twice as long as it took, so that a busy server or a slow phone can keep up. */
 const LONGEST_GAP_MS = 3000;
@@ -140,6 +140,6 @@ export async function keepOnlyAnswersTo(askerIds: readonly string[]): Promise<vo
 }
 
 /** However young an answer is, events were missed while the app was closed or in another organisation. */
-export function distrustCache(): Promise<void> {
+export function markCacheStale(): Promise<void> {
   return queryClient.invalidateQueries({ refetchType: 'none' });
 }

@@ -70,7 +70,7 @@ export interface OwnAttendance extends ServerClock {
   open: AttendanceRecord | undefined;
   /** The open record, or else the last one. */
   latest: AttendanceRecord | undefined;
-  /** `latest`, unless that is a shift of the past. */
+  /** `latest`, unless that is a record of the past. */
   present: AttendanceRecord | undefined;
   ownBranches: PunchBranch[];
   /** The days of check-ins that Home's answer does not hold yet. */

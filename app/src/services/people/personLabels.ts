@@ -20,7 +20,7 @@ export function usePersonLabels(members: readonly Member[] | undefined): (member
     ({ homeBranchId }) => branches?.find(({ id }) => id === homeBranchId)?.name ?? '',
     ({ role }) => t(`common.roles.${role}`),
   ];
-  const told = tellApart(members ?? [], facts, wordPlace);
+  const distinctions = tellApart(members ?? [], facts, wordPlace);
   return ({ id, displayName }) =>
-    told.has(id) ? `${displayName} (${told.get(id)?.join(', ')})` : displayName;
+    distinctions.has(id) ? `${displayName} (${distinctions.get(id)?.join(', ')})` : displayName;
 }

@@ -13,7 +13,7 @@ import { StoredWrites, type Device } from './storedWrites.ts';
 const DELIVERED_KEPT = 100;
 const ARCHIVED_TOGETHER = 25;
 /** What another phone has to send first can take days, so it is waited for with longer pauses than a network. */
-const PATIENCE = 5;
+const RESTORE_BACKOFF_FACTOR = 5;
 
 export interface QueueSurroundings extends Device {
   /** Stays the same when the person joins the organisation anew. Unknown while somebody else is signed in. */
@@ -121,7 +121,7 @@ export class WriteQueue {
       let waitMs: number | undefined;
       try {
         while ((await this.sendNext()) || (await this.offerRefusedAgain())) this.failures = 0;
-        if (this.refusedAfterRestore().length > 0) waitMs = PATIENCE * backoffMs((this.fruitlessOffers += 1));
+        if (this.refusedAfterRestore().length > 0) waitMs = RESTORE_BACKOFF_FACTOR * backoffMs((this.fruitlessOffers += 1));
       } catch (error) {
         waitMs = Math.max(
           backoffMs((this.failures += 1)),

@@ -127,8 +127,8 @@ export async function submitWrite<R extends Route & { queued: true }>(
   const key = newId();
   const queue = queueOf(currentMember());
   await queueWrite(route, input, details, key);
-  const patienceMs = useConnection.getState().trouble ? 0 : FORM_WAIT_MS;
-  await Promise.race([queue.send(), new Promise((resolve) => setTimeout(resolve, patienceMs))]);
+  const waitMs = useConnection.getState().trouble ? 0 : FORM_WAIT_MS;
+  await Promise.race([queue.send(), new Promise((resolve) => setTimeout(resolve, waitMs))]);
   const outcome = (await queue.read()).find((write) => write.key === key);
   if (!outcome?.failure) return outcome?.state === 'pending' ? 'pending' : 'delivered';
   await queue.discard(key);

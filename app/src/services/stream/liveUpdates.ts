@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { useConnection, type Trouble } from '../../stores/connection';
 import { useMembership, useSession } from '../../stores/session';
 import { refreshAccount } from '../session/session';
-import { distrustCache, refresh, refreshAll } from '../api/cache';
+import { markCacheStale, refresh, refreshAll } from '../api/cache';
 import { sendQueuesNow } from '../queue/writes';
 import { followStream, streamEvents } from './stream';
 
@@ -92,7 +92,7 @@ function stayCurrent(orgId: string, token: string): () => void {
     clearInterval(polling);
     stopStream?.();
     useConnection.setState(useConnection.getInitialState());
-    void distrustCache();
+    void markCacheStale();
   };
 }
 

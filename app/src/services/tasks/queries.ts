@@ -1,6 +1,6 @@
 import { Refusal } from '@gig/core/errors';
 import { MAX_PAGE_SIZE } from '@gig/core/fields';
-import { seriesRoutes, taskRoutes } from '@gig/core/tasks/routes';
+import { taskRoutes } from '@gig/core/tasks/routes';
 import { maySeeTask } from '@gig/core/tasks/rules';
 import type {
   AssigneeHints,
@@ -12,11 +12,9 @@ import type {
   TaskSelection,
 } from '@gig/core/tasks/schemas';
 import { inListOrder, isSelected } from '@gig/core/tasks/selection';
-import type { Series } from '@gig/core/tasks/series';
 import { useMembership } from '../../stores/session';
 import { useApi, useApiList, type Loadable, type LoadableList } from '../api';
 import { useNow } from '../clock';
-import { call } from '../api/http';
 import { isWriteOf, type QueuedWrite } from '../queue/queuedWrite';
 import { cachedTasks, ifReadable, isTaskWrite, withOwnWrites } from './overlay';
 
@@ -73,17 +71,6 @@ export function useTasks(
   return { ...list, data };
 }
 
-export async function readAllTasks(selection: TaskSelection): Promise<NamedTask[]> {
-  const tasks = new Map<string, NamedTask>();
-  let cursor: string | undefined;
-  do {
-    const page = await call(taskRoutes.list, { query: { ...selection, limit: MAX_PAGE_SIZE, cursor } });
-    for (const task of page.items) tasks.set(task.id, task);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return [...tasks.values()];
-}
-
 export function useOwnUnfinishedTasks(): LoadableList<NamedTask> {
   return useTasks({ status: 'unfinished', assigneeId: useMembership().member.id }, { all: true });
 }
@@ -136,8 +123,4 @@ export function useTaskHistory(id: string): Loadable<NamedTaskEvent[]> {
 
 export function useAssigneeHints(query: HintQuery): AssigneeHints | undefined {
   return useApi(taskRoutes.hints, { query }).data;
-}
-
-export function useSeries(assigneeId?: string): LoadableList<Series> {
-  return useApiList(seriesRoutes.list, { query: { assigneeId, limit: MAX_PAGE_SIZE } }, { all: true });
 }

@@ -1,29 +1,16 @@
 import type { Edit } from '@gig/core/edits';
 import type { Member } from '@gig/core/people/schemas';
 import { moveOf, type TaskFields } from '@gig/core/tasks/edits';
-import { seriesRoutes, taskRoutes } from '@gig/core/tasks/routes';
-import {
-  MAX_TASKS_PER_WRITE,
-  type BulkChanges,
-  type BulkOutcome,
-  type ChecklistItem,
-  type HandOver,
-  type NewTask,
-  type Task,
-  type TaskChanges,
-  type TaskStatus,
-} from '@gig/core/tasks/schemas';
-import type { NewSeries, SeriesChanges } from '@gig/core/tasks/series';
+import { taskRoutes } from '@gig/core/tasks/routes';
+import { type ChecklistItem, type NewTask, type Task, type TaskChanges, type TaskStatus } from '@gig/core/tasks/schemas';
 import { t } from '../../locales/i18n';
-import { perform } from '../api';
 import { newId } from '../device/newId';
-import { explain } from '../api/http';
 import { isWriteOf, type QueuedWrite, type WriteDetails, type WriteOf } from '../queue/queuedWrite';
 import { queueUndoable, type Undoable } from '../queue/undoable';
 import { queueOf, queueWrite, submitWrite, useUnsentWrites } from '../queue/writes';
 import { isTaskWrite } from './overlay';
 
-type Edited = Pick<Task, 'id' | 'title' | 'version'>;
+export type Edited = Pick<Task, 'id' | 'title' | 'version'>;
 
 /** A move counts on the version that the write before it makes, so it fails if that one does. An edit stands alone. */
 function describeChanges({ id, title }: Edited, status?: TaskStatus): WriteDetails {
@@ -119,46 +106,6 @@ export async function fixNewTask(
   const queue = queueOf(member);
   await queue.amend(key, { body: { ...fields, id: subject }, label: describeNew(fields) });
   for (const write of await queue.read()) if (write.subject === subject) await queue.retry(write.key);
-}
-
-export async function changeMany(
-  tasks: readonly Edited[],
-  changes: Omit<BulkChanges, 'tasks'>,
-): Promise<BulkOutcome> {
-  const outcome: BulkOutcome = { changedIds: [], skipped: [] };
-  for (let start = 0; start < tasks.length; start += MAX_TASKS_PER_WRITE) {
-    const part = tasks.slice(start, start + MAX_TASKS_PER_WRITE).map(({ id, version }) => ({ id, version }));
-    const { changedIds, skipped } = await perform(taskRoutes.changeMany, {
-      body: { ...changes, tasks: part },
-    }).catch((error: unknown): BulkOutcome => {
-      if (start === 0) throw error;
-      // The parts before it have been changed, so the person must learn which tasks are left.
-      return {
-        changedIds: [],
-        skipped: part.map(({ id }) => ({ id, code: 'failed', message: explain(error) })),
-      };
-    });
-    outcome.changedIds.push(...changedIds);
-    outcome.skipped.push(...skipped);
-  }
-  return outcome;
-}
-
-export async function handOverAll(body: HandOver): Promise<void> {
-  let hasMore = true;
-  while (hasMore) ({ hasMore } = await perform(taskRoutes.handOver, { body }));
-}
-
-export function createSeries(body: NewSeries): Promise<unknown> {
-  return perform(seriesRoutes.add, { body });
-}
-
-export function changeSeries(id: string, body: SeriesChanges): Promise<unknown> {
-  return perform(seriesRoutes.change, { params: { id }, body });
-}
-
-export function stopSeries(id: string): Promise<unknown> {
-  return perform(seriesRoutes.stop, { params: { id } });
 }
 
 /** Whether a write that the server has not taken yet gives a task people or a branch. */

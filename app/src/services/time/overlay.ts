@@ -7,7 +7,7 @@ import { entriesToSubmit, inWeek, SUBMITTED } from '@gig/core/time/weeks';
 import { isWriteOf, type QueuedWrite, type WriteOf } from '../queue/queuedWrite.ts';
 
 /** Whose entries these are, and who wrote the queue. */
-export interface Ledger extends Omit<Ownership, 'id'> {
+export interface OverlayContext extends Omit<Ownership, 'id'> {
   writerId: string;
 }
 
@@ -36,7 +36,7 @@ export function fieldsAfter({ seen, ...changes }: TimeEntryChanges): TimeEntryCh
 function afterChange(
   entries: TimeEntry[],
   { params: { id }, body }: WriteOf<typeof timeRoutes.change>,
-  { writerId, ...ownership }: Ledger,
+  { writerId, ...ownership }: OverlayContext,
 ): TimeEntry[] {
   const pieces = piecesOf(entries, id);
   const isRunning = pieces[0]?.end === null;
@@ -54,7 +54,7 @@ function afterChange(
   return replacing(entries, id, [...parts.locked, ...changed]);
 }
 
-function afterWrite(entries: TimeEntry[], write: QueuedWrite, ledger: Ledger): TimeEntry[] {
+function afterWrite(entries: TimeEntry[], write: QueuedWrite, ledger: OverlayContext): TimeEntry[] {
   const { writerId, ...ownership } = ledger;
   const isTheirs = ({ memberId = writerId }: { memberId?: string }): boolean => memberId === ledger.memberId;
 
@@ -87,7 +87,7 @@ function afterWrite(entries: TimeEntry[], write: QueuedWrite, ledger: Ledger): T
 export function layOver(
   entries: readonly TimeEntry[],
   writes: readonly QueuedWrite[],
-  ledger: Ledger,
+  ledger: OverlayContext,
 ): TimeEntry[] {
   let result = [...entries];
   for (const write of writes) {

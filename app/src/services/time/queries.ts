@@ -2,20 +2,13 @@ import { plusDays, type Day } from '@gig/core/days';
 import { Refusal } from '@gig/core/errors';
 import { MAX_PAGE_SIZE } from '@gig/core/fields';
 import { timeRoutes } from '@gig/core/time/routes';
-import type {
-  TimeEntry,
-  TimeEvent,
-  Timesheet,
-  TimesheetPerson,
-  TimesheetQuery,
-  TimeTotals,
-} from '@gig/core/time/schemas';
+import type { TimeEntry, TimeTotals } from '@gig/core/time/schemas';
 import { inWeek } from '@gig/core/time/weeks';
 import { useConnection } from '../../stores/connection';
 import { useMembership } from '../../stores/session';
-import { useApi, useApiList, type Loadable, type LoadableList } from '../api';
+import { useApi, useApiList, type Loadable } from '../api';
 import { useHome } from '../home';
-import { layOver, type Ledger } from './overlay';
+import { layOver, type OverlayContext } from './overlay';
 
 /** An entry reaches at most this far into the weeks beside it. */
 const MARGIN_DAYS = 2;
@@ -29,7 +22,7 @@ export interface Week {
   isPartial: boolean;
 }
 
-function useLedger(memberId?: string): Ledger {
+function useLedger(memberId?: string): OverlayContext {
   const { member, organisation } = useMembership();
   return {
     orgId: organisation.id,
@@ -77,16 +70,4 @@ export function useRunningTimer(): TimeEntry | null | undefined {
 
 export function useTaskTotals(taskId: string): Loadable<TimeTotals> {
   return useApi(timeRoutes.taskTotals, { query: { taskId } });
-}
-
-export function useTimesheets(query: Partial<TimesheetQuery>): LoadableList<Timesheet> {
-  return useApiList(timeRoutes.timesheets, { query });
-}
-
-export function useTimesheetPerson(id: string): Loadable<TimesheetPerson> {
-  return useApi(timeRoutes.person, { params: { id } });
-}
-
-export function useTimeHistory(weekStart: Day, memberId: string): LoadableList<TimeEvent> {
-  return useApiList(timeRoutes.history, { query: { weekStart, memberId } });
 }

@@ -1,20 +1,15 @@
-import { plusDays, type Day } from '@gig/core/days';
 import { editedFieldsOf } from '@gig/core/time/changes';
-import { sumMinutes } from '@gig/core/time/entries';
 import { timeRoutes } from '@gig/core/time/routes';
-import type { Decision, TimeEntry, TimeEntryChanges } from '@gig/core/time/schemas';
+import type { TimeEntry, TimeEntryChanges } from '@gig/core/time/schemas';
 import type { WorkSpan } from '@gig/core/time/spans';
-import { shownForSubmission } from '@gig/core/time/weeks';
 import type { Instant } from '@gig/core/zone';
-import { formatDayRange, formatMoment } from '../../locales/format';
+import { formatMoment } from '../../locales/format';
 import { t } from '../../locales/i18n';
-import { perform } from '../api';
 import { newId } from '../device/newId';
 import type { WriteDetails } from '../queue/queuedWrite';
 import { queueWrite, submitWrite } from '../queue/writes';
-import type { Week } from './queries';
 
-type Outcome = Promise<'delivered' | 'pending'>;
+export type Outcome = Promise<'delivered' | 'pending'>;
 type EntryFields = WorkSpan & Pick<TimeEntryChanges, 'taskId' | 'branchId' | 'note'>;
 
 /** Set when a manager acts for somebody else. */
@@ -24,11 +19,7 @@ export interface OnBehalf {
   reason: string;
 }
 
-export function weekSubject(memberId: string, weekStart: Day): string {
-  return `${memberId}/${weekStart}`;
-}
-
-function labelled(what: string, onBehalf: OnBehalf | undefined): string {
+export function labelled(what: string, onBehalf: OnBehalf | undefined): string {
   return onBehalf ? t('time.writes.forPerson', { what, name: onBehalf.name }) : what;
 }
 
@@ -84,35 +75,4 @@ export function startTimer(timeZone: string, start: Instant, taskId?: string): P
 export function stopTimer(timer: TimeEntry, end: Instant): Promise<void> {
   const input = { params: { id: timer.groupId }, body: { end, onlyIfRunning: true } };
   return queueWrite(timeRoutes.change, input, about('stop', timer, end));
-}
-
-/** Goes through the queue behind the week's own writes, and fails with any of them, so it never locks half a week. */
-export function submitWeek(
-  { weekStart, entries, around }: Week,
-  memberId: string,
-  onBehalf?: OnBehalf,
-): Outcome {
-  const what = t('time.writes.submit', { week: formatDayRange(weekStart, plusDays(weekStart, 6)) });
-  return submitWrite(
-    timeRoutes.submit,
-    { body: { weekStart, memberId, reason: onBehalf?.reason, seen: shownForSubmission(entries) } },
-    {
-      label: labelled(what, onBehalf),
-      subject: weekSubject(memberId, weekStart),
-      dependsOn: around.map(({ groupId }) => groupId),
-    },
-  );
-}
-
-/** Decides on exactly what was shown. The entries must share one status. */
-export function decide(
-  shown: readonly TimeEntry[],
-  status: Decision['status'],
-  comment: string,
-): Promise<unknown> {
-  const seen = shown[0] && { status: shown[0].status, minutes: sumMinutes(shown) };
-  const withdraw = seen?.status === 'approved';
-  return perform(timeRoutes.review, {
-    body: { entryIds: shown.map(({ id }) => id), status, comment, seen, withdraw },
-  });
 }

@@ -1,102 +1,23 @@
 import { attendanceMessages } from '@gig/core/attendance/messages';
-import type { AttendanceRecord, RecordDetail, RecordTimes } from '@gig/core/attendance/schemas';
-import {
-  checkOutForm,
-  fromTypedTimes,
-  missedForm,
-  reasonForm,
-  timesForm,
-  toTypedTimes,
-  type TimesForm,
-} from '@gig/core/attendance/typedTimes';
-import type { Day } from '@gig/core/days';
+import type { RecordDetail, RecordTimes } from '@gig/core/attendance/schemas';
+import { checkOutForm, fromTypedTimes, reasonForm, timesForm, toTypedTimes } from '@gig/core/attendance/typedTimes';
 import { Refusal } from '@gig/core/errors';
-import { mayDecideFor, oversees } from '@gig/core/permissions';
 import type { Instant } from '@gig/core/zone';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
-import { useWatch, type Path } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ClockField, PickerField, TextField, ToggleField } from '../../../components/form/fields';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useEdit } from '../../../components/form/useEdit';
-import { useForm, type Form } from '../../../components/form/useForm';
-import { Column, Halves } from '../../../components/layout';
-import type { Option } from '../../../components/PickerSheet';
+import { useForm } from '../../../components/form/useForm';
+import { Column } from '../../../components/layout';
 import { guardPress } from '../../../components/tapGuard';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
 import { formatDay, formatMoment, joinFacts } from '../../../locales/format';
-import { addMissedRecord, saveCorrection } from '../../../services/attendance/records';
-import { useBranches } from '../../../services/branches/branches';
-import { useZone } from '../../../services/clock';
-import { useMembers } from '../../../services/people/people';
-import { usePersonLabels } from '../../../services/people/personLabels';
-import { useMembership } from '../../../stores/session';
+import { saveCorrection } from '../../../services/attendance/records';
 import { formatTimes } from '../describe';
 import { RecordChips } from '../RecordChips';
-
-function ReasonField<Typed extends { reason: string }>({ form }: { form: Form<Typed> }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <TextField
-      form={form}
-      name={'reason' as Path<Typed>}
-      multiline
-      label={t('attendance.form.reason')}
-      help={t('attendance.form.reasonHelp')}
-    />
-  );
-}
-
-/** The branches that a record can be booked to, and its own if that has been deleted. None with the module off. */
-function useBranchOptions(record?: AttendanceRecord): Option[] {
-  const { modules } = useMembership().organisation;
-  const options = (useBranches().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
-  if (record?.branchId && !options.some(({ value }) => value === record.branchId))
-    options.push({ value: record.branchId, label: record.branchName ?? '' });
-  return modules.branches ? options : [];
-}
-
-function TimesFields<Typed extends TimesForm>({
-  form,
-  branches,
-}: {
-  form: Form<Typed>;
-  branches: Option[];
-}): ReactElement {
-  const { t } = useTranslation();
-  const field = (name: Exclude<keyof TimesForm, 'reason'>): { name: Path<Typed>; label: string } => ({
-    name: name as Path<Typed>,
-    label: t(`attendance.form.${name}`),
-  });
-  return (
-    <>
-      {branches.length > 0 && (
-        <PickerField
-          form={form}
-          {...field('branchId')}
-          noneLabel={t('attendance.where.noBranch')}
-          options={branches}
-        />
-      )}
-      <ClockField form={form} mode="date" {...field('day')} />
-      <Halves>
-        <ClockField form={form} mode="time" {...field('inAt')} />
-        <ClockField form={form} mode="time" {...field('outAt')} />
-      </Halves>
-      <ToggleField form={form} {...field('endsNextDay')} />
-      <ReasonField form={form} />
-    </>
-  );
-}
-
-/** A manager sees somebody who covered at their branch only for as long as the record is booked there. */
-function useIsOutOfSight({ memberId }: AttendanceRecord): (branchId: string | null) => boolean {
-  const membership = useMembership();
-  const isVisitor = useMembers().data?.every(({ id }) => id !== memberId) ?? false;
-  return (branchId) => isVisitor && !oversees(membership, branchId ? [branchId] : []);
-}
+import { ReasonField, TimesFields, useBranchOptions, useIsOutOfSight } from './correctionFields';
 
 interface RecordSheetProps {
   record: RecordDetail;
@@ -190,70 +111,6 @@ export function VoidSheet({ record, onClose }: RecordSheetProps): ReactElement {
       </Column>
       <Text>{t(`attendance.form.${verb}Help`)}</Text>
       <ReasonField form={form} />
-    </FormSheet>
-  );
-}
-
-interface MissedProps {
-  day: Day;
-  branchId: string | undefined;
-  memberId: string | undefined;
-  onAdded: (record: AttendanceRecord) => void;
-  onClose: () => void;
-}
-
-export function MissedRecordSheet({ day, branchId, memberId, onAdded, onClose }: MissedProps): ReactElement {
-  const { t } = useTranslation();
-  const membership = useMembership();
-  const zone = useZone();
-  const { data: members = [] } = useMembers();
-  const labelOf = usePersonLabels(members);
-  const people = members.filter((person) => mayDecideFor(membership, person));
-  const branches = useBranchOptions();
-  const initial = {
-    memberId: memberId ?? '',
-    branchId: branchId ?? null,
-    day,
-    inAt: '',
-    outAt: '',
-    endsNextDay: false,
-    reason: '',
-  };
-  const form = useForm(missedForm, initial, async (typed) => {
-    onAdded(
-      await addMissedRecord({
-        memberId: typed.memberId,
-        branchId: typed.branchId,
-        reason: typed.reason,
-        ...fromTypedTimes(typed, zone),
-      }),
-    );
-    onClose();
-    showToast({ title: t('attendance.form.added') });
-  });
-
-  const hasBranches = branches.length > 0;
-  const chosenId = useWatch({ control: form.control, name: 'memberId' });
-  const usualBranchId = people.find(({ id }) => id === chosenId)?.branchIds[0];
-  const { setValue } = form;
-  useEffect(() => {
-    if (hasBranches && !branchId && usualBranchId) setValue('branchId', usualBranchId);
-  }, [hasBranches, branchId, usualBranchId, setValue]);
-
-  return (
-    <FormSheet
-      form={form}
-      title={t('attendance.form.addTitle')}
-      submitLabel={t('attendance.form.addSubmit')}
-      onClose={onClose}
-    >
-      <PickerField
-        form={form}
-        name="memberId"
-        label={t('attendance.form.person')}
-        options={people.map((person) => ({ value: person.id, label: labelOf(person) }))}
-      />
-      <TimesFields form={form} branches={branches} />
     </FormSheet>
   );
 }

@@ -22,8 +22,8 @@ import { useToday } from '../../../services/clock';
 import { useHome } from '../../../services/home';
 import { useMembership } from '../../../stores/session';
 import { BranchFilter } from '../../branches';
+import { MissedRecordSheet } from '../record/MissedRecordSheet';
 import { AbsentSheet } from './AbsentSheet';
-import { MissedRecordSheet } from '../record/CorrectionSheets';
 import { DayCounts, logKinds } from './DayCounts';
 import { RecordRow } from '../RecordRow';
 
@@ -86,7 +86,7 @@ export function TeamLog({ children }: PropsWithChildren): ReactElement {
     if (only) return { hint: t('attendance.log.emptyFilter'), action: showAll };
     if (day !== today) return { hint: t('attendance.log.empty'), action: add };
     if (!summary?.open) return { hint: t('attendance.log.emptyToday'), action: add };
-    // A night shift is listed on the day that it began.
+    // A night's record is listed on the day that it began.
     return {
       hint: t('attendance.log.stillIn', { count: summary.open }),
       action: { label: t('attendance.log.showWhoIsIn'), onPress: () => setParams({ only: 'open' }) },

@@ -15,8 +15,9 @@ import { joinFacts } from '../../../locales/format';
 import { useScreenParams } from '../../../navigation/go';
 import { useToday } from '../../../services/clock';
 import { removeAdjustment, useAllowances, useBalances } from '../../../services/leave/settings';
+import { Adjustments, describeAdjustment } from './Adjustments';
 import { AdjustmentSheet, AllowanceSheet } from './AllowanceSheets';
-import { Adjustments, BalanceCards, describeAdjustment, YearStepper } from './Balances';
+import { BalanceCards, YearStepper } from './Balances';
 import { describeDays, lookOfType } from '../describe';
 import { useActivePeople } from '../useActivePeople';
 

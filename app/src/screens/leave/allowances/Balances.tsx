@@ -1,18 +1,15 @@
-import { isOverdrawn, type Adjustment, type Balance } from '@gig/core/leave/allowances';
+import { isOverdrawn, type Balance } from '@gig/core/leave/allowances';
 import type { LeaveRequest } from '@gig/core/leave/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
-import { GroupedList, ListRow } from '../../../components/GroupedList';
 import { IconSquare } from '../../../components/Icon';
 import { Grid, GridCell } from '../../../components/KeyFigure';
 import { Column, Row, Section } from '../../../components/layout';
 import { Meter } from '../../../components/Meter';
 import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
-import { formatDay, joinFacts } from '../../../locales/format';
-import { t as translate } from '../../../locales/i18n';
 import { explain } from '../../../services/api/http';
 import { useBalancesOver } from '../../../services/leave/settings';
 import { space } from '../../../theme/tokens';
@@ -105,35 +102,6 @@ export function BalanceCards({ balances }: { balances: readonly Balance[] }): Re
         )),
       )}
     </Grid>
-  );
-}
-
-export function describeAdjustment({ type, days }: Adjustment): string {
-  return translate(days > 0 ? 'leave.allowances.added' : 'leave.allowances.takenAway', {
-    type: translate(`leave.typeNames.${type}`),
-    days: describeDays(Math.abs(days)),
-  });
-}
-
-interface AdjustmentsProps {
-  adjustments: readonly Adjustment[];
-  onPress?: (adjustment: Adjustment) => void;
-}
-
-export function Adjustments({ adjustments, onPress }: AdjustmentsProps): ReactElement {
-  return (
-    <GroupedList>
-      {adjustments.map((adjustment) => (
-        <ListRow
-          key={adjustment.id}
-          icon={adjustment.days > 0 ? 'add-outline' : 'remove-outline'}
-          tone={lookOfType[adjustment.type].tone}
-          title={describeAdjustment(adjustment)}
-          subtitle={joinFacts(formatDay(adjustment.date), adjustment.reason)}
-          onPress={onPress && (() => onPress(adjustment))}
-        />
-      ))}
-    </GroupedList>
   );
 }
 

@@ -20,7 +20,7 @@ export function describeAbsence(absence: Absence, today: string): string {
   );
 }
 
-export function standingOf({ status }: Absence): string {
+export function describeStatus({ status }: Absence): string {
   return t(status === 'pending' ? 'leave.status.pending' : 'leave.calendar.onLeave');
 }
 
@@ -35,13 +35,13 @@ export function AbsenceRow({
   const { id, displayName, status, type } = absence;
   const subtitle = describeAbsence(absence, useToday());
   const { isPhone } = useLayout();
-  const chip = <Chip label={standingOf(absence)} tone={toneOf.leave[status]} />;
+  const chip = <Chip label={describeStatus(absence)} tone={toneOf.leave[status]} />;
   return (
     <ListRow
       leading={<Avatar name={displayName} size={32} />}
       title={displayName}
       subtitle={subtitle}
-      spokenLabel={[displayName, subtitle, standingOf(absence)].join(', ')}
+      spokenLabel={[displayName, subtitle, describeStatus(absence)].join(', ')}
       trailing={!isPhone && chip}
       onPress={onOpen && type ? () => onOpen(id) : undefined}
     >

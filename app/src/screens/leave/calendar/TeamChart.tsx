@@ -20,7 +20,7 @@ import { useWorkCalendar } from '../../../services/leave/settings';
 import { useMembership } from '../../../stores/session';
 import { radius, space, TARGET } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import { describeAbsence, standingOf } from './AbsenceRow';
+import { describeAbsence, describeStatus } from './AbsenceRow';
 import { lookOfType } from '../describe';
 import { Legend, markStyle, MonthStepper, noteOfDayOff, toneOfMark } from './MonthGrid';
 import type { TeamViewProps } from './TeamMonth';
@@ -59,8 +59,8 @@ function Bar({
   const first = Math.max(0, daysBetween(month, absence.startDate));
   const length = Math.min(total, daysBetween(month, absence.endDate) + 1) - first;
   const place = { left: `${(100 * first) / total}%`, width: `${(100 * length) / total}%` } as const;
-  const label = [displayName, describeAbsence(absence, useToday()), standingOf(absence)].join(', ');
-  const word = type && mark === 'approved' ? t(`leave.types.${type}`) : standingOf(absence);
+  const label = [displayName, describeAbsence(absence, useToday()), describeStatus(absence)].join(', ');
+  const word = type && mark === 'approved' ? t(`leave.types.${type}`) : describeStatus(absence);
   const icon = mark === 'pending' ? 'hourglass-outline' : type ? lookOfType[type].icon : 'airplane-outline';
   const bar = (
     <View aria-hidden testID={`bar:${displayName}`} style={[styles.bar, markStyle(colors, mark)]}>

@@ -13,7 +13,7 @@ import { useMembership } from '../../../stores/session';
 import { toneOf } from '../../../theme/tones';
 import { useLayout } from '../../../theme/useLayout';
 import { BranchFilter } from '../../branches';
-import { AskSheet } from '../ask/AskSheet';
+import { NewLeaveSheet } from '../form/NewLeaveSheet';
 import { DecideManySheet, type Batch } from './DecideManySheet';
 import { LinkedRequest } from '../request/LinkedRequest';
 import { VerdictButtons } from '../request/RequestActions';
@@ -132,7 +132,7 @@ export function QueueScreen(): ReactElement {
           </Row>
         </Column>
       </ListScreen>
-      {isRecording && <AskSheet recording onClose={() => setRecording(false)} />}
+      {isRecording && <NewLeaveSheet recording onClose={() => setRecording(false)} />}
       {batch && (
         <DecideManySheet
           {...batch}

@@ -11,10 +11,10 @@ import { useForm } from '../../../components/form/useForm';
 import { joinFacts } from '../../../locales/format';
 import { useToday } from '../../../services/clock';
 import { changeDates, recordSickness, withdrawApproval } from '../../../services/leave/requests';
-import { DateFields } from '../ask/DateFields';
+import { DateFields } from '../form/DateFields';
 import { describeSpan } from '../describe';
-import { LeavePreview, SicknessPreview } from '../ask/LeavePreview';
-import { PreviewedSheet } from '../ask/PreviewedSheet';
+import { LeavePreview, SicknessPreview } from '../form/LeavePreview';
+import { PreviewedSheet } from '../form/PreviewedSheet';
 
 interface Props {
   request: LeaveDetail;

@@ -1,7 +1,7 @@
 import { isFinished } from '@gig/core/tasks/rules';
 import type { Task, TaskSelection } from '@gig/core/tasks/schemas';
 import { useState } from 'react';
-import { readAllTasks } from '../../../services/tasks/queries';
+import { readAllTasks } from '../../../services/tasks/bulk';
 
 export interface Selection {
   /** Undefined unless the person is selecting. Each is as it was when selected, so no later change is overwritten. */

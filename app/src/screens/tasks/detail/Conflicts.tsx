@@ -19,7 +19,7 @@ import { isWriteOf, type QueuedWrite } from '../../../services/queue/queuedWrite
 import { queueOf } from '../../../services/queue/writes';
 import { queueChanges, sendAsNote, useRefusedTaskWrites } from '../../../services/tasks/writes';
 import { useMembership } from '../../../stores/session';
-import { useWorkWords } from '../editor/editWords';
+import { useTaskFieldWords } from '../editor/useTaskFieldWords';
 import { ChangesSince } from './History';
 
 /** What the person put into a write to a task. */
@@ -29,7 +29,7 @@ export function WrittenFields({ write }: { write: QueuedWrite }): ReactElement {
   const typed = body.note ?? body.text;
   return (
     <>
-      {Object.entries(useWorkWords() as Clash['words']).map(([name, words]) => {
+      {Object.entries(useTaskFieldWords() as Clash['words']).map(([name, words]) => {
         if (!words || body[name] === undefined) return null;
         const { label, show = String } = words;
         return (
@@ -47,7 +47,7 @@ export function WrittenFields({ write }: { write: QueuedWrite }): ReactElement {
 function Conflict({ write, task }: { write: QueuedWrite; task: NamedTask | undefined }): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
-  const words = useWorkWords() as Clash['words'];
+  const words = useTaskFieldWords() as Clash['words'];
   const { attempt, busy } = useAttempt(showFailure);
   const [isDiscarding, setDiscarding] = useState(false);
   const refused = isWriteOf(write, taskRoutes.change) ? write.body : undefined;

@@ -8,7 +8,6 @@ import { isTaskWrite } from '../../../services/tasks/overlay';
 import { fixNewTask, useRefusedNewTask, type NewTaskWrite } from '../../../services/tasks/writes';
 import { useMembership } from '../../../stores/session';
 import { FixButton, reasonOf } from '../../sync';
-import { WrittenFields } from '../detail/Conflicts';
 import { TaskEditor } from './TaskEditor';
 
 /** The task editor, opened with a new task that was not accepted. */
@@ -42,8 +41,4 @@ export function FixTask({ write }: { write: QueuedWrite }): ReactElement | null 
       {isOpen && unmade && <RefusedTaskEditor write={unmade} onClose={() => setOpen(false)} />}
     </>
   );
-}
-
-export function DiscardedFields({ write }: { write: QueuedWrite }): ReactElement | null {
-  return isTaskWrite(write) ? <WrittenFields write={write} /> : null;
 }

@@ -11,9 +11,10 @@ import { useForm } from '../../../components/form/useForm';
 import { showToast } from '../../../components/Toast';
 import { useManagedBranches } from '../../../services/branches/branches';
 import { now, useZone } from '../../../services/clock';
-import { createSeries, createTask, submitEdit } from '../../../services/tasks/writes';
+import { createSeries } from '../../../services/tasks/series';
+import { createTask, submitEdit } from '../../../services/tasks/writes';
 import { useMembership } from '../../../stores/session';
-import { useWorkWords } from './editWords';
+import { useTaskFieldWords } from './useTaskFieldWords';
 import { TaskFields, typedWork } from './TaskFields';
 
 /** With neither of the first two, it is a new task. */
@@ -61,7 +62,7 @@ export function TaskEditor({ fixing, onClose, ...editing }: Props): ReactElement
   const [initial] = useState(() => initialValues(editing, zone, fixing ? null : onlyBranchId));
   const { save, clash } = useEdit<Fields>(
     task ? fieldsOf(task) : { ...initial, dueAt: null },
-    useWorkWords(),
+    useTaskFieldWords(),
     taskMerges,
   );
 

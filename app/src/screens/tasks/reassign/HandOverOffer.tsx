@@ -4,10 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout';
 import { showToast } from '../../../components/Toast';
-import { useSeries, useTaskCounts } from '../../../services/tasks/queries';
-import { handOverAll } from '../../../services/tasks/writes';
+import { handOverAll } from '../../../services/tasks/bulk';
+import { useTaskCounts } from '../../../services/tasks/queries';
+import { useSeries } from '../../../services/tasks/series';
 import { useMembership } from '../../../stores/session';
-import { GiveSheet } from './ReassignSheet';
+import { NewAssigneesSheet } from './ReassignSheet';
 
 export function HandOverOffer({
   member,
@@ -37,11 +38,11 @@ export function HandOverOffer({
         action={{ label, onPress: () => setOpen(true) }}
       />
       {isOpen && (
-        <GiveSheet
+        <NewAssigneesSheet
           title={label}
           subtitle={member.displayName}
           fromMemberId={member.id}
-          onGive={give}
+          onChoose={give}
           onClose={() => setOpen(false)}
         />
       )}

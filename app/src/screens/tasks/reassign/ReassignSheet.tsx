@@ -22,7 +22,7 @@ import { useChangeMany } from './useChangeMany';
 const EVERYBODY = 'everybody';
 const successors = workFields.pick({ assigneeIds: true });
 
-interface GiveProps {
+interface NewAssigneesProps {
   title: string;
   subtitle?: string;
   hints?: HintQuery;
@@ -30,16 +30,16 @@ interface GiveProps {
   /** A question that comes first. */
   children?: ReactNode;
   /** It is for this to close the sheet. */
-  onGive: (assigneeIds: string[]) => Promise<void>;
+  onChoose: (assigneeIds: string[]) => Promise<void>;
   onClose: () => void;
 }
 
 /** Asks who takes some work over. */
-export function GiveSheet({ hints = {}, fromMemberId, onGive, children, ...sheet }: GiveProps): ReactElement {
+export function NewAssigneesSheet({ hints = {}, fromMemberId, onChoose, children, ...sheet }: NewAssigneesProps): ReactElement {
   const { t } = useTranslation();
   const options = useAssigneeOptions(hints).filter(({ value }) => value !== fromMemberId);
   const form = useForm(successors, { assigneeIds: [] }, ({ assigneeIds }) =>
-    onGive(assigneeIds.filter((id) => id !== fromMemberId)),
+    onChoose(assigneeIds.filter((id) => id !== fromMemberId)),
   );
   const { field, fieldState } = useController({ control: form.control, name: 'assigneeIds' });
   const names = options.filter(({ value }) => field.value.includes(value)).map(({ label }) => label);
@@ -139,7 +139,7 @@ export function ReassignSheet({ tasks, fromMemberId, suggestedId, onDone, onClos
 
   return (
     report ?? (
-      <GiveSheet
+      <NewAssigneesSheet
         title={t('tasks.bulk.reassign')}
         subtitle={tasks.length === 1 ? tasks[0]?.title : t('tasks.bulk.tasks', { count: tasks.length })}
         hints={{
@@ -147,11 +147,11 @@ export function ReassignSheet({ tasks, fromMemberId, suggestedId, onDone, onClos
           day: shared(tasks.map(({ dueAt }) => dueAt && dayIn(dueAt, zone))),
         }}
         fromMemberId={replacedId}
-        onGive={give}
+        onChoose={give}
         onClose={onClose}
       >
         {isAsked && <WhomToReplace tasks={tasks} value={chosen} onChange={setChosen} />}
-      </GiveSheet>
+      </NewAssigneesSheet>
     )
   );
 }

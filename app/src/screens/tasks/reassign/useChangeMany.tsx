@@ -9,7 +9,7 @@ import { showToast } from '../../../components/Toast';
 import { formatMoment, joinFacts } from '../../../locales/format';
 import { wordMessage } from '../../../locales/messages';
 import { useZone } from '../../../services/clock';
-import { changeMany } from '../../../services/tasks/writes';
+import { changeMany } from '../../../services/tasks/bulk';
 
 interface Changing {
   apply: (changes: Omit<BulkChanges, 'tasks'>) => Promise<void>;

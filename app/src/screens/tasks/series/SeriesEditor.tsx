@@ -8,8 +8,8 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { useEdit } from '../../../components/form/useEdit';
 import { useForm } from '../../../components/form/useForm';
 import { useZone } from '../../../services/clock';
-import { changeSeries, stopSeries } from '../../../services/tasks/writes';
-import { useWorkWords } from '../editor/editWords';
+import { changeSeries, stopSeries } from '../../../services/tasks/series';
+import { useTaskFieldWords } from '../editor/useTaskFieldWords';
 import { daysLabel, timesLabel } from './describeSeries';
 import { TaskFields, typedWork } from '../editor/TaskFields';
 
@@ -45,7 +45,7 @@ export function SeriesEditor({ series, onClose }: Props): ReactElement {
   const { save, clash } = useEdit<Required<Omit<SeriesChanges, 'seen'>>>(
     series,
     {
-      ...useWorkWords(),
+      ...useTaskFieldWords(),
       weekdays: { label: t('tasks.form.weekdays'), show: daysLabel },
       times: { label: t('tasks.form.times'), show: timesLabel },
     },

@@ -6,7 +6,7 @@ import { GroupedList, ListRow } from '../../../components/GroupedList';
 import { Row } from '../../../components/layout';
 import { ListScreen } from '../../../components/ListScreen';
 import { EmptyState } from '../../../components/states';
-import { useSeries } from '../../../services/tasks/queries';
+import { useSeries } from '../../../services/tasks/series';
 import { useMembership } from '../../../stores/session';
 import { SeriesEditor } from './SeriesEditor';
 import { daysLabel, timesLabel } from './describeSeries';

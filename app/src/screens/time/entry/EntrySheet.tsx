@@ -21,7 +21,7 @@ import { addEntry, changeEntry, removeEntry } from '../../../services/time/write
 import { useMembership } from '../../../stores/session';
 import { formatEntry } from '../describe';
 import { EntryFields } from './EntryFields';
-import { onBehalfOf, StepSheet } from '../week/StepSheet';
+import { onBehalfOf, WeekStepSheet } from '../week/WeekStepSheet';
 import { useAmendment } from './useAmendment';
 import { useEntryEdit } from './useEntryEdit';
 import { useWeekStart } from '../weeks';
@@ -172,7 +172,7 @@ export function EntrySheet({
         />
       )}
       {entry && isDeleting && (
-        <StepSheet
+        <WeekStepSheet
           title={t('time.form.deleteTitle')}
           message={t('time.form.deleteMessage', { when: formatEntry(entry) })}
           confirmLabel={t('time.form.deleteConfirm')}

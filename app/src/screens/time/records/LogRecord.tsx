@@ -19,13 +19,13 @@ function Offer({ record }: { record: FinishedRecord }): ReactElement {
       {isLogged ? (
         <Row role="status" style={{ justifyContent: 'center' }}>
           <Icon name="checkmark-circle-outline" size={16} ink="success" />
-          <Text variant="secondary">{t('attendance.shiftLogged')}</Text>
+          <Text variant="secondary">{t('time.records.logged')}</Text>
         </Row>
       ) : (
         <Button
           kind="soft"
           icon="time-outline"
-          label={t('attendance.logShift')}
+          label={t('time.records.logThis')}
           onPress={() => setOpen(true)}
         />
       )}

@@ -25,11 +25,11 @@ function PartByPart({ record, onClose, parts }: Props & { parts: PartToLog[] }):
   if (!part) {
     return (
       <Sheet
-        title={t('time.shift.title')}
+        title={t('time.records.title')}
         onClose={onClose}
         footer={<Button label={t('common.done')} onPress={onClose} />}
       >
-        <Callout tone="success" message={t('time.shift.covered')} />
+        <Callout tone="success" message={t('time.records.covered')} />
       </Sheet>
     );
   }
@@ -42,17 +42,17 @@ function PartByPart({ record, onClose, parts }: Props & { parts: PartToLog[] }):
       span={part.span}
       entry={part.entry}
       branchId={record.branchId}
-      title={t('time.shift.title')}
-      subtitle={isOneOfMany ? t('time.shift.part', { part: index + 1, parts: parts.length }) : undefined}
-      notice={part.kind === 'whole' ? undefined : t(`time.shift.${part.kind}`)}
-      footer={isOneOfMany && <Button guarded kind="plain" label={t('time.shift.skip')} onPress={next} />}
+      title={t('time.records.title')}
+      subtitle={isOneOfMany ? t('time.records.part', { part: index + 1, parts: parts.length }) : undefined}
+      notice={part.kind === 'whole' ? undefined : t(`time.records.${part.kind}`)}
+      footer={isOneOfMany && <Button guarded kind="plain" label={t('time.records.skip')} onPress={next} />}
       onSaved={next}
       onClose={onClose}
     />
   );
 }
 
-/** The entry form, filled in from a shift. It never offers hours that are logged already. */
+/** The entry form, filled in from a record. It never offers hours that are logged already. */
 export function LogRecordSheet({ record, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { data: found, error, retry } = usePartsToLog(record);
@@ -62,7 +62,7 @@ export function LogRecordSheet({ record, onClose }: Props): ReactElement {
 
   if (parts) return <PartByPart record={record} parts={parts} onClose={onClose} />;
   return (
-    <Sheet title={t('time.shift.title')} onClose={onClose}>
+    <Sheet title={t('time.records.title')} onClose={onClose}>
       <NotLoaded error={error} retry={retry} />
     </Sheet>
   );

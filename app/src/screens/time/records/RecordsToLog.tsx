@@ -15,15 +15,15 @@ export function RecordsToLog({ records }: { records: (AttendanceRecord & Finishe
   return (
     <>
       {records.length > 0 && (
-        <Section title={t('time.shift.toLog')}>
-          <Text variant="secondary">{t('time.shift.toLogHelp')}</Text>
+        <Section title={t('time.records.toLog')}>
+          <Text variant="secondary">{t('time.records.toLogHelp')}</Text>
           <GroupedList>
             {records.map((record) => (
               <ListRow
                 key={record.id}
                 icon="location-outline"
                 tone="warning"
-                title={t('time.shift.log', { day: formatDay(record.day) })}
+                title={t('time.records.log', { day: formatDay(record.day) })}
                 subtitle={formatTimes(record)}
                 onPress={() => setChosen(record)}
               />

@@ -15,7 +15,7 @@ import { useRunningTimer, useWeek, type Week } from '../../../services/time/quer
 import { useMembership } from '../../../stores/session';
 import { useWeekStart } from '../weeks';
 
-/** What is still to log of one of the person's own shifts. */
+/** What is still to log of one of the person's own records. */
 export function usePartsToLog(record: FinishedRecord): Loadable<PartToLog[]> {
   const week = useWeek(useWeekStart(dayIn(record.inAt, useZone())));
   const timer = useRunningTimer();
@@ -25,7 +25,7 @@ export function usePartsToLog(record: FinishedRecord): Loadable<PartToLog[]> {
   };
 }
 
-/** The person's own shifts of a week that have no hours, oldest first. It works with no network too. */
+/** The person's own records of a week that have no hours, oldest first. It works with no network too. */
 export function useRecordsWithNoHours(week: Week | undefined): (AttendanceRecord & FinishedRecord)[] {
   const { modules } = useMembership().organisation;
   const { data: records = [] } = useOwnHistory();

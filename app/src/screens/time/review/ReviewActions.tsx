@@ -10,11 +10,11 @@ import { showToast } from '../../../components/Toast';
 import { formatHours } from '../../../locales/format';
 import { useScreenParams } from '../../../navigation/go';
 import { useUnsentWrites } from '../../../services/queue/writes';
-import { useTimesheets, type Week } from '../../../services/time/queries';
-import { decide, weekSubject } from '../../../services/time/writes';
+import { type Week } from '../../../services/time/queries';
+import { decide, useTimesheets, weekSubject } from '../../../services/time/timesheets';
 import { useMembership } from '../../../stores/session';
 import { FooterButtons } from '../week/FooterButtons';
-import { StepSheet } from '../week/StepSheet';
+import { WeekStepSheet } from '../week/WeekStepSheet';
 import { SubmitSheet } from '../week/SubmitSheet';
 import { formatWeek } from '../weeks';
 
@@ -102,7 +102,7 @@ export function ReviewSheet({ person, step, onClose }: SheetProps): ReactElement
   if (kind === 'submit') return <SubmitSheet person={person} week={week} onClose={onClose} />;
   const entries = entriesFor(step);
   return (
-    <StepSheet
+    <WeekStepSheet
       title={t(`time.review.${kind}.title`, { hours: formatHours(sumMinutes(entries)) })}
       subtitle={`${person.displayName} · ${formatWeek(week.weekStart)}`}
       message={t(`time.review.${kind}.message`)}

@@ -16,7 +16,7 @@ import { go, useScreenParams } from '../../../navigation/go';
 import { useHome } from '../../../services/home';
 import { useMembers } from '../../../services/people/people';
 import { usePersonLabels } from '../../../services/people/personLabels';
-import { useTimesheets } from '../../../services/time/queries';
+import { useTimesheets } from '../../../services/time/timesheets';
 import { useMembership } from '../../../stores/session';
 import { toneOf } from '../../../theme/tones';
 import { BranchFilter } from '../../branches';

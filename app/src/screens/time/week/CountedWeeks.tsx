@@ -19,7 +19,7 @@ export function CountedWeeks({ list, weekStart, onChange }: Props): ReactElement
   const { t } = useTranslation();
   const weekStarts = useHome().data?.time?.countedWeeks?.[list] ?? [];
   if (weekStarts.length === 0) return null;
-  const title = t(`time.home.${list}`);
+  const title = t(list === 'toMend' ? 'time.home.toCorrect' : 'time.home.toSubmit');
   return (
     <Section title={t('common.withCount', { label: title, figure: weekStarts.length })}>
       <Row wrap role="radiogroup" aria-label={title}>

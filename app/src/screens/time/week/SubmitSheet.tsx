@@ -9,16 +9,16 @@ import { showToast } from '../../../components/Toast';
 import { formatHours } from '../../../locales/format';
 import { useUnsentWrites } from '../../../services/queue/writes';
 import { useWeek, type Week } from '../../../services/time/queries';
-import { submitWeek } from '../../../services/time/writes';
+import { submitWeek } from '../../../services/time/timesheets';
 import { useMembership } from '../../../stores/session';
-import { onBehalfOf, StepSheet } from './StepSheet';
+import { onBehalfOf, WeekStepSheet } from './WeekStepSheet';
 import { formatWeek } from '../weeks';
 
 interface Props {
   person: TimesheetPerson;
   /** As it was shown at the press. */
   week: Week;
-  /** How many of its shifts have no hours. */
+  /** How many of its records have no hours. */
   unlogged?: number;
   onClose: () => void;
 }
@@ -49,7 +49,7 @@ export function SubmitSheet({ person, week: atPress, unlogged = 0, onClose }: Pr
   }
 
   return (
-    <StepSheet
+    <WeekStepSheet
       title={t('time.submit.title')}
       subtitle={formatWeek(week.weekStart)}
       message={
@@ -67,6 +67,6 @@ export function SubmitSheet({ person, week: atPress, unlogged = 0, onClose }: Pr
       )}
       {unlogged > 0 && <Callout tone="warning" message={t('time.submit.unlogged', { count: unlogged })} />}
       {hasRefused && <Callout tone="warning" message={t('time.submit.refused')} />}
-    </StepSheet>
+    </WeekStepSheet>
   );
 }

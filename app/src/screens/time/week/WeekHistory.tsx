@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { TimelineStep } from '../../../components/TimelineStep';
 import { formatHours, formatMoment, joinFacts } from '../../../locales/format';
 import { useZone } from '../../../services/clock';
-import { useTimeHistory } from '../../../services/time/queries';
+import { useTimeHistory } from '../../../services/time/timesheets';
 import type { Tone } from '../../../theme/palette';
 import { toneOf } from '../../../theme/tones';
 import { formatEntry } from '../describe';

@@ -13,7 +13,7 @@ import { SyncMark } from '../../../components/SyncMark';
 import { Text } from '../../../components/Text';
 import { formatHours } from '../../../locales/format';
 import type { Week } from '../../../services/time/queries';
-import { weekSubject } from '../../../services/time/writes';
+import { weekSubject } from '../../../services/time/timesheets';
 import { toneOf } from '../../../theme/tones';
 import { formatWeek, useWeekStart } from '../weeks';
 

@@ -10,7 +10,7 @@ import { usePersonLabels } from '../../../services/people/personLabels';
 import { useMembership } from '../../../stores/session';
 
 /** How the fields of a task or a series read, where an edit of them is shown. */
-export function useWorkWords(): Required<FieldWords<TaskFields>> {
+export function useTaskFieldWords(): Required<FieldWords<TaskFields>> {
   const { t } = useTranslation();
   const zone = useZone();
   const mayEdit = hasRole(useMembership(), 'manager');

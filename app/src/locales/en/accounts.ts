@@ -1,4 +1,4 @@
-export const auth = {
+export const accounts = {
   email: 'E-mail',
   password: 'Password',
   newPassword: 'New password',

@@ -16,7 +16,7 @@ import type { StepProps } from './StatusSheets';
 const keptBranches = memberChanges.pick({ branchIds: true }).required();
 
 /** An Owner needs no branch, and a manager with none oversees nobody, so it asks which they keep. */
-export function HandOverSheet({ member, onDone, onClose }: StepProps): ReactElement {
+export function OwnershipSheet({ member, onDone, onClose }: StepProps): ReactElement {
   const { t } = useTranslation();
   const { member: self } = useMembership();
   const options = useManagedBranches().map(({ id, name }) => ({ value: id, label: name }));

@@ -26,7 +26,7 @@ interface Props extends Pick<SheetProps, 'title' | 'subtitle' | 'onClose' | 'chi
 }
 
 /** Confirms a step that goes into a week's history, with the words that go with it. */
-export function StepSheet({
+export function WeekStepSheet({
   message,
   confirmLabel,
   asks,

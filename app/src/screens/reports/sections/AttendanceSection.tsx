@@ -1,0 +1,50 @@
+import { type AttendanceReport } from '@gig/core/reports/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyFigure } from '../../../components/KeyFigure';
+import { AttendanceColumns } from '../charts';
+import { ReportSection } from '../ReportSection';
+import { formatPart, formatRate } from './format';
+
+export function AttendanceSection({ attendance }: { attendance: AttendanceReport }): ReactElement {
+  const { t } = useTranslation();
+  const { attended, expected } = attendance;
+  const table = {
+    headers: [
+      t('reports.person'),
+      t('reports.attendance.daysColumn'),
+      t('reports.attendance.lateColumn'),
+      t('reports.attendance.missingColumn'),
+    ],
+    rows: attendance.byMember.map((row) => () => ({
+      id: row.memberId,
+      name: row.displayName,
+      cells: [formatPart(row.attended, row.expected), row.lateArrivals, row.missingCheckOuts],
+    })),
+  };
+  return (
+    <ReportSection
+      title={t('attendance.title')}
+      method={t('reports.attendance.method')}
+      chartTitle={t('reports.attendance.chart')}
+      chart={<AttendanceColumns periods={attendance.byPeriod} />}
+      table={table}
+    >
+      <KeyFigure
+        across={2}
+        icon="location-outline"
+        tone="violet"
+        name={t('reports.attendance.rate')}
+        figure={formatRate(attendance.attendanceRate)}
+        period={t('reports.attendance.rateParts', { attended, expected })}
+      />
+      <KeyFigure
+        across={2}
+        icon="alarm-outline"
+        tone="orange"
+        name={t('reports.attendance.late')}
+        figure={String(attendance.lateArrivals)}
+      />
+    </ReportSection>
+  );
+}
