@@ -1,14 +1,10 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
+import { appRules } from './eslint/app.js';
 import { coreRules } from './eslint/core.js';
 import { messageRules } from './eslint/messages.js';
 import { serverRules } from './eslint/server.js';
-
-const forbidImports = (files, group, message) => ({
-  files,
-  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
-});
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.node', 'data', 'test-results', 'app/ios', 'app/android']),
@@ -41,15 +37,5 @@ export default defineConfig(
   coreRules,
   serverRules,
   messageRules,
-  forbidImports(['app/src/**'], ['**/server/**'], 'The app shares code with the server only through core.'),
-  forbidImports(
-    ['app/src/components/**'],
-    ['**/server/**', '**/screens/**', '**/navigation/**'],
-    'Shared components know no screen.',
-  ),
-  forbidImports(
-    ['app/src/{services,stores,theme,locales}/**'],
-    ['**/server/**', '**/screens/**', '**/components/**', '**/navigation/**'],
-    'Services know no screen.',
-  ),
+  appRules,
 );

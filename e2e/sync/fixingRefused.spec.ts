@@ -1,4 +1,4 @@
-import { sync } from '../../app/src/locales/en/sync.ts';
+import { sync } from '../../app/src/locales/en/sync/later.ts';
 import { staffedSite } from '../../server/test/support/attendance.ts';
 import { at, weekOf } from '../../server/test/support/time.ts';
 import { button, expect, field, shown, test } from '../support/fixtures.ts';

@@ -24,6 +24,8 @@ export function Slot<Name extends keyof Slots>({
   name: Name;
   props: Slots[Name];
 }): ReactElement {
-  const parts = Object.values(registered).flat().map((fills): ComponentType<Slots[Name]> | undefined => fills[name]);
+  const parts = Object.values(registered)
+    .flat()
+    .map((fills): ComponentType<Slots[Name]> | undefined => fills[name]);
   return <>{parts.map((Part, index) => Part && <Part key={index} {...props} />)}</>;
 }

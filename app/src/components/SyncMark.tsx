@@ -14,7 +14,7 @@ export function SyncMark({ subject }: { subject: string }): ReactElement | null 
   const icon = state === 'failed' ? 'alert-circle-outline' : 'cloud-upload-outline';
   return (
     <Row>
-      <Chip label={t(`sync.${state}`)} tone={toneOf.sync[state]} icon={icon} />
+      <Chip label={t(`sync.state.${state}`)} tone={toneOf.sync[state]} icon={icon} />
     </Row>
   );
 }

@@ -26,7 +26,9 @@ export interface ScreenEntry extends Audience {
   component: `${string}Screen` | ComponentType;
 }
 
-type OpensWithoutParams = { [Name in ScreenName]: undefined extends ScreenParams[Name] ? Name : never }[ScreenName];
+type OpensWithoutParams = {
+  [Name in ScreenName]: undefined extends ScreenParams[Name] ? Name : never;
+}[ScreenName];
 
 export interface PendingAction {
   title: string;

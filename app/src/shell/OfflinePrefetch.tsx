@@ -18,7 +18,5 @@ export function OfflinePrefetch(): ReactElement {
   useEffect(() => {
     if (isDue) fetchLaterScreens();
   }, [isDue]);
-  return (
-    <Prefetching value>{isDue && readers.map((Reader, index) => <Reader key={index} />)}</Prefetching>
-  );
+  return <Prefetching value>{isDue && readers.map((Reader, index) => <Reader key={index} />)}</Prefetching>;
 }

@@ -1,4 +1,5 @@
 // All that Home and the ways in do not need. A browser fetches it as one file, after its first screen.
+import '../locales/laterTexts';
 import type { ComponentType, ReactElement } from 'react';
 import { fillSlots } from '../components/Slot';
 import { leaveFills } from '../screens/leave/laterFills';

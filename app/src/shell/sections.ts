@@ -23,4 +23,7 @@ export const sections: Section[] = [
   settingsSection,
 ];
 
-fillSlots('first', sections.flatMap(({ fills }) => fills ?? []));
+fillSlots(
+  'first',
+  sections.flatMap(({ fills }) => fills ?? []),
+);

@@ -55,7 +55,10 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
   }, [code, pending, navigation, setValue]);
 
   return (
-    <WelcomeCard title={t('accounts.join.title')} subtitle={t(code ? 'accounts.join.hasCode' : 'accounts.join.subtitle')}>
+    <WelcomeCard
+      title={t('accounts.join.title')}
+      subtitle={t(code ? 'accounts.join.hasCode' : 'accounts.join.subtitle')}
+    >
       <InviteCodeField form={form} />
       {offer && (
         <Callout

@@ -54,7 +54,9 @@ export function LinkRequestSheet({ email, forgotPassword, onClose }: Props): Rea
         />
       ) : (
         <>
-          <Text ink="secondary">{t(forgotPassword ? 'accounts.request.forgotHelp' : 'accounts.request.help')}</Text>
+          <Text ink="secondary">
+            {t(forgotPassword ? 'accounts.request.forgotHelp' : 'accounts.request.help')}
+          </Text>
           <EmailField form={form} />
         </>
       )}

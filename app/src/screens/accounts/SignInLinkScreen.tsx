@@ -57,7 +57,9 @@ function Tap({ onSignedIn }: { onSignedIn: (next: Step) => void }): ReactElement
         <Callout tone="info" message={t('accounts.link.replaces', { email: present })} />
       )}
       {!!error && <Callout tone="danger" message={error} />}
-      {offersApp && <Button icon="phone-portrait-outline" label={t('accounts.link.openApp')} onPress={openApp} />}
+      {offersApp && (
+        <Button icon="phone-portrait-outline" label={t('accounts.link.openApp')} onPress={openApp} />
+      )}
       <Button
         kind={offersApp ? 'secondary' : 'primary'}
         label={t(offersApp ? 'accounts.link.inBrowser' : 'accounts.signIn.title')}

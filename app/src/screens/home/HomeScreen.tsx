@@ -74,13 +74,17 @@ export function HomeScreen(): ReactElement {
   const membership = useMembership();
   const home = useHome();
   const time = timeIn(useNow(), useZone());
-  const parts = useShownSections().flatMap(({ name, home }) => (home && isShownTo(membership, home) ? { ...home, name } : [])).sort((a, b) => a.order - b.order);
+  const parts = useShownSections()
+    .flatMap(({ name, home }) => (home && isShownTo(membership, home) ? { ...home, name } : []))
+    .sort((a, b) => a.order - b.order);
   const { displayName } = membership.member;
 
   const { isPhone, isDesktop } = useLayout();
   // Only here is there always a list to fill a second column: who is in.
   const hasColumns = isDesktop && !!home.data?.attendance?.team;
-  const pendingActions = parts.flatMap(({ pendingActions }) => (home.data && pendingActions?.(home.data)) ?? []);
+  const pendingActions = parts.flatMap(
+    ({ pendingActions }) => (home.data && pendingActions?.(home.data)) ?? [],
+  );
   const needsAction = <NeedsAction pendingActions={pendingActions.filter(({ count }) => count > 0)} />;
   const lists = parts.map(({ name, List }) => List && <List key={name} />);
   const bellAndAvatar = (

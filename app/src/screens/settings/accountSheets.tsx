@@ -49,7 +49,12 @@ export function PasswordSheet({ onClose }: Props): ReactElement {
     showToast({ title: t('settings.password.changed'), message: t('settings.password.othersEnded') });
   });
   return (
-    <FormSheet form={form} title={t('accounts.password')} submitLabel={t('accounts.savePassword')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('accounts.password')}
+      submitLabel={t('accounts.savePassword')}
+      onClose={onClose}
+    >
       {rule.data?.needsCurrent !== false && (
         <PasswordField form={form} name="currentPassword" label={t('settings.password.current')} />
       )}

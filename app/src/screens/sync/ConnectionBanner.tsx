@@ -46,7 +46,7 @@ export function ConnectionBanner(): ReactElement | null {
     >
       <Icon name="cloud-offline-outline" size={18} ink="warning" />
       <Text variant="secondary" ink="warning" style={{ flex: 1, paddingVertical: space.xs }}>
-        {t(`sync.${kind}`)}
+        {t(`sync.trouble.${kind}`)}
       </Text>
       <Button kind="plain" size="small" label={t('common.retry')} onPress={retry} />
     </Row>

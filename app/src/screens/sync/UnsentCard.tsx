@@ -40,7 +40,12 @@ function FailedWriteActions({ write }: { write: QueuedWrite }): ReactElement {
         icon="refresh"
         onPress={() => void attempt(() => queueOf(member).retry(key))}
       />
-      <WriteButton write={write} label={t('common.discard')} kind="softDanger" onPress={() => setDiscarding(true)} />
+      <WriteButton
+        write={write}
+        label={t('common.discard')}
+        kind="softDanger"
+        onPress={() => setDiscarding(true)}
+      />
       {isDiscarding && (
         <ConfirmSheet
           danger

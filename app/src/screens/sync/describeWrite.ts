@@ -53,7 +53,7 @@ export function reportOf(writes: readonly QueuedWrite[], { member, organisation 
   const zone = organisation.timeZone;
   const heading = t('sync.shareHeading', { name: member.displayName, organisation: organisation.name, zone });
   const items = writes.map((write) =>
-    [write.label, ...factsOf(write, zone), reasonOf(write) ?? t('sync.pending')].join('\n'),
+    [write.label, ...factsOf(write, zone), reasonOf(write) ?? t('sync.state.pending')].join('\n'),
   );
   return [heading, ...items].join('\n\n');
 }

@@ -2,7 +2,7 @@ import { accountRoutes } from '@gig/core/accounts/routes';
 import type { SignedInByLink } from '@gig/core/accounts/schemas';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useQueues } from '../../stores/queue';
+import { useQueues } from '../queue/useQueues';
 import { useSession } from '../../stores/session';
 import { useAccountApi } from '../api/useAccountApi';
 import { refreshAccount } from '../session/session';

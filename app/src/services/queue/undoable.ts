@@ -1,6 +1,6 @@
 import type { Member } from '@gig/core/people/schemas';
 import { AppState } from 'react-native';
-import { useQueues } from '../../stores/queue';
+import { useQueues } from './useQueues';
 import { newId } from '../device/newId';
 import { holds } from './holds';
 import { queueOf } from './writes';

@@ -121,7 +121,8 @@ export class WriteQueue {
       let waitMs: number | undefined;
       try {
         while ((await this.sendNext()) || (await this.offerRefusedAgain())) this.failures = 0;
-        if (this.refusedAfterRestore().length > 0) waitMs = RESTORE_BACKOFF_FACTOR * backoffMs((this.fruitlessOffers += 1));
+        if (this.refusedAfterRestore().length > 0)
+          waitMs = RESTORE_BACKOFF_FACTOR * backoffMs((this.fruitlessOffers += 1));
       } catch (error) {
         waitMs = Math.max(
           backoffMs((this.failures += 1)),

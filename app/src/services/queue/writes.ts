@@ -6,7 +6,7 @@ import type { Route, Sent } from '@gig/core/route';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useConnection } from '../../stores/connection';
-import { useQueues } from '../../stores/queue';
+import { useQueues } from './useQueues';
 import { currentMembership, useMembership, useSession } from '../../stores/session';
 import { dropStoredCache, refresh } from '../api/cache';
 import { now } from '../clock';

@@ -1,6 +1,13 @@
 import { MAX_PAGE_SIZE } from '@gig/core/fields';
 import { taskRoutes } from '@gig/core/tasks/routes';
-import { MAX_TASKS_PER_WRITE, type BulkChanges, type BulkOutcome, type HandOver, type NamedTask, type TaskSelection } from '@gig/core/tasks/schemas';
+import {
+  MAX_TASKS_PER_WRITE,
+  type BulkChanges,
+  type BulkOutcome,
+  type HandOver,
+  type NamedTask,
+  type TaskSelection,
+} from '@gig/core/tasks/schemas';
 import { perform } from '../api';
 import { call, explain } from '../api/http';
 import type { Edited } from './writes';

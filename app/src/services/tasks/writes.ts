@@ -2,7 +2,13 @@ import type { Edit } from '@gig/core/edits';
 import type { Member } from '@gig/core/people/schemas';
 import { moveOf, type TaskFields } from '@gig/core/tasks/edits';
 import { taskRoutes } from '@gig/core/tasks/routes';
-import { type ChecklistItem, type NewTask, type Task, type TaskChanges, type TaskStatus } from '@gig/core/tasks/schemas';
+import {
+  type ChecklistItem,
+  type NewTask,
+  type Task,
+  type TaskChanges,
+  type TaskStatus,
+} from '@gig/core/tasks/schemas';
 import { t } from '../../locales/i18n';
 import { newId } from '../device/newId';
 import { isWriteOf, type QueuedWrite, type WriteDetails, type WriteOf } from '../queue/queuedWrite';

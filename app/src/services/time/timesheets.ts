@@ -1,7 +1,14 @@
 import { plusDays, type Day } from '@gig/core/days';
 import { sumMinutes } from '@gig/core/time/entries';
 import { timeRoutes } from '@gig/core/time/routes';
-import type { Decision, TimeEntry, TimeEvent, Timesheet, TimesheetPerson, TimesheetQuery } from '@gig/core/time/schemas';
+import type {
+  Decision,
+  TimeEntry,
+  TimeEvent,
+  Timesheet,
+  TimesheetPerson,
+  TimesheetQuery,
+} from '@gig/core/time/schemas';
 import { shownForSubmission } from '@gig/core/time/weeks';
 import { formatDayRange } from '../../locales/format';
 import { t } from '../../locales/i18n';

@@ -1,6 +1,12 @@
 import { attendanceMessages } from '@gig/core/attendance/messages';
 import type { RecordDetail, RecordTimes } from '@gig/core/attendance/schemas';
-import { checkOutForm, fromTypedTimes, reasonForm, timesForm, toTypedTimes } from '@gig/core/attendance/typedTimes';
+import {
+  checkOutForm,
+  fromTypedTimes,
+  reasonForm,
+  timesForm,
+  toTypedTimes,
+} from '@gig/core/attendance/typedTimes';
 import { Refusal } from '@gig/core/errors';
 import type { Instant } from '@gig/core/zone';
 import { useNavigation } from '@react-navigation/native';

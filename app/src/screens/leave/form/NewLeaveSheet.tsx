@@ -29,7 +29,13 @@ function PersonField({ form }: { form: Form<Typed> }): ReactElement {
 }
 
 /** One's own request, or with `recording` a manager's record of somebody else's leave. */
-export function NewLeaveSheet({ recording, onClose }: { recording?: boolean; onClose: () => void }): ReactElement {
+export function NewLeaveSheet({
+  recording,
+  onClose,
+}: {
+  recording?: boolean;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const ownId = useMembership().member.id;

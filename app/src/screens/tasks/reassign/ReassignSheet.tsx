@@ -35,7 +35,13 @@ interface NewAssigneesProps {
 }
 
 /** Asks who takes some work over. */
-export function NewAssigneesSheet({ hints = {}, fromMemberId, onChoose, children, ...sheet }: NewAssigneesProps): ReactElement {
+export function NewAssigneesSheet({
+  hints = {},
+  fromMemberId,
+  onChoose,
+  children,
+  ...sheet
+}: NewAssigneesProps): ReactElement {
   const { t } = useTranslation();
   const options = useAssigneeOptions(hints).filter(({ value }) => value !== fromMemberId);
   const form = useForm(successors, { assigneeIds: [] }, ({ assigneeIds }) =>

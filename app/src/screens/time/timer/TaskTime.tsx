@@ -38,7 +38,7 @@ function TaskHours({ task }: Props): ReactElement {
             </Text>
             <Text variant="secondary">{t(isManager ? 'time.task.everybody' : 'time.task.own')}</Text>
             {isBehind && (
-              <Chip label={t('sync.pending')} tone={toneOf.sync.pending} icon="cloud-upload-outline" />
+              <Chip label={t('sync.state.pending')} tone={toneOf.sync.pending} icon="cloud-upload-outline" />
             )}
           </Column>
           {!timer.running && (

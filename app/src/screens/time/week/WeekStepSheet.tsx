@@ -49,7 +49,7 @@ export function WeekStepSheet({
         <TextField
           form={form}
           name={name}
-          label={t(asks === 'reason' ? 'time.form.reason' : `time.review.${asks}`)}
+          label={t(asks === 'reason' ? 'time.form.reason' : `time.step.${asks}`)}
           help={t('time.form.reasonHelp')}
           multiline
         />

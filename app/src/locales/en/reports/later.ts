@@ -1,5 +1,4 @@
 export const reports = {
-  title: 'Reports',
   subtitle: 'The figures update as work happens',
   period: 'Period',
   periods: {

@@ -1,5 +1,4 @@
 export const branches = {
-  title: 'Branches',
   subtitle: 'The sites where people check in',
   empty: 'No branches yet – add your first site',
   add: 'Add branch',

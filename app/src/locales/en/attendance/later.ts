@@ -1,21 +1,5 @@
 export const attendance = {
-  title: 'Attendance',
   views: { label: 'Whose attendance', team: 'Team log', mine: 'My attendance' },
-  checkIn: 'Check in',
-  checkOut: 'Check out',
-  locating: 'Finding your position…',
-  queued: { in: 'Check-in, {{moment}}', out: 'Check-out, {{moment}}' },
-  state: {
-    unknown: 'Ready',
-    none: 'Not checked in',
-    in: 'Checked in',
-    out: 'Checked out',
-    since: 'Since {{time}} · {{elapsed}}',
-    awayFrom: '{{distance}} from {{branch}}',
-    shiftStart: 'Your shift starts at {{time}}',
-    prompt: 'Check in when you arrive',
-    missed: 'No check-out on {{day}}. Tell your manager when you left.',
-  },
   where: {
     noBranch: 'No branch',
     branchCount: '{{name}} and {{count}} more',
@@ -25,80 +9,8 @@ export const attendance = {
     distance: '{{distance}} away',
     privacy: 'Your position is read only when you check in or out.',
   },
-  metres: '{{metres}} m',
-  kilometres: '{{kilometres}} km',
   accuracy: { good: 'GPS ±{{distance}}', low: 'Weak GPS ±{{distance}}', unknown: 'GPS accuracy unknown' },
-  location: {
-    denied: {
-      title: 'Location is not allowed',
-      message:
-        'Nothing was recorded. Checking in or out reads your position once, to show that you were on site. You are never tracked.',
-    },
-    off: {
-      title: 'Location is switched off',
-      message: 'Nothing was recorded. Switch on location for this phone, then try again.',
-    },
-    noFix: {
-      title: 'Your position was not found',
-      message:
-        'Nothing was recorded. Make sure that location is on, move outdoors or near a window, and try again.',
-    },
-    insecure: {
-      title: 'This address cannot use location',
-      message:
-        'Nothing was recorded. A browser gives its position only to an https address. Ask your manager for one.',
-    },
-    approximate: {
-      title: 'Your location is only approximate',
-      message:
-        'This was recorded, but it cannot show that you were on site. Switch on precise location for next time.',
-    },
-    openSettings: 'Open settings',
-    browserTitle: 'Allow location in your browser',
-    browserSteps: {
-      open: '1. Press the icon beside the address of this page.',
-      allow: '2. Under the site’s settings or permissions, set Location to Allow.',
-      device: '3. Make sure that your device’s own settings let the browser use location.',
-      again: '4. Come back here and press the button again.',
-    },
-  },
-  flags: {
-    outside: 'Outside geofence',
-    low_accuracy: 'Low accuracy',
-    no_checkout: 'No check-out',
-    late: 'Late',
-    edited: 'Edited',
-  },
-  warnings: {
-    clock_skew: 'Phone clock off',
-    mock_location: 'Mock location',
-    synced_late: 'Synced late',
-    overlap: 'Overlap',
-    restored: 'Open at a restore',
-  },
-  meanings: {
-    outside: 'A reading was further from the branch than its radius and the GPS accuracy allow.',
-    low_accuracy: 'A reading was too rough to show where the person was.',
-    no_checkout: 'The record closed with no check-out, so it has no length.',
-    late: 'The check-in was more than {{grace}} min after the {{start}} start.',
-    edited: 'A manager added or changed this record.',
-    restored:
-      'It was still open in the backup that the server was restored from. Check when it really ended.',
-    clock_skew: 'The phone’s clock was more than 5 minutes off.',
-    mock_location: 'The phone said that an app supplied this position.',
-    synced_late:
-      'A check-in or check-out arrived over 5 minutes after it was made, as happens with no signal. Its time comes from the phone’s clock.',
-    overlap: 'A punch arrived late, for hours that already had a record. The day counts once.',
-  },
-  verified: 'Verified',
-  voided: 'Void',
   toReview: 'To review',
-  times: {
-    open: 'In since {{from}}',
-    unfinished: 'In at {{from}}',
-    sameDay: '{{from}} – {{to}}',
-    nextDay: '{{from}} – {{to}} next day',
-  },
   history: { title: 'Your history', empty: 'No check-ins yet – press the button above to make your first.' },
   log: {
     previousDay: 'Previous day',
@@ -118,10 +30,8 @@ export const attendance = {
     addFor: 'Add a record for {{name}}',
   },
   review: {
-    title: 'Attendance to review',
     subtitle: 'Each stays here until it is accepted, corrected or voided',
     empty: 'Nothing to review – flagged check-ins will show here.',
-    openLog: 'Open the log',
     accept: 'Accept as it is',
     next: 'Next to review',
     accepted: 'Marked as reviewed',
@@ -186,14 +96,5 @@ export const attendance = {
     endsNextDay: 'Ends next day',
     reason: 'Reason',
     reasonHelp: 'The person sees this in the record’s history.',
-  },
-  home: {
-    checkedIn: 'Checked in',
-    now: 'Now',
-    daysAttended: 'Days attended',
-    thisWeek: 'This week',
-    whoIsIn: 'Checked in now',
-    nobody: 'Nobody is checked in.',
-    seeAll: 'See all {{count}}',
   },
 } as const;

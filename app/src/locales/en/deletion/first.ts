@@ -2,9 +2,6 @@ export const deletion = {
   title: 'Data deletion',
   request: 'Request data deletion',
   exportOwn: 'Export my data',
-  exportOwnHelp: 'Everything held about you, in one file',
-  exportHours: 'Export hours',
-  exportAttendance: 'Export attendance',
   waiting:
     'You can withdraw the request for {{days}} days. After that it cannot be undone, so keep a copy of what you need.',
   confirm: 'Type “{{phrase}}” to confirm',
@@ -13,7 +10,6 @@ export const deletion = {
   withdraw: 'Withdraw request',
   withdrawn: 'Request withdrawn',
   me: {
-    heading: 'Your account',
     title: 'Delete my data',
     phrase: 'delete',
     effect:
@@ -23,7 +19,6 @@ export const deletion = {
       'It is on hold, as you are the last Owner of {{names}}. Make somebody else an Owner, or delete the organisation.',
   },
   organisation: {
-    heading: 'This organisation',
     title: 'Delete organisation',
     effect: 'Every record of {{name}} is erased, for everybody in it. People keep their accounts.',
     open: '{{name}} will be deleted',
@@ -31,7 +26,5 @@ export const deletion = {
   },
   members: {
     title: 'Requests from your people',
-    none: 'Nobody has asked for their data to be deleted.',
-    due: 'Their name, positions and notes go on {{when}}, with their wording of finished tasks. Dates and hours stay.',
   },
 } as const;

@@ -1,5 +1,4 @@
 export const people = {
-  title: 'People',
   subtitle: 'Who works here, and where',
   search: 'Search by name',
   role: 'Role',
@@ -97,15 +96,5 @@ export const people = {
     branches: 'Branches you will manage',
     noBranch: 'With no branch, you will oversee nobody.',
     done: '{{name}} is now an Owner',
-  },
-  setup: {
-    title: 'Get started',
-    unplaced: 'People to put in a branch',
-    modules: 'Choose your modules',
-    modulesHelp: 'Switch off what your crew does not need.',
-    branch: 'Add your first site',
-    branchHelp: 'Check-ins are measured against its pin.',
-    crew: 'Invite your crew',
-    crewHelp: 'Each person joins with a code that you share.',
   },
 } as const;

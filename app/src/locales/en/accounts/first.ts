@@ -9,7 +9,6 @@ export const accounts = {
   signOut: 'Sign out',
   signedInAs: 'Signed in as {{email}}',
   yourOrganisations: 'Your organisations',
-  joinAnother: 'Join another organisation',
   signIn: {
     title: 'Sign in',
     subtitle: 'Attendance, tasks and hours for crews on site',
@@ -75,7 +74,6 @@ export const accounts = {
   },
   removed: {
     title: 'Access removed',
-    subtitle: 'You are no longer a member of {{name}}. If this is a mistake, ask your manager.',
   },
   opening: { title: 'Opening your account' },
   crash: {

@@ -1,5 +1,4 @@
 export const settings = {
-  title: 'Settings',
   profile: 'Profile',
   notifications: 'Notification preferences',
   unsent: 'Unsent items',
@@ -46,13 +45,5 @@ export const settings = {
       time_one: '1 timer is running. It is stopped now, and its hours so far are kept.',
       time_other: '{{count}} timers are running. They are stopped now, and their hours so far are kept.',
     },
-  },
-  signOut: {
-    question: 'Sign out with unsent items?',
-    unsent_one:
-      '1 item has not reached the server, so your manager cannot see it. It stays on this device until you sign in here again.',
-    unsent_other:
-      '{{count}} items have not reached the server, so your manager cannot see them. They stay on this device until you sign in here again.',
-    allSent: 'Everything has now been sent.',
   },
 } as const;

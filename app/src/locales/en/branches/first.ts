@@ -1,0 +1,3 @@
+export const branches = {
+  title: 'Branches',
+} as const;

@@ -1,0 +1,6 @@
+export const common = {
+  clear: 'Clear',
+  today: 'Today',
+  allBranches: 'All branches',
+  notSavedYet: 'It has not been saved.',
+} as const;

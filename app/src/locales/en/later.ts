@@ -1,0 +1,28 @@
+import { accounts } from './accounts/later.ts';
+import { attendance } from './attendance/later.ts';
+import { branches } from './branches/later.ts';
+import { common } from './common/later.ts';
+import { deletion } from './deletion/later.ts';
+import { leave } from './leave/later.ts';
+import { people } from './people/later.ts';
+import { reports } from './reports/later.ts';
+import { settings } from './settings/later.ts';
+import { sync } from './sync/later.ts';
+import { tasks } from './tasks/later.ts';
+import { time } from './time/later.ts';
+
+/** All other texts, which come with the later screens. */
+export const later = {
+  accounts,
+  attendance,
+  branches,
+  common,
+  deletion,
+  leave,
+  people,
+  reports,
+  settings,
+  sync,
+  tasks,
+  time,
+};
