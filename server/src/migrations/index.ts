@@ -18,6 +18,7 @@ import erasure from './016-erasure.ts';
 import limits from './017-limits.ts';
 import clocks from './018-clocks.ts';
 import shortScans from './019-short-scans.ts';
+import indexes from './020-indexes.ts';
 
 /**
  * In order. A released migration never changes: add another. So that live code cannot change one either, it imports no
@@ -43,4 +44,5 @@ export const migrations: Migrations = {
   '017-limits': limits,
   '018-clocks': clocks,
   '019-short-scans': shortScans,
+  '020-indexes': indexes,
 };

@@ -23,19 +23,24 @@ async function administerPostgres(statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-/** A throw-away data folder, with a PostgreSQL database of its own when TEST_DATABASE_URL is set. */
-export async function createScratchData() {
+/** A throw-away data folder, for SQLite. */
+export function createScratchFolder() {
   const dataDir = mkdtempSync(path.join(scratchRoot, 'gig-test-'));
-  const removeFolder = () => rmSync(dataDir, { recursive: true, force: true });
-  if (!process.env.TEST_DATABASE_URL)
-    return { dataDir, databaseUrl: undefined, remove: async () => removeFolder() };
+  const remove = async () => rmSync(dataDir, { recursive: true, force: true });
+  return { dataDir, databaseUrl: undefined, remove };
+}
+
+/** The same, with a PostgreSQL database of its own when TEST_DATABASE_URL is set. */
+export async function createScratchData() {
+  const folder = createScratchFolder();
+  if (!process.env.TEST_DATABASE_URL) return folder;
 
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administerPostgres(`create database ${name}`);
   const url = new URL(process.env.TEST_DATABASE_URL);
   url.pathname = name;
-  const remove = () => administerPostgres(`drop database ${name} with (force)`).finally(removeFolder);
-  return { dataDir, databaseUrl: url.href, remove };
+  const remove = () => administerPostgres(`drop database ${name} with (force)`).finally(folder.remove);
+  return { ...folder, databaseUrl: url.href, remove };
 }
 
 /** Fails any answer that has a field more or less than its route declares. */

@@ -4,8 +4,9 @@ import { commonServerMessages } from '@gig/core/serverMessages';
 import type { Announcement } from '../events/announcements.ts';
 import type { Settings } from '../settings.ts';
 import type { Engine, Lock, Relay } from './engine.ts';
-import type { Migrations } from './migrate.ts';
+import { MIGRATION_LOCK, type Migrations } from './migrate.ts';
 import type { Db } from './schema.ts';
+import { installStatistics } from './statistics.ts';
 import { inTurns } from './turns.ts';
 
 export interface Transaction {
@@ -47,6 +48,7 @@ export async function openStore(
   try {
     relay = await engine.openRelay?.({ onAnnouncements: publish, onGap: () => committed.emit('gap') });
     await engine.migrate(migrations);
+    if (!databaseUrl) await engine.transact(MIGRATION_LOCK, installStatistics);
   } catch (error) {
     await relay?.close();
     await engine.close();
