@@ -7,16 +7,7 @@ import { dayIn, startOfDay } from '@gig/core/zone';
 import { countForBadge, countOf } from '../../platform/db/counting.ts';
 import type { Reading } from '../../platform/http/context.ts';
 import { listPunchBranches } from './punchBranches.ts';
-import {
-  decidable,
-  recordsOf,
-  staleOpen,
-  stillOpen,
-  storedForReview,
-  visibleRecords,
-  withNames,
-  type Records,
-} from './queries.ts';
+import { ofKind, recordsOf, stillOpen, visibleRecords, withNames, type Records } from './queries.ts';
 import { fromRow } from './rows.ts';
 
 const OWN_RECORDS = 3;
@@ -54,17 +45,16 @@ async function countDaysThisWeek({ db, caller, now }: Reading): Promise<number> 
 
 async function readTeam(reading: Reading): Promise<AttendanceHome['team']> {
   const { db, now } = reading;
-  const { from } = REVIEW_RANGE;
   const open = visibleRecords(reading).where(stillOpen(now));
-  const theirs = visibleRecords(reading).where(decidable(reading));
-  // Counted apart, so that each count has a small partial index to itself.
-  const [checkedIn, latest, marked, stale] = await Promise.all([
+  const waiting = visibleRecords(reading)
+    .where(ofKind(reading, 'review'))
+    .where('day', '>=', REVIEW_RANGE.from);
+  const [checkedIn, latest, toReview] = await Promise.all([
     countOf(open),
     readLatest(reading, open, PEOPLE_NAMED),
-    countForBadge(db, theirs.where(storedForReview).where('day', '>=', from)),
-    countForBadge(db, theirs.where(staleOpen(now)).where('needsReview', '=', 0).where('inAt', '>=', from)),
+    countForBadge(db, waiting),
   ]);
-  return { checkedIn, latest, toReview: marked + stale };
+  return { checkedIn, latest, toReview };
 }
 
 export async function readAttendanceHome(reading: Reading): Promise<AttendanceHome> {

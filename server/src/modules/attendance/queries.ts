@@ -1,13 +1,12 @@
 import type { AttendanceRecord, RecordKind, RecordQuery, StoredRecord } from '@gig/core/attendance/schemas';
 import { staleBefore } from '@gig/core/attendance/standing';
-import { DAY_MS } from '@gig/core/days';
 import { notFound } from '@gig/core/errors';
 import type { DayRange, Page } from '@gig/core/fields';
 import { hasRole } from '@gig/core/permissions';
-import { plusMs, type Instant } from '@gig/core/zone';
+import type { Instant } from '@gig/core/zone';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { readPage } from '../../platform/db/paging.ts';
-import { unindexed } from '../../platform/db/planning.ts';
+import { aroundDays } from '../../platform/db/planning.ts';
 import { prepared } from '../../platform/db/prepared.ts';
 import type { Db, Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
@@ -18,9 +17,8 @@ import type { AttendanceRow } from './tables.ts';
 export type Records<Selected = object> = SelectQueryBuilder<Tables, 'attendance', Selected>;
 type Names = Pick<AttendanceRecord, 'displayName' | 'branchName'>;
 
-// Written out rather than bound, as a partial index serves only a query that repeats its condition.
 const storedOpen = sql<SqlBool>`attendance.status = 'open'`;
-export const storedForReview = sql<SqlBool>`attendance."needsReview" = 1`;
+const storedForReview = sql<SqlBool>`attendance."needsReview" = 1`;
 
 /** The SQL twins of core's `asOf`. */
 export function stillOpen(now: Instant): Expression<SqlBool> {
@@ -31,13 +29,12 @@ export function staleOpen(now: Instant): Expression<SqlBool> {
   return sql`(${storedOpen} and attendance."inAt" < ${staleBefore(now)})`;
 }
 
-/** Found among the few that are open, however many days there are. */
 export function openOnDays(now: Instant, { from, to }: DayRange): Expression<SqlBool> {
-  return sql`${stillOpen(now)} and ${unindexed('attendance.day')} between ${from} and ${to}`;
+  return sql`${stillOpen(now)} and attendance.day between ${from} and ${to}`;
 }
 
 /** Leaves out the caller's own, which only an Owner may decide on. */
-export function decidable({ caller }: Reading): Expression<SqlBool> {
+function decidable({ caller }: Reading): Expression<SqlBool> {
   return hasRole(caller, 'owner') ? sql`true` : sql`attendance."memberId" != ${caller.member.id}`;
 }
 
@@ -55,12 +52,11 @@ export function ofKind(reading: Reading, kind: RecordKind): Expression<SqlBool> 
   }
 }
 
-export function visibleRecords(
-  { db, caller }: Reading,
-  branchId?: string,
-  among: Records = db.selectFrom('attendance').where('attendance.orgId', '=', caller.organisation.id),
-): Records {
-  const records = among.where(visiblePerson(caller, 'attendance.memberId', 'attendance.branchId'));
+export function visibleRecords({ db, caller }: Reading, branchId?: string): Records {
+  const records = db
+    .selectFrom('attendance')
+    .where('attendance.orgId', '=', caller.organisation.id)
+    .where(visiblePerson(caller, 'attendance.memberId', 'attendance.branchId'));
   return branchId ? records.where(madeForBranch('attendance', branchId)) : records;
 }
 
@@ -78,33 +74,13 @@ export function recordsOf(db: Db, memberId: string): Records {
   return db.selectFrom('attendance').where('attendance.memberId', '=', memberId);
 }
 
-/** For those that a narrower index than the days' own can find: one person's, the open ones, or those to review. */
-function findFew(
-  { db, caller, now }: Reading,
-  { from, to, only }: RecordQuery,
-  memberId?: string,
-): Records | undefined {
-  const orgId = caller.organisation.id;
-  const records = db.selectFrom('attendance').where(unindexed('attendance.orgId'), '=', orgId);
-  const ids = db.selectFrom('attendance').select('id').where('orgId', '=', orgId);
-  if (memberId) {
-    return records
-      .where('memberId', '=', memberId)
-      .where('inAt', '>', plusMs(from, -DAY_MS))
-      .where('inAt', '<', plusMs(to, 2 * DAY_MS));
-  }
-  if (only === 'open') return records.where('id', 'in', ids.where(stillOpen(now)));
-  if (only !== 'review') return undefined;
-  const marked = ids.where(storedForReview).where('day', '>=', from).where('day', '<=', to);
-  return records.where('id', 'in', marked.unionAll(ids.where(staleOpen(now))));
-}
-
 export async function listRecords(reading: Reading, query: RecordQuery): Promise<Page<AttendanceRecord>> {
   const { caller, now } = reading;
   const memberId = query.memberId ?? (hasRole(caller, 'manager') ? undefined : caller.member.id);
-  let records = visibleRecords(reading, query.branchId, findFew(reading, query, memberId))
+  let records = visibleRecords(reading, query.branchId)
     .where('day', '>=', query.from)
     .where('day', '<=', query.to);
+  if (memberId) records = records.where('memberId', '=', memberId).where(aroundDays('inAt', query));
   if (!query.voided) records = records.where('voided', '=', 0);
   if (query.only) records = records.where(ofKind(reading, query.only));
   const by = memberId ? ['inAt', 'id'] : ['day', 'inAt', 'id'];

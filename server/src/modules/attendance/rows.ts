@@ -10,17 +10,19 @@ import type { Transaction } from '../../platform/db/store.ts';
 import { personAndOverseers } from '../../platform/events/announcements.ts';
 import type { AttendanceRow } from './tables.ts';
 
+type EncodedColumn = 'late' | 'flags' | 'warnings' | 'voided' | 'needsReview';
 type Decoded<Row> = Omit<Row, keyof AttendanceRow> & StoredRecord;
 
-/** Turns the row itself into its record, as copying a thousand of them takes longer than reading them. */
 export function decodeRow<Row extends AttendanceRow>(row: Row): Decoded<Row> {
-  return Object.assign(row, {
+  const asStored: Omit<Row, keyof AttendanceRow> & Omit<AttendanceRow, EncodedColumn> = row;
+  return {
+    ...asStored,
     late: undefined,
     flags: JSON.parse(row.flags) as Flag[],
     warnings: JSON.parse(row.warnings) as Warning[],
     voided: row.voided === 1,
     needsReview: row.needsReview === 1,
-  }) as unknown as Decoded<Row>;
+  };
 }
 
 /** A row's record as it stands at `now`, with the 16-hour rule applied. */

@@ -1,45 +1,48 @@
 import type { Branch, BranchQuery } from '@gig/core/branches/schemas';
 import { notFound } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import { readPageByName } from '../../platform/db/paging.ts';
-import { unindexed } from '../../platform/db/planning.ts';
-import type { Tables } from '../../platform/db/schema.ts';
+import type { Db, Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
 import type { BranchRow } from './tables.ts';
 
-type BranchWithManagers = BranchRow & { managerList: string | null };
-
-function selectBranches({ db, caller }: Reading): SelectQueryBuilder<Tables, 'branches', BranchWithManagers> {
-  const orgId = caller.organisation.id;
-  // The few who can manage are listed once, so that no worker's row is opened.
-  const managerList = sql<string | null>`(select string_agg("memberId", ',') from "memberBranches"
-    where "branchId" = branches.id and ${unindexed('memberId')} in (
-      select id from members where "orgId" = ${orgId} and role != 'worker' and status = 'active'))`;
-  return db
-    .selectFrom('branches')
-    .selectAll()
-    .select(managerList.as('managerList'))
-    .where('orgId', '=', orgId);
+async function withManagers({ db, caller }: Reading, rows: BranchRow[]): Promise<Branch[]> {
+  const managers = await db
+    .selectFrom('members')
+    .innerJoin('memberBranches', 'memberId', 'members.id')
+    .select(['branchId', 'memberId'])
+    .where('members.orgId', '=', caller.organisation.id)
+    .where('role', '!=', 'worker')
+    .where('status', '=', 'active')
+    .execute();
+  const managersOf = Map.groupBy(managers, ({ branchId }) => branchId);
+  return rows.map(({ archived, ...row }) => ({
+    ...row,
+    managerIds: (managersOf.get(row.id) ?? []).map(({ memberId }) => memberId).sort(),
+    archived: archived === 1,
+  }));
 }
 
-function toBranch({ managerList, archived, ...row }: BranchWithManagers): Branch {
-  return { ...row, managerIds: managerList?.split(',').sort() ?? [], archived: archived === 1 };
+function selectBranches(db: Db, orgId: string): SelectQueryBuilder<Tables, 'branches', BranchRow> {
+  return db.selectFrom('branches').selectAll().where('orgId', '=', orgId);
 }
 
 export async function listBranches(reading: Reading, query: BranchQuery): Promise<Page<Branch>> {
-  const branches = query.archived
-    ? selectBranches(reading)
-    : selectBranches(reading).where('archived', '=', 0);
-  const page = await readPageByName(branches, query, 'name');
-  return { ...page, items: page.items.map(toBranch) };
+  const branches = selectBranches(reading.db, reading.caller.organisation.id);
+  const page = await readPageByName(
+    query.archived ? branches : branches.where('archived', '=', 0),
+    query,
+    'name',
+  );
+  return { ...page, items: await withManagers(reading, page.items) };
 }
 
 export async function readOpenBranch(reading: Reading, branchId: string): Promise<Branch> {
-  return toBranch(
-    await selectBranches(reading)
-      .where('id', '=', branchId)
-      .where('archived', '=', 0)
-      .executeTakeFirstOrThrow(notFound),
-  );
+  const row = await selectBranches(reading.db, reading.caller.organisation.id)
+    .where('id', '=', branchId)
+    .where('archived', '=', 0)
+    .executeTakeFirstOrThrow(notFound);
+  const [branch] = await withManagers(reading, [row]);
+  return branch as Branch;
 }

@@ -11,7 +11,6 @@ import { spanOfYear, totalDays, yearOf } from '@gig/core/leave/counting';
 import { standingStatuses } from '@gig/core/leave/rules';
 import { leaveTypes, type LeaveType } from '@gig/core/leave/schemas';
 import { dayIn } from '@gig/core/zone';
-import { unindexed } from '../../platform/db/planning.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
 import { readVisibleMember } from '../people/index.ts';
@@ -55,7 +54,7 @@ export async function readLedger(
     .execute();
   const requests = db
     .selectFrom('leaveRequests')
-    .where(unindexed('leaveRequests.orgId'), '=', orgId)
+    .where('orgId', '=', orgId)
     .where('memberId', 'in', memberIds)
     .where('status', 'in', standingStatuses)
     .where('startDate', '<=', to)

@@ -1,15 +1,16 @@
+import type { Day } from '@gig/core/days';
 import { notFound } from '@gig/core/errors';
 import type { DayRange, Page } from '@gig/core/fields';
 import { isOverdrawn } from '@gig/core/leave/allowances';
 import { listCountedDates, sharesByYear, type CountedLeave } from '@gig/core/leave/counting';
 import type { LeaveDetail, LeaveQuery, LeaveRequest, QueueCounts } from '@gig/core/leave/schemas';
-import { hasRole, overseesAll } from '@gig/core/permissions';
+import { hasRole } from '@gig/core/permissions';
 import { dayIn } from '@gig/core/zone';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { countForBadge } from '../../platform/db/counting.ts';
 import { readPage } from '../../platform/db/paging.ts';
-import { unindexed } from '../../platform/db/planning.ts';
-import type { Tables } from '../../platform/db/schema.ts';
+import { withLikelihood } from '../../platform/db/planning.ts';
+import type { Db, Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
 import { personInBranch, visiblePerson } from '../people/index.ts';
 import { readLedger } from './balances.ts';
@@ -29,9 +30,13 @@ function withNames(requests: Requests): Requests<NamedRow> {
   return requests.selectAll().select([personName, reviewerName, leftOn]);
 }
 
-/** Found by their ends, as few requests end after a recent date and nearly all start before it. */
-export function overlapping({ from, to }: DayRange): Expression<SqlBool> {
-  return sql`"endDate" >= ${from} and ${unindexed('startDate')} <= ${to}`;
+// People ask about recent days. Few requests end after such a day, and nearly all start before it.
+function endingFrom(db: Db, day: Day): Expression<SqlBool> {
+  return withLikelihood(db, 0.125, sql`"endDate" >= ${day}`);
+}
+
+function startingBy(db: Db, day: Day): Expression<SqlBool> {
+  return withLikelihood(db, 0.95, sql`"startDate" <= ${day}`);
 }
 
 /** Everybody's that touches the range. It does no access check. */
@@ -40,7 +45,8 @@ export function approvedLeave({ db, caller }: Reading, range: DayRange): Request
     .selectFrom('leaveRequests')
     .where('orgId', '=', caller.organisation.id)
     .where('status', '=', 'approved')
-    .where(overlapping(range));
+    .where(endingFrom(db, range.from))
+    .where(startingBy(db, range.to));
 }
 
 /** The requests that the caller may read in full. */
@@ -49,21 +55,16 @@ export function visibleRequests(
   filter: Partial<Omit<LeaveQuery, 'limit' | 'cursor' | 'order'>> = {},
 ): Requests {
   const { from, to, endedBefore } = filter;
-  const isOfFewPeople = filter.memberId || filter.branchId || !overseesAll(caller);
   let requests = db
     .selectFrom('leaveRequests')
-    .where(isOfFewPeople ? unindexed('leaveRequests.orgId') : 'orgId', '=', caller.organisation.id)
+    .where('orgId', '=', caller.organisation.id)
     .where(visiblePerson(caller, 'leaveRequests.memberId'));
   if (filter.status) requests = requests.where('status', '=', filter.status);
   if (filter.memberId) requests = requests.where('memberId', '=', filter.memberId);
   if (filter.branchId) requests = requests.where(personInBranch('leaveRequests.memberId', filter.branchId));
-  if (from && to) requests = requests.where(overlapping({ from, to }));
-  else if (from) requests = requests.where('endDate', '>=', from);
-  else if (to) requests = requests.where('startDate', '<=', to);
-  if (endedBefore) {
-    // Found by their starts, which is the order of the list.
-    requests = requests.where('startDate', '<', endedBefore).where(unindexed('endDate'), '<', endedBefore);
-  }
+  if (from) requests = requests.where(endingFrom(db, from));
+  if (to) requests = requests.where(startingBy(db, to));
+  if (endedBefore) requests = requests.where('endDate', '<', endedBefore);
   if (filter.only && !hasRole(caller, 'owner')) requests = requests.where('memberId', '!=', caller.member.id);
   return requests;
 }

@@ -38,6 +38,7 @@ export async function addToBranch(
   await db
     .updateTable('members')
     .set({ homeBranchId: branchId, unplaced: 0 })
+    .where('orgId', '=', orgId)
     .where('homeBranchId', 'is', null)
     .where('id', 'in', db.selectFrom('memberBranches').select('memberId').where('branchId', '=', branchId))
     .execute();

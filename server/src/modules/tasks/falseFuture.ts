@@ -2,7 +2,6 @@ import { DAY_MS, MINUTE_MS } from '@gig/core/days';
 import { MADE_AHEAD_MS } from '@gig/core/tasks/series';
 import { dayIn, plusMs, type Instant } from '@gig/core/zone';
 import { sql, type SqlBool } from 'kysely';
-import { unindexed } from '../../platform/db/planning.ts';
 import { announceTask, type Dispatch } from './notify.ts';
 import { roundsPerWrite, toSeries } from './occurrences.ts';
 import { selectTasks, toTask } from './queries.ts';
@@ -31,7 +30,7 @@ export async function undoFalseFuture(dispatch: Dispatch, row: SeriesRow): Promi
     and "createdAt" > ${futureFrom(now)}`;
   const early = await selectTasks(db)
     .where(madeAhead)
-    .where(unindexed('dueAt'), '>', horizon)
+    .where('dueAt', '>', horizon)
     .where(untouched)
     .limit(most)
     .execute();
@@ -54,7 +53,7 @@ export async function undoFalseFuture(dispatch: Dispatch, row: SeriesRow): Promi
     .updateTable('tasks')
     .set({ createdAt: now, updatedAt: now })
     .where(madeAhead)
-    .where(unindexed('dueAt'), '<=', horizon)
+    .where('dueAt', '<=', horizon)
     .execute();
   if (row.since > now)
     await db.updateTable('taskSeries').set({ since: now }).where('id', '=', row.id).execute();

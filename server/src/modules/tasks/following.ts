@@ -4,7 +4,7 @@ import { dueAtOf, slotAfterEdit, type Slot } from '@gig/core/tasks/schedule';
 import type { Task, TaskEdit } from '@gig/core/tasks/schemas';
 import { editForOccurrence, type Series } from '@gig/core/tasks/series';
 import { dayIn } from '@gig/core/zone';
-import { isSqlite, unindexed } from '../../platform/db/planning.ts';
+import { isSqlite } from '../../platform/db/planning.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import { roundsPerWrite } from './occurrences.ts';
 import { selectTasks, toTask } from './queries.ts';
@@ -22,17 +22,16 @@ interface Round {
 
 /** Those that a time may be moved from or to, and earlier ones that were put off until later. */
 async function listRounds({ db, caller, now }: Writing, seriesId: string): Promise<Round[]> {
-  const { id: orgId, timeZone } = caller.organisation;
+  const { timeZone } = caller.organisation;
   const rounds = selectTasks(db).select('slot');
   const recent = await rounds
     .where('seriesId', '=', seriesId)
     .where('slot', '>=', plusDays(dayIn(now, timeZone), -1))
     .execute();
   const putOff = await rounds
-    .where('orgId', '=', orgId)
+    .where('seriesId', '=', seriesId)
     .where('status', '=', 'open')
     .where('dueAt', '>', now)
-    .where(unindexed('seriesId'), '=', seriesId)
     .execute();
   const distinct = new Map([...recent, ...putOff].map((row) => [row.id, row]));
   return [...distinct.values()].map(({ slot, ...row }) => ({ task: toTask(row), slot }));

@@ -18,7 +18,7 @@ async function readOwnToday({ db, caller, now }: Reading): Promise<FirstFew> {
     .where('memberId', '=', caller.member.id)
     .where('unfinishedKey', 'is not', null)
     .where(sql<SqlBool>`("unfinishedKey" <= ${lastKey} or length("unfinishedKey") = 2)`);
-  const first = own.select('taskId').orderBy('unfinishedKey').orderBy('taskId').limit(sql.lit(TASKS_ON_HOME));
+  const first = own.select('taskId').orderBy('unfinishedKey').orderBy('taskId').limit(TASKS_ON_HOME);
   const rows = await selectTasks(db).where('id', 'in', first).orderBy('sortKey').orderBy('id').execute();
   return {
     items: await nameTasks(db, rows),
@@ -32,7 +32,7 @@ async function readOverdue(reading: Reading): Promise<FirstFew> {
   const inOrder = selectTasks(db).orderBy('finishedAt').orderBy('sortKey').orderBy('id');
   const rows = [];
   for (const part of selectedParts(reading, { due: 'overdue' }, 'listed'))
-    rows.push(...(await inOrder.where(part).limit(sql.lit(TASKS_ON_HOME)).execute()));
+    rows.push(...(await inOrder.where(part).limit(TASKS_ON_HOME).execute()));
   rows.sort((a, b) => (a.sortKey + a.id < b.sortKey + b.id ? -1 : 1));
   return {
     items: await nameTasks(db, rows.slice(0, TASKS_ON_HOME)),

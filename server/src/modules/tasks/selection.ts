@@ -41,7 +41,7 @@ function dueConditions({ caller, now }: Reading, selection: TaskSelection, order
   const { due, from, to } = selection;
   const status = statusOf(selection);
   const { timeZone } = caller.organisation;
-  const dueAt = order === 'any' ? sql.ref('tasks.dueAt') : unindexed('tasks.dueAt');
+  const dueAt = order === 'any' && isFinished(status) ? sql.ref('tasks.dueAt') : unindexed('tasks.dueAt');
   const earliest = from && startOfDay(from, timeZone);
   const dayAfter = to && startOfDay(plusDays(to, 1), timeZone);
   const before = due === 'overdue' && !(dayAfter && dayAfter < now) ? now : dayAfter;

@@ -16,7 +16,6 @@ function readUnsubmittedWeeks({ db, caller }: Reading): Promise<{ weekStart: Day
         sql<number>`sum(case when status = 'rejected' then 1 else held end)`.as('faults'),
       ])
       .where('memberId', '=', caller.member.id)
-      // Spelt as in the partial index, which a bound value would not match.
       .where(sql<boolean>`status in ('draft', 'rejected')`)
       // A timer that still runs is a draft too, but cannot be submitted.
       .where('end', 'is not', null)

@@ -3,10 +3,11 @@ import { notFound } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
 import type { TimeEntry, TimeEntryQuery, TimeTotals } from '@gig/core/time/schemas';
 import { totalsOf } from '@gig/core/time/weeks';
-import { plusMs, toInstant } from '@gig/core/zone';
+import { plusMs } from '@gig/core/zone';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { toBit } from '../../platform/db/columns.ts';
 import { readPage } from '../../platform/db/paging.ts';
+import { aroundDays } from '../../platform/db/planning.ts';
 import type { Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
 import { visiblePerson } from '../people/index.ts';
@@ -18,12 +19,8 @@ const LONGER_THAN_A_PIECE_MS = 2 * DAY_MS;
 type RowWithTask = TimeEntryRow & { taskTitle: string | null };
 type EntrySelection = SelectQueryBuilder<Tables, 'timeEntries', RowWithTask>;
 
-/**
- * The entries that the caller may see. Where a narrower key finds the rows, the organisation is checked in a way that
- * no index serves: SQLite would otherwise choose an index that starts with it, and read the whole organisation.
- */
 export function visibleEntry({ caller }: Reading): Expression<SqlBool> {
-  return sql`("timeEntries"."orgId" || '' = ${caller.organisation.id}
+  return sql`("timeEntries"."orgId" = ${caller.organisation.id}
     and ${visiblePerson(caller, 'timeEntries.memberId', 'timeEntries.branchId')})`;
 }
 
@@ -56,12 +53,7 @@ export async function listEntries(reading: Reading, query: TimeEntryQuery): Prom
     .where(visibleEntry(reading))
     .where('day', '>=', query.from)
     .where('day', '<=', query.to);
-  entries = memberId
-    ? entries
-        .where('memberId', '=', memberId)
-        .where('start', '>', toInstant(Date.parse(query.from) - DAY_MS))
-        .where('start', '<', toInstant(Date.parse(query.to) + 2 * DAY_MS))
-    : entries.where('orgId', '=', caller.organisation.id);
+  if (memberId) entries = entries.where('memberId', '=', memberId).where(aroundDays('start', query));
   const page = await readPage(entries, query, { by: ['day', 'start', 'id'] });
   return { ...page, items: page.items.map(toEntry) };
 }

@@ -7,7 +7,6 @@ import type { Timesheet, TimesheetQuery, TimeStatus } from '@gig/core/time/schem
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { countForBadge } from '../../platform/db/counting.ts';
 import { readPage } from '../../platform/db/paging.ts';
-import { unindexed } from '../../platform/db/planning.ts';
 import type { Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
 import { amongOwnBranches, madeForBranch, notOfOwners, readMembers, visiblePerson } from '../people/index.ts';
@@ -28,8 +27,8 @@ function selectWeeks(
     .where(visiblePerson(caller, 'timeEntries.memberId', 'timeEntries.branchId'))
     .groupBy(['weekStart', 'memberId']);
   if (status === 'draft' || status === 'unsubmitted') weeks = weeks.where(notRunning);
-  if (from) weeks = weeks.where('weekStart', '>=', mondayOf(from)).where(unindexed('day'), '>=', from);
-  if (to) weeks = weeks.where('weekStart', '<=', to).where(unindexed('day'), '<=', to);
+  if (from) weeks = weeks.where('weekStart', '>=', mondayOf(from)).where('day', '>=', from);
+  if (to) weeks = weeks.where('weekStart', '<=', to).where('day', '<=', to);
   return from || to || hasRole(caller, 'owner') ? weeks : weeks.where('memberId', '!=', caller.member.id);
 }
 

@@ -14,7 +14,7 @@ export async function countForBadge<Schema, Table extends keyof Schema>(
   db: Db,
   rows: SelectQueryBuilder<Schema, Table, object>,
 ): Promise<number> {
-  const counted = rows.select(sql.lit(1).as('found')).limit(sql.lit(MAX_COUNTED));
+  const counted = rows.select(sql.lit(1).as('found')).limit(MAX_COUNTED);
   const result = await sql<{ count: number }>`select count(*) as count from ${counted} as counted`.execute(
     db,
   );

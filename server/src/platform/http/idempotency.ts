@@ -8,7 +8,6 @@ import { commonServerMessages } from '@gig/core/serverMessages';
 import { plusMs, type Instant } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { JsonText } from '../db/columns.ts';
-import { unindexed } from '../db/planning.ts';
 import { prepared } from '../db/prepared.ts';
 import type { Db } from '../db/schema.ts';
 import type { Store } from '../db/store.ts';
@@ -143,5 +142,5 @@ export function forgetOldAnswers({ store, now }: Services): Promise<void> {
 
 /** For an erasure, as anybody's answer may hold the person's name or words. */
 export function forgetAnswersOf(store: Store, orgId: string): Promise<void> {
-  return forgetAnswers(store, sql`${unindexed('orgId')} = ${orgId}`);
+  return forgetAnswers(store, sql`"orgId" = ${orgId}`);
 }

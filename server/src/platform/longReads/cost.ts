@@ -17,7 +17,7 @@ function selectCount(
 ): SelectQueryBuilder<Tables, never, { count: number }> {
   const counts = tables.map(
     (table) => sql`(select count(*) from
-      (select 1 from ${sql.id(table)} where "orgId" = ${orgId} limit ${sql.lit(FEW_RECORDS)}) as counted)`,
+      (select 1 from ${sql.id(table)} where "orgId" = ${orgId} limit ${FEW_RECORDS}) as counted)`,
   );
   return db.selectNoFrom(sql<number>`${sql.join(counts, sql` + `)}`.as('count'));
 }
