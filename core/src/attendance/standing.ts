@@ -39,7 +39,7 @@ export function isPresent({ status, outAt, day, timeZone }: StoredRecord, now: I
 export type Marks = Pick<StoredRecord, 'flags' | 'warnings'>;
 
 /** Syncing late is how working offline looks, so alone it marks nothing out. */
-function isFlagged({ flags, warnings }: Marks): boolean {
+export function isFlagged({ flags, warnings }: Marks): boolean {
   return flags.length > 0 || warnings.some((warning) => warning !== 'synced_late');
 }
 
