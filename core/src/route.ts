@@ -4,6 +4,8 @@ import type { ModuleName } from './orgs/schemas.ts';
 
 /** One API route, declared once. The server checks requests by it, and the app's calls take their types from it. */
 export interface Route {
+  /** Its name in `/openapi.json` and so in generated clients, such as `listTasks`. A released one stays. */
+  id: string;
   method: 'GET' | 'POST' | 'PATCH' | 'PUT' | 'DELETE';
   /** Every `:name` in it stands for a UUID. */
   path: string;

@@ -1,11 +1,10 @@
 import * as z from 'zod';
-import { requiredText } from '../fields.ts';
 import { route } from '../route.ts';
-import { accountsMessages } from './messages.ts';
 import {
   account,
   credentials,
   linkRequest,
+  linkToken,
   passwordChange,
   profileChanges,
   sessionEnd,
@@ -17,6 +16,7 @@ import {
 
 export const accountRoutes = {
   signUp: route({
+    id: 'signUp',
     method: 'POST',
     path: '/auth/signup',
     summary: 'Create an account',
@@ -25,6 +25,7 @@ export const accountRoutes = {
     status: 201,
   }),
   signIn: route({
+    id: 'signIn',
     method: 'POST',
     path: '/auth/login',
     summary: 'Sign in with a password',
@@ -32,6 +33,7 @@ export const accountRoutes = {
     response: signedIn,
   }),
   signInOptions: route({
+    id: 'readSignInOptions',
     method: 'GET',
     path: '/auth/options',
     summary: 'Say whether this server can send sign-in links by e-mail, and who may sign up',
@@ -42,6 +44,7 @@ export const accountRoutes = {
     }),
   }),
   requestLink: route({
+    id: 'requestSignInLink',
     method: 'POST',
     path: '/auth/magic-link',
     summary: 'Mail a sign-in link. The answer is the same for any address',
@@ -50,26 +53,30 @@ export const accountRoutes = {
     status: 202,
   }),
   verifyLink: route({
+    id: 'signInByLink',
     method: 'POST',
     path: '/auth/magic-link/verify',
     summary: 'Sign in with a link’s token, creating the account if the address is new',
-    body: z.object({ token: requiredText(200, accountsMessages.incompleteLink) }),
+    body: linkToken,
     response: signedInByLink,
   }),
-  signOut: route({ method: 'POST', path: '/auth/logout', summary: 'End this sign-in' }),
+  signOut: route({ id: 'signOut', method: 'POST', path: '/auth/logout', summary: 'End this sign-in' }),
   endSession: route({
+    id: 'endSession',
     method: 'POST',
     path: '/auth/end-session',
     summary: 'End a sign-in whose token the device has already forgotten',
     body: sessionEnd,
   }),
   me: route({
+    id: 'readAccount',
     method: 'GET',
     path: '/me',
     summary: 'Read the account and its memberships',
     response: account,
   }),
   changeProfile: route({
+    id: 'changeProfile',
     method: 'PATCH',
     path: '/me',
     summary: 'Change the person’s name, in every organisation',
@@ -78,12 +85,14 @@ export const accountRoutes = {
     response: user,
   }),
   passwordRule: route({
+    id: 'readPasswordRule',
     method: 'GET',
     path: '/me/password',
     summary: 'Say whether setting a password needs the current one',
     response: z.object({ needsCurrent: z.boolean() }),
   }),
   changePassword: route({
+    id: 'changePassword',
     method: 'PUT',
     path: '/me/password',
     summary: 'Set a new password and end every other sign-in',

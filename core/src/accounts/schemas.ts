@@ -66,6 +66,8 @@ export const linkRequest = z.object({
 });
 export type LinkRequest = z.output<typeof linkRequest>;
 
+export const linkToken = z.object({ token: requiredText(200, accountsMessages.incompleteLink) });
+
 export const signedInByLink = signedIn.extend({
   isNew: z.boolean(),
   /** The link was the first proof of the address, so the password that it was signed up with no longer works. */

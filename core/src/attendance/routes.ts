@@ -18,6 +18,7 @@ const shared = { module: 'attendance', events: ['attendance.changed'] } as const
 export const attendanceRoutes = {
   checkIn: route({
     ...shared,
+    id: 'checkIn',
     method: 'POST',
     path: '/orgs/:org/attendance/check-in',
     summary: 'Check in. One that syncs late may join a record of the same shift, which is then the answer',
@@ -28,6 +29,7 @@ export const attendanceRoutes = {
   }),
   checkOut: route({
     ...shared,
+    id: 'checkOut',
     method: 'POST',
     path: '/orgs/:org/attendance/:id/check-out',
     summary: 'Check out of one’s own record. A check-out that cannot be applied is kept in its history',
@@ -37,6 +39,7 @@ export const attendanceRoutes = {
   }),
   list: route({
     ...shared,
+    id: 'listRecords',
     method: 'GET',
     path: '/orgs/:org/attendance',
     summary: 'List the records that the caller may see, newest first',
@@ -45,6 +48,7 @@ export const attendanceRoutes = {
   }),
   summary: route({
     ...shared,
+    id: 'readDaySummary',
     method: 'GET',
     path: '/orgs/:org/attendance/summary',
     summary: 'Count one day’s records, and name the workers who have none',
@@ -55,6 +59,7 @@ export const attendanceRoutes = {
   }),
   read: route({
     ...shared,
+    id: 'readRecord',
     method: 'GET',
     path: '/orgs/:org/attendance/:id',
     summary: 'Read a record with its history',
@@ -62,6 +67,7 @@ export const attendanceRoutes = {
   }),
   add: route({
     ...shared,
+    id: 'addRecord',
     method: 'POST',
     path: '/orgs/:org/attendance',
     summary: 'Add a missed record for somebody, with a reason',
@@ -72,6 +78,7 @@ export const attendanceRoutes = {
   }),
   correct: route({
     ...shared,
+    id: 'correctRecord',
     method: 'PATCH',
     path: '/orgs/:org/attendance/:id',
     summary: 'Correct, void or restore a record, with a reason',
@@ -81,6 +88,7 @@ export const attendanceRoutes = {
   }),
   review: route({
     ...shared,
+    id: 'reviewRecord',
     method: 'POST',
     path: '/orgs/:org/attendance/:id/review',
     summary: 'Accept a flagged record as it is. Its flags stay',

@@ -61,6 +61,8 @@ export const punchBranch = z.object({
 });
 export type PunchBranch = z.output<typeof punchBranch>;
 
+export const firstCounting = z.object({ at: instant, clockSkew: z.boolean() });
+
 export const punch = z.object({
   at: instant.describe('When the button was pressed, by the phone’s clock'),
   sentAt: instant.describe('The phone’s clock at sending'),
@@ -72,8 +74,7 @@ export const punch = z.object({
   lng: longitude,
   accuracyM: z.number().min(0, saying(attendanceMessages.negativeAccuracy)).nullish(),
   mocked: z.boolean().optional(),
-  resent: z
-    .object({ at: instant, clockSkew: z.boolean() })
+  resent: firstCounting
     .optional()
     .describe('For a punch that a restore took from the server: how it was counted the first time'),
 });
@@ -126,7 +127,7 @@ export type RecordQuery = z.output<typeof recordQuery>;
 const recordTimes = z.object({ inAt: recordedAt, outAt: recordedAt.nullable() });
 export type RecordTimes = z.output<typeof recordTimes>;
 
-const recordState = recordTimes.extend({
+export const recordState = recordTimes.extend({
   branchName: z.string().nullable().optional().describe('Only where a correction changed the branch'),
 });
 

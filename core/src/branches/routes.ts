@@ -4,6 +4,7 @@ import { branch, branchChanges, branchQuery, mapSettings, newBranch } from './sc
 
 export const branchRoutes = {
   list: route({
+    id: 'listBranches',
     method: 'GET',
     path: '/orgs/:org/branches',
     summary: 'List the branches. Anybody may cover at any of them, so every member sees them all',
@@ -12,6 +13,7 @@ export const branchRoutes = {
     response: pageOf(branch),
   }),
   mapSettings: route({
+    id: 'readMapSettings',
     method: 'GET',
     path: '/orgs/:org/map-settings',
     summary: 'Read the operator’s Google Maps key for browsers, if there is one',
@@ -19,6 +21,7 @@ export const branchRoutes = {
     response: mapSettings,
   }),
   add: route({
+    id: 'addBranch',
     method: 'POST',
     path: '/orgs/:org/branches',
     summary: 'Add a branch',
@@ -30,6 +33,7 @@ export const branchRoutes = {
     status: 201,
   }),
   change: route({
+    id: 'changeBranch',
     method: 'PATCH',
     path: '/orgs/:org/branches/:id',
     summary: 'Change a branch',
@@ -40,6 +44,7 @@ export const branchRoutes = {
     response: branch,
   }),
   archive: route({
+    id: 'removeBranch',
     method: 'DELETE',
     path: '/orgs/:org/branches/:id',
     summary: 'Delete a branch that has no people or open tasks. History keeps its name',

@@ -4,6 +4,7 @@ import { deletionRequest, memberDeletionRequest, newDeletionRequest, ownDeletion
 
 export const deletionRoutes = {
   request: route({
+    id: 'requestDeletion',
     method: 'POST',
     path: '/deletion-requests',
     summary: 'Ask for the account, or as its Owner an organisation, to be erased in 7 days',
@@ -13,18 +14,21 @@ export const deletionRoutes = {
     status: 201,
   }),
   listOwn: route({
+    id: 'listOwnDeletions',
     method: 'GET',
     path: '/deletion-requests',
     summary: 'List the open requests to erase the caller or an organisation that they belong to',
     response: itemsOf(ownDeletionRequest),
   }),
   withdraw: route({
+    id: 'withdrawDeletion',
     method: 'DELETE',
     path: '/deletion-requests/:id',
     summary: 'Withdraw one’s own request, or as an Owner one for the organisation',
     events: ['org.changed'],
   }),
   listOfMembers: route({
+    id: 'listMemberDeletions',
     method: 'GET',
     path: '/orgs/:org/deletion-requests',
     summary: 'List the members who have asked to be erased',
@@ -34,6 +38,7 @@ export const deletionRoutes = {
     response: pageOf(memberDeletionRequest),
   }),
   exportOwnData: route({
+    id: 'exportOwnData',
     method: 'GET',
     path: '/me/export',
     summary: 'Download all that is held about the caller, in every organisation',

@@ -10,7 +10,7 @@ import { tasksHome } from '../tasks/home.ts';
 import { timeHome } from '../time/home.ts';
 
 /** Has a key only for a module that is on. */
-const home = z.object({
+export const home = z.object({
   attendance: attendanceHome.optional(),
   tasks: tasksHome.optional(),
   time: timeHome.optional(),
@@ -25,6 +25,7 @@ export type Home = z.output<typeof home>;
 
 export const homeRoutes = {
   read: route({
+    id: 'readHome',
     method: 'GET',
     path: '/orgs/:org/home',
     summary: 'Read all that the caller’s Home shows',

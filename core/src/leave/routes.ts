@@ -32,6 +32,7 @@ const leave = { module: 'leave', events: ['leave.changed'] } as const;
 export const leaveRoutes = {
   list: route({
     ...leave,
+    id: 'listLeave',
     method: 'GET',
     path: '/orgs/:org/leave-requests',
     summary: 'List the leave requests that the caller may see, by start date',
@@ -40,6 +41,7 @@ export const leaveRoutes = {
   }),
   count: route({
     ...leave,
+    id: 'countLeave',
     method: 'GET',
     path: '/orgs/:org/leave-counts',
     summary: 'Count the requests that the caller may decide, by status',
@@ -49,6 +51,7 @@ export const leaveRoutes = {
   }),
   read: route({
     ...leave,
+    id: 'readLeave',
     method: 'GET',
     path: '/orgs/:org/leave-requests/:id',
     summary: 'Read a request with its history',
@@ -56,6 +59,7 @@ export const leaveRoutes = {
   }),
   cover: route({
     ...leave,
+    id: 'readLeaveCover',
     method: 'GET',
     path: '/orgs/:org/leave-requests/:id/cover',
     summary: 'See who else is away during a request, and the thinnest day, at each of the person’s branches',
@@ -64,6 +68,7 @@ export const leaveRoutes = {
   }),
   add: route({
     ...leave,
+    id: 'requestLeave',
     method: 'POST',
     path: '/orgs/:org/leave-requests',
     summary: 'Request leave, or as a manager record it for somebody',
@@ -73,6 +78,7 @@ export const leaveRoutes = {
   }),
   changeStatus: route({
     ...leave,
+    id: 'changeLeaveStatus',
     method: 'PATCH',
     path: '/orgs/:org/leave-requests/:id',
     summary: 'Approve, reject or cancel a pending request, or withdraw an approval with a comment',
@@ -81,6 +87,7 @@ export const leaveRoutes = {
   }),
   decideMany: route({
     ...leave,
+    id: 'decideLeave',
     method: 'POST',
     path: '/orgs/:org/leave-decisions',
     summary:
@@ -91,6 +98,7 @@ export const leaveRoutes = {
   }),
   changeDates: route({
     ...leave,
+    id: 'changeLeaveDates',
     method: 'PUT',
     path: '/orgs/:org/leave-requests/:id/dates',
     summary: 'Change the dates of approved leave',
@@ -100,6 +108,7 @@ export const leaveRoutes = {
   }),
   recordSickness: route({
     ...leave,
+    id: 'recordSickness',
     method: 'POST',
     path: '/orgs/:org/leave-requests/:id/sickness',
     summary: 'Turn all or part of approved leave into sick leave. The days around it stay approved',
@@ -110,6 +119,7 @@ export const leaveRoutes = {
   }),
   calendar: route({
     ...leave,
+    id: 'listAbsences',
     method: 'GET',
     path: '/orgs/:org/leave-calendar',
     summary:
@@ -118,6 +128,7 @@ export const leaveRoutes = {
     response: itemsOf(absence),
   }),
   calendarFile: route({
+    id: 'exportLeaveCalendar',
     module: 'leave',
     method: 'GET',
     path: '/orgs/:org/leave-calendar.ics',
@@ -130,6 +141,7 @@ export const leaveRoutes = {
 export const allowanceRoutes = {
   balances: route({
     ...leave,
+    id: 'readLeaveBalances',
     method: 'GET',
     path: '/orgs/:org/leave-balances',
     summary: 'Read a person’s balance of each type of leave, with its adjustments',
@@ -138,6 +150,7 @@ export const allowanceRoutes = {
   }),
   list: route({
     ...leave,
+    id: 'listAllowances',
     method: 'GET',
     path: '/orgs/:org/leave-allowances',
     summary: 'List the yearly allowances',
@@ -146,6 +159,7 @@ export const allowanceRoutes = {
   }),
   set: route({
     ...leave,
+    id: 'setAllowance',
     method: 'PUT',
     path: '/orgs/:org/leave-allowances',
     summary: 'Set or clear a yearly allowance, for everybody or one person',
@@ -155,6 +169,7 @@ export const allowanceRoutes = {
   }),
   adjust: route({
     ...leave,
+    id: 'addAdjustment',
     method: 'POST',
     path: '/orgs/:org/leave-adjustments',
     summary: 'Add days to, or take days from, a person’s allowance for one year',
@@ -165,6 +180,7 @@ export const allowanceRoutes = {
   }),
   removeAdjustment: route({
     ...leave,
+    id: 'removeAdjustment',
     method: 'DELETE',
     path: '/orgs/:org/leave-adjustments/:id',
     summary: 'Remove an adjustment',
@@ -177,6 +193,7 @@ const ownersSetting = { role: 'owner', events: ['org.changed'] } as const;
 
 export const workCalendarRoutes = {
   read: route({
+    id: 'readWorkCalendar',
     method: 'GET',
     path: '/orgs/:org/work-calendar',
     summary: 'Read the work week, the holidays, and the own weeks of people whom the caller may see',
@@ -184,6 +201,7 @@ export const workCalendarRoutes = {
   }),
   setWeek: route({
     ...ownersSetting,
+    id: 'setWorkWeek',
     method: 'PUT',
     path: '/orgs/:org/work-weeks',
     summary: 'Set the work week, for everybody or one person. Pending leave is recounted',
@@ -191,12 +209,14 @@ export const workCalendarRoutes = {
   }),
   clearWeek: route({
     ...ownersSetting,
+    id: 'clearWorkWeek',
     method: 'DELETE',
     path: '/orgs/:org/work-weeks/:memberId',
     summary: 'Put a person back on the organisation’s work week',
   }),
   addHoliday: route({
     ...ownersSetting,
+    id: 'addHoliday',
     method: 'POST',
     path: '/orgs/:org/holidays',
     summary: 'Add a holiday. Pending leave is recounted',
@@ -206,6 +226,7 @@ export const workCalendarRoutes = {
   }),
   changeHoliday: route({
     ...ownersSetting,
+    id: 'changeHoliday',
     method: 'PUT',
     path: '/orgs/:org/holidays/:id',
     summary: 'Move or rename a holiday',
@@ -214,6 +235,7 @@ export const workCalendarRoutes = {
   }),
   removeHoliday: route({
     ...ownersSetting,
+    id: 'removeHoliday',
     method: 'DELETE',
     path: '/orgs/:org/holidays/:id',
     summary: 'Remove a holiday',

@@ -19,7 +19,7 @@ export type LeaveType = z.output<typeof leaveType>;
 const leaveStatus = z.enum(['pending', 'approved', 'rejected', 'cancelled']);
 export type LeaveStatus = z.output<typeof leaveStatus>;
 
-const yearShare = z.object({ year: z.int(), days: z.number() });
+export const yearShare = z.object({ year: z.int(), days: z.number() });
 export type YearShare = z.output<typeof yearShare>;
 
 export const leaveRequest = z.object({

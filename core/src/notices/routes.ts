@@ -4,6 +4,7 @@ import { notice, noticePreferences, noticesRead, preferenceChanges } from './sch
 
 export const noticeRoutes = {
   list: route({
+    id: 'listNotices',
     method: 'GET',
     path: '/orgs/:org/notices',
     summary: 'List the caller’s notices, newest first, about things that they may still see',
@@ -12,6 +13,7 @@ export const noticeRoutes = {
     response: pageOf(notice),
   }),
   markRead: route({
+    id: 'markNoticesRead',
     method: 'POST',
     path: '/orgs/:org/notices/read',
     summary: 'Mark some of the caller’s notices as read',
@@ -19,6 +21,7 @@ export const noticeRoutes = {
     body: noticesRead,
   }),
   preferences: route({
+    id: 'readNoticePreferences',
     method: 'GET',
     path: '/orgs/:org/notice-preferences',
     summary: 'Read which kinds of notice the caller gets',
@@ -26,6 +29,7 @@ export const noticeRoutes = {
     response: noticePreferences,
   }),
   changePreferences: route({
+    id: 'changeNoticePreferences',
     method: 'PATCH',
     path: '/orgs/:org/notice-preferences',
     summary: 'Switch kinds of notice on or off for the caller',

@@ -4,6 +4,7 @@ import { newOrganisation, organisation, organisationChanges, running, zoneChoice
 
 export const orgRoutes = {
   create: route({
+    id: 'addOrganisation',
     method: 'POST',
     path: '/orgs',
     summary: 'Create an organisation and become its Owner',
@@ -13,18 +14,21 @@ export const orgRoutes = {
     status: 201,
   }),
   zones: route({
+    id: 'listTimeZones',
     method: 'GET',
     path: '/time-zones',
     summary: 'List the time zones to choose from',
     response: itemsOf(zoneChoice),
   }),
   read: route({
+    id: 'readOrganisation',
     method: 'GET',
     path: '/orgs/:org',
     summary: 'Read the organisation',
     response: organisation,
   }),
   running: route({
+    id: 'countRunning',
     method: 'GET',
     path: '/orgs/:org/running',
     summary: 'Count the open records and running timers, which end if their module is switched off',
@@ -33,6 +37,7 @@ export const orgRoutes = {
     response: running,
   }),
   change: route({
+    id: 'changeOrganisation',
     method: 'PATCH',
     path: '/orgs/:org',
     summary: 'Change the organisation’s settings or modules',

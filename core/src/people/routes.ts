@@ -14,6 +14,7 @@ import {
 
 export const peopleRoutes = {
   list: route({
+    id: 'listMembers',
     method: 'GET',
     path: '/orgs/:org/members',
     summary: 'List the people that the caller may see',
@@ -21,6 +22,7 @@ export const peopleRoutes = {
     response: pageOf(member),
   }),
   change: route({
+    id: 'changeMember',
     method: 'PATCH',
     path: '/orgs/:org/members/:id',
     summary: 'Change a person’s role, branches or status',
@@ -30,6 +32,7 @@ export const peopleRoutes = {
     response: member,
   }),
   openThings: route({
+    id: 'readOpenWork',
     method: 'GET',
     path: '/orgs/:org/members/:id/open',
     summary: 'List what a person has open. Deactivating closes their record, timer and pending leave',
@@ -38,6 +41,7 @@ export const peopleRoutes = {
     response: openThings,
   }),
   seats: route({
+    id: 'countSeats',
     method: 'GET',
     path: '/orgs/:org/seats',
     summary: 'Count the seats in use',
@@ -45,6 +49,7 @@ export const peopleRoutes = {
     response: seats,
   }),
   listInvites: route({
+    id: 'listInvites',
     method: 'GET',
     path: '/orgs/:org/invites',
     summary: 'List open invites',
@@ -53,6 +58,7 @@ export const peopleRoutes = {
     response: pageOf(invite),
   }),
   invite: route({
+    id: 'addInvite',
     method: 'POST',
     path: '/orgs/:org/invites',
     summary: 'Make an invite code',
@@ -63,6 +69,7 @@ export const peopleRoutes = {
     status: 201,
   }),
   revokeInvite: route({
+    id: 'revokeInvite',
     method: 'DELETE',
     path: '/orgs/:org/invites/:id',
     summary: 'Revoke an open invite and free its seat',
@@ -70,6 +77,7 @@ export const peopleRoutes = {
     events: ['org.changed'],
   }),
   offer: route({
+    id: 'lookUpInvite',
     method: 'POST',
     path: '/invites/look-up',
     summary: 'Say which organisation and role an invite code is for, without using it',
@@ -77,6 +85,7 @@ export const peopleRoutes = {
     response: inviteOffer,
   }),
   redeem: route({
+    id: 'redeemInvite',
     method: 'POST',
     path: '/invites/redeem',
     summary: 'Join an organisation with an invite code. Repeating it gives the same member',

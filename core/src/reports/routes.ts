@@ -5,6 +5,7 @@ const CSV = 'text/csv; charset=utf-8';
 
 export const reportRoutes = {
   read: route({
+    id: 'readReport',
     method: 'GET',
     path: '/orgs/:org/reports',
     summary: 'Read the figures of each module that is on',
@@ -14,6 +15,7 @@ export const reportRoutes = {
     response: report,
   }),
   csv: route({
+    id: 'exportReport',
     method: 'GET',
     path: '/orgs/:org/reports.csv',
     summary: 'Export the same figures as CSV',
@@ -22,6 +24,7 @@ export const reportRoutes = {
     produces: CSV,
   }),
   timeEntriesCsv: route({
+    id: 'exportTimeEntries',
     method: 'GET',
     path: '/orgs/:org/time-entries.csv',
     summary: 'Export a row for each time entry, for payroll',
@@ -31,6 +34,7 @@ export const reportRoutes = {
     produces: CSV,
   }),
   attendanceCsv: route({
+    id: 'exportRecords',
     method: 'GET',
     path: '/orgs/:org/attendance.csv',
     summary: 'Export a row for each attendance record',

@@ -22,19 +22,24 @@ export function nameOfWrite(
   return `${scopeOfKey(write, write.params)} ${write.key}`;
 }
 
+export const writeNames = z.object({
+  memberId: id,
+  names: z
+    .array(z.string().max(500))
+    .max(MAX_WRITES_ASKED)
+    .describe('Each is “METHOD /declared/:path id,id key”, with the ids of its address in their order'),
+});
+
+export const lostWrites = z.object({
+  lost: z.array(z.int()).describe('Places in `names`, from 0'),
+  isMemberLost: z.boolean().describe('No such member exists, so nothing can be sent as them'),
+});
+
 export const findLostWrites = route({
+  id: 'findLostWrites',
   method: 'POST',
   path: '/me/lost-writes',
   summary: 'Say which of the caller’s keyed writes the server does not hold, as after a restore',
-  body: z.object({
-    memberId: id,
-    names: z
-      .array(z.string().max(500))
-      .max(MAX_WRITES_ASKED)
-      .describe('Each is “METHOD /declared/:path id,id key”, with the ids of its address in their order'),
-  }),
-  response: z.object({
-    lost: z.array(z.int()).describe('Places in `names`, from 0'),
-    isMemberLost: z.boolean().describe('No such member exists, so nothing can be sent as them'),
-  }),
+  body: writeNames,
+  response: lostWrites,
 });

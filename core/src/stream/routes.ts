@@ -4,6 +4,7 @@ import { route } from '../route.ts';
 
 export const streamRoutes = {
   listen: route({
+    id: 'followEvents',
     method: 'GET',
     path: '/events',
     summary: 'Follow an organisation’s changes as server-sent events',

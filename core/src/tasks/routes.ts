@@ -28,6 +28,7 @@ const forManagers = { ...forAnyone, role: 'manager' } as const;
 export const taskRoutes = {
   list: route({
     ...forAnyone,
+    id: 'listTasks',
     method: 'GET',
     path: '/orgs/:org/tasks',
     summary:
@@ -37,6 +38,7 @@ export const taskRoutes = {
   }),
   count: route({
     ...forAnyone,
+    id: 'countTasks',
     method: 'GET',
     path: '/orgs/:org/task-counts',
     summary: 'Count the tasks of each status that a filter leaves',
@@ -45,6 +47,7 @@ export const taskRoutes = {
   }),
   read: route({
     ...forAnyone,
+    id: 'readTask',
     method: 'GET',
     path: '/orgs/:org/tasks/:id',
     summary: 'Read a task',
@@ -52,6 +55,7 @@ export const taskRoutes = {
   }),
   add: route({
     ...forManagers,
+    id: 'addTask',
     method: 'POST',
     path: '/orgs/:org/tasks',
     summary: 'Create a task',
@@ -62,6 +66,7 @@ export const taskRoutes = {
   }),
   change: route({
     ...forAnyone,
+    id: 'changeTask',
     method: 'PATCH',
     path: '/orgs/:org/tasks/:id',
     summary: 'Move or edit a task. Its version rises by one. With `seen`, an edit merges with other people’s',
@@ -71,6 +76,7 @@ export const taskRoutes = {
   }),
   addNote: route({
     ...forAnyone,
+    id: 'addTaskNote',
     method: 'POST',
     path: '/orgs/:org/tasks/:id/notes',
     summary: 'Add a note. The version stays',
@@ -81,6 +87,7 @@ export const taskRoutes = {
   }),
   tick: route({
     ...forAnyone,
+    id: 'tickTaskStep',
     method: 'PUT',
     path: '/orgs/:org/tasks/:id/checklist/:itemId',
     summary: 'Tick or untick a step. The version stays',
@@ -90,6 +97,7 @@ export const taskRoutes = {
   }),
   history: route({
     ...forAnyone,
+    id: 'listTaskEvents',
     method: 'GET',
     path: '/orgs/:org/tasks/:id/events',
     summary: 'List a task’s history, oldest first',
@@ -98,6 +106,7 @@ export const taskRoutes = {
   }),
   changeMany: route({
     ...forManagers,
+    id: 'changeTasks',
     method: 'POST',
     path: '/orgs/:org/tasks/bulk',
     summary:
@@ -107,6 +116,7 @@ export const taskRoutes = {
   }),
   handOver: route({
     ...forManagers,
+    id: 'handOverTasks',
     method: 'POST',
     path: '/orgs/:org/tasks/hand-over',
     summary: 'Give a person’s unfinished tasks and series to others. Repeat while `hasMore`',
@@ -115,6 +125,7 @@ export const taskRoutes = {
   }),
   hints: route({
     ...forManagers,
+    id: 'readAssigneeHints',
     method: 'GET',
     path: '/orgs/:org/assignee-hints',
     summary: 'Say who is busy, who is checked in at a branch now, and who is on leave on a day',
@@ -127,6 +138,7 @@ export const taskRoutes = {
 export const seriesRoutes = {
   list: route({
     ...forManagers,
+    id: 'listSeries',
     method: 'GET',
     path: '/orgs/:org/task-series',
     summary: 'List the repeating tasks that have not been stopped',
@@ -135,6 +147,7 @@ export const seriesRoutes = {
   }),
   add: route({
     ...forManagers,
+    id: 'addSeries',
     method: 'POST',
     path: '/orgs/:org/task-series',
     summary: 'Create a repeating task',
@@ -144,6 +157,7 @@ export const seriesRoutes = {
   }),
   change: route({
     ...forManagers,
+    id: 'changeSeries',
     method: 'PATCH',
     path: '/orgs/:org/task-series/:id',
     summary: 'Edit a repeating task, and its open occurrences that are not yet due',
@@ -152,6 +166,7 @@ export const seriesRoutes = {
   }),
   stop: route({
     ...forManagers,
+    id: 'stopSeries',
     method: 'DELETE',
     path: '/orgs/:org/task-series/:id',
     summary: 'Stop a repeating task, and cancel its open occurrences that are not yet due',

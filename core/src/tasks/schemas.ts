@@ -23,7 +23,12 @@ const priority = z.enum(priorities, saying(tasksMessages.choosePriority));
 const version = z.int(saying(tasksMessages.sendVersion)).min(0);
 const assigneeIds = ids.max(MAX_ASSIGNEES, saying(tasksMessages.tooManyPeople({ count: MAX_ASSIGNEES })));
 
-const checklistItem = z.object({ id, text: z.string(), doneBy: id.nullable(), doneAt: instant.nullable() });
+export const checklistItem = z.object({
+  id,
+  text: z.string(),
+  doneBy: id.nullable(),
+  doneAt: instant.nullable(),
+});
 export type ChecklistItem = z.output<typeof checklistItem>;
 
 export const task = z.object({
@@ -58,8 +63,9 @@ export type NamedTask = z.output<typeof namedTask>;
 const checklistText = requiredText(200, tasksMessages.describeStep);
 
 /** An item that keeps its id keeps its tick. */
+export const listedStep = z.object({ id: id.optional(), text: checklistText });
 const checklist = z
-  .array(z.object({ id: id.optional(), text: checklistText }))
+  .array(listedStep)
   .max(MAX_CHECKLIST_ITEMS, saying(tasksMessages.tooManySteps({ count: MAX_CHECKLIST_ITEMS })))
   .refine(
     (items) => new Set(items.map((item, index) => item.id ?? index)).size === items.length,
@@ -119,7 +125,7 @@ export const trackedFields = [
 ] as const;
 
 const fieldValue = z.union([z.string(), z.array(z.string()), z.null()]);
-const fieldChange = z.object({ field: z.enum(trackedFields), from: fieldValue, to: fieldValue });
+export const fieldChange = z.object({ field: z.enum(trackedFields), from: fieldValue, to: fieldValue });
 export type FieldChange = z.output<typeof fieldChange>;
 
 export const taskEvent = z.object({

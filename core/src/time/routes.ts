@@ -23,6 +23,7 @@ const pieces = itemsOf(timeEntry);
 export const timeRoutes = {
   list: route({
     ...inTime,
+    id: 'listTimeEntries',
     method: 'GET',
     path: '/orgs/:org/time-entries',
     summary: 'List the pieces of entries, earliest first',
@@ -31,6 +32,7 @@ export const timeRoutes = {
   }),
   add: route({
     ...inTime,
+    id: 'addTimeEntry',
     method: 'POST',
     path: '/orgs/:org/time-entries',
     summary: 'Log hours, split at each midnight. With no end, start a timer',
@@ -41,6 +43,7 @@ export const timeRoutes = {
   }),
   change: route({
     ...inTime,
+    id: 'changeTimeEntry',
     method: 'PATCH',
     path: '/orgs/:org/time-entries/:id',
     summary:
@@ -51,6 +54,7 @@ export const timeRoutes = {
   }),
   remove: route({
     ...inTime,
+    id: 'removeTimeEntry',
     method: 'DELETE',
     path: '/orgs/:org/time-entries/:id',
     summary: 'Delete the pieces of an entry that are not locked, and answer with any that are',
@@ -60,6 +64,7 @@ export const timeRoutes = {
   }),
   taskTotals: route({
     ...inTime,
+    id: 'readTimeTotals',
     method: 'GET',
     path: '/orgs/:org/time-totals',
     summary: 'Sum the hours logged against a task, of those that the caller may see',
@@ -68,6 +73,7 @@ export const timeRoutes = {
   }),
   submit: route({
     ...inTime,
+    id: 'submitTimesheet',
     method: 'POST',
     path: '/orgs/:org/timesheets/submit',
     summary: 'Submit a week’s draft and rejected entries',
@@ -77,6 +83,7 @@ export const timeRoutes = {
   }),
   review: route({
     ...inTime,
+    id: 'reviewTimesheet',
     method: 'POST',
     path: '/orgs/:org/timesheets/review',
     summary: 'Approve or reject the named entries, or withdraw their approval',
@@ -86,6 +93,7 @@ export const timeRoutes = {
   }),
   timesheets: route({
     ...inTime,
+    id: 'listTimesheets',
     method: 'GET',
     path: '/orgs/:org/timesheets',
     summary: 'List the weeks that the caller decides on: submitted ones oldest first, others newest first',
@@ -94,6 +102,7 @@ export const timeRoutes = {
     response: pageOf(timesheet),
   }),
   person: route({
+    id: 'readTimesheetPerson',
     module: 'time',
     method: 'GET',
     path: '/orgs/:org/timesheets/people/:id',
@@ -103,6 +112,7 @@ export const timeRoutes = {
   }),
   history: route({
     ...inTime,
+    id: 'listTimeEvents',
     method: 'GET',
     path: '/orgs/:org/timesheets/history',
     summary: 'List what was done to a person’s week, newest first',

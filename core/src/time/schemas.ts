@@ -148,7 +148,7 @@ export const timesheetPerson = member.pick({
 });
 export type TimesheetPerson = z.output<typeof timesheetPerson>;
 
-const recordedTimes = timeEntry.pick({ start: true, end: true, breakMin: true, timeZone: true });
+export const recordedTimes = timeEntry.pick({ start: true, end: true, breakMin: true, timeZone: true });
 export type RecordedTimes = z.output<typeof recordedTimes>;
 
 export const timeEvent = z.object({

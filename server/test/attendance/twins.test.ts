@@ -12,7 +12,16 @@ import { attendanceReport } from '../../src/modules/attendance/report.ts';
 import { insertRecord } from '../../src/modules/attendance/rows.ts';
 import { summariseDay } from '../../src/modules/attendance/summary.ts';
 import { serverForFile } from '../support/suite.ts';
-import { ALL, assertSameIds, forRandomFirms, instantsAround, NOW, place, upTo, ZONE } from '../support/twins.ts';
+import {
+  ALL,
+  assertSameIds,
+  forRandomFirms,
+  instantsAround,
+  NOW,
+  place,
+  upTo,
+  ZONE,
+} from '../support/twins.ts';
 
 const server = await serverForFile();
 const TODAY = dayIn(NOW, ZONE);

@@ -13,7 +13,16 @@ import { taskReport } from '../../src/modules/tasks/report.ts';
 import { insertTask, updateTask } from '../../src/modules/tasks/rows.ts';
 import { visibleTask } from '../../src/modules/tasks/visibility.ts';
 import { serverForFile } from '../support/suite.ts';
-import { ALL, assertSameIds, forRandomFirms, instantsAround, NOW, place, upTo, ZONE } from '../support/twins.ts';
+import {
+  ALL,
+  assertSameIds,
+  forRandomFirms,
+  instantsAround,
+  NOW,
+  place,
+  upTo,
+  ZONE,
+} from '../support/twins.ts';
 
 const server = await serverForFile({ now: NOW });
 
@@ -42,7 +51,11 @@ async function store(db, { orgId, members, personAt, branchAt }, plans) {
   const stored = [];
   for (const { branch, assignees, fields, edit, editedAt } of plans) {
     const assigneeIds = [...new Set(assignees.map((at) => personAt(at).id))];
-    const task = startTask(orgId, { ...fields, description: '', branchId: branchAt(branch), assigneeIds }, act);
+    const task = startTask(
+      orgId,
+      { ...fields, description: '', branchId: branchAt(branch), assigneeIds },
+      act,
+    );
     stored.push(applyEdit(task, edit, { ...act, at: editedAt }));
     await insertTask(db, task);
     await updateTask(db, task, stored.at(-1));
@@ -64,7 +77,11 @@ test('the timed job tells of the tasks that core calls overdue', () =>
     async check({ db, caller }, { orgId, members }, stored) {
       if (caller.member !== members[0]) return;
       await server.runJobs();
-      const told = db.selectFrom('tasks').select('id').where('orgId', '=', orgId).where('overdueTold', '=', 1);
+      const told = db
+        .selectFrom('tasks')
+        .select('id')
+        .where('orgId', '=', orgId)
+        .where('overdueTold', '=', 1);
       assertSameIds(
         await told.execute(),
         stored.filter((task) => isOverdue(task, NOW)),

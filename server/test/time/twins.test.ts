@@ -65,7 +65,8 @@ test('the lists and Home hold the entries and weeks that core lets the caller se
     store,
     async check(reading, { personOf }, entries) {
       const { caller } = reading;
-      const allowed = (rule) => entries.filter((entry) => rule(caller, personOf(entry.memberId), entry.branchId));
+      const allowed = (rule) =>
+        entries.filter((entry) => rule(caller, personOf(entry.memberId), entry.branchId));
       const { items } = await listEntries(reading, { from: '2026-05-01', to: '2026-06-30', ...ALL });
       assertSameIds(items, allowed(maySee));
 

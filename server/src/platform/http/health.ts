@@ -10,6 +10,7 @@ import type { Api } from './api.ts';
 const ANSWER_WITHIN_MS = 3_000;
 
 const health = route({
+  id: 'checkHealth',
   method: 'GET',
   path: '/health',
   summary: 'Answers 200 once the server can serve',

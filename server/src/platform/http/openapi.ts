@@ -3,10 +3,12 @@ import { statusOfCode } from '@gig/core/errors';
 import { id } from '@gig/core/fields';
 import type { Route } from '@gig/core/route';
 import { reason, receivedMessage } from '@gig/core/wording';
+import * as coreSchemas from '@gig/core/schemas';
 import type { FastifyInstance, FastifySchema } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { writeHeaders } from './input.ts';
+import { dropUnusedSchemas, nameSchemas } from './namedSchemas.ts';
 
 const errorBody = z.object({
   code: z.enum(Object.keys(statusOfCode)),
@@ -15,6 +17,8 @@ const errorBody = z.object({
   fieldReasons: z.record(z.string(), reason).optional().describe('The reason for each of `fields`.'),
   theirs: z.record(z.string(), z.unknown()).optional(),
 });
+
+nameSchemas([...Object.values(coreSchemas), { error: errorBody }]);
 
 export function describeRoute(route: Route, access: string, status: number): FastifySchema {
   const paramNames = route.path.match(/(?<=:)\w+/g) ?? [];
@@ -25,12 +29,14 @@ export function describeRoute(route: Route, access: string, status: number): Fas
     ? { content: { [route.produces]: { schema: z.string() } } }
     : (route.response ?? z.null());
   return {
+    operationId: route.id,
     summary: route.summary,
     tags: [route.module ?? (route.path.startsWith('/orgs') ? 'organisation' : 'general')],
     ...(needs.length > 0 && { description: `Needs ${needs.join(' and ')}.` }),
     security: access === 'public' ? [] : [{ bearer: [] }],
     params: z.object(Object.fromEntries(paramNames.map((name) => [name, id]))),
-    ...(route.query && { querystring: route.query }),
+    // A copy has no name, so that its parameters are listed one by one.
+    ...(route.query && { querystring: route.query.clone(route.query.def) }),
     ...(route.body && { body: route.body }),
     ...(access === 'member' && route.method !== 'GET' && { headers: writeHeaders }),
     response: { [status]: answer, default: errorBody },
@@ -48,6 +54,7 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,
+    transformObject: (document) => dropUnusedSchemas(jsonSchemaTransformObject(document)),
   });
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
 }
