@@ -51,7 +51,6 @@ export function stagesOf(wanted: readonly Group[], postgresUrl = ''): Stage[] {
     [['checks'], screens('ios'), screens('android')],
     [['phones'], phoneBundle('ios'), phoneBundle('android')],
     [['system'], ...apiParts('API on PostgreSQL', { TEST_DATABASE_URL: postgresUrl })],
-    [['checks'], ...apiParts('API')],
     [
       ['system'],
       {
@@ -62,6 +61,7 @@ export function stagesOf(wanted: readonly Group[], postgresUrl = ''): Stage[] {
     ],
     [
       ['checks'],
+      ...apiParts('API'),
       { title: 'Lint', command: 'eslint --max-warnings 0 .' },
       { title: 'Types', command: 'tsc -p . && tsc -p app' },
       { title: 'Rules', command: `${NODE_TEST} "core/test/**/*.test.ts"` },

@@ -9,13 +9,15 @@ module.exports = class extends PhoneEnvironment {
   async setup() {
     await super.setup();
     this.server = spawn(process.execPath, [SERVER], { stdio: ['pipe', 'pipe', 'inherit'] });
-    const [printed] = await once(this.server.stdout, 'data');
+    this.ended = once(this.server, 'exit');
+    const [printed] = await Promise.race([once(this.server.stdout, 'data'), this.ended.then(() => [])]);
+    if (!printed) throw new Error('The server ended before it was ready.');
     this.global.standIn = { ...JSON.parse(printed), fetch };
   }
 
   async teardown() {
     this.server.stdin.end();
-    await once(this.server, 'exit');
+    await this.ended;
     await super.teardown();
   }
 };
