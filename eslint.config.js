@@ -6,6 +6,10 @@ import { coreRules } from './eslint/core.js';
 import { messageRules } from './eslint/messages.js';
 import { serverRules } from './eslint/server.js';
 
+const reactRules = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => name.startsWith('react'));
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.node', 'data', 'test-results', 'app/ios', 'app/android']),
   expo,
@@ -30,10 +34,10 @@ export default defineConfig(
         { argsIgnorePattern: '^_', ignoreRestSiblings: true, ignoreUsingDeclarations: true },
       ],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // They are slow, and only the app has components.
+  { ignores: ['app/**'], rules: Object.fromEntries(reactRules.map((name) => [name, 'off'])) },
   coreRules,
   serverRules,
   messageRules,

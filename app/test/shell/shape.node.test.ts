@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
+import { assertNoCircle } from '../../../server/test/support/circles.ts';
 import { first } from '../../src/locales/en/first.ts';
 import { later } from '../../src/locales/en/later.ts';
 import { firstFiles, importsOf, keyPatternsIn, read, sourceFiles } from './source.ts';
@@ -35,11 +36,5 @@ test('every screen that is named has one file of that name, which exports it', (
 });
 
 test('no imports run in a circle, counting types and lazy imports', () => {
-  const cleared = new Set();
-  function follow(file, trail) {
-    assert.ok(!trail.includes(file), [...trail.slice(trail.indexOf(file)), file].join(' → '));
-    if (!cleared.has(file)) for (const next of importsOf(file)) follow(next, [...trail, file]);
-    cleared.add(file);
-  }
-  for (const file of sourceFiles) follow(file, []);
+  assertNoCircle(sourceFiles, importsOf);
 });

@@ -3,4 +3,14 @@
 import { suite } from 'node:test';
 import { pathToFileURL } from 'node:url';
 
-for (const file of process.argv.slice(2)) await suite(file, () => import(pathToFileURL(file).href));
+const FILE_LIMIT_MS = 15 * 60_000;
+
+for (const file of process.argv.slice(2)) {
+  // Otherwise a test that waits for ever would hold up the whole run, and nothing would name it.
+  const limit = setTimeout(() => {
+    console.error(`${file} has not finished in ${FILE_LIMIT_MS / 60_000} minutes.`);
+    process.exit(1);
+  }, FILE_LIMIT_MS);
+  await suite(file, () => import(pathToFileURL(file).href));
+  clearTimeout(limit);
+}
