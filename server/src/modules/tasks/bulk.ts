@@ -6,35 +6,15 @@ import {
   type BulkOutcome,
   type HandOver,
   type HandOverOutcome,
-  type Task,
 } from '@gig/core/tasks/schemas';
 import { UNFINISHED, type NextPart, type Writing } from '../../platform/http/context.ts';
 import { overseenBranch, readVisibleMember } from '../people/index.ts';
 import { findSeriesRow, toSeries } from './occurrences.ts';
+import { takePart, weightOf } from './parts.ts';
 import { readVisibleTask, selectTasks, toTask } from './queries.ts';
 import { selectedTasks } from './selection.ts';
 import { saveSeries } from './series.ts';
 import { checkPlacement, editAsItStands, editTask, requireAssignable } from './service.ts';
-
-/** In plain tasks. One of the largest is a part by itself. */
-const WEIGHT_PER_PART = 6;
-
-function weightOf(
-  {
-    description,
-    checklist,
-    assigneeIds,
-  }: Pick<Task, 'description' | 'assigneeIds'> & { checklist: unknown[] },
-  added: readonly string[],
-): number {
-  return 1 + description.length / 4000 + (checklist.length + assigneeIds.length + added.length) / 20;
-}
-
-/** Takes a part's worth of items off the front of `left`. `change` gives the weight of each. */
-async function takePart<Item>(left: Item[], change: (item: Item) => Promise<number>): Promise<void> {
-  for (let weight = 0; weight < WEIGHT_PER_PART && left.length > 0;)
-    weight += await change(left.shift() as Item);
-}
 
 export function changeMany({ tasks, fromMemberId, ...edit }: BulkChanges): NextPart<BulkOutcome> {
   const outcome: BulkOutcome = { changedIds: [], skipped: [] };

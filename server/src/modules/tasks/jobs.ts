@@ -1,4 +1,5 @@
 import { nextOccurrences } from '@gig/core/tasks/schedule';
+import type { Task } from '@gig/core/tasks/schemas';
 import { LAPSES_AFTER_MS, MADE_AHEAD_MS } from '@gig/core/tasks/series';
 import { plusMs, type Instant } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
@@ -8,13 +9,10 @@ import { readOrganisationRow, toOrganisation } from '../orgs/index.ts';
 import { futureFrom, undoFalseFuture } from './falseFuture.ts';
 import { announceTask, tellOfTrouble, type Dispatch } from './notify.ts';
 import { findSeriesRow, makeOccurrences, toSeries } from './occurrences.ts';
+import { takePart, WEIGHT_PER_PART, weightOf } from './parts.ts';
 import { selectTasks, toTask } from './queries.ts';
 import type { SeriesRow } from './tables.ts';
 import { takeTurns, type Chore } from './turns.ts';
-
-const LAPSES_PER_WRITE = 8;
-/** Each may send fifty people a notice. */
-const OVERDUE_PER_WRITE = 5;
 
 function mayBeAhead({ lookedAt }: Pick<SeriesRow, 'lookedAt'>, now: Instant): boolean {
   return !lookedAt || lookedAt > futureFrom(now);
@@ -93,11 +91,14 @@ async function lapseSome(dispatch: Dispatch): Promise<boolean> {
     .where('orgId', '=', organisation.id)
     .where(neverBegun(now))
     .orderBy('dueAt')
-    .limit(LAPSES_PER_WRITE)
+    .limit(WEIGHT_PER_PART + 1)
     .execute();
   const { modulesOffSince } = await readOrganisationRow(db, organisation.id);
   const { tasks: offSince } = JSON.parse(modulesOffSince) as Caller['modulesOffSince'];
-  for (const { id, dueAt } of rows) {
+  const left = rows.map(toTask);
+  const lapsed: Task[] = [];
+  await takePart(left, async (task) => {
+    const { id, dueAt } = task;
     // Dated when it was to lapse, so that a backlog counts in its own weeks and not in today's report.
     const lapsedAt = plusMs(dueAt ?? now, LAPSES_AFTER_MS);
     // One that fell due while the module was off ended then, and so was not missed.
@@ -107,9 +108,11 @@ async function lapseSome(dispatch: Dispatch): Promise<boolean> {
       .set({ status: 'cancelled', lapsed: 1, finishedAt })
       .where('id', '=', id)
       .execute();
-  }
-  for (const alike of Map.groupBy(rows, (row) => `${row.branchId} ${row.assigneeList}`).values()) {
-    const { branchId, assigneeIds } = toTask(alike[0] as (typeof rows)[number]);
+    lapsed.push(task);
+    return weightOf(task);
+  });
+  for (const alike of Map.groupBy(lapsed, (task) => `${task.branchId} ${task.assigneeIds}`).values()) {
+    const { branchId, assigneeIds } = alike[0] as Task;
     announce({
       type: 'task.updated',
       orgId: organisation.id,
@@ -117,7 +120,7 @@ async function lapseSome(dispatch: Dispatch): Promise<boolean> {
       audience: { memberIds: assigneeIds, overseersOf: [branchId] },
     });
   }
-  return rows.length === LAPSES_PER_WRITE;
+  return left.length > 0;
 }
 
 export function lapseRounds(services: Services): Promise<void> {
@@ -135,15 +138,18 @@ async function tellOfSome(dispatch: Dispatch): Promise<boolean> {
     .where(newlyOverdue(now))
     // The latest first: behind a backlog, the earliest are about to lapse.
     .orderBy('dueAt', 'desc')
-    .limit(OVERDUE_PER_WRITE)
+    .limit(WEIGHT_PER_PART + 1)
     .execute();
-  for (const task of rows.map(toTask)) {
+  const left = rows.map(toTask);
+  await takePart(left, async (task) => {
     await db.updateTable('tasks').set({ overdueTold: 1 }).where('id', '=', task.id).execute();
-    if (!organisation.modules.tasks) continue;
-    announceTask(dispatch, task);
-    await tellOfTrouble(dispatch, 'task.overdue', task);
-  }
-  return rows.length === OVERDUE_PER_WRITE;
+    if (organisation.modules.tasks) {
+      announceTask(dispatch, task);
+      await tellOfTrouble(dispatch, 'task.overdue', task);
+    }
+    return weightOf(task);
+  });
+  return left.length > 0;
 }
 
 export function tellOfOverdueTasks(services: Services): Promise<void> {
