@@ -6,6 +6,8 @@ import Database from 'better-sqlite3';
 function findDamage(file: string): string | undefined {
   const connection = new Database(file, { readonly: true });
   try {
+    // In KB. It passes over each page once.
+    connection.pragma('cache_size = -1000');
     const verdict = String(connection.pragma('quick_check(1)', { simple: true }));
     return verdict === 'ok' ? undefined : verdict;
   } finally {

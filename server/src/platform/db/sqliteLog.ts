@@ -18,10 +18,6 @@ interface Progress {
   checkpointed: number;
 }
 
-function reachedEnd({ log, checkpointed }: Progress): boolean {
-  return checkpointed === log;
-}
-
 /**
  * Checkpoints. SQLite would do them inside a commit, with everybody waiting, so a thread does them beside the writer.
  * The log starts again only once all of it is copied, so under constant load the writer copies the last few pages.
@@ -33,8 +29,8 @@ export class SqliteLog {
   private thread: Worker | undefined;
   private handle: Promise<FileHandle> | undefined;
   private copying: Promise<void> | undefined;
-  /** A reader kept the last copy from the end of the log, and what it lets go of may be many pages. */
-  private wasHeldBack = false;
+  /** The log's length when a reader last kept it from being copied. Up to there, waiting would not have helped. */
+  private heldBackAt = 0;
 
   constructor(writer: Database.Database) {
     this.writer = writer;
@@ -52,13 +48,15 @@ export class SqliteLog {
   async keepShort(): Promise<void> {
     if (this.writer.inTransaction) return;
     try {
-      if (this.copying && !this.wasHeldBack && this.read().log >= LONGEST_LOG_PAGES) await this.copying;
+      if (this.copying && this.isOutrun(this.read())) await this.copying;
       if (this.copying || this.writer.inTransaction) return;
-      const { log, checkpointed } = this.read();
+      const progress = this.read();
+      const { log, checkpointed } = progress;
+      if (log < this.heldBackAt) this.heldBackAt = 0;
       const left = log - checkpointed;
-      if (log >= LONG_LOG_PAGES && !this.wasHeldBack && (left <= FEW_PAGES || log >= LONGEST_LOG_PAGES)) {
-        this.wasHeldBack = !reachedEnd(this.checkpoint.get() as Progress);
-      } else if (left >= PAGES_PER_COPY || (log >= LONG_LOG_PAGES && left > 0)) {
+      if (this.isOutrun(progress) || (log >= LONG_LOG_PAGES && left <= FEW_PAGES)) {
+        this.note(this.checkpoint.get() as Progress);
+      } else if (left >= PAGES_PER_COPY || log >= LONG_LOG_PAGES) {
         this.copying = this.copyOnThread(checkpointed).finally(() => (this.copying = undefined));
       }
     } catch {
@@ -89,6 +87,14 @@ export class SqliteLog {
     return this.progress.get() as Progress;
   }
 
+  private isOutrun({ log }: Progress): boolean {
+    return log - this.heldBackAt >= LONGEST_LOG_PAGES;
+  }
+
+  private note({ log, checkpointed }: Progress): void {
+    if (checkpointed < log) this.heldBackAt = log;
+  }
+
   private async copyOnThread(copiedBefore: number): Promise<void> {
     // It lies beside this file in the sources, and beside its chunk in the bundle.
     const entry = path.join(import.meta.dirname, `checkpointWorker${path.extname(import.meta.filename)}`);
@@ -97,14 +103,13 @@ export class SqliteLog {
       thread.unref();
       thread.postMessage(null);
       const [progress] = (await once(thread, 'message')) as [Progress];
-      this.wasHeldBack = !reachedEnd(progress);
+      this.note(progress);
       // SQLite flushes the file only if no commit came meanwhile, and would leave that to the writer's last few pages.
       if (progress.checkpointed > copiedBefore) await (await this.file()).datasync();
     } catch {
       // The next copy gets a new thread. If none succeeds, the writer copies the log at its longest.
       await this.thread?.terminate();
       this.thread = undefined;
-      this.wasHeldBack = false;
     }
   }
 }
