@@ -10,6 +10,8 @@ const MAX_UNREAD_BYTES = 256 * 1024;
 /** A large organisation's streams are served in slices of this long, and requests between them. */
 const SLICE_MS = 1;
 const LISTENERS_PER_LOOK = 25;
+/** What is written to a stream leaves only at the pause, so the clock does not see that work. */
+const MOST_LISTENERS_PER_SLICE = 100;
 
 export interface Listener {
   output: Writable;
@@ -73,8 +75,10 @@ export function createHub(): Hub {
         if (!concerned(listener)) continue;
         const pending = step(listener);
         if (pending) await pending;
-        if ((served += 1) % LISTENERS_PER_LOOK > 0 || performance.now() < sliceEnd) continue;
+        if ((served += 1) % LISTENERS_PER_LOOK > 0) continue;
+        if (served < MOST_LISTENERS_PER_SLICE && performance.now() < sliceEnd) continue;
         await nextTurn();
+        served = 0;
         sliceEnd = performance.now() + SLICE_MS;
       }
     });
