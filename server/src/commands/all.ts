@@ -10,13 +10,13 @@ import { addServe } from './serve.ts';
 import { addSignInLink } from './signInLink.ts';
 
 export function addCommands(program: Command, webDir: string): void {
-addServe(program, webDir);
-addDemo(program, webDir);
-addOrganisations(program);
-addSeats(program);
-addLimits(program);
-addSignInLink(program);
-addBackup(program);
-addRestore(program);
-addMove(program);
+  addServe(program, webDir);
+  addDemo(program, webDir);
+  addOrganisations(program);
+  addSeats(program);
+  addLimits(program);
+  addSignInLink(program);
+  addBackup(program);
+  addRestore(program);
+  addMove(program);
 }

@@ -7,7 +7,10 @@ export const WEIGHT_PER_PART = 6;
 
 type Weighed = Pick<Task, 'description' | 'assigneeIds'> & { checklist: unknown[] };
 
-export function weightOf({ description, checklist, assigneeIds }: Weighed, added: readonly string[] = []): number {
+export function weightOf(
+  { description, checklist, assigneeIds }: Weighed,
+  added: readonly string[] = [],
+): number {
   return 1 + description.length / 4000 + (checklist.length + assigneeIds.length + added.length) / 20;
 }
 

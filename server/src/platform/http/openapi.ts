@@ -59,6 +59,8 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
   // Written out once, as anybody may ask for it, and punches would wait each time.
   let written: Buffer | undefined;
   app.get('/openapi.json', { schema: { hide: true } }, async (_request, reply) =>
-    reply.type('application/json; charset=utf-8').send((written ??= Buffer.from(JSON.stringify(app.swagger())))),
+    reply
+      .type('application/json; charset=utf-8')
+      .send((written ??= Buffer.from(JSON.stringify(app.swagger())))),
   );
 }
