@@ -60,8 +60,16 @@ test('installed from npm pack, the command serves the app and takes a check-in',
   await requireWorking(t, project);
 });
 
+test('prepared on behalf of another project, as for a git URL, a clone builds the package', async (t) => {
+  const bundle = path.join(root, 'server/dist/cli.js');
+  rmSync(bundle, { force: true });
+  const env = { PATH: process.env.PATH, npm_command: 'install', npm_config_local_prefix: emptyProject(t) };
+  await promisify(execFile)(process.execPath, ['scripts/prepare.js'], { cwd: root, env });
+  assert.ok(existsSync(bundle));
+});
+
 // It installs every package and builds the web app once more, in a clone.
-if (process.env.FULL_MATRIX) {
+if (process.env.FULL_MATRIX === '1') {
   test('installed from a git URL, it does the same', async (t) => {
     const project = emptyProject(t);
     await npm(project, 'install', `git+${pathToFileURL(root)}`);
