@@ -11,7 +11,7 @@ import { selectTasks, toTask } from './queries.ts';
 import { isWorded, rewordEvent, rewordSeries, rewordTask, wordsOf, type Reword } from './rewording.ts';
 import { withSmallMerge } from './searchIndex.ts';
 
-/** The events by which somebody may have put words into a task. Spelt as its partial index is. */
+/** The events by which somebody may have put words into a task. */
 function writingBy(memberId: string): Condition {
   return sql`"memberId" = ${memberId} and kind in ('created', 'edited')`;
 }

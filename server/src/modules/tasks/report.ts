@@ -17,7 +17,8 @@ import {
 } from '../../platform/figureRows.ts';
 import type { ReportScope, ReportSection } from '../../platform/module.ts';
 import { sumOf } from '../people/index.ts';
-import { branchKey, visibleParts } from './visibility.ts';
+import { branchKey } from './indexes.ts';
+import { visibleParts } from './visibility.ts';
 
 /** Among cancelled tasks, the SQL twin of core's `isMissed`, in the columns that the index holds. */
 const missed = sql<SqlBool>`"dueAt" < substr("sortKey", 1, length("dueAt"))`;

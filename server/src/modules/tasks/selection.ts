@@ -5,12 +5,12 @@ import type { TaskSelection } from '@gig/core/tasks/schemas';
 import { todayEndsAt } from '@gig/core/tasks/selection';
 import { startOfDay } from '@gig/core/zone';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { unindexed } from '../../platform/db/planning.ts';
 import type { Reading } from '../../platform/http/context.ts';
+import { containing, dueAtAsFilter, sortedBefore, sortedFrom, UNDATED_KEY } from './indexes.ts';
 import { visibleParts, visibleWhole, type Narrowing } from './visibility.ts';
 
 type Condition = Expression<SqlBool>;
-/** Tasks that are found in the list's order cannot come from an index of due times. */
+/** A list wants its tasks in order, and a count takes them in any. */
 type Order = 'listed' | 'any';
 type Maybe = Condition | false | '' | undefined;
 
@@ -30,31 +30,23 @@ function narrowingOf(selection: TaskSelection): Narrowing {
   return { ...selection, isUnfinished: !!status && !isFinished(status) };
 }
 
-/** Looks first in the start of the text, spelt as the indexes hold it, and opens the row only if there is more. */
-function containing(word: string): Condition {
-  const like = sql`like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
-  return sql`(substr(tasks."searchText", 1, 200) ${like}
-    or ((length(tasks."searchText") > 200) = true and tasks."searchText" ${like}))`;
-}
-
 function dueConditions({ caller, now }: Reading, selection: TaskSelection, order: Order): Maybe[] {
   const { due, from, to } = selection;
   const status = statusOf(selection);
   const { timeZone } = caller.organisation;
-  const dueAt = order === 'any' && isFinished(status) ? sql.ref('tasks.dueAt') : unindexed('tasks.dueAt');
+  const dueAt = order === 'any' && isFinished(status) ? sql.ref('tasks.dueAt') : dueAtAsFilter;
   const earliest = from && startOfDay(from, timeZone);
   const dayAfter = to && startOfDay(plusDays(to, 1), timeZone);
   const before = due === 'overdue' && !(dayAfter && dayAfter < now) ? now : dayAfter;
-  // An unfinished task's sort key starts with its due time, or with 9, which narrows the stretch of index to read.
   const isSortedByDue = status && !isFinished(status);
-  const leastKey = due === 'undated' ? '9' : earliest;
+  const leastKey = due === 'undated' ? UNDATED_KEY : earliest;
   return [
     due === 'today' && sql`coalesce(${dueAt}, ${now}) <= ${todayEndsAt(now, timeZone)}`,
     due === 'undated' && sql`${dueAt} is null`,
     earliest && sql`${dueAt} >= ${earliest}`,
     before && sql`${dueAt} < ${before}`,
-    isSortedByDue && leastKey && sql`tasks."sortKey" >= ${leastKey}`,
-    isSortedByDue && before && sql`tasks."sortKey" < ${before}`,
+    isSortedByDue && leastKey && sortedFrom(leastKey),
+    isSortedByDue && before && sortedBefore(before),
   ];
 }
 

@@ -3,8 +3,8 @@ import { NO_BRANCH } from '@gig/core/branches/schemas';
 import { overseesAll, type Viewer } from '@gig/core/permissions';
 import type { TaskFilter } from '@gig/core/tasks/schemas';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { unindexed } from '../../platform/db/planning.ts';
 import { overseenBranch } from '../people/index.ts';
+import { branchKey, orgIdAsFilter } from './indexes.ts';
 
 type Condition = Expression<SqlBool>;
 
@@ -34,22 +34,19 @@ export function visibleTask(viewer: Viewer): Condition {
   );
 }
 
-/** Spelt as in the index, where '' stands for no branch. */
-export const branchKey = sql<string>`coalesce(tasks."branchId", '')`;
-
 export interface Narrowing extends Pick<TaskFilter, 'branchId' | 'assigneeId'> {
   /** The query wants unfinished tasks alone, so a person's history need not be read. */
   isUnfinished?: boolean;
 }
 
-export function isOnePersons({ member }: Viewer, { assigneeId = 'none' }: Narrowing): boolean {
+function isOnePersons({ member }: Viewer, { assigneeId = 'none' }: Narrowing): boolean {
   return member.role === 'worker' || assigneeId !== 'none';
 }
 
 /** The organisation's tasks that the viewer may see, narrowed to a branch, an assignee or a `few` that are known. */
 export function visibleWhole(viewer: Membership, narrowing: Narrowing, few?: Condition): Condition {
   const { branchId, assigneeId } = narrowing;
-  const orgId = few || isOnePersons(viewer, narrowing) ? unindexed('tasks.orgId') : sql.ref('tasks.orgId');
+  const orgId = few || isOnePersons(viewer, narrowing) ? orgIdAsFilter : sql.ref('tasks.orgId');
   const conditions = [
     sql`${orgId} = ${viewer.organisation.id}`,
     few,

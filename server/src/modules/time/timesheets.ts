@@ -36,7 +36,7 @@ export async function countWeeksToApprove(reading: Reading): Promise<number> {
   const { db, caller } = reading;
   if (!hasRole(caller, 'manager')) return 0;
   if (overseesAll(caller)) return countForBadge(db, selectWeeks(reading, { status: 'submitted' }));
-  // A manager's people and branches each have a small partial index, whose condition is repeated here.
+  // A manager's people and branches are read apart, as each has a small index of what waits.
   const waiting = db
     .selectFrom('timeEntries')
     .select(['weekStart', 'memberId'])

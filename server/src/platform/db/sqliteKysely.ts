@@ -4,7 +4,10 @@ import { LRUCache } from 'lru-cache';
 import { directRunners } from './prepared.ts';
 import type { Db, Tables } from './schema.ts';
 
-/** SQLite plans most queries again at each new value of a bare parameter, and never for one behind a plus. */
+/**
+ * SQLite plans most queries again at each new value of a bare parameter, and never for one behind a plus. So a partial
+ * index serves only a query that has its condition written out, and not bound.
+ */
 class PlannedOnceCompiler extends SqliteQueryCompiler {
   protected override getCurrentParameterPlaceholder(): string {
     return '+?';
