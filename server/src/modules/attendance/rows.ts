@@ -2,7 +2,6 @@ import type { AttendanceRecord, Flag, StoredRecord, Warning } from '@gig/core/at
 import { asOf } from '@gig/core/attendance/standing';
 import type { Person } from '@gig/core/permissions';
 import type { Instant } from '@gig/core/zone';
-import { LRUCache } from 'lru-cache';
 import { toBit } from '../../platform/db/columns.ts';
 import { prepared } from '../../platform/db/prepared.ts';
 import type { Db } from '../../platform/db/schema.ts';
@@ -47,22 +46,11 @@ function toRow({
 
 const insertRow = prepared((db, row: AttendanceRow) => db.insertInto('attendance').values(row));
 
-type Changes = Partial<AttendanceRow> & Pick<AttendanceRow, 'id'>;
-
-/** By the names of the columns that they set. */
-const updates = new LRUCache<string, (db: Db, changes: Changes) => Promise<unknown>>({
-  max: 100,
-  memoMethod: () =>
-    prepared((db, { id, ...changes }: Changes) =>
-      db.updateTable('attendance').set(changes).where('id', '=', id),
-    ),
-});
-
 export async function insertRecord(db: Db, record: StoredRecord): Promise<void> {
   await insertRow(db, toRow(record));
 }
 
-/** Writes only the columns that differ from `stored`, so that the indexes on the others are left alone. */
+/** Writes only the columns that differ from `stored`. */
 export async function updateRecord(db: Db, stored: StoredRecord, record: StoredRecord): Promise<void> {
   const [before, after] = [toRow(stored), toRow(record)];
   const names = (Object.keys(after) as (keyof AttendanceRow)[]).filter(
@@ -70,7 +58,7 @@ export async function updateRecord(db: Db, stored: StoredRecord, record: StoredR
   );
   if (names.length === 0) return;
   const changes = Object.fromEntries(names.map((name) => [name, after[name]]));
-  await updates.memo(names.join())(db, { ...changes, id: record.id });
+  await db.updateTable('attendance').set(changes).where('id', '=', record.id).execute();
 }
 
 export function announceRecord(
