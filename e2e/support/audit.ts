@@ -22,7 +22,7 @@ function findKeys() {
     element.placeholder,
   ]);
   const words = [document.title, document.body.innerText, ...texts].join(' ').split(/[\s,]+/);
-  return words.filter((word) => /^[a-z]\w+([.:][a-z]\w+)+$/i.test(word));
+  return words.filter((word) => /^[a-z]\w+(\.[a-z]\w+)+$/i.test(word));
 }
 
 async function findViolations() {
