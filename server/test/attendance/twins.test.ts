@@ -37,7 +37,7 @@ const plans = upTo(
     inAt: instantsAround(-1, -16, -16, -23, -47),
     end: fc.constantFrom('open', 'open', 'checkedOut', 'forgotten', 'voided'),
     flags: few(flagNames),
-    warnings: few(warningNames),
+    warnings: fc.oneof(few(warningNames), fc.constant(['synced_late'])),
     needsReview: fc.boolean(),
   }),
 );
