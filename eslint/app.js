@@ -3,7 +3,7 @@ import path from 'node:path';
 
 const basePath = path.resolve(import.meta.dirname, '../app/src');
 
-/** Lowest first. A module imports only from the rows above its own. To draw in any other, it fills a slot. */
+/** Lowest first. A module imports only from earlier rows. To draw in any other, it fills a slot. */
 const MODULE_LAYERS = [
   ['sync', 'notices', 'deletion'],
   ['accounts'],

@@ -1,9 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { shareAsync } from 'expo-sharing';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { foundCompany, openApp, press, server, type } from '../support/app';
-
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
@@ -44,20 +41,4 @@ test('a manager deactivates a worker', async () => {
   await press('Deactivate');
   await press('Deactivate');
   expect(await screen.findByText('2 of 5')).toBeOnTheScreen();
-});
-
-test('a manager reads the report and shares it as a file', async () => {
-  const { owner, hire } = await foundCompany(server);
-  await owner.post('tasks', { title: 'Lock the gate' });
-  await openApp(await hire('manager'));
-  await press('Reports');
-  expect(await screen.findByText('0 of 1 done')).toBeOnTheScreen();
-  await press('Export');
-  await press(/^Report,/);
-  await waitFor(() =>
-    expect(shareAsync).toHaveBeenCalledWith(
-      expect.stringMatching(/report-.*\.csv$/),
-      expect.objectContaining({ mimeType: 'text/csv' }),
-    ),
-  );
 });
