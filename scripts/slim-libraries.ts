@@ -4,18 +4,23 @@ import { root } from './run.ts';
 /** Metro bundles all that a package exports, and the app uses little of these. */
 const LIBRARIES = [
   '@hookform/resolvers',
+  '@react-navigation/bottom-tabs',
+  '@react-navigation/native',
+  '@react-navigation/native-stack',
   '@tanstack/query-async-storage-persister',
   '@tanstack/react-query',
   '@tanstack/react-query-persist-client',
   'axios',
   'date-fns/format',
+  'react-hook-form',
   'react-i18next',
+  'react-native-toast-message',
   'uuid',
   'zod',
   'zustand/middleware',
 ];
 /** Left to Metro, since the app imports them too and there must be one of each. */
-const PEERS = ['i18next', 'react', 'react-hook-form'];
+const PEERS = ['i18next', 'react', 'react-native', 'react-native-safe-area-context', 'react-native-screens'];
 
 /** What the source takes from a library: by name, as its default or through a namespace. */
 function namesUsed(library: string, source: string): string[] {
@@ -45,6 +50,10 @@ export async function writeSlimLibraries(sources: Map<string, string>, folder: s
     splitting: true,
     format: 'esm',
     external: PEERS,
+    // As Metro reads React Native's libraries.
+    resolveExtensions: ['.web.js', '.js', '.json'],
+    loader: { '.js': 'jsx' },
+    jsx: 'automatic',
     define: { 'process.env.NODE_ENV': '"production"' },
     plugins: [
       {
@@ -53,6 +62,16 @@ export async function writeSlimLibraries(sources: Map<string, string>, folder: s
           onResolve({ filter: /./ }, ({ kind, path }) =>
             kind === 'entry-point' ? { path, namespace: 'used' } : undefined,
           );
+          // Metro would not see a `require` that esbuild leaves in a module, so that of a peer becomes an import.
+          onResolve({ filter: /./ }, ({ kind, path }) =>
+            kind === 'require-call' && PEERS.includes(path) ? { path, namespace: 'peer' } : undefined,
+          );
+          onLoad({ filter: /./, namespace: 'peer' }, ({ path }) => ({ contents: `export * from '${path}'` }));
+          // Metro serves pictures, with their sizes.
+          onResolve({ filter: /\.png$/ }, ({ path: picture, resolveDir }) => ({
+            path: path.join(resolveDir, picture),
+            external: true,
+          }));
           onLoad({ filter: /./, namespace: 'used' }, ({ path: library }) => ({
             contents: `export { ${namesUsed(library, source)} } from '${library}'`,
             resolveDir: path.join(root, 'app'),
