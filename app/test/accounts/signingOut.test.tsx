@@ -7,7 +7,7 @@ import { App } from '../../src/App';
 import { beginSession, refreshAccount, signOut } from '../../src/services/session/session';
 import { queryClient } from '../../src/services/api/cache';
 import { tokenVault } from '../../src/services/device/tokenVault';
-import { exportOwnData } from '../../src/services/accounts/queries';
+import { exportOwnData } from '../../src/services/deletion/exportOwnData';
 import { useSession } from '../../src/stores/session';
 import { foundCompany, openApp, openTab, server } from '../support/app';
 
