@@ -10,6 +10,7 @@ import { SqliteLog } from './sqliteLog.ts';
 import { SqliteScrubber } from './sqliteScrub.ts';
 
 const MAX_WRITES_PER_COMMIT = 256;
+const LONGEST_PAUSE_MS = 4;
 /** A savepoint keeps a copy of each page that its write changes, and memory is quicker for that. */
 const FOR_FEW_PAGES = 'pragma temp_store = memory';
 const FOR_MANY_PAGES = 'pragma temp_store = file';
@@ -20,6 +21,16 @@ interface WaitingWrite {
   reject: (error: unknown) => void;
   /** It may change any number of pages, as an erasure does. */
   isUnbounded: boolean;
+}
+
+/**
+ * Node accepts one connection in each turn of its loop. With fewer turns than writes, a punch on a new connection
+ * would wait one commit for each connection ahead of it.
+ */
+async function letRequestsIn(writes: number): Promise<void> {
+  await nextTurn();
+  const until = performance.now() + LONGEST_PAUSE_MS;
+  for (let turns = 1; turns < writes && performance.now() < until; turns += 1) await nextTurn();
 }
 
 export function databaseFile(dataDir: string): string {
@@ -97,9 +108,9 @@ export function openSqlite(dataDir: string): Engine {
     while (punches.length + others.length > 0) {
       for (const waiting of [punches, others]) {
         if (waiting.length === 0) continue;
-        await commitTogether(waiting.splice(0, MAX_WRITES_PER_COMMIT));
-        // The answers leave, and more requests arrive.
-        await nextTurn();
+        const batch = waiting.splice(0, MAX_WRITES_PER_COMMIT);
+        await commitTogether(batch);
+        await letRequestsIn(batch.length);
         await log.keepShort();
       }
     }
