@@ -54,7 +54,7 @@ export function watchForDamage({ settings, store }: Services): DamageWatch {
   const file = databaseFile(settings.dataDir);
   // At the start, as replaying the migrations would hold up punches.
   const tables = listTables(store.migrations);
-  let glance: { at: number; damage: string | undefined } | undefined;
+  let glance: { at: number; damage: Promise<string | undefined> } | undefined;
   let reader: Worker | undefined;
   let firstRead: Promise<unknown> | undefined;
   let nextReadAt = 0;
@@ -93,9 +93,10 @@ export function watchForDamage({ settings, store }: Services): DamageWatch {
         firstRead ??= Promise.race([reading, sleep(FIRST_READ_WAIT_MS, undefined, { ref: false })]);
       }
       await firstRead;
+      // Those who ask at once share one glance.
       if (!glance || performance.now() - glance.at >= GLANCE_EVERY_MS)
-        glance = { damage: await glanceNow(), at: performance.now() };
-      const damage = glance.damage ?? deepDamage;
+        glance = { damage: glanceNow(), at: performance.now() };
+      const damage = (await glance.damage) ?? deepDamage;
       return (
         damage && `${settings.databaseUrl ? 'The database at DATABASE_URL' : file} is damaged: ${damage}`
       );

@@ -8,6 +8,7 @@ import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { writeHeaders } from './input.ts';
+import { ReadTurns } from './readTurns.ts';
 import { dropUnusedSchemas, nameSchemas } from './namedSchemas.ts';
 
 const errorBody = z.object({
@@ -56,11 +57,11 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
     transform: jsonSchemaTransform,
     transformObject: (document) => dropUnusedSchemas(jsonSchemaTransformObject(document)),
   });
-  // Written out once, as anybody may ask for it, and punches would wait each time.
+  // Anybody may ask for it, and it is large, so it is written out once and sent to one at a time.
   let written: Buffer | undefined;
-  app.get('/openapi.json', { schema: { hide: true } }, async (_request, reply) =>
-    reply
-      .type('application/json; charset=utf-8')
-      .send((written ??= Buffer.from(JSON.stringify(app.swagger())))),
-  );
+  const turns = new ReadTurns(true);
+  app.get('/openapi.json', { schema: { hide: true } }, (_request, reply) => {
+    reply.type('application/json; charset=utf-8');
+    return turns.take('', async () => (written ??= Buffer.from(JSON.stringify(app.swagger()))));
+  });
 }
