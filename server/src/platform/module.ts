@@ -33,8 +33,8 @@ export interface Module {
   openWork?: OpenWork;
   belongingsOf?(reading: Reading, branchId: string): Belongings;
   personalData?: PersonalData;
-  /** Called in the write that switches any module off. */
-  afterSwitchingOff?(writing: Writing, modules: Modules): Promise<unknown>;
+  /** Called when any module is switched off, and again in a new write for as long as it says that more is left. */
+  afterSwitchingOff?(writing: Writing, modules: Modules): Promise<boolean>;
 }
 
 /** Each comes after those that it depends on. */

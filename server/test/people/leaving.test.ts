@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '../../../core/src/days.ts';
 import { checkIn, checkOut } from '../support/attendance.ts';
+import { foundCompany } from '../support/company.ts';
 import { ask, foundCrew, record, reread } from '../support/leave.ts';
 import { serverForFile } from '../support/suite.ts';
 import { at, log, weekOf } from '../support/time.ts';
@@ -94,6 +95,15 @@ test('switching Attendance and Time off ends what runs in them, and the Owner ca
   assert.partialDeepStrictEqual(await weekOf(worker), [{ end: at('12:00'), minutes: 180 }]);
   assert.equal((await reread(worker, request)).status, 'pending');
   assert.equal((await checkIn(server, worker)).status, 'open');
+});
+
+test('switching a module off ends what runs for a whole crew before it answers, in several writes', async (t) => {
+  const company = await foundCompany(server, { seats: 20 });
+  for (let hired = 0; hired < 15; hired += 1) await checkIn(server, await company.hire('worker'));
+  const writes = t.mock.method(server.services.store, 'write');
+  await company.owner.patch('', { modules: { attendance: false } });
+  assert.equal(writes.mock.callCount(), 3);
+  assert.deepEqual(await company.owner.get('running'), { checkedIn: 0, timers: 0 });
 });
 
 test('a check-out and a stop that waited on the phone take the place of those made for it', async () => {

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { migrations } from '../../src/migrations/index.ts';
 import { migrationsUpTo, schemaOf, scratchEngine } from '../support/upgrades/databases.ts';
 
-/** The schema that each migration left when it was released. Add a line with a release, and never change one. */
+/** The schema that each migration left when it was released. Add a line with each migration, and never change one. */
 const DIGESTS = {
   '001-accounts': { sqlite: '024ce0764d7f5ad5', postgres: '3ddb5d3f85d5ea42' },
   '002-organisations': { sqlite: '25f8effd637e3a2e', postgres: '26e26766cc58f9d8' },

@@ -11,5 +11,5 @@ export function serveOrgs(api: Api): void {
   api.read(orgRoutes.running, (reading) =>
     joinParts(modules.map(({ openWork }) => openWork?.count?.(reading))),
   );
-  api.write(orgRoutes.change, (writing, { body }) => changeOrganisation(writing, body, modules));
+  api.writeInParts(orgRoutes.change, ({ body }) => changeOrganisation(body, modules));
 }

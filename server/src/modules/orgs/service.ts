@@ -1,17 +1,15 @@
 import { mergeEdit } from '@gig/core/edits';
 import { moduleNames, type Organisation, type OrganisationChanges } from '@gig/core/orgs/schemas';
 import { orgChanged } from '../../platform/events/announcements.ts';
-import type { Caller, Writing } from '../../platform/http/context.ts';
+import { UNFINISHED, type Caller, type NextPart, type Writing } from '../../platform/http/context.ts';
 import type { Modules } from '../../platform/module.ts';
 import { readOrganisationRow, toOrganisation } from './queries.ts';
 import { rememberFormerZone } from './zones.ts';
 
-export async function changeOrganisation(
-  writing: Writing,
+async function storeChanges(
+  { db, caller, now, announce }: Writing,
   edit: OrganisationChanges,
-  modules: Modules,
 ): Promise<Organisation> {
-  const { db, caller, now, announce } = writing;
   const row = await readOrganisationRow(db, caller.organisation.id);
   const { modules: switches = {}, ...settings } = mergeEdit(row, edit);
   const offSince = JSON.parse(row.modulesOffSince) as Caller['modulesOffSince'];
@@ -22,8 +20,18 @@ export async function changeOrganisation(
   const changes = { ...settings, modulesOffSince: JSON.stringify(offSince) };
   await db.updateTable('organisations').set(changes).where('id', '=', row.id).execute();
   if (settings.timeZone) await rememberFormerZone(db, row.id, row.timeZone);
-  if (Object.values(switches).includes(false))
-    for (const module of modules) await module.afterSwitchingOff?.(writing, modules);
   announce(orgChanged(row.id));
   return toOrganisation({ ...row, ...changes });
+}
+
+/** The first part stores the change. Any others close what was under way in a module that it switched off. */
+export function changeOrganisation(edit: OrganisationChanges, modules: Modules): NextPart<Organisation> {
+  const switchesOff = Object.values(edit.modules ?? {}).includes(false);
+  let changed: Organisation | undefined;
+  return async (writing) => {
+    changed ??= await storeChanges(writing, edit);
+    if (switchesOff)
+      for (const module of modules) if (await module.afterSwitchingOff?.(writing, modules)) return UNFINISHED;
+    return changed;
+  };
 }

@@ -14,8 +14,6 @@ import { readMembers } from './queries.ts';
 
 /** Keeps each write short, so that check-ins do not wait behind it. */
 const PEOPLE_PER_WRITE = 6;
-/** Whoever switches a module off should see that done at once, in all but a large organisation. */
-const PEOPLE_PER_REQUEST = 200;
 
 function isOff(module: string): Expression<SqlBool> {
   return sql`members."orgId" in (select id from organisations where "modulesOffSince" like ${`%"${module}"%`})`;
@@ -51,7 +49,7 @@ async function endOfLastDay({ db, caller, now }: Writing, { id, orgId }: Member)
   return end < now ? end : now;
 }
 
-/** Settles some people, and says whether there may be more. The timed job does those. */
+/** Settles some people, and says whether there may be more. */
 async function settleStranded(
   modules: Modules,
   transaction: Transaction,
@@ -60,8 +58,10 @@ async function settleStranded(
   actor?: Member,
 ): Promise<boolean> {
   const { db } = transaction;
-  const limit = actor ? PEOPLE_PER_REQUEST : PEOPLE_PER_WRITE;
-  const found = await selectStranded(db, modules).where('orgId', '=', orgId).limit(limit).execute();
+  const found = await selectStranded(db, modules)
+    .where('orgId', '=', orgId)
+    .limit(PEOPLE_PER_WRITE)
+    .execute();
   for (const person of await readMembers(
     db,
     orgId,
@@ -79,7 +79,7 @@ async function settleStranded(
       if (at && openWork?.closesWithModule) await openWork.close(writing, person, { at });
     }
   }
-  return found.length === limit;
+  return found.length === PEOPLE_PER_WRITE;
 }
 
 export function settleAfterSwitchingOff(writing: Writing, modules: Modules): Promise<boolean> {
