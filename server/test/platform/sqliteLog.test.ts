@@ -32,6 +32,19 @@ test('the log stays bounded while writes never pause', async (t) => {
   assert.ok(pagesOf('-wal') < 1.1 * LONGEST_LOG_PAGES, `It has ${pagesOf('-wal')} pages.`);
 });
 
+test('the log stays bounded while writes never pause and short reads come and go', async (t) => {
+  const { file, write, pagesOf } = await openScratch(t);
+  const reader = new Database(file, { readonly: true });
+  for (let pages = 0; pages < 1.5 * LONGEST_LOG_PAGES; pages += 6 * PAGES_PER_WRITE) {
+    reader.exec('begin; select count(*) from blobs');
+    for (const id of [1, 1, 1]) await write(id);
+    reader.exec('commit');
+    for (const id of [1, 1, 1]) await write(id);
+  }
+  reader.close();
+  assert.ok(pagesOf('-wal') < 1.2 * LONGEST_LOG_PAGES, `It has ${pagesOf('-wal')} pages.`);
+});
+
 test('the log is copied after the commits, and not past a reader, who keeps their view', async (t) => {
   const { file, write, pagesOf } = await openScratch(t);
   const reader = new Database(file, { readonly: true });

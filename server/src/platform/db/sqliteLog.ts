@@ -29,7 +29,7 @@ export class SqliteLog {
   private thread: Worker | undefined;
   private handle: Promise<FileHandle> | undefined;
   private copying: Promise<void> | undefined;
-  /** The log's length when a reader last kept it from being copied. Up to there, waiting would not have helped. */
+  /** The log's length when a long read last kept it from being copied. Up to there, waiting would not have helped. */
   private heldBackAt = 0;
 
   constructor(writer: Database.Database) {
@@ -91,8 +91,9 @@ export class SqliteLog {
     return log - this.heldBackAt >= LONGEST_LOG_PAGES;
   }
 
+  /** Short reads do not count. There is always another, so the log would never be found too long. */
   private note({ log, checkpointed }: Progress): void {
-    if (checkpointed < log) this.heldBackAt = log;
+    if (log - checkpointed >= LONG_LOG_PAGES) this.heldBackAt = log;
   }
 
   private async copyOnThread(copiedBefore: number): Promise<void> {
