@@ -21,6 +21,7 @@ async function openScratch(t) {
   const file = databaseFile(dataDir);
   return {
     file,
+    engine,
     pagesOf: (end) => statSync(file + end).size / PAGE_BYTES,
     write: (id) => run(sql`replace into blobs values (${id}, randomblob(${PAGES_PER_WRITE * PAGE_BYTES}))`),
   };
@@ -43,6 +44,27 @@ test('the log stays bounded while writes never pause and short reads come and go
   }
   reader.close();
   assert.ok(pagesOf('-wal') < 1.2 * LONGEST_LOG_PAGES, `It has ${pagesOf('-wal')} pages.`);
+});
+
+test('the log starts again while writes never pause and long reads follow each other with no gap', async (t) => {
+  const { file, engine, write, pagesOf } = await openScratch(t);
+  const reader = new Database(file, { readonly: true });
+  // However slow the machine, no pause runs out.
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  let isAsked = false;
+  for (let writes = 0; writes * PAGES_PER_WRITE < 5 * LONGEST_LOG_PAGES; writes += 1) {
+    if (writes % 20 === 0 && !isAsked) {
+      if (reader.inTransaction) reader.exec('commit');
+      isAsked = true;
+      void engine.readyForLongRead().then(() => {
+        isAsked = false;
+        if (reader.open) reader.exec('begin; select count(*) from blobs');
+      });
+    }
+    await write(1);
+  }
+  reader.close();
+  assert.ok(pagesOf('-wal') < 4.5 * LONGEST_LOG_PAGES, `It has ${pagesOf('-wal')} pages.`);
 });
 
 test('the log is copied after the commits, and not past a reader, who keeps their view', async (t) => {

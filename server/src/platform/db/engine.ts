@@ -36,6 +36,8 @@ export interface Engine {
   transact<Result>(lock: Lock, work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Rids the files of what deleted rows left in them. It holds nobody up, and gives false if others are in the way. */
   scrub(scrubbing?: Scrubbing): Promise<boolean>;
+  /** To be awaited before a read on another thread. */
+  readyForLongRead?(): Promise<void>;
   /** Only a database that several servers can share has one. */
   openRelay?(listener: RelayListener): Promise<Relay>;
   isTakenId(error: unknown): boolean;

@@ -131,6 +131,7 @@ export function openSqlite(dataDir: string): Engine {
         draining ??= drain();
       }),
     scrub: ({ signal } = {}) => scrubber.scrub(signal),
+    readyForLongRead: () => log.readyForLongRead(),
     // Within one organisation, a taken id may break `unique ("orgId", id)` before it breaks the primary key.
     isTakenId: (error) =>
       error instanceof Database.SqliteError && /^UNIQUE constraint failed: .*\.id$/.test(error.message),

@@ -11,6 +11,8 @@ const FEW_PAGES = 100;
 const LONG_LOG_PAGES = 4_000;
 /** From here, the writer is outrunning the thread, and waits until the log can start again. */
 export const LONGEST_LOG_PAGES = 12_000;
+/** The longest that long reads wait for it. A backup's read, which is not ours to hold, may take minutes. */
+const LONGEST_PAUSE_MS = 3_000;
 
 /** As SQLite gives it: the pages in the log, and how many of them are in the database file too. */
 interface Progress {
@@ -31,6 +33,7 @@ export class SqliteLog {
   private copying: Promise<void> | undefined;
   /** The log's length when a long read last kept it from being copied. Up to there, waiting would not have helped. */
   private heldBackAt = 0;
+  private lastPause: { logPages: number; over: PromiseWithResolvers<void> } | undefined;
 
   constructor(writer: Database.Database) {
     this.writer = writer;
@@ -44,6 +47,11 @@ export class SqliteLog {
     return (this.handle ??= open(this.writer.name, 'r+'));
   }
 
+  /** Long reads that follow each other with no gap would keep the log from ever starting again. */
+  async readyForLongRead(): Promise<void> {
+    await this.lastPause?.over.promise;
+  }
+
   /** To be called between commits. The next must wait for it. */
   async keepShort(): Promise<void> {
     if (this.writer.inTransaction) return;
@@ -53,6 +61,7 @@ export class SqliteLog {
       const progress = this.read();
       const { log, checkpointed } = progress;
       if (log < this.heldBackAt) this.heldBackAt = 0;
+      this.pauseLongReadsIfNeeded(log);
       const left = log - checkpointed;
       if (this.isOutrun(progress) || (log >= LONG_LOG_PAGES && left <= FEW_PAGES)) {
         this.note(this.checkpoint.get() as Progress);
@@ -89,6 +98,17 @@ export class SqliteLog {
 
   private isOutrun({ log }: Progress): boolean {
     return log - this.heldBackAt >= LONGEST_LOG_PAGES;
+  }
+
+  /** If a pause did not help, the next comes when the log has doubled. */
+  private pauseLongReadsIfNeeded(logPages: number): void {
+    if (this.lastPause && logPages < this.lastPause.logPages) {
+      this.lastPause.over.resolve();
+      this.lastPause = undefined;
+    }
+    if (logPages < 2 * (this.lastPause?.logPages ?? LONGEST_LOG_PAGES)) return;
+    this.lastPause = { logPages, over: Promise.withResolvers() };
+    setTimeout(this.lastPause.over.resolve, LONGEST_PAUSE_MS).unref();
   }
 
   /** Short reads do not count. There is always another, so the log would never be found too long. */

@@ -23,6 +23,7 @@ export interface Store {
   /** All or nothing, and on disk when it resolves. The work must wait for nothing but its own queries. */
   write<Result>(lock: Lock, work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   scrub: Engine['scrub'];
+  readyForLongRead: Engine['readyForLongRead'];
   onAnnouncement(listener: (announcement: Announcement) => void): void;
   /** Announcements from other servers may have been missed. */
   onGap(listener: () => void): void;
@@ -73,6 +74,7 @@ export async function openStore(
       return result;
     },
     scrub: engine.scrub,
+    readyForLongRead: engine.readyForLongRead,
     onAnnouncement: (listener) => void committed.on('announcement', listener),
     onGap: (listener) => void committed.on('gap', listener),
     async close() {

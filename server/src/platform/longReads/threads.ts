@@ -93,6 +93,7 @@ export class LongReads {
     const orgId = caller.organisation.id;
     stepAside();
     return this.threadsOf.run(orgId, async () => {
+      await this.services.store.readyForLongRead?.();
       if (reply.raw.destroyed) throw new Refusal('server_error', commonServerMessages.clientGone);
       // Answers may have piled up unsent while this waited. A file that has begun is finished.
       if (!reply.raw.headersSent) this.backlog.requireRoom(orgId);
