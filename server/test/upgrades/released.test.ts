@@ -25,6 +25,8 @@ const DIGESTS = {
   '016-erasure': { sqlite: 'f47debaa793843a9', postgres: '786a9a5bed58c059' },
   '017-limits': { sqlite: 'b7a470784da95b58', postgres: 'ae41153c3ed096dd' },
   '018-clocks': { sqlite: '21528b489223e798', postgres: '0e6e10206a8ee01f' },
+  '019-short-scans': { sqlite: 'a543e7e5dcb16321', postgres: '02aa28df03d24a9a' },
+  '020-indexes': { sqlite: 'd3ae519ad499761c', postgres: '76298aef3af6fadf' },
 };
 
 test('each released migration gives the schema that it gave then', async (t) => {
