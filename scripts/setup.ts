@@ -53,7 +53,7 @@ export function install(): Promise<void> {
   return whenChanged(['package-lock.json'], 'node_modules/.installed', () =>
     step(
       'Installing packages (about a minute)',
-      'npm ci --include=dev --no-audit --no-fund --loglevel=error',
+      'npm ci --include=dev --no-audit --no-fund --no-audit --no-fund --loglevel=error',
     ),
   );
 }

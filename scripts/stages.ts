@@ -7,18 +7,26 @@ export const groups = ['checks', 'browser', 'phones', 'system'] as const;
 export type Group = (typeof groups)[number];
 
 const API_PARTS = 4;
+/** The share of a core that a stage uses when its tests wait for commands, disks and timeouts. */
+const WAITS_OFTEN = 0.65;
 const NODE_TEST = 'node --test --test-reporter=spec --test-concurrency=1 --test-timeout=1800000';
 
+/** These open SQLite or no database, whatever `TEST_DATABASE_URL` says. */
+const NOT_ON_POSTGRES = /(shape\.node|files\.node|imports|plans|sqliteLog|statistics)\.test\.ts$/;
+
 /** Deals the test files out among a few processes. */
-function apiParts(title: string, settings?: Stage['settings']): Stage[] {
-  const files = globSync(['server/test/**/*.test.ts', 'app/test/**/*.node.test.ts'], { cwd: root }).sort();
+function apiParts(title: string, postgresUrl?: string): Stage[] {
+  const files = globSync(['server/test/**/*.test.ts', 'app/test/**/*.node.test.ts'], { cwd: root })
+    .filter((file) => !postgresUrl || !NOT_ON_POSTGRES.test(file))
+    .sort();
   return Array.from({ length: API_PARTS }, (_, part) => ({
     title: `${title}, part ${part + 1} of ${API_PARTS}`,
     command: [
       'node --test-reporter=spec server/test/support/together.ts',
       ...files.filter((_, place) => place % API_PARTS === part),
     ].join(' '),
-    settings,
+    cores: WAITS_OFTEN,
+    settings: postgresUrl ? { TEST_DATABASE_URL: postgresUrl } : undefined,
   }));
 }
 
@@ -50,12 +58,13 @@ export function stagesOf(wanted: readonly Group[], postgresUrl = ''): Stage[] {
     [['browser'], { title: 'Browser', command: `playwright test --workers ${cores}`, cores, needs: webApp }],
     [['checks'], screens('ios'), screens('android')],
     [['phones'], phoneBundle('ios'), phoneBundle('android')],
-    [['system'], ...apiParts('API on PostgreSQL', { TEST_DATABASE_URL: postgresUrl })],
+    [['system'], ...apiParts('API on PostgreSQL', postgresUrl)],
     [
       ['system'],
       {
         title: 'Two servers, a full disk, package, phones',
         command: `${NODE_TEST} "system/*.test.ts"`,
+        cores: WAITS_OFTEN,
         needs: webApp,
       },
     ],

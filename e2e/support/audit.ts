@@ -56,6 +56,10 @@ export async function walk(page, [name, ...deeper], place, themes = THEMES) {
   const opener = await button(before.length > 0 ? sheets(page).last() : page, name)
     .first()
     .elementHandle();
+  // For a moment after a guarded press, the next is taken for the second tap of a double one.
+  await expect
+    .poll(() => opener.evaluate((control) => getComputedStyle(control).pointerEvents))
+    .not.toBe('none');
   await opener.press('Enter');
   await expect.poll(titles).not.toEqual(before);
   await expect(focused(sheets(page).last())).toHaveCount(1);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUIDv7 } from 'node:crypto';
 import { test } from 'node:test';
+import { blankRecord } from '@gig/core/attendance/punches';
 import { flagNames, warningNames } from '@gig/core/attendance/schemas';
 import { asOf, isFlagged, joinWarnings, openRange, withFlags } from '@gig/core/attendance/standing';
 import { hasRole, mayDecideFor, maySee } from '@gig/core/permissions';
@@ -43,20 +44,15 @@ const plans = upTo(
 );
 
 /** Gives the records as core says that they stand now. */
-async function store(db, { orgId, personAt, branchAt }, drawn) {
+async function store(db, { organisation, personAt, branchAt }, drawn) {
   const records = [];
   for (const { person, branch, inAt, end, flags, warnings, needsReview } of drawn) {
     const memberId = personAt(person).id;
     if (end === 'open' && records.some((other) => other.memberId === memberId && other.status === 'open'))
       continue;
     records.push({
-      id: randomUUIDv7(),
-      orgId,
-      memberId,
+      ...blankRecord(randomUUIDv7(), { member: personAt(person), organisation }, undefined, inAt),
       branchId: branchAt(branch),
-      day: dayIn(inAt, ZONE),
-      timeZone: ZONE,
-      inAt,
       outAt: end === 'checkedOut' ? plusMs(inAt, 60_000) : null,
       status: end === 'open' ? 'open' : 'closed',
       flags: withFlags(flags, { no_checkout: end === 'forgotten' || end === 'voided' }),
