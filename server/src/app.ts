@@ -8,6 +8,7 @@ import { serveHealth } from './platform/http/health.ts';
 import { serveOpenApi } from './platform/http/openapi.ts';
 import { proxyTrust } from './platform/http/proxies.ts';
 import { serveWebApp } from './platform/http/web.ts';
+import { loadMailer } from './platform/mail.ts';
 import type { Services } from './platform/services.ts';
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -36,6 +37,7 @@ export async function buildApi(services: Services): Promise<Api> {
   guardAnswers(app, services.settings);
   await serveOpenApi(app);
   await serveWebApp(app, services.settings);
+  await loadMailer();
 
   const api = new Api(app, services, identity, THREAD_ENTRY);
   serveHealth(api);

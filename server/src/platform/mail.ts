@@ -65,9 +65,13 @@ function fileEnding(address: string): string {
   return `-${hash('sha256', address).slice(0, 16)}.eml`;
 }
 
+/** The server calls this as it starts, so that no punch waits for it. The reading threads never do. */
+export function loadMailer(): Promise<typeof import('nodemailer')> {
+  return import('nodemailer');
+}
+
 export async function sendMail(settings: Settings, { to, lines, ...mail }: Mail): Promise<void> {
-  // Not at the top, where each reading thread would load it too.
-  const { createTransport } = await import('nodemailer');
+  const { createTransport } = await loadMailer();
   // Left unencoded, so that a link can be copied straight out of a mail file.
   const raw = ['Content-Type: text/plain; charset=us-ascii', '', ...lines].join('\r\n');
   const message = { ...mail, to: { name: '', address: to }, text: { raw } };
