@@ -92,6 +92,8 @@ export async function followEdit(
       await editAsItStands(writing, task, { ...(waits && editForOccurrence(task, before, edit)), ...move });
     }
   }
+  // The last part also makes new rounds, so it must have room for them.
+  if (editedIds.size >= most) return false;
   // They take their new names in the write that saves the series, so that no second round is made for either time.
   for (const { task, slot } of moved) await setSlot(writing, task, slot);
   return true;
