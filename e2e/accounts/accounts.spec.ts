@@ -220,6 +220,8 @@ mailing(
     const later = await signUp(server);
     const waysToLeaveIt = [
       async (page) => {
+        // A font that is still on its way would time out.
+        await page.evaluate(() => document.fonts.ready.then(() => undefined));
         await page.clock.fastForward('16:00');
         await button(page, 'I already have an account').click();
       },

@@ -34,9 +34,10 @@ function fieldsOf(route) {
     isId: true,
     types: [],
   }));
+  // Without the schemas' names, which would turn their fields into references.
   const declared = ['query', 'body']
     .filter((part) => route[part])
-    .flatMap((part) => fieldsIn(z.toJSONSchema(route[part], { io: 'input' }), part));
+    .flatMap((part) => fieldsIn(z.toJSONSchema(route[part], { io: 'input', metadata: z.registry() }), part));
   return [...params, ...declared].filter(({ path }) => path !== 'query');
 }
 
