@@ -1,6 +1,7 @@
 export const eventTypes = [
   'task.updated',
   'attendance.changed',
+  'schedule.changed',
   'time.changed',
   'leave.changed',
   'org.changed',

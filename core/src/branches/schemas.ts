@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { seen } from '../edits.ts';
 import { clockTime, id, ids, pageQuery, requiredText, text } from '../fields.ts';
 import { commonMessages } from '../messages.ts';
+import { timeZone } from '../orgs/schemas.ts';
 import { saying } from '../wording.ts';
 import { branchesMessages } from './messages.ts';
 
@@ -34,6 +35,7 @@ export const branch = z.object({
   radiusM: z.int(),
   managerIds: z.array(id),
   shiftStart: z.string().nullable(),
+  timeZone: z.string().nullable().describe('Null follows the organisation’s'),
   archived: z.boolean(),
 });
 export type Branch = z.output<typeof branch>;
@@ -46,9 +48,10 @@ export const branchFields = z.object({
   radiusM,
   managerIds: ids,
   shiftStart: clockTime.nullable(),
+  timeZone: timeZone.nullable(),
 });
 
-export const newBranch = branchFields.partial({ managerIds: true, shiftStart: true }).extend({
+export const newBranch = branchFields.partial({ managerIds: true, shiftStart: true, timeZone: true }).extend({
   id: id.optional(),
   address: branchFields.shape.address.default(''),
   radiusM: radiusM.default(DEFAULT_RADIUS_M),

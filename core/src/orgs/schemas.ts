@@ -37,7 +37,7 @@ export type Organisation = z.output<typeof organisation>;
 
 const name = requiredText(120, orgsMessages.enterName);
 
-const timeZone = z
+export const timeZone = z
   .string()
   .max(64)
   .overwrite((typed) => knownZone(typed) ?? typed)

@@ -10,6 +10,7 @@ const typed = {
   lng: '0',
   radiusM: '150',
   shiftStart: '',
+  timeZone: null,
   managerIds: [],
 };
 

@@ -19,6 +19,8 @@ import limits from './017-limits.ts';
 import clocks from './018-clocks.ts';
 import shortScans from './019-short-scans.ts';
 import indexes from './020-indexes.ts';
+import shifts from './021-shifts.ts';
+import branchZones from './022-branch-zones.ts';
 
 /**
  * In order. A released migration never changes: add another. So that live code cannot change one either, it imports no
@@ -45,4 +47,6 @@ export const migrations: Migrations = {
   '018-clocks': clocks,
   '019-short-scans': shortScans,
   '020-indexes': indexes,
+  '021-shifts': shifts,
+  '022-branch-zones': branchZones,
 };

@@ -2,6 +2,7 @@ import type { Modules } from '../platform/module.ts';
 import { accountsModule } from './accounts/index.ts';
 import { attendanceModule } from './attendance/index.ts';
 import { branchesModule } from './branches/index.ts';
+import { calendarModule } from './calendar/index.ts';
 import { deletionModule } from './deletion/index.ts';
 import { homeModule } from './home/index.ts';
 import { joiningModule } from './joining/index.ts';
@@ -23,6 +24,7 @@ export const modules: Modules = [
   branchesModule,
   joiningModule,
   noticesModule,
+  calendarModule,
   leaveModule,
   attendanceModule,
   tasksModule,

@@ -7,25 +7,25 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
 import { PickerField } from '../../components/form/fields';
 import type { Form } from '../../components/form/useForm';
+import { cityOf } from '../../locales/zones';
 import { useAccountApi } from '../../services/api/useAccountApi';
 import { useNow } from '../../services/clock';
 import { explain } from '../../services/api/http';
 
-export function cityOf(zone: string): string {
-  return zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ');
-}
-
 /** Searched by city, country or the name of the clock. The time beneath lets the person check their choice. */
-export function ZoneField<Typed extends { timeZone: string }>({
+export function ZoneField<Typed extends { timeZone: string | null }>({
   form,
   help,
+  inherited,
 }: {
   form: Form<Typed>;
   help: string;
+  /** Lets the field be empty, and says what holds then. */
+  inherited?: { zone: string; label: string };
 }): ReactElement {
   const { t } = useTranslation();
   const name = 'timeZone' as Path<Typed>;
-  const zone = useWatch({ control: form.control, name }) as string;
+  const zone = (useWatch({ control: form.control, name }) ?? inherited?.zone) as string;
   const [firstZone] = useState(zone);
   const now = useNow();
   const { data, error, retry } = useAccountApi(orgRoutes.zones);
@@ -48,6 +48,7 @@ export function ZoneField<Typed extends { timeZone: string }>({
         name={name}
         label={t('accounts.create.timeZone')}
         help={`${t('accounts.create.timeThere', { time })} ${help}`}
+        noneLabel={inherited?.label}
         options={[first, ...listed.filter(({ isFirst }) => !isFirst)]}
       />
       {error && !data && (

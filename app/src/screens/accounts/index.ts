@@ -1,4 +1,4 @@
 export { NameField } from './NameField';
 export { OrganisationRow } from './OrganisationRow';
 export { SignOutButton } from './SignOutButton';
-export { cityOf, ZoneField } from './ZoneField';
+export { ZoneField } from './ZoneField';

@@ -17,6 +17,7 @@ import { useOpenInvites } from '../../services/people/invites';
 import { useMembers } from '../../services/people/people';
 import { usePersonLabels } from '../../services/people/personLabels';
 import { useMembership } from '../../stores/session';
+import { ZoneField } from '../accounts';
 import { FenceFields } from './FenceFields';
 
 function toTyped(branch: Branch | undefined): TypedBranch {
@@ -27,6 +28,7 @@ function toTyped(branch: Branch | undefined): TypedBranch {
     lng: String(branch?.lng ?? ''),
     radiusM: String(branch?.radiusM ?? DEFAULT_RADIUS_M),
     shiftStart: branch?.shiftStart ?? '',
+    timeZone: branch?.timeZone ?? null,
     managerIds: branch?.managerIds ?? [],
     placeEverybody: true,
   };
@@ -103,6 +105,7 @@ export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () 
     pin: { label: t('branches.pin'), show: (pin) => `${pin?.lat}, ${pin?.lng}` },
     radiusM: { label: t('branches.radius') },
     shiftStart: { label: t('branches.shiftStart') },
+    timeZone: { label: t('accounts.create.timeZone') },
   });
   const form = useForm(branchForm, toTyped(opened), async ({ placeEverybody, lat, lng, ...fields }) => {
     await (opened
@@ -142,6 +145,11 @@ export function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () 
       <TextField form={form} name="address" label={t('branches.address')} help={t('branches.addressHelp')} />
       <FenceFields form={form} />
       {membership.organisation.modules.attendance && <ShiftStartField form={form} />}
+      <ZoneField
+        form={form}
+        help={t('branches.zoneHelp')}
+        inherited={{ zone: membership.organisation.timeZone, label: t('branches.sameZone') }}
+      />
       {isFirst && hasCrew && (
         <ToggleField
           form={form}

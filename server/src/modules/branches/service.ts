@@ -7,6 +7,7 @@ import { hasRole, oversees } from '@gig/core/permissions';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import type { Modules } from '../../platform/module.ts';
+import { rememberZone } from '../orgs/index.ts';
 import {
   addToBranch,
   listAwaitingBranch,
@@ -59,8 +60,9 @@ export async function addBranch(
   if (placeEverybody && isFirst) awaiting.push(...(await listOwnerIds(db, orgId)));
   await db
     .insertInto('branches')
-    .values({ shiftStart: null, ...fields, id, orgId, archived: 0 })
+    .values({ shiftStart: null, timeZone: null, ...fields, id, orgId, archived: 0 })
     .execute();
+  if (fields.timeZone) await rememberZone(db, orgId, fields.timeZone);
   const ownIds = hasRole(caller, 'owner') ? [] : [caller.member.id];
   await addManagers(writing, id, ownIds);
   await changeManagers(writing, await readOpenBranch(writing, id), [...new Set([...ownIds, ...managerIds])]);
@@ -88,6 +90,7 @@ export async function changeBranch(writing: Writing, branchId: string, edit: Bra
     .set({ name: branch.name, ...fields, ...pin })
     .where('id', '=', branchId)
     .execute();
+  if (fields.timeZone) await rememberZone(writing.db, branch.orgId, fields.timeZone);
   writing.announce(orgChanged(branch.orgId));
   return readOpenBranch(writing, branchId);
 }

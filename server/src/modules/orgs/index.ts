@@ -6,4 +6,4 @@ export const orgsModule: Module = { routes: serveOrgs };
 
 export { readOrganisationRow, toOrganisation } from './queries.ts';
 export type { OrganisationRow } from './tables.ts';
-export { readClockRules } from './zones.ts';
+export { readClockRules, rememberZone } from './zones.ts';

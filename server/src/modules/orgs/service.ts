@@ -4,7 +4,7 @@ import { orgChanged } from '../../platform/events/announcements.ts';
 import { UNFINISHED, type Caller, type NextPart, type Writing } from '../../platform/http/context.ts';
 import type { Modules } from '../../platform/module.ts';
 import { readOrganisationRow, toOrganisation } from './queries.ts';
-import { rememberFormerZone } from './zones.ts';
+import { rememberZone } from './zones.ts';
 
 async function storeChanges(
   { db, caller, now, announce }: Writing,
@@ -19,7 +19,7 @@ async function storeChanges(
   }
   const changes = { ...settings, modulesOffSince: JSON.stringify(offSince) };
   await db.updateTable('organisations').set(changes).where('id', '=', row.id).execute();
-  if (settings.timeZone) await rememberFormerZone(db, row.id, row.timeZone);
+  if (settings.timeZone) await rememberZone(db, row.id, row.timeZone);
   announce(orgChanged(row.id));
   return toOrganisation({ ...row, ...changes });
 }

@@ -64,8 +64,8 @@ export async function listZones(now: Instant): Promise<ZoneChoice[]> {
   }));
 }
 
-/** Records keep the zone that they were made in, so the app still needs its rules. */
-export async function rememberFormerZone(db: Db, orgId: string, timeZone: string): Promise<void> {
+/** For a branch's zone, and the organisation's former one. Records keep theirs for ever, so the app needs its rules. */
+export async function rememberZone(db: Db, orgId: string, timeZone: string): Promise<void> {
   await db
     .insertInto('formerZones')
     .values({ orgId, timeZone })

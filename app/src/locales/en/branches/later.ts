@@ -18,6 +18,8 @@ export const branches = {
   shiftStartHelp: 'Optional. A first check-in over {{grace}} min after it is marked late.',
   clearShiftStart: 'Remove shift start',
   shiftFact: 'Starts {{time}}',
+  sameZone: 'Same as the organisation',
+  zoneHelp: 'Its shifts, check-ins and hours follow that clock.',
   managers: 'Managers',
   noManagers: 'No manager',
   managersHelp: 'They see this branch’s people and records. Owners see every branch.',

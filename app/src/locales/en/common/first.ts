@@ -32,6 +32,7 @@ export const common = {
   withCount: '{{label}}, {{figure}}',
   hours: '{{hours}} h',
   // A length of time never breaks across lines.
+  zoneTime: '{{city}} time',
   minutes: '{{minutes}}\u00a0min',
   hoursAndMinutes: '{{hours}}\u00a0h\u00a0{{minutes}}\u00a0min',
   timePattern: 'HH:MM',

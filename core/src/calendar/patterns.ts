@@ -1,0 +1,89 @@
+import { daysBetween, eachDay, plusDays, type Day } from '../days.ts';
+import type { DayRange } from '../fields.ts';
+import { scheduledAt } from '../zone.ts';
+import type { PatternGap, PlannedShift, ShiftPattern, ShiftTimes } from './shifts.ts';
+
+// A pattern's shifts are never stored, so dates that nobody looks at cost nothing. Each still has a lasting id: the
+// pattern's, with the number of its date in the last four digits.
+
+const DAY_ZERO = '1999-01-01';
+const STEM_LENGTH = 32;
+
+/** Makes a new UUID fit to be a pattern's id. Given the id of one of its shifts, it gives the pattern's. */
+export function toPatternId(uuid: string): string {
+  return `${uuid.slice(0, STEM_LENGTH)}0000`;
+}
+
+function dateDigits(day: Day): string {
+  return daysBetween(DAY_ZERO, day).toString(16).padStart(4, '0');
+}
+
+export function patternShiftId(patternId: string, day: Day): string {
+  return patternId.slice(0, STEM_LENGTH) + dateDigits(day);
+}
+
+/** The date that a pattern made this shift for. */
+export function patternDayOf(shiftId: string): Day {
+  return plusDays(DAY_ZERO, parseInt(shiftId.slice(STEM_LENGTH), 16));
+}
+
+export function patternCovers(
+  { fromDate, toDate }: Pick<ShiftPattern, 'fromDate' | 'toDate'>,
+  day: Day,
+): boolean {
+  return fromDate <= day && (toDate === null || day <= toDate);
+}
+
+/** The clock's times hold, so a night in which the clocks change is an hour shorter or longer. */
+export function placeTimes(
+  { start, end }: Pick<ShiftTimes, 'start' | 'end'>,
+  day: Day,
+  zone: string,
+): Pick<PlannedShift, 'start' | 'end'> {
+  return {
+    start: scheduledAt(day, start, zone),
+    end: scheduledAt(end > start ? day : plusDays(day, 1), end, zone),
+  };
+}
+
+/** The shifts that these patterns make in a range. */
+export function patternShifts(
+  patterns: readonly ShiftPattern[],
+  gaps: readonly PatternGap[],
+  { from, to }: DayRange,
+): PlannedShift[] {
+  if (patterns.length === 0) return [];
+  const dates = eachDay(from, to).map((day) => ({ day, digits: dateDigits(day) }));
+  const skipped = new Set(gaps.map(({ patternId, day }) => patternShiftId(patternId, day)));
+  // A team shares a few times, and placing one on the clock is the costly part.
+  const placed = new Map<string, Pick<PlannedShift, 'start' | 'end'>>();
+  const shifts: PlannedShift[] = [];
+  for (const pattern of patterns) {
+    const { id: patternId, memberId, branchId, timeZone, cycle } = pattern;
+    const daysBefore = daysBetween(pattern.fromDate, from);
+    dates.forEach(({ day, digits }, index) => {
+      const times = patternCovers(pattern, day) && cycle[(daysBefore + index) % cycle.length];
+      const id = patternId.slice(0, STEM_LENGTH) + digits;
+      if (!times || skipped.has(id)) return;
+      const key = day + times.start + times.end + timeZone;
+      const span = placed.get(key) ?? placeTimes(times, day, timeZone);
+      placed.set(key, span);
+      // An hour that the clocks skip can be all of a short shift.
+      if (span.end <= span.start) return;
+      const { breakMin, templateId = null } = times;
+      shifts.push({
+        id,
+        memberId,
+        branchId,
+        day,
+        timeZone,
+        ...span,
+        breakMin,
+        published: true,
+        templateId,
+        patternId,
+      });
+    });
+  }
+  return shifts;
+}

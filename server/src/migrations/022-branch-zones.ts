@@ -1,0 +1,1 @@
+export default `alter table branches add column "timeZone" text;`;

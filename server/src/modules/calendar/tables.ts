@@ -1,0 +1,35 @@
+import type { PatternGap, PlannedShift, ShiftPattern } from '@gig/core/calendar/shifts';
+import type { ClockTime } from '@gig/core/zone';
+import type { Bit, JsonText } from '../../platform/db/columns.ts';
+
+export interface ShiftRow extends Omit<PlannedShift, 'published'> {
+  orgId: string;
+  published: Bit;
+}
+
+export interface PatternRow extends Omit<ShiftPattern, 'cycle'> {
+  orgId: string;
+  cycle: JsonText;
+}
+
+/** A branch's named shift, such as Night, and how many people it needs on which weekdays. */
+export interface ShiftTemplateRow {
+  id: string;
+  orgId: string;
+  branchId: string | null;
+  name: string;
+  start: ClockTime;
+  end: ClockTime;
+  breakMin: number;
+  weekdays: JsonText;
+  needed: number;
+}
+
+declare module '../../platform/db/schema.ts' {
+  interface Tables {
+    shifts: ShiftRow;
+    shiftPatterns: PatternRow;
+    patternGaps: PatternGap & { orgId: string };
+    shiftTemplates: ShiftTemplateRow;
+  }
+}
