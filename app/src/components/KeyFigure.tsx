@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { space } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
@@ -22,6 +22,17 @@ export function GridCell({ across, children }: PropsWithChildren<{ across?: numb
   );
 }
 
+const SmallAcross = createContext<number | undefined>(undefined);
+
+/** A `Grid` whose figures are drawn small, where they are not what the screen is for. */
+export function SmallFigures({ across, children }: PropsWithChildren<{ across: number }>): ReactElement {
+  return (
+    <SmallAcross value={across}>
+      <Grid>{children}</Grid>
+    </SmallAcross>
+  );
+}
+
 interface Props {
   icon: IconName;
   tone: Tone;
@@ -35,16 +46,23 @@ interface Props {
 /** Goes in a `Grid`. */
 export function KeyFigure({ icon, tone, figure, name, period, across, onPress }: Props): ReactElement {
   const label = [name, figure, period].filter(Boolean).join(', ');
+  const smallAcross = use(SmallAcross);
+  const look = smallAcross ? styles.small : styles.large;
   return (
-    <GridCell across={across}>
-      <Card press={onPress && { label, onPress }} style={{ flexGrow: 1 }} testID={`figure:${name}`}>
-        <IconSquare name={icon} tone={tone} size={34} />
-        <Column gap="none">
-          <Text variant="figure">{figure}</Text>
-          <Text variant="label">{name}</Text>
+    <GridCell across={across ?? smallAcross}>
+      <Card press={onPress && { label, onPress }} style={look} testID={`figure:${name}`}>
+        <IconSquare name={icon} tone={tone} size={smallAcross ? 28 : 34} />
+        <Column gap="none" grow={!!smallAcross}>
+          <Text variant={smallAcross ? 'rowTitle' : 'figure'}>{figure}</Text>
+          <Text variant={smallAcross ? 'chip' : 'label'}>{name}</Text>
           {!!period && <Text variant="secondary">{period}</Text>}
         </Column>
       </Card>
     </GridCell>
   );
 }
+
+const styles = StyleSheet.create({
+  large: { flexGrow: 1 },
+  small: { flexGrow: 1, flexDirection: 'row', gap: space.sm, padding: space.md },
+});

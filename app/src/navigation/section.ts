@@ -44,13 +44,15 @@ export interface HomeParts {
   role?: Role;
   /** Parts stand on Home in rising order. */
   order: number;
-  /** At the top. Shown before Home has loaded too, so that checking in never waits for it. */
+  /** Above all else: how things stand at the sites. */
+  Overview?: ComponentType;
+  /** The person's own day. Shown before Home has loaded too, so that checking in never waits for it. */
   Lead?: ComponentType;
-  /** `KeyFigure`s for the grid. */
+  /** `KeyFigure`s for the counters at the end. */
   Figures?: ComponentType;
   /** Rows of the "Needs action" card. Those that count zero are left out. */
   pendingActions?: (home: Home) => PendingAction[];
-  /** A `Section` under the figures. */
+  /** A `Section` under the leads. */
   List?: ComponentType;
 }
 

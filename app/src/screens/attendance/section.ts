@@ -1,7 +1,7 @@
 import type { AttendanceRecord } from '@gig/core/attendance/schemas';
 import type { Day } from '@gig/core/days';
 import type { Section } from '../../navigation/section';
-import { useOwnHistory } from '../../services/attendance/punches';
+import { useOwnHistory, type OwnAttendance } from '../../services/attendance/punches';
 import { attendanceHomeParts } from './homeParts';
 
 declare module '../../navigation/routes' {
@@ -16,6 +16,8 @@ declare module '../../components/Slot' {
   interface Slots {
     /** Under a record, and under the button that checks in. It is on Home too. */
     'attendance.underRecord': { record: AttendanceRecord | undefined };
+    /** At the foot of Home's card for checking in. */
+    'attendance.today': { own: OwnAttendance };
     /** Under the counts of the team's log. */
     'attendance.teamDay': { day: Day; branchId?: string };
   }

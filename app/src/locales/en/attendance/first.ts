@@ -11,7 +11,6 @@ export const attendance = {
     out: 'Checked out',
     since: 'Since {{time}} · {{elapsed}}',
     awayFrom: '{{distance}} from {{branch}}',
-    shiftStart: 'Your shift starts at {{time}}',
     prompt: 'Check in when you arrive',
     missed: 'No check-out on {{day}}. Tell your manager when you left.',
   },

@@ -1,10 +1,7 @@
 export const home = {
   title: 'Home',
-  morning: 'Good morning',
-  afternoon: 'Good afternoon',
-  evening: 'Good evening',
   atAGlance: 'At a glance',
   needsAction: 'Needs action',
-  goTo: 'Go to',
+  noModules: 'Attendance, tasks, time and leave are all off. An Owner can switch them on in Settings.',
   openSettings: 'Your settings',
 } as const;

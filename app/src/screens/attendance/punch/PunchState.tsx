@@ -13,11 +13,12 @@ import { formatDistance, formatTimes } from '../describe';
 import { RecordChips } from '../RecordChips';
 import { useBranchName } from '../useBranchName';
 
-export function PunchState({ own }: { own: OwnAttendance }): ReactElement {
+/** `slim` is one title and one line, for somebody whose own check-in is not what the screen is for. */
+export function PunchState({ own, slim }: { own: OwnAttendance; slim?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLocating = usePunchPhase() === 'locating';
-  const { open, latest, present, ownBranches, isKnown, now } = own;
+  const { open, latest, present, isKnown, now } = own;
   const today = dayIn(now, useZone());
 
   function describe(): string {
@@ -31,8 +32,7 @@ export function PunchState({ own }: { own: OwnAttendance }): ReactElement {
     if (present) return joinFacts(present.day !== today && formatDay(present.day), formatTimes(present));
     if (latest?.needsReview && !latest.outAt)
       return t('attendance.state.missed', { day: formatDay(latest.day) });
-    const time = ownBranches.length === 1 && ownBranches[0]?.shiftStart;
-    return time ? t('attendance.state.shiftStart', { time }) : t('attendance.state.prompt');
+    return slim ? '' : t('attendance.state.prompt');
   }
 
   const branch = useBranchName(open);
@@ -41,17 +41,18 @@ export function PunchState({ own }: { own: OwnAttendance }): ReactElement {
     branch &&
     open.inDistanceM !== null &&
     t('attendance.state.awayFrom', { distance: formatDistance(open.inDistanceM), branch });
+  const line = describe();
   const dot = { width: 12, height: 12, borderRadius: radius.round };
   return (
     <Column grow gap="xs" testID="punch-state">
-      <Text variant="section">{formatDay(today, 'long')}</Text>
+      {!slim && <Text variant="section">{formatDay(today, 'long')}</Text>}
       <Row>
         <View style={[dot, { backgroundColor: open ? colors.tones.success.ink : colors.inputBorder }]} />
-        <Text variant="heroTitle" aria-live="polite">
+        <Text variant={slim ? 'rowTitle' : 'heroTitle'} aria-live="polite">
           {t(`attendance.state.${open ? 'in' : present ? 'out' : isKnown ? 'none' : 'unknown'}`)}
         </Text>
       </Row>
-      <Text variant="secondary">{describe()}</Text>
+      {!!line && <Text variant="secondary">{line}</Text>}
       {!!miss && <Text variant="secondary">{miss}</Text>}
       {present && <RecordChips record={present} />}
     </Column>
