@@ -15,6 +15,8 @@ import { orgsServerMessages } from './orgs/serverMessages.ts';
 import { peopleMessages } from './people/messages.ts';
 import { peopleServerMessages } from './people/serverMessages.ts';
 import { reportsServerMessages } from './reports/serverMessages.ts';
+import { scheduleMessages } from './schedule/messages.ts';
+import { scheduleServerMessages } from './schedule/serverMessages.ts';
 import { commonServerMessages } from './serverMessages.ts';
 import { streamServerMessages } from './stream/serverMessages.ts';
 import { tasksMessages } from './tasks/messages.ts';
@@ -34,6 +36,7 @@ export const allMessages = {
   orgs: { ...orgsMessages, ...orgsServerMessages },
   people: { ...peopleMessages, ...peopleServerMessages },
   reports: reportsServerMessages,
+  schedule: { ...scheduleMessages, ...scheduleServerMessages },
   stream: streamServerMessages,
   tasks: { ...tasksMessages, ...tasksServerMessages },
   time: { ...timeMessages, ...timeServerMessages },

@@ -82,6 +82,7 @@ export function patternShifts(
         published: true,
         templateId,
         patternId,
+        coversId: null,
       });
     });
   }

@@ -16,6 +16,7 @@ export const plannedShift = z.object({
   published: z.boolean(),
   templateId: id.nullable().describe('The named shift that it was made from'),
   patternId: id.nullable().describe('The pattern that it is, or was, one of'),
+  coversId: id.nullable().describe('The shift of somebody absent that it stands in for'),
 });
 export type PlannedShift = z.output<typeof plannedShift>;
 

@@ -50,6 +50,7 @@ create table shifts (
   published integer not null,
   "templateId" text,
   "patternId" text,
+  "coversId" text,
   foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade,
   foreign key ("orgId", "branchId") references branches ("orgId", id) on delete cascade
 );
