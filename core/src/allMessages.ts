@@ -12,6 +12,8 @@ import { commonMessages } from './messages.ts';
 import { noticesMessages } from './notices/messages.ts';
 import { orgsMessages } from './orgs/messages.ts';
 import { orgsServerMessages } from './orgs/serverMessages.ts';
+import { payMessages } from './pay/messages.ts';
+import { payServerMessages } from './pay/serverMessages.ts';
 import { peopleMessages } from './people/messages.ts';
 import { peopleServerMessages } from './people/serverMessages.ts';
 import { reportsServerMessages } from './reports/serverMessages.ts';
@@ -34,6 +36,7 @@ export const allMessages = {
   leave: { ...leaveMessages, ...leaveServerMessages },
   notices: noticesMessages,
   orgs: { ...orgsMessages, ...orgsServerMessages },
+  pay: { ...payMessages, ...payServerMessages },
   people: { ...peopleMessages, ...peopleServerMessages },
   reports: reportsServerMessages,
   schedule: { ...scheduleMessages, ...scheduleServerMessages },

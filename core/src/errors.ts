@@ -20,6 +20,7 @@ export const statusOfCode = {
   branch_in_use: 409,
   last_owner: 409,
   restored: 409,
+  unsettled: 409,
   too_large: 413,
   mail_failed: 424,
   rate_limited: 429,

@@ -4,6 +4,7 @@ import { eventTypes } from '../events.ts';
 import { instant } from '../fields.ts';
 import { leaveHome } from '../leave/home.ts';
 import { noticesHome } from '../notices/home.ts';
+import { payHome } from '../pay/home.ts';
 import { setupHome } from '../people/home.ts';
 import { route } from '../route.ts';
 import { tasksHome } from '../tasks/home.ts';
@@ -14,6 +15,7 @@ export const home = z.object({
   attendance: attendanceHome.optional(),
   tasks: tasksHome.optional(),
   time: timeHome.optional(),
+  pay: payHome.optional(),
   leave: leaveHome.optional(),
   notices: noticesHome,
   setup: setupHome.optional(),

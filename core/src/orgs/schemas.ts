@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { seen } from '../edits.ts';
-import { id, instant, requiredText } from '../fields.ts';
+import { day, id, instant, requiredText } from '../fields.ts';
 import { commonMessages } from '../messages.ts';
 import { saying } from '../wording.ts';
 import { knownZone } from '../zone.ts';
 import { orgsMessages } from './messages.ts';
+import { payChanges, paySettings } from './paySettings.ts';
 
 export const moduleNames = ['tasks', 'attendance', 'time', 'leave', 'branches'] as const;
 export type ModuleName = (typeof moduleNames)[number];
@@ -31,6 +32,11 @@ export const organisation = z.object({
   seatLimit: z.int(),
   modules,
   lateGraceMin: z.int(),
+  pay: paySettings,
+  formerWeeks: z
+    .array(z.object({ through: day, startsOn: z.int() }))
+    .describe('Oldest first: weeks up to `through` began on another weekday, and stay as they were cut'),
+  closedThrough: day.nullable().describe('The last day of the last pay period that was closed'),
   createdAt: instant,
 });
 export type Organisation = z.output<typeof organisation>;
@@ -64,7 +70,7 @@ export const newOrganisation = z.object({ id: id.optional(), name, timeZone });
 export type NewOrganisation = z.output<typeof newOrganisation>;
 
 export const organisationChanges = z
-  .object({ name, timeZone, modules: modules.partial(), lateGraceMin, seen })
+  .object({ name, timeZone, modules: modules.partial(), lateGraceMin, pay: payChanges, seen })
   .partial();
 export type OrganisationChanges = z.output<typeof organisationChanges>;
 

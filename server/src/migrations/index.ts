@@ -21,6 +21,7 @@ import shortScans from './019-short-scans.ts';
 import indexes from './020-indexes.ts';
 import shifts from './021-shifts.ts';
 import branchZones from './022-branch-zones.ts';
+import pay from './029-pay.ts';
 
 /**
  * In order. A released migration never changes: add another. So that live code cannot change one either, it imports no
@@ -49,4 +50,5 @@ export const migrations: Migrations = {
   '020-indexes': indexes,
   '021-shifts': shifts,
   '022-branch-zones': branchZones,
+  '029-pay': pay,
 };

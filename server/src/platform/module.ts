@@ -1,4 +1,5 @@
 import type { Belonging } from '@gig/core/branches/serverMessages';
+import type { Day } from '@gig/core/days';
 import type { Home } from '@gig/core/home/routes';
 import type { Notice, NoticeTopic } from '@gig/core/notices/schemas';
 import type { ModuleName, Organisation, Running } from '@gig/core/orgs/schemas';
@@ -31,6 +32,7 @@ export interface Module {
   report?: ReportSection;
   noticeSubject?: NoticeSubject;
   openWork?: OpenWork;
+  storedWeeks?: StoredWeeks;
   belongingsOf?(reading: Reading, branchId: string): Belongings;
   personalData?: PersonalData;
   /** Called when any module is switched off, and again in a new write for as long as it says that more is left. */
@@ -81,6 +83,14 @@ export interface OpenWork {
   describe(reading: Reading, memberId: string): Promise<Partial<OpenThings>>;
   /** For whoever is about to switch the module off. */
   count?(reading: Reading): Promise<Partial<Running>>;
+}
+
+/** For a module that files its rows by week, when the week's first day changes. Both run in the write that changes it. */
+export interface StoredWeeks {
+  /** The last date whose week must stay as it is. It also leaves no more to recut than one short write can. */
+  lastKeptDay(reading: Reading): Promise<Day | null>;
+  /** Files anew what is dated after `through`, or everything. The caller's organisation has the new weeks. */
+  recut(writing: Writing, through: Day | null): Promise<void>;
 }
 
 export function switchedOn(modules: Modules, organisation: Organisation): Modules {

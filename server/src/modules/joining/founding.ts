@@ -28,6 +28,9 @@ export async function insertOrganisation(
     seatLimit: FREE_SEATS,
     modulesOffSince: '{}',
     lateGraceMin: DEFAULT_LATE_GRACE_MIN,
+    pay: '{}',
+    formerWeeks: '[]',
+    closedThrough: null,
     createdAt: now,
   };
   await db.insertInto('organisations').values(row).execute();

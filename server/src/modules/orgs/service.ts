@@ -1,23 +1,27 @@
 import { mergeEdit } from '@gig/core/edits';
+import { mergePay } from '@gig/core/orgs/paySettings';
 import { moduleNames, type Organisation, type OrganisationChanges } from '@gig/core/orgs/schemas';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { UNFINISHED, type Caller, type NextPart, type Writing } from '../../platform/http/context.ts';
 import type { Modules } from '../../platform/module.ts';
+import { changePay } from './paySettings.ts';
 import { readOrganisationRow, toOrganisation } from './queries.ts';
 import { rememberZone } from './zones.ts';
 
 async function storeChanges(
-  { db, caller, now, announce }: Writing,
+  writing: Writing,
   edit: OrganisationChanges,
+  modules: Modules,
 ): Promise<Organisation> {
+  const { db, caller, now, announce } = writing;
   const row = await readOrganisationRow(db, caller.organisation.id);
-  const { modules: switches = {}, ...settings } = mergeEdit(row, edit);
+  const { modules: switches = {}, pay, ...settings } = mergeEdit({ ...row, pay: caller.organisation.pay }, edit, { pay: mergePay });
   const offSince = JSON.parse(row.modulesOffSince) as Caller['modulesOffSince'];
   for (const name of moduleNames) {
     if (switches[name] === true) delete offSince[name];
     if (switches[name] === false) offSince[name] ??= now;
   }
-  const changes = { ...settings, modulesOffSince: JSON.stringify(offSince) };
+  const changes = { ...settings, ...(pay && (await changePay(writing, pay, modules))), modulesOffSince: JSON.stringify(offSince) };
   await db.updateTable('organisations').set(changes).where('id', '=', row.id).execute();
   if (settings.timeZone) await rememberZone(db, row.id, row.timeZone);
   announce(orgChanged(row.id));
@@ -29,7 +33,7 @@ export function changeOrganisation(edit: OrganisationChanges, modules: Modules):
   const switchesOff = Object.values(edit.modules ?? {}).includes(false);
   let changed: Organisation | undefined;
   return async (writing) => {
-    changed ??= await storeChanges(writing, edit);
+    changed ??= await storeChanges(writing, edit, modules);
     if (switchesOff)
       for (const module of modules) if (await module.afterSwitchingOff?.(writing, modules)) return UNFINISHED;
     return changed;

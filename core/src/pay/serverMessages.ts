@@ -1,0 +1,12 @@
+import { defineMessages } from '../wording.ts';
+
+type Dates = { from: string; to: string };
+
+export const payServerMessages = defineMessages('pay', {
+  notAPeriod: ({ from, to }: Dates) => `Choose one pay period, such as ${from} to ${to}.`,
+  notBegun: 'This period has not begun.',
+  notEnded: 'This period has not ended. Wait, or carry its remaining days forward.',
+  closeEarlier: ({ from, to }: Dates) => `Close ${from} to ${to} first, as it has approved hours.`,
+  unsettled: 'This period has exceptions. Settle them, or carry them forward.',
+  moreThanShown: 'More records have arrived. Look at them before you waive them.',
+});
