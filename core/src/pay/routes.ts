@@ -94,7 +94,8 @@ export const payRoutes = {
     ...ending,
     id: 'startPayroll',
     path: '/orgs/:org/payroll/start',
-    summary: 'Take all that is approved before a period as paid elsewhere. What is approved later adjusts that period',
+    summary:
+      'Take all that is approved before a period as paid elsewhere. What is approved later adjusts that period',
     body: payStart,
     response: payPeriods,
   }),

@@ -31,7 +31,9 @@ export const payrollRow = payMinutes.extend({
   payrollNumber: z.string().nullable(),
   homeBranchId: id.nullable(),
   hasLeft: z.boolean(),
-  unapprovedMinutes: z.int().describe('Drafts and submitted hours of these dates, which are in no other figure'),
+  unapprovedMinutes: z
+    .int()
+    .describe('Drafts and submitted hours of these dates, which are in no other figure'),
   holidayMinutes: z.int().describe('How many of the regular, overtime and double minutes were on a holiday'),
   leaveDays: z.number(),
   leaveByType: daysByType,
@@ -80,7 +82,14 @@ export const payException = exceptionRef.extend({
   punchedMinutes: z.int().describe('From check-in to check-out: of the record, the day or the week'),
   records: z
     .array(
-      attendanceRecord.pick({ id: true, branchId: true, timeZone: true, inAt: true, outAt: true, voided: true }),
+      attendanceRecord.pick({
+        id: true,
+        branchId: true,
+        timeZone: true,
+        inAt: true,
+        outAt: true,
+        voided: true,
+      }),
     )
     .describe('For `no_hours`, `no_checkout` and `differs`'),
   entries: z
@@ -118,7 +127,9 @@ export type PayPeriod = z.output<typeof payPeriod>;
 
 export const payPeriods = z.object({
   items: z.array(payPeriod).describe('Newest first, from today’s'),
-  next: payPeriod.describe('The one to run: the first that is open, or with none closed the last that has ended'),
+  next: payPeriod.describe(
+    'The one to run: the first that is open, or with none closed the last that has ended',
+  ),
 });
 export type PayPeriods = z.output<typeof payPeriods>;
 
@@ -131,7 +142,9 @@ export const payroll = payPeriod.extend({
       `All up to \`to\`, however old; none for closed dates, whose exceptions are in the next open period. At most ${MAX_EXCEPTIONS_LISTED} of a kind, with weeks that match last`,
     ),
   exceptionCounts: z.partialRecord(z.enum(exceptionKinds), z.int()),
-  matching: z.object({ weeks: z.int(), minutes: z.int() }).describe('What approving all that match would approve'),
+  matching: z
+    .object({ weeks: z.int(), minutes: z.int() })
+    .describe('What approving all that match would approve'),
   openBefore: z
     .object({ from: day, to: day })
     .nullable()
@@ -165,14 +178,19 @@ export const personalPay = payPeriod.extend({
 export type PersonalPay = z.output<typeof personalPay>;
 
 export const closing = dayRange.safeExtend({
-  carry: z.boolean().optional().describe('Leaves the exceptions, and any days still to come, to the next period'),
+  carry: z
+    .boolean()
+    .optional()
+    .describe('Leaves the exceptions, and any days still to come, to the next period'),
 });
 export type Closing = z.output<typeof closing>;
 
 export const payStart = z.object({ from: day.describe('The first day of a period') });
 export type PayStart = z.output<typeof payStart>;
 
-const exceptions = z.array(exceptionRef).max(MAX_IDS, saying(commonMessages.tooManyChosen({ count: MAX_IDS })));
+const exceptions = z
+  .array(exceptionRef)
+  .max(MAX_IDS, saying(commonMessages.tooManyChosen({ count: MAX_IDS })));
 
 /** The exceptions up to `to` that the caller decides on. */
 const selection = z.object({ to: day, branchId: branchOrNone.optional() });
@@ -219,7 +237,9 @@ export const overtimeWarning = z.object({
   displayName: z.string(),
   limit: z.enum(['weekly', 'daily']),
   limitMinutes: z.int(),
-  workedMinutes: z.int().describe('Towards that limit so far, approved or not, with the time on the clock now'),
+  workedMinutes: z
+    .int()
+    .describe('Towards that limit so far, approved or not, with the time on the clock now'),
   plannedMinutes: z.int().describe('Of published shifts that are still to come in the week'),
 });
 export type OvertimeWarning = z.output<typeof overtimeWarning>;

@@ -18,7 +18,11 @@ export async function changePay(
   const stores = modules.flatMap(({ storedWeeks }) => storedWeeks ?? []);
   const kept = [organisation.closedThrough];
   for (const store of stores) kept.push(await store.lastKeptDay(writing));
-  const lastKept = kept.filter((day) => day !== null).sort().at(-1) ?? null;
+  const lastKept =
+    kept
+      .filter((day) => day !== null)
+      .sort()
+      .at(-1) ?? null;
   const formerWeeks = keepingWeeks(organisation, pay.weekStartsOn, lastKept);
   const changed = { ...writing, caller: { ...caller, organisation: { ...organisation, pay, formerWeeks } } };
   for (const store of stores) await store.recut(changed, lastKept && weekEndOf(organisation, lastKept));

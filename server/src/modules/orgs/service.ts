@@ -15,13 +15,21 @@ async function storeChanges(
 ): Promise<Organisation> {
   const { db, caller, now, announce } = writing;
   const row = await readOrganisationRow(db, caller.organisation.id);
-  const { modules: switches = {}, pay, ...settings } = mergeEdit({ ...row, pay: caller.organisation.pay }, edit, { pay: mergePay });
+  const {
+    modules: switches = {},
+    pay,
+    ...settings
+  } = mergeEdit({ ...row, pay: caller.organisation.pay }, edit, { pay: mergePay });
   const offSince = JSON.parse(row.modulesOffSince) as Caller['modulesOffSince'];
   for (const name of moduleNames) {
     if (switches[name] === true) delete offSince[name];
     if (switches[name] === false) offSince[name] ??= now;
   }
-  const changes = { ...settings, ...(pay && (await changePay(writing, pay, modules))), modulesOffSince: JSON.stringify(offSince) };
+  const changes = {
+    ...settings,
+    ...(pay && (await changePay(writing, pay, modules))),
+    modulesOffSince: JSON.stringify(offSince),
+  };
   await db.updateTable('organisations').set(changes).where('id', '=', row.id).execute();
   if (settings.timeZone) await rememberZone(db, row.id, row.timeZone);
   announce(orgChanged(row.id));
