@@ -13,7 +13,7 @@ import type { Tables } from './db/schema.ts';
 import { Api } from './http/api.ts';
 import type { Reading, Writing } from './http/context.ts';
 import type { Job, LongJob } from './jobs.ts';
-import type { LongRead } from './longReads/readers.ts';
+import type { FileRead } from './longReads/readers.ts';
 import type { PersonalData } from './personalData/personalData.ts';
 
 /** What a module registers. Whatever concerns all modules walks the list of these, and imports none of them. */
@@ -22,7 +22,7 @@ export interface Module {
   switchedBy?: ModuleName;
   routes(api: Api): void;
   /** The reads that its routes may hand to a reading thread. */
-  longReads?: Record<string, LongRead<never>>;
+  longReads?: Record<string, FileRead<never>>;
   jobs?: Job[];
   longJob?: LongJob;
   /** Its tables that grow with use or that others point at. An organisation's erasure empties them last, in this order. */

@@ -45,6 +45,14 @@ export function call<R extends Route>(route: R, input: Sent<R>): Promise<Answer<
   return send({ route, ...(input as object) }) as Promise<Answer<R>>;
 }
 
+/** As `call`, for a file that must arrive byte for byte. */
+export async function callForBytes<R extends Route & { produces: string }>(
+  route: R,
+  input: Sent<R>,
+): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array((await send({ route, ...(input as object), asBytes: true })) as ArrayBuffer);
+}
+
 /** The latest write, if it failed. Any other write ends it, as the same words may then be meant anew. */
 let failedWrite: { wording: string; key: string } | undefined;
 

@@ -32,22 +32,24 @@ export interface Request {
   query?: unknown;
   body?: unknown;
   headers?: Record<string, string>;
+  /** Asks for a file exactly as it is sent, and not as text. */
+  asBytes?: boolean;
 }
 
 function hasType(response: AxiosResponse, mediaType: string): boolean {
   return String(response.headers['content-type']).startsWith(mediaType.split(';')[0] ?? mediaType);
 }
 
-function parseJson(text: string): unknown {
+function parseJson(body: string | ArrayBuffer): unknown {
   try {
-    return JSON.parse(text);
+    return JSON.parse(typeof body === 'string' ? body : new TextDecoder().decode(body));
   } catch {
     return undefined;
   }
 }
 
 /** Only an answer in the API's own form counts as one: a Wi-Fi login page or a proxy can send any status. */
-function readAnswer(response: AxiosResponse<string>, { produces }: Request['route']): unknown {
+function readAnswer(response: AxiosResponse<string | ArrayBuffer>, { produces }: Request['route']): unknown {
   const { status } = response;
   const retryAfterMs = Number(response.headers['retry-after']) * 1000 || 0;
   if (status === 204 && response.headers[DONE_HEADER]) return undefined;
@@ -84,10 +86,10 @@ function patienceFor({ produces, path }: Request['route']): { config: AxiosReque
 
 /** Gives the answer, or throws a `Refusal` or `Unreachable`. */
 export async function exchange(serverUrl: string, token: string | null, request: Request): Promise<unknown> {
-  const { route, params = {}, query, body, headers } = request;
+  const { route, params = {}, query, body, headers, asBytes } = request;
   const patience = patienceFor(route);
   const response = await axios
-    .request<string>({
+    .request<string | ArrayBuffer>({
       baseURL: serverUrl,
       method: route.method,
       url: fillPath(route.path, params),
@@ -95,7 +97,7 @@ export async function exchange(serverUrl: string, token: string | null, request:
       data: route.method === 'GET' ? undefined : (body ?? {}),
       headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
       ...patience.config,
-      responseType: 'text',
+      responseType: asBytes ? 'arraybuffer' : 'text',
       validateStatus: null,
     })
     .catch((error: { code?: string }) => {

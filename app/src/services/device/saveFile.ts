@@ -1,17 +1,17 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { reportError } from './crashReports';
-import { fileText } from './fileText';
+import { asSaved, type FileContent } from './fileContent';
 
 const savedFiles = (): Directory => new Directory(Paths.cache, 'exports');
 
 /** Opens the share sheet with a file. A browser downloads it. */
-export async function saveFile(name: string, mediaType: string, text: string): Promise<void> {
+export async function saveFile(name: string, mediaType: string, content: FileContent): Promise<void> {
   const folder = savedFiles();
   folder.create({ idempotent: true });
   const file = new File(folder, name);
   file.create({ overwrite: true });
-  await file.write(fileText(mediaType, text));
+  await file.write(asSaved(mediaType, content));
   // Android matches receiving apps by the bare type.
   await shareAsync(file.uri, { mimeType: mediaType.split(';')[0], dialogTitle: name });
 }

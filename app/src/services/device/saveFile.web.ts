@@ -1,10 +1,10 @@
-import { fileText } from './fileText';
+import { asSaved, type FileContent } from './fileContent';
 
 const KEPT_FOR_DOWNLOAD_MS = 60_000;
 
-export async function saveFile(name: string, mediaType: string, text: string): Promise<void> {
+export async function saveFile(name: string, mediaType: string, content: FileContent): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([fileText(mediaType, text)], { type: mediaType }));
+  link.href = URL.createObjectURL(new Blob([asSaved(mediaType, content)], { type: mediaType }));
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), KEPT_FOR_DOWNLOAD_MS);

@@ -4,7 +4,7 @@ import { move } from 'piscina';
 import { openReader, type DatabasePlace } from '../db/reader.ts';
 import type { Reading } from '../http/context.ts';
 import type { Modules } from '../module.ts';
-import { longReadsOf, type LongRead } from './readers.ts';
+import { longReadsOf, type FileRead } from './readers.ts';
 
 export interface ReadJob extends Omit<Reading, 'db'> {
   /** In `longReadsOf`. */
@@ -20,14 +20,14 @@ export async function openThread(modules: Modules): Promise<(job: ReadJob) => Pr
   const database = await openReader(workerData as DatabasePlace);
   const longReads = longReadsOf(modules);
   return async ({ place, query, caller, now }) => {
-    const read = longReads[place] as LongRead<unknown>;
+    const read = longReads[place] as FileRead<unknown>;
     try {
-      const text = await database
+      const answer = await database
         .transaction()
         .setIsolationLevel('repeatable read')
         .execute((db) => read({ db, caller, now }, query, modules));
       // Encoded here, so that the main thread has only to pass the bytes on.
-      return move(new TextEncoder().encode(text)) as Uint8Array;
+      return move(typeof answer === 'string' ? new TextEncoder().encode(answer) : answer) as Uint8Array;
     } catch (error) {
       if (error instanceof Refusal) return error.toBody();
       throw error;

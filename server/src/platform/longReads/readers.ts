@@ -7,6 +7,9 @@ type Reader<Query, Answer> = (reading: Reading, query: Query, modules: Modules) 
 /** A read whose work grows with an organisation. It answers with the text to send. */
 export type LongRead<Query> = Reader<Query, string>;
 
+/** Answers with a file's bytes, and so runs only in a thread. */
+export type FileRead<Query> = Reader<Query, string | Uint8Array>;
+
 export function asJson<Query>(read: Reader<Query, unknown>): LongRead<Query> {
   return async (reading, query, modules) => JSON.stringify(await read(reading, query, modules));
 }
@@ -33,6 +36,6 @@ export function asShortPage<Query extends PageQuery>(read: Reader<Query, Page<un
 }
 
 /** A thread is told which read to run by its place in this list. */
-export function longReadsOf(modules: Modules): LongRead<never>[] {
+export function longReadsOf(modules: Modules): FileRead<never>[] {
   return modules.flatMap(({ longReads = {} }) => Object.values(longReads));
 }

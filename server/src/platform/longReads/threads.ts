@@ -8,7 +8,7 @@ import type { Backlog } from '../limits/backlog.ts';
 import type { Services } from '../services.ts';
 import { Costs } from './cost.ts';
 import type { ReadJob, Outcome } from './inThread.ts';
-import { longReadsOf, type LongRead } from './readers.ts';
+import { longReadsOf, type FileRead, type LongRead } from './readers.ts';
 
 const MAX_THREADS = 3;
 const IDLE_MS = 10 * 60_000;
@@ -36,7 +36,7 @@ export class LongReads {
   readonly costs: Costs;
   private readonly services: Services;
   private readonly threadEntry: string;
-  private readonly registered: LongRead<never>[];
+  private readonly registered: FileRead<never>[];
   private readonly backlog: Backlog;
   /** One thread is always left for the other organisations, and one for lists while reports are read. */
   private readonly threadsOf = new Lanes(MAX_THREADS - 1);
@@ -73,20 +73,20 @@ export class LongReads {
   }
 
   /** A report or a file, whose parts are read side by side. An organisation's reports take turns. */
-  inThreads<Query>(read: LongRead<Query>, asking: Asking, parts: NoInfer<Query>[]): Promise<Uint8Array[]> {
+  inThreads<Query>(read: FileRead<Query>, asking: Asking, parts: NoInfer<Query>[]): Promise<Uint8Array[]> {
     asking.stepAside();
     return this.reportsOf.run(asking.caller.organisation.id, () =>
       this.allReports.run('', () => Promise.all(parts.map((query) => this.run(read, asking, query)))),
     );
   }
 
-  async inThread<Query>(read: LongRead<Query>, asking: Asking, query: NoInfer<Query>): Promise<Uint8Array> {
+  async inThread<Query>(read: FileRead<Query>, asking: Asking, query: NoInfer<Query>): Promise<Uint8Array> {
     const [answer] = await this.inThreads(read, asking, [query]);
     return answer as Uint8Array;
   }
 
   private run(
-    read: LongRead<never>,
+    read: FileRead<never>,
     { caller, now, reply, stepAside }: Asking,
     query: unknown,
   ): Promise<Uint8Array> {
