@@ -22,6 +22,7 @@ export const member = z.object({
     .boolean()
     .describe('Every manager oversees them: the organisation has no branch, and they never were in one.'),
   status,
+  payrollNumber: z.string().nullish().describe('What the payroll provider calls them. It is text: 007 stays 007.'),
   pushToken: z.null(),
 });
 export type Member = z.output<typeof member>;
@@ -33,8 +34,12 @@ export const memberQuery = pageQuery.extend({
 });
 export type MemberQuery = z.output<typeof memberQuery>;
 
+const payrollNumber = text(40)
+  .nullable()
+  .overwrite((typed) => typed || null);
+
 export const memberChanges = z
-  .object({ role, branchIds: ids, homeBranchId: id.nullable(), status, seen })
+  .object({ role, branchIds: ids, homeBranchId: id.nullable(), status, payrollNumber, seen })
   .partial();
 export type MemberChanges = z.output<typeof memberChanges>;
 

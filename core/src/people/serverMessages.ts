@@ -14,5 +14,6 @@ export const peopleServerMessages = defineMessages('people', {
   ownerChangesManagers: 'Only an Owner can change a manager or an Owner.',
   ownerChangesRoles: 'Only an Owner can change roles.',
   erased: 'This person’s account has been erased.',
+  payrollNumberTaken: 'Somebody else has this payroll number.',
   notTheirBranch: 'Choose one of this person’s branches.',
 });

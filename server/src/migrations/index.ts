@@ -22,6 +22,7 @@ import indexes from './020-indexes.ts';
 import shifts from './021-shifts.ts';
 import branchZones from './022-branch-zones.ts';
 import pay from './029-pay.ts';
+import payFiles from './030-pay-files.ts';
 
 /**
  * In order. A released migration never changes: add another. So that live code cannot change one either, it imports no
@@ -51,4 +52,5 @@ export const migrations: Migrations = {
   '021-shifts': shifts,
   '022-branch-zones': branchZones,
   '029-pay': pay,
+  '030-pay-files': payFiles,
 };

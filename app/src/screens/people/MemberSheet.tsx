@@ -4,6 +4,7 @@ import { hasRole } from '@gig/core/permissions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { TextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useEdit } from '../../components/form/useEdit';
 import { useForm } from '../../components/form/useForm';
@@ -14,12 +15,12 @@ import { useManagedBranches } from '../../services/branches/branches';
 import { changeMember } from '../../services/people/people';
 import { useMembership } from '../../stores/session';
 import { OwnershipSheet } from './OwnershipSheet';
-import { PlacementFields, type Placement } from './PlacementFields';
+import { PlacementFields, type MemberFields } from './PlacementFields';
 import { RoleField } from './RoleField';
 import { DeactivateSheet, ReactivateSheet } from './StatusSheets';
 import { useBranchNames } from './useBranchNames';
 
-const placement = memberChanges.pick({ role: true, branchIds: true, homeBranchId: true }).required();
+const memberForm = memberChanges.pick({ role: true, branchIds: true, homeBranchId: true, payrollNumber: true }).required();
 
 const sheetOfStep = { deactivate: DeactivateSheet, reactivate: ReactivateSheet, handOver: OwnershipSheet };
 
@@ -29,12 +30,13 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   const branches = useManagedBranches();
   const nameBranches = useBranchNames();
   const [step, setStep] = useState<keyof typeof sheetOfStep>();
-  const { role, branchIds, homeBranchId } = member;
-  const edit = useEdit<Placement>(member, {
+  const { role, branchIds, homeBranchId, payrollNumber = null } = member;
+  const edit = useEdit<MemberFields>({ ...member, payrollNumber }, {
+    payrollNumber: { label: t('people.payrollNumber') },
     role: { label: t('people.role'), show: (each) => t(`common.roles.${each}`) },
     homeBranchId: { label: t('people.homeBranch'), show: (id) => nameBranches(id ? [id] : []) ?? '' },
   });
-  const form = useForm(placement, { role, branchIds, homeBranchId }, async (saved) => {
+  const form = useForm(memberForm, { role, branchIds, homeBranchId, payrollNumber }, async (saved) => {
     // With one branch there is no choice to send.
     const chosen = saved.branchIds.length > 1 ? saved : { ...saved, homeBranchId: undefined };
     await edit.save(chosen, (changes) => changeMember(member.id, changes));
@@ -80,12 +82,23 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
       )}
     </Column>
   );
-  if (!isOwner && branches.length === 0) return <Sheet {...sheet}>{steps}</Sheet>;
+  const hasPay = membership.organisation.modules.time;
+  if (!isOwner && branches.length === 0 && !hasPay) return <Sheet {...sheet}>{steps}</Sheet>;
 
   return (
     <FormSheet {...sheet} form={form} clash={edit.clash} submitLabel={t('common.save')}>
       {isOwner && <RoleField form={form} roles={grantableRoles(membership)} />}
       {branches.length > 0 && <PlacementFields form={form} member={member} />}
+      {hasPay && (
+        <TextField
+          form={form}
+          name="payrollNumber"
+          label={t('people.payrollNumber')}
+          help={t('people.payrollNumberHelp')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
       {steps}
     </FormSheet>
   );

@@ -10,10 +10,10 @@ import type { Form } from '../../components/form/useForm';
 import { useBranches, useManagedBranches } from '../../services/branches/branches';
 import { useMembership } from '../../stores/session';
 
-export type Placement = Pick<Member, 'role' | 'branchIds' | 'homeBranchId'>;
+export type MemberFields = Required<Pick<Member, 'role' | 'branchIds' | 'homeBranchId' | 'payrollNumber'>>;
 
 /** A person's branches, and which of several is their home. */
-export function PlacementFields({ form, member }: { form: Form<Placement>; member: Member }): ReactElement {
+export function PlacementFields({ form, member }: { form: Form<MemberFields>; member: Member }): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
   const { data: all = [] } = useBranches();

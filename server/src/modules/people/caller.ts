@@ -16,7 +16,7 @@ const selectMembership = prepared((db, values: { tokenHash: string; orgId: strin
     .innerJoin('members', 'members.userId', 'sessions.userId')
     .innerJoin('organisations', 'organisations.id', 'members.orgId')
     .selectAll('organisations')
-    .select(['members.id as memberId', 'members.userId', 'displayName', 'role', 'status'])
+    .select(['members.id as memberId', 'members.userId', 'displayName', 'role', 'status', 'payrollNumber'])
     .select(placement)
     .where('tokenHash', '=', values.tokenHash)
     .where('expiresAt', '>', values.now)
@@ -36,12 +36,12 @@ export async function identifyCaller(
     await findSession(db, tokenHash, now);
     throw notFound();
   }
-  const { memberId: id, userId, displayName, role, status, ...rest } = found;
+  const { memberId: id, userId, displayName, role, status, payrollNumber, ...rest } = found;
   const { homeBranchId, branchList, overseenByAll, ...row } = rest;
   const placed = { homeBranchId, branchList, overseenByAll };
   if (status !== 'active') throw accessRemoved();
   return {
-    member: toMember({ id, orgId, userId, displayName, role, status, ...placed }),
+    member: toMember({ id, orgId, userId, displayName, role, status, payrollNumber, ...placed }),
     organisation: toOrganisation(row),
     modulesOffSince: JSON.parse(row.modulesOffSince) as Caller['modulesOffSince'],
   };

@@ -24,7 +24,7 @@ export const placement = [
 function selectMembers(db: Db): SelectQueryBuilder<Tables, 'members', MemberWithBranches> {
   return db
     .selectFrom('members')
-    .select(['members.id', 'members.orgId', 'userId', 'displayName', 'role', 'status'])
+    .select(['members.id', 'members.orgId', 'userId', 'displayName', 'role', 'status', 'payrollNumber'])
     .select(placement);
 }
 

@@ -33,6 +33,18 @@ async function moveBranches({ db, caller }: Writing, before: Member, after: Memb
   await placeInBranches(db, after);
 }
 
+/** Two people under one number would be paid as one. */
+async function requireOwnPayrollNumber({ db }: Writing, { id, orgId }: Member, number: string): Promise<void> {
+  const other = await db
+    .selectFrom('members')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('payrollNumber', '=', number)
+    .where('id', '!=', id)
+    .executeTakeFirst();
+  if (other) throw invalidField('payrollNumber', peopleServerMessages.payrollNumberTaken);
+}
+
 export async function changeMember(
   writing: Writing,
   memberId: string,
@@ -47,6 +59,7 @@ export async function changeMember(
   if (after.role !== before.role && !hasRole(caller, 'owner'))
     throw forbidden(peopleServerMessages.ownerChangesRoles);
   if (before.userId === null) throw forbidden(peopleServerMessages.erased);
+  if (changes.payrollNumber) await requireOwnPayrollNumber(writing, before, changes.payrollNumber);
   if (isActiveOwner(before) && !isActiveOwner(after)) await requireAnotherOwner(db, before);
 
   if (after.status === 'deactivated') await deactivate(modules, writing, before, now, caller.member);
@@ -68,7 +81,7 @@ export async function changeMember(
   }
   await db
     .updateTable('members')
-    .set({ role: after.role, status: after.status })
+    .set({ role: after.role, status: after.status, payrollNumber: after.payrollNumber })
     .where('id', '=', memberId)
     .execute();
   announce(orgChanged(after.orgId));

@@ -7,6 +7,8 @@ export const people = {
   noBranch: 'No branch',
   homeBranch: 'Home branch',
   homeBranchHelp: 'Their leave, their expected days and any hours with no branch count here.',
+  payrollNumber: 'Payroll number (optional)',
+  payrollNumberHelp: 'What your payroll provider calls them. It goes into the pay file.',
   withNoBranch: {
     worker: 'With no branch, only Owners see them and decide on their leave and hours.',
     manager: 'With no branch, a manager oversees nobody.',
