@@ -12,7 +12,7 @@ export const timeHome = timeTotals.extend({
   countedWeeks: z
     .object({ toMend: z.array(day), toSubmit: z.array(day) })
     .optional()
-    .describe('The Mondays of those weeks, newest first'),
+    .describe('The first days of those weeks, newest first'),
   weeksToApprove: z.int(),
 });
 export type TimeHome = z.output<typeof timeHome>;

@@ -13,6 +13,7 @@ export const timeMessages = defineMessages('time', {
   endBeforeStart: 'The end must be after the start.',
   endBeforeStartTyped: 'The end must be after the start. Past midnight, switch on “Ends next day”.',
   notAMonday: 'A week starts on a Monday.',
+  notAWeekStart: 'This organisation’s weeks do not start on that day.',
   nameEntries: 'Name the entries that you decide on.',
   chooseDecision: 'Choose approved or rejected.',
   breakTooLong: 'The break must be shorter than the entry.',

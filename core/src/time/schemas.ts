@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { branchOrNone } from '../branches/schemas.ts';
-import { weekdayOf } from '../days.ts';
 import { seen } from '../edits.ts';
 import { day, id, ids, instant, pagedDayRange, pageQuery, text } from '../fields.ts';
 import { commonMessages } from '../messages.ts';
@@ -22,7 +21,7 @@ export const breakMin = z
 export const note = text(1000);
 export const reason = text(500);
 const minute = instant.overwrite(wholeMinute);
-const weekStart = day.refine((value) => weekdayOf(value) === 1, saying(timeMessages.notAMonday));
+const weekStart = day.describe('The first day of one of the organisation’s weeks');
 
 /** One day's piece of an entry. The `groupId` is the `id` that its first piece was given. */
 export const timeEntry = z.object({
@@ -86,7 +85,7 @@ export const submission = z.object({
   memberId: id.optional(),
   reason: reason.optional(),
   seen: z
-    .object({ groupIds: ids, minutes: z.int() })
+    .object({ groupIds: ids, minutes: z.int(), weekEnd: day.optional().describe('For a week of under seven days') })
     .optional()
     .describe(
       'The entries that were shown, and their total in the week. Only they are submitted, and none if it has changed',

@@ -1,6 +1,8 @@
-import { mondayOf, type Day } from '../days.ts';
+import { plusDays, weekdayOf, type Day } from '../days.ts';
 import { invalidField, Refusal } from '../errors.ts';
+import type { DayRange } from '../fields.ts';
 import { commonMessages } from '../messages.ts';
+import { weekStartOf, type WeekRules } from '../orgs/weeks.ts';
 import { sumMinutes } from './entries.ts';
 import { timeMessages } from './messages.ts';
 import type { Decision, Submission, TimeEntry, TimeStatus, TimeTotals } from './schemas.ts';
@@ -12,8 +14,20 @@ function changedMeanwhile(): Refusal {
   return new Refusal('bad_transition', timeMessages.changedMeanwhile);
 }
 
-export function inWeek(entries: readonly TimeEntry[], weekStart: Day): TimeEntry[] {
-  return entries.filter(({ day }) => mondayOf(day) === weekStart);
+export function inWeek(entries: readonly TimeEntry[], { from, to }: DayRange): TimeEntry[] {
+  return entries.filter(({ day }) => day >= from && day <= to);
+}
+
+export function requireWeekStart(organisation: WeekRules, day: Day): void {
+  const start = weekStartOf(organisation, day);
+  if (start === day) return;
+  throw invalidField('weekStart', weekdayOf(start) === 1 ? timeMessages.notAMonday : timeMessages.notAWeekStart);
+}
+
+/** The dates that the person saw as the week. They hold even if its first day has been changed since. */
+export function weekAsSeen({ weekStart, seen }: Pick<Submission, 'weekStart' | 'seen'>): DayRange {
+  const seventh = plusDays(weekStart, 6);
+  return { from: weekStart, to: seen?.weekEnd && seen.weekEnd < seventh ? seen.weekEnd : seventh };
 }
 
 export function totalsOf(entries: readonly Pick<TimeEntry, 'status' | 'minutes'>[]): TimeTotals {

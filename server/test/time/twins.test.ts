@@ -53,7 +53,7 @@ async function store(db, { orgId, personAt, branchAt }, drawn) {
     });
     await db
       .insertInto('timeEntries')
-      .values(toRow(entries.at(-1)))
+      .values(toRow(entries.at(-1), {}))
       .execute();
   }
   return entries;

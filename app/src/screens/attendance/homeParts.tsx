@@ -1,5 +1,5 @@
 import type { AttendanceRecord } from '@gig/core/attendance/schemas';
-import { mondayOf } from '@gig/core/days';
+import { weekStartOf } from '@gig/core/orgs/weeks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
@@ -15,6 +15,7 @@ import type { HomeParts } from '../../navigation/section';
 import { useOwnAttendance } from '../../services/attendance/punches';
 import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
+import { useMembership } from '../../stores/session';
 import { formatTimes, marksOf, tintOf } from './describe';
 import { TodayCard } from './punch/TodayCard';
 import { useBranchName } from './useBranchName';
@@ -24,12 +25,12 @@ const showWhoIsIn = (): void => go('attendance.main', { only: 'open' });
 function Figures(): ReactElement | null {
   const { t } = useTranslation();
   const attendance = useHome().data?.attendance;
-  const monday = mondayOf(useToday());
-  const unsentDays = useOwnAttendance().unsentDays.filter((day) => day >= monday);
+  const weekStart = weekStartOf(useMembership().organisation, useToday());
+  const unsentDays = useOwnAttendance().unsentDays.filter((day) => day >= weekStart);
   if (!attendance) return null;
   const { team, recent } = attendance;
   // The answer may be last week's, kept on a phone with no signal.
-  const daysThisWeek = recent.some(({ day }) => day >= monday) ? attendance.daysThisWeek : 0;
+  const daysThisWeek = recent.some(({ day }) => day >= weekStart) ? attendance.daysThisWeek : 0;
   return (
     <KeyFigure
       icon="location-outline"

@@ -1,5 +1,6 @@
-import { mondayOf, plusDays, type Day } from '@gig/core/days';
+import type { Day } from '@gig/core/days';
 import type { Home } from '@gig/core/home/routes';
+import { plusWeeks, weekStartOf } from '@gig/core/orgs/weeks';
 import { hasRole } from '@gig/core/permissions';
 import { isFinished } from '@gig/core/time/partsToLog';
 import { totalsOf } from '@gig/core/time/weeks';
@@ -46,9 +47,10 @@ function UnloggedOfWeek({ weekStart }: { weekStart: Day }): ReactElement | null 
 /** Looks at the week of the last finished record alone, so that somebody who never checks in costs no request. */
 function UnloggedReminder(): ReactElement | null {
   const last = useHome().data?.attendance?.recent.find(isFinished);
-  const lastWeek = plusDays(useWeekStart(), -7);
+  const { organisation } = useMembership();
+  const lastWeek = plusWeeks(organisation, useToday(), -1);
   const mayAsk = useAfterFirstScreen();
-  return mayAsk && last && last.day >= lastWeek ? <UnloggedOfWeek weekStart={mondayOf(last.day)} /> : null;
+  return mayAsk && last && last.day >= lastWeek ? <UnloggedOfWeek weekStart={weekStartOf(organisation, last.day)} /> : null;
 }
 
 function LogFromHome(): ReactElement {

@@ -3,7 +3,7 @@ import { openPieces, partsOf, requireOneEntry, settleChanges } from '@gig/core/t
 import { draftEntry, placeEntry, withChanges, type Ownership } from '@gig/core/time/entries';
 import { timeRoutes } from '@gig/core/time/routes';
 import type { TimeEntry, TimeEntryChanges } from '@gig/core/time/schemas';
-import { entriesToSubmit, inWeek, SUBMITTED } from '@gig/core/time/weeks';
+import { entriesToSubmit, inWeek, SUBMITTED, weekAsSeen } from '@gig/core/time/weeks';
 import { isWriteOf, type QueuedWrite, type WriteOf } from '../queue/queuedWrite.ts';
 
 /** Whose entries these are, and who wrote the queue. */
@@ -77,7 +77,7 @@ function afterWrite(entries: TimeEntry[], write: QueuedWrite, ledger: OverlayCon
     return entries.filter((entry) => !removed.includes(entry));
   }
   if (isWriteOf(write, timeRoutes.submit) && isTheirs(write.body)) {
-    const locked = entriesToSubmit(inWeek(entries, write.body.weekStart), write.body);
+    const locked = entriesToSubmit(inWeek(entries, weekAsSeen(write.body)), write.body);
     return entries.map((entry) => (locked.includes(entry) ? { ...entry, ...SUBMITTED } : entry));
   }
   return entries;

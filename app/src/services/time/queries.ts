@@ -1,6 +1,7 @@
 import { plusDays, type Day } from '@gig/core/days';
 import { Refusal } from '@gig/core/errors';
 import { MAX_PAGE_SIZE } from '@gig/core/fields';
+import { weekEndOf } from '@gig/core/orgs/weeks';
 import { timeRoutes } from '@gig/core/time/routes';
 import type { TimeEntry, TimeTotals } from '@gig/core/time/schemas';
 import { inWeek } from '@gig/core/time/weeks';
@@ -15,6 +16,7 @@ const MARGIN_DAYS = 2;
 
 export interface Week {
   weekStart: Day;
+  weekEnd: Day;
   entries: TimeEntry[];
   /** The same with the days on either side, which hold the other pieces of a night's entry. */
   around: TimeEntry[];
@@ -41,9 +43,10 @@ function useIsCutOff({ data, error }: Loadable<unknown>): boolean {
 /** A week of the person's own hours, or of somebody else's, with queued writes laid over it. */
 export function useWeek(weekStart: Day, memberId?: string, enabled = true): Loadable<Week> {
   const ledger = useLedger(memberId);
+  const weekEnd = weekEndOf(useMembership().organisation, weekStart);
   const query = {
     from: plusDays(weekStart, -MARGIN_DAYS),
-    to: plusDays(weekStart, 6 + MARGIN_DAYS),
+    to: plusDays(weekEnd, MARGIN_DAYS),
     memberId: ledger.memberId,
     limit: MAX_PAGE_SIZE,
   };
@@ -55,7 +58,8 @@ export function useWeek(weekStart: Day, memberId?: string, enabled = true): Load
   const isPartial = useIsCutOff(list);
   if (!list.data && !isPartial) return { ...list, data: undefined };
   const around = layOver(list.data ?? [], list.unseen, ledger);
-  return { ...list, data: { weekStart, entries: inWeek(around, weekStart), around, isPartial } };
+  const entries = inWeek(around, { from: weekStart, to: weekEnd });
+  return { ...list, data: { weekStart, weekEnd, entries, around, isPartial } };
 }
 
 /** The person's running timer, however long ago it started. Null if there is none, and undefined until that is known. */

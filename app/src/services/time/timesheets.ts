@@ -1,4 +1,4 @@
-import { plusDays, type Day } from '@gig/core/days';
+import type { Day } from '@gig/core/days';
 import { sumMinutes } from '@gig/core/time/entries';
 import { timeRoutes } from '@gig/core/time/routes';
 import type {
@@ -23,14 +23,15 @@ export function weekSubject(memberId: string, weekStart: Day): string {
 
 /** Goes through the queue behind the week's own writes, and fails with any of them, so it never locks half a week. */
 export function submitWeek(
-  { weekStart, entries, around }: Week,
+  { weekStart, weekEnd, entries, around }: Week,
   memberId: string,
   onBehalf?: OnBehalf,
 ): Outcome {
-  const what = t('time.writes.submit', { week: formatDayRange(weekStart, plusDays(weekStart, 6)) });
+  const what = t('time.writes.submit', { week: formatDayRange(weekStart, weekEnd) });
+  const seen = { ...shownForSubmission(entries), weekEnd };
   return submitWrite(
     timeRoutes.submit,
-    { body: { weekStart, memberId, reason: onBehalf?.reason, seen: shownForSubmission(entries) } },
+    { body: { weekStart, memberId, reason: onBehalf?.reason, seen } },
     {
       label: labelled(what, onBehalf),
       subject: weekSubject(memberId, weekStart),

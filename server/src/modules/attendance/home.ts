@@ -1,7 +1,7 @@
 import type { AttendanceHome } from '@gig/core/attendance/home';
 import { REVIEW_RANGE } from '@gig/core/attendance/review';
 import type { AttendanceRecord } from '@gig/core/attendance/schemas';
-import { mondayOf } from '@gig/core/days';
+import { weekStartOf } from '@gig/core/orgs/weeks';
 import { hasRole } from '@gig/core/permissions';
 import { dayIn, startOfDay } from '@gig/core/zone';
 import { countForBadge, countOf } from '../../platform/db/counting.ts';
@@ -37,7 +37,7 @@ async function countDaysThisWeek({ db, caller, now }: Reading): Promise<number> 
   const days = await recordsOf(db, caller.member.id)
     .select('day')
     .distinct()
-    .where('inAt', '>=', startOfDay(mondayOf(dayIn(now, timeZone)), timeZone))
+    .where('inAt', '>=', startOfDay(weekStartOf(caller.organisation, dayIn(now, timeZone)), timeZone))
     .where('voided', '=', 0)
     .execute();
   return days.length;

@@ -1,10 +1,12 @@
 import { randomUUIDv7 } from 'node:crypto';
-import { mondayOf, type Day } from '@gig/core/days';
+import type { Day } from '@gig/core/days';
 import type { Page } from '@gig/core/fields';
+import { weekStartOf } from '@gig/core/orgs/weeks';
 import type { Member } from '@gig/core/people/schemas';
 import { scopeOfPerson } from '@gig/core/permissions';
 import { joinPieces, sumMinutes } from '@gig/core/time/entries';
 import type { RecordedTimes, TimeEntry, TimeEvent, TimeEventQuery } from '@gig/core/time/schemas';
+import { requireWeekStart } from '@gig/core/time/weeks';
 import { sql } from 'kysely';
 import type { JsonText } from '../../platform/db/columns.ts';
 import { readPage } from '../../platform/db/paging.ts';
@@ -42,9 +44,9 @@ async function append({ db, caller, now }: Writing, lines: readonly Line[]): Pro
   await db.insertInto('timeEvents').values(placed).execute();
 }
 
-function inEachWeek(entries: readonly TimeEntry[], happening: Happening): Line[] {
+function inEachWeek({ caller }: Writing, entries: readonly TimeEntry[], happening: Happening): Line[] {
   const days = new Set(entries.map(({ day }) => day));
-  const weekStarts = new Set([...days].map(mondayOf));
+  const weekStarts = new Set([...days].map((day) => weekStartOf(caller.organisation, day)));
   return [...weekStarts].map((weekStart) => ({ ...happening, weekStart, entries }));
 }
 
@@ -70,13 +72,13 @@ export async function recordChange(
     before: timesOf(before),
     after: timesOf(after),
   };
-  await append(writing, inEachWeek(pieces, happening));
+  await append(writing, inEachWeek(writing, pieces, happening));
 }
 
 /** Notes a timer that was stopped for its person. */
 export async function recordStop(writing: Writing, pieces: readonly TimeEntry[]): Promise<void> {
   const happening = { reason: '', minutes: sumMinutes(pieces), before: null, after: timesOf(pieces) };
-  await append(writing, inEachWeek(pieces, { ...happening, kind: 'stopped' }));
+  await append(writing, inEachWeek(writing, pieces, { ...happening, kind: 'stopped' }));
 }
 
 /** Notes a submission or a decision, once for each person's week. */
@@ -86,9 +88,9 @@ export async function recordStep(
   kind: TimeEvent['kind'],
   reason = '',
 ): Promise<void> {
-  const weeks = Map.groupBy(entries, ({ memberId, day }) => memberId + mondayOf(day));
+  const weeks = Map.groupBy(entries, ({ memberId, day }) => memberId + weekStartOf(writing.caller.organisation, day));
   const lines = [...weeks.values()].flatMap((week) =>
-    inEachWeek(week, { kind, reason, minutes: sumMinutes(week), before: null, after: null }),
+    inEachWeek(writing, week, { kind, reason, minutes: sumMinutes(week), before: null, after: null }),
   );
   await append(writing, lines);
 }
@@ -119,6 +121,7 @@ export function toTimeEvent({
 }
 
 export async function listHistory({ db, caller }: Reading, query: TimeEventQuery): Promise<Page<TimeEvent>> {
+  requireWeekStart(caller.organisation, query.weekStart);
   const events = db
     .selectFrom('timeEvents')
     .selectAll()

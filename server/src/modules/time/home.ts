@@ -1,4 +1,5 @@
-import { mondayOf, type Day } from '@gig/core/days';
+import type { Day } from '@gig/core/days';
+import { weekStartOf } from '@gig/core/orgs/weeks';
 import type { TimeHome } from '@gig/core/time/home';
 import { totalsOf } from '@gig/core/time/weeks';
 import { dayIn } from '@gig/core/zone';
@@ -31,7 +32,7 @@ function summarise(weeks: Day[]): TimeHome['weeksToMend'] {
 
 export async function readTimeHome(reading: Reading): Promise<TimeHome> {
   const { member, organisation } = reading.caller;
-  const weekStart = mondayOf(dayIn(reading.now, organisation.timeZone));
+  const weekStart = weekStartOf(organisation, dayIn(reading.now, organisation.timeZone));
   const [week, timer, unsubmitted, weeksToApprove] = await Promise.all([
     readWeek(reading, member.id, weekStart),
     readRunningTimer(reading, member.id),

@@ -1,6 +1,7 @@
-import { DAY_MS, mondayOf, type Day } from '@gig/core/days';
+import { DAY_MS, type Day } from '@gig/core/days';
 import { notFound } from '@gig/core/errors';
-import type { Page } from '@gig/core/fields';
+import type { DayRange, Page } from '@gig/core/fields';
+import { weekStartOf, type WeekRules } from '@gig/core/orgs/weeks';
 import type { TimeEntry, TimeEntryQuery, TimeTotals } from '@gig/core/time/schemas';
 import { totalsOf } from '@gig/core/time/weeks';
 import { plusMs } from '@gig/core/zone';
@@ -10,7 +11,7 @@ import { readPage } from '../../platform/db/paging.ts';
 import { aroundDays } from '../../platform/db/planning.ts';
 import type { Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
-import { visiblePerson } from '../people/index.ts';
+import { inRange, visiblePerson } from '../people/index.ts';
 import type { TimeEntryRow } from './tables.ts';
 
 /** No piece is this long, which lets a search by start find every piece that covers an instant. */
@@ -38,8 +39,8 @@ function toEntry({ weekStart, held, ...row }: RowWithTask): TimeEntry {
   return { ...row, held: held === 1 };
 }
 
-export function toRow({ taskTitle, held, ...entry }: TimeEntry): TimeEntryRow {
-  return { ...entry, weekStart: mondayOf(entry.day), held: toBit(held) };
+export function toRow({ taskTitle, held, ...entry }: TimeEntry, organisation: WeekRules): TimeEntryRow {
+  return { ...entry, weekStart: weekStartOf(organisation, entry.day), held: toBit(held) };
 }
 
 async function readInOrder(selection: EntrySelection): Promise<TimeEntry[]> {
@@ -85,6 +86,16 @@ export function readWeek(reading: Reading, memberId: string, weekStart: Day): Pr
       .where(visibleEntry(reading))
       .where('memberId', '=', memberId)
       .where('weekStart', '=', weekStart),
+  );
+}
+
+export function readDays(reading: Reading, memberId: string, days: DayRange): Promise<TimeEntry[]> {
+  return readInOrder(
+    selectEntries(reading)
+      .where(visibleEntry(reading))
+      .where('memberId', '=', memberId)
+      .where(aroundDays('start', days))
+      .where(inRange(days)),
   );
 }
 

@@ -1,13 +1,15 @@
 import { forbidden, notFound } from '@gig/core/errors';
+import type { DayRange } from '@gig/core/fields';
+import { weekOf } from '@gig/core/orgs/weeks';
 import { mayDecideFor } from '@gig/core/permissions';
 import { requireReason } from '@gig/core/time/entries';
 import type { Decision, Submission, TimeEntry } from '@gig/core/time/schemas';
 import { timeServerMessages } from '@gig/core/time/serverMessages';
-import { checkDecision, entriesToSubmit, SUBMITTED } from '@gig/core/time/weeks';
+import { checkDecision, entriesToSubmit, requireWeekStart, SUBMITTED, weekAsSeen } from '@gig/core/time/weeks';
 import type { Writing } from '../../platform/http/context.ts';
 import { readMembers } from '../people/index.ts';
 import { announceEntries, recordStep } from './history.ts';
-import { readEntries, readWeek } from './queries.ts';
+import { readDays, readEntries } from './queries.ts';
 import { readTimesheetPerson } from './timesheets.ts';
 
 async function mark(
@@ -20,13 +22,23 @@ async function mark(
   return entries.map((entry) => ({ ...entry, ...marks }));
 }
 
+/** One that waited on a phone, or names what it saw, may be of a week as it was cut before the first day changed. */
+function weekToSubmit({ caller, madeAt }: Writing, submission: Submission): DayRange {
+  if (submission.seen) return weekAsSeen(submission);
+  const week = weekOf(caller.organisation, submission.weekStart);
+  if (week.from === submission.weekStart) return week;
+  if (!madeAt) requireWeekStart(caller.organisation, submission.weekStart);
+  return weekAsSeen(submission);
+}
+
 export async function submitWeek(writing: Writing, submission: Submission): Promise<TimeEntry[]> {
   const { member } = writing.caller;
-  const { weekStart, memberId = member.id, reason } = submission;
+  const { memberId = member.id, reason } = submission;
+  const week = weekToSubmit(writing, submission);
   const person = await readTimesheetPerson(writing, memberId);
   requireReason(reason, memberId === member.id);
 
-  const entries = entriesToSubmit(await readWeek(writing, memberId, weekStart), submission);
+  const entries = entriesToSubmit(await readDays(writing, memberId, week), submission);
   await recordStep(writing, entries, 'submitted', reason);
   announceEntries(writing, person, entries);
   return mark(writing, entries, SUBMITTED);

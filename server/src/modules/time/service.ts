@@ -1,7 +1,7 @@
 import { randomUUIDv7 } from 'node:crypto';
-import { mondayOf } from '@gig/core/days';
 import { forbidden, invalidField, notFound, Refusal } from '@gig/core/errors';
 import { MAX_IDS } from '@gig/core/fields';
+import { weekOf, weekStartOf } from '@gig/core/orgs/weeks';
 import type { Member } from '@gig/core/people/schemas';
 import { mayDecideFor } from '@gig/core/permissions';
 import { commonServerMessages } from '@gig/core/serverMessages';
@@ -54,11 +54,11 @@ function requireOpenPartMeant({ pieces, isOwn }: Opened, pieceId: string, isMean
 }
 
 /** A week is submitted and decided in one write, which can name only so many entries. */
-async function requireRoomInWeek({ db }: Writing, { memberId, day }: TimeEntry): Promise<void> {
+async function requireRoomInWeek({ db, caller }: Writing, { memberId, day }: TimeEntry): Promise<void> {
   const week = db
     .selectFrom('timeEntries')
     .where('memberId', '=', memberId)
-    .where('weekStart', '=', mondayOf(day));
+    .where('weekStart', '=', weekStartOf(caller.organisation, day));
   if ((await countOf(week)) <= MAX_IDS) return;
   throw new Refusal('limit_reached', timeServerMessages.weekFull({ count: MAX_IDS }));
 }
@@ -70,12 +70,13 @@ async function replacePieces(
   after: readonly TimeEntry[],
 ): Promise<TimeEntry[]> {
   const { db } = writing;
+  const { organisation } = writing.caller;
   const [first] = [...before, ...after];
   const ids = before.map(({ id }) => id);
   if (ids.length > 0) await db.deleteFrom('timeEntries').where('id', 'in', ids).execute();
-  if (after.length > 0) await db.insertInto('timeEntries').values(after.map(toRow)).execute();
+  if (after.length > 0) await db.insertInto('timeEntries').values(after.map((piece) => toRow(piece, organisation))).execute();
   for (const piece of after)
-    if (inWeek(before, mondayOf(piece.day)).length === 0) await requireRoomInWeek(writing, piece);
+    if (inWeek(before, weekOf(organisation, piece.day)).length === 0) await requireRoomInWeek(writing, piece);
   announceEntries(writing, person, [...before, ...after]);
   return first ? readGroup(writing, first.groupId) : [];
 }
@@ -128,7 +129,7 @@ export async function changeEntry(
     pieceId: (index) => before[index]?.id ?? randomUUIDv7(),
   }).map((piece) =>
     // What a manager amends during a review stays in that review.
-    statusOfWeek(inWeek(before, mondayOf(piece.day))) === 'submitted' ? { ...piece, ...SUBMITTED } : piece,
+    statusOfWeek(inWeek(before, weekOf(writing.caller.organisation, piece.day))) === 'submitted' ? { ...piece, ...SUBMITTED } : piece,
   );
   // A timer that is held counts nothing, and stopping it must not fail.
   if (after.some(({ held }) => !held)) requireNotAhead(whole, writing.now);

@@ -15,7 +15,7 @@ export async function stopTimerOf(
   person: Member,
   { at, isLatestPossible }: Ending,
 ): Promise<void> {
-  const { db } = writing;
+  const { db, caller } = writing;
   const timer = await readRunningTimer(writing, person.id);
   if (!timer) return;
   const whole = { ...timer, end: wholeMinute(at) };
@@ -24,7 +24,7 @@ export async function stopTimerOf(
   const pieces = isLatestPossible && placed.length > 0 ? [{ ...whole, held: true }] : placed;
 
   await db.deleteFrom('timeEntries').where('id', '=', timer.id).execute();
-  if (pieces.length > 0) await db.insertInto('timeEntries').values(pieces.map(toRow)).execute();
+  if (pieces.length > 0) await db.insertInto('timeEntries').values(pieces.map((piece) => toRow(piece, caller.organisation))).execute();
   await recordStop(writing, pieces);
   announceEntries(writing, person, [timer, ...pieces]);
 }

@@ -13,7 +13,7 @@ export interface TimeEntryRow {
   branchId: string | null;
   /** The piece's date in `timeZone`, the organisation's zone when the entry was made. */
   day: Day;
-  /** The Monday of `day`, so that weeks are listed from an index. */
+  /** The first day of its week, so that weeks are listed from an index. */
   weekStart: Day;
   timeZone: string;
   start: Instant;

@@ -1,6 +1,6 @@
-import { mondayOf } from '@gig/core/days';
 import { notFound } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
+import { weekStartOf } from '@gig/core/orgs/weeks';
 import type { Member } from '@gig/core/people/schemas';
 import { hasRole, maySee, overseesAll } from '@gig/core/permissions';
 import type { Timesheet, TimesheetQuery, TimeStatus } from '@gig/core/time/schemas';
@@ -27,7 +27,7 @@ function selectWeeks(
     .where(visiblePerson(caller, 'timeEntries.memberId', 'timeEntries.branchId'))
     .groupBy(['weekStart', 'memberId']);
   if (status === 'draft' || status === 'unsubmitted') weeks = weeks.where(notRunning);
-  if (from) weeks = weeks.where('weekStart', '>=', mondayOf(from)).where('day', '>=', from);
+  if (from) weeks = weeks.where('weekStart', '>=', weekStartOf(caller.organisation, from)).where('day', '>=', from);
   if (to) weeks = weeks.where('weekStart', '<=', to).where('day', '<=', to);
   return from || to || hasRole(caller, 'owner') ? weeks : weeks.where('memberId', '!=', caller.member.id);
 }

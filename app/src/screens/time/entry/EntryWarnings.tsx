@@ -1,4 +1,4 @@
-import { mondayOf } from '@gig/core/days';
+import { weekOf } from '@gig/core/orgs/weeks';
 import type { TimeEntry } from '@gig/core/time/schemas';
 import type { DayPiece } from '@gig/core/time/spans';
 import { inWeek } from '@gig/core/time/weeks';
@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout';
 import { formatMoment } from '../../../locales/format';
+import { useMembership } from '../../../stores/session';
 
 interface Props {
   /** What the typed times come to. */
@@ -19,10 +20,11 @@ interface Props {
 /** What saving these times will mean for the person's other hours. None of it stops the save. */
 export function EntryWarnings({ pieces, entry, around }: Props): ReactElement {
   const { t } = useTranslation();
+  const { organisation } = useMembership();
   const others = around.filter(({ groupId }) => groupId !== entry?.groupId);
   const newWeeks = pieces
-    .map(({ day }) => mondayOf(day))
-    .filter((week) => !entry || week !== mondayOf(entry.day));
+    .map(({ day }) => weekOf(organisation, day))
+    .filter((week) => !entry || inWeek([entry], week).length === 0);
   const beside = newWeeks.flatMap((week) => inWeek(others, week));
   const closed = (['approved', 'submitted'] as const).find((status) =>
     beside.some((other) => other.status === status),

@@ -1,5 +1,4 @@
 import type { AttendanceRecord } from '@gig/core/attendance/schemas';
-import { mondayOf } from '@gig/core/days';
 import {
   hasNoHours,
   isFinished,
@@ -32,6 +31,6 @@ export function useRecordsWithNoHours(week: Week | undefined): (AttendanceRecord
   if (!modules.attendance || !week || week.isPartial) return [];
   return records
     .filter(isFinished)
-    .filter((record) => mondayOf(record.day) === week.weekStart && hasNoHours(record, week.around))
+    .filter((record) => record.day >= week.weekStart && record.day <= week.weekEnd && hasNoHours(record, week.around))
     .reverse();
 }

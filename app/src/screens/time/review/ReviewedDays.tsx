@@ -19,9 +19,9 @@ type Props = Omit<ComponentProps<typeof WeekDays>, 'punchesOn'> & { memberId: st
 export function ReviewedDays({ memberId, ...days }: Props): ReactElement {
   const { t } = useTranslation();
   const { modules } = useMembership().organisation;
-  const { weekStart } = days.week;
-  // A night that began on the Sunday before accounts for Monday's first hours.
-  const range = { from: plusDays(weekStart, -1), to: plusDays(weekStart, 6) };
+  const { weekStart, weekEnd } = days.week;
+  // A night that began on the day before accounts for the week's first hours.
+  const range = { from: plusDays(weekStart, -1), to: weekEnd };
   const { data: records, error, retry } = useAttendanceRecords({ ...range, memberId });
   if (!modules.attendance) return <WeekDays {...days} />;
 

@@ -1,4 +1,4 @@
-import { eachDay, plusDays, type Day } from '@gig/core/days';
+import { eachDay, type Day } from '@gig/core/days';
 import type { TimeEntry } from '@gig/core/time/schemas';
 import { totalsOf } from '@gig/core/time/weeks';
 import type { ReactElement, ReactNode } from 'react';
@@ -123,8 +123,8 @@ function TableHeader({ hasPunches }: { hasPunches: boolean }): ReactElement {
 /** A card per day, or on a desktop a table. */
 export function WeekDays(props: Props): ReactElement {
   const { isDesktop } = useLayout();
-  const { weekStart } = props.week;
-  const days = eachDay(weekStart, plusDays(weekStart, 6)).map((day) => (
+  const { weekStart, weekEnd } = props.week;
+  const days = eachDay(weekStart, weekEnd).map((day) => (
     <DayOfWeek key={day} day={day} {...props} />
   ));
   if (!isDesktop) return <Column gap="sm">{days}</Column>;

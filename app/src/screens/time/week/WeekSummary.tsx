@@ -1,4 +1,5 @@
-import { plusDays, type Day } from '@gig/core/days';
+import type { Day } from '@gig/core/days';
+import { plusWeeks } from '@gig/core/orgs/weeks';
 import { sumMinutes } from '@gig/core/time/entries';
 import { statusOfWeek, totalsOf } from '@gig/core/time/weeks';
 import type { ReactElement } from 'react';
@@ -14,6 +15,7 @@ import { Text } from '../../../components/Text';
 import { formatHours } from '../../../locales/format';
 import type { Week } from '../../../services/time/queries';
 import { weekSubject } from '../../../services/time/timesheets';
+import { useMembership } from '../../../stores/session';
 import { toneOf } from '../../../theme/tones';
 import { formatWeek, useWeekStart } from '../weeks';
 
@@ -28,6 +30,7 @@ interface Props {
 
 export function WeekSummary({ memberId, weekStart, week, onChange, leadsBack }: Props): ReactElement {
   const { t } = useTranslation();
+  const { organisation } = useMembership();
   const isCurrent = useWeekStart() === weekStart;
   const { minutes, approvedMinutes } = totalsOf(week?.entries ?? []);
   const status = statusOfWeek(week?.entries ?? []);
@@ -37,7 +40,7 @@ export function WeekSummary({ memberId, weekStart, week, onChange, leadsBack }: 
         title={formatWeek(weekStart)}
         previousLabel={t('time.week.previous')}
         nextLabel={t('time.week.next')}
-        onStep={(direction) => onChange(plusDays(weekStart, 7 * direction))}
+        onStep={(direction) => onChange(plusWeeks(organisation, weekStart, direction))}
       >
         {isCurrent && <Text variant="secondary">{t('time.week.current')}</Text>}
       </Stepper>
