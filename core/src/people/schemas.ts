@@ -22,7 +22,10 @@ export const member = z.object({
     .boolean()
     .describe('Every manager oversees them: the organisation has no branch, and they never were in one.'),
   status,
-  payrollNumber: z.string().nullish().describe('What the payroll provider calls them. It is text: 007 stays 007.'),
+  payrollNumber: z
+    .string()
+    .nullish()
+    .describe('What the payroll provider calls them. It is text: 007 stays 007.'),
   pushToken: z.null(),
 });
 export type Member = z.output<typeof member>;

@@ -85,7 +85,11 @@ export const submission = z.object({
   memberId: id.optional(),
   reason: reason.optional(),
   seen: z
-    .object({ groupIds: ids, minutes: z.int(), weekEnd: day.optional().describe('For a week of under seven days') })
+    .object({
+      groupIds: ids,
+      minutes: z.int(),
+      weekEnd: day.optional().describe('For a week of under seven days'),
+    })
     .optional()
     .describe(
       'The entries that were shown, and their total in the week. Only they are submitted, and none if it has changed',

@@ -21,7 +21,10 @@ export function inWeek(entries: readonly TimeEntry[], { from, to }: DayRange): T
 export function requireWeekStart(organisation: WeekRules, day: Day): void {
   const start = weekStartOf(organisation, day);
   if (start === day) return;
-  throw invalidField('weekStart', weekdayOf(start) === 1 ? timeMessages.notAMonday : timeMessages.notAWeekStart);
+  throw invalidField(
+    'weekStart',
+    weekdayOf(start) === 1 ? timeMessages.notAMonday : timeMessages.notAWeekStart,
+  );
 }
 
 /** The dates that the person saw as the week. They hold even if its first day has been changed since. */

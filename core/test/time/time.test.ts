@@ -80,7 +80,10 @@ for (const hostZone of ['UTC', 'Asia/Dubai', 'Europe/Berlin', 'America/Toronto',
     test('Sunday 22:00 to Monday 06:00 is 2 h in one week and 6 h in the next', () => {
       const pieces = save(night('2026-06-07', '22:00', '06:00'), 'Asia/Kolkata');
       assert.deepEqual(
-        [hoursOf(inWeek(pieces, { from: '2026-06-01', to: '2026-06-07' })), hoursOf(inWeek(pieces, { from: '2026-06-08', to: '2026-06-14' }))],
+        [
+          hoursOf(inWeek(pieces, { from: '2026-06-01', to: '2026-06-07' })),
+          hoursOf(inWeek(pieces, { from: '2026-06-08', to: '2026-06-14' })),
+        ],
         [[2], [6]],
       );
     });

@@ -51,7 +51,12 @@ function HeaderCell<Item>({ column, sorting, onSort }: HeaderProps<Item>): React
         onPress={() => onSort({ key, isRising: isRising === undefined ? !figure : !isRising })}
         style={[styles.cell, { justifyContent }]}
       >
-        <Text variant="chip" ink={order ? 'accent' : 'secondary'} numberOfLines={2} style={figure && styles.figure}>
+        <Text
+          variant="chip"
+          ink={order ? 'accent' : 'secondary'}
+          numberOfLines={2}
+          style={figure && styles.figure}
+        >
           {title}
         </Text>
         {order && <Icon name={isRising ? 'arrow-up' : 'arrow-down'} size={12} ink="accent" />}
@@ -71,7 +76,10 @@ function ItemRow<Item extends { id: string }>({
 }: TableProps<Item> & { item: Item; place: number }): ReactElement {
   const { colors } = useTheme();
   const isMarked = item.id === openId || !!ticks?.ids.has(item.id);
-  const ground = { borderTopColor: colors.hairline, backgroundColor: isMarked ? colors.tones.accent.wash : undefined };
+  const ground = {
+    borderTopColor: colors.hairline,
+    backgroundColor: isMarked ? colors.tones.accent.wash : undefined,
+  };
   return (
     <View role="row" {...{ 'aria-rowindex': place + 2 }} style={[styles.row, styles.ruled, ground]}>
       <OnWash value={isMarked}>
@@ -84,7 +92,9 @@ function ItemRow<Item extends { id: string }>({
           <Text variant="label" numberOfLines={1} style={styles.content}>
             {first.text(item)}
           </Text>
-          {onOpen && <Touchable label={nameOf(item)} onPress={() => onOpen(item)} style={StyleSheet.absoluteFill} />}
+          {onOpen && (
+            <Touchable label={nameOf(item)} onPress={() => onOpen(item)} style={StyleSheet.absoluteFill} />
+          )}
         </View>
         {others.map((column) => (
           <View key={column.key} role="cell" style={[styles.slot, shapeOf(column)]}>
@@ -151,8 +161,16 @@ export function DeskRows<Item extends { id: string }>(props: TableProps<Item>): 
             <View role="row" {...{ 'aria-rowindex': rowCount }} style={[styles.row, { width }]}>
               {ticks && <TickCell />}
               {columns.map((column, index) => (
-                <View key={column.key} role={index ? 'cell' : 'rowheader'} style={[styles.slot, shapeOf(column)]}>
-                  <Text variant="label" numberOfLines={1} style={[styles.content, column.figure && styles.figure]}>
+                <View
+                  key={column.key}
+                  role={index ? 'cell' : 'rowheader'}
+                  style={[styles.slot, shapeOf(column)]}
+                >
+                  <Text
+                    variant="label"
+                    numberOfLines={1}
+                    style={[styles.content, column.figure && styles.figure]}
+                  >
                     {index ? totalOf(column, items) : t('common.table.total')}
                   </Text>
                 </View>

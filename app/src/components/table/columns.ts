@@ -38,7 +38,10 @@ export function sortItems<Item>(
   return sorting.isRising ? rising : rising.reverse();
 }
 
-export function totalOf<Item>({ figure, total }: TableColumn<Item>, items: readonly Item[]): string | undefined {
+export function totalOf<Item>(
+  { figure, total }: TableColumn<Item>,
+  items: readonly Item[],
+): string | undefined {
   return figure && total?.(items.reduce((sum, item) => sum + figure(item), 0));
 }
 

@@ -20,7 +20,9 @@ import { RoleField } from './RoleField';
 import { DeactivateSheet, ReactivateSheet } from './StatusSheets';
 import { useBranchNames } from './useBranchNames';
 
-const memberForm = memberChanges.pick({ role: true, branchIds: true, homeBranchId: true, payrollNumber: true }).required();
+const memberForm = memberChanges
+  .pick({ role: true, branchIds: true, homeBranchId: true, payrollNumber: true })
+  .required();
 
 const sheetOfStep = { deactivate: DeactivateSheet, reactivate: ReactivateSheet, handOver: OwnershipSheet };
 
@@ -31,11 +33,14 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   const nameBranches = useBranchNames();
   const [step, setStep] = useState<keyof typeof sheetOfStep>();
   const { role, branchIds, homeBranchId, payrollNumber = null } = member;
-  const edit = useEdit<MemberFields>({ ...member, payrollNumber }, {
-    payrollNumber: { label: t('people.payrollNumber') },
-    role: { label: t('people.role'), show: (each) => t(`common.roles.${each}`) },
-    homeBranchId: { label: t('people.homeBranch'), show: (id) => nameBranches(id ? [id] : []) ?? '' },
-  });
+  const edit = useEdit<MemberFields>(
+    { ...member, payrollNumber },
+    {
+      payrollNumber: { label: t('people.payrollNumber') },
+      role: { label: t('people.role'), show: (each) => t(`common.roles.${each}`) },
+      homeBranchId: { label: t('people.homeBranch'), show: (id) => nameBranches(id ? [id] : []) ?? '' },
+    },
+  );
   const form = useForm(memberForm, { role, branchIds, homeBranchId, payrollNumber }, async (saved) => {
     // With one branch there is no choice to send.
     const chosen = saved.branchIds.length > 1 ? saved : { ...saved, homeBranchId: undefined };

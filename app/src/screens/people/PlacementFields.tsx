@@ -13,7 +13,13 @@ import { useMembership } from '../../stores/session';
 export type MemberFields = Required<Pick<Member, 'role' | 'branchIds' | 'homeBranchId' | 'payrollNumber'>>;
 
 /** A person's branches, and which of several is their home. */
-export function PlacementFields({ form, member }: { form: Form<MemberFields>; member: Member }): ReactElement {
+export function PlacementFields({
+  form,
+  member,
+}: {
+  form: Form<MemberFields>;
+  member: Member;
+}): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
   const { data: all = [] } = useBranches();

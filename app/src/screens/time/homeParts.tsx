@@ -50,7 +50,9 @@ function UnloggedReminder(): ReactElement | null {
   const { organisation } = useMembership();
   const lastWeek = plusWeeks(organisation, useToday(), -1);
   const mayAsk = useAfterFirstScreen();
-  return mayAsk && last && last.day >= lastWeek ? <UnloggedOfWeek weekStart={weekStartOf(organisation, last.day)} /> : null;
+  return mayAsk && last && last.day >= lastWeek ? (
+    <UnloggedOfWeek weekStart={weekStartOf(organisation, last.day)} />
+  ) : null;
 }
 
 function LogFromHome(): ReactElement {

@@ -65,7 +65,11 @@ async function makeFormer(
   await eraseFromInvites(db, member, now);
 
   const displayName = formerMemberName(others.filter(({ userId }) => !userId).length + 1);
-  await db.updateTable('members').set({ userId: null, displayName, payrollNumber: null }).where('id', '=', member.id).execute();
+  await db
+    .updateTable('members')
+    .set({ userId: null, displayName, payrollNumber: null })
+    .where('id', '=', member.id)
+    .execute();
   return isTheirsAlone(member, others) ? [member.displayName] : [];
 }
 

@@ -34,7 +34,11 @@ async function moveBranches({ db, caller }: Writing, before: Member, after: Memb
 }
 
 /** Two people under one number would be paid as one. */
-async function requireOwnPayrollNumber({ db }: Writing, { id, orgId }: Member, number: string): Promise<void> {
+async function requireOwnPayrollNumber(
+  { db }: Writing,
+  { id, orgId }: Member,
+  number: string,
+): Promise<void> {
   const other = await db
     .selectFrom('members')
     .select('id')

@@ -88,7 +88,10 @@ export async function recordStep(
   kind: TimeEvent['kind'],
   reason = '',
 ): Promise<void> {
-  const weeks = Map.groupBy(entries, ({ memberId, day }) => memberId + weekStartOf(writing.caller.organisation, day));
+  const weeks = Map.groupBy(
+    entries,
+    ({ memberId, day }) => memberId + weekStartOf(writing.caller.organisation, day),
+  );
   const lines = [...weeks.values()].flatMap((week) =>
     inEachWeek(writing, week, { kind, reason, minutes: sumMinutes(week), before: null, after: null }),
   );

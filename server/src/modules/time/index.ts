@@ -4,6 +4,7 @@ import { runningTimer } from './openWork.ts';
 import { timePersonalData } from './personalData.ts';
 import { timeReport } from './report.ts';
 import { serveTime, longReads } from './routes.ts';
+import { storedWeeks } from './storedWeeks.ts';
 
 /** Hours, timers, and the approval of weeks. */
 export const timeModule: Module = {
@@ -14,5 +15,6 @@ export const timeModule: Module = {
   home: async (reading) => ({ time: await readTimeHome(reading) }),
   report: timeReport,
   openWork: runningTimer,
+  storedWeeks,
   personalData: timePersonalData,
 };

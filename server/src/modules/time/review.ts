@@ -5,7 +5,13 @@ import { mayDecideFor } from '@gig/core/permissions';
 import { requireReason } from '@gig/core/time/entries';
 import type { Decision, Submission, TimeEntry } from '@gig/core/time/schemas';
 import { timeServerMessages } from '@gig/core/time/serverMessages';
-import { checkDecision, entriesToSubmit, requireWeekStart, SUBMITTED, weekAsSeen } from '@gig/core/time/weeks';
+import {
+  checkDecision,
+  entriesToSubmit,
+  requireWeekStart,
+  SUBMITTED,
+  weekAsSeen,
+} from '@gig/core/time/weeks';
 import type { Writing } from '../../platform/http/context.ts';
 import { readMembers } from '../people/index.ts';
 import { announceEntries, recordStep } from './history.ts';

@@ -74,7 +74,11 @@ async function replacePieces(
   const [first] = [...before, ...after];
   const ids = before.map(({ id }) => id);
   if (ids.length > 0) await db.deleteFrom('timeEntries').where('id', 'in', ids).execute();
-  if (after.length > 0) await db.insertInto('timeEntries').values(after.map((piece) => toRow(piece, organisation))).execute();
+  if (after.length > 0)
+    await db
+      .insertInto('timeEntries')
+      .values(after.map((piece) => toRow(piece, organisation)))
+      .execute();
   for (const piece of after)
     if (inWeek(before, weekOf(organisation, piece.day)).length === 0) await requireRoomInWeek(writing, piece);
   announceEntries(writing, person, [...before, ...after]);
@@ -129,7 +133,9 @@ export async function changeEntry(
     pieceId: (index) => before[index]?.id ?? randomUUIDv7(),
   }).map((piece) =>
     // What a manager amends during a review stays in that review.
-    statusOfWeek(inWeek(before, weekOf(writing.caller.organisation, piece.day))) === 'submitted' ? { ...piece, ...SUBMITTED } : piece,
+    statusOfWeek(inWeek(before, weekOf(writing.caller.organisation, piece.day))) === 'submitted'
+      ? { ...piece, ...SUBMITTED }
+      : piece,
   );
   // A timer that is held counts nothing, and stopping it must not fail.
   if (after.some(({ held }) => !held)) requireNotAhead(whole, writing.now);

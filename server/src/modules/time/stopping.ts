@@ -24,7 +24,11 @@ export async function stopTimerOf(
   const pieces = isLatestPossible && placed.length > 0 ? [{ ...whole, held: true }] : placed;
 
   await db.deleteFrom('timeEntries').where('id', '=', timer.id).execute();
-  if (pieces.length > 0) await db.insertInto('timeEntries').values(pieces.map((piece) => toRow(piece, caller.organisation))).execute();
+  if (pieces.length > 0)
+    await db
+      .insertInto('timeEntries')
+      .values(pieces.map((piece) => toRow(piece, caller.organisation)))
+      .execute();
   await recordStop(writing, pieces);
   announceEntries(writing, person, [timer, ...pieces]);
 }

@@ -27,7 +27,8 @@ function selectWeeks(
     .where(visiblePerson(caller, 'timeEntries.memberId', 'timeEntries.branchId'))
     .groupBy(['weekStart', 'memberId']);
   if (status === 'draft' || status === 'unsubmitted') weeks = weeks.where(notRunning);
-  if (from) weeks = weeks.where('weekStart', '>=', weekStartOf(caller.organisation, from)).where('day', '>=', from);
+  if (from)
+    weeks = weeks.where('weekStart', '>=', weekStartOf(caller.organisation, from)).where('day', '>=', from);
   if (to) weeks = weeks.where('weekStart', '<=', to).where('day', '<=', to);
   return from || to || hasRole(caller, 'owner') ? weeks : weeks.where('memberId', '!=', caller.member.id);
 }

@@ -31,6 +31,9 @@ export function useRecordsWithNoHours(week: Week | undefined): (AttendanceRecord
   if (!modules.attendance || !week || week.isPartial) return [];
   return records
     .filter(isFinished)
-    .filter((record) => record.day >= week.weekStart && record.day <= week.weekEnd && hasNoHours(record, week.around))
+    .filter(
+      (record) =>
+        record.day >= week.weekStart && record.day <= week.weekEnd && hasNoHours(record, week.around),
+    )
     .reverse();
 }

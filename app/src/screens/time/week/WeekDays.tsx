@@ -124,9 +124,7 @@ function TableHeader({ hasPunches }: { hasPunches: boolean }): ReactElement {
 export function WeekDays(props: Props): ReactElement {
   const { isDesktop } = useLayout();
   const { weekStart, weekEnd } = props.week;
-  const days = eachDay(weekStart, weekEnd).map((day) => (
-    <DayOfWeek key={day} day={day} {...props} />
-  ));
+  const days = eachDay(weekStart, weekEnd).map((day) => <DayOfWeek key={day} day={day} {...props} />);
   if (!isDesktop) return <Column gap="sm">{days}</Column>;
   return (
     <GroupedList>
