@@ -26,22 +26,26 @@ export const overtimeRules = z.object({
 });
 export type OvertimeRules = z.output<typeof overtimeRules>;
 
+export const periodSetting = z.object({
+  kind: z.enum(periodKinds, saying(orgsMessages.choosePeriod)),
+  firstDay: day
+    .optional()
+    .describe(
+      'The first day of any one period. Without it, weeks are the organisation’s and months start on the 1st. `half_month` ignores it',
+    ),
+});
+
+export const autoBreakSetting = z.object({ afterMin: minutesFrom(1, 960), breakMin: minutesFrom(1, 240) });
+
 export const paySettings = z.object({
   weekStartsOn: z
     .int(WEEKDAY_RANGE)
     .min(1, WEEKDAY_RANGE)
     .max(7, WEEKDAY_RANGE)
     .describe('1 is Monday and 7 is Sunday'),
-  period: z.object({
-    kind: z.enum(periodKinds, saying(orgsMessages.choosePeriod)),
-    firstDay: day
-      .optional()
-      .describe(
-        'The first day of any one period. Without it, weeks are the organisation’s and months start on the 1st. `half_month` ignores it',
-      ),
-  }),
+  period: periodSetting,
   overtime: overtimeRules,
-  autoBreak: z.object({ afterMin: minutesFrom(1, 960), breakMin: minutesFrom(1, 240) }).nullable(),
+  autoBreak: autoBreakSetting.nullable(),
   travelMin: minutesFrom(0, 480).describe('The longest gap between two branches that is drafted as travel'),
   draftFromPunches: z.boolean(),
 });
