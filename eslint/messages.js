@@ -33,7 +33,7 @@ export const messageRules = [
   },
   {
     files: ['core/src/**'],
-    ignores: ['**/{messages,serverMessages}.ts'],
+    ignores: ['**/{messages,serverMessages,words}.ts'],
     rules: { 'messages/no-sentence': 'error' },
   },
 ];

@@ -1,5 +1,6 @@
 import { globSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
+import path from 'node:path';
 import { root } from './run.ts';
 import type { Stage } from './side-by-side.ts';
 
@@ -12,12 +13,19 @@ const WAITS_OFTEN = 0.65;
 const NODE_TEST = 'node --test --test-reporter=spec --test-concurrency=1 --test-timeout=1800000';
 
 /** These open SQLite or no database, whatever `TEST_DATABASE_URL` says. */
-const NOT_ON_POSTGRES = /(shape\.node|files\.node|imports|plans|sqliteLog|statistics)\.test\.ts$/;
+const NOT_ON_POSTGRES = [
+  'app/test/shell/shape.node.test.ts',
+  'app/test/sync/files.node.test.ts',
+  'server/test/platform/imports.test.ts',
+  'server/test/platform/plans.test.ts',
+  'server/test/platform/sqliteLog.test.ts',
+  'server/test/platform/statistics.test.ts',
+].map((file) => path.normalize(file));
 
 /** Deals the test files out among a few processes. */
 function apiParts(title: string, postgresUrl?: string): Stage[] {
   const files = globSync(['server/test/**/*.test.ts', 'app/test/**/*.node.test.ts'], { cwd: root })
-    .filter((file) => !postgresUrl || !NOT_ON_POSTGRES.test(file))
+    .filter((file) => !postgresUrl || !NOT_ON_POSTGRES.includes(file))
     .sort();
   return Array.from({ length: API_PARTS }, (_, part) => ({
     title: `${title}, part ${part + 1} of ${API_PARTS}`,

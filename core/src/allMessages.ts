@@ -4,12 +4,15 @@ import { attendanceMessages } from './attendance/messages.ts';
 import { attendanceServerMessages } from './attendance/serverMessages.ts';
 import { branchesMessages } from './branches/messages.ts';
 import { branchesServerMessages } from './branches/serverMessages.ts';
+import { correctionsMessages } from './corrections/messages.ts';
+import { correctionsServerMessages } from './corrections/serverMessages.ts';
 import { deletionMessages } from './deletion/messages.ts';
 import { deletionServerMessages } from './deletion/serverMessages.ts';
 import { leaveMessages } from './leave/messages.ts';
 import { leaveServerMessages } from './leave/serverMessages.ts';
 import { commonMessages } from './messages.ts';
 import { noticesMessages } from './notices/messages.ts';
+import { noticeTitles } from './notices/words.ts';
 import { orgsMessages } from './orgs/messages.ts';
 import { orgsServerMessages } from './orgs/serverMessages.ts';
 import { payMessages } from './pay/messages.ts';
@@ -32,9 +35,10 @@ export const allMessages = {
   attendance: { ...attendanceMessages, ...attendanceServerMessages },
   branches: { ...branchesMessages, ...branchesServerMessages },
   common: { ...commonMessages, ...commonServerMessages },
+  corrections: { ...correctionsMessages, ...correctionsServerMessages },
   deletion: { ...deletionMessages, ...deletionServerMessages },
   leave: { ...leaveMessages, ...leaveServerMessages },
-  notices: noticesMessages,
+  notices: { ...noticesMessages, ...noticeTitles },
   orgs: { ...orgsMessages, ...orgsServerMessages },
   pay: { ...payMessages, ...payServerMessages },
   people: { ...peopleMessages, ...peopleServerMessages },

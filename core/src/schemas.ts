@@ -5,6 +5,7 @@ export * as accounts from './accounts/schemas.ts';
 export * as attendance from './attendance/schemas.ts';
 export * as attendanceHome from './attendance/home.ts';
 export * as branches from './branches/schemas.ts';
+export * as corrections from './corrections/schemas.ts';
 export * as deletion from './deletion/schemas.ts';
 export * as home from './home/routes.ts';
 export * as leave from './leave/schemas.ts';

@@ -2,12 +2,13 @@
 import '../locales/laterTexts';
 import type { ComponentType, ReactElement } from 'react';
 import { fillSlots } from '../components/Slot';
+import { attendanceFills } from '../screens/attendance/laterFills';
 import { leaveFills } from '../screens/leave/laterFills';
 import { tasksFills } from '../screens/tasks/laterFills';
 import { timeFills } from '../screens/time/laterFills';
 import { screenFiles } from './screenFiles';
 
-fillSlots('later', [leaveFills, tasksFills, timeFills]);
+fillSlots('later', [attendanceFills, leaveFills, tasksFills, timeFills]);
 
 const screens: Record<string, ComponentType> = Object.assign({}, ...screenFiles);
 

@@ -9,7 +9,11 @@ import { staleBefore, withFlags } from './standing.ts';
 
 export const MAX_RECORD_MS = 24 * HOUR_MS;
 
-function checkTimes({ inAt, outAt }: RecordTimes, changes: Correction, now: Instant): void {
+export function checkTimes(
+  { inAt, outAt }: RecordTimes,
+  changes: Pick<Correction, 'inAt' | 'outAt'>,
+  now: Instant,
+): void {
   for (const field of ['inAt', 'outAt'] as const) {
     const at = changes[field];
     if (at && msBetween(now, at) > CLOCK_TOLERANCE_MS) throw invalidField(field, attendanceMessages.inFuture);

@@ -58,6 +58,7 @@ export const punchBranch = z.object({
   lng: z.number(),
   radiusM: z.int(),
   shiftStart: z.string().nullable(),
+  timeZone: z.string().nullable().default(null),
 });
 export type PunchBranch = z.output<typeof punchBranch>;
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { attendanceHome } from '../attendance/home.ts';
+import { correctionsHome } from '../corrections/schemas.ts';
 import { eventTypes } from '../events.ts';
 import { instant } from '../fields.ts';
 import { leaveHome } from '../leave/home.ts';
@@ -17,6 +18,7 @@ export const home = z.object({
   time: timeHome.optional(),
   pay: payHome.optional(),
   leave: leaveHome.optional(),
+  corrections: correctionsHome.optional(),
   notices: noticesHome,
   setup: setupHome.optional(),
   deletionDueAt: instant

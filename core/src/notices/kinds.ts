@@ -17,6 +17,8 @@ export const noticeKinds = [
   'attendance.corrected',
   'attendance.voided',
   'attendance.restored',
+  'correction.requested',
+  'correction.rejected',
   'deletion.requested',
   'deletion.coming',
 ] as const;

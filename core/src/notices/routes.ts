@@ -1,6 +1,13 @@
 import { pageOf, pageQuery } from '../fields.ts';
 import { route } from '../route.ts';
-import { notice, noticePreferences, noticesRead, preferenceChanges } from './schemas.ts';
+import {
+  notice,
+  noticeMail,
+  noticeMailChoice,
+  noticePreferences,
+  noticesRead,
+  preferenceChanges,
+} from './schemas.ts';
 
 export const noticeRoutes = {
   list: route({
@@ -36,5 +43,21 @@ export const noticeRoutes = {
     events: ['notice.created'],
     body: preferenceChanges,
     response: noticePreferences,
+  }),
+  mail: route({
+    id: 'readNoticeMail',
+    method: 'GET',
+    path: '/orgs/:org/notice-mail',
+    summary: 'Read which kinds of notice the caller also gets by e-mail',
+    events: ['notice.created'],
+    response: noticeMail,
+  }),
+  chooseMail: route({
+    id: 'chooseNoticeMail',
+    method: 'PUT',
+    path: '/orgs/:org/notice-mail',
+    summary: 'Choose the kinds of notice that the caller also gets by e-mail',
+    events: ['notice.created'],
+    body: noticeMailChoice,
   }),
 };

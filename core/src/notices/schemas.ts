@@ -42,6 +42,8 @@ const optionalKind = z
     'attendance.corrected',
     'attendance.voided',
     'attendance.restored',
+    'correction.requested',
+    'correction.rejected',
     'deletion.requested',
     'deletion.coming',
   ]);
@@ -53,6 +55,13 @@ export type NoticePreferences = z.output<typeof noticePreferences>;
 
 export const preferenceChanges = z.partialRecord(optionalKind, z.boolean());
 export type PreferenceChanges = z.output<typeof preferenceChanges>;
+
+export const noticeMailChoice = z.object({ kinds: z.array(z.enum(noticeKinds)).max(noticeKinds.length) });
+
+export const noticeMail = noticeMailChoice.extend({
+  isDelivered: z.boolean().describe('False while the operator has given no mail server'),
+});
+export type NoticeMail = z.output<typeof noticeMail>;
 
 export type NoticeTopic = NoticeKind extends `${infer Topic}.${string}` ? Topic : never;
 

@@ -21,8 +21,10 @@ import shortScans from './019-short-scans.ts';
 import indexes from './020-indexes.ts';
 import shifts from './021-shifts.ts';
 import branchZones from './022-branch-zones.ts';
+import attendanceRequests from './028-attendance-requests.ts';
 import pay from './029-pay.ts';
 import payFiles from './030-pay-files.ts';
+import noticeMail from './031-notice-mail.ts';
 
 /**
  * In order. A released migration never changes: add another. So that live code cannot change one either, it imports no
@@ -51,6 +53,8 @@ export const migrations: Migrations = {
   '020-indexes': indexes,
   '021-shifts': shifts,
   '022-branch-zones': branchZones,
+  '028-attendance-requests': attendanceRequests,
   '029-pay': pay,
   '030-pay-files': payFiles,
+  '031-notice-mail': noticeMail,
 };

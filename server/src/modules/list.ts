@@ -3,6 +3,7 @@ import { accountsModule } from './accounts/index.ts';
 import { attendanceModule } from './attendance/index.ts';
 import { branchesModule } from './branches/index.ts';
 import { calendarModule } from './calendar/index.ts';
+import { correctionsModule } from './corrections/index.ts';
 import { deletionModule } from './deletion/index.ts';
 import { homeModule } from './home/index.ts';
 import { joiningModule } from './joining/index.ts';
@@ -27,6 +28,7 @@ export const modules: Modules = [
   calendarModule,
   leaveModule,
   attendanceModule,
+  correctionsModule,
   tasksModule,
   timeModule,
   reportsModule,

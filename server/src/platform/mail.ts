@@ -1,5 +1,6 @@
 import { hash, randomUUIDv7 } from 'node:crypto';
 import { glob, mkdir, rm, writeFile } from 'node:fs/promises';
+import { isIPv6 } from 'node:net';
 import path from 'node:path';
 import type { Settings } from './settings.ts';
 
@@ -8,12 +9,11 @@ const SMTP_TIMEOUT_MS = 10_000;
 const ADDRESS = /\S+@\S+/g;
 
 export interface Mail {
-  from: string;
   to: string;
   subject: string;
-  /** ASCII lines. */
-  lines: string[];
-  html: string;
+  /** `raw` is a whole MIME part, with its headers. */
+  text: string | { raw: string };
+  html?: string;
 }
 
 interface SmtpError extends Error {
@@ -40,6 +40,8 @@ function namesNoMailbox({ command, responseCode = 0, response = '' }: SmtpError)
 export class MailFailure extends Error {
   /** The mail server works, and knows no such address. */
   readonly isUnknownMailbox: boolean;
+  /** It refused this address, and may take others. */
+  readonly isAboutRecipient: boolean;
 
   constructor(error: SmtpError) {
     const said =
@@ -48,12 +50,20 @@ export class MailFailure extends Error {
         : error.message.replace(ADDRESS, '(address)');
     super(`The mail server did not take a message (${error.code}): ${said}`);
     this.isUnknownMailbox = namesNoMailbox(error);
+    this.isAboutRecipient = error.command === 'RCPT TO';
   }
 }
 
 function holdsPassword(smtpUrl: string): boolean {
   const { username, password, searchParams } = new URL(smtpUrl);
   return !!(username || password) || [...searchParams.keys()].some((name) => name.startsWith('auth'));
+}
+
+/** Never taken from a request, whose Host header anybody can choose. */
+export function linkBase({ publicUrl, host, port }: Settings): string {
+  if (publicUrl) return publicUrl;
+  const reachable = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
+  return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${port}`;
 }
 
 function mailFolder({ dataDir }: Settings): string {
@@ -70,11 +80,10 @@ export function loadMailer(): Promise<typeof import('nodemailer')> {
   return import('nodemailer');
 }
 
-export async function sendMail(settings: Settings, { to, lines, ...mail }: Mail): Promise<void> {
+export async function sendMail(settings: Settings, { to, ...mail }: Mail): Promise<void> {
   const { createTransport } = await loadMailer();
-  // Left unencoded, so that a link can be copied straight out of a mail file.
-  const raw = ['Content-Type: text/plain; charset=us-ascii', '', ...lines].join('\r\n');
-  const message = { ...mail, to: { name: '', address: to }, text: { raw } };
+  const from = settings.mailFrom ?? `Gig Workforce <no-reply@${new URL(linkBase(settings)).hostname}>`;
+  const message = { ...mail, from, to: { name: '', address: to } };
 
   if (!settings.smtpUrl) {
     const composed = await createTransport({ streamTransport: true, buffer: true }).sendMail(message);

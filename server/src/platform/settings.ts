@@ -100,7 +100,7 @@ Settings come from the environment:
   DATABASE_URL             PostgreSQL, in place of the embedded database
   DATABASE_LISTEN_URL      the same database, past a pooler in transaction mode
   PUBLIC_URL               the address that people open, for links in mail
-  SMTP_URL                 the mail server for sign-in links
+  SMTP_URL                 the mail server for sign-in links and notices
   MAIL_FROM                the sender of that mail
   SIGN_UP                  open to anybody, or for the invited alone (open)
   TRUST_PROXY              the proxies whose forwarded addresses are believed (one on loopback)

@@ -25,9 +25,11 @@ export async function openMailbox(options) {
   // A client that hangs up, as on a certificate that it does not trust, is no fault of the test's.
   smtp.on('error', () => undefined);
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const latestTo = (email) => messages.findLast(({ recipients }) => recipients.includes(email));
+  const allTo = (email) => messages.filter(({ recipients }) => recipients.includes(email));
+  const latestTo = (email) => allTo(email).at(-1);
   return {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    allTo,
     latestTo,
     linkFor: (email) => latestTo(email).text.match(/^http\S+/m)[0],
     close: () => new Promise((resolve) => smtp.close(resolve)),

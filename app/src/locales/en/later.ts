@@ -4,6 +4,7 @@ import { branches } from './branches/later.ts';
 import { common } from './common/later.ts';
 import { deletion } from './deletion/later.ts';
 import { leave } from './leave/later.ts';
+import { notices } from './notices/later.ts';
 import { people } from './people/later.ts';
 import { reports } from './reports/later.ts';
 import { settings } from './settings/later.ts';
@@ -19,6 +20,7 @@ export const later = {
   common,
   deletion,
   leave,
+  notices,
   people,
   reports,
   settings,

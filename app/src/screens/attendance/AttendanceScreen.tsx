@@ -2,7 +2,6 @@ import { hasRole } from '@gig/core/permissions';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusTabs } from '../../components/Capsules';
-import { Section } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
 import { useScreenParams } from '../../navigation/go';
@@ -10,6 +9,7 @@ import { useOwnHistory } from '../../services/attendance/punches';
 import { useMembership } from '../../stores/session';
 import { PunchCard } from './punch/PunchCard';
 import { RecordRow } from './RecordRow';
+import { OwnRequests } from './requests/OwnRequests';
 import { TeamLog } from './teamLog/TeamLog';
 
 function OwnLog({ children }: PropsWithChildren): ReactElement {
@@ -24,7 +24,7 @@ function OwnLog({ children }: PropsWithChildren): ReactElement {
     >
       {children}
       <PunchCard />
-      <Section title={t('attendance.history.title')} />
+      <OwnRequests />
     </ListScreen>
   );
 }

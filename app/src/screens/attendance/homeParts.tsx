@@ -96,7 +96,14 @@ export const attendanceHomeParts: HomeParts = {
   order: 20,
   Lead: TodayCard,
   Figures,
-  pendingActions: ({ attendance }) => [
+  pendingActions: ({ attendance, corrections }) => [
+    {
+      title: translate('attendance.home.requests'),
+      count: corrections?.toDecide ?? 0,
+      icon: 'create-outline',
+      tone: 'violet',
+      onPress: () => go('attendance.requests'),
+    },
     {
       title: translate('attendance.review.title'),
       count: attendance?.team?.toReview ?? 0,

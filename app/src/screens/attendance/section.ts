@@ -6,7 +6,10 @@ import { attendanceHomeParts } from './homeParts';
 
 declare module '../../navigation/routes' {
   interface ScreenParams {
-    'attendance.main': { view?: string; day?: string; branchId?: string; only?: string } | undefined;
+    'attendance.main':
+      | { view?: string; day?: string; branchId?: string; only?: string; ask?: string; request?: string }
+      | undefined;
+    'attendance.requests': { request?: string } | undefined;
     'attendance.review': undefined;
     'attendance.record': { id: string };
   }
@@ -18,6 +21,8 @@ declare module '../../components/Slot' {
     'attendance.underRecord': { record: AttendanceRecord | undefined };
     /** At the foot of Home's card for checking in. */
     'attendance.today': { own: OwnAttendance };
+    /** The sheet that decides an attendance request, for any screen to open. */
+    'attendance.request': { id: string; onClose: () => void };
     /** Under the counts of the team's log. */
     'attendance.teamDay': { day: Day; branchId?: string };
   }
@@ -37,9 +42,15 @@ export const attendanceSection: Section = {
       component: 'ReviewScreen',
       role: 'manager',
     },
+    {
+      name: 'attendance.requests',
+      path: 'attendance/requests',
+      component: 'RequestsScreen',
+      role: 'manager',
+    },
     { name: 'attendance.record', path: 'attendance/records/:id', component: 'RecordScreen' },
   ],
-  count: (home) => home.attendance?.team?.toReview,
+  count: ({ attendance, corrections }) => (attendance?.team?.toReview ?? 0) + (corrections?.toDecide ?? 0),
   home: attendanceHomeParts,
   useOfflineReads: useOwnHistory,
 };

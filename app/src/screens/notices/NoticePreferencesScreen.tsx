@@ -1,5 +1,7 @@
-import { optionalKinds, topicOf, type OptionalKind } from '@gig/core/notices/schemas';
-import { hasRole } from '@gig/core/permissions';
+import { noticeKinds, type NoticeKind } from '@gig/core/notices/kinds';
+import { optionalKinds, topicOf, type NoticeTopic, type OptionalKind } from '@gig/core/notices/schemas';
+import { moduleNames, type ModuleName } from '@gig/core/orgs/schemas';
+import type { Role } from '@gig/core/people/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -7,19 +9,30 @@ import { Toggle } from '../../components/form/Toggle';
 import { IconSquare } from '../../components/Icon';
 import { Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
-import { EmptyState, Loaded } from '../../components/states';
+import { Loaded } from '../../components/states';
 import { showFailure } from '../../components/Toast';
+import { isShownTo } from '../../navigation/section';
 import { explain } from '../../services/api/http';
-import { changeNoticePreferences, useNoticePreferences } from '../../services/notices/notices';
+import { changeNoticePreferences, useNoticeMail, useNoticePreferences } from '../../services/notices/notices';
 import { useMembership } from '../../stores/session';
 import { lookOfKind } from './lookOfKind';
+import { MailChoice } from './MailChoice';
 
-const groups = [
-  { module: 'tasks', topic: 'task' },
-  { module: 'leave', topic: 'leave' },
-] as const;
+const moduleOfTopic: Record<NoticeTopic, ModuleName | undefined> = {
+  task: 'tasks',
+  leave: 'leave',
+  attendance: 'attendance',
+  correction: 'attendance',
+  deletion: undefined,
+};
 
-const managersKinds: OptionalKind[] = ['leave.requested', 'leave.cancelled'];
+/** For the kinds that a worker never gets. */
+const leastRoleOf: Partial<Record<NoticeKind, Role>> = {
+  'leave.requested': 'manager',
+  'leave.cancelled': 'manager',
+  'correction.requested': 'manager',
+  'deletion.requested': 'owner',
+};
 
 function KindToggle({ kind, saved }: { kind: OptionalKind; saved: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -49,29 +62,36 @@ export function NoticePreferencesScreen(): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
   const preferences = useNoticePreferences();
-  const shown = groups.filter(({ module }) => membership.organisation.modules[module]);
-  const kinds = optionalKinds.filter(
-    (kind) => hasRole(membership, 'manager') || !managersKinds.includes(kind),
+  const { data: mail } = useNoticeMail();
+  const kinds = noticeKinds.filter((kind) =>
+    isShownTo(membership, { module: moduleOfTopic[topicOf(kind)], role: leastRoleOf[kind] }),
   );
+  const switchable = (module: ModuleName): OptionalKind[] =>
+    optionalKinds.filter((kind) => kinds.includes(kind) && moduleOfTopic[topicOf(kind)] === module);
   return (
     <Screen narrow title={t('notices.preferences.title')} subtitle={t('notices.preferences.subtitle')}>
-      {shown.length === 0 && (
-        <EmptyState icon="notifications-off-outline" hint={t('notices.preferences.nothing')} />
-      )}
       <Loaded from={preferences}>
-        {(saved) =>
-          shown.map(({ module, topic }) => (
-            <Section key={module} title={t(`notices.preferences.${module}Heading`)}>
-              <Card>
-                {kinds
-                  .filter((kind) => topicOf(kind) === topic)
-                  .map((kind) => (
-                    <KindToggle key={kind} kind={kind} saved={saved[kind]} />
-                  ))}
-              </Card>
-            </Section>
-          ))
-        }
+        {(saved) => (
+          <>
+            {mail && (
+              <MailChoice
+                saved={mail}
+                offered={kinds.filter((kind) => saved[kind as OptionalKind] !== false)}
+              />
+            )}
+            {moduleNames
+              .filter((module) => switchable(module).length > 0)
+              .map((module) => (
+                <Section key={module} title={t(`${module}.title`)}>
+                  <Card>
+                    {switchable(module).map((kind) => (
+                      <KindToggle key={kind} kind={kind} saved={saved[kind]} />
+                    ))}
+                  </Card>
+                </Section>
+              ))}
+          </>
+        )}
       </Loaded>
     </Screen>
   );

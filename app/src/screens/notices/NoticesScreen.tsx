@@ -18,13 +18,13 @@ import { useZone } from '../../services/clock';
 import { useHome } from '../../services/home';
 import { markNoticesRead, useNotices } from '../../services/notices/notices';
 import { space } from '../../theme/tokens';
-import { openNotice, wordsOf } from './describe';
+import { openNotice, describeNotice } from './describe';
 import { lookOfKind } from './lookOfKind';
 
 function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   const { t } = useTranslation();
   const when = formatMoment(notice.createdAt, useZone());
-  const { title, message } = wordsOf(notice);
+  const { title, message } = describeNotice(notice);
   const isUnread = notice.readAt === null;
   const label = [isUnread && t('notices.unread'), title, message, when].filter(Boolean).join(', ');
   return (

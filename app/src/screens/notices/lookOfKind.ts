@@ -20,6 +20,8 @@ export const lookOfKind: Record<NoticeKind, { name: IconName; tone: Tone }> = {
   'attendance.corrected': { name: 'create-outline', tone: 'violet' },
   'attendance.voided': { name: 'ban-outline', tone: 'neutral' },
   'attendance.restored': { name: 'refresh-outline', tone: 'info' },
+  'correction.requested': { name: 'create-outline', tone: 'violet' },
+  'correction.rejected': { name: 'close-circle-outline', tone: 'danger' },
   'deletion.coming': { name: 'trash-outline', tone: 'danger' },
   'deletion.requested': { name: 'trash-outline', tone: 'danger' },
 };

@@ -4,11 +4,11 @@ import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
 import { pushGateway, type PushMessage } from '../../services/notices/pushGateway';
 import { useMembership } from '../../stores/session';
-import { openNotice, wordsOf } from './describe';
+import { openNotice, describeNotice } from './describe';
 
 function toast({ notices }: PushMessage): void {
   const [newest] = notices;
-  const words = wordsOf(newest);
+  const words = describeNotice(newest);
   if (notices.length === 1) showToast({ ...words, tone: 'info', onPress: () => openNotice(newest) });
   else
     showToast({

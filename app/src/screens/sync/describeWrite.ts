@@ -14,6 +14,9 @@ interface DescribedFields {
   start?: Instant;
   end?: Instant | null;
   breakMin?: number;
+  inAt?: Instant | null;
+  outAt?: Instant | null;
+  reason?: string;
   title?: string;
   description?: string;
   note?: string;
@@ -32,14 +35,16 @@ function positionOf({ lat, lng, accuracyM }: DescribedFields): string | false {
 /** What a manager would need to enter it by hand. */
 export function factsOf({ body, madeAt }: QueuedWrite, zone: string): string[] {
   const fields = (body ?? {}) as DescribedFields;
-  const { start, end, breakMin, title, description, note, text } = fields;
+  const { inAt, outAt, start = inAt, end = outAt, breakMin, title, description, note, text, reason } = fields;
   return [
     t('sync.made', { when: formatMoment(madeAt, zone) }),
     positionOf(fields),
     start && t('sync.facts.start', { when: formatMoment(start, zone) }),
     end && t('sync.facts.end', { when: formatMoment(end, zone) }),
     breakMin && t('sync.facts.break', { minutes: breakMin }),
-    ...[title, description, note, text].map((typed) => typed && t('sync.facts.typed', { text: typed })),
+    ...[title, description, note, text, reason].map(
+      (typed) => typed && t('sync.facts.typed', { text: typed }),
+    ),
   ].filter((fact): fact is string => !!fact);
 }
 

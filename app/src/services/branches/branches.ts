@@ -1,5 +1,6 @@
 import { branchRoutes } from '@gig/core/branches/routes';
 import type { Branch, BranchChanges, NewBranch } from '@gig/core/branches/schemas';
+import { zoneOf } from '@gig/core/branches/zone';
 import { MAX_PAGE_SIZE } from '@gig/core/fields';
 import { oversees } from '@gig/core/permissions';
 import { useMembership } from '../../stores/session';
@@ -18,6 +19,14 @@ export function useManagedBranches(): Branch[] {
   const membership = useMembership();
   const { data = [] } = useBranches();
   return membership.organisation.modules.branches ? data.filter(({ id }) => oversees(membership, [id])) : [];
+}
+
+/** Gives the zone that a branch's times are typed in. */
+export function useZoneOfBranch(): (branchId: string | null | undefined) => string {
+  const { organisation } = useMembership();
+  const { data = [] } = useBranches();
+  return (branchId) =>
+    zoneOf(organisation.modules.branches ? data.find(({ id }) => id === branchId) : undefined, organisation);
 }
 
 /** The operator's Google Maps key for browsers. Null while it loads, and when there is none. */

@@ -1,5 +1,4 @@
 import { randomUUIDv7 } from 'node:crypto';
-import { isIPv6 } from 'node:net';
 import { LINK_MINUTES, LINK_PATH, type LinkRequest, type SignedInByLink } from '@gig/core/accounts/schemas';
 import { accountsServerMessages } from '@gig/core/accounts/serverMessages';
 import { MINUTE_MS } from '@gig/core/days';
@@ -8,22 +7,14 @@ import { plusMs } from '@gig/core/zone';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../../platform/db/schema.ts';
 import { hashToken, newToken } from '../../platform/http/tokens.ts';
-import { MailFailure, sendMail } from '../../platform/mail.ts';
+import { linkBase, MailFailure, sendMail } from '../../platform/mail.ts';
 import type { Services } from '../../platform/services.ts';
-import type { Settings } from '../../platform/settings.ts';
 import { requireOpenSignUp } from './admission.ts';
 import { findUserByEmail, readUser } from './service.ts';
 import { endOtherSessions, startSession } from './sessions.ts';
 import { countAttempt, giveBackAttempt } from './throttle.ts';
 
 const MAX_FIRST_NAME_LENGTH = 80;
-
-/** Never taken from a request, whose Host header anybody can choose. */
-function linkBase({ publicUrl, host, port }: Settings): string {
-  if (publicUrl) return publicUrl;
-  const reachable = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
-  return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${port}`;
-}
 
 /** A link that signs in whoever holds it as `email`, which must already be in its checked form. */
 export async function makeSignInLink(
@@ -51,10 +42,14 @@ async function mailSignInLink(services: Services, request: LinkRequest): Promise
     : 'Sign in to Gig Workforce';
   const terms = `The link works once, for ${LINK_MINUTES} minutes. If you did not ask for it, ignore this message.`;
   await sendMail(services.settings, {
-    from: services.settings.mailFrom ?? `Gig Workforce <no-reply@${new URL(link).hostname}>`,
     to: request.email,
     subject: 'Your sign-in link for Gig Workforce',
-    lines: [`${invitation}:`, '', link, '', terms],
+    // Left unencoded, so that the link can be copied straight out of a mail file.
+    text: {
+      raw: ['Content-Type: text/plain; charset=us-ascii', '', `${invitation}:`, '', link, '', terms].join(
+        '\r\n',
+      ),
+    },
     html: `<p><a href="${link.replaceAll('&', '&amp;')}">${invitation}</a></p><p>${terms}</p>`,
   });
 }

@@ -25,6 +25,7 @@ export const attemptLimits = {
   wrongLinksFromAddress: 20,
   mailsToAccount: 5,
   mailsFromAddress: 600,
+  noticeMailsToAccount: 10,
   signUpsFromAddress: 3000,
 };
 

@@ -21,6 +21,9 @@ export const attendanceModule: Module = {
   personalData: attendancePersonalData,
 };
 
-export { listCheckedIn, recordsOf, withNames } from './queries.ts';
+export { addMissed, correct } from './corrections.ts';
+export { findKeptCheckIn } from './keptPunches.ts';
+export { findPunchBranch } from './punchBranches.ts';
+export { listCheckedIn, readStoredRecord, recordsOf, withNames } from './queries.ts';
 export { sendOpenRecordsToReview } from './restored.ts';
 export { fromRow } from './rows.ts';

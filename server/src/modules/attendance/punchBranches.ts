@@ -11,7 +11,7 @@ const METRES_PER_DEGREE = 110_000;
 function selectPunchBranches(db: Db, orgId: string): SelectQueryBuilder<Tables, 'branches', PunchBranch> {
   return db
     .selectFrom('branches')
-    .select(['id', 'name', 'lat', 'lng', 'radiusM', 'shiftStart'])
+    .select(['id', 'name', 'lat', 'lng', 'radiusM', 'shiftStart', 'timeZone'])
     .where('orgId', '=', orgId);
 }
 

@@ -1,5 +1,6 @@
 import type { Module } from '../../platform/module.ts';
 import { readNoticesHome } from './home.ts';
+import { noticeMailJob } from './outbox.ts';
 import { noticesPersonalData } from './personalData.ts';
 import { serveNotices, longReads } from './routes.ts';
 import { forgetOldNotices } from './service.ts';
@@ -9,6 +10,7 @@ export const noticesModule: Module = {
   routes: serveNotices,
   longReads,
   jobs: [forgetOldNotices],
+  longJob: noticeMailJob,
   stamps: [['notices', 'createdAt', 0]],
   home: async (reading, modules) => ({ notices: await readNoticesHome(reading, modules) }),
   personalData: noticesPersonalData,

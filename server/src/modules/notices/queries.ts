@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '@gig/core/fields';
+import { noticeKinds, type NoticeKind } from '@gig/core/notices/kinds';
 import {
   noSubject,
   optionalKinds,
@@ -39,8 +40,10 @@ export async function listNotices(
   reading: Reading,
   page: PageQuery,
   modules: Modules,
+  onlyIds?: readonly string[],
 ): Promise<Page<Notice>> {
-  const query = readableNotices(reading, modules)
+  const readable = readableNotices(reading, modules);
+  const query = (onlyIds ? readable.where('notices.id', 'in', onlyIds) : readable)
     .leftJoin('members as actor', 'actor.id', 'notices.actorId')
     .select(['notices.id', 'notices.kind', 'notices.subjectId', 'notices.createdAt', 'notices.readAt'])
     .select('actor.displayName as actorName');
@@ -63,4 +66,9 @@ export async function readPreferences(db: Db, memberId: string): Promise<NoticeP
   return Object.fromEntries(
     optionalKinds.map((kind) => [kind, !muted.some((row) => row.kind === kind)]),
   ) as NoticePreferences;
+}
+
+export async function listMailedKinds(db: Db, memberId: string): Promise<NoticeKind[]> {
+  const chosen = await db.selectFrom('mailedKinds').select('kind').where('memberId', '=', memberId).execute();
+  return noticeKinds.filter((kind) => chosen.some((row) => row.kind === kind));
 }

@@ -19,16 +19,25 @@ export async function sendNotice(
 ): Promise<void> {
   const others = [...new Set(to)].filter((memberId) => memberId !== notice.actorId);
   if (others.length === 0) return;
-  const muted = await db
-    .selectFrom('mutedNotices')
-    .select('memberId')
-    .where('memberId', 'in', others)
-    .where('kind', '=', notice.kind)
-    .execute();
-  const mutedIds = new Set(muted.map(({ memberId }) => memberId));
+  const whoChose = async (table: 'mutedNotices' | 'mailedKinds'): Promise<Set<string>> => {
+    const chosen = db
+      .selectFrom(table)
+      .select('memberId')
+      .where('memberId', 'in', others)
+      .where('kind', '=', notice.kind);
+    return new Set((await chosen.execute()).map(({ memberId }) => memberId));
+  };
+  const [muted, mailed] = [await whoChose('mutedNotices'), await whoChose('mailedKinds')];
   const rows = others
-    .filter((memberId) => !mutedIds.has(memberId))
-    .map((memberId) => ({ ...notice, id: randomUUIDv7(), memberId, createdAt: now, readAt: null }));
+    .filter((memberId) => !muted.has(memberId))
+    .map((memberId) => ({
+      ...notice,
+      id: randomUUIDv7(),
+      memberId,
+      createdAt: now,
+      readAt: null,
+      mailAt: mailed.has(memberId) ? now : null,
+    }));
   if (rows.length === 0) return;
 
   await db.insertInto('notices').values(rows).execute();

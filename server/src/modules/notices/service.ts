@@ -1,4 +1,5 @@
 import { DAY_MS } from '@gig/core/days';
+import type { NoticeKind } from '@gig/core/notices/kinds';
 import {
   NOTICE_KEPT_DAYS,
   optionalKinds,
@@ -37,6 +38,13 @@ export async function changePreferences(
   await db.deleteFrom('mutedNotices').where('memberId', '=', memberId).execute();
   if (muted.length > 0) await db.insertInto('mutedNotices').values(muted).execute();
   return preferences;
+}
+
+export async function chooseMailedKinds({ db, caller }: Writing, kinds: NoticeKind[]): Promise<void> {
+  const { id: memberId, orgId } = caller.member;
+  await db.deleteFrom('mailedKinds').where('memberId', '=', memberId).execute();
+  const rows = [...new Set(kinds)].map((kind) => ({ orgId, memberId, kind }));
+  if (rows.length > 0) await db.insertInto('mailedKinds').values(rows).execute();
 }
 
 export function forgetOldNotices({ store, now }: Services): Promise<void> {

@@ -11,6 +11,8 @@ export interface NoticeRow {
   actorId: string | null;
   createdAt: Instant;
   readAt: Instant | null;
+  /** While it waits to be mailed: when to try. */
+  mailAt: Instant | null;
 }
 
 declare module '../../platform/db/schema.ts' {
@@ -18,5 +20,7 @@ declare module '../../platform/db/schema.ts' {
     notices: NoticeRow;
     /** The kinds that a member has switched off. Every other kind is on. */
     mutedNotices: { orgId: string; memberId: string; kind: NoticeKind };
+    /** The kinds that a member also wants by e-mail. */
+    mailedKinds: { orgId: string; memberId: string; kind: NoticeKind };
   }
 }

@@ -14,7 +14,7 @@ export const peopleModule: Module = {
 };
 
 export { readAccount } from './account.ts';
-export { identifyCaller, identity } from './caller.ts';
+export { findCaller, identifyCaller, identity } from './caller.ts';
 export { deactivate } from './leaving.ts';
 export { countSeats, enrol, recordEmployment, requireFreeSeat, revokeInvitesMadeBy } from './membership.ts';
 export { listOpenBranchRows, requireOpenBranches } from './openBranches.ts';

@@ -1,9 +1,10 @@
 import type { Member } from '@gig/core/people/schemas';
 import type { Instant } from '@gig/core/zone';
 import type { Transaction } from '../../platform/db/store.ts';
-import type { Caller, Writing } from '../../platform/http/context.ts';
+import type { Writing } from '../../platform/http/context.ts';
 import type { Ending, Modules } from '../../platform/module.ts';
-import { readOrganisationRow, toOrganisation } from '../orgs/index.ts';
+import { readOrganisationRow } from '../orgs/index.ts';
+import { toCaller } from './caller.ts';
 import { recordEmployment, revokeInvitesMadeBy } from './membership.ts';
 
 /** A history needs somebody: whoever brought the change about, or failing that the person whom it concerns. */
@@ -12,9 +13,7 @@ export async function actingFor(
   member: Member,
   now: Instant,
 ): Promise<Writing> {
-  const row = await readOrganisationRow(db, member.orgId);
-  const modulesOffSince = JSON.parse(row.modulesOffSince) as Caller['modulesOffSince'];
-  const caller = { member, organisation: toOrganisation(row), modulesOffSince };
+  const caller = toCaller(member, await readOrganisationRow(db, member.orgId));
   return { db, announce, now, madeAt: undefined, caller };
 }
 

@@ -130,6 +130,12 @@ export const accountRows = {
     anyMember,
     sending((s) => ({ ids: [s.notice.id] })),
   ),
+  'GET notice-mail': row('worker', anyMember),
+  'PUT notice-mail': row(
+    'worker',
+    anyMember,
+    sending(() => ({ kinds: ['task.assigned'] })),
+  ),
   'GET notice-preferences': row('worker', anyMember),
   'PATCH notice-preferences': row(
     'worker',

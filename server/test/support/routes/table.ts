@@ -1,10 +1,11 @@
 import { fillPath } from '@gig/core/route';
 import * as z from 'zod';
 import { accountRows } from './accountRows.ts';
+import { correctionRows } from './correctionRows.ts';
 import { leaveRows } from './leaveRows.ts';
 import { workRows } from './workRows.ts';
 
-export const rows = { ...accountRows, ...workRows, ...leaveRows };
+export const rows = { ...accountRows, ...correctionRows, ...workRows, ...leaveRows };
 
 function fieldsIn(schema, path) {
   const forms = schema.anyOf ?? [schema];

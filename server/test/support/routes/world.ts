@@ -74,6 +74,11 @@ export async function furnish(server, side) {
     erasure: await worker.post('/deletion-requests', { scope: 'me' }),
     notice: (await worker.get('notices')).items[0],
   };
+  records.correction = await worker.post('attendance-requests', {
+    inAt: at('09:00', '2026-05-25'),
+    outAt: at('17:00', '2026-05-25'),
+    reason: mark,
+  });
   const ids = [worker, ...Object.values(records)].map(({ id }) => id);
   Object.assign(side, records, { ids, secrets: [...ids, mark, worker.email, records.invite.code] });
 }

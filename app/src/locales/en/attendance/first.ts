@@ -91,6 +91,7 @@ export const attendance = {
     openLog: 'Open the log',
   },
   home: {
+    requests: 'Attendance requests',
     checkedIn: 'Checked in',
     now: 'Now',
     daysAttended: 'Days attended',

@@ -16,8 +16,10 @@ import { useScreenParams } from '../../../navigation/go';
 import { useAttempt } from '../../../services/api/useAttempt';
 import { markReviewed, useRecordDetail, useRecordsToReview } from '../../../services/attendance/records';
 import { useZone } from '../../../services/clock';
+import { useMembership } from '../../../stores/session';
 import { useLayout } from '../../../theme/useLayout';
 import { RecordChips } from '../RecordChips';
+import { AskSheet } from '../requests/AskSheet';
 import { useBranchName } from '../useBranchName';
 import { CorrectionSheet, VoidSheet } from './CorrectionSheets';
 import { formatDistance, formatLength, formatSpan, formatTimes, marksOf } from '../describe';
@@ -102,7 +104,7 @@ function NextToReview({ after }: { after: string }): ReactElement | null {
 }
 
 type OpenSheet =
-  { name: 'void' } | { name: 'correct'; suggested?: Partial<RecordTimes>; addsCheckOut?: boolean };
+  { name: 'void' | 'ask' } | { name: 'correct'; suggested?: Partial<RecordTimes>; addsCheckOut?: boolean };
 
 function Details({ record }: { record: RecordDetail }): ReactElement {
   const { t } = useTranslation();
@@ -117,6 +119,7 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
     );
   const { mayCorrect, needsReview, voided } = record;
   const [wasToReview] = useState(mayCorrect && needsReview);
+  const isOwn = useMembership().member.id === record.memberId;
   const length = formatLength(record);
   const lacksCheckOut = !voided && record.flags.includes('no_checkout');
 
@@ -177,6 +180,15 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
             />
           </Halves>
         )}
+        {isOwn && !mayCorrect && !voided && (
+          <Button
+            guarded
+            kind="soft"
+            icon="create-outline"
+            label={t('attendance.requests.wrong')}
+            onPress={() => setSheet({ name: 'ask' })}
+          />
+        )}
         {wasToReview && !needsReview && <NextToReview after={record.id} />}
         <Slot name="attendance.underRecord" props={{ record }} />
       </Card>
@@ -194,6 +206,7 @@ function Details({ record }: { record: RecordDetail }): ReactElement {
           onClose={close}
         />
       )}
+      {sheet?.name === 'ask' && <AskSheet record={record} onClose={close} />}
       {sheet?.name === 'void' && <VoidSheet record={record} onClose={close} />}
     </>
   );

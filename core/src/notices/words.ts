@@ -1,0 +1,56 @@
+import { formatDay, formatDayRange } from '../dayText.ts';
+import { defineMessages, type Message } from '../wording.ts';
+import type { NoticeKind } from './kinds.ts';
+import type { Notice } from './schemas.ts';
+
+// What a notice says, under the bell and in a mail alike.
+
+type Acted = { actor: string | null };
+
+const by =
+  (did: string) =>
+  ({ actor }: Acted): string =>
+    `${actor ?? 'Somebody'} ${did}`;
+
+export const noticeTitles = defineMessages('notices', {
+  'task.assigned': by('assigned you a task'),
+  'task.unassigned': by('took you off a task'),
+  'task.changed': by('changed a task'),
+  'task.noted': by('added a note'),
+  'task.blocked': by('marked a task as blocked'),
+  'task.done': by('finished a task'),
+  'task.cancelled': by('cancelled a task'),
+  'task.overdue': 'A task is overdue',
+  'leave.requested': by('requested leave'),
+  'leave.approved': by('approved your leave'),
+  'leave.rejected': by('rejected your leave'),
+  'leave.changed': by('changed your leave request'),
+  'leave.cancelled': by('cancelled a leave request'),
+  'attendance.added': by('added an attendance record for you'),
+  'attendance.corrected': by('corrected your attendance record'),
+  'attendance.voided': by('voided your attendance record'),
+  'attendance.restored': by('restored your attendance record'),
+  'correction.requested': by('asked for an attendance correction'),
+  'correction.rejected': by('rejected your attendance request'),
+  'deletion.requested': by('asked for data to be deleted'),
+  'deletion.coming': 'This organisation is to be deleted. Export your data first',
+} satisfies Record<NoticeKind, string | ((params: Acted) => string)>);
+
+/** Names and dates alone, which read the same in any sentence. */
+function detailOf({ kind, actorName, task, leave, attendance }: Notice): string | undefined {
+  if (attendance) return formatDay(attendance.day);
+  if (!leave) return task?.title;
+  // The title says whose leave it is, unless a manager asked or cancelled for somebody else.
+  const isNamed =
+    leave.displayName === actorName || (kind !== 'leave.requested' && kind !== 'leave.cancelled');
+  const dates = formatDayRange(leave.startDate, leave.endDate);
+  return isNamed ? dates : `${leave.displayName}, ${dates}`;
+}
+
+export function wordsOf(notice: Notice): { title: Message; detail?: string } {
+  const title = noticeTitles[notice.kind];
+  return {
+    title: typeof title === 'function' ? title({ actor: notice.actorName }) : title,
+    detail: detailOf(notice),
+  };
+}
