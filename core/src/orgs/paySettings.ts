@@ -26,7 +26,7 @@ export const overtimeRules = z.object({
 });
 export type OvertimeRules = z.output<typeof overtimeRules>;
 
-export const periodSetting = z.object({
+const periodSetting = z.object({
   kind: z.enum(periodKinds, saying(orgsMessages.choosePeriod)),
   firstDay: day
     .optional()
@@ -35,7 +35,7 @@ export const periodSetting = z.object({
     ),
 });
 
-export const autoBreakSetting = z.object({ afterMin: minutesFrom(1, 960), breakMin: minutesFrom(1, 240) });
+const autoBreakSetting = z.object({ afterMin: minutesFrom(1, 960), breakMin: minutesFrom(1, 240) });
 
 export const paySettings = z.object({
   weekStartsOn: z
@@ -43,9 +43,9 @@ export const paySettings = z.object({
     .min(1, WEEKDAY_RANGE)
     .max(7, WEEKDAY_RANGE)
     .describe('1 is Monday and 7 is Sunday'),
-  period: periodSetting,
+  period: z.object({ kind: z.enum(periodKinds), firstDay: day.optional() }),
   overtime: overtimeRules,
-  autoBreak: autoBreakSetting.nullable(),
+  autoBreak: z.object({ afterMin: z.int(), breakMin: z.int() }).nullable(),
   travelMin: minutesFrom(0, 480).describe('The longest gap between two branches that is drafted as travel'),
   draftFromPunches: z.boolean(),
 });
@@ -60,7 +60,13 @@ export const DEFAULT_PAY: PaySettings = {
   draftFromPunches: true,
 };
 
-export const payChanges = paySettings.extend({ overtime: overtimeRules.partial() }).partial();
+export const payChanges = paySettings
+  .extend({
+    period: periodSetting,
+    overtime: overtimeRules.partial(),
+    autoBreak: autoBreakSetting.nullable(),
+  })
+  .partial();
 export type PayChanges = z.output<typeof payChanges>;
 
 /** A phone may still hold an organisation as the last release sent it, with no settings. */
