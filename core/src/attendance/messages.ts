@@ -13,4 +13,5 @@ export const attendanceMessages = defineMessages('attendance', {
   giveCheckOutOrVoid: 'Give the check-out time, or void the record.',
   skippedTime: 'The clocks went forward then, so this time did not exist.',
   unchanged: 'Nothing is changed yet. Change a time or the branch, or close this form.',
+  tooManyBreaks: ({ count }: { count: number }) => `A record holds at most ${count} breaks.`,
 });

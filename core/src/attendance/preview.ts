@@ -1,9 +1,10 @@
 import type { Membership } from '../accounts/schemas.ts';
 import { plusMs, type Instant } from '../zone.ts';
+import { mayStartBreak, pressBreak } from './breaks.ts';
 import { awaitsCheckOut, findJoined, isOtherRecord, joinCheckIn } from './joining.ts';
 import { judgeLateness } from './late.ts';
 import { checkInRecord, checkOutRecord, takesCheckOut } from './punches.ts';
-import type { AttendanceRecord, Punch, PunchBranch } from './schemas.ts';
+import type { AttendanceRecord, BreakPress, Punch, PunchBranch } from './schemas.ts';
 import { asOf } from './standing.ts';
 
 /** A punch made on this phone that the records at hand may not show yet. */
@@ -12,6 +13,13 @@ export interface LocalPunch {
   recordId: string;
   punch: Punch;
   /** What the server made of it, once it has been delivered. It may be another record than `recordId`. */
+  answer?: AttendanceRecord;
+}
+
+export interface LocalBreak {
+  direction?: undefined;
+  recordId: string;
+  press: BreakPress;
   answer?: AttendanceRecord;
 }
 
@@ -27,7 +35,7 @@ interface Surroundings {
 /** A person's own records as the server will have them once these punches arrive, newest first. */
 export function previewPunches(
   records: readonly AttendanceRecord[],
-  punches: readonly LocalPunch[],
+  punches: readonly (LocalPunch | LocalBreak)[],
   { membership, branches, now, skewMs = 0 }: Surroundings,
 ): AttendanceRecord[] {
   const byId = new Map(records.map((record) => [record.id, record]));
@@ -39,25 +47,43 @@ export function previewPunches(
   function checkIn({ recordId, punch }: LocalPunch): AttendanceRecord | undefined {
     if (byId.has(recordId)) return undefined;
     const at = madeAt(punch);
-    const out = punches.find((other) => other.direction === 'out' && other.recordId === recordId);
+    const out = punches.find(
+      (other): other is LocalPunch => other.direction === 'out' && other.recordId === recordId,
+    );
     const joined = findJoined(liveRecords(), at, now);
     return joined && !(out && isOtherRecord(joined, madeAt(out.punch)))
       ? joinCheckIn(joined, branchOf(joined), punch, at)
       : judgeLateness(checkInRecord(recordId, membership, branches, punch, at), liveRecords());
   }
 
+  /** A check-in's own record may have joined another, or been voided and replaced. */
+  function recordFor(recordId: string, at: Instant): AttendanceRecord | undefined {
+    const named = byId.get(recordId);
+    return named && !named.voided ? named : liveRecords().find((other) => awaitsCheckOut(other, at));
+  }
+
   function checkOut({ recordId, punch }: LocalPunch): AttendanceRecord | undefined {
     const at = madeAt(punch);
-    const named = byId.get(recordId);
-    // Its own record may have joined another, or been voided and replaced.
-    const record = named && !named.voided ? named : liveRecords().find((other) => awaitsCheckOut(other, at));
+    const record = recordFor(recordId, at);
     return record && takesCheckOut(record, punch, at)
       ? checkOutRecord(record, branchOf(record), punch, at)
       : undefined;
   }
 
+  function takeBreak({ recordId, press }: LocalBreak): AttendanceRecord | undefined {
+    const record = recordFor(recordId, plusMs(press.at, skewMs));
+    return record && (press.action === 'end' || mayStartBreak(record))
+      ? pressBreak(record, press)
+      : undefined;
+  }
+
+  function previewOf(local: LocalPunch | LocalBreak): AttendanceRecord | undefined {
+    if (!local.direction) return takeBreak(local);
+    return local.direction === 'in' ? checkIn(local) : checkOut(local);
+  }
+
   for (const local of punches) {
-    const record = local.answer ?? (local.direction === 'in' ? checkIn(local) : checkOut(local));
+    const record = local.answer ?? previewOf(local);
     if (record) byId.set(record.id, record);
   }
   // A slow phone may have been put right since, so a record is given up only when both clocks say so.

@@ -1,5 +1,6 @@
 import type { Membership } from '../accounts/schemas.ts';
 import { dayIn, type Instant } from '../zone.ts';
+import { endBreak } from './breaks.ts';
 import { chooseBranch, distanceM, flagsOfFix } from './geofence.ts';
 import { timeOfCheckOut, timeOfPunch, type PunchTime } from './punchTime.ts';
 import type { AttendanceRecord, Punch, PunchBranch, StoredRecord, Warning } from './schemas.ts';
@@ -42,6 +43,7 @@ export function blankRecord(
     outAccuracyM: null,
     outDistanceM: null,
     outPhoneAt: null,
+    breaks: [],
     flags: [],
     warnings: [],
     needsReview: false,
@@ -128,6 +130,7 @@ export function checkOutRecord<Row extends StoredRecord>(
     warnings: joinWarnings(kept.warnings, earned.warnings),
     needsReview: raisesDoubt(earned) || (record.needsReview && !isSettled),
     outAt: isBackwards ? record.inAt : time.at,
+    breaks: endBreak(record, time.at),
     outLat: punch.lat,
     outLng: punch.lng,
     outAccuracyM: punch.accuracyM ?? null,

@@ -3,6 +3,7 @@ import { route } from '../route.ts';
 import {
   acceptance,
   attendanceRecord,
+  breakPress,
   correction,
   dayQuery,
   daySummary,
@@ -14,6 +15,9 @@ import {
 } from './schemas.ts';
 
 const shared = { module: 'attendance', events: ['attendance.changed'] } as const;
+
+/** A change to a record changes its drafted hours too. */
+const changesHours = { ...shared, events: ['attendance.changed', 'time.changed'] } as const;
 
 export const attendanceRoutes = {
   checkIn: route({
@@ -28,13 +32,23 @@ export const attendanceRoutes = {
     status: 201,
   }),
   checkOut: route({
-    ...shared,
+    ...changesHours,
     id: 'checkOut',
     method: 'POST',
     path: '/orgs/:org/attendance/:id/check-out',
     summary: 'Check out of one’s own record. A check-out that cannot be applied is kept in its history',
     queued: true,
     body: punch,
+    response: attendanceRecord,
+  }),
+  break: route({
+    ...changesHours,
+    id: 'pressBreak',
+    method: 'POST',
+    path: '/orgs/:org/attendance/:id/breaks',
+    summary: 'Start or end a break in one’s own record. It takes no position',
+    queued: true,
+    body: breakPress,
     response: attendanceRecord,
   }),
   list: route({
@@ -66,7 +80,7 @@ export const attendanceRoutes = {
     response: recordDetail,
   }),
   add: route({
-    ...shared,
+    ...changesHours,
     id: 'addRecord',
     method: 'POST',
     path: '/orgs/:org/attendance',
@@ -77,7 +91,7 @@ export const attendanceRoutes = {
     status: 201,
   }),
   correct: route({
-    ...shared,
+    ...changesHours,
     id: 'correctRecord',
     method: 'PATCH',
     path: '/orgs/:org/attendance/:id',

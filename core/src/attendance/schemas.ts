@@ -15,6 +15,12 @@ const measure = z.number().nullable();
 /** Unlike `instant` in a request, it may have been shifted by a wrong clock to any year. */
 const recordedAt = z.iso.datetime();
 
+export const recordBreak = z.object({
+  start: recordedAt,
+  end: recordedAt.nullable().describe('Null while it runs. It ends with its record at the latest'),
+});
+export type Break = z.output<typeof recordBreak>;
+
 export const attendanceRecord = z.object({
   id,
   orgId: id,
@@ -38,6 +44,7 @@ export const attendanceRecord = z.object({
   outAccuracyM: measure,
   outDistanceM: measure,
   outPhoneAt: instant.nullable(),
+  breaks: z.array(recordBreak).default([]),
   flags: z.array(z.enum(flagNames)),
   warnings: z.array(z.enum(warningNames)),
   needsReview: z.boolean(),
@@ -84,6 +91,11 @@ export type Fix = Pick<Punch, 'lat' | 'lng' | 'accuracyM' | 'mocked'>;
 
 export const newCheckIn = punch.extend({ id: id.optional() });
 export type NewCheckIn = z.output<typeof newCheckIn>;
+
+export const breakPress = punch
+  .pick({ at: true, earlierSkewMs: true })
+  .extend({ action: z.enum(['start', 'end']) });
+export type BreakPress = z.output<typeof breakPress>;
 
 export const correctionReason = requiredText(500, attendanceMessages.giveReason);
 

@@ -8,5 +8,6 @@ export const attendanceServerMessages = defineMessages('attendance', {
   personCheckedIn: 'This person is already checked in.',
   changedTooOften: 'This record has been changed too many times.',
   alreadyCheckedIn: 'You are already checked in.',
+  othersBreak: 'You can only take a break in your own record.',
   othersCheckOut: 'You can only check yourself out. Correct the record instead.',
 });

@@ -27,7 +27,26 @@ export function draftEntry(ownership: Ownership, fields: NewTimeEntry): TimeEntr
     status: 'draft',
     reviewedBy: null,
     comment: '',
+    recordId: null,
+    travel: false,
+    edited: false,
   };
+}
+
+/** A draft that is still its record's to change, and that gives way to any other entry. */
+export function isUntouched({
+  recordId,
+  edited,
+  status,
+}: Pick<TimeEntry, 'recordId' | 'edited' | 'status'>): boolean {
+  return !!recordId && !edited && status === 'draft';
+}
+
+/** Running and held timers take up no time yet. */
+export function takesTime<Entry extends Pick<TimeEntry, 'end' | 'held'>>(
+  entry: Entry,
+): entry is Entry & { end: Instant } {
+  return entry.end !== null && !entry.held;
 }
 
 export function sumMinutes(pieces: readonly Pick<TimeEntry, 'minutes'>[]): number {
@@ -74,6 +93,7 @@ export function withChanges(whole: TimeEntry, changes: TimeEntryChanges): TimeEn
     note,
     status: 'draft',
     reviewedBy: null,
+    edited: !!whole.recordId,
   };
 }
 
@@ -82,7 +102,7 @@ function uncounted(whole: TimeEntry, held: boolean): TimeEntry[] {
 }
 
 export interface Placing {
-  /** The person's other entries around that time. */
+  /** The person's other entries around that time, less their untouched drafts. */
   neighbours: readonly Neighbour[];
   /** Stopping a timer never fails: it is dropped if under a minute, and held if it breaks a rule. */
   isStop: boolean;

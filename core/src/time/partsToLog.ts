@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../days.ts';
 import { msBetween, type Instant } from '../zone.ts';
+import { takesTime } from './entries.ts';
 import type { TimeEntry } from './schemas.ts';
 import { findGaps, overlaps, wholeMinute, type WorkSpan } from './spans.ts';
 
@@ -52,7 +53,7 @@ export function partsToLog(
   if (covering.length === 0) return [{ kind: 'whole', span }];
   return [
     ...stopped.map((span): PartToLog => ({ kind: 'timer', span, entry: timer ?? undefined })),
-    ...findGaps(span, covering)
+    ...findGaps(span, covering.filter(takesTime))
       .filter(isWorthLogging)
       .map((gap): PartToLog => ({ kind: 'gap', span: { ...gap, breakMin: 0 } })),
   ];

@@ -14,6 +14,7 @@ import {
   timesheet,
   timesheetPerson,
   timesheetQuery,
+  timesheetRecord,
   timeTotals,
 } from './schemas.ts';
 
@@ -109,6 +110,17 @@ export const timeRoutes = {
     summary: 'Name somebody whose hours the caller sees, also one who only covered at their branch',
     role: 'manager',
     response: timesheetPerson,
+  }),
+  records: route({
+    ...inTime,
+    id: 'listTimesheetRecords',
+    method: 'GET',
+    path: '/orgs/:org/timesheets/records',
+    summary:
+      'List the attendance records beside some hours, void ones too, newest first. None with attendance off',
+    events: ['time.changed', 'attendance.changed'],
+    query: timeEntryQuery,
+    response: pageOf(timesheetRecord),
   }),
   history: route({
     ...inTime,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { attendanceRecord } from '../attendance/schemas.ts';
 import { branchOrNone } from '../branches/schemas.ts';
 import { seen } from '../edits.ts';
 import { day, id, ids, instant, pagedDayRange, pageQuery, text } from '../fields.ts';
@@ -43,8 +44,30 @@ export const timeEntry = z.object({
   status,
   reviewedBy: id.nullable(),
   comment: z.string().describe('From the last decision, until the entry is submitted again'),
+  recordId: id.nullable().default(null).describe('The attendance record that it was drafted from'),
+  travel: z.boolean().default(false).describe('Drafted for the way to that record’s branch'),
+  edited: z
+    .boolean()
+    .default(false)
+    .describe('Changed by hand since it was drafted, so it no longer follows its record'),
 });
 export type TimeEntry = z.output<typeof timeEntry>;
+
+/** A part of a record, or of the way to it, whose draft somebody changed or deleted. Null is as far as it goes. */
+export const draftSkip = z.object({
+  travel: z.boolean(),
+  start: instant.nullable(),
+  end: instant.nullable(),
+});
+export type Skip = z.output<typeof draftSkip>;
+
+export const timesheetRecord = attendanceRecord.extend({
+  skips: z
+    .array(draftSkip)
+    .nullable()
+    .describe('What is not drafted again. Null for a record that drafts no hours'),
+});
+export type TimesheetRecord = z.output<typeof timesheetRecord>;
 
 const entryFields = z
   .object({

@@ -1,14 +1,14 @@
-import { MINUTE_MS, plusDays, type Day } from '../days.ts';
+import { plusDays, type Day } from '../days.ts';
 import { invalidField, Refusal } from '../errors.ts';
-import { dayIn, msBetween, startOfDay, timeIn, toInstant, type Instant } from '../zone.ts';
+import { minutesOf, type Stretch } from '../minutes.ts';
+import { dayIn, msBetween, startOfDay, timeIn, type Instant } from '../zone.ts';
 import { timeMessages } from './messages.ts';
+
+export { wholeMinute, type Stretch } from '../minutes.ts';
 
 export const MAX_ENTRY_MINUTES = 16 * 60;
 
-/** A stretch of work. Both ends are on whole minutes. */
-export interface WorkSpan {
-  start: Instant;
-  end: Instant;
+export interface WorkSpan extends Stretch {
   breakMin: number;
 }
 
@@ -25,17 +25,17 @@ export interface Neighbour {
   timeZone: string;
 }
 
-export function wholeMinute(at: Instant): Instant {
-  return toInstant(Math.floor(Date.parse(at) / MINUTE_MS) * MINUTE_MS);
+export function workedMinutes(span: WorkSpan): number {
+  return minutesOf(span) - span.breakMin;
 }
 
-export function workedMinutes({ start, end, breakMin }: WorkSpan): number {
-  return msBetween(start, end) / MINUTE_MS - breakMin;
+export function meet(one: Stretch, other: Stretch): boolean {
+  return other.start < one.end && one.start < other.end;
 }
 
 /** Entries that only touch do not overlap. Running and held timers take up no time yet. */
-export function overlaps(span: Pick<WorkSpan, 'start' | 'end'>, other: Neighbour): boolean {
-  return other.end !== null && !other.held && other.start < span.end && span.start < other.end;
+export function overlaps(span: Stretch, other: Neighbour): boolean {
+  return other.end !== null && !other.held && meet(span, { start: other.start, end: other.end });
 }
 
 /** The first rule that the span breaks. */
@@ -75,19 +75,20 @@ export function splitByDay({ start, end, breakMin }: WorkSpan, zone: string): Da
   return pieces.filter(({ minutes }) => minutes > 0);
 }
 
-/** The parts of a stretch that no entry covers, in order. */
-export function findGaps(
-  stretch: Pick<WorkSpan, 'start' | 'end'>,
-  neighbours: readonly Neighbour[],
-): Pick<WorkSpan, 'start' | 'end'>[] {
-  const covering = neighbours
-    .filter((other) => overlaps(stretch, other))
-    .sort((a, b) => msBetween(b.start, a.start));
+/** The parts of a stretch that none of the others covers, in order. */
+export function findGaps(stretch: Stretch, others: readonly Stretch[]): Stretch[] {
+  const covering = others
+    .filter((other) => other.start < other.end && meet(stretch, other))
+    .sort((a, b) => (a.start < b.start ? -1 : 1));
   const gaps = [];
   let from = stretch.start;
   for (const { start, end } of covering) {
     gaps.push({ start: from, end: start });
-    if (end && end > from) from = end;
+    if (end > from) from = end;
   }
   return [...gaps, { start: from, end: stretch.end }].filter(({ start, end }) => start < end);
+}
+
+export function uncoveredMinutes(stretch: Stretch, others: readonly Stretch[]): number {
+  return findGaps(stretch, others).reduce((sum, gap) => sum + minutesOf(gap), 0);
 }

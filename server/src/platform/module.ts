@@ -1,3 +1,4 @@
+import type { StoredRecord } from '@gig/core/attendance/schemas';
 import type { Belonging } from '@gig/core/branches/serverMessages';
 import type { Day } from '@gig/core/days';
 import type { Home } from '@gig/core/home/routes';
@@ -33,6 +34,8 @@ export interface Module {
   noticeSubject?: NoticeSubject;
   openWork?: OpenWork;
   storedWeeks?: StoredWeeks;
+  /** Called once a record has been finished, added, corrected, voided or restored, or has got a break. */
+  afterRecordChange?(writing: Writing, change: ChangedRecord): Promise<void>;
   belongingsOf?(reading: Reading, branchId: string): Belongings;
   personalData?: PersonalData;
   /** Called when any module is switched off, and again in a new write for as long as it says that more is left. */
@@ -66,6 +69,13 @@ export interface NoticeSubject {
 /** Queries for what keeps a branch from being deleted. */
 export type Belongings = Partial<Record<Belonging, Expression<unknown>>>;
 
+export interface ChangedRecord {
+  person: Member;
+  /** Left out for a record that is new. */
+  before?: StoredRecord;
+  after: StoredRecord;
+}
+
 export interface Ending {
   at: Instant;
   /** It ended by then, but nobody knows when. */
@@ -95,6 +105,15 @@ export interface StoredWeeks {
 
 export function switchedOn(modules: Modules, organisation: Organisation): Modules {
   return modules.filter(({ switchedBy }) => !switchedBy || organisation.modules[switchedBy]);
+}
+
+/** Whether or not their modules are switched on. A punch holds only its person's lock, so a hook writes to nobody else's rows. */
+export async function followRecordChange(
+  writing: Writing,
+  modules: Modules,
+  change: ChangedRecord,
+): Promise<void> {
+  for (const module of modules) if (module.afterRecordChange) await module.afterRecordChange(writing, change);
 }
 
 /** Joins the modules' parts of one answer. */

@@ -16,6 +16,7 @@ import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import type { Member } from '@gig/core/people/schemas';
 import { mayDecideFor } from '@gig/core/permissions';
 import type { Writing } from '../../platform/http/context.ts';
+import { followRecordChange, type Modules } from '../../platform/module.ts';
 import { sendNotice } from '../notices/index.ts';
 import { readVisibleMember, requireOpenBranches } from '../people/index.ts';
 import { settleOpenRecord } from './autoClose.ts';
@@ -99,6 +100,7 @@ export async function correct(
   writing: Writing,
   recordId: string,
   sent: Correction,
+  modules: Modules,
 ): Promise<AttendanceRecord> {
   const { db, now } = writing;
   const found = await readStoredRecord(writing, recordId);
@@ -125,12 +127,14 @@ export async function correct(
   await reportChange(writing, person, { kind, reason: changes.reason, before, after: record, isMoved });
   if (isMoved) announceRecord(writing, person, before);
   for (const at of new Set([before.inAt, record.inAt])) await rejudgeAfter(writing, person, at);
+  await followRecordChange(writing, modules, { person, before, after: record });
   return record;
 }
 
 export async function addMissed(
   writing: Writing,
   { id = randomUUIDv7(), memberId, branchId, inAt, outAt, reason }: MissedRecord,
+  modules: Modules,
 ): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;
   // The branch gives no access here: naming one's own must not open up anybody's attendance.
@@ -154,6 +158,7 @@ export async function addMissed(
   await insertRecord(db, record);
   await reportChange(writing, member, { kind: 'added', reason, after: record });
   await rejudgeAfter(writing, member, inAt);
+  await followRecordChange(writing, modules, { person: member, after: record });
   return record;
 }
 

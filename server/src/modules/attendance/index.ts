@@ -24,6 +24,6 @@ export const attendanceModule: Module = {
 export { addMissed, correct } from './corrections.ts';
 export { findKeptCheckIn } from './keptPunches.ts';
 export { findPunchBranch } from './punchBranches.ts';
-export { listCheckedIn, readStoredRecord, recordsOf, withNames } from './queries.ts';
+export { listCheckedIn, listRecords, readStoredRecord, recordsOf, withNames } from './queries.ts';
 export { sendOpenRecordsToReview } from './restored.ts';
 export { fromRow } from './rows.ts';

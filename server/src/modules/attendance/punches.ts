@@ -19,6 +19,7 @@ import { attendanceServerMessages } from '@gig/core/attendance/serverMessages';
 import { asOf } from '@gig/core/attendance/standing';
 import { forbidden, Refusal } from '@gig/core/errors';
 import type { Writing } from '../../platform/http/context.ts';
+import { followRecordChange, type Modules } from '../../platform/module.ts';
 import { settleOpenRecord } from './autoClose.ts';
 import { countEvents } from './history.ts';
 import { findKeptCheckIn, keepCheckIn, keepCheckOut } from './keptPunches.ts';
@@ -97,7 +98,12 @@ async function readRecordToEnd(writing: Writing, id: string, punch: Punch): Prom
   return (await listAround(writing.db, named, at)).find((other) => awaitsCheckOut(other, at)) ?? named;
 }
 
-export async function checkOut(writing: Writing, recordId: string, punch: Punch): Promise<AttendanceRecord> {
+export async function checkOut(
+  writing: Writing,
+  recordId: string,
+  punch: Punch,
+  modules: Modules,
+): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;
   const stored = await readRecordToEnd(writing, recordId, punch);
   const branch = await findPunchBranch(writing, stored.branchId);
@@ -116,5 +122,6 @@ export async function checkOut(writing: Writing, recordId: string, punch: Punch)
   await updateRecord(db, stored, record);
   announceRecord(writing, caller.member, record);
   if (mayHaveLater) await rejudgeAfter(writing, caller.member, record.inAt);
+  await followRecordChange(writing, modules, { person: caller.member, before: stored, after: record });
   return record;
 }

@@ -1,6 +1,7 @@
 import { attendanceRoutes } from '@gig/core/attendance/routes';
 import type { Api } from '../../platform/http/api.ts';
 import { asJson } from '../../platform/longReads/readers.ts';
+import { storeBreak } from './breaks.ts';
 import { addMissed, correct, markReviewed } from './corrections.ts';
 import { readRecordDetail } from './history.ts';
 import { checkIn, checkOut } from './punches.ts';
@@ -10,10 +11,16 @@ import { summariseDay } from './summary.ts';
 export const longReads = { records: asJson(listRecords), daySummary: asJson(summariseDay) };
 
 export function serveAttendance(api: Api): void {
+  const { modules } = api.services;
   api.write(attendanceRoutes.checkIn, (writing, { body }) => checkIn(writing, body), 'own');
   api.write(
     attendanceRoutes.checkOut,
-    (writing, { params, body }) => checkOut(writing, params.id, body),
+    (writing, { params, body }) => checkOut(writing, params.id, body, modules),
+    'own',
+  );
+  api.write(
+    attendanceRoutes.break,
+    (writing, { params, body }) => storeBreak(writing, params.id, body, modules),
     'own',
   );
   api.read(attendanceRoutes.list, (reading, { query }) =>
@@ -23,7 +30,9 @@ export function serveAttendance(api: Api): void {
     api.longReads.byCost(longReads.daySummary, reading, query),
   );
   api.read(attendanceRoutes.read, (reading, { params }) => readRecordDetail(reading, params.id));
-  api.write(attendanceRoutes.add, (writing, { body }) => addMissed(writing, body));
-  api.write(attendanceRoutes.correct, (writing, { params, body }) => correct(writing, params.id, body));
+  api.write(attendanceRoutes.add, (writing, { body }) => addMissed(writing, body, modules));
+  api.write(attendanceRoutes.correct, (writing, { params, body }) =>
+    correct(writing, params.id, body, modules),
+  );
   api.write(attendanceRoutes.review, (writing, { params, body }) => markReviewed(writing, params.id, body));
 }

@@ -1,7 +1,9 @@
-import type { AttendanceRecord, Flag, StoredRecord, Warning } from '@gig/core/attendance/schemas';
+import { minutesOfBreaks } from '@gig/core/attendance/breaks';
+import type { AttendanceRecord, Break, Flag, StoredRecord, Warning } from '@gig/core/attendance/schemas';
 import { asOf } from '@gig/core/attendance/standing';
 import type { Person } from '@gig/core/permissions';
 import type { Instant } from '@gig/core/zone';
+import { LRUCache } from 'lru-cache';
 import { toBit } from '../../platform/db/columns.ts';
 import { prepared } from '../../platform/db/prepared.ts';
 import type { Db } from '../../platform/db/schema.ts';
@@ -9,7 +11,7 @@ import type { Transaction } from '../../platform/db/store.ts';
 import { personAndOverseers } from '../../platform/events/announcements.ts';
 import type { AttendanceRow } from './tables.ts';
 
-type EncodedColumn = 'late' | 'flags' | 'warnings' | 'voided' | 'needsReview';
+type EncodedColumn = 'late' | 'breakMin' | 'breaks' | 'flags' | 'warnings' | 'voided' | 'needsReview';
 type Decoded<Row> = Omit<Row, keyof AttendanceRow> & StoredRecord;
 
 export function decodeRow<Row extends AttendanceRow>(row: Row): Decoded<Row> {
@@ -17,6 +19,8 @@ export function decodeRow<Row extends AttendanceRow>(row: Row): Decoded<Row> {
   return {
     ...asStored,
     late: undefined,
+    breakMin: undefined,
+    breaks: JSON.parse(row.breaks) as Break[],
     flags: JSON.parse(row.flags) as Flag[],
     warnings: JSON.parse(row.warnings) as Warning[],
     voided: row.voided === 1,
@@ -36,6 +40,8 @@ function toRow({
 }: StoredRecord & Partial<AttendanceRecord>): AttendanceRow {
   return {
     ...record,
+    breaks: JSON.stringify(record.breaks),
+    breakMin: minutesOfBreaks(record),
     flags: JSON.stringify(record.flags),
     warnings: JSON.stringify(record.warnings),
     late: toBit(record.flags.includes('late')),
@@ -50,6 +56,15 @@ export async function insertRecord(db: Db, record: StoredRecord): Promise<void> 
   await insertRow(db, toRow(record));
 }
 
+type Update = (db: Db, values: Partial<AttendanceRow> & { id: string }) => Promise<unknown>;
+
+/** By the columns that each sets. Nearly every check-out sets the same ones. */
+const updates = new LRUCache<string, Update>({
+  max: 50,
+  memoMethod: () =>
+    prepared((db, { id, ...changes }) => db.updateTable('attendance').set(changes).where('id', '=', id)),
+});
+
 /** Writes only the columns that differ from `stored`. */
 export async function updateRecord(db: Db, stored: StoredRecord, record: StoredRecord): Promise<void> {
   const [before, after] = [toRow(stored), toRow(record)];
@@ -58,7 +73,7 @@ export async function updateRecord(db: Db, stored: StoredRecord, record: StoredR
   );
   if (names.length === 0) return;
   const changes = Object.fromEntries(names.map((name) => [name, after[name]]));
-  await db.updateTable('attendance').set(changes).where('id', '=', record.id).execute();
+  await updates.memo(names.join())(db, { ...changes, id: record.id });
 }
 
 export function announceRecord(

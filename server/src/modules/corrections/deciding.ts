@@ -8,6 +8,7 @@ import type { Member } from '@gig/core/people/schemas';
 import { mayDecideFor } from '@gig/core/permissions';
 import { personAndOverseers } from '../../platform/events/announcements.ts';
 import type { Writing } from '../../platform/http/context.ts';
+import type { Modules } from '../../platform/module.ts';
 import { addMissed, correct, readStoredRecord } from '../attendance/index.ts';
 import { sendNotice } from '../notices/index.ts';
 import { listOpenBranchRows, readVisibleMember } from '../people/index.ts';
@@ -35,21 +36,28 @@ async function carryOut(
   request: AttendanceRequest,
   record: AttendanceRecord | null,
   seen: AttendanceRequestDecision['seen'],
+  modules: Modules,
 ): Promise<AttendanceRecord> {
   const { memberId, inAt, outAt, reason } = request;
   if (record?.voided) throw new Refusal('bad_transition', correctionsServerMessages.voidRecord);
   if (record)
-    return correct(writing, record.id, { inAt: inAt ?? undefined, outAt: outAt ?? undefined, reason, seen });
+    return correct(
+      writing,
+      record.id,
+      { inAt: inAt ?? undefined, outAt: outAt ?? undefined, reason, seen },
+      modules,
+    );
   // Its branch may have been deleted since, which must not cost the person their hours.
   const open = await listOpenBranchRows(writing.db, writing.caller.organisation.id);
   const branchId = open.find(({ id }) => id === request.branchId)?.id;
-  return addMissed(writing, { ...timesOnApproval(request, null), memberId, branchId, reason });
+  return addMissed(writing, { ...timesOnApproval(request, null), memberId, branchId, reason }, modules);
 }
 
 export async function decide(
   writing: Writing,
   id: string,
   { status, comment, seen }: AttendanceRequestDecision,
+  modules: Modules,
 ): Promise<AttendanceRequest> {
   const { db, caller, now } = writing;
   const request = await readRequest(writing, id);
@@ -61,7 +69,7 @@ export async function decide(
     throw forbidden(attendanceServerMessages.ownRecord);
   if (request.status !== 'pending') throw new Refusal('bad_transition', WHEN_DECIDED[request.status]);
 
-  const record = status === 'approved' ? await carryOut(writing, request, found, seen) : found;
+  const record = status === 'approved' ? await carryOut(writing, request, found, seen, modules) : found;
   const reviewerId = status === 'cancelled' ? null : caller.member.id;
   await db
     .updateTable('attendanceRequests')

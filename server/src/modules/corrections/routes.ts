@@ -13,5 +13,7 @@ export function serveCorrections(api: Api): void {
     api.longReads.byCost(longReads.attendanceRequests, reading, query),
   );
   api.read(correctionRoutes.read, (reading, { params }) => readRequestDetail(reading, params.id));
-  api.write(correctionRoutes.decide, (writing, { params, body }) => decide(writing, params.id, body));
+  api.write(correctionRoutes.decide, (writing, { params, body }) =>
+    decide(writing, params.id, body, api.services.modules),
+  );
 }

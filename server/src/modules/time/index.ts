@@ -1,4 +1,5 @@
 import type { Module } from '../../platform/module.ts';
+import { followChangedRecord } from './drafting.ts';
 import { readTimeHome } from './home.ts';
 import { runningTimer } from './openWork.ts';
 import { timePersonalData } from './personalData.ts';
@@ -16,5 +17,8 @@ export const timeModule: Module = {
   report: timeReport,
   openWork: runningTimer,
   storedWeeks,
+  afterRecordChange: followChangedRecord,
   personalData: timePersonalData,
 };
+
+export { draftRecords } from './drafting.ts';

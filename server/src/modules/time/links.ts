@@ -1,4 +1,5 @@
 import { staleBefore } from '@gig/core/attendance/standing';
+import { zoneOf } from '@gig/core/branches/zone';
 import { invalidField } from '@gig/core/errors';
 import type { Member } from '@gig/core/people/schemas';
 import { maySeeTask } from '@gig/core/tasks/rules';
@@ -22,14 +23,19 @@ async function readLoggableTask(writing: Writing, taskId: string): Promise<Task 
   throw invalidField('taskId', timeServerMessages.notYourTask);
 }
 
-/** A deleted branch will do, as hours are logged after they are worked. */
-async function requireBranch({ db, caller }: Writing, branchId: string): Promise<void> {
-  await db
+/** It refuses a branch that the organisation lacks. A deleted one will do, as hours are logged after they are worked. */
+export async function readZone(
+  { db, caller: { organisation } }: Writing,
+  branchId: string | null,
+): Promise<string> {
+  if (!branchId) return organisation.timeZone;
+  const branch = await db
     .selectFrom('branches')
-    .select('id')
+    .select('timeZone')
     .where('id', '=', branchId)
-    .where('orgId', '=', caller.organisation.id)
+    .where('orgId', '=', organisation.id)
     .executeTakeFirstOrThrow(() => invalidField('branchId', timeServerMessages.unknownBranch));
+  return zoneOf(organisation.modules.branches ? branch : null, organisation);
 }
 
 /** Where the person was checked in at that moment. */
@@ -55,7 +61,7 @@ export async function changedLinks(writing: Writing, wanted: Partial<Links>, cur
   const isNewTask = wanted.taskId !== undefined && wanted.taskId !== current.taskId;
   const task = isNewTask && wanted.taskId ? await readLoggableTask(writing, wanted.taskId) : undefined;
   const { branchId = task?.branchId ?? current.branchId } = wanted;
-  if (wanted.branchId) await requireBranch(writing, wanted.branchId);
+  if (wanted.branchId) await readZone(writing, wanted.branchId);
   return { taskId: isNewTask ? (task?.id ?? null) : current.taskId, branchId };
 }
 

@@ -9,7 +9,12 @@ export const timePersonalData: PersonalData = {
     const entries = db.selectFrom('timeEntries').selectAll().where('memberId', '=', id);
     const events = db.selectFrom('timeEvents').selectAll().where('memberId', '=', id);
     return {
-      timeEntries: inPages(entries, ['start', 'id'], (row) => ({ ...row, held: row.held === 1 })),
+      timeEntries: inPages(entries, ['start', 'id'], (row) => ({
+        ...row,
+        held: row.held === 1,
+        travel: row.travel === 1,
+        edited: row.edited === 1,
+      })),
       timeHistory: inPages(events, ['weekStart', 'position', 'id'], toTimeEvent),
     };
   },

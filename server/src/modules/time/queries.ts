@@ -15,7 +15,7 @@ import { inRange, visiblePerson } from '../people/index.ts';
 import type { TimeEntryRow } from './tables.ts';
 
 /** No piece is this long, which lets a search by start find every piece that covers an instant. */
-const LONGER_THAN_A_PIECE_MS = 2 * DAY_MS;
+export const LONGER_THAN_A_PIECE_MS = 2 * DAY_MS;
 
 type RowWithTask = TimeEntryRow & { taskTitle: string | null };
 type EntrySelection = SelectQueryBuilder<Tables, 'timeEntries', RowWithTask>;
@@ -28,6 +28,9 @@ export function visibleEntry({ caller }: Reading): Expression<SqlBool> {
 /** A running timer cannot be submitted. The minutes come first, as the indexes hold them and not the end. */
 export const notRunning = sql<SqlBool>`(minutes > 0 or "end" is not null)`;
 
+/** The twin of core's `isUntouched`. */
+export const untouched = sql<SqlBool>`("recordId" is not null and edited = 0 and status = 'draft')`;
+
 function selectEntries({ db, caller }: Reading): EntrySelection {
   const taskTitle = caller.organisation.modules.tasks
     ? sql<string | null>`(select title from tasks where tasks.id = "taskId")`
@@ -35,12 +38,21 @@ function selectEntries({ db, caller }: Reading): EntrySelection {
   return db.selectFrom('timeEntries').selectAll().select(taskTitle.as('taskTitle'));
 }
 
-function toEntry({ weekStart, held, ...row }: RowWithTask): TimeEntry {
-  return { ...row, held: held === 1 };
+export function toEntry({ weekStart, held, travel, edited, ...row }: RowWithTask): TimeEntry {
+  return { ...row, held: held === 1, travel: travel === 1, edited: edited === 1 };
 }
 
-export function toRow({ taskTitle, held, ...entry }: TimeEntry, organisation: WeekRules): TimeEntryRow {
-  return { ...entry, weekStart: weekStartOf(organisation, entry.day), held: toBit(held) };
+export function toRow(
+  { taskTitle, held, travel, edited, ...entry }: TimeEntry,
+  organisation: WeekRules,
+): TimeEntryRow {
+  return {
+    ...entry,
+    weekStart: weekStartOf(organisation, entry.day),
+    held: toBit(held),
+    travel: toBit(travel),
+    edited: toBit(edited),
+  };
 }
 
 async function readInOrder(selection: EntrySelection): Promise<TimeEntry[]> {
@@ -106,7 +118,7 @@ export async function readRunningTimer(reading: Reading, memberId: string): Prom
   return timer ?? null;
 }
 
-/** The person's first other entry that this one would run into, whoever may see it. */
+/** The person's first other entry that this one would run into, whoever may see it. Untouched drafts give way. */
 export async function readNeighbours(
   reading: Reading,
   { memberId, groupId, start, end }: TimeEntry,
@@ -119,6 +131,7 @@ export async function readNeighbours(
       .where('start', '<', end)
       .where('end', '>', start)
       .where('held', '=', 0)
+      .where(sql<SqlBool>`not ${untouched}`)
       .where('groupId', '!=', groupId)
       .orderBy('start')
       .limit(1),

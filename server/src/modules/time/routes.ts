@@ -3,6 +3,7 @@ import type { Api } from '../../platform/http/api.ts';
 import { asJson } from '../../platform/longReads/readers.ts';
 import { listHistory } from './history.ts';
 import { listEntries, readTaskTotals } from './queries.ts';
+import { listTimesheetRecords } from './records.ts';
 import { reviewEntries, submitWeek } from './review.ts';
 import { addEntry, changeEntry, removeEntry } from './service.ts';
 import { listTimesheets, readTimesheetPerson } from './timesheets.ts';
@@ -10,6 +11,7 @@ import { listTimesheets, readTimesheetPerson } from './timesheets.ts';
 export const longReads = {
   timeEntries: asJson(listEntries),
   timesheets: asJson(listTimesheets),
+  timesheetRecords: asJson(listTimesheetRecords),
   timeHistory: asJson(listHistory),
 };
 
@@ -29,6 +31,9 @@ export function serveTime(api: Api): void {
   api.read(timeRoutes.taskTotals, (reading, { query }) => readTaskTotals(reading, query.taskId));
   api.read(timeRoutes.timesheets, (reading, { query }) =>
     api.longReads.byCost(longReads.timesheets, reading, query),
+  );
+  api.read(timeRoutes.records, (reading, { query }) =>
+    api.longReads.byCost(longReads.timesheetRecords, reading, query),
   );
   api.read(timeRoutes.history, (reading, { query }) =>
     api.longReads.byCost(longReads.timeHistory, reading, query),

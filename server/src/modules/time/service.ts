@@ -21,8 +21,9 @@ import { inWeek, statusOfWeek, SUBMITTED } from '@gig/core/time/weeks';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import { readMembers, readVisibleMember } from '../people/index.ts';
+import { followChangedEntry } from './drafting.ts';
 import { announceEntries, recordChange } from './history.ts';
-import { changedLinks, newLinks } from './links.ts';
+import { changedLinks, newLinks, readZone } from './links.ts';
 import { readGroup, readNeighbours, readRunningTimer, readVisibleGroup, toRow } from './queries.ts';
 import { isEarlierStop } from './stopping.ts';
 
@@ -79,6 +80,7 @@ async function replacePieces(
       .insertInto('timeEntries')
       .values(after.map((piece) => toRow(piece, organisation)))
       .execute();
+  await followChangedEntry(writing, person, before, after);
   for (const piece of after)
     if (inWeek(before, weekOf(organisation, piece.day)).length === 0) await requireRoomInWeek(writing, piece);
   announceEntries(writing, person, [...before, ...after]);
@@ -99,7 +101,12 @@ export async function addEntry(writing: Writing, fields: NewTimeEntry): Promise<
   }
 
   const links = await newLinks(writing, person, fields);
-  const ownership = { id, orgId: organisation.id, memberId, timeZone: organisation.timeZone };
+  const ownership = {
+    id,
+    orgId: organisation.id,
+    memberId,
+    timeZone: await readZone(writing, links.branchId),
+  };
   const whole = draftEntry(ownership, { ...fields, ...links });
   requireNotAhead(whole, writing.now);
   const neighbours = await readNeighbours(writing, whole);
@@ -126,7 +133,11 @@ export async function changeEntry(
   requireOpenPartMeant(opened, pieceId, movesTimes || sent.seen?.start === was.start);
   requireReason(changes.reason, isOwn);
 
-  const whole = withChanges(was, { ...changes, ...(await changedLinks(writing, changes, was)) });
+  const links = await changedLinks(writing, changes, was);
+  // The pieces of one entry share a zone.
+  const keepsZone = links.branchId === was.branchId || locked.length > 0;
+  const timeZone = keepsZone ? was.timeZone : await readZone(writing, links.branchId);
+  const whole = withChanges({ ...was, timeZone }, { ...changes, ...links });
   const after = placeEntry(whole, {
     neighbours: await readNeighbours(writing, whole),
     isStop,

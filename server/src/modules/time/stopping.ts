@@ -6,6 +6,7 @@ import { wholeMinute } from '@gig/core/time/spans';
 import type { Instant } from '@gig/core/zone';
 import type { Reading, Writing } from '../../platform/http/context.ts';
 import type { Ending } from '../../platform/module.ts';
+import { followChangedEntry } from './drafting.ts';
 import { announceEntries, recordStop } from './history.ts';
 import { readNeighbours, readRunningTimer, toRow } from './queries.ts';
 
@@ -29,6 +30,7 @@ export async function stopTimerOf(
       .insertInto('timeEntries')
       .values(pieces.map((piece) => toRow(piece, caller.organisation)))
       .execute();
+  await followChangedEntry(writing, person, [], pieces);
   await recordStop(writing, pieces);
   announceEntries(writing, person, [timer, ...pieces]);
 }

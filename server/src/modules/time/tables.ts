@@ -11,7 +11,7 @@ export interface TimeEntryRow {
   memberId: string;
   taskId: string | null;
   branchId: string | null;
-  /** The piece's date in `timeZone`, the organisation's zone when the entry was made. */
+  /** The piece's date in `timeZone`, its branch's zone when the entry was made. */
   day: Day;
   /** The first day of its week, so that weeks are listed from an index. */
   weekStart: Day;
@@ -28,6 +28,17 @@ export interface TimeEntryRow {
   status: TimeStatus;
   reviewedBy: string | null;
   comment: string;
+  /** The record that it was drafted from. */
+  recordId: string | null;
+  travel: Bit;
+  edited: Bit;
+}
+
+/** A record that drafts its hours. One from before the upgrade, or from while drafting was off, has no row. */
+export interface DraftedRecordRow {
+  recordId: string;
+  orgId: string;
+  skips: JsonText;
 }
 
 export interface TimeEventRow extends Omit<TimeEvent, 'actorName' | 'before' | 'after'> {
@@ -44,5 +55,6 @@ declare module '../../platform/db/schema.ts' {
   interface Tables {
     timeEntries: TimeEntryRow;
     timeEvents: TimeEventRow;
+    draftedRecords: DraftedRecordRow;
   }
 }

@@ -2,10 +2,11 @@ import { fillPath } from '@gig/core/route';
 import * as z from 'zod';
 import { accountRows } from './accountRows.ts';
 import { correctionRows } from './correctionRows.ts';
+import { draftRows } from './draftRows.ts';
 import { leaveRows } from './leaveRows.ts';
 import { workRows } from './workRows.ts';
 
-export const rows = { ...accountRows, ...correctionRows, ...workRows, ...leaveRows };
+export const rows = { ...accountRows, ...correctionRows, ...workRows, ...draftRows, ...leaveRows };
 
 function fieldsIn(schema, path) {
   const forms = schema.anyOf ?? [schema];
