@@ -8,6 +8,7 @@ const MODULE_LAYERS = [
   ['sync', 'notices', 'deletion'],
   ['accounts'],
   ['people', 'branches'],
+  ['calendar'],
   ['attendance', 'leave', 'tasks'],
   ['time'],
   ['reports'],

@@ -6,6 +6,7 @@ import { branchesMessages } from './branches/messages.ts';
 import { branchesServerMessages } from './branches/serverMessages.ts';
 import { correctionsMessages } from './corrections/messages.ts';
 import { correctionsServerMessages } from './corrections/serverMessages.ts';
+import { calendarMessages, holidayMessages } from './calendar/messages.ts';
 import { deletionMessages } from './deletion/messages.ts';
 import { deletionServerMessages } from './deletion/serverMessages.ts';
 import { leaveMessages } from './leave/messages.ts';
@@ -34,10 +35,11 @@ export const allMessages = {
   accounts: { ...accountsMessages, ...accountsServerMessages },
   attendance: { ...attendanceMessages, ...attendanceServerMessages },
   branches: { ...branchesMessages, ...branchesServerMessages },
+  calendar: calendarMessages,
   common: { ...commonMessages, ...commonServerMessages },
   corrections: { ...correctionsMessages, ...correctionsServerMessages },
   deletion: { ...deletionMessages, ...deletionServerMessages },
-  leave: { ...leaveMessages, ...leaveServerMessages },
+  leave: { ...leaveMessages, ...leaveServerMessages, ...holidayMessages },
   notices: { ...noticesMessages, ...noticeTitles },
   orgs: { ...orgsMessages, ...orgsServerMessages },
   pay: { ...payMessages, ...payServerMessages },

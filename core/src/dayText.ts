@@ -8,6 +8,7 @@ const dayPatterns = {
   dayAndMonth: 'd MMM',
   withYear: 'EEE d MMM yyyy',
   weekday: 'EEE',
+  weekdayInFull: 'EEEE',
   month: 'MMMM yyyy',
 };
 

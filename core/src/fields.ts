@@ -62,11 +62,12 @@ export const day = z.iso
 
 const WEEKDAY_RANGE = saying(commonMessages.weekdayRange);
 
-export const weekdays = z
+export const anyWeekdays = z
   .array(z.int(WEEKDAY_RANGE).min(1, WEEKDAY_RANGE).max(7, WEEKDAY_RANGE))
-  .min(1, saying(commonMessages.chooseWeekday))
   .max(7, saying(commonMessages.tooManyWeekdays))
   .overwrite((chosen) => [...new Set(chosen)].sort());
+
+export const weekdays = anyWeekdays.min(1, saying(commonMessages.chooseWeekday));
 
 /** A time on a given date, which may be the 24:00 that ends it. `onTheClock` places it. */
 export const timeOnDay = z

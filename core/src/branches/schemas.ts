@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { seen } from '../edits.ts';
-import { clockTime, id, ids, pageQuery, requiredText, text } from '../fields.ts';
+import { clockTime, day, id, ids, pageQuery, requiredText, text } from '../fields.ts';
 import { commonMessages } from '../messages.ts';
 import { timeZone } from '../orgs/schemas.ts';
 import { saying } from '../wording.ts';
@@ -37,6 +37,7 @@ export const branch = z.object({
   shiftStart: z.string().nullable(),
   timeZone: z.string().nullable().describe('Null follows the organisation’s'),
   archived: z.boolean(),
+  deletedOn: day.nullable().default(null).describe('Null while it is in use, and if the day is not known'),
 });
 export type Branch = z.output<typeof branch>;
 

@@ -1,7 +1,7 @@
 import { plusDays, type Day } from '../days.ts';
 import type { Instant } from '../zone.ts';
 import type { Absence } from './schemas.ts';
-import { WORKED, type WorkingDays } from './workingDays.ts';
+import { WORKED, type WorkingDays } from '../calendar/workingDays.ts';
 
 export type Approval = Omit<Absence, 'type'> & { createdAt: Instant };
 
@@ -26,7 +26,10 @@ export function joinForColleagues(approvals: readonly Approval[], workingDays: W
       continue;
     }
     const { id, createdAt } = piece.createdAt + piece.id < run.createdAt + run.id ? piece : run;
-    Object.assign(run, { id, createdAt, endDate: piece.endDate, halfDay: run.halfDay && piece.halfDay });
+    // The two halves of one date are a whole day.
+    const halfDay = run.halfDay && piece.halfDay && run.endDate !== piece.startDate;
+    const halfDayPart = halfDay && run.halfDayPart === piece.halfDayPart ? piece.halfDayPart : null;
+    Object.assign(run, { id, createdAt, endDate: piece.endDate, halfDay, halfDayPart });
   }
   return runs.map(({ createdAt, ...run }) => run);
 }

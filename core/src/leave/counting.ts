@@ -1,10 +1,20 @@
+import { covers, sharedSpan } from '../dateSpans.ts';
 import { daysBetween, plusDays, type Day } from '../days.ts';
 import { invalidField } from '../errors.ts';
 import { leaveMessages } from './messages.ts';
-import type { LeaveDates, LeaveSpan, YearShare } from './schemas.ts';
-import { cutMarks, OFF, WORKED, type Marks, type WorkingDays } from './workingDays.ts';
+import { datesOf } from './rules.ts';
+import type { LeaveDates, LeaveSpan, LeaveStatus, YearShare } from './schemas.ts';
+import {
+  cutMarks,
+  listMarkedDates,
+  markDates,
+  OFF,
+  WORKED,
+  type Marks,
+  type WorkingDays,
+} from '../calendar/workingDays.ts';
 
-/** Leave with the dates that it costs. A later change of the work week cannot recount what is stored like this. */
+/** Leave with the dates that it costs. They are stored, so that the past is never recounted. */
 export interface CountedLeave extends LeaveDates {
   counted: Marks;
 }
@@ -17,31 +27,35 @@ export function spanOfYear(year: number): LeaveSpan {
   return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
 
-export function covers({ startDate, endDate }: LeaveSpan, day: Day): boolean {
-  return startDate <= day && day <= endDate;
-}
-
-/** The dates that two spans share, if any. */
-export function sharedSpan(one: LeaveSpan, other: LeaveSpan): LeaveSpan | undefined {
-  const startDate = one.startDate > other.startDate ? one.startDate : other.startDate;
-  const endDate = one.endDate < other.endDate ? one.endDate : other.endDate;
-  return startDate <= endDate ? { startDate, endDate } : undefined;
-}
-
 /** Within leave that is already `decided`, the dates counted then still hold. */
 export function countLeave(
-  { startDate, endDate, halfDay }: LeaveDates,
+  chosen: LeaveDates,
   workingDays: WorkingDays,
   memberId: string,
   decided?: CountedLeave,
 ): CountedLeave {
-  const dates = { startDate, endDate, halfDay };
+  const dates = datesOf(chosen);
   const marks = workingDays(memberId, dates);
   const kept = decided && sharedSpan(dates, decided);
   if (!kept) return { ...dates, counted: marks };
   const settled = cutMarks(decided.counted, decided.startDate, kept);
-  const at = daysBetween(startDate, kept.startDate);
+  const at = daysBetween(dates.startDate, kept.startDate);
   return { ...dates, counted: marks.slice(0, at) + settled + marks.slice(at + settled.length) };
+}
+
+/** Pending leave follows the calendar. Of approved leave, only the days from `today` on do. */
+export function recountLeave(
+  leave: CountedLeave & { memberId: string; status: LeaveStatus },
+  workingDays: WorkingDays,
+  today: Day,
+): CountedLeave {
+  const past = { startDate: leave.startDate, endDate: plusDays(today, -1) };
+  return countLeave(
+    leave,
+    workingDays,
+    leave.memberId,
+    leave.status === 'pending' ? undefined : cutLeave(leave, past),
+  );
 }
 
 /** As `countLeave`, for dates that somebody has just chosen. */
@@ -60,7 +74,7 @@ export function daysOf({ counted, halfDay }: CountedLeave): number {
 /** The part of it that lies within a span. */
 export function cutLeave(leave: CountedLeave, span: LeaveSpan): CountedLeave | undefined {
   const part = sharedSpan(leave, span);
-  return part && { ...part, halfDay: leave.halfDay, counted: cutMarks(leave.counted, leave.startDate, part) };
+  return part && { ...datesOf(leave), ...part, counted: cutMarks(leave.counted, leave.startDate, part) };
 }
 
 export function daysWithin(leave: CountedLeave, span: LeaveSpan): number {
@@ -81,15 +95,12 @@ export function sharesByYear(leave: CountedLeave): YearShare[] {
 }
 
 export function listCountedDates({ startDate, counted }: CountedLeave): Day[] {
-  return [...counted].flatMap((mark, index) => (mark === WORKED ? plusDays(startDate, index) : []));
+  return listMarkedDates(counted, startDate);
 }
 
 /** The reverse of `listCountedDates`, for a request as the API gives it. */
 export function toCountedLeave(request: LeaveDates & { countedDates: readonly Day[] }): CountedLeave {
-  const { startDate, endDate, halfDay } = request;
-  const marks = Array<string>(daysBetween(startDate, endDate) + 1).fill(OFF);
-  for (const day of request.countedDates) marks[daysBetween(startDate, day)] = WORKED;
-  return { startDate, endDate, halfDay, counted: marks.join('') };
+  return { ...datesOf(request), counted: markDates(request.countedDates, request) };
 }
 
 /** Cuts sick days out of leave. What would remain with no day to count is dropped. */

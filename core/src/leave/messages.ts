@@ -13,6 +13,8 @@ export const leaveMessages = defineMessages('leave', {
   lastBeforeFirst: 'The last day must not be before the first.',
   tooLong: 'Ask for at most 2 years at a time.',
   halfDayOverDays: 'A half day is one date. Make the first and last day the same.',
+  chooseHalf: 'Choose the first or the second half.',
+  halfOfWholeDays: 'Choose a half only for a half day.',
   halfDayOff: 'A half day must be on a working day.',
   outsideLeave: 'Choose a day within this leave.',
   costsNothing: 'None of these days costs any leave. Choose a working day.',
@@ -26,7 +28,6 @@ export const leaveMessages = defineMessages('leave', {
   tooManyDecimals: 'Use at most two decimal places.',
   zeroDays: 'Enter a number of days other than 0.',
   giveAdjustmentReason: 'Give a reason, such as a carry-over.',
-  enterHolidayName: 'Enter the holiday’s name.',
   tooManyToDecide: ({ count }: { count: number }) => `Decide at most ${count} at once.`,
   overlapsDay: ({ status, day }: { status: string; day: Day }) =>
     `These dates overlap ${status} leave on ${inWords(day)}.`,

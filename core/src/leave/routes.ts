@@ -25,7 +25,6 @@ import {
   sickness,
   statusChange,
 } from './schemas.ts';
-import { holiday, holidayChanges, newHoliday, workSchedule, workWeekChange } from './workSchedule.ts';
 
 const leave = { module: 'leave', events: ['leave.changed'] } as const;
 
@@ -185,59 +184,5 @@ export const allowanceRoutes = {
     path: '/orgs/:org/leave-adjustments/:id',
     summary: 'Remove an adjustment',
     role: 'owner',
-  }),
-};
-
-// These belong to no module, as the attendance rate needs them with leave switched off.
-const ownersSetting = { role: 'owner', events: ['org.changed'] } as const;
-
-export const workCalendarRoutes = {
-  read: route({
-    id: 'readWorkCalendar',
-    method: 'GET',
-    path: '/orgs/:org/work-calendar',
-    summary: 'Read the work week, the holidays, and the own weeks of people whom the caller may see',
-    response: workSchedule,
-  }),
-  setWeek: route({
-    ...ownersSetting,
-    id: 'setWorkWeek',
-    method: 'PUT',
-    path: '/orgs/:org/work-weeks',
-    summary: 'Set the work week, for everybody or one person. Pending leave is recounted',
-    body: workWeekChange,
-  }),
-  clearWeek: route({
-    ...ownersSetting,
-    id: 'clearWorkWeek',
-    method: 'DELETE',
-    path: '/orgs/:org/work-weeks/:memberId',
-    summary: 'Put a person back on the organisation’s work week',
-  }),
-  addHoliday: route({
-    ...ownersSetting,
-    id: 'addHoliday',
-    method: 'POST',
-    path: '/orgs/:org/holidays',
-    summary: 'Add a holiday. Pending leave is recounted',
-    body: newHoliday,
-    response: holiday,
-    status: 201,
-  }),
-  changeHoliday: route({
-    ...ownersSetting,
-    id: 'changeHoliday',
-    method: 'PUT',
-    path: '/orgs/:org/holidays/:id',
-    summary: 'Move or rename a holiday',
-    body: holidayChanges,
-    response: holiday,
-  }),
-  removeHoliday: route({
-    ...ownersSetting,
-    id: 'removeHoliday',
-    method: 'DELETE',
-    path: '/orgs/:org/holidays/:id',
-    summary: 'Remove a holiday',
   }),
 };

@@ -1,28 +1,23 @@
+import { sharedSpan } from '../dateSpans.ts';
+import { isSame } from '../edits.ts';
 import { invalidField, Refusal } from '../errors.ts';
 import { commonMessages } from '../messages.ts';
 import type { Message } from '../wording.ts';
 import { leaveMessages } from './messages.ts';
-import type {
-  LeaveDates,
-  LeaveRequest,
-  LeaveStatus,
-  LeaveStep,
-  NewLeave,
-  LeaveSpan,
-  StatusChange,
-} from './schemas.ts';
+import type { LeaveDates, LeaveRequest, LeaveStatus, LeaveStep, NewLeave, StatusChange } from './schemas.ts';
 
 /** The statuses in which leave holds its dates and counts against a balance. */
 export const standingStatuses: readonly LeaveStatus[] = ['pending', 'approved'];
 
-/** Any shared date is an overlap, between half days too. */
-export function requireNoOverlap(
-  wanted: LeaveSpan,
-  others: readonly (LeaveSpan & { status: LeaveStatus })[],
-): void {
+type Held = Omit<LeaveDates, 'halfDay'>;
+
+/** Any shared date is an overlap, but for its first and its second half. A half that names no part overlaps either. */
+export function requireNoOverlap(wanted: Held, others: readonly (Held & { status: LeaveStatus })[]): void {
   const clash = others.find(
-    ({ status, startDate, endDate }) =>
-      standingStatuses.includes(status) && startDate <= wanted.endDate && wanted.startDate <= endDate,
+    ({ status, halfDayPart, ...span }) =>
+      standingStatuses.includes(status) &&
+      sharedSpan(span, wanted) &&
+      !(halfDayPart && wanted.halfDayPart && halfDayPart !== wanted.halfDayPart),
   );
   if (!clash) return;
   const { status, startDate, endDate } = clash;
@@ -33,12 +28,12 @@ export function requireNoOverlap(
   throw new Refusal('overlap', message, { startDate: message });
 }
 
-export function datesOf({ startDate, endDate, halfDay }: LeaveDates): LeaveDates {
-  return { startDate, endDate, halfDay };
+export function datesOf({ startDate, endDate, halfDay, halfDayPart = null }: LeaveDates): LeaveDates {
+  return { startDate, endDate, halfDay, halfDayPart };
 }
 
 export function hasSameDates(one: LeaveDates, other: LeaveDates): boolean {
-  return one.startDate === other.startDate && one.endDate === other.endDate && one.halfDay === other.halfDay;
+  return isSame(datesOf(one), datesOf(other));
 }
 
 export function requireOtherDates(request: LeaveDates, wanted: LeaveDates): void {

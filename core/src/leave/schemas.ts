@@ -9,7 +9,7 @@ import { leaveMessages } from './messages.ts';
 const MAX_REQUEST_DAYS = 2 * 365 + 1;
 const MAX_NOTE_LENGTH = 1000;
 export const MAX_DECIDED_AT_ONCE = 100;
-/** A change of the work week recounts every pending request in one write. */
+/** A change of the work week recounts every pending request. */
 export const MAX_PENDING = { person: 100, organisation: 3000 };
 
 export const leaveTypes = ['annual', 'sick', 'unpaid', 'other'] as const;
@@ -18,6 +18,9 @@ export type LeaveType = z.output<typeof leaveType>;
 
 const leaveStatus = z.enum(['pending', 'approved', 'rejected', 'cancelled']);
 export type LeaveStatus = z.output<typeof leaveStatus>;
+
+const halfDayPart = z.enum(['first', 'second'], saying(leaveMessages.chooseHalf));
+export type HalfDayPart = z.output<typeof halfDayPart>;
 
 export const yearShare = z.object({ year: z.int(), days: z.number() });
 export type YearShare = z.output<typeof yearShare>;
@@ -31,6 +34,10 @@ export const leaveRequest = z.object({
   startDate: day,
   endDate: day,
   halfDay: z.boolean(),
+  halfDayPart: halfDayPart
+    .nullable()
+    .default(null)
+    .describe('Null for whole days, and for a half that names no part.'),
   days: z.number(),
   daysByYear: z.array(yearShare),
   reason: z.string(),
@@ -87,10 +94,14 @@ const span = z
 export type LeaveSpan = z.output<typeof span>;
 
 export const leaveDates = span
-  .safeExtend({ halfDay: z.boolean().default(false) })
+  .safeExtend({ halfDay: z.boolean().default(false), halfDayPart: halfDayPart.nullish() })
   .refine(({ startDate, endDate, halfDay }) => !halfDay || startDate === endDate, {
     path: ['halfDay'],
     ...saying(leaveMessages.halfDayOverDays),
+  })
+  .refine((dates) => dates.halfDay || !dates.halfDayPart, {
+    path: ['halfDayPart'],
+    ...saying(leaveMessages.halfOfWholeDays),
   });
 export type LeaveDates = z.output<typeof leaveDates>;
 
@@ -130,7 +141,7 @@ export const dateChange = leaveDates.safeExtend({
   comment,
   version,
   seen: seen.describe(
-    '`dates`: the `startDate`, `endDate` and `halfDay` that were seen. Others refuse the change.',
+    '`dates`: the `startDate`, `endDate`, `halfDay` and `halfDayPart` that were seen. Others refuse the change.',
   ),
 });
 export type DateChange = z.output<typeof dateChange>;
@@ -184,6 +195,7 @@ export const absence = z.object({
   startDate: day,
   endDate: day,
   halfDay: z.boolean(),
+  halfDayPart: halfDayPart.nullable().default(null),
   status: leaveStatus,
   type: leaveType.optional(),
 });
@@ -191,7 +203,11 @@ export type Absence = z.output<typeof absence>;
 
 const thinnestDay = z.object({
   day,
-  due: z.int().describe('People whose work week has this day.'),
+  shift: z
+    .object({ start: instant, end: instant, timeZone: z.string() })
+    .nullable()
+    .describe('The person’s own, if they are scheduled.'),
+  due: z.int().describe('People who are due that day, or at the thinnest moment of that shift.'),
   left: z.int().describe('Those of them still at work with this request approved.'),
   alsoAsked: z.int().describe('Those of the people left who have asked for this day too.'),
 });
@@ -202,6 +218,7 @@ export const cover = z.object({
   branchId: id.nullable(),
   branchName: z.string().nullable(),
   thinnest: thinnestDay.nullable(),
+  emptyCount: z.int().describe('How many of their shifts or days would have nobody left.'),
   others: z.array(absence).describe('The first few of `otherCount`.'),
   otherCount: z.int(),
 });

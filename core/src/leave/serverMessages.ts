@@ -1,7 +1,6 @@
 import { defineMessages } from '../wording.ts';
 
 export const leaveServerMessages = defineMessages('leave', {
-  notAMember: 'Choose somebody in this organisation.',
   managerRecords: 'Only a manager can record leave for somebody else.',
   notYourPerson: 'Choose an active person whom you manage.',
   queueFull: 'Too many requests are waiting in your organisation. Ask a manager to decide some.',
@@ -16,8 +15,5 @@ export const leaveServerMessages = defineMessages('leave', {
     `You have ${count} pending requests. Cancel one, or wait for a decision.`,
   recordedForAnother: ({ name }: { name: string }) =>
     `This was recorded for ${name} already. Withdraw that first.`,
-  alreadyHoliday: ({ holiday }: { holiday: string }) => `This date is a holiday already: ${holiday}.`,
-  tooManyHolidays: ({ count }: { count: number }) =>
-    `There can be at most ${count} holidays. Remove an old one first.`,
   personHasLeft: ({ name }: { name: string }) => `${name} has left, so this cannot be approved.`,
 });

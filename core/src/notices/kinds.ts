@@ -13,6 +13,7 @@ export const noticeKinds = [
   'leave.rejected',
   'leave.changed',
   'leave.cancelled',
+  'leave.recounted',
   'attendance.added',
   'attendance.corrected',
   'attendance.voided',

@@ -38,6 +38,7 @@ export type NoticesRead = z.output<typeof noticesRead>;
 const optionalKind = z
   .enum(noticeKinds)
   .exclude([
+    'leave.recounted',
     'attendance.added',
     'attendance.corrected',
     'attendance.voided',

@@ -26,6 +26,7 @@ export const noticeTitles = defineMessages('notices', {
   'leave.rejected': by('rejected your leave'),
   'leave.changed': by('changed your leave request'),
   'leave.cancelled': by('cancelled a leave request'),
+  'leave.recounted': by('changed your working days, so your leave was recounted'),
   'attendance.added': by('added an attendance record for you'),
   'attendance.corrected': by('corrected your attendance record'),
   'attendance.voided': by('voided your attendance record'),

@@ -10,6 +10,9 @@ export type Role = z.output<typeof role>;
 
 const status = z.enum(['active', 'deactivated']);
 
+export const plannedMove = z.object({ fromDate: day, branchIds: z.array(id), homeBranchId: id.nullable() });
+export type PlannedMove = z.output<typeof plannedMove>;
+
 export const member = z.object({
   id,
   orgId: id,
@@ -27,6 +30,9 @@ export const member = z.object({
     .nullish()
     .describe('What the payroll provider calls them. It is text: 007 stays 007.'),
   pushToken: z.null(),
+  plannedMove: plannedMove
+    .optional()
+    .describe('In the list of people, while a move to other branches is ahead.'),
 });
 export type Member = z.output<typeof member>;
 
@@ -42,7 +48,18 @@ const payrollNumber = text(40)
   .overwrite((typed) => typed || null);
 
 export const memberChanges = z
-  .object({ role, branchIds: ids, homeBranchId: id.nullable(), status, payrollNumber, seen })
+  .object({
+    role,
+    branchIds: ids,
+    homeBranchId: id.nullable(),
+    fromDate: day.describe(
+      'The first day in these branches: today, if left out. A later day plans the move.',
+    ),
+    plannedMove: z.null().describe('Calls a planned move off.'),
+    status,
+    payrollNumber,
+    seen,
+  })
   .partial();
 export type MemberChanges = z.output<typeof memberChanges>;
 

@@ -10,6 +10,8 @@ export const peopleServerMessages = defineMessages('people', {
   seatLimit: 'Seat limit reached',
   lastOwner: 'Make somebody else an Owner first.',
   moveOutsideBranches: 'You can only move people in and out of your own branches.',
+  pastNotYours:
+    'Since that day they were at a branch that you do not manage. Choose a later day, or ask an Owner.',
   homeBranchNotYours: 'Only an Owner, or a manager of their home branch, can change it.',
   ownerChangesManagers: 'Only an Owner can change a manager or an Owner.',
   ownerChangesRoles: 'Only an Owner can change roles.',

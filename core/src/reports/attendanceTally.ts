@@ -1,7 +1,7 @@
 import { daysBetween, eachDay, firstOfMonth, mondayOf, type Day } from '../days.ts';
 import type { DayRange } from '../fields.ts';
 import type { LeaveSpan } from '../leave/schemas.ts';
-import { isWorkingDay, workWeekOf, type WorkCalendar } from '../leave/workingDays.ts';
+import { WORKED, workingDaysOf, type WorkCalendar, type WorkingDays } from '../calendar/workingDays.ts';
 import type { Role } from '../people/schemas.ts';
 import type { AttendanceReport } from './schemas.ts';
 
@@ -33,7 +33,7 @@ interface Counts {
 
 /** Counts days attended and days expected, for each worker and for each period of the range. */
 export class AttendanceTally {
-  private readonly calendar: WorkCalendar;
+  private readonly workingDays: WorkingDays;
   private readonly from: Day;
   private readonly today: Day;
   private readonly days: Day[];
@@ -42,7 +42,7 @@ export class AttendanceTally {
   private readonly dueDaysOfWeek = new Map<string, Int8Array>();
 
   constructor({ from, to }: DayRange, today: Day, calendar: WorkCalendar) {
-    this.calendar = calendar;
+    this.workingDays = workingDaysOf(calendar, { startDate: from, endDate: to });
     this.from = from;
     this.today = today;
     this.days = eachDay(from, to);
@@ -116,12 +116,10 @@ export class AttendanceTally {
   }
 
   private dueDays(memberId: string): Int8Array {
-    const week = workWeekOf(this.calendar, memberId).join();
+    const week = this.workingDays(memberId, { startDate: this.from, endDate: this.days.at(-1) ?? this.from });
     const marks =
       this.dueDaysOfWeek.get(week) ??
-      Int8Array.from(this.days, (day) =>
-        day <= this.today && isWorkingDay(this.calendar, memberId, day) ? ABSENT : OFF,
-      );
+      Int8Array.from(this.days, (day, place) => (day <= this.today && week[place] === WORKED ? ABSENT : OFF));
     this.dueDaysOfWeek.set(week, marks);
     return marks;
   }

@@ -21,6 +21,7 @@ import shortScans from './019-short-scans.ts';
 import indexes from './020-indexes.ts';
 import shifts from './021-shifts.ts';
 import branchZones from './022-branch-zones.ts';
+import datedCalendar from './023-dated-calendar.ts';
 import drafts from './027-drafts.ts';
 import attendanceRequests from './028-attendance-requests.ts';
 import pay from './029-pay.ts';
@@ -54,6 +55,7 @@ export const migrations: Migrations = {
   '020-indexes': indexes,
   '021-shifts': shifts,
   '022-branch-zones': branchZones,
+  '023-dated-calendar': datedCalendar,
   '027-drafts': drafts,
   '028-attendance-requests': attendanceRequests,
   '029-pay': pay,

@@ -40,7 +40,24 @@ export interface Module {
   personalData?: PersonalData;
   /** Called when any module is switched off, and again in a new write for as long as it says that more is left. */
   afterSwitchingOff?(writing: Writing, modules: Modules): Promise<boolean>;
+  /** Called once a work week, holiday, shift, pattern or approval of leave has changed, also while off. */
+  afterDueChange?(writing: Writing, change: DueChange): Promise<MoreToDo | void>;
 }
+
+/** Whose duties may have changed, and on which dates. What is left out has no bound. */
+export interface DueChange {
+  /** Empty if only open shifts changed. */
+  memberIds?: readonly string[];
+  /** Where the shifts are. */
+  branchIds?: readonly string[];
+  from: Day;
+  to?: Day;
+  /** Only approved leave changed, and not who is due. */
+  isLeave?: boolean;
+}
+
+/** The next part of long work, which may get a transaction of its own. */
+export type MoreToDo = (writing: Writing) => Promise<MoreToDo | void>;
 
 /** Each comes after those that it depends on. */
 export type Modules = readonly Module[];

@@ -73,10 +73,11 @@ test('deleting is blocked while people, invites or open tasks belong to a branch
   await assert.rejects(remove(), { message: /open tasks\. Tasks is switched off/ });
   await owner.patch('', { modules: { tasks: true } });
   await owner.patch(`tasks/${task.id}`, { version: task.version, status: 'cancelled' });
-  assert.deepEqual(await remove(), { ...branch, archived: true });
+  const deleted = { ...branch, archived: true, deletedOn: server.now().slice(0, 10) };
+  assert.deepEqual(await remove(), deleted);
 
   assert.deepEqual((await owner.get('branches')).items, []);
-  assert.deepEqual((await owner.get('branches?archived=include')).items, [{ ...branch, archived: true }]);
+  assert.deepEqual((await owner.get('branches?archived=include')).items, [deleted]);
   await assert.rejects(owner.patch(`members/${worker.id}`, { branchIds: [branch.id] }), { code: 'invalid' });
 });
 

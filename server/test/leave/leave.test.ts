@@ -206,10 +206,12 @@ test('deciding many skips a request that was recounted after the manager saw it'
   );
 });
 
-test('changing dates keeps the approval and the history, and the days that were counted then', async () => {
+test('changing dates keeps the approval and the history, and the days that were counted then', async (t) => {
   const { worker, manager, owner } = await foundCrew(server);
   const request = await record(manager, worker, FRIDAY, TUESDAY);
   await ask(worker, '2026-06-19');
+  server.setClock('2026-06-17T09:00:00Z');
+  t.after(() => server.setClock(NOW));
   for (const date of [MONDAY, '2026-06-17']) await owner.post('holidays', { date, name: 'Fair' });
   const move = (endDate, fields) =>
     manager.put(`leave-requests/${request.id}/dates`, { startDate: FRIDAY, endDate, ...fields });
@@ -298,13 +300,13 @@ test('the cover names who else is away at the branch, and the thinnest day', asy
   const request = await ask(worker, FRIDAY, TUESDAY);
   const [cover, ...rest] = (await owner.get(`leave-requests/${request.id}/cover`)).items;
   assert.deepEqual([cover.branchName, cover.otherCount, rest], ['Dockside', 2, []]);
-  assert.deepEqual(cover.thinnest, { day: MONDAY, due: 3, left: 1, alsoAsked: 1 });
+  assert.deepEqual(cover.thinnest, { day: MONDAY, shift: null, due: 3, left: 1, alsoAsked: 1 });
 
   await owner.patch('', { modules: { branches: false } });
   const [whole] = (await manager.get(`leave-requests/${request.id}/cover`)).items;
   assert.deepEqual(
     [whole.branchName, whole.thinnest],
-    [null, { day: MONDAY, due: 5, left: 2, alsoAsked: 1 }],
+    [null, { day: MONDAY, shift: null, due: 5, left: 2, alsoAsked: 1 }],
   );
 });
 

@@ -187,7 +187,7 @@ test('dates, allowances, work weeks and holidays refuse an edit over somebody el
   const { worker, manager, owner } = await foundCrew(server);
   const clashes = (saving, theirs) => assert.rejects(saving, { code: 'version_conflict', theirs });
   const { id } = await record(manager, worker, FRIDAY, TUESDAY);
-  const until = (endDate) => ({ startDate: FRIDAY, endDate, halfDay: false });
+  const until = (endDate) => ({ startDate: FRIDAY, endDate, halfDay: false, halfDayPart: null });
   const move = (endDate, seenEnd) =>
     manager.put(`leave-requests/${id}/dates`, { ...until(endDate), seen: { dates: until(seenEnd) } });
   await move(MONDAY, TUESDAY);

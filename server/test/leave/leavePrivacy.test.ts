@@ -61,6 +61,7 @@ test('a worker gets no colleague’s type or reason from any route, event or fil
       startDate: '2026-06-08',
       endDate: TUESDAY,
       halfDay: false,
+      halfDayPart: null,
       status: 'approved',
     },
   ]);

@@ -207,13 +207,13 @@ test('what names no branch counts at the home branch, so the branches add up to 
   );
   assert.match(await owner.get(`time-entries.csv?${JUNE}`), /480,Dockside/);
 
-  await owner.patch(`members/${worker.id}`, { homeBranchId: yard.id });
+  await owner.patch(`members/${worker.id}`, { homeBranchId: yard.id, fromDate: '2026-06-01' });
   assert.deepEqual((await figuresOf(yard)).slice(0, 5), [600, 2, 1, 2, 1]);
 });
 
 test('what counts at no branch is reported as such, to Owners, and makes up the total', async () => {
   const { owner, manager, worker, colleague, branch } = await foundCrew(server);
-  await owner.patch(`members/${colleague.id}`, { branchIds: [] });
+  await owner.patch(`members/${colleague.id}`, { branchIds: [], fromDate: '2026-06-01' });
   await log(worker, '09:00', '10:00', { branchId: null });
   await log(owner, '09:00', '11:00', { branchId: null });
   await log(colleague, '09:00', '13:00', { branchId: null });

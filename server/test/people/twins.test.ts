@@ -70,7 +70,10 @@ test('joining or leaving a branch gives the home branch that core would', () =>
 
 test('somebody was a worker on the same days for the day’s summary as for the report', () => {
   const days = eachDay('2026-06-01', '2026-06-04');
-  const everyDay = { weekdays: [1, 2, 3, 4, 5, 6, 7], personalWeeks: new Map(), holidays: new Map() };
+  const everyDay = {
+    weeks: new Map([[null, [{ fromDate: null, weekdays: [1, 2, 3, 4, 5, 6, 7] }]]]),
+    holidays: new Map(),
+  };
   return forRandomFirms(server, {
     numRuns: 15,
     plans: upTo(10, fc.record({ person: place, day: fc.constantFrom(...days), formerRole: roles })),

@@ -167,8 +167,8 @@ test('a timer that still runs is no week to submit', async () => {
 test('a day within approved leave is no absence, also when it joined the work week afterwards', async () => {
   const { owner, worker } = await staffedSite(server);
   await takeLeave(worker, owner, june(12), june(16));
-  await owner.put('work-weeks', { weekdays: [1, 2, 3, 4, 5, 6, 7] });
   server.setClock(at('12:00', june(17)));
+  await owner.put('work-weeks', { weekdays: [1, 2, 3, 4, 5, 6, 7], fromDate: MONDAY });
   const figures = await report(owner, `from=${june(12)}&to=${june(17)}`);
   assert.deepEqual([...daysOf(figures), figures.leave.totalDays], [0, 1, 3]);
 });

@@ -12,11 +12,12 @@ export function WeekdaysField<Typed extends FieldValues>({
   form,
   name,
   label,
+  help,
 }: FieldProps<Typed>): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
   const chosen: Weekday[] = field.value;
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field label={label} help={help} error={fieldState.error?.message}>
       <Row wrap role="group" aria-label={label}>
         {EVERY_DAY.map((day) => (
           <Capsule

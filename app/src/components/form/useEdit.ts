@@ -8,6 +8,8 @@ export interface Editing<Fields> {
   save: <Saved extends Partial<Fields>>(
     values: Saved,
     send: (edit: Edit<Saved>) => Promise<unknown>,
+    /** In place of the record, where the form itself chooses which one is changed. */
+    seen?: Fields,
   ) => Promise<void>;
   /** For the form's sheet, while the person chooses between their value and somebody else's. */
   clash: Clash | undefined;
@@ -44,6 +46,6 @@ export function useEdit<Fields extends object>(
 
   return {
     clash,
-    save: (values, send) => deliver(editBetween(opened, values) as Edit<typeof values>, send),
+    save: (values, send, seen = opened) => deliver(editBetween(seen, values) as Edit<typeof values>, send),
   };
 }

@@ -1,6 +1,7 @@
 import { accounts } from './accounts/later.ts';
 import { attendance } from './attendance/later.ts';
 import { branches } from './branches/later.ts';
+import { calendar } from './calendar/later.ts';
 import { common } from './common/later.ts';
 import { deletion } from './deletion/later.ts';
 import { leave } from './leave/later.ts';
@@ -17,6 +18,7 @@ export const later = {
   accounts,
   attendance,
   branches,
+  calendar,
   common,
   deletion,
   leave,

@@ -14,7 +14,8 @@ import { useBalances } from '../../services/leave/settings';
 import { useMembership } from '../../stores/session';
 import { Adjustments } from './allowances/Adjustments';
 import { NewLeaveSheet } from './form/NewLeaveSheet';
-import { BalanceCards, YearStepper } from './allowances/Balances';
+import { YearStepper } from '../calendar';
+import { BalanceCards } from './allowances/Balances';
 import { LinkedRequest } from './request/LinkedRequest';
 import { RequestCard } from './request/RequestCard';
 

@@ -1,5 +1,5 @@
 import type { Day } from '@gig/core/days';
-import { leaveTypes, type LeaveType, type LeaveSpan } from '@gig/core/leave/schemas';
+import { leaveTypes, type LeaveDates, type LeaveType, type LeaveSpan } from '@gig/core/leave/schemas';
 import type { Choice } from '../../components/Capsules';
 import type { IconName } from '../../components/Icon';
 import { formatDayRange } from '../../locales/format';
@@ -19,6 +19,11 @@ export function typeChoices(): Choice<LeaveType>[] {
 
 export function describeDays(count: number): string {
   return t('leave.days', { count });
+}
+
+export function describeHalf({ halfDay, halfDayPart }: LeaveDates): string | undefined {
+  if (halfDayPart) return t(`leave.halves.${halfDayPart}`);
+  return halfDay ? t('leave.halfDay') : undefined;
 }
 
 /** Names the year of anything outside today's. */

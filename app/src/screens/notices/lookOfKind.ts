@@ -15,6 +15,7 @@ export const lookOfKind: Record<NoticeKind, { name: IconName; tone: Tone }> = {
   'leave.approved': { name: 'checkmark-circle-outline', tone: 'success' },
   'leave.rejected': { name: 'close-circle-outline', tone: 'danger' },
   'leave.changed': { name: 'create-outline', tone: 'violet' },
+  'leave.recounted': { name: 'calculator-outline', tone: 'violet' },
   'leave.cancelled': { name: 'arrow-undo-outline', tone: 'neutral' },
   'attendance.added': { name: 'add-outline', tone: 'info' },
   'attendance.corrected': { name: 'create-outline', tone: 'violet' },

@@ -12,6 +12,7 @@ import { Column } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/Toast';
 import { useManagedBranches } from '../../services/branches/branches';
+import { useToday } from '../../services/clock';
 import { changeMember } from '../../services/people/people';
 import { useMembership } from '../../stores/session';
 import { OwnershipSheet } from './OwnershipSheet';
@@ -21,7 +22,7 @@ import { DeactivateSheet, ReactivateSheet } from './StatusSheets';
 import { useBranchNames } from './useBranchNames';
 
 const memberForm = memberChanges
-  .pick({ role: true, branchIds: true, homeBranchId: true, payrollNumber: true })
+  .pick({ role: true, branchIds: true, homeBranchId: true, payrollNumber: true, fromDate: true })
   .required();
 
 const sheetOfStep = { deactivate: DeactivateSheet, reactivate: ReactivateSheet, handOver: OwnershipSheet };
@@ -31,9 +32,10 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   const membership = useMembership();
   const branches = useManagedBranches();
   const nameBranches = useBranchNames();
+  const today = useToday();
   const [step, setStep] = useState<keyof typeof sheetOfStep>();
   const { role, branchIds, homeBranchId, payrollNumber = null } = member;
-  const edit = useEdit<MemberFields>(
+  const edit = useEdit<Omit<MemberFields, 'fromDate'>>(
     { ...member, payrollNumber },
     {
       payrollNumber: { label: t('people.payrollNumber') },
@@ -41,13 +43,17 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
       homeBranchId: { label: t('people.homeBranch'), show: (id) => nameBranches(id ? [id] : []) ?? '' },
     },
   );
-  const form = useForm(memberForm, { role, branchIds, homeBranchId, payrollNumber }, async (saved) => {
-    // With one branch there is no choice to send.
-    const chosen = saved.branchIds.length > 1 ? saved : { ...saved, homeBranchId: undefined };
-    await edit.save(chosen, (changes) => changeMember(member.id, changes));
-    onClose();
-    showToast({ title: t('people.saved'), message: member.displayName });
-  });
+  const form = useForm(
+    memberForm,
+    { role, branchIds, homeBranchId, payrollNumber, fromDate: today },
+    async ({ fromDate, ...saved }) => {
+      // With one branch there is no choice to send.
+      const chosen = saved.branchIds.length > 1 ? saved : { ...saved, homeBranchId: undefined };
+      await edit.save(chosen, (changes) => changeMember(member.id, { ...changes, fromDate }));
+      onClose();
+      showToast({ title: t('people.saved'), message: member.displayName });
+    },
+  );
   if (step) {
     const WeekStepSheet = sheetOfStep[step];
     return <WeekStepSheet member={member} onDone={onClose} onClose={() => setStep(undefined)} />;

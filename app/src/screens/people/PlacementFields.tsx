@@ -1,3 +1,5 @@
+import type { Day } from '@gig/core/days';
+import { isSame } from '@gig/core/edits';
 import { homeAmong } from '@gig/core/people/homeBranch';
 import type { Member } from '@gig/core/people/schemas';
 import { oversees } from '@gig/core/permissions';
@@ -5,14 +7,17 @@ import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
-import { PickerField } from '../../components/form/fields';
+import { ClockField, PickerField } from '../../components/form/fields';
 import type { Form } from '../../components/form/useForm';
 import { useBranches, useManagedBranches } from '../../services/branches/branches';
 import { useMembership } from '../../stores/session';
+import { PlannedMove } from './PlannedMove';
 
-export type MemberFields = Required<Pick<Member, 'role' | 'branchIds' | 'homeBranchId' | 'payrollNumber'>>;
+export type MemberFields = Required<Pick<Member, 'role' | 'branchIds' | 'homeBranchId' | 'payrollNumber'>> & {
+  fromDate: Day;
+};
 
-/** A person's branches, and which of several is their home. */
+/** A person's branches, which of several is their home, and from when a change holds. */
 export function PlacementFields({
   form,
   member,
@@ -34,12 +39,14 @@ export function PlacementFields({
     if (home && home !== homeBranchId) setValue('homeBranchId', home);
   }, [home, homeBranchId, setValue]);
 
+  const isMoving = !isSame([...branchIds].sort(), member.branchIds) || home !== member.homeBranchId;
   const toOption = ({ id, name }: { id: string; name: string }): { value: string; label: string } => ({
     value: id,
     label: name,
   });
   return (
     <>
+      <PlannedMove member={member} />
       <PickerField
         multiple
         form={form}
@@ -55,6 +62,15 @@ export function PlacementFields({
           label={t('people.homeBranch')}
           help={t('people.homeBranchHelp')}
           options={all.filter(({ id }) => branchIds.includes(id)).map(toOption)}
+        />
+      )}
+      {isMoving && (
+        <ClockField
+          form={form}
+          name="fromDate"
+          mode="date"
+          label={t('people.firstDay')}
+          help={t('people.firstDayHelp')}
         />
       )}
       {branchIds.length === 0 && role !== 'owner' && (

@@ -63,7 +63,7 @@ export function RangeCard({ range, onRange, branchId, onBranch }: Props): ReactE
             ))}
           </Halves>
         </Column>
-        <BranchFilter offersNone={isOwner} value={branchId} onChange={onBranch} />
+        <BranchFilter offersNone={isOwner} since={range.from} value={branchId} onChange={onBranch} />
       </Row>
       <FieldError message={issue && wordMessage(messageOfIssue(issue))} />
     </Frame>

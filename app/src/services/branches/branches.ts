@@ -2,7 +2,7 @@ import { branchRoutes } from '@gig/core/branches/routes';
 import type { Branch, BranchChanges, NewBranch } from '@gig/core/branches/schemas';
 import { zoneOf } from '@gig/core/branches/zone';
 import { MAX_PAGE_SIZE } from '@gig/core/fields';
-import { oversees } from '@gig/core/permissions';
+import { hasRole, oversees } from '@gig/core/permissions';
 import { useMembership } from '../../stores/session';
 import { perform, useApi, useApiList, type Loadable } from '../api';
 
@@ -27,6 +27,15 @@ export function useZoneOfBranch(): (branchId: string | null | undefined) => stri
   const { data = [] } = useBranches();
   return (branchId) =>
     zoneOf(organisation.modules.branches ? data.find(({ id }) => id === branchId) : undefined, organisation);
+}
+
+/** The deleted branches, for an Owner, who alone may see their figures. */
+export function useDeletedBranches(isWanted: boolean): Branch[] {
+  const membership = useMembership();
+  const enabled = isWanted && membership.organisation.modules.branches && hasRole(membership, 'owner');
+  const query = { limit: MAX_PAGE_SIZE, archived: 'include' } as const;
+  const { data = [] } = useApiList(branchRoutes.list, { query }, { all: true, enabled });
+  return enabled ? data.filter(({ archived }) => archived) : [];
 }
 
 /** The operator's Google Maps key for browsers. Null while it loads, and when there is none. */

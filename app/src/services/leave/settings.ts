@@ -7,47 +7,9 @@ import type {
   NewAdjustment,
 } from '@gig/core/leave/allowances';
 import { yearOf } from '@gig/core/leave/counting';
-import { allowanceRoutes, workCalendarRoutes } from '@gig/core/leave/routes';
+import { allowanceRoutes } from '@gig/core/leave/routes';
 import type { LeaveType, LeaveSpan } from '@gig/core/leave/schemas';
-import type { WorkCalendar } from '@gig/core/leave/workingDays';
-import {
-  toWorkCalendar,
-  type Holiday,
-  type HolidayChanges,
-  type HolidayFields,
-  type WorkSchedule,
-  type WorkWeekChange,
-} from '@gig/core/leave/workSchedule';
 import { perform, useApi, type Loadable } from '../api';
-
-export function useWorkSchedule(): Loadable<WorkSchedule> {
-  return useApi(workCalendarRoutes.read, {}, { offline: true });
-}
-
-export function useWorkCalendar(): WorkCalendar | undefined {
-  const { data } = useWorkSchedule();
-  return data && toWorkCalendar(data);
-}
-
-export function setWorkWeek(body: WorkWeekChange): Promise<void> {
-  return perform(workCalendarRoutes.setWeek, { body });
-}
-
-export function clearWorkWeek(memberId: string): Promise<void> {
-  return perform(workCalendarRoutes.clearWeek, { params: { memberId } });
-}
-
-export function addHoliday(body: HolidayFields): Promise<Holiday> {
-  return perform(workCalendarRoutes.addHoliday, { body });
-}
-
-export function changeHoliday(id: string, body: HolidayChanges): Promise<Holiday> {
-  return perform(workCalendarRoutes.changeHoliday, { params: { id }, body });
-}
-
-export function removeHoliday(id: string): Promise<void> {
-  return perform(workCalendarRoutes.removeHoliday, { params: { id } });
-}
 
 export function useBalances(memberId: string, year: number): Loadable<Balances> {
   return useApi(allowanceRoutes.balances, { query: { memberId, year, years: 1 } }, { offline: true });

@@ -1,6 +1,7 @@
 import { eraseOrganisation, erasePerson, scrubAfterErasures } from '../../modules/deletion/index.ts';
 import { readOrganisationRow } from '../../modules/orgs/index.ts';
 import {
+  endEmployment,
   readMembers,
   recordEmployment,
   recordRoleChange,
@@ -98,12 +99,7 @@ function deactivate({ store, now }: Services, standing: MemberStanding): Promise
     if (member.role === 'owner' && !(await hasAnotherOwner(db, standing))) return member.displayName;
     const leaver = { ...member, status: 'deactivated' } as const;
     // They were last expected at work on the day that they left, and not on the day of the restore.
-    await db
-      .updateTable('memberSpells')
-      .set({ toDay })
-      .where((where) => where.and({ orgId, memberId: id }))
-      .where('toDay', 'is', null)
-      .execute();
+    if (toDay) await endEmployment(db, orgId, id, toDay);
     await recordEmployment(db, await readOrganisationRow(db, orgId), leaver, now());
     await revokeInvitesMadeBy(db, leaver);
     await db.updateTable('members').set({ status: leaver.status }).where('id', '=', id).execute();

@@ -1,3 +1,4 @@
+import { toWorkCalendar } from '@gig/core/calendar/workSchedule';
 import type { LeaveSpan } from '@gig/core/leave/schemas';
 import { AttendanceTally } from '@gig/core/reports/attendanceTally';
 import { rateOf } from '@gig/core/reports/rates';
@@ -8,7 +9,8 @@ import type { Cell } from '../../platform/csv.ts';
 import { unindexed } from '../../platform/db/planning.ts';
 import { figureRows, TOTAL, percent, type Figures } from '../../platform/figureRows.ts';
 import type { People, ReportScope, ReportSection } from '../../platform/module.ts';
-import { approvedLeave, readWorkCalendar } from '../leave/index.ts';
+import { listHolidays, listWeeks } from '../calendar/index.ts';
+import { approvedLeave } from '../leave/index.ts';
 import {
   byMemberId,
   inRange,
@@ -53,7 +55,11 @@ async function startTally(scope: ReportScope, people: People): Promise<Attendanc
       .execute(),
   );
   const leaveOf = byMemberId(await readWholeDayLeave(scope));
-  const tally = new AttendanceTally(scope, dayIn(now, timeZone), await readWorkCalendar(db, orgId));
+  const tally = new AttendanceTally(
+    scope,
+    dayIn(now, timeZone),
+    toWorkCalendar({ weeks: await listWeeks(db, orgId, {}), holidays: await listHolidays(db, orgId) }),
+  );
   const changesOf = byMemberId(await listRoleChanges(db, orgId, scope.from));
   for (const { memberId, role } of people) {
     tally.expect({

@@ -37,7 +37,7 @@ async function listAbsent(reading: Reading, { day, branchId }: DayQuery): Promis
     .where('id', 'not in', attending.where('day', '=', day).where('voided', '=', 0))
     .where('id', 'not in', attending.where(openOnDays(now, { from: dayBefore, to: dayBefore })));
   if (caller.organisation.modules.leave) workers = workers.where('id', 'not in', onLeave);
-  if (branchId) workers = workers.where(atHomeIn('members.id', branchId));
+  if (branchId) workers = workers.where(atHomeIn('members.id', branchId, day));
   return inNameOrder(await workers.orderBy('id').execute(), ({ displayName }) => displayName);
 }
 

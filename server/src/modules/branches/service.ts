@@ -1,15 +1,18 @@
 import { randomUUIDv7 } from 'node:crypto';
 import type { Branch, BranchChanges, NewBranch } from '@gig/core/branches/schemas';
 import { branchesServerMessages } from '@gig/core/branches/serverMessages';
+import type { Day } from '@gig/core/days';
 import { mergeEdit, mergeSets } from '@gig/core/edits';
 import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import { hasRole, oversees } from '@gig/core/permissions';
+import { dayIn } from '@gig/core/zone';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import type { Modules } from '../../platform/module.ts';
 import { rememberZone } from '../orgs/index.ts';
 import {
   addToBranch,
+  keepingFormerHomes,
   listAwaitingBranch,
   listOpenBranchRows,
   listOwnerIds,
@@ -26,7 +29,20 @@ async function readEditableBranch(writing: Writing, branchId: string): Promise<B
   return branch;
 }
 
-async function addManagers({ db, caller }: Writing, branchId: string, memberIds: string[]): Promise<void> {
+function todayOf({ caller, now }: Writing): Day {
+  return dayIn(now, caller.organisation.timeZone);
+}
+
+function fromToday(writing: Writing, move: () => Promise<void>): Promise<void> {
+  return keepingFormerHomes(
+    writing.db,
+    { orgId: writing.caller.organisation.id, fromDate: todayOf(writing) },
+    move,
+  );
+}
+
+async function addManagers(writing: Writing, branchId: string, memberIds: string[]): Promise<void> {
+  const { db, caller } = writing;
   const orgId = caller.organisation.id;
   const found = await readMembers(db, orgId, memberIds);
   if (
@@ -34,7 +50,7 @@ async function addManagers({ db, caller }: Writing, branchId: string, memberIds:
   ) {
     throw invalidField('managerIds', branchesServerMessages.notAManager);
   }
-  await addToBranch(db, orgId, branchId, memberIds);
+  if (memberIds.length > 0) await fromToday(writing, () => addToBranch(db, orgId, branchId, memberIds));
 }
 
 async function changeManagers(writing: Writing, branch: Branch, managerIds: string[]): Promise<void> {
@@ -44,7 +60,7 @@ async function changeManagers(writing: Writing, branch: Branch, managerIds: stri
     throw forbidden(branchesServerMessages.ownerChoosesManagers);
   }
   await addManagers(writing, branch.id, added);
-  await removeFromBranch(writing.db, branch.id, removed);
+  if (removed.length > 0) await fromToday(writing, () => removeFromBranch(writing.db, branch.id, removed));
 }
 
 export async function addBranch(
@@ -60,7 +76,7 @@ export async function addBranch(
   if (placeEverybody && isFirst) awaiting.push(...(await listOwnerIds(db, orgId)));
   await db
     .insertInto('branches')
-    .values({ shiftStart: null, timeZone: null, ...fields, id, orgId, archived: 0 })
+    .values({ shiftStart: null, timeZone: null, ...fields, id, orgId, archived: 0, deletedOn: null })
     .execute();
   if (fields.timeZone) await rememberZone(db, orgId, fields.timeZone);
   const ownIds = hasRole(caller, 'owner') ? [] : [caller.member.id];
@@ -68,12 +84,8 @@ export async function addBranch(
   await changeManagers(writing, await readOpenBranch(writing, id), [...new Set([...ownIds, ...managerIds])]);
   if (placeEverybody) {
     const managers = new Set([...ownIds, ...managerIds]);
-    await addToBranch(
-      db,
-      orgId,
-      id,
-      awaiting.filter((memberId) => !managers.has(memberId)),
-    );
+    const others = awaiting.filter((memberId) => !managers.has(memberId));
+    await fromToday(writing, () => addToBranch(db, orgId, id, others));
     await placeOpenInvites(writing, id);
   }
   announce(orgChanged(orgId));
@@ -107,8 +119,9 @@ export async function archiveBranch(writing: Writing, branchId: string, modules:
         : branchesServerMessages.inUse({ belongings });
     throw new Refusal('branch_in_use', message);
   }
-  await db.updateTable('branches').set({ archived: 1 }).where('id', '=', branchId).execute();
-  await removeFromBranch(db, branchId);
+  const deletedOn = todayOf(writing);
+  await db.updateTable('branches').set({ archived: 1, deletedOn }).where('id', '=', branchId).execute();
+  await fromToday(writing, () => removeFromBranch(db, branchId));
   announce(orgChanged(branch.orgId));
-  return { ...branch, managerIds: [], archived: true };
+  return { ...branch, managerIds: [], archived: true, deletedOn };
 }

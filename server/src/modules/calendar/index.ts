@@ -1,9 +1,17 @@
 import type { Module } from '../../platform/module.ts';
+import { calendarPersonalData } from './personalData.ts';
+import { longReads, serveCalendar } from './routes.ts';
 
 /** Who is due, when and where: work weeks, holidays, shifts and patterns. */
 export const calendarModule: Module = {
-  routes: () => undefined,
+  routes: serveCalendar,
+  longReads,
   mainTables: ['shifts'],
+  personalData: calendarPersonalData,
 };
 
+export { noteReplacedShift, readDue, readDueDays } from './due.ts';
+export { dueChangeInParts, followDueChange, withDueChange, type Changed } from './dueChanges.ts';
 export { findShift, listPatterns, listShifts, listStoredShifts, toPattern, toShift } from './shifts.ts';
+export { listHolidays, listWeeks } from './workCalendar.ts';
+export { readChosenPerson } from './workWeeks.ts';

@@ -1,4 +1,6 @@
 import type { PatternGap, PlannedShift, ShiftPattern } from '@gig/core/calendar/shifts';
+import type { DatedWeek, Holiday } from '@gig/core/calendar/workSchedule';
+import type { Day } from '@gig/core/days';
 import type { ClockTime } from '@gig/core/zone';
 import type { Bit, JsonText } from '../../platform/db/columns.ts';
 
@@ -27,6 +29,10 @@ export interface ShiftTemplateRow {
 
 declare module '../../platform/db/schema.ts' {
   interface Tables {
+    workWeeks: Omit<DatedWeek, 'weekdays'> & { orgId: string; weekdays: JsonText | null };
+    holidays: Holiday & { orgId: string };
+    /** The dates on which somebody's shift was given away for their leave. */
+    replacedShifts: { orgId: string; memberId: string; day: Day };
     shifts: ShiftRow;
     shiftPatterns: PatternRow;
     patternGaps: PatternGap & { orgId: string };

@@ -5,7 +5,7 @@ import type { Instant } from '@gig/core/zone';
 import { personalDataOf } from '../../platform/module.ts';
 import type { Pages } from '../../platform/personalData/personalData.ts';
 import type { Services } from '../../platform/services.ts';
-import { readAccount } from '../people/index.ts';
+import { readAccount, readEmployments } from '../people/index.ts';
 
 const INDENT = '  ';
 const REST_MS = 2;
@@ -39,13 +39,7 @@ async function* writeOrganisation(
   { member, organisation }: Membership,
   indent: string,
 ): AsyncGenerator<string> {
-  const employments = await db
-    .selectFrom('memberSpells')
-    .select(['fromDay', 'toDay'])
-    .where('orgId', '=', member.orgId)
-    .where('memberId', '=', member.id)
-    .orderBy('fromDay')
-    .execute();
+  const employments = (await readEmployments(db, member.orgId, [member.id]))(member.id);
   yield leftOpen(
     { name: organisation.name, timeZone: organisation.timeZone, member, spells: employments },
     indent,

@@ -14,15 +14,8 @@ import { leaveServerMessages } from '@gig/core/leave/serverMessages';
 import type { Member } from '@gig/core/people/schemas';
 import { personAndOverseers } from '../../platform/events/announcements.ts';
 import type { Writing } from '../../platform/http/context.ts';
-import { readMembers } from '../people/index.ts';
+import { readChosenPerson } from '../calendar/index.ts';
 import { listAllowances } from './balances.ts';
-
-/** Checks a `memberId` that came in an Owner's body. */
-export async function readChosenPerson({ db, caller }: Writing, memberId: string): Promise<Member> {
-  const [person] = await readMembers(db, caller.organisation.id, [memberId]);
-  if (!person) throw invalidField('memberId', leaveServerMessages.notAMember);
-  return person;
-}
 
 function announceBalances({ caller, announce }: Writing, person: Member | null): void {
   const audience = person ? personAndOverseers(person) : 'everyone';

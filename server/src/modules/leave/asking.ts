@@ -1,5 +1,4 @@
 import { forbidden, invalidField, Refusal } from '@gig/core/errors';
-import { countChosenLeave } from '@gig/core/leave/counting';
 import { hasSameDates, requireStatus } from '@gig/core/leave/rules';
 import { MAX_PENDING, type LeaveRequest, type NewLeave } from '@gig/core/leave/schemas';
 import { leaveServerMessages } from '@gig/core/leave/serverMessages';
@@ -7,11 +6,11 @@ import type { Member } from '@gig/core/people/schemas';
 import { hasRole, maySee } from '@gig/core/permissions';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Writing } from '../../platform/http/context.ts';
+import type { Modules } from '../../platform/module.ts';
 import { readMembers } from '../people/index.ts';
 import { readRequest, visibleRequests } from './queries.ts';
 import { insertRequest, reviseRequest } from './records.ts';
-import { publish, requireFreeDates } from './steps.ts';
-import { readWorkingDays } from './workCalendar.ts';
+import { countDates, followApproval, publish, requireFreeDates } from './steps.ts';
 
 async function readPersonToRecord({ db, caller }: Writing, memberId: string): Promise<Member> {
   if (!hasRole(caller, 'manager')) throw forbidden(leaveServerMessages.managerRecords);
@@ -62,8 +61,8 @@ async function requireUntouched(writing: Writing, earlier: LeaveRequest, person:
 }
 
 /** A form whose answer was lost is sent again under its id, perhaps changed. It must not run into itself. */
-export async function addLeave(writing: Writing, leave: NewLeave): Promise<LeaveRequest> {
-  const { db, caller } = writing;
+export async function addLeave(writing: Writing, leave: NewLeave, modules: Modules): Promise<LeaveRequest> {
+  const { caller } = writing;
   const { memberId = caller.member.id, type, reason } = leave;
   const isOwn = memberId === caller.member.id;
   const person = isOwn ? caller.member : await readPersonToRecord(writing, memberId);
@@ -72,11 +71,12 @@ export async function addLeave(writing: Writing, leave: NewLeave): Promise<Leave
   if (isRepeat && hasSameDates(earlier, leave)) return earlier;
   if (earlier) await requireUntouched(writing, earlier, person);
 
-  const dates = countChosenLeave(leave, await readWorkingDays(db, person.orgId), memberId);
+  const dates = await countDates(writing, memberId, leave);
   await requireFreeDates(writing, memberId, leave, earlier?.id);
   const kind = isOwn ? 'requested' : 'recorded';
   if (earlier) await reviseRequest(writing, earlier, { kind, dates, fields: { type, reason } });
   else if (isOwn) await requireRoomToAsk(writing);
   const id = earlier?.id ?? (await insertRequest(writing, { ...leave, memberId }, dates, { kind }));
+  if (!isOwn) await followApproval(writing, modules, memberId, [dates, earlier ?? dates]);
   return publish(writing, person, id, isOwn ? 'leave.requested' : 'leave.approved', !isOwn);
 }

@@ -1,8 +1,9 @@
+import { rangeAround } from '@gig/core/dateSpans';
 import { plusDays } from '@gig/core/days';
 import { invalidField } from '@gig/core/errors';
 import type { DayRange } from '@gig/core/fields';
 import { joinForColleagues, worksBetween, type Approval } from '@gig/core/leave/colleagues';
-import { employedParts } from '@gig/core/leave/employment';
+import { employedParts } from '@gig/core/people/employment';
 import { standingStatuses } from '@gig/core/leave/rules';
 import type { Absence, CalendarQuery, LeaveRequest, LeaveSpan } from '@gig/core/leave/schemas';
 import { leaveServerMessages } from '@gig/core/leave/serverMessages';
@@ -10,10 +11,10 @@ import { asColleague, hasRole } from '@gig/core/permissions';
 import { sql } from 'kysely';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Reading } from '../../platform/http/context.ts';
-import { visiblePerson } from '../people/index.ts';
-import { endsBeforeLeaving, readEmployments } from './employment.ts';
+import { readDueDays } from '../calendar/index.ts';
+import { readEmployments, visiblePerson } from '../people/index.ts';
+import { endsBeforeLeaving } from './daysUsed.ts';
 import { personName, visibleRequests, type Requests } from './queries.ts';
-import { readWorkingDays } from './workCalendar.ts';
 
 // Every list of other people's leave comes from here, so this alone decides what a colleague learns.
 
@@ -36,12 +37,13 @@ function soonestFirst(one: Absence, other: Absence): number {
 /** Less the days after somebody left. Leave that goes on once they are back comes in two parts. */
 async function readAbsences({ db, caller }: Reading, requests: Requests): Promise<(Absence & Approval)[]> {
   const rows = await requests
-    .select(['id', 'memberId', personName, 'startDate', 'endDate', 'halfDay', 'status', 'type', 'createdAt'])
+    .select(['id', 'memberId', personName, 'startDate', 'endDate', 'halfDay', 'halfDayPart'])
+    .select(['status', 'type', 'createdAt'])
     .select(sql<number>`case when ${endsBeforeLeaving} then 0 else 1 end`.as('hasLeft'))
     .limit(MAX_ABSENCES + 1)
     .execute();
   if (rows.length > MAX_ABSENCES) throw invalidField('to', leaveServerMessages.tooMuchInRange);
-  const ofLeavers = rows.filter(({ hasLeft }) => hasLeft);
+  const ofLeavers = rows.filter(({ hasLeft }) => hasLeft).map(({ memberId }) => memberId);
   const employmentsOf = await readEmployments(db, caller.organisation.id, ofLeavers);
   return rows.flatMap(({ hasLeft, ...row }) => {
     const absence = { ...row, halfDay: row.halfDay === 1 };
@@ -68,9 +70,10 @@ async function listJoined(
   const wider = widen({ from, to });
   const read = async (requests: Requests): Promise<Approval[]> =>
     (await readAbsences(reading, requests)).map(({ type, ...approval }) => approval);
-  const near = await read(narrow(colleaguesLeave(reading, { ...wider, branchId })));
+  const near = (await read(narrow(colleaguesLeave(reading, { ...wider, branchId })))).filter(touches(wider));
   if (near.length === 0) return [];
-  const workingDays = await readWorkingDays(reading.db, reading.caller.organisation.id);
+  const memberIds = [...new Set(near.map(({ memberId }) => memberId))];
+  const { workingDays } = await readDueDays(reading, wider, memberIds);
   const runs = joinForColleagues(near, workingDays).filter(touches({ from, to }));
 
   const mayGoOn = ({ memberId, startDate, endDate }: Absence): boolean =>
@@ -79,9 +82,10 @@ async function listJoined(
   const unsure = new Set(runs.filter(mayGoOn).map(({ memberId }) => memberId));
   if (unsure.size === 0) return runs;
   const all = await read(colleaguesLeave(reading, {}).where('memberId', 'in', [...unsure]));
+  const overAll = await readDueDays(reading, rangeAround(all), [...unsure]);
   return [
     ...runs.filter(({ memberId }) => !unsure.has(memberId)),
-    ...joinForColleagues(all, workingDays).filter(touches({ from, to })),
+    ...joinForColleagues(all, overAll.workingDays).filter(touches({ from, to })),
   ];
 }
 

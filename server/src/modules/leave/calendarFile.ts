@@ -29,10 +29,10 @@ export async function writeCalendarFile(reading: Reading, query: CalendarQuery):
     // The library escapes an event's texts, but not the calendar's.
     name: escape(`Leave at ${reading.caller.organisation.name}`, false),
     prodId: { company: 'Gig Workforce', product: 'Leave', language: 'EN' },
-    events: absences.map(({ id, displayName, startDate, endDate, halfDay }) => ({
+    events: absences.map(({ id, displayName, startDate, endDate, halfDay, halfDayPart }) => ({
       id: partsOf.get(id)?.[0]?.startDate === startDate ? id : `${id}-${startDate}`,
       stamp,
-      summary: `${displayName}: on leave${halfDay ? ' (half day)' : ''}`,
+      summary: `${displayName}: on leave${halfDay ? ` (${halfDayPart ? `${halfDayPart} half` : 'half day'})` : ''}`,
       allDay: true,
       start: new Date(startDate),
       // An all-day event ends at the start of the next day.

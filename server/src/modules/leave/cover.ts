@@ -1,14 +1,25 @@
+import { covers } from '@gig/core/dateSpans';
+import { plusDays } from '@gig/core/days';
 import { listCountedDates } from '@gig/core/leave/counting';
-import { findThinnestDay } from '@gig/core/leave/cover';
+import { weighCover, type Crew } from '@gig/core/leave/cover';
 import type { Cover } from '@gig/core/leave/schemas';
 import { asColleague, oversees } from '@gig/core/permissions';
 import type { Reading } from '../../platform/http/context.ts';
-import { listOpenBranchRows, personInBranch, readVisibleMember, visiblePerson } from '../people/index.ts';
+import { readDue } from '../calendar/index.ts';
+import {
+  byMemberId,
+  listOpenBranchRows,
+  personInBranch,
+  readVisibleMember,
+  visiblePerson,
+} from '../people/index.ts';
 import { listAbsences } from './calendar.ts';
 import { readCountedLeave, readRequest } from './queries.ts';
-import { readWorkCalendar } from './workCalendar.ts';
+import { readTimeOff } from './timeOff.ts';
 
 const MAX_NAMED = 20;
+/** A shift is weighed against all others of its date, so very long leave is weighed by its first ones. */
+const MAX_SHIFTS_WEIGHED = 60;
 
 async function listColleagueIds(
   { db, caller }: Reading,
@@ -31,9 +42,15 @@ export async function readCover(reading: Reading, requestId: string): Promise<Co
   const { orgId, memberId, startDate, endDate } = await readRequest(reading, requestId);
   const person = await readVisibleMember(reading, memberId);
   const dates = listCountedDates(await readCountedLeave(reading, requestId));
-  const calendar = await readWorkCalendar(db, orgId);
+  const around = { from: plusDays(startDate, -1), to: plusDays(endDate, 1) };
+  const due = await readDue(reading, around);
+  const offOn = await readTimeOff(reading, around);
+  const all = dates.flatMap((day) => due.dutiesOn(memberId, day));
+  const shifts = all.filter(({ shiftId }) => shiftId).slice(0, MAX_SHIFTS_WEIGHED);
+  const duties = [...all.filter(({ shiftId }) => !shiftId), ...shifts];
+  const branchIds = new Set([...person.branchIds, ...shifts.map(({ branchId }) => branchId)]);
   const branches = (caller.organisation.modules.branches ? await listOpenBranchRows(db, orgId) : []).filter(
-    ({ id }) => person.branchIds.includes(id) && oversees(caller, [id]),
+    ({ id }) => branchIds.has(id) && oversees(caller, [id]),
   );
 
   return Promise.all(
@@ -41,11 +58,22 @@ export async function readCover(reading: Reading, requestId: string): Promise<Co
       const range = { from: startDate, to: endDate, branchId: branch?.id };
       const absences = await listAbsences(reading, { ...range, pending: 'include' });
       const others = absences.filter((absence) => absence.memberId !== memberId);
-      const colleagueIds = await listColleagueIds(reading, memberId, branch?.id);
+      const askedBy = byMemberId(others.filter(({ status }) => status === 'pending'));
+      const crew: Crew = {
+        due,
+        askerId: memberId,
+        isHere: (branchId) => (branch ? branchId === branch.id : oversees(caller, [branchId])),
+        memberIds: new Set(await listColleagueIds(reading, memberId, branch?.id)),
+        standingOf(id, day) {
+          if (offOn(id, day)) return 'approved';
+          return askedBy.get(id)?.some((asked) => covers(asked, day)) ? 'pending' : undefined;
+        },
+      };
+      const isTheirs = !branch || person.branchIds.includes(branch.id);
       return {
         branchId: branch?.id ?? null,
         branchName: branch?.name ?? null,
-        thinnest: findThinnestDay(dates, colleagueIds, others, calendar),
+        ...weighCover(crew, isTheirs ? duties : shifts),
         others: others.slice(0, MAX_NAMED),
         otherCount: others.length,
       };

@@ -1,3 +1,4 @@
+import { countPeople } from '@gig/core/leave/cover';
 import type { LeaveHome } from '@gig/core/leave/home';
 import type { LeaveQuery } from '@gig/core/leave/schemas';
 import { hasRole } from '@gig/core/permissions';
@@ -28,5 +29,8 @@ export async function readLeaveHome(reading: Reading): Promise<LeaveHome> {
     db,
     visibleRequests(reading, { status: 'pending', only: 'decidable' }),
   );
-  return { ...own, team: { toDecide, awayToday: away.length, away: away.slice(0, MAX_NAMED) } };
+  return {
+    ...own,
+    team: { toDecide, awayToday: countPeople(away, 'approved'), away: away.slice(0, MAX_NAMED) },
+  };
 }

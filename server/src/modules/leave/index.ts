@@ -3,10 +3,11 @@ import { readLeaveHome } from './home.ts';
 import { leaveSubject } from './noticeSubject.ts';
 import { pendingLeave } from './openWork.ts';
 import { leavePersonalData } from './personalData.ts';
+import { recountAfterChange } from './recounting.ts';
 import { leaveReport } from './report.ts';
 import { serveLeave, longReads } from './routes.ts';
 
-/** Requests, allowances, and the calendar of working days. */
+/** Requests, allowances and the team calendar. */
 export const leaveModule: Module = {
   switchedBy: 'leave',
   routes: serveLeave,
@@ -17,7 +18,8 @@ export const leaveModule: Module = {
   noticeSubject: leaveSubject,
   openWork: pendingLeave,
   personalData: leavePersonalData,
+  afterDueChange: recountAfterChange,
 };
 
 export { approvedLeave } from './queries.ts';
-export { readWorkCalendar } from './workCalendar.ts';
+export { keepReplacedShift, readTimeOff } from './timeOff.ts';

@@ -2,15 +2,13 @@ import { sql } from 'kysely';
 import type { Condition } from '../../platform/personalData/eraser.ts';
 import { replaceMentions } from '../../platform/personalData/mentions.ts';
 import { inOnePage, inPages } from '../../platform/personalData/pages.ts';
-import type { Pages, PersonalData } from '../../platform/personalData/personalData.ts';
+import type { PersonalData } from '../../platform/personalData/personalData.ts';
 
 const STEP_KEY = ['orgId', 'requestId', 'version'];
 
 export const leavePersonalData: PersonalData = {
   export(db, { id, orgId }) {
     const theirs: Condition = sql`"orgId" = ${orgId} and "memberId" = ${id}`;
-    const own = (table: 'leaveAllowances' | 'workWeeks'): Pages =>
-      inOnePage(() => db.selectFrom(table).selectAll().where(theirs).execute());
     const requests = db.selectFrom('leaveRequests').where(theirs);
     const steps = db
       .selectFrom('leaveSteps')
@@ -23,9 +21,8 @@ export const leavePersonalData: PersonalData = {
         halfDay: row.halfDay === 1,
       })),
       leaveHistory: inPages(steps, ['requestId', 'version']),
-      leaveAllowances: own('leaveAllowances'),
+      leaveAllowances: inOnePage(() => db.selectFrom('leaveAllowances').selectAll().where(theirs).execute()),
       leaveAdjustments: inPages(db.selectFrom('leaveAdjustments').selectAll().where(theirs), ['date', 'id']),
-      workWeeks: own('workWeeks'),
     };
   },
 

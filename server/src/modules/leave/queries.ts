@@ -11,10 +11,9 @@ import { countForBadge } from '../../platform/db/counting.ts';
 import { readPage } from '../../platform/db/paging.ts';
 import { withLikelihood } from '../../platform/db/planning.ts';
 import type { Db, Tables } from '../../platform/db/schema.ts';
-import type { Reading } from '../../platform/http/context.ts';
-import { personInBranch, visiblePerson } from '../people/index.ts';
+import type { OrgReading, Reading } from '../../platform/http/context.ts';
+import { leftBefore, personInBranch, visiblePerson } from '../people/index.ts';
 import { readLedger } from './balances.ts';
-import { leftOn } from './employment.ts';
 import type { LeaveRequestRow } from './tables.ts';
 
 export type Requests<Row = object> = SelectQueryBuilder<Tables, 'leaveRequests', Row>;
@@ -25,6 +24,11 @@ export const personName = sql<string>`(select "displayName" from members
 
 const reviewerName = sql<string | null>`(select "displayName" from members
   where members.id = "leaveRequests"."reviewerId")`.as('reviewerName');
+
+const leftOn =
+  sql<Day | null>`case when status = 'approved' then ${leftBefore('leaveRequests', 'endDate')} end`.as(
+    'leftOn',
+  );
 
 function withNames(requests: Requests): Requests<NamedRow> {
   return requests.selectAll().select([personName, reviewerName, leftOn]);
@@ -40,7 +44,7 @@ function startingBy(db: Db, day: Day): Expression<SqlBool> {
 }
 
 /** Everybody's that touches the range. It does no access check. */
-export function approvedLeave({ db, caller }: Reading, range: DayRange): Requests {
+export function approvedLeave({ db, caller }: OrgReading, range: DayRange): Requests {
   return db
     .selectFrom('leaveRequests')
     .where('orgId', '=', caller.organisation.id)
@@ -117,7 +121,7 @@ export async function readRequest(reading: Reading, requestId: string): Promise<
 export async function readCountedLeave({ db }: Reading, requestId: string): Promise<CountedLeave> {
   const row = await db
     .selectFrom('leaveRequests')
-    .select(['startDate', 'endDate', 'halfDay', 'counted'])
+    .select(['startDate', 'endDate', 'halfDay', 'halfDayPart', 'counted'])
     .where('id', '=', requestId)
     .executeTakeFirstOrThrow(notFound);
   return { ...row, halfDay: row.halfDay === 1 };

@@ -34,8 +34,8 @@ async function appendStep(
 }
 
 function toColumns(leave: CountedLeave): Pick<LeaveRequestRow, keyof CountedLeave | 'days'> {
-  const { startDate, endDate, halfDay, counted } = leave;
-  return { startDate, endDate, halfDay: toBit(halfDay), counted, days: daysOf(leave) };
+  const { startDate, endDate, halfDay, halfDayPart = null, counted } = leave;
+  return { startDate, endDate, halfDay: toBit(halfDay), halfDayPart, counted, days: daysOf(leave) };
 }
 
 /** Leave that is `recorded` is approved by the caller in the same step. */

@@ -1,16 +1,20 @@
-import type { CountedLeave } from '@gig/core/leave/counting';
-import type { WorkingDays } from '@gig/core/leave/workingDays';
-import { orgChanged, personAndOverseers } from '../../platform/events/announcements.ts';
-import { UNFINISHED, type NextPart, type Writing } from '../../platform/http/context.ts';
+import { rangeAround } from '@gig/core/dateSpans';
+import { daysOf, recountLeave, type CountedLeave } from '@gig/core/leave/counting';
+import { standingStatuses } from '@gig/core/leave/rules';
+import { dayIn } from '@gig/core/zone';
+import { personAndOverseers } from '../../platform/events/announcements.ts';
+import type { Writing } from '../../platform/http/context.ts';
+import type { DueChange, MoreToDo } from '../../platform/module.ts';
+import { readDueDays } from '../calendar/index.ts';
+import { sendNotice } from '../notices/index.ts';
 import { readMembers } from '../people/index.ts';
 import { storeRecounts } from './records.ts';
-import { readWorkingDays } from './workCalendar.ts';
 
-// Pending leave follows a change of the work calendar. Decided leave never does.
+// Leave follows a change of who is due: all of it while pending, and once approved the days that are not yet past.
 
-type Recount = CountedLeave & { id: string; memberId: string };
+type Recount = CountedLeave & { id: string; memberId: string; needsNotice: boolean };
 
-const REQUESTS_PER_PART = 60;
+const REQUESTS_PER_PART = 30;
 const MAX_TOLD_APART = 20;
 
 /** An event for each person, or for many people one that names no request. */
@@ -28,47 +32,65 @@ async function announceRecounts(
   }
 }
 
-/** Those of the requests that are pending, and that the calendar now counts otherwise. */
-export async function listRecounts(
-  { db }: Writing,
-  workingDays: WorkingDays,
-  ids: string[],
-): Promise<Recount[]> {
-  if (ids.length === 0) return [];
-  const requests = await db
+/** Those of the requests that the calendar now counts otherwise. */
+export async function listRecounts(writing: Writing, ids: string[]): Promise<Recount[]> {
+  const { db, caller, now } = writing;
+  const rows = await db
     .selectFrom('leaveRequests')
-    .select(['id', 'memberId', 'status', 'startDate', 'endDate', 'halfDay', 'counted'])
+    .select(['id', 'memberId', 'status', 'startDate', 'endDate', 'halfDay', 'halfDayPart', 'counted', 'days'])
     .where('id', 'in', ids)
     .execute();
-  return requests.flatMap(({ status, ...request }) => {
-    const counted = status === 'pending' ? workingDays(request.memberId, request) : request.counted;
-    return counted === request.counted ? [] : { ...request, halfDay: request.halfDay === 1, counted };
+  const requests = rows.filter(({ status }) => standingStatuses.includes(status));
+  if (requests.length === 0) return [];
+  const memberIds = [...new Set(requests.map(({ memberId }) => memberId))];
+  const { workingDays } = await readDueDays(writing, rangeAround(requests), memberIds);
+  const today = dayIn(now, caller.organisation.timeZone);
+  return requests.flatMap((request) => {
+    const { id, memberId, status, days } = request;
+    const leave = recountLeave({ ...request, halfDay: request.halfDay === 1 }, workingDays, today);
+    const needsNotice = status === 'approved' && daysOf(leave) !== days;
+    return leave.counted === request.counted ? [] : { ...leave, id, memberId, needsNotice };
   });
 }
 
-/** Changes the calendar in the first part. Every such change is a write in parts, so no other comes in between. */
-export function withRecounts<Answer>(change: (writing: Writing) => Promise<Answer>): NextPart<Answer> {
-  let begun: { answer: Answer; workingDays: WorkingDays; left: string[] } | undefined;
+/** Soonest first, so that the requests of one part lie close together. */
+async function listTouched(
+  { db, caller, now }: Writing,
+  { memberIds, from, to }: DueChange,
+): Promise<string[]> {
+  const { id: orgId, timeZone } = caller.organisation;
+  const today = dayIn(now, timeZone);
+  let requests = db.selectFrom('leaveRequests').select('id').where('orgId', '=', orgId).orderBy('startDate');
+  if (memberIds) requests = requests.where('memberId', 'in', memberIds);
+  if (to) requests = requests.where('startDate', '<=', to);
+  const pending = await requests.where('status', '=', 'pending').where('endDate', '>=', from).execute();
+  const approved =
+    to && to < today
+      ? []
+      : await requests
+          .where('status', '=', 'approved')
+          .where('endDate', '>=', from > today ? from : today)
+          .execute();
+  return [...pending, ...approved].map(({ id }) => id);
+}
+
+export async function recountAfterChange(first: Writing, change: DueChange): Promise<MoreToDo | void> {
+  const left = change.isLeave || change.memberIds?.length === 0 ? [] : await listTouched(first, change);
   const done: Recount[] = [];
-  return async (writing) => {
-    const { db, caller, announce } = writing;
-    const orgId = caller.organisation.id;
-    if (!begun) {
-      const answer = await change(writing);
-      const pending = await db
-        .selectFrom('leaveRequests')
-        .select('id')
-        .where('orgId', '=', orgId)
-        .where('status', '=', 'pending')
-        .execute();
-      begun = { answer, workingDays: await readWorkingDays(db, orgId), left: pending.map(({ id }) => id) };
-      announce(orgChanged(orgId));
-    }
-    const recounts = await listRecounts(writing, begun.workingDays, begun.left.splice(0, REQUESTS_PER_PART));
+  const recountSome: MoreToDo = async (writing) => {
+    const { organisation, member } = writing.caller;
+    const recounts = await listRecounts(writing, left.splice(0, REQUESTS_PER_PART));
     await storeRecounts(writing, recounts);
+    for (const { id: subjectId, memberId } of recounts.filter(({ needsNotice }) => needsNotice))
+      await sendNotice(writing, {
+        orgId: organisation.id,
+        kind: 'leave.recounted',
+        subjectId,
+        actorId: member.id,
+        to: [memberId],
+      });
     done.push(...recounts);
-    if (begun.left.length > 0) return UNFINISHED;
-    await announceRecounts(writing, done);
-    return begun.answer;
+    return left.length > 0 ? recountSome : announceRecounts(writing, done);
   };
+  if (left.length > 0) return recountSome(first);
 }

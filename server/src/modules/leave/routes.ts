@@ -1,8 +1,6 @@
-import { allowanceRoutes, leaveRoutes, workCalendarRoutes } from '@gig/core/leave/routes';
+import { allowanceRoutes, leaveRoutes } from '@gig/core/leave/routes';
 import type { CalendarQuery } from '@gig/core/leave/schemas';
-import type { Answer, Received, Route } from '@gig/core/route';
 import type { Api } from '../../platform/http/api.ts';
-import type { Writing } from '../../platform/http/context.ts';
 import { asJson } from '../../platform/longReads/readers.ts';
 import { addAdjustment, removeAdjustment, setAllowance } from './allowances.ts';
 import { addLeave } from './asking.ts';
@@ -12,10 +10,7 @@ import { writeCalendarFile } from './calendarFile.ts';
 import { readCover } from './cover.ts';
 import { decideInParts } from './decisions.ts';
 import { countQueue, listRequests, readDetail } from './queries.ts';
-import { withRecounts } from './recounting.ts';
-import { addHoliday, changeHoliday, clearWorkWeek, removeHoliday, setWorkWeek } from './schedule.ts';
 import { changeDates, changeStatus, recordSickness } from './service.ts';
-import { readWorkSchedule } from './workCalendar.ts';
 
 export const longReads = {
   leaveRequests: asJson(listRequests),
@@ -25,6 +20,7 @@ export const longReads = {
 };
 
 function serveRequests(api: Api): void {
+  const { modules } = api.services;
   api.read(leaveRoutes.list, (reading, { query }) =>
     api.longReads.byCost(longReads.leaveRequests, reading, query),
   );
@@ -33,10 +29,14 @@ function serveRequests(api: Api): void {
   api.read(leaveRoutes.cover, (reading, { params }) =>
     api.longReads.byCost(longReads.cover, reading, params.id),
   );
-  api.write(leaveRoutes.add, (writing, { body }) => addLeave(writing, body));
-  api.write(leaveRoutes.changeStatus, (writing, { params, body }) => changeStatus(writing, params.id, body));
-  api.writeInParts(leaveRoutes.decideMany, ({ body }) => decideInParts(body));
-  api.write(leaveRoutes.changeDates, (writing, { params, body }) => changeDates(writing, params.id, body));
+  api.write(leaveRoutes.add, (writing, { body }) => addLeave(writing, body, modules));
+  api.write(leaveRoutes.changeStatus, (writing, { params, body }) =>
+    changeStatus(writing, params.id, body, modules),
+  );
+  api.writeInParts(leaveRoutes.decideMany, ({ body }) => decideInParts(body, modules));
+  api.write(leaveRoutes.changeDates, (writing, { params, body }) =>
+    changeDates(writing, params.id, body, modules),
+  );
   api.write(leaveRoutes.recordSickness, (writing, { params, body }) =>
     recordSickness(writing, params.id, body),
   );
@@ -62,28 +62,8 @@ function serveAllowances(api: Api): void {
   api.write(allowanceRoutes.removeAdjustment, (writing, { params }) => removeAdjustment(writing, params.id));
 }
 
-function serveWorkCalendar(api: Api): void {
-  const { read, setWeek, clearWeek } = workCalendarRoutes;
-  api.read(read, ({ db, caller }) => readWorkSchedule(db, caller.organisation.id, caller));
-  const changeCalendar = <R extends Route>(
-    route: R,
-    change: (writing: Writing, input: Received<R>) => Promise<Answer<R>>,
-  ): void => api.writeInParts(route, (input) => withRecounts((writing) => change(writing, input)));
-
-  changeCalendar(setWeek, (writing, { body }) => setWorkWeek(writing, body));
-  changeCalendar(clearWeek, (writing, { params }) => clearWorkWeek(writing, params.memberId));
-  changeCalendar(workCalendarRoutes.addHoliday, (writing, { body }) => addHoliday(writing, body));
-  changeCalendar(workCalendarRoutes.changeHoliday, (writing, { params, body }) =>
-    changeHoliday(writing, params.id, body),
-  );
-  changeCalendar(workCalendarRoutes.removeHoliday, (writing, { params }) =>
-    removeHoliday(writing, params.id),
-  );
-}
-
 export function serveLeave(api: Api): void {
   serveRequests(api);
   serveCalendar(api);
   serveAllowances(api);
-  serveWorkCalendar(api);
 }

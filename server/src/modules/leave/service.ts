@@ -1,6 +1,6 @@
 import { mergeEdit } from '@gig/core/edits';
 import { forbidden, Refusal } from '@gig/core/errors';
-import { countChosenLeave, splitBySickness } from '@gig/core/leave/counting';
+import { splitBySickness } from '@gig/core/leave/counting';
 import { datesOf, hasSameDates, requireOtherDates, requireStatus, stepFor } from '@gig/core/leave/rules';
 import type {
   DateChange,
@@ -13,17 +13,18 @@ import type {
 import { leaveServerMessages } from '@gig/core/leave/serverMessages';
 import type { Member } from '@gig/core/people/schemas';
 import type { Writing } from '../../platform/http/context.ts';
+import type { Modules } from '../../platform/module.ts';
 import { readVisibleMember } from '../people/index.ts';
 import { readCountedLeave, readRequestToChange } from './queries.ts';
 import { insertRequest, reviseRequest } from './records.ts';
 import { listRecounts } from './recounting.ts';
-import { publish, requireDecider, requireFreeDates } from './steps.ts';
-import { readWorkingDays } from './workCalendar.ts';
+import { countDates, followApproval, publish, requireDecider, requireFreeDates } from './steps.ts';
 
 async function applyStatus(
   writing: Writing,
   request: LeaveRequest,
   change: StatusChange,
+  modules: Modules,
 ): Promise<LeaveRequest> {
   const { status } = change;
   const comment = change.comment || null;
@@ -37,33 +38,34 @@ async function applyStatus(
     throw new Refusal('bad_transition', leaveServerMessages.personHasLeft({ name: person.displayName }));
   const fields = status === 'cancelled' ? { status } : { status, reviewerId: callerId, comment };
   // A change of the calendar may be under way, or have been cut short, and not have reached this request.
-  const [dates] =
-    kind === 'approved'
-      ? await listRecounts(writing, await readWorkingDays(writing.db, request.orgId), [request.id])
-      : [];
+  const [dates] = kind === 'approved' ? await listRecounts(writing, [request.id]) : [];
   await reviseRequest(writing, request, { kind, comment, fields, dates });
   const notice = status === 'pending' ? 'leave.changed' : (`leave.${status}` as const);
-  return publish(writing, person, request.id, notice, kind === 'approved' || kind === 'withdrawn');
+  const changesCalendar = kind === 'approved' || kind === 'withdrawn';
+  if (changesCalendar) await followApproval(writing, modules, person.id, [request]);
+  return publish(writing, person, request.id, notice, changesCalendar);
 }
 
 export async function changeStatus(
   writing: Writing,
   requestId: string,
   change: StatusChange,
+  modules: Modules,
 ): Promise<LeaveRequest> {
-  return applyStatus(writing, await readRequestToChange(writing, requestId), change);
+  return applyStatus(writing, await readRequestToChange(writing, requestId), change, modules);
 }
 
 export async function decideMany(
   writing: Writing,
   { requests, ...change }: Decisions,
+  modules: Modules,
 ): Promise<DecisionResults> {
   const results: DecisionResults = { items: [], skipped: [] };
   for (const { id, version } of requests) {
     try {
       const request = await readRequestToChange(writing, id);
       requireStatus(request, 'pending');
-      results.items.push(await applyStatus(writing, request, { ...change, version }));
+      results.items.push(await applyStatus(writing, request, { ...change, version }, modules));
     } catch (error) {
       // A refusal comes before its request's first write, so there is nothing to undo.
       if (!(error instanceof Refusal)) throw error;
@@ -89,16 +91,17 @@ export async function changeDates(
   writing: Writing,
   requestId: string,
   { comment, version, seen, ...wanted }: DateChange,
+  modules: Modules,
 ): Promise<LeaveRequest> {
   const { request, person } = await readApproval(writing, requestId, version);
   // The dates clash as one: a first day from one person and a last from another is what neither chose.
   mergeEdit({ dates: datesOf(request) }, { dates: wanted, seen });
   if (seen && hasSameDates(request, wanted)) return request;
   requireOtherDates(request, wanted);
-  const workingDays = await readWorkingDays(writing.db, request.orgId);
-  const dates = countChosenLeave(wanted, workingDays, person.id, await readCountedLeave(writing, requestId));
+  const dates = await countDates(writing, person.id, wanted, await readCountedLeave(writing, requestId));
   await requireFreeDates(writing, person.id, dates, requestId);
   await reviseRequest(writing, request, { kind: 'changed', comment, dates });
+  await followApproval(writing, modules, person.id, [request, dates]);
   return publish(writing, person, requestId, 'leave.changed', true);
 }
 

@@ -1,11 +1,15 @@
+import { rangeAround } from '@gig/core/dateSpans';
 import { forbidden } from '@gig/core/errors';
+import { countChosenLeave, type CountedLeave } from '@gig/core/leave/counting';
 import { requireNoOverlap } from '@gig/core/leave/rules';
-import type { LeaveRequest, LeaveSpan } from '@gig/core/leave/schemas';
+import type { LeaveDates, LeaveRequest, LeaveSpan } from '@gig/core/leave/schemas';
 import { leaveServerMessages } from '@gig/core/leave/serverMessages';
 import type { NoticeKind } from '@gig/core/notices/kinds';
 import type { Member } from '@gig/core/people/schemas';
 import { mayDecideFor, scopeOfPerson } from '@gig/core/permissions';
 import type { Writing } from '../../platform/http/context.ts';
+import type { Modules } from '../../platform/module.ts';
+import { followDueChange, readDueDays } from '../calendar/index.ts';
 import { sendNotice } from '../notices/index.ts';
 import { listOverseers } from '../people/index.ts';
 import { idForColleagues } from './calendar.ts';
@@ -39,14 +43,34 @@ export async function publish(
   return request;
 }
 
+/** Lets lateness, cover and tasks follow an approval that came to these dates, or went from them. */
+export function followApproval(
+  writing: Writing,
+  modules: Modules,
+  memberId: string,
+  spans: LeaveSpan[],
+): Promise<void> {
+  return followDueChange(writing, modules, { ...rangeAround(spans), memberIds: [memberId], isLeave: true });
+}
+
+export async function countDates(
+  writing: Writing,
+  memberId: string,
+  dates: LeaveDates,
+  decided?: CountedLeave,
+): Promise<CountedLeave> {
+  const { workingDays } = await readDueDays(writing, rangeAround([dates]), [memberId]);
+  return countChosenLeave(dates, workingDays, memberId, decided);
+}
+
 export async function requireFreeDates(
   writing: Writing,
   memberId: string,
-  span: LeaveSpan,
+  span: LeaveDates,
   ownId?: string,
 ): Promise<void> {
   const nearby = await visibleRequests(writing, { memberId, from: span.startDate, to: span.endDate })
-    .select(['id', 'status', 'startDate', 'endDate'])
+    .select(['id', 'status', 'startDate', 'endDate', 'halfDayPart'])
     .orderBy('startDate')
     .execute();
   requireNoOverlap(

@@ -1,9 +1,8 @@
 import type { Adjustment, Allowance } from '@gig/core/leave/allowances';
 import type { LeaveRequest, LeaveStep } from '@gig/core/leave/schemas';
-import type { Marks } from '@gig/core/leave/workingDays';
-import type { Holiday } from '@gig/core/leave/workSchedule';
+import type { Marks } from '@gig/core/calendar/workingDays';
 import type { Generated } from 'kysely';
-import type { Bit, JsonText } from '../../platform/db/columns.ts';
+import type { Bit } from '../../platform/db/columns.ts';
 
 type Derived = 'displayName' | 'reviewerName' | 'daysByYear' | 'overAllowance' | 'leftOn';
 
@@ -21,8 +20,5 @@ declare module '../../platform/db/schema.ts' {
     leaveSteps: InOrganisation<Omit<LeaveStep, 'actorName'> & { requestId: string }>;
     leaveAllowances: InOrganisation<Allowance>;
     leaveAdjustments: InOrganisation<Adjustment & { createdBy: string }>;
-    /** The row with no member is the organisation's. */
-    workWeeks: InOrganisation<{ memberId: string | null; weekdays: JsonText }>;
-    holidays: InOrganisation<Holiday>;
   }
 }

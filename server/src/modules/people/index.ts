@@ -1,22 +1,33 @@
 import type { Module } from '../../platform/module.ts';
 import { readSetupHome } from './home.ts';
 import { settleWhatWasLeftRunning, settleAfterSwitchingOff } from './leftRunning.ts';
+import { carryOutPlannedMoves } from './moves.ts';
+import { peoplePersonalData } from './personalData.ts';
 import { servePeople, longReads } from './routes.ts';
 
 /** Members: who they are, where they belong, whom they may see, and their leaving. */
 export const peopleModule: Module = {
   routes: servePeople,
   longReads,
-  jobs: [settleWhatWasLeftRunning],
+  jobs: [settleWhatWasLeftRunning, carryOutPlannedMoves],
   mainTables: ['members'],
   home: async (reading) => ({ setup: await readSetupHome(reading) }),
+  personalData: peoplePersonalData,
   afterSwitchingOff: settleAfterSwitchingOff,
 };
 
 export { readAccount } from './account.ts';
 export { findCaller, identifyCaller, identity } from './caller.ts';
+export {
+  endEmployment,
+  leftBefore,
+  neverLeftBefore,
+  readEmployments,
+  recordEmployment,
+} from './employment.ts';
+export { homeBranchOn, keepingFormerHomes, readHomeHistories } from './homeChanges.ts';
 export { deactivate } from './leaving.ts';
-export { countSeats, enrol, recordEmployment, requireFreeSeat, revokeInvitesMadeBy } from './membership.ts';
+export { countSeats, enrol, requireFreeSeat, revokeInvitesMadeBy } from './membership.ts';
 export { listOpenBranchRows, requireOpenBranches } from './openBranches.ts';
 export { addToBranch, listAwaitingBranch, placeOpenInvites, removeFromBranch } from './placement.ts';
 export {
@@ -30,10 +41,12 @@ export {
 } from './queries.ts';
 export {
   byMemberId,
+  countedBranch,
   inRange,
   madeInScope,
   ofOwnPeople,
   readPeople,
+  readReportedPlaces,
   splitRange,
   sumOf,
 } from './reportScope.ts';

@@ -5,7 +5,9 @@ import type { Writing } from '../../platform/http/context.ts';
 import type { Ending, Modules } from '../../platform/module.ts';
 import { readOrganisationRow } from '../orgs/index.ts';
 import { toCaller } from './caller.ts';
-import { recordEmployment, revokeInvitesMadeBy } from './membership.ts';
+import { recordEmployment } from './employment.ts';
+import { revokeInvitesMadeBy } from './membership.ts';
+import { cancelPlannedMove } from './moves.ts';
 
 /** A history needs somebody: whoever brought the change about, or failing that the person whom it concerns. */
 export async function actingFor(
@@ -40,6 +42,7 @@ export async function deactivate(
   const { db, caller } = writing;
   await db.updateTable('members').set({ status: 'deactivated' }).where('id', '=', member.id).execute();
   await recordEmployment(db, caller.organisation, { id: member.id, status: 'deactivated' }, now);
+  await cancelPlannedMove(db, member);
   await revokeInvitesMadeBy(db, member);
   await settleLeaver(modules, writing, member, { at: now });
 }

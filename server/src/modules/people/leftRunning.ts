@@ -7,6 +7,7 @@ import type { Transaction } from '../../platform/db/store.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import type { Modules } from '../../platform/module.ts';
 import type { Services } from '../../platform/services.ts';
+import { readEmployments } from './employment.ts';
 import { actingFor, settleLeaver } from './leaving.ts';
 import { readMembers } from './queries.ts';
 
@@ -39,12 +40,7 @@ function selectStranded(
 
 /** Only the day of somebody's leaving is stored. */
 async function endOfLastDay({ db, caller, now }: Writing, { id, orgId }: Member): Promise<Instant> {
-  const { lastDay } = await db
-    .selectFrom('memberSpells')
-    .select(({ fn }) => fn.max('toDay').as('lastDay'))
-    .where('orgId', '=', orgId)
-    .where('memberId', '=', id)
-    .executeTakeFirstOrThrow();
+  const lastDay = (await readEmployments(db, orgId, [id]))(id).findLast(({ toDay }) => toDay)?.toDay;
   const end = lastDay ? startOfDay(plusDays(lastDay, 1), caller.organisation.timeZone) : now;
   return end < now ? end : now;
 }

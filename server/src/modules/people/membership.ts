@@ -8,6 +8,8 @@ import { dayIn, type Instant } from '@gig/core/zone';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import { readOrganisationRow } from '../orgs/index.ts';
+import { recordEmployment } from './employment.ts';
+import { keepingFormerHomes } from './homeChanges.ts';
 import { placeInBranches } from './placement.ts';
 import { readMember } from './queries.ts';
 import type { MemberRow } from './tables.ts';
@@ -42,30 +44,6 @@ export async function requireAnotherOwner(
     .where('status', '=', 'active')
     .where('id', '!=', id)
     .executeTakeFirstOrThrow(() => new Refusal('last_owner', peopleServerMessages.lastOwner));
-}
-
-/** Records the day on which somebody starts or stops being expected at work. */
-export async function recordEmployment(
-  db: Db,
-  organisation: ZonedOrganisation,
-  { id: memberId, status }: Pick<Member, 'id' | 'status'>,
-  now: Instant,
-): Promise<void> {
-  const today = dayIn(now, organisation.timeZone);
-  if (status === 'active') {
-    await db
-      .insertInto('memberSpells')
-      .values({ orgId: organisation.id, memberId, fromDay: today, toDay: null })
-      .execute();
-  } else {
-    await db
-      .updateTable('memberSpells')
-      .set({ toDay: today })
-      .where('orgId', '=', organisation.id)
-      .where('memberId', '=', memberId)
-      .where('toDay', 'is', null)
-      .execute();
-  }
 }
 
 /** Somebody who is shown out or demoted must not be able to walk back in with a code that they made. */
@@ -107,7 +85,8 @@ export async function enrol(
     .values(row)
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ role, status: 'active' }))
     .execute();
-  await placeInBranches(db, { ...row, branchIds });
+  const first = { orgId: row.orgId, fromDate: dayIn(now, organisation.timeZone), memberIds: [id] };
+  await keepingFormerHomes(db, first, () => placeInBranches(db, { ...row, branchIds }));
   await recordEmployment(db, organisation, row, now);
   return readMember(db, id);
 }

@@ -1,13 +1,13 @@
 import { notFound } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
-import type { Member, MemberQuery } from '@gig/core/people/schemas';
+import type { Member, MemberQuery, PlannedMove } from '@gig/core/people/schemas';
 import { maySee, oversees, type Scope } from '@gig/core/permissions';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Bit } from '../../platform/db/columns.ts';
 import { readPageByName } from '../../platform/db/paging.ts';
 import type { Db, Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
-import type { MemberRow } from './tables.ts';
+import type { MemberRow, PlannedMoveRow } from './tables.ts';
 import { hasNoBranch, personInBranch, visiblePerson } from './visibility.ts';
 
 type MemberWithBranches = MemberRow & { branchList: string | null; overseenByAll: Bit };
@@ -69,6 +69,10 @@ export async function readVisibleMember(
   return member;
 }
 
+export function toPlannedMove({ fromDate, homeBranchId, branchIds }: PlannedMoveRow): PlannedMove {
+  return { fromDate, homeBranchId, branchIds: JSON.parse(branchIds) as string[] };
+}
+
 export async function listMembers({ db, caller }: Reading, query: MemberQuery): Promise<Page<Member>> {
   let members = selectMembers(db)
     .where('orgId', '=', caller.organisation.id)
@@ -77,7 +81,13 @@ export async function listMembers({ db, caller }: Reading, query: MemberQuery): 
   if (query.status) members = members.where('status', '=', query.status);
   if (query.branchId) members = members.where(personInBranch('members.id', query.branchId));
   const page = await readPageByName(members, query, 'displayName');
-  return { ...page, items: page.items.map(toMember) };
+  const moves = await db
+    .selectFrom('plannedMoves')
+    .selectAll()
+    .where('orgId', '=', caller.organisation.id)
+    .execute();
+  const moveOf = new Map(moves.map((row) => [row.memberId, toPlannedMove(row)]));
+  return { ...page, items: page.items.map((row) => ({ ...toMember(row), plannedMove: moveOf.get(row.id) })) };
 }
 
 export async function listOwnerIds(db: Db, orgId: string): Promise<string[]> {

@@ -1,24 +1,74 @@
-import { daysBetween, plusDays } from '@gig/core/days';
+import { NO_BRANCH } from '@gig/core/branches/schemas';
+import { daysBetween, plusDays, type Day } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
 import { inNameOrder } from '@gig/core/names';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { overseesAll } from '@gig/core/permissions';
+import { dayIn } from '@gig/core/zone';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Reading } from '../../platform/http/context.ts';
 import type { ReportScope, People } from '../../platform/module.ts';
-import { atHomeIn, madeForBranch, notOfOwners, visiblePerson } from './visibility.ts';
+import { homeBranchOn, readHomeHistories } from './homeChanges.ts';
+import { amongOwnBranches, everAtHomeIn, madeForBranch, notOfOwners, visiblePerson } from './visibility.ts';
 
-/** Rows of the people whom the report is about: those at home in its branch, or all whom the caller may see. */
+// With no branch chosen, a manager's report has their branches and their people. What counted at a home that somebody
+// has left since stays there: the old branch's managers keep it, and the new one's do not get it.
+
+/** Rows of all the people whom the report may be about. `readReportedPlaces` says on which dates it is. */
 export function ofOwnPeople({ caller, branchId }: ReportScope, table: string): Expression<SqlBool> {
   const column = `${table}.memberId`;
-  return branchId
-    ? sql`(${atHomeIn(column, branchId)} and ${notOfOwners(caller, column)})`
-    : visiblePerson(caller, column);
+  if (branchId === NO_BRANCH || (!branchId && overseesAll(caller))) return notOfOwners(caller, column);
+  const atHome = sql<SqlBool>`(${everAtHomeIn(column, branchId ? [branchId] : caller.member.branchIds)} and ${notOfOwners(caller, column)})`;
+  return branchId ? atHome : sql`(${visiblePerson(caller, column)} or ${atHome})`;
 }
 
-/** Records made for the report's branch, or all that the caller may see. */
+/** Says whether the report takes in what somebody has at a branch, or at none: a day that they are due, or on leave. */
+export async function readReportedPlaces(
+  scope: ReportScope,
+): Promise<(memberId: string, branchId: string | null) => boolean> {
+  const { db, caller, now, from, branchId: chosen } = scope;
+  const orgId = caller.organisation.id;
+  const listIds = async (condition: Expression<SqlBool>): Promise<Set<string>> => {
+    const people = await db
+      .selectFrom('members')
+      .select('id')
+      .where('orgId', '=', orgId)
+      .where(condition)
+      .execute();
+    return new Set(people.map(({ id }) => id));
+  };
+  const allowed = await listIds(notOfOwners(caller, 'members.id'));
+  if (chosen) return (memberId, branchId) => (branchId ?? NO_BRANCH) === chosen && allowed.has(memberId);
+  if (overseesAll(caller)) return (memberId) => allowed.has(memberId);
+  const today = dayIn(now, caller.organisation.timeZone);
+  const overseen = await listIds(visiblePerson(caller, 'members.id'));
+  const histories = await readHomeHistories(db, orgId, from, [...overseen]);
+  return (memberId, branchId) => {
+    if (!branchId) return overseen.has(memberId);
+    if (caller.member.branchIds.includes(branchId)) return allowed.has(memberId);
+    const changes = histories.get(memberId)?.homeChanges;
+    return (
+      !!changes && changes.every(({ day, formerBranchId }) => formerBranchId !== branchId || day > today)
+    );
+  };
+}
+
+/** The branch at which a row counts: its own, or its person's home on its `day`. */
+export function countedBranch(table: string): RawBuilder<string | null> {
+  return sql`coalesce(${sql.ref(`${table}.branchId`)}, ${homeBranchOn(`${table}.memberId`, sql.ref<Day>(`${table}.day`))})`;
+}
+
+/** The records that the report takes in. */
 export function madeInScope({ caller, branchId }: ReportScope, table: string): Expression<SqlBool> {
-  return branchId
-    ? sql`(${madeForBranch(table, branchId)} and ${notOfOwners(caller, `${table}.memberId`)})`
-    : visiblePerson(caller, `${table}.memberId`, `${table}.branchId`);
+  const column = `${table}.memberId`;
+  if (branchId) return sql`(${madeForBranch(table, branchId)} and ${notOfOwners(caller, column)})`;
+  const isVisible = visiblePerson(caller, column, `${table}.branchId`);
+  if (overseesAll(caller)) return isVisible;
+  const changes = sql`"homeChanges" as moved where moved."orgId" = ${caller.organisation.id}`;
+  const isLeftBehind = sql`${changes} and moved."memberId" = ${sql.ref(column)} and moved.day > ${sql.ref(`${table}.day`)}
+    and moved."formerBranchId" = ${countedBranch(table)}`;
+  const isAtOwn = amongOwnBranches(caller, 'moved.formerBranchId');
+  return sql`case when ${sql.ref(column)} in (select moved."memberId" from ${changes}) and exists (select 1 from ${isLeftBehind})
+    then exists (select 1 from ${isLeftBehind} and ${isAtOwn}) and ${notOfOwners(caller, column)} else ${isVisible} end`;
 }
 
 export function inRange({ from, to }: DayRange): Expression<SqlBool> {

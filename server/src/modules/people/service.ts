@@ -1,36 +1,22 @@
 import { mergeEdit, mergeSets } from '@gig/core/edits';
 import { forbidden, invalidField } from '@gig/core/errors';
-import { homeAmong } from '@gig/core/people/homeBranch';
 import { grantableRoles } from '@gig/core/people/invites';
 import type { Member, MemberChanges } from '@gig/core/people/schemas';
 import { peopleServerMessages } from '@gig/core/people/serverMessages';
-import { hasRole, mayEditPerson, oversees } from '@gig/core/permissions';
+import { hasRole, mayEditPerson } from '@gig/core/permissions';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { requireModule } from '../../platform/http/access.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import type { Modules } from '../../platform/module.ts';
+import { recordEmployment } from './employment.ts';
 import { deactivate } from './leaving.ts';
-import { recordEmployment, requireAnotherOwner, requireFreeSeat, revokeInvitesMadeBy } from './membership.ts';
-import { requireOpenBranches } from './openBranches.ts';
-import { placeInBranches } from './placement.ts';
+import { requireAnotherOwner, requireFreeSeat, revokeInvitesMadeBy } from './membership.ts';
+import { cancelPlannedMove, moveBranches } from './moves.ts';
 import { readMember, readVisibleMember } from './queries.ts';
 import { recordRoleChange } from './roleChanges.ts';
 
 function isActiveOwner({ role, status }: Member): boolean {
   return role === 'owner' && status === 'active';
-}
-
-async function moveBranches({ db, caller }: Writing, before: Member, after: Member): Promise<void> {
-  const added = after.branchIds.filter((branchId) => !before.branchIds.includes(branchId));
-  const removed = before.branchIds.filter((branchId) => !after.branchIds.includes(branchId));
-  await requireOpenBranches(db, after.orgId, added, 'branchIds');
-  if (![...added, ...removed].every((branchId) => oversees(caller, [branchId]))) {
-    throw forbidden(peopleServerMessages.moveOutsideBranches);
-  }
-  const [from, to] = [before.homeBranchId, homeAmong(after.branchIds, after.homeBranchId)];
-  if (from !== to && from !== null && !oversees(caller, [from]))
-    throw forbidden(peopleServerMessages.homeBranchNotYours);
-  await placeInBranches(db, after);
 }
 
 /** Two people under one number would be paid as one. */
@@ -52,7 +38,7 @@ async function requireOwnPayrollNumber(
 export async function changeMember(
   writing: Writing,
   memberId: string,
-  edit: MemberChanges,
+  { fromDate, plannedMove, ...edit }: MemberChanges,
   modules: Modules,
 ): Promise<Member> {
   const { db, caller, now, announce } = writing;
@@ -76,12 +62,13 @@ export async function changeMember(
     await revokeInvitesMadeBy(db, after, hasRole(maker, 'manager') ? grantableRoles(maker) : []);
   }
   await recordRoleChange(db, caller.organisation, before, after.role, now);
+  if (plannedMove === null) await cancelPlannedMove(db, before);
   if (changes.branchIds || changes.homeBranchId) {
     requireModule(caller, 'branches');
     if (changes.homeBranchId && !after.branchIds.includes(changes.homeBranchId))
       throw invalidField('homeBranchId', peopleServerMessages.notTheirBranch);
     after.homeBranchId ??= before.homeBranchId;
-    await moveBranches(writing, before, after);
+    await moveBranches(writing, before, after, fromDate);
   }
   await db
     .updateTable('members')

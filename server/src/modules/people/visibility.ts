@@ -1,7 +1,9 @@
 import type { Membership } from '@gig/core/accounts/schemas';
 import { NO_BRANCH } from '@gig/core/branches/schemas';
+import type { Day } from '@gig/core/days';
 import { hasRole, overseesAll, type Viewer } from '@gig/core/permissions';
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { homeBranchOn } from './homeChanges.ts';
 
 // The SQL twins of the rules in core's permissions, for filtering lists. Each takes the names of columns.
 
@@ -66,15 +68,30 @@ export function personInBranch(memberColumn: string, branchId: string): Expressi
     select placed."memberId" from "memberBranches" as placed where placed."branchId" = ${branchId})`;
 }
 
-/** For a branch's figures, in which everybody counts once. */
-export function atHomeIn(memberColumn: string, branchId: string): Expression<SqlBool> {
-  if (branchId === NO_BRANCH)
-    return sql`(select based."homeBranchId" from members as based where based.id = ${sql.ref(memberColumn)}) is null`;
-  return sql`${sql.ref(memberColumn)} in (select based.id from members as based where based."homeBranchId" = ${branchId})`;
+/** Those whose home one of these branches is, ever was, or is to be. */
+export function everAtHomeIn(memberColumn: string, branchIds: readonly string[]): Expression<SqlBool> {
+  if (branchIds.length === 0) return sql`false`;
+  return sql`${sql.ref(memberColumn)} in (
+    select based.id from members as based where based."homeBranchId" in (${sql.join(branchIds)})
+    union all select moved."memberId" from "homeChanges" as moved where moved."formerBranchId" in (${sql.join(branchIds)})
+    union all select moving."memberId" from "plannedMoves" as moving where moving."homeBranchId" in (${sql.join(branchIds)}))`;
 }
 
-/** A branch's rows. One that names no branch counts at its person's home branch. */
+/** For a branch's figures, in which everybody counts once on each date. */
+export function atHomeIn(
+  memberColumn: string,
+  branchId: string,
+  day: Day | Expression<Day>,
+): Expression<SqlBool> {
+  const home = homeBranchOn(memberColumn, day);
+  if (branchId === NO_BRANCH) return sql`${home} is null`;
+  // The list spares most rows the look-up, and an index can start from it.
+  return sql`(${everAtHomeIn(memberColumn, [branchId])} and coalesce(${home}, '') = ${branchId})`;
+}
+
+/** A branch's rows. One that names no branch counts at its person's home branch on its `day`. */
 export function madeForBranch(table: string, branchId: string): Expression<SqlBool> {
   const branch = sql.ref(`${table}.branchId`);
-  return sql`(${branch} = ${branchId} or (${branch} is null and ${atHomeIn(`${table}.memberId`, branchId)}))`;
+  const isHome = atHomeIn(`${table}.memberId`, branchId, sql.ref<Day>(`${table}.day`));
+  return sql`(${branch} = ${branchId} or (${branch} is null and ${isHome}))`;
 }

@@ -6,7 +6,7 @@ import { toCsv, type Cell } from '../../platform/csv.ts';
 import { unindexed } from '../../platform/db/planning.ts';
 import type { Reading } from '../../platform/http/context.ts';
 import { fromRow, withNames } from '../attendance/index.ts';
-import { inRange, madeInScope } from '../people/index.ts';
+import { countedBranch, inRange, madeInScope } from '../people/index.ts';
 
 type RecordsScope = Reading & RecordsQuery;
 
@@ -55,10 +55,10 @@ function wanted(table: string, scope: RecordsScope): Expression<SqlBool> {
 }
 
 /** The name of the branch at which a row counts, so that a file splits by branch as the screen does. */
-function countedBranch(table: string): AliasedRawBuilder<string | null, 'branch'> {
-  const home = sql`select "homeBranchId" from members where members.id = ${sql.ref(`${table}.memberId`)}`;
-  return sql<string | null>`(select name from branches
-    where branches.id = coalesce(${sql.ref(`${table}.branchId`)}, (${home})))`.as('branch');
+function branchName(table: string): AliasedRawBuilder<string | null, 'branch'> {
+  return sql<string | null>`(select name from branches where branches.id = ${countedBranch(table)})`.as(
+    'branch',
+  );
 }
 
 function byDayAndName<Row extends { day: string }>(rows: Row[], nameOf: (row: Row) => string): Row[] {
@@ -75,7 +75,7 @@ async function readTimeEntryRows(scope: RecordsScope): Promise<Cell[][]> {
       sql<string | null>`(select "displayName" from members where members.id = entry."reviewedBy")`.as(
         'reviewer',
       ),
-      countedBranch('entry'),
+      branchName('entry'),
       sql<string | null>`(select title from tasks where tasks.id = entry."taskId")`.as('task'),
     ])
     .where(wanted('entry', scope))
@@ -103,7 +103,7 @@ async function readTimeEntryRows(scope: RecordsScope): Promise<Cell[][]> {
 async function readAttendanceRows(scope: RecordsScope): Promise<Cell[][]> {
   const { modules } = scope.caller.organisation;
   const rows = await withNames(scope.db.selectFrom('attendance'))
-    .select(countedBranch('attendance'))
+    .select(branchName('attendance'))
     .where(wanted('attendance', scope))
     .where('voided', '=', 0)
     .orderBy('day')

@@ -18,6 +18,12 @@ export interface Caller extends Membership {
   modulesOffSince: Partial<Record<ModuleName, Instant>>;
 }
 
+/** What a timed job can give too, as it has no caller. Any `Reading` is one. */
+export interface OrgReading {
+  db: Db;
+  caller: Pick<Caller, 'organisation'>;
+}
+
 export interface Reading {
   db: Db;
   caller: Caller;

@@ -81,6 +81,11 @@ export const leaveRows = {
   'DELETE leave-adjustments/:id': row('owner', owners, on('adjustment')),
 
   'GET work-calendar': row('worker', anyMember),
+  'GET working-days': row(
+    'worker',
+    thoseConcerned,
+    asking((s) => ({ from: '2026-06-01', to: '2026-06-30', memberId: s.worker.id })),
+  ),
   'PUT work-weeks': row(
     'owner',
     owners,

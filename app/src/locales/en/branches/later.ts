@@ -1,4 +1,5 @@
 export const branches = {
+  deletedName: '{{name}} (deleted)',
   subtitle: 'The sites where people check in',
   empty: 'No branches yet – add your first site',
   add: 'Add branch',

@@ -4,6 +4,7 @@ export const leave = {
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   halfDay: 'Half day',
+  halves: { first: 'First half', second: 'Second half' },
   types: { annual: 'Annual', sick: 'Sick', unpaid: 'Unpaid', other: 'Other' },
   status: {
     pending: 'Pending',

@@ -24,6 +24,7 @@ export const notices = {
       rejected: 'My leave is rejected',
       changed: 'My request is changed',
       cancelled: 'A request is cancelled',
+      recounted: 'My approved leave is recounted',
     },
     attendance: {
       added: 'A record is added for me',

@@ -9,6 +9,11 @@ export const people = {
   homeBranchHelp: 'Their leave, their expected days and any hours with no branch count here.',
   payrollNumber: 'Payroll number (optional)',
   payrollNumberHelp: 'What your payroll provider calls them. It goes into the pay file.',
+  firstDay: 'First day there',
+  firstDayHelp:
+    'Earlier days stay with the branch that they had. With a later day, nothing changes until then.',
+  plannedMove: 'From {{day}}: {{branches}}',
+  cancelMove: 'Call off',
   withNoBranch: {
     worker: 'With no branch, only Owners see them and decide on their leave and hours.',
     manager: 'With no branch, a manager oversees nobody.',

@@ -17,9 +17,10 @@ import { useToday } from '../../../services/clock';
 import { removeAdjustment, useAllowances, useBalances } from '../../../services/leave/settings';
 import { Adjustments, describeAdjustment } from './Adjustments';
 import { AdjustmentSheet, AllowanceSheet } from './AllowanceSheets';
-import { BalanceCards, YearStepper } from './Balances';
+import { YearStepper } from '../../calendar';
+import { BalanceCards } from './Balances';
 import { describeDays, lookOfType } from '../describe';
-import { useActivePeople } from '../useActivePeople';
+import { useActivePeople } from '../../../services/people/useActivePeople';
 
 function PersonsBalances({ memberId, year }: { memberId: string; year: number }): ReactElement {
   const { t } = useTranslation();

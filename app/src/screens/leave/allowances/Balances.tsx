@@ -8,31 +8,12 @@ import { IconSquare } from '../../../components/Icon';
 import { Grid, GridCell } from '../../../components/KeyFigure';
 import { Column, Row, Section } from '../../../components/layout';
 import { Meter } from '../../../components/Meter';
-import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
 import { explain } from '../../../services/api/http';
 import { useBalancesOver } from '../../../services/leave/settings';
 import { space } from '../../../theme/tokens';
 import { useLayout } from '../../../theme/useLayout';
 import { describeDays, lookOfType } from '../describe';
-
-export function YearStepper({
-  year,
-  onChange,
-}: {
-  year: number;
-  onChange: (year: number) => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Stepper
-      title={String(year)}
-      previousLabel={t('leave.previousYear')}
-      nextLabel={t('leave.nextYear')}
-      onStep={(direction) => onChange(year + direction)}
-    />
-  );
-}
 
 function BalanceCard({ balance, across }: { balance: Balance; across: number }): ReactElement {
   const { t } = useTranslation();

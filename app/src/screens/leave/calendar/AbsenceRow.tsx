@@ -9,15 +9,11 @@ import { t } from '../../../locales/i18n';
 import { useToday } from '../../../services/clock';
 import { toneOf } from '../../../theme/tones';
 import { useLayout } from '../../../theme/useLayout';
-import { describeSpan } from '../describe';
+import { describeHalf, describeSpan } from '../describe';
 
 export function describeAbsence(absence: Absence, today: string): string {
-  const { type, halfDay } = absence;
-  return joinFacts(
-    describeSpan(absence, today),
-    halfDay && t('leave.halfDay'),
-    type && t(`leave.types.${type}`),
-  );
+  const { type } = absence;
+  return joinFacts(describeSpan(absence, today), describeHalf(absence), type && t(`leave.types.${type}`));
 }
 
 export function describeStatus({ status }: Absence): string {

@@ -1,5 +1,4 @@
 import { eachDay, firstOfMonth, lastOfMonth, weekdayOf, type Day } from '@gig/core/days';
-import { isWorkingDay, type WorkCalendar } from '@gig/core/leave/workingDays';
 import { EVERY_DAY } from '@gig/core/tasks/series';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { Text } from '../../../components/Text';
 import { TouchableBlock } from '../../../components/Touchable';
 import { formatDay, formatWeekday } from '../../../locales/format';
 import { t as translate } from '../../../locales/i18n';
+import type { MonthOfWork } from '../../../services/calendar/workCalendar';
 import { useToday } from '../../../services/clock';
 import type { Palette, Tone } from '../../../theme/palette';
 import { radius } from '../../../theme/tokens';
@@ -40,13 +40,10 @@ export function markStyle({ tones, hairline }: Palette, mark: Mark): ViewStyle {
   };
 }
 
-export function noteOfDayOff(
-  calendar: WorkCalendar | undefined,
-  memberId: string | null,
-  day: Day,
-): DayNote | undefined {
-  if (!calendar || isWorkingDay(calendar, memberId, day)) return undefined;
-  const holiday = calendar.holidays.get(day);
+/** Somebody with a shift on a holiday works it. */
+export function noteOfDayOff(work: MonthOfWork, memberId: string | null, day: Day): DayNote | undefined {
+  if (!work.isDayOff(memberId, day)) return undefined;
+  const holiday = work.holidays.get(day);
   return holiday
     ? { mark: 'holiday', letter: translate('leave.calendar.holidayLetter'), spoken: holiday }
     : { mark: 'dayOff', spoken: translate('leave.calendar.dayOff') };

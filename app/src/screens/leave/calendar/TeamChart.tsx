@@ -1,5 +1,5 @@
 import { daysBetween, eachDay, lastOfMonth, type Day } from '@gig/core/days';
-import { absencesByDay } from '@gig/core/leave/cover';
+import { absencesByDay, countPeople } from '@gig/core/leave/cover';
 import type { Absence } from '@gig/core/leave/schemas';
 import { inNameOrder } from '@gig/core/names';
 import type { ReactElement } from 'react';
@@ -16,7 +16,7 @@ import { TouchableBlock } from '../../../components/Touchable';
 import { formatDay } from '../../../locales/format';
 import { go } from '../../../navigation/go';
 import { useToday } from '../../../services/clock';
-import { useWorkCalendar } from '../../../services/leave/settings';
+import { useMonthOfWork } from '../../../services/calendar/workCalendar';
 import { useMembership } from '../../../stores/session';
 import { radius, space, TARGET } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -53,12 +53,15 @@ function Bar({
 }: { absence: Absence } & Pick<TeamViewProps, 'month' | 'onOpen'>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { id, displayName, type, halfDay } = absence;
+  const { id, displayName, type, halfDay, halfDayPart } = absence;
   const mark = absence.status === 'pending' ? 'pending' : 'approved';
   const total = daysBetween(month, lastOfMonth(month)) + 1;
   const first = Math.max(0, daysBetween(month, absence.startDate));
   const length = Math.min(total, daysBetween(month, absence.endDate) + 1) - first;
-  const place = { left: `${(100 * first) / total}%`, width: `${(100 * length) / total}%` } as const;
+  // A named half takes its side of the date, so that both halves of one show.
+  const half = length === 1 ? halfDayPart : null;
+  const [left, width] = [half === 'second' ? first + 0.5 : first, half ? 0.5 : length];
+  const place = { left: `${(100 * left) / total}%`, width: `${(100 * width) / total}%` } as const;
   const label = [displayName, describeAbsence(absence, useToday()), describeStatus(absence)].join(', ');
   const word = type && mark === 'approved' ? t(`leave.types.${type}`) : describeStatus(absence);
   const icon = mark === 'pending' ? 'hourglass-outline' : type ? lookOfType[type].icon : 'airplane-outline';
@@ -95,7 +98,7 @@ function AwayCounts({ days, byDay }: { days: Day[]; byDay: Map<Day, Absence[]> }
       <Row grow gap="none">
         {days.map((day) => (
           <Text key={day} variant="tiny" ink="success" center numberOfLines={1} style={styles.day}>
-            {byDay.get(day)?.filter(({ status }) => status === 'approved').length || ' '}
+            {countPeople(byDay.get(day) ?? [], 'approved') || ' '}
           </Text>
         ))}
       </Row>
@@ -109,11 +112,11 @@ export function TeamChart({ month, onMonth, absences, withPending, onOpen }: Tea
   const { colors } = useTheme();
   const today = useToday();
   const ownId = useMembership().member.id;
-  const calendar = useWorkCalendar();
+  const work = useMonthOfWork(month, 'everybody');
   const days = eachDay(month, lastOfMonth(month));
 
   function shadeOf(memberId: string, day: Day): { backgroundColor: string } | undefined {
-    const note = noteOfDayOff(calendar, memberId, day);
+    const note = noteOfDayOff(work, memberId, day);
     return note && { backgroundColor: colors.tones[toneOfMark[note.mark]].wash };
   }
 
@@ -130,7 +133,7 @@ export function TeamChart({ month, onMonth, absences, withPending, onOpen }: Tea
           // A colleague’s work week is as private as their type of leave, so only holidays are shaded for them.
           <View
             key={day}
-            style={[styles.day, (own[0]?.type || calendar?.holidays.has(day)) && shadeOf(memberId, day)]}
+            style={[styles.day, (own[0]?.type || work.holidays.has(day)) && shadeOf(memberId, day)]}
           />
         ))}
         {own.map((absence) => (

@@ -1,5 +1,5 @@
 import { firstOfMonth, lastOfMonth, type Day } from '@gig/core/days';
-import { absencesByDay } from '@gig/core/leave/cover';
+import { absencesByDay, countPeople } from '@gig/core/leave/cover';
 import type { Absence } from '@gig/core/leave/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { formatDay, joinFacts } from '../../../locales/format';
 import type { Loadable } from '../../../services/api';
 import { useToday } from '../../../services/clock';
-import { useWorkCalendar } from '../../../services/leave/settings';
+import { useMonthOfWork } from '../../../services/calendar/workCalendar';
 import { useMembership } from '../../../stores/session';
 import { space } from '../../../theme/tokens';
 import { AbsenceList } from './AbsenceList';
@@ -29,7 +29,7 @@ export function TeamMonth({ month, onMonth, absences, withPending, onOpen }: Tea
   const { t } = useTranslation();
   const today = useToday();
   const ownId = useMembership().member.id;
-  const calendar = useWorkCalendar();
+  const work = useMonthOfWork(month, ownId);
   const [tapped, setTapped] = useState<Day>();
   const byDay = absencesByDay(absences.data?.items ?? [], month, lastOfMonth(month));
   const peopleOn = (day: Day): Absence[] => byDay.get(day) ?? [];
@@ -43,9 +43,9 @@ export function TeamMonth({ month, onMonth, absences, withPending, onOpen }: Tea
   );
 
   function noteOf(day: Day): DayNote | undefined {
-    const dayOff = noteOfDayOff(calendar, ownId, day);
-    const away = peopleOn(day).filter(({ status }) => status === 'approved').length;
-    const asked = peopleOn(day).length - away;
+    const dayOff = noteOfDayOff(work, ownId, day);
+    const away = countPeople(peopleOn(day), 'approved');
+    const asked = countPeople(peopleOn(day), 'pending');
     if (away + asked === 0) return dayOff;
     return {
       mark: dayOff?.mark ?? (away > 0 ? 'approved' : 'pending'),
@@ -71,7 +71,7 @@ export function TeamMonth({ month, onMonth, absences, withPending, onOpen }: Tea
           {hasMixedDay && <Text variant="secondary">{t('leave.calendar.countsHint')}</Text>}
         </Column>
       </Card>
-      <Section title={joinFacts(formatDay(chosen, 'long'), calendar?.holidays.get(chosen))}>
+      <Section title={joinFacts(formatDay(chosen, 'long'), work.holidays.get(chosen))}>
         <Loaded from={absences}>
           {() =>
             peopleOn(chosen).length > 0 ? (

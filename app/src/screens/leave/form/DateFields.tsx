@@ -1,21 +1,23 @@
+import { covers } from '@gig/core/dateSpans';
 import { firstOfMonth, type Day } from '@gig/core/days';
 import { day as validDay } from '@gig/core/fields';
-import { covers } from '@gig/core/leave/counting';
 import { standingStatuses } from '@gig/core/leave/rules';
-import type { LeaveSpan } from '@gig/core/leave/schemas';
-import { useState, type ReactElement } from 'react';
+import type { LeaveDates, LeaveSpan } from '@gig/core/leave/schemas';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ClockField, ToggleField } from '../../../components/form/fields';
+import { ChipsField, ClockField, ToggleField } from '../../../components/form/fields';
 import type { Form } from '../../../components/form/useForm';
 import { Column, Halves } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { useToday } from '../../../services/clock';
 import { useRequestsOf } from '../../../services/leave/requests';
-import { useWorkCalendar } from '../../../services/leave/settings';
+import { useMonthOfWork } from '../../../services/calendar/workCalendar';
 import { Legend, MonthGrid, MonthStepper, noteOfDayOff, type DayNote } from '../calendar/MonthGrid';
 
-type Dates = LeaveSpan & { halfDay?: boolean };
+type Dates = LeaveSpan & Partial<LeaveDates>;
+
+const HALVES = ['first', 'second'] as const;
 
 interface Props<Typed extends Dates> {
   form: Form<Typed>;
@@ -38,7 +40,6 @@ export function DateFields<Typed extends Dates>({
   const form = props.form as unknown as Form<Dates>;
   const { t } = useTranslation();
   const today = useToday();
-  const calendar = useWorkCalendar();
   const others = useRequestsOf(memberId).filter(
     ({ id, status }) => id !== ownId && standingStatuses.includes(status),
   );
@@ -55,6 +56,17 @@ export function DateFields<Typed extends Dates>({
       ? stepped.month
       : firstOfMonth(validDay.safeParse(startDate).data ?? opensOn ?? today);
 
+  const work = useMonthOfWork(month, memberId ?? null);
+
+  // A half day always names its half here, so that the other can still be asked for.
+  const { setValue, getValues } = form;
+  const wasHalfDay = useRef(halfDay);
+  useEffect(() => {
+    if (halfDay !== wasHalfDay.current)
+      setValue('halfDayPart', halfDay ? (getValues('halfDayPart') ?? 'first') : null);
+    wasHalfDay.current = halfDay;
+  }, [halfDay, setValue, getValues]);
+
   const hint = !startDate ? 'pickFirst' : awaitsLastDay && !halfDay ? 'pickLast' : 'pickAgain';
 
   function pick(day: Day): void {
@@ -67,7 +79,7 @@ export function DateFields<Typed extends Dates>({
 
   function noteOf(day: Day): DayNote | undefined {
     const leave = others.find((request) => covers(request, day));
-    if (!leave) return noteOfDayOff(calendar, memberId ?? null, day);
+    if (!leave) return noteOfDayOff(work, memberId ?? null, day);
     const mark = leave.status === 'pending' ? 'pending' : 'approved';
     return { mark, letter: t(`leave.calendar.${mark}Letter`), spoken: t(`leave.status.${mark}`) };
   }
@@ -93,6 +105,14 @@ export function DateFields<Typed extends Dates>({
         <Legend withPending />
       </Column>
       {!wholeDays && <ToggleField form={form} name="halfDay" label={t('leave.halfDay')} />}
+      {halfDay && (
+        <ChipsField
+          form={form}
+          name="halfDayPart"
+          label={t('leave.form.whichHalf')}
+          choices={HALVES.map((value) => ({ value, label: t(`leave.halves.${value}`) }))}
+        />
+      )}
     </>
   );
 }

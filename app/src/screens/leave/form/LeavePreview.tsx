@@ -18,16 +18,16 @@ import {
   type LeaveType,
   type YearShare,
 } from '@gig/core/leave/schemas';
-import { workingDaysOf } from '@gig/core/leave/workingDays';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout';
 import { joinFacts } from '../../../locales/format';
 import { wordFirstIssue } from '../../../locales/messages';
+import { useWorkingDays } from '../../../services/calendar/workCalendar';
 import { useToday } from '../../../services/clock';
 import { explain } from '../../../services/api/http';
 import { useRequestsOf } from '../../../services/leave/requests';
-import { useBalancesOver, useWorkCalendar } from '../../../services/leave/settings';
+import { useBalancesOver } from '../../../services/leave/settings';
 import { describeDays, describeSpan } from '../describe';
 
 interface Props {
@@ -40,15 +40,15 @@ interface Props {
 function Outcome({ dates, memberId, type, replacing }: Props & { dates: LeaveDates }): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
-  const calendar = useWorkCalendar();
+  const { data: workingDays, error } = useWorkingDays(memberId, dates);
   const others = useRequestsOf(memberId).filter(({ id }) => id !== replacing?.id);
   const balances = useBalancesOver(memberId, type, dates);
-  if (!calendar) return null;
+  if (!workingDays) return error && <Callout tone="warning" message={t('leave.form.uncounted')} />;
 
   let shares: YearShare[];
   try {
     const decided = replacing && 'countedDates' in replacing ? toCountedLeave(replacing) : undefined;
-    shares = sharesByYear(countChosenLeave(dates, workingDaysOf(calendar), memberId, decided));
+    shares = sharesByYear(countChosenLeave(dates, workingDays, memberId, decided));
     requireNoOverlap(dates, others);
   } catch (refusal) {
     return <Callout tone="danger" message={explain(refusal)} />;

@@ -16,7 +16,7 @@ import { useMembership } from '../../../stores/session';
 import { DateFields } from './DateFields';
 import { describeDays, describeSpan, typeChoices } from '../describe';
 import { LeavePreview } from './LeavePreview';
-import { useActivePeople } from '../useActivePeople';
+import { useActivePeople } from '../../../services/people/useActivePeople';
 import { PreviewedSheet } from './PreviewedSheet';
 
 type Typed = z.input<typeof newLeave>;
@@ -46,6 +46,7 @@ export function NewLeaveSheet({
     startDate: '',
     endDate: '',
     halfDay: false,
+    halfDayPart: null,
     reason: '',
     memberId: ownId,
   };
@@ -65,8 +66,9 @@ export function NewLeaveSheet({
   const { memberId, type, ...typed } = useWatch({ control: form.control });
   const { isSubmitting } = useFormState({ control: form.control });
   const requests = useRequestsOf(memberId || undefined);
-  const { startDate = '', endDate = '', halfDay = false } = typed;
-  const earlier = type && findEarlierSending({ id, type, startDate, endDate, halfDay }, requests, ownId);
+  const { startDate = '', endDate = '', halfDay = false, halfDayPart } = typed;
+  const earlier =
+    type && findEarlierSending({ id, type, startDate, endDate, halfDay, halfDayPart }, requests, ownId);
   const preview = memberId && type && (
     <>
       {earlier && !isSubmitting && <Callout tone="success" message={t('leave.form.arrived')} />}

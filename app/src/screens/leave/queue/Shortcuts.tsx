@@ -19,7 +19,7 @@ const forManagers = [
 const forOwners = [
   ...forManagers,
   { screen: 'leave.allowances', label: 'leave.allowances.title', icon: 'pie-chart-outline', tone: 'green' },
-  { screen: 'leave.workCalendar', label: 'leave.work.short', icon: 'briefcase-outline', tone: 'orange' },
+  { screen: 'leave.workCalendar', label: 'leave.workWeek', icon: 'briefcase-outline', tone: 'orange' },
 ] as const;
 
 /** The module's other screens, in one line so that the queue stays in view. */

@@ -12,7 +12,7 @@ import { joinFacts } from '../../../locales/format';
 import { useToday } from '../../../services/clock';
 import { changeDates, recordSickness, withdrawApproval } from '../../../services/leave/requests';
 import { DateFields } from '../form/DateFields';
-import { describeSpan } from '../describe';
+import { describeHalf, describeSpan } from '../describe';
 import { LeavePreview, SicknessPreview } from '../form/LeavePreview';
 import { PreviewedSheet } from '../form/PreviewedSheet';
 
@@ -25,8 +25,7 @@ export function ChangeDatesSheet({ request, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { id, memberId, type } = request;
-  const show = (dates: LeaveDates): string =>
-    joinFacts(describeSpan(dates, today), dates.halfDay && t('leave.halfDay'));
+  const show = (dates: LeaveDates): string => joinFacts(describeSpan(dates, today), describeHalf(dates));
   const edit = useEdit({ dates: datesOf(request) }, { dates: { label: t('leave.sheet.dates'), show } });
   const [opened] = useState(request);
   const form = useForm(dateChange, { ...datesOf(request), comment: '' }, async ({ comment, ...typed }) => {

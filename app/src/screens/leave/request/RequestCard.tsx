@@ -13,7 +13,7 @@ import { useToday } from '../../../services/clock';
 import { space } from '../../../theme/tokens';
 import { toneOf } from '../../../theme/tones';
 import { useLayout } from '../../../theme/useLayout';
-import { describeDays, describeSpan, lookOfType } from '../describe';
+import { describeDays, describeHalf, describeSpan, lookOfType } from '../describe';
 
 export function StatusChip({ status }: { status: LeaveStatus }): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +43,11 @@ export function RequestCard({ request, named, selected, onPress }: Props): React
   const { isPhone } = useLayout();
   const { displayName, type, status, reason, comment, overAllowance } = request;
   const dates = describeSpan(request, useToday());
-  const what = joinFacts(t(`leave.typeNames.${type}`), describeDays(request.days));
+  const what = joinFacts(
+    t(`leave.typeNames.${type}`),
+    describeDays(request.days),
+    request.halfDayPart && describeHalf(request),
+  );
   const decision = joinFacts(describeLeaving(request), describeDecision(request), comment);
   const spoken = [
     named && displayName,

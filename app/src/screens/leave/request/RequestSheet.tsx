@@ -12,12 +12,13 @@ import { Loaded } from '../../../components/states';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
 import { useAttempt } from '../../../services/api/useAttempt';
+import { joinFacts } from '../../../locales/format';
 import { useToday } from '../../../services/clock';
 import { changeStatus, useRequest } from '../../../services/leave/requests';
 import { useMembership } from '../../../stores/session';
 import { RequestBalances } from '../allowances/Balances';
 import { CoverFacts } from './CoverFacts';
-import { describeDays, describeSpan, lookOfType } from '../describe';
+import { describeDays, describeHalf, describeSpan, lookOfType } from '../describe';
 import { History } from './History';
 import { ApprovalActions, CancelAction, CommentInput, VerdictButtons, type Verdict } from './RequestActions';
 import { describeDecision, describeLeaving, StatusChip } from './RequestCard';
@@ -30,7 +31,9 @@ function RequestFacts({ request, isDecider }: { request: LeaveDetail; isDecider:
   const needsCover = stands && isDecider && !leaving;
   return (
     <Column gap="sm">
-      <Text variant="rowTitle">{describeSpan(request, useToday())}</Text>
+      <Text variant="rowTitle">
+        {joinFacts(describeSpan(request, useToday()), request.halfDayPart && describeHalf(request))}
+      </Text>
       <Row wrap>
         <StatusChip status={request.status} />
         <Chip label={t(`leave.typeNames.${request.type}`)} icon={lookOfType[request.type].icon} />

@@ -1,5 +1,5 @@
+import type { DateSpan } from '../dateSpans.ts';
 import { plusDays, type Day } from '../days.ts';
-import type { LeaveSpan } from './schemas.ts';
 
 /** From joining to deactivation, both days included. */
 export interface Employment {
@@ -8,8 +8,8 @@ export interface Employment {
 }
 
 /** The parts of leave that count. What was booked for after somebody left does not, unless they were back by then. */
-export function employedParts(leave: LeaveSpan, employments: readonly Employment[]): LeaveSpan[] {
-  const parts: LeaveSpan[] = [];
+export function employedParts(leave: DateSpan, employments: readonly Employment[]): DateSpan[] {
+  const parts: DateSpan[] = [];
   const inOrder = [...employments].sort((one, other) => one.fromDay.localeCompare(other.fromDay));
   if (inOrder.length === 0) return [{ startDate: leave.startDate, endDate: leave.endDate }];
   inOrder.forEach(({ fromDay, toDay }, index) => {

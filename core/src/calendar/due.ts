@@ -1,0 +1,89 @@
+import { zoneOf } from '../branches/zone.ts';
+import { plusDays, type Day } from '../days.ts';
+import { scheduledAt, type ClockTime, type Instant } from '../zone.ts';
+import { DueDays, groupByMember, type DueFacts } from './dueDays.ts';
+import { patternShifts } from './patterns.ts';
+import { byStart, type PlannedShift } from './shifts.ts';
+import { WORKED } from './workingDays.ts';
+
+/** Work that is expected of somebody: a shift, or a day of their work week. */
+export interface Duty {
+  day: Day;
+  shiftId: string | null;
+  /** The shift's, or else the home branch on that date. */
+  branchId: string | null;
+  timeZone: string;
+  /** With no shift, the branch's start, if it has one. */
+  start: Instant | null;
+  end: Instant | null;
+}
+
+export interface DueBranch {
+  id: string;
+  shiftStart: ClockTime | null;
+  timeZone: string | null;
+}
+
+/** Who is due, when and where. It knows nothing of roles, nor of leave, which is taken from what it says. */
+export class Due extends DueDays<PlannedShift> {
+  private readonly branches: Map<string | null, DueBranch>;
+  private readonly shiftsByDay = new Map<Day, Map<string | null, PlannedShift[]>>();
+  private readonly starts = new Map<string, Instant>();
+
+  constructor(facts: DueFacts<PlannedShift> & { branches: readonly DueBranch[] }) {
+    super(facts);
+    this.branches = new Map(facts.branches.map((branch) => [branch.id, branch]));
+  }
+
+  /** Earliest first, and none on a day off. */
+  dutiesOn(memberId: string, day: Day): Duty[] {
+    if (!this.isDueOn(memberId, day)) return [];
+    const homeId = this.homeOn(memberId, day);
+    if (this.isScheduled(memberId, day)) {
+      const shifts = this.shiftsOn(day).get(memberId) ?? [];
+      return shifts.map(({ id: shiftId, branchId, timeZone, start, end }) => {
+        return { day, shiftId, branchId: branchId ?? homeId, timeZone, start, end };
+      });
+    }
+    const home = this.branches.get(homeId);
+    const timeZone = zoneOf(home, this.facts.organisation);
+    const start = home?.shiftStart ? this.placeStart(day, home.shiftStart, timeZone) : null;
+    return [{ day, shiftId: null, branchId: homeId, timeZone, start, end: null }];
+  }
+
+  /** Everybody's shifts that could share some time with one of this date. The dates beside it must be in the range. */
+  shiftsAround(day: Day): (PlannedShift & { memberId: string })[] {
+    return [-1, 0, 1].flatMap((days) =>
+      [...this.shiftsOn(plusDays(day, days))].flatMap(([memberId, shifts]) =>
+        memberId && this.isDueOn(memberId, plusDays(day, days))
+          ? shifts.map((shift) => ({ ...shift, memberId }))
+          : [],
+      ),
+    );
+  }
+
+  private isDueOn(memberId: string, day: Day): boolean {
+    return this.marks(memberId, { startDate: day, endDate: day }) === WORKED;
+  }
+
+  private shiftsOn(day: Day): Map<string | null, PlannedShift[]> {
+    const known = this.shiftsByDay.get(day);
+    if (known) return known;
+    const { shifts, patterns, gaps } = this.facts;
+    const isThatDay = (dated: { day: Day }): boolean => dated.day === day;
+    const all = [
+      ...shifts.filter(isThatDay),
+      ...patternShifts(patterns, gaps.filter(isThatDay), { from: day, to: day }),
+    ];
+    const found = groupByMember(all.sort(byStart));
+    this.shiftsByDay.set(day, found);
+    return found;
+  }
+
+  /** A branch's people share one, and placing it on the clock is the costly part. */
+  private placeStart(day: Day, time: ClockTime, zone: string): Instant {
+    const start = this.starts.get(day + time + zone) ?? scheduledAt(day, time, zone);
+    this.starts.set(day + time + zone, start);
+    return start;
+  }
+}

@@ -1,0 +1,119 @@
+import { Due } from '@gig/core/calendar/due';
+import { DueDays, wholeWeeks, type DueFacts } from '@gig/core/calendar/dueDays';
+import { toWorkCalendar, type MarkedDays, type WorkingDaysQuery } from '@gig/core/calendar/workSchedule';
+import type { Day } from '@gig/core/days';
+import type { DayRange } from '@gig/core/fields';
+import type { Db } from '../../platform/db/schema.ts';
+import type { OrgReading, Reading } from '../../platform/http/context.ts';
+import { readEmployments, readHomeHistories, readVisibleMember, visiblePerson } from '../people/index.ts';
+import { listPatterns, listStoredShifts } from './shifts.ts';
+import { listHolidays, listWeeks } from './workCalendar.ts';
+
+async function readFacts(
+  { db, caller: { organisation } }: OrgReading,
+  asked: DayRange,
+  memberIds: readonly string[] | undefined,
+): Promise<Omit<DueFacts, 'shifts'>> {
+  const orgId = organisation.id;
+  const range = wholeWeeks(organisation, asked);
+  const employmentsOf = await readEmployments(db, orgId, memberIds);
+  const homes = await readHomeHistories(db, orgId, range.from, memberIds);
+  const weeks = await listWeeks(db, orgId, { memberIds });
+  return {
+    organisation,
+    range,
+    people: [...homes].map(([memberId, home]) => ({
+      ...home,
+      memberId,
+      employments: employmentsOf(memberId),
+    })),
+    calendar: toWorkCalendar({ weeks, holidays: await listHolidays(db, orgId, range) }),
+    ...(await listPatterns(db, orgId, { ...range, memberIds })),
+    replaced: await listReplaced(db, orgId, range, memberIds),
+  };
+}
+
+async function listReplaced(
+  db: Db,
+  orgId: string,
+  { from, to }: DayRange,
+  memberIds: readonly string[] | undefined,
+): Promise<DueFacts['replaced']> {
+  if (memberIds?.length === 0) return [];
+  const all = db
+    .selectFrom('replacedShifts')
+    .select(['memberId', 'day'])
+    .where('orgId', '=', orgId)
+    .where('day', '>=', from)
+    .where('day', '<=', to);
+  return (memberIds ? all.where('memberId', 'in', memberIds) : all).execute();
+}
+
+/** Who is due in a range, when and where: of everybody, or of those named. It does no access check. */
+export async function readDue(
+  source: OrgReading,
+  range: DayRange,
+  memberIds?: readonly string[],
+): Promise<Due> {
+  const { db } = source;
+  const facts = await readFacts(source, range, memberIds);
+  const orgId = facts.organisation.id;
+  const shifts = await listStoredShifts(db, orgId, { ...facts.range, memberIds });
+  const branches = await db
+    .selectFrom('branches')
+    .select(['id', 'shiftStart', 'timeZone'])
+    .where('orgId', '=', orgId)
+    .execute();
+  return new Due({ ...facts, shifts, branches });
+}
+
+/** As `readDue` without the times, and so cheap for a long range. */
+export async function readDueDays(
+  source: OrgReading,
+  range: DayRange,
+  memberIds?: readonly string[],
+): Promise<DueDays> {
+  const facts = await readFacts(source, range, memberIds);
+  if (memberIds?.length === 0) return new DueDays({ ...facts, shifts: [] });
+  const shifts = source.db
+    .selectFrom('shifts')
+    .select(['memberId', 'branchId', 'day'])
+    .where('orgId', '=', facts.organisation.id)
+    .where('day', '>=', facts.range.from)
+    .where('day', '<=', facts.range.to)
+    .where('published', '=', 1);
+  return new DueDays({
+    ...facts,
+    shifts: await (memberIds ? shifts.where('memberId', 'in', memberIds) : shifts).execute(),
+  });
+}
+
+export async function listWorkingDays(
+  reading: Reading,
+  { memberId, from, to }: WorkingDaysQuery,
+): Promise<{ items: MarkedDays[] }> {
+  const { db, caller } = reading;
+  const visible = db
+    .selectFrom('members')
+    .select('id')
+    .where('orgId', '=', caller.organisation.id)
+    .where(visiblePerson(caller, 'members.id'));
+  const people = memberId ? [await readVisibleMember(reading, memberId)] : await visible.execute();
+  const memberIds = people.map(({ id }) => id);
+  const { workingDays } = await readDueDays(reading, { from, to }, memberIds);
+  return {
+    items: memberIds.map((id) => ({
+      memberId: id,
+      marks: workingDays(id, { startDate: from, endDate: to }),
+    })),
+  };
+}
+
+/** The date stays one that costs them leave, and its week stays one in which only their shifts are expected. */
+export async function noteReplacedShift(db: Db, orgId: string, memberId: string, day: Day): Promise<void> {
+  await db
+    .insertInto('replacedShifts')
+    .values({ orgId, memberId, day })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
