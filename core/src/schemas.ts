@@ -4,6 +4,9 @@
 export * as accounts from './accounts/schemas.ts';
 export * as attendance from './attendance/schemas.ts';
 export * as attendanceHome from './attendance/home.ts';
+export * as attendanceLog from './attendance/log.ts';
+export * as attendanceRota from './attendance/placing.ts';
+export * as attendanceStates from './attendance/shiftStates.ts';
 export * as branches from './branches/schemas.ts';
 export * as corrections from './corrections/schemas.ts';
 export * as calendar from './calendar/workSchedule.ts';

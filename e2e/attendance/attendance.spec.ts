@@ -47,7 +47,7 @@ test('acceptance check 5: 600 m away is saved as outside, and highlighted live i
   await checkIn(server, manager);
   const log = await open(manager, '/attendance', { ...DESKTOP, now: NOW });
   await expect(rows(log)).toHaveCount(1);
-  await expect(button(log, 'Not checked in, 1')).toBeVisible();
+  await expect(button(log, 'No check-in received, 1')).toBeVisible();
 
   const phone = await open(worker, '/', standing(600));
   await button(phone, 'Check in').click();
@@ -168,7 +168,7 @@ test('a manager adds a missed night shift, takes the worker’s own check-out, a
 }) => {
   const { worker, manager, branch } = await staffedSite(server);
   const page = await open(manager, '/attendance', { ...DESKTOP, now: NOW });
-  await button(page, 'Not checked in, 1').click();
+  await button(page, 'No check-in received, 1').click();
   await button(page, `Add a record for ${worker.name}`).click();
   await expect(button(page, 'Branch: Dockside')).toBeVisible();
   await field(page, 'Date').fill('2026-06-07');

@@ -42,7 +42,7 @@ const listed = {
   ],
   owner: [
     ...everybody,
-    { path: 'attendance', ways: [[/^Not checked in/], [/^Add (a )?record/]] },
+    { path: 'attendance', ways: [[/^No check-in received/], [/^Add (a )?record/]] },
     {
       path: 'attendance/records/:id',
       at: record,

@@ -11,6 +11,8 @@ interface ListProps<Item> extends FrameProps {
   list: Pick<LoadableList<Item>, 'data' | 'error' | 'retry'> & { loadMore?: () => void };
   renderItem: (item: Item) => ReactElement;
   empty: ReactElement;
+  /** Its rows are lines of a table, with next to no gap. */
+  dense?: boolean;
 }
 
 /** A screen that ends in a long list, drawn only where it shows. Its children scroll above the list. */
@@ -18,6 +20,7 @@ export function ListScreen<Item extends { id: string }>({
   list,
   renderItem,
   empty,
+  dense,
   children,
   ...frame
 }: ListProps<Item>): ReactElement {
@@ -27,7 +30,9 @@ export function ListScreen<Item extends { id: string }>({
       <LongList
         items={list.data}
         keyOf={({ id }) => id}
-        drawItem={(item) => <View style={[column, { paddingBottom: space.sm }]}>{renderItem(item)}</View>}
+        drawItem={(item) => (
+          <View style={[column, { paddingBottom: dense ? 2 : space.sm }]}>{renderItem(item)}</View>
+        )}
         ListHeaderComponent={
           <Column style={[column, { paddingBottom: space.md }]}>
             <Header {...frame} />

@@ -24,6 +24,7 @@ export const toneOf = {
     synced_late: 'neutral',
     overlap: 'warning',
     restored: 'warning',
+    long_shift: 'warning',
   },
   time: { draft: 'neutral', submitted: 'info', approved: 'success', rejected: 'danger' },
   leave: { pending: 'warning', approved: 'success', rejected: 'danger', cancelled: 'neutral' },

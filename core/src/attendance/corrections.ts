@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../days.ts';
 import { invalidField } from '../errors.ts';
-import { dayIn, msBetween, type Instant } from '../zone.ts';
+import { msBetween, type Instant } from '../zone.ts';
 import { distanceM, fixAt, flagsOfFix } from './geofence.ts';
 import { attendanceMessages } from './messages.ts';
 import { CLOCK_TOLERANCE_MS } from './punchTime.ts';
@@ -26,7 +26,7 @@ export function checkTimes(
 
 /**
  * GPS readings are never edited. A record that only its voiding or its age had closed runs again once that is undone,
- * which the server allows only if nothing has taken its place. Lateness and review are judged after.
+ * which the server allows only if nothing has taken its place. Its shift, lateness and review are judged after.
  */
 export function correctRecord<Row extends StoredRecord>(record: Row, changes: Correction, now: Instant): Row {
   const { inAt = record.inAt, outAt = record.outAt, voided = record.voided, reason } = changes;
@@ -39,7 +39,6 @@ export function correctRecord<Row extends StoredRecord>(record: Row, changes: Co
     inAt,
     outAt,
     voided,
-    day: dayIn(inAt, record.timeZone),
     editReason: reason,
     status: runs ? 'open' : 'closed',
     flags: withFlags(record.flags, { edited: true, no_checkout: isUnfinished && !runs }),
@@ -47,13 +46,18 @@ export function correctRecord<Row extends StoredRecord>(record: Row, changes: Co
 }
 
 /** Books the record to another branch or to none, and measures its readings against that. */
-export function moveRecord<Row extends StoredRecord>(record: Row, branch: PunchBranch | undefined): Row {
+export function moveRecord<Row extends StoredRecord>(
+  record: Row,
+  branch: PunchBranch | undefined,
+  timeZone: string,
+): Row {
   const [inFix, outFix] = [fixAt(record, 'in'), fixAt(record, 'out')];
   const outside = [inFix, outFix].some((fix) => fix && flagsOfFix(branch, fix).includes('outside'));
   return {
     ...record,
     branchId: branch?.id ?? null,
     branchName: branch?.name ?? null,
+    timeZone,
     shiftStart: branch?.shiftStart ?? null,
     inDistanceM: branch && inFix ? distanceM(branch, inFix) : null,
     outDistanceM: branch && outFix ? distanceM(branch, outFix) : null,

@@ -38,15 +38,20 @@ function mayBeAt(branch: PunchBranch, fix: Fix): boolean {
   return isLowAccuracy(accuracyM) && distanceM(branch, fix) <= branch.radiusM + WORST_MISS * (accuracyM ?? 0);
 }
 
-/** One of the person's own that holds them, else one that they are covering at, else the nearest of their own. */
+/**
+ * One of the person's own that holds them, else one that they are covering at, else the nearest of their own.
+ * The branch of their shift counts as the first of their own.
+ */
 export function chooseBranch(
   branches: readonly PunchBranch[],
   ownIds: readonly string[],
   fix: Fix,
+  dueId?: string | null,
 ): PunchBranch | undefined {
-  const own = branches.filter(({ id }) => ownIds.includes(id));
+  const own = branches.filter(({ id }) => id === dueId || ownIds.includes(id));
   const holds = (branch: PunchBranch): boolean => isInside(branch, fix);
   const choices = [
+    own.filter((branch) => branch.id === dueId && holds(branch) && !isLowAccuracy(fix.accuracyM)),
     own.filter(holds),
     own.filter((branch) => mayBeAt(branch, fix)),
     branches.filter(holds),

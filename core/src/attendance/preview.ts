@@ -3,6 +3,7 @@ import { plusMs, type Instant } from '../zone.ts';
 import { mayStartBreak, pressBreak } from './breaks.ts';
 import { awaitsCheckOut, findJoined, isOtherRecord, joinCheckIn } from './joining.ts';
 import { judgeLateness } from './late.ts';
+import type { Rota } from './placing.ts';
 import { checkInRecord, checkOutRecord, takesCheckOut } from './punches.ts';
 import type { AttendanceRecord, BreakPress, Punch, PunchBranch } from './schemas.ts';
 import { asOf } from './standing.ts';
@@ -26,6 +27,7 @@ export interface LocalBreak {
 interface Surroundings {
   membership: Membership;
   branches: readonly PunchBranch[];
+  rota?: Rota;
   /** By the server's clock. */
   now: Instant;
   /** How far the server's clock is ahead of the phone's, by which the punches are dated. */
@@ -36,7 +38,7 @@ interface Surroundings {
 export function previewPunches(
   records: readonly AttendanceRecord[],
   punches: readonly (LocalPunch | LocalBreak)[],
-  { membership, branches, now, skewMs = 0 }: Surroundings,
+  { membership, branches, rota, now, skewMs = 0 }: Surroundings,
 ): AttendanceRecord[] {
   const byId = new Map(records.map((record) => [record.id, record]));
   const branchOf = ({ branchId }: AttendanceRecord): PunchBranch | undefined =>
@@ -53,7 +55,7 @@ export function previewPunches(
     const joined = findJoined(liveRecords(), at, now);
     return joined && !(out && isOtherRecord(joined, madeAt(out.punch)))
       ? joinCheckIn(joined, branchOf(joined), punch, at)
-      : judgeLateness(checkInRecord(recordId, membership, branches, punch, at), liveRecords());
+      : judgeLateness(checkInRecord(recordId, membership, branches, punch, at, rota), liveRecords());
   }
 
   /** A check-in's own record may have joined another, or been voided and replaced. */

@@ -1,7 +1,10 @@
 import type { Membership } from '../accounts/schemas.ts';
+import { zoneOf } from '../branches/zone.ts';
 import { dayIn, type Instant } from '../zone.ts';
 import { endBreak } from './breaks.ts';
 import { chooseBranch, distanceM, flagsOfFix } from './geofence.ts';
+import { judgeLength } from './longShift.ts';
+import { NO_ROTA, placeRecord, shiftAt, type Rota } from './placing.ts';
 import { timeOfCheckOut, timeOfPunch, type PunchTime } from './punchTime.ts';
 import type { AttendanceRecord, Punch, PunchBranch, StoredRecord, Warning } from './schemas.ts';
 import {
@@ -20,6 +23,7 @@ export function blankRecord(
   branch: PunchBranch | undefined,
   inAt: Instant,
 ): AttendanceRecord {
+  const timeZone = zoneOf(branch, organisation);
   return {
     id,
     orgId: organisation.id,
@@ -27,8 +31,13 @@ export function blankRecord(
     displayName: member.displayName,
     branchId: branch?.id ?? null,
     branchName: branch?.name ?? null,
-    day: dayIn(inAt, organisation.timeZone),
-    timeZone: organisation.timeZone,
+    day: dayIn(inAt, timeZone),
+    timeZone,
+    shiftId: null,
+    dueAt: null,
+    dueUntil: null,
+    unscheduled: false,
+    excused: false,
     shiftStart: branch?.shiftStart ?? null,
     lateGraceMin: organisation.lateGraceMin,
     inAt,
@@ -78,12 +87,13 @@ export function checkInRecord(
   branches: readonly PunchBranch[],
   punch: Punch,
   now: Instant,
+  rota: Rota = NO_ROTA,
 ): AttendanceRecord {
   const time = timeOfPunch(punch, now);
-  const branch = chooseBranch(branches, membership.member.branchIds, punch);
+  const branch = chooseBranch(branches, membership.member.branchIds, punch, shiftAt(rota, time.at)?.branchId);
   const marks = checkInMarks(branch, punch, time);
   return {
-    ...blankRecord(id, membership, branch, time.at),
+    ...placeRecord(blankRecord(id, membership, branch, time.at), rota),
     ...inReading(branch, punch, time),
     ...marks,
     needsReview: raisesDoubt(marks),
@@ -123,7 +133,7 @@ export function checkOutRecord<Row extends StoredRecord>(
   const kept = { flags: withFlags(record.flags, { no_checkout: false }), warnings: record.warnings };
   // The only doubt that a check-out answers is the lack of one.
   const isSettled = record.flags.includes('no_checkout') && !raisesDoubt(kept);
-  return {
+  return judgeLength({
     ...record,
     status: 'closed',
     flags: withFlags([...kept.flags, ...earned.flags], {}),
@@ -136,5 +146,5 @@ export function checkOutRecord<Row extends StoredRecord>(
     outAccuracyM: punch.accuracyM ?? null,
     outDistanceM: branch ? distanceM(branch, punch) : null,
     outPhoneAt: isBackwards ? punch.at : time.phoneAt,
-  };
+  });
 }

@@ -29,7 +29,8 @@ export function isLeftToReview(before: StoredRecord, after: StoredRecord, wasSee
   if (after.voided) return false;
   if (before.voided) return before.needsReview || raisesDoubt(after);
   const gained = after.flags.filter((flag) => !before.flags.includes(flag));
-  if (raisesDoubt({ flags: gained, warnings: [] })) return true;
+  const warnings = after.warnings.filter((warning) => !before.warnings.includes(warning));
+  if (raisesDoubt({ flags: gained, warnings })) return true;
   const isChanged = (['inAt', 'outAt', 'branchId'] as const).some((name) => before[name] !== after[name]);
   const isSettled = wasSeen && isChanged && !after.flags.includes('no_checkout');
   return before.needsReview && !isSettled;

@@ -1,5 +1,6 @@
 import { pageOf } from '../fields.ts';
 import { route } from '../route.ts';
+import { logLine, logQuery } from './log.ts';
 import {
   acceptance,
   attendanceRecord,
@@ -15,6 +16,7 @@ import {
 } from './schemas.ts';
 
 const shared = { module: 'attendance', events: ['attendance.changed'] } as const;
+const dayEvents = ['attendance.changed', 'leave.changed', 'schedule.changed'] as const;
 
 /** A change to a record changes its drafted hours too. */
 const changesHours = { ...shared, events: ['attendance.changed', 'time.changed'] } as const;
@@ -65,11 +67,22 @@ export const attendanceRoutes = {
     id: 'readDaySummary',
     method: 'GET',
     path: '/orgs/:org/attendance/summary',
-    summary: 'Count one day’s records, and name the workers who have none',
+    summary: 'Count one day’s records, and name those who were due and have none',
     role: 'manager',
-    events: ['attendance.changed', 'leave.changed'],
+    events: dayEvents,
     query: dayQuery,
     response: daySummary,
+  }),
+  log: route({
+    ...shared,
+    id: 'readDayLog',
+    method: 'GET',
+    path: '/orgs/:org/attendance/log',
+    summary: 'List one day’s records and shifts, branch by branch',
+    role: 'manager',
+    events: dayEvents,
+    query: logQuery,
+    response: pageOf(logLine),
   }),
   read: route({
     ...shared,

@@ -8,7 +8,14 @@ import { attendanceMessages } from './messages.ts';
 export const flagNames = ['outside', 'low_accuracy', 'no_checkout', 'late', 'edited'] as const;
 export type Flag = (typeof flagNames)[number];
 
-export const warningNames = ['clock_skew', 'mock_location', 'synced_late', 'overlap', 'restored'] as const;
+export const warningNames = [
+  'clock_skew',
+  'mock_location',
+  'synced_late',
+  'overlap',
+  'restored',
+  'long_shift',
+] as const;
 export type Warning = (typeof warningNames)[number];
 
 const measure = z.number().nullable();
@@ -28,8 +35,28 @@ export const attendanceRecord = z.object({
   displayName: z.string(),
   branchId: id.nullable(),
   branchName: z.string().nullable(),
-  day: z.iso.date().describe('The check-in’s date in `timeZone`'),
-  timeZone: z.string().describe('The organisation’s zone when the record was made'),
+  day: z.iso
+    .date()
+    .describe('The first date of its shift, or the date of the start that it was for, or its own'),
+  timeZone: z.string().describe('Its branch’s zone when the record was made'),
+  // The defaults let a phone open the records that it stored under an earlier release.
+  shiftId: id.nullable().default(null).describe('The published shift that it belongs to'),
+  dueAt: recordedAt
+    .nullable()
+    .default(null)
+    .describe('That shift’s start, or its middle with the first half off'),
+  dueUntil: recordedAt
+    .nullable()
+    .default(null)
+    .describe('That shift’s end, or the end of those that follow it back to back'),
+  unscheduled: z
+    .boolean()
+    .default(false)
+    .describe('A scheduled person’s check-in with no shift. It is never late'),
+  excused: z
+    .boolean()
+    .default(false)
+    .describe('Never late: the person had leave, or got the shift after checking in'),
   shiftStart: z.string().nullable().describe('The branch’s shift start when the record was made'),
   lateGraceMin: z.int(),
   inAt: recordedAt,
@@ -182,7 +209,17 @@ export const daySummary = z.object({
   open: z.int().describe('Still checked in, from this day or the night before'),
   late: z.int(),
   flagged: z.int(),
-  absentCount: z.int().describe('Workers with no record and no approved full day of leave'),
-  absent: z.array(z.object({ id, displayName: z.string() })),
+  absentCount: z
+    .int()
+    .describe('People who were due by now, with no check-in received and no approved leave'),
+  absent: z.array(
+    z.object({
+      id,
+      displayName: z.string(),
+      branchId: id.nullable().describe('Where they were due'),
+      dueAt: instant.nullable(),
+      timeZone: z.string(),
+    }),
+  ),
 });
 export type DaySummary = z.output<typeof daySummary>;

@@ -1,7 +1,7 @@
-import { daysBetween, eachDay, firstOfMonth, mondayOf, type Day } from '../days.ts';
+import { WORKED, type Marks } from '../calendar/workingDays.ts';
+import { daysBetween, eachDay, firstOfMonth, plusDays, type Day } from '../days.ts';
 import type { DayRange } from '../fields.ts';
-import type { LeaveSpan } from '../leave/schemas.ts';
-import { WORKED, workingDaysOf, type WorkCalendar, type WorkingDays } from '../calendar/workingDays.ts';
+import { weekStartOf, type WeekRules } from '../orgs/weeks.ts';
 import type { Role } from '../people/schemas.ts';
 import type { AttendanceReport } from './schemas.ts';
 
@@ -18,9 +18,10 @@ export interface RoleChange {
 
 export interface WorkerDays {
   memberId: string;
-  /** From joining to deactivation, both days included. They may overlap. */
-  employments: readonly { fromDay: Day; toDay: Day | null }[];
-  onLeave: readonly LeaveSpan[];
+  /** The dates of the range on which they are due. */
+  due: Marks;
+  /** A shift is expected of anybody, and a work week of workers alone. */
+  isScheduled: (day: Day) => boolean;
   isWorkerNow: boolean;
   /** Earliest first. */
   roleChanges: readonly RoleChange[];
@@ -33,37 +34,49 @@ interface Counts {
 
 /** Counts days attended and days expected, for each worker and for each period of the range. */
 export class AttendanceTally {
-  private readonly workingDays: WorkingDays;
+  private readonly weeks: WeekRules;
   private readonly from: Day;
-  private readonly today: Day;
+  private readonly lastDue: Day;
   private readonly days: Day[];
   private readonly places = new Map<Day, number>();
   private readonly marksOf = new Map<string, Int8Array>();
-  private readonly dueDaysOfWeek = new Map<string, Int8Array>();
 
-  constructor({ from, to }: DayRange, today: Day, calendar: WorkCalendar) {
-    this.workingDays = workingDaysOf(calendar, { startDate: from, endDate: to });
+  /** Nobody is expected after `lastDue`. */
+  constructor({ from, to }: DayRange, lastDue: Day, weeks: WeekRules) {
+    this.weeks = weeks;
     this.from = from;
-    this.today = today;
+    this.lastDue = lastDue;
     this.days = eachDay(from, to);
   }
 
-  expect({ memberId, employments, onLeave, isWorkerNow, roleChanges }: WorkerDays): void {
+  expect({ memberId, due, isScheduled, isWorkerNow, roleChanges }: WorkerDays): void {
     const marks = new Int8Array(this.days.length);
-    const dueDays = this.dueDays(memberId);
-    for (const { fromDay, toDay } of employments) {
-      const [start, end] = this.placesOf(fromDay, toDay ?? this.today);
-      marks.set(dueDays.subarray(start, end), start);
-    }
-    for (const { startDate, endDate } of onLeave) marks.fill(OFF, ...this.placesOf(startDate, endDate));
+    const dueUntil = this.placeWithin(plusDays(this.lastDue, 1));
+    for (let place = 0; place < dueUntil; place += 1) if (due[place] === WORKED) marks[place] = ABSENT;
+    const leaveOut = (since: number, until: number): void =>
+      this.days.slice(since, until).forEach((day, index) => {
+        if (!isScheduled(day)) marks[since + index] = NO_WORKER;
+      });
     let since = 0;
     for (const { day, formerRole } of roleChanges) {
-      const [until] = this.placesOf(day, day);
-      if (formerRole !== 'worker') marks.fill(NO_WORKER, since, until);
+      const until = this.placeWithin(day);
+      if (formerRole !== 'worker') leaveOut(since, until);
       since = until;
     }
-    if (!isWorkerNow) marks.fill(NO_WORKER, since);
+    if (!isWorkerNow) leaveOut(since, marks.length);
     this.marksOf.set(memberId, marks);
+  }
+
+  /** Takes days with no attendance off the expected ones, such as those of leave. */
+  excuse(isExcused: (memberId: string, day: Day) => boolean): void {
+    for (const [memberId, marks] of this.marksOf) {
+      for (let place = marks.indexOf(ABSENT); place >= 0; place = marks.indexOf(ABSENT, place + 1))
+        if (isExcused(memberId, this.days[place] as Day)) marks[place] = OFF;
+    }
+  }
+
+  isAbsent(memberId: string, day: Day): boolean {
+    return this.marksOf.get(memberId)?.[this.placeOf(day)] === ABSENT;
   }
 
   /** Only those given to `expect` count, once each. A day on which they were not due adds to both sides. */
@@ -103,10 +116,9 @@ export class AttendanceTally {
     }
   }
 
-  /** Where these days start and stop within the range, as `slice` takes it. */
-  private placesOf(first: Day, last: Day): [number, number] {
-    const within = (place: number): number => Math.min(this.days.length, Math.max(0, place));
-    return [within(this.placeOf(first)), within(this.placeOf(last) + 1)];
+  /** As `slice` takes it. */
+  private placeWithin(day: Day): number {
+    return Math.min(this.days.length, Math.max(0, this.placeOf(day)));
   }
 
   private placeOf(day: Day): number {
@@ -115,20 +127,15 @@ export class AttendanceTally {
     return place;
   }
 
-  private dueDays(memberId: string): Int8Array {
-    const week = this.workingDays(memberId, { startDate: this.from, endDate: this.days.at(-1) ?? this.from });
-    const marks =
-      this.dueDaysOfWeek.get(week) ??
-      Int8Array.from(this.days, (day, place) => (day <= this.today && week[place] === WORKED ? ABSENT : OFF));
-    this.dueDaysOfWeek.set(week, marks);
-    return marks;
-  }
-
   /** Days must come in order. A longer range is charted by week, and then by month. */
   private periodOf(day: Day, periods: AttendanceReport['byPeriod']): Counts {
     const { length } = this.days;
     const start =
-      length <= MOST_DAYS_BY_DAY ? day : length <= MOST_DAYS_BY_WEEK ? mondayOf(day) : firstOfMonth(day);
+      length <= MOST_DAYS_BY_DAY
+        ? day
+        : length <= MOST_DAYS_BY_WEEK
+          ? weekStartOf(this.weeks, day)
+          : firstOfMonth(day);
     const latest = periods.at(-1);
     if (latest && start !== day) return Object.assign(latest, { to: day });
     const period = { from: day, to: day, attended: 0, expected: 0 };

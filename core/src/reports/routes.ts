@@ -10,7 +10,7 @@ export const reportRoutes = {
     path: '/orgs/:org/reports',
     summary: 'Read the figures of each module that is on',
     role: 'manager',
-    events: ['task.updated', 'attendance.changed', 'time.changed', 'leave.changed'],
+    events: ['task.updated', 'attendance.changed', 'schedule.changed', 'time.changed', 'leave.changed'],
     query: reportQuery,
     response: report,
   }),

@@ -26,12 +26,33 @@ const taskReport = taskCounts.extend({
 export type TaskReport = z.output<typeof taskReport>;
 
 const days = z.object({ attended: z.int(), expected: z.int() });
-const attendanceCounts = days.extend({ lateArrivals: z.int(), missingCheckOuts: z.int() });
+const attendanceCounts = days.extend({
+  lateArrivals: z.int(),
+  missingCheckOuts: z.int(),
+  noShows: z.int().describe('Shifts that ended with no check-in received and no approved leave'),
+  leftEarly: z.int().describe('Shifts whose last check-out came before the end by more than the grace'),
+});
+
+const plannedAndWorked = z.object({
+  plannedMinutes: z.int().describe('Of the shifts that were worked or missed, less unpaid breaks and leave'),
+  workedMinutes: z
+    .int()
+    .describe('Of scheduled people’s finished records, less the breaks that they pressed'),
+});
 
 const attendanceReport = attendanceCounts.extend({
   attendanceRate: rate,
   byPeriod: z.array(days.extend({ from: day, to: day })),
   byMember: z.array(person.extend(attendanceCounts.shape)),
+  /** Empty with no schedule. */
+  byBranch: z.array(
+    plannedAndWorked.extend({
+      branchId: id.nullable(),
+      name: z.string().nullable(),
+      noShows: z.int(),
+      leftEarly: z.int(),
+    }),
+  ),
 });
 export type AttendanceReport = z.output<typeof attendanceReport>;
 

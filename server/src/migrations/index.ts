@@ -22,6 +22,7 @@ import indexes from './020-indexes.ts';
 import shifts from './021-shifts.ts';
 import branchZones from './022-branch-zones.ts';
 import datedCalendar from './023-dated-calendar.ts';
+import recordShifts from './024-record-shifts.ts';
 import drafts from './027-drafts.ts';
 import attendanceRequests from './028-attendance-requests.ts';
 import pay from './029-pay.ts';
@@ -56,6 +57,7 @@ export const migrations: Migrations = {
   '021-shifts': shifts,
   '022-branch-zones': branchZones,
   '023-dated-calendar': datedCalendar,
+  '024-record-shifts': recordShifts,
   '027-drafts': drafts,
   '028-attendance-requests': attendanceRequests,
   '029-pay': pay,

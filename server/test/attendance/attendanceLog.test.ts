@@ -82,7 +82,15 @@ test('the log pages newest first, filters, counts, and names who is missing', as
     late: 1,
     flagged: 2,
     absentCount: 1,
-    absent: [{ id: absent.id, displayName: 'Ana' }],
+    absent: [
+      {
+        id: absent.id,
+        displayName: 'Ana',
+        branchId: branch.id,
+        dueAt: '2026-06-08T09:00:00.000Z',
+        timeZone: 'UTC',
+      },
+    ],
   });
   assert.equal((await manager.get('attendance/summary?day=2026-06-07')).absentCount, 0);
   await assert.rejects(worker.get(SUMMARY), { code: 'forbidden' });

@@ -9,7 +9,7 @@ import { dayIn, plusMs } from '@gig/core/zone';
 import * as fc from 'fast-check';
 import { readAttendanceHome } from '../../src/modules/attendance/home.ts';
 import { listRecords } from '../../src/modules/attendance/queries.ts';
-import { attendanceReport } from '../../src/modules/attendance/report.ts';
+import { attendanceReport } from '../../src/modules/attendance/report/section.ts';
 import { insertRecord } from '../../src/modules/attendance/rows.ts';
 import { summariseDay } from '../../src/modules/attendance/summary.ts';
 import { serverForFile } from '../support/suite.ts';

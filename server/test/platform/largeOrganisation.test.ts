@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { MAX_COUNTED } from '@gig/core/fields';
 import { sql } from 'kysely';
-import { memberLists } from '../../src/modules/attendance/memberLists.ts';
+import { memberLists } from '../../src/modules/attendance/report/memberLists.ts';
 import { checkIn, checkOut, staffedSite } from '../support/attendance.ts';
 import { serverForFile } from '../support/suite.ts';
 import { at, log, MONDAY, NOW } from '../support/time.ts';

@@ -28,3 +28,17 @@ export function checkIn(server, person, fields) {
 export function checkOut(server, person, record, fields) {
   return person.post(`attendance/${record.id}/check-out`, punchBody(server, fields));
 }
+
+/** Checks in at one moment and out at another, and leaves the clock there. `fields` go with both punches. */
+export async function work(server, person, inAt, outAt, fields) {
+  server.setClock(inAt);
+  const record = await checkIn(server, person, fields);
+  if (!outAt) return record;
+  server.setClock(outAt);
+  return checkOut(server, person, record, fields);
+}
+
+export async function grantLeave(person, approver, startDate, endDate = startDate, fields = {}) {
+  const { id } = await person.post('leave-requests', { type: 'annual', startDate, endDate, ...fields });
+  return approver.patch(`leave-requests/${id}`, { status: 'approved' });
+}

@@ -8,8 +8,9 @@ import { Column } from '../../components/layout';
 import { guardPress, useTapGuard } from '../../components/tapGuard';
 import { Text } from '../../components/Text';
 import { formatDay, joinFacts } from '../../locales/format';
+import { nameOtherZone } from '../../locales/zones';
 import { go } from '../../navigation/go';
-import { useToday } from '../../services/clock';
+import { useToday, useZone } from '../../services/clock';
 import { useUnsentWrites } from '../../services/queue/writes';
 import { space } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
@@ -20,7 +21,7 @@ import { useBranchName } from './useBranchName';
 interface Props {
   record: AttendanceRecord;
   /** What tells the rows of this list apart. */
-  by: 'day' | 'person' | 'personAndDay';
+  by: 'day' | 'personAndDay';
 }
 
 export function RecordRow({ record, by }: Props): ReactElement {
@@ -29,7 +30,11 @@ export function RecordRow({ record, by }: Props): ReactElement {
   const day = formatDay(record.day, isThisYear ? 'short' : 'withYear');
   const title = by === 'day' ? day : record.displayName;
   const times = formatTimes(record);
-  const place = joinFacts(by === 'personAndDay' && day, useBranchName(record));
+  const place = joinFacts(
+    by === 'personAndDay' && day,
+    useBranchName(record),
+    nameOtherZone(record.timeZone, useZone()),
+  );
   const facts = joinFacts(times, place);
   const tint = tintOf(record);
   const label = [title, facts, ...chipsOf(record).map((chip) => chip.label)].join(', ');

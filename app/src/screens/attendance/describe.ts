@@ -41,8 +41,9 @@ export interface Mark {
   meaning: string;
 }
 
-export function marksOf({ flags, warnings, shiftStart, lateGraceMin }: AttendanceRecord): Mark[] {
-  const shift = { start: shiftStart ?? '', grace: lateGraceMin };
+export function marksOf(record: AttendanceRecord): Mark[] {
+  const { flags, warnings, dueAt, shiftStart, timeZone } = record;
+  const shift = { start: dueAt ? timeIn(dueAt, timeZone) : (shiftStart ?? ''), grace: record.lateGraceMin };
   return [
     ...flags.map((flag) => ({
       label: t(`attendance.flags.${flag}`),
@@ -60,9 +61,11 @@ export function marksOf({ flags, warnings, shiftStart, lateGraceMin }: Attendanc
 /** A punch that is still on the phone has been checked by nobody. */
 export function chipsOf(record: AttendanceRecord, isUnsent = false): Omit<Mark, 'meaning'>[] {
   if (record.voided) return [{ label: t('attendance.voided'), tone: 'neutral' }];
-  return isVerified(record) && !isUnsent
-    ? [{ label: t('attendance.verified'), tone: 'success' }]
-    : marksOf(record);
+  const chips: Omit<Mark, 'meaning'>[] =
+    isVerified(record) && !isUnsent
+      ? [{ label: t('attendance.verified'), tone: 'success' }]
+      : marksOf(record);
+  return record.unscheduled ? [...chips, { label: t('attendance.unscheduled'), tone: 'neutral' }] : chips;
 }
 
 /** A flagged record is washed in the tone of its gravest mark. */

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Grid, GridCell } from '../../components/KeyFigure';
@@ -14,10 +14,19 @@ interface Props extends PropsWithChildren {
   chartTitle: string;
   chart: ReactElement;
   table: Omit<TableProps, 'label'>;
+  below?: ReactNode;
 }
 
 /** Its children are `KeyFigure`s. */
-export function ReportSection({ title, method, chartTitle, chart, table, children }: Props): ReactElement {
+export function ReportSection({
+  title,
+  method,
+  chartTitle,
+  chart,
+  table,
+  below,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const across = useLayout().isDesktop ? 2 : 1;
   const isEmpty = table.rows.length === 0;
@@ -40,6 +49,7 @@ export function ReportSection({ title, method, chartTitle, chart, table, childre
           </GridCell>
         </Grid>
       )}
+      {below}
     </Section>
   );
 }

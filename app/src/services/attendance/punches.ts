@@ -55,12 +55,13 @@ function usePreview(
   records: AttendanceRecord[],
   unseen: readonly QueuedWrite[],
   clock: ServerClock,
-  branches: PunchBranch[] = [],
+  home: Home | undefined,
 ): AttendanceRecord[] {
   return previewPunches(records, unseen.flatMap(toLocalPunches), {
     ...clock,
     membership: useMembership(),
-    branches,
+    branches: home?.attendance?.sites ?? [],
+    rota: home?.attendance?.rota,
   });
 }
 
@@ -84,7 +85,7 @@ export function useOwnAttendance(): OwnAttendance {
   const { data, unseen } = home;
   const clock = useServerClock(home);
   const { recent = [], sites: branches = [] } = data?.attendance ?? {};
-  const records = usePreview(recent, unseen, clock, branches).filter(({ voided }) => !voided);
+  const records = usePreview(recent, unseen, clock, data).filter(({ voided }) => !voided);
   const open = records.find(({ status }) => status === 'open');
   const ownBranches = branches.filter(({ id }) => member.branchIds.includes(id));
   const isCounted = (day: Day): boolean => recent.some((record) => record.day === day && !record.voided);
@@ -106,9 +107,8 @@ export function useOwnHistory(): LoadableList<AttendanceRecord> {
     { query: { ...range, memberId: member.id, voided: 'include' } },
     { offline: true },
   );
-  const { recent, sites: branches } = home.data?.attendance ?? {};
-  const known = list.data ?? recent;
-  const records = usePreview(known ?? [], list.data ? list.unseen : home.unseen, clock, branches);
+  const known = list.data ?? home.data?.attendance?.recent;
+  const records = usePreview(known ?? [], list.data ? list.unseen : home.unseen, clock, home.data);
   return { ...list, data: known || records.length > 0 ? records : undefined };
 }
 

@@ -1,3 +1,4 @@
+import type { LogLine, LogQuery } from '@gig/core/attendance/log';
 import { attendanceRoutes } from '@gig/core/attendance/routes';
 import { REVIEW_RANGE, sightOf } from '@gig/core/attendance/review';
 import type {
@@ -20,14 +21,12 @@ export function useAttendanceRecords(filter: RecordFilter): Loadable<AttendanceR
 }
 
 /** A page at a time, void records included. */
-export function useAttendanceLog(
-  filter: RecordFilter & Pick<RecordQuery, 'only'>,
-): LoadableList<AttendanceRecord> {
-  return useApiList(attendanceRoutes.list, { query: { ...filter, voided: 'include' } });
+export function useDayLog(query: Pick<LogQuery, 'day' | 'branchId' | 'only'>): LoadableList<LogLine> {
+  return useApiList(attendanceRoutes.log, { query });
 }
 
 export function useRecordsToReview(): LoadableList<AttendanceRecord> {
-  return useAttendanceLog({ ...REVIEW_RANGE, only: 'review' });
+  return useApiList(attendanceRoutes.list, { query: { ...REVIEW_RANGE, only: 'review' } });
 }
 
 export function useDaySummary(query: DayQuery): Loadable<DaySummary> {

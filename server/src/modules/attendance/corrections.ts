@@ -1,5 +1,7 @@
 import { randomUUIDv7 } from 'node:crypto';
 import { correctRecord, moveRecord } from '@gig/core/attendance/corrections';
+import { judgeLength } from '@gig/core/attendance/longShift';
+import { placeRecord } from '@gig/core/attendance/placing';
 import { blankRecord } from '@gig/core/attendance/punches';
 import { changedUnseen, isAsSeen, isLeftToReview, sightOf } from '@gig/core/attendance/review';
 import type {
@@ -11,6 +13,7 @@ import type {
 } from '@gig/core/attendance/schemas';
 import { attendanceServerMessages } from '@gig/core/attendance/serverMessages';
 import { asOf, closeUnfinished } from '@gig/core/attendance/standing';
+import { zoneOf } from '@gig/core/branches/zone';
 import { mergeEdit, type Values } from '@gig/core/edits';
 import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import type { Member } from '@gig/core/people/schemas';
@@ -24,6 +27,7 @@ import { appendEvent, countEvents, type NewEvent } from './history.ts';
 import { overlapsAnother, rejudgeAfter, withLateness } from './neighbours.ts';
 import { findPunchBranch } from './punchBranches.ts';
 import { readStoredRecord } from './queries.ts';
+import { readRotaAt } from './rota.ts';
 import { announceRecord, insertRecord, updateRecord } from './rows.ts';
 
 async function readCorrectablePerson(
@@ -82,7 +86,21 @@ async function withBranch(
   if (!writing.caller.organisation.modules.branches)
     throw invalidField('branchId', attendanceServerMessages.branchesOff);
   if (branchId) await requireOpenBranches(writing.db, record.orgId, [branchId], 'branchId');
-  return moveRecord(record, await findPunchBranch(writing, branchId));
+  const branch = await findPunchBranch(writing, branchId);
+  return moveRecord(record, branch, zoneOf(branch, writing.caller.organisation));
+}
+
+/** A record keeps its day and its shift unless its check-in or its branch changes. */
+async function withShift(
+  writing: Writing,
+  before: StoredRecord,
+  record: AttendanceRecord,
+): Promise<AttendanceRecord> {
+  const isMoved = record.inAt !== before.inAt || record.branchId !== before.branchId;
+  if (!isMoved) return record.outAt === before.outAt ? record : judgeLength(record);
+  const placed = placeRecord(record, await readRotaAt(writing, record.memberId, record.inAt));
+  const staysExcused = before.excused && !!placed.shiftId && placed.shiftId === before.shiftId;
+  return judgeLength(staysExcused ? { ...placed, excused: true } : placed);
 }
 
 /** A shift runs again unless the person has left, has checked out of it, or has begun another since. */
@@ -113,6 +131,7 @@ export async function correct(
   const changes = mergeEdit(before, sent);
 
   let record = await withBranch(writing, correctRecord(before, changes, now), changes.branchId);
+  record = await withShift(writing, before, record);
   // Stored first, so that it is not itself taken for the person's other open record.
   await updateRecord(db, found, before);
   if (record.status === 'open' && before.status === 'closed' && !(await mayResume(writing, person, record)))
@@ -146,7 +165,8 @@ export async function addMissed(
     await findPunchBranch(writing, branchId),
     inAt,
   );
-  const typed = correctRecord(blank, { inAt, outAt: outAt ?? undefined, reason }, now);
+  const placed = placeRecord(blank, await readRotaAt(writing, memberId, inAt));
+  const typed = judgeLength(correctRecord(placed, { inAt, outAt: outAt ?? undefined, reason }, now));
   const record = await withLateness(db, { ...typed, needsReview: isLeftToReview(blank, typed, true) });
   if (record.status === 'open') {
     if (member.status !== 'active') throw invalidField('outAt', attendanceServerMessages.personHasLeft);

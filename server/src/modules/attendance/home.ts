@@ -2,15 +2,19 @@ import type { AttendanceHome } from '@gig/core/attendance/home';
 import { REVIEW_RANGE } from '@gig/core/attendance/review';
 import type { AttendanceRecord } from '@gig/core/attendance/schemas';
 import { weekStartOf } from '@gig/core/orgs/weeks';
+import { plusDays } from '@gig/core/days';
 import { hasRole } from '@gig/core/permissions';
 import { dayIn, startOfDay } from '@gig/core/zone';
 import { countForBadge, countOf } from '../../platform/db/counting.ts';
 import type { Reading } from '../../platform/http/context.ts';
 import { listPunchBranches } from './punchBranches.ts';
 import { ofKind, recordsOf, stillOpen, visibleRecords, withNames, type Records } from './queries.ts';
+import { readRota } from './rota.ts';
 import { fromRow } from './rows.ts';
 
 const OWN_RECORDS = 3;
+/** How far ahead a phone with no signal can tell which shift a check-in is for. */
+const DAYS_OFFLINE = 7;
 const PEOPLE_NAMED = 5;
 /** Past this, a check-in at somebody else's branch gets its branch only once the server has it. */
 const MAX_BRANCHES = 100;
@@ -58,11 +62,16 @@ async function readTeam(reading: Reading): Promise<AttendanceHome['team']> {
 }
 
 export async function readAttendanceHome(reading: Reading): Promise<AttendanceHome> {
-  const [recent, sites, daysThisWeek, team] = await Promise.all([
+  const today = dayIn(reading.now, reading.caller.organisation.timeZone);
+  const [recent, sites, rota, daysThisWeek, team] = await Promise.all([
     readOwn(reading),
     listPunchBranches(reading, MAX_BRANCHES),
+    readRota(reading, reading.caller.member.id, {
+      from: plusDays(today, -1),
+      to: plusDays(today, DAYS_OFFLINE),
+    }),
     countDaysThisWeek(reading),
     hasRole(reading.caller, 'manager') ? readTeam(reading) : undefined,
   ]);
-  return { recent, sites, daysThisWeek, now: reading.now, team };
+  return { recent, sites, rota, daysThisWeek, now: reading.now, team };
 }

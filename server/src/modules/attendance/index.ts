@@ -4,7 +4,8 @@ import { readAttendanceHome } from './home.ts';
 import { recordSubject } from './noticeSubject.ts';
 import { openRecord } from './openWork.ts';
 import { attendancePersonalData } from './personalData.ts';
-import { attendanceReport } from './report.ts';
+import { placeRecordsAgain } from './placeAgain.ts';
+import { attendanceReport } from './report/section.ts';
 import { serveAttendance, longReads } from './routes.ts';
 
 /** Check-ins and check-outs, and their corrections. */
@@ -18,6 +19,7 @@ export const attendanceModule: Module = {
   report: attendanceReport,
   noticeSubject: recordSubject,
   openWork: openRecord,
+  afterDueChange: placeRecordsAgain,
   personalData: attendancePersonalData,
 };
 
@@ -27,3 +29,4 @@ export { findPunchBranch } from './punchBranches.ts';
 export { listCheckedIn, listRecords, readStoredRecord, recordsOf, withNames } from './queries.ts';
 export { sendOpenRecordsToReview } from './restored.ts';
 export { fromRow } from './rows.ts';
+export { listDutyStates, withStates, type DutyState } from './states.ts';

@@ -22,7 +22,7 @@ function othersOf(db: Db, { id, memberId }: Pick<StoredRecord, 'id' | 'memberId'
 
 const selectEarlier = prepared((db, record: Pick<StoredRecord, 'id' | 'memberId' | 'inAt'>) =>
   othersOf(db, record)
-    .select(['inAt', 'outAt'])
+    .select(['inAt', 'outAt', 'shiftId', 'dueUntil'])
     .where('inAt', '<', record.inAt)
     .orderBy('inAt', 'desc')
     .limit(NEIGHBOURS),
@@ -40,7 +40,7 @@ export async function rejudgeAfter(transaction: Transaction, person: Member, at:
   const later = await recordsOf(db, person.id)
     .selectAll()
     .where('voided', '=', 0)
-    .where('shiftStart', 'is not', null)
+    .where((eb) => eb('shiftStart', 'is not', null).or('shiftId', 'is not', null))
     .where('inAt', '>', at)
     .where('inAt', '<', plusMs(at, 2 * MAX_RECORD_MS))
     .orderBy('inAt')

@@ -1,4 +1,4 @@
-import type { PunchBranch } from '@gig/core/attendance/schemas';
+import type { Fix, PunchBranch } from '@gig/core/attendance/schemas';
 import { inNameOrder } from '@gig/core/names';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { prepared } from '../../platform/db/prepared.ts';
@@ -22,12 +22,18 @@ function isBranchOf(memberId: string): Expression<SqlBool> {
 const selectAround = prepared(
   (
     db,
-    { orgId, memberId, lat, accuracyM }: { orgId: string; memberId: string; lat: number; accuracyM: number },
+    {
+      orgId,
+      memberId,
+      dueId,
+      lat,
+      accuracyM,
+    }: Record<'orgId' | 'memberId' | 'dueId', string> & Record<'lat' | 'accuracyM', number>,
   ) => {
     const isNear = sql<SqlBool>`abs(lat - ${lat}) * ${sql.lit(METRES_PER_DEGREE)} - "radiusM" <= ${accuracyM}`;
     return selectPunchBranches(db, orgId)
       .where('archived', '=', 0)
-      .where((eb) => eb.or([isNear, isBranchOf(memberId)]));
+      .where((eb) => eb.or([isNear, isBranchOf(memberId), eb('id', '=', dueId)]));
   },
 );
 
@@ -35,15 +41,21 @@ const selectOne = prepared((db, { orgId, id }: { orgId: string; id: string }) =>
   selectPunchBranches(db, orgId).where('id', '=', id),
 );
 
-/** The caller's own branches, and any other near enough in latitude for its fence to hold the reading. */
+/** The caller's own branches, that of their shift, and any other near enough in latitude for its fence to hold the reading. */
 export async function listBranchesAround(
   { db, caller }: Reading,
-  lat: number,
-  accuracyM: number,
+  { lat, accuracyM }: Fix,
+  dueId: string | null | undefined,
 ): Promise<PunchBranch[]> {
   const { member, organisation } = caller;
   if (!organisation.modules.branches) return [];
-  return selectAround(db, { orgId: organisation.id, memberId: member.id, lat, accuracyM });
+  return selectAround(db, {
+    orgId: organisation.id,
+    memberId: member.id,
+    dueId: dueId ?? '',
+    lat,
+    accuracyM: accuracyM ?? 0,
+  });
 }
 
 /** The caller's own come first. */

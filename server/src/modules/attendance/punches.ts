@@ -6,6 +6,7 @@ import {
   joinCheckIn,
   withoutReading,
 } from '@gig/core/attendance/joining';
+import { shiftAt } from '@gig/core/attendance/placing';
 import {
   asOverlapping,
   checkInRecord,
@@ -26,12 +27,15 @@ import { findKeptCheckIn, keepCheckIn, keepCheckOut } from './keptPunches.ts';
 import { listAround, mayMeetAnother, overlapsAnother, rejudgeAfter, withLateness } from './neighbours.ts';
 import { findPunchBranch, listBranchesAround } from './punchBranches.ts';
 import { findOwnRecord, readStoredRecord } from './queries.ts';
+import { readRotaAt } from './rota.ts';
 import { announceRecord, insertRecord, updateRecord } from './rows.ts';
 
 async function beginRecord(writing: Writing, id: string, punch: Punch): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;
-  const branches = await listBranchesAround(writing, punch.lat, punch.accuracyM ?? 0);
-  let record = checkInRecord(id, caller, branches, punch, now);
+  const { at } = timeOfPunch(punch, now);
+  const rota = await readRotaAt(writing, caller.member.id, at);
+  const branches = await listBranchesAround(writing, punch, shiftAt(rota, at)?.branchId);
+  let record = checkInRecord(id, caller, branches, punch, now, rota);
   const isFresh = !record.warnings.includes('synced_late');
 
   // A phone that runs a little fast sees the 16 hours end first, and must not be refused for that.

@@ -4,11 +4,16 @@ import { asJson } from '../../platform/longReads/readers.ts';
 import { storeBreak } from './breaks.ts';
 import { addMissed, correct, markReviewed } from './corrections.ts';
 import { readRecordDetail } from './history.ts';
+import { readLog } from './log.ts';
 import { checkIn, checkOut } from './punches.ts';
 import { listRecords } from './queries.ts';
 import { summariseDay } from './summary.ts';
 
-export const longReads = { records: asJson(listRecords), daySummary: asJson(summariseDay) };
+export const longReads = {
+  records: asJson(listRecords),
+  daySummary: asJson(summariseDay),
+  dayLog: asJson(readLog),
+};
 
 export function serveAttendance(api: Api): void {
   const { modules } = api.services;
@@ -28,6 +33,9 @@ export function serveAttendance(api: Api): void {
   );
   api.read(attendanceRoutes.summary, (reading, { query }) =>
     api.longReads.byCost(longReads.daySummary, reading, query),
+  );
+  api.read(attendanceRoutes.log, (reading, { query }) =>
+    api.longReads.byCost(longReads.dayLog, reading, query),
   );
   api.read(attendanceRoutes.read, (reading, { params }) => readRecordDetail(reading, params.id));
   api.write(attendanceRoutes.add, (writing, { body }) => addMissed(writing, body, modules));

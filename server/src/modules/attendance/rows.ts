@@ -11,7 +11,16 @@ import type { Transaction } from '../../platform/db/store.ts';
 import { personAndOverseers } from '../../platform/events/announcements.ts';
 import type { AttendanceRow } from './tables.ts';
 
-type EncodedColumn = 'late' | 'breakMin' | 'breaks' | 'flags' | 'warnings' | 'voided' | 'needsReview';
+type EncodedColumn =
+  | 'late'
+  | 'breakMin'
+  | 'breaks'
+  | 'flags'
+  | 'warnings'
+  | 'voided'
+  | 'needsReview'
+  | 'unscheduled'
+  | 'excused';
 type Decoded<Row> = Omit<Row, keyof AttendanceRow> & StoredRecord;
 
 export function decodeRow<Row extends AttendanceRow>(row: Row): Decoded<Row> {
@@ -25,6 +34,8 @@ export function decodeRow<Row extends AttendanceRow>(row: Row): Decoded<Row> {
     warnings: JSON.parse(row.warnings) as Warning[],
     voided: row.voided === 1,
     needsReview: row.needsReview === 1,
+    unscheduled: row.unscheduled === 1,
+    excused: row.excused === 1,
   };
 }
 
@@ -47,6 +58,8 @@ function toRow({
     late: toBit(record.flags.includes('late')),
     voided: toBit(record.voided),
     needsReview: toBit(record.needsReview),
+    unscheduled: toBit(record.unscheduled),
+    excused: toBit(record.excused),
   };
 }
 

@@ -4,41 +4,28 @@ import {
   type DaySummary,
   type RecordKind,
 } from '@gig/core/attendance/schemas';
+import { isAbsent } from '@gig/core/attendance/shiftStates';
 import { openRange } from '@gig/core/attendance/standing';
-import { inNameOrder } from '@gig/core/names';
+import { compareText, inNameOrder } from '@gig/core/names';
 import { sql, type RawBuilder } from 'kysely';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Reading } from '../../platform/http/context.ts';
-import { approvedLeave } from '../leave/index.ts';
-import { atHomeIn, visiblePerson, wasWorkerOn } from '../people/index.ts';
+import { readAudience } from './audience.ts';
 import { ofKind, openOnDays, visibleRecords } from './queries.ts';
+import { listDutyStates } from './states.ts';
 
-/** Workers who were employed that day and have no record at any branch, nor a night shift that is still open. */
+/** Each person once, with the first start that they have missed. */
 async function listAbsent(reading: Reading, { day, branchId }: DayQuery): Promise<DaySummary['absent']> {
-  const { db, caller, now } = reading;
-  const orgId = caller.organisation.id;
-  const dayBefore = openRange(day).from;
-  const attending = db.selectFrom('attendance').select('memberId').where('orgId', '=', orgId);
-  const employed = db
-    .selectFrom('memberSpells')
-    .select('memberId')
-    .where('orgId', '=', orgId)
-    .where('fromDay', '<=', day)
-    .where((eb) => eb.or([eb('toDay', 'is', null), eb('toDay', '>', day)]));
-  const onLeave = approvedLeave(reading, { from: day, to: day }).select('memberId').where('halfDay', '=', 0);
-
-  let workers = db
-    .selectFrom('members')
-    .select(['id', 'displayName'])
-    .where('orgId', '=', orgId)
-    .where(wasWorkerOn(day))
-    .where(visiblePerson(caller, 'members.id'))
-    .where('id', 'in', employed)
-    .where('id', 'not in', attending.where('day', '=', day).where('voided', '=', 0))
-    .where('id', 'not in', attending.where(openOnDays(now, { from: dayBefore, to: dayBefore })));
-  if (caller.organisation.modules.leave) workers = workers.where('id', 'not in', onLeave);
-  if (branchId) workers = workers.where(atHomeIn('members.id', branchId, day));
-  return inNameOrder(await workers.orderBy('id').execute(), ({ displayName }) => displayName);
+  const { nameOf, maySee } = await readAudience(reading, { from: day, to: day });
+  const absent = new Map<string, DaySummary['absent'][number]>();
+  for (const duty of await listDutyStates(reading, { from: day, to: day })) {
+    const { memberId: id, dueAt, timeZone } = duty;
+    const isShown = maySee(id, duty.branchId) && (!branchId || duty.branchId === branchId);
+    if (isShown && isAbsent(duty) && !absent.has(id))
+      absent.set(id, { id, displayName: nameOf(id), branchId: duty.branchId, dueAt, timeZone });
+  }
+  const byId = [...absent.values()].sort((one, other) => compareText(one.id, other.id));
+  return inNameOrder(byId, ({ displayName }) => displayName);
 }
 
 export async function summariseDay(reading: Reading, query: DayQuery): Promise<DaySummary> {

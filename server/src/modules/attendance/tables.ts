@@ -4,7 +4,7 @@ import type { Bit, JsonText } from '../../platform/db/columns.ts';
 /** A row still `open` 16 hours after its check-in counts as closed, with `no_checkout`. Read it through `fromRow`. */
 export interface AttendanceRow extends Omit<
   StoredRecord,
-  'breaks' | 'flags' | 'warnings' | 'voided' | 'needsReview'
+  'breaks' | 'flags' | 'warnings' | 'voided' | 'needsReview' | 'unscheduled' | 'excused'
 > {
   breaks: JsonText;
   flags: JsonText;
@@ -15,6 +15,8 @@ export interface AttendanceRow extends Omit<
   breakMin: number;
   voided: Bit;
   needsReview: Bit;
+  unscheduled: Bit;
+  excused: Bit;
 }
 
 interface AttendanceEventRow extends Pick<RecordEvent, 'id' | 'kind' | 'memberId' | 'at' | 'reason'> {

@@ -47,6 +47,11 @@ export const workRows = {
     anyManager,
     asking((s) => ({ day: s.shift.day, branchId: s.branch.id })),
   ),
+  'GET attendance/log': row(
+    'manager',
+    anyManager,
+    asking((s) => ({ day: s.shift.day, branchId: s.branch.id })),
+  ),
   'GET attendance/:id': row('worker', thoseConcerned, on('shift')),
   'POST attendance': row(
     'manager',

@@ -63,6 +63,7 @@ export const attendance = {
     synced_late: 'Synced late',
     overlap: 'Overlap',
     restored: 'Open at a restore',
+    long_shift: 'Long shift',
   },
   meanings: {
     outside: 'A reading was further from the branch than its radius and the GPS accuracy allow.',
@@ -72,6 +73,8 @@ export const attendance = {
     edited: 'A manager added or changed this record.',
     restored:
       'It was still open in the backup that the server was restored from. Check when it really ended.',
+    long_shift:
+      'It ran 2 hours past its shift, or over 13 hours with none. The check-out may have been forgotten.',
     clock_skew: 'The phone’s clock was more than 5 minutes off.',
     mock_location: 'The phone said that an app supplied this position.',
     synced_late:
@@ -80,6 +83,7 @@ export const attendance = {
   },
   verified: 'Verified',
   voided: 'Void',
+  unscheduled: 'Unscheduled',
   times: {
     open: 'In since {{from}}',
     unfinished: 'In at {{from}}',

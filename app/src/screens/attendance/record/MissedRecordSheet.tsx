@@ -10,7 +10,7 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { useForm } from '../../../components/form/useForm';
 import { showToast } from '../../../components/Toast';
 import { addMissedRecord } from '../../../services/attendance/records';
-import { useZone } from '../../../services/clock';
+import { useZoneOfBranch } from '../../../services/branches/branches';
 import { useMembers } from '../../../services/people/people';
 import { usePersonLabels } from '../../../services/people/personLabels';
 import { useMembership } from '../../../stores/session';
@@ -27,7 +27,7 @@ interface MissedProps {
 export function MissedRecordSheet({ day, branchId, memberId, onAdded, onClose }: MissedProps): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
-  const zone = useZone();
+  const zoneAt = useZoneOfBranch();
   const { data: members = [] } = useMembers();
   const labelOf = usePersonLabels(members);
   const people = members.filter((person) => mayDecideFor(membership, person));
@@ -47,7 +47,7 @@ export function MissedRecordSheet({ day, branchId, memberId, onAdded, onClose }:
         memberId: typed.memberId,
         branchId: typed.branchId,
         reason: typed.reason,
-        ...fromTypedTimes(typed, zone),
+        ...fromTypedTimes(typed, zoneAt(typed.branchId)),
       }),
     );
     onClose();

@@ -1,3 +1,4 @@
+import type { LogKind } from '@gig/core/attendance/log';
 import type { DaySummary } from '@gig/core/attendance/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +8,6 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { radius, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-
-export const logKinds = ['open', 'late', 'flagged'] as const;
-export type LogKind = (typeof logKinds)[number];
 
 const cards = [
   { kind: undefined, figure: 'attended', tone: 'accent' },

@@ -1,4 +1,4 @@
-import { openRange } from '@gig/core/attendance/standing';
+import { logKinds, type LogLine } from '@gig/core/attendance/log';
 import { plusDays, type Day } from '@gig/core/days';
 import { day as dayField, id as idField } from '@gig/core/fields';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
@@ -17,15 +17,18 @@ import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
 import { formatDay } from '../../../locales/format';
 import { go, useScreenParams } from '../../../navigation/go';
-import { useAttendanceLog, useDaySummary } from '../../../services/attendance/records';
-import { useToday } from '../../../services/clock';
+import { useDayLog, useDaySummary } from '../../../services/attendance/records';
+import { useNow, useToday } from '../../../services/clock';
 import { useHome } from '../../../services/home';
 import { useMembership } from '../../../stores/session';
+import { useLayout } from '../../../theme/useLayout';
 import { BranchFilter } from '../../branches';
 import { MissedRecordSheet } from '../record/MissedRecordSheet';
 import { AbsentSheet } from './AbsentSheet';
-import { DayCounts, logKinds } from './DayCounts';
-import { RecordRow } from '../RecordRow';
+import { axesOf } from './axis';
+import { BranchHeading } from './BranchHeading';
+import { DayCounts } from './DayCounts';
+import { LogRow } from './LogRow';
 
 const dayForm = z.object({ day: dayField });
 
@@ -55,23 +58,22 @@ function DaySheet({
   );
 }
 
-type OpenSheet = { name: 'day' | 'absent' } | { name: 'add'; memberId?: string };
+type OpenSheet = { name: 'day' | 'absent' } | { name: 'add'; memberId?: string; branchId?: string | null };
 
 /** The manager's log. Its children go at the top. */
 export function TeamLog({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const { isDesktop } = useLayout();
   const { modules } = useMembership().organisation;
   const [params, setParams] = useScreenParams<'attendance.main'>();
   const day = dayField.safeParse(params.day).data ?? today;
   const branchId = modules.branches ? idField.safeParse(params.branchId).data : undefined;
   const only = logKinds.find((kind) => kind === params.only);
 
-  const list = useAttendanceLog({
-    ...(only === 'open' ? openRange(day) : { from: day, to: day }),
-    branchId,
-    only,
-  });
+  const list = useDayLog({ day, branchId, only });
+  const now = useNow();
+  const axes = axesOf(list.data ?? [], now);
   const { data: summary } = useDaySummary({ day, branchId });
   const toReview = useHome().data?.attendance?.team?.toReview;
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -93,15 +95,25 @@ export function TeamLog({ children }: PropsWithChildren): ReactElement {
     };
   }
 
+  function drawLine(line: LogLine): ReactElement {
+    const axis = axes.get(line.branchId);
+    const onAdd = (): void => setSheet({ name: 'add', memberId: line.memberId, branchId: line.branchId });
+    return (
+      <>
+        {axis?.firstId === line.id && <BranchHeading line={line} axis={axis} />}
+        {axis && <LogRow line={line} day={day} axis={axis} now={now} onAdd={onAdd} />}
+      </>
+    );
+  }
+
   return (
     <>
       <ListScreen
         title={t('attendance.title')}
         action={add}
         list={list}
-        renderItem={(record) => (
-          <RecordRow record={record} by={record.day === day ? 'person' : 'personAndDay'} />
-        )}
+        renderItem={drawLine}
+        dense={isDesktop}
         empty={<EmptyState icon="location-outline" tone="violet" {...explainEmpty()} />}
       >
         {children}
@@ -162,14 +174,14 @@ export function TeamLog({ children }: PropsWithChildren): ReactElement {
         <AbsentSheet
           day={day}
           summary={summary}
-          onAdd={(memberId) => setSheet({ name: 'add', memberId })}
+          onAdd={(person) => setSheet({ name: 'add', memberId: person.id, branchId: person.branchId })}
           onClose={close}
         />
       )}
       {sheet?.name === 'add' && (
         <MissedRecordSheet
           day={day}
-          branchId={branchId}
+          branchId={sheet.branchId ?? branchId}
           memberId={sheet.memberId}
           onAdded={(record) => showDay(record.day)}
           onClose={close}

@@ -5,10 +5,12 @@ import { KeyFigure } from '../../../components/KeyFigure';
 import { AttendanceColumns } from '../charts';
 import { ReportSection } from '../ReportSection';
 import { formatPart, formatRate } from './format';
+import { describeShifts, PlannedAndWorked } from './PlannedAndWorked';
 
 export function AttendanceSection({ attendance }: { attendance: AttendanceReport }): ReactElement {
   const { t } = useTranslation();
-  const { attended, expected } = attendance;
+  const { attended, expected, byBranch } = attendance;
+  const hasSchedule = byBranch.length > 0;
   const table = {
     headers: [
       t('reports.person'),
@@ -19,6 +21,7 @@ export function AttendanceSection({ attendance }: { attendance: AttendanceReport
     rows: attendance.byMember.map((row) => () => ({
       id: row.memberId,
       name: row.displayName,
+      note: describeShifts(row),
       cells: [formatPart(row.attended, row.expected), row.lateArrivals, row.missingCheckOuts],
     })),
   };
@@ -29,6 +32,7 @@ export function AttendanceSection({ attendance }: { attendance: AttendanceReport
       chartTitle={t('reports.attendance.chart')}
       chart={<AttendanceColumns periods={attendance.byPeriod} />}
       table={table}
+      below={hasSchedule && <PlannedAndWorked branches={byBranch} />}
     >
       <KeyFigure
         across={2}
@@ -45,6 +49,25 @@ export function AttendanceSection({ attendance }: { attendance: AttendanceReport
         name={t('reports.attendance.late')}
         figure={String(attendance.lateArrivals)}
       />
+      {hasSchedule && (
+        <>
+          <KeyFigure
+            across={2}
+            icon="person-remove-outline"
+            tone="danger"
+            name={t('reports.attendance.noShows')}
+            figure={String(attendance.noShows)}
+            period={t('reports.attendance.noShowsHelp')}
+          />
+          <KeyFigure
+            across={2}
+            icon="log-out-outline"
+            tone="orange"
+            name={t('reports.attendance.leftEarly')}
+            figure={String(attendance.leftEarly)}
+          />
+        </>
+      )}
     </ReportSection>
   );
 }

@@ -22,3 +22,7 @@ export function memberLists(everybody: readonly string[], length = SHORTEST_ENDI
     idsIn: (list) => list?.split(',').map((ending) => idOf.get(ending) as string) ?? [],
   };
 }
+
+export function countInto(counts: Map<string, number>, memberIds: readonly string[]): void {
+  for (const memberId of memberIds) counts.set(memberId, (counts.get(memberId) ?? 0) + 1);
+}
