@@ -1,6 +1,5 @@
 import { MINUTE_MS, plusDays, type Weekday } from '@gig/core/days';
 import { formatDay } from '@gig/core/dayText';
-import { decimalHours } from '@gig/core/hours';
 import { t } from './i18n';
 
 export { formatDay, formatDayRange, formatMoment } from '@gig/core/dayText';
@@ -11,16 +10,17 @@ export function formatWeekday(weekday: Weekday): string {
   return formatDay(plusDays(A_SUNDAY, weekday), 'weekday');
 }
 
-/** Logged time, as it is paid: "7.50 h". */
-export function formatHours(minutes: number): string {
-  return t('common.hours', { hours: decimalHours(minutes) });
+/** A length of time: "8 h 5 min", "8 h" or "45 min". */
+export function formatHours(length: number): string {
+  const [hours, minutes] = [Math.floor(length / 60), length % 60];
+  if (minutes === 0) return t('common.hours', { hours });
+  return hours > 0 ? t('common.hoursAndMinutes', { hours, minutes }) : t('common.minutes', { minutes });
 }
 
-/** Time that is passing: "2 h 5 min". */
+/** Time that is passing, which begins at "0 min". */
 export function formatElapsed(ms: number): string {
-  const whole = Math.max(0, Math.floor(ms / MINUTE_MS));
-  const [hours, minutes] = [Math.floor(whole / 60), whole % 60];
-  return hours > 0 ? t('common.hoursAndMinutes', { hours, minutes }) : t('common.minutes', { minutes });
+  const minutes = Math.max(0, Math.floor(ms / MINUTE_MS));
+  return minutes > 0 ? formatHours(minutes) : t('common.minutes', { minutes });
 }
 
 export function joinFacts(...facts: (string | false | null | undefined)[]): string {

@@ -52,6 +52,11 @@ export function settleChanges(sent: TimeEntryChanges, parts: EntryParts): TimeEn
   throw new Refusal('locked', timeMessages.crossesLockedPart);
 }
 
+/** An entry takes the zone of a branch that it is moved to, unless a locked piece holds it to the one that they share. */
+export function keepsZone({ whole, locked }: EntryParts, branchId: string | null): boolean {
+  return branchId === whole.branchId || locked.length > 0;
+}
+
 /** Both parts must still make one entry, as they are changed together once both are open. */
 export function requireOneEntry(pieces: readonly TimeEntry[]): void {
   const {

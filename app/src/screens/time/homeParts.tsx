@@ -1,59 +1,22 @@
-import type { Day } from '@gig/core/days';
 import type { Home } from '@gig/core/home/routes';
-import { plusWeeks, weekStartOf } from '@gig/core/orgs/weeks';
 import { hasRole } from '@gig/core/permissions';
-import { isFinished } from '@gig/core/time/partsToLog';
 import { totalsOf } from '@gig/core/time/weeks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { GroupedList, ListRow } from '../../components/GroupedList';
 import { KeyFigure } from '../../components/KeyFigure';
 import { formatHours } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { go } from '../../navigation/go';
 import type { PendingAction, HomeParts } from '../../navigation/section';
-import { useOwnAttendance } from '../../services/attendance/punches';
 import { useToday } from '../../services/clock';
 import { useHome } from '../../services/home';
 import { useWeek } from '../../services/time/queries';
 import { useMembership } from '../../stores/session';
-import { useAfterFirstScreen } from '../../services/useAfterFirstScreen';
 import { EntrySheet } from './entry/EntrySheet';
-import { useRecordsWithNoHours } from './records/unloggedRecords';
 import { RunningTimerCard, TimerCard } from './timer/TimerCard';
 import { useTimer } from './timer/useTimer';
 import { useWeekStart } from './weeks';
-
-function UnloggedOfWeek({ weekStart }: { weekStart: Day }): ReactElement | null {
-  const { t } = useTranslation();
-  const { present } = useOwnAttendance();
-  const records = useRecordsWithNoHours(useWeek(weekStart).data);
-  // The card above already offers the record that has just ended.
-  if (records.every(({ id }) => id === present?.id)) return null;
-  return (
-    <GroupedList>
-      <ListRow
-        icon="time-outline"
-        tone="warning"
-        title={t('time.records.toLog')}
-        subtitle={t('time.records.noHours', { count: records.length })}
-        onPress={() => go('time.main', { week: weekStart })}
-      />
-    </GroupedList>
-  );
-}
-
-/** Looks at the week of the last finished record alone, so that somebody who never checks in costs no request. */
-function UnloggedReminder(): ReactElement | null {
-  const last = useHome().data?.attendance?.recent.find(isFinished);
-  const { organisation } = useMembership();
-  const lastWeek = plusWeeks(organisation, useToday(), -1);
-  const mayAsk = useAfterFirstScreen();
-  return mayAsk && last && last.day >= lastWeek ? (
-    <UnloggedOfWeek weekStart={weekStartOf(organisation, last.day)} />
-  ) : null;
-}
 
 function LogFromHome(): ReactElement {
   const { t } = useTranslation();
@@ -70,15 +33,10 @@ function LogFromHome(): ReactElement {
 }
 
 /** With attendance on, Home leads with checking in, and shows only a timer that runs. */
-function Lead(): ReactElement {
+function Lead(): ReactElement | null {
   const timer = useTimer();
   if (!useMembership().organisation.modules.attendance) return <LogFromHome />;
-  return (
-    <>
-      {timer.running && <RunningTimerCard timer={timer} entry={timer.running} />}
-      <UnloggedReminder />
-    </>
-  );
+  return timer.running && <RunningTimerCard timer={timer} entry={timer.running} />;
 }
 
 function HoursThisWeek(): ReactElement {

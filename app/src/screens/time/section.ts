@@ -1,7 +1,7 @@
 import type { Section } from '../../navigation/section';
 import { useWeek } from '../../services/time/queries';
 import { timeHomeParts } from './homeParts';
-import { LogRecord } from './records/LogRecord';
+import { RecordHours } from './records/RecordHours';
 import { useWeekStart } from './weeks';
 
 declare module '../../navigation/routes' {
@@ -30,6 +30,6 @@ export const timeSection: Section = {
   ],
   count: ({ time }) => time && time.weeksToApprove + time.weeksToMend.count,
   home: timeHomeParts,
-  fills: { 'attendance.underRecord': LogRecord },
+  fills: { 'attendance.underRecord': RecordHours },
   useOfflineReads: () => useWeek(useWeekStart()),
 };

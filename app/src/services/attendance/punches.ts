@@ -1,4 +1,4 @@
-import { previewPunches, type LocalPunch } from '@gig/core/attendance/preview';
+import { previewPunches, type LocalBreak, type LocalPunch } from '@gig/core/attendance/preview';
 import { skewBetween } from '@gig/core/attendance/punchTime';
 import { attendanceRoutes } from '@gig/core/attendance/routes';
 import type { AttendanceRecord, PunchBranch } from '@gig/core/attendance/schemas';
@@ -24,7 +24,9 @@ import { queueWrite } from '../queue/writes';
 const REST_MS = 2000;
 const HISTORY_MONTHS = 48;
 
-function toLocalPunches(write: QueuedWrite): LocalPunch[] {
+function toLocalPunches(write: QueuedWrite): (LocalPunch | LocalBreak)[] {
+  if (isWriteOf(write, attendanceRoutes.break))
+    return [{ recordId: write.params.id, press: write.body, answer: write.answer }];
   const { checkIn, checkOut } = attendanceRoutes;
   const direction = isWriteOf(write, checkIn) ? 'in' : 'out';
   const isPunch = isWriteOf(write, checkIn) || isWriteOf(write, checkOut);
@@ -95,7 +97,15 @@ export function useOwnAttendance(): OwnAttendance {
   return { ...clock, isKnown: !!data || records.length > 0, open, latest, present, ownBranches, unsentDays };
 }
 
-/** The person's own records with their queued punches. Home's few stand in until the list has come. */
+/** A list of the person's own records, with their queued punches. Home's few stand in until it has come. */
+export function useWithQueuedPunches(list: Loadable<AttendanceRecord[]>): AttendanceRecord[] | undefined {
+  const home = useHome();
+  const clock = useServerClock(home);
+  const known = list.data ?? home.data?.attendance?.recent;
+  const records = usePreview(known ?? [], list.data ? list.unseen : home.unseen, clock, home.data);
+  return known || records.length > 0 ? records : undefined;
+}
+
 export function useOwnHistory(): LoadableList<AttendanceRecord> {
   const { member } = useMembership();
   const home = useHome();
@@ -107,9 +117,7 @@ export function useOwnHistory(): LoadableList<AttendanceRecord> {
     { query: { ...range, memberId: member.id, voided: 'include' } },
     { offline: true },
   );
-  const known = list.data ?? home.data?.attendance?.recent;
-  const records = usePreview(known ?? [], list.data ? list.unseen : home.unseen, clock, home.data);
-  return { ...list, data: known || records.length > 0 ? records : undefined };
+  return { ...list, data: useWithQueuedPunches(list) };
 }
 
 /** Shared by every punch button, so that two screens cannot each read a position. */

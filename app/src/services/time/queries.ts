@@ -1,13 +1,18 @@
+import type { AttendanceRecord } from '@gig/core/attendance/schemas';
 import { plusDays, type Day } from '@gig/core/days';
 import { Refusal } from '@gig/core/errors';
 import { MAX_PAGE_SIZE } from '@gig/core/fields';
 import { weekEndOf } from '@gig/core/orgs/weeks';
+import { shiftRoutes } from '@gig/core/schedule/routes';
+import type { Shift } from '@gig/core/schedule/schemas';
 import { timeRoutes } from '@gig/core/time/routes';
 import type { TimeEntry, TimeTotals } from '@gig/core/time/schemas';
 import { inWeek } from '@gig/core/time/weeks';
 import { useConnection } from '../../stores/connection';
 import { useMembership } from '../../stores/session';
 import { useApi, useApiList, type Loadable } from '../api';
+import { useWithQueuedPunches } from '../attendance/punches';
+import { useZoneOfBranch } from '../branches/branches';
 import { useHome } from '../home';
 import { layOver, type OverlayContext } from './overlay';
 
@@ -22,13 +27,17 @@ export interface Week {
   around: TimeEntry[];
   /** The server could not be asked, so these are only the entries made on this device. */
   isPartial: boolean;
+  /** The records of the same days. Undefined with attendance off, and until they are known. */
+  records: AttendanceRecord[] | undefined;
+  /** Set while the records could not be read. */
+  retryRecords?: () => void;
 }
 
-function useLedger(memberId?: string): OverlayContext {
+function useOverlayContext(memberId?: string): OverlayContext {
   const { member, organisation } = useMembership();
   return {
-    orgId: organisation.id,
-    timeZone: organisation.timeZone,
+    organisation,
+    zoneOfBranch: useZoneOfBranch(),
     memberId: memberId ?? member.id,
     writerId: member.id,
   };
@@ -42,34 +51,52 @@ function useIsCutOff({ data, error }: Loadable<unknown>): boolean {
 
 /** A week of the person's own hours, or of somebody else's, with queued writes laid over it. */
 export function useWeek(weekStart: Day, memberId?: string, enabled = true): Loadable<Week> {
-  const ledger = useLedger(memberId);
-  const weekEnd = weekEndOf(useMembership().organisation, weekStart);
+  const context = useOverlayContext(memberId);
+  const { organisation } = context;
+  const isOwn = context.memberId === context.writerId;
+  const weekEnd = weekEndOf(organisation, weekStart);
   const query = {
     from: plusDays(weekStart, -MARGIN_DAYS),
     to: plusDays(weekEnd, MARGIN_DAYS),
-    memberId: ledger.memberId,
+    memberId: context.memberId,
     limit: MAX_PAGE_SIZE,
   };
-  const list = useApiList(
-    timeRoutes.list,
-    { query },
-    { all: true, enabled, offline: ledger.memberId === ledger.writerId },
-  );
+  const options = { all: true, enabled, offline: isOwn };
+  const hasRecords = organisation.modules.attendance;
+  const list = useApiList(timeRoutes.list, { query }, options);
+  const stored = useApiList(timeRoutes.records, { query }, { ...options, enabled: enabled && hasRecords });
+  const own = useWithQueuedPunches(stored);
   const isPartial = useIsCutOff(list);
   if (!list.data && !isPartial) return { ...list, data: undefined };
-  const around = layOver(list.data ?? [], list.unseen, ledger);
+
+  const records = (isOwn ? own : stored.data) ?? [];
+  const skipsOf = new Map(stored.data?.map(({ id, skips }) => [id, skips]));
+  const sources = records.map((record) => ({ ...record, skips: skipsOf.get(record.id) ?? null }));
+  const around = layOver({ entries: list.data ?? [], records: sources }, list.unseen, context);
   const entries = inWeek(around, { from: weekStart, to: weekEnd });
-  return { ...list, data: { weekStart, weekEnd, entries, around, isPartial } };
+  const week = { weekStart, weekEnd, entries, around, isPartial };
+  const retryRecords = !stored.data && stored.error ? stored.retry : undefined;
+  const inOrder = hasRecords && stored.data && [...records].reverse();
+  return { ...list, data: { ...week, records: inOrder || undefined, retryRecords } };
+}
+
+/** Somebody's published shifts of a week. None with attendance off, and while they load. */
+export function useShiftsOfWeek({ weekStart: from, weekEnd: to }: Week, memberId: string): Shift[] {
+  const { member, organisation } = useMembership();
+  const options = { all: true, offline: memberId === member.id };
+  const { data = [] } = useApiList(shiftRoutes.list, { query: { from, to, memberId } }, options);
+  return data.filter((shift) => organisation.modules.attendance && shift.published && shift.memberId === memberId);
 }
 
 /** The person's running timer, however long ago it started. Null if there is none, and undefined until that is known. */
 export function useRunningTimer(): TimeEntry | null | undefined {
   const home = useHome();
-  const ledger = useLedger();
+  const context = useOverlayContext();
   const isCutOff = useIsCutOff(home);
   if (!home.data && !isCutOff) return undefined;
   const timer = home.data?.time?.timer;
-  return layOver(timer ? [timer] : [], home.unseen, ledger).find(({ end }) => end === null) ?? null;
+  const ledger = { entries: timer ? [timer] : [], records: [] };
+  return layOver(ledger, home.unseen, context).find(({ end }) => end === null) ?? null;
 }
 
 export function useTaskTotals(taskId: string): Loadable<TimeTotals> {

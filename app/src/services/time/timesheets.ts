@@ -15,7 +15,7 @@ import { t } from '../../locales/i18n';
 import { perform, useApi, useApiList, type Loadable, type LoadableList } from '../api';
 import { submitWrite } from '../queue/writes';
 import type { Week } from './queries';
-import { labelled, type OnBehalf, type Outcome } from './writes';
+import { labelled, subjectsOf, type OnBehalf, type Outcome } from './writes';
 
 export function weekSubject(memberId: string, weekStart: Day): string {
   return `${memberId}/${weekStart}`;
@@ -35,7 +35,7 @@ export function submitWeek(
     {
       label: labelled(what, onBehalf),
       subject: weekSubject(memberId, weekStart),
-      dependsOn: around.map(({ groupId }) => groupId),
+      dependsOn: around.flatMap(subjectsOf),
     },
   );
 }

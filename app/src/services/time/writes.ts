@@ -23,17 +23,24 @@ export function labelled(what: string, onBehalf: OnBehalf | undefined): string {
   return onBehalf ? t('time.writes.forPerson', { what, name: onBehalf.name }) : what;
 }
 
+type Subject = Pick<TimeEntry, 'groupId'> & Partial<Pick<TimeEntry, 'recordId'>>;
+
+/** What the writes that made an entry are about. A draft is made by its record's check-out. */
+export function subjectsOf({ groupId, recordId }: Subject): string[] {
+  return recordId ? [groupId, recordId] : [groupId];
+}
+
 function about(
   action: 'add' | 'change' | 'remove' | 'start' | 'stop',
-  { groupId, timeZone }: Pick<TimeEntry, 'groupId' | 'timeZone'>,
+  entry: Subject & Pick<TimeEntry, 'timeZone'>,
   at: Instant,
   onBehalf?: OnBehalf,
 ): WriteDetails {
-  const what = t(`time.writes.${action}`, { when: formatMoment(at, timeZone) });
+  const what = t(`time.writes.${action}`, { when: formatMoment(at, entry.timeZone) });
   return {
     label: labelled(what, onBehalf),
-    subject: groupId,
-    dependsOn: [groupId],
+    subject: entry.groupId,
+    dependsOn: subjectsOf(entry),
     forMemberId: onBehalf?.memberId,
   };
 }

@@ -5,7 +5,7 @@ import { weekOf, weekStartOf } from '@gig/core/orgs/weeks';
 import type { Member } from '@gig/core/people/schemas';
 import { mayDecideFor } from '@gig/core/permissions';
 import { commonServerMessages } from '@gig/core/serverMessages';
-import { partsOf, requireAsSeen, requireOneEntry, settleChanges } from '@gig/core/time/changes';
+import { keepsZone, partsOf, requireAsSeen, requireOneEntry, settleChanges } from '@gig/core/time/changes';
 import {
   draftEntry,
   findLock,
@@ -134,9 +134,7 @@ export async function changeEntry(
   requireReason(changes.reason, isOwn);
 
   const links = await changedLinks(writing, changes, was);
-  // The pieces of one entry share a zone.
-  const keepsZone = links.branchId === was.branchId || locked.length > 0;
-  const timeZone = keepsZone ? was.timeZone : await readZone(writing, links.branchId);
+  const timeZone = keepsZone(parts, links.branchId) ? was.timeZone : await readZone(writing, links.branchId);
   const whole = withChanges({ ...was, timeZone }, { ...changes, ...links });
   const after = placeEntry(whole, {
     neighbours: await readNeighbours(writing, whole),

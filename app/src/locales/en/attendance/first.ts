@@ -3,7 +3,8 @@ export const attendance = {
   checkIn: 'Check in',
   checkOut: 'Check out',
   locating: 'Finding your position…',
-  queued: { in: 'Check-in, {{moment}}', out: 'Check-out, {{moment}}' },
+  queued: {
+    break: { start: 'Break started, {{moment}}', end: 'Break ended, {{moment}}' }, in: 'Check-in, {{moment}}', out: 'Check-out, {{moment}}' },
   state: {
     unknown: 'Ready',
     none: 'Not checked in',

@@ -30,7 +30,7 @@ export const common = {
   },
   sections: 'Sections',
   withCount: '{{label}}, {{figure}}',
-  hours: '{{hours}} h',
+  hours: '{{hours}}\u00a0h',
   // A length of time never breaks across lines.
   zoneTime: '{{city}} time',
   minutes: '{{minutes}}\u00a0min',

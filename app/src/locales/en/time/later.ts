@@ -10,8 +10,9 @@ export const time = {
   entry: {
     running: 'Running',
     held: 'Not counted',
-    continued: 'From the day before',
-    continues: 'Into the next day',
+    travel: 'Travel',
+    weekBefore: '{{hours}} more in the week before',
+    weekAfter: '{{hours}} more in the next week',
     edit: 'Edit {{day}}, {{facts}}',
   },
   review: {
@@ -60,8 +61,9 @@ export const time = {
   status: { draft: 'Not submitted', submitted: 'Submitted', approved: 'Approved', rejected: 'Rejected' },
   addOn: 'Add hours on {{day}}',
   empty: 'No hours this week – start the timer or add them by hand.',
+  emptyWithDrafts: 'No hours this week – they appear when you check out.',
   partial: 'This week could not be loaded, so it shows only what was logged on this device.',
-  columns: { day: 'Day', time: 'Time', work: 'Task and note', hours: 'Hours', punches: 'Check-ins' },
+  columns: { day: 'Day', shift: 'Shift', punch: 'Check-ins', hours: 'Hours' },
   submit: {
     action: 'Submit week',
     forOther: 'Submit for them',
@@ -80,9 +82,13 @@ export const time = {
   punches: {
     none: 'No check-in',
     noHours: 'No hours logged',
-    carried: 'Out at {{time}}, from the night before',
+    open: 'Open the record of {{times}}',
+    log: 'Log this shift, {{day}}, {{times}}',
+    extraMinutes: '{{hours}} outside the check-ins',
+    missingMinutes: '{{hours}} not logged',
     failed: 'Check-ins could not be loaded.',
   },
+  shifts: { planned: 'Shift {{times}}', missed: 'No check-in received', onLeave: 'On leave' },
   history: {
     title: 'History',
     added: '{{name}} added {{hours}}',

@@ -10,15 +10,19 @@ import { Callout } from '../../../components/Callout';
 import { ClockField, PickerField, TextField, ToggleField } from '../../../components/form/fields';
 import type { Form } from '../../../components/form/useForm';
 import { Halves } from '../../../components/layout';
+import { Text } from '../../../components/Text';
 import { formatDay, formatHours } from '../../../locales/format';
+import { nameOtherZone } from '../../../locales/zones';
 import { useBranches } from '../../../services/branches/branches';
+import { useZone } from '../../../services/clock';
 import { useMembership } from '../../../stores/session';
 import { EntryWarnings } from './EntryWarnings';
+import type { ZoneOfForm } from './useEntryZone';
 import { useTaskChoices } from '../taskChoices';
 
 interface Props {
   form: Form<EntryForm>;
-  zone: string;
+  zoneOf: ZoneOfForm;
   original: WorkSpan | undefined;
   entry: TimeEntry | undefined;
   /** The branches of the person whose hours these are. */
@@ -39,7 +43,7 @@ function readPieces(typed: unknown, zone: string, original: WorkSpan | undefined
 }
 
 /** What the typed times come to. Saving says what is wrong with times that come to nothing. */
-function Sum({ form, zone, original, entry, around }: Props): ReactElement | null {
+function Sum({ form, zone, original, entry, around }: Props & { zone: string }): ReactElement | null {
   const { t } = useTranslation();
   const pieces = readPieces(useWatch({ control: form.control }), zone, original);
   if (pieces.length === 0) return null;
@@ -64,9 +68,12 @@ export function EntryFields(props: Props): ReactElement {
   const { t } = useTranslation();
   const { modules } = useMembership().organisation;
   const tasks = useTaskChoices(entry).filter(({ value }) => isOwn || value === entry?.taskId);
-  const branchId = useWatch({ control: form.control, name: 'branchId' });
-  const branches = (useBranches().data ?? [])
-    .filter(({ id }) => branchIds.includes(id) || id === branchId)
+  const [date, taskId, branchId] = useWatch({ control: form.control, name: ['date', 'taskId', 'branchId'] });
+  const zone = props.zoneOf({ date, taskId, branchId });
+  const otherZone = nameOtherZone(zone, useZone());
+  // People cover at other branches, so all are offered, their own first.
+  const branches = [...(useBranches().data ?? [])]
+    .sort((a, b) => Number(branchIds.includes(b.id)) - Number(branchIds.includes(a.id)))
     .map(({ id, name }) => ({ value: id, label: name }));
   return (
     <>
@@ -75,6 +82,7 @@ export function EntryFields(props: Props): ReactElement {
         <ClockField form={form} name="start" mode="time" label={t('time.form.start')} />
         <ClockField form={form} name="end" mode="time" label={t('time.form.end')} />
       </Halves>
+      {otherZone && <Text variant="secondary">{otherZone}</Text>}
       <ToggleField form={form} name="endsNextDay" label={t('time.form.endsNextDay')} />
       <TextField
         form={form}
@@ -83,7 +91,7 @@ export function EntryFields(props: Props): ReactElement {
         inputMode="numeric"
         placeholder="0"
       />
-      <Sum {...props} />
+      <Sum {...props} zone={zone} />
       {!isOwn && (
         <TextField form={form} name="reason" label={t('time.form.reason')} help={t('time.form.reasonHelp')} />
       )}

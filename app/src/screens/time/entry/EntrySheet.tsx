@@ -1,10 +1,10 @@
 import type { Day } from '@gig/core/days';
 import type { Values } from '@gig/core/edits';
-import { findLock, requireNotAhead, requireReason } from '@gig/core/time/entries';
+import { findLock, isUntouched, requireNotAhead, requireReason } from '@gig/core/time/entries';
 import { entryForm, toSpan, toTypedTimes, type EntryForm } from '@gig/core/time/form';
 import type { TimeEntry, TimesheetPerson } from '@gig/core/time/schemas';
 import { findFault, wholeMinute, workedMinutes, type WorkSpan } from '@gig/core/time/spans';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
@@ -24,6 +24,7 @@ import { EntryFields } from './EntryFields';
 import { onBehalfOf, WeekStepSheet } from '../week/WeekStepSheet';
 import { useAmendment } from './useAmendment';
 import { useEntryEdit } from './useEntryEdit';
+import { useEntryZone, type ZoneOfForm } from './useEntryZone';
 import { useWeekStart } from '../weeks';
 
 /** What the form opens with. */
@@ -43,9 +44,7 @@ export interface EntryStart {
 interface Props extends EntryStart {
   person: TimesheetPerson;
   title?: string;
-  subtitle?: string;
   notice?: string;
-  footer?: ReactNode;
   onSaved?: () => void;
   onClose: () => void;
 }
@@ -53,12 +52,12 @@ interface Props extends EntryStart {
 function initialValues(
   { date, entry, branchId, taskId = entry?.taskId, note = entry?.note, reason = '', seen }: EntryStart,
   span: WorkSpan | undefined,
-  zone: string,
+  zoneOf: ZoneOfForm,
 ): EntryForm {
+  const links = { taskId: taskId ?? null, branchId: (seen ? branchId : (entry?.branchId ?? branchId)) ?? null };
   return {
-    ...(span ? toTypedTimes(span, zone) : { date, start: '', end: '', endsNextDay: false, breakMin: '' }),
-    taskId: taskId ?? null,
-    branchId: (seen ? branchId : (entry?.branchId ?? branchId)) ?? null,
+    ...(span ? toTypedTimes(span, zoneOf({ date, ...links })) : { date, start: '', end: '', endsNextDay: false, breakMin: '' }),
+    ...links,
     note: note ?? '',
     reason,
   };
@@ -67,18 +66,15 @@ function initialValues(
 export function EntrySheet({
   person,
   title,
-  subtitle,
   notice,
-  footer,
   onSaved,
   onClose,
   ...opening
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { member, organisation } = useMembership();
+  const { member } = useMembership();
   const { entry } = opening;
   const isOwn = person.id === member.id;
-  const zone = entry?.timeZone ?? organisation.timeZone;
   const [original] = useState(
     () => opening.span ?? (entry && { ...entry, end: entry.end ?? wholeMinute(now()) }),
   );
@@ -88,7 +84,8 @@ export function EntrySheet({
   const week = useWeek(useWeekStart(date), person.id);
   const around = week.data?.around ?? [];
   const timer = useRunningTimer();
-  const edit = useEntryEdit(entry, zone, opening.seen);
+  const zoneOf = useEntryZone(person, entry, week.data);
+  const edit = useEntryEdit(entry, opening.seen);
   const amended = useAmendment(person.id, opening);
   const hasLockedPart = around.some((piece) => piece.groupId === groupId && findLock([piece], isOwn));
 
@@ -99,9 +96,10 @@ export function EntrySheet({
     reason,
     ...times
   }: z.output<typeof entryForm>): Promise<void> {
+    const zone = zoneOf({ date: times.date, taskId, branchId });
     const span = toSpan(times, zone, original);
     // After an amendment the form holds times that will not be sent, so only the server can find an overlap.
-    const fault = findFault(span, amended ? [] : around.filter((other) => other.groupId !== groupId));
+    const fault = findFault(span, amended ? [] : around.filter((other) => other.groupId !== groupId && !isUntouched(other)));
     if (fault) throw fault;
     requireNotAhead(span, now());
     requireReason(reason, isOwn);
@@ -129,7 +127,7 @@ export function EntrySheet({
     (onSaved ?? onClose)();
   }
 
-  const form = useForm(entryForm, initialValues(opening, original, zone), save);
+  const form = useForm(entryForm, initialValues(opening, original, zoneOf), save);
   // The typed date's week is read, so that an overlap is found with no connection too.
   const typedDate = useWatch({ control: form.control, name: 'date' });
   if (typedDate !== date) setDate(typedDate);
@@ -141,10 +139,9 @@ export function EntrySheet({
     <FormSheet
       form={form}
       title={title ?? ownTitle}
-      subtitle={subtitle ?? (isOwn ? undefined : person.displayName)}
+      subtitle={isOwn ? undefined : person.displayName}
       submitLabel={t('common.save')}
       guarded={!!onSaved}
-      footer={footer}
       clash={edit.clash}
       onClose={onClose}
     >
@@ -155,7 +152,7 @@ export function EntrySheet({
       {!!entry?.comment && <Callout tone="warning" title={t('time.week.comment')} message={entry.comment} />}
       <EntryFields
         form={form}
-        zone={zone}
+        zoneOf={zoneOf}
         original={original}
         entry={entry}
         branchIds={person.branchIds}

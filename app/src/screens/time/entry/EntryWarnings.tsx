@@ -1,6 +1,7 @@
 import { weekOf } from '@gig/core/orgs/weeks';
+import { isUntouched } from '@gig/core/time/entries';
 import type { TimeEntry } from '@gig/core/time/schemas';
-import type { DayPiece } from '@gig/core/time/spans';
+import { overlaps, type DayPiece } from '@gig/core/time/spans';
 import { inWeek } from '@gig/core/time/weeks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,10 +30,12 @@ export function EntryWarnings({ pieces, entry, around }: Props): ReactElement {
   const closed = (['approved', 'submitted'] as const).find((status) =>
     beside.some((other) => other.status === status),
   );
+  const replaces = others.filter(isUntouched).some((draft) => pieces.some((piece) => overlaps(piece, draft)));
   const timer = others.find(({ start, end }) => end === null && pieces.some((piece) => piece.end > start));
   return (
     <>
       {closed && <Callout tone="warning" message={t(`time.form.weekIs.${closed}`)} />}
+      {replaces && <Callout tone="info" message={t('time.form.replacesDraft')} />}
       {timer && (
         <Callout
           tone="warning"

@@ -11,13 +11,12 @@ import { useTaskChoices } from '../taskChoices';
 /** `seen` is what a refused change had seen, so that fixing it still shows what somebody else did meanwhile. */
 export function useEntryEdit(
   entry: TimeEntry | undefined,
-  zone: string,
   seen?: Values,
 ): Editing<Partial<EditedFields>> {
   const { t } = useTranslation();
   const tasks = useTaskChoices(entry);
   const branches = useBranches().data ?? [];
-  const show = (at?: Instant | null): string => (at ? formatMoment(at, zone) : '');
+  const show = (at?: Instant | null): string => (at && entry ? formatMoment(at, entry.timeZone) : '');
   return useEdit<Partial<EditedFields>>(
     { ...(entry && editedFieldsOf(entry)), ...seen },
     {

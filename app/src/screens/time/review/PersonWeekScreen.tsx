@@ -1,4 +1,3 @@
-import type { Day } from '@gig/core/days';
 import { maySee } from '@gig/core/permissions';
 import type { TimesheetPerson } from '@gig/core/time/schemas';
 import { useState, type ReactElement } from 'react';
@@ -11,7 +10,7 @@ import { useTimesheetPerson } from '../../../services/time/timesheets';
 import { useMembership } from '../../../stores/session';
 import { EntrySheet, type EntryStart } from '../entry/EntrySheet';
 import { hasReviewSteps, ReviewButtons, ReviewSheet, type ReviewStep } from './ReviewActions';
-import { ReviewedDays } from './ReviewedDays';
+import { WeekDays } from '../week/WeekDays';
 import { WeekHistory } from '../week/WeekHistory';
 import { useLikelyDay, useWeekStart } from '../weeks';
 import { WeekNotices, WeekSummary } from '../week/WeekSummary';
@@ -27,12 +26,12 @@ function PersonWeek({ person }: { person: TimesheetPerson }): ReactElement {
   const [step, setStep] = useState<ReviewStep | null>(null);
 
   // For somebody who only covered at their branch, a manager sees those hours and adds none.
-  const addOn = maySee(membership, person) ? (date: Day): void => setEditing({ date }) : undefined;
+  const mayAdd = maySee(membership, person);
   return (
     <Screen
       title={person.displayName}
       subtitle={person.status === 'deactivated' ? t('time.review.left') : undefined}
-      action={addOn && { label: t('time.add'), onPress: () => addOn(likelyDay) }}
+      action={mayAdd ? { label: t('time.add'), onPress: () => setEditing({ date: likelyDay }) } : undefined}
       footer={
         week.data &&
         hasReviewSteps(week.data) && <ReviewButtons person={person} week={week.data} onBegin={setStep} />
@@ -48,12 +47,7 @@ function PersonWeek({ person }: { person: TimesheetPerson }): ReactElement {
         {(data) => (
           <>
             <WeekNotices week={data} isOwn={person.id === membership.member.id} />
-            <ReviewedDays
-              memberId={person.id}
-              week={data}
-              onAdd={addOn}
-              onEdit={(entry) => setEditing({ date: entry.day, entry })}
-            />
+            <WeekDays memberId={person.id} week={data} mayAdd={mayAdd} onOpen={setEditing} />
           </>
         )}
       </Loaded>

@@ -11,6 +11,7 @@ import { useUnsentWrites } from '../../../services/queue/writes';
 import { useWeek, type Week } from '../../../services/time/queries';
 import { submitWeek } from '../../../services/time/timesheets';
 import { useMembership } from '../../../stores/session';
+import { countWithNoHours } from './dayLines';
 import { onBehalfOf, WeekStepSheet } from './WeekStepSheet';
 import { formatWeek } from '../weeks';
 
@@ -18,12 +19,10 @@ interface Props {
   person: TimesheetPerson;
   /** As it was shown at the press. */
   week: Week;
-  /** How many of its records have no hours. */
-  unlogged?: number;
   onClose: () => void;
 }
 
-export function SubmitSheet({ person, week: atPress, unlogged = 0, onClose }: Props): ReactElement {
+export function SubmitSheet({ person, week: atPress, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   // The figure holds still under the finger, and follows the week only once the person is told that it changed.
   const [wasRefused, setRefused] = useState(false);
@@ -33,6 +32,7 @@ export function SubmitSheet({ person, week: atPress, unlogged = 0, onClose }: Pr
   const hasRefused = useUnsentWrites().some(
     ({ state, events }) => state === 'failed' && events.includes('time.changed'),
   );
+  const unlogged = countWithNoHours(week);
   const hours = formatHours(sumMinutes(week.entries.filter(isSubmittable)));
 
   async function submit(reason: string): Promise<void> {

@@ -1,5 +1,5 @@
-import type { Day } from '@gig/core/days';
 import { hasRole } from '@gig/core/permissions';
+import { isDrafting } from '@gig/core/time/drafts';
 import { isSubmittable } from '@gig/core/time/weeks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,8 +19,6 @@ import { useLayout } from '../../../theme/useLayout';
 import { CountedWeeks } from './CountedWeeks';
 import { EntrySheet, type EntryStart } from '../entry/EntrySheet';
 import { FooterButtons } from './FooterButtons';
-import { useRecordsWithNoHours } from '../records/unloggedRecords';
-import { RecordsToLog } from '../records/RecordsToLog';
 import { SubmitSheet } from './SubmitSheet';
 import { TimerCard } from '../timer/TimerCard';
 import { WeekDays } from './WeekDays';
@@ -54,7 +52,7 @@ function TimesheetsLink(): ReactElement {
 export function TimeScreen(): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
-  const { member } = membership;
+  const { member, organisation } = membership;
   const { isDesktop } = useLayout();
   const [params, setParams] = useScreenParams<'time.main'>();
   const weekStart = useWeekStart(params.week);
@@ -63,10 +61,9 @@ export function TimeScreen(): ReactElement {
   const [editing, setEditing] = useState<EntryStart | null>(null);
   const [submitting, setSubmitting] = useState<Week | null>(null);
 
-  const addOn = (date: Day): void => setEditing({ date });
-  const add = { label: t('time.add'), onPress: () => addOn(likelyDay) };
+  const add = { label: t('time.add'), onPress: () => setEditing({ date: likelyDay }) };
   const shown = week.data;
-  const unlogged = useRecordsWithNoHours(shown);
+  const isDrafted = organisation.modules.attendance && isDrafting(organisation);
   const isThisWeek = useWeekStart() === weekStart;
   const footer = shown?.entries.some(isSubmittable) && (
     <>
@@ -125,16 +122,7 @@ export function TimeScreen(): ReactElement {
         {(data) => (
           <>
             <WeekNotices week={data} isOwn />
-            <RecordsToLog records={unlogged} />
-            {data.entries.length > 0 || data.isPartial || unlogged.length > 0 ? (
-              <WeekDays
-                week={data}
-                onAdd={addOn}
-                onEdit={(entry) => setEditing({ date: entry.day, entry })}
-              />
-            ) : (
-              <EmptyState icon="time-outline" tone="orange" hint={t('time.empty')} action={add} />
-            )}
+            <WeekDays memberId={member.id} week={data} mayAdd onOpen={setEditing} whenEmpty={<EmptyState icon="time-outline" tone="orange" hint={t(isDrafted ? 'time.emptyWithDrafts' : 'time.empty')} action={add} />} />
           </>
         )}
       </Loaded>
@@ -144,7 +132,6 @@ export function TimeScreen(): ReactElement {
         <SubmitSheet
           person={member}
           week={submitting}
-          unlogged={unlogged.length}
           onClose={() => setSubmitting(null)}
         />
       )}
