@@ -3,8 +3,6 @@ import { plusDays, type Day } from '@gig/core/days';
 import { Refusal } from '@gig/core/errors';
 import { MAX_PAGE_SIZE } from '@gig/core/fields';
 import { weekEndOf } from '@gig/core/orgs/weeks';
-import { shiftRoutes } from '@gig/core/schedule/routes';
-import type { Shift } from '@gig/core/schedule/schemas';
 import { timeRoutes } from '@gig/core/time/routes';
 import type { TimeEntry, TimeTotals } from '@gig/core/time/schemas';
 import { inWeek } from '@gig/core/time/weeks';
@@ -33,11 +31,11 @@ export interface Week {
   retryRecords?: () => void;
 }
 
-function useOverlayContext(memberId?: string): OverlayContext {
+function useOverlayContext(readsBranches: boolean, memberId?: string): OverlayContext {
   const { member, organisation } = useMembership();
   return {
     organisation,
-    zoneOfBranch: useZoneOfBranch(),
+    zoneOfBranch: useZoneOfBranch(readsBranches),
     memberId: memberId ?? member.id,
     writerId: member.id,
   };
@@ -51,7 +49,7 @@ function useIsCutOff({ data, error }: Loadable<unknown>): boolean {
 
 /** A week of the person's own hours, or of somebody else's, with queued writes laid over it. */
 export function useWeek(weekStart: Day, memberId?: string, enabled = true): Loadable<Week> {
-  const context = useOverlayContext(memberId);
+  const context = useOverlayContext(enabled, memberId);
   const { organisation } = context;
   const isOwn = context.memberId === context.writerId;
   const weekEnd = weekEndOf(organisation, weekStart);
@@ -76,22 +74,14 @@ export function useWeek(weekStart: Day, memberId?: string, enabled = true): Load
   const entries = inWeek(around, { from: weekStart, to: weekEnd });
   const week = { weekStart, weekEnd, entries, around, isPartial };
   const retryRecords = !stored.data && stored.error ? stored.retry : undefined;
-  const inOrder = hasRecords && stored.data && [...records].reverse();
+  const inOrder = hasRecords && !isPartial && stored.data && [...records].reverse();
   return { ...list, data: { ...week, records: inOrder || undefined, retryRecords } };
-}
-
-/** Somebody's published shifts of a week. None with attendance off, and while they load. */
-export function useShiftsOfWeek({ weekStart: from, weekEnd: to }: Week, memberId: string): Shift[] {
-  const { member, organisation } = useMembership();
-  const options = { all: true, offline: memberId === member.id };
-  const { data = [] } = useApiList(shiftRoutes.list, { query: { from, to, memberId } }, options);
-  return data.filter((shift) => organisation.modules.attendance && shift.published && shift.memberId === memberId);
 }
 
 /** The person's running timer, however long ago it started. Null if there is none, and undefined until that is known. */
 export function useRunningTimer(): TimeEntry | null | undefined {
   const home = useHome();
-  const context = useOverlayContext();
+  const context = useOverlayContext(false);
   const isCutOff = useIsCutOff(home);
   if (!home.data && !isCutOff) return undefined;
   const timer = home.data?.time?.timer;
