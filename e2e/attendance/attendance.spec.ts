@@ -33,10 +33,9 @@ test('acceptance check 4: 80 m from a 150 m fence is inside, and a double tap ne
   await page.clock.setSystemTime(server.now());
   await page.context().setGeolocation(standing(30).geolocation);
   await button(page, 'Check out').click();
-  await expect(rows(page)).toContainText('08:00 – 16:00 · 8 h 0 min');
+  await expect(rows(page)).toContainText('08:00 – 16:00 · 8 h');
   await expect.poll(() => records(worker)).toMatchObject([{ outDistanceM: 30, status: 'closed' }]);
-  await button(page, 'Log this shift').click();
-  await expect(field(page, 'Start')).toHaveValue('08:00');
+  await expect(button(page, '8 h in your hours')).toBeVisible();
 });
 
 test('acceptance check 5: 600 m away is saved as outside, and highlighted live in the manager’s log', async ({
@@ -177,7 +176,7 @@ test('a manager adds a missed night shift, takes the worker’s own check-out, a
   await page.getByRole('switch', { name: 'Ends next day' }).click();
   await field(page, 'Reason').fill('Flat battery');
   await button(page, 'Add record').click();
-  await rows(page).filter({ hasText: '22:00 – 06:00 next day · 8 h 0 min' }).click();
+  await rows(page).filter({ hasText: '22:00 – 06:00 next day · 8 h' }).click();
 
   const [record] = await records(worker);
   expect(record.branchId).toBe(branch.id);

@@ -10,6 +10,8 @@ import {
   test,
 } from '../support/fixtures.ts';
 import {
+  addBreak,
+  asLength,
   createOrganisation,
   expectPayroll,
   finish,
@@ -17,7 +19,6 @@ import {
   heading,
   invite,
   join,
-  logShift,
   pick,
   sheet,
   standAt,
@@ -100,17 +101,19 @@ test('a security firm lives a week of night shifts, from an empty server to payr
 
     await week.turnTo('Tue 02:00');
     await button(kofi, /done: Walk the perimeter/i).click();
+    await week.pressAt('Tue 02:10', kofi, 'Break');
+    await week.pressAt('Tue 02:40', kofi, 'End break');
     await goTo(mina, 'Attendance');
     await expect(shown(mina, '1 person is still in from yesterday')).toBeVisible();
     await button(mina, 'Show who is in').click();
     await expect(visible(mina, 'attendance-row')).toContainText(KOFI);
     await goTo(mina, 'Home');
     await punch('Tue 06:00', kofi, 'Check out');
-    await logShift(kofi, ' 30');
     await synced(kofi);
-    await expect(shown(kofi, 'This shift is in your hours')).toBeVisible();
+    await expect(button(kofi, '7 h 35 min in your hours')).toBeVisible();
     await punch('Tue 06:05', zoe, 'Check out');
-    await logShift(zoe, '30');
+    await button(zoe, '7 h 45 min in your hours').click();
+    await addBreak(zoe, 'Mon 8 Jun', ' 30');
     await week.turnTo('Tue 06:30');
     await zoe.context().setOffline(false);
     await synced(zoe);
@@ -172,24 +175,24 @@ test('a security firm lives a week of night shifts, from an empty server to payr
     await expect(visible(desk, 'attendance-row')).toHaveText([/Outside geofence/]);
     await desk.reload();
     await expect(desk.getByRole('tab', { name: 'Flagged, 1', selected: true })).toBeVisible();
-    await button(kofi, 'Shifts to log, 1 shift has no hours yet').click();
-    await logShift(kofi, '30 min', /^Log Tue 9 Jun/);
+    await goTo(kofi, 'Time');
+    await addBreak(kofi, 'Tue 9 Jun', '30 min');
     await synced(kofi);
   });
 
   await test.step('The Monday after: the weeks are submitted and approved', async () => {
     await week.turnTo('nextMon 09:00');
     await expect(visible(tomas, 'figure:Days attended')).toContainText('0');
-    await button(tomas, 'Shifts to log, 1 shift has no hours yet').click();
-    await logShift(tomas, '45', /^Log Tue 9 Jun/);
-    await submitWeek(tomas, `${HOURS[TOMAS]} h`);
+    await button(tomas, 'Past weeks to submit, 1').click();
+    await addBreak(tomas, 'Tue 9 Jun', '45');
+    await submitWeek(tomas, asLength(HOURS[TOMAS]));
     for (const [page, name] of [
       [kofi, KOFI],
       [zoe, ZOE],
     ]) {
       await goTo(page, 'Home');
       await button(page, 'Past weeks to submit, 1').click();
-      await submitWeek(page, `${HOURS[name]} h`);
+      await submitWeek(page, asLength(HOURS[name]));
     }
     await goTo(mina, 'Home');
     await button(mina, 'Weeks to approve, 3').click();
@@ -198,7 +201,7 @@ test('a security firm lives a week of night shifts, from an empty server to payr
     for (let left = 3; left > 0; left -= 1) {
       const name = await mina.getByRole('heading', { level: 1 }).textContent();
       await button(mina, 'Approve').click();
-      await expect(heading(mina, `Approve ${HOURS[name]} h?`)).toBeVisible();
+      await expect(heading(mina, `Approve ${asLength(HOURS[name])}?`)).toBeVisible();
       await finish(mina, 'Approve hours');
       await expect(visible(mina, 'week-summary')).toContainText('Approved');
       if (left === 1) break;
@@ -245,7 +248,7 @@ test('a firm with only time logging lives a week, from an empty server to payrol
     await week.pressAt('Mon 09:00', kofi, 'Start timer');
     await expect(visible(kofi, 'timer')).toContainText('since 09:00');
     await week.pressAt('Mon 17:20', kofi, 'Stop timer');
-    await expect(hoursOnHome(kofi)).toContainText('8.33 h');
+    await expect(hoursOnHome(kofi)).toContainText('8 h 20 min');
 
     await week.turnTo('Tue 18:00');
     await zoe.context().setOffline(true);
@@ -258,18 +261,18 @@ test('a firm with only time logging lives a week, from an empty server to payrol
     await expect(field(zoe, 'Start')).toHaveValue('09:00');
     await type(zoe, { End: '17.30', 'Break (minutes)': '30' });
     await zoe.setViewportSize({ width: 900, height: 400 });
-    await expect(shown(sheet(zoe), 'Comes to 8.00 h')).toBeVisible();
+    await expect(shown(sheet(zoe), 'Comes to 8 h')).toBeVisible();
     await zoe.setViewportSize(SMALL_PHONE.viewport);
     await finish(zoe, 'Save');
-    await expect(hoursOnHome(zoe)).toContainText('8.00 h');
+    await expect(hoursOnHome(zoe)).toContainText('8 h');
     await zoe.context().setOffline(false);
   });
 
   await test.step('On Friday one week is approved, and the other only after a correction', async () => {
     await week.turnTo('Fri 17:00');
     for (const page of [kofi, zoe]) await goTo(page, 'Time');
-    await submitWeek(kofi, '8.33 h');
-    await submitWeek(zoe, '8.00 h');
+    await submitWeek(kofi, '8 h 20 min');
+    await submitWeek(zoe, '8 h');
     await goTo(desk, 'Home');
     await button(desk, 'Weeks to approve, 2').click();
     await button(desk, new RegExp(`^${KOFI}, 8 Jun`)).click();
@@ -286,11 +289,11 @@ test('a firm with only time logging lives a week, from an empty server to payrol
     await visible(kofi, 'time-entry').click();
     await type(kofi, { 'Break (minutes)': '20' });
     await finish(kofi, 'Save');
-    await submitWeek(kofi, '8.00 h');
+    await submitWeek(kofi, '8 h');
     await button(desk, `Next to approve: ${KOFI}`).click();
     await button(desk, 'Approve').click();
     await finish(desk, 'Approve hours');
-    await expect(visible(kofi, 'week-summary')).toContainText('8.00 h approved');
+    await expect(visible(kofi, 'week-summary')).toContainText('8 h approved');
   });
 
   await goTo(desk, 'Reports');

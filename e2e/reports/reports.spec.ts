@@ -36,7 +36,7 @@ test('the range and the branch survive a reload, and the CSVs download with thei
   for (const hour of ['09', '10', '11']) await log(worker, `${hour}:00`, `${hour}:20`);
   await log(await hire('worker', { branch: other }), '09:00', '17:00');
   const page = await open(owner, '/reports', { now: NOW });
-  await expect(figure(page, 'Hours logged')).toContainText('9.00 h');
+  await expect(figure(page, 'Hours logged')).toContainText('9 h');
   await expect(figure(page, 'Completion rate')).toContainText('–');
 
   await field(page, 'To').fill('2026-05-01');
@@ -47,7 +47,7 @@ test('the range and the branch survive a reload, and the CSVs download with thei
   await expect(page).toHaveURL(/branch=/);
   await page.reload();
   await expect(field(page, 'From')).toHaveValue('2026-06-08');
-  await expect(page.getByRole('row', { name: /Zoë Brandt 1 week not submitted 1\.00 h/ })).toBeVisible();
+  await expect(page.getByRole('row', { name: /Zoë Brandt 1 week not submitted 1\sh/ })).toBeVisible();
 
   await button(page, 'Export').click();
   for (const [name, file, expected] of [

@@ -118,10 +118,17 @@ export function synced(page) {
   return expect(shown(page, 'Pending sync')).toHaveCount(0, { timeout: 60_000 });
 }
 
-export async function logShift(page, breakMin, offer = 'Log this shift') {
-  await button(page, offer).click();
+/** Types a break into the hours that a check-out drafted. */
+export async function addBreak(page, day, breakMin) {
+  await button(page, new RegExp(`^Edit ${day}`)).click();
   await type(page, { 'Break (minutes)': breakMin });
   await finish(page, 'Save');
+}
+
+/** Decimal hours as a screen shows them. */
+export function asLength(hours) {
+  const minutes = Math.round(hours * 60);
+  return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
 }
 
 export async function submitWeek(page, hours) {
@@ -157,7 +164,7 @@ export async function expectPayroll(page, hoursOf, approver) {
   for (const [name, hours] of Object.entries(hoursOf)) {
     expect(asHours(entries.filter((row) => row.Name === name))).toBe(hours);
     expect(figures.find((row) => row.Name === name && row.Figure === 'Approved hours').Value).toBe(hours);
-    await expect(page.getByRole('row', { name: `${name} ${hours} h ${hours} h` })).toBeVisible();
+    await expect(page.getByRole('row', { name: `${name} ${asLength(hours)} ${asLength(hours)}` })).toBeVisible();
   }
   await expect(visible(page, 'figure:Hours logged')).toContainText(`${asHours(entries)} h approved`);
   return entries;

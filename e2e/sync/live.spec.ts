@@ -71,7 +71,7 @@ test('while the stream is down the app says so, polls every 15 s and backs off, 
   await passTimeUntil(page, shows(page, 'Live updates paused'));
 
   await logHour(worker, 1);
-  await passTimeUntil(page, shows(page, '1.00 h'));
+  await passTimeUntil(page, shows(page, '1 h'));
   const [polls, tries] = [requests.count('me'), requests.count('events')];
   const passedMs = await passTimeUntil(page, () => requests.count('me') >= polls + 2, 1000);
   expect(passedMs).toBeGreaterThan(POLL_MS);
@@ -81,7 +81,7 @@ test('while the stream is down the app says so, polls every 15 s and backs off, 
   await logHour(worker, 2);
   server.heal();
   await page.evaluate(() => window.dispatchEvent(new Event('online')));
-  await passTimeUntil(page, shows(page, '2.00 h'), 20);
+  await passTimeUntil(page, shows(page, '2 h'), 20);
   await expect(shown(page, 'Live updates paused')).toHaveCount(0);
 });
 
@@ -96,7 +96,7 @@ test('a stream that goes silent is replaced, and what it missed is read', async 
   expect(requests.count('events')).toBe(0);
 
   await passTimeUntil(page, () => requests.count('events') > 0, 1000);
-  await passTimeUntil(page, shows(page, '1.00 h'), 20);
+  await passTimeUntil(page, shows(page, '1 h'), 20);
 });
 
 test('a burst of events causes one refetch', async ({ server, open }) => {
@@ -109,7 +109,7 @@ test('a burst of events causes one refetch', async ({ server, open }) => {
   await company.owner.patch('', { name: 'Harbour Guards' });
   await expect.poll(() => requests.count('me')).toBe(1);
 
-  await passTimeUntil(page, shows(page, '20.00 h'), 100);
+  await passTimeUntil(page, shows(page, '20 h'), 100);
   await page.clock.runFor(3000);
   expect(requests.count('home')).toBe(1);
 });
@@ -132,6 +132,6 @@ test('the stream rests in the background, and the app catches up when it is back
   expect([...requests]).toEqual([]);
 
   await setVisibility(page, 'visible');
-  await passTimeUntil(page, shows(page, '1.00 h'), 20);
+  await passTimeUntil(page, shows(page, '1 h'), 20);
   await expect(sectionTab(page, 'Leave')).toHaveCount(0);
 });

@@ -13,13 +13,13 @@ test('a worker adds a break, submits the week and starts a timer', async () => {
   const { worker } = await aWorkerWithHours();
   await openApp(worker);
   await openTab('Time');
-  await press(/^Edit .*8\.50 h/);
+  await press(/^Edit .*8\sh\s30\smin/);
   await type('Break (minutes)', '30');
   await press('Save');
-  await screen.findByRole('button', { name: /^Edit .*8\.00 h/ });
+  await screen.findByRole('button', { name: /^Edit .*8\sh/ });
   await press('Submit week');
   await press('Submit');
-  expect(await screen.findByText(`${worker.name} submitted 8.00 h`)).toBeOnTheScreen();
+  expect(await screen.findByText(`${worker.name} submitted 8 h`)).toBeOnTheScreen();
   await press('Start timer');
   expect(await screen.findByRole('button', { name: 'Stop timer' })).toBeOnTheScreen();
 });
@@ -33,5 +33,5 @@ test('an Owner approves a submitted week', async () => {
   await press('Approve');
   await type('Comment (optional)', 'Thank you');
   await press('Approve hours');
-  expect(await screen.findByText(`${company.owner.name} approved 8.50 h`)).toBeOnTheScreen();
+  expect(await screen.findByText(`${company.owner.name} approved 8 h 30 min`)).toBeOnTheScreen();
 });
