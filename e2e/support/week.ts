@@ -166,6 +166,6 @@ export async function expectPayroll(page, hoursOf, approver) {
     expect(figures.find((row) => row.Name === name && row.Figure === 'Approved hours').Value).toBe(hours);
     await expect(page.getByRole('row', { name: `${name} ${asLength(hours)} ${asLength(hours)}` })).toBeVisible();
   }
-  await expect(visible(page, 'figure:Hours logged')).toContainText(`${asHours(entries)} h approved`);
+  await expect(visible(page, 'figure:Hours logged')).toContainText(`${asLength(asHours(entries))} approved`);
   return entries;
 }
