@@ -22,9 +22,9 @@ export function useManagedBranches(): Branch[] {
 }
 
 /** Gives the zone that a branch's times are typed in. */
-export function useZoneOfBranch(): (branchId: string | null | undefined) => string {
+export function useZoneOfBranch(enabled = true): (branchId: string | null | undefined) => string {
   const { organisation } = useMembership();
-  const { data = [] } = useBranches();
+  const { data = [] } = useBranches(enabled);
   return (branchId) =>
     zoneOf(organisation.modules.branches ? data.find(({ id }) => id === branchId) : undefined, organisation);
 }
