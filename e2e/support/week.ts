@@ -164,7 +164,9 @@ export async function expectPayroll(page, hoursOf, approver) {
   for (const [name, hours] of Object.entries(hoursOf)) {
     expect(asHours(entries.filter((row) => row.Name === name))).toBe(hours);
     expect(figures.find((row) => row.Name === name && row.Figure === 'Approved hours').Value).toBe(hours);
-    await expect(page.getByRole('row', { name: `${name} ${asLength(hours)} ${asLength(hours)}` })).toBeVisible();
+    await expect(
+      page.getByRole('row', { name: `${name} ${asLength(hours)} ${asLength(hours)}` }),
+    ).toBeVisible();
   }
   await expect(visible(page, 'figure:Hours logged')).toContainText(`${asLength(asHours(entries))} approved`);
   return entries;

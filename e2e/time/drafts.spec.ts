@@ -1,18 +1,26 @@
 import { north, staffedSite } from '../../server/test/support/attendance.ts';
 import { at, log, MONDAY, NOW, weekOf } from '../../server/test/support/time.ts';
-import { button, DESKTOP, expect, field, shown, SITE, test } from '../support/fixtures.ts';
+import { button, DESKTOP, expect, field, sectionTab, shown, SITE, test } from '../support/fixtures.ts';
 
 const TUESDAY = '2026-06-09';
 const dayOf = (page, day) => page.getByTestId(`day:${day}`).filter({ visible: true });
 
-test('a day with a break becomes hours with no signal, and they are edited and submitted there', async ({ server, open }) => {
+test('a day with a break becomes hours with no signal, and they are edited and submitted there', async ({
+  server,
+  open,
+}) => {
   server.setClock(at('09:00'));
   const { worker, addBranch } = await staffedSite(server);
   const chicago = await addBranch({ name: 'Lakeside', timeZone: 'America/Chicago', ...north(9000) });
   const geolocation = { latitude: SITE.lat, longitude: SITE.lng, accuracy: 10 };
-  const page = await open(worker, '/time', { now: server.now(), installed: true, geolocation, permissions: ['geolocation'] });
+  const page = await open(worker, '/time', {
+    now: server.now(),
+    installed: true,
+    geolocation,
+    permissions: ['geolocation'],
+  });
   await expect(shown(page, 'they appear when you check out')).toBeVisible();
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await sectionTab(page, 'Home').click();
   await expect(button(page, 'Check in')).toBeEnabled();
   await page.context().setOffline(true);
   server.dropStreams();
@@ -30,7 +38,9 @@ test('a day with a break becomes hours with no signal, and they are edited and s
   await pressAt('17:33', 'Check out');
   await expect(page.getByTestId('figure:Hours this week')).toContainText('8 h');
   await button(page, '8 h in your hours').click();
-  await expect(page.getByTestId('time-entry')).toContainText(/09:02 – 17:33.*Dockside · 31 min break.*Pending sync.*8\sh/);
+  await expect(page.getByTestId('time-entry')).toContainText(
+    /09:02 – 17:33.*Dockside · 31 min break.*Pending sync.*8\sh/,
+  );
 
   await page.getByTestId('time-entry').click();
   await field(page, 'Note (optional)').fill('Gate and yard');
@@ -55,10 +65,19 @@ test('a day with a break becomes hours with no signal, and they are edited and s
     ]);
 });
 
-test('a manager sees shift, punches and hours on one line, and 10 hours on 4 of punches is marked', async ({ server, open }) => {
+test('a manager sees shift, punches and hours on one line, and 10 hours on 4 of punches is marked', async ({
+  server,
+  open,
+}) => {
   server.setClock(at('07:00'));
   const { owner, worker, manager, branch } = await staffedSite(server);
-  await manager.post('shifts', { memberId: worker.id, branchId: branch.id, start: at('08:00'), end: at('16:00'), published: true });
+  await manager.post('shifts', {
+    memberId: worker.id,
+    branchId: branch.id,
+    start: at('08:00'),
+    end: at('16:00'),
+    published: true,
+  });
   async function work(inAt, outAt) {
     const punch = (when) => (server.setClock(when), { ...SITE, accuracyM: 10, at: when, sentAt: when });
     const { id } = await worker.post('attendance/check-in', punch(inAt));
@@ -72,7 +91,9 @@ test('a manager sees shift, punches and hours on one line, and 10 hours on 4 of 
   server.setClock(NOW);
 
   const page = await open(manager, `/time/review/${worker.id}`, { ...DESKTOP, now: NOW });
-  await expect(dayOf(page, MONDAY)).toContainText(/Shift 08:00 – 16:00.*08:00 – 12:00.*6\sh outside the check-ins.*08:00 – 18:00.*Dockside.*10\sh/);
+  await expect(dayOf(page, MONDAY)).toContainText(
+    /Shift 08:00 – 16:00.*08:00 – 12:00.*6\sh outside the check-ins.*08:00 – 18:00.*Dockside.*10\sh/,
+  );
   await expect(shown(page, 'Verified')).toHaveCount(0);
   await expect(dayOf(page, TUESDAY).getByTestId('time-entry')).toContainText(/22:00 – .*06:00.*8\sh/);
 

@@ -18,7 +18,18 @@ const timeZone = 'Europe/Berlin';
 const hour = (hours) => plusMs('2026-10-24T00:00:00.000Z', hours * 3_600_000);
 const steps = fc.array(
   fc.record({
-    kind: fc.constantFrom('add', 'add', 'timer', 'stop', 'change', 'remove', 'submit', 'work', 'work', 'work'),
+    kind: fc.constantFrom(
+      'add',
+      'add',
+      'timer',
+      'stop',
+      'change',
+      'remove',
+      'submit',
+      'work',
+      'work',
+      'work',
+    ),
     from: fc.nat(60),
     hours: fc.nat(18),
     breakMin: fc.constantFrom(0, 30, 150),
@@ -50,7 +61,13 @@ function punchesFor({ from, hours, breakMin }, number, sites) {
   const [id, start] = [randomUUID(), 14 * number + (from % 2)];
   const { lat, lng } = sites[from % 3 ? 0 : 1];
   const punch = (at) => ({ at, sentAt: at, lat, lng, accuracyM: 10 });
-  const presses = breakMin > 0 && hours > 2 ? [['start', start + 1], ['end', start + 1 + breakMin / 300]] : [];
+  const presses =
+    breakMin > 0 && hours > 2
+      ? [
+          ['start', start + 1],
+          ['end', start + 1 + breakMin / 300],
+        ]
+      : [];
   return [
     [attendanceRoutes.checkIn, {}, { ...punch(hour(start)), id }],
     ...presses.map(([action, at]) => [attendanceRoutes.break, { id }, { action, at: hour(at) }]),
@@ -61,7 +78,9 @@ function punchesFor({ from, hours, breakMin }, number, sites) {
 function toLocalPunches({ path, params, body }) {
   if (path === attendanceRoutes.break.path) return [{ recordId: params.id, press: body }];
   if (path === attendanceRoutes.checkIn.path) return [{ direction: 'in', recordId: body.id, punch: body }];
-  return path === attendanceRoutes.checkOut.path ? [{ direction: 'out', recordId: params.id, punch: body }] : [];
+  return path === attendanceRoutes.checkOut.path
+    ? [{ direction: 'out', recordId: params.id, punch: body }]
+    : [];
 }
 
 // The server names the later pieces of a typed entry, and finds its branch.
@@ -75,16 +94,29 @@ test('what the app shows for queued writes is what the server then stores, also 
     await owner.patch(`/orgs/${org}`, { pay: { autoBreak: { afterMin: 360, breakMin: 30 } } });
     const branches = [];
     for (const lat of [51, 52])
-      branches.push(await owner.post(`/orgs/${org}/branches`, { ...SITE, lat, name: `At ${lat}`, address: 'Quay Road' }));
-    const membership = (await owner.get('/me')).memberships.find(({ organisation }) => organisation.id === org);
+      branches.push(
+        await owner.post(`/orgs/${org}/branches`, { ...SITE, lat, name: `At ${lat}`, address: 'Quay Road' }),
+      );
+    const membership = (await owner.get('/me')).memberships.find(
+      ({ organisation }) => organisation.id === org,
+    );
     const { member, organisation } = membership;
     const context = { organisation, memberId: member.id, writerId: member.id, zoneOfBranch: () => timeZone };
-    const read = async (list) => (await owner.get(`/orgs/${org}/${list}?from=2026-10-19&to=2026-11-01`)).items;
+    const read = async (list) =>
+      (await owner.get(`/orgs/${org}/${list}?from=2026-10-19&to=2026-11-01`)).items;
 
     const writes = [];
     function shown() {
-      const punched = previewPunches([], writes.flatMap(toLocalPunches), { membership, branches, now: server.now() });
-      return layOver({ entries: [], records: punched.map((record) => ({ ...record, skips: null })) }, writes, context);
+      const punched = previewPunches([], writes.flatMap(toLocalPunches), {
+        membership,
+        branches,
+        now: server.now(),
+      });
+      return layOver(
+        { entries: [], records: punched.map((record) => ({ ...record, skips: null })) },
+        writes,
+        context,
+      );
     }
     let shifts = 0;
     for (const step of sequence) {

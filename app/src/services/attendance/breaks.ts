@@ -17,7 +17,9 @@ export function toggleBreak(open: AttendanceRecord, skewMs: number): Promise<voi
   const { id, timeZone } = open;
   const action = runningBreak(open) ? 'end' : 'start';
   const at = now();
-  const label = t(`attendance.queued.break.${action}`, { moment: formatMoment(plusMs(at, skewMs), timeZone) });
+  const label = t(`attendance.queued.break.${action}`, {
+    moment: formatMoment(plusMs(at, skewMs), timeZone),
+  });
   return queueWrite(
     attendanceRoutes.break,
     { params: { id }, body: { action, at, earlierSkewMs: skewMs || undefined } },

@@ -20,8 +20,15 @@ export interface OverlayContext {
   zoneOfBranch: (branchId: string | null | undefined) => string;
 }
 
-function newEntry(id: string, fields: NewTimeEntry, { organisation, memberId, zoneOfBranch }: OverlayContext): TimeEntry {
-  return draftEntry({ id, orgId: organisation.id, memberId, timeZone: zoneOfBranch(fields.branchId) }, fields);
+function newEntry(
+  id: string,
+  fields: NewTimeEntry,
+  { organisation, memberId, zoneOfBranch }: OverlayContext,
+): TimeEntry {
+  return draftEntry(
+    { id, orgId: organisation.id, memberId, timeZone: zoneOfBranch(fields.branchId) },
+    fields,
+  );
 }
 
 export function piecesOf(entries: readonly TimeEntry[], groupId: string): TimeEntry[] {
@@ -69,7 +76,11 @@ function afterChange(
   return replacing(entries, id, [...parts.locked, ...changed]);
 }
 
-function entriesAfter(entries: readonly TimeEntry[], write: QueuedWrite, context: OverlayContext): readonly TimeEntry[] {
+function entriesAfter(
+  entries: readonly TimeEntry[],
+  write: QueuedWrite,
+  context: OverlayContext,
+): readonly TimeEntry[] {
   const { writerId } = context;
   const isTheirs = ({ memberId = writerId }: { memberId?: string }): boolean => memberId === context.memberId;
 
@@ -77,10 +88,7 @@ function entriesAfter(entries: readonly TimeEntry[], write: QueuedWrite, context
     const { id } = write.body;
     // It is there already if only the answer was lost.
     if (!id || !isTheirs(write.body) || piecesOf(entries, id).length > 0) return entries;
-    return [
-      ...entries,
-      ...(write.answer?.items ?? previewEntry(newEntry(id, write.body, context), entries)),
-    ];
+    return [...entries, ...(write.answer?.items ?? previewEntry(newEntry(id, write.body, context), entries))];
   }
   if (isWriteOf(write, timeRoutes.change)) {
     return write.answer
@@ -100,7 +108,8 @@ function entriesAfter(entries: readonly TimeEntry[], write: QueuedWrite, context
 
 /** The finished record that a check-out or a break went to. It may be another than the one that it names. */
 function recordOf(write: QueuedWrite, records: readonly DraftSource[]): DraftSource | undefined {
-  if (!isWriteOf(write, attendanceRoutes.checkOut) && !isWriteOf(write, attendanceRoutes.break)) return undefined;
+  if (!isWriteOf(write, attendanceRoutes.checkOut) && !isWriteOf(write, attendanceRoutes.break))
+    return undefined;
   const id = write.answer?.id ?? write.params.id;
   const finished = records.filter(isFinished);
   return finished.find((record) => record.id === id) ?? finished.find(({ outAt }) => outAt === write.body.at);
@@ -121,7 +130,11 @@ function afterWrite(ledger: Ledger, write: QueuedWrite, context: OverlayContext)
 }
 
 /** One person's entries, in order, as they will be once these writes have arrived. The records show them already. */
-export function layOver(ledger: Ledger, writes: readonly QueuedWrite[], context: OverlayContext): TimeEntry[] {
+export function layOver(
+  ledger: Ledger,
+  writes: readonly QueuedWrite[],
+  context: OverlayContext,
+): TimeEntry[] {
   let result = ledger;
   for (const write of writes) {
     try {

@@ -9,6 +9,7 @@ export function useShiftsOfWeek({ weekStart: from, weekEnd: to }: Week, memberId
   const { member, organisation } = useMembership();
   const options = { all: true, offline: memberId === member.id };
   const { data = [] } = useApiList(shiftRoutes.list, { query: { from, to, memberId } }, options);
-  return data.filter((shift) => organisation.modules.attendance && shift.published && shift.memberId === memberId);
+  return data.filter(
+    (shift) => organisation.modules.attendance && shift.published && shift.memberId === memberId,
+  );
 }
-

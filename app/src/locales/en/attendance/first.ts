@@ -4,7 +4,10 @@ export const attendance = {
   checkOut: 'Check out',
   locating: 'Finding your position…',
   queued: {
-    break: { start: 'Break started, {{moment}}', end: 'Break ended, {{moment}}' }, in: 'Check-in, {{moment}}', out: 'Check-out, {{moment}}' },
+    break: { start: 'Break started, {{moment}}', end: 'Break ended, {{moment}}' },
+    in: 'Check-in, {{moment}}',
+    out: 'Check-out, {{moment}}',
+  },
   state: {
     unknown: 'Ready',
     none: 'Not checked in',

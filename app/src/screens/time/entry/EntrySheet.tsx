@@ -54,23 +54,21 @@ function initialValues(
   span: WorkSpan | undefined,
   zoneOf: ZoneOfForm,
 ): EntryForm {
-  const links = { taskId: taskId ?? null, branchId: (seen ? branchId : (entry?.branchId ?? branchId)) ?? null };
+  const links = {
+    taskId: taskId ?? null,
+    branchId: (seen ? branchId : (entry?.branchId ?? branchId)) ?? null,
+  };
   return {
-    ...(span ? toTypedTimes(span, zoneOf({ date, ...links })) : { date, start: '', end: '', endsNextDay: false, breakMin: '' }),
+    ...(span
+      ? toTypedTimes(span, zoneOf({ date, ...links }))
+      : { date, start: '', end: '', endsNextDay: false, breakMin: '' }),
     ...links,
     note: note ?? '',
     reason,
   };
 }
 
-export function EntrySheet({
-  person,
-  title,
-  notice,
-  onSaved,
-  onClose,
-  ...opening
-}: Props): ReactElement {
+export function EntrySheet({ person, title, notice, onSaved, onClose, ...opening }: Props): ReactElement {
   const { t } = useTranslation();
   const { member } = useMembership();
   const { entry } = opening;
@@ -99,7 +97,10 @@ export function EntrySheet({
     const zone = zoneOf({ date: times.date, taskId, branchId });
     const span = toSpan(times, zone, original);
     // After an amendment the form holds times that will not be sent, so only the server can find an overlap.
-    const fault = findFault(span, amended ? [] : around.filter((other) => other.groupId !== groupId && !isUntouched(other)));
+    const fault = findFault(
+      span,
+      amended ? [] : around.filter((other) => other.groupId !== groupId && !isUntouched(other)),
+    );
     if (fault) throw fault;
     requireNotAhead(span, now());
     requireReason(reason, isOwn);

@@ -9,10 +9,7 @@ import { useBranches } from '../../../services/branches/branches';
 import { useTaskChoices } from '../taskChoices';
 
 /** `seen` is what a refused change had seen, so that fixing it still shows what somebody else did meanwhile. */
-export function useEntryEdit(
-  entry: TimeEntry | undefined,
-  seen?: Values,
-): Editing<Partial<EditedFields>> {
+export function useEntryEdit(entry: TimeEntry | undefined, seen?: Values): Editing<Partial<EditedFields>> {
   const { t } = useTranslation();
   const tasks = useTaskChoices(entry);
   const branches = useBranches().data ?? [];

@@ -7,7 +7,11 @@ import type { Week } from '../../../services/time/queries';
 export type ZoneOfForm = (typed: Pick<EntryForm, 'date' | 'taskId' | 'branchId'>) => string;
 
 /** The zone that the form's times are on: that of the chosen branch, or of the one that the server is likely to give. */
-export function useEntryZone(person: TimesheetPerson, entry: TimeEntry | undefined, week: Week | undefined): ZoneOfForm {
+export function useEntryZone(
+  person: TimesheetPerson,
+  entry: TimeEntry | undefined,
+  week: Week | undefined,
+): ZoneOfForm {
   const zoneOfBranch = useZoneOfBranch();
   const { data: tasks = [] } = useOwnUnfinishedTasks();
   return ({ date, taskId, branchId }) => {

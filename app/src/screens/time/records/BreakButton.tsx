@@ -23,7 +23,9 @@ export function BreakButton({ recordId }: { recordId: string }): ReactElement | 
     <Row>
       <Column grow gap="xs">
         <Text variant={running ? 'label' : 'secondary'} ink={running && 'warning'} aria-live="polite">
-          {running ? t('time.breaks.since', { time: timeIn(running.start, open.timeZone) }) : t('time.breaks.unpaid')}
+          {running
+            ? t('time.breaks.since', { time: timeIn(running.start, open.timeZone) })
+            : t('time.breaks.unpaid')}
         </Text>
         <SyncMark subject={breakSubject(open.id)} />
       </Column>

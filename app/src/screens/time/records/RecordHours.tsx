@@ -32,7 +32,8 @@ function OwnHours({ record }: { record: AttendanceRecord }): ReactElement | null
   const entries = (week?.around ?? [])
     .filter(takesTime)
     .filter((entry) => entry.recordId === record.id || meet(entry, stretchOf(record)));
-  const hasNoHours = week?.isPartial === false && compareWithPunches([record], entries, 0)[0]?.verdict === 'no_hours';
+  const hasNoHours =
+    week?.isPartial === false && compareWithPunches([record], entries, 0)[0]?.verdict === 'no_hours';
   return (
     <>
       {entries.length > 0 && (
@@ -45,9 +46,17 @@ function OwnHours({ record }: { record: AttendanceRecord }): ReactElement | null
         />
       )}
       {hasNoHours && (
-        <Button kind="soft" size="small" icon="time-outline" label={t('time.records.logThis')} onPress={() => setLogging(true)} />
+        <Button
+          kind="soft"
+          size="small"
+          icon="time-outline"
+          label={t('time.records.logThis')}
+          onPress={() => setLogging(true)}
+        />
       )}
-      {isLogging && <EntrySheet {...startFromRecord(record)} person={member} onClose={() => setLogging(false)} />}
+      {isLogging && (
+        <EntrySheet {...startFromRecord(record)} person={member} onClose={() => setLogging(false)} />
+      )}
     </>
   );
 }
@@ -62,5 +71,10 @@ export function RecordHours({ record }: { record: AttendanceRecord | undefined }
   if (isOwn) return <OwnHours record={record} />;
   const breaks = breaksOf(record).map((each) => formatTimes({ ...each, timeZone: record.timeZone }));
   if (breaks.length === 0) return null;
-  return <IconNote icon="cafe-outline" label={t('time.breaks.taken', { count: breaks.length, times: breaks.join(', ') })} />;
+  return (
+    <IconNote
+      icon="cafe-outline"
+      label={t('time.breaks.taken', { count: breaks.length, times: breaks.join(', ') })}
+    />
+  );
 }

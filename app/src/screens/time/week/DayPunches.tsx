@@ -66,7 +66,10 @@ export function DayPunches({ day, compared, onOpen }: Props): ReactElement {
                   kind="soft"
                   size="small"
                   label={t('time.records.logThis')}
-                  spokenLabel={t('time.punches.log', { day: formatDay(record.day), times: formatTimes(record) })}
+                  spokenLabel={t('time.punches.log', {
+                    day: formatDay(record.day),
+                    times: formatTimes(record),
+                  })}
                   onPress={() => onOpen(startFromRecord(record))}
                 />
               )}
@@ -74,10 +77,16 @@ export function DayPunches({ day, compared, onOpen }: Props): ReactElement {
           )}
         </Column>
       ))}
-      {records.length === 0 && <IconNote icon="location-outline" ink="warning" label={t('time.punches.none')} />}
+      {records.length === 0 && (
+        <IconNote icon="location-outline" ink="warning" label={t('time.punches.none')} />
+      )}
       {differences.map((name) => (
         <Row key={name}>
-          <Chip tone="warning" icon="alert-circle-outline" label={t(`time.punches.${name}`, { hours: formatHours(compared[name]) })} />
+          <Chip
+            tone="warning"
+            icon="alert-circle-outline"
+            label={t(`time.punches.${name}`, { hours: formatHours(compared[name]) })}
+          />
         </Row>
       ))}
     </Column>

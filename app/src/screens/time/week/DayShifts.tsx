@@ -16,11 +16,18 @@ export function DayShifts({ shifts }: { shifts: readonly Shift[] }): ReactElemen
     <Column gap="sm">
       {shifts.map(({ state, ...shift }) => (
         <Column key={shift.id} gap="none" style={{ gap: 2 }}>
-          <IconNote icon="calendar-outline" ink="text" label={t('time.shifts.planned', { times: formatTimes(shift) })} />
+          <IconNote
+            icon="calendar-outline"
+            ink="text"
+            label={t('time.shifts.planned', { times: formatTimes(shift) })}
+          />
           <Text variant="secondary">{joinFacts(placeOf(shift), formatBreak(shift.breakMin))}</Text>
           {(state === 'missing' || state === 'no_show' || state === 'on_leave') && (
             <Row>
-              <Chip tone={state === 'on_leave' ? 'info' : 'warning'} label={t(state === 'on_leave' ? 'time.shifts.onLeave' : 'time.shifts.missed')} />
+              <Chip
+                tone={state === 'on_leave' ? 'info' : 'warning'}
+                label={t(state === 'on_leave' ? 'time.shifts.onLeave' : 'time.shifts.missed')}
+              />
             </Row>
           )}
         </Column>

@@ -54,7 +54,10 @@ export function EntryRow({ day, inWeek, pieces, showsStatus, onEdit }: Props): R
     first.travel && t('time.entry.travel'),
     place,
     formatBreak(whole.breakMin),
-    elsewhere > 0 && t(whole.start < first.start ? 'time.entry.weekBefore' : 'time.entry.weekAfter', { hours: formatHours(elsewhere) }),
+    elsewhere > 0 &&
+      t(whole.start < first.start ? 'time.entry.weekBefore' : 'time.entry.weekAfter', {
+        hours: formatHours(elsewhere),
+      }),
   );
 
   const content = (
@@ -98,7 +101,13 @@ export function EntryRow({ day, inWeek, pieces, showsStatus, onEdit }: Props): R
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TARGET, paddingVertical: space.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: TARGET,
+    paddingVertical: space.sm,
+  },
   lines: { gap: 2 },
   hours: { textAlign: 'right', flexShrink: 0, fontVariant: ['tabular-nums'] },
   uncounted: { textDecorationLine: 'line-through' },

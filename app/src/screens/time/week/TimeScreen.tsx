@@ -122,19 +122,26 @@ export function TimeScreen(): ReactElement {
         {(data) => (
           <>
             <WeekNotices week={data} isOwn />
-            <WeekDays memberId={member.id} week={data} mayAdd onOpen={setEditing} whenEmpty={<EmptyState icon="time-outline" tone="orange" hint={t(isDrafted ? 'time.emptyWithDrafts' : 'time.empty')} action={add} />} />
+            <WeekDays
+              memberId={member.id}
+              week={data}
+              mayAdd
+              onOpen={setEditing}
+              whenEmpty={
+                <EmptyState
+                  icon="time-outline"
+                  tone="orange"
+                  hint={t(isDrafted ? 'time.emptyWithDrafts' : 'time.empty')}
+                  action={add}
+                />
+              }
+            />
           </>
         )}
       </Loaded>
       <WeekHistory memberId={member.id} weekStart={weekStart} />
       {editing && <EntrySheet {...editing} person={member} onClose={() => setEditing(null)} />}
-      {submitting && (
-        <SubmitSheet
-          person={member}
-          week={submitting}
-          onClose={() => setSubmitting(null)}
-        />
-      )}
+      {submitting && <SubmitSheet person={member} week={submitting} onClose={() => setSubmitting(null)} />}
     </Screen>
   );
 }

@@ -41,7 +41,15 @@ interface Columns {
   hasPunches: boolean;
 }
 
-function DayOfWeek({ line, shifts, week, mayAdd, onOpen, hasShifts, hasPunches }: Props & Columns & { line: DayLine; shifts: Shift[] }): ReactElement {
+function DayOfWeek({
+  line,
+  shifts,
+  week,
+  mayAdd,
+  onOpen,
+  hasShifts,
+  hasPunches,
+}: Props & Columns & { line: DayLine; shifts: Shift[] }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isDesktop } = useLayout();
@@ -55,25 +63,35 @@ function DayOfWeek({ line, shifts, week, mayAdd, onOpen, hasShifts, hasPunches }
       {formatDay(day)}
     </Text>
   );
-  const total = entries.length > 1 && <Text variant="secondary">{formatHours(totalsOf(entries.flat()).minutes)}</Text>;
+  const total = entries.length > 1 && (
+    <Text variant="secondary">{formatHours(totalsOf(entries.flat()).minutes)}</Text>
+  );
   const add = mayAdd && (
-    <IconButton kind="plain" icon="add" label={t('time.addOn', { day: formatDay(day) })} onPress={() => onOpen({ date: day })} />
+    <IconButton
+      kind="plain"
+      icon="add"
+      label={t('time.addOn', { day: formatDay(day) })}
+      onPress={() => onOpen({ date: day })}
+    />
   );
   const planned = shifts.length > 0 && <DayShifts shifts={shifts} />;
   const punches = (hasPunches ? line.comparisons : []).map((compared) => (
     <DayPunches key={compared.day} day={day} compared={compared} onOpen={mayAdd ? onOpen : undefined} />
   ));
-  const hours = entries.map(([first, ...rest], index) => first && (
-    <View key={first.groupId} style={(index > 0 || !isDesktop) && ruled}>
-      <EntryRow
-        day={day}
-        inWeek={[first, ...rest]}
-        pieces={piecesOf(week.around, first.groupId)}
-        showsStatus={isMixed}
-        onEdit={(entry) => onOpen({ date: entry.day, entry })}
-      />
-    </View>
-  ));
+  const hours = entries.map(
+    ([first, ...rest], index) =>
+      first && (
+        <View key={first.groupId} style={(index > 0 || !isDesktop) && ruled}>
+          <EntryRow
+            day={day}
+            inWeek={[first, ...rest]}
+            pieces={piecesOf(week.around, first.groupId)}
+            showsStatus={isMixed}
+            onEdit={(entry) => onOpen({ date: entry.day, entry })}
+          />
+        </View>
+      ),
+  );
 
   if (isDesktop) {
     return (
@@ -137,14 +155,21 @@ export function WeekDays(props: Props): ReactElement {
   // A reviewer is told that there was no check-in. Somebody who never checks in need not be.
   const hasPunches = !!week.records && (hasRecords || memberId !== member.id);
   const columns = { hasShifts: shifts.length > 0, hasPunches };
-  if (whenEmpty && !week.isPartial && !hasRecords && shifts.length + week.entries.length === 0) return whenEmpty;
+  if (whenEmpty && !week.isPartial && !hasRecords && shifts.length + week.entries.length === 0)
+    return whenEmpty;
 
   const shiftsOn = (day: Day): Shift[] => shifts.filter((shift) => shift.day === day);
-  const days = lines.map((line) => <DayOfWeek key={line.day} {...props} {...columns} line={line} shifts={shiftsOn(line.day)} />);
+  const days = lines.map((line) => (
+    <DayOfWeek key={line.day} {...props} {...columns} line={line} shifts={shiftsOn(line.day)} />
+  ));
   return (
     <>
       {week.retryRecords && memberId !== member.id && (
-        <Callout tone="warning" message={t('time.punches.failed')} action={{ label: t('common.retry'), onPress: week.retryRecords }} />
+        <Callout
+          tone="warning"
+          message={t('time.punches.failed')}
+          action={{ label: t('common.retry'), onPress: week.retryRecords }}
+        />
       )}
       {isDesktop ? (
         <GroupedList>

@@ -14,7 +14,10 @@ export interface DayLine {
   entries: TimeEntry[][];
 }
 
-export function dayLinesOf({ weekStart, weekEnd, entries, around, records = [] }: Week, travelMin: number): DayLine[] {
+export function dayLinesOf(
+  { weekStart, weekEnd, entries, around, records = [] }: Week,
+  travelMin: number,
+): DayLine[] {
   const comparisons = compareWithPunches(records, around, travelMin);
   const lines = eachDay(weekStart, weekEnd).map((day): DayLine => ({
     day,

@@ -17,5 +17,8 @@ export function usePlaceName(): (placed: Placed) => string {
   const { data: branches = [] } = useBranches();
   const zone = useZone();
   return ({ branchId, branchName, timeZone }) =>
-    joinFacts(modules.branches && (branchName ?? branches.find(({ id }) => id === branchId)?.name), nameOtherZone(timeZone, zone));
+    joinFacts(
+      modules.branches && (branchName ?? branches.find(({ id }) => id === branchId)?.name),
+      nameOtherZone(timeZone, zone),
+    );
 }
