@@ -119,9 +119,15 @@ export type Fix = Pick<Punch, 'lat' | 'lng' | 'accuracyM' | 'mocked'>;
 export const newCheckIn = punch.extend({ id: id.optional() });
 export type NewCheckIn = z.output<typeof newCheckIn>;
 
+/** About three centuries, which is more than any two clocks that give known years can differ. */
+const MAX_SKEW_MS = 1e13;
+
 export const breakPress = punch
-  .pick({ at: true, earlierSkewMs: true })
-  .extend({ action: z.enum(['start', 'end']) });
+  .pick({ at: true })
+  .extend({
+    action: z.enum(['start', 'end']),
+    earlierSkewMs: z.number().min(-MAX_SKEW_MS).max(MAX_SKEW_MS).optional().describe('As for a punch'),
+  });
 export type BreakPress = z.output<typeof breakPress>;
 
 export const correctionReason = requiredText(500, attendanceMessages.giveReason);

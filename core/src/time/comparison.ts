@@ -1,8 +1,8 @@
 import { daysBetween, type Day } from '../days.ts';
 import { takesTime } from './entries.ts';
-import { isFinished, listPunched, type Punches } from './punched.ts';
+import { isFinished, listPunched, stretchOf, type Punches } from './punched.ts';
 import type { TimeEntry } from './schemas.ts';
-import { meet, uncoveredMinutes } from './spans.ts';
+import { meet, uncoveredMinutes, type Stretch } from './spans.ts';
 
 /** Hours may be this far from their punches. */
 export const TOLERANCE_MINUTES = 15;
@@ -14,7 +14,7 @@ export type ComparedEntry = Pick<
 >;
 
 /**
- * `unpunched` is typed hours on a day with no record, and `unfinished` a day with a record that has no check-out.
+ * `unpunched` is typed hours on a day with no record, nor a void one under them, and `unfinished` a day with a record that has no check-out.
  * Neither can be compared.
  */
 export type Verdict = 'match' | 'differs' | 'no_hours' | 'unpunched' | 'unfinished';
@@ -33,9 +33,14 @@ export interface Comparison<Row, Entry> {
   verdict: Verdict;
 }
 
-function verdictOf(compared: Omit<Comparison<ComparedRecord, ComparedEntry>, 'verdict'>): Verdict {
+function verdictOf(
+  compared: Omit<Comparison<ComparedRecord, ComparedEntry>, 'verdict'>,
+  voided: readonly Stretch[],
+): Verdict {
   const { records, entries, withNoHours, extraMinutes, missingMinutes } = compared;
-  if (records.length === 0 && entries.every(({ recordId }) => !recordId)) return 'unpunched';
+  const hadRecord = (entry: ComparedEntry): boolean =>
+    !!entry.recordId || (takesTime(entry) && voided.some((stretch) => meet(entry, stretch)));
+  if (records.length === 0 && !entries.some(hadRecord)) return 'unpunched';
   if (!records.every(isFinished)) return 'unfinished';
   if (Math.max(extraMinutes, missingMinutes) > TOLERANCE_MINUTES) return 'differs';
   return withNoHours.length > 0 ? 'no_hours' : 'match';
@@ -83,7 +88,8 @@ export function compareWithPunches<Row extends ComparedRecord, Entry extends Com
     compared.extraMinutes += Math.max(0, uncoveredMinutes(entry, accounted) - entry.breakMin);
   }
 
+  const voided = records.filter((record) => record.voided).map(stretchOf);
   return [...days.values()]
-    .map((compared) => ({ ...compared, verdict: verdictOf(compared) }))
+    .map((compared) => ({ ...compared, verdict: verdictOf(compared, voided) }))
     .sort((a, b) => (a.day < b.day ? -1 : 1));
 }

@@ -16,8 +16,9 @@ async function readRecordOfBreak(
   id: string,
   { at }: BreakPress,
 ): Promise<AttendanceRecord> {
-  const recordId = (await findKeptCheckIn(writing, id))?.recordId ?? id;
-  const named = await findOwnRecord(writing, recordId);
+  const named =
+    (await findOwnRecord(writing, id)) ??
+    (await findOwnRecord(writing, (await findKeptCheckIn(writing, id))?.recordId ?? id));
   if (!named) {
     // It refuses a record that the caller may not see as one that does not exist.
     await readStoredRecord(writing, id);

@@ -51,7 +51,11 @@ export const time = {
     overCap: 'This timer is past 16 hours. Stop it, then correct its end.',
     dropped: 'The timer ran for under a minute, so nothing was logged.',
   },
-  records: { logThis: 'Log this shift', logged: '{{hours}} in your hours' },
+  records: {
+    logThis: 'Log this shift',
+    logged: '{{hours}} in your hours',
+    differs: 'The day’s hours differ from your check-ins',
+  },
   breaks: {
     start: 'Break',
     end: 'End break',

@@ -1,5 +1,6 @@
 import { breaksOf, minutesOfBreaks } from '@gig/core/attendance/breaks';
 import type { AttendanceRecord } from '@gig/core/attendance/schemas';
+import { payOf } from '@gig/core/orgs/paySettings';
 import { compareWithPunches } from '@gig/core/time/comparison';
 import { takesTime } from '@gig/core/time/entries';
 import { isFinished, stretchOf } from '@gig/core/time/punched';
@@ -26,22 +27,30 @@ export function startFromRecord(record: AttendanceRecord): EntryStart {
 
 function OwnHours({ record }: { record: AttendanceRecord }): ReactElement | null {
   const { t } = useTranslation();
-  const { member } = useMembership();
+  const { member, organisation } = useMembership();
   const week = useWeek(useWeekStart(record.day)).data;
   const [isLogging, setLogging] = useState(false);
   const entries = (week?.around ?? [])
     .filter(takesTime)
     .filter((entry) => entry.recordId === record.id || meet(entry, stretchOf(record)));
-  const hasNoHours =
-    week?.isPartial === false && compareWithPunches([record], entries, 0)[0]?.verdict === 'no_hours';
+  const compared = compareWithPunches(
+    week?.records ?? [],
+    week?.around ?? [],
+    payOf(organisation).travelMin,
+  ).find(({ day }) => day === record.day);
+  const hasNoHours = compared?.withNoHours.some(({ id }) => id === record.id);
+  // The record above may read "Verified", which must not be taken to cover hours that differ from it.
+  const differs = compared?.verdict === 'differs';
   return (
     <>
       {entries.length > 0 && (
         <Button
-          kind="plain"
+          kind={differs ? 'softDanger' : 'plain'}
           size="small"
-          icon="time-outline"
-          label={t('time.records.logged', { hours: formatHours(totalsOf(entries).minutes) })}
+          icon={differs ? 'alert-circle-outline' : 'time-outline'}
+          label={t(differs ? 'time.records.differs' : 'time.records.logged', {
+            hours: formatHours(totalsOf(entries).minutes),
+          })}
           onPress={() => go('time.main', { week: record.day })}
         />
       )}

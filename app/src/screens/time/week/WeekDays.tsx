@@ -190,8 +190,8 @@ const styles = StyleSheet.create({
   tableRow: { minHeight: 52, paddingLeft: space.xl, paddingRight: space.sm, paddingVertical: space.xs },
   tableHeader: { minHeight: TARGET },
   dayColumn: { width: 100 },
-  shiftColumn: { flex: 2, minWidth: 0 },
-  punchColumn: { flex: 2.6, minWidth: 0 },
+  shiftColumn: { flex: 2, minWidth: 0, paddingVertical: space.xs },
+  punchColumn: { flex: 2.6, minWidth: 0, paddingVertical: space.xs },
   hoursColumn: { flex: 3.4, minWidth: 0 },
   addColumn: { width: TARGET },
 });
