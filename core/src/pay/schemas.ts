@@ -205,7 +205,9 @@ export const bulkApproval = selection.extend({
 export type BulkApproval = z.output<typeof bulkApproval>;
 
 export const bulkDrafting = selection.extend({
-  exceptions: exceptions.optional().describe('Of the kind `no_hours`. If left out, all of that kind'),
+  exceptions: exceptions
+    .optional()
+    .describe('Of the kinds `no_hours` and `differs`. If left out, all `no_hours`'),
 });
 export type BulkDrafting = z.output<typeof bulkDrafting>;
 

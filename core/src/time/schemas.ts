@@ -181,7 +181,23 @@ export const timeEvent = z.object({
   id,
   memberId: id,
   weekStart: day,
-  kind: z.enum(['added', 'amended', 'deleted', 'stopped', 'submitted', 'approved', 'rejected', 'withdrawn']),
+  kind: z
+    .enum([
+      'added',
+      'amended',
+      'deleted',
+      'stopped',
+      'submitted',
+      'approved',
+      'matched',
+      'rejected',
+      'withdrawn',
+      'waived',
+      'accepted',
+    ])
+    .describe(
+      '`matched` is an approval with all weeks that agree with their punches. `waived` leaves the record in `after` unpaid, and `accepted` lets the hours there differ from their punches',
+    ),
   actorId: id,
   actorName: z.string(),
   at: instant,

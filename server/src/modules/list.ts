@@ -10,6 +10,7 @@ import { joiningModule } from './joining/index.ts';
 import { leaveModule } from './leave/index.ts';
 import { noticesModule } from './notices/index.ts';
 import { orgsModule } from './orgs/index.ts';
+import { payModule } from './pay/index.ts';
 import { peopleModule } from './people/index.ts';
 import { reportsModule } from './reports/index.ts';
 import { restoresModule } from './restores/index.ts';
@@ -31,6 +32,7 @@ export const modules: Modules = [
   correctionsModule,
   tasksModule,
   timeModule,
+  payModule,
   reportsModule,
   homeModule,
   deletionModule,

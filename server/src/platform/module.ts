@@ -6,6 +6,7 @@ import type { Notice, NoticeTopic } from '@gig/core/notices/schemas';
 import type { ModuleName, Organisation, Running } from '@gig/core/orgs/schemas';
 import type { Member, OpenThings } from '@gig/core/people/schemas';
 import type { Report, ReportQuery } from '@gig/core/reports/schemas';
+import type { TimeEntry } from '@gig/core/time/schemas';
 import type { Instant } from '@gig/core/zone';
 import type { Expression, SqlBool } from 'kysely';
 import type { Stamp } from './clock/futureStamps.ts';
@@ -36,6 +37,8 @@ export interface Module {
   storedWeeks?: StoredWeeks;
   /** Called once a record has been finished, added, corrected, voided or restored, or has got a break. */
   afterRecordChange?(writing: Writing, change: ChangedRecord): Promise<void>;
+  /** Called once these pieces have become approved, or have stopped being so. They have their new status. */
+  afterApprovalChange?(writing: Writing, pieces: readonly TimeEntry[]): Promise<void>;
   belongingsOf?(reading: Reading, branchId: string): Belongings;
   personalData?: PersonalData;
   /** Called when any module is switched off, and again in a new write for as long as it says that more is left. */

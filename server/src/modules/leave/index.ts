@@ -21,5 +21,6 @@ export const leaveModule: Module = {
   afterDueChange: recountAfterChange,
 };
 
+export { readDaysUsed } from './daysUsed.ts';
 export { approvedLeave } from './queries.ts';
 export { keepReplacedShift, readTimeOff } from './timeOff.ts';

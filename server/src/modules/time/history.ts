@@ -10,6 +10,7 @@ import { requireWeekStart } from '@gig/core/time/weeks';
 import { sql } from 'kysely';
 import type { JsonText } from '../../platform/db/columns.ts';
 import { readPage } from '../../platform/db/paging.ts';
+import { personAndOverseers } from '../../platform/events/announcements.ts';
 import type { Reading, Writing } from '../../platform/http/context.ts';
 import { visiblePerson } from '../people/index.ts';
 import type { TimeEventRow } from './tables.ts';
@@ -19,7 +20,7 @@ type Happening = Pick<TimeEventRow, 'kind' | 'reason' | 'minutes' | 'before' | '
 /** What happened to some of one person's entries, for the history of one of their weeks. */
 interface Line extends Happening {
   weekStart: Day;
-  entries: readonly TimeEntry[];
+  entries: readonly Pick<TimeEntry, 'orgId' | 'memberId' | 'branchId'>[];
 }
 
 /** At most one line for each person's week. It takes two statements, as a decision may cover a thousand weeks. */
@@ -96,6 +97,25 @@ export async function recordStep(
     inEachWeek(writing, week, { kind, reason, minutes: sumMinutes(week), before: null, after: null }),
   );
   await append(writing, lines);
+}
+
+/** A record that was left unpaid, or a day's hours that were accepted though they differ from their punches. */
+export interface Excuse extends Pick<TimeEvent, 'minutes' | 'reason'> {
+  kind: 'waived' | 'accepted';
+  day: Day;
+  times: RecordedTimes | null;
+}
+
+export async function recordExcuse(
+  writing: Writing,
+  person: Member,
+  { day, times, ...excuse }: Excuse,
+): Promise<void> {
+  const { id: memberId, orgId } = person;
+  const weekStart = weekStartOf(writing.caller.organisation, day);
+  const line = { ...excuse, weekStart, before: null, after: times && JSON.stringify(times) };
+  await append(writing, [{ ...line, entries: [{ orgId, memberId, branchId: null }] }]);
+  writing.announce({ type: 'time.changed', orgId, ids: [memberId], audience: personAndOverseers(person) });
 }
 
 /** Tells the person, and whoever oversees them or the branch of one of these entries. */

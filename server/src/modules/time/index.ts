@@ -22,3 +22,5 @@ export const timeModule: Module = {
 };
 
 export { draftRecords } from './drafting.ts';
+export { recordExcuse, type Excuse } from './history.ts';
+export { approveWeeks } from './review.ts';

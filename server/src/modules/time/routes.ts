@@ -60,7 +60,7 @@ export function serveTime(api: Api): void {
   );
   api.writePaced(
     timeRoutes.review,
-    async (writing, { body }) => ({ items: await reviewEntries(writing, body) }),
+    async (writing, { body }) => ({ items: await reviewEntries(writing, body, api.services.modules) }),
     restAfter,
   );
 }

@@ -4,9 +4,17 @@ import { accountRows } from './accountRows.ts';
 import { correctionRows } from './correctionRows.ts';
 import { draftRows } from './draftRows.ts';
 import { leaveRows } from './leaveRows.ts';
+import { payRows } from './payRows.ts';
 import { workRows } from './workRows.ts';
 
-export const rows = { ...accountRows, ...correctionRows, ...workRows, ...draftRows, ...leaveRows };
+export const rows = {
+  ...accountRows,
+  ...correctionRows,
+  ...workRows,
+  ...draftRows,
+  ...payRows,
+  ...leaveRows,
+};
 
 function fieldsIn(schema, path) {
   const forms = schema.anyOf ?? [schema];

@@ -22,6 +22,9 @@ const lookOf: Record<TimeEvent['kind'], { icon: IconName; tone: Tone }> = {
   stopped: { icon: 'stop', tone: 'neutral' },
   submitted: { icon: 'paper-plane-outline', tone: toneOf.time.submitted },
   approved: { icon: 'checkmark', tone: toneOf.time.approved },
+  matched: { icon: 'checkmark', tone: toneOf.time.approved },
+  waived: { icon: 'close', tone: 'neutral' },
+  accepted: { icon: 'checkmark', tone: 'neutral' },
   rejected: { icon: 'close', tone: toneOf.time.rejected },
   withdrawn: { icon: 'arrow-undo-outline', tone: toneOf.time.rejected },
 };
@@ -30,7 +33,9 @@ function EventRow({ event }: { event: TimeEvent }): ReactElement {
   const { t } = useTranslation();
   const { kind, before, after, reason } = event;
   const isOwnDecision =
-    event.actorId === event.memberId && ['approved', 'rejected', 'withdrawn'].includes(kind);
+    event.actorId === event.memberId &&
+    ['approved', 'matched', 'rejected', 'withdrawn', 'waived', 'accepted'].includes(kind);
+  const isExcuse = kind === 'waived' || kind === 'accepted';
   const when = formatMoment(event.at, useZone());
   return (
     <TimelineStep
@@ -39,7 +44,11 @@ function EventRow({ event }: { event: TimeEvent }): ReactElement {
       when={joinFacts(when, isOwnDecision && t('time.history.ownDecision'))}
     >
       {before && <Text variant="secondary">{t('time.history.was', { times: formatEntry(before) })}</Text>}
-      {after && <Text variant="secondary">{t('time.history.now', { times: formatEntry(after) })}</Text>}
+      {after && (
+        <Text variant="secondary">
+          {isExcuse ? formatEntry(after) : t('time.history.now', { times: formatEntry(after) })}
+        </Text>
+      )}
       {!!reason && <Text>{reason}</Text>}
     </TimelineStep>
   );

@@ -1,0 +1,178 @@
+import { plusDays, type Day } from '@gig/core/days';
+import type { DayRange } from '@gig/core/fields';
+import { inNameOrder } from '@gig/core/names';
+import { firstDayBearingOn, hasMinutes, sumPayMinutes, totalMinutes } from '@gig/core/pay/overtime';
+import type { PayDay, PayrollRow } from '@gig/core/pay/schemas';
+import { sql, type SqlBool } from 'kysely';
+import type { Reading } from '../../platform/http/context.ts';
+import { listHolidays } from '../calendar/index.ts';
+import { byMemberId } from '../people/index.ts';
+import { EARLIEST_DAY, listClosings, rulesOf, type StoredClosing } from './closings.ts';
+import { judgeShares, netShares, readHours, type Share } from './hours.ts';
+import { readLateLeave, readLeave } from './leaveDays.ts';
+import { DAYS_PER_BATCH, idsOf, inBatches, isWanted, listPayees, type Payee, type Who } from './people.ts';
+
+// A date's figures are its approved hours as they stand, less the adjustments that were made for it after it was closed.
+// Each adjustment is then added in the period that pays it. So over any run of periods each minute counts once.
+
+export interface Figures {
+  row: PayrollRow;
+  days: PayDay[];
+}
+
+export function hasFigures(row: PayrollRow): boolean {
+  const hasLeave = row.leaveDays !== 0 || Object.keys(row.leaveAdjustments).length > 0;
+  return hasMinutes(row) || hasMinutes(row.adjustments) || row.unapprovedMinutes > 0 || hasLeave;
+}
+
+/** Late leave goes to the period after the last one that is stored. */
+function takesLateLeave(closings: readonly StoredClosing[], { from }: DayRange): boolean {
+  return closings.findLast(({ stored }) => stored)?.to === plusDays(from, -1);
+}
+
+async function readUnapproved(
+  { db }: Reading,
+  people: readonly Payee[],
+  { from, to }: DayRange,
+): Promise<Map<string, number>> {
+  const concerned = people.filter(({ firstOpenDay }) => firstOpenDay && firstOpenDay <= to);
+  if (concerned.length === 0) return new Map();
+  const sums = await db
+    .selectFrom('timeEntries')
+    .select(({ fn }) => ['memberId', fn.sum<number>('minutes').as('minutes')])
+    .where('memberId', 'in', idsOf(concerned))
+    .where((eb) => eb.between('day', from, to))
+    .where(sql<SqlBool>`status != 'approved' and status != 'rejected'`)
+    .groupBy('memberId')
+    .execute();
+  return new Map(sums.map(({ memberId, minutes }) => [memberId, minutes]));
+}
+
+async function readBranchNames({ db, caller }: Reading): Promise<Map<string | null, string>> {
+  const branches = await db
+    .selectFrom('branches')
+    .select(['id', 'name'])
+    .where('orgId', '=', caller.organisation.id)
+    .execute();
+  return new Map(branches.map(({ id, name }) => [id, name]));
+}
+
+/** Works out a batch of people's figures, of those with none too. It does no access check. */
+export async function workOutFigures(
+  reading: Reading,
+  closings: readonly StoredClosing[],
+  people: readonly Payee[],
+  range: DayRange,
+  { withDays }: { withDays: boolean },
+): Promise<Figures[]> {
+  if (people.length === 0) return [];
+  const { db, caller } = reading;
+  const { organisation } = caller;
+  const { from, to } = range;
+  const isInRange = (day: Day): boolean => from <= day && day <= to;
+  const first = firstDayBearingOn(organisation, from);
+  const approvedOf = byMemberId(
+    await readHours(
+      db,
+      'approved',
+      people.map(({ memberId }) => ({ memberId, from: first, to })),
+    ),
+  );
+  const adjustmentsOf = byMemberId(
+    await db
+      .selectFrom('payAdjustments')
+      .selectAll()
+      .where('memberId', 'in', idsOf(people))
+      .where((eb) => eb.or([eb.between('day', from, to), eb.between('paidFrom', from, to)]))
+      .execute(),
+  );
+  const unapproved = await readUnapproved(reading, people, range);
+  const leaveOf = organisation.modules.leave ? await readLeave(reading, people, range) : undefined;
+  const lateLeaveOf =
+    leaveOf && takesLateLeave(closings, range) ? await readLateLeave(reading, people, range) : undefined;
+  const holidays = new Set(
+    (await listHolidays(db, organisation.id, { from: EARLIEST_DAY, to })).map(({ date }) => date),
+  );
+  const branchNames = withDays ? await readBranchNames(reading) : undefined;
+  const rulesOn = rulesOf(reading, closings);
+
+  const onHolidays = (shares: Share[]): number =>
+    totalMinutes(sumPayMinutes(shares.filter(({ day }) => holidays.has(day))));
+  const toDays = (shares: Share[], adjustment: boolean): PayDay[] =>
+    netShares(shares)
+      .map((share) => ({
+        ...share,
+        branchName: branchNames?.get(share.branchId) ?? null,
+        holiday: holidays.has(share.day),
+        adjustment,
+      }))
+      .sort((a, b) => (a.day + a.branchId < b.day + b.branchId ? -1 : 1));
+
+  return people.map((person) => {
+    const { memberId, displayName, payrollNumber, homeBranchId, hasLeft } = person;
+    const adjustments = adjustmentsOf.get(memberId) ?? [];
+    const standing = judgeShares(approvedOf.get(memberId) ?? [], rulesOn).filter(({ day }) => isInRange(day));
+    const madeLater = adjustments.filter(({ day }) => isInRange(day));
+    const own = madeLater.length > 0 ? netShares(standing, madeLater) : standing;
+    const paidHere = adjustments.filter(({ paidFrom }) => isInRange(paidFrom));
+    const leaveByType = leaveOf?.(person) ?? {};
+    const row = {
+      memberId,
+      displayName,
+      payrollNumber,
+      homeBranchId,
+      hasLeft,
+      ...sumPayMinutes(own),
+      unapprovedMinutes: unapproved.get(memberId) ?? 0,
+      holidayMinutes: onHolidays(own),
+      leaveDays: Object.values(leaveByType).reduce((sum, days) => sum + days, 0),
+      leaveByType,
+      adjustments: sumPayMinutes(paidHere),
+      holidayAdjustmentMinutes: onHolidays(paidHere),
+      leaveAdjustments: lateLeaveOf?.(person) ?? {},
+    };
+    return { row, days: withDays ? [...toDays(paidHere, true), ...toDays(own, false)] : [] };
+  });
+}
+
+async function readStored(reading: Reading, from: Day, who: Who, withDays: boolean): Promise<Figures[]> {
+  const rows = await reading.db
+    .selectFrom('payRows')
+    .select(['memberId', 'displayName', 'payrollNumber', 'homeBranchId', 'figures'])
+    .select((withDays ? sql.ref<string>('days') : sql.lit('[]')).as('days'))
+    .where('orgId', '=', reading.caller.organisation.id)
+    .where('from', '=', from)
+    .where(isWanted(reading, 'memberId', who))
+    .execute();
+  return rows.map(({ figures, days, ...person }) => ({
+    row: { ...(JSON.parse(figures) as PayrollRow), ...person },
+    days: JSON.parse(days) as PayDay[],
+  }));
+}
+
+export function byName(figures: readonly Figures[]): Figures[] {
+  const byId = figures.toSorted((a, b) => (a.row.memberId < b.row.memberId ? -1 : 1));
+  return inNameOrder(byId, ({ row }) => row.displayName);
+}
+
+/** By name, of those whom the caller sees and who have any. A closed period's are read as they were stored. */
+export async function readFigures(
+  reading: Reading,
+  query: DayRange & Who,
+  { withDays } = { withDays: true },
+): Promise<Figures[]> {
+  const closings = await listClosings(reading);
+  const closing = closings.find(
+    ({ from, to, paidElsewhere }) => from === query.from && to === query.to && !paidElsewhere,
+  );
+  const figures = closing ? await readStored(reading, closing.from, query, withDays) : [];
+  if (closing?.stored) return byName(figures);
+
+  const people = await listPayees(reading, query);
+  const left = people.filter(({ storedThrough }) => !closing || !storedThrough || storedThrough < closing.to);
+  for (const batch of inBatches(left, query, DAYS_PER_BATCH.read)) {
+    const worked = await workOutFigures(reading, closings, batch, query, { withDays });
+    figures.push(...worked.filter(({ row }) => hasFigures(row)));
+  }
+  return byName(figures);
+}

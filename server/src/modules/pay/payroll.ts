@@ -1,0 +1,112 @@
+import type { DayRange } from '@gig/core/fields';
+import { notFound } from '@gig/core/errors';
+import { firstDayBearingOn, judgeMinutes, sumPayMinutes } from '@gig/core/pay/overtime';
+import { periodOf } from '@gig/core/pay/periods';
+import type {
+  PayPeriod,
+  Payroll,
+  PayrollQuery,
+  PayrollRow,
+  PersonalPay,
+  PersonalPayQuery,
+} from '@gig/core/pay/schemas';
+import { hasRole } from '@gig/core/permissions';
+import type { Reading } from '../../platform/http/context.ts';
+import {
+  asOfClosings,
+  findOpenBefore,
+  listClosings,
+  rulesOf,
+  todayOf,
+  type StoredClosing,
+} from './closings.ts';
+import { describeFindings, findExceptions, mayDecideOn, toList } from './exceptions.ts';
+import { byName, hasFigures, readFigures, workOutFigures, type Figures } from './figures.ts';
+import type { Finding } from './findings.ts';
+import { readHours } from './hours.ts';
+import { DAYS_PER_BATCH, inBatches, listPayees } from './people.ts';
+
+/** The answer for closed dates, and what an open period's adds to. */
+export function toPayroll(
+  { caller }: Reading,
+  closings: readonly StoredClosing[],
+  { from, to }: DayRange,
+  rows: PayrollRow[],
+): Payroll {
+  const last: PayPeriod = periodOf(caller.organisation, to, closings);
+  const isPeriod = last.from === from && last.to === to;
+  const matching = { weeks: 0, minutes: 0 };
+  return {
+    ...last,
+    from,
+    to,
+    isPeriod,
+    rows,
+    exceptions: [],
+    exceptionCounts: {},
+    matching,
+    openBefore: null,
+  };
+}
+
+export async function readPayroll(asked: Reading, query: PayrollQuery): Promise<Payroll> {
+  const closings = await listClosings(asked);
+  const reading = asOfClosings(asked, closings);
+  const payroll = toPayroll(reading, closings, query, []);
+  const rowsOf = (figures: Figures[]): PayrollRow[] => figures.map(({ row }) => row);
+  if (payroll.closed)
+    return { ...payroll, rows: rowsOf(await readFigures(reading, query, { withDays: false })) };
+
+  const { exceptionCounts, matching } = payroll;
+  const people = await listPayees(reading, query);
+  const figures: Figures[] = [];
+  let listed: Finding[] = [];
+  for (const batch of inBatches(people, query, DAYS_PER_BATCH.read)) {
+    const findings = await findExceptions(reading, batch, query.to);
+    for (const finding of findings) {
+      exceptionCounts[finding.kind] = (exceptionCounts[finding.kind] ?? 0) + 1;
+      if (finding.week !== 'matches' || !mayDecideOn(reading, finding)) continue;
+      matching.weeks += 1;
+      matching.minutes += finding.minutes ?? 0;
+    }
+    listed = toList([...listed, ...findings]);
+    const concerned = new Set(findings.map(({ memberId }) => memberId));
+    const worked = await workOutFigures(reading, closings, batch, query, { withDays: false });
+    figures.push(...worked.filter(({ row }) => hasFigures(row) || concerned.has(row.memberId)));
+  }
+  return {
+    ...payroll,
+    rows: rowsOf(byName(figures)),
+    exceptions: await describeFindings(reading, listed, people, query.to),
+    openBefore: hasRole(reading.caller, 'owner') ? await findOpenBefore(reading, query.from) : null,
+  };
+}
+
+export async function readPersonalPay(asked: Reading, query: PersonalPayQuery): Promise<PersonalPay> {
+  const closings = await listClosings(asked);
+  const reading = asOfClosings(asked, closings);
+  const { db, caller } = reading;
+  const { day = todayOf(reading), memberId = caller.member.id } = query;
+  const period = periodOf(caller.organisation, day, closings);
+  const { from, to, closed } = period;
+  const people = await listPayees(reading, { memberIds: [memberId] });
+  const [stored] = closed ? await readFigures(reading, { from, to, memberIds: [memberId] }) : [];
+  const [figures] = stored
+    ? [stored]
+    : await workOutFigures(reading, closings, people, period, { withDays: true });
+  if (!figures) throw notFound();
+
+  const windows = [{ memberId, from: firstDayBearingOn(caller.organisation, from), to }];
+  const counted = [
+    ...(await readHours(db, 'approved', windows)),
+    ...(await readHours(db, 'waiting', windows)),
+  ];
+  const judged = judgeMinutes(counted, rulesOf(reading, closings)).filter(({ piece }) => piece.day >= from);
+  const findings = closed ? [] : toList(await findExceptions(reading, people, to));
+  return {
+    ...period,
+    ...figures,
+    expected: sumPayMinutes(judged),
+    exceptions: await describeFindings(reading, findings, people, to),
+  };
+}
