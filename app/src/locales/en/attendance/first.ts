@@ -98,6 +98,12 @@ export const attendance = {
     title: 'Attendance to review',
     openLog: 'Open the log',
   },
+  long: {
+    title: 'Have you been working until now?',
+    message: 'You checked in {{length}} ago. If you forgot to check out, you can give the real time next.',
+    forgot: 'I forgot to check out',
+    worked: 'I worked until now',
+  },
   home: {
     requests: 'Attendance requests',
     checkedIn: 'Checked in',

@@ -18,6 +18,7 @@ import { useTheme } from '../../../theme/useTheme';
 import { formatDistance } from '../describe';
 import { useBranchName } from '../useBranchName';
 import { LocationTrouble } from './LocationTrouble';
+import { LongShiftQuestion } from './LongShiftQuestion';
 import { PunchState } from './PunchState';
 import { usePunchButton } from './usePunchButton';
 
@@ -92,7 +93,7 @@ function Whereabouts({ own: { latest, ownBranches, isKnown } }: { own: OwnAttend
 export function PunchCard(): ReactElement {
   const { t } = useTranslation();
   const own = useOwnAttendance();
-  const { trouble, ...button } = usePunchButton(own);
+  const { trouble, question, ...button } = usePunchButton(own);
   return (
     <Card shape="hero" style={{ gap: space.lg }}>
       <Row>
@@ -102,6 +103,7 @@ export function PunchCard(): ReactElement {
       <Column>
         <Button {...button} size="hero" kind={own.open ? 'danger' : 'primary'} />
         {trouble && <LocationTrouble trouble={trouble} />}
+        {question && <LongShiftQuestion {...question} />}
         <Slot name="attendance.underRecord" props={{ record: own.present }} />
         <Text variant="secondary" center>
           {t('attendance.where.privacy')}

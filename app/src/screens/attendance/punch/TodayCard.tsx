@@ -13,6 +13,7 @@ import { useMembership } from '../../../stores/session';
 import { radius, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { LocationTrouble } from './LocationTrouble';
+import { LongShiftQuestion } from './LongShiftQuestion';
 import { PunchState } from './PunchState';
 import { usePunchButton, type PunchButton } from './usePunchButton';
 
@@ -61,6 +62,7 @@ export function TodayCard(): ReactElement {
         )}
       </Row>
       {button.trouble && <LocationTrouble trouble={button.trouble} />}
+      {button.question && <LongShiftQuestion {...button.question} />}
       <Slot name="attendance.underRecord" props={{ record: own.present }} />
       <Slot name="attendance.today" props={{ own }} />
     </Card>

@@ -1,6 +1,7 @@
 import type { AttendanceRecord } from '@gig/core/attendance/schemas';
-import { fromTypedTimes, timesForm, toTypedTimes } from '@gig/core/attendance/typedTimes';
+import { checkOutForm, fromTypedTimes, timesForm, toTypedTimes } from '@gig/core/attendance/typedTimes';
 import { checkAsked } from '@gig/core/corrections/rules';
+import type { Instant } from '@gig/core/zone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/form/FormSheet';
@@ -13,6 +14,11 @@ import { now, useToday } from '../../../services/clock';
 import { useMembership } from '../../../stores/session';
 import { formatTimes } from '../describe';
 import { TimesFields, useBranchOptions } from '../record/correctionFields';
+
+/** A check-out that was forgotten is no help to whoever types the real one. */
+function likelyEnd({ outAt, dueUntil, flags, warnings }: AttendanceRecord): Instant | null {
+  return warnings.includes('long_shift') || flags.includes('no_checkout') ? dueUntil : outAt;
+}
 
 /** Asks for other times on `record`, or with none for a missed shift. It works offline. */
 export function AskSheet({
@@ -27,12 +33,11 @@ export function AskSheet({
   const today = useToday();
   const zoneOfBranch = useZoneOfBranch();
   const branches = useBranchOptions();
-  const times = record
-    ? toTypedTimes(record, record.timeZone)
+  const times = record ? toTypedTimes({ inAt: record.inAt, outAt: likelyEnd(record) }, record.timeZone)
     : { day: today, inAt: '', outAt: '', endsNextDay: false };
   const initial = { ...times, branchId: record?.branchId ?? member.homeBranchId, reason: '' };
 
-  const form = useForm(timesForm, initial, async ({ branchId, reason, ...typed }) => {
+  const form = useForm(record?.outAt ? checkOutForm : timesForm, initial, async ({ branchId, reason, ...typed }) => {
     const zone = record?.timeZone ?? zoneOfBranch(branchId);
     const wanted = fromTypedTimes(typed, zone, record);
     const asked = checkAsked(wanted, record ?? null, now());
