@@ -3,10 +3,16 @@ import { audit } from '../support/audit.ts';
 import { button, DESKTOP, expect, field, shown, SITE, SMALL_PHONE, test } from '../support/fixtures.ts';
 
 const MORNING = '2026-06-09T08:00:00.000Z';
-const atSite = { permissions: ['geolocation'], geolocation: { latitude: SITE.lat, longitude: SITE.lng, accuracy: 10 } };
+const atSite = {
+  permissions: ['geolocation'],
+  geolocation: { latitude: SITE.lat, longitude: SITE.lng, accuracy: 10 },
+};
 const hours = async (person) => (await person.get('time-entries?from=2026-06-01&to=2026-06-30')).items;
 
-test('a forgotten check-out is put right offline, approved in one tap, and the hours follow', async ({ server, open }) => {
+test('a forgotten check-out is put right offline, approved in one tap, and the hours follow', async ({
+  server,
+  open,
+}) => {
   server.setClock('2026-06-08T17:00:00Z');
   const { worker, manager } = await staffedSite(server);
   await checkIn(server, worker);

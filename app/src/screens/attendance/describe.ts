@@ -1,9 +1,11 @@
+import { isLongShift } from '@gig/core/attendance/longShift';
 import type { AttendanceRecord, RecordTimes } from '@gig/core/attendance/schemas';
 import { isVerified } from '@gig/core/attendance/standing';
 import { wholeMinute } from '@gig/core/time/spans';
 import { dayIn, msBetween, timeIn } from '@gig/core/zone';
 import { formatElapsed, joinFacts } from '../../locales/format';
 import { t } from '../../locales/i18n';
+import { now } from '../../services/clock';
 import type { Tone } from '../../theme/palette';
 import { toneOf } from '../../theme/tones';
 
@@ -61,8 +63,9 @@ export function marksOf(record: AttendanceRecord): Mark[] {
 /** A punch that is still on the phone has been checked by nobody. */
 export function chipsOf(record: AttendanceRecord, isUnsent = false): Omit<Mark, 'meaning'>[] {
   if (record.voided) return [{ label: t('attendance.voided'), tone: 'neutral' }];
+  const runsLong = record.status === 'open' && isLongShift(record, now());
   const chips: Omit<Mark, 'meaning'>[] =
-    isVerified(record) && !isUnsent
+    isVerified(record) && !isUnsent && !runsLong
       ? [{ label: t('attendance.verified'), tone: 'success' }]
       : marksOf(record);
   return record.unscheduled ? [...chips, { label: t('attendance.unscheduled'), tone: 'neutral' }] : chips;

@@ -13,6 +13,7 @@ export const attendance = {
     forgotTitle: 'Ask for a missed shift',
     forgotHelp: 'Once a manager approves it, it counts like any other.',
     wrongTitle: 'Ask for other times',
+    reasonHelp: 'Your manager reads this, and it stays with the record.',
     send: 'Send request',
     delivered: 'Request sent',
     pending: 'Request saved. It is sent when you have a signal',

@@ -7,7 +7,7 @@ export const notices = {
   },
   preferences: {
     title: 'Notification preferences',
-    subtitle: 'What appears under the bell, and what is mailed too',
+    subtitle: 'Under the bell, and by e-mail',
     task: {
       assigned: 'A task is assigned to me',
       unassigned: 'I am taken off a task',

@@ -68,7 +68,9 @@ export function usePunchButton(own: OwnAttendance): PunchButton {
 
   const answer = (forgot: boolean): void => void attempt(() => punch(forgot));
   const press = (): void =>
-    open && isLongShift(open, plusMs(now(), own.skewMs)) ? guardPress(() => setAskedAbout(open.id)) : answer(false);
+    open && isLongShift(open, plusMs(now(), own.skewMs))
+      ? guardPress(() => setAskedAbout(open.id))
+      : answer(false);
 
   return {
     label: t(open ? 'attendance.checkOut' : 'attendance.checkIn'),

@@ -12,7 +12,13 @@ import { useBranches } from '../../../services/branches/branches';
 import { useMembers } from '../../../services/people/people';
 import { useMembership } from '../../../stores/session';
 
-export function ReasonField<Typed extends { reason: string }>({ form }: { form: Form<Typed> }): ReactElement {
+export function ReasonField<Typed extends { reason: string }>({
+  form,
+  help,
+}: {
+  form: Form<Typed>;
+  help?: string;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
@@ -20,7 +26,7 @@ export function ReasonField<Typed extends { reason: string }>({ form }: { form: 
       name={'reason' as Path<Typed>}
       multiline
       label={t('attendance.form.reason')}
-      help={t('attendance.form.reasonHelp')}
+      help={help ?? t('attendance.form.reasonHelp')}
     />
   );
 }
@@ -37,9 +43,11 @@ export function useBranchOptions(record?: AttendanceRecord): Option[] {
 export function TimesFields<Typed extends TimesForm>({
   form,
   branches,
+  reasonHelp,
 }: {
   form: Form<Typed>;
   branches: Option[];
+  reasonHelp?: string;
 }): ReactElement {
   const { t } = useTranslation();
   const field = (name: Exclude<keyof TimesForm, 'reason'>): { name: Path<Typed>; label: string } => ({
@@ -62,7 +70,7 @@ export function TimesFields<Typed extends TimesForm>({
         <ClockField form={form} mode="time" {...field('outAt')} />
       </Halves>
       <ToggleField form={form} {...field('endsNextDay')} />
-      <ReasonField form={form} />
+      <ReasonField form={form} help={reasonHelp} />
     </>
   );
 }

@@ -33,19 +33,26 @@ export function AskSheet({
   const today = useToday();
   const zoneOfBranch = useZoneOfBranch();
   const branches = useBranchOptions();
-  const times = record ? toTypedTimes({ inAt: record.inAt, outAt: likelyEnd(record) }, record.timeZone)
+  const times = record
+    ? toTypedTimes({ inAt: record.inAt, outAt: likelyEnd(record) }, record.timeZone)
     : { day: today, inAt: '', outAt: '', endsNextDay: false };
   const initial = { ...times, branchId: record?.branchId ?? member.homeBranchId, reason: '' };
 
-  const form = useForm(record?.outAt ? checkOutForm : timesForm, initial, async ({ branchId, reason, ...typed }) => {
-    const zone = record?.timeZone ?? zoneOfBranch(branchId);
-    const wanted = fromTypedTimes(typed, zone, record);
-    const asked = checkAsked(wanted, record ?? null, now());
-    const about = record ? { recordId: record.id } : { branchId: branches.length > 0 ? branchId : undefined };
-    const outcome = await askForCorrection({ ...asked, ...about, reason }, { inAt: wanted.inAt, zone });
-    onClose();
-    showToast({ title: t(`attendance.requests.${outcome}`) });
-  });
+  const form = useForm(
+    record?.outAt ? checkOutForm : timesForm,
+    initial,
+    async ({ branchId, reason, ...typed }) => {
+      const zone = record?.timeZone ?? zoneOfBranch(branchId);
+      const wanted = fromTypedTimes(typed, zone, record);
+      const asked = checkAsked(wanted, record ?? null, now());
+      const about = record
+        ? { recordId: record.id }
+        : { branchId: branches.length > 0 ? branchId : undefined };
+      const outcome = await askForCorrection({ ...asked, ...about, reason }, { inAt: wanted.inAt, zone });
+      onClose();
+      showToast({ title: t(`attendance.requests.${outcome}`) });
+    },
+  );
 
   return (
     <FormSheet
@@ -57,7 +64,11 @@ export function AskSheet({
       submitLabel={t('attendance.requests.send')}
       onClose={onClose}
     >
-      <TimesFields form={form} branches={record ? [] : branches} />
+      <TimesFields
+        form={form}
+        branches={record ? [] : branches}
+        reasonHelp={t('attendance.requests.reasonHelp')}
+      />
     </FormSheet>
   );
 }
