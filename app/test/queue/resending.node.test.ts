@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { attendanceRoutes } from '@gig/core/attendance/routes';
 import { DAY_MS, HOUR_MS } from '@gig/core/days';
 import { taskRoutes } from '@gig/core/tasks/routes';
+import { timeRoutes } from '@gig/core/time/routes';
 import { plusMs } from '@gig/core/zone';
 import { trimArchive } from '../../src/services/queue/archive.ts';
 import { authorOf } from '../../src/services/queue/lostWrites.ts';
@@ -87,6 +88,27 @@ test('a check-out that reaches the restored server first waits for the punches t
       [[], ['synced_late'], false],
     ],
   );
+});
+
+test('punches, breaks and an edit that are sent again give the hours that they gave before', async (t) => {
+  const { server, worker, phone } = await setUp(t);
+  const backup = await server.backUp();
+  const id = await phone.checkIn('08:00');
+  for (const [action, clock] of [
+    ['start', '10:00'],
+    ['end', '10:20'],
+  ])
+    await phone.act(attendanceRoutes.break, { params: { id }, body: { action, at: at(clock) } });
+  await phone.checkOut('12:00', id);
+  await phone.checkOut('18:00', await phone.checkIn('14:00'));
+  const hours = async () => (await worker.get('time-entries?from=2026-06-12&to=2026-06-12')).items;
+  await phone.act(timeRoutes.change, { params: { id: (await hours())[1].id }, body: { breakMin: 15 } });
+  const before = await hours();
+  assert.partialDeepStrictEqual(before, [{ minutes: 220 }, { minutes: 225 }]);
+
+  await server.restore(backup);
+  await phone.catchUp();
+  assert.deepEqual(await hours(), before);
 });
 
 test('with no phone to say that it ended at noon, a record that was open at the backup goes to review', async (t) => {

@@ -205,7 +205,7 @@ test('erasing a person leaves their name, address, coordinates and words in no t
   assert.equal(await statusOf(request), 'done');
   assert.equal(await hasAccount(person), false);
 
-  const [entry] = (await owner.get(`time-entries?${WEEK}&memberId=${person.id}`)).items;
+  const [, entry] = (await owner.get(`time-entries?${WEEK}&memberId=${person.id}`)).items;
   assert.deepEqual([entry.minutes, entry.status, entry.note], [480, 'approved', '']);
   const [record] = (await owner.get(`attendance?${WEEK}&memberId=${person.id}`)).items;
   assert.deepEqual(

@@ -22,7 +22,7 @@ export function toggleBreak(open: AttendanceRecord, skewMs: number): Promise<voi
   });
   return queueWrite(
     attendanceRoutes.break,
-    { params: { id }, body: { action, at, earlierSkewMs: skewMs || undefined } },
+    { params: { id }, body: { action, at, earlierSkewMs: skewMs } },
     { label, subject: breakSubject(id), dependsOn: [id] },
   );
 }
