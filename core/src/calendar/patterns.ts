@@ -14,12 +14,12 @@ export function toPatternId(uuid: string): string {
   return `${uuid.slice(0, STEM_LENGTH)}0000`;
 }
 
-function dateDigits(day: Day): string {
-  return daysBetween(DAY_ZERO, day).toString(16).padStart(4, '0');
+function toDigits(dayNumber: number): string {
+  return dayNumber.toString(16).padStart(4, '0');
 }
 
 export function patternShiftId(patternId: string, day: Day): string {
-  return patternId.slice(0, STEM_LENGTH) + dateDigits(day);
+  return patternId.slice(0, STEM_LENGTH) + toDigits(daysBetween(DAY_ZERO, day));
 }
 
 /** The date that a pattern made this shift for. */
@@ -46,28 +46,36 @@ export function placeTimes(
   };
 }
 
-/** The shifts that these patterns make in a range. */
+/** The shifts that these patterns make in a range. `place` may stand in for `placeTimes`, to remember its answers. */
 export function patternShifts(
   patterns: readonly ShiftPattern[],
   gaps: readonly PatternGap[],
   { from, to }: DayRange,
+  place: typeof placeTimes = placeTimes,
 ): PlannedShift[] {
   if (patterns.length === 0) return [];
-  const dates = eachDay(from, to).map((day) => ({ day, digits: dateDigits(day) }));
+  const firstNumber = daysBetween(DAY_ZERO, from);
+  const dates = eachDay(from, to).map((day, index) => ({ day, digits: toDigits(firstNumber + index) }));
   const skipped = new Set(gaps.map(({ patternId, day }) => patternShiftId(patternId, day)));
-  // A team shares a few times, and placing one on the clock is the costly part.
-  const placed = new Map<string, Pick<PlannedShift, 'start' | 'end'>>();
+  const withGaps = new Set(gaps.map(({ patternId }) => patternId));
+  // A team shares a few times, and placing one on the clock is the costly part. Each list is by date.
+  const placed = new Map<string, Pick<PlannedShift, 'start' | 'end'>[]>();
   const shifts: PlannedShift[] = [];
   for (const pattern of patterns) {
     const { id: patternId, memberId, branchId, timeZone, cycle } = pattern;
     const daysBefore = daysBetween(pattern.fromDate, from);
+    const [stem, hasGaps] = [patternId.slice(0, STEM_LENGTH), withGaps.has(patternId)];
+    const keys: string[] = [];
     dates.forEach(({ day, digits }, index) => {
-      const times = patternCovers(pattern, day) && cycle[(daysBefore + index) % cycle.length];
-      const id = patternId.slice(0, STEM_LENGTH) + digits;
-      if (!times || skipped.has(id)) return;
-      const key = day + times.start + times.end + timeZone;
-      const span = placed.get(key) ?? placeTimes(times, day, timeZone);
-      placed.set(key, span);
+      const position = (daysBefore + index) % cycle.length;
+      const times = patternCovers(pattern, day) && cycle[position];
+      if (!times) return;
+      const id = stem + digits;
+      if (hasGaps && skipped.has(id)) return;
+      const key = (keys[position] ??= times.start + times.end + timeZone);
+      const spans = placed.get(key) ?? [];
+      if (spans.length === 0) placed.set(key, spans);
+      const span = (spans[index] ??= place(times, day, timeZone));
       // An hour that the clocks skip can be all of a short shift.
       if (span.end <= span.start) return;
       const { breakMin, templateId = null } = times;
@@ -77,7 +85,8 @@ export function patternShifts(
         branchId,
         day,
         timeZone,
-        ...span,
+        start: span.start,
+        end: span.end,
         breakMin,
         published: true,
         templateId,

@@ -1,5 +1,4 @@
 import type { LogLine, LogQuery, LogShift } from '@gig/core/attendance/log';
-import { leftEarly } from '@gig/core/attendance/shiftStates';
 import { openRange } from '@gig/core/attendance/standing';
 import { invalidField } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
@@ -18,8 +17,7 @@ interface Outline extends Omit<LogLine, 'record' | 'branchName'> {
 }
 
 async function outlineLog(reading: Reading, { day, branchId, only }: LogQuery): Promise<Outline[]> {
-  const { caller, now } = reading;
-  const { lateGraceMin, modules } = caller.organisation;
+  const { modules } = reading.caller.organisation;
   const { from, to } = only === 'open' ? openRange(day) : { from: day, to: day };
   let chosen = visibleRecords(reading, branchId).where('day', '>=', from).where('day', '<=', to);
   if (only) chosen = chosen.where(ofKind(reading, only));
@@ -45,7 +43,7 @@ async function outlineLog(reading: Reading, { day, branchId, only }: LogQuery): 
       end,
       state,
       elsewhere,
-      leftEarly: leftEarly(shift, now, lateGraceMin),
+      leftEarly: shift.leftEarly,
     };
     const worked = shift.records.flatMap((record) => lines.get(record.id) ?? []);
     for (const line of worked)

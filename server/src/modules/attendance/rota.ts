@@ -1,6 +1,6 @@
 import { shiftAt, type Rota } from '@gig/core/attendance/placing';
 import { DueDays, wholeWeeks, type DueFacts } from '@gig/core/calendar/dueDays';
-import { patternShifts } from '@gig/core/calendar/patterns';
+import { patternShifts, placeTimes } from '@gig/core/calendar/patterns';
 import type { ShiftPattern } from '@gig/core/calendar/shifts';
 import { toWorkCalendar, type DatedWeek } from '@gig/core/calendar/workSchedule';
 import { eachDay, HOUR_MS, type Day } from '@gig/core/days';
@@ -10,6 +10,7 @@ import { compareText } from '@gig/core/names';
 import type { Organisation } from '@gig/core/orgs/schemas';
 import { plusMs, type Instant } from '@gig/core/zone';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { prepared } from '../../platform/db/prepared.ts';
 import type { OrgReading } from '../../platform/http/context.ts';
 
@@ -50,9 +51,19 @@ const selectFacts = prepared((db, values: DayRange & { orgId: string; memberId: 
       where "orgId" = ${orgId} and coalesce("memberId", '') in ('', ${memberId})
     union all select 'leave', null, null, "startDate", null, "endDate",
         case when "halfDay" = 1 then coalesce("halfDayPart", 'either') else 'whole' end from "leaveRequests"
-      where "memberId" = ${memberId} and status = 'approved' and "endDate" >= ${from} and "startDate" <= ${to}`;
+      where "memberId" = ${memberId} and "orgId" = ${orgId} and status = 'approved' and "endDate" >= ${from} and "startDate" <= ${to}`;
   return { compile: () => facts.compile(db) };
 });
+
+/** A crew checks in for the same few times, and placing them on the clock costs more than the query. */
+const placedTimes = new LRUCache<string, ReturnType<typeof placeTimes>>({ max: 1000 });
+
+const recallTimes: typeof placeTimes = (times, day, zone) => {
+  const key = day + times.start + times.end + zone;
+  const span = placedTimes.get(key) ?? placeTimes(times, day, zone);
+  placedTimes.set(key, span);
+  return span;
+};
 
 type Schedule = Pick<DueFacts, 'shifts' | 'patterns' | 'gaps' | 'replaced'> & { weeks: DatedWeek[] };
 
@@ -102,7 +113,7 @@ async function readCalendar(
   });
   const leave = organisation.modules.leave ? ofKind('leave') : [];
   return {
-    shifts: [...stored, ...patternShifts(patterns, gaps, range)]
+    shifts: [...stored, ...patternShifts(patterns, gaps, range, recallTimes)]
       .filter(({ day }) => range.from <= day && day <= range.to)
       .map(({ id, branchId, day, start, end }) => ({ id, branchId, day, start, end }))
       .sort((one, other) => compareText(one.start, other.start)),

@@ -1,5 +1,6 @@
 import { CLOCK_TOLERANCE_MS } from '@gig/core/attendance/punchTime';
 import {
+  leftEarly,
   OPENS_EARLY_MS,
   outcomeOfDuty,
   outcomeOfShift,
@@ -14,6 +15,7 @@ import type { PlannedShift } from '@gig/core/calendar/shifts';
 import { eachDay, plusDays, type Day } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
 import { plusMs, type Instant } from '@gig/core/zone';
+import { sql } from 'kysely';
 import { aroundDays, unindexed } from '../../platform/db/planning.ts';
 import type { OrgReading } from '../../platform/http/context.ts';
 import { readDue } from '../calendar/index.ts';
@@ -44,6 +46,7 @@ export async function readPresence(
       ? records
           .where('memberId', 'in', memberIds)
           .where(aroundDays('inAt', days))
+.where(sql<boolean>`${unindexed('day')} between ${days.from} and ${days.to}`)
           .where(unindexed('orgId'), '=', caller.organisation.id)
       : records
           .where('orgId', '=', caller.organisation.id)
@@ -97,7 +100,7 @@ export async function withStates<Shift extends PlannedShift>(
   }));
 }
 
-export type DutyState = Duty & DutyOutcome & { memberId: string };
+export type DutyState = Duty & DutyOutcome & { memberId: string; leftEarly: boolean };
 
 async function readWasWorker(
   { db, caller }: TimedReading,
@@ -130,7 +133,9 @@ export async function listDutyStates(
     for (const memberId of due.memberIds) {
       for (const duty of due.dutiesOn(memberId, day)) {
         if (!duty.shiftId && !wasWorker(memberId, day)) continue;
-        states.push({ ...duty, memberId, ...outcomeOfDuty(memberId, duty, circumstancesOf(memberId, day)) });
+        const circumstances = circumstancesOf(memberId, day);
+        const outcome = outcomeOfDuty(memberId, duty, circumstances);
+        states.push({ ...duty, memberId, ...outcome, leftEarly: leftEarly(outcome, circumstances) });
       }
     }
   }

@@ -50,7 +50,7 @@ export {
   splitRange,
   sumOf,
 } from './reportScope.ts';
-export { listRoleChanges, recordRoleChange, wasWorkerOn } from './roleChanges.ts';
+export { listRoleChanges, recordRoleChange } from './roleChanges.ts';
 export {
   amongOwnBranches,
   atHomeIn,

@@ -3,7 +3,6 @@ import type { Organisation } from '@gig/core/orgs/schemas';
 import type { Member, Role } from '@gig/core/people/schemas';
 import type { RoleChange } from '@gig/core/reports/attendanceTally';
 import { dayIn, type Instant } from '@gig/core/zone';
-import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Db } from '../../platform/db/schema.ts';
 
 // Attendance is expected of workers alone. These rows keep a promotion from rewriting the days before it.
@@ -37,11 +36,4 @@ export function listRoleChanges(
     .where('day', '>', after)
     .orderBy('day')
     .execute();
-}
-
-/** For a query of `members`. */
-export function wasWorkerOn(day: Day): Expression<SqlBool> {
-  return sql`coalesce((select "formerRole" from "roleChanges" as later
-    where later."orgId" = members."orgId" and later."memberId" = members.id and later.day > ${day}
-    order by later.day limit 1), members.role) = 'worker'`;
 }

@@ -1,14 +1,17 @@
 import { leftEarly, outcomeOfShift } from '@gig/core/attendance/shiftStates';
-import { plannedMinutes, type PlannedShift } from '@gig/core/calendar/shifts';
+import { patternShifts } from '@gig/core/calendar/patterns';
+import type { PlannedShift, ShiftPattern } from '@gig/core/calendar/shifts';
 import { WORKED } from '@gig/core/calendar/workingDays';
-import { eachDay, type Day } from '@gig/core/days';
+import { MINUTE_MS, type Day } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
+import { weekStartOf } from '@gig/core/orgs/weeks';
 import type { AttendanceReport } from '@gig/core/reports/schemas';
+import type { Instant } from '@gig/core/zone';
 import { sql, type RawBuilder } from 'kysely';
 import { isSqlite } from '../../../platform/db/planning.ts';
 import type { Db } from '../../../platform/db/schema.ts';
 import type { ReportScope } from '../../../platform/module.ts';
-import { listShifts } from '../../calendar/index.ts';
+import { listPatterns, listStoredShifts } from '../../calendar/index.ts';
 import { countedBranch, inRange, madeInScope, splitRange } from '../../people/index.ts';
 import { readPresence } from '../states.ts';
 import type { Expectation } from './expectation.ts';
@@ -67,98 +70,100 @@ async function readWorked(scope: ReportScope, range: DayRange, figures: ShiftFig
 
 type DueShift = PlannedShift & { memberId: string };
 
-async function listCounted(
-  scope: ReportScope,
-  range: DayRange,
-  { due, isCounted }: Expectation,
-): Promise<DueShift[]> {
-  const { id: orgId, modules } = scope.caller.organisation;
-  const placeOfDay = new Map(eachDay(range.from, range.to).map((day, place) => [day, place]));
-  const marksOf = new Map<string, string>();
-  const counted: DueShift[] = [];
-  for (const shift of await listShifts(scope.db, orgId, range)) {
-    const { memberId, day } = shift;
-    if (!memberId) continue;
-    const branchId = modules.branches ? (shift.branchId ?? due.homeOn(memberId, day)) : null;
-    if (!isCounted(memberId, branchId)) continue;
-    // A pattern may reach beyond its person's employment.
-    const marks = marksOf.get(memberId) ?? due.marks(memberId, { startDate: range.from, endDate: range.to });
-    marksOf.set(memberId, marks);
-    if (marks[placeOfDay.get(day) ?? -1] === WORKED)
-      counted.push(Object.assign(shift, { memberId, branchId }));
-  }
-  return counted;
+/** Where a shift counts, as in `Due`. */
+function branchOf({ caller }: ReportScope, { due }: Expectation, { memberId, branchId, day }: DueShift): string | null {
+  return caller.organisation.modules.branches ? (branchId ?? due.homeOn(memberId, day)) : null;
 }
 
-async function countRange(
+/**
+ * The shifts that were not simply worked to their end, one date's at a time: each is judged as the log judges it.
+ * Gives those that were worked or missed.
+ */
+async function judgeUnsettled(
   scope: ReportScope,
-  range: DayRange,
-  expectation: Expectation,
+  { due, offOn }: Expectation,
+  [day, shifts]: [Day, DueShift[]],
   figures: ShiftFigures,
-): Promise<void> {
+): Promise<DueShift[]> {
   const { caller, now } = scope;
   const graceMin = caller.organisation.lateGraceMin;
-  const plan = (shift: DueShift): void => {
-    const off = expectation.offOn(shift.memberId, shift.day);
-    const share = off === 'whole' ? 0 : off ? 0.5 : 1;
-    figuresAt(figures, shift.branchId).plannedMinutes += Math.round(plannedMinutes(shift) * share);
-  };
-
-  const complete = await readWorked(scope, range, figures);
-  const unsettled: DueShift[] = [];
-  for (const shift of await listCounted(scope, range, expectation)) {
-    if (complete.has(shift.id)) plan(shift);
-    else unsettled.push(shift);
-  }
-  for (const [day, shifts] of Map.groupBy(unsettled, (shift) => shift.day)) {
-    const presence = await readPresence(
-      scope,
-      { from: day, to: day },
-      shifts.map(({ memberId }) => memberId),
-    );
-    for (const shift of shifts) {
-      const { memberId, branchId } = shift;
-      const records = presence.get(memberId) ?? [];
-      const outcome = outcomeOfShift(shift, {
-        records,
-        off: expectation.offOn(memberId, day),
-        now,
-        graceMin,
-      });
-      if (outcome.state === 'worked' || outcome.state === 'no_show') plan(shift);
-      if (outcome.records.length > 0) figures.stayedOn.push({ memberId, day });
-      const kind = outcome.state === 'no_show' ? 'noShows' : leftEarly(outcome, now, graceMin) && 'leftEarly';
-      if (!kind) continue;
+  const presence = await readPresence(scope, { from: day, to: day }, shifts.map(({ memberId }) => memberId));
+  return shifts.filter((shift) => {
+    const { memberId, branchId } = shift;
+    // A pattern may reach beyond its person's employment.
+    if (due.marks(memberId, { startDate: day, endDate: day }) !== WORKED) return false;
+    const circumstances = { records: presence.get(memberId) ?? [], off: offOn(memberId, day), now, graceMin };
+    const outcome = outcomeOfShift(shift, circumstances);
+    if (outcome.records.length > 0) figures.stayedOn.push({ memberId, day });
+    const kind = outcome.state === 'no_show' ? 'noShows' : leftEarly(outcome, circumstances) && 'leftEarly';
+    if (kind) {
       figures[kind].push(memberId);
       figuresAt(figures, branchId)[kind] += 1;
     }
-  }
+    return outcome.state === 'worked' || outcome.state === 'no_show';
+  });
 }
 
-async function hasSchedule({ db, caller, from, to }: ReportScope): Promise<boolean> {
-  const orgId = caller.organisation.id;
-  const shifts = db
+async function countShifts(
+  scope: ReportScope,
+  expectation: Expectation,
+  shifts: readonly PlannedShift[],
+  complete: ReadonlySet<string>,
+  figures: ShiftFigures,
+): Promise<void> {
+  const { offOn, isCounted } = expectation;
+  // Shifts share a few starts and ends, and reading one is the costly part.
+  const times = new Map<Instant, number>();
+  const minutesAt = (at: Instant): number => times.get(at) ?? (times.set(at, Date.parse(at) / MINUTE_MS).get(at) as number);
+  const plan = ({ memberId, branchId, day, start, end, breakMin }: DueShift): void => {
+    const minutes = minutesAt(end) - minutesAt(start) - breakMin;
+    figuresAt(figures, branchId).plannedMinutes += offOn(memberId, day) ? Math.round(minutes / 2) : minutes;
+  };
+
+  const unsettled: DueShift[] = [];
+  for (const shift of shifts.filter((each): each is DueShift => !!each.memberId)) {
+    shift.branchId = branchOf(scope, expectation, shift);
+    if (!isCounted(shift.memberId, shift.branchId) || offOn(shift.memberId, shift.day) === 'whole') continue;
+    if (complete.has(shift.id)) plan(shift);
+    else unsettled.push(shift);
+  }
+  for (const ofDay of Map.groupBy(unsettled, ({ day }) => day))
+    (await judgeUnsettled(scope, expectation, ofDay, figures)).forEach(plan);
+}
+
+/** The first date of the range on which the organisation has a published shift or a pattern, if it has any. */
+async function findFirstScheduled({ db, caller }: ReportScope, range: DayRange, patterns: readonly ShiftPattern[]): Promise<Day | undefined> {
+  const stored = await db
     .selectFrom('shifts')
     .select('day')
-    .where('orgId', '=', orgId)
-    .where(inRange({ from, to }))
-    .where('published', '=', 1);
-  const patterns = db
-    .selectFrom('shiftPatterns')
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where('fromDate', '<=', to)
-    .where((eb) => eb('toDate', 'is', null).or('toDate', '>=', from));
-  return !!((await shifts.limit(1).executeTakeFirst()) ?? (await patterns.limit(1).executeTakeFirst()));
+    .where('orgId', '=', caller.organisation.id)
+    .where(inRange(range))
+    .where('published', '=', 1)
+    .orderBy('day')
+    .limit(1)
+    .execute();
+  return [...stored.map(({ day }) => day), ...patterns.map(({ fromDate }) => fromDate)].sort()[0];
 }
 
-/** What became of the shifts so far. With no schedule it reads no record. */
+/** What became of the shifts so far. It reads no record from before the schedule began. */
 export async function readShiftFigures(scope: ReportScope, expectation: Expectation): Promise<ShiftFigures> {
+  const { db, caller, from, to } = scope;
+  const { due, today, isCounted } = expectation;
   const figures: ShiftFigures = { byBranch: new Map(), noShows: [], leftEarly: [], stayedOn: [] };
-  if (!(await hasSchedule(scope))) return figures;
-  const { due, today } = expectation;
+  const { id: orgId, modules } = caller.organisation;
+  const { patterns, gaps } = await listPatterns(db, orgId, { from, to });
+  const first = await findFirstScheduled(scope, { from, to }, patterns);
+  if (!first) return figures;
+
+  const mayCount = patterns.filter(({ memberId, branchId }) => !modules.branches || !branchId || isCounted(memberId, branchId));
+  // The rest of a shift's week is scheduled too.
+  const start = weekStartOf(caller.organisation, first);
+  const scheduled = { from: start > from ? start : from, to: to < today.to ? to : today.to };
   const days = Math.min(MOST_DAYS_PER_QUERY, Math.ceil(SHIFTS_PER_QUERY / due.memberIds.length));
-  for (const range of splitRange({ from: scope.from, to: scope.to < today.to ? scope.to : today.to }, days))
-    await countRange(scope, range, expectation, figures);
+  for (const range of splitRange(scheduled, days)) {
+    const gapsThen = gaps.filter(({ day }) => range.from <= day && day <= range.to);
+    const shifts = [...(await listStoredShifts(db, orgId, range)), ...patternShifts(mayCount, gapsThen, range)];
+    await countShifts(scope, expectation, shifts, await readWorked(scope, range, figures), figures);
+  }
   return figures;
 }
