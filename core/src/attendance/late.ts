@@ -1,24 +1,24 @@
-import { HOUR_MS, MINUTE_MS, plusDays } from '../days.ts';
-import { dayIn, msBetween, scheduledAt, type ClockTime, type Instant } from '../zone.ts';
+import { DAY_MS, MINUTE_MS, plusDays } from '../days.ts';
+import { dayIn, msBetween, offsetMs, scheduledAt, toInstant, type ClockTime, type Instant } from '../zone.ts';
 import type { StoredRecord } from './schemas.ts';
 import { HANDOVER_MS } from './shiftStates.ts';
 import { withFlags } from './standing.ts';
 
 export type OtherRecord = Pick<StoredRecord, 'inAt' | 'outAt' | 'shiftId' | 'dueUntil'>;
 
-/** Under half of the shortest day. */
-const SURELY_NEAREST_MS = 10 * HOUR_MS;
-
+/** In a tie, the earlier one. */
 export function nearestStart(at: Instant, shiftStart: ClockTime, zone: string): Instant {
-  const day = dayIn(at, zone);
-  const sameDay = scheduledAt(day, shiftStart, zone);
-  const distanceMs = Math.abs(msBetween(sameDay, at));
-  if (distanceMs < SURELY_NEAREST_MS) return sameDay;
-  const isAhead = sameDay > at;
-  const other = scheduledAt(plusDays(day, isAhead ? -1 : 1), shiftStart, zone);
-  const gainMs = distanceMs - Math.abs(msBetween(other, at));
-  // In a tie, the earlier one.
-  return gainMs > 0 || (gainMs === 0 && isAhead) ? other : sameDay;
+  const atMs = Date.parse(at);
+  const offset = offsetMs(atMs, zone);
+  // Every check-in asks, and away from a change of the clocks it is plain arithmetic.
+  if (offsetMs(atMs - DAY_MS, zone) === offset && offsetMs(atMs + DAY_MS, zone) === offset) {
+    const startMs = (Number(shiftStart.slice(0, 2)) * 60 + Number(shiftStart.slice(3))) * MINUTE_MS - offset;
+    return toInstant(startMs + Math.ceil((atMs - startMs) / DAY_MS - 0.5) * DAY_MS);
+  }
+  const distance = (start: Instant): number => Math.abs(msBetween(start, at));
+  return [-1, 0, 1]
+    .map((days) => scheduledAt(plusDays(dayIn(at, zone), days), shiftStart, zone))
+    .reduce((best, start) => (distance(start) < distance(best) ? start : best));
 }
 
 /** The start that a check-in is judged against: its shift's, or with no schedule its branch's. */

@@ -130,7 +130,10 @@ export function isAbsent({ state }: Pick<DutyOutcome, 'state'>): boolean {
 }
 
 /** The last check-out came before the end by more than the grace. Until the end, it may be for a break. */
-export function leftEarly({ state, records, dueUntil }: DutyOutcome, { off, now, graceMin }: Circumstances): boolean {
+export function leftEarly(
+  { state, records, dueUntil }: DutyOutcome,
+  { off, now, graceMin }: Circumstances,
+): boolean {
   if (state !== 'worked' || !dueUntil || now < dueUntil || off === 'whole') return false;
   return records.every(({ outAt }) => !!outAt && msBetween(outAt, dueUntil) > graceMin * MINUTE_MS);
 }

@@ -2,12 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { chooseBranch, distanceM, flagsOfFix } from '../../src/attendance/geofence.ts';
-import { isLate } from '../../src/attendance/late.ts';
+import { isLate, nearestStart } from '../../src/attendance/late.ts';
 import { previewPunches } from '../../src/attendance/preview.ts';
 import { checkInRecord, checkOutRecord } from '../../src/attendance/punches.ts';
 import { timeOfPunch } from '../../src/attendance/punchTime.ts';
 import { isPresent, isVerified } from '../../src/attendance/standing.ts';
 import { fromTypedTimes, toTypedTimes } from '../../src/attendance/typedTimes.ts';
+import { HOUR_MS, plusDays } from '../../src/days.ts';
+import { dayIn, msBetween, plusMs, scheduledAt } from '../../src/zone.ts';
 
 const at = (time, day = '08') => new Date(`2026-06-${day}T${time}Z`).toISOString();
 const north = (metres) => ({ lat: metres / 111_194.93, lng: 0 });
@@ -107,6 +109,19 @@ test('lateness is judged against the nearest start, to the second', () => {
   assert.equal(late(at('03:45'), '09:00', 'Asia/Kolkata'), true);
   assert.equal(late('2026-03-29T07:10:01.000Z', '09:00', 'Europe/Berlin'), true);
   assert.equal(late(at('15:00'), null), false);
+});
+
+test('the nearest start is the nearest of three days’, the earlier in a tie, also around a change of the clocks', async () => {
+  const zones = fc.constantFrom('UTC', 'Europe/Berlin', 'Australia/Lord_Howe', 'America/St_Johns');
+  const starts = fc.constantFrom('00:00', '02:30', '09:00', '23:30');
+  const holds = (zone, shiftStart, halfHours) => {
+    const inAt = plusMs('2026-03-26T00:00:00.000Z', (halfHours * HOUR_MS) / 2);
+    const [nearest] = [-1, 0, 1]
+      .map((days) => scheduledAt(plusDays(dayIn(inAt, zone), days), shiftStart, zone))
+      .sort((one, other) => Math.abs(msBetween(one, inAt)) - Math.abs(msBetween(other, inAt)));
+    return nearestStart(inAt, shiftStart, zone) === nearest;
+  };
+  await fc.assert(fc.property(zones, starts, fc.nat(12 * 48), holds), { seed: 1, numRuns: 2000 });
 });
 
 test('only the first check-in for a start can be late', () => {

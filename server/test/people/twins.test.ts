@@ -12,7 +12,7 @@ import {
   visiblePerson,
 } from '../../src/modules/people/index.ts';
 import { serverForFile } from '../support/suite.ts';
-import { assertSameIds, forRandomFirms, place, upTo } from '../support/twins.ts';
+import { assertSameIds, forRandomFirms, place } from '../support/twins.ts';
 
 const server = await serverForFile();
 const membersOf = ({ orgId }) => server.db.selectFrom('members').select('id').where('orgId', '=', orgId);

@@ -46,7 +46,7 @@ export async function readPresence(
       ? records
           .where('memberId', 'in', memberIds)
           .where(aroundDays('inAt', days))
-.where(sql<boolean>`${unindexed('day')} between ${days.from} and ${days.to}`)
+          .where(sql<boolean>`${unindexed('day')} between ${days.from} and ${days.to}`)
           .where(unindexed('orgId'), '=', caller.organisation.id)
       : records
           .where('orgId', '=', caller.organisation.id)

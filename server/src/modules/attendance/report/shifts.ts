@@ -71,7 +71,11 @@ async function readWorked(scope: ReportScope, range: DayRange, figures: ShiftFig
 type DueShift = PlannedShift & { memberId: string };
 
 /** Where a shift counts, as in `Due`. */
-function branchOf({ caller }: ReportScope, { due }: Expectation, { memberId, branchId, day }: DueShift): string | null {
+function branchOf(
+  { caller }: ReportScope,
+  { due }: Expectation,
+  { memberId, branchId, day }: DueShift,
+): string | null {
   return caller.organisation.modules.branches ? (branchId ?? due.homeOn(memberId, day)) : null;
 }
 
@@ -87,7 +91,11 @@ async function judgeUnsettled(
 ): Promise<DueShift[]> {
   const { caller, now } = scope;
   const graceMin = caller.organisation.lateGraceMin;
-  const presence = await readPresence(scope, { from: day, to: day }, shifts.map(({ memberId }) => memberId));
+  const presence = await readPresence(
+    scope,
+    { from: day, to: day },
+    shifts.map(({ memberId }) => memberId),
+  );
   return shifts.filter((shift) => {
     const { memberId, branchId } = shift;
     // A pattern may reach beyond its person's employment.
@@ -114,7 +122,8 @@ async function countShifts(
   const { offOn, isCounted } = expectation;
   // Shifts share a few starts and ends, and reading one is the costly part.
   const times = new Map<Instant, number>();
-  const minutesAt = (at: Instant): number => times.get(at) ?? (times.set(at, Date.parse(at) / MINUTE_MS).get(at) as number);
+  const minutesAt = (at: Instant): number =>
+    times.get(at) ?? (times.set(at, Date.parse(at) / MINUTE_MS).get(at) as number);
   const plan = ({ memberId, branchId, day, start, end, breakMin }: DueShift): void => {
     const minutes = minutesAt(end) - minutesAt(start) - breakMin;
     figuresAt(figures, branchId).plannedMinutes += offOn(memberId, day) ? Math.round(minutes / 2) : minutes;
@@ -132,7 +141,11 @@ async function countShifts(
 }
 
 /** The first date of the range on which the organisation has a published shift or a pattern, if it has any. */
-async function findFirstScheduled({ db, caller }: ReportScope, range: DayRange, patterns: readonly ShiftPattern[]): Promise<Day | undefined> {
+async function findFirstScheduled(
+  { db, caller }: ReportScope,
+  range: DayRange,
+  patterns: readonly ShiftPattern[],
+): Promise<Day | undefined> {
   const stored = await db
     .selectFrom('shifts')
     .select('day')
@@ -155,14 +168,19 @@ export async function readShiftFigures(scope: ReportScope, expectation: Expectat
   const first = await findFirstScheduled(scope, { from, to }, patterns);
   if (!first) return figures;
 
-  const mayCount = patterns.filter(({ memberId, branchId }) => !modules.branches || !branchId || isCounted(memberId, branchId));
+  const mayCount = patterns.filter(
+    ({ memberId, branchId }) => !modules.branches || !branchId || isCounted(memberId, branchId),
+  );
   // The rest of a shift's week is scheduled too.
   const start = weekStartOf(caller.organisation, first);
   const scheduled = { from: start > from ? start : from, to: to < today.to ? to : today.to };
   const days = Math.min(MOST_DAYS_PER_QUERY, Math.ceil(SHIFTS_PER_QUERY / due.memberIds.length));
   for (const range of splitRange(scheduled, days)) {
     const gapsThen = gaps.filter(({ day }) => range.from <= day && day <= range.to);
-    const shifts = [...(await listStoredShifts(db, orgId, range)), ...patternShifts(mayCount, gapsThen, range)];
+    const shifts = [
+      ...(await listStoredShifts(db, orgId, range)),
+      ...patternShifts(mayCount, gapsThen, range),
+    ];
     await countShifts(scope, expectation, shifts, await readWorked(scope, range, figures), figures);
   }
   return figures;
