@@ -23,6 +23,8 @@ export * as paySettings from './orgs/paySettings.ts';
 export * as people from './people/schemas.ts';
 export * as reports from './reports/schemas.ts';
 export * as restores from './restores/lostWrites.ts';
+export * as schedule from './schedule/schemas.ts';
+export * as shifts from './calendar/shifts.ts';
 export * as tasks from './tasks/schemas.ts';
 export * as tasksHome from './tasks/home.ts';
 export * as taskSeries from './tasks/series.ts';

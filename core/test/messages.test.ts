@@ -40,10 +40,16 @@ test('a failed check gives its code and parameters, also through a form that che
     dueDay: '2026-06-12',
     dueTime: 'soon',
   };
-  assert.deepEqual(reasonFor(taskForm('UTC'), { ...task, repeats: false, weekdays: [], times: [] }), {
-    code: 'common.chooseTime',
-    params: { example: '09:00' },
-  });
+  assert.deepEqual(
+    reasonFor(
+      taskForm(() => 'UTC'),
+      { ...task, toOnShift: false, repeats: false, weekdays: [], times: [] },
+    ),
+    {
+      code: 'common.chooseTime',
+      params: { example: '09:00' },
+    },
+  );
 });
 
 test('a refusal gives dates as dates, and is the same after it was stored', () => {

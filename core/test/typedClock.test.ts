@@ -71,7 +71,10 @@ test('24:00 is the midnight that ends the date, in hours, in a record and as a d
     weekdays: [],
     times: [],
   };
-  assert.equal(taskForm('UTC').parse({ ...task, dueDay: '2026-06-08', dueTime: '24:00' }).dueAt, midnight);
+  assert.equal(
+    taskForm(() => 'UTC').parse({ ...task, toOnShift: false, dueDay: '2026-06-08', dueTime: '24:00' }).dueAt,
+    midnight,
+  );
 });
 
 test('the API reads a time of day as a form does', () => {

@@ -3,6 +3,7 @@ import { defineMessages } from '../wording.ts';
 const belongingWords = {
   people: 'people',
   invites: 'open invites',
+  shifts: 'shifts to come',
   tasks: 'open tasks',
   series: 'repeating tasks',
 };

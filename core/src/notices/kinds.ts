@@ -20,6 +20,11 @@ export const noticeKinds = [
   'attendance.restored',
   'correction.requested',
   'correction.rejected',
+  'schedule.published',
+  'schedule.added',
+  'schedule.changed',
+  'schedule.removed',
+  'schedule.stopped',
   'deletion.requested',
   'deletion.coming',
 ] as const;

@@ -6,6 +6,18 @@ import { noticesMessages } from './messages.ts';
 
 export const NOTICE_KEPT_DAYS = 90;
 
+/** One shift, with its times, or the dates of many. */
+export const scheduleChange = z.object({
+  fromDate: day,
+  toDate: day.nullable(),
+  start: instant.nullable(),
+  end: instant.nullable(),
+  timeZone: z.string().nullable(),
+  isOtherZone: z.boolean().describe('`timeZone` is not the organisation’s'),
+  branchName: z.string().nullable(),
+});
+export type ScheduleChange = z.output<typeof scheduleChange>;
+
 export const notice = z.object({
   id,
   kind: z.enum(noticeKinds),
@@ -15,12 +27,18 @@ export const notice = z.object({
   task: z.object({ title: z.string() }).nullable(),
   leave: z.object({ displayName: z.string(), startDate: day, endDate: day }).nullable(),
   attendance: z.object({ day: z.iso.date() }).nullable(),
+  schedule: scheduleChange.nullable(),
   createdAt: instant,
   readAt: instant.nullable(),
 });
 export type Notice = z.output<typeof notice>;
 
-export const noSubject = { task: null, leave: null, attendance: null } satisfies Partial<Notice>;
+export const noSubject = {
+  task: null,
+  leave: null,
+  attendance: null,
+  schedule: null,
+} satisfies Partial<Notice>;
 
 export const noticesRead = z
   .object({
@@ -34,7 +52,7 @@ export const noticesRead = z
   });
 export type NoticesRead = z.output<typeof noticesRead>;
 
-/** An Owner is always told of a deletion request, and anybody of a change to the records that their pay rests on. */
+/** An Owner is always told of a deletion request, and anybody of a change to the records that their pay rests on, or to their shifts. */
 const optionalKind = z
   .enum(noticeKinds)
   .exclude([
@@ -45,6 +63,11 @@ const optionalKind = z
     'attendance.restored',
     'correction.requested',
     'correction.rejected',
+    'schedule.published',
+    'schedule.added',
+    'schedule.changed',
+    'schedule.removed',
+    'schedule.stopped',
     'deletion.requested',
     'deletion.coming',
   ]);

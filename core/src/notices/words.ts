@@ -1,7 +1,8 @@
-import { formatDay, formatDayRange } from '../dayText.ts';
+import { formatDay, formatDayRange, formatMoment } from '../dayText.ts';
 import { defineMessages, type Message } from '../wording.ts';
+import { timeIn } from '../zone.ts';
 import type { NoticeKind } from './kinds.ts';
-import type { Notice } from './schemas.ts';
+import type { Notice, ScheduleChange } from './schemas.ts';
 
 // What a notice says, under the bell and in a mail alike.
 
@@ -33,12 +34,24 @@ export const noticeTitles = defineMessages('notices', {
   'attendance.restored': by('restored your attendance record'),
   'correction.requested': by('asked for an attendance correction'),
   'correction.rejected': by('rejected your attendance request'),
+  'schedule.published': by('published your shifts'),
+  'schedule.added': by('gave you a shift'),
+  'schedule.changed': by('changed your shift'),
+  'schedule.removed': by('took you off a shift'),
+  'schedule.stopped': by('stopped your pattern of shifts'),
   'deletion.requested': by('asked for data to be deleted'),
   'deletion.coming': 'This organisation is to be deleted. Export your data first',
 } satisfies Record<NoticeKind, string | ((params: Acted) => string)>);
 
+function detailOfSchedule({ fromDate, toDate, start, end, timeZone, ...place }: ScheduleChange): string {
+  const dates = toDate ? formatDayRange(fromDate, toDate) : `${formatDay(fromDate)} →`;
+  const when = start && end && timeZone ? `${formatMoment(start, timeZone)}–${timeIn(end, timeZone)}` : dates;
+  return [when, place.isOtherZone && timeZone, place.branchName].filter(Boolean).join(' · ');
+}
+
 /** Names and dates alone, which read the same in any sentence. */
-function detailOf({ kind, actorName, task, leave, attendance }: Notice): string | undefined {
+function detailOf({ kind, actorName, task, leave, attendance, schedule }: Notice): string | undefined {
+  if (schedule) return detailOfSchedule(schedule);
   if (attendance) return formatDay(attendance.day);
   if (!leave) return task?.title;
   // The title says whose leave it is, unless a manager asked or cancelled for somebody else.

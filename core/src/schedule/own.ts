@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { shiftStates } from '../attendance/shiftStates.ts';
 import { plannedShift } from '../calendar/shifts.ts';
 import { itemsOf } from '../fields.ts';
 import { route } from '../route.ts';
@@ -10,7 +11,7 @@ export const OWN_DAYS_AHEAD = 63;
 export const shift = plannedShift.extend({
   displayName: z.string().nullable(),
   branchName: z.string().nullable(),
-  state: z.enum(['upcoming', 'open', 'missing', 'on_site', 'worked', 'no_show', 'on_leave']),
+  state: z.enum(shiftStates),
 });
 export type Shift = z.output<typeof shift>;
 

@@ -1,5 +1,8 @@
 import { plannedMinutes, type PlannedShift } from '../calendar/shifts.ts';
 import { MINUTE_MS, type Day } from '../days.ts';
+import { payOf, type OvertimeRules } from '../orgs/paySettings.ts';
+import type { Organisation } from '../orgs/schemas.ts';
+import { weekStartOf } from '../orgs/weeks.ts';
 import { msBetween } from '../zone.ts';
 import type { PlannedLeave } from './schemas.ts';
 import { overlaps } from './times.ts';
@@ -17,8 +20,11 @@ export interface PersonPlan {
 
 export interface HoursRules {
   weekStartOf(day: Day): Day;
-  /** The organisation's `pay.overtime`. */
-  overtime: { weeklyMin: number | null; dailyMin: number | null; doubleMin: number | null };
+  overtime: OvertimeRules;
+}
+
+export function hoursRulesOf(organisation: Organisation): HoursRules {
+  return { weekStartOf: (day) => weekStartOf(organisation, day), overtime: payOf(organisation).overtime };
 }
 
 /** The server refuses an overlap. A manager may pass the others. */

@@ -20,14 +20,24 @@ const typed = workFields.extend({
   dueDay: z.string(),
   dueTime: z.string(),
   repeats: z.boolean(),
+  toOnShift: z.boolean(),
   weekdays: z.array(z.number()),
   times: z.array(z.string()).overwrite((times) => times.filter(Boolean)),
 });
 export type TypedTask = z.input<typeof typed>;
 export type CheckedTask = z.output<typeof typed> & { dueAt: Instant | null };
 
-/** The one editor of tasks and series. Times are typed on the clocks of `zone`. */
-export function taskForm(zone: string): z.ZodType<CheckedTask, TypedTask> {
+/** Null while what is typed is no time. */
+export function readDueAt(
+  { dueDay, dueTime }: Pick<TypedTask, 'dueDay' | 'dueTime'>,
+  zone: string,
+): Instant | null {
+  const [date, time] = [day.safeParse(dueDay).data, timeOnDay.safeParse(dueTime || END_OF_DAY).data];
+  return date && time ? instantAt(...onTheClock(date, time), zone) : null;
+}
+
+/** The one editor of tasks and series. Times are typed on the clocks of their branch. */
+export function taskForm(zoneAt: (branchId: string | null) => string): z.ZodType<CheckedTask, TypedTask> {
   return typed.transform((values, context) => {
     const refuse = (field: keyof TypedTask, message: Message): void =>
       context.addIssue({ code: 'custom', path: [field], ...message });
@@ -50,7 +60,7 @@ export function taskForm(zone: string): z.ZodType<CheckedTask, TypedTask> {
       passes('dueDay', day) &&
       (!values.dueTime || passes('dueTime', timeOnDay))
     ) {
-      dueAt = instantAt(...onTheClock(values.dueDay, timeOnDay.parse(values.dueTime || END_OF_DAY)), zone);
+      dueAt = readDueAt(values, zoneAt(values.branchId));
       if (!dueAt) refuse('dueTime', tasksMessages.skippedTime);
     }
     return { ...values, ...repeat, dueAt };

@@ -128,8 +128,9 @@ export const taskRoutes = {
     id: 'readAssigneeHints',
     method: 'GET',
     path: '/orgs/:org/assignee-hints',
-    summary: 'Say who is busy, who is checked in at a branch now, and who is on leave on a day',
-    events: ['task.updated', 'attendance.changed', 'leave.changed'],
+    summary:
+      'Say who is busy, who is checked in at a branch now, on shift there at a time, or on leave on a day',
+    events: ['task.updated', 'attendance.changed', 'leave.changed', 'schedule.changed'],
     query: hintQuery,
     response: assigneeHints,
   }),

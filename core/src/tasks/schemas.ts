@@ -57,7 +57,10 @@ export type Task = z.output<typeof task>;
 const names = z.record(z.string(), z.string());
 export type Names = z.output<typeof names>;
 
-export const namedTask = task.extend({ names });
+export const namedTask = task.extend({
+  names,
+  timeZone: z.string().optional().describe('Its branch’s own zone, if that has one'),
+});
 export type NamedTask = z.output<typeof namedTask>;
 
 const checklistText = requiredText(200, tasksMessages.describeStep);
@@ -199,7 +202,7 @@ export type HandOver = z.output<typeof handOver>;
 export const handOverOutcome = z.object({ tasks: z.int(), series: z.int(), hasMore: z.boolean() });
 export type HandOverOutcome = z.output<typeof handOverOutcome>;
 
-export const hintQuery = z.object({ branchId: id.optional(), day: day.optional() });
+export const hintQuery = z.object({ branchId: id.optional(), day: day.optional(), at: instant.optional() });
 export type HintQuery = z.output<typeof hintQuery>;
 
 /** Has a key only for a module that is on. */
@@ -207,5 +210,9 @@ export const assigneeHints = z.object({
   unfinished: z.record(z.string(), z.int()),
   checkedInIds: z.array(id).optional(),
   onLeaveIds: z.array(id).optional(),
+  onShiftIds: z
+    .array(id)
+    .optional()
+    .describe('At the time `at`. Left out if the organisation has never had a shift'),
 });
 export type AssigneeHints = z.output<typeof assigneeHints>;

@@ -13,6 +13,12 @@ export const MADE_AHEAD_MS = DAY_MS;
 export const LAPSES_AFTER_MS = DAY_MS;
 export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 
+const toOnShift = z
+  .boolean()
+  .describe(
+    'Each round also goes to whoever has a shift at its branch when it is due, and follows cover and swaps.',
+  );
+
 export const series = task
   .pick({
     id: true,
@@ -27,6 +33,7 @@ export const series = task
   .extend({
     ...schedule.shape,
     checklist: z.array(z.object({ id, text: z.string() })),
+    toOnShift,
     stoppedAt: instant.nullable(),
   });
 export type Series = z.output<typeof series>;
@@ -34,10 +41,14 @@ export type Series = z.output<typeof series>;
 export const newSeries = newWork.extend({
   ...schedule.shape,
   weekdays: weekdays.default(EVERY_DAY),
+  toOnShift: toOnShift.default(false),
 });
 export type NewSeries = z.output<typeof newSeries>;
 
-export const seriesChanges = workFields.extend(schedule.shape).partial().extend({ seen });
+export const seriesChanges = workFields
+  .extend({ ...schedule.shape, toOnShift })
+  .partial()
+  .extend({ seen });
 export type SeriesChanges = z.output<typeof seriesChanges>;
 
 /** Times are not merged: two people who each move one round would get two. */

@@ -14,6 +14,7 @@ import { payModule } from './pay/index.ts';
 import { peopleModule } from './people/index.ts';
 import { reportsModule } from './reports/index.ts';
 import { restoresModule } from './restores/index.ts';
+import { scheduleModule } from './schedule/index.ts';
 import { streamModule } from './stream/index.ts';
 import { tasksModule } from './tasks/index.ts';
 import { timeModule } from './time/index.ts';
@@ -29,6 +30,7 @@ export const modules: Modules = [
   calendarModule,
   leaveModule,
   attendanceModule,
+  scheduleModule,
   correctionsModule,
   tasksModule,
   timeModule,

@@ -43,6 +43,8 @@ export interface Module {
   personalData?: PersonalData;
   /** Called when any module is switched off, and again in a new write for as long as it says that more is left. */
   afterSwitchingOff?(writing: Writing, modules: Modules): Promise<boolean>;
+  /** Called when the organisation's or a branch's time zone has been set. */
+  afterZoneChange?(writing: Writing, modules: Modules): Promise<MoreToDo | void>;
   /** Called once a work week, holiday, shift, pattern or approval of leave has changed, also while off. */
   afterDueChange?(writing: Writing, change: DueChange): Promise<MoreToDo | void>;
 }
@@ -106,7 +108,7 @@ export interface Ending {
 export interface OpenWork {
   /** For a query of `members`. */
   isOpen: Expression<SqlBool>;
-  close(writing: Writing, person: Member, ending: Ending): Promise<void>;
+  close(writing: Writing, person: Member, ending: Ending, modules: Modules): Promise<void>;
   /** Switching the module off closes it too. */
   closesWithModule: boolean;
   /** For whoever is about to deactivate this person. */
@@ -134,6 +136,18 @@ export async function followRecordChange(
   change: ChangedRecord,
 ): Promise<void> {
   for (const module of modules) if (module.afterRecordChange) await module.afterRecordChange(writing, change);
+}
+
+/** For a write in parts: gives the way to do the next one, which says whether more is left. */
+export function zoneChangeInParts(modules: Modules): (writing: Writing) => Promise<boolean> {
+  const steps = modules.flatMap(({ afterZoneChange }): MoreToDo[] =>
+    afterZoneChange ? [(writing) => afterZoneChange(writing, modules)] : [],
+  );
+  return async (writing) => {
+    const more = await steps.shift()?.(writing);
+    if (more) steps.unshift(more);
+    return steps.length > 0;
+  };
 }
 
 /** Joins the modules' parts of one answer. */

@@ -23,6 +23,7 @@ const moduleOfTopic: Record<NoticeTopic, ModuleName | undefined> = {
   leave: 'leave',
   attendance: 'attendance',
   correction: 'attendance',
+  schedule: 'attendance',
   deletion: undefined,
 };
 

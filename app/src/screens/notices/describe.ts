@@ -14,6 +14,7 @@ const openSubject: Record<NoticeTopic, (id: string) => void> = {
   leave: (request) => go('leave.main', { request }),
   attendance: (id) => go('attendance.record', { id }),
   correction: (request) => go('attendance.main', { view: 'mine', request }),
+  schedule: () => go('attendance.main'),
   deletion: () => go('settings.deletions'),
 };
 

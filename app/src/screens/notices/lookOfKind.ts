@@ -23,6 +23,11 @@ export const lookOfKind: Record<NoticeKind, { name: IconName; tone: Tone }> = {
   'attendance.restored': { name: 'refresh-outline', tone: 'info' },
   'correction.requested': { name: 'create-outline', tone: 'violet' },
   'correction.rejected': { name: 'close-circle-outline', tone: 'danger' },
+  'schedule.published': { name: 'calendar-outline', tone: 'info' },
+  'schedule.added': { name: 'add-outline', tone: 'info' },
+  'schedule.changed': { name: 'create-outline', tone: 'violet' },
+  'schedule.removed': { name: 'person-remove-outline', tone: 'neutral' },
+  'schedule.stopped': { name: 'close-circle-outline', tone: 'neutral' },
   'deletion.coming': { name: 'trash-outline', tone: 'danger' },
   'deletion.requested': { name: 'trash-outline', tone: 'danger' },
 };

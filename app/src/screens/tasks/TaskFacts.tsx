@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, IconNote } from '../../components/Chip';
 import type { IconName } from '../../components/Icon';
+import { joinFacts } from '../../locales/format';
+import { nameOtherZone } from '../../locales/zones';
 import { useNow } from '../../services/clock';
 import { useMembership } from '../../stores/session';
 import type { Tone } from '../../theme/palette';
@@ -26,7 +28,8 @@ export function useTaskFacts(task: NamedTask, nameOf: NameOf): Record<FactName, 
   const now = useNow();
   const { status, priority, assigneeIds, branchId, checklist } = task;
   const standing = isMissed(task) ? 'missed' : status;
-  const due = dueLabel(task, now, organisation.timeZone);
+  const zone = (organisation.modules.branches && task.timeZone) || organisation.timeZone;
+  const due = task.dueAt && joinFacts(dueLabel(task, now, zone), nameOtherZone(zone, organisation.timeZone));
   const [done, total] = [checklist.filter(({ doneAt }) => doneAt).length, checklist.length];
   const fact = (label: string | false | null, icon: IconName, tone?: Tone): TaskFact | undefined =>
     label ? { label, icon, tone } : undefined;

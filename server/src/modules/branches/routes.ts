@@ -14,7 +14,9 @@ export function serveBranches(api: Api): void {
     browserKey: api.services.settings.googleMapsBrowserKey ?? null,
   }));
   api.write(branchRoutes.add, (writing, { body }) => addBranch(writing, body));
-  api.write(branchRoutes.change, (writing, { params, body }) => changeBranch(writing, params.id, body));
+  api.writeInParts(branchRoutes.change, ({ params, body }) =>
+    changeBranch(params.id, body, api.services.modules),
+  );
   api.write(branchRoutes.archive, (writing, { params }) =>
     archiveBranch(writing, params.id, api.services.modules),
   );

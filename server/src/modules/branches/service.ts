@@ -7,8 +7,8 @@ import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import { hasRole, oversees } from '@gig/core/permissions';
 import { dayIn } from '@gig/core/zone';
 import { orgChanged } from '../../platform/events/announcements.ts';
-import type { Writing } from '../../platform/http/context.ts';
-import type { Modules } from '../../platform/module.ts';
+import { UNFINISHED, type NextPart, type Writing } from '../../platform/http/context.ts';
+import { zoneChangeInParts, type Modules } from '../../platform/module.ts';
 import { rememberZone } from '../orgs/index.ts';
 import {
   addToBranch,
@@ -92,7 +92,7 @@ export async function addBranch(
   return readOpenBranch(writing, id);
 }
 
-export async function changeBranch(writing: Writing, branchId: string, edit: BranchChanges): Promise<Branch> {
+async function storeChanges(writing: Writing, branchId: string, edit: BranchChanges): Promise<Branch> {
   const branch = await readEditableBranch(writing, branchId);
   const current = { ...branch, pin: { lat: branch.lat, lng: branch.lng } };
   const { managerIds, pin, ...fields } = mergeEdit(current, edit, { managerIds: mergeSets });
@@ -105,6 +105,16 @@ export async function changeBranch(writing: Writing, branchId: string, edit: Bra
   if (fields.timeZone) await rememberZone(writing.db, branch.orgId, fields.timeZone);
   writing.announce(orgChanged(branch.orgId));
   return readOpenBranch(writing, branchId);
+}
+
+/** The first part stores the change. Any others follow its zone. */
+export function changeBranch(branchId: string, edit: BranchChanges, modules: Modules): NextPart<Branch> {
+  const followZone = zoneChangeInParts(modules);
+  let changed: Branch | undefined;
+  return async (writing) => {
+    changed ??= await storeChanges(writing, branchId, edit);
+    return edit.timeZone !== undefined && (await followZone(writing)) ? UNFINISHED : changed;
+  };
 }
 
 export async function archiveBranch(writing: Writing, branchId: string, modules: Modules): Promise<Branch> {

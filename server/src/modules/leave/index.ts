@@ -22,5 +22,5 @@ export const leaveModule: Module = {
 };
 
 export { readDaysUsed } from './daysUsed.ts';
-export { approvedLeave } from './queries.ts';
+export { approvedLeave, visibleRequests } from './queries.ts';
 export { keepReplacedShift, readTimeOff } from './timeOff.ts';

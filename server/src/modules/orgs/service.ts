@@ -3,7 +3,7 @@ import { mergePay } from '@gig/core/orgs/paySettings';
 import { moduleNames, type Organisation, type OrganisationChanges } from '@gig/core/orgs/schemas';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { UNFINISHED, type Caller, type NextPart, type Writing } from '../../platform/http/context.ts';
-import type { Modules } from '../../platform/module.ts';
+import { zoneChangeInParts, type Modules } from '../../platform/module.ts';
 import { changePay } from './paySettings.ts';
 import { readOrganisationRow, toOrganisation } from './queries.ts';
 import { rememberZone } from './zones.ts';
@@ -36,14 +36,16 @@ async function storeChanges(
   return toOrganisation({ ...row, ...changes });
 }
 
-/** The first part stores the change. Any others close what was under way in a module that it switched off. */
+/** The first part stores the change. Any others close what was under way in a module that it switched off, or follow its zone. */
 export function changeOrganisation(edit: OrganisationChanges, modules: Modules): NextPart<Organisation> {
   const switchesOff = Object.values(edit.modules ?? {}).includes(false);
+  const followZone = zoneChangeInParts(modules);
   let changed: Organisation | undefined;
   return async (writing) => {
     changed ??= await storeChanges(writing, edit, modules);
     if (switchesOff)
       for (const module of modules) if (await module.afterSwitchingOff?.(writing, modules)) return UNFINISHED;
-    return changed;
+    const asChanged = { ...writing, caller: { ...writing.caller, organisation: changed } };
+    return edit.timeZone && (await followZone(asChanged)) ? UNFINISHED : changed;
   };
 }

@@ -26,7 +26,7 @@ export async function settleLeaver(
   person: Member,
   ending: Ending,
 ): Promise<void> {
-  for (const { openWork } of modules) await openWork?.close(writing, person, ending);
+  for (const { openWork } of modules) await openWork?.close(writing, person, ending, modules);
 }
 
 /** Every way of leaving ends here. Whoever calls it announces that the organisation changed. */

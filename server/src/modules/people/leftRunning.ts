@@ -72,7 +72,7 @@ async function settleStranded(
       });
     for (const { openWork, switchedBy } of modules) {
       const at = switchedBy && offSince[switchedBy];
-      if (at && openWork?.closesWithModule) await openWork.close(writing, person, { at });
+      if (at && openWork?.closesWithModule) await openWork.close(writing, person, { at }, modules);
     }
   }
   return found.length === PEOPLE_PER_WRITE;

@@ -6,6 +6,7 @@ import { announceTask, type Dispatch } from './notify.ts';
 import { roundsPerWrite, toSeries } from './occurrences.ts';
 import { selectTasks, toTask } from './queries.ts';
 import type { SeriesRow } from './tables.ts';
+import { readZone } from './zones.ts';
 
 /** Two servers' clocks may differ by this much with neither being wrong. */
 const DRIFT_MS = 5 * MINUTE_MS;
@@ -26,7 +27,8 @@ export async function undoFalseFuture(dispatch: Dispatch, row: SeriesRow): Promi
   const { db, now, organisation } = dispatch;
   const most = roundsPerWrite(toSeries(row));
   const horizon = plusMs(now, MADE_AHEAD_MS);
-  const madeAhead = sql<SqlBool>`"seriesId" = ${row.id} and slot >= ${dayIn(now, organisation.timeZone)}
+  const today = dayIn(now, await readZone(db, organisation, row.branchId));
+  const madeAhead = sql<SqlBool>`"seriesId" = ${row.id} and slot >= ${today}
     and "createdAt" > ${futureFrom(now)}`;
   const early = await selectTasks(db)
     .where(madeAhead)

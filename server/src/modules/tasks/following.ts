@@ -3,12 +3,13 @@ import { changedFields, isFinished, mayManageTask } from '@gig/core/tasks/rules'
 import { dueAtOf, slotAfterEdit, type Slot } from '@gig/core/tasks/schedule';
 import type { Task, TaskEdit } from '@gig/core/tasks/schemas';
 import { editForOccurrence, type Series } from '@gig/core/tasks/series';
-import { dayIn } from '@gig/core/zone';
+import { dayIn, type Instant } from '@gig/core/zone';
 import { isSqlite } from '../../platform/db/planning.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import { roundsPerWrite } from './occurrences.ts';
 import { selectTasks, toTask } from './queries.ts';
 import { editAsItStands } from './service.ts';
+import { readZone } from './zones.ts';
 
 // How the rounds that are already made follow an edit of their series.
 
@@ -21,8 +22,11 @@ interface Round {
 }
 
 /** Those that a time may be moved from or to, and earlier ones that were put off until later. */
-async function listRounds({ db, caller, now }: Writing, seriesId: string): Promise<Round[]> {
-  const { timeZone } = caller.organisation;
+async function listRounds(
+  { db, caller, now }: Writing,
+  { id: seriesId, branchId }: Series,
+): Promise<Round[]> {
+  const timeZone = await readZone(db, caller.organisation, branchId);
   const rounds = selectTasks(db).select('slot');
   const recent = await rounds
     .where('seriesId', '=', seriesId)
@@ -47,10 +51,8 @@ async function setSlot({ db }: Writing, task: Task, slot: Slot | null): Promise<
 }
 
 /** A moved round takes the new due time, unless it is finished, was given a time of its own, or would be overdue at once. */
-function editForMove({ caller, now }: Writing, task: Task, from: Slot, to: Slot): TaskEdit {
-  const { timeZone } = caller.organisation;
-  const dueAt = dueAtOf(to, timeZone);
-  const follows = !isFinished(task.status) && task.dueAt === dueAtOf(from, timeZone) && dueAt > now;
+function editForMove({ caller, now }: Writing, task: Task, from: Instant, dueAt: Instant): TaskEdit {
+  const follows = !isFinished(task.status) && task.dueAt === from && dueAt !== from && dueAt > now;
   return follows && mayManageTask(caller, task) ? { dueAt } : {};
 }
 
@@ -67,7 +69,10 @@ export async function followEdit(
   editedIds: Set<string>,
 ): Promise<boolean> {
   const edit = changedFields(before, after);
-  const rounds = await listRounds(writing, before.id);
+  const rounds = await listRounds(writing, before);
+  const { db, caller } = writing;
+  const zone = await readZone(db, caller.organisation, before.branchId);
+  const newZone = await readZone(db, caller.organisation, after.branchId);
   const taken = new Set(rounds.map(({ slot }) => slot));
   const moved: Round[] = [];
   const most = editedIds.size + roundsPerPart(writing, before, after);
@@ -79,7 +84,8 @@ export async function followEdit(
       moved.push({ task, slot: to });
     }
     if (editedIds.has(task.id)) continue;
-    const move = isMoved ? editForMove(writing, task, slot, to) : {};
+    const isKept = slot && to && (isMoved || to === slot);
+    const move = isKept ? editForMove(writing, task, dueAtOf(slot, zone), dueAtOf(to, newZone)) : {};
     const waits = isWaiting(writing, { ...task, dueAt: move.dueAt ?? task.dueAt });
     const isDropped = waits && !isMoved && to !== slot;
     if (!isDropped && !move.dueAt && !(waits && Object.keys(edit).length > 0)) continue;
@@ -101,7 +107,7 @@ export async function followEdit(
 
 /** Cancels a part's worth. True once none is left. */
 export async function cancelWaiting(writing: Writing, series: Series): Promise<boolean> {
-  const waiting = (await listRounds(writing, series.id)).filter(({ task }) => isWaiting(writing, task));
+  const waiting = (await listRounds(writing, series)).filter(({ task }) => isWaiting(writing, task));
   for (const { task } of waiting.splice(0, roundsPerPart(writing, series)))
     await editAsItStands(writing, task, { status: 'cancelled' });
   return waiting.length === 0;

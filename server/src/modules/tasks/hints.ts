@@ -4,6 +4,7 @@ import type { Reading } from '../../platform/http/context.ts';
 import { listCheckedIn } from '../attendance/index.ts';
 import { approvedLeave } from '../leave/index.ts';
 import { visiblePerson } from '../people/index.ts';
+import { hasSchedule, readOnShift } from './onShift.ts';
 
 function listOnLeave(reading: Reading, day: Day): Promise<{ memberId: string }[]> {
   return approvedLeave(reading, { from: day, to: day }).select('memberId').execute();
@@ -11,7 +12,7 @@ function listOnLeave(reading: Reading, day: Day): Promise<{ memberId: string }[]
 
 export async function readAssigneeHints(
   reading: Reading,
-  { branchId, day }: HintQuery,
+  { branchId, day, at }: HintQuery,
 ): Promise<AssigneeHints> {
   const { db, caller, now } = reading;
   const { id: orgId, modules } = caller.organisation;
@@ -37,9 +38,12 @@ export async function readAssigneeHints(
     .groupBy('memberId')
     .execute();
   const checkedIn = modules.attendance ? await listCheckedIn(db, orgId, now) : undefined;
+  const isScheduled = modules.attendance && (await hasSchedule(db, orgId));
+  const onShift = isScheduled && at ? (await readOnShift(reading, branchId ?? null, [at]))(at) : [];
   return {
     unfinished: Object.fromEntries(loads.filter(isVisible).map(({ memberId, count }) => [memberId, count])),
     checkedInIds: checkedIn && idsOf(checkedIn.filter((record) => !branchId || record.branchId === branchId)),
     onLeaveIds: modules.leave && day ? idsOf(await listOnLeave(reading, day)) : undefined,
+    onShiftIds: isScheduled ? onShift.filter((memberId) => visibleIds.has(memberId)) : undefined,
   };
 }

@@ -6,6 +6,7 @@ import { taskSubject } from './noticeSubject.ts';
 import { tasksPersonalData } from './personalData.ts';
 import { taskReport } from './report.ts';
 import { serveTasks, longReads } from './routes.ts';
+import { followShifts } from './shiftChanges.ts';
 
 /** Tasks, and the series that repeat them. */
 export const tasksModule: Module = {
@@ -18,6 +19,7 @@ export const tasksModule: Module = {
   report: taskReport,
   noticeSubject: taskSubject,
   belongingsOf: tasksAt,
+  afterDueChange: followShifts,
   personalData: tasksPersonalData,
 };
 

@@ -13,6 +13,7 @@ import { takePart, WEIGHT_PER_PART, weightOf } from './parts.ts';
 import { selectTasks, toTask } from './queries.ts';
 import type { SeriesRow } from './tables.ts';
 import { takeTurns, type Chore } from './turns.ts';
+import { readZone } from './zones.ts';
 
 function mayBeAhead({ lookedAt }: Pick<SeriesRow, 'lookedAt'>, now: Instant): boolean {
   return !lookedAt || lookedAt > futureFrom(now);
@@ -29,7 +30,7 @@ async function advanceSeries(dispatch: Dispatch, seriesId: string): Promise<bool
     return makeOccurrences(dispatch, seriesId);
   }
   // What falls due while the module is off was never asked of anybody, and is not made later.
-  const [next] = nextOccurrences(toSeries(row), organisation.timeZone, now, 1);
+  const [next] = nextOccurrences(toSeries(row), await readZone(db, organisation, row.branchId), now, 1);
   await series.set({ since: now, nextDueAt: next?.dueAt ?? now }).execute();
   return false;
 }

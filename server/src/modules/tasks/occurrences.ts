@@ -7,8 +7,10 @@ import { plusMs } from '@gig/core/zone';
 import type { Db } from '../../platform/db/schema.ts';
 import { readMembers } from '../people/index.ts';
 import { announceTask, tell, type Dispatch } from './notify.ts';
+import { readRoundCrews } from './onShift.ts';
 import { insertTask } from './rows.ts';
 import type { SeriesRow } from './tables.ts';
+import { readZone } from './zones.ts';
 
 /** After a longer outage, nobody could still do the rounds that were missed. */
 const CATCH_UP_MS = DAY_MS;
@@ -16,10 +18,12 @@ const CHARACTERS_PER_WRITE = 30_000;
 /** What a round's own rows cost beside its text, and what each person on it adds, as characters. */
 const ROUND_COST = 1000;
 const ASSIGNEE_COST = 100;
+const LIKELY_ON_SHIFT = 10;
 
 export function toSeries({ since, nextDueAt, lookedAt, weeklyRounds, ...row }: SeriesRow): Series {
   return {
     ...row,
+    toOnShift: row.toOnShift === 1,
     assigneeIds: JSON.parse(row.assigneeIds) as Series['assigneeIds'],
     checklist: JSON.parse(row.checklist) as Series['checklist'],
     weekdays: JSON.parse(row.weekdays) as Series['weekdays'],
@@ -32,9 +36,9 @@ export function findSeriesRow(db: Db, seriesId: string): Promise<SeriesRow | und
 }
 
 /** As many as keep no check-in waiting: a day's worth of plain rounds, or one of the largest. */
-export function roundsPerWrite({ description, checklist, assigneeIds }: Series): number {
-  const cost =
-    ROUND_COST + description.length + JSON.stringify(checklist).length + assigneeIds.length * ASSIGNEE_COST;
+export function roundsPerWrite({ description, checklist, assigneeIds, toOnShift }: Series): number {
+  const people = assigneeIds.length + (toOnShift ? LIKELY_ON_SHIFT : 0);
+  const cost = ROUND_COST + description.length + JSON.stringify(checklist).length + people * ASSIGNEE_COST;
   return Math.max(1, Math.floor(CHARACTERS_PER_WRITE / cost));
 }
 
@@ -72,13 +76,20 @@ async function makeRounds(dispatch: Dispatch, series: Series, occurrences: Occur
   const assigneeIds = members.filter(({ status }) => status === 'active').map(({ id }) => id);
   const regulars = await listOnLatestRound(db, seriesId);
   const newcomers = assigneeIds.filter((id) => !regulars.includes(id));
+  const crewAt = await readRoundCrews(
+    dispatch,
+    series,
+    occurrences.map(({ dueAt }) => dueAt),
+  );
   for (const [index, { slot, dueAt }] of occurrences.entries()) {
-    const fields = { title, description, branchId, priority, checklist, assigneeIds, dueAt };
+    const onShiftIds = crewAt(dueAt);
+    const people = { assigneeIds: [...assigneeIds, ...onShiftIds] };
+    const fields = { title, description, branchId, priority, checklist, ...people, dueAt };
     const task = {
       ...startTask(orgId, fields, { memberId: createdBy, at: now, newId: randomUUIDv7 }),
       seriesId,
     };
-    await insertTask(db, task, slot);
+    await insertTask(db, task, { slot, onShiftIds: JSON.stringify(onShiftIds) });
     announceTask(dispatch, task);
     // A notice for every round would bury the ones that matter.
     if (index === 0) await tell(dispatch, 'task.assigned', task, newcomers);
@@ -88,10 +99,10 @@ async function makeRounds(dispatch: Dispatch, series: Series, occurrences: Occur
 /** Makes the earliest occurrences that are due within a day and do not exist yet. True if more are left for the job. */
 export async function makeOccurrences(dispatch: Dispatch, seriesId: string): Promise<boolean> {
   const { db, now } = dispatch;
-  const { timeZone } = dispatch.organisation;
   const row = await findSeriesRow(db, seriesId);
   if (!row || row.stoppedAt) return false;
   const series = toSeries(row);
+  const timeZone = await readZone(db, dispatch.organisation, series.branchId);
   const oldest = plusMs(now, -CATCH_UP_MS);
   const horizon = plusMs(now, MADE_AHEAD_MS);
   const due = occurrencesBetween(series, timeZone, row.since > oldest ? row.since : oldest, horizon);

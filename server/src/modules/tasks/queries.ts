@@ -21,6 +21,7 @@ import { withNames } from './names.ts';
 import { findLikelyTasks } from './searchIndex.ts';
 import { selectedParts, selectedTasks, statusOf } from './selection.ts';
 import type { TaskRow } from './tables.ts';
+import { readOwnZones } from './zones.ts';
 
 type Tasks<Row> = SelectQueryBuilder<Tables, 'tasks', Row>;
 
@@ -78,12 +79,21 @@ function idsIn({ createdBy, branchId, assigneeIds, checklist }: Task): (string |
   return [createdBy, branchId, ...assigneeIds, ...checklist.map(({ doneBy }) => doneBy)];
 }
 
+async function name(db: Db, tasks: Task[]): Promise<NamedTask[]> {
+  const named = await withNames(db, tasks, idsIn);
+  const zones = await readOwnZones(
+    db,
+    tasks.map(({ branchId }) => branchId),
+  );
+  return zones.size > 0 ? named.map((task) => ({ ...task, timeZone: zones.get(task.branchId) })) : named;
+}
+
 export function nameTasks(db: Db, rows: SelectedRow[]): Promise<NamedTask[]> {
-  return withNames(db, rows.map(toTask), idsIn);
+  return name(db, rows.map(toTask));
 }
 
 export async function readNamedTask(reading: Reading, taskId: string): Promise<NamedTask> {
-  const [task] = await withNames(reading.db, [await readVisibleTask(reading, taskId)], idsIn);
+  const [task] = await name(reading.db, [await readVisibleTask(reading, taskId)]);
   return task as NamedTask;
 }
 

@@ -21,9 +21,13 @@ function plainColumns(task: Task): { searchText: string; unassigned: Bit; lapsed
   };
 }
 
-export async function insertTask(db: Db, task: Task, slot: string | null = null): Promise<void> {
+export async function insertTask(
+  db: Db,
+  task: Task,
+  round?: { slot: string; onShiftIds: string },
+): Promise<void> {
   const { assigneeIds, checklist, ...row } = task;
-  const values = { ...row, slot, checklist: JSON.stringify(checklist), ...plainColumns(task) };
+  const values = { ...row, ...round, checklist: JSON.stringify(checklist), ...plainColumns(task) };
   await withSmallMerge(db, () => db.insertInto('tasks').values(values).execute(), values.searchText);
   await insertAssignees(db, task);
   await recordEvent(db, task, { kind: 'created', memberId: task.createdBy, at: task.createdAt });

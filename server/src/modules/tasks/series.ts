@@ -12,6 +12,7 @@ import {
 } from '@gig/core/tasks/series';
 import { tasksServerMessages } from '@gig/core/tasks/serverMessages';
 import type { Instant } from '@gig/core/zone';
+import { toBit } from '../../platform/db/columns.ts';
 import { readPageByName } from '../../platform/db/paging.ts';
 import { UNFINISHED, type NextPart, type Reading, type Writing } from '../../platform/http/context.ts';
 import type { Usage } from '../../platform/limits/usage.ts';
@@ -19,6 +20,7 @@ import { overseenBranch } from '../people/index.ts';
 import { cancelWaiting, followEdit } from './following.ts';
 import { announceTask, dispatchOf } from './notify.ts';
 import { findSeriesRow, makeOccurrences, toSeries } from './occurrences.ts';
+import { handRoundsOver } from './shiftChanges.ts';
 import { admitRounds, weeklyRoundsOf } from './roundLimit.ts';
 import { checkPlacement } from './service.ts';
 import type { SeriesRow } from './tables.ts';
@@ -49,6 +51,7 @@ function toRow(series: Series, now: Instant): SeriesRow {
     checklist: JSON.stringify(series.checklist),
     weekdays: JSON.stringify(series.weekdays),
     times: JSON.stringify(series.times),
+    toOnShift: toBit(series.toOnShift),
     since: now,
     nextDueAt: now,
     lookedAt: null,
@@ -89,11 +92,13 @@ export async function addSeries(writing: Writing, fields: NewSeries, usage: Usag
   return series;
 }
 
-/** The series itself changes in the last part, so an edit that failed half way can be sent again. */
+/** The series itself changes after its rounds, so an edit that failed half way can be sent again. */
 export function changeSeries(seriesId: string, sent: SeriesChanges, usage: Usage): NextPart<Series> {
   const editedIds = new Set<string>();
   let changes: Partial<Series> | undefined;
+  let saved: Series | undefined;
   return async (writing) => {
+    if (saved) return (await handRoundsOver(writing, saved)) ? saved : UNFINISHED;
     const before = await readRunningSeries(writing, seriesId);
     if (!changes) {
       const { checklist, ...merged } = mergeEdit(before, sent, seriesMerges);
@@ -105,7 +110,8 @@ export function changeSeries(seriesId: string, sent: SeriesChanges, usage: Usage
     if (!(await followEdit(writing, before, after, editedIds))) return UNFINISHED;
     await saveSeries(writing, before, after);
     await makeOccurrences(dispatchOf(writing), seriesId);
-    return after;
+    saved = after;
+    return before.toOnShift || after.toOnShift ? UNFINISHED : after;
   };
 }
 

@@ -15,6 +15,8 @@ interface TaskTable extends TaskRow {
   lapsed: Generated<Bit>;
   /** Which occurrence of its series it is. Emptied when an edit of the series takes that time away. */
   slot: string | null;
+  /** For a round: the assignees whom its series' `toOnShift` put on it. */
+  onShiftIds: JsonText | null;
   /** Whether the notice for the present `dueAt` has gone out. */
   overdueTold: Generated<Bit>;
   /** Whether it has no assignee, so that such tasks are listed from an index. */
@@ -32,7 +34,8 @@ export interface TaskEventRow extends Omit<TaskEvent, 'changes'> {
 
 type SeriesList = 'assigneeIds' | 'checklist' | 'weekdays' | 'times';
 
-export interface SeriesRow extends Omit<Series, SeriesList>, Record<SeriesList, JsonText> {
+export interface SeriesRow extends Omit<Series, SeriesList | 'toOnShift'>, Record<SeriesList, JsonText> {
+  toOnShift: Bit;
   /** Nothing that was due before this is made. */
   since: Instant;
   /** The first occurrence that has not been made. */

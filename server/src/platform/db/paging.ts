@@ -10,13 +10,13 @@ export interface PageOrder {
   direction?: 'asc' | 'desc';
 }
 
-function readCursor(cursor: string, length: number): string[] {
+export function readCursor(cursor: string, length: number): string[] {
   const values = Buffer.from(cursor, 'base64url').toString().split('\0');
   if (values.length !== length) throw invalidField('cursor', commonServerMessages.foreignCursor);
   return values;
 }
 
-function writeCursor(values: readonly unknown[]): string {
+export function writeCursor(values: readonly unknown[]): string {
   return Buffer.from(values.join('\0')).toString('base64url');
 }
 

@@ -5,6 +5,7 @@ import { correctionRows } from './correctionRows.ts';
 import { draftRows } from './draftRows.ts';
 import { leaveRows } from './leaveRows.ts';
 import { payRows } from './payRows.ts';
+import { scheduleRows } from './scheduleRows.ts';
 import { workRows } from './workRows.ts';
 
 export const rows = {
@@ -14,6 +15,7 @@ export const rows = {
   ...draftRows,
   ...payRows,
   ...leaveRows,
+  ...scheduleRows,
 };
 
 function fieldsIn(schema, path) {

@@ -3,6 +3,7 @@ import { checkIn, north } from '../attendance.ts';
 import { foundCompany } from '../company.ts';
 import { allow, ask, record } from '../leave.ts';
 import { at, log, MONDAY } from '../time.ts';
+import { furnishSchedule } from './scheduleRows.ts';
 
 const LAST_MONDAY = '2026-06-01';
 
@@ -71,6 +72,7 @@ export async function furnish(server, side) {
     approved: await record(manager, worker, '2026-06-15', '2026-06-19', { reason: mark }),
     adjustment: await owner.post('leave-adjustments', adjusted),
     invite: await manager.post('invites', { role: 'worker', branchId: branch.id, name: mark }),
+    ...(await furnishSchedule(side)),
     erasure: await worker.post('/deletion-requests', { scope: 'me' }),
     notice: (await worker.get('notices')).items[0],
   };

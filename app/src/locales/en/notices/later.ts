@@ -33,6 +33,13 @@ export const notices = {
       restored: 'My record is restored',
     },
     correction: { requested: 'A correction is asked for', rejected: 'My attendance request is rejected' },
+    schedule: {
+      published: 'My shifts are published',
+      added: 'I am given a shift',
+      changed: 'My shift is changed',
+      removed: 'I am taken off a shift',
+      stopped: 'My pattern is stopped',
+    },
     deletion: { requested: 'A deletion is asked for', coming: 'The organisation is to be deleted' },
   },
 } as const;

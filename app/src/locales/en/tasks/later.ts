@@ -40,6 +40,10 @@ export const tasks = {
     repeats: 'Repeat',
     repeatsHelp:
       'Each one is made a day ahead, so it is there offline. One that nobody begins lapses a day after it is due.',
+    toOnShift: 'Give it to whoever is on shift',
+    toOnShiftHelp:
+      'Each round goes to those with a shift at its site when it is due. It follows cover and swaps.',
+    nobodyElse: 'Nobody else',
     weekdays: 'Days',
     times: 'Times',
     time: 'Time {{number}}',
@@ -52,6 +56,7 @@ export const tasks = {
   },
   shortcuts: { none: 'None', inAnHour: 'In 1 hour', today: 'End of today', tomorrow: 'Tomorrow 09:00' },
   hints: {
+    onShift: 'On shift when it is due',
     here: 'Checked in here',
     checkedIn: 'Checked in',
     onLeave: 'On leave that day',
@@ -122,6 +127,8 @@ export const tasks = {
     created: 'Repeating task created',
     editHelp: 'Changes also reach its open tasks that are not yet due.',
     empty: 'No repeating tasks yet – set up a round.',
+    onShift: 'Whoever is on shift',
+    namedOnly: 'Only its assignees',
     everyDay: 'Every day',
     when: '{{days}} at {{times}}',
     nextMorning: '{{time}} next morning',

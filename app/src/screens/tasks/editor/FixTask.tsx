@@ -2,7 +2,7 @@ import { typedDue } from '@gig/core/tasks/form';
 import { newTask } from '@gig/core/tasks/schemas';
 import { useState, type ReactElement } from 'react';
 import { go } from '../../../navigation/go';
-import { useZone } from '../../../services/clock';
+import { useZoneOfBranch } from '../../../services/branches/branches';
 import type { QueuedWrite } from '../../../services/queue/queuedWrite';
 import { isTaskWrite } from '../../../services/tasks/overlay';
 import { fixNewTask, useRefusedNewTask, type NewTaskWrite } from '../../../services/tasks/writes';
@@ -13,8 +13,8 @@ import { TaskEditor } from './TaskEditor';
 /** The task editor, opened with a new task that was not accepted. */
 function RefusedTaskEditor({ write, onClose }: { write: NewTaskWrite; onClose: () => void }): ReactElement {
   const { member } = useMembership();
-  const zone = useZone();
   const { id, dueAt, checklist, ...work } = newTask.parse(write.body);
+  const zone = useZoneOfBranch()(work.branchId);
   return (
     <TaskEditor
       defaults={{

@@ -19,7 +19,8 @@ import { Field } from '../../../components/form/Field';
 import type { Form } from '../../../components/form/useForm';
 import { WeekdaysField } from '../../../components/form/WeekdaysField';
 import { Column, Row } from '../../../components/layout';
-import { formatMoment } from '../../../locales/format';
+import { formatMoment, joinFacts } from '../../../locales/format';
+import { nameOtherZone } from '../../../locales/zones';
 import { useNow, useZone } from '../../../services/clock';
 import { Lines } from './editorFields';
 
@@ -27,6 +28,7 @@ const ROUNDS_IN_PREVIEW = 4;
 
 interface Props {
   form: Form<TypedTask>;
+  zone: string;
 }
 
 interface TimeLine {
@@ -47,9 +49,9 @@ function timesOf(lines: TimeLine[]): string[] {
   return times;
 }
 
-function NextRounds({ form }: Props): ReactElement | null {
+function NextRounds({ form, zone }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const [zone, now] = [useZone(), useNow()];
+  const now = useNow();
   const [weekdays, times] = useWatch({ control: form.control, name: ['weekdays', 'times'] });
   const typed = schedule.safeParse({ weekdays, times: times.filter(Boolean) }).data;
   const label = t('tasks.form.nextRounds');
@@ -65,8 +67,9 @@ function NextRounds({ form }: Props): ReactElement | null {
   );
 }
 
-export function ScheduleFields({ form }: Props): ReactElement {
+export function ScheduleFields({ form, zone }: Props): ReactElement {
   const { t } = useTranslation();
+  const otherZone = nameOtherZone(zone, useZone());
   const { field, fieldState } = useController({ control: form.control, name: 'times' });
   const isDaily = useWatch({ control: form.control, name: 'weekdays' }).length === EVERY_DAY.length;
   const [lines, setLines] = useState(() => field.value.map(lineOf));
@@ -99,7 +102,7 @@ export function ScheduleFields({ form }: Props): ReactElement {
   return (
     <>
       <WeekdaysField form={form} name="weekdays" label={t('tasks.form.weekdays')} />
-      <Field label={t('tasks.form.times')} error={fieldState.error?.message}>
+      <Field label={joinFacts(t('tasks.form.times'), otherZone)} error={fieldState.error?.message}>
         <Lines
           lines={lines}
           onChange={(changed) => {
@@ -113,7 +116,7 @@ export function ScheduleFields({ form }: Props): ReactElement {
           draw={drawLine}
         />
       </Field>
-      <NextRounds form={form} />
+      <NextRounds form={form} zone={zone} />
     </>
   );
 }

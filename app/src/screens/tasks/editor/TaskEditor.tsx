@@ -1,6 +1,6 @@
 import { fieldsOf, taskMerges, type TaskFields as Fields } from '@gig/core/tasks/edits';
 import { taskForm, typedDue, type TypedTask } from '@gig/core/tasks/form';
-import type { NewTask, Task } from '@gig/core/tasks/schemas';
+import type { NamedTask, NewTask, Task } from '@gig/core/tasks/schemas';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,8 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { useEdit } from '../../../components/form/useEdit';
 import { useForm } from '../../../components/form/useForm';
 import { showToast } from '../../../components/Toast';
-import { useManagedBranches } from '../../../services/branches/branches';
-import { now, useZone } from '../../../services/clock';
+import { useManagedBranches, useZoneOfBranch } from '../../../services/branches/branches';
+import { now } from '../../../services/clock';
 import { createSeries } from '../../../services/tasks/series';
 import { createTask, submitEdit } from '../../../services/tasks/writes';
 import { useMembership } from '../../../stores/session';
@@ -20,8 +20,8 @@ import { TaskFields, typedWork } from './TaskFields';
 /** With neither of the first two, it is a new task. */
 export interface Editing {
   /** As it was when the editor opened. */
-  task?: Task;
-  copyOf?: Task;
+  task?: Task & Pick<NamedTask, 'timeZone'>;
+  copyOf?: Task & Pick<NamedTask, 'timeZone'>;
   defaults?: Partial<TypedTask>;
 }
 
@@ -57,20 +57,29 @@ function useOnlyBranchId(): string | null {
 export function TaskEditor({ fixing, onClose, ...editing }: Props): ReactElement {
   const { t } = useTranslation();
   const { task } = editing;
-  const zone = useZone();
+  const zoneAt = useZoneOfBranch();
+  const from = task ?? editing.copyOf;
+  // The branches may not have loaded yet, so a task brings its branch's zone along.
+  const zoneOfWork = (branchId: string | null): string =>
+    (branchId === from?.branchId && from.timeZone) || zoneAt(branchId);
   const onlyBranchId = useOnlyBranchId();
-  const [initial] = useState(() => initialValues(editing, zone, fixing ? null : onlyBranchId));
+  const [initial] = useState(() =>
+    initialValues(editing, zoneOfWork(from?.branchId ?? null), fixing ? null : onlyBranchId),
+  );
   const { save, clash } = useEdit<Fields>(
     task ? fieldsOf(task) : { ...initial, dueAt: null },
     useTaskFieldWords(),
     taskMerges,
   );
 
-  const form = useForm(taskForm(zone), initial, async (values) => {
-    const { dueDay, dueTime, dueAt, repeats, weekdays, times, ...work } = values;
+  const form = useForm(taskForm(zoneOfWork), initial, async (values) => {
+    const { dueDay, dueTime, dueAt, repeats, toOnShift, weekdays, times, ...work } = values;
     if (task) {
       // The form has no seconds, so a due time that was not touched stays as it is.
-      const isDueKept = dueDay === initial.dueDay && dueTime === initial.dueTime;
+      const isDueKept =
+        dueDay === initial.dueDay &&
+        dueTime === initial.dueTime &&
+        zoneOfWork(work.branchId) === zoneOfWork(task.branchId);
       const fields = {
         ...work,
         assigneeIds: [...work.assigneeIds].sort(),
@@ -79,7 +88,9 @@ export function TaskEditor({ fixing, onClose, ...editing }: Props): ReactElement
       await save(fields, (edit) => submitEdit(task, edit));
     } else if (fixing) await fixing.onSave({ ...work, dueAt });
     else {
-      await (repeats ? createSeries({ ...work, weekdays, times }) : createTask({ ...work, dueAt }));
+      await (repeats
+        ? createSeries({ ...work, toOnShift, weekdays, times })
+        : createTask({ ...work, dueAt }));
       showToast({ tone: 'success', title: t(repeats ? 'tasks.series.created' : 'tasks.created') });
     }
     onClose();

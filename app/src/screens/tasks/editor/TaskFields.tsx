@@ -1,4 +1,4 @@
-import type { TypedTask } from '@gig/core/tasks/form';
+import { readDueAt, type TypedTask } from '@gig/core/tasks/form';
 import { priorities, type Task } from '@gig/core/tasks/schemas';
 import { EVERY_DAY, type Series } from '@gig/core/tasks/series';
 import { withoutTicks } from '@gig/core/tasks/steps';
@@ -7,7 +7,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipsField, PickerField, TextField, ToggleField } from '../../../components/form/fields';
 import type { Form } from '../../../components/form/useForm';
-import { useManagedBranches } from '../../../services/branches/branches';
+import { useManagedBranches, useZoneOfBranch } from '../../../services/branches/branches';
+import { useAssigneeHints } from '../../../services/tasks/queries';
 import { useAssigneeOptions } from './assigneeOptions';
 import { ChecklistField, DueFields } from './editorFields';
 import { ScheduleFields } from './ScheduleFields';
@@ -24,6 +25,7 @@ export function typedWork(from: Task | Series | undefined): TypedTask {
     dueDay: '',
     dueTime: '',
     repeats: false,
+    toOnShift: false,
     weekdays: EVERY_DAY,
     times: ['09:00'],
   };
@@ -38,18 +40,30 @@ interface Props {
   showsBranch?: boolean;
 }
 
+/** Only an organisation that plans shifts is asked. */
+function OnShiftField({
+  form,
+  branchId,
+  isOn,
+}: Pick<Props, 'form'> & { branchId: string | null; isOn: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const hints = useAssigneeHints({ branchId: branchId ?? undefined });
+  if (!hints?.onShiftIds && !isOn) return null;
+  const help = isOn ? t('tasks.form.toOnShiftHelp') : undefined;
+  return <ToggleField form={form} name="toOnShift" label={t('tasks.form.toOnShift')} help={help} />;
+}
+
 /** The fields that a task and a series share. */
 export function TaskFields({ form, initial, isFresh, showsBranch }: Props): ReactElement {
   const { t } = useTranslation();
   const branches = useManagedBranches();
-  const [branchId, dueDay, repeats] = useWatch({
+  const [branchId, dueDay, dueTime, repeats, toOnShift] = useWatch({
     control: form.control,
-    name: ['branchId', 'dueDay', 'repeats'],
+    name: ['branchId', 'dueDay', 'dueTime', 'repeats', 'toOnShift'],
   });
-  const people = useAssigneeOptions(
-    { branchId: branchId ?? undefined, day: repeats ? undefined : dueDay },
-    initial.assigneeIds,
-  );
+  const zone = useZoneOfBranch()(branchId);
+  const due = repeats ? {} : { day: dueDay, at: readDueAt({ dueDay, dueTime }, zone) ?? undefined };
+  const people = useAssigneeOptions({ branchId: branchId ?? undefined, ...due }, initial.assigneeIds);
   return (
     <>
       <TextField
@@ -68,7 +82,7 @@ export function TaskFields({ form, initial, isFresh, showsBranch }: Props): Reac
           options={branches.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
-      {!repeats && <DueFields form={form} />}
+      {!repeats && <DueFields form={form} zone={zone} />}
       {isFresh && (
         <ToggleField
           form={form}
@@ -77,12 +91,13 @@ export function TaskFields({ form, initial, isFresh, showsBranch }: Props): Reac
           help={repeats ? t('tasks.form.repeatsHelp') : undefined}
         />
       )}
-      {repeats && <ScheduleFields form={form} />}
+      {repeats && <ScheduleFields form={form} zone={zone} />}
+      {repeats && <OnShiftField form={form} branchId={branchId} isOn={toOnShift} />}
       <PickerField
         form={form}
         name="assigneeIds"
         label={t('tasks.fields.assigneeIds')}
-        noneLabel={t('tasks.unassigned')}
+        noneLabel={t(repeats && toOnShift ? 'tasks.form.nobodyElse' : 'tasks.unassigned')}
         options={people}
         multiple
       />

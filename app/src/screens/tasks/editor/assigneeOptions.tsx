@@ -9,18 +9,23 @@ import { usePersonLabels } from '../../../services/people/personLabels';
 import { useAssigneeHints } from '../../../services/tasks/queries';
 import { FactChips, type TaskFact } from '../TaskFacts';
 
-/** Those on site come first, then the branch's own people, and those on leave last. A leaver shows only if `keptIds` has them. */
-export function useAssigneeOptions({ branchId, day }: HintQuery, keptIds: readonly string[] = []): Option[] {
+/** Those on shift come first, then those on site, then the branch's own people, and those on leave last. A leaver shows only if `keptIds` has them. */
+export function useAssigneeOptions(
+  { branchId, day, at }: HintQuery,
+  keptIds: readonly string[] = [],
+): Option[] {
   const { t } = useTranslation();
   const { data: members = [] } = useMembers();
   const labelOf = usePersonLabels(members);
-  const hints = useAssigneeHints({ branchId, day: dayRule.safeParse(day).data });
+  const hints = useAssigneeHints({ branchId, at, day: dayRule.safeParse(day).data });
   return members
     .filter(({ id, status }) => status === 'active' || keptIds.includes(id))
     .map((member) => {
       const { id, branchIds } = member;
       const [isHere, isAway] = [hints?.checkedInIds?.includes(id), hints?.onLeaveIds?.includes(id)];
+      const isOnShift = hints?.onShiftIds?.includes(id);
       const facts: (TaskFact | undefined)[] = [
+        isOnShift ? { tone: 'info', icon: 'calendar-outline', label: t('tasks.hints.onShift') } : undefined,
         isHere
           ? {
               tone: 'success',
@@ -40,7 +45,7 @@ export function useAssigneeOptions({ branchId, day }: HintQuery, keptIds: readon
         </Row>
       );
       const hint = joinFacts(...facts.map((fact) => fact?.label));
-      const rank = isAway ? 3 : isHere ? 0 : branchIds.includes(branchId ?? '') ? 1 : 2;
+      const rank = isOnShift ? 0 : isAway ? 4 : isHere ? 1 : branchIds.includes(branchId ?? '') ? 2 : 3;
       return { value: id, label: labelOf(member), detail, hint, rank };
     })
     .sort((a, b) => a.rank - b.rank);

@@ -10,6 +10,8 @@ import { ClockField } from '../../../components/form/fields';
 import { Input } from '../../../components/form/Input';
 import type { Form } from '../../../components/form/useForm';
 import { Column, Halves, Row } from '../../../components/layout';
+import { joinFacts } from '../../../locales/format';
+import { nameOtherZone } from '../../../locales/zones';
 import { useNow, useZone } from '../../../services/clock';
 import { newId } from '../../../services/device/newId';
 
@@ -17,14 +19,14 @@ interface Props {
   form: Form<TypedTask>;
 }
 
-export function DueFields({ form }: Props): ReactElement {
+export function DueFields({ form, zone }: Props & { zone: string }): ReactElement {
   const { t } = useTranslation();
-  const zone = useZone();
+  const otherZone = nameOtherZone(zone, useZone());
   const shortcuts = dueShortcuts(useNow(), zone);
   const [dueDay, dueTime] = useWatch({ control: form.control, name: ['dueDay', 'dueTime'] });
   return (
     <>
-      <Field label={t('tasks.fields.dueAt')}>
+      <Field label={joinFacts(t('tasks.fields.dueAt'), otherZone)}>
         <ScrollRow>
           {(['none', 'inAnHour', 'today', 'tomorrow'] as const).map((name) => {
             const due = typedDue(shortcuts[name], zone);

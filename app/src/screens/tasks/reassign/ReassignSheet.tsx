@@ -151,6 +151,7 @@ export function ReassignSheet({ tasks, fromMemberId, suggestedId, onDone, onClos
         hints={{
           branchId: shared(tasks.map(({ branchId }) => branchId)),
           day: shared(tasks.map(({ dueAt }) => dueAt && dayIn(dueAt, zone))),
+          at: shared(tasks.map(({ dueAt }) => dueAt)),
         }}
         fromMemberId={replacedId}
         onChoose={give}

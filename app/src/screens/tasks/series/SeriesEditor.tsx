@@ -7,7 +7,7 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useEdit } from '../../../components/form/useEdit';
 import { useForm } from '../../../components/form/useForm';
-import { useZone } from '../../../services/clock';
+import { useZoneOfBranch } from '../../../services/branches/branches';
 import { changeSeries, stopSeries } from '../../../services/tasks/series';
 import { useTaskFieldWords } from '../editor/useTaskFieldWords';
 import { daysLabel, timesLabel } from './describeSeries';
@@ -41,18 +41,27 @@ function StopButton({ series, onClose }: Props): ReactElement {
 
 export function SeriesEditor({ series, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const initial = { ...typedWork(series), repeats: true, weekdays: series.weekdays, times: series.times };
+  // A list that the last release cached has no `toOnShift`.
+  const { weekdays, times, toOnShift = false } = series;
+  const initial = { ...typedWork(series), repeats: true, toOnShift, weekdays, times };
   const { save, clash } = useEdit<Required<Omit<SeriesChanges, 'seen'>>>(
-    series,
+    { ...series, toOnShift },
     {
       ...useTaskFieldWords(),
+      toOnShift: {
+        label: t('tasks.form.toOnShift'),
+        show: (isOn) => t(isOn ? 'tasks.series.onShift' : 'tasks.series.namedOnly'),
+      },
       weekdays: { label: t('tasks.form.weekdays'), show: daysLabel },
       times: { label: t('tasks.form.times'), show: timesLabel },
     },
     seriesMerges,
   );
-  const form = useForm(taskForm(useZone()), initial, ({ dueDay, dueTime, dueAt, repeats, ...values }) =>
-    save(values, (edit) => changeSeries(series.id, edit)).then(onClose),
+  const form = useForm(
+    taskForm(useZoneOfBranch()),
+    initial,
+    ({ dueDay, dueTime, dueAt, repeats, ...values }) =>
+      save(values, (edit) => changeSeries(series.id, edit)).then(onClose),
   );
   return (
     <FormSheet

@@ -6,6 +6,10 @@ import { GroupedList, ListRow } from '../../../components/GroupedList';
 import { Row } from '../../../components/layout';
 import { ListScreen } from '../../../components/ListScreen';
 import { EmptyState } from '../../../components/states';
+import { joinFacts } from '../../../locales/format';
+import { nameOtherZone } from '../../../locales/zones';
+import { useZoneOfBranch } from '../../../services/branches/branches';
+import { useZone } from '../../../services/clock';
 import { useSeries } from '../../../services/tasks/series';
 import { useMembership } from '../../../stores/session';
 import { SeriesEditor } from './SeriesEditor';
@@ -18,6 +22,7 @@ export function SeriesScreen(): ReactElement {
   const list = useSeries();
   const nameOf = useNameOf({ forSeries: true });
   const hasBranches = useMembership().organisation.modules.branches;
+  const [zoneAt, ownZone] = [useZoneOfBranch(), useZone()];
   const [editing, setEditing] = useState<Series | 'new'>();
   const close = (): void => setEditing(undefined);
   const add = { label: t('tasks.series.add'), onPress: () => setEditing('new') };
@@ -25,17 +30,20 @@ export function SeriesScreen(): ReactElement {
   function drawSeries(series: Series): ReactElement {
     const { title, weekdays, times } = series;
     const branch = hasBranches && series.branchId && nameOf(series.branchId);
+    const when = t('tasks.series.when', { days: daysLabel(weekdays), times: timesLabel(times) });
+    const isNamed = !series.toOnShift || series.assigneeIds.length > 0;
     return (
       <GroupedList>
         <ListRow
           icon="repeat-outline"
           tone="green"
           title={title}
-          subtitle={t('tasks.series.when', { days: daysLabel(weekdays), times: timesLabel(times) })}
+          subtitle={joinFacts(when, nameOtherZone(zoneAt(series.branchId), ownZone))}
           onPress={() => setEditing(series)}
         >
           <Row wrap>
-            <IconNote icon="person-outline" label={assigneesLabel(series, nameOf)} />
+            {series.toOnShift && <IconNote icon="calendar-outline" label={t('tasks.series.onShift')} />}
+            {isNamed && <IconNote icon="person-outline" label={assigneesLabel(series, nameOf)} />}
             {!!branch && <IconNote icon="business-outline" label={branch} />}
           </Row>
         </ListRow>
