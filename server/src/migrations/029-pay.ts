@@ -48,9 +48,20 @@ create table "payProgress" (
   "orgId" text not null,
   "memberId" text primary key,
   "storedThrough" text not null,
-  "lookFrom" text not null,
   "leavePaid" text not null,
   foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade
+);
+
+create table "payChecks" (
+  "orgId" text not null,
+  "memberId" text primary key,
+  "lookFrom" text not null,
+  foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade
+);
+
+create table "payCheckDays" (
+  "orgId" text primary key references organisations (id) on delete cascade,
+  day text not null
 );
 
 create table "payWaivers" (
@@ -62,6 +73,8 @@ create table "payWaivers" (
 );
 create index pay_waivers_by_member on "payWaivers" ("memberId", day);
 
+drop index time_by_member;
+create index time_by_member on "timeEntries" ("memberId", start, "end", held, minutes);
 create index approved_time_for_pay on "timeEntries" ("memberId", day, start, "groupId", "branchId", minutes)
   where status = 'approved';
 `;

@@ -37,6 +37,8 @@ export interface Module {
   storedWeeks?: StoredWeeks;
   /** Called once a record has been finished, added, corrected, voided or restored, or has got a break. */
   afterRecordChange?(writing: Writing, change: ChangedRecord): Promise<void>;
+  /** Called once a person has added, changed or deleted an entry, with its pieces before and after. */
+  afterEntryChange?(writing: Writing, pieces: readonly TimeEntry[]): Promise<void>;
   /** Called once these pieces have become approved, or have stopped being so. They have their new status. */
   afterApprovalChange?(writing: Writing, pieces: readonly TimeEntry[]): Promise<void>;
   belongingsOf?(reading: Reading, branchId: string): Belongings;

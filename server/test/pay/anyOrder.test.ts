@@ -7,7 +7,7 @@ import { compareWithPunches } from '@gig/core/time/comparison';
 import { plusMs } from '@gig/core/zone';
 import * as fc from 'fast-check';
 import { north, punchBody, staffedSite } from '../support/attendance.ts';
-import { close, NOW, payrollOf, piecesOf, refsOf, rowOf, withdraw } from '../support/pay.ts';
+import { checkNow, close, NOW, payrollOf, piecesOf, refsOf, rowOf, withdraw } from '../support/pay.ts';
 import { serverForFile } from '../support/suite.ts';
 import { at } from '../support/time.ts';
 
@@ -49,6 +49,7 @@ const action = fc.oneof(
   kind('submitAndApprove', 3, { pick }),
   kind('withdraw', 2, { pick }),
   kind('approveMatching', 3),
+  kind('dailyCheck', 4),
   kind('fix', 3, { pick }),
   kind('close', 3, { carry: fc.constantFrom(true, true, false) }),
 );
@@ -122,6 +123,7 @@ async function foundFirm() {
         step,
         (piece) => withdraw(manager, [piece]),
       ),
+    dailyCheck: () => checkNow(server, organisation.id),
     approveMatching: () => manager.post('payroll/approve', { to }),
     fix: async (step) =>
       withOne((await payrollOf(manager, ALL)).exceptions, step, async (exception) => {

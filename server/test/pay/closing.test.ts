@@ -5,6 +5,7 @@ import { staffedSite } from '../support/attendance.ts';
 import { record } from '../support/leave.ts';
 import {
   approve,
+  checkNow,
   close,
   DECEMBER,
   hoursOf,
@@ -191,6 +192,7 @@ test('a record of a closed period that arrives while Time is off is an exception
   await punch(server, worker, '2026-10-20');
   await manager.post('payroll/approve', { to: OCTOBER.to });
   await close(owner, OCTOBER);
+  await checkNow(server, owner.orgId);
   await owner.patch('', { modules: { time: false } });
   const times = { inAt: at('09:00', '2026-10-22'), outAt: at('17:00', '2026-10-22') };
   await manager.post('attendance', { memberId: worker.id, ...times, reason: 'Flat battery' });

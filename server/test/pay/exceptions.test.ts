@@ -5,6 +5,7 @@ import { MAX_EXCEPTIONS_LISTED } from '@gig/core/pay/schemas';
 import { north, staffedSite } from '../support/attendance.ts';
 import {
   approve,
+  checkNow,
   close,
   hoursOf,
   kindsOf,
@@ -16,6 +17,7 @@ import {
   punch,
   refsOf,
   rowOf,
+  withdraw,
 } from '../support/pay.ts';
 import { serverForFile } from '../support/suite.ts';
 import { at, log } from '../support/time.ts';
@@ -80,6 +82,7 @@ test('each kind of exception is found, and none ages out', async () => {
   );
 
   assert.deepEqual((await close(owner, OCTOBER, { carry: true })).exceptions, []);
+  await checkNow(server, owner.orgId);
   assert.deepEqual((await payrollOf(manager, NOVEMBER)).exceptions, exceptions);
 });
 
@@ -106,6 +109,7 @@ test('approved hours differ once their record is corrected or voided, also in a 
   const records = [await punch(server, worker, DAY), await punch(server, worker, '2026-10-20')];
   await manager.post('payroll/approve', { to });
   await close(owner, OCTOBER);
+  await checkNow(server, owner.orgId);
   await manager.patch(`attendance/${records[1].id}`, {
     outAt: at('12:00', '2026-10-20'),
     reason: 'Left early',
@@ -113,6 +117,23 @@ test('approved hours differ once their record is corrected or voided, also in a 
   assert.deepEqual(kindsOf(await payrollOf(owner, NOVEMBER)), ['differs']);
   await manager.patch(`attendance/${records[0].id}`, { voided: true, reason: 'Not here' });
   assert.deepEqual(kindsOf(await payrollOf(owner, NOVEMBER)), ['differs', 'differs']);
+});
+
+test('hours that are deleted, typed or withdrawn after the daily check are compared again', async () => {
+  const { owner, manager, worker } = await siteWith();
+  for (const day of ['2026-10-05', DAY, '2026-10-26']) await punch(server, worker, day);
+  const unpunched = await log(worker, '09:00', '10:00', { day: '2026-10-07' });
+  await approve(manager, worker, [unpunched]);
+  const afterCheck = async (change) => {
+    await checkNow(server, owner.orgId);
+    await change();
+    return (await payrollOf(manager, OCTOBER)).exceptions.map(({ kind, week }) => week ?? kind);
+  };
+  const last = (await piecesOf(worker, OCTOBER)).at(-1);
+  assert.deepEqual(await afterCheck(() => worker.delete(`time-entries/${last.id}`, {})), ['no_hours', 'matches', 'matches']);
+  assert.deepEqual(await afterCheck(() => log(worker, '17:00', '19:00', { day: DAY })), ['no_hours', 'differs', 'other_exception', 'matches']);
+  const resubmit = () => withdraw(manager, [unpunched]).then(() => worker.post('timesheets/submit', { weekStart: '2026-10-05' }));
+  assert.deepEqual(await afterCheck(resubmit), ['no_hours', 'differs', 'other_exception', 'no_punches']);
 });
 
 test('a difference is accepted with a reason, and returns when the times change again', async () => {

@@ -1,5 +1,6 @@
 import { eachDay, plusDays } from '../../../core/src/days.ts';
 import { weekStartOf } from '../../../core/src/orgs/weeks.ts';
+import { checkPunches } from '../../src/modules/pay/checking.ts';
 import { punchBody } from './attendance.ts';
 import { at, log } from './time.ts';
 
@@ -59,4 +60,11 @@ export async function punch(server, person, day, start = '09:00', end = '17:00',
 
 export async function piecesOf(person, { from, to }) {
   return (await person.get(`time-entries?from=${from}&to=${to}&memberId=${person.id}&limit=1000`)).items;
+}
+
+/** The daily check of an organisation's punches, also if it has run today. */
+export async function checkNow({ db, services }, orgId) {
+  const mark = db.selectFrom('payCheckDays').select('day').where('orgId', '=', orgId);
+  await services.store.write({ orgId }, (write) => write.db.deleteFrom('payCheckDays').where('orgId', '=', orgId).execute());
+  while (!(await mark.executeTakeFirst())) await checkPunches(services);
 }

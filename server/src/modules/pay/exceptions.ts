@@ -23,7 +23,7 @@ export function mayDecideOn({ caller }: Reading, { memberId }: { memberId: strin
   return memberId !== caller.member.id || hasRole(caller, 'owner');
 }
 
-async function withoutWaived({ db }: Reading, findings: Finding[]): Promise<Finding[]> {
+export async function withoutWaived({ db }: Reading, findings: Finding[]): Promise<Finding[]> {
   const from = earliest(findings.map(({ day }) => day));
   if (!from) return findings;
   const waivers = await db
@@ -43,7 +43,7 @@ export async function findExceptions(
   to: Day,
 ): Promise<Finding[]> {
   const punching = reading.caller.organisation.modules.attendance
-    ? people.filter(({ hasRecords }) => hasRecords)
+    ? people.filter(({ lookFrom }) => lookFrom !== null)
     : [];
   const ofPunches = await findInPunches(reading, punching, to);
   const ofHours = await findInHours(reading, people, to);

@@ -1,5 +1,7 @@
 import type { Module } from '../../platform/module.ts';
-import { followApproval, followRecord } from './lateChanges.ts';
+import { byMemberId } from '../people/index.ts';
+import { storeAdjustments } from './adjustments.ts';
+import { checkAgain, checkPunches, checkRecordAgain } from './checking.ts';
 import { readPayHome } from './nearOvertime.ts';
 import { payPersonalData } from './personalData.ts';
 import { longReads, servePay } from './routes.ts';
@@ -10,9 +12,15 @@ export const payModule: Module = {
   switchedBy: 'time',
   routes: servePay,
   longReads,
-  jobs: [finishClosings],
+  jobs: [finishClosings, checkPunches],
   home: async (reading) => ({ pay: await readPayHome(reading) }),
-  afterRecordChange: followRecord,
-  afterApprovalChange: followApproval,
+  afterRecordChange: checkRecordAgain,
+  afterEntryChange: checkAgain,
+  async afterApprovalChange(writing, pieces) {
+    await storeAdjustments(writing, pieces);
+    // Hours that wait again have to match again.
+    const withdrawn = pieces.filter(({ status }) => status !== 'approved');
+    for (const theirs of byMemberId(withdrawn).values()) await checkAgain(writing, theirs);
+  },
   personalData: payPersonalData,
 };

@@ -1,5 +1,5 @@
 import { NO_BRANCH } from '@gig/core/branches/schemas';
-import { daysBetween, plusDays, type Day } from '@gig/core/days';
+import { daysBetween, type Day } from '@gig/core/days';
 import type { PayrollRow } from '@gig/core/pay/schemas';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { JsonText } from '../../platform/db/columns.ts';
@@ -17,11 +17,10 @@ export interface Payee extends Pick<
   PayrollRow,
   'memberId' | 'displayName' | 'payrollNumber' | 'homeBranchId' | 'hasLeft'
 > {
-  /** No exception of theirs is older, but for a missing check-out. Undefined if they have no record or open hours. */
-  lookFrom: Day | undefined;
+  /** Before this date their hours agree with their punches. Null if they have no record at all. */
+  lookFrom: Day | null;
   /** Their first date with hours that are not approved. */
   firstOpenDay: Day | null;
-  hasRecords: boolean;
   storedThrough: Day | null;
   leavePaid: JsonText | null;
 }
@@ -47,48 +46,28 @@ export function isWanted(
   return sql`(${sql.join(conditions.filter(Boolean), sql` and `)})`;
 }
 
+/** For somebody who was never checked. Hours may be older than any record, as a correction can move theirs. */
+const firstPunchOrHours = sql<Day | null>`(
+  select substr(case when hours < punch then hours else punch end, 1, 10) from (select
+    (select min("inAt") from attendance where attendance."memberId" = members.id) as punch,
+    (select min(start) from "timeEntries" as piece where piece."memberId" = members.id) as hours) as firsts)`;
+
+const firstOpenDay = sql<Day | null>`(select min(day) from "timeEntries" as piece
+  where piece."memberId" = members.id and piece.status != 'approved')`;
+
 /** In order of id, with those who have left. */
 export async function listPayees(reading: Reading, who: Who): Promise<Payee[]> {
   const rows = await reading.db
     .selectFrom('members')
     .leftJoin('payProgress', 'payProgress.memberId', 'members.id')
-    .select([
-      'id',
-      'displayName',
-      'payrollNumber',
-      'homeBranchId',
-      'status',
-      'lookFrom',
-      'storedThrough',
-      'leavePaid',
-    ])
-    .select([
-      sql<string | null>`(select min("inAt") from attendance where attendance."memberId" = members.id)`.as(
-        'firstIn',
-      ),
-      sql<
-        string | null
-      >`(select min(start) from "timeEntries" as piece where piece."memberId" = members.id)`.as('firstStart'),
-      sql<Day | null>`(select min(day) from "timeEntries" as piece
-        where piece."memberId" = members.id and piece.status != 'approved')`.as('firstOpenDay'),
-    ])
+    .leftJoin('payChecks', 'payChecks.memberId', 'members.id')
+    .select(['id as memberId', 'displayName', 'payrollNumber', 'homeBranchId', 'status', 'storedThrough', 'leavePaid'])
+    .select(({ fn }) => [fn.coalesce('lookFrom', firstPunchOrHours).as('lookFrom'), firstOpenDay.as('firstOpenDay')])
     .where('members.orgId', '=', reading.caller.organisation.id)
     .where(isWanted(reading, 'members.id', who))
     .orderBy('id')
     .execute();
-  return rows.map(({ id, status, lookFrom, firstIn, firstStart, payrollNumber = null, ...row }) => {
-    // Hours may be older than any record, as a correction can move theirs.
-    const first = firstIn && earliest([firstIn, firstStart])?.slice(0, 10);
-    const unchecked = first && lookFrom && lookFrom > first ? lookFrom : first;
-    return {
-      ...row,
-      memberId: id,
-      payrollNumber,
-      hasLeft: status !== 'active',
-      hasRecords: firstIn !== null,
-      lookFrom: earliest([unchecked, row.firstOpenDay]),
-    };
-  });
+  return rows.map((row) => ({ ...row, payrollNumber: row.payrollNumber ?? null, hasLeft: row.status !== 'active' }));
 }
 
 /** Cuts the list so that each batch has about that many days to look at. A batch holds at least one person. */
@@ -100,7 +79,8 @@ export function inBatches(
   const batches: Payee[][] = [];
   let room = 0;
   for (const person of people) {
-    const days = Math.max(LEAST_DAYS, daysBetween(earliest([person.lookFrom, from]) ?? to, plusDays(to, 1)));
+    const first = earliest([person.lookFrom, person.firstOpenDay, from]) ?? to;
+    const days = Math.max(LEAST_DAYS, daysBetween(first, to) + 1);
     if (days > room || batches.at(-1)?.length === MAX_PEOPLE_PER_BATCH) {
       batches.push([]);
       room = mostDays;

@@ -85,20 +85,25 @@ async function readFlagged({ db, caller }: Reading, people: readonly Payee[], to
   );
 }
 
-/** `no_hours`, `no_checkout` and `differs`, waived or not, and what else in the punches keeps a week from matching. */
-export async function findInPunches(reading: Reading, people: readonly Payee[], to: Day): Promise<OfPunches> {
-  if (people.length === 0) return { findings: [], obstacles: [] };
+/** `no_hours` and `differs`, waived or not, on the dates that are not known to agree. */
+export async function comparePunches(reading: Reading, people: readonly Payee[], to: Day): Promise<OfPunches> {
   const windows = people.flatMap(({ memberId, lookFrom }) =>
     lookFrom && lookFrom <= to ? { memberId, from: lookFrom, to } : [],
   );
   const compared = await compareDays(reading, windows);
+  return {
+    findings: compared.filter(({ day }) => day <= to).flatMap(findingsOf),
+    obstacles: compared.flatMap(obstaclesOf),
+  };
+}
+
+/** Those and `no_checkout`, and all in the punches that keeps a week from matching. */
+export async function findInPunches(reading: Reading, people: readonly Payee[], to: Day): Promise<OfPunches> {
+  if (people.length === 0) return { findings: [], obstacles: [] };
+  const compared = await comparePunches(reading, people, to);
   const unfinished = await readWithoutCheckOut(reading, idsOf(people), to);
   return {
-    findings: [...compared.filter(({ day }) => day <= to).flatMap(findingsOf), ...unfinished.findings],
-    obstacles: [
-      ...compared.flatMap(obstaclesOf),
-      ...unfinished.obstacles,
-      ...(await readFlagged(reading, people, to)),
-    ],
+    findings: [...compared.findings, ...unfinished.findings],
+    obstacles: [...compared.obstacles, ...unfinished.obstacles, ...(await readFlagged(reading, people, to))],
   };
 }

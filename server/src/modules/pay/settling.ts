@@ -75,10 +75,12 @@ export async function* approveAll(
   const search: Search = {
     ...approval,
     isWanted: ({ kind, week }) => (exceptions ? kind in statusOfKind : week === 'matches'),
-    narrow: (person) =>
-      person.firstOpenDay && person.firstOpenDay <= to
-        ? { ...person, lookFrom: weekStartOf(writing.caller.organisation, person.firstOpenDay) }
-        : undefined,
+    narrow(person) {
+      const { firstOpenDay, lookFrom } = person;
+      if (!firstOpenDay || firstOpenDay > to) return undefined;
+      const weekStart = weekStartOf(writing.caller.organisation, firstOpenDay);
+      return { ...person, lookFrom: lookFrom && lookFrom < weekStart ? weekStart : lookFrom };
+    },
   };
   let settled = 0;
   for (const memberIds of await listBatches(writing, search)) {

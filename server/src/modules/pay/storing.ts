@@ -1,30 +1,20 @@
-import { plusDays, type Day } from '@gig/core/days';
 import type { DaysByType } from '@gig/core/pay/schemas';
 import { sql, type SqlBool } from 'kysely';
-import type { Transaction } from '../../platform/db/store.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
-import { UNFINISHED, type Writing } from '../../platform/http/context.ts';
+import type { Writing } from '../../platform/http/context.ts';
 import type { Services } from '../../platform/services.ts';
-import { findCaller, listOwnerIds, byMemberId } from '../people/index.ts';
-import { earliest, EARLIEST_DAY, listClosings, type StoredClosing } from './closings.ts';
+import { listClosings, type StoredClosing } from './closings.ts';
 import { findExceptions } from './exceptions.ts';
 import { hasFigures, workOutFigures } from './figures.ts';
-import type { Finding } from './findings.ts';
 import { addDays, leavePaidTo, readLeave } from './leaveDays.ts';
 import { DAYS_PER_BATCH, idsOf, inBatches, listPayees, type Payee } from './people.ts';
-import { inSteps, type Steps } from './steps.ts';
+import { takeSteps, type Steps } from './steps.ts';
 
 // Closing a period settles its hours in one write. The rest is stored here, a few people at a time: each one's row, with
-// the names, leave and holidays of that moment, and how far their punches need no further look.
+// the names, leave and holidays of that moment.
 
 function isLeft({ storedThrough }: Payee, { to }: StoredClosing): boolean {
   return !storedThrough || storedThrough < to;
-}
-
-/** A missing check-out is found by an index, whatever its age. */
-function firstDayToLookAt(findings: readonly Finding[], to: Day): Day {
-  const days = findings.filter(({ kind }) => kind !== 'no_checkout').map(({ day }) => day);
-  return earliest(days) ?? plusDays(to, 1);
 }
 
 /** Gives the leave that each person's row holds. */
@@ -33,8 +23,8 @@ async function storeRows(
   closings: StoredClosing[],
   closing: StoredClosing,
   people: Payee[],
-  concerned: Set<string>,
 ): Promise<(person: Payee) => DaysByType> {
+  const concerned = new Set(idsOf(await findExceptions(writing, people, closing.to)));
   const figures = await workOutFigures(writing, closings, people, closing, { withDays: true });
   const rows = figures
     .filter(({ row }) => hasFigures(row) || concerned.has(row.memberId))
@@ -62,19 +52,14 @@ async function storePeople(
   people: Payee[],
 ): Promise<void> {
   if (people.length === 0) return;
-  const { id: orgId, modules } = writing.caller.organisation;
-  const findingsOf = byMemberId(await findExceptions(writing, people, closing.to));
+  const orgId = writing.caller.organisation.id;
   const leaveOf = closing.paidElsewhere
     ? await readLeave(writing, people, closing)
-    : await storeRows(writing, closings, closing, people, new Set(findingsOf.keys()));
+    : await storeRows(writing, closings, closing, people);
   const progress = people.map((person) => ({
     orgId,
     memberId: person.memberId,
     storedThrough: closing.to,
-    // With attendance off, no punch was looked at.
-    lookFrom: modules.attendance
-      ? firstDayToLookAt(findingsOf.get(person.memberId) ?? [], closing.to)
-      : (person.lookFrom ?? EARLIEST_DAY),
     leavePaid: JSON.stringify(addDays(leavePaidTo(person), leaveOf(person))),
   }));
   await writing.db.deleteFrom('payProgress').where('memberId', 'in', idsOf(people)).execute();
@@ -115,23 +100,12 @@ export async function* storeClosings(writing: Writing): Steps<Writing> {
 }
 
 /** For a closing that a restart or a lost sign-in cut short. */
-export async function finishClosings({ store, now }: Services): Promise<void> {
-  const unstored = await store.db
+export async function finishClosings(services: Services): Promise<void> {
+  const unstored = await services.store.db
     .selectFrom('payClosings')
     .select('orgId')
     .distinct()
     .where(sql<SqlBool>`stored = 0`)
     .execute();
-  for (const { orgId } of unstored) {
-    const next = inSteps(storeClosings);
-    const takeStep = async (transaction: Transaction): Promise<boolean> => {
-      // An organisation with no Owner is being erased.
-      const [ownerId = ''] = await listOwnerIds(transaction.db, orgId);
-      const caller = await findCaller(transaction.db, orgId, ownerId);
-      return (
-        !!caller && (await next({ ...transaction, caller, now: now(), madeAt: undefined })) === UNFINISHED
-      );
-    };
-    while (await store.write({ orgId }, takeStep));
-  }
+  for (const { orgId } of unstored) await takeSteps(services, orgId, storeClosings);
 }

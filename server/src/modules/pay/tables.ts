@@ -42,8 +42,6 @@ export interface AdjustmentRow extends OfMember, PayMinutes {
 /** Where somebody stood at the last closing. */
 export interface ProgressRow extends OfMember {
   storedThrough: Day;
-  /** Their earlier punches and hours agree, so no read compares them again. A change to either moves it back. */
-  lookFrom: Day;
   /** Their days of leave by type, in all closed periods together. */
   leavePaid: JsonText;
 }
@@ -54,6 +52,10 @@ declare module '../../platform/db/schema.ts' {
     payRows: PayRow;
     payAdjustments: AdjustmentRow;
     payProgress: ProgressRow;
+    /** Before `lookFrom`, their hours agree with their punches. See `checking.ts`. */
+    payChecks: OfMember & { lookFrom: Day };
+    /** The UTC date on which the organisation was last checked. */
+    payCheckDays: { orgId: string; day: Day };
     /** By the exception's id, so it lapses when the times change. Who waived it and why is in the week's history. */
     payWaivers: OfMember & { id: string; day: Day };
   }

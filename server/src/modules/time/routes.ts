@@ -25,6 +25,7 @@ function restAfter({ items }: { items: unknown[] }): number {
 }
 
 export function serveTime(api: Api): void {
+  const { modules } = api.services;
   api.read(timeRoutes.list, (reading, { query }) =>
     api.longReads.byCost(longReads.timeEntries, reading, query),
   );
@@ -46,12 +47,12 @@ export function serveTime(api: Api): void {
     return { id, displayName, role, branchIds, overseenByAll, status };
   });
 
-  api.write(timeRoutes.add, async (writing, { body }) => ({ items: await addEntry(writing, body) }));
+  api.write(timeRoutes.add, async (writing, { body }) => ({ items: await addEntry(writing, body, modules) }));
   api.write(timeRoutes.change, async (writing, { params, body }) => ({
-    items: await changeEntry(writing, params.id, body),
+    items: await changeEntry(writing, params.id, body, modules),
   }));
   api.write(timeRoutes.remove, async (writing, { params, body }) => ({
-    items: await removeEntry(writing, params.id, body),
+    items: await removeEntry(writing, params.id, body, modules),
   }));
   api.writePaced(
     timeRoutes.submit,
@@ -60,7 +61,7 @@ export function serveTime(api: Api): void {
   );
   api.writePaced(
     timeRoutes.review,
-    async (writing, { body }) => ({ items: await reviewEntries(writing, body, api.services.modules) }),
+    async (writing, { body }) => ({ items: await reviewEntries(writing, body, modules) }),
     restAfter,
   );
 }

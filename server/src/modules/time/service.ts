@@ -20,6 +20,7 @@ import { timeServerMessages } from '@gig/core/time/serverMessages';
 import { inWeek, statusOfWeek, SUBMITTED } from '@gig/core/time/weeks';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Writing } from '../../platform/http/context.ts';
+import type { Modules } from '../../platform/module.ts';
 import { readMembers, readVisibleMember } from '../people/index.ts';
 import { followChangedEntry } from './drafting.ts';
 import { announceEntries, recordChange } from './history.ts';
@@ -69,6 +70,7 @@ async function replacePieces(
   person: Member,
   before: readonly TimeEntry[],
   after: readonly TimeEntry[],
+  modules: Modules,
 ): Promise<TimeEntry[]> {
   const { db } = writing;
   const { organisation } = writing.caller;
@@ -81,13 +83,14 @@ async function replacePieces(
       .values(after.map((piece) => toRow(piece, organisation)))
       .execute();
   await followChangedEntry(writing, person, before, after);
+  for (const module of modules) await module.afterEntryChange?.(writing, [...before, ...after]);
   for (const piece of after)
     if (inWeek(before, weekOf(organisation, piece.day)).length === 0) await requireRoomInWeek(writing, piece);
   announceEntries(writing, person, [...before, ...after]);
   return first ? readGroup(writing, first.groupId) : [];
 }
 
-export async function addEntry(writing: Writing, fields: NewTimeEntry): Promise<TimeEntry[]> {
+export async function addEntry(writing: Writing, fields: NewTimeEntry, modules: Modules): Promise<TimeEntry[]> {
   const { member, organisation } = writing.caller;
   const { id = randomUUIDv7(), memberId = member.id, reason } = fields;
   const isOwn = memberId === member.id;
@@ -112,13 +115,14 @@ export async function addEntry(writing: Writing, fields: NewTimeEntry): Promise<
   const neighbours = await readNeighbours(writing, whole);
   const pieces = placeEntry(whole, { neighbours, isStop: false, pieceId: () => randomUUIDv7() });
   if (!isOwn) await recordChange(writing, [], pieces, reason);
-  return replacePieces(writing, person, [], pieces);
+  return replacePieces(writing, person, [], pieces, modules);
 }
 
 export async function changeEntry(
   writing: Writing,
   pieceId: string,
   sent: TimeEntryChanges,
+  modules: Modules,
 ): Promise<TimeEntry[]> {
   const opened = await openEntry(writing, pieceId);
   const { person, isOwn } = opened;
@@ -150,13 +154,14 @@ export async function changeEntry(
   if (after.some(({ held }) => !held)) requireNotAhead(whole, writing.now);
   if (locked.length > 0) requireOneEntry([...locked, ...after]);
   if (!isOwn || !isRunning) await recordChange(writing, before, after, changes.reason);
-  return replacePieces(writing, person, before, after);
+  return replacePieces(writing, person, before, after, modules);
 }
 
 export async function removeEntry(
   writing: Writing,
   pieceId: string,
   { reason, seen }: TimeEntryRemoval,
+  modules: Modules,
 ): Promise<TimeEntry[]> {
   const opened = await openEntry(writing, pieceId);
   const { open, whole } = partsOf(opened.pieces, opened.isOwn);
@@ -164,5 +169,5 @@ export async function removeEntry(
   requireAsSeen(whole, seen);
   requireReason(reason, opened.isOwn);
   await recordChange(writing, open, [], reason);
-  return replacePieces(writing, opened.person, open, []);
+  return replacePieces(writing, opened.person, open, [], modules);
 }
