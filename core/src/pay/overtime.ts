@@ -23,7 +23,13 @@ export function addMinutes(sum: PayMinutes, more: PayMinutes, sign: 1 | -1 = 1):
 }
 
 export function sumPayMinutes(parts: readonly PayMinutes[]): PayMinutes {
-  return parts.reduce((sum, part) => addMinutes(sum, part), NO_MINUTES);
+  const sum = { ...NO_MINUTES };
+  for (const part of parts) {
+    sum.regularMinutes += part.regularMinutes;
+    sum.overtimeMinutes += part.overtimeMinutes;
+    sum.doubleMinutes += part.doubleMinutes;
+  }
+  return sum;
 }
 
 export function totalMinutes({ regularMinutes, overtimeMinutes, doubleMinutes }: PayMinutes): number {

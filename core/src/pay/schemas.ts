@@ -135,7 +135,9 @@ export type PayPeriods = z.output<typeof payPeriods>;
 
 export const payroll = payPeriod.extend({
   isPeriod: z.boolean().describe('The dates are exactly one pay period, so they can be closed'),
-  rows: z.array(payrollRow).describe('By name: everybody with a figure or an exception, also those who left'),
+  rows: z
+    .array(payrollRow)
+    .describe('By name: everybody with a figure, hours or a record on these dates, also those who left'),
   exceptions: z
     .array(payException)
     .describe(

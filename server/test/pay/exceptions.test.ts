@@ -130,9 +130,19 @@ test('hours that are deleted, typed or withdrawn after the daily check are compa
     return (await payrollOf(manager, OCTOBER)).exceptions.map(({ kind, week }) => week ?? kind);
   };
   const last = (await piecesOf(worker, OCTOBER)).at(-1);
-  assert.deepEqual(await afterCheck(() => worker.delete(`time-entries/${last.id}`, {})), ['no_hours', 'matches', 'matches']);
-  assert.deepEqual(await afterCheck(() => log(worker, '17:00', '19:00', { day: DAY })), ['no_hours', 'differs', 'other_exception', 'matches']);
-  const resubmit = () => withdraw(manager, [unpunched]).then(() => worker.post('timesheets/submit', { weekStart: '2026-10-05' }));
+  assert.deepEqual(await afterCheck(() => worker.delete(`time-entries/${last.id}`, {})), [
+    'no_hours',
+    'matches',
+    'matches',
+  ]);
+  assert.deepEqual(await afterCheck(() => log(worker, '17:00', '19:00', { day: DAY })), [
+    'no_hours',
+    'differs',
+    'other_exception',
+    'matches',
+  ]);
+  const resubmit = () =>
+    withdraw(manager, [unpunched]).then(() => worker.post('timesheets/submit', { weekStart: '2026-10-05' }));
   assert.deepEqual(await afterCheck(resubmit), ['no_hours', 'differs', 'other_exception', 'no_punches']);
 });
 

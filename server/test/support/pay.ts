@@ -65,6 +65,8 @@ export async function piecesOf(person, { from, to }) {
 /** The daily check of an organisation's punches, also if it has run today. */
 export async function checkNow({ db, services }, orgId) {
   const mark = db.selectFrom('payCheckDays').select('day').where('orgId', '=', orgId);
-  await services.store.write({ orgId }, (write) => write.db.deleteFrom('payCheckDays').where('orgId', '=', orgId).execute());
+  await services.store.write({ orgId }, (write) =>
+    write.db.deleteFrom('payCheckDays').where('orgId', '=', orgId).execute(),
+  );
   while (!(await mark.executeTakeFirst())) await checkPunches(services);
 }

@@ -7,9 +7,10 @@ import type { Services } from '../../platform/services.ts';
 import { byMemberId } from '../people/index.ts';
 import { earliest } from './closings.ts';
 import { withoutWaived } from './exceptions.ts';
-import { DAYS_PER_BATCH, idsOf, inBatches, listPayees, type Payee } from './people.ts';
+import { idsOf, listPayees, MONTHS_PER_WRITE } from './people.ts';
 import { comparePunches } from './punchExceptions.ts';
 import { takeSteps, type Steps } from './steps.ts';
+import type { Window } from './windows.ts';
 
 // No exception ages out, yet a read cannot compare years of punches with their hours. So a daily job notes up to which
 // date each person's agree, and any change to a record or an entry moves that date back. Reads compare only the rest.
@@ -22,11 +23,18 @@ const RECENT_DAYS = 4;
 const ORGANISATIONS_PER_RUN = 20;
 
 const moveBack = prepared((db, { memberId, lookFrom }: { memberId: string; lookFrom: Day }) =>
-  db.updateTable('payChecks').set({ lookFrom }).where('memberId', '=', memberId).where('lookFrom', '>', lookFrom),
+  db
+    .updateTable('payChecks')
+    .set({ lookFrom })
+    .where('memberId', '=', memberId)
+    .where('lookFrom', '>', lookFrom),
 );
 
 /** They are one person's. */
-export async function checkAgain({ db }: Writing, changed: readonly Pick<TimeEntry, 'memberId' | 'day'>[]): Promise<void> {
+export async function checkAgain(
+  { db }: Writing,
+  changed: readonly Pick<TimeEntry, 'memberId' | 'day'>[],
+): Promise<void> {
   const [first] = changed.toSorted((a, b) => (a.day < b.day ? -1 : 1));
   if (first) await moveBack(db, { memberId: first.memberId, lookFrom: plusDays(first.day, -REACH_DAYS) });
 }
@@ -35,32 +43,42 @@ export function checkRecordAgain(writing: Writing, { before, after }: ChangedRec
   return checkAgain(writing, before ? [before, after] : [after]);
 }
 
-async function listUnchecked(writing: Writing, to: Day, memberIds?: string[]): Promise<Payee[]> {
-  return (await listPayees(writing, { memberIds })).filter(({ lookFrom }) => lookFrom && lookFrom <= to);
+/** Each person's next month to check, up to `last`. */
+async function listUnchecked(writing: Writing, last: Day, memberIds?: string[]): Promise<Window[]> {
+  return (await listPayees(writing, { memberIds })).flatMap(({ memberId, lookFrom: from }) =>
+    from && from <= last ? { memberId, from, to: earliest([plusDays(from, 30), last]) ?? last } : [],
+  );
 }
 
-async function checkPeople(writing: Writing, people: readonly Payee[], to: Day): Promise<void> {
-  if (people.length === 0) return;
+/** Gives the windows in which everything agreed. */
+async function checkWindows(writing: Writing, windows: readonly Window[]): Promise<Window[]> {
+  if (windows.length === 0) return [];
   const { db, caller } = writing;
-  const { findings, obstacles } = await comparePunches(writing, people, to);
+  const { findings, obstacles } = await comparePunches(writing, windows);
   const inDoubt = byMemberId([...(await withoutWaived(writing, findings)), ...obstacles]);
-  const next = plusDays(to, 1);
-  const rows = people.map(({ memberId }) => ({
+  const lookFromOf = ({ memberId, to }: Window): Day =>
+    earliest([plusDays(to, 1), ...(inDoubt.get(memberId) ?? []).map(({ day }) => day)]) ?? to;
+  const rows = windows.map((window) => ({
     orgId: caller.organisation.id,
-    memberId,
-    lookFrom: earliest([next, ...(inDoubt.get(memberId) ?? []).map(({ day }) => day)]) ?? next,
+    memberId: window.memberId,
+    lookFrom: lookFromOf(window),
   }));
-  await db.deleteFrom('payChecks').where('memberId', 'in', idsOf(people)).execute();
+  await db.deleteFrom('payChecks').where('memberId', 'in', idsOf(windows)).execute();
   await db.insertInto('payChecks').values(rows).execute();
+  return windows.filter((window) => lookFromOf(window) > window.to);
 }
 
 async function* checkOrganisation(writing: Writing, today: Day): Steps<void> {
   const { id: orgId, modules } = writing.caller.organisation;
-  const to = plusDays(today, -RECENT_DAYS);
-  const people = modules.time && modules.attendance ? await listUnchecked(writing, to) : [];
-  for (const batch of inBatches(people, { to }, DAYS_PER_BATCH.write)) {
+  const last = plusDays(today, -RECENT_DAYS);
+  const left = modules.time && modules.attendance ? idsOf(await listUnchecked(writing, last)) : [];
+  while (left.length > 0) {
     writing = yield;
-    await checkPeople(writing, await listUnchecked(writing, to, idsOf(batch)), to);
+    const agreed = await checkWindows(
+      writing,
+      await listUnchecked(writing, last, left.splice(0, MONTHS_PER_WRITE)),
+    );
+    left.push(...idsOf(agreed.filter(({ to }) => to < last)));
   }
   await writing.db
     .insertInto('payCheckDays')

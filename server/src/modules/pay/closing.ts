@@ -10,7 +10,7 @@ import type { Writing } from '../../platform/http/context.ts';
 import { EARLIEST_DAY, findOpenBefore, listClosings, listPeriods, todayOf } from './closings.ts';
 import { findExceptions } from './exceptions.ts';
 import { byName, readFigures, type Figures } from './figures.ts';
-import { toPayroll } from './payroll.ts';
+import { standingOf } from './payroll.ts';
 import { DAYS_PER_BATCH, idsOf, inBatches, listPayees } from './people.ts';
 import type { Steps } from './steps.ts';
 import { storeClosings } from './storing.ts';
@@ -76,7 +76,7 @@ async function closeDates(
 /** An exception that arises after its person was looked at is carried, like one that arises a moment after the closing. */
 export async function* closePeriod(writing: Writing, closing: Closing): Steps<Payroll> {
   const { from, to, carry } = closing;
-  const batches = inBatches(await listPayees(writing, {}), closing, DAYS_PER_BATCH.write).map(idsOf);
+  const batches = inBatches(await listPayees(writing, {}), { to }, DAYS_PER_BATCH.write).map(idsOf);
   if ((await checkClosing(writing, closing)) && !carry) {
     for (const memberIds of batches) {
       writing = yield;
@@ -99,12 +99,8 @@ export async function* closePeriod(writing: Writing, closing: Closing): Steps<Pa
       )),
     );
   }
-  return toPayroll(
-    writing,
-    await listClosings(writing),
-    closing,
-    byName(figures).map(({ row }) => row),
-  );
+  const rows = byName(figures).map(({ row }) => row);
+  return { ...standingOf(writing, await listClosings(writing), closing), rows };
 }
 
 export async function* startPayroll(writing: Writing, { from }: PayStart): Steps<PayPeriods> {

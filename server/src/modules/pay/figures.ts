@@ -1,15 +1,16 @@
-import { plusDays, type Day } from '@gig/core/days';
+import { eachDay, plusDays, type Day } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
 import { inNameOrder } from '@gig/core/names';
 import { firstDayBearingOn, hasMinutes, sumPayMinutes, totalMinutes } from '@gig/core/pay/overtime';
 import type { PayDay, PayrollRow } from '@gig/core/pay/schemas';
 import { sql, type SqlBool } from 'kysely';
+import { aroundDays } from '../../platform/db/planning.ts';
 import type { Reading } from '../../platform/http/context.ts';
 import { listHolidays } from '../calendar/index.ts';
-import { byMemberId } from '../people/index.ts';
+import { byMemberId, inRange } from '../people/index.ts';
 import { EARLIEST_DAY, listClosings, rulesOf, type StoredClosing } from './closings.ts';
-import { judgeShares, netShares, readHours, type Share } from './hours.ts';
-import { readLateLeave, readLeave } from './leaveDays.ts';
+import { judgeShares, netShares, readApprovedDays, readHours, type Share } from './hours.ts';
+import { readLeave } from './leaveDays.ts';
 import { DAYS_PER_BATCH, idsOf, inBatches, isWanted, listPayees, type Payee, type Who } from './people.ts';
 
 // A date's figures are its approved hours as they stand, less the adjustments that were made for it after it was closed.
@@ -20,9 +21,35 @@ export interface Figures {
   days: PayDay[];
 }
 
-export function hasFigures(row: PayrollRow): boolean {
+function hasFigures(row: PayrollRow): boolean {
   const hasLeave = row.leaveDays !== 0 || Object.keys(row.leaveAdjustments).length > 0;
-  return hasMinutes(row) || hasMinutes(row.adjustments) || row.unapprovedMinutes > 0 || hasLeave;
+  const isAdjusted = hasMinutes(row.adjustments) || row.holidayAdjustmentMinutes !== 0;
+  return hasMinutes(row) || isAdjusted || row.unapprovedMinutes > 0 || hasLeave;
+}
+
+/** Somebody who worked on these dates keeps their row even if it has only zeros, so that nobody overlooks them. */
+export async function withoutIdle(
+  { db }: Reading,
+  figures: readonly Figures[],
+  range: DayRange,
+): Promise<Figures[]> {
+  const empty = new Set(idsOf(figures.map(({ row }) => row).filter((row) => !hasFigures(row))));
+  for (const [table, start] of [
+    ['timeEntries', 'start'],
+    ['attendance', 'inAt'],
+  ] as const) {
+    if (empty.size === 0) break;
+    const worked = await db
+      .selectFrom(table)
+      .select('memberId')
+      .distinct()
+      .where('memberId', 'in', [...empty])
+      .where(aroundDays(start, range))
+      .where(inRange(range))
+      .execute();
+    for (const { memberId } of worked) empty.delete(memberId);
+  }
+  return figures.filter(({ row }) => !empty.has(row.memberId));
 }
 
 /** Late leave goes to the period after the last one that is stored. */
@@ -70,13 +97,16 @@ export async function workOutFigures(
   const { organisation } = caller;
   const { from, to } = range;
   const isInRange = (day: Day): boolean => from <= day && day <= to;
+  const rulesOn = rulesOf(reading, closings);
   const first = firstDayBearingOn(organisation, from);
+  const windows = people.map(({ memberId }) => ({ memberId, from: first, to }));
+  const needsPieces =
+    withDays ||
+    eachDay(first, to)
+      .map(rulesOn)
+      .some(({ dailyMin, doubleMin }) => dailyMin ?? doubleMin);
   const approvedOf = byMemberId(
-    await readHours(
-      db,
-      'approved',
-      people.map(({ memberId }) => ({ memberId, from: first, to })),
-    ),
+    await (needsPieces ? readHours(db, 'approved', windows) : readApprovedDays(db, windows)),
   );
   const adjustmentsOf = byMemberId(
     await db
@@ -87,14 +117,13 @@ export async function workOutFigures(
       .execute(),
   );
   const unapproved = await readUnapproved(reading, people, range);
-  const leaveOf = organisation.modules.leave ? await readLeave(reading, people, range) : undefined;
-  const lateLeaveOf =
-    leaveOf && takesLateLeave(closings, range) ? await readLateLeave(reading, people, range) : undefined;
+  const leaveOf = organisation.modules.leave
+    ? await readLeave(reading, people, range, takesLateLeave(closings, range))
+    : undefined;
   const holidays = new Set(
     (await listHolidays(db, organisation.id, { from: EARLIEST_DAY, to })).map(({ date }) => date),
   );
   const branchNames = withDays ? await readBranchNames(reading) : undefined;
-  const rulesOn = rulesOf(reading, closings);
 
   const onHolidays = (shares: Share[]): number =>
     totalMinutes(sumPayMinutes(shares.filter(({ day }) => holidays.has(day))));
@@ -115,7 +144,7 @@ export async function workOutFigures(
     const madeLater = adjustments.filter(({ day }) => isInRange(day));
     const own = madeLater.length > 0 ? netShares(standing, madeLater) : standing;
     const paidHere = adjustments.filter(({ paidFrom }) => isInRange(paidFrom));
-    const leaveByType = leaveOf?.(person) ?? {};
+    const { leaveByType = {}, leaveAdjustments = {} } = leaveOf?.(person) ?? {};
     const row = {
       memberId,
       displayName,
@@ -129,7 +158,7 @@ export async function workOutFigures(
       leaveByType,
       adjustments: sumPayMinutes(paidHere),
       holidayAdjustmentMinutes: onHolidays(paidHere),
-      leaveAdjustments: lateLeaveOf?.(person) ?? {},
+      leaveAdjustments,
     };
     return { row, days: withDays ? [...toDays(paidHere, true), ...toDays(own, false)] : [] };
   });
@@ -172,7 +201,7 @@ export async function readFigures(
   const left = people.filter(({ storedThrough }) => !closing || !storedThrough || storedThrough < closing.to);
   for (const batch of inBatches(left, query, DAYS_PER_BATCH.read)) {
     const worked = await workOutFigures(reading, closings, batch, query, { withDays });
-    figures.push(...worked.filter(({ row }) => hasFigures(row)));
+    figures.push(...(await withoutIdle(reading, worked, query)));
   }
   return byName(figures);
 }

@@ -8,8 +8,8 @@ import {
   type Worked,
 } from '@gig/core/pay/overtime';
 import type { PayMinutes } from '@gig/core/pay/schemas';
-import { sql, type SqlBool } from 'kysely';
-import type { Db } from '../../platform/db/schema.ts';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Db, Tables } from '../../platform/db/schema.ts';
 import { asTable, type Window } from './windows.ts';
 
 export interface Piece extends Worked {
@@ -28,6 +28,18 @@ const CONDITIONS = {
   waiting: sql<SqlBool>`status != 'approved' and status != 'rejected' and minutes > 0`,
 };
 
+function selectHours(
+  db: Db,
+  which: keyof typeof CONDITIONS,
+  windows: readonly Window[],
+): SelectQueryBuilder<Tables, 'timeEntries', object> {
+  return db
+    .selectFrom(asTable(windows))
+    .crossJoin('timeEntries')
+    .where(sql<SqlBool>`"memberId" = column1 and day between column2 and column3`)
+    .where(CONDITIONS[which]) as SelectQueryBuilder<Tables, 'timeEntries', object>;
+}
+
 /** The pieces dated in these windows, which must not overlap. */
 export async function readHours(
   db: Db,
@@ -35,15 +47,22 @@ export async function readHours(
   windows: readonly Window[],
 ): Promise<Piece[]> {
   if (windows.length === 0) return [];
-  return db
-    .selectFrom(asTable(windows))
-    .crossJoin('timeEntries')
+  return selectHours(db, which, windows)
     .select(['memberId', 'day', 'start', 'groupId', 'branchId', 'minutes'])
-    .whereRef('memberId', '=', 'column1')
-    .whereRef('day', '>=', 'column2')
-    .whereRef('day', '<=', 'column3')
-    .where(CONDITIONS[which])
     .execute();
+}
+
+/** With no daily threshold, neither the entry nor the time of day changes a sum, and reading without them takes half the time. */
+export async function readApprovedDays(db: Db, windows: readonly Window[]): Promise<Piece[]> {
+  const days = await selectHours(db, 'approved', windows).select(['memberId', 'day', 'minutes']).execute();
+  return days.map(({ memberId, day, minutes }) => ({
+    memberId,
+    day,
+    minutes,
+    start: day,
+    groupId: day,
+    branchId: null,
+  }));
 }
 
 export function judgeShares(pieces: readonly Piece[], rulesOn: RulesOn): Share[] {

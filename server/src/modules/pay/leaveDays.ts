@@ -1,7 +1,7 @@
 import { plusDays } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
 import { leaveTypes } from '@gig/core/leave/schemas';
-import type { DaysByType } from '@gig/core/pay/schemas';
+import type { DaysByType, PayrollRow } from '@gig/core/pay/schemas';
 import type { Reading } from '../../platform/http/context.ts';
 import { approvedLeave, readDaysUsed } from '../leave/index.ts';
 import { byMemberId } from '../people/index.ts';
@@ -18,34 +18,39 @@ export function addDays(sum: DaysByType, more: DaysByType, sign: 1 | -1 = 1): Da
   return total;
 }
 
+export type LeaveFigures = Pick<PayrollRow, 'leaveByType' | 'leaveAdjustments'>;
+
 export function leavePaidTo({ leavePaid }: Payee): DaysByType {
   return JSON.parse(leavePaid ?? '{}') as DaysByType;
 }
 
-/** Gives each person's approved leave in the range, counted as Reports count it. */
+/**
+ * Gives each person's approved leave in the range, counted as Reports count it. `withLate` adds how far their leave
+ * before the range is now from what the closed periods held.
+ */
 export async function readLeave(
   reading: Reading,
   people: readonly Payee[],
-  range: DayRange,
-): Promise<(person: Payee) => DaysByType> {
+  { from, to }: DayRange,
+  withLate = false,
+): Promise<(person: Payee) => LeaveFigures> {
   const { db, caller } = reading;
-  const requests = approvedLeave(reading, range).where('memberId', 'in', idsOf(people));
-  const used = byMemberId(
-    await readDaysUsed(db, caller.organisation.id, requests, [{ startDate: range.from, endDate: range.to }]),
+  const spans = [{ startDate: from, endDate: to }];
+  if (withLate) spans.push({ startDate: EARLIEST_DAY, endDate: plusDays(from, -1) });
+  const requests = approvedLeave(reading, { from: withLate ? EARLIEST_DAY : from, to }).where(
+    'memberId',
+    'in',
+    idsOf(people),
   );
-  return ({ memberId }) =>
-    (used.get(memberId) ?? []).reduce<DaysByType>(
-      (sum, { type, days }) => addDays(sum, { [type]: days }),
-      {},
-    );
-}
-
-/** Gives how far each person's leave before the first open period is now from what the closed ones held. */
-export async function readLateLeave(
-  reading: Reading,
-  people: readonly Payee[],
-  { from }: DayRange,
-): Promise<(person: Payee) => DaysByType> {
-  const leaveOf = await readLeave(reading, people, { from: EARLIEST_DAY, to: plusDays(from, -1) });
-  return (person) => addDays(leaveOf(person), leavePaidTo(person), -1);
+  const usedBy = byMemberId(await readDaysUsed(db, caller.organisation.id, requests, spans));
+  return (person) => {
+    const daysIn = (span: number): DaysByType =>
+      (usedBy.get(person.memberId) ?? [])
+        .filter(({ period }) => period === span)
+        .reduce<DaysByType>((sum, { type, days }) => addDays(sum, { [type]: days }), {});
+    return {
+      leaveByType: daysIn(0),
+      leaveAdjustments: withLate ? addDays(daysIn(1), leavePaidTo(person), -1) : {},
+    };
+  };
 }

@@ -2,14 +2,7 @@ import type { DayRange } from '@gig/core/fields';
 import { notFound } from '@gig/core/errors';
 import { firstDayBearingOn, judgeMinutes, sumPayMinutes } from '@gig/core/pay/overtime';
 import { periodOf } from '@gig/core/pay/periods';
-import type {
-  PayPeriod,
-  Payroll,
-  PayrollQuery,
-  PayrollRow,
-  PersonalPay,
-  PersonalPayQuery,
-} from '@gig/core/pay/schemas';
+import type { Payroll, PayrollQuery, PersonalPay, PersonalPayQuery } from '@gig/core/pay/schemas';
 import { hasRole } from '@gig/core/permissions';
 import type { Reading } from '../../platform/http/context.ts';
 import {
@@ -21,47 +14,35 @@ import {
   type StoredClosing,
 } from './closings.ts';
 import { describeFindings, findExceptions, mayDecideOn, toList } from './exceptions.ts';
-import { byName, hasFigures, readFigures, workOutFigures, type Figures } from './figures.ts';
+import { readFigures, workOutFigures } from './figures.ts';
 import type { Finding } from './findings.ts';
 import { readHours } from './hours.ts';
 import { DAYS_PER_BATCH, inBatches, listPayees } from './people.ts';
 
-/** The answer for closed dates, and what an open period's adds to. */
-export function toPayroll(
+type Standing = Omit<Payroll, 'rows'>;
+
+/** All there is to say of closed dates, but for their rows. */
+export function standingOf(
   { caller }: Reading,
   closings: readonly StoredClosing[],
   { from, to }: DayRange,
-  rows: PayrollRow[],
-): Payroll {
-  const last: PayPeriod = periodOf(caller.organisation, to, closings);
+): Standing {
+  const last = periodOf(caller.organisation, to, closings);
   const isPeriod = last.from === from && last.to === to;
   const matching = { weeks: 0, minutes: 0 };
-  return {
-    ...last,
-    from,
-    to,
-    isPeriod,
-    rows,
-    exceptions: [],
-    exceptionCounts: {},
-    matching,
-    openBefore: null,
-  };
+  return { ...last, from, to, isPeriod, exceptions: [], exceptionCounts: {}, matching, openBefore: null };
 }
 
-export async function readPayroll(asked: Reading, query: PayrollQuery): Promise<Payroll> {
+async function readStanding(asked: Reading, query: PayrollQuery): Promise<Standing> {
   const closings = await listClosings(asked);
   const reading = asOfClosings(asked, closings);
-  const payroll = toPayroll(reading, closings, query, []);
-  const rowsOf = (figures: Figures[]): PayrollRow[] => figures.map(({ row }) => row);
-  if (payroll.closed)
-    return { ...payroll, rows: rowsOf(await readFigures(reading, query, { withDays: false })) };
+  const standing = standingOf(reading, closings, query);
+  if (standing.closed) return standing;
 
-  const { exceptionCounts, matching } = payroll;
+  const { exceptionCounts, matching } = standing;
   const people = await listPayees(reading, query);
-  const figures: Figures[] = [];
   let listed: Finding[] = [];
-  for (const batch of inBatches(people, query, DAYS_PER_BATCH.read)) {
+  for (const batch of inBatches(people, { to: query.to }, DAYS_PER_BATCH.read)) {
     const findings = await findExceptions(reading, batch, query.to);
     for (const finding of findings) {
       exceptionCounts[finding.kind] = (exceptionCounts[finding.kind] ?? 0) + 1;
@@ -70,15 +51,23 @@ export async function readPayroll(asked: Reading, query: PayrollQuery): Promise<
       matching.minutes += finding.minutes ?? 0;
     }
     listed = toList([...listed, ...findings]);
-    const concerned = new Set(findings.map(({ memberId }) => memberId));
-    const worked = await workOutFigures(reading, closings, batch, query, { withDays: false });
-    figures.push(...worked.filter(({ row }) => hasFigures(row) || concerned.has(row.memberId)));
   }
   return {
-    ...payroll,
-    rows: rowsOf(byName(figures)),
+    ...standing,
     exceptions: await describeFindings(reading, listed, people, query.to),
     openBefore: hasRole(reading.caller, 'owner') ? await findOpenBefore(reading, query.from) : null,
+  };
+}
+
+/** With `half`, only that much of the answer, so that two threads can share the work. */
+export async function readPayroll(
+  reading: Reading,
+  { half, ...query }: PayrollQuery & { half?: 'rows' | 'rest' },
+): Promise<Partial<Payroll>> {
+  const figures = half === 'rest' ? undefined : await readFigures(reading, query, { withDays: false });
+  return {
+    ...(half !== 'rows' && (await readStanding(reading, query))),
+    rows: figures?.map(({ row }) => row),
   };
 }
 

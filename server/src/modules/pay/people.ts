@@ -27,6 +27,8 @@ export interface Payee extends Pick<
 
 /** In days of one person. A write stays short enough for a punch to wait for, and a read's memory bounded. */
 export const DAYS_PER_BATCH = { write: 300, read: 40_000 };
+/** For work that covers at most a month of each person. */
+export const MONTHS_PER_WRITE = 10;
 const MAX_PEOPLE_PER_BATCH = 1_500;
 /** What somebody costs who has no days to look at. */
 const LEAST_DAYS = 15;
@@ -61,13 +63,28 @@ export async function listPayees(reading: Reading, who: Who): Promise<Payee[]> {
     .selectFrom('members')
     .leftJoin('payProgress', 'payProgress.memberId', 'members.id')
     .leftJoin('payChecks', 'payChecks.memberId', 'members.id')
-    .select(['id as memberId', 'displayName', 'payrollNumber', 'homeBranchId', 'status', 'storedThrough', 'leavePaid'])
-    .select(({ fn }) => [fn.coalesce('lookFrom', firstPunchOrHours).as('lookFrom'), firstOpenDay.as('firstOpenDay')])
+    .select([
+      'id as memberId',
+      'displayName',
+      'payrollNumber',
+      'homeBranchId',
+      'status',
+      'storedThrough',
+      'leavePaid',
+    ])
+    .select(({ fn }) => [
+      fn.coalesce('lookFrom', firstPunchOrHours).as('lookFrom'),
+      firstOpenDay.as('firstOpenDay'),
+    ])
     .where('members.orgId', '=', reading.caller.organisation.id)
     .where(isWanted(reading, 'members.id', who))
     .orderBy('id')
     .execute();
-  return rows.map((row) => ({ ...row, payrollNumber: row.payrollNumber ?? null, hasLeft: row.status !== 'active' }));
+  return rows.map((row) => ({
+    ...row,
+    payrollNumber: row.payrollNumber ?? null,
+    hasLeft: row.status !== 'active',
+  }));
 }
 
 /** Cuts the list so that each batch has about that many days to look at. A batch holds at least one person. */

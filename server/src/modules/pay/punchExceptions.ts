@@ -11,6 +11,7 @@ import { compareDays, type ComparedDay } from './comparing.ts';
 import { toFinding, type Finding } from './findings.ts';
 import { idsOf, type Payee } from './people.ts';
 import type { Obstacle } from './weekExceptions.ts';
+import type { Window } from './windows.ts';
 
 // Conditions are written out rather than bound, as a partial index serves only a query that repeats its own.
 
@@ -85,14 +86,11 @@ async function readFlagged({ db, caller }: Reading, people: readonly Payee[], to
   );
 }
 
-/** `no_hours` and `differs`, waived or not, on the dates that are not known to agree. */
-export async function comparePunches(reading: Reading, people: readonly Payee[], to: Day): Promise<OfPunches> {
-  const windows = people.flatMap(({ memberId, lookFrom }) =>
-    lookFrom && lookFrom <= to ? { memberId, from: lookFrom, to } : [],
-  );
+/** `no_hours` and `differs` in and around these windows, waived or not. */
+export async function comparePunches(reading: Reading, windows: readonly Window[]): Promise<OfPunches> {
   const compared = await compareDays(reading, windows);
   return {
-    findings: compared.filter(({ day }) => day <= to).flatMap(findingsOf),
+    findings: compared.flatMap(findingsOf),
     obstacles: compared.flatMap(obstaclesOf),
   };
 }
@@ -100,10 +98,13 @@ export async function comparePunches(reading: Reading, people: readonly Payee[],
 /** Those and `no_checkout`, and all in the punches that keeps a week from matching. */
 export async function findInPunches(reading: Reading, people: readonly Payee[], to: Day): Promise<OfPunches> {
   if (people.length === 0) return { findings: [], obstacles: [] };
-  const compared = await comparePunches(reading, people, to);
+  const unchecked = people.flatMap(({ memberId, lookFrom }) =>
+    lookFrom && lookFrom <= to ? { memberId, from: lookFrom, to } : [],
+  );
+  const compared = await comparePunches(reading, unchecked);
   const unfinished = await readWithoutCheckOut(reading, idsOf(people), to);
   return {
-    findings: [...compared.findings, ...unfinished.findings],
+    findings: [...compared.findings.filter(({ day }) => day <= to), ...unfinished.findings],
     obstacles: [...compared.obstacles, ...unfinished.obstacles, ...(await readFlagged(reading, people, to))],
   };
 }

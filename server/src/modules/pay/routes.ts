@@ -1,7 +1,7 @@
 import { payRoutes } from '@gig/core/pay/routes';
 import type { Api } from '../../platform/http/api.ts';
 import { asJson } from '../../platform/longReads/readers.ts';
-import { asWritten } from '../../platform/longReads/threads.ts';
+import { asWritten, joinJsonObjects } from '../../platform/longReads/threads.ts';
 import { closePeriod, startPayroll } from './closing.ts';
 import { listPeriods } from './closings.ts';
 import { listNearOvertime } from './nearOvertime.ts';
@@ -17,10 +17,16 @@ export const longReads = {
 
 export function servePay(api: Api): void {
   const { modules } = api.services;
-  // Always in a thread, which reads one snapshot.
-  api.read(payRoutes.read, (reading, { query }) =>
-    asWritten(reading, api.longReads.inThread(longReads.payroll, reading, query)),
-  );
+  // Always in a thread, which reads the figures from one snapshot.
+  api.read(payRoutes.read, async (reading, { query }) => {
+    const halves = (await api.longReads.costs.areHigh(reading)) ? (['rest', 'rows'] as const) : [undefined];
+    const parts = await api.longReads.inThreads(
+      longReads.payroll,
+      reading,
+      halves.map((half) => ({ ...query, half })),
+    );
+    return asWritten(reading, parts.reduce(joinJsonObjects));
+  });
   api.read(payRoutes.periods, listPeriods);
   api.read(payRoutes.person, (reading, { query }) =>
     api.longReads.byCost(longReads.personalPay, reading, query),

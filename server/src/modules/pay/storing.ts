@@ -1,13 +1,11 @@
-import type { DaysByType } from '@gig/core/pay/schemas';
 import { sql, type SqlBool } from 'kysely';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import type { Services } from '../../platform/services.ts';
 import { listClosings, type StoredClosing } from './closings.ts';
-import { findExceptions } from './exceptions.ts';
-import { hasFigures, workOutFigures } from './figures.ts';
-import { addDays, leavePaidTo, readLeave } from './leaveDays.ts';
-import { DAYS_PER_BATCH, idsOf, inBatches, listPayees, type Payee } from './people.ts';
+import { withoutIdle, workOutFigures } from './figures.ts';
+import { addDays, leavePaidTo, readLeave, type LeaveFigures } from './leaveDays.ts';
+import { idsOf, listPayees, MONTHS_PER_WRITE, type Payee } from './people.ts';
 import { takeSteps, type Steps } from './steps.ts';
 
 // Closing a period settles its hours in one write. The rest is stored here, a few people at a time: each one's row, with
@@ -23,12 +21,10 @@ async function storeRows(
   closings: StoredClosing[],
   closing: StoredClosing,
   people: Payee[],
-): Promise<(person: Payee) => DaysByType> {
-  const concerned = new Set(idsOf(await findExceptions(writing, people, closing.to)));
+): Promise<(person: Payee) => LeaveFigures | undefined> {
   const figures = await workOutFigures(writing, closings, people, closing, { withDays: true });
-  const rows = figures
-    .filter(({ row }) => hasFigures(row) || concerned.has(row.memberId))
-    .map(({ row: { memberId, displayName, payrollNumber, homeBranchId, ...rest }, days }) => ({
+  const rows = (await withoutIdle(writing, figures, closing)).map(
+    ({ row: { memberId, displayName, payrollNumber, homeBranchId, ...rest }, days }) => ({
       orgId: writing.caller.organisation.id,
       memberId,
       from: closing.from,
@@ -37,12 +33,10 @@ async function storeRows(
       homeBranchId,
       figures: JSON.stringify(rest),
       days: JSON.stringify(days),
-    }));
-  if (rows.length > 0) await writing.db.insertInto('payRows').values(rows).execute();
-  const leave = new Map(
-    figures.map(({ row }) => [row.memberId, addDays(row.leaveByType, row.leaveAdjustments)]),
+    }),
   );
-  return ({ memberId }) => leave.get(memberId) ?? {};
+  if (rows.length > 0) await writing.db.insertInto('payRows').values(rows).execute();
+  return (person) => figures.find(({ row }) => row.memberId === person.memberId)?.row;
 }
 
 async function storePeople(
@@ -56,12 +50,16 @@ async function storePeople(
   const leaveOf = closing.paidElsewhere
     ? await readLeave(writing, people, closing)
     : await storeRows(writing, closings, closing, people);
-  const progress = people.map((person) => ({
-    orgId,
-    memberId: person.memberId,
-    storedThrough: closing.to,
-    leavePaid: JSON.stringify(addDays(leavePaidTo(person), leaveOf(person))),
-  }));
+  const progress = people.map((person) => {
+    const { leaveByType = {}, leaveAdjustments = {} } = leaveOf(person) ?? {};
+    const leavePaid = addDays(addDays(leavePaidTo(person), leaveByType), leaveAdjustments);
+    return {
+      orgId,
+      memberId: person.memberId,
+      storedThrough: closing.to,
+      leavePaid: JSON.stringify(leavePaid),
+    };
+  });
   await writing.db.deleteFrom('payProgress').where('memberId', 'in', idsOf(people)).execute();
   await writing.db.insertInto('payProgress').values(progress).execute();
 }
@@ -73,14 +71,10 @@ export async function* storeClosings(writing: Writing): Steps<Writing> {
     const closings = await listClosings(writing);
     const closing = closings.find(({ stored }) => !stored);
     if (!closing) return writing;
-    const left = (await listPayees(writing, {})).filter((person) => isLeft(person, closing));
-    for (const batch of inBatches(
-      left,
-      closing.paidElsewhere ? { to: closing.to } : closing,
-      DAYS_PER_BATCH.write,
-    )) {
+    const left = idsOf((await listPayees(writing, {})).filter((person) => isLeft(person, closing)));
+    while (left.length > 0) {
       writing = yield;
-      const people = await listPayees(writing, { memberIds: idsOf(batch) });
+      const people = await listPayees(writing, { memberIds: left.splice(0, MONTHS_PER_WRITE) });
       await storePeople(
         writing,
         closings,

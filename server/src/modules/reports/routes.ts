@@ -11,7 +11,7 @@ import { requireModule } from '../../platform/http/access.ts';
 import type { Api } from '../../platform/http/api.ts';
 import type { Asking, Reading } from '../../platform/http/context.ts';
 import { asJson } from '../../platform/longReads/readers.ts';
-import { asWritten } from '../../platform/longReads/threads.ts';
+import { asWritten, joinJsonObjects } from '../../platform/longReads/threads.ts';
 import { splitRange } from '../people/index.ts';
 import { writeTimeEntriesCsv, writeAttendanceCsv } from './recordRows.ts';
 import { readReport, sectionNames } from './report.ts';
@@ -40,12 +40,6 @@ async function requireBranch({ db, caller }: Reading, { branchId }: ReportQuery)
       .executeTakeFirstOrThrow(notFound);
   }
   if (!oversees(caller, [branchId])) throw forbidden(reportsServerMessages.notYourBranch);
-}
-
-function joinJsonObjects(first: Uint8Array, second: Uint8Array): Uint8Array {
-  if (first.length === '{}'.length) return second;
-  if (second.length === '{}'.length) return first;
-  return Buffer.concat([first.subarray(0, -1), Buffer.from(','), second.subarray(1)]);
 }
 
 /** A large organisation's short report is read by two threads at once. A long one leaves a thread free for lists. */

@@ -90,7 +90,11 @@ async function replacePieces(
   return first ? readGroup(writing, first.groupId) : [];
 }
 
-export async function addEntry(writing: Writing, fields: NewTimeEntry, modules: Modules): Promise<TimeEntry[]> {
+export async function addEntry(
+  writing: Writing,
+  fields: NewTimeEntry,
+  modules: Modules,
+): Promise<TimeEntry[]> {
   const { member, organisation } = writing.caller;
   const { id = randomUUIDv7(), memberId = member.id, reason } = fields;
   const isOwn = memberId === member.id;

@@ -105,6 +105,13 @@ export class LongReads {
   }
 }
 
+/** Joins two threads' halves of one answer, unparsed. */
+export function joinJsonObjects(first: Uint8Array, second: Uint8Array): Uint8Array {
+  if (first.length === '{}'.length) return second;
+  if (second.length === '{}'.length) return first;
+  return Buffer.concat([first.subarray(0, -1), Buffer.from(','), second.subarray(1)]);
+}
+
 export async function asWritten<Answer>(
   { reply }: Asking,
   json: string | Uint8Array | Promise<Uint8Array>,
