@@ -3,6 +3,8 @@ import { hash } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS } from '@gig/core/days';
+import { stretchOf } from '@gig/core/time/punched';
+import { findGaps } from '@gig/core/time/spans';
 import { plusMs } from '@gig/core/zone';
 import { countOf } from '../../../../server/src/platform/db/counting.ts';
 import { foundCompany } from '../../../../server/test/support/company.ts';
@@ -20,13 +22,32 @@ function chanceFrom(seed) {
   return { of: (odds) => next() < odds, below, pick: (choices) => choices[below(choices.length)] };
 }
 
+/** Each punched minute is in one entry, and no draft holds any other. */
+function auditDrafts(records, entries) {
+  for (const [memberId, theirs] of Map.groupBy(records, (record) => record.memberId)) {
+    const punched = theirs.filter(({ outAt }) => outAt).map(stretchOf);
+    const logged = entries.filter((entry) => entry.memberId === memberId);
+    for (const stretch of punched) assert.deepEqual(findGaps(stretch, logged), [], 'Hours are missing.');
+    for (const [index, entry] of logged.entries()) {
+      assert.ok(!(logged[index - 1]?.end > entry.start), 'Hours overlap.');
+      if (entry.recordId) assert.deepEqual(findGaps(entry, punched), [], 'Nobody worked these hours.');
+    }
+  }
+}
+
 /** The times that the server holds for an action: one item for each copy of it. */
 async function readStoredTimes(db) {
-  const [records, pieces, history] = await Promise.all([
-    db.selectFrom('attendance').select(['id', 'inAt', 'outAt']).execute(),
-    db.selectFrom('timeEntries').select(['groupId', 'start', 'end']).execute(),
+  const [records, entries, history] = await Promise.all([
+    db.selectFrom('attendance').select(['id', 'memberId', 'inAt', 'outAt']).execute(),
+    db
+      .selectFrom('timeEntries')
+      .select(['groupId', 'memberId', 'recordId', 'start', 'end'])
+      .orderBy('start')
+      .execute(),
     db.selectFrom('taskEvents').select(['taskId', 'kind', 'text', 'at']).orderBy('position').execute(),
   ]);
+  auditDrafts(records, entries);
+  const pieces = entries.filter(({ recordId }) => !recordId);
   const recordsById = Map.groupBy(records, ({ id }) => id);
   const piecesById = Map.groupBy(pieces, ({ groupId }) => groupId);
   const lastChangeOf = new Map();
