@@ -43,6 +43,15 @@ create table "replacedShifts" (
   foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade
 );
 
+create table "leaveRecounts" (
+  id text primary key,
+  "orgId" text not null,
+  "actorId" text not null,
+  "fromDate" text not null,
+  "begunAt" text not null,
+  foreign key ("orgId", "actorId") references members ("orgId", id) on delete cascade
+);
+
 alter table branches add column "deletedOn" text;
 alter table "leaveRequests" add column "halfDayPart" text;
 `;

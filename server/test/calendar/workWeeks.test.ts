@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { plusDays } from '@gig/core/days';
+import { notFound } from '@gig/core/errors';
 import { checkIn, checkOut } from '../support/attendance.ts';
 import { ask, balanceOf, foundCrew, record, reread } from '../support/leave.ts';
 import { serverForFile } from '../support/suite.ts';
@@ -93,4 +95,24 @@ test('working days are given only for people whom the caller may see', async () 
   assert.equal((await manager.get(week)).items.length, 3);
   await assert.rejects(worker.get(`${week}&memberId=${colleague.id}`), { code: 'not_found' });
   await assert.rejects(manager.get('working-days?from=2026-01-01&to=2026-12-31'), { code: 'invalid' });
+});
+
+test('a recount that was cut short is finished by a timed job', async (t) => {
+  const { owner, manager, worker } = await foundCrew(server);
+  const mondays = Array.from({ length: 31 }, (_, index) => plusDays('2026-06-08', 7 * index));
+  await Promise.all(mondays.map((monday) => record(manager, worker, monday)));
+  const { store } = server.services;
+  const write = store.write;
+  const failing = t.mock.method(store, 'write', (...given) =>
+    failing.mock.callCount() === 0 ? write(...given) : Promise.reject(notFound()),
+  );
+  await assert.rejects(owner.put('work-weeks', { weekdays: [2] }));
+  failing.mock.restore();
+  const left = async () => (await worker.get('leave-requests')).items.filter(({ days }) => days > 0).length;
+  assert.equal(await left(), 1);
+
+  server.setClock('2026-06-01T07:06:00Z');
+  await server.runJobs();
+  assert.equal(await left(), 0);
+  assert.deepEqual(await server.db.selectFrom('leaveRecounts').selectAll().execute(), []);
 });

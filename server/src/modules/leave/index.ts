@@ -6,12 +6,14 @@ import { leavePersonalData } from './personalData.ts';
 import { recountAfterChange } from './recounting.ts';
 import { leaveReport } from './report.ts';
 import { serveLeave, longReads } from './routes.ts';
+import { finishRecounts } from './unfinishedRecounts.ts';
 
 /** Requests, allowances and the team calendar. */
 export const leaveModule: Module = {
   switchedBy: 'leave',
   routes: serveLeave,
   longReads,
+  jobs: [finishRecounts],
   mainTables: ['leaveRequests'],
   home: async (reading) => ({ leave: await readLeaveHome(reading) }),
   report: leaveReport,

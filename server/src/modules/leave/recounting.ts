@@ -1,7 +1,9 @@
+import { randomUUIDv7 } from 'node:crypto';
 import { rangeAround } from '@gig/core/dateSpans';
 import { daysOf, recountLeave, type CountedLeave } from '@gig/core/leave/counting';
 import { standingStatuses } from '@gig/core/leave/rules';
 import { dayIn } from '@gig/core/zone';
+import type { Db } from '../../platform/db/schema.ts';
 import { personAndOverseers } from '../../platform/events/announcements.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import type { DueChange, MoreToDo } from '../../platform/module.ts';
@@ -64,19 +66,31 @@ async function listTouched(
   if (memberIds) requests = requests.where('memberId', 'in', memberIds);
   if (to) requests = requests.where('startDate', '<=', to);
   const pending = await requests.where('status', '=', 'pending').where('endDate', '>=', from).execute();
+  const active = db.selectFrom('members').select('id').where('orgId', '=', orgId).where('status', '=', 'active');
   const approved =
     to && to < today
       ? []
       : await requests
           .where('status', '=', 'approved')
           .where('endDate', '>=', from > today ? from : today)
+          .where('memberId', 'in', active)
           .execute();
   return [...pending, ...approved].map(({ id }) => id);
 }
 
+export async function forgetRecount(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('leaveRecounts').where('id', '=', id).execute();
+}
+
+/** One that takes several parts is noted until its last, so that a job can finish it after a restart. */
 export async function recountAfterChange(first: Writing, change: DueChange): Promise<MoreToDo | void> {
   const left = change.isLeave || change.memberIds?.length === 0 ? [] : await listTouched(first, change);
   const done: Recount[] = [];
+  const noteId = left.length > REQUESTS_PER_PART && randomUUIDv7();
+  if (noteId) {
+    const { id: actorId, orgId } = first.caller.member;
+    await first.db.insertInto('leaveRecounts').values({ id: noteId, orgId, actorId, fromDate: change.from, begunAt: first.now }).execute();
+  }
   const recountSome: MoreToDo = async (writing) => {
     const { organisation, member } = writing.caller;
     const recounts = await listRecounts(writing, left.splice(0, REQUESTS_PER_PART));
@@ -90,7 +104,9 @@ export async function recountAfterChange(first: Writing, change: DueChange): Pro
         to: [memberId],
       });
     done.push(...recounts);
-    return left.length > 0 ? recountSome : announceRecounts(writing, done);
+    if (left.length > 0) return recountSome;
+    if (noteId) await forgetRecount(writing.db, noteId);
+    return announceRecounts(writing, done);
   };
   if (left.length > 0) return recountSome(first);
 }

@@ -48,9 +48,10 @@ function byPerson(absences: readonly Absence[]): Person[] {
 
 function Bar({
   absence,
+  sharesDate,
   month,
   onOpen,
-}: { absence: Absence } & Pick<TeamViewProps, 'month' | 'onOpen'>): ReactElement {
+}: { absence: Absence; sharesDate: boolean } & Pick<TeamViewProps, 'month' | 'onOpen'>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { id, displayName, type, halfDay, halfDayPart } = absence;
@@ -58,8 +59,8 @@ function Bar({
   const total = daysBetween(month, lastOfMonth(month)) + 1;
   const first = Math.max(0, daysBetween(month, absence.startDate));
   const length = Math.min(total, daysBetween(month, absence.endDate) + 1) - first;
-  // A named half takes its side of the date, so that both halves of one show.
-  const half = length === 1 ? halfDayPart : null;
+  // Each of a date's two halves takes its own side.
+  const half = sharesDate ? halfDayPart : null;
   const [left, width] = [half === 'second' ? first + 0.5 : first, half ? 0.5 : length];
   const place = { left: `${(100 * left) / total}%`, width: `${(100 * width) / total}%` } as const;
   const label = [displayName, describeAbsence(absence, useToday()), describeStatus(absence)].join(', ');
@@ -137,7 +138,7 @@ export function TeamChart({ month, onMonth, absences, withPending, onOpen }: Tea
           />
         ))}
         {own.map((absence) => (
-          <Bar key={absence.id + absence.startDate} absence={absence} month={month} onOpen={onOpen} />
+          <Bar key={absence.id + absence.startDate} absence={absence} sharesDate={own.some((other) => other !== absence && other.startDate === absence.startDate)} month={month} onOpen={onOpen} />
         ))}
       </Row>
     </Row>

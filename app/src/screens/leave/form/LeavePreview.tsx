@@ -28,7 +28,7 @@ import { useToday } from '../../../services/clock';
 import { explain } from '../../../services/api/http';
 import { useRequestsOf } from '../../../services/leave/requests';
 import { useBalancesOver } from '../../../services/leave/settings';
-import { describeDays, describeSpan } from '../describe';
+import { describeDays, describeHalf, describeSpan } from '../describe';
 
 interface Props {
   memberId: string;
@@ -71,7 +71,7 @@ function Outcome({ dates, memberId, type, replacing }: Props & { dates: LeaveDat
   const isUnknown = !balances.data && !!balances.error;
   const message =
     joinFacts(...lines, isOver && t('leave.form.managerDecides'), isUnknown && t('leave.balance.failed')) ||
-    describeSpan(dates, today);
+    joinFacts(describeSpan(dates, today), dates.halfDayPart && describeHalf(dates));
   return (
     <Callout
       tone={isOver || isUnknown ? 'warning' : 'info'}
