@@ -51,15 +51,12 @@ export class Due extends DueDays<PlannedShift> {
     return [{ day, shiftId: null, branchId: homeId, timeZone, start, end: null }];
   }
 
-  /** Everybody's shifts that could share some time with one of this date. The dates beside it must be in the range. */
-  shiftsAround(day: Day): (PlannedShift & { memberId: string })[] {
-    return [-1, 0, 1].flatMap((days) =>
-      [...this.shiftsOn(plusDays(day, days))].flatMap(([memberId, shifts]) =>
-        memberId && this.isDueOn(memberId, plusDays(day, days))
-          ? shifts.map((shift) => ({ ...shift, memberId }))
-          : [],
-      ),
-    );
+  /** Everybody's wanted shifts of this date and of those beside it, which must be in the range too. */
+  shiftsAround(day: Day, isWanted: (shift: PlannedShift) => boolean): (PlannedShift & { memberId: string })[] {
+    return [-1, 0, 1]
+      .flatMap((days) => [...this.shiftsOn(plusDays(day, days)).values()].flat())
+      .filter((shift): shift is PlannedShift & { memberId: string } =>
+        isWanted(shift) && !!shift.memberId && this.isDueOn(shift.memberId, shift.day));
   }
 
   private isDueOn(memberId: string, day: Day): boolean {

@@ -54,15 +54,10 @@ function weighShift(
   crew: Crew,
   { day, start, end, timeZone }: Duty & NonNullable<ThinnestDay['shift']>,
 ): ThinnestDay[] {
-  const others = crew.due
-    .shiftsAround(day)
-    .filter(
-      (other) =>
-        other.memberId !== crew.askerId &&
-        crew.isHere(other.branchId) &&
-        other.start < end &&
-        other.end > start,
-    );
+  const others = crew.due.shiftsAround(
+    day,
+    (other) => other.start < end && other.end > start && other.memberId !== crew.askerId && crew.isHere(other.branchId),
+  );
   const moments = new Set([start, ...others.map((other) => other.end).filter((at) => at < end)]);
   return [...moments].map((at) => {
     const present = others.filter((other) => other.start <= at && at < other.end);
