@@ -6,7 +6,10 @@ const sheet = (page) => page.getByRole('dialog').last();
 
 test.beforeEach(({ server }) => server.setClock(NOW));
 
-test('a work week from a later day recounts approved leave, and the change can be removed', async ({ server, open }) => {
+test('a work week from a later day recounts approved leave, and the change can be removed', async ({
+  server,
+  open,
+}) => {
   const { owner, manager, worker } = await foundCrew(server);
   const leave = await record(manager, worker, '2026-08-03', '2026-08-09');
   const page = await open(owner, '/settings/work-week', { now });
@@ -25,11 +28,19 @@ test('a work week from a later day recounts approved leave, and the change can b
   expect((await reread(worker, leave)).days).toBe(5);
 });
 
-test('the form counts a guard’s leave by shifts, and the manager sees the night that it leaves empty', async ({ server, open }) => {
+test('the form counts a guard’s leave by shifts, and the manager sees the night that it leaves empty', async ({
+  server,
+  open,
+}) => {
   const { manager, worker, branch } = await foundCrew(server);
   const night = { start: '19:00', end: '07:00' };
   const cycle = [null, night, null, null, null, night, null];
-  await manager.post('shift-patterns', { memberId: worker.id, branchId: branch.id, fromDate: '2026-06-08', cycle });
+  await manager.post('shift-patterns', {
+    memberId: worker.id,
+    branchId: branch.id,
+    fromDate: '2026-06-08',
+    cycle,
+  });
   const page = await open(worker, '/leave', { now });
   await button(page, 'Request leave').first().click();
   await field(page, 'First day').fill('2026-06-15');
@@ -58,7 +69,10 @@ test('the other half of a date can still be asked for', async ({ server, open })
   await expect(button(page, /0.5 days · Second half, Pending/)).toBeVisible();
 });
 
-test('a move has a first day, and the old branch stays in Reports once it is deleted', async ({ server, open }) => {
+test('a move has a first day, and the old branch stays in Reports once it is deleted', async ({
+  server,
+  open,
+}) => {
   const { owner, manager, worker, colleague, branch, addBranch } = await foundCrew(server);
   const yard = await addBranch({ name: 'Yard' });
   await record(manager, worker, FRIDAY, TUESDAY);

@@ -52,11 +52,16 @@ export class Due extends DueDays<PlannedShift> {
   }
 
   /** Everybody's wanted shifts of this date and of those beside it, which must be in the range too. */
-  shiftsAround(day: Day, isWanted: (shift: PlannedShift) => boolean): (PlannedShift & { memberId: string })[] {
+  shiftsAround(
+    day: Day,
+    isWanted: (shift: PlannedShift) => boolean,
+  ): (PlannedShift & { memberId: string })[] {
     return [-1, 0, 1]
       .flatMap((days) => [...this.shiftsOn(plusDays(day, days)).values()].flat())
-      .filter((shift): shift is PlannedShift & { memberId: string } =>
-        isWanted(shift) && !!shift.memberId && this.isDueOn(shift.memberId, shift.day));
+      .filter(
+        (shift): shift is PlannedShift & { memberId: string } =>
+          isWanted(shift) && !!shift.memberId && this.isDueOn(shift.memberId, shift.day),
+      );
   }
 
   private isDueOn(memberId: string, day: Day): boolean {

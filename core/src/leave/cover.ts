@@ -56,7 +56,11 @@ function weighShift(
 ): ThinnestDay[] {
   const others = crew.due.shiftsAround(
     day,
-    (other) => other.start < end && other.end > start && other.memberId !== crew.askerId && crew.isHere(other.branchId),
+    (other) =>
+      other.start < end &&
+      other.end > start &&
+      other.memberId !== crew.askerId &&
+      crew.isHere(other.branchId),
   );
   const moments = new Set([start, ...others.map((other) => other.end).filter((at) => at < end)]);
   return [...moments].map((at) => {

@@ -53,7 +53,7 @@ export interface Module {
 
 /** Whose duties may have changed, and on which dates. What is left out has no bound. */
 export interface DueChange {
-  /** Empty if only open shifts changed. */
+  /** Empty if only open shifts changed, or a branch's start. */
   memberIds?: readonly string[];
   /** Where the shifts are. */
   branchIds?: readonly string[];

@@ -12,12 +12,23 @@ const DAY = { start: '07:00', end: '19:00' };
 
 function fourOnFourOff({ manager, worker, branch }) {
   const cycle = [DAY, DAY, DAY, DAY, null, null, null, null];
-  return manager.post('shift-patterns', { memberId: worker.id, branchId: branch.id, fromDate: march(1), cycle });
+  return manager.post('shift-patterns', {
+    memberId: worker.id,
+    branchId: branch.id,
+    fromDate: march(1),
+    cycle,
+  });
 }
 
 function addShift({ manager, worker, branch }, date, fields) {
   const times = { start: `${march(date)}T07:00:00Z`, end: `${march(date)}T19:00:00Z` };
-  return manager.post('shifts', { memberId: worker.id, branchId: branch.id, ...times, published: true, ...fields });
+  return manager.post('shifts', {
+    memberId: worker.id,
+    branchId: branch.id,
+    ...times,
+    published: true,
+    ...fields,
+  });
 }
 
 test('on 4 on and 4 off from 1 March, leave from 3 to 10 March is 4 days, also if the 4th is a holiday', async () => {
@@ -82,5 +93,8 @@ test('the cover names the shift that would be empty, and counts a stand-in from 
   await addShift({ ...crew, manager: owner, worker: standIn }, 1);
   const { id } = await ask(worker, march(1), march(7));
   const [{ thinnest, emptyCount }] = (await manager.get(`leave-requests/${id}/cover`)).items;
-  assert.deepEqual([thinnest.day, thinnest.shift.start, thinnest.left, emptyCount], [march(2), `${march(2)}T07:00:00.000Z`, 0, 1]);
+  assert.deepEqual(
+    [thinnest.day, thinnest.shift.start, thinnest.left, emptyCount],
+    [march(2), `${march(2)}T07:00:00.000Z`, 0, 1],
+  );
 });

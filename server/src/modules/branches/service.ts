@@ -6,6 +6,7 @@ import { mergeEdit, mergeSets } from '@gig/core/edits';
 import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import { hasRole, oversees } from '@gig/core/permissions';
 import { dayIn } from '@gig/core/zone';
+import { followDueChange } from '../../platform/dueChanges.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { UNFINISHED, type NextPart, type Writing } from '../../platform/http/context.ts';
 import { zoneChangeInParts, type Modules } from '../../platform/module.ts';
@@ -112,7 +113,13 @@ export function changeBranch(branchId: string, edit: BranchChanges, modules: Mod
   const followZone = zoneChangeInParts(modules);
   let changed: Branch | undefined;
   return async (writing) => {
-    changed ??= await storeChanges(writing, branchId, edit);
+    if (!changed) {
+      changed = await storeChanges(writing, branchId, edit);
+      // Nobody's days change, only when their start can be missed.
+      const change = { memberIds: [], branchIds: [branchId], from: todayOf(writing) };
+      if (edit.shiftStart !== undefined || edit.timeZone !== undefined)
+        await followDueChange(writing, modules, change);
+    }
     return edit.timeZone !== undefined && (await followZone(writing)) ? UNFINISHED : changed;
   };
 }

@@ -10,7 +10,7 @@ import { mergeEdit } from '@gig/core/edits';
 import { invalidField, notFound } from '@gig/core/errors';
 import type { Writing } from '../../platform/http/context.ts';
 import type { DueChange } from '../../platform/module.ts';
-import type { Changed } from './dueChanges.ts';
+import type { Changed } from '../../platform/dueChanges.ts';
 import { listHolidays } from './workCalendar.ts';
 
 function onItsDate({ date }: Holiday): DueChange {

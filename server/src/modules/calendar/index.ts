@@ -11,7 +11,7 @@ export const calendarModule: Module = {
 };
 
 export { noteReplacedShift, readDue, readDueDays } from './due.ts';
-export { dueChangeInParts, followDueChange, withDueChange, type Changed } from './dueChanges.ts';
+export { dueChangeInParts, followDueChange, withDueChange, type Changed } from '../../platform/dueChanges.ts';
 export { findShift, listPatterns, listShifts, listStoredShifts, toPattern, toShift } from './shifts.ts';
 export { listHolidays, listWeeks } from './workCalendar.ts';
 export { readChosenPerson } from './workWeeks.ts';

@@ -5,7 +5,7 @@ import type { Api } from '../../platform/http/api.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import { asJson } from '../../platform/longReads/readers.ts';
 import { listWorkingDays } from './due.ts';
-import { withDueChange, type Changed } from './dueChanges.ts';
+import { withDueChange, type Changed } from '../../platform/dueChanges.ts';
 import { addHoliday, changeHoliday, removeHoliday } from './holidays.ts';
 import { readWorkSchedule } from './workCalendar.ts';
 import { clearWorkWeek, setWorkWeek } from './workWeeks.ts';

@@ -8,7 +8,7 @@ import type { Member } from '@gig/core/people/schemas';
 import { dayIn } from '@gig/core/zone';
 import type { Writing } from '../../platform/http/context.ts';
 import { readMembers, readVisibleMember } from '../people/index.ts';
-import type { Changed } from './dueChanges.ts';
+import type { Changed } from '../../platform/dueChanges.ts';
 import { listWeeks } from './workCalendar.ts';
 
 /** Checks a `memberId` that came in an Owner's body. */

@@ -66,7 +66,11 @@ async function listTouched(
   if (memberIds) requests = requests.where('memberId', 'in', memberIds);
   if (to) requests = requests.where('startDate', '<=', to);
   const pending = await requests.where('status', '=', 'pending').where('endDate', '>=', from).execute();
-  const active = db.selectFrom('members').select('id').where('orgId', '=', orgId).where('status', '=', 'active');
+  const active = db
+    .selectFrom('members')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('status', '=', 'active');
   const approved =
     to && to < today
       ? []
@@ -89,7 +93,10 @@ export async function recountAfterChange(first: Writing, change: DueChange): Pro
   const noteId = left.length > REQUESTS_PER_PART && randomUUIDv7();
   if (noteId) {
     const { id: actorId, orgId } = first.caller.member;
-    await first.db.insertInto('leaveRecounts').values({ id: noteId, orgId, actorId, fromDate: change.from, begunAt: first.now }).execute();
+    await first.db
+      .insertInto('leaveRecounts')
+      .values({ id: noteId, orgId, actorId, fromDate: change.from, begunAt: first.now })
+      .execute();
   }
   const recountSome: MoreToDo = async (writing) => {
     const { organisation, member } = writing.caller;

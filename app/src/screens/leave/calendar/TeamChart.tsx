@@ -138,7 +138,13 @@ export function TeamChart({ month, onMonth, absences, withPending, onOpen }: Tea
           />
         ))}
         {own.map((absence) => (
-          <Bar key={absence.id + absence.startDate} absence={absence} sharesDate={own.some((other) => other !== absence && other.startDate === absence.startDate)} month={month} onOpen={onOpen} />
+          <Bar
+            key={absence.id + absence.startDate}
+            absence={absence}
+            sharesDate={own.some((other) => other !== absence && other.startDate === absence.startDate)}
+            month={month}
+            onOpen={onOpen}
+          />
         ))}
       </Row>
     </Row>

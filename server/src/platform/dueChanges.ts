@@ -1,6 +1,6 @@
 import { wholeWeeks } from '@gig/core/calendar/dueDays';
-import { UNFINISHED, type NextPart, type Writing } from '../../platform/http/context.ts';
-import type { DueChange, Modules, MoreToDo } from '../../platform/module.ts';
+import { UNFINISHED, type NextPart, type Writing } from './http/context.ts';
+import type { DueChange, Modules, MoreToDo } from './module.ts';
 
 // Whoever changes who is due tells the modules through one of these, once the change is stored. Modules that are off
 // hear too, as their records return with them.
