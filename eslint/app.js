@@ -10,6 +10,7 @@ const MODULE_LAYERS = [
   ['people', 'branches'],
   ['calendar'],
   ['attendance', 'leave', 'tasks'],
+  ['schedule'],
   ['time'],
   ['reports'],
   ['home', 'settings'],

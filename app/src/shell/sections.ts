@@ -6,6 +6,7 @@ import { homeSection } from '../screens/home/section';
 import { leaveSection } from '../screens/leave/section';
 import { peopleSection } from '../screens/people/section';
 import { reportsSection } from '../screens/reports/section';
+import { scheduleSection } from '../screens/schedule/section';
 import { settingsSection } from '../screens/settings/section';
 import { tasksSection } from '../screens/tasks/section';
 import { timeSection } from '../screens/time/section';
@@ -16,6 +17,7 @@ export const sections: Section[] = [
   attendanceSection,
   tasksSection,
   leaveSection,
+  scheduleSection,
   timeSection,
   reportsSection,
   peopleSection,

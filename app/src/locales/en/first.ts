@@ -8,6 +8,7 @@ import { leave } from './leave/first.ts';
 import { notices } from './notices/first.ts';
 import { people } from './people/first.ts';
 import { reports } from './reports/first.ts';
+import { schedule } from './schedule/first.ts';
 import { settings } from './settings/first.ts';
 import { sync } from './sync/first.ts';
 import { tasks } from './tasks/first.ts';
@@ -25,6 +26,7 @@ export const first = {
   notices,
   people,
   reports,
+  schedule,
   settings,
   sync,
   tasks,

@@ -8,6 +8,7 @@ import { leave } from './leave/later.ts';
 import { notices } from './notices/later.ts';
 import { people } from './people/later.ts';
 import { reports } from './reports/later.ts';
+import { schedule } from './schedule/later.ts';
 import { settings } from './settings/later.ts';
 import { sync } from './sync/later.ts';
 import { tasks } from './tasks/later.ts';
@@ -25,6 +26,7 @@ export const later = {
   notices,
   people,
   reports,
+  schedule,
   settings,
   sync,
   tasks,

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusTabs } from '../../components/Capsules';
 import { ListScreen } from '../../components/ListScreen';
+import { Slot } from '../../components/Slot';
 import { EmptyState } from '../../components/states';
 import { useScreenParams } from '../../navigation/go';
 import { useOwnHistory } from '../../services/attendance/punches';
@@ -24,6 +25,7 @@ function OwnLog({ children }: PropsWithChildren): ReactElement {
     >
       {children}
       <PunchCard />
+      <Slot name="attendance.overHistory" props={{}} />
       <OwnRequests />
     </ListScreen>
   );

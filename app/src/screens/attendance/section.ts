@@ -12,6 +12,7 @@ declare module '../../navigation/routes' {
     'attendance.requests': { request?: string } | undefined;
     'attendance.review': undefined;
     'attendance.record': { id: string };
+    'attendance.schedule': { shift?: string } | undefined;
   }
 }
 
@@ -25,6 +26,8 @@ declare module '../../components/Slot' {
     'attendance.request': { id: string; onClose: () => void };
     /** Under the counts of the team's log. */
     'attendance.teamDay': { day: Day; branchId?: string };
+    /** Between the card for checking in and the person's own records. */
+    'attendance.overHistory': Record<never, never>;
   }
 }
 
@@ -36,6 +39,7 @@ export const attendanceSection: Section = {
   module: 'attendance',
   screens: [
     { name: 'attendance.main', path: 'attendance', component: 'AttendanceScreen' },
+    { name: 'attendance.schedule', path: 'attendance/schedule', component: 'OwnScheduleScreen' },
     {
       name: 'attendance.review',
       path: 'attendance/review',

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { CellProps, HandleProps, SurfaceProps } from './surfaceProps';
+
+// Dragging and keys are a browser's. On a tablet, a shift is moved and copied from its sheet.
+
+export const HAS_POINTER: boolean = false;
+
+export function Surface({ head, children }: SurfaceProps): ReactElement {
+  return (
+    <View style={{ flex: 1 }}>
+      {head}
+      {children}
+    </View>
+  );
+}
+
+export function Cell({ children }: CellProps): ReactElement {
+  return <View style={{ flexGrow: 1 }}>{children}</View>;
+}
+
+export function Handle({ children }: HandleProps): ReactElement {
+  return <View style={{ flexGrow: 1 }}>{children}</View>;
+}

@@ -1,0 +1,22 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+export type Command = 'cut' | 'copy' | 'paste' | 'delete';
+
+export interface SurfaceProps extends PropsWithChildren {
+  /** Stays in place over the rows. */
+  head: ReactNode;
+  onEscape: () => void;
+}
+
+export interface CellProps extends PropsWithChildren {
+  row: number;
+  column: number;
+  /** Left out where nothing can be dropped. */
+  onDrop?: (isCopy: boolean) => void;
+}
+
+export interface HandleProps extends PropsWithChildren {
+  /** Left out for what cannot be dragged. */
+  onDrag?: () => void;
+  onCommand?: (command: Command) => void;
+}

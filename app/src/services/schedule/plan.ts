@@ -1,0 +1,127 @@
+import type { PlannedShift } from '@gig/core/calendar/shifts';
+import type { Day } from '@gig/core/days';
+import type { DayRange } from '@gig/core/fields';
+import { neededOn, shiftsFor } from '@gig/core/schedule/grid';
+import type { PlannedLeave, PlannedPerson, ShiftTemplate } from '@gig/core/schedule/schemas';
+import {
+  overtimeMinutes,
+  totalMinutes,
+  warningsFor,
+  type HoursRules,
+  type Proposed,
+  type ShiftWarning,
+} from '@gig/core/schedule/warnings';
+
+/** A branch as it is planned. With no id it holds what is at no branch, which is everything while the module is off. */
+export interface PlanBranch {
+  id: string | null;
+  name: string;
+  zone: string;
+  templates: ShiftTemplate[];
+}
+
+export interface PlanPerson extends PlannedPerson {
+  branchIds: string[];
+  isWorker: boolean;
+}
+
+export interface PlanFacts extends DayRange {
+  people: PlanPerson[];
+  /** Earliest first. */
+  shifts: PlannedShift[];
+  leave: PlannedLeave[];
+  rules: HoursRules;
+  hasBranches: boolean;
+}
+
+/** How a named shift stands on one date. */
+export interface Cover {
+  template: ShiftTemplate;
+  shifts: PlannedShift[];
+  needed: number;
+  /** Drafts count. Open shifts and people on leave do not. */
+  planned: number;
+  short: number;
+}
+
+export interface Plan extends PlanFacts {
+  personOf(memberId: string | null): PlanPerson | undefined;
+  /** The id of the `PlanBranch` that shows it. */
+  placeOf(shift: Pick<PlannedShift, 'branchId'>): string | null;
+  shiftsOf(memberId: string): PlannedShift[];
+  shiftsAt(branchId: string | null, day: Day): PlannedShift[];
+  leaveOn(memberId: string, day: Day): PlannedLeave | undefined;
+  needsCover(shift: PlannedShift): boolean;
+  warningsOf(shift: Proposed & Pick<PlannedShift, 'memberId'>): ShiftWarning[];
+  coverOf(branch: PlanBranch, day: Day): Cover[];
+  /** At every branch. The overtime is that of the weeks which the range touches. */
+  hoursOf(memberId: string, range: DayRange): { minutes: number; overtimeMin: number };
+}
+
+export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function within<Item extends { day: Day }>(items: readonly Item[], { from, to }: DayRange): Item[] {
+  return items.filter(({ day }) => from <= day && day <= to);
+}
+
+/** It only sorts the shifts into piles. Warnings, cover and hours are worked out for the rows that are drawn. */
+export function toPlan(facts: PlanFacts): Plan {
+  const { rules } = facts;
+  const placeOf: Plan['placeOf'] = ({ branchId }) => (facts.hasBranches ? branchId : null);
+  const people = new Map(facts.people.map((person) => [person.id, person]));
+  const ofPerson = groupBy(facts.shifts, ({ memberId }) => memberId);
+  const ofPlace = groupBy(facts.shifts, (shift) => shift.day + placeOf(shift));
+  const approvedFirst = [...facts.leave].sort((one, other) => one.status.localeCompare(other.status));
+  const leaveOf = groupBy(approvedFirst, ({ memberId }) => memberId);
+
+  const shiftsOf: Plan['shiftsOf'] = (memberId) => ofPerson.get(memberId) ?? [];
+  const shiftsAt: Plan['shiftsAt'] = (branchId, day) => ofPlace.get(day + branchId) ?? [];
+  const allLeaveOn = (memberId: string, day: Day): PlannedLeave[] =>
+    (leaveOf.get(memberId) ?? []).filter(({ startDate, endDate }) => startDate <= day && day <= endDate);
+
+  function needsCover({ memberId, day }: PlannedShift): boolean {
+    const approved = memberId ? allLeaveOn(memberId, day).filter(({ status }) => status === 'approved') : [];
+    return approved.length > 1 || approved.some(({ halfDay }) => !halfDay);
+  }
+
+  return {
+    ...facts,
+    placeOf,
+    shiftsOf,
+    shiftsAt,
+    needsCover,
+    personOf: (memberId) => people.get(memberId ?? ''),
+    leaveOn: (memberId, day) => allLeaveOn(memberId, day)[0],
+    warningsOf: ({ memberId, ...shift }) =>
+      memberId
+        ? warningsFor(shift, { shifts: shiftsOf(memberId), leave: leaveOf.get(memberId) ?? [] }, rules)
+        : [],
+    coverOf: ({ id, zone, templates }, day) =>
+      templates.map((template) => {
+        const needed = neededOn(template, day);
+        const shifts = shiftsFor(template, day, zone, shiftsAt(id, day));
+        const planned = shifts.filter((shift) => shift.memberId && !needsCover(shift)).length;
+        return { template, shifts, needed, planned, short: Math.max(0, needed - planned) };
+      }),
+    hoursOf(memberId, range) {
+      const [first, last] = [rules.weekStartOf(range.from), rules.weekStartOf(range.to)];
+      const worked = shiftsOf(memberId).filter((shift) => !needsCover(shift));
+      const weeks = [...groupBy(worked, ({ day }) => rules.weekStartOf(day))];
+      return {
+        minutes: totalMinutes(within(worked, range)),
+        overtimeMin: weeks
+          .filter(([start]) => first <= start && start <= last)
+          .reduce((sum, [, week]) => sum + overtimeMinutes(week, rules.overtime), 0),
+      };
+    },
+  };
+}

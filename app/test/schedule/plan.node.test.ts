@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { mondayOf } from '@gig/core/days';
+import { shiftsOf as shiftsOfGrid } from '@gig/core/schedule/grid';
+import { foundCrew, record } from '../../../server/test/support/leave.ts';
+import {
+  DAY,
+  givePattern,
+  MARCH,
+  NIGHT,
+  NOW,
+  plan as addShift,
+} from '../../../server/test/support/schedule.ts';
+import { serverForFile } from '../../../server/test/support/suite.ts';
+import { evenestStagger, readyCycles, teamsOf } from '../../src/services/schedule/cycles.ts';
+import { toPlan } from '../../src/services/schedule/plan.ts';
+import { withPattern } from '../../src/services/schedule/preview.ts';
+import { dayItemsOf, rowsOf } from '../../src/services/schedule/rows.ts';
+
+const server = await serverForFile({ now: NOW });
+const WEEK = { from: '2027-03-01', to: '2027-03-07' };
+const rules = { weekStartOf: mondayOf, overtime: { weeklyMin: 40 * 60, dailyMin: null, doubleMin: null } };
+const DAYS_AND_NIGHTS = [DAY, DAY, NIGHT, NIGHT, null, null, null, null].map(
+  (times) => times && { ...times, breakMin: 0 },
+);
+
+async function readPlan(viewer) {
+  const grid = await viewer.get(`schedule?${MARCH}`);
+  const people = grid.people.map((person) => ({ ...person, branchIds: [] }));
+  return toPlan({ ...grid, people, shifts: shiftsOfGrid(grid), rules, hasBranches: true });
+}
+
+const toPlanBranch = ({ id, name }, templates = []) => ({ id, name, zone: 'UTC', templates });
+
+test('a team is staggered so that its shifts are covered evenly', () => {
+  assert.equal(evenestStagger(readyCycles.fourOnFourOff, 2), 4);
+  assert.equal(evenestStagger(readyCycles.fourOnFourOff, 8), 4);
+  assert.equal(evenestStagger(readyCycles.daysAndNights, 4), 2);
+  assert.equal(evenestStagger([0], 5), 0);
+});
+
+test('the preview of a pattern holds the shifts that the server then makes, also in place of another', async () => {
+  const { manager, worker, colleague, branch } = await foundCrew(server);
+  await givePattern(manager, worker);
+  const team = {
+    memberIds: [colleague.id, worker.id],
+    branchId: branch.id,
+    fromDate: '2027-03-10',
+    cycle: DAYS_AND_NIGHTS,
+    staggerDays: 3,
+    replace: true,
+  };
+  const { after } = withPattern(await readPlan(manager), team, 'UTC');
+  await manager.post('shift-patterns/team', team);
+  const lines = ({ shifts }) => shifts.map(({ memberId, start, end }) => memberId + start + end).sort();
+  assert.deepEqual(lines(after), lines(await readPlan(manager)));
+
+  const teams = teamsOf((await manager.get('shift-patterns')).items);
+  assert.deepEqual(teams.map(({ patterns }) => patterns.length).sort(), [1, 2]);
+  assert.deepEqual(teams.find(({ patterns }) => patterns.length === 2).cycle, DAYS_AND_NIGHTS);
+});
+
+test('open shifts and people on leave do not cover a named shift, and leave is not counted as hours', async () => {
+  const { manager, worker, colleague, branch } = await foundCrew(server);
+  const day = await manager.post('shift-templates', { name: 'Day', ...DAY, needed: 2, branchId: branch.id });
+  await givePattern(manager, worker);
+  await givePattern(manager, colleague);
+  await addShift(manager, null, '2027-03-02');
+  await record(manager, colleague, '2027-03-02');
+  const plan = await readPlan(manager);
+  const place = toPlanBranch(branch, [day]);
+
+  const shortOn = (date) => plan.coverOf(place, date)[0].short;
+  assert.deepEqual(['2027-03-01', '2027-03-02', '2027-03-05'].map(shortOn), [0, 1, 2]);
+  assert.deepEqual(plan.hoursOf(worker.id, WEEK), { minutes: 48 * 60, overtimeMin: 8 * 60 });
+  assert.deepEqual(plan.hoursOf(colleague.id, WEEK), { minutes: 36 * 60, overtimeMin: 0 });
+  assert.deepEqual(
+    dayItemsOf(plan, [place], '2027-03-02').map(({ kind, shift }) => (shift ? shift.memberId : kind)),
+    ['heading', 'cover', null, colleague.id, worker.id],
+  );
+});
+
+test('a person has a row at home and wherever they work in the range, under the open shifts', async () => {
+  const { owner, worker, branch, addBranch } = await foundCrew(server);
+  const quay = await addBranch({ name: 'Quay' });
+  await addShift(owner, worker, '2027-03-02', '07:00', '19:00', { branchId: quay.id });
+  const plan = await readPlan(owner);
+  const rowsIn = (range, search) =>
+    rowsOf(plan, [toPlanBranch(branch), toPlanBranch(quay)], range, search).map(
+      ({ kind, branch: { name }, person }) => person?.displayName ?? `${name} ${kind}`,
+    );
+  assert.deepEqual(rowsIn(WEEK, 'wes'), [
+    'Dockside heading',
+    'Dockside open',
+    'Wes Amari',
+    'Quay heading',
+    'Quay open',
+    'Wes Amari',
+  ]);
+  assert.deepEqual(rowsIn({ from: '2027-03-08', to: '2027-03-14' }).slice(-2), ['Quay heading', 'Quay open']);
+});
