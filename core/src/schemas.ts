@@ -18,6 +18,7 @@ export * as leaveHome from './leave/home.ts';
 export * as notices from './notices/schemas.ts';
 export * as orgs from './orgs/schemas.ts';
 export * as pay from './pay/schemas.ts';
+export * as payFiles from './pay/fileSchemas.ts';
 export * as payHome from './pay/home.ts';
 export * as paySettings from './orgs/paySettings.ts';
 export * as people from './people/schemas.ts';

@@ -4,12 +4,14 @@ import { asJson } from '../../platform/longReads/readers.ts';
 import { asWritten, joinJsonObjects } from '../../platform/longReads/threads.ts';
 import { closePeriod, startPayroll } from './closing.ts';
 import { listPeriods } from './closings.ts';
+import { fileReads, servePayFiles } from './files/routes.ts';
 import { listNearOvertime } from './nearOvertime.ts';
 import { readPayroll, readPersonalPay } from './payroll.ts';
 import { approveAll, draftAll, waiveAll } from './settling.ts';
 import { inSteps } from './steps.ts';
 
 export const longReads = {
+  ...fileReads,
   payroll: asJson(readPayroll),
   personalPay: asJson(readPersonalPay),
   nearOvertime: asJson(async (reading) => ({ items: await listNearOvertime(reading) })),
@@ -17,6 +19,7 @@ export const longReads = {
 
 export function servePay(api: Api): void {
   const { modules } = api.services;
+  servePayFiles(api);
   // Always in a thread, which reads the figures from one snapshot.
   api.read(payRoutes.read, async (reading, { query }) => {
     const halves = (await api.longReads.costs.areHigh(reading)) ? (['rest', 'rows'] as const) : [undefined];

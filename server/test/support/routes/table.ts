@@ -4,6 +4,7 @@ import { accountRows } from './accountRows.ts';
 import { correctionRows } from './correctionRows.ts';
 import { draftRows } from './draftRows.ts';
 import { leaveRows } from './leaveRows.ts';
+import { payFileRows } from './payFileRows.ts';
 import { payRows } from './payRows.ts';
 import { scheduleRows } from './scheduleRows.ts';
 import { workRows } from './workRows.ts';
@@ -13,7 +14,7 @@ export const rows = {
   ...correctionRows,
   ...workRows,
   ...draftRows,
-  ...payRows,
+  ...payRows, ...payFileRows,
   ...leaveRows,
   ...scheduleRows,
 };
