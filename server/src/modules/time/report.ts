@@ -1,18 +1,42 @@
 import { decimalHours } from '@gig/core/hours';
+import { inNameOrder } from '@gig/core/names';
 import type { TimeReport } from '@gig/core/reports/schemas';
 import { sql } from 'kysely';
 import type { Cell } from '../../platform/csv.ts';
-import { figureRows, TOTAL, type Figures } from '../../platform/figureRows.ts';
+import { figureRows, NO_BRANCH_NAME, TOTAL, type Figures } from '../../platform/figureRows.ts';
 import type { People, ReportScope, ReportSection } from '../../platform/module.ts';
-import { byMemberId, inRange, madeInScope, sumOf } from '../people/index.ts';
+import { byMemberId, countedBranch, inRange, madeInScope, sumOf } from '../people/index.ts';
 import { notRunning } from './queries.ts';
 
 // Statuses are written out rather than bound, as a partial index serves only a query that repeats its condition.
 
+type MinutesAt = { place: string | null; minutes: number }[];
+
+async function splitByBranch(
+  { db, caller }: ReportScope,
+  approved: MinutesAt,
+  waiting: MinutesAt,
+): Promise<TimeReport['byBranch']> {
+  const branches = await db
+    .selectFrom('branches')
+    .select(['id', 'name'])
+    .where('orgId', '=', caller.organisation.id)
+    .orderBy('id')
+    .execute();
+  const approvedAt = Map.groupBy(approved, ({ place }) => place);
+  const waitingAt = Map.groupBy(waiting, ({ place }) => place);
+  return [...inNameOrder(branches, ({ name }) => name), { id: null, name: null }]
+    .map(({ id, name }) => {
+      const approvedMinutes = sumOf(approvedAt.get(id), 'minutes');
+      return { branchId: id, name, minutes: approvedMinutes + sumOf(waitingAt.get(id), 'minutes'), approvedMinutes };
+    })
+    .filter(({ minutes }) => minutes > 0);
+}
+
 async function readTimeFigures(scope: ReportScope, people: People): Promise<TimeReport> {
   const { db, caller } = scope;
   const everybody = db.selectFrom('members').select('id').where('orgId', '=', caller.organisation.id);
-  // Person by person, which is the order of the indexes, so nothing is sorted.
+  // Person by person, which is the order of the indexes.
   const entries = db
     .selectFrom('timeEntries')
     .select('memberId')
@@ -20,10 +44,11 @@ async function readTimeFigures(scope: ReportScope, people: People): Promise<Time
     .where(inRange(scope))
     .where(madeInScope(scope, 'timeEntries'))
     .groupBy('memberId');
-  const approved = await entries
-    .select(sql<number>`sum(minutes)`.as('minutes'))
-    .where(sql<boolean>`status = 'approved'`)
-    .execute();
+  const atBranches = entries
+    .select([countedBranch('timeEntries').as('place'), sql<number>`sum(minutes)`.as('minutes')])
+    .groupBy('place');
+  const approved = await atBranches.where(sql<boolean>`status = 'approved'`).execute();
+  const waiting = atBranches.where(sql<boolean>`status != 'approved' and status != 'rejected'`);
   const unapproved = await entries
     .select([
       sql<number>`coalesce(sum(minutes) filter (where status != 'rejected'), 0)`.as('minutes'),
@@ -55,6 +80,7 @@ async function readTimeFigures(scope: ReportScope, people: People): Promise<Time
     unsubmittedWeeks: sumOf(byMember, 'unsubmittedWeeks'),
     unapprovedWeeks: sumOf(byMember, 'unapprovedWeeks'),
     byMember,
+    byBranch: caller.organisation.modules.branches ? await splitByBranch(scope, approved, await waiting.execute()) : [],
   };
 }
 
@@ -68,6 +94,13 @@ function toRows(time: TimeReport): Cell[][] {
   return [
     ...figureRows(TOTAL, counts(time.totalMinutes, time)),
     ...time.byMember.flatMap((row) => figureRows([row.memberId, row.displayName], counts(row.minutes, row))),
+    // Named apart, so that adding up the people's hours does not count them twice.
+    ...time.byBranch.flatMap(({ branchId, name, minutes, approvedMinutes }) =>
+      figureRows([branchId, name ?? NO_BRANCH_NAME], {
+        'Branch hours': decimalHours(minutes),
+        'Branch approved hours': decimalHours(approvedMinutes),
+      }),
+    ),
   ];
 }
 
