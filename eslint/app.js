@@ -12,6 +12,7 @@ const MODULE_LAYERS = [
   ['attendance', 'leave', 'tasks'],
   ['schedule'],
   ['time'],
+  ['pay'],
   ['reports'],
   ['home', 'settings'],
 ];

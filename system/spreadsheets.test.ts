@@ -21,13 +21,17 @@ const locales = {
 function readRows(file) {
   const rows = readFileSync(file, 'utf8').match(/<table:table-row[^]*?<\/table:table-row>/g);
   return rows.map((row) =>
-    row.split('<table:table-cell').slice(1).map((cell) => {
-      const attribute = (name) => new RegExp(`${name}="(.*?)"`).exec(cell)?.[1];
-      const shown = /<text:p>(.*?)<\/text:p>/.exec(cell)?.[1];
-      const number = attribute('office:value');
-      const held = attribute('table:formula') ?? attribute('office:date-value') ?? (number ? Number(number) : shown);
-      return { type: attribute('office:value-type'), held, shown };
-    }),
+    row
+      .split('<table:table-cell')
+      .slice(1)
+      .map((cell) => {
+        const attribute = (name) => new RegExp(`${name}="(.*?)"`).exec(cell)?.[1];
+        const shown = /<text:p>(.*?)<\/text:p>/.exec(cell)?.[1];
+        const number = attribute('office:value');
+        const held =
+          attribute('table:formula') ?? attribute('office:date-value') ?? (number ? Number(number) : shown);
+        return { type: attribute('office:value-type'), held, shown };
+      }),
   );
 }
 
@@ -41,7 +45,14 @@ async function openIn(folder, locale, name, bytes, ...options) {
       <prop oor:name="ooSetupSystemLocale" oor:op="fuse"><value>${locale}</value></prop></item></oor:items>`,
   );
   writeFileSync(path.join(folder, name), bytes);
-  const command = [`-env:UserInstallation=${pathToFileURL(profile)}`, '--headless', ...options, '--convert-to', 'fods', name];
+  const command = [
+    `-env:UserInstallation=${pathToFileURL(profile)}`,
+    '--headless',
+    ...options,
+    '--convert-to',
+    'fods',
+    name,
+  ];
   await promisify(execFile)('soffice', command, { cwd: folder });
   return readRows(path.join(folder, `${path.parse(name).name}.fods`));
 }

@@ -38,6 +38,7 @@ const listed = {
     },
     { path: 'leave', ways: [['Request leave'], [/, Pending$/]] },
     { path: 'time', ways: [[/^Add hours/, /^Task/], [/^Submit/]] },
+    { path: 'time/period' },
     { path: 'settings', ways: [[/^Profile/], ['Password']] },
   ],
   owner: [
@@ -72,6 +73,7 @@ const listed = {
       at: ({ worker }) => `time/review/${worker.id}?week=2026-06-01`,
       ways: [[/^Withdraw/]],
     },
+    { path: 'pay', ways: [['File options'], ['Pay settings'], [/ 2026$/]] },
     { path: 'reports', ways: [[/^Export/]] },
     {
       path: 'people',

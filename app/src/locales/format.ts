@@ -12,6 +12,7 @@ export function formatWeekday(weekday: Weekday): string {
 
 /** A length of time: "8 h 5 min", "8 h" or "45 min". */
 export function formatHours(length: number): string {
+  if (length < 0) return `−${formatHours(-length)}`;
   const [hours, minutes] = [Math.floor(length / 60), length % 60];
   if (minutes === 0) return t('common.hours', { hours });
   return hours > 0 ? t('common.hoursAndMinutes', { hours, minutes }) : t('common.minutes', { minutes });

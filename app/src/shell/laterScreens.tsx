@@ -4,12 +4,13 @@ import type { ComponentType, ReactElement } from 'react';
 import { fillSlots } from '../components/Slot';
 import { attendanceFills } from '../screens/attendance/laterFills';
 import { leaveFills } from '../screens/leave/laterFills';
+import { payFills } from '../screens/pay/laterFills';
 import { scheduleFills } from '../screens/schedule/laterFills';
 import { tasksFills } from '../screens/tasks/laterFills';
 import { timeFills } from '../screens/time/laterFills';
 import { screenFiles } from './screenFiles';
 
-fillSlots('later', [attendanceFills, leaveFills, tasksFills, scheduleFills, timeFills]);
+fillSlots('later', [attendanceFills, leaveFills, tasksFills, scheduleFills, timeFills, payFills]);
 
 const screens: Record<string, ComponentType> = Object.assign({}, ...screenFiles);
 

@@ -4,6 +4,7 @@ import { attendanceSection } from '../screens/attendance/section';
 import { branchesSection } from '../screens/branches/section';
 import { homeSection } from '../screens/home/section';
 import { leaveSection } from '../screens/leave/section';
+import { paySection } from '../screens/pay/section';
 import { peopleSection } from '../screens/people/section';
 import { reportsSection } from '../screens/reports/section';
 import { scheduleSection } from '../screens/schedule/section';
@@ -20,6 +21,7 @@ export const sections: Section[] = [
   scheduleSection,
   timeSection,
   reportsSection,
+  paySection,
   peopleSection,
   branchesSection,
   settingsSection,

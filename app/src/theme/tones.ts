@@ -27,6 +27,13 @@ export const toneOf = {
     long_shift: 'warning',
   },
   time: { draft: 'neutral', submitted: 'info', approved: 'success', rejected: 'danger' },
+  weekCheck: {
+    matches: 'success',
+    unfinished: 'neutral',
+    no_punches: 'warning',
+    flagged: 'warning',
+    other_exception: 'danger',
+  },
   leave: { pending: 'warning', approved: 'success', rejected: 'danger', cancelled: 'neutral' },
   role: { owner: 'orange', manager: 'violet', worker: 'neutral' },
   member: { invited: 'info', active: 'success', deactivated: 'neutral' },

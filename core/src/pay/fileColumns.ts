@@ -49,7 +49,10 @@ export function holidayMinutesToPay(row: PayrollRow): number {
 
 /** With what was approved or cancelled for closed periods. */
 export function leaveDaysToPay(row: PayrollRow, types: readonly LeaveType[] = leaveTypes): number {
-  return types.reduce((sum, type) => sum + (row.leaveByType[type] ?? 0) + (row.leaveAdjustments[type] ?? 0), 0);
+  return types.reduce(
+    (sum, type) => sum + (row.leaveByType[type] ?? 0) + (row.leaveAdjustments[type] ?? 0),
+    0,
+  );
 }
 
 /** The figures that somebody has and a file of these columns would not show. */

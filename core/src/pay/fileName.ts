@@ -18,7 +18,10 @@ function asPartOfName(name: string): string {
 }
 
 /** Such as `pay-2026-10-01-to-2026-10-31-Quay-Offices.xlsx`. One whose figures can still change says so. */
-export function payFileName({ closedThrough }: PeriodRules, { from, to, branchName, layout }: Subject): string {
+export function payFileName(
+  { closedThrough }: PeriodRules,
+  { from, to, branchName, layout }: Subject,
+): string {
   const parts = [
     `pay-${from}-to-${to}`,
     branchName === undefined ? 'everybody' : asPartOfName(branchName ?? 'no branch'),

@@ -15,7 +15,10 @@ export type FileFormat = (typeof fileFormats)[number];
 export const separators = ['comma', 'semicolon', 'tab'] as const;
 export const decimalMarks = ['point', 'comma'] as const;
 
-export const payFileColumn = z.object({ key: z.enum(columnKeys), title: requiredText(60, payMessages.enterTitle) });
+export const payFileColumn = z.object({
+  key: z.enum(columnKeys),
+  title: requiredText(60, payMessages.enterTitle),
+});
 const adpCode = text(3).regex(/^\w*$/, saying(payMessages.lettersAndDigits));
 
 export const payFileSettings = z.object({

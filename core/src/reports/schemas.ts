@@ -68,7 +68,14 @@ const timeReport = progressToPay.extend({
   totalMinutes: z.int(),
   byMember: z.array(person.extend({ minutes: z.int(), ...progressToPay.shape })),
   byBranch: z
-    .array(z.object({ branchId: id.nullable(), name: z.string().nullable(), minutes: z.int(), approvedMinutes: z.int() }))
+    .array(
+      z.object({
+        branchId: id.nullable(),
+        name: z.string().nullable(),
+        minutes: z.int(),
+        approvedMinutes: z.int(),
+      }),
+    )
     .describe('Empty with the branches module off'),
 });
 export type TimeReport = z.output<typeof timeReport>;

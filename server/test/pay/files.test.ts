@@ -59,7 +59,9 @@ test('a closed period’s files stay the same, byte for byte, and what changes i
 });
 
 test('a spreadsheet has real numbers and dates, text that stays text, and no trace of when it was made', async (t) => {
-  const sheets = { People: { titles: ['=A', 'B', 'C', 'D'], rows: [['007', '=1+1', -7.25, new Date('2026-10-01')]] } };
+  const sheets = {
+    People: { titles: ['=A', 'B', 'C', 'D'], rows: [['007', '=1+1', -7.25, new Date('2026-10-01')]] },
+  };
   const bytes = await toXlsx(sheets);
   const files = unzipSync(bytes);
   const cells = strFromU8(files['xl/worksheets/sheet1.xml']).match(/<c r="[A-D]2".*?<\/c>/g);
@@ -68,7 +70,10 @@ test('a spreadsheet has real numbers and dates, text that stays text, and no tra
     ['text', 'text', -7.25, 46296],
   );
   t.mock.timers.enable({ apis: ['Date'], now: new Date('2031-03-04T05:06:08Z') });
-  assert.deepEqual(await toXlsx({ People: { ...sheets.People, rows: [['007', '=1+1', -7.25, new Date('2026-10-01')]] } }), bytes);
+  assert.deepEqual(
+    await toXlsx({ People: { ...sheets.People, rows: [['007', '=1+1', -7.25, new Date('2026-10-01')]] } }),
+    bytes,
+  );
 });
 
 test('columns are chosen, ordered, renamed and saved, and two Owners’ changes to them clash', async () => {
@@ -81,7 +86,9 @@ test('columns are chosen, ordered, renamed and saved, and two Owners’ changes 
   await save(owner, { columns, seen: { columns: standard } });
   await save(owner, { separator: 'tab', decimalMark: 'comma' });
   assert.deepEqual(await linesOf(owner), [`\uFEFF"Stunden"\t"'@Name"`, `7,25\t"'=1+1"`, '48,50\t"Dijk"']);
-  await assert.rejects(save(owner, { columns: [columns[0]], seen: { columns: standard } }), { code: 'version_conflict' });
+  await assert.rejects(save(owner, { columns: [columns[0]], seen: { columns: standard } }), {
+    code: 'version_conflict',
+  });
   for (const faulty of [[], [columns[0], columns[0]], [{ key: 'name', title: ' ' }]])
     await assert.rejects(save(owner, { columns: faulty }), { code: 'invalid' });
 });
@@ -89,8 +96,14 @@ test('columns are chosen, ordered, renamed and saved, and two Owners’ changes 
 test('a file’s name holds the period and the branch, and says if the period is not closed', async () => {
   const { owner, branch } = await aClosedOctober(server);
   const nameOf = async (extension, query) => (await download(server, owner, extension, query)).name;
-  assert.equal(await nameOf('xlsx', { ...OCTOBER, branchId: branch.id }), 'pay-2026-10-01-to-2026-10-31-Köln-Süd.xlsx');
-  assert.equal(await nameOf('csv', { ...NOVEMBER, layout: 'days' }), 'pay-2026-11-01-to-2026-11-30-everybody-days-not-closed.csv');
+  assert.equal(
+    await nameOf('xlsx', { ...OCTOBER, branchId: branch.id }),
+    'pay-2026-10-01-to-2026-10-31-Köln-Süd.xlsx',
+  );
+  assert.equal(
+    await nameOf('csv', { ...NOVEMBER, layout: 'days' }),
+    'pay-2026-11-01-to-2026-11-30-everybody-days-not-closed.csv',
+  );
   assert.equal((await linesOf(owner, { branchId: branch.id })).length, 2);
   await assert.rejects(nameOf('xlsx', { ...OCTOBER, to: NOVEMBER.to }), { code: 'invalid' });
 });

@@ -21,11 +21,17 @@ test('hours count at the branch where they were worked, or else at home, and the
 
   async function hoursOf(person) {
     const { totalMinutes, byBranch } = (await person.get(`reports?${WEEK}`)).time;
-    return [totalMinutes / 60, ...byBranch.map((row) => [row.name, row.minutes / 60, row.approvedMinutes / 60])];
+    return [
+      totalMinutes / 60,
+      ...byBranch.map((row) => [row.name, row.minutes / 60, row.approvedMinutes / 60]),
+    ];
   }
   assert.deepEqual(await hoursOf(owner), [15, ['Dockside', 1, 1], ['Hilltop', 6, 0], [null, 8, 0]]);
   assert.deepEqual(await hoursOf(manager), [3, ['Dockside', 1, 1], ['Hilltop', 2, 0]]);
-  assert.match(await owner.get(`reports.csv?${WEEK}`), new RegExp(`Time,${other.id},Hilltop,Branch hours,6.00`));
+  assert.match(
+    await owner.get(`reports.csv?${WEEK}`),
+    new RegExp(`Time,${other.id},Hilltop,Branch hours,6.00`),
+  );
   await owner.patch('', { modules: { branches: false } });
   assert.deepEqual(await hoursOf(owner), [15]);
 });

@@ -31,7 +31,8 @@ export async function aClosedOctober(server) {
   await owner.post('leave-requests', leave);
 
   const entries = [await log(colleague, '09:00', '16:15', { day: '2026-10-05' })];
-  for (const day of eachDay('2026-10-11', '2026-10-15')) entries.push(await log(zoe, '09:00', '17:00', { day }));
+  for (const day of eachDay('2026-10-11', '2026-10-15'))
+    entries.push(await log(zoe, '09:00', '17:00', { day }));
   entries.push(await log(zoe, '09:00', '17:30', { day: '2026-10-16', branchId: other.id }));
   await approve(owner, entries);
   await owner.post('payroll/close', OCTOBER);

@@ -6,6 +6,7 @@ import { deletion } from './deletion/first.ts';
 import { home } from './home/first.ts';
 import { leave } from './leave/first.ts';
 import { notices } from './notices/first.ts';
+import { pay } from './pay/first.ts';
 import { people } from './people/first.ts';
 import { reports } from './reports/first.ts';
 import { schedule } from './schedule/first.ts';
@@ -24,6 +25,7 @@ export const first = {
   home,
   leave,
   notices,
+  pay,
   people,
   reports,
   schedule,

@@ -6,6 +6,7 @@ import { common } from './common/later.ts';
 import { deletion } from './deletion/later.ts';
 import { leave } from './leave/later.ts';
 import { notices } from './notices/later.ts';
+import { pay } from './pay/later.ts';
 import { people } from './people/later.ts';
 import { reports } from './reports/later.ts';
 import { schedule } from './schedule/later.ts';
@@ -24,6 +25,7 @@ export const later = {
   deletion,
   leave,
   notices,
+  pay,
   people,
   reports,
   schedule,

@@ -24,6 +24,8 @@ declare module '../../components/Slot' {
     'attendance.today': { own: OwnAttendance };
     /** The sheet that decides an attendance request, for any screen to open. */
     'attendance.request': { id: string; onClose: () => void };
+    /** The sheet that gives a record its missing check-out, likewise. */
+    'attendance.addCheckOut': { id: string; onClose: () => void };
     /** Under the counts of the team's log. */
     'attendance.teamDay': { day: Day; branchId?: string };
     /** Between the card for checking in and the person's own records. */

@@ -13,6 +13,7 @@ import { useToday } from '../../services/clock';
 import { useMembership } from '../../stores/session';
 import { useLayout } from '../../theme/useLayout';
 import { BranchFilter } from '../branches';
+import { PeriodPicker } from '../pay';
 import { periodNames, periodsAround } from './periods';
 
 interface Props {
@@ -24,10 +25,12 @@ interface Props {
 
 export function RangeCard({ range, onRange, branchId, onBranch }: Props): ReactElement {
   const { t } = useTranslation();
-  const isOwner = hasRole(useMembership(), 'owner');
+  const membership = useMembership();
+  const { organisation } = membership;
+  const isOwner = hasRole(membership, 'owner');
   // A phone has no width to spare for a card's padding.
   const Frame = useLayout().isPhone ? Column : Card;
-  const periods = periodsAround(useToday());
+  const periods = periodsAround(organisation, useToday());
   // Dates that make no range yet stay in their fields, and the report keeps the last range that did.
   const [unfinished, setUnfinished] = useState<DayRange>();
   const typed = unfinished ?? range;
@@ -63,6 +66,9 @@ export function RangeCard({ range, onRange, branchId, onBranch }: Props): ReactE
             ))}
           </Halves>
         </Column>
+        {organisation.modules.time && (
+          <PeriodPicker label={t('pay.period')} value={typed} onChange={choose} />
+        )}
         <BranchFilter offersNone={isOwner} since={range.from} value={branchId} onChange={onBranch} />
       </Row>
       <FieldError message={issue && wordMessage(messageOfIssue(issue))} />

@@ -22,7 +22,7 @@ export function ReportsScreen(): ReactElement {
   const { modules } = membership.organisation;
   const [params, setParams] = useScreenParams<'reports.main'>();
   const [isExporting, setExporting] = useState(false);
-  const { thisMonth } = periodsAround(useToday());
+  const { thisMonth } = periodsAround(membership.organisation, useToday());
   const range = dayRange.safeParse(params).data ?? thisMonth;
   const query = { ...range, branchId: modules.branches ? params.branch : undefined };
   const report = useReport(query);

@@ -22,13 +22,19 @@ import { useMembership, useSession } from '../../stores/session';
 import { space } from '../../theme/tokens';
 import { OrganisationRow, SignOutButton } from '../accounts';
 import { OpenDeletions } from '../deletion';
+import { PaySettingsSheet } from '../pay';
 import { OrganisationSheet } from './OrganisationSheet';
 import { PasswordSheet, ProfileSheet } from './accountSheets';
 
-const sheets = { profile: ProfileSheet, password: PasswordSheet, organisation: OrganisationSheet };
+const sheets = {
+  profile: ProfileSheet,
+  password: PasswordSheet,
+  organisation: OrganisationSheet,
+  pay: PaySettingsSheet,
+};
 const appearances = ['system', 'light', 'dark'] as const;
 
-function OwnerRows({ onEdit }: { onEdit: () => void }): ReactElement {
+function OwnerRows({ onEdit }: { onEdit: (sheet: 'organisation' | 'pay') => void }): ReactElement {
   const { t } = useTranslation();
   const { name, timeZone, modules, lateGraceMin } = useMembership().organisation;
   const facts = [
@@ -44,7 +50,7 @@ function OwnerRows({ onEdit }: { onEdit: () => void }): ReactElement {
           tone="blue"
           title={name}
           subtitle={facts.filter(Boolean).join(' · ')}
-          onPress={onEdit}
+          onPress={() => onEdit('organisation')}
         />
         <ListRow
           icon="grid-outline"
@@ -59,6 +65,14 @@ function OwnerRows({ onEdit }: { onEdit: () => void }): ReactElement {
             tone="green"
             title={t('settings.organisation.workCalendar')}
             onPress={() => go('settings.workCalendar')}
+          />
+        )}
+        {modules.time && (
+          <ListRow
+            icon="wallet-outline"
+            tone="orange"
+            title={t('pay.settings.title')}
+            onPress={() => onEdit('pay')}
           />
         )}
       </GroupedList>
@@ -187,7 +201,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => go('home.unsent')}
         />
       </GroupedList>
-      {member.role === 'owner' && <OwnerRows onEdit={() => setOpenSheet('organisation')} />}
+      {member.role === 'owner' && <OwnerRows onEdit={setOpenSheet} />}
       <Appearance />
       <Organisations />
       <OwnData />

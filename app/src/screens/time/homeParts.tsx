@@ -65,7 +65,7 @@ function HoursThisWeek(): ReactElement {
   );
 }
 
-function pendingActions({ time }: Home): PendingAction[] {
+function pendingActions({ time, pay }: Home): PendingAction[] {
   if (!time) return [];
   const ownWeeks = (
     list: 'toMend' | 'toSubmit',
@@ -80,6 +80,13 @@ function pendingActions({ time }: Home): PendingAction[] {
       icon: 'time-outline',
       tone: 'orange',
       count: time.weeksToApprove,
+      onPress: () => go('time.review'),
+    },
+    {
+      title: t('pay.nearOvertime'),
+      icon: 'trending-up-outline',
+      tone: 'warning',
+      count: pay?.nearOvertimeCount ?? 0,
       onPress: () => go('time.review'),
     },
     {

@@ -1,3 +1,4 @@
+import type { Day } from '@gig/core/days';
 import type { Section } from '../../navigation/section';
 import { useWeek } from '../../services/time/queries';
 import { timeHomeParts } from './homeParts';
@@ -9,6 +10,14 @@ declare module '../../navigation/routes' {
     'time.main': { week?: string; list?: string } | undefined;
     'time.review': { status?: string; branchId?: string; from?: string; to?: string } | undefined;
     'time.person': { memberId: string; week?: string };
+    'time.period': { day?: string } | undefined;
+  }
+}
+
+declare module '../../components/Slot' {
+  interface Slots {
+    /** Under a person's own week, with a date of it. */
+    'time.period': { day: Day };
   }
 }
 
@@ -20,6 +29,7 @@ export const timeSection: Section = {
   module: 'time',
   screens: [
     { name: 'time.main', path: 'time', component: 'TimeScreen' },
+    { name: 'time.period', path: 'time/period', component: 'OwnPeriodScreen' },
     { name: 'time.review', path: 'time/review', component: 'TimesheetsScreen', role: 'manager' },
     {
       name: 'time.person',

@@ -28,7 +28,12 @@ async function splitByBranch(
   return [...inNameOrder(branches, ({ name }) => name), { id: null, name: null }]
     .map(({ id, name }) => {
       const approvedMinutes = sumOf(approvedAt.get(id), 'minutes');
-      return { branchId: id, name, minutes: approvedMinutes + sumOf(waitingAt.get(id), 'minutes'), approvedMinutes };
+      return {
+        branchId: id,
+        name,
+        minutes: approvedMinutes + sumOf(waitingAt.get(id), 'minutes'),
+        approvedMinutes,
+      };
     })
     .filter(({ minutes }) => minutes > 0);
 }
@@ -80,7 +85,9 @@ async function readTimeFigures(scope: ReportScope, people: People): Promise<Time
     unsubmittedWeeks: sumOf(byMember, 'unsubmittedWeeks'),
     unapprovedWeeks: sumOf(byMember, 'unapprovedWeeks'),
     byMember,
-    byBranch: caller.organisation.modules.branches ? await splitByBranch(scope, approved, await waiting.execute()) : [],
+    byBranch: caller.organisation.modules.branches
+      ? await splitByBranch(scope, approved, await waiting.execute())
+      : [],
   };
 }
 

@@ -68,6 +68,7 @@ export const reports = {
     missingHelp: 'Hours may be missing',
     method: 'All entries but rejected ones and running timers, less breaks.',
     chart: 'Most hours',
+    byBranch: 'Hours by branch',
     hoursColumn: 'Hours',
     approvedColumn: 'Approved',
     unsubmittedNote_one: '{{count}} week not submitted',
@@ -92,7 +93,7 @@ export const reports = {
     csv: { title: 'Report', help: 'The figures on this screen', file: 'report' },
     timeEntriesCsv: {
       title: 'Time entries',
-      help: 'A row per entry with its status, for payroll',
+      help: 'A row per entry with its status',
       file: 'time-entries',
     },
     attendanceCsv: {
@@ -101,7 +102,7 @@ export const reports = {
       file: 'attendance',
     },
     notApproved:
-      'Some hours of this period are not approved yet. Time entries lists them too, so check its Status column before paying.',
+      'Some hours of this period are not approved yet. Time entries lists them too. The file to pay from is under Pay.',
     preparing: 'Preparing the file…',
   },
 } as const;

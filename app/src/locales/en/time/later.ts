@@ -13,6 +13,7 @@ export const time = {
     travel: 'Travel',
     weekBefore: '{{hours}} more in the week before',
     weekAfter: '{{hours}} more in the next week',
+    gone: 'These hours have been deleted or approved meanwhile.',
     edit: 'Edit {{day}}, {{facts}}',
   },
   review: {

@@ -7,6 +7,7 @@ import { go } from '../../../navigation/go';
 import { useLayout } from '../../../theme/useLayout';
 import { Bars } from '../charts';
 import { ReportSection } from '../ReportSection';
+import { Table } from '../Table';
 
 const PEOPLE_IN_CHART = 6;
 
@@ -47,6 +48,15 @@ export function TimeSection({
     };
   });
   const headers = [t('reports.person'), t('reports.time.hoursColumn'), t('reports.time.approvedColumn')];
+  const byBranch = {
+    label: t('reports.time.byBranch'),
+    headers: [t('common.branch'), ...headers.slice(1)],
+    rows: time.byBranch.map(({ branchId, name, minutes, approvedMinutes }) => () => ({
+      id: branchId ?? '',
+      name: name ?? t('people.noBranch'),
+      cells: [formatHours(minutes), formatHours(approvedMinutes)],
+    })),
+  };
   return (
     <ReportSection
       title={t('time.title')}
@@ -54,6 +64,7 @@ export function TimeSection({
       chartTitle={t('reports.time.chart')}
       chart={<Bars bars={bars} />}
       table={{ headers, rows }}
+      below={!query.branchId && time.byBranch.some(({ branchId }) => branchId) && <Table {...byBranch} />}
     >
       <KeyFigure
         icon="time-outline"

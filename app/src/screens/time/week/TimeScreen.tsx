@@ -8,6 +8,7 @@ import { CountDisc } from '../../../components/Chip';
 import { GroupedList, ListRow } from '../../../components/GroupedList';
 import { Column, Row } from '../../../components/layout';
 import { Screen } from '../../../components/Screen';
+import { Slot } from '../../../components/Slot';
 import { EmptyState, Loaded } from '../../../components/states';
 import { Text } from '../../../components/Text';
 import { formatCount } from '../../../locales/counts';
@@ -139,6 +140,7 @@ export function TimeScreen(): ReactElement {
           </>
         )}
       </Loaded>
+      <Slot name="time.period" props={{ day: likelyDay }} />
       <WeekHistory memberId={member.id} weekStart={weekStart} />
       {editing && <EntrySheet {...editing} person={member} onClose={() => setEditing(null)} />}
       {submitting && <SubmitSheet person={member} week={submitting} onClose={() => setSubmitting(null)} />}

@@ -9,7 +9,10 @@ interface Style extends Pick<PayFileSettings, 'separator' | 'decimalMark'> {
   isForSpreadsheet: boolean;
 }
 
-export function sheetToCsv({ titles, rows }: Sheet, { separator, decimalMark, isForSpreadsheet }: Style): string {
+export function sheetToCsv(
+  { titles, rows }: Sheet,
+  { separator, decimalMark, isForSpreadsheet }: Style,
+): string {
   return toCsv(rows, titles, {
     bom: isForSpreadsheet,
     delimiter: DELIMITERS[separator],

@@ -18,7 +18,15 @@ const GUSTO_COLUMNS: PayFileSettings['columns'] = [
   { key: 'double', title: 'double_overtime_hours' },
 ];
 
-const ADP_TITLES = ['Co Code', 'Batch ID', 'File #', 'Reg Hours', 'O/T Hours', 'Hours 3 Code', 'Hours 3 Amount'];
+const ADP_TITLES = [
+  'Co Code',
+  'Batch ID',
+  'File #',
+  'Reg Hours',
+  'O/T Hours',
+  'Hours 3 Code',
+  'Hours 3 Amount',
+];
 
 /** A row of zeros would wipe what was typed for that person at the provider. */
 function withHours(people: readonly PayrollRow[]): PayrollRow[] {

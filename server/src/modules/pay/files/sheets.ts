@@ -30,7 +30,11 @@ function splitName(displayName: string): { first: string; last: string } {
   return { first: words.slice(0, -1).join(' '), last: words.at(-1) ?? '' };
 }
 
-function valuesOf(row: PayrollRow, { from, to }: DayRange, keys: readonly ColumnKey[]): Record<ColumnKey, Value> {
+function valuesOf(
+  row: PayrollRow,
+  { from, to }: DayRange,
+  keys: readonly ColumnKey[],
+): Record<ColumnKey, Value> {
   const { first, last } = splitName(row.displayName);
   // No choice of columns may lose an adjustment.
   const hours = (rate: Rate): number =>

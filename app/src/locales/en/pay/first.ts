@@ -1,0 +1,4 @@
+export const pay = {
+  title: 'Pay',
+  nearOvertime: 'Close to overtime',
+} as const;
