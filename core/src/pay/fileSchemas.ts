@@ -15,24 +15,17 @@ export type FileFormat = (typeof fileFormats)[number];
 export const separators = ['comma', 'semicolon', 'tab'] as const;
 export const decimalMarks = ['point', 'comma'] as const;
 
-export const payFileColumn = z.object({
-  key: z.enum(columnKeys),
-  title: requiredText(60, payMessages.enterTitle),
-});
-const adpCode = text(3).regex(/^\w*$/, saying(payMessages.lettersAndDigits));
+const columnKey = z.enum(columnKeys);
 
 export const payFileSettings = z.object({
   format: z.enum(fileFormats).describe('What Download gives in the app'),
   separator: z.enum(separators),
   decimalMark: z.enum(decimalMarks),
   columns: z
-    .array(payFileColumn)
-    .min(1, saying(payMessages.chooseColumn))
-    .max(columnKeys.length)
-    .refine((all) => new Set(all.map(({ key }) => key)).size === all.length, saying(payMessages.columnTwice))
+    .array(z.object({ key: columnKey, title: z.string() }))
     .describe('In order. An adjustment with no column of its own is added to its hours'),
-  adpCompanyCode: adpCode,
-  adpDoubleCode: adpCode.describe('The hours code that ADP has for double time'),
+  adpCompanyCode: z.string(),
+  adpDoubleCode: z.string().describe('The hours code that ADP has for double time'),
 });
 export type PayFileSettings = z.output<typeof payFileSettings>;
 
@@ -45,7 +38,19 @@ export const DEFAULT_FILE_SETTINGS: PayFileSettings = {
   adpDoubleCode: '',
 };
 
-export const payFileChanges = payFileSettings.extend({ seen }).partial();
+const adpCode = text(3).regex(/^\w*$/, saying(payMessages.lettersAndDigits));
+
+export const payFileForm = payFileSettings.extend({
+  columns: z
+    .array(z.object({ key: columnKey, title: requiredText(60, payMessages.enterTitle) }))
+    .min(1, saying(payMessages.chooseColumn))
+    .max(columnKeys.length)
+    .refine((all) => new Set(all.map(({ key }) => key)).size === all.length, saying(payMessages.columnTwice)),
+  adpCompanyCode: adpCode,
+  adpDoubleCode: adpCode,
+});
+
+export const payFileChanges = payFileForm.extend({ seen }).partial();
 export type PayFileChanges = z.output<typeof payFileChanges>;
 
 export const payFileQuery = payrollQuery.refine(({ from, to }) => daysBetween(from, to) < MAX_FILE_DAYS, {

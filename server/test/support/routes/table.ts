@@ -14,7 +14,8 @@ export const rows = {
   ...correctionRows,
   ...workRows,
   ...draftRows,
-  ...payRows, ...payFileRows,
+  ...payRows,
+  ...payFileRows,
   ...leaveRows,
   ...scheduleRows,
 };

@@ -1,7 +1,7 @@
 import {
   decimalMarks,
   fileFormats,
-  payFileSettings,
+  payFileForm,
   separators,
   type PayFileQuery,
   type PayFileSettings,
@@ -41,17 +41,17 @@ export function FileSheet({ settings, query, onClose }: Props): ReactElement {
     adpCompanyCode: { label: t('pay.file.adpCompanyCode') },
     adpDoubleCode: { label: t('pay.file.adpDoubleCode') },
   });
-  const form = useForm(payFileSettings, settings, async (values) => {
+  const form = useForm(payFileForm, settings, async (values) => {
     await edit.save(values, changeFileSettings);
     if (wantsFile.current)
       await download(values.format).catch((error: unknown) => showFailure(explain(error)));
     onClose();
   });
   const [format, columns] = useWatch({ control: form.control, name: ['format', 'columns'] });
-  const saving = (withFile: boolean) => (): void => {
+  function save(withFile: boolean): void {
     wantsFile.current = withFile;
     form.submit();
-  };
+  }
   const marks = (
     values: readonly ('comma' | 'semicolon' | 'tab' | 'point')[],
   ): { value: string; label: string }[] =>
@@ -59,7 +59,7 @@ export function FileSheet({ settings, query, onClose }: Props): ReactElement {
 
   return (
     <FormSheet
-      form={{ ...form, submit: saving(false) }}
+      form={{ ...form, submit: () => save(false) }}
       clash={edit.clash}
       title={t('pay.file.title')}
       submitLabel={t('common.save')}
@@ -68,7 +68,7 @@ export function FileSheet({ settings, query, onClose }: Props): ReactElement {
           kind="soft"
           icon="download-outline"
           label={t('pay.file.saveAndDownload')}
-          onPress={saving(true)}
+          onPress={() => save(true)}
         />
       }
       onClose={onClose}
