@@ -9,7 +9,10 @@ export function patternsOf({ patterns, cycles }: ScheduleGrid): ShiftPattern[] {
 
 /** All of its shifts, earliest first. */
 export function shiftsOf(grid: ScheduleGrid): PlannedShift[] {
-  return [...grid.shifts, ...patternShifts(patternsOf(grid), grid.gaps, grid)].sort(byStart);
+  const stored = grid.groups.flatMap(({ shifts, ...shared }) =>
+    shifts.map((shift) => ({ ...shared, patternId: null, coversId: null, ...shift })),
+  );
+  return [...stored, ...patternShifts(patternsOf(grid), grid.gaps, grid)].sort(byStart);
 }
 
 export function neededOn(template: ShiftTemplate, day: Day): number {

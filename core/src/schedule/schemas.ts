@@ -213,12 +213,20 @@ export const plannedPerson = z.object({
 });
 export type PlannedPerson = z.output<typeof plannedPerson>;
 
+const ownToShift = { id: true, memberId: true, patternId: true, coversId: true } as const;
+
+/** Shifts at one place and time, which a crew has many of. */
+export const shiftGroup = plannedShift.omit(ownToShift).extend({
+  shifts: z.array(plannedShift.pick(ownToShift).partial({ patternId: true, coversId: true })),
+});
+export type ShiftGroup = z.output<typeof shiftGroup>;
+
 /** What the planning screen draws. Patterns are sent as they are stored, and `shiftsOf` works out their shifts. */
 export const scheduleGrid = z.object({
   from: day,
   to: day,
   people: z.array(plannedPerson).describe('By name'),
-  shifts: z.array(plannedShift).describe('Without those that `patterns` make'),
+  groups: z.array(shiftGroup).describe('The shifts other than those that `patterns` make'),
   patterns: z.array(shiftPattern.extend({ cycle: z.int().describe('Its place in `cycles`') })),
   cycles: z.array(shiftPattern.shape.cycle),
   gaps: z.array(patternGap),

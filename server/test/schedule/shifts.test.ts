@@ -74,6 +74,7 @@ test('pages and the grid give the same shifts as one list does', async () => {
   await givePattern(manager, colleague);
   await draft(manager, worker, '2027-03-06');
   await manager.delete(`shifts/${(await shiftsOf(manager))[3].id}`);
+  await manager.patch(`shifts/${(await shiftsOf(manager))[0].id}`, { memberId: null });
   const all = (await shiftsOf(manager)).map(({ id }) => id);
   const paged = [];
   for (let cursor = ''; cursor !== null;) {
@@ -83,10 +84,8 @@ test('pages and the grid give the same shifts as one list does', async () => {
   }
   assert.equal(all.length, 32);
   assert.deepEqual(paged, all);
-  assert.deepEqual(
-    shiftsOfGrid(await manager.get(`schedule?${MARCH}`)).map(({ id }) => id),
-    all,
-  );
+  const planned = (await shiftsOf(manager)).map(({ displayName, branchName, state, ...shift }) => shift);
+  assert.deepEqual(shiftsOfGrid(await manager.get(`schedule?${MARCH}`)), planned);
 });
 
 test('bad times are refused at their field, and so is an overlap, also with a draft or by a move', async () => {

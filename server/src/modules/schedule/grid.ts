@@ -1,12 +1,18 @@
 import type { ShiftPattern } from '@gig/core/calendar/shifts';
 import type { DayRange } from '@gig/core/fields';
 import { compareText, orderOfName } from '@gig/core/names';
-import type { PlannedLeave, PlannedPerson, PlanRange, ScheduleGrid } from '@gig/core/schedule/schemas';
+import type {
+  PlannedLeave,
+  PlannedPerson,
+  PlanRange,
+  ScheduleGrid,
+  ShiftGroup,
+} from '@gig/core/schedule/schemas';
 import type { PersonPlan } from '@gig/core/schedule/warnings';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Bit } from '../../platform/db/columns.ts';
 import type { Reading } from '../../platform/http/context.ts';
-import { listShifts, toShift } from '../calendar/index.ts';
+import { listShifts } from '../calendar/index.ts';
 import { visibleRequests } from '../leave/index.ts';
 import { personInBranch, visiblePerson } from '../people/index.ts';
 import { distinct } from './changes.ts';
@@ -54,23 +60,57 @@ function concerns(table: string, branchId: string | undefined): Expression<SqlBo
   return sql`(${sql.ref(`${table}.branchId`)} = ${branchId} or ${personInBranch(`${table}.memberId`, branchId)})`;
 }
 
+const SHARED = [
+  'day',
+  'branchId',
+  'start',
+  'end',
+  'timeZone',
+  'breakMin',
+  'published',
+  'templateId',
+] as const;
+
+/** Grouped by the database, as making a row for each shift would be most of the read's time. */
+async function listGroups(reading: Reading, { branchId, ...range }: PlanRange): Promise<ShiftGroup[]> {
+  const list = sql<string>`string_agg(id || ' ' || coalesce("memberId", '') || ' ' || coalesce("patternId", '')
+    || ' ' || coalesce("coversId", ''), ',')`;
+  const rows = await visibleShifts(reading, range)
+    .where(concerns('shifts', branchId))
+    .select([...SHARED, list.as('shifts')])
+    .groupBy([...SHARED])
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    published: row.published === 1,
+    shifts: row.shifts.split(',').map((listed) => {
+      const [id = '', memberId, patternId, coversId] = listed.split(' ');
+      return {
+        id,
+        memberId: memberId || null,
+        patternId: patternId || undefined,
+        coversId: coversId || undefined,
+      };
+    }),
+  }));
+}
+
 export async function readGrid(reading: Reading, { from, to, branchId }: PlanRange): Promise<ScheduleGrid> {
   const range = { from, to };
-  const stored = await visibleShifts(reading, range)
-    .where(concerns('shifts', branchId))
-    .selectAll()
-    .execute();
+  const groups = await listGroups(reading, { from, to, branchId });
   const chosen = visiblePatterns(reading, range).where(concerns('shiftPatterns', branchId));
   const rows = await chosen
     .select(['id', 'memberId', 'branchId', 'timeZone', 'fromDate', 'toDate', 'cycle'])
     .execute();
   const cycles = distinct(rows.map(({ cycle }) => cycle));
   const placeOfCycle = new Map(cycles.map((cycle, place) => [cycle, place]));
-  const holderIds = distinct([...stored, ...rows].map(({ memberId }) => memberId));
+  const holderIds = distinct(
+    [...groups.flatMap(({ shifts }) => shifts), ...rows].map(({ memberId }) => memberId),
+  );
   return {
     ...range,
     people: await listPeople(reading, branchId, holderIds),
-    shifts: stored.map(toShift),
+    groups,
     patterns: rows.map((row) => ({ ...row, cycle: placeOfCycle.get(row.cycle) ?? 0 })),
     cycles: cycles.map((cycle) => JSON.parse(cycle) as ShiftPattern['cycle']),
     gaps: await listGaps(reading, range, chosen),
