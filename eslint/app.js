@@ -11,7 +11,7 @@ const MODULE_LAYERS = [
   ['calendar'],
   ['attendance', 'leave', 'tasks'],
   ['schedule'],
-  ['time'],
+  ['cover', 'time'],
   ['pay'],
   ['reports'],
   ['home', 'settings'],

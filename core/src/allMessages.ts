@@ -7,6 +7,8 @@ import { branchesServerMessages } from './branches/serverMessages.ts';
 import { correctionsMessages } from './corrections/messages.ts';
 import { correctionsServerMessages } from './corrections/serverMessages.ts';
 import { calendarMessages, holidayMessages } from './calendar/messages.ts';
+import { coverServerMessages } from './cover/serverMessages.ts';
+import { coverMessages } from './cover/messages.ts';
 import { deletionMessages } from './deletion/messages.ts';
 import { deletionServerMessages } from './deletion/serverMessages.ts';
 import { leaveMessages } from './leave/messages.ts';
@@ -38,6 +40,7 @@ export const allMessages = {
   calendar: calendarMessages,
   common: { ...commonMessages, ...commonServerMessages },
   corrections: { ...correctionsMessages, ...correctionsServerMessages },
+  cover: { ...coverMessages, ...coverServerMessages },
   deletion: { ...deletionMessages, ...deletionServerMessages },
   leave: { ...leaveMessages, ...leaveServerMessages, ...holidayMessages },
   notices: { ...noticesMessages, ...noticeTitles },

@@ -3,6 +3,7 @@ import '../locales/laterTexts';
 import type { ComponentType, ReactElement } from 'react';
 import { fillSlots } from '../components/Slot';
 import { attendanceFills } from '../screens/attendance/laterFills';
+import { coverFills } from '../screens/cover/laterFills';
 import { leaveFills } from '../screens/leave/laterFills';
 import { payFills } from '../screens/pay/laterFills';
 import { scheduleFills } from '../screens/schedule/laterFills';
@@ -10,7 +11,7 @@ import { tasksFills } from '../screens/tasks/laterFills';
 import { timeFills } from '../screens/time/laterFills';
 import { screenFiles } from './screenFiles';
 
-fillSlots('later', [attendanceFills, leaveFills, tasksFills, scheduleFills, timeFills, payFills]);
+fillSlots('later', [attendanceFills, coverFills, leaveFills, tasksFills, scheduleFills, timeFills, payFills]);
 
 const screens: Record<string, ComponentType> = Object.assign({}, ...screenFiles);
 

@@ -36,6 +36,7 @@ test('a manager deactivates a worker', async () => {
   const { hire } = await foundCompany(server);
   const [manager] = [await hire('manager'), await hire('worker')];
   await openApp(manager);
+  await press('More');
   await press('People');
   await press('Wes Amari, Worker');
   await press('Deactivate');

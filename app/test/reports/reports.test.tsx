@@ -8,6 +8,7 @@ test('a manager reads the report and shares it as a file', async () => {
   const { owner, hire } = await foundCompany(server);
   await owner.post('tasks', { title: 'Lock the gate' });
   await openApp(await hire('manager'));
+  await press('More');
   await press('Reports');
   expect(await screen.findByText('0 of 1 done')).toBeOnTheScreen();
   await press('Export');

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { attendanceHome } from '../attendance/home.ts';
 import { correctionsHome } from '../corrections/schemas.ts';
+import { coverHome } from '../cover/home.ts';
 import { eventTypes } from '../events.ts';
 import { instant } from '../fields.ts';
 import { leaveHome } from '../leave/home.ts';
@@ -14,6 +15,7 @@ import { timeHome } from '../time/home.ts';
 /** Has a key only for a module that is on. */
 export const home = z.object({
   attendance: attendanceHome.optional(),
+  cover: coverHome.optional(),
   tasks: tasksHome.optional(),
   time: timeHome.optional(),
   pay: payHome.optional(),

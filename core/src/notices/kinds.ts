@@ -25,6 +25,13 @@ export const noticeKinds = [
   'schedule.changed',
   'schedule.removed',
   'schedule.stopped',
+  'cover.missed',
+  'cover.asked',
+  'cover.offered',
+  'cover.approved',
+  'cover.rejected',
+  'cover.taken',
+  'cover.lapsed',
   'deletion.requested',
   'deletion.coming',
 ] as const;

@@ -28,6 +28,14 @@ export const notice = z.object({
   leave: z.object({ displayName: z.string(), startDate: day, endDate: day }).nullable(),
   attendance: z.object({ day: z.iso.date() }).nullable(),
   schedule: scheduleChange.nullable(),
+  cover: z
+    .object({
+      displayName: z.string(),
+      branchName: z.string().nullable(),
+      start: instant,
+      timeZone: z.string(),
+    })
+    .nullish(),
   createdAt: instant,
   readAt: instant.nullable(),
 });
@@ -68,6 +76,7 @@ const optionalKind = z
     'schedule.changed',
     'schedule.removed',
     'schedule.stopped',
+    'cover.approved',
     'deletion.requested',
     'deletion.coming',
   ]);

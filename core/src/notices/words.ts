@@ -39,6 +39,13 @@ export const noticeTitles = defineMessages('notices', {
   'schedule.changed': by('changed your shift'),
   'schedule.removed': by('took you off a shift'),
   'schedule.stopped': by('stopped your pattern of shifts'),
+  'cover.missed': 'No check-in received',
+  'cover.asked': by('asked for a shift'),
+  'cover.offered': by('offered their shift'),
+  'cover.approved': 'Your shift request was approved',
+  'cover.rejected': by('rejected your shift request'),
+  'cover.taken': 'Somebody else has the shift that you asked for',
+  'cover.lapsed': 'Your shift request has ended with no decision',
   'deletion.requested': by('asked for data to be deleted'),
   'deletion.coming': 'This organisation is to be deleted. Export your data first',
 } satisfies Record<NoticeKind, string | ((params: Acted) => string)>);
@@ -50,8 +57,14 @@ function detailOfSchedule({ fromDate, toDate, start, end, timeZone, ...place }: 
 }
 
 /** Names and dates alone, which read the same in any sentence. */
-function detailOf({ kind, actorName, task, leave, attendance, schedule }: Notice): string | undefined {
+function detailOf({ kind, actorName, task, leave, attendance, cover, schedule }: Notice): string | undefined {
   if (schedule) return detailOfSchedule(schedule);
+  if (cover) {
+    const { displayName, branchName, start, timeZone } = cover;
+    return [kind === 'cover.missed' && displayName, branchName, formatMoment(start, timeZone)]
+      .filter(Boolean)
+      .join(', ');
+  }
   if (attendance) return formatDay(attendance.day);
   if (!leave) return task?.title;
   // The title says whose leave it is, unless a manager asked or cancelled for somebody else.

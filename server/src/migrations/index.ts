@@ -24,6 +24,7 @@ import branchZones from './022-branch-zones.ts';
 import datedCalendar from './023-dated-calendar.ts';
 import recordShifts from './024-record-shifts.ts';
 import schedule from './025-schedule.ts';
+import cover from './026-cover.ts';
 import drafts from './027-drafts.ts';
 import attendanceRequests from './028-attendance-requests.ts';
 import pay from './029-pay.ts';
@@ -60,6 +61,7 @@ export const migrations: Migrations = {
   '023-dated-calendar': datedCalendar,
   '024-record-shifts': recordShifts,
   '025-schedule': schedule,
+  '026-cover': cover,
   '027-drafts': drafts,
   '028-attendance-requests': attendanceRequests,
   '029-pay': pay,

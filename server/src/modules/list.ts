@@ -4,6 +4,7 @@ import { attendanceModule } from './attendance/index.ts';
 import { branchesModule } from './branches/index.ts';
 import { calendarModule } from './calendar/index.ts';
 import { correctionsModule } from './corrections/index.ts';
+import { coverModule } from './cover/index.ts';
 import { deletionModule } from './deletion/index.ts';
 import { homeModule } from './home/index.ts';
 import { joiningModule } from './joining/index.ts';
@@ -32,6 +33,7 @@ export const modules: Modules = [
   attendanceModule,
   scheduleModule,
   correctionsModule,
+  coverModule,
   tasksModule,
   timeModule,
   payModule,

@@ -156,7 +156,7 @@ test('none of these requests has left a trace', async () => {
   assert.deepEqual(await readEveryRow(server.db, tables), stored);
 });
 
-test('the worker’s stream tells of each kind of change, a colleague’s of approved leave, and others’ of none', async () => {
+test('the worker’s stream tells of each kind of change, a colleague’s of approved leave and free shifts, and others’ of none', async () => {
   for (const { route, requestOf, by } of table.filter(({ route }) => route.method !== 'GET' && route.module))
     await send(server, victim[by], route, requestOf(victim));
   await Promise.all(listeners.map((person) => person.post('/auth/logout')));
@@ -167,7 +167,10 @@ test('the worker’s stream tells of each kind of change, a colleague’s of app
   assert.deepEqual(new Set(own.map(({ type }) => type)), new Set(eventTypes));
   assert.deepEqual(stranger, []);
   assert.deepEqual(beyondSettings(otherManager), []);
-  assert.deepEqual(new Set(beyondSettings(colleague).map(({ type }) => type)), new Set(['leave.changed']));
+  assert.deepEqual(
+    new Set(beyondSettings(colleague).map(({ type }) => type)),
+    new Set(['leave.changed', 'schedule.changed']),
+  );
   assert.deepEqual(found(victim.secrets, JSON.stringify([otherManager, colleague])), [
     victim.pending.id,
     victim.approved.id,

@@ -2,6 +2,7 @@ import { accounts } from './accounts/first.ts';
 import { attendance } from './attendance/first.ts';
 import { branches } from './branches/first.ts';
 import { common } from './common/first.ts';
+import { cover } from './cover/first.ts';
 import { deletion } from './deletion/first.ts';
 import { home } from './home/first.ts';
 import { leave } from './leave/first.ts';
@@ -21,6 +22,7 @@ export const first = {
   attendance,
   branches,
   common,
+  cover,
   deletion,
   home,
   leave,

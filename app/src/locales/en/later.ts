@@ -3,6 +3,7 @@ import { attendance } from './attendance/later.ts';
 import { branches } from './branches/later.ts';
 import { calendar } from './calendar/later.ts';
 import { common } from './common/later.ts';
+import { cover } from './cover/later.ts';
 import { deletion } from './deletion/later.ts';
 import { leave } from './leave/later.ts';
 import { notices } from './notices/later.ts';
@@ -22,6 +23,7 @@ export const later = {
   branches,
   calendar,
   common,
+  cover,
   deletion,
   leave,
   notices,

@@ -1,4 +1,5 @@
 import type { Section } from '../../navigation/section';
+import { coverOnHome } from '../cover';
 import { HomeScreen } from './HomeScreen';
 
 declare module '../../navigation/routes' {
@@ -24,5 +25,8 @@ export const homeSection: Section = {
       component: 'NoticePreferencesScreen',
     },
     { name: 'home.unsent', path: 'unsent', component: 'UnsentScreen' },
+    ...coverOnHome.screens,
   ],
+  home: coverOnHome.home,
+  fills: coverOnHome.fills,
 };

@@ -24,6 +24,7 @@ const moduleOfTopic: Record<NoticeTopic, ModuleName | undefined> = {
   attendance: 'attendance',
   correction: 'attendance',
   schedule: 'attendance',
+  cover: 'attendance',
   deletion: undefined,
 };
 
@@ -32,6 +33,9 @@ const leastRoleOf: Partial<Record<NoticeKind, Role>> = {
   'leave.requested': 'manager',
   'leave.cancelled': 'manager',
   'correction.requested': 'manager',
+  'cover.missed': 'manager',
+  'cover.asked': 'manager',
+  'cover.offered': 'manager',
   'deletion.requested': 'owner',
 };
 

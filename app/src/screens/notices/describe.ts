@@ -15,6 +15,7 @@ const openSubject: Record<NoticeTopic, (id: string) => void> = {
   attendance: (id) => go('attendance.record', { id }),
   correction: (request) => go('attendance.main', { view: 'mine', request }),
   schedule: () => go('attendance.main'),
+  cover: () => go('home.shiftRequests', { tab: 'ended' }),
   deletion: () => go('settings.deletions'),
 };
 
@@ -23,5 +24,7 @@ export function openNotice({ id, kind, subjectId, readAt }: Notice): void {
   if (!readAt) markNoticesRead({ ids: [id] }).catch(() => undefined);
   if (kind === 'task.unassigned') go('tasks.main');
   else if (kind === 'correction.requested') go('attendance.requests', { request: subjectId });
+  else if (kind === 'cover.missed') go('home.cover', {});
+  else if (kind === 'cover.asked' || kind === 'cover.offered') go('home.shiftRequests', { tab: 'pending' });
   else openSubject[topicOf(kind)](subjectId);
 }

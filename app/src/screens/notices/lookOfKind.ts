@@ -28,6 +28,13 @@ export const lookOfKind: Record<NoticeKind, { name: IconName; tone: Tone }> = {
   'schedule.changed': { name: 'create-outline', tone: 'violet' },
   'schedule.removed': { name: 'person-remove-outline', tone: 'neutral' },
   'schedule.stopped': { name: 'close-circle-outline', tone: 'neutral' },
+  'cover.missed': { name: 'alert-circle-outline', tone: 'danger' },
+  'cover.asked': { name: 'hand-right-outline', tone: 'violet' },
+  'cover.offered': { name: 'swap-horizontal-outline', tone: 'violet' },
+  'cover.approved': { name: 'checkmark-circle-outline', tone: 'success' },
+  'cover.rejected': { name: 'close-circle-outline', tone: 'danger' },
+  'cover.taken': { name: 'people-outline', tone: 'neutral' },
+  'cover.lapsed': { name: 'hourglass-outline', tone: 'neutral' },
   'deletion.coming': { name: 'trash-outline', tone: 'danger' },
   'deletion.requested': { name: 'trash-outline', tone: 'danger' },
 };

@@ -26,7 +26,7 @@ export const attendanceModule: Module = {
 export { addMissed, correct } from './corrections.ts';
 export { findKeptCheckIn } from './keptPunches.ts';
 export { findPunchBranch } from './punchBranches.ts';
-export { listCheckedIn, listRecords, readStoredRecord, recordsOf, withNames } from './queries.ts';
+export { listCheckedIn, listRecords, readStoredRecord, recordsOf, stillOpen, withNames } from './queries.ts';
 export { sendOpenRecordsToReview } from './restored.ts';
 export { fromRow } from './rows.ts';
-export { listDutyStates, withStates, type DutyState } from './states.ts';
+export { listDutyStates, withStates, type DutyState, type TimedReading } from './states.ts';

@@ -24,7 +24,7 @@ import { byMemberId, listRoleChanges } from '../people/index.ts';
 
 // Nothing here checks access, so a timed job can ask too.
 
-type TimedReading = OrgReading & { now: Instant };
+export type TimedReading = OrgReading & { now: Instant };
 
 /** For more people, it is quicker to read everybody's records by day. */
 const MOST_NAMED = 200;

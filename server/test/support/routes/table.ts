@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { accountRows } from './accountRows.ts';
 import { correctionRows } from './correctionRows.ts';
 import { draftRows } from './draftRows.ts';
+import { coverRows } from './coverRows.ts';
 import { leaveRows } from './leaveRows.ts';
 import { payFileRows } from './payFileRows.ts';
 import { payRows } from './payRows.ts';
@@ -17,6 +18,7 @@ export const rows = {
   ...payRows,
   ...payFileRows,
   ...leaveRows,
+  ...coverRows,
   ...scheduleRows,
 };
 

@@ -3,6 +3,7 @@ import { checkIn, north } from '../attendance.ts';
 import { foundCompany } from '../company.ts';
 import { allow, ask, record } from '../leave.ts';
 import { at, log, MONDAY } from '../time.ts';
+import { addOpenShift, furnishCover } from './coverRows.ts';
 import { furnishSchedule } from './scheduleRows.ts';
 
 const LAST_MONDAY = '2026-06-01';
@@ -34,6 +35,7 @@ export async function foundWorld(server) {
     ...employer,
     mark,
     newcomer,
+    openShift: await addOpenShift(employer),
     worker: await employer.hire('worker', { branch: employer.branch, name: `${mark} Amari` }),
   });
   const branch = await ours.addBranch({ name: 'South gate', ...north(-9000) });
@@ -73,6 +75,7 @@ export async function furnish(server, side) {
     adjustment: await owner.post('leave-adjustments', adjusted),
     invite: await manager.post('invites', { role: 'worker', branchId: branch.id, name: mark }),
     ...(await furnishSchedule(side)),
+    ...(await furnishCover(side)),
     erasure: await worker.post('/deletion-requests', { scope: 'me' }),
     notice: (await worker.get('notices')).items[0],
   };

@@ -40,6 +40,15 @@ export const notices = {
       removed: 'I am taken off a shift',
       stopped: 'My pattern is stopped',
     },
+    cover: {
+      missed: 'A start is missed',
+      asked: 'A shift is asked for',
+      offered: 'A shift is offered',
+      approved: 'My shift request is approved',
+      rejected: 'My shift request is rejected',
+      taken: 'A shift that I asked for goes to somebody else',
+      lapsed: 'My shift request ends with no decision',
+    },
     deletion: { requested: 'A deletion is asked for', coming: 'The organisation is to be deleted' },
   },
 } as const;

@@ -1,0 +1,73 @@
+import type { ShiftOutcome } from '../attendance/shiftStates.ts';
+import { placeTimes } from '../calendar/patterns.ts';
+import type { PlannedShift } from '../calendar/shifts.ts';
+import { MINUTE_MS, type Day } from '../days.ts';
+import { neededOn, shiftsFor } from '../schedule/grid.ts';
+import type { ShiftTemplate } from '../schedule/schemas.ts';
+import { msBetween, type Instant } from '../zone.ts';
+import type { CoverNeed } from './schemas.ts';
+
+/** A place that somebody is to fill: a shift, a day of a work week, or what a named shift lacks. */
+export interface Post extends ShiftOutcome, Pick<PlannedShift, 'memberId' | 'branchId' | 'start' | 'end'> {
+  shiftId: string | null;
+  coversId: string | null;
+}
+
+export interface Moment {
+  now: Instant;
+  graceMin: number;
+}
+
+type Span = Pick<PlannedShift, 'start' | 'end'>;
+export type Gap = Span & Pick<CoverNeed, 'cause'>;
+
+export function isPastGrace(since: Instant, { now, graceMin }: Moment): boolean {
+  return msBetween(since, now) > graceMin * MINUTE_MS;
+}
+
+/** When its person checked out, if that was too long before the end. It may be for a break. */
+export function leftAt({ state, records, dueUntil }: ShiftOutcome, graceMin: number): Instant | undefined {
+  const outAt = records[records.length - 1]?.outAt;
+  return state === 'worked' && outAt && isPastGrace(outAt, { now: dueUntil, graceMin }) ? outAt : undefined;
+}
+
+/**
+ * The first part of a shift that is not over and that nobody is set to work. `covers` are the shifts that stand in for
+ * it. Whether those are filled is their own matter.
+ */
+export function gapIn(shift: Span & ShiftOutcome, covers: readonly Span[], moment: Moment): Gap | undefined {
+  const { start, end, state, dueAt, dueUntil } = shift;
+  if (state === 'open' || state === 'on_leave')
+    return end > moment.now && covers.length === 0 ? { cause: state, start, end } : undefined;
+  const left = leftAt(shift, moment.graceMin);
+  const gaps: (Gap | false)[] = [
+    dueAt > start && { cause: 'on_leave', start, end: dueAt },
+    state === 'missing' && { cause: 'missing', start: dueAt, end: dueUntil },
+    !!left && { cause: 'left', start: left, end: dueUntil },
+    dueUntil < end && { cause: 'on_leave', start: dueUntil, end },
+  ];
+  const isCovered = (gap: Gap): boolean =>
+    covers.some((cover) => cover.start < gap.end && gap.start < cover.end);
+  return gaps.find((gap): gap is Gap => gap && gap.end > moment.now && !isCovered(gap));
+}
+
+/** How many shifts a named shift lacks on a date. A shift and its stand-in's count as one. */
+export function shortfallOf(
+  template: ShiftTemplate,
+  day: Day,
+  zone: string,
+  shifts: readonly PlannedShift[],
+): Span & { people: number } {
+  const planned = shiftsFor(template, day, zone, shifts);
+  const ids = new Set(planned.map(({ id }) => id));
+  const count = planned.filter(({ coversId }) => !coversId || !ids.has(coversId)).length;
+  return { ...placeTimes(template, day, zone), people: Math.max(0, neededOn(template, day) - count) };
+}
+
+const STEP_MS = 5 * MINUTE_MS;
+
+/** A stand-in is due when they can be there, so that somebody else's absence does not make them late. */
+export function standInStart(gap: Span, now: Instant, arrivesInMin: number): Instant {
+  if (gap.start > now) return gap.start;
+  return new Date(Math.ceil((Date.parse(now) + arrivesInMin * MINUTE_MS) / STEP_MS) * STEP_MS).toISOString();
+}
