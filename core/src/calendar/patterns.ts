@@ -46,12 +46,11 @@ export function placeTimes(
   };
 }
 
-/** The shifts that these patterns make in a range. `place` may stand in for `placeTimes`, to remember its answers. */
+/** The shifts that these patterns make in a range. */
 export function patternShifts(
   patterns: readonly ShiftPattern[],
   gaps: readonly PatternGap[],
   { from, to }: DayRange,
-  place: typeof placeTimes = placeTimes,
 ): PlannedShift[] {
   if (patterns.length === 0) return [];
   const firstNumber = daysBetween(DAY_ZERO, from);
@@ -75,7 +74,7 @@ export function patternShifts(
       const key = (keys[position] ??= times.start + times.end + timeZone);
       const spans = placed.get(key) ?? [];
       if (spans.length === 0) placed.set(key, spans);
-      const span = (spans[index] ??= place(times, day, timeZone));
+      const span = (spans[index] ??= placeTimes(times, day, timeZone));
       // An hour that the clocks skip can be all of a short shift.
       if (span.end <= span.start) return;
       const { breakMin, templateId = null } = times;

@@ -1,7 +1,7 @@
 import { shiftAt, type Rota } from '@gig/core/attendance/placing';
 import { DueDays, wholeWeeks, type DueFacts } from '@gig/core/calendar/dueDays';
-import { patternShifts, placeTimes } from '@gig/core/calendar/patterns';
-import type { ShiftPattern } from '@gig/core/calendar/shifts';
+import { patternShiftId, patternShifts } from '@gig/core/calendar/patterns';
+import type { PatternGap, PlannedShift, ShiftPattern } from '@gig/core/calendar/shifts';
 import { toWorkCalendar, type DatedWeek } from '@gig/core/calendar/workSchedule';
 import { eachDay, HOUR_MS, type Day } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
@@ -55,15 +55,19 @@ const selectFacts = prepared((db, values: DayRange & { orgId: string; memberId: 
   return { compile: () => facts.compile(db) };
 });
 
-/** A crew checks in for the same few times, and placing them on the clock costs more than the query. */
-const placedTimes = new LRUCache<string, ReturnType<typeof placeTimes>>({ max: 1000 });
+/** A crew checks in on the same few cycles, and laying one out costs more than the query does. */
+const laidOut = new LRUCache<string, PlannedShift[]>({ maxSize: 5000, sizeCalculation: ({ length }) => length + 1 });
 
-const recallTimes: typeof placeTimes = (times, day, zone) => {
-  const key = day + times.start + times.end + zone;
-  const span = placedTimes.get(key) ?? placeTimes(times, day, zone);
-  placedTimes.set(key, span);
-  return span;
-};
+function shiftsOfPattern(pattern: ShiftPattern & { cycleText: string }, gaps: readonly PatternGap[], range: DayRange): Rota['shifts'] {
+  const { id: patternId, branchId, cycleText, fromDate, toDate, timeZone } = pattern;
+  const key = `${range.from}${range.to}${fromDate}${toDate}${timeZone}${cycleText}`;
+  const known = laidOut.get(key);
+  const shifts = known ?? patternShifts([pattern], [], range);
+  if (!known) laidOut.set(key, shifts);
+  return shifts
+    .filter(({ day }) => !gaps.some((gap) => gap.patternId === patternId && gap.day === day))
+    .map(({ day, start, end }) => ({ id: patternShiftId(patternId, day), branchId, day, start, end }));
+}
 
 type Schedule = Pick<DueFacts, 'shifts' | 'patterns' | 'gaps' | 'replaced'> & { weeks: DatedWeek[] };
 
@@ -102,7 +106,8 @@ async function readCalendar(
         timeZone,
         fromDate,
         toDate,
-        cycle: JSON.parse(detail) as ShiftPattern['cycle'],
+        cycleText: detail,
+cycle: JSON.parse(detail) as ShiftPattern['cycle'],
       };
     },
   );
@@ -113,7 +118,7 @@ async function readCalendar(
   });
   const leave = organisation.modules.leave ? ofKind('leave') : [];
   return {
-    shifts: [...stored, ...patternShifts(patterns, gaps, range, recallTimes)]
+    shifts: [...stored, ...patterns.flatMap((pattern) => shiftsOfPattern(pattern, gaps, range))]
       .filter(({ day }) => range.from <= day && day <= range.to)
       .map(({ id, branchId, day, start, end }) => ({ id, branchId, day, start, end }))
       .sort((one, other) => compareText(one.start, other.start)),
