@@ -8,7 +8,10 @@ async function plannedDay(server) {
   server.setClock(at('05:00'));
   const firm = await staffedSite(server, { branch: { shiftStart: '07:00' } });
   const { owner, worker, addBranch, hire } = firm;
-  const guard = await hire('worker', { branch: await addBranch({ name: 'Yard', ...north(5000) }), name: 'Gus Reyes' });
+  const guard = await hire('worker', {
+    branch: await addBranch({ name: 'Yard', ...north(5000) }),
+    name: 'Gus Reyes',
+  });
   for (const { id: memberId } of [worker, guard])
     await owner.post('shifts', { memberId, start: at('09:00'), end: at('17:00'), published: true });
   await work(server, worker, at('08:55'), at('15:00'));
@@ -16,10 +19,16 @@ async function plannedDay(server) {
   return firm;
 }
 
-test('the log sets each shift beside what was worked, by branch, and a no-show leads to its record', async ({ server, open }) => {
+test('the log sets each shift beside what was worked, by branch, and a no-show leads to its record', async ({
+  server,
+  open,
+}) => {
   const { owner } = await plannedDay(server);
   const page = await open(owner, '/attendance', { ...DESKTOP, now: server.now() });
-  await expect(page.getByRole('heading', { level: 2 }).filter({ visible: true })).toHaveText(['Dockside', 'Yard']);
+  await expect(page.getByRole('heading', { level: 2 }).filter({ visible: true })).toHaveText([
+    'Dockside',
+    'Yard',
+  ]);
   await expect(rows(page, 'attendance')).toHaveText([/Shift 09:00 – 17:00.*08:55 – 15:00.*Left early/]);
   await expect(rows(page, 'shift')).toHaveText([/Gus Reyes.*No check-in received.*No-show/]);
 
@@ -35,7 +44,7 @@ test('the log sets each shift beside what was worked, by branch, and a no-show l
 
 test('Reports give no-shows, early leaving, and planned against worked hours', async ({ server, open }) => {
   const { owner } = await plannedDay(server);
-  const page = await open(owner, `/reports?from=${MONDAY}&to=${MONDAY}`, { now: server.now() });
+  const page = await open(owner, `/reports?from=${MONDAY}&to=${MONDAY}`, { ...DESKTOP, now: server.now() });
   await expect(page.getByTestId('figure:No-shows')).toContainText('1');
   await expect(page.getByTestId('figure:Left early')).toContainText('1');
   await expect(page.getByRole('table', { name: 'Planned and worked hours' })).toContainText(
@@ -43,7 +52,10 @@ test('Reports give no-shows, early leaving, and planned against worked hours', a
   );
 });
 
-test('with no signal, a check-in for a night shift at a 07:00 branch shows as on time', async ({ server, open }) => {
+test('with no signal, a check-in for a night shift at a 07:00 branch shows as on time', async ({
+  server,
+  open,
+}) => {
   server.setClock(at('18:00'));
   const { owner, worker } = await staffedSite(server, { branch: { shiftStart: '07:00' } });
   await owner.post('shifts', { memberId: worker.id, start: at('19:00'), end: at('23:00'), published: true });

@@ -122,12 +122,10 @@ export type NewCheckIn = z.output<typeof newCheckIn>;
 /** About three centuries, which is more than any two clocks that give known years can differ. */
 const MAX_SKEW_MS = 1e13;
 
-export const breakPress = punch
-  .pick({ at: true })
-  .extend({
-    action: z.enum(['start', 'end']),
-    earlierSkewMs: z.number().min(-MAX_SKEW_MS).max(MAX_SKEW_MS).optional().describe('As for a punch'),
-  });
+export const breakPress = punch.pick({ at: true }).extend({
+  action: z.enum(['start', 'end']),
+  earlierSkewMs: z.number().min(-MAX_SKEW_MS).max(MAX_SKEW_MS).optional().describe('As for a punch'),
+});
 export type BreakPress = z.output<typeof breakPress>;
 
 export const correctionReason = requiredText(500, attendanceMessages.giveReason);
@@ -212,7 +210,7 @@ export type DayQuery = z.output<typeof dayQuery>;
 
 export const daySummary = z.object({
   attended: z.int().describe('People, each counted once'),
-  open: z.int().describe('Still checked in, from this day or the night before'),
+  open: z.int().describe('Still checked in, for this day, the night before or tonight'),
   late: z.int(),
   flagged: z.int(),
   absentCount: z

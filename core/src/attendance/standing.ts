@@ -53,7 +53,7 @@ export function isVerified({ inDistanceM, voided, flags, warnings }: StoredRecor
   return inDistanceM !== null && !voided && flags.length === 0 && warnings.length === 0;
 }
 
-/** The days on which a record that is open during `day` can have begun. */
-export function openRange(day: Day): DayRange {
-  return { from: plusDays(day, -1), to: day };
+/** The days that a record which is open during `day` can count for. One made tonight may be for tomorrow. */
+export function openRange(day: Day, today: Day): DayRange {
+  return { from: plusDays(day, -1), to: day === today ? plusDays(day, 1) : day };
 }

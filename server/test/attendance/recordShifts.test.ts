@@ -18,10 +18,12 @@ async function site(branch = { shiftStart: '07:00' }, options = {}) {
   const { owner, worker } = firm;
   return {
     ...firm,
-    plan: (times, fields) => owner.post('shifts', { memberId: worker.id, published: true, ...times, ...fields }),
+    plan: (times, fields) =>
+      owner.post('shifts', { memberId: worker.id, published: true, ...times, ...fields }),
     read: ({ id }) => owner.get(`attendance/${id}`),
     states: async () => (await owner.get(`shifts?${WEEK}`)).items.map(({ state }) => state),
-    absent: async (day = MONDAY) => (await owner.get(`attendance/summary?day=${day}`)).absent.map(({ id }) => id),
+    absent: async (day = MONDAY) =>
+      (await owner.get(`attendance/summary?day=${day}`)).absent.map(({ id }) => id),
     figures: async (query = WEEK) => (await owner.get(`reports?${query}`)).attendance,
     log: async (query = '') => (await owner.get(`attendance/log?day=${MONDAY}${query}`)).items,
   };
@@ -42,7 +44,12 @@ for (const [inAt, late] of [
     assert.deepEqual([punched.shiftId, punched.day, isLate(punched)], [shift.id, MONDAY, late]);
 
     await manager.patch(`attendance/${punched.id}`, { voided: true, reason: 'To type it' });
-    const typed = await manager.post('attendance', { memberId: worker.id, branchId: branch.id, inAt, reason: 'Seen' });
+    const typed = await manager.post('attendance', {
+      memberId: worker.id,
+      branchId: branch.id,
+      inAt,
+      reason: 'Seen',
+    });
     assert.deepEqual([typed.shiftId, typed.day, isLate(typed)], [shift.id, MONDAY, late]);
   });
 }
@@ -52,8 +59,16 @@ test('a corrected check-in is set against the shift of its new time', async () =
   const shift = await plan(NIGHT);
   const record = await work(server, worker, at('08:00', TUESDAY));
   assert.deepEqual([record.shiftId, record.unscheduled, record.day, record.flags], [null, true, TUESDAY, []]);
-  const corrected = await manager.patch(`attendance/${record.id}`, { inAt: at('00:30', TUESDAY), reason: 'Log book' });
-  assert.partialDeepStrictEqual(corrected, { shiftId: shift.id, unscheduled: false, day: MONDAY, flags: ['late'] });
+  const corrected = await manager.patch(`attendance/${record.id}`, {
+    inAt: at('00:30', TUESDAY),
+    reason: 'Log book',
+  });
+  assert.partialDeepStrictEqual(corrected, {
+    shiftId: shift.id,
+    unscheduled: false,
+    day: MONDAY,
+    flags: ['late'],
+  });
 });
 
 test('a shift opens 4 hours early, of two the nearer start wins, and a draft counts for nothing', async () => {
@@ -63,19 +78,32 @@ test('a shift opens 4 hours early, of two the nearer start wins, and a draft cou
   await plan({ start: at('07:00', TUESDAY), end: at('15:00', TUESDAY) }, { published: false });
   const shiftAt = async (time, day) => (await work(server, worker, at(time, day), at(time, day))).shiftId;
   assert.deepEqual(
-    [await shiftAt('02:59'), await shiftAt('03:00'), await shiftAt('12:29'), await shiftAt('12:30'), await shiftAt('07:00', TUESDAY)],
+    [
+      await shiftAt('02:59'),
+      await shiftAt('03:00'),
+      await shiftAt('12:29'),
+      await shiftAt('12:30'),
+      await shiftAt('07:00', TUESDAY),
+    ],
     [null, morning.id, morning.id, evening.id, null],
   );
 });
 
 test('a pattern’s shift takes the check-in, and its day off or an empty work week is unscheduled and never late', async () => {
   const { owner, worker, manager } = await site();
-  await owner.post('shift-patterns', { memberId: worker.id, fromDate: MONDAY, cycle: [{ start: '19:00', end: '07:00' }, null] });
+  await owner.post('shift-patterns', {
+    memberId: worker.id,
+    fromDate: MONDAY,
+    cycle: [{ start: '19:00', end: '07:00' }, null],
+  });
   await owner.put('work-weeks', { memberId: manager.id, weekdays: [] });
   const [shift] = (await owner.get(`shifts?${WEEK}`)).items;
   assert.equal((await work(server, worker, at('18:55'), at('07:00', TUESDAY))).shiftId, shift.id);
   for (const person of [worker, manager])
-    assert.partialDeepStrictEqual(await work(server, person, at('10:00', TUESDAY)), { unscheduled: true, shiftId: null });
+    assert.partialDeepStrictEqual(await work(server, person, at('10:00', TUESDAY)), {
+      unscheduled: true,
+      shiftId: null,
+    });
   assert.equal((await owner.get(`attendance/summary?day=${TUESDAY}`)).late, 0);
 });
 
@@ -92,17 +120,33 @@ test('at a 00:00 branch 23:55 counts for the next date, and a stored record keep
   const { owner, worker, manager, branch, read } = await site({ shiftStart: '00:00' });
   const record = await work(server, worker, at('23:55'), at('08:00', TUESDAY));
   assert.deepEqual([record.day, record.flags], [TUESDAY, []]);
-  await server.services.store.write({ orgId: owner.orgId }, ({ db }) => db.updateTable('attendance').set({ day: MONDAY }).where('id', '=', record.id).execute());
+  await server.services.store.write({ orgId: owner.orgId }, ({ db }) =>
+    db.updateTable('attendance').set({ day: MONDAY }).where('id', '=', record.id).execute(),
+  );
   await owner.patch(`branches/${branch.id}`, { shiftStart: '09:00' });
   await owner.post('holidays', { date: TUESDAY, name: 'Fair' });
   await manager.patch(`attendance/${record.id}`, { outAt: at('07:00', TUESDAY), reason: 'Left at seven' });
   assert.equal((await read(record)).day, MONDAY);
 });
 
+test('somebody who is in tonight for tomorrow is in now, and the file gives the date of their check-in', async () => {
+  const { owner, worker, log } = await site({ shiftStart: '00:00' });
+  const { id } = await work(server, worker, at('23:55'));
+  assert.equal((await owner.get(`attendance/summary?day=${MONDAY}`)).open, 1);
+  assert.equal((await log('&only=open'))[0].id, id);
+  assert.ok((await owner.get(`attendance.csv?from=${TUESDAY}&to=${TUESDAY}`)).includes(`,${MONDAY},23:55,`));
+});
+
 test('in a New York firm, 07:55 at a Chicago branch that starts at 08:00 is on time, in Chicago’s zone', async () => {
-  const { owner, worker, log } = await site({ shiftStart: '08:00', timeZone: 'America/Chicago' }, { timeZone: 'America/New_York' });
+  const { owner, worker, log } = await site(
+    { shiftStart: '08:00', timeZone: 'America/Chicago' },
+    { timeZone: 'America/New_York' },
+  );
   const record = await work(server, worker, at('12:55'));
-  assert.deepEqual([record.timeZone, record.flags, (await log())[0].timeZone], ['America/Chicago', [], 'America/Chicago']);
+  assert.deepEqual(
+    [record.timeZone, record.flags, (await log())[0].timeZone],
+    ['America/Chicago', [], 'America/Chicago'],
+  );
   assert.match(await owner.get(`attendance.csv?${WEEK}`), /,07:55,.*America\/Chicago/);
 });
 
@@ -132,7 +176,12 @@ test('a shift is missing after the grace and a no-show once it has ended, until 
   const stateAt = async (instant) => {
     server.setClock(instant);
     const report = await figures();
-    return [(await states()).find((state) => state !== 'open'), await absent(), report.expected, report.noShows];
+    return [
+      (await states()).find((state) => state !== 'open'),
+      await absent(),
+      report.expected,
+      report.noShows,
+    ];
   };
   assert.deepEqual(await stateAt(at('19:10')), ['upcoming', [], 0, 0]);
   assert.deepEqual(await stateAt(at('19:11')), ['missing', [worker.id], 1, 0]);
@@ -184,7 +233,10 @@ test('a rota that is filled in afterwards judges the records as if it had been t
   const cycle = [{ start: '19:00', end: '07:00' }];
   await owner.post('shift-patterns', { memberId: worker.id, fromDate: MONDAY, toDate: TUESDAY, cycle });
   const [first, second] = [await read(punctual), await read(tardy)];
-  assert.deepEqual([isLate(first), isLate(second), second.day, second.inAt], [false, true, TUESDAY, tardy.inAt]);
+  assert.deepEqual(
+    [isLate(first), isLate(second), second.day, second.inAt],
+    [false, true, TUESDAY, tardy.inAt],
+  );
   assert.deepEqual(daysOf(await figures(`from=${MONDAY}&to=${TUESDAY}`)), [2, 2]);
 });
 
@@ -193,7 +245,12 @@ test('a long history is placed again in parts, to its last record', async () => 
   server.setClock(at('12:00', '2026-07-01'));
   for (let date = 1; date <= 30; date += 1) {
     const day = `2026-06-${String(date).padStart(2, '0')}`;
-    await manager.post('attendance', { memberId: worker.id, inAt: at('15:30', day), outAt: at('20:00', day), reason: 'Paper' });
+    await manager.post('attendance', {
+      memberId: worker.id,
+      inAt: at('15:30', day),
+      outAt: at('20:00', day),
+      reason: 'Paper',
+    });
   }
   const cycle = [{ start: '15:00', end: '20:00' }];
   await owner.post('shift-patterns', { memberId: worker.id, fromDate: '2026-06-01', cycle });
@@ -227,12 +284,18 @@ test('one record works two shifts back to back, across midnight too, and is not 
   await plan({ start: at('00:00', TUESDAY), end: at('07:00', TUESDAY) });
   const record = await work(server, worker, at('16:55'));
   server.setClock(at('03:00', TUESDAY));
-  assert.deepEqual([await states(), await absent(TUESDAY), daysOf(await figures())], [['on_site', 'on_site'], [], [2, 2]]);
+  assert.deepEqual(
+    [await states(), await absent(TUESDAY), daysOf(await figures())],
+    [['on_site', 'on_site'], [], [2, 2]],
+  );
   server.setClock(at('07:00', TUESDAY));
   assert.deepEqual((await checkOut(server, worker, record)).warnings, []);
   server.setClock(at('12:00', '2026-06-20'));
   const report = await figures();
-  assert.deepEqual([await states(), daysOf(report), report.noShows, report.leftEarly], [['worked', 'worked'], [2, 2], 0, 0]);
+  assert.deepEqual(
+    [await states(), daysOf(report), report.noShows, report.leftEarly],
+    [['worked', 'worked'], [2, 2], 0, 0],
+  );
   assert.partialDeepStrictEqual(report.byBranch, [{ plannedMinutes: 840, workedMinutes: 845 }]);
 });
 
@@ -256,7 +319,10 @@ test('one shift under two records is late once at most, and left early only by i
     leftEarly: 1,
     byBranch: [{ name: 'Dockside', plannedMinutes: 420, workedMinutes: 340, leftEarly: 1 }],
   });
-  assert.deepEqual((await log()).map(({ shifts }) => shifts[0].leftEarly), [false, true]);
+  assert.deepEqual(
+    (await log()).map(({ shifts }) => shifts[0].leftEarly),
+    [false, true],
+  );
 });
 
 test('a check-in at another branch works the shift, and counts where it was made', async () => {
@@ -266,25 +332,45 @@ test('a check-in at another branch works the shift, and counts where it was made
   const shift = await plan(OFFICE, { memberId: visitor.id, branchId: branch.id });
   await grantLeave(worker, owner, MONDAY);
   server.setClock(at('09:30'));
-  assert.partialDeepStrictEqual(await manager.get(`attendance/summary?day=${MONDAY}`), { absent: [{ id: visitor.id }] });
+  assert.partialDeepStrictEqual(await manager.get(`attendance/summary?day=${MONDAY}`), {
+    absent: [{ id: visitor.id }],
+  });
   const record = await work(server, visitor, at('09:30'), at('17:00'), north(5000));
   assert.deepEqual([record.shiftId, record.branchId, isLate(record)], [shift.id, yard.id, true]);
   assert.deepEqual(
     (await log()).map(({ branchName, record, shifts }) => [branchName, !!record, shifts[0].elsewhere]),
-    [['Dockside', false, true], ['Yard', true, true]],
+    [
+      ['Dockside', false, true],
+      ['Yard', true, true],
+    ],
   );
-  const [atDock, atYard] = [await figures(`${WEEK}&branchId=${branch.id}`), await figures(`${WEEK}&branchId=${yard.id}`)];
-  assert.deepEqual([daysOf(atDock), daysOf(atYard)], [[0, 0], [1, 1]]);
+  const [atDock, atYard] = [
+    await figures(`${WEEK}&branchId=${branch.id}`),
+    await figures(`${WEEK}&branchId=${yard.id}`),
+  ];
+  assert.deepEqual(
+    [daysOf(atDock), daysOf(atYard)],
+    [
+      [0, 0],
+      [1, 1],
+    ],
+  );
   assert.deepEqual([atDock.byBranch[0].plannedMinutes, atYard.byBranch[0].workedMinutes], [480, 450]);
   assert.deepEqual(daysOf((await manager.get(`reports?${WEEK}`)).attendance), [0, 0]);
-  assert.deepEqual((await manager.get(`attendance/log?day=${MONDAY}`)).items.map(({ record }) => record), [null]);
+  assert.deepEqual(
+    (await manager.get(`attendance/log?day=${MONDAY}`)).items.map(({ record }) => record),
+    [null],
+  );
 });
 
 test('just outside the fence of their shift’s branch, a visitor is booked there and not at home', async () => {
   const { worker, addBranch, plan } = await site();
   const yard = await addBranch({ name: 'Yard', ...north(5000) });
   await plan(OFFICE, { branchId: yard.id });
-  assert.partialDeepStrictEqual(await work(server, worker, at('09:00'), null, north(5400)), { branchId: yard.id, flags: ['outside'] });
+  assert.partialDeepStrictEqual(await work(server, worker, at('09:00'), null, north(5400)), {
+    branchId: yard.id,
+    flags: ['outside'],
+  });
 });
 
 test('in at 17:00 and out at 08:00 is a long shift to review, until a shift or a correction explains it', async () => {
@@ -296,7 +382,10 @@ test('in at 17:00 and out at 08:00 is a long shift to review, until a shift or a
   assert.deepEqual(marks(await read(record)), [[], false]);
   await owner.patch(`shifts/${shift.id}`, { end: at('06:00', TUESDAY) });
   assert.deepEqual(marks(await read(record)), [['long_shift'], true]);
-  const corrected = await manager.patch(`attendance/${record.id}`, { outAt: at('06:00', TUESDAY), reason: 'Forgot' });
+  const corrected = await manager.patch(`attendance/${record.id}`, {
+    outAt: at('06:00', TUESDAY),
+    reason: 'Forgot',
+  });
   assert.deepEqual(marks(corrected), [[], false]);
 });
 
@@ -307,7 +396,10 @@ test('the log goes branch by branch, shifts first, a page at a time', async () =
   await plan(OFFICE, { memberId: owner.id, branchId: annex.id });
   await work(server, manager, at('08:00'));
   const lines = await log();
-  assert.deepEqual(lines.map(({ memberId }) => memberId), [owner.id, worker.id, manager.id]);
+  assert.deepEqual(
+    lines.map(({ memberId }) => memberId),
+    [owner.id, worker.id, manager.id],
+  );
   const { nextCursor } = await owner.get(`attendance/log?day=${MONDAY}&limit=2`);
   assert.deepEqual(await log(`&cursor=${nextCursor}`), lines.slice(2));
   assert.deepEqual(await log('&only=open'), lines.slice(2));

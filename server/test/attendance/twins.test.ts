@@ -26,7 +26,7 @@ import {
 
 const server = await serverForFile();
 const TODAY = dayIn(NOW, ZONE);
-const RANGE = openRange(TODAY);
+const RANGE = openRange(TODAY, TODAY);
 
 const few = (names) => fc.oneof(fc.constant([]), fc.subarray([...names], { maxLength: 2 }));
 const plans = upTo(

@@ -21,7 +21,12 @@ test('a security firm’s month of days and nights, 4 on and 4 off, gives true f
   await owner.patch(`members/${firm.worker.id}`, { status: 'deactivated' });
   await owner.post('holidays', { date: march(4), name: 'Harbour Day' });
   const guards = {};
-  for (const [name, times, first] of [['Ada', DAYS, 1], ['Ben', DAYS, 5], ['Cy', NIGHTS, 1], ['Di', NIGHTS, 5]]) {
+  for (const [name, times, first] of [
+    ['Ada', DAYS, 1],
+    ['Ben', DAYS, 5],
+    ['Cy', NIGHTS, 1],
+    ['Di', NIGHTS, 5],
+  ]) {
     const person = await hire('worker', { branch, name });
     const cycle = [...Array(4).fill(times), ...Array(4).fill(null)];
     await owner.post('shift-patterns', { memberId: person.id, fromDate: plusDays(march(first), -8), cycle });
@@ -44,7 +49,14 @@ test('a security firm’s month of days and nights, 4 on and 4 off, gives true f
 
   const { attendance, leave } = await owner.get(`reports?${MARCH}`);
   assert.deepEqual(
-    attendance.byMember.map((row) => [row.displayName, row.attended, row.expected, row.lateArrivals, row.noShows, row.leftEarly]),
+    attendance.byMember.map((row) => [
+      row.displayName,
+      row.attended,
+      row.expected,
+      row.lateArrivals,
+      row.noShows,
+      row.leftEarly,
+    ]),
     [
       ['Ada', 15, 16, 0, 1, 0],
       ['Ben', 15, 15, 0, 0, 1],
@@ -54,16 +66,26 @@ test('a security firm’s month of days and nights, 4 on and 4 off, gives true f
   );
   assert.deepEqual([attendance.attendanceRate, leave.totalDays], [57 / 58, 4]);
   const hours = { plannedMinutes: 58 * 720, workedMinutes: 57 * 720 - 120 - 10 - 240 };
-  assert.deepEqual(attendance.byBranch, [{ branchId: branch.id, name: 'Quay', ...hours, noShows: 1, leftEarly: 1 }]);
+  assert.deepEqual(attendance.byBranch, [
+    { branchId: branch.id, name: 'Quay', ...hours, noShows: 1, leftEarly: 1 },
+  ]);
   const csv = await owner.get(`reports.csv?${MARCH}`);
-  for (const row of ['Total,No-shows,1', 'Total,Left early,1', 'Quay,Planned hours,696.00', 'Quay,Worked hours,677.83'])
+  for (const row of [
+    'Total,No-shows,1',
+    'Total,Left early,1',
+    'Quay,Planned hours,696.00',
+    'Quay,Worked hours,677.83',
+  ])
     assert.ok(csv.includes(`${row}\r\n`), row);
 
   const absentOn = async (date) =>
     (await owner.get(`attendance/summary?day=${march(date)}`)).absent.map(({ displayName }) => displayName);
   assert.deepEqual([await absentOn(18), await absentOn(3), await absentOn(7)], [['Ada'], [], []]);
   const flagged = (await owner.get(`attendance?${MARCH}&only=flagged`)).items;
-  assert.deepEqual(flagged.map(({ displayName, day, flags }) => [displayName, day, flags]), [['Di', march(13), ['late']]]);
+  assert.deepEqual(
+    flagged.map(({ displayName, day, flags }) => [displayName, day, flags]),
+    [['Di', march(13), ['late']]],
+  );
 });
 
 test('with no schedule, the report’s file has no figure of shifts', async () => {
@@ -80,9 +102,15 @@ test('9 days at one branch and 13 at another are 9 and 13, on screen and in the 
   const weekdays = eachDay('2026-06-01', '2026-06-30').filter((_, index) => index % 7 < 5);
   for (const [index, day] of weekdays.entries())
     await work(server, worker, at('09:00', day), at('17:00', day), north(index < 9 ? 0 : 5000));
-  for (const [{ id }, days] of [[branch, 9], [yard, 13]]) {
+  for (const [{ id }, days] of [
+    [branch, 9],
+    [yard, 13],
+  ]) {
     const query = `from=2026-06-01&to=2026-06-30&branchId=${id}`;
-    assert.partialDeepStrictEqual((await owner.get(`reports?${query}`)).attendance, { attended: days, expected: days });
+    assert.partialDeepStrictEqual((await owner.get(`reports?${query}`)).attendance, {
+      attended: days,
+      expected: days,
+    });
     assert.match(await owner.get(`reports.csv?${query}`), new RegExp(`Total,Days attended,${days}\r`));
     assert.equal((await owner.get(`attendance.csv?${query}`)).trim().split('\n').length, 1 + days);
   }

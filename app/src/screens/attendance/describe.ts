@@ -3,7 +3,7 @@ import type { AttendanceRecord, RecordTimes } from '@gig/core/attendance/schemas
 import { isVerified } from '@gig/core/attendance/standing';
 import { wholeMinute } from '@gig/core/time/spans';
 import { dayIn, msBetween, timeIn } from '@gig/core/zone';
-import { formatElapsed, joinFacts } from '../../locales/format';
+import { formatDay, formatElapsed, joinFacts } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { now } from '../../services/clock';
 import type { Tone } from '../../theme/palette';
@@ -33,8 +33,12 @@ export function formatLength({ inAt, outAt }: RecordTimes): string | null {
 
 export function formatTimes(record: AttendanceRecord): string {
   const { inAt, status, timeZone } = record;
-  if (status === 'open') return t('attendance.times.open', { from: timeIn(inAt, timeZone) });
-  return joinFacts(formatSpan(record, timeZone), formatLength(record));
+  // Screens give the day that a record counts for, which may not be the date of its check-in.
+  const date = dayIn(inAt, timeZone);
+  const otherDate = date !== record.day && t('attendance.times.inOn', { day: formatDay(date) });
+  if (status === 'open')
+    return joinFacts(t('attendance.times.open', { from: timeIn(inAt, timeZone) }), otherDate);
+  return joinFacts(formatSpan(record, timeZone), formatLength(record), otherDate);
 }
 
 export interface Mark {

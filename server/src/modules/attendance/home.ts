@@ -38,10 +38,12 @@ async function readOwn(reading: Reading): Promise<AttendanceRecord[]> {
 
 async function countDaysThisWeek({ db, caller, now }: Reading): Promise<number> {
   const { timeZone } = caller.organisation;
+  const first = weekStartOf(caller.organisation, dayIn(now, timeZone));
   const days = await recordsOf(db, caller.member.id)
     .select('day')
     .distinct()
-    .where('inAt', '>=', startOfDay(weekStartOf(caller.organisation, dayIn(now, timeZone)), timeZone))
+    .where('inAt', '>=', startOfDay(plusDays(first, -1), timeZone))
+    .where('day', '>=', first)
     .where('voided', '=', 0)
     .execute();
   return days.length;

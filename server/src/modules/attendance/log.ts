@@ -4,7 +4,7 @@ import { invalidField } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
 import { compareText, inNameOrder, orderOfName } from '@gig/core/names';
 import { commonServerMessages } from '@gig/core/serverMessages';
-import type { Instant } from '@gig/core/zone';
+import { dayIn, type Instant } from '@gig/core/zone';
 import type { Reading } from '../../platform/http/context.ts';
 import { readAudience } from './audience.ts';
 import { ofKind, visibleRecords, withNames } from './queries.ts';
@@ -17,8 +17,9 @@ interface Outline extends Omit<LogLine, 'record' | 'branchName'> {
 }
 
 async function outlineLog(reading: Reading, { day, branchId, only }: LogQuery): Promise<Outline[]> {
-  const { modules } = reading.caller.organisation;
-  const { from, to } = only === 'open' ? openRange(day) : { from: day, to: day };
+  const { modules, timeZone } = reading.caller.organisation;
+  const { from, to } =
+    only === 'open' ? openRange(day, dayIn(reading.now, timeZone)) : { from: day, to: day };
   let chosen = visibleRecords(reading, branchId).where('day', '>=', from).where('day', '<=', to);
   if (only) chosen = chosen.where(ofKind(reading, only));
   const records = await chosen.select(['id', 'memberId', 'branchId', 'timeZone', 'inAt']).execute();
@@ -32,7 +33,7 @@ async function outlineLog(reading: Reading, { day, branchId, only }: LogQuery): 
     lines.set(record.id, { ...record, branchId: placeOf(record.branchId), displayName, shifts: [] });
   }
   for (const shift of shifts) {
-    const { shiftId: id, memberId, timeZone, start, end, state } = shift;
+    const { shiftId: id, memberId, start, end, state } = shift;
     if (!id || !start || !end || !maySee(memberId, shift.branchId)) continue;
     const place = placeOf(shift.branchId);
     const isHere = shift.records.some((record) => !place || record.branchId === place);
@@ -51,7 +52,15 @@ async function outlineLog(reading: Reading, { day, branchId, only }: LogQuery): 
     const hasLine = worked.some((line) => !place || line.branchId === place);
     if (only || hasLine || (branchId && shift.branchId !== branchId)) continue;
     const displayName = nameOf(memberId);
-    lines.set(id, { id, memberId, displayName, branchId: place, timeZone, inAt: null, shifts: [shown] });
+    lines.set(id, {
+      id,
+      memberId,
+      displayName,
+      branchId: place,
+      timeZone: shift.timeZone,
+      inAt: null,
+      shifts: [shown],
+    });
   }
   return [...lines.values()];
 }

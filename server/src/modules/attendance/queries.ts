@@ -1,5 +1,6 @@
 import type { AttendanceRecord, RecordKind, RecordQuery, StoredRecord } from '@gig/core/attendance/schemas';
 import { staleBefore } from '@gig/core/attendance/standing';
+import { plusDays } from '@gig/core/days';
 import { notFound } from '@gig/core/errors';
 import type { DayRange, Page } from '@gig/core/fields';
 import { hasRole } from '@gig/core/permissions';
@@ -80,7 +81,9 @@ export async function listRecords(reading: Reading, query: RecordQuery): Promise
   let records = visibleRecords(reading, query.branchId)
     .where('day', '>=', query.from)
     .where('day', '<=', query.to);
-  if (memberId) records = records.where('memberId', '=', memberId).where(aroundDays('inAt', query));
+  // A record of a long shift may begin on the date after its day.
+  const dates = { from: query.from, to: plusDays(query.to, 1) };
+  if (memberId) records = records.where('memberId', '=', memberId).where(aroundDays('inAt', dates));
   if (!query.voided) records = records.where('voided', '=', 0);
   if (query.only) records = records.where(ofKind(reading, query.only));
   const by = memberId ? ['inAt', 'id'] : ['day', 'inAt', 'id'];

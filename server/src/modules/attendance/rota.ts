@@ -56,9 +56,16 @@ const selectFacts = prepared((db, values: DayRange & { orgId: string; memberId: 
 });
 
 /** A crew checks in on the same few cycles, and laying one out costs more than the query does. */
-const laidOut = new LRUCache<string, PlannedShift[]>({ maxSize: 5000, sizeCalculation: ({ length }) => length + 1 });
+const laidOut = new LRUCache<string, PlannedShift[]>({
+  maxSize: 5000,
+  sizeCalculation: ({ length }) => length + 1,
+});
 
-function shiftsOfPattern(pattern: ShiftPattern & { cycleText: string }, gaps: readonly PatternGap[], range: DayRange): Rota['shifts'] {
+function shiftsOfPattern(
+  pattern: ShiftPattern & { cycleText: string },
+  gaps: readonly PatternGap[],
+  range: DayRange,
+): Rota['shifts'] {
   const { id: patternId, branchId, cycleText, fromDate, toDate, timeZone } = pattern;
   const key = `${range.from}${range.to}${fromDate}${toDate}${timeZone}${cycleText}`;
   const known = laidOut.get(key);
@@ -107,7 +114,7 @@ async function readCalendar(
         fromDate,
         toDate,
         cycleText: detail,
-cycle: JSON.parse(detail) as ShiftPattern['cycle'],
+        cycle: JSON.parse(detail) as ShiftPattern['cycle'],
       };
     },
   );

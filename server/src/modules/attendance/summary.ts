@@ -7,6 +7,7 @@ import {
 import { isAbsent } from '@gig/core/attendance/shiftStates';
 import { openRange } from '@gig/core/attendance/standing';
 import { compareText, inNameOrder } from '@gig/core/names';
+import { dayIn } from '@gig/core/zone';
 import { sql, type RawBuilder } from 'kysely';
 import { countOf } from '../../platform/db/counting.ts';
 import type { Reading } from '../../platform/http/context.ts';
@@ -30,6 +31,7 @@ async function listAbsent(reading: Reading, { day, branchId }: DayQuery): Promis
 
 export async function summariseDay(reading: Reading, query: DayQuery): Promise<DaySummary> {
   const records = visibleRecords(reading, query.branchId).where('voided', '=', 0);
+  const today = dayIn(reading.now, reading.caller.organisation.timeZone);
   const countKind = (kind: RecordKind): RawBuilder<number> =>
     sql`count(*) filter (where ${ofKind(reading, kind)})`;
   const [counts, open, absent] = await Promise.all([
@@ -41,7 +43,7 @@ export async function summariseDay(reading: Reading, query: DayQuery): Promise<D
       ])
       .where('day', '=', query.day)
       .executeTakeFirstOrThrow(),
-    countOf(records.where(openOnDays(reading.now, openRange(query.day)))),
+    countOf(records.where(openOnDays(reading.now, openRange(query.day, today)))),
     listAbsent(reading, query),
   ]);
   return { ...counts, open, absentCount: absent.length, absent: absent.slice(0, MAX_ABSENT_NAMED) };

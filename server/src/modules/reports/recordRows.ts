@@ -117,7 +117,8 @@ async function readAttendanceRows(scope: RecordsScope): Promise<Cell[][]> {
     return [
       record.memberId,
       record.displayName,
-      record.day,
+      // Not the day that it counts for, or a check-in after midnight would read a day early.
+      dayIn(record.inAt, timeZone),
       timeIn(record.inAt, timeZone),
       outAt && dayIn(outAt, timeZone),
       outAt && timeIn(outAt, timeZone),

@@ -90,6 +90,7 @@ export const attendance = {
   unscheduled: 'Unscheduled',
   times: {
     open: 'In since {{from}}',
+    inOn: 'checked in on {{day}}',
     unfinished: 'In at {{from}}',
     sameDay: '{{from}} – {{to}}',
     nextDay: '{{from}} – {{to}} next day',

@@ -11,6 +11,7 @@ import { guardPress, useTapGuard } from '../../../components/tapGuard';
 import { Text } from '../../../components/Text';
 import { formatDay, joinFacts } from '../../../locales/format';
 import { t } from '../../../locales/i18n';
+import { nameOtherZone } from '../../../locales/zones';
 import { go } from '../../../navigation/go';
 import { radius, space } from '../../../theme/tokens';
 import { useLayout } from '../../../theme/useLayout';
@@ -24,7 +25,7 @@ const toneOfState = {
   open: 'neutral',
   missing: 'danger',
   no_show: 'danger',
-  on_leave: 'info',
+  on_leave: 'success',
   on_site: 'success',
   worked: 'success',
 } as const;
@@ -68,7 +69,11 @@ export function LogRow({ line, day, axis, now, onAdd }: Props): ReactElement {
   const [shift] = shifts;
   const plan = formatPlan(line);
   const worked = record
-    ? joinFacts(formatTimes(record), record.day !== day && formatDay(record.day))
+    ? joinFacts(
+        formatTimes(record),
+        record.day !== day && formatDay(record.day),
+        nameOtherZone(record.timeZone, axis.timeZone),
+      )
     : shift && explainNoRecord(shift);
   const extra = chipsOfShifts(line);
   const marks = [...(record ? chipsOf(record) : []), ...extra].map(({ label }) => label);
@@ -147,10 +152,10 @@ export function LogRow({ line, day, axis, now, onAdd }: Props): ReactElement {
 
 /** Shared with a branch's heading, whose hours stand over the bars. */
 export const columns = StyleSheet.create({
-  name: { flex: 3, minWidth: 0 },
+  name: { flex: 4, minWidth: 0 },
   worked: { flex: 4, minWidth: 0 },
   bar: { flex: 5 },
-  chips: { flex: 3, minWidth: 0 },
+  chips: { flex: 4, minWidth: 0 },
 });
 
 const styles = StyleSheet.create({

@@ -9,6 +9,7 @@ const SHORTEST_MS = 8 * HOUR_MS;
 export interface Axis {
   from: Instant;
   to: Instant;
+  timeZone: string;
   /** The line that the branch's heading stands over. */
   firstId: string;
 }
@@ -29,7 +30,7 @@ function axisOf(lines: readonly LogLine[], { id, timeZone }: LogLine, now: Insta
   const from = first - ((first + offsetMs(first, timeZone)) % HOUR_MS);
   // An even number of hours, so that the middle is a whole one too.
   const lengthMs = Math.max(SHORTEST_MS, Math.ceil((last - from) / (2 * HOUR_MS)) * 2 * HOUR_MS);
-  return { from: toInstant(from), to: toInstant(from + lengthMs), firstId: id };
+  return { from: toInstant(from), to: toInstant(from + lengthMs), timeZone, firstId: id };
 }
 
 /** By branch id. */

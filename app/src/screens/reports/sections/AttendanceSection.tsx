@@ -11,6 +11,7 @@ export function AttendanceSection({ attendance }: { attendance: AttendanceReport
   const { t } = useTranslation();
   const { attended, expected, byBranch } = attendance;
   const hasSchedule = byBranch.length > 0;
+  const across = hasSchedule ? undefined : 2;
   const table = {
     headers: [
       t('reports.person'),
@@ -35,7 +36,7 @@ export function AttendanceSection({ attendance }: { attendance: AttendanceReport
       below={hasSchedule && <PlannedAndWorked branches={byBranch} />}
     >
       <KeyFigure
-        across={2}
+        across={across}
         icon="location-outline"
         tone="violet"
         name={t('reports.attendance.rate')}
@@ -43,7 +44,7 @@ export function AttendanceSection({ attendance }: { attendance: AttendanceReport
         period={t('reports.attendance.rateParts', { attended, expected })}
       />
       <KeyFigure
-        across={2}
+        across={across}
         icon="alarm-outline"
         tone="orange"
         name={t('reports.attendance.late')}
@@ -52,7 +53,6 @@ export function AttendanceSection({ attendance }: { attendance: AttendanceReport
       {hasSchedule && (
         <>
           <KeyFigure
-            across={2}
             icon="person-remove-outline"
             tone="danger"
             name={t('reports.attendance.noShows')}
@@ -60,7 +60,6 @@ export function AttendanceSection({ attendance }: { attendance: AttendanceReport
             period={t('reports.attendance.noShowsHelp')}
           />
           <KeyFigure
-            across={2}
             icon="log-out-outline"
             tone="orange"
             name={t('reports.attendance.leftEarly')}

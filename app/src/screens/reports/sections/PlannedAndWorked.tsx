@@ -5,6 +5,7 @@ import { Heading, Text } from '../../../components/Text';
 import { formatElapsed, joinFacts } from '../../../locales/format';
 import { t } from '../../../locales/i18n';
 import { useMembership } from '../../../stores/session';
+import { useLayout } from '../../../theme/useLayout';
 import { Table } from '../Table';
 
 export function describeShifts({
@@ -26,6 +27,8 @@ function formatDifference(minutes: number): string {
 
 export function PlannedAndWorked({ branches }: { branches: AttendanceReport['byBranch'] }): ReactElement {
   const { modules } = useMembership().organisation;
+  // A phone has no room for the difference.
+  const shown = useLayout().isPhone ? 2 : 3;
   const title = t('reports.attendance.plannedTitle');
   const columns = ['branch', 'plannedColumn', 'workedColumn', 'differenceColumn'] as const;
   const rows = branches.map(({ plannedMinutes, workedMinutes, ...row }) => () => ({
@@ -36,7 +39,7 @@ export function PlannedAndWorked({ branches }: { branches: AttendanceReport['byB
       lengthOf(plannedMinutes),
       lengthOf(workedMinutes),
       formatDifference(workedMinutes - plannedMinutes),
-    ],
+    ].slice(0, shown),
   }));
   return (
     <>
@@ -44,7 +47,11 @@ export function PlannedAndWorked({ branches }: { branches: AttendanceReport['byB
         {title}
       </Heading>
       <Text variant="secondary">{t('reports.attendance.plannedMethod')}</Text>
-      <Table label={title} headers={columns.map((column) => t(`reports.attendance.${column}`))} rows={rows} />
+      <Table
+        label={title}
+        headers={columns.slice(0, 1 + shown).map((column) => t(`reports.attendance.${column}`))}
+        rows={rows}
+      />
     </>
   );
 }
