@@ -15,6 +15,7 @@ import {
   rowOf,
   work,
 } from '../support/pay.ts';
+import { plan } from '../support/schedule.ts';
 import { serverForFile } from '../support/suite.ts';
 import { log } from '../support/time.ts';
 
@@ -187,6 +188,20 @@ test('a manager is warned of who is about to cross into overtime, counting the t
   assert.deepEqual((await manager.get('home')).pay, { nearOvertimeCount: 1, nearOvertime: [warning] });
   assert.deepEqual((await manager.get('payroll/near-overtime')).items, [warning]);
   assert.equal((await worker.get('home')).pay, undefined);
+});
+
+test('the warning comes early when the shifts still to come will pass the threshold', async () => {
+  const { manager, worker } = await siteWith({ overtime: { weeklyMin: 2400 } });
+  for (const day of ['2026-12-07', '2026-12-08']) await log(worker, '07:00', '19:00', { day });
+  const near = async () =>
+    (await manager.get('payroll/near-overtime')).items.map(({ workedMinutes, plannedMinutes }) => [
+      workedMinutes / 60,
+      plannedMinutes / 60,
+    ]);
+  await plan(manager, worker, '2026-12-11');
+  assert.deepEqual(await near(), []);
+  await plan(manager, worker, '2026-12-12');
+  assert.deepEqual(await near(), [[24, 24]]);
 });
 
 test('pay works with every other module off', async () => {

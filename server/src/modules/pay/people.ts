@@ -26,7 +26,7 @@ export interface Payee extends Pick<
 }
 
 /** In days of one person. A write stays short enough for a punch to wait for, and a read's memory bounded. */
-export const DAYS_PER_BATCH = { write: 300, read: 40_000 };
+export const DAYS_PER_BATCH = { write: 160, read: 40_000 };
 /** For work that covers at most a month of each person. */
 export const MONTHS_PER_WRITE = 10;
 const MAX_PEOPLE_PER_BATCH = 1_500;

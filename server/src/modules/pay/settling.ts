@@ -25,7 +25,7 @@ import { statusOfKind } from './weekExceptions.ts';
 // Each of these finds the exceptions afresh, a few people at a time, and acts on those that were named and still stand.
 
 const RECORDS_PER_WRITE = 10;
-const PIECES_PER_WRITE = 300;
+const PIECES_PER_WRITE = 160;
 const WAIVABLE: readonly ExceptionKind[] = ['no_hours', 'no_checkout', 'differs'];
 
 interface Search extends Selection {
