@@ -183,6 +183,7 @@ test('a security firm lives a week of night shifts, from an empty server to payr
   await test.step('The Monday after: the weeks are submitted and approved', async () => {
     await week.turnTo('nextMon 09:00');
     await expect(visible(tomas, 'figure:Days attended')).toContainText('0');
+    await tomas.reload();
     await button(tomas, 'Past weeks to submit, 1').click();
     await addBreak(tomas, 'Tue 9 Jun', '45');
     await submitWeek(tomas, asLength(HOURS[TOMAS]));
