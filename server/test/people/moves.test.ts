@@ -23,7 +23,7 @@ async function leaveDays(viewer, branch) {
   return (await viewer.get(`reports?${WEEK}${branch ? `&branchId=${branch.id}` : ''}`)).leave.totalDays;
 }
 
-test('after a move in July, the old branch keeps June’s leave and hours, and the new one has nothing', async () => {
+test('after a move in July, the old branch keeps 1 of 3, 2 days of leave and the hours, and the new one has nothing', async () => {
   const { owner, manager, worker, branch, yard, yardManager } = await twoSites();
   await owner.patch('', { pay: { draftFromPunches: false } });
   server.setClock('2026-06-01T09:00:00Z');
@@ -40,13 +40,19 @@ test('after a move in July, the old branch keeps June’s leave and hours, and t
   await move(owner, worker, yard);
 
   const figuresOf = async (viewer, filter = '') => {
-    const { time, leave } = await viewer.get(`reports?${WEEK}${filter}`);
+    const { attendance, time, leave } = await viewer.get(`reports?${WEEK}${filter}`);
     const file = await viewer.get(`time-entries.csv?${WEEK}${filter}`);
-    return [leave.totalDays, time.totalMinutes, /Dockside/.test(file), /Yard/.test(file)];
+    return [
+      `${attendance.attended} of ${attendance.expected}`,
+      leave.totalDays,
+      time.totalMinutes,
+      /Dockside/.test(file),
+      /Yard/.test(file),
+    ];
   };
   const [kept, nothing] = [
-    [2, 480, true, false],
-    [0, 0, false, false],
+    ['1 of 3', 2, 480, true, false],
+    ['0 of 0', 0, 0, false, false],
   ];
   assert.deepEqual(await figuresOf(owner), kept);
   assert.deepEqual(await figuresOf(owner, `&branchId=${branch.id}`), kept);
@@ -110,4 +116,22 @@ test('a deleted branch keeps the figures of its time, also of somebody who left 
   for (const { id } of [worker, manager]) await owner.patch(`members/${id}`, { status: 'deactivated' });
   assert.equal((await owner.delete(`branches/${branch.id}`)).deletedOn, '2026-06-20');
   assert.deepEqual([await leaveDays(owner, branch), await leaveDays(owner, { id: 'none' })], [2, 0]);
+});
+
+test('somebody’s last day is expected neither in Reports nor in the day’s summary', async () => {
+  const { owner, worker } = await staffedSite(server);
+  server.setClock('2026-06-02T10:00:00Z');
+  await owner.patch(`members/${worker.id}`, { status: 'deactivated' });
+  server.setClock('2026-06-04T10:00:00Z');
+  const { byPeriod } = (await owner.get(`reports?${WEEK}`)).attendance;
+  const absent = [];
+  for (const { from } of byPeriod)
+    absent.push((await owner.get(`attendance/summary?day=${from}`)).absentCount);
+  assert.deepEqual(
+    [byPeriod.map(({ expected }) => expected), absent],
+    [
+      [1, 0, 0, 0, 0],
+      [1, 0, 0, 0, 0],
+    ],
+  );
 });

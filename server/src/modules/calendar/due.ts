@@ -109,6 +109,26 @@ export async function listWorkingDays(
   };
 }
 
+/** Whoever may have a shift at a branch in a range, by a pattern or otherwise. */
+export async function listScheduledAt(
+  db: Db,
+  orgId: string,
+  branchId: string,
+  range: DayRange,
+): Promise<string[]> {
+  const { patterns } = await listPatterns(db, orgId, { ...range, branchId });
+  const stored = await db
+    .selectFrom('shifts')
+    .select('memberId')
+    .distinct()
+    .where('orgId', '=', orgId)
+    .where('day', '>=', range.from)
+    .where('day', '<=', range.to)
+    .where('branchId', '=', branchId)
+    .execute();
+  return [...patterns, ...stored].flatMap(({ memberId }) => memberId ?? []);
+}
+
 /** The date stays one that costs them leave, and its week stays one in which only their shifts are expected. */
 export async function noteReplacedShift(db: Db, orgId: string, memberId: string, day: Day): Promise<void> {
   await db

@@ -10,7 +10,7 @@ export const calendarModule: Module = {
   personalData: calendarPersonalData,
 };
 
-export { noteReplacedShift, readDue, readDueDays } from './due.ts';
+export { listScheduledAt, noteReplacedShift, readDue, readDueDays } from './due.ts';
 export { dueChangeInParts, followDueChange, withDueChange, type Changed } from '../../platform/dueChanges.ts';
 export { findShift, listPatterns, listShifts, listStoredShifts, toPattern, toShift } from './shifts.ts';
 export { listHolidays, listWeeks } from './workCalendar.ts';

@@ -5,7 +5,7 @@ import { weighCover, type Crew } from '@gig/core/leave/cover';
 import type { Cover } from '@gig/core/leave/schemas';
 import { asColleague, oversees } from '@gig/core/permissions';
 import type { Reading } from '../../platform/http/context.ts';
-import { readDue } from '../calendar/index.ts';
+import { listScheduledAt, readDue } from '../calendar/index.ts';
 import {
   byMemberId,
   listOpenBranchRows,
@@ -19,7 +19,7 @@ import { readTimeOff } from './timeOff.ts';
 
 const MAX_NAMED = 20;
 /** A shift is weighed against all others of its date, so very long leave is weighed by its first ones. */
-const MAX_SHIFTS_WEIGHED = 60;
+const MAX_SHIFTS_WEIGHED = 31;
 
 async function listColleagueIds(
   { db, caller }: Reading,
@@ -42,12 +42,15 @@ export async function readCover(reading: Reading, requestId: string): Promise<Co
   const { orgId, memberId, startDate, endDate } = await readRequest(reading, requestId);
   const person = await readVisibleMember(reading, memberId);
   const dates = listCountedDates(await readCountedLeave(reading, requestId));
-  const around = { from: plusDays(startDate, -1), to: plusDays(endDate, 1) };
-  const due = await readDue(reading, around);
-  const offOn = await readTimeOff(reading, around);
-  const all = dates.flatMap((day) => due.dutiesOn(memberId, day));
+  const own = await readDue(reading, { from: startDate, to: endDate }, [memberId]);
+  const all = dates.flatMap((day) => own.dutiesOn(memberId, day));
   const shifts = all.filter(({ shiftId }) => shiftId).slice(0, MAX_SHIFTS_WEIGHED);
   const duties = [...all.filter(({ shiftId }) => !shiftId), ...shifts];
+  const weighed = duties.map(({ day }) => day).sort();
+  const around = {
+    from: plusDays(weighed[0] ?? startDate, -1),
+    to: plusDays(weighed.at(-1) ?? startDate, 1),
+  };
   const branchIds = new Set([...person.branchIds, ...shifts.map(({ branchId }) => branchId)]);
   const branches = (caller.organisation.modules.branches ? await listOpenBranchRows(db, orgId) : []).filter(
     ({ id }) => branchIds.has(id) && oversees(caller, [id]),
@@ -59,11 +62,16 @@ export async function readCover(reading: Reading, requestId: string): Promise<Co
       const absences = await listAbsences(reading, { ...range, pending: 'include' });
       const others = absences.filter((absence) => absence.memberId !== memberId);
       const askedBy = byMemberId(others.filter(({ status }) => status === 'pending'));
+      const colleagueIds = await listColleagueIds(reading, memberId, branch?.id);
+      const crewIds = branch && [
+        ...new Set([...colleagueIds, ...(await listScheduledAt(db, orgId, branch.id, around))]),
+      ];
+      const offOn = await readTimeOff(reading, around, crewIds);
       const crew: Crew = {
-        due,
+        due: await readDue(reading, around, crewIds),
         askerId: memberId,
         isHere: (branchId) => (branch ? branchId === branch.id : oversees(caller, [branchId])),
-        memberIds: new Set(await listColleagueIds(reading, memberId, branch?.id)),
+        memberIds: new Set(colleagueIds),
         standingOf(id, day) {
           if (offOn(id, day)) return 'approved';
           return askedBy.get(id)?.some((asked) => covers(asked, day)) ? 'pending' : undefined;

@@ -16,7 +16,7 @@ import { storeRecounts } from './records.ts';
 
 type Recount = CountedLeave & { id: string; memberId: string; needsNotice: boolean };
 
-const REQUESTS_PER_PART = 30;
+const REQUESTS_PER_PART = 15;
 const MAX_TOLD_APART = 20;
 
 /** An event for each person, or for many people one that names no request. */
