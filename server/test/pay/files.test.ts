@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '@gig/core/days';
 import { strFromU8, unzipSync } from 'fflate';
 import { toXlsx } from '../../src/modules/pay/files/xlsx.ts';
 import { aClosedOctober, AFTER_OCTOBER, approve, download, OCTOBER } from '../support/payFiles.ts';
@@ -133,4 +134,14 @@ test('Gusto’s and ADP’s layouts have no byte-order mark, and ADP’s is refu
   await assert.rejects(forAdp(NOVEMBER), { message: /double time/ });
   await save(owner, { adpDoubleCode: 'DT' });
   assert.deepEqual((await forAdp(NOVEMBER)).slice(1), ['K7Q,20261130,12,8.00,4.00,DT,1.00']);
+});
+
+test('a payroll number is in its person’s export, and erasure takes it and their name out of a closed file', async () => {
+  const { owner, zoe } = await aClosedOctober(server);
+  assert.equal((await zoe.get('/me/export')).organisations[0].member.payrollNumber, '007');
+  await zoe.post('/deletion-requests', { scope: 'me' });
+  server.advanceClock(7 * DAY_MS);
+  await server.runJobs();
+  assert.match((await linesOf(owner))[2], /^,"Former member 1",40.00,8.50/);
+  assert.ok((await owner.get('members')).items.every(({ payrollNumber }) => payrollNumber === null));
 });

@@ -14,9 +14,9 @@ import { Tick } from './Tick';
 
 /** With its hairline. */
 const ROW_HEIGHT = TARGET + 1;
-/** What the table leaves of the window, so that its header, its totals and a screen's footer fit in with it. */
-const HEIGHT_SPARED = 260;
-const FEWEST_ROWS_IN_VIEW = 5;
+/** What the table leaves of the window, so that its header and totals show between a screen's filters and its footer. */
+const HEIGHT_SPARED = 420;
+const FEWEST_ROWS_IN_VIEW = 8;
 
 function shapeOf<Item>({ figure, share }: TableColumn<Item>): ViewStyle {
   return { flex: share ?? (figure ? 1 : 2), justifyContent: figure ? 'flex-end' : 'flex-start' };

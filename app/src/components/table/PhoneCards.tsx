@@ -15,7 +15,7 @@ const CARDS_PER_STEP = 40;
 function Figures({ figures }: { figures: { title: string; shown: string }[] }): ReactElement | null {
   if (figures.length === 0) return null;
   return (
-    <Row wrap align="flex-start" style={styles.figures}>
+    <Row wrap gap="xl" align="flex-start" style={{ rowGap: space.xs }}>
       {figures.map(({ title, shown }) => (
         <View key={title}>
           <Text variant="secondary">{title}</Text>
@@ -105,6 +105,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', padding: 0, gap: 0 },
   body: { flex: 1, gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
   fact: { maxWidth: '100%' },
-  figures: { columnGap: space.xl, rowGap: space.xs },
   figure: { fontVariant: ['tabular-nums'] },
 });

@@ -13,9 +13,12 @@ import { useAttempt } from '../../../services/api/useAttempt';
 import { draftMissingHours } from '../../../services/pay/payroll';
 import { useMembership } from '../../../stores/session';
 import { space } from '../../../theme/tokens';
+import { useLayout } from '../../../theme/useLayout';
 import { showOutcome } from './approving';
 import { describeException } from './describe';
 import type { Fixing } from './FixSheet';
+
+export const KIND_ICON_SIZE = 34;
 
 type Fix = Exclude<Fixing['fix'], 'draftAll'> | 'draft' | 'open';
 
@@ -50,6 +53,7 @@ interface Props {
 export function ExceptionRow({ exception, scope, onBegin }: Props): ReactElement {
   const { t } = useTranslation();
   const { modules } = useMembership().organisation;
+  const { isPhone } = useLayout();
   const { attempt, busy } = useAttempt(showFailure);
   const { displayName, memberId, weekStart, week, mayDecide } = exception;
   const [when, ...facts] = describeException(exception);
@@ -68,7 +72,7 @@ export function ExceptionRow({ exception, scope, onBegin }: Props): ReactElement
   }
 
   return (
-    <Row wrap style={styles.row} testID={`exception:${exception.kind}`}>
+    <Row wrap style={[styles.row, !isPhone && styles.underTitle]} testID={`exception:${exception.kind}`}>
       <TouchableBlock label={`${displayName}, ${when}`} onPress={openWeek} style={styles.words}>
         <Text variant="label">{displayName}</Text>
         <Text variant="secondary">
@@ -95,6 +99,7 @@ export function ExceptionRow({ exception, scope, onBegin }: Props): ReactElement
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.xs, rowGap: 0 },
+  underTitle: { marginLeft: KIND_ICON_SIZE + space.md },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 220, justifyContent: 'center' },
   fixes: { marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -15,7 +15,7 @@ import { Column, Row, Section } from '../../../components/layout';
 import { Heading, Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
 import { isWeek, lookOfKind } from './describe';
-import { ExceptionRow } from './ExceptionRow';
+import { ExceptionRow, KIND_ICON_SIZE } from './ExceptionRow';
 import { FixSheet, type Fixing } from './FixSheet';
 
 const FIRST_ROWS = 3;
@@ -30,25 +30,31 @@ interface GroupProps {
   onBegin: (fixing: Fixing) => void;
 }
 
-function FixesForAll({ kind, exceptions: listed, count, onBegin }: GroupProps): ReactElement | null {
+const fixesForMany: Partial<Record<ExceptionKind, ('waive' | 'accept' | 'draftAll' | 'approve')[]>> = {
+  no_hours: ['waive', 'draftAll'],
+  no_checkout: ['waive'],
+  differs: ['accept'],
+  rejected: ['approve'],
+  unsubmitted: ['approve'],
+  unapproved: ['approve'],
+};
+
+function FixesForMany({ kind, exceptions: listed, count, onBegin }: GroupProps): ReactElement | null {
   const { t } = useTranslation();
   const exceptions = listed.filter(({ mayDecide }) => mayDecide);
   if (exceptions.length < 2) return null;
-  const countOfAll = count > listed.length ? count : undefined;
-  const fixes =
-    kind === 'no_hours' ? (['waive', 'draftAll'] as const) : isWeek({ kind }) ? (['approve'] as const) : [];
+  // Only records with no hours can be settled without naming each.
+  const countOfAll = kind === 'no_hours' && count > listed.length ? count : undefined;
   return (
     <Row wrap style={{ marginLeft: 'auto' }}>
-      {fixes.map((fix) => (
+      {fixesForMany[kind]?.map((fix) => (
         <Button
           key={fix}
           guarded
           size="small"
           kind="secondary"
-          label={t(`pay.fix.all.${fix}`, {
-            count: fix === 'approve' ? exceptions.length : (countOfAll ?? exceptions.length),
-          })}
-          onPress={() => onBegin({ fix, exceptions, countOfAll: fix === 'approve' ? undefined : countOfAll })}
+          label={t(`pay.fix.many.${fix}`, { count: countOfAll ?? exceptions.length })}
+          onPress={() => onBegin({ fix, exceptions, countOfAll })}
         />
       ))}
     </Row>
@@ -63,7 +69,7 @@ function Group(props: GroupProps): ReactElement {
     <Column gap="none" style={styles.group}>
       <Row wrap style={styles.heading}>
         <Row gap="md" style={styles.title}>
-          <IconSquare name={lookOfKind[kind].icon} tone={lookOfKind[kind].tone} size={34} />
+          <IconSquare name={lookOfKind[kind].icon} tone={lookOfKind[kind].tone} size={KIND_ICON_SIZE} />
           <Column grow gap="none">
             <Heading level={3} variant="rowTitle">
               {t(`pay.exceptions.${kind}.title`, { count })}
@@ -71,7 +77,7 @@ function Group(props: GroupProps): ReactElement {
             <Text variant="secondary">{t(`pay.exceptions.${kind}.help`)}</Text>
           </Column>
         </Row>
-        <FixesForAll {...props} />
+        <FixesForMany {...props} />
       </Row>
       {exceptions.slice(0, shown).map((exception) => (
         <ExceptionRow key={exception.id} exception={exception} {...row} />

@@ -2,6 +2,7 @@ import type { ExceptionKind, PayException } from '@gig/core/pay/schemas';
 import type { IconName } from '../../../components/Icon';
 import { formatDay, formatHours } from '../../../locales/format';
 import { t } from '../../../locales/i18n';
+import { now } from '../../../services/clock';
 import type { Tone } from '../../../theme/palette';
 import { formatTimes, formatWeek } from '../../time';
 
@@ -36,7 +37,8 @@ export function describeException(exception: PayException): string[] {
       ? entries
       : records.map(({ inAt, outAt, timeZone }) => ({ start: inAt, end: outAt, timeZone }));
   return [
-    formatDay(day),
+    // None ages out, so it may be from another year.
+    formatDay(day, now().startsWith(day.slice(0, 4)) ? 'short' : 'withYear'),
     ...(kind === 'differs' ? [] : spans.map(formatTimes)),
     ...(kind === 'no_hours' || kind === 'differs' ? facts[kind] : []),
   ];

@@ -7,7 +7,7 @@ import {
   type PayFileSettings,
 } from '@gig/core/pay/fileSchemas';
 import { useRef, useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ChipsField, TextField } from '../../../components/form/fields';
@@ -48,6 +48,8 @@ export function FileSheet({ settings, query, onClose }: Props): ReactElement {
     onClose();
   });
   const [format, columns] = useWatch({ control: form.control, name: ['format', 'columns'] });
+  // A field with an error shows whatever the format, or Save would seem to do nothing.
+  const { errors } = useFormState({ control: form.control });
   function save(withFile: boolean): void {
     wantsFile.current = withFile;
     form.submit();
@@ -97,7 +99,7 @@ export function FileSheet({ settings, query, onClose }: Props): ReactElement {
           />
         </>
       )}
-      {format === 'adp' &&
+      {(format === 'adp' || errors.adpCompanyCode || errors.adpDoubleCode) &&
         (['adpCompanyCode', 'adpDoubleCode'] as const).map((name) => (
           <TextField
             key={name}
@@ -108,7 +110,7 @@ export function FileSheet({ settings, query, onClose }: Props): ReactElement {
             autoCorrect={false}
           />
         ))}
-      {(format === 'xlsx' || format === 'csv') &&
+      {(format === 'xlsx' || format === 'csv' || errors.columns) &&
         (showsColumns ? (
           <ColumnsField form={form} />
         ) : (

@@ -3,7 +3,7 @@ import { mergePay, payOf, periodKinds, type PayChanges } from '@gig/core/orgs/pa
 import { orgRoutes } from '@gig/core/orgs/routes';
 import { paySettingsForm, toTypedPaySettings } from '@gig/core/pay/settingsForm';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipsField, ClockField, TextField, ToggleField } from '../../../components/form/fields';
 import { FormSheet } from '../../../components/form/FormSheet';
@@ -86,6 +86,7 @@ export function PaySettingsSheet({ onClose }: { onClose: () => void }): ReactEle
     showToast({ title: t('pay.settings.saved') });
   });
   const [kind, afterMin] = useWatch({ control: form.control, name: ['kind', 'afterMin'] });
+  const { errors } = useFormState({ control: form.control });
   const { setValue } = form;
   // A first day belongs to the kind of period that it was chosen for.
   useEffect(
@@ -147,7 +148,7 @@ export function PaySettingsSheet({ onClose }: { onClose: () => void }): ReactEle
             help={t('pay.settings.draftHelp')}
           />
           {number('afterMin', t('pay.settings.afterHelp'))}
-          {!!afterMin.trim() && number('breakMin')}
+          {(!!afterMin.trim() || errors.breakMin) && number('breakMin')}
           {branches && number('travelMin', t('pay.settings.travelHelp'))}
         </Part>
       )}

@@ -1,4 +1,5 @@
 import { plusDays, type Day } from '@gig/core/days';
+import { inNameOrder } from '@gig/core/names';
 import { weekOf } from '@gig/core/orgs/weeks';
 import { MAX_EXCEPTIONS_LISTED, type PayException, type Payroll } from '@gig/core/pay/schemas';
 import { sumMinutes } from '@gig/core/time/entries';
@@ -61,9 +62,10 @@ function columnsOf(hasPunches: boolean): TableColumns<PayException> {
   return [person, week, status, check, punched, hours];
 }
 
-/** A week that its person is still filling in waits for nobody. */
+/** A week that its person is still filling in waits for nobody. Those that need a look come first, each oldest first. */
 function weeksToDecide({ exceptions }: Payroll): PayException[] {
-  const weeks = exceptions.filter(
+  const byName = inNameOrder(exceptions, ({ weekStart, displayName }) => `${weekStart} ${displayName}`);
+  const weeks = byName.filter(
     (each) => isWeek(each) && each.mayDecide && !(each.kind === 'unsubmitted' && each.week === 'unfinished'),
   );
   return [
