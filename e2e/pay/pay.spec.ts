@@ -64,7 +64,11 @@ test('a manager mends each exception where it is listed, and approves ticked wee
   open,
 }) => {
   server.setClock(at('08:00', OCTOBER.from));
-  const { owner, worker, manager } = await staffedSite(server);
+  const { owner, worker, manager, branch, hire, addBranch } = await staffedSite(server);
+  const guest = await hire('worker', {
+    branch: await addBranch({ name: 'Hilltop', lat: 52 }),
+    name: 'Gus Berg',
+  });
   await owner.patch('', { pay: { draftFromPunches: false } });
   await punch(server, worker, '2026-10-05', '09:00', '17:00');
   await punch(server, worker, '2026-10-13', '09:00', '13:00');
@@ -73,6 +77,8 @@ test('a manager mends each exception where it is listed, and approves ticked wee
   await punch(server, worker, '2026-10-20', '09:00');
   server.setClock(PAYDAY);
   await log(worker, '09:00', '12:00', { day: '2026-10-27' });
+  await log(guest, '09:00', '11:00', { day: '2026-10-26', branchId: branch.id });
+  await guest.post('timesheets/submit', { weekStart: '2026-10-26' });
 
   const page = await open(manager, '/time/review', { now: PAYDAY });
   await button(page, /^Draft hours: Wes Amari/).click();
@@ -95,8 +101,9 @@ test('a manager mends each exception where it is listed, and approves ticked wee
   await button(page, 'Approve selected').click();
   await button(page, 'Approve hours').click();
   await expect(shown(page, '4 weeks approved')).toBeVisible();
-  const { rows, exceptions } = await owner.get(`payroll?${new URLSearchParams(OCTOBER)}`);
-  expect([rows[0].regularMinutes / 60, exceptions]).toEqual([8 + 4 + 6 + 3, []]);
+  await expect(button(page, /^Gus Berg, 26 Oct/)).toBeVisible();
+  const { rows, exceptions } = await manager.get(`payroll?${new URLSearchParams(OCTOBER)}`);
+  expect([rows.at(-1).regularMinutes / 60, exceptions]).toEqual([8 + 4 + 6 + 3, []]);
 });
 
 test('the Owner sets the rules, says that earlier hours were paid, and carries an exception forward', async ({

@@ -26,7 +26,10 @@ test('with Time alone, an Owner approves what was submitted, closes the period a
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
   const [uri, { mimeType }] = shareAsync.mock.calls[0];
-  expect([uri, mimeType]).toEqual([expect.stringMatching(/pay-.*-everybody\.xlsx$/), expect.stringMatching(/spreadsheetml/)]);
+  expect([uri, mimeType]).toEqual([
+    expect.stringMatching(/pay-.*-everybody\.xlsx$/),
+    expect.stringMatching(/spreadsheetml/),
+  ]);
   // How every zip file begins.
   expect([...(await new File(uri).bytes()).slice(0, 4)]).toEqual([0x50, 0x4b, 3, 4]);
 });

@@ -127,14 +127,20 @@ export const pay = {
     edit: 'Correct hours',
     decide: 'Decide',
     open: 'Open week',
-    many: { draftAll: 'Draft {{count}}', waive: 'Waive {{count}}', accept: 'Accept {{count}}', approve: 'Approve {{count}}' },
+    many: {
+      draftAll: 'Draft {{count}}',
+      waive: 'Waive {{count}}',
+      accept: 'Accept {{count}}',
+      approve: 'Approve {{count}}',
+    },
     draftTitle_one: 'Draft the hours of 1 record?',
     draftTitle_other: 'Draft the hours of {{count}} records?',
     draftMessage:
       'Each gets hours from its check-in to its check-out, less breaks. Once approved, they are paid. Waive any that were paid some other way first.',
     waiveTitle_one: 'Leave this record unpaid?',
     waiveTitle_other: 'Leave {{count}} records unpaid?',
-    waiveMessage: 'Nothing is paid for a waived record, beyond any hours that were typed. Your reason goes into the person’s history.',
+    waiveMessage:
+      'Nothing is paid for a waived record, beyond any hours that were typed. Your reason goes into the person’s history.',
     waiveConfirm: 'Leave unpaid',
     acceptTitle_one: 'Accept the logged hours?',
     acceptTitle_other: 'Accept the logged hours of {{count}} days?',
@@ -171,7 +177,7 @@ export const pay = {
   },
   weeks: {
     title: 'Weeks',
-    guests: 'Also submitted',
+    guests: 'From other branches’ people',
     week: 'Week',
     days: 'Days',
     hours: 'Hours',

@@ -1,20 +1,23 @@
-import type { PayrollRow } from '@gig/core/pay/schemas';
+import { NO_BRANCH } from '@gig/core/branches/schemas';
 import type { Timesheet } from '@gig/core/time/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../components/layout';
 import { DataTable } from '../../../components/table/DataTable';
+import { useMembers } from '../../../services/people/people';
 import { useTimesheets } from '../../../services/time/timesheets';
 import { opensWeek, weekColumns } from './weekColumns';
 
 /** Hours that other branches' people submitted for these ones. Their whole weeks are somebody else's to match. */
-export function GuestWeeks({ own, branchId }: { own: PayrollRow[]; branchId?: string }): ReactElement | null {
+export function GuestWeeks({ branchId }: { branchId?: string }): ReactElement | null {
   const { t } = useTranslation();
-  const ownIds = new Set(own.map(({ memberId }) => memberId));
-  const weeks = useTimesheets({ status: 'submitted', branchId }).data?.filter(
-    ({ memberId }) => !ownIds.has(memberId),
-  );
-  if (!weeks?.length) return null;
+  const { data: members } = useMembers();
+  const { data: submitted } = useTimesheets({ status: 'submitted', branchId });
+  if (!members || !submitted) return null;
+  const own = members.filter(({ homeBranchId }) => !branchId || (homeBranchId ?? NO_BRANCH) === branchId);
+  const ownIds = new Set(own.map(({ id }) => id));
+  const weeks = submitted.filter(({ memberId }) => !ownIds.has(memberId));
+  if (weeks.length === 0) return null;
   const { person, week, hours } = weekColumns();
   return (
     <Section title={t('pay.weeks.guests')}>

@@ -142,7 +142,7 @@ export function ToApprove({
                 (count = 0) => count > MAX_EXCEPTIONS_LISTED && weeks.length >= MAX_EXCEPTIONS_LISTED,
               ) && <Text variant="secondary">{t('pay.exceptions.unlisted')}</Text>}
             </Section>
-            <GuestWeeks own={data.rows} branchId={branchId} />
+            <GuestWeeks branchId={branchId} />
           </>
         )}
       </Loaded>
