@@ -1,5 +1,5 @@
 import type { PlannedShift } from '@gig/core/calendar/shifts';
-import type { Day } from '@gig/core/days';
+import { eachDay, type Day } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
 import { neededOn, shiftsFor } from '@gig/core/schedule/grid';
 import type { PlannedLeave, PlannedPerson, ShiftTemplate } from '@gig/core/schedule/schemas';
@@ -50,6 +50,8 @@ export interface Plan extends PlanFacts {
   placeOf(shift: Pick<PlannedShift, 'branchId'>): string | null;
   shiftsOf(memberId: string): PlannedShift[];
   shiftsAt(branchId: string | null, day: Day): PlannedShift[];
+  /** What is approved comes first. */
+  leaveOf(memberId: string): PlannedLeave[];
   leaveOn(memberId: string, day: Day): PlannedLeave | undefined;
   needsCover(shift: PlannedShift): boolean;
   warningsOf(shift: Proposed & Pick<PlannedShift, 'memberId'>): ShiftWarning[];
@@ -75,18 +77,23 @@ export function within<Item extends { day: Day }>(items: readonly Item[], { from
 
 /** It only sorts the shifts into piles. Warnings, cover and hours are worked out for the rows that are drawn. */
 export function toPlan(facts: PlanFacts): Plan {
-  const { rules } = facts;
+  const weekStarts = new Map(eachDay(facts.from, facts.to).map((day) => [day, facts.rules.weekStartOf(day)]));
+  const rules = {
+    ...facts.rules,
+    weekStartOf: (day: Day) => weekStarts.get(day) ?? facts.rules.weekStartOf(day),
+  };
   const placeOf: Plan['placeOf'] = ({ branchId }) => (facts.hasBranches ? branchId : null);
   const people = new Map(facts.people.map((person) => [person.id, person]));
   const ofPerson = groupBy(facts.shifts, ({ memberId }) => memberId);
   const ofPlace = groupBy(facts.shifts, (shift) => shift.day + placeOf(shift));
   const approvedFirst = [...facts.leave].sort((one, other) => one.status.localeCompare(other.status));
-  const leaveOf = groupBy(approvedFirst, ({ memberId }) => memberId);
+  const leaveOfPerson = groupBy(approvedFirst, ({ memberId }) => memberId);
 
   const shiftsOf: Plan['shiftsOf'] = (memberId) => ofPerson.get(memberId) ?? [];
   const shiftsAt: Plan['shiftsAt'] = (branchId, day) => ofPlace.get(day + branchId) ?? [];
+  const leaveOf: Plan['leaveOf'] = (memberId) => leaveOfPerson.get(memberId) ?? [];
   const allLeaveOn = (memberId: string, day: Day): PlannedLeave[] =>
-    (leaveOf.get(memberId) ?? []).filter(({ startDate, endDate }) => startDate <= day && day <= endDate);
+    leaveOf(memberId).filter(({ startDate, endDate }) => startDate <= day && day <= endDate);
 
   function needsCover({ memberId, day }: PlannedShift): boolean {
     const approved = memberId ? allLeaveOn(memberId, day).filter(({ status }) => status === 'approved') : [];
@@ -95,6 +102,8 @@ export function toPlan(facts: PlanFacts): Plan {
 
   return {
     ...facts,
+    rules,
+    leaveOf,
     placeOf,
     shiftsOf,
     shiftsAt,
@@ -102,9 +111,7 @@ export function toPlan(facts: PlanFacts): Plan {
     personOf: (memberId) => people.get(memberId ?? ''),
     leaveOn: (memberId, day) => allLeaveOn(memberId, day)[0],
     warningsOf: ({ memberId, ...shift }) =>
-      memberId
-        ? warningsFor(shift, { shifts: shiftsOf(memberId), leave: leaveOf.get(memberId) ?? [] }, rules)
-        : [],
+      memberId ? warningsFor(shift, { shifts: shiftsOf(memberId), leave: leaveOf(memberId) }, rules) : [],
     coverOf: ({ id, zone, templates }, day) =>
       templates.map((template) => {
         const needed = neededOn(template, day);

@@ -1,10 +1,10 @@
 import { zoneOf } from '@gig/core/branches/zone';
 import { plusDays, type Day } from '@gig/core/days';
-import { payOf } from '@gig/core/orgs/paySettings';
 import { weekEndOf, weekStartOf } from '@gig/core/orgs/weeks';
 import { shiftsOf } from '@gig/core/schedule/grid';
 import { shiftRoutes } from '@gig/core/schedule/routes';
 import type { PlanRange } from '@gig/core/schedule/schemas';
+import { hoursRulesOf } from '@gig/core/schedule/warnings';
 import { t } from '../../locales/i18n';
 import { useMembership } from '../../stores/session';
 import { useApi, type Loadable } from '../api';
@@ -41,10 +41,7 @@ export function usePlanBranches(): Loadable<PlanBranch[]> {
 /** The plan of a range. It reads whole weeks, for overtime, and a day on either side, for rest. */
 export function usePlan({ from, to, branchId }: PlanRange, enabled = true): Loadable<Plan> {
   const { organisation } = useMembership();
-  const rules = {
-    weekStartOf: (day: Day) => weekStartOf(organisation, day),
-    overtime: payOf(organisation).overtime,
-  };
+  const rules = hoursRulesOf(organisation);
   const weeks = { from: weekStartOf(organisation, from), to: weekEndOf(organisation, to) };
   const query = { from: plusDays(weeks.from, -1), to: plusDays(weeks.to, 1), branchId };
   const read = useApi(shiftRoutes.grid, { query }, { enabled });

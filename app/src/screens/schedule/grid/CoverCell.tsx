@@ -1,9 +1,8 @@
 import type { Day } from '@gig/core/days';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { TouchableBlock } from '../../../components/Touchable';
 import { t } from '../../../locales/i18n';
 import type { PlanBranch } from '../../../services/schedule/plan';
 import { useTheme } from '../../../theme/useTheme';
@@ -68,20 +67,19 @@ export function CoverCell({
 
   return (
     <Cell row={row} column={column}>
-      <Handle>
-        <TouchableBlock
-          label={label}
-          tooltip={covers.length > 0 ? label : undefined}
-          tabIndex={-1}
-          onPress={() => onAdd(blankShift({ branch, day, memberId: null }, gap?.template))}
-          style={[
-            styles.cell,
-            isMonth && styles.narrow,
-            short > 0 && { backgroundColor: colors.tones.warning.wash },
-          ]}
-        >
-          {isMonth ? inMonth : inWeek}
-        </TouchableBlock>
+      <Handle label={label} onPress={() => onAdd(blankShift({ branch, day, memberId: null }, gap?.template))}>
+        {covers.length > 0 && (
+          <View
+            aria-hidden
+            style={[
+              styles.cell,
+              isMonth && styles.narrow,
+              short > 0 && { backgroundColor: colors.tones.warning.wash },
+            ]}
+          >
+            {isMonth ? inMonth : inWeek}
+          </View>
+        )}
       </Handle>
     </Cell>
   );

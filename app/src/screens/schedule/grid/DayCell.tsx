@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { TouchableBlock } from '../../../components/Touchable';
 import { t } from '../../../locales/i18n';
 import { nameOtherZone } from '../../../locales/zones';
 import { groupBy, type Plan } from '../../../services/schedule/plan';
@@ -24,7 +23,7 @@ import {
 import type { Spot } from '../shift/shiftForm';
 import { shiftLook } from '../shiftLook';
 import { Cell, Handle } from './surface';
-import type { Hand } from './useHand';
+import type { HandMoves } from './useHand';
 
 /** What one block of a cell shows: a shift, several open ones that are alike, leave, or nothing. */
 interface Block {
@@ -44,7 +43,9 @@ interface Block {
 
 export interface CellContext {
   plan: Plan;
-  hand: Hand;
+  hand: HandMoves;
+  /** The shift that is about to be moved. */
+  cutId: string | undefined;
   isMonth: boolean;
   /** Of a shift at another branch. */
   nameOfPlace: (shift: PlannedShift) => string;
@@ -115,13 +116,22 @@ function blocksAt(context: CellContext, spot: Spot, date: string): Block[] {
   );
 }
 
-function Face({ face, isMonth }: { face: NonNullable<Block['face']>; isMonth: boolean }): ReactElement {
+function Face({
+  face,
+  isMonth,
+  isCut,
+}: {
+  face: NonNullable<Block['face']>;
+  isMonth: boolean;
+  isCut: boolean;
+}): ReactElement {
   const { colors } = useTheme();
   const { tone, isFirm, title, detail, letter, isTroubled } = face;
+  const look = [shiftLook(colors, tone, isFirm), isCut && styles.cut];
   const warning = isTroubled && <Icon name="warning" size={11} ink={tone === 'danger' ? tone : 'warning'} />;
   if (isMonth)
     return (
-      <View aria-hidden style={[styles.square, shiftLook(colors, tone, isFirm)]}>
+      <View aria-hidden style={[styles.square, look]}>
         {letter ? (
           <Text variant="tiny" ink={tone} numberOfLines={1} ellipsizeMode="clip">
             {letter}
@@ -133,7 +143,7 @@ function Face({ face, isMonth }: { face: NonNullable<Block['face']>; isMonth: bo
       </View>
     );
   return (
-    <View aria-hidden style={[styles.block, shiftLook(colors, tone, isFirm)]}>
+    <View aria-hidden style={[styles.block, look]}>
       {!!title && (
         <Text variant="tiny" ink={tone} numberOfLines={2}>
           {title}
@@ -164,8 +174,7 @@ interface Props {
 }
 
 export function DayCell({ context, spot, date, row, column, takesShifts }: Props): ReactElement {
-  const { hand, isMonth } = context;
-  const cutId = hand.held?.kind === 'cut' && hand.held.shift.id;
+  const { hand, isMonth, cutId } = context;
   return (
     <Cell row={row} column={column} onDrop={takesShifts ? (isCopy) => hand.drop(spot, isCopy) : undefined}>
       {/* Keyed by place, so that the focus stays in the cell as a shift comes or goes. */}
@@ -174,16 +183,10 @@ export function DayCell({ context, spot, date, row, column, takesShifts }: Props
           key={index}
           onDrag={shift && isHere ? () => hand.drag(shift) : undefined}
           onCommand={(command) => hand.command(command, spot, isHere ? shift : undefined)}
+          label={label}
+          onPress={shift || takesShifts ? () => hand.press(spot, shift) : undefined}
         >
-          <TouchableBlock
-            label={label}
-            tooltip={face && label}
-            tabIndex={-1}
-            onPress={shift || takesShifts ? () => hand.press(spot, shift) : undefined}
-            style={[styles.target, isMonth && styles.narrow, shift?.id === cutId && styles.cut]}
-          >
-            {face && <Face face={face} isMonth={isMonth} />}
-          </TouchableBlock>
+          {face && <Face face={face} isMonth={isMonth} isCut={!!shift && shift.id === cutId} />}
         </Handle>
       ))}
     </Cell>
@@ -191,11 +194,21 @@ export function DayCell({ context, spot, date, row, column, takesShifts }: Props
 }
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1, minWidth: 0, padding: 3 },
-  narrow: { paddingHorizontal: 1, paddingVertical: 6 },
   cut: { opacity: 0.4 },
-  block: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xs + 2, paddingVertical: 2 },
-  square: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 6 },
+  block: {
+    flexGrow: 1,
+    margin: 3,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs + 2,
+    paddingVertical: 2,
+  },
+  square: {
+    flexGrow: 1,
+    marginHorizontal: 1,
+    marginVertical: 6,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   detail: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   small: { fontSize: 11, lineHeight: 14 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Touchable } from '../../../components/Touchable';
 import type { CellProps, HandleProps, SurfaceProps } from './surfaceProps';
 
 // Dragging and keys are a browser's. On a tablet, a shift is moved and copied from its sheet.
@@ -19,6 +20,10 @@ export function Cell({ children }: CellProps): ReactElement {
   return <View style={{ flexGrow: 1 }}>{children}</View>;
 }
 
-export function Handle({ children }: HandleProps): ReactElement {
-  return <View style={{ flexGrow: 1 }}>{children}</View>;
+export function Handle({ label, onPress, children }: HandleProps): ReactElement {
+  return (
+    <Touchable label={label} onPress={onPress} style={{ flexGrow: 1, minWidth: 0 }}>
+      {children}
+    </Touchable>
+  );
 }

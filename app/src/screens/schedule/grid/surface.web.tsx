@@ -1,5 +1,5 @@
 import type { DragEvent, KeyboardEvent, ReactElement } from 'react';
-import { radius } from '../../../theme/tokens';
+import { radius, TARGET } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import type { CellProps, Command, HandleProps, SurfaceProps } from './surfaceProps';
 
@@ -64,6 +64,9 @@ export function Surface({ head, onEscape, children }: SurfaceProps): ReactElemen
         [data-plan], [data-column], [data-handle] { display: flex; flex-direction: column; min-width: 0; }
         [data-plan] { flex: 1 1 0; min-height: 0; }
         [data-column], [data-handle] { flex-grow: 1; }
+        [data-handle] { position: relative; min-height: ${TARGET}px; }
+        [data-handle]:active { opacity: 0.7; }
+        [data-handle] button { position: absolute; inset: 0; width: 100%; padding: 0; border: 0; background: none; cursor: pointer; }
         [data-plan-head] { overflow: hidden; flex-shrink: 0; }
         [data-plan-head], [data-plan] [role=group] { scrollbar-gutter: stable; }
         [data-column] button:focus-visible, [data-column][data-over] {
@@ -73,7 +76,7 @@ export function Surface({ head, onEscape, children }: SurfaceProps): ReactElemen
         }
         [data-handle][draggable=true] button { cursor: grab; }
         @media (hover: hover) {
-          [data-column] button:only-child:hover::after { content: '+'; margin: auto; font: 18px sans-serif; color: ${colors.secondary}; }
+          [data-column] button:only-child:hover::after { content: '+';   font: 18px sans-serif; color: ${colors.secondary}; }
           [data-column] button:hover { background-image: linear-gradient(${colors.hover}, ${colors.hover}); }
         }
       `}</style>
@@ -116,7 +119,8 @@ export function Cell({ row, column, onDrop, children }: CellProps): ReactElement
   );
 }
 
-export function Handle({ onDrag, onCommand, children }: HandleProps): ReactElement {
+/** A plain button, as a month has a thousand in view and a `Touchable` takes several times as long to draw. */
+export function Handle({ label, onPress, onDrag, onCommand, children }: HandleProps): ReactElement {
   function start({ dataTransfer }: DragEvent): void {
     dataTransfer.setData(SHIFT_TYPE, 'shift');
     dataTransfer.effectAllowed = 'copyMove';
@@ -135,6 +139,13 @@ export function Handle({ onDrag, onCommand, children }: HandleProps): ReactEleme
   return (
     <div data-handle draggable={!!onDrag} onDragStart={start} onKeyDown={onKeyDown}>
       {children}
+      <button
+        type="button"
+        aria-label={label}
+        title={children ? label : undefined}
+        tabIndex={-1}
+        onClick={onPress}
+      />
     </div>
   );
 }

@@ -15,7 +15,10 @@ export interface CellProps extends PropsWithChildren {
   onDrop?: (isCopy: boolean) => void;
 }
 
+/** One thing to press in a cell. Its children are only its picture, and the label says all. */
 export interface HandleProps extends PropsWithChildren {
+  label: string;
+  onPress?: () => void;
   /** Left out for what cannot be dragged. */
   onDrag?: () => void;
   onCommand?: (command: Command) => void;

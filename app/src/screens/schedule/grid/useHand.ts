@@ -1,5 +1,5 @@
 import type { PlannedShift } from '@gig/core/calendar/shifts';
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type { Placing } from '../board/usePlacing';
 import type { PlanView } from '../board/view';
 import { blankShift, type Spot } from '../shift/shiftForm';
@@ -8,14 +8,19 @@ import type { Command } from './surfaceProps';
 /** What the next press on a day puts there. A named shift is the one of that name at the day's own branch. */
 export type Held = { kind: 'named'; name: string } | { kind: 'cut' | 'copy'; shift: PlannedShift };
 
-export interface Hand {
-  held: Held | undefined;
-  hold: (held: Held | undefined) => void;
+export interface HandMoves {
   /** Each takes the shift that lies there, if one does. */
   press: (spot: Spot, shift?: PlannedShift) => void;
   command: (command: Command, spot: Spot, shift?: PlannedShift) => void;
   drag: (shift: PlannedShift) => void;
   drop: (spot: Spot, isCopy: boolean) => void;
+}
+
+export interface Hand {
+  held: Held | undefined;
+  hold: (held: Held | undefined) => void;
+  /** Always the same object, so that a row which is not drawn again still acts on what is held now. */
+  moves: HandMoves;
 }
 
 /** Turns the grid's taps, keys and drags into changes. `askToDelete` is for a shift that somebody was told of. */
@@ -44,9 +49,7 @@ export function useHand(
     }
   }
 
-  return {
-    held,
-    hold,
+  const moves: HandMoves = {
     press(spot, shift) {
       if (held) putDown(held, spot);
       else if (shift) view?.onOpen(shift);
@@ -67,4 +70,15 @@ export function useHand(
       dragged.current = undefined;
     },
   };
+  const latest = useRef(moves);
+  useLayoutEffect(() => {
+    latest.current = moves;
+  });
+  const [lasting] = useState<HandMoves>(() => ({
+    press: (...what) => latest.current.press(...what),
+    command: (...what) => latest.current.command(...what),
+    drag: (...what) => latest.current.drag(...what),
+    drop: (...what) => latest.current.drop(...what),
+  }));
+  return { held, hold, moves: lasting };
 }
