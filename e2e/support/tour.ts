@@ -30,6 +30,7 @@ const listed = {
     { path: 'notices/preferences' },
     { path: 'attendance' },
     { path: 'attendance/records/:id', at: record },
+    { path: 'attendance/schedule' },
     { path: 'tasks', ways: [['Any date']] },
     {
       path: 'tasks/:id',
@@ -74,6 +75,9 @@ const listed = {
       ways: [[/^Withdraw/]],
     },
     { path: 'pay', ways: [['File options'], ['Pay settings'], [/ 2026$/]] },
+    { path: 'schedule', ways: [['Add shift', /^Person/]] },
+    { path: 'schedule/named-shifts', ways: [['Name a shift']] },
+    { path: 'schedule/patterns', ways: [['Add a pattern', /^Team/]] },
     { path: 'reports', ways: [[/^Export/]] },
     {
       path: 'people',

@@ -10,6 +10,7 @@ import {
   NIGHT,
   NOW,
   plan as addShift,
+  shiftsOf,
 } from '../../../server/test/support/schedule.ts';
 import { serverForFile } from '../../../server/test/support/suite.ts';
 import { evenestStagger, readyCycles, teamsOf } from '../../src/services/schedule/cycles.ts';
@@ -27,7 +28,8 @@ const DAYS_AND_NIGHTS = [DAY, DAY, NIGHT, NIGHT, null, null, null, null].map(
 async function readPlan(viewer) {
   const grid = await viewer.get(`schedule?${MARCH}`);
   const people = grid.people.map((person) => ({ ...person, branchIds: [] }));
-  return toPlan({ ...grid, people, shifts: shiftsOfGrid(grid), rules, hasBranches: true });
+  const storedIds = new Set(grid.shifts.map(({ id }) => id));
+  return toPlan({ ...grid, people, storedIds, shifts: shiftsOfGrid(grid), rules, hasBranches: true });
 }
 
 const toPlanBranch = ({ id, name }, templates = []) => ({ id, name, zone: 'UTC', templates });
@@ -42,6 +44,8 @@ test('a team is staggered so that its shifts are covered evenly', () => {
 test('the preview of a pattern holds the shifts that the server then makes, also in place of another', async () => {
   const { manager, worker, colleague, branch } = await foundCrew(server);
   await givePattern(manager, worker);
+  const [changed] = await shiftsOf(manager, 'from=2027-03-10&to=2027-03-10');
+  await manager.patch(`shifts/${changed.id}`, { breakMin: 30 });
   const team = {
     memberIds: [colleague.id, worker.id],
     branchId: branch.id,

@@ -29,6 +29,8 @@ export interface PlanFacts extends DayRange {
   people: PlanPerson[];
   /** Earliest first. */
   shifts: PlannedShift[];
+  /** Of those that stand by themselves, which includes a pattern's shift once it was changed. */
+  storedIds: ReadonlySet<string>;
   leave: PlannedLeave[];
   rules: HoursRules;
   hasBranches: boolean;

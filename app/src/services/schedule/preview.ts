@@ -30,8 +30,8 @@ export function withPattern(
     cycle: turnCycle(team.cycle, -place * staggerDays),
   }));
   const added = patternShifts(patterns, [], { from: fromDate, to: plan.to });
-  const isReplaced = ({ memberId, patternId, day }: PlannedShift): boolean =>
-    !!team.replace && !!patternId && day >= fromDate && memberIds.includes(memberId ?? '');
+  const isReplaced = ({ id, memberId, day }: PlannedShift): boolean =>
+    !!team.replace && !plan.storedIds.has(id) && day >= fromDate && memberIds.includes(memberId ?? '');
   const shifts = [...plan.shifts.filter((shift) => !isReplaced(shift)), ...added].sort(byStart);
   return { after: toPlan({ ...plan, shifts }), added };
 }

@@ -1,9 +1,9 @@
 import { zoneOf } from '@gig/core/branches/zone';
-import { plusDays, type Day } from '@gig/core/days';
+import { daysBetween, plusDays, type Day } from '@gig/core/days';
 import { weekEndOf, weekStartOf } from '@gig/core/orgs/weeks';
 import { shiftsOf } from '@gig/core/schedule/grid';
 import { shiftRoutes } from '@gig/core/schedule/routes';
-import type { PlanRange } from '@gig/core/schedule/schemas';
+import { MAX_GRID_DAYS, type PlanRange } from '@gig/core/schedule/schemas';
 import { hoursRulesOf } from '@gig/core/schedule/warnings';
 import { t } from '../../locales/i18n';
 import { useMembership } from '../../stores/session';
@@ -43,7 +43,9 @@ export function usePlan({ from, to, branchId }: PlanRange, enabled = true): Load
   const { organisation } = useMembership();
   const rules = hoursRulesOf(organisation);
   const weeks = { from: weekStartOf(organisation, from), to: weekEndOf(organisation, to) };
-  const query = { from: plusDays(weeks.from, -1), to: plusDays(weeks.to, 1), branchId };
+  // A month in which the week's first day changes can be a day too long.
+  const days = Math.min(daysBetween(weeks.from, weeks.to) + 3, MAX_GRID_DAYS);
+  const query = { from: plusDays(weeks.from, -1), to: plusDays(weeks.from, days - 2), branchId };
   const read = useApi(shiftRoutes.grid, { query }, { enabled });
   const grid = enabled ? read.data : undefined;
   const shifts = useWithJustSaved(grid && shiftsOf(grid));
@@ -61,8 +63,12 @@ export function usePlan({ from, to, branchId }: PlanRange, enabled = true): Load
     };
   });
   const hasBranches = organisation.modules.branches;
+  const storedIds = new Set(grid?.shifts.map(({ id }) => id));
   const data =
-    grid && shifts && people && toPlan({ ...weeks, people, shifts, leave: grid.leave, rules, hasBranches });
+    grid &&
+    shifts &&
+    people &&
+    toPlan({ ...weeks, people, shifts, storedIds, leave: grid.leave, rules, hasBranches });
   return { ...read, data };
 }
 
