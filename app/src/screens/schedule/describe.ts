@@ -34,7 +34,7 @@ export function letterOf(times: Times, templates: readonly ShiftTemplate[]): str
 /** Mornings, afternoons and nights each have one colour at every branch. */
 export function toneOfTimes({ start }: Times): Tone {
   if (start < '04:00' || start >= '18:00') return 'violet';
-  return start < '12:00' ? 'green' : 'pink';
+  return start < '12:00' ? 'green' : 'blue';
 }
 
 export function iconOfTimes(times: Times): IconName {
@@ -67,12 +67,6 @@ export function describeWarning(warning: ShiftWarning): string {
     case 'overtime':
       return t('schedule.warnings.overtime', { length: formatHours(warning.overtimeMin) });
   }
-}
-
-/** What is wrong with a shift itself. Overtime belongs to the week, and stands beside the person's hours. */
-export function troublesOf(plan: Plan, shift: PlannedShift): string[] {
-  const troubles = plan.warningsOf(shift).filter(({ kind }) => kind !== 'overtime');
-  return [...troubles.map(describeWarning), ...(plan.needsCover(shift) ? [t('schedule.needsCover')] : [])];
 }
 
 export function describeCover({ template, planned, needed }: Cover): string {

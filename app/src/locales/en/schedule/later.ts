@@ -20,6 +20,7 @@ export const schedule = {
   leave: { approved: 'On leave', pending: 'Leave asked', half: 'Half day off' },
   warnings: {
     overlap: 'Overlaps another shift',
+    shortRest: 'Short rest',
     noRest: 'No rest between shifts',
     rest: 'Only {{length}} of rest',
     overtime: '{{length}} of overtime',

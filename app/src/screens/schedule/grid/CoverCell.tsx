@@ -86,6 +86,6 @@ export function CoverCell({
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, justifyContent: 'center', minWidth: 0, paddingHorizontal: 10, paddingVertical: 4 },
-  narrow: { alignItems: 'center', paddingHorizontal: 0 },
+  cell: { flexGrow: 1, justifyContent: 'center', minWidth: 0, paddingLeft: 8, paddingVertical: 4 },
+  narrow: { alignItems: 'center', paddingLeft: 0 },
 });

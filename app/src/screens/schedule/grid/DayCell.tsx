@@ -12,13 +12,13 @@ import { space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import {
   describeLeave,
+  describeWarning,
   formatTimes,
   letterOf,
   nameOfHolder,
   templateOf,
   timesOf,
   toneOfTimes,
-  troublesOf,
 } from '../describe';
 import type { Spot } from '../shift/shiftForm';
 import { shiftLook } from '../shiftLook';
@@ -64,8 +64,13 @@ function shiftBlock(
   const name = isHere ? templateOf(times, templates)?.name : nameOfPlace(shift);
   const zoneName = nameOtherZone(shift.timeZone, spot.branch.zone);
   const many = count > 1 ? `×${count}` : undefined;
-  const troubles = troublesOf(plan, shift);
+  // Overtime belongs to the week, and stands beside the person's hours.
+  const troubles = plan.warningsOf(shift).filter(({ kind }) => kind !== 'overtime');
   const needsCover = isHere && plan.needsCover(shift);
+  const [first] = isHere ? troubles : [];
+  const trouble = needsCover
+    ? t('schedule.needsCover')
+    : first && (first.kind === 'rest' ? t('schedule.warnings.shortRest') : describeWarning(first));
   const words = [
     where,
     name,
@@ -73,7 +78,8 @@ function shiftBlock(
     zoneName,
     many,
     !shift.published && t('schedule.draft'),
-    ...troubles,
+    ...troubles.map(describeWarning),
+    needsCover && trouble,
   ];
   return {
     shift,
@@ -83,9 +89,9 @@ function shiftBlock(
       tone: needsCover ? 'danger' : isHere ? toneOfTimes(times) : 'neutral',
       isFirm: shift.published,
       title: formatTimes(times),
-      detail: needsCover ? t('schedule.needsCover') : [zoneName ?? name, many].filter(Boolean).join(' '),
+      detail: trouble ?? [zoneName ?? name, many].filter(Boolean).join(' '),
       letter: letterOf(times, templates) + (count > 1 ? count : ''),
-      isTroubled: isHere && troubles.length > 0,
+      isTroubled: !!trouble,
     },
   };
 }
@@ -96,7 +102,7 @@ function emptyBlock(where: string, leave: PlannedLeave | undefined): Block {
   const detail = describeLeave(leave);
   return {
     label: `${label}, ${detail}`,
-    face: { tone: 'blue', isFirm: leave.status === 'approved', title: '', detail },
+    face: { tone: 'neutral', isFirm: leave.status === 'approved', title: '', detail },
   };
 }
 
@@ -196,14 +202,14 @@ export function DayCell({ context, spot, date, row, column, takesShifts }: Props
 const styles = StyleSheet.create({
   cut: { opacity: 0.4 },
   block: {
-    flexGrow: 1,
+    minHeight: 38,
     margin: 3,
     justifyContent: 'center',
     paddingHorizontal: space.xs + 2,
     paddingVertical: 2,
   },
   square: {
-    flexGrow: 1,
+    minHeight: 32,
     marginHorizontal: 1,
     marginVertical: 6,
     alignItems: 'center',
