@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { mondayOf } from '@gig/core/days';
-import { shiftsOf as shiftsOfGrid } from '@gig/core/schedule/grid';
+import { shiftsOf as shiftsOfGrid, storedShiftsOf } from '@gig/core/schedule/grid';
 import { foundCrew, record } from '../../../server/test/support/leave.ts';
 import {
   DAY,
@@ -28,7 +28,7 @@ const DAYS_AND_NIGHTS = [DAY, DAY, NIGHT, NIGHT, null, null, null, null].map(
 async function readPlan(viewer) {
   const grid = await viewer.get(`schedule?${MARCH}`);
   const people = grid.people.map((person) => ({ ...person, branchIds: [] }));
-  const storedIds = new Set(grid.shifts.map(({ id }) => id));
+  const storedIds = new Set(storedShiftsOf(grid).map(({ id }) => id));
   return toPlan({ ...grid, people, storedIds, shifts: shiftsOfGrid(grid), rules, hasBranches: true });
 }
 
@@ -82,6 +82,18 @@ test('open shifts and people on leave do not cover a named shift, and leave is n
     dayItemsOf(plan, [place], '2027-03-02').map(({ kind, shift }) => (shift ? shift.memberId : kind)),
     ['heading', 'cover', null, colleague.id, worker.id],
   );
+});
+
+test('the shift of somebody on leave is covered once another stands in for them', async () => {
+  const { manager, worker, colleague, branch } = await foundCrew(server);
+  const day = await manager.post('shift-templates', { name: 'Day', ...DAY, branchId: branch.id });
+  const shift = await addShift(manager, worker, '2027-03-02');
+  await record(manager, worker, '2027-03-02');
+  assert.equal((await readPlan(manager)).isCovered(shift), false);
+  await manager.post('cover', { shiftId: shift.id, memberId: colleague.id });
+  const plan = await readPlan(manager);
+  assert.equal(plan.isCovered(shift), true);
+  assert.equal(plan.coverOf(toPlanBranch(branch, [day]), shift.day)[0].planned, 1);
 });
 
 test('a person has a row at home and wherever they work in the range, under the open shifts', async () => {

@@ -7,12 +7,16 @@ export function patternsOf({ patterns, cycles }: ScheduleGrid): ShiftPattern[] {
   return patterns.map((pattern) => ({ ...pattern, cycle: cycles[pattern.cycle] ?? [] }));
 }
 
-/** All of its shifts, earliest first. */
-export function shiftsOf(grid: ScheduleGrid): PlannedShift[] {
-  const stored = grid.groups.flatMap(({ shifts, ...shared }) =>
+/** Those that no pattern makes, or that were changed since one did. */
+export function storedShiftsOf(grid: ScheduleGrid): PlannedShift[] {
+  return grid.groups.flatMap(({ shifts, ...shared }) =>
     shifts.map((shift) => ({ ...shared, patternId: null, coversId: null, ...shift })),
   );
-  return [...stored, ...patternShifts(patternsOf(grid), grid.gaps, grid)].sort(byStart);
+}
+
+/** All of its shifts, earliest first. */
+export function shiftsOf(grid: ScheduleGrid): PlannedShift[] {
+  return [...storedShiftsOf(grid), ...patternShifts(patternsOf(grid), grid.gaps, grid)].sort(byStart);
 }
 
 export function neededOn(template: ShiftTemplate, day: Day): number {

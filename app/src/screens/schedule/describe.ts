@@ -69,6 +69,12 @@ export function describeWarning(warning: ShiftWarning): string {
   }
 }
 
+/** "Covered" or "Needs cover", for the shift of somebody who is away. */
+export function describeAbsence(plan: Plan, shift: PlannedShift): { label: string; tone: Tone } | undefined {
+  if (plan.isCovered(shift)) return { label: t('schedule.covered'), tone: 'neutral' };
+  return plan.isOnLeave(shift) ? { label: t('schedule.needsCover'), tone: 'danger' } : undefined;
+}
+
 export function describeCover({ template, planned, needed }: Cover): string {
   return t('schedule.cover', { name: template.name, planned, needed });
 }

@@ -22,7 +22,6 @@ export interface PlanBranch {
 
 export interface PlanPerson extends PlannedPerson {
   branchIds: string[];
-  isWorker: boolean;
 }
 
 export interface PlanFacts extends DayRange {
@@ -41,7 +40,7 @@ export interface Cover {
   template: ShiftTemplate;
   shifts: PlannedShift[];
   needed: number;
-  /** Drafts count. Open shifts and people on leave do not. */
+  /** Drafts count. Open shifts, people on leave and those who are stood in for do not. */
   planned: number;
   short: number;
 }
@@ -55,7 +54,10 @@ export interface Plan extends PlanFacts {
   /** What is approved comes first. */
   leaveOf(memberId: string): PlannedLeave[];
   leaveOn(memberId: string, day: Day): PlannedLeave | undefined;
-  needsCover(shift: PlannedShift): boolean;
+  /** Its person has the whole day off. */
+  isOnLeave(shift: PlannedShift): boolean;
+  /** Somebody else stands in for its person. */
+  isCovered(shift: PlannedShift): boolean;
   warningsOf(shift: Proposed & Pick<PlannedShift, 'memberId'>): ShiftWarning[];
   coverOf(branch: PlanBranch, day: Day): Cover[];
   /** At every branch. The overtime is that of the weeks which the range touches. */
@@ -97,7 +99,10 @@ export function toPlan(facts: PlanFacts): Plan {
   const allLeaveOn = (memberId: string, day: Day): PlannedLeave[] =>
     leaveOf(memberId).filter(({ startDate, endDate }) => startDate <= day && day <= endDate);
 
-  function needsCover({ memberId, day }: PlannedShift): boolean {
+  const coveredIds = new Set(facts.shifts.map(({ memberId, coversId }) => memberId && coversId));
+  const isCovered: Plan['isCovered'] = ({ id }) => coveredIds.has(id);
+
+  function isOnLeave({ memberId, day }: PlannedShift): boolean {
     const approved = memberId ? allLeaveOn(memberId, day).filter(({ status }) => status === 'approved') : [];
     return approved.length > 1 || approved.some(({ halfDay }) => !halfDay);
   }
@@ -109,7 +114,8 @@ export function toPlan(facts: PlanFacts): Plan {
     placeOf,
     shiftsOf,
     shiftsAt,
-    needsCover,
+    isOnLeave,
+    isCovered,
     personOf: (memberId) => people.get(memberId ?? ''),
     leaveOn: (memberId, day) => allLeaveOn(memberId, day)[0],
     warningsOf: ({ memberId, ...shift }) =>
@@ -118,12 +124,14 @@ export function toPlan(facts: PlanFacts): Plan {
       templates.map((template) => {
         const needed = neededOn(template, day);
         const shifts = shiftsFor(template, day, zone, shiftsAt(id, day));
-        const planned = shifts.filter((shift) => shift.memberId && !needsCover(shift)).length;
+        const planned = shifts.filter(
+          (shift) => shift.memberId && !isOnLeave(shift) && !isCovered(shift),
+        ).length;
         return { template, shifts, needed, planned, short: Math.max(0, needed - planned) };
       }),
     hoursOf(memberId, range) {
       const [first, last] = [rules.weekStartOf(range.from), rules.weekStartOf(range.to)];
-      const worked = shiftsOf(memberId).filter((shift) => !needsCover(shift));
+      const worked = shiftsOf(memberId).filter((shift) => !isOnLeave(shift));
       const weeks = [...groupBy(worked, ({ day }) => rules.weekStartOf(day))];
       return {
         minutes: totalMinutes(within(worked, range)),

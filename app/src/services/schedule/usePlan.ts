@@ -1,7 +1,7 @@
 import { zoneOf } from '@gig/core/branches/zone';
 import { daysBetween, plusDays, type Day } from '@gig/core/days';
 import { weekEndOf, weekStartOf } from '@gig/core/orgs/weeks';
-import { shiftsOf } from '@gig/core/schedule/grid';
+import { shiftsOf, storedShiftsOf } from '@gig/core/schedule/grid';
 import { shiftRoutes } from '@gig/core/schedule/routes';
 import { MAX_GRID_DAYS, type PlanRange } from '@gig/core/schedule/schemas';
 import { hoursRulesOf } from '@gig/core/schedule/warnings';
@@ -59,11 +59,10 @@ export function usePlan({ from, to, branchId }: PlanRange, enabled = true): Load
       ...person,
       displayName: member ? labelOf(member) : person.displayName,
       branchIds: member?.branchIds ?? [],
-      isWorker: member?.role === 'worker',
     };
   });
   const hasBranches = organisation.modules.branches;
-  const storedIds = new Set(grid?.shifts.map(({ id }) => id));
+  const storedIds = new Set(grid && storedShiftsOf(grid).map(({ id }) => id));
   const data =
     grid &&
     shifts &&

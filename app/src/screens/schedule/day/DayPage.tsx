@@ -27,7 +27,7 @@ import { OutcomeNote } from '../board/OutcomeNote';
 import { PeriodStepper, usePeriod } from '../board/Period';
 import { usePlacing } from '../board/usePlacing';
 import type { PageProps } from '../board/view';
-import { describeWarning, formatTimes, nameOfHolder, timesOf } from '../describe';
+import { describeAbsence, describeWarning, formatTimes, nameOfHolder, timesOf } from '../describe';
 import { personOptions } from '../shift/personOptions';
 import { WeekStrip } from './WeekStrip';
 
@@ -51,12 +51,12 @@ function ShiftCard({
     formatHours(plannedMinutes(shift)),
     !shift.published && t('schedule.draft'),
   );
-  const cover = plan.needsCover(shift) && t('schedule.needsCover');
+  const absence = describeAbsence(plan, shift);
   const warnings = plan.warningsOf(shift).map(describeWarning);
   return (
     <Card
       shape="listCard"
-      press={{ label: [name, facts, ...warnings, cover].filter(Boolean).join(', '), onPress }}
+      press={{ label: [name, facts, ...warnings, absence?.label].filter(Boolean).join(', '), onPress }}
       style={[styles.card, !shift.published && { borderStyle: 'dashed', borderColor: colors.inputBorder }]}
     >
       {shift.memberId ? (
@@ -67,9 +67,9 @@ function ShiftCard({
       <Column grow gap="none">
         <Text variant="rowTitle">{name}</Text>
         <Text variant="secondary">{facts}</Text>
-        {warnings.length > 0 && (
+        {(warnings.length > 0 || absence) && (
           <Row wrap gap="xs" style={{ marginTop: space.xs }}>
-            {cover && <Chip tone="danger" label={cover} />}
+            {absence && <Chip {...absence} />}
             {warnings.map((warning) => (
               <Chip key={warning} tone="warning" label={warning} />
             ))}

@@ -11,6 +11,7 @@ import type { Tone } from '../../../theme/palette';
 import { space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import {
+  describeAbsence,
   describeLeave,
   describeWarning,
   formatTimes,
@@ -66,11 +67,10 @@ function shiftBlock(
   const many = count > 1 ? `×${count}` : undefined;
   // Overtime belongs to the week, and stands beside the person's hours.
   const troubles = plan.warningsOf(shift).filter(({ kind }) => kind !== 'overtime');
-  const needsCover = isHere && plan.needsCover(shift);
-  const [first] = isHere ? troubles : [];
-  const trouble = needsCover
-    ? t('schedule.needsCover')
-    : first && (first.kind === 'rest' ? t('schedule.warnings.shortRest') : describeWarning(first));
+  const absence = isHere ? describeAbsence(plan, shift) : undefined;
+  const [first] = isHere && !absence ? troubles : [];
+  const trouble =
+    first && (first.kind === 'rest' ? t('schedule.warnings.shortRest') : describeWarning(first));
   const words = [
     where,
     name,
@@ -79,19 +79,19 @@ function shiftBlock(
     many,
     !shift.published && t('schedule.draft'),
     ...troubles.map(describeWarning),
-    needsCover && trouble,
+    absence?.label,
   ];
   return {
     shift,
     isHere,
     label: words.filter(Boolean).join(', '),
     face: {
-      tone: needsCover ? 'danger' : isHere ? toneOfTimes(times) : 'neutral',
+      tone: absence?.tone ?? (isHere ? toneOfTimes(times) : 'neutral'),
       isFirm: shift.published,
       title: formatTimes(times),
-      detail: trouble ?? [zoneName ?? name, many].filter(Boolean).join(' '),
+      detail: absence?.label ?? trouble ?? [zoneName ?? name, many].filter(Boolean).join(' '),
       letter: letterOf(times, templates) + (count > 1 ? count : ''),
-      isTroubled: !!trouble,
+      isTroubled: !!trouble || absence?.tone === 'danger',
     },
   };
 }

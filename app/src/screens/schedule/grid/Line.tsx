@@ -73,7 +73,7 @@ function Hours({
     totalMinutes(
       eachDay(range.from, range.to)
         .flatMap((day) => plan.shiftsAt(branch.id, day))
-        .filter((shift) => (kind === 'open' ? !shift.memberId : shift.memberId && !plan.needsCover(shift))),
+        .filter((shift) => (kind === 'open' ? !shift.memberId : shift.memberId && !plan.isOnLeave(shift))),
     );
   const { minutes, overtimeMin } = person
     ? plan.hoursOf(person.id, range)
@@ -155,14 +155,14 @@ function FreshLine({
 /** All that a person's row shows. */
 function factsOf({ view: { plan }, layout, context, row, index }: LineProps, memberId: string): string {
   const shifts = plan.shiftsOf(memberId);
-  const places = shifts.map(context.nameOfPlace);
+  const notes = shifts.map((shift) => [context.nameOfPlace(shift), plan.isCovered(shift)]);
   const isCut = shifts.some(({ id }) => id === context.cutId) && context.cutId;
   return JSON.stringify([
     index,
     row,
     layout,
     shifts,
-    places,
+    notes,
     isCut,
     plan.leaveOf(memberId),
     plan.rules.overtime,

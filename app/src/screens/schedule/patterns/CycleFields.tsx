@@ -41,7 +41,8 @@ function DaySquare({ day, times, branch, onPress }: SquareProps): ReactElement {
   const { colors } = useTheme();
   const templates = branch?.templates ?? [];
   const tone = times ? toneOfTimes(times) : 'neutral';
-  const what = times ? (templateOf(times, templates)?.name ?? formatTimes(times)) : t('schedule.pattern.off');
+  const name = times && templateOf(times, templates)?.name;
+  const what = times ? (name ?? formatTimes(times)) : t('schedule.pattern.off');
   return (
     <TouchableBlock
       label={`${day}: ${what}`}
@@ -51,8 +52,8 @@ function DaySquare({ day, times, branch, onPress }: SquareProps): ReactElement {
       <Text variant="tiny" ink={tone}>
         {day}
       </Text>
-      <Text variant="rowTitle" ink={tone}>
-        {times ? letterOf(times, templates) : '–'}
+      <Text variant={times && !name ? 'tiny' : 'rowTitle'} ink={tone}>
+        {times ? (name ? letterOf(times, templates) : times.start) : '–'}
       </Text>
     </TouchableBlock>
   );

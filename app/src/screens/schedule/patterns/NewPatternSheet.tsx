@@ -5,8 +5,9 @@ import type { Member } from '@gig/core/people/schemas';
 import { mayPlanPerson } from '@gig/core/schedule/permissions';
 import { MAX_TEAM } from '@gig/core/schedule/schemas';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FieldError } from '../../../components/form/Field';
 import { ClockField, PickerField, ToggleField } from '../../../components/form/fields';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useForm, type Form } from '../../../components/form/useForm';
@@ -152,12 +153,17 @@ export function NewPatternSheet(props: Props): ReactElement {
     showToast({ title: t('schedule.pattern.added', { count: team.memberIds.length }) });
     onClose();
   });
+  // The preview may have scrolled the field with the error out of view.
+  const hasFieldError = Object.keys(useFormState({ control: form.control }).errors).some(
+    (name) => name !== 'root',
+  );
   return (
     <FormSheet
       form={form}
       title={t('schedule.pattern.add')}
       subtitle={t('schedule.pattern.runsOn')}
       submitLabel={t('schedule.pattern.start')}
+      footer={hasFieldError && <FieldError message={t('schedule.pattern.notStarted')} />}
       onClose={onClose}
     >
       <PatternFields {...props} form={form} />

@@ -32,7 +32,7 @@ function Sum({ plan, shift, zone }: SumProps): ReactElement {
   const week = weekOf(useMembership().organisation, shift.day);
   const others =
     shift.memberId &&
-    plan?.shiftsOf(shift.memberId).filter((each) => each.id !== shift.id && !plan.needsCover(each));
+    plan?.shiftsOf(shift.memberId).filter((each) => each.id !== shift.id && !plan.isOnLeave(each));
   const lastDay = dayIn(shift.end, zone);
   const warnings = plan?.warningsOf(shift) ?? [];
   const message = joinFacts(
