@@ -1,4 +1,5 @@
 import { guardedSite } from '../../server/test/support/rounds.ts';
+import { DAY, givePattern } from '../../server/test/support/schedule.ts';
 import { button, expect, field, shown, test } from '../support/fixtures.ts';
 
 const FRIDAY = '2026-06-12T08:00:00Z';
@@ -59,4 +60,21 @@ test('a lapsed round reads as missed, and can still be done', async ({ server, o
   await expect(shown(page, 'Missed')).toBeVisible();
   await button(page, /^Start$/).click();
   await expect.poll(async () => (await manager.get(`tasks/${id}`)).status).toBe('in_progress');
+});
+
+test('a round goes to whoever is on shift, on its branch’s clock', async ({ server, open }) => {
+  server.setClock(FRIDAY);
+  const { owner, manager, branch, ana } = await guardedSite(server);
+  await owner.patch(`branches/${branch.id}`, { timeZone: 'America/Chicago' });
+  await givePattern(manager, ana, [DAY], { fromDate: '2026-06-12' });
+  const page = await open(manager, '/tasks/repeating', { now: FRIDAY });
+  await button(page, 'New repeating task').first().click();
+  await field(page, 'Title').fill('Open up');
+  await expect(shown(page, 'Times · Chicago time')).toBeVisible();
+  await page.getByRole('switch', { name: 'Give it to whoever is on shift' }).click();
+  await button(page, 'Create task').click();
+  await expect(button(page, /^Open up, Every day at 09:00 · Chicago time/)).toBeVisible();
+
+  const phone = await open(ana, '/tasks', { now: FRIDAY });
+  await expect(shown(phone, /09:00 · Chicago time/)).toBeVisible();
 });

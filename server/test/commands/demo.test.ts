@@ -57,7 +57,9 @@ for (const [moment, now] of [
     const manager = await signIn(server, emailOf(SITES[0].manager), PASSWORD);
     const { items } = await manager.get(`shifts?from=${plusDays(today, -1)}&to=${plusDays(today, 7)}`);
     const states = new Set(items.map(({ state }) => state));
-    assert.ok(states.has('on_site') && states.has('open') && (states.has('missing') || states.has('no_show')));
+    assert.ok(
+      states.has('on_site') && states.has('open') && (states.has('missing') || states.has('no_show')),
+    );
     const worker = await signIn(server, emailOf(SITES[0].workers[0]), PASSWORD);
     assert.equal((await worker.get('home')).attendance.recent.length, 3);
   });

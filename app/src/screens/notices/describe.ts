@@ -14,7 +14,7 @@ const openSubject: Record<NoticeTopic, (id: string) => void> = {
   leave: (request) => go('leave.main', { request }),
   attendance: (id) => go('attendance.record', { id }),
   correction: (request) => go('attendance.main', { view: 'mine', request }),
-  schedule: () => go('attendance.main'),
+  schedule: () => go('attendance.schedule'),
   cover: () => go('home.shiftRequests', { tab: 'ended' }),
   deletion: () => go('settings.deletions'),
 };
