@@ -244,6 +244,7 @@ test('completion counts the tasks that were alive in the range, and no cancelled
 
 test('a branch’s report has its own people and those who covered there, and a manager sees no more', async () => {
   const { owner, manager, worker: both, branch, addBranch, hire } = await staffedSite(server);
+  await owner.patch('', { pay: { draftFromPunches: false } });
   const far = north(5000);
   const other = await addBranch({ name: 'Hilltop', ...far });
   const visitor = await hire('worker', { branch: other, name: 'Vic' });

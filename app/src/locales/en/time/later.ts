@@ -29,8 +29,6 @@ export const time = {
       approved: 'No approved weeks yet.',
       rejected: 'No rejected weeks.',
     },
-    days_one: '{{count}} day',
-    days_other: '{{count}} days',
     open: 'Open a person’s hours',
     left: 'Has left',
     next: 'Next',
