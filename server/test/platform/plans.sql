@@ -1,6 +1,6 @@
 -- A SIGN-IN
 
-select "organisations".*, "members"."id" as "memberId", "members"."userId", "displayName", "role", "status", "homeBranchId", (select string_agg("branchId", ',')
+select "organisations".*, "members"."id" as "memberId", "members"."userId", "displayName", "role", "status", "payrollNumber", "homeBranchId", (select string_agg("branchId", ',')
 from "memberBranches"
 where "memberId" = members.id) as "branchList", case when unplaced = 1 and role != 'owner' and not exists (select 1
 from branches as branch
@@ -24,13 +24,60 @@ where "memberId" = +?
 
 -- A WORKER’S HOME
 
+select 'shift' as kind, id, "branchId", day, start as first, "end" as last, null as detail
+from shifts
+where "memberId" = +? and day between +? and +? and published = 1
+union all select 'pattern', id, "branchId", "fromDate", "timeZone", "toDate", cycle
+from "shiftPatterns"
+where "shiftPatterns"."memberId" = +? and "fromDate" <= +? and coalesce("toDate", +?) >= +?
+union all select 'gap', "patternId", null, day, null, null, null
+from "patternGaps"
+where "patternId" in (select id
+from "shiftPatterns"
+where "shiftPatterns"."memberId" = +? and "fromDate" <= +? and coalesce("toDate", +?) >= +?) and day between +? and +?
+union all select 'replaced', null, null, day, null, null, null
+from "replacedShifts"
+where "orgId" = +? and "memberId" = +? and day between +? and +?
+union all select 'week', "memberId", null, "fromDate", null, null, weekdays
+from "workWeeks"
+where "orgId" = +? and coalesce("memberId", '') in ('', +?)
+union all select 'leave', null, null, "startDate", null, "endDate", case when "halfDay" = 1 then coalesce("halfDayPart", 'either') else 'whole' end
+from "leaveRequests"
+where "memberId" = +? and "orgId" = +? and status = 'approved' and "endDate" >= +? and "startDate" <= +?
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH shifts USING INDEX shifts_by_member (memberId=? AND day>? AND day<?)
+  -- UNION ALL
+  -- SEARCH shiftPatterns USING INDEX patterns_by_member (memberId=? AND fromDate<?)
+  -- UNION ALL
+  -- SEARCH patternGaps USING COVERING INDEX sqlite_autoindex_patternGaps_1 (patternId=? AND day>? AND day<?)
+  -- LIST SUBQUERY 3
+  -- SEARCH shiftPatterns USING INDEX patterns_by_member (memberId=? AND fromDate<?)
+  -- UNION ALL
+  -- SEARCH replacedShifts USING COVERING INDEX sqlite_autoindex_replacedShifts_1 (orgId=? AND memberId=? AND day>? AND day<?)
+  -- UNION ALL
+  -- SEARCH workWeeks USING INDEX one_work_week (orgId=? AND <expr>=?)
+  -- UNION ALL
+  -- SEARCH leaveRequests USING INDEX leave_by_member (memberId=? AND orgId=? AND status=? AND endDate>?)
+
 select "notices"."id"
 from "notices"
 where "notices"."memberId" = +? and (exists (select "leaveRequests"."id"
 from "leaveRequests"
 where ("leaveRequests"."id" = notices."subjectId" and notices.kind like 'leave.%') and "leaveRequests"."memberId" = +?) or exists (select "attendance"."id"
 from "attendance"
-where ("attendance"."id" = notices."subjectId" and notices.kind like 'attendance.%')) or exists (select "tasks"."id"
+where ("attendance"."id" = notices."subjectId" and notices.kind like 'attendance.%')) or exists (select "scheduleChanges"."id"
+from "scheduleChanges"
+where ("scheduleChanges"."id" = notices."subjectId" and notices.kind like 'schedule.%')) or exists (select "attendanceRequests"."id"
+from "attendanceRequests"
+where "attendanceRequests"."orgId" = +? and ("attendanceRequests"."memberId" = +? or exists (select "attendance"."id"
+from "attendance"
+where "attendance"."id" = "attendanceRequests"."recordId" and "attendance"."memberId" = +?)) and ("attendanceRequests"."id" = notices."subjectId" and notices.kind like 'correction.%')) or exists (select "missedStarts"."id"
+from "missedStarts"
+where ("missedStarts"."id" = notices."subjectId" and notices.kind like 'cover.%') and false and "missedStarts"."memberId" = +?
+union all select "shiftRequests"."id"
+from "shiftRequests"
+where ("shiftRequests"."id" = notices."subjectId" and notices.kind like 'cover.%') and "shiftRequests"."memberId" = +?) or exists (select "tasks"."id"
 from "tasks"
 where ("tasks"."id" = notices."subjectId" and notices.kind like 'task.%') and (notices.kind = 'task.unassigned' or exists (select 1
 from "taskAssignees"
@@ -42,11 +89,23 @@ where ("deletionRequests"."id" = notices."subjectId" and notices.kind like 'dele
   -- SEARCH leaveRequests USING INDEX sqlite_autoindex_leaveRequests_1 (id=?)
   -- CORRELATED SCALAR SUBQUERY 2
   -- SEARCH attendance USING COVERING INDEX sqlite_autoindex_attendance_1 (id=?)
-  -- CORRELATED SCALAR SUBQUERY 4
-  -- SEARCH tasks USING COVERING INDEX sqlite_autoindex_tasks_1 (id=?)
   -- CORRELATED SCALAR SUBQUERY 3
-  -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=? AND memberId=?)
+  -- SEARCH scheduleChanges USING COVERING INDEX sqlite_autoindex_scheduleChanges_1 (id=?)
   -- CORRELATED SCALAR SUBQUERY 5
+  -- SEARCH attendanceRequests USING INDEX sqlite_autoindex_attendanceRequests_1 (id=?)
+  -- CORRELATED SCALAR SUBQUERY 4
+  -- SEARCH attendance USING INDEX sqlite_autoindex_attendance_1 (id=?)
+  -- CORRELATED SCALAR SUBQUERY 7
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH missedStarts USING INDEX sqlite_autoindex_missedStarts_1 (id=?)
+  -- UNION ALL
+  -- SEARCH shiftRequests USING INDEX sqlite_autoindex_shiftRequests_1 (id=?)
+  -- CORRELATED SCALAR SUBQUERY 9
+  -- SEARCH tasks USING COVERING INDEX sqlite_autoindex_tasks_1 (id=?)
+  -- CORRELATED SCALAR SUBQUERY 8
+  -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=? AND memberId=?)
+  -- CORRELATED SCALAR SUBQUERY 10
   -- SEARCH deletionRequests USING INDEX sqlite_autoindex_deletionRequests_1 (id=?)
 
 select "startDate", "endDate", "status"
@@ -70,7 +129,7 @@ order by "inAt" desc limit +?
   -- CORRELATED SCALAR SUBQUERY 2
   -- SEARCH branches USING INDEX sqlite_autoindex_branches_1 (id=?)
 
-select "id", "name", "lat", "lng", "radiusM", "shiftStart"
+select "id", "name", "lat", "lng", "radiusM", "shiftStart", "timeZone"
 from "branches"
 where "orgId" = +? and "archived" = +?
 order by id in (select "branchId"
@@ -84,9 +143,14 @@ where "memberId" = +?) desc, "id" limit +?
 
 select distinct "day"
 from "attendance"
-where "attendance"."memberId" = +? and "inAt" >= +? and "voided" = +?
+where "attendance"."memberId" = +? and "inAt" >= +? and "day" >= +? and "voided" = +?
   -- SEARCH attendance USING INDEX attendance_by_member (memberId=? AND inAt>?)
   -- USE TEMP B-TREE FOR DISTINCT
+
+select "id", "name", "timeZone", "archived"
+from "branches"
+where "orgId" = +?
+  -- SEARCH branches USING INDEX sqlite_autoindex_branches_2 (orgId=?)
 
 select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
 from "taskAssignees"
@@ -134,6 +198,11 @@ from "deletionRequests"
 where "orgId" = +?
   -- SEARCH deletionRequests USING INDEX one_request_for_an_organisation (orgId=?)
 
+select "memberId", "fromDay", "toDay"
+from "memberSpells"
+where "orgId" = +? and "memberId" in (+?)
+  -- SEARCH memberSpells USING COVERING INDEX spells_by_member (orgId=? AND memberId=?)
+
 select "id", "name"
 from "branches"
 where "id" in (+?, …)
@@ -146,6 +215,22 @@ where "id" in (+?, …)
   -- UNION ALL
   -- SEARCH members USING INDEX sqlite_autoindex_members_1 (id=?)
 
+select "memberId", "day", "formerBranchId"
+from "homeChanges"
+where "orgId" = +? and "day" > +? and "memberId" in (+?)
+order by "memberId", "day"
+  -- SEARCH homeChanges USING INDEX sqlite_autoindex_homeChanges_1 (orgId=? AND memberId=? AND day>?)
+
+select "id", "timeZone"
+from "branches"
+where "id" in (+?)
+  -- SEARCH branches USING INDEX sqlite_autoindex_branches_1 (id=?)
+
+select "id", "homeBranchId"
+from "members"
+where "orgId" = +? and "id" in (+?)
+  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=? AND id=?)
+
 select count(*) as count
 from (select 1 as "found"
 from "taskAssignees"
@@ -153,6 +238,74 @@ where "memberId" = +? and "unfinishedKey" is not null and ("unfinishedKey" <= +?
   -- CO-ROUTINE counted
   -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
   -- SCAN counted
+
+select "memberId", "fromDate", "homeBranchId"
+from "plannedMoves"
+where "orgId" = +?
+  -- SEARCH plannedMoves USING INDEX sqlite_autoindex_plannedMoves_1 (orgId=?)
+
+select "memberId", "fromDate", "weekdays"
+from "workWeeks"
+where "orgId" = +? and coalesce("memberId", '') in (+?, …)
+  -- SEARCH workWeeks USING INDEX one_work_week (orgId=? AND <expr>=?)
+
+select "id", "date", "name"
+from "holidays"
+where "orgId" = +? and "date" >= +? and "date" <= +?
+order by "date"
+  -- SEARCH holidays USING INDEX sqlite_autoindex_holidays_2 (orgId=? AND date>? AND date<?)
+
+select *
+from "shiftPatterns"
+where "orgId" = +? and "fromDate" <= +? and ("toDate" is null or "toDate" >= +?) and "memberId" in (+?)
+  -- SEARCH shiftPatterns USING INDEX patterns_by_member (memberId=? AND fromDate<?)
+
+select "patternId", "day"
+from "patternGaps"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "patternId" in (select "id"
+from "shiftPatterns"
+where "orgId" = +? and "fromDate" <= +? and ("toDate" is null or "toDate" >= +?) and "memberId" in (+?))
+  -- SEARCH patternGaps USING COVERING INDEX gaps_by_day (orgId=? AND day>? AND day<?)
+  -- LIST SUBQUERY 1
+  -- SEARCH shiftPatterns USING INDEX patterns_by_member (memberId=? AND fromDate<?)
+  -- CREATE BLOOM FILTER
+
+select "memberId", "day"
+from "replacedShifts"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "memberId" in (+?)
+  -- SEARCH replacedShifts USING COVERING INDEX sqlite_autoindex_replacedShifts_1 (orgId=? AND memberId=? AND day>? AND day<?)
+
+select *
+from "shifts"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "memberId" in (+?) and "published" = +?
+  -- SEARCH shifts USING INDEX shifts_by_member (memberId=? AND day>? AND day<?)
+
+select "id", "shiftStart", "timeZone"
+from "branches"
+where "orgId" = +?
+  -- SEARCH branches USING INDEX sqlite_autoindex_branches_2 (orgId=?)
+
+select "id", "memberId", "branchId", "day", "shiftId", "dueUntil", "inAt", "outAt", "status", "late"
+from "attendance"
+where "voided" = +? and "memberId" in (+?) and "inAt" > +? and "inAt" < +? and ("day" || '') between +? and +? and ("orgId" || '') = +?
+  -- SEARCH attendance USING INDEX attendance_by_member (memberId=? AND inAt>? AND inAt<?)
+
+select "memberId", "startDate", "endDate", "halfDay", "halfDayPart"
+from "leaveRequests"
+where "orgId" = +? and "status" = +? and likelihood("endDate" >= +?, 0.125) and likelihood("startDate" <= +?, 0.95) and "memberId" in (+?)
+  -- SEARCH leaveRequests USING INDEX leave_by_member (memberId=? AND orgId=? AND status=? AND endDate>?)
+
+select "id", "role"
+from "members"
+where "orgId" = +? and "id" in (+?)
+  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=? AND id=?)
+
+select "memberId", "day", "formerRole"
+from "roleChanges"
+where "orgId" = +? and "day" > +?
+order by "day"
+  -- SEARCH roleChanges USING INDEX sqlite_autoindex_roleChanges_1 (orgId=?)
+  -- USE TEMP B-TREE FOR ORDER BY
 
 -- A MANAGER’S HOME
 
@@ -167,7 +320,40 @@ union all select +?) and "leaveRequests"."memberId" not in ( select boss.id
 from members as boss
 where boss."orgId" = +? and boss.role = 'owner'))) or exists (select "attendance"."id"
 from "attendance"
-where ("attendance"."id" = notices."subjectId" and notices.kind like 'attendance.%')) or exists (select "tasks"."id"
+where ("attendance"."id" = notices."subjectId" and notices.kind like 'attendance.%')) or exists (select "scheduleChanges"."id"
+from "scheduleChanges"
+where ("scheduleChanges"."id" = notices."subjectId" and notices.kind like 'schedule.%')) or exists (select "attendanceRequests"."id"
+from "attendanceRequests"
+where "attendanceRequests"."orgId" = +? and (("attendanceRequests"."memberId" in (select placed."memberId"
+from "memberBranches" as placed
+where "placed"."branchId" in (+?)
+union all select +?) and "attendanceRequests"."memberId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner')) or exists (select "attendance"."id"
+from "attendance"
+where "attendance"."id" = "attendanceRequests"."recordId" and (("attendance"."branchId" in (+?) or "attendance"."memberId" in (select placed."memberId"
+from "memberBranches" as placed
+where "placed"."branchId" in (+?)
+union all select +?)) and "attendance"."memberId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner')))) and ("attendanceRequests"."id" = notices."subjectId" and notices.kind like 'correction.%')) or exists (select "missedStarts"."id"
+from "missedStarts"
+where ("missedStarts"."id" = notices."subjectId" and notices.kind like 'cover.%') and ("missedStarts"."branchId" is null or "missedStarts"."branchId" in (+?)) and (("missedStarts"."branchId" in (+?) or "missedStarts"."memberId" in (select placed."memberId"
+from "memberBranches" as placed
+where "placed"."branchId" in (+?)
+union all select +?)) and "missedStarts"."memberId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner'))
+union all select "shiftRequests"."id"
+from "shiftRequests"
+where ("shiftRequests"."id" = notices."subjectId" and notices.kind like 'cover.%') and ("shiftRequests"."memberId" = +? or (("shiftRequests"."branchId" is null or "shiftRequests"."branchId" in (+?)) and (("shiftRequests"."branchId" in (+?) or "shiftRequests"."memberId" in (select placed."memberId"
+from "memberBranches" as placed
+where "placed"."branchId" in (+?)
+union all select +?)) and "shiftRequests"."memberId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner')) and ("shiftRequests"."holderId" is null or "shiftRequests"."holderId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner'))))) or exists (select "tasks"."id"
 from "tasks"
 where ("tasks"."id" = notices."subjectId" and notices.kind like 'task.%') and (notices.kind = 'task.unassigned' or (("tasks"."branchId" is null or "tasks"."branchId" in (+?)) or exists (select 1
 from "taskAssignees"
@@ -190,11 +376,70 @@ where ("deletionRequests"."id" = notices."subjectId" and notices.kind like 'dele
   -- CREATE BLOOM FILTER
   -- CORRELATED SCALAR SUBQUERY 5
   -- SEARCH attendance USING COVERING INDEX sqlite_autoindex_attendance_1 (id=?)
-  -- CORRELATED SCALAR SUBQUERY 7
-  -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
   -- CORRELATED SCALAR SUBQUERY 6
+  -- SEARCH scheduleChanges USING COVERING INDEX sqlite_autoindex_scheduleChanges_1 (id=?)
+  -- CORRELATED SCALAR SUBQUERY 14
+  -- SEARCH attendanceRequests USING INDEX sqlite_autoindex_attendanceRequests_1 (id=?)
+  -- LIST SUBQUERY 8
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SCAN CONSTANT ROW
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 9
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- CORRELATED SCALAR SUBQUERY 13
+  -- SEARCH attendance USING INDEX sqlite_autoindex_attendance_1 (id=?)
+  -- LIST SUBQUERY 11
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SCAN CONSTANT ROW
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 12
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- CORRELATED SCALAR SUBQUERY 23
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH missedStarts USING INDEX sqlite_autoindex_missedStarts_1 (id=?)
+  -- LIST SUBQUERY 16
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SCAN CONSTANT ROW
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 17
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SEARCH shiftRequests USING INDEX sqlite_autoindex_shiftRequests_1 (id=?)
+  -- LIST SUBQUERY 20
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SCAN CONSTANT ROW
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 21
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 22
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- CORRELATED SCALAR SUBQUERY 25
+  -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
+  -- CORRELATED SCALAR SUBQUERY 24
   -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=? AND memberId=?)
-  -- CORRELATED SCALAR SUBQUERY 8
+  -- CORRELATED SCALAR SUBQUERY 26
   -- SEARCH deletionRequests USING INDEX sqlite_autoindex_deletionRequests_1 (id=?)
 
 select "startDate", "endDate", "status"
@@ -299,6 +544,50 @@ where boss."orgId" = +? and boss.role = 'owner')) and ((attendance."needsReview"
   -- CREATE BLOOM FILTER
   -- SCAN counted
 
+select count(*) as count
+from (select 1 as "found"
+from "attendanceRequests"
+where "attendanceRequests"."orgId" = +? and (("attendanceRequests"."memberId" in (select placed."memberId"
+from "memberBranches" as placed
+where "placed"."branchId" in (+?)
+union all select +?) and "attendanceRequests"."memberId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner')) or exists (select "attendance"."id"
+from "attendance"
+where "attendance"."id" = "attendanceRequests"."recordId" and (("attendance"."branchId" in (+?) or "attendance"."memberId" in (select placed."memberId"
+from "memberBranches" as placed
+where "placed"."branchId" in (+?)
+union all select +?)) and "attendance"."memberId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner')))) and "status" = +? and "memberId" != +? limit +?) as counted
+  -- CO-ROUTINE counted
+  -- SEARCH attendanceRequests USING INDEX requests_by_status (orgId=? AND status=?)
+  -- LIST SUBQUERY 2
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SCAN CONSTANT ROW
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 3
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- CORRELATED SCALAR SUBQUERY 7
+  -- SEARCH attendance USING INDEX sqlite_autoindex_attendance_1 (id=?)
+  -- LIST SUBQUERY 5
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SCAN CONSTANT ROW
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 6
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- SCAN counted
+
 select *, (select title
 from tasks
 where tasks.id = "taskId") as "taskTitle"
@@ -397,7 +686,7 @@ order by "finishedAt", "sortKey", "id" limit +?
 
 select "id", "memberId", (select "displayName"
 from members
-where members.id = "leaveRequests"."memberId") as "displayName", "startDate", "endDate", "halfDay", "status", "type", "createdAt", case when not exists (select 1
+where members.id = "leaveRequests"."memberId") as "displayName", "startDate", "endDate", "halfDay", "halfDayPart", "status", "type", "createdAt", case when not exists (select 1
 from "memberSpells" as employment
 where employment."orgId" = "leaveRequests"."orgId" and employment."memberId" = "leaveRequests"."memberId" and employment."toDay" < "leaveRequests"."endDate") then 0 else 1 end as "hasLeft"
 from "leaveRequests"
@@ -424,7 +713,7 @@ where boss."orgId" = +? and boss.role = 'owner')) and likelihood("endDate" >= +?
 
 select "id", "memberId", (select "displayName"
 from members
-where members.id = "leaveRequests"."memberId") as "displayName", "startDate", "endDate", "halfDay", "status", "type", "createdAt", case when not exists (select 1
+where members.id = "leaveRequests"."memberId") as "displayName", "startDate", "endDate", "halfDay", "halfDayPart", "status", "type", "createdAt", case when not exists (select 1
 from "memberSpells" as employment
 where employment."orgId" = "leaveRequests"."orgId" and employment."memberId" = "leaveRequests"."memberId" and employment."toDay" < "leaveRequests"."endDate") then 0 else 1 end as "hasLeft"
 from "leaveRequests"
@@ -465,26 +754,6 @@ where boss."orgId" = +? and boss.role = 'owner')) limit +?
   -- CORRELATED SCALAR SUBQUERY 2
   -- SEARCH employment USING COVERING INDEX spells_by_member (orgId=? AND memberId=? AND toDay<?)
 
-select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
-from "taskAssignees"
-where "taskId" = tasks.id) as "assigneeList"
-from "tasks"
-where ("tasks"."orgId" || '') = +? and (("tasks"."branchId" is null or "tasks"."branchId" in (+?)) or tasks.id in (select "taskId"
-from "taskAssignees"
-where "memberId" = +? and "unfinishedKey" is not null)) and tasks.id in (select "taskId"
-from "taskAssignees"
-where "memberId" = +? and "unfinishedKey" is not null) and not coalesce(tasks."branchId", '') in (+?, …) and tasks."finishedAt" is null and ("tasks"."dueAt" || '') < +? and tasks."sortKey" < +?
-order by "finishedAt", "sortKey", "id" limit +?
-  -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
-  -- LIST SUBQUERY 3
-  -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
-  -- LIST SUBQUERY 2
-  -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
-  -- CREATE BLOOM FILTER
-  -- CORRELATED SCALAR SUBQUERY 1
-  -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
-  -- USE TEMP B-TREE FOR LAST 2 TERMS OF ORDER BY
-
 select count(*) as count
 from (select 1 as "found"
 from "leaveRequests"
@@ -506,6 +775,26 @@ where boss."orgId" = +? and boss.role = 'owner')) and "status" = +? and "memberI
   -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
   -- CREATE BLOOM FILTER
   -- SCAN counted
+
+select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+from "taskAssignees"
+where "taskId" = tasks.id) as "assigneeList"
+from "tasks"
+where ("tasks"."orgId" || '') = +? and (("tasks"."branchId" is null or "tasks"."branchId" in (+?)) or tasks.id in (select "taskId"
+from "taskAssignees"
+where "memberId" = +? and "unfinishedKey" is not null)) and tasks.id in (select "taskId"
+from "taskAssignees"
+where "memberId" = +? and "unfinishedKey" is not null) and not coalesce(tasks."branchId", '') in (+?, …) and tasks."finishedAt" is null and ("tasks"."dueAt" || '') < +? and tasks."sortKey" < +?
+order by "finishedAt", "sortKey", "id" limit +?
+  -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
+  -- LIST SUBQUERY 3
+  -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
+  -- LIST SUBQUERY 2
+  -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
+  -- CREATE BLOOM FILTER
+  -- CORRELATED SCALAR SUBQUERY 1
+  -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
+  -- USE TEMP B-TREE FOR LAST 2 TERMS OF ORDER BY
 
 select count(*) as count
 from (select 1 as "found"
@@ -567,6 +856,35 @@ where "memberId" = +? and "unfinishedKey" is not null) and not coalesce(tasks."b
   -- CREATE BLOOM FILTER
   -- SCAN counted
 
+select count(*) as count
+from (select 1 as "found"
+from "shiftRequests"
+where "orgId" = +? and ("shiftRequests"."memberId" = +? or (("shiftRequests"."branchId" is null or "shiftRequests"."branchId" in (+?)) and (("shiftRequests"."branchId" in (+?) or "shiftRequests"."memberId" in (select placed."memberId"
+from "memberBranches" as placed
+where "placed"."branchId" in (+?)
+union all select +?)) and "shiftRequests"."memberId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner')) and ("shiftRequests"."holderId" is null or "shiftRequests"."holderId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner')))) and "shiftRequests".status = 'pending' and "kind" = +? and "memberId" != +? limit +?) as counted
+  -- CO-ROUTINE counted
+  -- SEARCH shiftRequests USING INDEX shift_requests_by_status (orgId=? AND status=?)
+  -- LIST SUBQUERY 2
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SCAN CONSTANT ROW
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 3
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 4
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- SCAN counted
+
 -- AN OWNER’S HOME
 
 select exists (select "id"
@@ -594,7 +912,18 @@ where "notices"."memberId" = +? and (exists (select "leaveRequests"."id"
 from "leaveRequests"
 where ("leaveRequests"."id" = notices."subjectId" and notices.kind like 'leave.%') and true) or exists (select "attendance"."id"
 from "attendance"
-where ("attendance"."id" = notices."subjectId" and notices.kind like 'attendance.%')) or exists (select "tasks"."id"
+where ("attendance"."id" = notices."subjectId" and notices.kind like 'attendance.%')) or exists (select "scheduleChanges"."id"
+from "scheduleChanges"
+where ("scheduleChanges"."id" = notices."subjectId" and notices.kind like 'schedule.%')) or exists (select "attendanceRequests"."id"
+from "attendanceRequests"
+where "attendanceRequests"."orgId" = +? and (true or exists (select "attendance"."id"
+from "attendance"
+where "attendance"."id" = "attendanceRequests"."recordId" and true)) and ("attendanceRequests"."id" = notices."subjectId" and notices.kind like 'correction.%')) or exists (select "missedStarts"."id"
+from "missedStarts"
+where ("missedStarts"."id" = notices."subjectId" and notices.kind like 'cover.%') and true and true
+union all select "shiftRequests"."id"
+from "shiftRequests"
+where ("shiftRequests"."id" = notices."subjectId" and notices.kind like 'cover.%') and ("shiftRequests"."memberId" = +? or (true and true and ("shiftRequests"."holderId" is null or true)))) or exists (select "tasks"."id"
 from "tasks"
 where ("tasks"."id" = notices."subjectId" and notices.kind like 'task.%') and (notices.kind = 'task.unassigned' or true)) or exists (select "deletionRequests"."id"
 from "deletionRequests"
@@ -605,8 +934,18 @@ where ("deletionRequests"."id" = notices."subjectId" and notices.kind like 'dele
   -- CORRELATED SCALAR SUBQUERY 2
   -- SEARCH attendance USING COVERING INDEX sqlite_autoindex_attendance_1 (id=?)
   -- CORRELATED SCALAR SUBQUERY 3
+  -- SEARCH scheduleChanges USING COVERING INDEX sqlite_autoindex_scheduleChanges_1 (id=?)
+  -- CORRELATED SCALAR SUBQUERY 5
+  -- SEARCH attendanceRequests USING INDEX sqlite_autoindex_attendanceRequests_1 (id=?)
+  -- CORRELATED SCALAR SUBQUERY 7
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH missedStarts USING COVERING INDEX sqlite_autoindex_missedStarts_1 (id=?)
+  -- UNION ALL
+  -- SEARCH shiftRequests USING INDEX sqlite_autoindex_shiftRequests_1 (id=?)
+  -- CORRELATED SCALAR SUBQUERY 8
   -- SEARCH tasks USING COVERING INDEX sqlite_autoindex_tasks_1 (id=?)
-  -- CORRELATED SCALAR SUBQUERY 4
+  -- CORRELATED SCALAR SUBQUERY 9
   -- SEARCH deletionRequests USING COVERING INDEX sqlite_autoindex_deletionRequests_1 (id=?)
 
 select "startDate", "endDate", "status"
@@ -645,6 +984,16 @@ where "attendance"."orgId" = +? and true and ((attendance."needsReview" = 1 or (
   -- SEARCH attendance USING INDEX attendance_to_review (orgId=? AND day>?)
   -- INDEX 2
   -- SEARCH attendance USING COVERING INDEX open_records (orgId=? AND inAt<?)
+  -- SCAN counted
+
+select count(*) as count
+from (select 1 as "found"
+from "attendanceRequests"
+where "attendanceRequests"."orgId" = +? and (true or exists (select "attendance"."id"
+from "attendance"
+where "attendance"."id" = "attendanceRequests"."recordId" and true)) and "status" = +? limit +?) as counted
+  -- CO-ROUTINE counted
+  -- SEARCH attendanceRequests USING INDEX requests_by_status (orgId=? AND status=?)
   -- SCAN counted
 
 select *, (select title
@@ -689,7 +1038,7 @@ order by "finishedAt", "sortKey", "id" limit +?
 
 select "id", "memberId", (select "displayName"
 from members
-where members.id = "leaveRequests"."memberId") as "displayName", "startDate", "endDate", "halfDay", "status", "type", "createdAt", case when not exists (select 1
+where members.id = "leaveRequests"."memberId") as "displayName", "startDate", "endDate", "halfDay", "halfDayPart", "status", "type", "createdAt", case when not exists (select 1
 from "memberSpells" as employment
 where employment."orgId" = "leaveRequests"."orgId" and employment."memberId" = "leaveRequests"."memberId" and employment."toDay" < "leaveRequests"."endDate") then 0 else 1 end as "hasLeft"
 from "leaveRequests"
@@ -724,6 +1073,14 @@ from "tasks"
 where "tasks"."orgId" = +? and true and tasks.status = +?) as "tasks" limit +?) as counted
   -- CO-ROUTINE counted
   -- SEARCH tasks USING COVERING INDEX tasks_by_due (orgId=? AND status=?)
+  -- SCAN counted
+
+select count(*) as count
+from (select 1 as "found"
+from "shiftRequests"
+where "orgId" = +? and ("shiftRequests"."memberId" = +? or (true and true and ("shiftRequests"."holderId" is null or true))) and "shiftRequests".status = 'pending' and "kind" = +? limit +?) as counted
+  -- CO-ROUTINE counted
+  -- SEARCH shiftRequests USING INDEX shift_requests_by_status (orgId=? AND status=?)
   -- SCAN counted
 
 -- A DAY’S LOG
@@ -789,49 +1146,109 @@ where boss."orgId" = +? and boss.role = 'owner')) and "voided" = +? and (attenda
 
 select "id", "displayName"
 from "members"
-where "orgId" = +? and coalesce((select "formerRole"
-from "roleChanges" as later
-where later."orgId" = members."orgId" and later."memberId" = members.id and later.day > +?
-order by later.day limit 1), members.role) = 'worker' and ("members"."id" in (select placed."memberId"
+where "orgId" = +?
+  -- SEARCH members USING COVERING INDEX members_by_name (orgId=?)
+
+select "id"
+from "members"
+where "orgId" = +? and "members"."id" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner')
+  -- SEARCH members USING COVERING INDEX sqlite_autoindex_members_2 (orgId=?)
+  -- LIST SUBQUERY 1
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+
+select "id"
+from "members"
+where "orgId" = +? and ("members"."id" in (select placed."memberId"
 from "memberBranches" as placed
 where "placed"."branchId" in (+?)
 union all select +?) and "members"."id" not in ( select boss.id
 from members as boss
-where boss."orgId" = +? and boss.role = 'owner')) and "id" in (select "memberId"
-from "memberSpells"
-where "orgId" = +? and "fromDay" <= +? and ("toDay" is null or "toDay" > +?)) and "id" not in (select "memberId"
-from "attendance"
-where "orgId" = +? and "day" = +? and "voided" = +?) and "id" not in (select "memberId"
-from "attendance"
-where "orgId" = +? and (attendance.status = 'open' and attendance."inAt" >= +?) and attendance.day between +? and +?) and "id" not in (select "memberId"
-from "leaveRequests"
-where "orgId" = +? and "status" = +? and likelihood("endDate" >= +?, 0.125) and likelihood("startDate" <= +?, 0.95) and "halfDay" = +?)
-order by "id"
-  -- SEARCH members USING INDEX sqlite_autoindex_members_1 (id=?)
-  -- LIST SUBQUERY 5
-  -- SEARCH memberSpells USING COVERING INDEX spells_by_member (orgId=?)
-  -- LIST SUBQUERY 3
+where boss."orgId" = +? and boss.role = 'owner'))
+  -- SEARCH members USING COVERING INDEX sqlite_autoindex_members_2 (orgId=? AND id=?)
+  -- LIST SUBQUERY 2
   -- COMPOUND QUERY
   -- LEFT-MOST SUBQUERY
   -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
-  -- CREATE BLOOM FILTER
   -- UNION ALL
   -- SCAN CONSTANT ROW
-  -- CREATE BLOOM FILTER
-  -- LIST SUBQUERY 4
+  -- LIST SUBQUERY 3
   -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
   -- CREATE BLOOM FILTER
-  -- LIST SUBQUERY 6
-  -- SEARCH attendance USING COVERING INDEX attendance_by_day (orgId=? AND day=?)
+
+select "memberId", "day", "formerBranchId"
+from "homeChanges"
+where "orgId" = +? and "day" > +? and "memberId" in (+?, …)
+order by "memberId", "day"
+  -- SEARCH homeChanges USING INDEX sqlite_autoindex_homeChanges_1 (orgId=? AND memberId=? AND day>?)
+
+select "id", "homeBranchId"
+from "members"
+where "orgId" = +? and "id" in (+?, …)
+  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=? AND id=?)
+
+select "memberId", "fromDay", "toDay"
+from "memberSpells"
+where "orgId" = +?
+  -- SEARCH memberSpells USING COVERING INDEX spells_by_member (orgId=?)
+
+select "memberId", "day", "formerBranchId"
+from "homeChanges"
+where "orgId" = +? and "day" > +?
+order by "memberId", "day"
+  -- SEARCH homeChanges USING INDEX sqlite_autoindex_homeChanges_1 (orgId=?)
+
+select "id", "homeBranchId"
+from "members"
+where "orgId" = +?
+  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=?)
+
+select "memberId", "fromDate", "weekdays"
+from "workWeeks"
+where "orgId" = +?
+  -- SEARCH workWeeks USING INDEX one_work_week (orgId=?)
+
+select *
+from "shiftPatterns"
+where "orgId" = +? and "fromDate" <= +? and ("toDate" is null or "toDate" >= +?)
+  -- SEARCH shiftPatterns USING INDEX sqlite_autoindex_shiftPatterns_2 (orgId=?)
+
+select "patternId", "day"
+from "patternGaps"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "patternId" in (select "id"
+from "shiftPatterns"
+where "orgId" = +? and "fromDate" <= +? and ("toDate" is null or "toDate" >= +?))
+  -- SEARCH patternGaps USING COVERING INDEX gaps_by_day (orgId=? AND day>? AND day<?)
+  -- LIST SUBQUERY 1
+  -- SEARCH shiftPatterns USING INDEX sqlite_autoindex_shiftPatterns_2 (orgId=?)
   -- CREATE BLOOM FILTER
-  -- LIST SUBQUERY 7
-  -- SEARCH attendance USING COVERING INDEX open_records (orgId=? AND inAt>?)
-  -- CREATE BLOOM FILTER
-  -- LIST SUBQUERY 8
-  -- SEARCH leaveRequests USING COVERING INDEX leave_by_end (orgId=? AND status=? AND endDate>?)
-  -- CREATE BLOOM FILTER
-  -- CORRELATED SCALAR SUBQUERY 1
-  -- SEARCH later USING INDEX sqlite_autoindex_roleChanges_1 (orgId=? AND memberId=? AND day>?)
+
+select "memberId", "day"
+from "replacedShifts"
+where "orgId" = +? and "day" >= +? and "day" <= +?
+  -- SEARCH replacedShifts USING COVERING INDEX sqlite_autoindex_replacedShifts_1 (orgId=?)
+
+select *
+from "shifts"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "published" = +?
+  -- SEARCH shifts USING INDEX shifts_by_day (orgId=? AND day>? AND day<?)
+
+select "id", "memberId", "branchId", "day", "shiftId", "dueUntil", "inAt", "outAt", "status", "late"
+from "attendance"
+where "voided" = +? and "orgId" = +? and "day" >= +? and "day" <= +?
+  -- SEARCH attendance USING INDEX attendance_by_day (orgId=? AND day>? AND day<?)
+
+select "memberId", "startDate", "endDate", "halfDay", "halfDayPart"
+from "leaveRequests"
+where "orgId" = +? and "status" = +? and likelihood("endDate" >= +?, 0.125) and likelihood("startDate" <= +?, 0.95)
+  -- SEARCH leaveRequests USING INDEX leave_by_end (orgId=? AND status=? AND endDate>?)
+
+select "id", "role"
+from "members"
+where "orgId" = +?
+  -- SEARCH members USING COVERING INDEX members_by_name (orgId=?)
 
 -- A PERSON’S RECORDS
 
@@ -1140,7 +1557,7 @@ select *, (select "displayName"
 from members
 where members.id = "leaveRequests"."memberId") as "displayName", (select "displayName"
 from members
-where members.id = "leaveRequests"."reviewerId") as "reviewerName", case when status = 'approved' then ( select max(employment."toDay")
+where members.id = "leaveRequests"."reviewerId") as "reviewerName", case when status = 'approved' then (select max(employment."toDay")
 from "memberSpells" as employment
 where employment."orgId" = "leaveRequests"."orgId" and employment."memberId" = "leaveRequests"."memberId" and employment."fromDay" <= "leaveRequests"."endDate" having count(*) = count(employment."toDay") and max(employment."toDay") < "leaveRequests"."endDate") end as "leftOn"
 from "leaveRequests"
@@ -1169,7 +1586,7 @@ order by "date", "id"
 select "memberId", "type", "status", "period", sum("days") as "days"
 from (select "memberId", "type", "status", "days", case when not exists (select 1
 from "memberSpells" as employment
-where employment."orgId" = "leaveRequests"."orgId" and employment."memberId" = "leaveRequests"."memberId" and employment."toDay" < "leaveRequests"."endDate") then case when "startDate" >= +? and "endDate" <= +? then 0 end end as "period"
+where employment."orgId" = "leaveRequests"."orgId" and employment."memberId" = "leaveRequests"."memberId" and employment."toDay" < "leaveRequests"."endDate") and true then case when "startDate" >= +? and "endDate" <= +? then 0 end end as "period"
 from "leaveRequests"
 where "orgId" = +? and "memberId" in (+?, …) and "status" in (+?, …) and "startDate" <= +? and "endDate" >= +?) as "placed"
 group by "memberId", "type", "status", "period"
@@ -1184,7 +1601,7 @@ select *, (select "displayName"
 from members
 where members.id = "leaveRequests"."memberId") as "displayName", (select "displayName"
 from members
-where members.id = "leaveRequests"."reviewerId") as "reviewerName", case when status = 'approved' then ( select max(employment."toDay")
+where members.id = "leaveRequests"."reviewerId") as "reviewerName", case when status = 'approved' then (select max(employment."toDay")
 from "memberSpells" as employment
 where employment."orgId" = "leaveRequests"."orgId" and employment."memberId" = "leaveRequests"."memberId" and employment."fromDay" <= "leaveRequests"."endDate" having count(*) = count(employment."toDay") and max(employment."toDay") < "leaveRequests"."endDate") end as "leftOn"
 from "leaveRequests"
@@ -1219,7 +1636,7 @@ select *, (select "displayName"
 from members
 where members.id = "leaveRequests"."memberId") as "displayName", (select "displayName"
 from members
-where members.id = "leaveRequests"."reviewerId") as "reviewerName", case when status = 'approved' then ( select max(employment."toDay")
+where members.id = "leaveRequests"."reviewerId") as "reviewerName", case when status = 'approved' then (select max(employment."toDay")
 from "memberSpells" as employment
 where employment."orgId" = "leaveRequests"."orgId" and employment."memberId" = "leaveRequests"."memberId" and employment."fromDay" <= "leaveRequests"."endDate" having count(*) = count(employment."toDay") and max(employment."toDay") < "leaveRequests"."endDate") end as "leftOn"
 from "leaveRequests"
@@ -1240,7 +1657,7 @@ select *, (select "displayName"
 from members
 where members.id = "leaveRequests"."memberId") as "displayName", (select "displayName"
 from members
-where members.id = "leaveRequests"."reviewerId") as "reviewerName", case when status = 'approved' then ( select max(employment."toDay")
+where members.id = "leaveRequests"."reviewerId") as "reviewerName", case when status = 'approved' then (select max(employment."toDay")
 from "memberSpells" as employment
 where employment."orgId" = "leaveRequests"."orgId" and employment."memberId" = "leaveRequests"."memberId" and employment."fromDay" <= "leaveRequests"."endDate" having count(*) = count(employment."toDay") and max(employment."toDay") < "leaveRequests"."endDate") end as "leftOn"
 from "leaveRequests"
@@ -1277,7 +1694,7 @@ where "orgId" = +? and true and "status" = +? and "endDate" < +? limit +?) as co
 
 select "id", "memberId", (select "displayName"
 from members
-where members.id = "leaveRequests"."memberId") as "displayName", "startDate", "endDate", "halfDay", "status", "type", "createdAt", case when not exists (select 1
+where members.id = "leaveRequests"."memberId") as "displayName", "startDate", "endDate", "halfDay", "halfDayPart", "status", "type", "createdAt", case when not exists (select 1
 from "memberSpells" as employment
 where employment."orgId" = "leaveRequests"."orgId" and employment."memberId" = "leaveRequests"."memberId" and employment."toDay" < "leaveRequests"."endDate") then 0 else 1 end as "hasLeft"
 from "leaveRequests"
@@ -1290,7 +1707,7 @@ where "orgId" = +? and "leaveRequests"."memberId" = +? and likelihood("endDate" 
 
 select "id", "memberId", (select "displayName"
 from members
-where members.id = "leaveRequests"."memberId") as "displayName", "startDate", "endDate", "halfDay", "status", "type", "createdAt", case when not exists (select 1
+where members.id = "leaveRequests"."memberId") as "displayName", "startDate", "endDate", "halfDay", "halfDayPart", "status", "type", "createdAt", case when not exists (select 1
 from "memberSpells" as employment
 where employment."orgId" = "leaveRequests"."orgId" and employment."memberId" = "leaveRequests"."memberId" and employment."toDay" < "leaveRequests"."endDate") then 0 else 1 end as "hasLeft"
 from "leaveRequests"
@@ -1315,16 +1732,35 @@ where boss."orgId" = +? and boss.role = 'owner' and boss."homeBranchId" is null)
   -- CORRELATED SCALAR SUBQUERY 2
   -- SEARCH employment USING COVERING INDEX spells_by_member (orgId=? AND memberId=? AND toDay<?)
 
-select "id", "date", "name"
-from "holidays"
-where "orgId" = +?
-order by "date"
-  -- SEARCH holidays USING INDEX sqlite_autoindex_holidays_2 (orgId=?)
+select "memberId", "fromDay", "toDay"
+from "memberSpells"
+where "orgId" = +? and "memberId" in (+?, …)
+  -- SEARCH memberSpells USING COVERING INDEX spells_by_member (orgId=? AND memberId=?)
 
-select "memberId", "weekdays"
-from "workWeeks"
-where "orgId" = +?
-  -- SEARCH workWeeks USING INDEX one_work_week (orgId=?)
+select *
+from "shiftPatterns"
+where "orgId" = +? and "fromDate" <= +? and ("toDate" is null or "toDate" >= +?) and "memberId" in (+?, …)
+  -- SEARCH shiftPatterns USING INDEX patterns_by_member (memberId=? AND fromDate<?)
+
+select "patternId", "day"
+from "patternGaps"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "patternId" in (select "id"
+from "shiftPatterns"
+where "orgId" = +? and "fromDate" <= +? and ("toDate" is null or "toDate" >= +?) and "memberId" in (+?, …))
+  -- SEARCH patternGaps USING COVERING INDEX gaps_by_day (orgId=? AND day>? AND day<?)
+  -- LIST SUBQUERY 1
+  -- SEARCH shiftPatterns USING INDEX patterns_by_member (memberId=? AND fromDate<?)
+  -- CREATE BLOOM FILTER
+
+select "memberId", "day"
+from "replacedShifts"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "memberId" in (+?, …)
+  -- SEARCH replacedShifts USING COVERING INDEX sqlite_autoindex_replacedShifts_1 (orgId=? AND memberId=? AND day>? AND day<?)
+
+select "memberId", "branchId", "day"
+from "shifts"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "published" = +? and "memberId" in (+?, …)
+  -- SEARCH shifts USING INDEX shifts_by_member (memberId=? AND day>? AND day<?)
 
 -- LEAVE BALANCES
 
@@ -1343,7 +1779,7 @@ order by "date", "id"
 select "memberId", "type", "status", "period", sum("days") as "days"
 from (select "memberId", "type", "status", "days", case when not exists (select 1
 from "memberSpells" as employment
-where employment."orgId" = "leaveRequests"."orgId" and employment."memberId" = "leaveRequests"."memberId" and employment."toDay" < "leaveRequests"."endDate") then case when "startDate" >= +? and "endDate" <= +? then 0 end end as "period"
+where employment."orgId" = "leaveRequests"."orgId" and employment."memberId" = "leaveRequests"."memberId" and employment."toDay" < "leaveRequests"."endDate") and true then case when "startDate" >= +? and "endDate" <= +? then 0 end end as "period"
 from "leaveRequests"
 where "orgId" = +? and "memberId" in (+?) and "status" in (+?, …) and "startDate" <= +? and "endDate" >= +?) as "placed"
 group by "memberId", "type", "status", "period"
@@ -1436,7 +1872,40 @@ union all select +?) and "leaveRequests"."memberId" not in ( select boss.id
 from members as boss
 where boss."orgId" = +? and boss.role = 'owner'))) or exists (select "attendance"."id"
 from "attendance"
-where ("attendance"."id" = notices."subjectId" and notices.kind like 'attendance.%')) or exists (select "tasks"."id"
+where ("attendance"."id" = notices."subjectId" and notices.kind like 'attendance.%')) or exists (select "scheduleChanges"."id"
+from "scheduleChanges"
+where ("scheduleChanges"."id" = notices."subjectId" and notices.kind like 'schedule.%')) or exists (select "attendanceRequests"."id"
+from "attendanceRequests"
+where "attendanceRequests"."orgId" = +? and (("attendanceRequests"."memberId" in (select placed."memberId"
+from "memberBranches" as placed
+where "placed"."branchId" in (+?)
+union all select +?) and "attendanceRequests"."memberId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner')) or exists (select "attendance"."id"
+from "attendance"
+where "attendance"."id" = "attendanceRequests"."recordId" and (("attendance"."branchId" in (+?) or "attendance"."memberId" in (select placed."memberId"
+from "memberBranches" as placed
+where "placed"."branchId" in (+?)
+union all select +?)) and "attendance"."memberId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner')))) and ("attendanceRequests"."id" = notices."subjectId" and notices.kind like 'correction.%')) or exists (select "missedStarts"."id"
+from "missedStarts"
+where ("missedStarts"."id" = notices."subjectId" and notices.kind like 'cover.%') and ("missedStarts"."branchId" is null or "missedStarts"."branchId" in (+?)) and (("missedStarts"."branchId" in (+?) or "missedStarts"."memberId" in (select placed."memberId"
+from "memberBranches" as placed
+where "placed"."branchId" in (+?)
+union all select +?)) and "missedStarts"."memberId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner'))
+union all select "shiftRequests"."id"
+from "shiftRequests"
+where ("shiftRequests"."id" = notices."subjectId" and notices.kind like 'cover.%') and ("shiftRequests"."memberId" = +? or (("shiftRequests"."branchId" is null or "shiftRequests"."branchId" in (+?)) and (("shiftRequests"."branchId" in (+?) or "shiftRequests"."memberId" in (select placed."memberId"
+from "memberBranches" as placed
+where "placed"."branchId" in (+?)
+union all select +?)) and "shiftRequests"."memberId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner')) and ("shiftRequests"."holderId" is null or "shiftRequests"."holderId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner'))))) or exists (select "tasks"."id"
 from "tasks"
 where ("tasks"."id" = notices."subjectId" and notices.kind like 'task.%') and (notices.kind = 'task.unassigned' or (("tasks"."branchId" is null or "tasks"."branchId" in (+?)) or exists (select 1
 from "taskAssignees"
@@ -1460,11 +1929,70 @@ order by "notices"."createdAt" desc, "notices"."id" desc limit +?
   -- CREATE BLOOM FILTER
   -- CORRELATED SCALAR SUBQUERY 5
   -- SEARCH attendance USING COVERING INDEX sqlite_autoindex_attendance_1 (id=?)
-  -- CORRELATED SCALAR SUBQUERY 7
-  -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
   -- CORRELATED SCALAR SUBQUERY 6
+  -- SEARCH scheduleChanges USING COVERING INDEX sqlite_autoindex_scheduleChanges_1 (id=?)
+  -- CORRELATED SCALAR SUBQUERY 14
+  -- SEARCH attendanceRequests USING INDEX sqlite_autoindex_attendanceRequests_1 (id=?)
+  -- LIST SUBQUERY 8
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SCAN CONSTANT ROW
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 9
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- CORRELATED SCALAR SUBQUERY 13
+  -- SEARCH attendance USING INDEX sqlite_autoindex_attendance_1 (id=?)
+  -- LIST SUBQUERY 11
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SCAN CONSTANT ROW
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 12
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- CORRELATED SCALAR SUBQUERY 23
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH missedStarts USING INDEX sqlite_autoindex_missedStarts_1 (id=?)
+  -- LIST SUBQUERY 16
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SCAN CONSTANT ROW
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 17
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SEARCH shiftRequests USING INDEX sqlite_autoindex_shiftRequests_1 (id=?)
+  -- LIST SUBQUERY 20
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SCAN CONSTANT ROW
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 21
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 22
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- CORRELATED SCALAR SUBQUERY 25
+  -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
+  -- CORRELATED SCALAR SUBQUERY 24
   -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=? AND memberId=?)
-  -- CORRELATED SCALAR SUBQUERY 8
+  -- CORRELATED SCALAR SUBQUERY 26
   -- SEARCH deletionRequests USING INDEX sqlite_autoindex_deletionRequests_1 (id=?)
   -- SEARCH actor USING INDEX sqlite_autoindex_members_1 (id=?) LEFT-JOIN
 
@@ -1499,11 +2027,11 @@ from "idempotencyKeys"
 where "orgId" = +? and "storedKey" = +?
   -- SEARCH idempotencyKeys USING INDEX sqlite_autoindex_idempotencyKeys_1 (orgId=? AND storedKey=?)
 
-select "id", "name", "lat", "lng", "radiusM", "shiftStart"
+select "id", "name", "lat", "lng", "radiusM", "shiftStart", "timeZone"
 from "branches"
 where "orgId" = +? and "archived" = +? and (abs(lat - +?) * 110000 - "radiusM" <= +? or id in (select "branchId"
 from "memberBranches"
-where "memberId" = +?))
+where "memberId" = +?) or "id" = +?)
   -- SEARCH branches USING INDEX sqlite_autoindex_branches_2 (orgId=?)
   -- LIST SUBQUERY 1
   -- SEARCH memberBranches USING COVERING INDEX sqlite_autoindex_memberBranches_1 (memberId=?)
@@ -1514,7 +2042,7 @@ from "attendance"
 where "attendance"."memberId" = +? and "orgId" = +? and attendance.status = 'open'
   -- SEARCH attendance USING INDEX one_open_record (memberId=?)
 
-select "inAt", "outAt"
+select "inAt", "outAt", "shiftId", "dueUntil"
 from "attendance"
 where "attendance"."memberId" = +? and "id" != +? and "voided" = +? and "inAt" < +?
 order by "inAt" desc limit +?
@@ -1533,15 +2061,34 @@ where "attendance"."memberId" = +? and "id" = +?
   -- CORRELATED SCALAR SUBQUERY 2
   -- SEARCH branches USING INDEX sqlite_autoindex_branches_1 (id=?)
 
-select "id", "name", "lat", "lng", "radiusM", "shiftStart"
+select "id", "name", "lat", "lng", "radiusM", "shiftStart", "timeZone"
 from "branches"
 where "orgId" = +? and "id" = +?
   -- SEARCH branches USING INDEX sqlite_autoindex_branches_2 (orgId=? AND id=?)
+
+select "id", "orgId", "memberId", "branchId", "timeZone", "inAt", "outAt", "voided", "breaks", (select skips
+from "draftedRecords"
+where "recordId" = attendance.id) as "skips"
+from "attendance"
+where "attendance"."memberId" = +? and "inAt" >= +? and "inAt" <= +? and "outAt" >= +? limit 201
+  -- SEARCH attendance USING INDEX attendance_by_member (memberId=? AND inAt>? AND inAt<?)
+  -- CORRELATED SCALAR SUBQUERY 1
+  -- SEARCH draftedRecords USING INDEX sqlite_autoindex_draftedRecords_1 (recordId=?)
+
+select *
+from "timeEntries"
+where "memberId" = +? and "start" >= +? and "start" <= +? and "end" >= +? limit 201
+  -- SEARCH timeEntries USING INDEX time_by_member (memberId=? AND start>? AND start<?)
 
 update "attendance"
 set "outAt" = +?, "outLat" = +?, "outLng" = +?, "outAccuracyM" = +?, "outDistanceM" = +?, "status" = +?
 where "id" = +?
   -- SEARCH attendance USING INDEX sqlite_autoindex_attendance_1 (id=?)
+
+update "payChecks"
+set "lookFrom" = +?
+where "memberId" = +? and "lookFrom" > +?
+  -- SEARCH payChecks USING INDEX sqlite_autoindex_payChecks_1 (memberId=?)
 
 -- FORGETTING AN ORGANISATION’S ANSWERS
 
@@ -1610,7 +2157,11 @@ where asked."memberId" = members.id and asked."orgId" = members."orgId" and aske
 from organisations
 where "modulesOffSince" like +?)) and exists (select 1
 from attendance
-where attendance."memberId" = members.id and attendance.status = 'open')) or ((members.status = 'deactivated' or members."orgId" in (select id
+where attendance."memberId" = members.id and attendance.status = 'open')) or ((members.status = 'deactivated') and exists (select 1
+from "shiftPatterns" as pattern
+where pattern."memberId" = members.id and pattern."toDate" is null)) or ((members.status = 'deactivated') and exists (select 1
+from "shiftRequests"
+where "shiftRequests"."memberId" = members.id and "shiftRequests".status = 'pending')) or ((members.status = 'deactivated' or members."orgId" in (select id
 from organisations
 where "modulesOffSince" like +?)) and exists (select 1
 from "timeEntries" as timer
@@ -1625,12 +2176,27 @@ where boss."orgId" = members."orgId" and boss.role = 'owner' and boss.status = '
   -- CREATE BLOOM FILTER
   -- CORRELATED SCALAR SUBQUERY 3
   -- SEARCH attendance USING COVERING INDEX one_open_record (memberId=?)
-  -- LIST SUBQUERY 4
+  -- CORRELATED SCALAR SUBQUERY 4
+  -- SEARCH pattern USING INDEX patterns_by_member (memberId=?)
+  -- CORRELATED SCALAR SUBQUERY 5
+  -- SEARCH shiftRequests USING INDEX shift_requests_by_member (memberId=?)
+  -- LIST SUBQUERY 6
   -- SCAN organisations
   -- CREATE BLOOM FILTER
-  -- CORRELATED SCALAR SUBQUERY 5
+  -- CORRELATED SCALAR SUBQUERY 7
   -- SEARCH timer USING INDEX one_running_timer (memberId=?)
   -- SEARCH boss EXISTS USING INDEX members_owners (orgId=? AND role=?)
+
+-- THE TIMED JOB CARRYOUTPLANNEDMOVES
+
+select "orgId", "timeZone", min("fromDate") as "first"
+from "plannedMoves"
+inner join "organisations" on "organisations"."id" = "orgId"
+where "fromDate" <= +?
+group by "orgId", "timeZone"
+  -- SCAN organisations
+  -- SEARCH plannedMoves USING INDEX sqlite_autoindex_plannedMoves_1 (orgId=?)
+  -- USE TEMP B-TREE FOR GROUP BY
 
 -- THE TIMED JOB FORGETOLDNOTICES
 
@@ -1643,6 +2209,13 @@ where "createdAt" < +? limit +?) and "createdAt" < +?
   -- LIST SUBQUERY 1
   -- SEARCH notices USING INDEX notices_by_age (createdAt<?)
 
+-- THE TIMED JOB FINISHRECOUNTS
+
+select *
+from "leaveRecounts"
+where "begunAt" < +?
+  -- SCAN leaveRecounts
+
 -- THE TIMED JOB CLOSESTALERECORDS
 
 select "orgId", "memberId"
@@ -1650,7 +2223,7 @@ from "attendance"
 where (attendance.status = 'open' and attendance."inAt" < +?)
   -- SEARCH attendance USING COVERING INDEX open_records (ANY(orgId) AND inAt<?)
 
-select "members"."id", "members"."orgId", "userId", "displayName", "role", "status", "homeBranchId", (select string_agg("branchId", ',')
+select "members"."id", "members"."orgId", "userId", "displayName", "role", "status", "payrollNumber", "homeBranchId", (select string_agg("branchId", ',')
 from "memberBranches"
 where "memberId" = members.id) as "branchList", case when unplaced = 1 and role != 'owner' and not exists (select 1
 from branches as branch
@@ -1668,6 +2241,89 @@ set "flags" = +?, "status" = +?, "needsReview" = +?
 where "id" = +?
   -- SEARCH attendance USING INDEX sqlite_autoindex_attendance_1 (id=?)
 
+-- THE TIMED JOB TELLOFMISSEDSTARTS
+
+select distinct "orgId"
+from "branches"
+where "shiftStart" is not null and "archived" = +? and not exists (select "orgId"
+from "startWatches"
+where "startWatches"."orgId" = "branches"."orgId") limit +?
+  -- SCAN branches USING INDEX sqlite_autoindex_branches_2
+  -- CORRELATED SCALAR SUBQUERY 1
+  -- SEARCH startWatches USING COVERING INDEX sqlite_autoindex_startWatches_1 (orgId=?)
+
+select *
+from "startWatches"
+where "lookAt" <= +?
+order by "lookAt" limit +?
+  -- SEARCH startWatches USING INDEX start_watches_due (lookAt<?)
+
+select *
+from "organisations"
+where "id" = +?
+  -- SEARCH organisations USING INDEX sqlite_autoindex_organisations_1 (id=?)
+
+select *
+from "shifts"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "memberId" in (+?, …) and "published" = +?
+  -- SEARCH shifts USING INDEX shifts_by_member (memberId=? AND day>? AND day<?)
+
+select "id", "memberId", "branchId", "day", "shiftId", "dueUntil", "inAt", "outAt", "status", "late"
+from "attendance"
+where "voided" = +? and "memberId" in (+?, …) and "inAt" > +? and "inAt" < +? and ("day" || '') between +? and +? and ("orgId" || '') = +?
+  -- SEARCH attendance USING INDEX attendance_by_member (memberId=? AND inAt>? AND inAt<?)
+
+select "memberId", "startDate", "endDate", "halfDay", "halfDayPart"
+from "leaveRequests"
+where "orgId" = +? and "status" = +? and likelihood("endDate" >= +?, 0.125) and likelihood("startDate" <= +?, 0.95) and "memberId" in (+?, …)
+  -- SEARCH leaveRequests USING INDEX leave_by_member (memberId=? AND orgId=? AND status=? AND endDate>?)
+
+select "id", "role"
+from "members"
+where "orgId" = +? and "id" in (+?, …)
+  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=? AND id=?)
+
+select "members"."id", "members"."orgId", "userId", "displayName", "role", "status", "payrollNumber", "homeBranchId", (select string_agg("branchId", ',')
+from "memberBranches"
+where "memberId" = members.id) as "branchList", case when unplaced = 1 and role != 'owner' and not exists (select 1
+from branches as branch
+where branch."orgId" = "members"."orgId" and branch.archived = 0) then 1 else 0 end as "overseenByAll"
+from "members"
+where "orgId" = +? and "role" != +? and "status" = +?
+  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=?)
+  -- CORRELATED SCALAR SUBQUERY 1
+  -- SEARCH memberBranches USING COVERING INDEX sqlite_autoindex_memberBranches_1 (memberId=?)
+  -- CORRELATED SCALAR SUBQUERY 2
+  -- SEARCH branch USING INDEX sqlite_autoindex_branches_2 (orgId=?)
+
+select "memberId"
+from "mutedNotices"
+where "memberId" in (+?) and "kind" = +?
+  -- SEARCH mutedNotices USING COVERING INDEX sqlite_autoindex_mutedNotices_1 (memberId=? AND kind=?)
+
+select "memberId"
+from "mailedKinds"
+where "memberId" in (+?) and "kind" = +?
+  -- SEARCH mailedKinds USING COVERING INDEX sqlite_autoindex_mailedKinds_1 (memberId=? AND kind=?)
+
+delete
+from "missedStarts"
+where "memberId" in (+?, …) and "start" < +?
+  -- SEARCH missedStarts USING COVERING INDEX sqlite_autoindex_missedStarts_2 (memberId=? AND start<?)
+
+update "startWatches"
+set "lookAt" = case when wakings = +? then +? else +? end
+where "orgId" = +?
+  -- SEARCH startWatches USING INDEX sqlite_autoindex_startWatches_1 (orgId=?)
+
+-- THE TIMED JOB LAPSEBEGUNREQUESTS
+
+select distinct "orgId", "shiftId"
+from "shiftRequests"
+where "shiftRequests".status = 'pending' and "start" <= +? limit +?
+  -- SEARCH shiftRequests USING INDEX shift_requests_by_status (ANY(orgId) AND status=? AND start<?)
+  -- USE TEMP B-TREE FOR DISTINCT
+
 -- THE TIMED JOB MAKEREPEATINGTASKS
 
 select "id", "orgId", "nextDueAt", "lookedAt"
@@ -1675,11 +2331,6 @@ from "taskSeries"
 where "stoppedAt" is null and ("nextDueAt" <= +? or "lookedAt" is null or "lookedAt" > +?)
 order by "nextDueAt"
   -- SCAN taskSeries USING INDEX series_by_next
-
-select *
-from "organisations"
-where "id" = +?
-  -- SEARCH organisations USING INDEX sqlite_autoindex_organisations_1 (id=?)
 
 select *
 from "taskSeries"
@@ -1691,7 +2342,7 @@ from "tasks"
 where "seriesId" = +? and "slot" in (+?, …)
   -- SEARCH tasks USING COVERING INDEX one_task_per_slot (seriesId=? AND slot=?)
 
-select "members"."id", "members"."orgId", "userId", "displayName", "role", "status", "homeBranchId", (select string_agg("branchId", ',')
+select "members"."id", "members"."orgId", "userId", "displayName", "role", "status", "payrollNumber", "homeBranchId", (select string_agg("branchId", ',')
 from "memberBranches"
 where "memberId" = members.id) as "branchList", case when unplaced = 1 and role != 'owner' and not exists (select 1
 from branches as branch
@@ -1724,7 +2375,7 @@ set "lookedAt" = +?
 where "id" = +?
   -- SEARCH taskSeries USING INDEX sqlite_autoindex_taskSeries_1 (id=?)
 
-insert into "tasks" ("title", "description", "branchId", "priority", "dueAt", "id", "orgId", "status", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "slot", "checklist", "searchText", "unassigned")
+insert into "tasks" ("title", "description", "branchId", "priority", "dueAt", "id", "orgId", "status", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "slot", "onShiftIds", "checklist", "searchText", "unassigned")
 values (+?, …)
   -- SEARCH timeEntries USING INDEX time_by_task (taskId=?)
   -- SEARCH taskEvents USING INDEX sqlite_autoindex_taskEvents_2 (taskId=?)
@@ -1780,32 +2431,158 @@ order by "dueAt" desc limit +?
   -- CORRELATED SCALAR SUBQUERY 1
   -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
 
-select "members"."id", "members"."orgId", "userId", "displayName", "role", "status", "homeBranchId", (select string_agg("branchId", ',')
-from "memberBranches"
-where "memberId" = members.id) as "branchList", case when unplaced = 1 and role != 'owner' and not exists (select 1
-from branches as branch
-where branch."orgId" = "members"."orgId" and branch.archived = 0) then 1 else 0 end as "overseenByAll"
-from "members"
-where "orgId" = +? and "role" != +? and "status" = +?
-  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=?)
-  -- CORRELATED SCALAR SUBQUERY 1
-  -- SEARCH memberBranches USING COVERING INDEX sqlite_autoindex_memberBranches_1 (memberId=?)
-  -- CORRELATED SCALAR SUBQUERY 2
-  -- SEARCH branch USING INDEX sqlite_autoindex_branches_2 (orgId=?)
-
 select "memberId"
 from "mutedNotices"
 where "memberId" in (+?, …) and "kind" = +?
   -- SEARCH mutedNotices USING COVERING INDEX sqlite_autoindex_mutedNotices_1 (memberId=? AND kind=?)
+
+select "memberId"
+from "mailedKinds"
+where "memberId" in (+?, …) and "kind" = +?
+  -- SEARCH mailedKinds USING COVERING INDEX sqlite_autoindex_mailedKinds_1 (memberId=? AND kind=?)
 
 update "tasks"
 set "overdueTold" = +?
 where "id" = +?
   -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
 
-insert into "notices" ("orgId", "kind", "subjectId", "actorId", "id", "memberId", "createdAt", "readAt")
+insert into "notices" ("orgId", "kind", "subjectId", "actorId", "id", "memberId", "createdAt", "readAt", "mailAt")
 values (+?, …), (+?, …)
   -- SCAN 2-ROW VALUES CLAUSE
+
+-- THE TIMED JOB FINISHCLOSINGS
+
+select distinct "orgId"
+from "payClosings"
+where stored = 0
+  -- SCAN payClosings USING COVERING INDEX closings_to_store
+
+-- THE TIMED JOB CHECKPUNCHES
+
+select "id"
+from "organisations"
+left join "payCheckDays" on "payCheckDays"."orgId" = "organisations"."id"
+where ("day" is null or "day" != +?) limit +?
+  -- SCAN organisations USING COVERING INDEX sqlite_autoindex_organisations_1
+  -- SEARCH payCheckDays USING INDEX sqlite_autoindex_payCheckDays_1 (orgId=?) LEFT-JOIN
+
+select "id"
+from "members"
+where "orgId" = +? and "role" = +? and "status" = +?
+  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=?)
+
+select "id" as "memberId", "displayName", "payrollNumber", "homeBranchId", "status", "storedThrough", "leavePaid", coalesce("lookFrom", ( select substr(case when hours < punch then hours else punch end, 1, 10)
+from (select (select min("inAt")
+from attendance
+where attendance."memberId" = members.id) as punch, (select min(start)
+from "timeEntries" as piece
+where piece."memberId" = members.id) as hours) as firsts)) as "lookFrom", (select min(day)
+from "timeEntries" as piece
+where piece."memberId" = members.id and piece.status != 'approved') as "firstOpenDay"
+from "members"
+left join "payProgress" on "payProgress"."memberId" = "members"."id"
+left join "payChecks" on "payChecks"."memberId" = "members"."id"
+where "members"."orgId" = +? and (true)
+order by "id"
+  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=?)
+  -- SEARCH payProgress USING INDEX sqlite_autoindex_payProgress_1 (memberId=?) LEFT-JOIN
+  -- SEARCH payChecks USING INDEX sqlite_autoindex_payChecks_1 (memberId=?) LEFT-JOIN
+  -- CORRELATED SCALAR SUBQUERY 4
+  -- CO-ROUTINE firsts
+  -- SCAN CONSTANT ROW
+  -- CORRELATED SCALAR SUBQUERY 1
+  -- SEARCH attendance USING COVERING INDEX attendance_by_member (memberId=?)
+  -- CORRELATED SCALAR SUBQUERY 2
+  -- SEARCH piece USING COVERING INDEX time_by_member (memberId=?)
+  -- SCAN firsts
+  -- CORRELATED SCALAR SUBQUERY 5
+  -- SEARCH piece USING COVERING INDEX unapproved_time_for_reports (memberId=?)
+
+select "id" as "memberId", "displayName", "payrollNumber", "homeBranchId", "status", "storedThrough", "leavePaid", coalesce("lookFrom", ( select substr(case when hours < punch then hours else punch end, 1, 10)
+from (select (select min("inAt")
+from attendance
+where attendance."memberId" = members.id) as punch, (select min(start)
+from "timeEntries" as piece
+where piece."memberId" = members.id) as hours) as firsts)) as "lookFrom", (select min(day)
+from "timeEntries" as piece
+where piece."memberId" = members.id and piece.status != 'approved') as "firstOpenDay"
+from "members"
+left join "payProgress" on "payProgress"."memberId" = "members"."id"
+left join "payChecks" on "payChecks"."memberId" = "members"."id"
+where "members"."orgId" = +? and (true and "members"."id" in (+?, …))
+order by "id"
+  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=? AND id=?)
+  -- SEARCH payProgress USING INDEX sqlite_autoindex_payProgress_1 (memberId=?) LEFT-JOIN
+  -- SEARCH payChecks USING INDEX sqlite_autoindex_payChecks_1 (memberId=?) LEFT-JOIN
+  -- CORRELATED SCALAR SUBQUERY 4
+  -- CO-ROUTINE firsts
+  -- SCAN CONSTANT ROW
+  -- CORRELATED SCALAR SUBQUERY 1
+  -- SEARCH attendance USING COVERING INDEX attendance_by_member (memberId=?)
+  -- CORRELATED SCALAR SUBQUERY 2
+  -- SEARCH piece USING COVERING INDEX time_by_member (memberId=?)
+  -- SCAN firsts
+  -- CORRELATED SCALAR SUBQUERY 5
+  -- SEARCH piece USING COVERING INDEX unapproved_time_for_reports (memberId=?)
+
+with wanted as (select *
+from (values (+?, …), (+?, …), (+?, …), (+?, …), (+?, …)) as "wanted") select record."memberId", record.day
+from wanted cross join attendance as record
+where record."memberId" = column1 and record."inAt" > column2 and record."inAt" < column3 and record."outAt" is not null and record.voided = 0 and not exists (select 1
+from "timeEntries" as piece
+where piece."memberId" = record."memberId" and piece.start = (substr("record"."inAt", 1, 17) || '00.000Z') and piece.held = 0 and (piece."end" = (substr("record"."outAt", 1, 17) || '00.000Z') or exists (select 1
+from "timeEntries" as rest
+where rest."memberId" = record."memberId" and rest.start = piece."end" and rest.held = 0 and rest."end" = (substr("record"."outAt", 1, 17) || '00.000Z'))))
+union select piece."memberId", piece.day
+from wanted cross join "timeEntries" as piece
+where piece."memberId" = column1 and piece.start > column2 and piece.start < column3 and piece.minutes > 0 and coalesce((select case when record.voided = 0 then record."outAt" end
+from attendance as record
+where record."memberId" = piece."memberId" and record."inAt" <= (substr("piece"."start", 1, 17) || '59.999Z')
+order by record."inAt" desc limit 1), '') < piece."end"
+  -- MERGE (UNION)
+  -- LEFT
+  -- CO-ROUTINE wanted
+  -- SCAN 5 CONSTANT ROWS
+  -- SCAN wanted
+  -- SEARCH record USING INDEX attendance_by_member (memberId=? AND inAt>? AND inAt<?)
+  -- CORRELATED SCALAR SUBQUERY 8
+  -- SEARCH piece USING COVERING INDEX time_by_member (memberId=? AND start=?)
+  -- CORRELATED SCALAR SUBQUERY 7
+  -- SEARCH rest USING COVERING INDEX time_by_member (memberId=? AND start=? AND end=? AND held=?)
+  -- USE TEMP B-TREE FOR ORDER BY
+  -- RIGHT
+  -- CO-ROUTINE wanted
+  -- SCAN 5 CONSTANT ROWS
+  -- SCAN wanted
+  -- SEARCH piece USING INDEX time_by_member (memberId=? AND start>? AND start<?)
+  -- CORRELATED SCALAR SUBQUERY 10
+  -- SEARCH record USING INDEX attendance_by_member (memberId=? AND inAt<?)
+  -- USE TEMP B-TREE FOR ORDER BY
+
+select "id", "memberId", "branchId", "day", "timeZone", "inAt", "outAt", "voided", "breaks"
+from (values (+?, …)) as "wanted" cross join "attendance"
+where "memberId" = "column1" and "inAt" > "column2" and "inAt" < "column3"
+  -- CO-ROUTINE wanted
+  -- SCAN CONSTANT ROW
+  -- SCAN wanted
+  -- SEARCH attendance USING INDEX attendance_by_member (memberId=? AND inAt>? AND inAt<?)
+
+select "id", "groupId", "memberId", "day", "timeZone", "start", "end", "breakMin", "minutes", "status", "held", "recordId", "travel", "edited"
+from (values (+?, …)) as "wanted" cross join "timeEntries"
+where "memberId" = "column1" and "start" > "column2" and "start" < "column3"
+  -- CO-ROUTINE wanted
+  -- SCAN CONSTANT ROW
+  -- SCAN wanted
+  -- SEARCH timeEntries USING INDEX time_by_member (memberId=? AND start>? AND start<?)
+
+delete
+from "payChecks"
+where "memberId" in (+?, …)
+  -- SEARCH payChecks USING COVERING INDEX sqlite_autoindex_payChecks_1 (memberId=?)
+
+insert into "payChecks" ("orgId", "memberId", "lookFrom")
+values (+?, …), (+?, …), (+?, …), (+?, …), (+?, …)
+  -- SCAN 5-ROW VALUES CLAUSE
 
 -- THE TIMED JOB BEGINDUEERASURES
 
@@ -1846,17 +2623,12 @@ where "seriesId" = +? and "status" = +? and "dueAt" > +?
   -- CORRELATED SCALAR SUBQUERY 1
   -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
 
-select "memberId"
-from "mutedNotices"
-where "memberId" in (+?) and "kind" = +?
-  -- SEARCH mutedNotices USING COVERING INDEX sqlite_autoindex_mutedNotices_1 (memberId=? AND kind=?)
-
 update "tasks"
 set "branchId" = +?, "title" = +?, "description" = +?, "priority" = +?, "dueAt" = +?, "status" = +?, "lapsed" = +?, "createdAt" = +?, "finishedAt" = +?, "updatedAt" = +?, "version" = +?, "checklist" = +?, "searchText" = +?, "unassigned" = +?
 where "id" = +?
   -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
 
 update "taskSeries"
-set "branchId" = +?, "title" = +?, "description" = +?, "priority" = +?, "assigneeIds" = +?, "checklist" = +?, "weekdays" = +?, "times" = +?, "createdBy" = +?, "stoppedAt" = +?, "since" = +?, "nextDueAt" = +?, "lookedAt" = +?, "weeklyRounds" = +?
+set "branchId" = +?, "title" = +?, "description" = +?, "priority" = +?, "assigneeIds" = +?, "checklist" = +?, "weekdays" = +?, "times" = +?, "createdBy" = +?, "stoppedAt" = +?, "toOnShift" = +?, "since" = +?, "nextDueAt" = +?, "lookedAt" = +?, "weeklyRounds" = +?
 where "id" = +?
   -- SEARCH taskSeries USING INDEX sqlite_autoindex_taskSeries_1 (id=?)

@@ -118,7 +118,7 @@ function Holidays({ holidays }: { holidays: Holiday[] }): ReactElement {
 export function WorkCalendarScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen narrow title={t('calendar.title')} subtitle={t('calendar.subtitle')}>
+    <Screen narrow title={t('calendar.heading')} subtitle={t('calendar.subtitle')}>
       <Loaded from={useWorkSchedule()}>
         {(schedule) => (
           <>

@@ -1,5 +1,5 @@
 export const calendar = {
-  title: 'Work week and holidays',
+  heading: 'Work week and holidays',
   subtitle: 'When people are due at work, unless they have shifts',
   previousYear: 'Previous year',
   nextYear: 'Next year',

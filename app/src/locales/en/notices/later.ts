@@ -1,4 +1,11 @@
 export const notices = {
+  empty: 'No notices yet – news for you will appear here.',
+  unread: 'Unread',
+  unreadCount_zero: 'All read',
+  unreadCount_one: '{{count}} unread',
+  unreadCount_other: '{{figure}} unread',
+  markAllRead: 'Mark all as read',
+  somebody: 'Somebody',
   mail: {
     heading: 'Also by e-mail',
     to: 'To {{email}}',
