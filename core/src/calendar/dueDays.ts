@@ -107,11 +107,8 @@ export class DueDays<Shift extends DatedShift = DatedShift> {
 
   /** The dates that leave would cost: those of `marks`, employed or not, and those of shifts that leave replaced. */
   readonly workingDays: WorkingDays = (memberId, span) => {
-    const { calendar, range } = this.facts;
-    const first = this.placeWithin(span.startDate);
-    this.placeWithin(span.endDate);
-    this.byWorkWeek ??= workingDaysOf(calendar, { startDate: range.from, endDate: range.to });
-    const usual = this.byWorkWeek(memberId, span);
+    const usual = this.usualDays(memberId, span);
+    const first = this.placeOf(span.startDate);
     const states = this.rotaOf(memberId)?.states;
     if (!states) return usual;
     const markAt = (mark: string, index: number): string => {
@@ -127,7 +124,7 @@ export class DueDays<Shift extends DatedShift = DatedShift> {
     span: DateSpan,
     isWanted?: (branchId: string | null, isShift: boolean) => boolean,
   ): Marks {
-    const working = this.workingDays(memberId, span);
+    const working = this.usualDays(memberId, span);
     const { employments = [], homeChanges = [] } = this.people.get(memberId) ?? {};
     const rota = this.rotaOf(memberId);
     const first = this.placeOf(span.startDate);
@@ -147,6 +144,15 @@ export class DueDays<Shift extends DatedShift = DatedShift> {
       }
     }
     return marks.join('');
+  }
+
+  /** By the work week and the holidays alone. */
+  private usualDays(memberId: string, span: DateSpan): Marks {
+    const { calendar, range } = this.facts;
+    this.placeWithin(span.startDate);
+    this.placeWithin(span.endDate);
+    this.byWorkWeek ??= workingDaysOf(calendar, { startDate: range.from, endDate: range.to });
+    return this.byWorkWeek(memberId, span);
   }
 
   private stateOn(memberId: string, day: Day): number {
