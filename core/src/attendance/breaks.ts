@@ -26,10 +26,12 @@ function startBreak({ breaks = [], outAt }: WithBreaks & Pick<StoredRecord, 'out
   const earlier = breaks.filter(({ start }) => start <= at);
   const later = breaks.slice(earlier.length);
   const isKnown = earlier.some(({ start, end }) => start === at || !end || at < end);
-  if (isKnown || (outAt && outAt <= at)) return breaks;
+  if (isKnown) return breaks;
   if (!mayStartBreak({ breaks }))
     throw new Refusal('limit_reached', attendanceMessages.tooManyBreaks({ count: MAX_BREAKS }));
-  return [...earlier, { start: at, end: later[0]?.start ?? outAt }, ...later];
+  // One that is pressed after the record's end is kept, as a check-out that is still on its way may move that end.
+  const end = later[0]?.start ?? (outAt && at < outAt ? outAt : null);
+  return [...earlier, { start: at, end }, ...later];
 }
 
 /** When a press arrives makes no difference, and neither does a second one of the same kind. */

@@ -69,6 +69,33 @@ test('a check-out ends a running break, and an end that waited on another phone 
   assert.deepEqual(await hoursOf(worker), ['12:20-17:00 less 10']);
 });
 
+test('breaks stay with a check-in that joined another record and then turns out to be a shift of its own', async () => {
+  const { worker, manager } = await staffedSite(server);
+  const FRIDAY = NOW.slice(0, 10);
+  const begun = await manager.post('attendance', { memberId: worker.id, inAt: at('09:00', FRIDAY), reason });
+  const early = { id: randomUUID() };
+  const joined = await worker.post('attendance/check-in', { ...early, ...punch(at('05:30', FRIDAY)) });
+  assert.equal(joined.id, begun.id);
+  await press(worker, early, 'start', '07:00', FRIDAY);
+  await press(worker, early, 'end', '07:20', FRIDAY);
+  await press(worker, early, 'start', '08:20', FRIDAY);
+  await end(worker, early, '08:30', SITE, FRIDAY);
+  await end(worker, begun, '17:00', SITE, FRIDAY);
+  assert.deepEqual(await hoursOf(worker), ['05:30-08:30 less 30', '09:00-17:00']);
+});
+
+test('a break that was pressed after a manager’s guess at the end counts once the real check-out is used', async () => {
+  const { worker, manager } = await staffedSite(server);
+  const record = await begin(worker, '09:00');
+  await correct(manager, record, { outAt: at('12:00') });
+  await press(worker, record, 'start', '13:00');
+  await press(worker, record, 'end', '13:30');
+  await end(worker, record, '17:00');
+  assert.deepEqual(await hoursOf(worker), ['09:00-12:00']);
+  await correct(manager, record, { outAt: at('17:00') });
+  assert.deepEqual(await hoursOf(worker), ['09:00-17:00 less 30']);
+});
+
 test('a draft fills only what a timer leaves, whether it stops before the check-out or after', async () => {
   const { worker } = await staffedSite(server);
   const start = async (time, day) => (await worker.post('time-entries', { start: at(time, day) })).items[0];

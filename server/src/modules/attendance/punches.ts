@@ -1,4 +1,5 @@
 import { randomUUIDv7 } from 'node:crypto';
+import { endBreak } from '@gig/core/attendance/breaks';
 import {
   awaitsCheckOut,
   findJoined,
@@ -15,7 +16,7 @@ import {
   withOverlap,
 } from '@gig/core/attendance/punches';
 import { timeOfCheckOut, timeOfPunch } from '@gig/core/attendance/punchTime';
-import type { AttendanceRecord, NewCheckIn, Punch } from '@gig/core/attendance/schemas';
+import type { AttendanceRecord, Break, NewCheckIn, Punch } from '@gig/core/attendance/schemas';
 import { attendanceServerMessages } from '@gig/core/attendance/serverMessages';
 import { asOf } from '@gig/core/attendance/standing';
 import { forbidden, Refusal } from '@gig/core/errors';
@@ -30,12 +31,12 @@ import { findOwnRecord, readStoredRecord } from './queries.ts';
 import { readRotaAt } from './rota.ts';
 import { announceRecord, insertRecord, updateRecord } from './rows.ts';
 
-async function beginRecord(writing: Writing, id: string, punch: Punch): Promise<AttendanceRecord> {
+async function beginRecord(writing: Writing, id: string, punch: Punch, breaks: Break[] = []): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;
   const { at } = timeOfPunch(punch, now);
   const rota = await readRotaAt(writing, caller.member.id, at);
   const branches = await listBranchesAround(writing, punch, shiftAt(rota, at)?.branchId);
-  let record = checkInRecord(id, caller, branches, punch, now, rota);
+  let record = { ...checkInRecord(id, caller, branches, punch, now, rota), breaks };
   const isFresh = !record.warnings.includes('synced_late');
 
   // A phone that runs a little fast sees the 16 hours end first, and must not be refused for that.
@@ -73,7 +74,7 @@ export async function checkIn(
 }
 
 /** For a check-out that names a check-in which made no record of its own. */
-async function followCheckIn(writing: Writing, id: string, checkOut: Punch): Promise<AttendanceRecord> {
+async function followCheckIn(writing: Writing, id: string, checkOut: Punch, modules: Modules): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;
   const kept = await findKeptCheckIn(writing, id);
   const joined = kept && (await findOwnRecord(writing, kept.recordId));
@@ -87,16 +88,21 @@ async function followCheckIn(writing: Writing, id: string, checkOut: Punch): Pro
 
   // Only a record that a manager added took its reading from the check-in.
   const hasItsPosition = joined.inLat === kept.punch.lat && joined.inLng === kept.punch.lng;
-  if (at < joined.inAt && hasItsPosition && (await countEvents(db, joined.id, 'added')) > 0) {
-    await updateRecord(db, joined, withoutReading(joined, await findPunchBranch(writing, joined.branchId)));
-    announceRecord(writing, caller.member, joined);
-  }
-  return beginRecord(writing, id, kept.punch);
+  const tookReading = at < joined.inAt && hasItsPosition && (await countEvents(db, joined.id, 'added')) > 0;
+  const parted = tookReading ? withoutReading(joined, await findPunchBranch(writing, joined.branchId)) : joined;
+  // This shift's breaks went to the record that it had joined. One that still runs must not run on there.
+  const breaks = endBreak(joined, at);
+  const after = { ...parted, breaks };
+  await updateRecord(db, joined, after);
+  announceRecord(writing, caller.member, after);
+  await followRecordChange(writing, modules, { person: caller.member, before: joined, after });
+  const own = breaks.filter(({ start }) => kept.punch.at <= start && start < at);
+  return beginRecord(writing, id, kept.punch, own);
 }
 
 /** The record that a check-out is for. A void one may have been replaced while the phone was offline. */
-async function readRecordToEnd(writing: Writing, id: string, punch: Punch): Promise<AttendanceRecord> {
-  const named = (await findOwnRecord(writing, id)) ?? (await followCheckIn(writing, id, punch));
+async function readRecordToEnd(writing: Writing, id: string, punch: Punch, modules: Modules): Promise<AttendanceRecord> {
+  const named = (await findOwnRecord(writing, id)) ?? (await followCheckIn(writing, id, punch, modules));
   if (!named.voided) return named;
   const { at } = timeOfCheckOut(named, punch, writing.now);
   return (await listAround(writing.db, named, at)).find((other) => awaitsCheckOut(other, at)) ?? named;
@@ -109,7 +115,7 @@ export async function checkOut(
   modules: Modules,
 ): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;
-  const stored = await readRecordToEnd(writing, recordId, punch);
+  const stored = await readRecordToEnd(writing, recordId, punch, modules);
   const branch = await findPunchBranch(writing, stored.branchId);
   // Later records can exist only if this one had been closed already.
   const mayHaveLater = stored.status === 'closed';
