@@ -1,4 +1,4 @@
-import { checkIn, staffedSite } from '../../server/test/support/attendance.ts';
+import { checkIn, staffedSite, work } from '../../server/test/support/attendance.ts';
 import { audit } from '../support/audit.ts';
 import { button, DESKTOP, expect, field, shown, SITE, SMALL_PHONE, test } from '../support/fixtures.ts';
 
@@ -62,4 +62,28 @@ test('a missed shift that is rejected shows the manager’s comment', async ({ s
   await button(other, 'Reject').click();
   await button(phone, /Tue 9 Jun.*Rejected/).click();
   await expect(shown(phone, /Mina Patel · The site was shut/)).toBeVisible();
+});
+
+test('a record opens with no signal to say that it is wrong, and the request reads in its branch’s time', async ({
+  server,
+  open,
+}) => {
+  server.setClock('2026-06-08T12:00:00Z');
+  const { worker } = await staffedSite(server, { branch: { timeZone: 'America/Chicago' } });
+  await work(server, worker, '2026-06-08T20:00:00Z', '2026-06-09T02:00:00Z');
+  server.setClock(MORNING);
+  const phone = await open(worker, '/attendance', { now: MORNING, installed: true });
+  const row = button(phone, /^Mon 8 Jun, 15:00/);
+  await expect(row).toBeVisible();
+  await phone.context().setOffline(true);
+  server.dropStreams();
+  await row.click();
+  await button(phone, 'This is wrong').click();
+  await field(phone, 'Check-out time').fill('22:00');
+  await field(phone, 'Reason').fill('Called back to lock up');
+  await button(phone, 'Send request').click();
+  await expect(shown(phone, /Request saved/)).toBeVisible();
+  await button(phone, 'Back').click();
+  await expect(shown(phone, 'Finished at 22:00')).toBeVisible();
+  await expect(shown(phone, 'Tue 9 Jun', { exact: true })).toHaveCount(0);
 });

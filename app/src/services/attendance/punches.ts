@@ -106,7 +106,8 @@ export function useWithQueuedPunches(list: Loadable<AttendanceRecord[]>): Attend
   return known || records.length > 0 ? records : undefined;
 }
 
-export function useOwnHistory(): LoadableList<AttendanceRecord> {
+/** Switched off, it gives what the device holds. */
+export function useOwnHistory(enabled = true): LoadableList<AttendanceRecord> {
   const { member } = useMembership();
   const home = useHome();
   const clock = useServerClock(home);
@@ -115,7 +116,7 @@ export function useOwnHistory(): LoadableList<AttendanceRecord> {
   const list = useApiList(
     attendanceRoutes.list,
     { query: { ...range, memberId: member.id, voided: 'include' } },
-    { offline: true },
+    { offline: true, enabled },
   );
   return { ...list, data: useWithQueuedPunches(list) };
 }

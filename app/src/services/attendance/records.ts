@@ -10,8 +10,12 @@ import type {
   RecordDetail,
   RecordQuery,
 } from '@gig/core/attendance/schemas';
+import { Refusal } from '@gig/core/errors';
 import { MAX_PAGE_SIZE, type DayRange } from '@gig/core/fields';
+import { hasRole } from '@gig/core/permissions';
+import { useMembership } from '../../stores/session';
 import { perform, useApi, useApiList, type Loadable, type LoadableList } from '../api';
+import { useOwnHistory } from './punches';
 
 type RecordFilter = DayRange & Pick<RecordQuery, 'memberId' | 'branchId'>;
 
@@ -33,8 +37,13 @@ export function useDaySummary(query: DayQuery): Loadable<DaySummary> {
   return useApi(attendanceRoutes.summary, { query });
 }
 
+/** Until it has come, the device's copy stands in for somebody who can only ask for a correction, which works offline. */
 export function useRecordDetail(id: string): Loadable<RecordDetail> {
-  return useApi(attendanceRoutes.read, { params: { id } });
+  const detail = useApi(attendanceRoutes.read, { params: { id } });
+  const own = useOwnHistory(false).data?.find((record) => record.id === id);
+  const isOwner = hasRole(useMembership(), 'owner');
+  if (detail.data || !own || isOwner || detail.error instanceof Refusal) return detail;
+  return { ...detail, data: { ...own, history: [], mayCorrect: false } };
 }
 
 export function addMissedRecord(body: MissedRecord): Promise<AttendanceRecord> {

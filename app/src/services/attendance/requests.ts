@@ -11,10 +11,11 @@ import { formatDay } from '../../locales/format';
 import { t } from '../../locales/i18n';
 import { useMembership } from '../../stores/session';
 import { perform, useApi, useApiList, type Loadable, type LoadableList } from '../api';
-import { useZone } from '../clock';
+import { useZoneOfBranch } from '../branches/branches';
 import { newId } from '../device/newId';
 import { isWriteOf } from '../queue/queuedWrite';
 import { submitWrite } from '../queue/writes';
+import { useOwnHistory } from './punches';
 
 /** What a list shows of a request, which is all that is known of one that has not been sent. */
 export type ListedRequest = Pick<AttendanceRequest, 'id' | 'displayName' | 'status' | 'reason' | 'timeZone'> &
@@ -23,13 +24,16 @@ export type ListedRequest = Pick<AttendanceRequest, 'id' | 'displayName' | 'stat
 /** The person's own, with those that are still in the queue. */
 export function useOwnRequests(): Loadable<ListedRequest[]> {
   const { member } = useMembership();
-  const timeZone = useZone();
+  const zoneOfBranch = useZoneOfBranch();
+  const records = useOwnHistory().data;
   const list = useApiList(correctionRoutes.list, { query: { memberId: member.id } }, { offline: true });
   const { data: stored = [] } = list;
   const queued = list.unseen.flatMap((write): ListedRequest | [] => {
     if (!isWriteOf(write, correctionRoutes.ask) || stored.some(({ id }) => id === write.subject)) return [];
-    const { id = write.key, inAt, outAt } = write.body;
-    const day = dayIn(inAt ?? outAt ?? write.madeAt, timeZone);
+    const { id = write.key, recordId, branchId, inAt, outAt } = write.body;
+    const record = records?.find((each) => each.id === recordId);
+    const timeZone = record?.timeZone ?? zoneOfBranch(branchId);
+    const day = record?.day ?? dayIn(inAt ?? outAt ?? write.madeAt, timeZone);
     return (
       write.answer ?? { ...write.body, id, day, timeZone, displayName: member.displayName, status: 'pending' }
     );

@@ -31,7 +31,12 @@ import { findOwnRecord, readStoredRecord } from './queries.ts';
 import { readRotaAt } from './rota.ts';
 import { announceRecord, insertRecord, updateRecord } from './rows.ts';
 
-async function beginRecord(writing: Writing, id: string, punch: Punch, breaks: Break[] = []): Promise<AttendanceRecord> {
+async function beginRecord(
+  writing: Writing,
+  id: string,
+  punch: Punch,
+  breaks: Break[] = [],
+): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;
   const { at } = timeOfPunch(punch, now);
   const rota = await readRotaAt(writing, caller.member.id, at);
@@ -74,7 +79,12 @@ export async function checkIn(
 }
 
 /** For a check-out that names a check-in which made no record of its own. */
-async function followCheckIn(writing: Writing, id: string, checkOut: Punch, modules: Modules): Promise<AttendanceRecord> {
+async function followCheckIn(
+  writing: Writing,
+  id: string,
+  checkOut: Punch,
+  modules: Modules,
+): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;
   const kept = await findKeptCheckIn(writing, id);
   const joined = kept && (await findOwnRecord(writing, kept.recordId));
@@ -89,7 +99,9 @@ async function followCheckIn(writing: Writing, id: string, checkOut: Punch, modu
   // Only a record that a manager added took its reading from the check-in.
   const hasItsPosition = joined.inLat === kept.punch.lat && joined.inLng === kept.punch.lng;
   const tookReading = at < joined.inAt && hasItsPosition && (await countEvents(db, joined.id, 'added')) > 0;
-  const parted = tookReading ? withoutReading(joined, await findPunchBranch(writing, joined.branchId)) : joined;
+  const parted = tookReading
+    ? withoutReading(joined, await findPunchBranch(writing, joined.branchId))
+    : joined;
   // This shift's breaks went to the record that it had joined. One that still runs must not run on there.
   const breaks = endBreak(joined, at);
   const after = { ...parted, breaks };
@@ -101,7 +113,12 @@ async function followCheckIn(writing: Writing, id: string, checkOut: Punch, modu
 }
 
 /** The record that a check-out is for. A void one may have been replaced while the phone was offline. */
-async function readRecordToEnd(writing: Writing, id: string, punch: Punch, modules: Modules): Promise<AttendanceRecord> {
+async function readRecordToEnd(
+  writing: Writing,
+  id: string,
+  punch: Punch,
+  modules: Modules,
+): Promise<AttendanceRecord> {
   const named = (await findOwnRecord(writing, id)) ?? (await followCheckIn(writing, id, punch, modules));
   if (!named.voided) return named;
   const { at } = timeOfCheckOut(named, punch, writing.now);

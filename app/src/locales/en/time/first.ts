@@ -54,6 +54,7 @@ export const time = {
   records: {
     logThis: 'Log this shift',
     logged: '{{hours}} in your hours',
+    withTravel: '{{hours}} in your hours, with travel',
     differs: 'The day’s hours differ from your check-ins',
   },
   breaks: {

@@ -8,9 +8,10 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { useForm } from '../../../components/form/useForm';
 import { showToast } from '../../../components/Toast';
 import { formatDay, joinFacts } from '../../../locales/format';
+import { nameOtherZone } from '../../../locales/zones';
 import { askForCorrection } from '../../../services/attendance/requests';
 import { useZoneOfBranch } from '../../../services/branches/branches';
-import { now, useToday } from '../../../services/clock';
+import { now, useToday, useZone } from '../../../services/clock';
 import { useMembership } from '../../../stores/session';
 import { formatTimes } from '../describe';
 import { TimesFields, useBranchOptions } from '../record/correctionFields';
@@ -31,6 +32,7 @@ export function AskSheet({
   const { t } = useTranslation();
   const { member } = useMembership();
   const today = useToday();
+  const usualZone = useZone();
   const zoneOfBranch = useZoneOfBranch();
   const branches = useBranchOptions();
   const times = record
@@ -59,7 +61,9 @@ export function AskSheet({
       form={form}
       title={t(record ? 'attendance.requests.wrongTitle' : 'attendance.requests.forgotTitle')}
       subtitle={
-        record ? joinFacts(formatDay(record.day), formatTimes(record)) : t('attendance.requests.forgotHelp')
+        record
+          ? joinFacts(formatDay(record.day), formatTimes(record), nameOtherZone(record.timeZone, usualZone))
+          : t('attendance.requests.forgotHelp')
       }
       submitLabel={t('attendance.requests.send')}
       onClose={onClose}

@@ -33,14 +33,15 @@ function OwnHours({ record }: { record: AttendanceRecord }): ReactElement | null
   const entries = (week?.around ?? [])
     .filter(takesTime)
     .filter((entry) => entry.recordId === record.id || meet(entry, stretchOf(record)));
-  const compared = compareWithPunches(
-    week?.records ?? [],
-    week?.around ?? [],
-    payOf(organisation).travelMin,
-  ).find(({ day }) => day === record.day);
+  const compared =
+    week?.records &&
+    compareWithPunches(week.records, week.around, payOf(organisation).travelMin).find(
+      ({ day }) => day === record.day,
+    );
   const hasNoHours = compared?.withNoHours.some(({ id }) => id === record.id);
   // The record above may read "Verified", which must not be taken to cover hours that differ from it.
   const differs = compared?.verdict === 'differs';
+  const logged = entries.some(({ travel }) => travel) ? 'withTravel' : 'logged';
   return (
     <>
       {entries.length > 0 && (
@@ -48,7 +49,7 @@ function OwnHours({ record }: { record: AttendanceRecord }): ReactElement | null
           kind={differs ? 'softDanger' : 'plain'}
           size="small"
           icon={differs ? 'alert-circle-outline' : 'time-outline'}
-          label={t(differs ? 'time.records.differs' : 'time.records.logged', {
+          label={t(`time.records.${differs ? 'differs' : logged}`, {
             hours: formatHours(totalsOf(entries).minutes),
           })}
           onPress={() => go('time.main', { week: record.day })}
