@@ -110,7 +110,7 @@ test('a guard offers a shift, a colleague asks for it, and the manager approves'
   await button(anas, 'Offer to colleagues').click();
   await expect(shown(anas, 'You offered this shift')).toBeVisible();
 
-  const bens = await open(ben, '/attendance/schedule', { now });
+  const bens = await open(ben, '/attendance', { now });
   await button(bens, '1 shift to ask for').click();
   await button(bens, /^Ask for Wed 10 Jun.*Ana Ruiz offers it/).click();
 

@@ -110,7 +110,7 @@ function RequestsRow({ title, tab }: { title: string; tab: string }): ReactEleme
   );
 }
 
-function OwnRequests(): ReactElement {
+export function OwnRequests(): ReactElement {
   const { t } = useTranslation();
   const free = useAvailableShifts().data?.items.length ?? 0;
   const waiting = useOwnPendingRequests().length;
