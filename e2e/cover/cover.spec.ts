@@ -59,13 +59,13 @@ test('a worker’s Home shows the next shift and today’s tasks on a small phon
   });
   await button(page, 'Check in').click();
   const shifts = page.getByTestId('now-and-next');
-  await expect(shifts).toContainText('NowToday, 07:00 – 19:00Quay Offices');
+  await expect(shifts).toContainText('NowToday, 07:00–19:00Quay Offices');
   await expect(shown(page, 'Check the gates')).toBeInViewport({ ratio: 1 });
 
   await page.context().setOffline(true);
   await page.clock.fastForward('13:00:00');
   await page.reload();
-  await expect(shifts).toContainText('NextFri 12 Jun, 19:00 – 07:00Quay Offices');
+  await expect(shifts).toContainText('NextFri 12 Jun, 19:00–07:00Quay Offices');
 });
 
 test('a guard is told that their relief has not checked in, can still check out, and offline is told nothing', async ({
@@ -106,7 +106,7 @@ test('a guard offers a shift, a colleague asks for it, and the manager approves'
   const now = server.now();
   const anas = await open(ana, '/', { now });
   await anas.getByTestId('now-and-next').click();
-  await button(anas, /07:00 – 19:00/).click();
+  await button(anas, /07:00–19:00/).click();
   await button(anas, 'Offer to colleagues').click();
   await expect(shown(anas, 'You offered this shift')).toBeVisible();
 
@@ -119,5 +119,5 @@ test('a guard offers a shift, a colleague asks for it, and the manager approves'
   await button(managers, /^Approve: Ben Cole asks for Ana Ruiz’s shift/).click();
   await expect(shown(managers, 'No request is waiting.')).toBeVisible();
   await bens.goto('/');
-  await expect(bens.getByTestId('now-and-next')).toContainText('Wed 10 Jun, 07:00 – 19:00');
+  await expect(bens.getByTestId('now-and-next')).toContainText('Wed 10 Jun, 07:00–19:00');
 });

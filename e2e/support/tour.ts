@@ -28,6 +28,7 @@ const listed = {
   worker: [
     ...everybody,
     { path: 'notices/preferences' },
+    { path: 'shift-requests' },
     { path: 'attendance' },
     { path: 'attendance/records/:id', at: record },
     { path: 'attendance/schedule' },

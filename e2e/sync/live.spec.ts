@@ -43,7 +43,10 @@ const shows = (page, text) => async () => (await shown(page, text).count()) > 0;
 test.beforeEach(({ server }) => server.setClock('2026-06-10T09:00:00Z'));
 
 for (const role of ['worker', 'manager']) {
-  test(`showing a ${role}’s Home takes two requests and the stream`, async ({ server, open }) => {
+  test(`showing a ${role}’s Home takes two requests, the stream and no more than their board`, async ({
+    server,
+    open,
+  }) => {
     const company = await foundCompany(server);
     const page = await openLiveHome(
       server,
@@ -54,7 +57,9 @@ for (const role of ['worker', 'manager']) {
     const requests = watchRequests(page);
     await page.reload();
     await passTimeUntil(page, shows(page, 'At a glance'), 1);
-    expect([...requests].sort()).toEqual(['events', 'home', 'me']);
+    // The board is read apart, as every screen reads Home for its counts.
+    const board = role === 'manager' ? ['cover'] : [];
+    await expect.poll(() => [...requests].sort()).toEqual([...board, 'events', 'home', 'me']);
   });
 }
 

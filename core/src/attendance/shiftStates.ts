@@ -50,7 +50,7 @@ export const HANDOVER_MS = HOUR_MS;
 function worksShift(record: Presence, { id, start, end }: JudgedShift, now: Instant): boolean {
   const { inAt, outAt, dueUntil } = record;
   if (record.shiftId === id) return !outAt || outAt > start;
-  if (inAt >= end) return false;
+  if (inAt >= end || (outAt && outAt <= start)) return false;
   // One that is still open long after its own shift was more likely forgotten.
   if (!outAt) return record.status === 'open' && now >= start && (!dueUntil || dueUntil > start);
   const sharedMs = msBetween(inAt > start ? inAt : start, outAt < end ? outAt : end);

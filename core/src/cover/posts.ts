@@ -57,11 +57,13 @@ export function shortfallOf(
   day: Day,
   zone: string,
   shifts: readonly PlannedShift[],
-): Span & { people: number } {
+): (Span & { people: number }) | undefined {
+  const needed = neededOn(template, day);
+  if (needed === 0) return undefined;
   const planned = shiftsFor(template, day, zone, shifts);
   const ids = new Set(planned.map(({ id }) => id));
   const count = planned.filter(({ coversId }) => !coversId || !ids.has(coversId)).length;
-  return { ...placeTimes(template, day, zone), people: Math.max(0, neededOn(template, day) - count) };
+  return count < needed ? { ...placeTimes(template, day, zone), people: needed - count } : undefined;
 }
 
 const STEP_MS = 5 * MINUTE_MS;

@@ -7,7 +7,6 @@ import {
 import { MINUTE_MS } from '@gig/core/days';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { ChoiceChips } from '../../components/Capsules';
@@ -36,12 +35,14 @@ function CandidateRow({
 }): ReactElement {
   const { t } = useTranslation();
   const { displayName: name, weekMinutes, knowsBranch, asked, overtime, onWorkWeek } = person;
-  const hours = t('cover.finding.hours', { length: formatElapsed(weekMinutes * MINUTE_MS) });
+  const hours =
+    weekMinutes === 0
+      ? t('cover.finding.noHours')
+      : t('cover.finding.hours', { length: formatElapsed(weekMinutes * MINUTE_MS) });
   return (
     <ListRow
       title={name}
       subtitle={joinFacts(knowsBranch && t('cover.finding.knows'), !onWorkWeek && hours)}
-      leading={<Avatar name={name} />}
       trailing={
         <Button
           guarded

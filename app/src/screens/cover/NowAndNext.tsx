@@ -31,7 +31,7 @@ export function NowAndNext({ own: { now, open, latest } }: { own: OwnAttendance 
     key: duty.start,
     label: t(duty.start <= now ? 'cover.now' : 'cover.next'),
     times: describeTimes(duty),
-    place: duty.branchName,
+    place: (duty === first || duty.branchId !== first.branchId) && duty.branchName,
   }));
   return (
     <TouchableBlock

@@ -83,13 +83,18 @@ export function HomeScreen(): ReactElement {
       <Row gap="xl" align="flex-start">
         <Column grow>
           {parts.map(({ name, Overview }) => Overview && <Overview key={name} />)}
-          {isManager && needsAction}
+          {isManager && !hasColumns && needsAction}
           {parts.map(({ name, Lead }) => Lead && <Lead key={name} />)}
           {!hasColumns && lists}
           {!isManager && needsAction}
           {home.data && counters}
         </Column>
-        {hasColumns && <Column grow>{lists}</Column>}
+        {hasColumns && (
+          <Column grow>
+            {needsAction}
+            {lists}
+          </Column>
+        )}
       </Row>
     </Screen>
   );

@@ -55,7 +55,7 @@ export async function listShortfalls(
       const { id: templateId, branchId, name } = template;
       const timeZone = places.zoneOf(branchId);
       const lack = shortfallOf(template, day, timeZone, shifts.get(day + String(branchId)) ?? []);
-      if (lack.people === 0 || lack.end <= now) return [];
+      if (!lack || lack.end <= now) return [];
       const place = { branchId, branchName: places.nameOf(branchId), day, timeZone };
       return [{ ...place, ...lack, cause: 'short', shiftId: null, templateId, name }];
     }),

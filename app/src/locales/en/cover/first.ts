@@ -37,7 +37,7 @@ export const cover = {
   toDecide: 'Shift requests to decide',
   today: 'Today',
   tomorrow: 'Tomorrow',
-  span: '{{day}}, {{from}} – {{to}}',
+  span: '{{day}}, {{from}}–{{to}}',
   from: '{{day}} from {{from}}',
   now: 'Now',
   next: 'Next',

@@ -4,6 +4,7 @@ export const cover = {
     arrives: 'When can they be there? Their shift starts then',
     keepsShift: '{{name}} keeps this shift on record, and whoever covers gets one of their own.',
     hours: '{{length}} that week',
+    noHours: 'No shifts that week',
     knows: 'Knows the site',
     asked: 'Asked for it',
     overtime: 'Overtime',
