@@ -51,7 +51,7 @@ export const noticeTitles = defineMessages('notices', {
 } satisfies Record<NoticeKind, string | ((params: Acted) => string)>);
 
 function detailOfSchedule({ fromDate, toDate, start, end, timeZone, ...place }: ScheduleChange): string {
-  const dates = toDate ? formatDayRange(fromDate, toDate) : `${formatDay(fromDate)} →`;
+  const dates = toDate ? formatDayRange(fromDate, toDate) : `${formatDay(fromDate)} – …`;
   const when = start && end && timeZone ? `${formatMoment(start, timeZone)}–${timeIn(end, timeZone)}` : dates;
   return [when, place.isOtherZone && timeZone, place.branchName].filter(Boolean).join(' · ');
 }

@@ -45,12 +45,19 @@ function meets(pattern: ShiftPattern, shift: PlannedShift): boolean {
   return patternShifts([pattern], [], nearby).some((made) => overlaps(made, shift));
 }
 
-/** For a new pattern, before it is stored. */
-export async function requirePatternFits(reading: Reading, pattern: ShiftPattern): Promise<void> {
+/** For a new pattern, before it is stored. `replaced` holds their patterns that it cuts short, as they will be. */
+export async function requirePatternFits(
+  reading: Reading,
+  pattern: ShiftPattern,
+  replaced: readonly ShiftPattern[],
+): Promise<void> {
   const { db, caller } = reading;
   const { memberId, fromDate, toDate } = pattern;
   const theirs = { ...withinReach(fromDate, toDate ?? LAST_DAY), memberIds: [memberId], withDrafts: true };
-  const { patterns, gaps } = await listPatterns(db, caller.organisation.id, theirs);
+  const { patterns: present, gaps } = await listPatterns(db, caller.organisation.id, theirs);
+  const patterns = present
+    .map((held) => replaced.find(({ id }) => id === held.id) ?? held)
+    .filter((held) => held.fromDate <= (held.toDate ?? LAST_DAY));
   if (patterns.length >= MAX_PATTERNS)
     throw new Refusal('limit_reached', scheduleServerMessages.tooManyPatterns({ count: MAX_PATTERNS }));
   const stored = await listStoredShifts(db, caller.organisation.id, theirs);

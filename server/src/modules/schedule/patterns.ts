@@ -9,10 +9,10 @@ import { mayPlanAt } from '@gig/core/schedule/permissions';
 import type { NewPattern, TeamPattern } from '@gig/core/schedule/schemas';
 import { scheduleServerMessages } from '@gig/core/schedule/serverMessages';
 import { turnCycle } from '@gig/core/schedule/times';
-import { dayIn } from '@gig/core/zone';
-import type { NextPart, Writing } from '../../platform/http/context.ts';
-import type { DueChange, Modules } from '../../platform/module.ts';
-import { listPatterns, toPattern, toShift, withDueChange } from '../calendar/index.ts';
+import { dayIn, type Instant } from '@gig/core/zone';
+import { UNFINISHED, type NextPart, type Writing } from '../../platform/http/context.ts';
+import type { Modules } from '../../platform/module.ts';
+import { listPatterns, toPattern, toShift, withDueChange, type Changed } from '../calendar/index.ts';
 import { readPeopleToPlan, readPlaces, requireNotOwnPast, requirePlannable } from './access.ts';
 import { announcePlans, whoAndWhere } from './changes.ts';
 import { tell } from './notices.ts';
@@ -24,10 +24,16 @@ export function newPatternId(): string {
   return toPatternId(randomUUID());
 }
 
-/** Ends it before this date, but keeps a shift that has begun. False if that changes nothing. */
-export async function stopFrom(writing: Writing, pattern: ShiftPattern, day: Day): Promise<boolean> {
-  const toDate = [plusDays(day, -1), lastBegunDay(pattern, writing.now)].sort()[1] as Day;
-  if (pattern.toDate !== null && pattern.toDate <= toDate) return false;
+/** Its last date once it is stopped from this one. A shift that has begun stays. */
+function lastDayIfStopped(pattern: ShiftPattern, day: Day, now: Instant): Day {
+  const toDate = [plusDays(day, -1), lastBegunDay(pattern, now)].sort()[1] as Day;
+  return pattern.toDate !== null && pattern.toDate < toDate ? pattern.toDate : toDate;
+}
+
+/** False if that changes nothing. */
+async function stopFrom(writing: Writing, pattern: ShiftPattern, day: Day): Promise<boolean> {
+  const toDate = lastDayIfStopped(pattern, day, writing.now);
+  if (toDate === pattern.toDate) return false;
   await endPattern(writing, pattern, toDate);
   return true;
 }
@@ -38,15 +44,16 @@ function requireNotOwnPastPattern(writing: Writing, pattern: ShiftPattern): void
   if (first) requireNotOwnPast(writing, pattern.memberId, first.start);
 }
 
-async function stopOthers(writing: Writing, person: Member, from: Day): Promise<ShiftPattern[]> {
-  const { db, caller } = writing;
+/** The patterns that a new one replaces, each with the last date that it will then have. */
+async function listReplaced(
+  { db, caller, now }: Writing,
+  person: Member,
+  from: Day,
+): Promise<ShiftPattern[]> {
   const { patterns } = await listPatterns(db, person.orgId, { from, to: LAST_DAY, memberIds: [person.id] });
-  for (const pattern of patterns) {
-    if (!mayPlanAt(caller, pattern.branchId, person))
-      throw forbidden(scheduleServerMessages.otherBranchPattern({ name: person.displayName }));
-    await stopFrom(writing, pattern, from);
-  }
-  return patterns;
+  if (!patterns.every(({ branchId }) => mayPlanAt(caller, branchId, person)))
+    throw forbidden(scheduleServerMessages.otherBranchPattern({ name: person.displayName }));
+  return patterns.map((pattern) => ({ ...pattern, toDate: lastDayIfStopped(pattern, from, now) }));
 }
 
 /** Open shifts that another pattern left behind are filled by this one's at the same place and times. */
@@ -68,52 +75,61 @@ async function fillOpenShifts(writing: Writing, pattern: ShiftPattern): Promise<
   }
 }
 
-async function givePatterns(
-  writing: Writing,
-  { memberIds, staggerDays, replace, fromDate, toDate = null, ...fields }: TeamPattern,
-  peopleField: string,
-): Promise<{ answer: ShiftPattern[]; change: DueChange }> {
-  const people = await readPeopleToPlan(writing, memberIds, peopleField);
-  const [placeOf, templateAt] = [await readPlaces(writing), await readTemplateFilter(writing)];
-  const added: ShiftPattern[] = [];
-  const stopped: ShiftPattern[] = [];
-  for (const [index, person] of people.entries()) {
-    const place = placeOf(fields.branchId, person);
-    const cycle = turnCycle(fields.cycle, -index * staggerDays).map(
-      (times) => times && { ...times, templateId: templateAt(times.templateId, place.branchId) },
-    );
-    const pattern = { id: newPatternId(), memberId: person.id, ...place, fromDate, toDate, cycle };
-    requireNotOwnPastPattern(writing, pattern);
-    if (replace) stopped.push(...(await stopOthers(writing, person, fromDate)));
-    await requirePatternFits(writing, pattern);
-    await fillOpenShifts(writing, pattern);
-    await tell(writing, 'schedule.published', {
-      memberId: person.id,
-      branchId: place.branchId,
-      fromDate,
-      toDate,
-    });
-    added.push(pattern);
-  }
-  await insertPatterns(writing, added);
-  await announcePlans(writing, [...added, ...stopped]);
-  const to = replace ? undefined : (toDate ?? undefined);
-  return { answer: added, change: { ...whoAndWhere([...added, ...stopped]), from: fromDate, to } };
+interface Admitted {
+  pattern: ShiftPattern;
+  replaced: ShiftPattern[];
+}
+
+/** Makes and checks the pattern of the team's person at `index`, and stores nothing. */
+async function admit(writing: Writing, team: TeamPattern, index: number, field: string): Promise<Admitted> {
+  const { memberIds, staggerDays, fromDate, toDate = null } = team;
+  const [person] = (await readPeopleToPlan(writing, memberIds.slice(index, index + 1), field)) as [Member];
+  const place = (await readPlaces(writing))(team.branchId, person);
+  const templateAt = await readTemplateFilter(writing);
+  const cycle = turnCycle(team.cycle, -index * staggerDays).map(
+    (times) => times && { ...times, templateId: templateAt(times.templateId, place.branchId) },
+  );
+  const pattern = { id: newPatternId(), memberId: person.id, ...place, fromDate, toDate, cycle };
+  requireNotOwnPastPattern(writing, pattern);
+  const replaced = team.replace ? await listReplaced(writing, person, fromDate) : [];
+  await requirePatternFits(writing, pattern, replaced);
+  return { pattern, replaced };
+}
+
+async function give(writing: Writing, { pattern, replaced }: Admitted): Promise<Changed<ShiftPattern>> {
+  const { memberId, branchId, fromDate, toDate } = pattern;
+  for (const former of replaced) await endPattern(writing, former, former.toDate ?? LAST_DAY);
+  await insertPatterns(writing, [pattern]);
+  await fillOpenShifts(writing, pattern);
+  await tell(writing, 'schedule.published', { memberId, branchId, fromDate, toDate });
+  await announcePlans(writing, [pattern, ...replaced]);
+  const to = replaced.length > 0 ? undefined : (toDate ?? undefined);
+  return { answer: pattern, change: { ...whoAndWhere([pattern, ...replaced]), from: fromDate, to } };
 }
 
 export function addPattern(modules: Modules, { memberId, ...fields }: NewPattern): NextPart<ShiftPattern> {
-  return withDueChange(modules, async (writing) => {
-    const team = { ...fields, memberIds: [memberId], staggerDays: 0 };
-    const { answer, change } = await givePatterns(writing, team, 'memberId');
-    return { answer: answer[0] as ShiftPattern, change };
-  });
+  const team = { ...fields, memberIds: [memberId], staggerDays: 0 };
+  return withDueChange(modules, async (writing) => give(writing, await admit(writing, team, 0, 'memberId')));
 }
 
+/** One person to a part. Everybody is checked before anybody is given theirs, and once more then. */
 export function addTeamPattern(modules: Modules, team: TeamPattern): NextPart<{ items: ShiftPattern[] }> {
-  return withDueChange(modules, async (writing) => {
-    const { answer, change } = await givePatterns(writing, team, 'memberIds');
-    return { answer: { items: answer }, change };
-  });
+  const items: ShiftPattern[] = [];
+  let checked = 0;
+  let giving: NextPart<ShiftPattern> | undefined;
+  return async (writing) => {
+    if (checked < team.memberIds.length) {
+      await admit(writing, team, checked++, 'memberIds');
+      return UNFINISHED;
+    }
+    giving ??= withDueChange(modules, async (first) =>
+      give(first, await admit(first, team, items.length, 'memberIds')),
+    );
+    const given = await giving(writing);
+    if (given === UNFINISHED) return UNFINISHED;
+    giving = undefined;
+    return items.push(given) < team.memberIds.length ? UNFINISHED : { items };
+  };
 }
 
 async function readPlannablePattern(writing: Writing, id: string): Promise<ShiftPattern> {
