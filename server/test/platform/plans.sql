@@ -1858,6 +1858,128 @@ order by "weekStart" desc, "memberId" desc limit +?
   -- SEARCH members USING INDEX sqlite_autoindex_members_1 (id=?)
   -- USE TEMP B-TREE FOR count(DISTINCT)
 
+-- A WORKER’S SHIFTS
+
+select *
+from "shiftPatterns"
+where "orgId" = +? and "fromDate" <= +? and ("toDate" is null or "toDate" >= +?) and "shiftPatterns"."memberId" = +? and "memberId" = +?
+  -- SEARCH shiftPatterns USING INDEX patterns_by_member (memberId=? AND fromDate<?)
+
+select *
+from "shifts"
+where "orgId" = +? and "day" >= +? and "day" <= +? and (shifts.published = 1 and (case when shifts."memberId" is null then (shifts."branchId" is null or "shifts"."branchId" in (+?)) else "shifts"."memberId" = +? end)) and "memberId" = +? and ("memberId" is not null or "end" > +?)
+  -- SEARCH shifts USING INDEX shifts_by_member (memberId=? AND day>? AND day<?)
+
+select "patternId", "day"
+from "patternGaps"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "patternId" in (select "id"
+from "shiftPatterns"
+where "orgId" = +? and "fromDate" <= +? and ("toDate" is null or "toDate" >= +?) and "shiftPatterns"."memberId" = +? and "memberId" = +?)
+  -- SEARCH patternGaps USING COVERING INDEX gaps_by_day (orgId=? AND day>? AND day<?)
+  -- LIST SUBQUERY 1
+  -- SEARCH shiftPatterns USING INDEX patterns_by_member (memberId=? AND fromDate<?)
+  -- CREATE BLOOM FILTER
+
+select "id", "displayName" as "name"
+from "members"
+where "id" in (+?)
+  -- SEARCH members USING INDEX sqlite_autoindex_members_1 (id=?)
+
+select "id", "name"
+from "branches"
+where "orgId" = +?
+  -- SEARCH branches USING INDEX sqlite_autoindex_branches_2 (orgId=?)
+
+-- THE COVER BOARD
+
+select "id"
+from "members"
+where "orgId" = +? and "role" = +? and "status" = +?
+  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=?)
+
+select *
+from "shifts"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "published" = +? and ("memberId" is null or "coversId" is not null)
+  -- SEARCH shifts USING INDEX shifts_by_day (orgId=? AND day>? AND day<?)
+
+select "shiftTemplates".*
+from "shiftTemplates"
+left join "branches" on "branches"."id" = "branchId"
+where "shiftTemplates"."orgId" = +? and ("archived" is null or "archived" = +?)
+order by "start", "shiftTemplates"."id"
+  -- SEARCH shiftTemplates USING INDEX sqlite_autoindex_shiftTemplates_2 (orgId=?)
+  -- SEARCH branches USING INDEX sqlite_autoindex_branches_1 (id=?) LEFT-JOIN
+  -- USE TEMP B-TREE FOR ORDER BY
+
+select "id", "memberId", "branchId", "dueUntil"
+from "attendance"
+where "orgId" = +? and (attendance.status = 'open' and attendance."inAt" >= +?)
+  -- SEARCH attendance USING INDEX open_records (orgId=? AND inAt>?)
+
+select "id", "displayName"
+from "members"
+where "id" in (+?)
+  -- SEARCH members USING INDEX sqlite_autoindex_members_1 (id=?)
+
+select "memberId", "startDate", "endDate"
+from "leaveRequests"
+where "orgId" = +? and "status" = +? and likelihood("endDate" >= +?, 0.125) and likelihood("startDate" <= +?, 0.95)
+  -- SEARCH leaveRequests USING COVERING INDEX leave_by_end (orgId=? AND status=? AND endDate>?)
+
+-- A MONTH’S PAY
+
+-- ATTENDANCE REQUESTS TO DECIDE
+
+select "id", "memberId", "recordId", "branchId", "day", "timeZone", "inAt", "outAt", "reason", "status", "createdAt", "reviewerId", "comment", "decidedAt", (select "displayName"
+from members
+where members.id = "memberId") as "displayName", (select "displayName"
+from members
+where members.id = "reviewerId") as "reviewerName"
+from "attendanceRequests"
+where "attendanceRequests"."orgId" = +? and (("attendanceRequests"."memberId" in (select placed."memberId"
+from "memberBranches" as placed
+where "placed"."branchId" in (+?)
+union all select +?) and "attendanceRequests"."memberId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner')) or exists (select "attendance"."id"
+from "attendance"
+where "attendance"."id" = "attendanceRequests"."recordId" and (("attendance"."branchId" in (+?) or "attendance"."memberId" in (select placed."memberId"
+from "memberBranches" as placed
+where "placed"."branchId" in (+?)
+union all select +?)) and "attendance"."memberId" not in ( select boss.id
+from members as boss
+where boss."orgId" = +? and boss.role = 'owner')))) and "status" = +?
+order by "createdAt" asc, "id" asc limit +?
+  -- SEARCH attendanceRequests USING INDEX requests_by_status (orgId=? AND status=?)
+  -- LIST SUBQUERY 4
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SCAN CONSTANT ROW
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 5
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- CORRELATED SCALAR SUBQUERY 9
+  -- SEARCH attendance USING INDEX sqlite_autoindex_attendance_1 (id=?)
+  -- LIST SUBQUERY 7
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH placed USING COVERING INDEX members_by_branch (branchId=?)
+  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SCAN CONSTANT ROW
+  -- CREATE BLOOM FILTER
+  -- LIST SUBQUERY 8
+  -- SEARCH boss USING COVERING INDEX members_owners (orgId=? AND role=?)
+  -- CREATE BLOOM FILTER
+  -- CORRELATED SCALAR SUBQUERY 1
+  -- SEARCH members USING INDEX sqlite_autoindex_members_1 (id=?)
+  -- CORRELATED SCALAR SUBQUERY 2
+  -- SEARCH members USING INDEX sqlite_autoindex_members_1 (id=?)
+
 -- NOTICES
 
 select "notices"."id", "notices"."kind", "notices"."subjectId", "notices"."createdAt", "notices"."readAt", "actor"."displayName" as "actorName"
@@ -2465,11 +2587,6 @@ left join "payCheckDays" on "payCheckDays"."orgId" = "organisations"."id"
 where ("day" is null or "day" != +?) limit +?
   -- SCAN organisations USING COVERING INDEX sqlite_autoindex_organisations_1
   -- SEARCH payCheckDays USING INDEX sqlite_autoindex_payCheckDays_1 (orgId=?) LEFT-JOIN
-
-select "id"
-from "members"
-where "orgId" = +? and "role" = +? and "status" = +?
-  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=?)
 
 select "id" as "memberId", "displayName", "payrollNumber", "homeBranchId", "status", "storedThrough", "leavePaid", coalesce("lookFrom", ( select substr(case when hours < punch then hours else punch end, 1, 10)
 from (select (select min("inAt")

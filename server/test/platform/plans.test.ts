@@ -157,6 +157,16 @@ testRead('everybody’s week', owner, `time-entries?${WEEK}`, 'time_by_day');
 testRead('weeks to approve', manager, 'timesheets?status=submitted', 'time_by_status');
 testRead('a month’s approved weeks', owner, `timesheets?status=approved&${MAY}`, 'time_by_status');
 
+testRead('a worker’s shifts', worker, `shifts?${WEEK}&memberId=${memberId}`, 'shifts_by_member');
+testRead('the cover board', manager, 'cover', 'shifts_by_day');
+testRead('a month’s pay', owner, `payroll?${MAY}`);
+testRead(
+  'attendance requests to decide',
+  manager,
+  'attendance-requests?status=pending',
+  'requests_by_status',
+);
+
 testRead('notices', manager, 'notices', 'notices_by_member');
 testRead('branches', manager, 'branches');
 
@@ -187,6 +197,12 @@ const JOBS = {
   makeRepeatingTasks: { indexes: ['one_task_per_slot'], scans: ['series_by_next'] },
   lapseRounds: { indexes: ['open_rounds'], scans: ['sqlite_autoindex_organisations_1'] },
   tellOfOverdueTasks: { indexes: ['tasks_falling_due'], scans: ['sqlite_autoindex_organisations_1'] },
+  carryOutPlannedMoves: { scans: ['organisations'] },
+  finishRecounts: { scans: ['leaveRecounts'] },
+  tellOfMissedStarts: { indexes: ['start_watches_due'], scans: ['sqlite_autoindex_branches_2'] },
+  lapseBegunRequests: { scans: ['shift_requests_by_status', 'shift_requests_waiting'] },
+  finishClosings: { scans: ['closings_to_store'] },
+  checkPunches: { scans: ['sqlite_autoindex_organisations_1'] },
   beginDueErasures: { scans: ['deletionRequests'] },
 };
 for (const job of jobsOf(server.services.modules)) {
