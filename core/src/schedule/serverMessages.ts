@@ -1,3 +1,4 @@
+import { formatDay } from '../dayText.ts';
 import { defineMessages } from '../wording.ts';
 
 export const scheduleServerMessages = defineMessages('schedule', {
@@ -7,7 +8,7 @@ export const scheduleServerMessages = defineMessages('schedule', {
   stopInPast: 'Choose today or a later date. Past shifts stay as they were.',
   patternWorked: 'Shifts of this pattern have been worked. Stop it instead.',
   overlap: ({ name, day }: { name: string; day: string }) =>
-    `This overlaps a shift that ${name} has on ${day}.`,
+    `This overlaps a shift that ${name} has on ${formatDay(day, 'withYear')}.`,
   otherBranchPattern: ({ name }: { name: string }) =>
     `${name} has a pattern at another branch. Its manager or an Owner must stop it.`,
   dayFull: ({ count }: { count: number }) => `A person can have at most ${count} shifts on one date.`,

@@ -89,7 +89,7 @@ test('a pattern may not overlap a shift or another pattern, however far ahead th
   const meetsInEightYears = [...daysOff(54), DAY];
   await assert.rejects(givePattern(manager, worker, meetsInEightYears), {
     code: 'overlap',
-    message: /2035-06-11/,
+    message: /11 Jun 2035/,
   });
   await givePattern(manager, worker, meetsInEightYears, { toDate: '2035-06-10' });
   await assert.rejects(plan(manager, worker, '2035-06-11'), atField('start', 'overlap'));
