@@ -10,7 +10,7 @@ export const payServerMessages = defineMessages('pay', {
     `ADP finds people by their payroll number, and ${name} has none. Add it under People.`,
   notBegun: 'This period has not begun.',
   notEnded: 'This period has not ended. Wait, or carry its remaining days forward.',
-  closeEarlier: ({ from, to }: Dates) => `Close ${from} to ${to} first, as it has approved hours.`,
+  closeEarlier: ({ from, to }: Dates) => `Close ${from} to ${to} first, as it has hours, records or leave.`,
   unsettled: 'This period has exceptions. Settle them, or carry them forward.',
   moreThanShown: 'More records have arrived. Look at them before you waive them.',
 });

@@ -1,8 +1,10 @@
-import { daysBetween, type Day } from '../days.ts';
+import { MAX_RECORD_MS } from '../attendance/corrections.ts';
+import { daysBetween, MINUTE_MS, type Day } from '../days.ts';
+import { plusMs } from '../zone.ts';
 import { takesTime } from './entries.ts';
 import { isFinished, listPunched, stretchOf, type Punches } from './punched.ts';
 import type { TimeEntry } from './schemas.ts';
-import { meet, uncoveredMinutes, type Stretch } from './spans.ts';
+import { meet, uncoveredMinutes, wholeMinute, type Stretch } from './spans.ts';
 
 /** Hours may be this far from their punches. */
 export const TOLERANCE_MINUTES = 15;
@@ -14,8 +16,8 @@ export type ComparedEntry = Pick<
 >;
 
 /**
- * `unpunched` is typed hours on a day with no record, nor a void one under them, and `unfinished` a day with a record that has no check-out.
- * Neither can be compared.
+ * `unpunched` is typed hours on a day with no record, nor a void one under them. `unfinished` is a day with a record that
+ * has no check-out, and no difference in the rest of it.
  */
 export type Verdict = 'match' | 'differs' | 'no_hours' | 'unpunched' | 'unfinished';
 
@@ -41,9 +43,15 @@ function verdictOf(
   const hadRecord = (entry: ComparedEntry): boolean =>
     !!entry.recordId || (takesTime(entry) && voided.some((stretch) => meet(entry, stretch)));
   if (records.length === 0 && !entries.some(hadRecord)) return 'unpunched';
-  if (!records.every(isFinished)) return 'unfinished';
   if (Math.max(extraMinutes, missingMinutes) > TOLERANCE_MINUTES) return 'differs';
+  if (!records.every(isFinished)) return 'unfinished';
   return withNoHours.length > 0 ? 'no_hours' : 'match';
+}
+
+/** All that a record with no check-out may turn out to account for. */
+function reachOf({ inAt }: Punches, travelMin: number): Stretch {
+  const start = wholeMinute(inAt);
+  return { start: plusMs(start, -travelMin * MINUTE_MS), end: plusMs(start, MAX_RECORD_MS) };
 }
 
 /** Holds one person's hours against their punches, for each day that has either. Rejected hours count here. */
@@ -85,7 +93,8 @@ export function compareWithPunches<Row extends ComparedRecord, Entry extends Com
     compared.entries.push(entry);
     // Travel stays aside when its setting is changed later.
     if (entry.travel && !entry.edited && source) continue;
-    compared.extraMinutes += Math.max(0, uncoveredMinutes(entry, accounted) - entry.breakMin);
+    const unknown = compared.records.filter(({ outAt }) => !outAt).map((open) => reachOf(open, travelMin));
+    compared.extraMinutes += Math.max(0, uncoveredMinutes(entry, [...accounted, ...unknown]) - entry.breakMin);
   }
 
   const voided = records.filter((record) => record.voided).map(stretchOf);

@@ -110,6 +110,9 @@ test('hours differ from their punches by over 15 minutes either way, breaks and 
     ['no_hours', twoStops('yard'), [typed('09:00', '12:00')]],
     ['no_hours', [record(1, at('09:00'), at('09:01'))], [{ ...typed('09:00', '17:00'), held: true }]],
     ['unfinished', [record(1, at('09:00'), null)], [typed('09:00', '17:00')]],
+    ['unfinished', [...day, record(2, at('18:00'), null)], [typed('09:00', '20:00')]],
+    ['differs', [...day, record(2, at('18:00'), null)], [typed('09:00', '10:00')]],
+    ['differs', [...day, record(2, at('18:00'), null)], [typed('05:00', '17:00')]],
     ['differs', [record(1, at('09:00'), at('17:00'), { voided: true })], [typed('09:00', '17:00')]],
     ['unpunched', [], [typed('09:00', '17:00')]],
   ];

@@ -119,6 +119,39 @@ test('approved hours differ once their record is corrected or voided, also in a 
   assert.deepEqual(kindsOf(await payrollOf(owner, NOVEMBER)), ['differs', 'differs']);
 });
 
+test('typed hours differ once the record under them is moved to another day or voided, so no shift is paid twice', async () => {
+  const { owner, manager, worker } = await siteWith();
+  const [far, near, open] = [
+    await punch(server, worker, '2026-10-05'),
+    await punch(server, worker, '2026-10-20'),
+    await punch(server, worker, '2026-10-27', '08:55', null),
+  ];
+  for (const { day } of [far, near, open]) await log(worker, '09:00', '17:00', { day, breakMin: 30 });
+  await approve(manager, worker, await piecesOf(worker, OCTOBER));
+  await checkNow(server, owner.orgId);
+  const correct = ({ id }, changes) => manager.patch(`attendance/${id}`, { ...changes, reason: 'Wrong day' });
+  await correct(far, { inAt: at('09:00', '2026-10-13'), outAt: at('17:00', '2026-10-13') });
+  await correct(near, { inAt: at('09:00', '2026-10-21'), outAt: at('17:00', '2026-10-21') });
+  await correct(open, { voided: true });
+  const { exceptions } = await payrollOf(owner, OCTOBER);
+  assert.deepEqual(
+    exceptions.filter(({ kind }) => kind === 'differs').map(({ day }) => day),
+    ['2026-10-05', '2026-10-21', '2026-10-27'],
+  );
+});
+
+test('waiving a record with no check-out does not hide the hours that another record of that day lacks', async () => {
+  const { manager, worker } = await siteWith();
+  await punch(server, worker, DAY, '06:00', '14:00');
+  const [draft] = await piecesOf(worker, OCTOBER);
+  await worker.patch(`time-entries/${draft.id}`, { end: at('07:00', DAY) });
+  await punch(server, worker, DAY, '14:01', null);
+  await approve(manager, worker, [draft]);
+  const exceptions = refsOf((await payrollOf(manager, OCTOBER)).exceptions.slice(0, 1));
+  await manager.post('payroll/waive', { to, exceptions, reason: 'Tapped by mistake' });
+  assert.deepEqual(kindsOf(await payrollOf(manager, OCTOBER)), ['differs']);
+});
+
 test('hours that are deleted, typed or withdrawn after the daily check are compared again', async () => {
   const { owner, manager, worker } = await siteWith();
   for (const day of ['2026-10-05', DAY, '2026-10-26']) await punch(server, worker, day);
@@ -189,7 +222,9 @@ test('all that match are submitted and approved in one step, the history says so
   for (const day of [DAY, '2026-10-13', '2026-10-30', '2026-11-01']) await punch(server, worker, day);
   await punch(server, worker, '2026-10-20', '22:00', '06:00');
   await worker.post('timesheets/submit', { weekStart: '2026-10-19' });
-  assert.deepEqual((await payrollOf(manager, OCTOBER)).matching, { weeks: 3, minutes: 4 * 480 });
+  // With drafts and submitted hours, it is still one week.
+  await punch(server, worker, '2026-10-22');
+  assert.deepEqual((await payrollOf(manager, OCTOBER)).matching, { weeks: 3, minutes: 5 * 480 });
 
   assert.deepEqual(await manager.post('payroll/approve', { to }), { settled: 3, skipped: 0 });
   assert.deepEqual(await manager.post('payroll/approve', { to }), { settled: 0, skipped: 0 });
@@ -197,7 +232,7 @@ test('all that match are submitted and approved in one step, the history says so
     ['matched', manager.name, 960, ''],
     ['submitted', manager.name, 960, ''],
   ]);
-  assert.deepEqual(hoursOf(rowOf(await close(owner, OCTOBER), worker)), [32, 0, 0]);
+  assert.deepEqual(hoursOf(rowOf(await close(owner, OCTOBER), worker)), [40, 0, 0]);
   assert.deepEqual(
     (await piecesOf(worker, NOVEMBER)).map(({ status }) => status),
     ['draft'],

@@ -18,6 +18,7 @@ import { readFigures, workOutFigures } from './figures.ts';
 import type { Finding } from './findings.ts';
 import { readHours } from './hours.ts';
 import { DAYS_PER_BATCH, inBatches, listPayees } from './people.ts';
+import { weekKeysOf } from './weekExceptions.ts';
 
 type Standing = Omit<Payroll, 'rows'>;
 
@@ -41,15 +42,14 @@ async function readStanding(asked: Reading, query: PayrollQuery): Promise<Standi
 
   const { exceptionCounts, matching } = standing;
   const people = await listPayees(reading, query);
+  const weekKeyOf = weekKeysOf(reading);
   let listed: Finding[] = [];
   for (const batch of inBatches(people, { to: query.to }, DAYS_PER_BATCH.read)) {
     const findings = await findExceptions(reading, batch, query.to);
-    for (const finding of findings) {
-      exceptionCounts[finding.kind] = (exceptionCounts[finding.kind] ?? 0) + 1;
-      if (finding.week !== 'matches' || !mayDecideOn(reading, finding)) continue;
-      matching.weeks += 1;
-      matching.minutes += finding.minutes ?? 0;
-    }
+    for (const { kind } of findings) exceptionCounts[kind] = (exceptionCounts[kind] ?? 0) + 1;
+    const matches = findings.filter((finding) => finding.week === 'matches' && mayDecideOn(reading, finding));
+    matching.weeks += new Set(matches.map(weekKeyOf)).size;
+    for (const { minutes = 0 } of matches) matching.minutes += minutes;
     listed = toList([...listed, ...findings]);
   }
   return {

@@ -20,7 +20,7 @@ import { findExceptions, mayDecideOn } from './exceptions.ts';
 import type { Finding } from './findings.ts';
 import { DAYS_PER_BATCH, idsOf, inBatches, listPayees, type Payee } from './people.ts';
 import type { Steps } from './steps.ts';
-import { statusOfKind } from './weekExceptions.ts';
+import { statusOfKind, weekKeysOf } from './weekExceptions.ts';
 
 // Each of these finds the exceptions afresh, a few people at a time, and acts on those that were named and still stand.
 
@@ -82,25 +82,28 @@ export async function* approveAll(
       return { ...person, lookFrom: lookFrom && lookFrom < weekStart ? weekStart : lookFrom };
     },
   };
-  let settled = 0;
+  // Named ones are counted as they were named. Of all that match, a week with drafts and submitted hours is one.
+  const keyOf = exceptions ? ({ id }: Finding) => id : weekKeysOf(writing);
+  const settled = new Set<string>();
   for (const memberIds of await listBatches(writing, search)) {
     // A week is approved in the write that found it, so that what is approved is what was compared.
     for (let hasMore = true; hasMore;) {
       writing = yield;
       const { organisation } = writing.caller;
       const found = await findWanted(writing, search, memberIds);
-      const weeks = takeWeeks(found).map(({ memberId, day, kind }) => ({
+      const taken = takeWeeks(found);
+      const weeks = taken.map(({ memberId, day, kind }) => ({
         memberId,
         status: statusOfKind[kind] ?? 'submitted',
         from: day,
         to: earliest([weekEndOf(organisation, day), to]) ?? to,
       }));
       await approveWeeks(writing, weeks, { kind: exceptions ? 'approved' : 'matched', comment }, modules);
-      settled += weeks.length;
+      for (const finding of taken) settled.add(keyOf(finding));
       hasMore = weeks.length < found.length;
     }
   }
-  return outcomeOf(approval, settled);
+  return outcomeOf(approval, settled.size);
 }
 
 /** Drafting and waiving bear a record that has changed since it was found, so they may take several writes. */

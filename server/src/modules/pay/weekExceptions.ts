@@ -1,4 +1,5 @@
 import type { Day } from '@gig/core/days';
+import { weekStartOf } from '@gig/core/orgs/weeks';
 import type { ExceptionKind, PayException } from '@gig/core/pay/schemas';
 import type { TimeStatus } from '@gig/core/time/schemas';
 import { sql, type SqlBool } from 'kysely';
@@ -74,6 +75,12 @@ export async function findInHours({ db }: Reading, people: readonly Payee[], to:
   ];
 }
 
+/** Names a person's week, which has a finding for each status in it. */
+export function weekKeysOf(reading: Reading): (dated: { memberId: string; day: Day }) => string {
+  const rulesOn = rulesOf(reading, []);
+  return ({ memberId, day }) => memberId + rulesOn(day).weekStart;
+}
+
 /** Says of each week that waits whether it matches. The part of a week that ends a period is finished with the period. */
 export function judgeWeeks(
   reading: Reading,
@@ -82,20 +89,17 @@ export function judgeWeeks(
   to: Day,
 ): Finding[] {
   const today = todayOf(reading);
-  const rulesOn = rulesOf(reading, []);
-  const firstUnfinished = to < today ? null : rulesOn(today).weekStart;
+  const weekKeyOf = weekKeysOf(reading);
+  const firstUnfinished = to < today ? null : weekStartOf(reading.caller.organisation, today);
   const waits = ({ kind }: Finding): boolean => kind === 'unsubmitted' || kind === 'unapproved';
   const others = findings
     .filter((finding) => !waits(finding))
     .map(({ memberId, day }): Obstacle => ({ memberId, day, why: 'other_exception' }));
-  const inWeek = Map.groupBy(
-    [...obstacles, ...others],
-    ({ memberId, day }) => memberId + rulesOn(day).weekStart,
-  );
+  const inWeek = Map.groupBy([...obstacles, ...others], weekKeyOf);
 
   function judge({ memberId, day }: Finding): PayException['week'] {
     if (firstUnfinished && day >= firstUnfinished) return 'unfinished';
-    const found = inWeek.get(memberId + rulesOn(day).weekStart);
+    const found = inWeek.get(weekKeyOf({ memberId, day }));
     return REASONS.find((reason) => found?.some(({ why }) => why === reason)) ?? 'matches';
   }
   return findings.map((finding) => (waits(finding) ? { ...finding, week: judge(finding) } : finding));

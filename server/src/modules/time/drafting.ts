@@ -1,19 +1,22 @@
+import { MINUTE_MS } from '@gig/core/days';
 import { isSame } from '@gig/core/edits';
 import { payOf } from '@gig/core/orgs/paySettings';
 import type { Member } from '@gig/core/people/schemas';
+import { TOLERANCE_MINUTES } from '@gig/core/time/comparison';
 import { isDrafting, type Ledger } from '@gig/core/time/drafts';
 import { takesTime } from '@gig/core/time/entries';
 import { draftAfresh, followEntry, followRecord, stretchesOfChange } from '@gig/core/time/following';
 import { isFinished, stretchOf } from '@gig/core/time/punched';
 import type { TimeEntry } from '@gig/core/time/schemas';
 import type { Stretch } from '@gig/core/time/spans';
+import { plusMs } from '@gig/core/zone';
 import { prepared } from '../../platform/db/prepared.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import type { ChangedRecord } from '../../platform/module.ts';
 import { fromRow, recordsOf } from '../attendance/index.ts';
 import { announceEntries } from './history.ts';
 import { followsOtherBranch, readLedger } from './ledger.ts';
-import { toRow, untouched } from './queries.ts';
+import { LONGER_THAN_A_PIECE_MS, toRow, untouched } from './queries.ts';
 import type { DraftedRecordRow, TimeEntryRow } from './tables.ts';
 
 /** An id that is taken, as only a client's own choice of ids can cause, must not fail a check-out. */
@@ -66,12 +69,38 @@ async function changeLedger(
   return true;
 }
 
+/**
+ * Typed hours name no record. When the one under them is moved or voided they are tied to it, as an edited draft is, and
+ * so are still held against it. Otherwise a shift that is moved to another day would be paid on both.
+ */
+async function tieTypedHours({ db }: Writing, { person, before, after }: ChangedRecord): Promise<void> {
+  if (!before || before.voided) return;
+  const isMoved = before.inAt !== after.inAt || (!!before.outAt && before.outAt !== after.outAt);
+  if (!isMoved && !after.voided) return;
+  const was = stretchOf({ ...before, outAt: before.outAt ?? plusMs(before.inAt, TOLERANCE_MINUTES * MINUTE_MS) });
+  const typed = db
+    .selectFrom('timeEntries')
+    .select('groupId')
+    .where('memberId', '=', person.id)
+    .where('start', '>=', plusMs(was.start, -LONGER_THAN_A_PIECE_MS))
+    .where('start', '<', was.end)
+    .where('end', '>', was.start)
+    .where('recordId', 'is', null);
+  await db
+    .updateTable('timeEntries')
+    .set({ recordId: after.id, edited: 1 })
+    .where('memberId', '=', person.id)
+    .where('groupId', 'in', typed)
+    .execute();
+}
+
 export async function followChangedRecord(writing: Writing, change: ChangedRecord): Promise<void> {
   const {
     db,
     caller: { organisation },
   } = writing;
   const { person, before, after } = change;
+  await tieTypedHours(writing, change);
   const drafts = isDrafting(organisation);
   // Only a record that had a check-out before can have drafts from when drafting was on.
   if (!drafts && !before?.outAt) return;
