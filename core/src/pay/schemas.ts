@@ -79,7 +79,9 @@ export const payException = exceptionRef.extend({
   weekStart: day,
   mayDecide: z.boolean().describe('False for the caller’s own, unless they are an Owner'),
   minutes: z.int().describe('Logged, less breaks'),
-  punchedMinutes: z.int().describe('From check-in to check-out: of the record, the day or the week'),
+  punchedMinutes: z
+    .int()
+    .describe('From check-in to check-out: of the record, the day, or the week less what other hours cover'),
   records: z
     .array(
       attendanceRecord.pick({

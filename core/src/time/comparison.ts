@@ -94,7 +94,10 @@ export function compareWithPunches<Row extends ComparedRecord, Entry extends Com
     // Travel stays aside when its setting is changed later.
     if (entry.travel && !entry.edited && source) continue;
     const unknown = compared.records.filter(({ outAt }) => !outAt).map((open) => reachOf(open, travelMin));
-    compared.extraMinutes += Math.max(0, uncoveredMinutes(entry, [...accounted, ...unknown]) - entry.breakMin);
+    compared.extraMinutes += Math.max(
+      0,
+      uncoveredMinutes(entry, [...accounted, ...unknown]) - entry.breakMin,
+    );
   }
 
   const voided = records.filter((record) => record.voided).map(stretchOf);

@@ -44,7 +44,10 @@ export const timeEntry = z.object({
   status,
   reviewedBy: id.nullable(),
   comment: z.string().describe('From the last decision, until the entry is submitted again'),
-  recordId: id.nullable().default(null).describe('The attendance record that it was drafted from, or typed over before that was corrected'),
+  recordId: id
+    .nullable()
+    .default(null)
+    .describe('The attendance record that it was drafted from, or typed over before that was corrected'),
   travel: z.boolean().default(false).describe('Drafted for the way to that record’s branch'),
   edited: z
     .boolean()

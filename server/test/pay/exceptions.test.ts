@@ -239,6 +239,21 @@ test('all that match are submitted and approved in one step, the history says so
   );
 });
 
+test('a week’s punched time reads beside its hours, with a night over its end and a shift that is approved already', async () => {
+  const { manager, worker } = await siteWith();
+  await punch(server, worker, DAY);
+  await approve(manager, worker, await piecesOf(worker, OCTOBER));
+  await punch(server, worker, '2026-10-18', '19:00', '07:00');
+  const { exceptions } = await payrollOf(manager, OCTOBER);
+  assert.deepEqual(
+    exceptions.map(({ minutes, punchedMinutes }) => [minutes / 60, punchedMinutes / 60]),
+    [
+      [5, 5],
+      [7, 7],
+    ],
+  );
+});
+
 test('a week that is unfinished, flagged, unpunched or in doubt does not match, and is approved by ticking it', async () => {
   const { owner, manager, worker } = await siteWith();
   await punch(server, worker, '2026-10-05', '09:00', '17:00', north(900));

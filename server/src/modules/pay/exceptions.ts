@@ -7,8 +7,9 @@ import {
   type PayException,
 } from '@gig/core/pay/schemas';
 import { hasRole } from '@gig/core/permissions';
+import { takesTime } from '@gig/core/time/entries';
 import { isFinished, stretchOf } from '@gig/core/time/punched';
-import { minutesOf } from '@gig/core/minutes';
+import { meet, uncoveredMinutes, type Stretch } from '@gig/core/time/spans';
 import type { Reading } from '../../platform/http/context.ts';
 import { byMemberId } from '../people/index.ts';
 import { earliest } from './closings.ts';
@@ -17,7 +18,7 @@ import { idsOf, type Payee } from './people.ts';
 import { findInPunches } from './punchExceptions.ts';
 import { findInRequests } from './requestExceptions.ts';
 import { findInHours, judgeWeeks, statusOfKind, type Obstacle } from './weekExceptions.ts';
-import { readPieces, readRecords, widen } from './windows.ts';
+import { readPieces, readRecords, widen, type PayEntry } from './windows.ts';
 
 export function mayDecideOn({ caller }: Reading, { memberId }: { memberId: string }): boolean {
   return memberId !== caller.member.id || hasRole(caller, 'owner');
@@ -68,8 +69,10 @@ export function toList(findings: readonly Finding[]): Finding[] {
   );
 }
 
-function punchedMinutesOf(records: PayException['records']): number {
-  return records.filter(isFinished).reduce((sum, record) => sum + minutesOf(stretchOf(record)), 0);
+function punchedMinutesOf(records: PayException['records'], less: readonly Stretch[] = []): number {
+  return records
+    .filter(isFinished)
+    .reduce((sum, record) => sum + uncoveredMinutes(stretchOf(record), less), 0);
 }
 
 function asShown(entry: PayException['entries'][number]): PayException['entries'][number] {
@@ -102,18 +105,25 @@ export async function describeFindings(
   return findings.map(({ minutes = 0, records = [], entries = [], pieceCount, ...finding }) => {
     const { id, kind, memberId, day } = finding;
     const week = weeks.get(id);
-    const inWeek = <Row extends { day: Day }>(rows: Row[] = []): Row[] =>
-      rows.filter((row) => week && week.from <= row.day && row.day <= week.to);
-    const waiting = inWeek(piecesOf.get(memberId)).filter(
-      (piece) => piece.status === statusOfKind[kind] && piece.minutes > 0,
-    );
+    const inWeek = (row: { day: Day }): boolean => !!week && week.from <= row.day && row.day <= week.to;
+    const isWaiting = (piece: PayEntry): boolean => inWeek(piece) && piece.status === statusOfKind[kind];
+    const pieces = (piecesOf.get(memberId) ?? []).filter(takesTime);
+    const waiting = pieces.filter(isWaiting);
+    // So that it reads beside these hours, it leaves out what is decided already, and a night's part in another week.
+    const ofWeek = (): number =>
+      punchedMinutesOf(
+        (recordsOf.get(memberId) ?? []).filter(
+          (record) => inWeek(record) || waiting.some((piece) => meet(piece, stretchOf(record))),
+        ),
+        pieces.filter((piece) => !isWaiting(piece)),
+      );
     return {
       ...finding,
       displayName: nameOf.get(memberId) ?? '',
       weekStart: weekStartOf(organisation, day),
       mayDecide: mayDecideOn(reading, finding),
       minutes,
-      punchedMinutes: punchedMinutesOf(week ? inWeek(recordsOf.get(memberId)) : records),
+      punchedMinutes: week ? ofWeek() : punchedMinutesOf(records),
       records: records.map(({ id, branchId, timeZone, inAt, outAt, voided }) => ({
         id,
         branchId,

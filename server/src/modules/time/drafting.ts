@@ -77,7 +77,10 @@ async function tieTypedHours({ db }: Writing, { person, before, after }: Changed
   if (!before || before.voided) return;
   const isMoved = before.inAt !== after.inAt || (!!before.outAt && before.outAt !== after.outAt);
   if (!isMoved && !after.voided) return;
-  const was = stretchOf({ ...before, outAt: before.outAt ?? plusMs(before.inAt, TOLERANCE_MINUTES * MINUTE_MS) });
+  const was = stretchOf({
+    ...before,
+    outAt: before.outAt ?? plusMs(before.inAt, TOLERANCE_MINUTES * MINUTE_MS),
+  });
   const typed = db
     .selectFrom('timeEntries')
     .select('groupId')

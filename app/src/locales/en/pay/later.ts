@@ -42,7 +42,7 @@ export const pay = {
     open: 'Go to {{period}}',
     confirmTitle: 'Start on {{day}}?',
     confirmMessage:
-      'All earlier hours that are approved count as paid, and will be in no file to come. Earlier hours that are not approved stay as exceptions. This cannot be undone.',
+      'All earlier hours that are approved count as paid, and will be in no file to come. That includes any that a manager approved after you paid, so check for those first. Earlier hours that are not approved stay as exceptions. This cannot be undone.',
     confirm: 'Start here',
   },
   close: {

@@ -7,7 +7,7 @@ import { payServerMessages } from '@gig/core/pay/serverMessages';
 import type { Reading } from '../../../platform/http/context.ts';
 import { sheetOfPeople, toHours, type Sheet } from './sheets.ts';
 
-// docs/pay.md gives the source of each layout.
+// docs/pay-files.md gives the source of each layout.
 
 const GUSTO_COLUMNS: PayFileSettings['columns'] = [
   { key: 'lastName', title: 'last_name' },
