@@ -51,6 +51,7 @@ create table shifts (
   "templateId" text,
   "patternId" text,
   "coversId" text,
+  "givenLate" integer not null default 0,
   foreign key ("orgId", "memberId") references members ("orgId", id) on delete cascade,
   foreign key ("orgId", "branchId") references branches ("orgId", id) on delete cascade
 );

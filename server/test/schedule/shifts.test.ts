@@ -211,6 +211,8 @@ test('a manager plans their own people and branches, and themselves only ahead o
     code: 'forbidden',
   });
   await assert.rejects(givePattern(manager, manager), { code: 'forbidden' });
+  const past = await plan(manager, worker, '2027-02-26');
+  await assert.rejects(manager.patch(`shifts/${past.id}`, { memberId: manager.id }), { code: 'forbidden' });
 });
 
 test('with branches off, shifts have none, and with attendance off there is no schedule', async () => {
@@ -269,4 +271,26 @@ test('a person’s calendar file and their export hold their published shifts al
     '2027-03-02',
     '2027-03-10',
   ]);
+});
+
+test('the calendar file leaves out the shifts that approved leave replaces', async () => {
+  const { manager, worker } = await foundCrew(server);
+  await givePattern(manager, worker, undefined, { toDate: '2027-03-03' });
+  await record(manager, worker, '2027-03-02');
+  assert.deepEqual((await worker.get('shifts.ics')).match(/(?<=DTSTART:)\d+/g), ['20270301', '20270303']);
+});
+
+test('a shift that is given to somebody on leave and taken back costs them no day', async () => {
+  const { manager, worker, colleague } = await foundCrew(server);
+  await givePattern(manager, worker);
+  const leave = await record(manager, worker, '2027-03-03', '2027-03-10');
+  const daysAfterGiving = async ({ id }, person) => {
+    await manager.patch(`shifts/${id}`, { memberId: person.id });
+    return (await worker.get(`leave-requests/${leave.id}`)).days;
+  };
+  const slip = await plan(manager, colleague, '2027-03-06');
+  assert.deepEqual([await daysAfterGiving(slip, worker), await daysAfterGiving(slip, colleague)], [5, 4]);
+
+  const replaced = (await shiftsOf(worker)).find(({ day }) => day === '2027-03-03');
+  for (const person of [colleague, worker, colleague]) assert.equal(await daysAfterGiving(replaced, person), 4);
 });

@@ -1,6 +1,7 @@
 import { patternDayOf, patternShifts, toPatternId } from '@gig/core/calendar/patterns';
 import { byStart, type PatternGap, type PlannedShift, type ShiftPattern } from '@gig/core/calendar/shifts';
 import type { DayRange } from '@gig/core/fields';
+import type { Bit } from '../../platform/db/columns.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import type { PatternRow, ShiftRow } from './tables.ts';
 
@@ -10,7 +11,7 @@ export interface ShiftSelection extends DayRange {
   withDrafts?: boolean;
 }
 
-export function toShift({ orgId, published, ...row }: ShiftRow): PlannedShift {
+export function toShift({ orgId, published, givenLate, ...row }: ShiftRow & { givenLate?: Bit }): PlannedShift {
   return { ...row, published: published === 1 };
 }
 

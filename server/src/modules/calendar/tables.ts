@@ -2,6 +2,7 @@ import type { PatternGap, PlannedShift, ShiftPattern } from '@gig/core/calendar/
 import type { DatedWeek, Holiday } from '@gig/core/calendar/workSchedule';
 import type { Day } from '@gig/core/days';
 import type { ClockTime } from '@gig/core/zone';
+import type { Generated } from 'kysely';
 import type { Bit, JsonText } from '../../platform/db/columns.ts';
 
 export interface ShiftRow extends Omit<PlannedShift, 'published'> {
@@ -33,7 +34,10 @@ declare module '../../platform/db/schema.ts' {
     holidays: Holiday & { orgId: string };
     /** The dates on which somebody's shift was given away for their leave. */
     replacedShifts: { orgId: string; memberId: string; day: Day };
-    shifts: ShiftRow;
+    shifts: ShiftRow & {
+      /** It came to its person after it had begun, or when they already had leave that day. */
+      givenLate: Generated<Bit>;
+    };
     shiftPatterns: PatternRow;
     patternGaps: PatternGap & { orgId: string };
     shiftTemplates: ShiftTemplateRow;

@@ -1,5 +1,6 @@
 import type { Reading } from '../../platform/http/context.ts';
 import { writeCalendar } from '../../platform/calendarFile.ts';
+import { withStates } from '../attendance/index.ts';
 import { listOwnShifts } from './queries.ts';
 
 const DAYS_AHEAD = 183;
@@ -13,7 +14,9 @@ export async function writeCalendarFile(reading: Reading): Promise<string> {
     .select(['id', 'name', 'address'])
     .where('orgId', '=', orgId)
     .execute();
-  const events = (await listOwnShifts(reading, DAYS_AHEAD)).map(({ id, branchId, start, end, breakMin }) => {
+  const shifts = await withStates(reading, await listOwnShifts(reading, DAYS_AHEAD));
+  const toWork = shifts.filter(({ state }) => state !== 'on_leave');
+  const events = toWork.map(({ id, branchId, start, end, breakMin }) => {
     const branch = branches.find((each) => each.id === branchId);
     return {
       id,

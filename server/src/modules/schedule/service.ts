@@ -119,7 +119,7 @@ async function applyChanges(
   const holder = await requirePlannable(writing, { ...after, branchId: before.branchId });
   if (isMovedAhead && holder?.status === 'deactivated')
     throw invalidField('memberId', scheduleServerMessages.notYourPeople);
-  if (isMoved) requireNotOwnPast(writing, after.memberId, after.start);
+  if (isMoved || isGiven) requireNotOwnPast(writing, after.memberId, after.start);
 
   if (after.branchId !== before.branchId || isMovedAhead)
     Object.assign(after, (await readPlaces(writing))(after.branchId, holder));
@@ -138,9 +138,8 @@ export async function changeShift(
   const before = await readPlannableShift(writing, id);
   const after = await applyChanges(writing, before, edit);
   if (isSame(before, after)) return before;
-  if (before.published && before.memberId && before.memberId !== after.memberId)
-    await keepReplacedShift(writing, before);
   await updateShift(writing, after);
+  if (before.memberId !== after.memberId) await keepReplacedShift(writing, before, after);
   await follow(writing, modules, { before, after, ...options });
   return after;
 }
