@@ -51,6 +51,15 @@ test('rounds follow a shift that is given away and leave, but not once they are 
   assert.deepEqual(await people(), ['Wes', 'Rui', 'Cara']);
 });
 
+test('somebody whose second half is covered keeps the rounds of the first', async () => {
+  const { manager, worker, hire, branch, repeat, people } = await guardedSite();
+  const relief = await hire('worker', { branch, name: 'Rui Costa' });
+  await repeat({ times: ['10:00', '13:00', '16:00'] });
+  await record(manager, worker, '2027-03-01', '2027-03-01', { halfDay: true, halfDayPart: 'second' });
+  await manager.post('cover', { shiftId: (await shiftsOf(worker))[0].id, memberId: relief.id });
+  assert.deepEqual(await people(), ['Wes', 'Wes', 'Rui']);
+});
+
 test('a series’ own people stay on its rounds when it is switched to and from whoever is on shift', async () => {
   const { manager, worker, repeat, people } = await guardedSite();
   const { id } = await repeat({ times: ['12:00', '23:00'], toOnShift: undefined, assigneeIds: [worker.id] });

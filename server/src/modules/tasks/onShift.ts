@@ -39,9 +39,9 @@ export async function readOnShift(
   const slack = branchId ? 0 : 1;
   const range = { from: plusDays(first, -1 - slack), to: plusDays(later.at(-1) ?? first, slack) };
   const shifts = await listShifts(db, organisation.id, { ...range, branchId: branchId ?? undefined });
-  const coveredIds = new Set(shifts.map(({ memberId, coversId }) => memberId && coversId));
+  const standInsOf = Map.groupBy(shifts, ({ memberId, coversId }) => memberId && coversId);
   const held = shifts.flatMap(({ memberId, ...shift }) =>
-    memberId && !coveredIds.has(shift.id) && times.some((at) => shift.start <= at && at <= shift.end)
+    memberId && times.some((at) => shift.start <= at && at <= shift.end)
       ? { ...shift, memberId }
       : [],
   );
@@ -54,7 +54,10 @@ export async function readOnShift(
     const { memberId, day } = shift;
     const off = timeOff(memberId, day);
     const isDue = due.marks(memberId, { startDate: day, endDate: day }) === WORKED && off !== 'whole';
-    return isDue ? { memberId, ...dueSpan(shift, off) } : [];
+    const span = dueSpan(shift, off);
+    // Cover for their half day off leaves them the other half.
+    const isCovered = standInsOf.get(shift.id)?.some(({ start, end }) => start < span.dueUntil && span.dueAt < end);
+    return isDue && !isCovered ? { memberId, ...span } : [];
   });
   return (at) => {
     const present = spans.filter(({ dueAt, dueUntil }) => dueAt <= at && at <= dueUntil);
