@@ -196,3 +196,34 @@ test('a manager does not decide their own request, and only its person withdraws
   await assert.rejects(settle(manager, request, 'approved'), { status: 403 });
   await assert.rejects(settle(owner, request, 'cancelled'), { status: 403 });
 });
+
+test('a draft neither hides an open shift from its person nor shows in their request, and the manager is warned', async () => {
+  const { manager, guards, plan } = await guardedSite(server, ['Ana']);
+  const shift = await plan(null, ...DAY);
+  await plan(guards[0], ...DAY, { published: false });
+  assert.deepEqual(await available(guards[0]), [shift.id]);
+  const request = await ask(guards[0], shift);
+  assert.deepEqual(request.warnings, []);
+  assert.deepEqual((await manager.get('shift-requests')).items[0].warnings, ['overlap']);
+  await assert.rejects(settle(manager, request, 'approved'), { code: 'overlap' });
+  assert.equal(await outcome(guards[0]), 'pending');
+});
+
+test('a leaver’s shift that already has cover cannot be asked for', async () => {
+  const { owner, manager, guards, plan } = await guardedSite(server, ['Ana', 'Ben', 'Cy']);
+  const [ana, ben, cy] = guards;
+  const shift = await plan(ana, ...DAY);
+  await record(manager, ana, '2026-06-10');
+  await manager.post('cover', { shiftId: shift.id, memberId: ben.id });
+  await owner.patch(`members/${ana.id}`, { status: 'deactivated' });
+  assert.deepEqual(await available(cy), []);
+  await assert.rejects(ask(cy, shift), { code: 'bad_transition' });
+});
+
+test('an Owner is told of a request for their own shift, which no manager sees', async () => {
+  const { owner, manager, guards, plan } = await guardedSite(server, ['Ana']);
+  const shift = await plan(owner, ...DAY);
+  await offer(owner, shift);
+  await ask(guards[0], shift);
+  assert.deepEqual([await told(owner), await told(manager)], [['cover.asked'], []]);
+});

@@ -292,5 +292,6 @@ test('a shift that is given to somebody on leave and taken back costs them no da
   assert.deepEqual([await daysAfterGiving(slip, worker), await daysAfterGiving(slip, colleague)], [5, 4]);
 
   const replaced = (await shiftsOf(worker)).find(({ day }) => day === '2027-03-03');
-  for (const person of [colleague, worker, colleague]) assert.equal(await daysAfterGiving(replaced, person), 4);
+  for (const person of [colleague, worker, colleague])
+    assert.equal(await daysAfterGiving(replaced, person), 4);
 });

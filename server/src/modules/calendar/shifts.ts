@@ -11,7 +11,12 @@ export interface ShiftSelection extends DayRange {
   withDrafts?: boolean;
 }
 
-export function toShift({ orgId, published, givenLate, ...row }: ShiftRow & { givenLate?: Bit }): PlannedShift {
+export function toShift({
+  orgId,
+  published,
+  givenLate,
+  ...row
+}: ShiftRow & { givenLate?: Bit }): PlannedShift {
   return { ...row, published: published === 1 };
 }
 

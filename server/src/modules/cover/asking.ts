@@ -19,6 +19,7 @@ import { countOf } from '../../platform/db/counting.ts';
 import type { Reading, Writing } from '../../platform/http/context.ts';
 import { findShift } from '../calendar/index.ts';
 import { sendNotice } from '../notices/index.ts';
+import { readMember } from '../people/index.ts';
 import { announceRequest } from './ending.ts';
 import { listManagersToTell } from './managers.ts';
 import { placeOf, readNames, readPlaces } from './places.ts';
@@ -26,6 +27,7 @@ import { readOutlook } from './plans.ts';
 import { listOpenOrStandIn } from './posts.ts';
 import { pendingRequests, readRequest } from './queries.ts';
 import type { ShiftRequestRow } from './tables.ts';
+import { findNeed } from './target.ts';
 
 /** Short rest is for the manager to weigh. */
 function isFree(warnings: readonly ShiftWarning[]): boolean {
@@ -52,7 +54,9 @@ export async function listAvailable(reading: Reading): Promise<{ items: Availabl
     requests.filter((request) => request.memberId === memberId).map(({ shiftId }) => shiftId),
   );
   const offered = requests.map((request) => ({ ...request, id: request.shiftId }));
-  const open = (await listOpenOrStandIn(reading, range)).filter((shift) => !shift.memberId);
+  const openOrStandIn = await listOpenOrStandIn(reading, range);
+  const coveredIds = new Set(openOrStandIn.map(({ coversId }) => coversId));
+  const open = openOrStandIn.filter((shift) => !shift.memberId && !coveredIds.has(shift.id));
   const shifts = [...open, ...offered].filter(
     (shift) => shift.start > now && !requested.has(shift.id) && isWithinReach(reading, shift),
   );
@@ -87,7 +91,8 @@ async function requireAskable(
   pending: ShiftRequestRow[],
 ): Promise<void> {
   const memberId = writing.caller.member.id;
-  if (shift.memberId === memberId) throw new Refusal('bad_transition', coverServerMessages.notAvailable);
+  if (shift.memberId === memberId || (shift.start > writing.now && !(await findNeed(writing, shift))))
+    throw new Refusal('bad_transition', coverServerMessages.notAvailable);
   if (pending.length >= MAX_ASKING_FOR_ONE)
     throw new Refusal('limit_reached', coverServerMessages.enoughAsked);
   const { warningsOf } = await readOutlook(writing, [memberId], [shift.day]);
@@ -143,7 +148,8 @@ export async function requestShift(
   };
   await db.insertInto('shiftRequests').values(request).execute();
   announceRequest(writing, request);
-  const to = await listManagersToTell(db, caller.organisation, caller.member, shift.branchId);
+  const holder = shift.memberId ? await readMember(db, shift.memberId) : caller.member;
+  const to = await listManagersToTell(db, caller.organisation, caller.member, shift.branchId, holder);
   const notice = kind === 'take' ? 'cover.asked' : 'cover.offered';
   await sendNotice(writing, { orgId, kind: notice, subjectId: request.id, actorId: memberId, to });
   return readRequest(writing, request.id);

@@ -59,7 +59,11 @@ export async function keepReplacedShift(
 ): Promise<void> {
   const { db, caller } = writing;
   const { id, memberId, day } = before;
-  const row = await db.selectFrom('shifts').select('givenLate').where('id', '=', id).executeTakeFirstOrThrow();
+  const row = await db
+    .selectFrom('shifts')
+    .select('givenLate')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
   if (memberId && !row.givenLate && (await mayCostLeave(writing, before)))
     await noteReplacedShift(db, caller.organisation.id, memberId, day);
   const givenLate = toBit(await mayCostLeave(writing, after));

@@ -1,6 +1,7 @@
 import type { ShiftPattern } from '@gig/core/calendar/shifts';
 import type { DayRange } from '@gig/core/fields';
 import { compareText, orderOfName } from '@gig/core/names';
+import { hasRole } from '@gig/core/permissions';
 import type {
   PlannedLeave,
   PlannedPerson,
@@ -118,13 +119,13 @@ export async function readGrid(reading: Reading, { from, to, branchId }: PlanRan
   };
 }
 
-/** Each person's shifts, drafts too, and their leave, for `warningsFor`. It does no access check on the shifts. */
+/** Each person's shifts and leave, for `warningsFor`. Drafts count for a manager, and it does no other access check. */
 export async function readPlans(
   reading: Reading,
   range: DayRange,
   memberIds: readonly string[],
 ): Promise<Map<string, PersonPlan>> {
-  const selection = { ...range, memberIds, withDrafts: true };
+  const selection = { ...range, memberIds, withDrafts: hasRole(reading.caller, 'manager') };
   const shifts = await listShifts(reading.db, reading.caller.organisation.id, selection);
   const shiftsOf = Map.groupBy(shifts, ({ memberId }) => memberId);
   const leaveOf = Map.groupBy(await listLeave(reading, range), ({ memberId }) => memberId);

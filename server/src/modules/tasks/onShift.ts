@@ -41,9 +41,7 @@ export async function readOnShift(
   const shifts = await listShifts(db, organisation.id, { ...range, branchId: branchId ?? undefined });
   const standInsOf = Map.groupBy(shifts, ({ memberId, coversId }) => memberId && coversId);
   const held = shifts.flatMap(({ memberId, ...shift }) =>
-    memberId && times.some((at) => shift.start <= at && at <= shift.end)
-      ? { ...shift, memberId }
-      : [],
+    memberId && times.some((at) => shift.start <= at && at <= shift.end) ? { ...shift, memberId } : [],
   );
   const memberIds = [...new Set(held.map(({ memberId }) => memberId))];
   if (memberIds.length === 0) return () => [];
@@ -56,7 +54,9 @@ export async function readOnShift(
     const isDue = due.marks(memberId, { startDate: day, endDate: day }) === WORKED && off !== 'whole';
     const span = dueSpan(shift, off);
     // Cover for their half day off leaves them the other half.
-    const isCovered = standInsOf.get(shift.id)?.some(({ start, end }) => start < span.dueUntil && span.dueAt < end);
+    const isCovered = standInsOf
+      .get(shift.id)
+      ?.some(({ start, end }) => start < span.dueUntil && span.dueAt < end);
     return isDue && !isCovered ? { memberId, ...span } : [];
   });
   return (at) => {
