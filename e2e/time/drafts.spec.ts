@@ -1,4 +1,4 @@
-import { north, staffedSite } from '../../server/test/support/attendance.ts';
+import { north, staffedSite, work } from '../../server/test/support/attendance.ts';
 import { at, log, MONDAY, NOW, weekOf } from '../../server/test/support/time.ts';
 import { button, DESKTOP, expect, field, sectionTab, shown, SITE, test } from '../support/fixtures.ts';
 
@@ -78,16 +78,11 @@ test('a manager sees shift, punches and hours on one line, and 10 hours on 4 of 
     end: at('16:00'),
     published: true,
   });
-  async function work(inAt, outAt) {
-    const punch = (when) => (server.setClock(when), { ...SITE, accuracyM: 10, at: when, sentAt: when });
-    const { id } = await worker.post('attendance/check-in', punch(inAt));
-    await worker.post(`attendance/${id}/check-out`, punch(outAt));
-  }
-  await work(at('08:00'), at('12:00'));
+  await work(server, worker, at('08:00'), at('12:00'));
   await log(worker, '08:00', '18:00');
-  await work(at('22:00', TUESDAY), at('06:00', '2026-06-10'));
+  await work(server, worker, at('22:00', TUESDAY), at('06:00', '2026-06-10'));
   await owner.patch('', { pay: { draftFromPunches: false } });
-  await work(at('09:00', '2026-06-11'), at('11:00', '2026-06-11'));
+  await work(server, worker, at('09:00', '2026-06-11'), at('11:00', '2026-06-11'));
   server.setClock(NOW);
 
   const page = await open(manager, `/time/review/${worker.id}`, { ...DESKTOP, now: NOW });
@@ -102,4 +97,16 @@ test('a manager sees shift, punches and hours on one line, and 10 hours on 4 of 
   await button(page, 'Save').click();
   await expect(page.getByTestId('week-total').filter({ visible: true })).toHaveText('20 h');
   await expect(shown(page, 'No hours logged')).toHaveCount(0);
+});
+
+test('hours are not said to differ from check-ins that the phone could not load', async ({
+  server,
+  open,
+}) => {
+  server.setClock(at('07:00'));
+  const { worker } = await staffedSite(server);
+  await work(server, worker, at('09:00'), at('17:00'));
+  server.fail({ match: /timesheets\/records/ });
+  const page = await open(worker, '/', { now: server.now() });
+  await expect(button(page, '8 h in your hours')).toBeVisible();
 });
