@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkIn, north, staffedSite } from '../support/attendance.ts';
+import { checkIn, checkOut, north, staffedSite } from '../support/attendance.ts';
 import { coverNotices, guardedSite, june } from '../support/cover.ts';
 import { record } from '../support/leave.ts';
 import { serverForFile } from '../support/suite.ts';
@@ -114,4 +114,33 @@ test('a work week’s start is watched too, but not one that had passed when it 
   await owner.patch('', { modules: { attendance: true } });
   await runAt('08:00', 10);
   assert.deepEqual(await missed(manager), ['Wes Amari']);
+});
+
+test('a start is told though its person looked in and left before it', async () => {
+  const {
+    manager,
+    guards: [ana],
+    plan,
+  } = await guardedSite(server, ['Ana']);
+  await plan(ana, june('07:00'), june('19:00'));
+  server.setClock(june('06:30'));
+  const visit = await checkIn(server, ana);
+  await runAt('06:40');
+  await checkOut(server, ana, visit);
+  await runAt('07:11');
+  assert.deepEqual(await missed(manager), ['Ana']);
+});
+
+test('the watch follows a shorter grace', async () => {
+  const {
+    owner,
+    manager,
+    guards: [ana],
+    plan,
+  } = await guardedSite(server, ['Ana']);
+  await plan(ana, june('07:00'), june('19:00'));
+  await runAt('06:40');
+  await owner.patch('', { lateGraceMin: 2 });
+  await runAt('07:03');
+  assert.deepEqual(await missed(manager), ['Ana']);
 });

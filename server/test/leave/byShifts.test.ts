@@ -78,11 +78,24 @@ test('a shift that was given away before any leave costs none, unless it had beg
   assert.deepEqual((await reread(worker, sick)).countedDates, [2, 4].map(march));
 });
 
-test('with attendance off, leave is counted by the work week', async () => {
+test('with attendance off, leave is counted by the work week, and the switch recounts it', async () => {
   const crew = await foundCrew(server);
   await fourOnFourOff(crew);
+  const approved = await record(crew.manager, crew.worker, march(19), march(26));
   await crew.owner.patch('', { modules: { attendance: false } });
-  assert.equal((await ask(crew.worker, march(3), march(10))).days, 6);
+  const pending = await ask(crew.worker, march(3), march(10));
+  const days = () => Promise.all([pending, approved].map(async (leave) => (await reread(crew.worker, leave)).days));
+  assert.deepEqual(await days(), [6, 6]);
+  await crew.owner.patch('', { modules: { attendance: true } });
+  assert.deepEqual(await days(), [4, 4]);
+});
+
+test('a new first day of the week recounts leave, as a shift decides its whole week', async () => {
+  const crew = await foundCrew(server);
+  await addShift(crew, 7);
+  const leave = await record(crew.manager, crew.worker, march(8), march(12));
+  await crew.owner.patch('', { pay: { weekStartsOn: 7 } });
+  assert.deepEqual([leave.days, (await reread(crew.worker, leave)).days], [5, 0]);
 });
 
 test('the cover names the shift that would be empty, and counts a stand-in from another branch', async () => {

@@ -37,14 +37,13 @@ export async function wakeWatch({ db, caller, now }: Writing): Promise<void> {
     .execute();
 }
 
+/** Also of those who are in already, as they may leave again before their start. */
 async function listStarts(reading: TimedReading, memberIds?: string[]): Promise<Start[]> {
   const { modules, lateGraceMin } = reading.caller.organisation;
   if (!modules.attendance) return [];
   const duties = await listDutyStates(reading, (await readPlaces(reading)).daysAround(1), memberIds);
   return duties.flatMap(({ dueAt, ...duty }) =>
-    dueAt && (duty.state === 'missing' || duty.state === 'upcoming')
-      ? { ...duty, dueAt, missedAt: plusMs(dueAt, lateGraceMin * MINUTE_MS + 1) }
-      : [],
+    dueAt ? { ...duty, dueAt, missedAt: plusMs(dueAt, lateGraceMin * MINUTE_MS + 1) } : [],
   );
 }
 

@@ -1,9 +1,11 @@
 import { mergeEdit } from '@gig/core/edits';
 import { mergePay } from '@gig/core/orgs/paySettings';
 import { moduleNames, type Organisation, type OrganisationChanges } from '@gig/core/orgs/schemas';
+import { dayIn } from '@gig/core/zone';
+import { dueChangeInParts } from '../../platform/dueChanges.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { UNFINISHED, type Caller, type NextPart, type Writing } from '../../platform/http/context.ts';
-import { zoneChangeInParts, type Modules } from '../../platform/module.ts';
+import { zoneChangeInParts, type DueChange, type Modules } from '../../platform/module.ts';
 import { changePay } from './paySettings.ts';
 import { readOrganisationRow, toOrganisation } from './queries.ts';
 import { rememberZone } from './zones.ts';
@@ -36,16 +38,33 @@ async function storeChanges(
   return toOrganisation({ ...row, ...changes });
 }
 
-/** The first part stores the change. Any others close what was under way in a module that it switched off, or follow its zone. */
+/** Shifts count only while attendance is on, and each decides its whole week. The grace and the zone move only the starts. */
+function listDueChanges({ caller: { organisation: before }, now }: Writing, after: Organisation): DueChange[] {
+  const from = dayIn(now, after.timeZone);
+  if (before.modules.attendance !== after.modules.attendance) return [{ from }];
+  if (before.pay.weekStartsOn !== after.pay.weekStartsOn) return [{ from }];
+  const movesStarts = before.lateGraceMin !== after.lateGraceMin || before.timeZone !== after.timeZone;
+  return movesStarts ? [{ from, memberIds: [] }] : [];
+}
+
+/**
+ * The first part stores the change. Any others close what was under way in a module that it switched off, or follow
+ * its zone and who is due.
+ */
 export function changeOrganisation(edit: OrganisationChanges, modules: Modules): NextPart<Organisation> {
   const switchesOff = Object.values(edit.modules ?? {}).includes(false);
   const followZone = zoneChangeInParts(modules);
-  let changed: Organisation | undefined;
+  let begun: { changed: Organisation; followDue: NextPart<void> } | undefined;
   return async (writing) => {
-    changed ??= await storeChanges(writing, edit, modules);
+    if (!begun) {
+      const changed = await storeChanges(writing, edit, modules);
+      begun = { changed, followDue: dueChangeInParts(modules, ...listDueChanges(writing, changed)) };
+    }
+    const { changed, followDue } = begun;
     if (switchesOff)
       for (const module of modules) if (await module.afterSwitchingOff?.(writing, modules)) return UNFINISHED;
     const asChanged = { ...writing, caller: { ...writing.caller, organisation: changed } };
-    return edit.timeZone && (await followZone(asChanged)) ? UNFINISHED : changed;
+    if (edit.timeZone && (await followZone(asChanged))) return UNFINISHED;
+    return (await followDue(asChanged)) === UNFINISHED ? UNFINISHED : changed;
   };
 }
