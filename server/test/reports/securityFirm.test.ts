@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { daysBetween, eachDay, plusDays } from '@gig/core/days';
 import { checkIn, checkOut, grantLeave, north, staffedSite, work } from '../support/attendance.ts';
+import { guardedSite, june } from '../support/cover.ts';
 import { serverForFile } from '../support/suite.ts';
 import { at } from '../support/time.ts';
 
@@ -86,6 +87,27 @@ test('a security firm’s month of days and nights, 4 on and 4 off, gives true f
     flagged.map(({ displayName, day, flags }) => [displayName, day, flags]),
     [['Di', march(13), ['late']]],
   );
+});
+
+test('a post is planned once, whether its stand-in covers a missed night or leave', async () => {
+  const {
+    manager,
+    guards: [ana, ben],
+    plan,
+  } = await guardedSite(server, ['Ana', 'Ben']);
+  const night = await plan(ana, june('19:00'), june('07:00', 10));
+  const day = await plan(ana, june('07:00', 12), june('19:00', 12));
+  await grantLeave(ana, manager, '2026-06-12');
+  server.setClock(june('00:30', 10));
+  for (const { id: shiftId } of [night, day]) await manager.post('cover', { shiftId, memberId: ben.id });
+  await work(server, ben, june('01:00', 10), june('07:00', 10));
+  await work(server, ben, june('07:00', 12), june('19:00', 12));
+  const minutesFrom = async (from) => {
+    const [site] = (await manager.get(`reports?from=${from}&to=2026-06-12`)).attendance.byBranch;
+    return [site.plannedMinutes, site.workedMinutes];
+  };
+  assert.deepEqual(await minutesFrom('2026-06-09'), [24 * 60, 18 * 60]);
+  assert.deepEqual(await minutesFrom('2026-06-10'), [12 * 60, 18 * 60]);
 });
 
 test('with no schedule, the report’s file has no figure of shifts', async () => {

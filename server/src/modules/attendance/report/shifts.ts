@@ -4,6 +4,7 @@ import type { PlannedShift, ShiftPattern } from '@gig/core/calendar/shifts';
 import { WORKED } from '@gig/core/calendar/workingDays';
 import { MINUTE_MS, type Day } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
+import { dueSpan } from '@gig/core/leave/timeOff';
 import { weekStartOf } from '@gig/core/orgs/weeks';
 import type { AttendanceReport } from '@gig/core/reports/schemas';
 import type { Instant } from '@gig/core/zone';
@@ -11,7 +12,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { isSqlite } from '../../../platform/db/planning.ts';
 import type { Db } from '../../../platform/db/schema.ts';
 import type { ReportScope } from '../../../platform/module.ts';
-import { listPatterns, listStoredShifts } from '../../calendar/index.ts';
+import { findShift, listPatterns, listStoredShifts } from '../../calendar/index.ts';
 import { countedBranch, inRange, madeInScope, splitRange } from '../../people/index.ts';
 import { readPresence } from '../states.ts';
 import type { Expectation } from './expectation.ts';
@@ -112,6 +113,27 @@ async function judgeUnsettled(
   });
 }
 
+/** The stand-ins' shifts that fill time for which somebody else was due. That time was planned once. */
+async function listRepeats(
+  { db, caller }: ReportScope,
+  { offOn }: Expectation,
+  shifts: readonly PlannedShift[],
+): Promise<Set<string>> {
+  const repeats = new Set<string>();
+  const coveredIds = new Set(shifts.map(({ coversId }) => coversId));
+  const known = new Map(shifts.filter(({ id }) => coveredIds.has(id)).map((shift) => [shift.id, shift]));
+  for (const { id, coversId, start, end } of shifts) {
+    if (!coversId) continue;
+    // A night that is covered after midnight may be of the date before these.
+    const covered = known.get(coversId) ?? (await findShift(db, caller.organisation.id, coversId));
+    if (!covered?.memberId) continue;
+    const off = offOn(covered.memberId, covered.day);
+    const { dueAt, dueUntil } = dueSpan(covered, off);
+    if (off !== 'whole' && start < dueUntil && dueAt < end) repeats.add(id);
+  }
+  return repeats;
+}
+
 async function countShifts(
   scope: ReportScope,
   expectation: Expectation,
@@ -124,7 +146,9 @@ async function countShifts(
   const times = new Map<Instant, number>();
   const minutesAt = (at: Instant): number =>
     times.get(at) ?? (times.set(at, Date.parse(at) / MINUTE_MS).get(at) as number);
-  const plan = ({ memberId, branchId, day, start, end, breakMin }: DueShift): void => {
+  const repeats = await listRepeats(scope, expectation, shifts);
+  const plan = ({ id, memberId, branchId, day, start, end, breakMin }: DueShift): void => {
+    if (repeats.has(id)) return;
     const minutes = minutesAt(end) - minutesAt(start) - breakMin;
     figuresAt(figures, branchId).plannedMinutes += offOn(memberId, day) ? Math.round(minutes / 2) : minutes;
   };
