@@ -37,18 +37,27 @@ export function leftAt({ state, records, dueUntil }: ShiftOutcome, graceMin: num
  */
 export function gapIn(shift: Span & ShiftOutcome, covers: readonly Span[], moment: Moment): Gap | undefined {
   const { start, end, state, dueAt, dueUntil } = shift;
-  if (state === 'open' || state === 'on_leave')
-    return end > moment.now && covers.length === 0 ? { cause: state, start, end } : undefined;
   const left = leftAt(shift, moment.graceMin);
-  const gaps: (Gap | false)[] = [
-    dueAt > start && { cause: 'on_leave', start, end: dueAt },
-    state === 'missing' && { cause: 'missing', start: dueAt, end: dueUntil },
-    !!left && { cause: 'left', start: left, end: dueUntil },
-    dueUntil < end && { cause: 'on_leave', start: dueUntil, end },
-  ];
-  const isCovered = (gap: Gap): boolean =>
-    covers.some((cover) => cover.start < gap.end && gap.start < cover.end);
-  return gaps.find((gap): gap is Gap => gap && gap.end > moment.now && !isCovered(gap));
+  const gaps: (Gap | false)[] =
+    state === 'open' || state === 'on_leave'
+      ? [{ cause: state, start, end }]
+      : [
+          dueAt > start && { cause: 'on_leave', start, end: dueAt },
+          state === 'missing' && { cause: 'missing', start: dueAt, end: dueUntil },
+          !!left && { cause: 'left', start: left, end: dueUntil },
+          dueUntil < end && { cause: 'on_leave', start: dueUntil, end },
+        ];
+  return gaps
+    .flatMap((gap) => (gap ? afterCovers(gap, covers) : []))
+    .find((gap) => gap.end > moment.now && gap.end > gap.start);
+}
+
+/** A stand-in may come after the gap begins. One who cannot stay to its end leaves the rest to fill. */
+function afterCovers(gap: Gap, covers: readonly Span[]): Gap {
+  const start = covers
+    .filter((cover) => cover.start < gap.end)
+    .reduce((latest, { end }) => (end > latest ? end : latest), gap.start);
+  return { ...gap, start };
 }
 
 /** How many shifts a named shift lacks on a date. A shift and its stand-in's count as one. */

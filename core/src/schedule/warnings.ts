@@ -49,7 +49,7 @@ export function overtimeMinutes(week: readonly Proposed[], overtime: HoursRules[
 }
 
 /** The shortest break between it and the shifts of other dates. A split shift's parts are one working day. */
-function shortestRest(shift: Proposed, others: readonly Proposed[]): number {
+export function shortestRest(shift: Proposed, others: readonly Proposed[]): number {
   const rests = others
     .filter((other) => other.day !== shift.day || totalMinutes([shift, other]) > 24 * 60 - REST_MIN)
     .filter((other) => !overlaps(shift, other))

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkIn, north } from '../support/attendance.ts';
+import { checkIn, north, work } from '../support/attendance.ts';
 import { guardedSite, june } from '../support/cover.ts';
 import { record } from '../support/leave.ts';
 import { serverForFile } from '../support/suite.ts';
@@ -169,4 +169,33 @@ test('somebody on a work week is marked and comes last, as a shift would replace
       ['Ana', true],
     ],
   );
+});
+
+test('somebody who has just worked a night that was not planned is not rested', async () => {
+  const {
+    manager,
+    guards: [tired, visitor],
+    plan,
+  } = await guardedSite(server, ['Tired', 'Visitor']);
+  const open = await plan(null, june('08:00', 10), june('19:00', 10));
+  await work(server, visitor, june('22:00'), june('22:10'));
+  await work(server, tired, june('22:10'), june('07:00', 10));
+  const { items, leftOut } = await manager.get(`cover/candidates?shiftId=${open.id}`);
+  assert.deepEqual([items.map(({ displayName }) => displayName), leftOut.resting], [['Visitor'], 1]);
+});
+
+test('a stand-in who cannot stay to the end leaves the rest of the shift needing cover', async () => {
+  const {
+    manager,
+    guards: [ana, ben, cy],
+    plan,
+  } = await guardedSite(server, ['Ana', 'Ben', 'Cy']);
+  const { id: shiftId } = await plan(ana, june('07:00'), june('19:00'));
+  await record(manager, ana, '2026-06-09', '2026-06-09', { type: 'sick' });
+  const first = await manager.post('cover', { shiftId, memberId: ben.id });
+  await manager.patch(`shifts/${first.id}`, { end: june('13:00') });
+  const needs = async () => (await manager.get('cover')).needs.map(({ start, end }) => [start, end]);
+  assert.deepEqual(await needs(), [[june('13:00'), june('19:00')]]);
+  const second = await manager.post('cover', { shiftId, memberId: cy.id });
+  assert.deepEqual([second.start, await needs()], [june('13:00'), []]);
 });

@@ -84,7 +84,8 @@ test('with attendance off, leave is counted by the work week, and the switch rec
   const approved = await record(crew.manager, crew.worker, march(19), march(26));
   await crew.owner.patch('', { modules: { attendance: false } });
   const pending = await ask(crew.worker, march(3), march(10));
-  const days = () => Promise.all([pending, approved].map(async (leave) => (await reread(crew.worker, leave)).days));
+  const days = () =>
+    Promise.all([pending, approved].map(async (leave) => (await reread(crew.worker, leave)).days));
   assert.deepEqual(await days(), [6, 6]);
   await crew.owner.patch('', { modules: { attendance: true } });
   assert.deepEqual(await days(), [4, 4]);

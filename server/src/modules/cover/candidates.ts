@@ -1,11 +1,12 @@
+import { HANDOVER_MS } from '@gig/core/attendance/shiftStates';
 import { standInStart } from '@gig/core/cover/posts';
 import { bestFirst, obstacleAmong } from '@gig/core/cover/ranking';
 import { MAX_CANDIDATES, type Candidate, type Candidates, type CoverTarget } from '@gig/core/cover/schemas';
-import { plusDays } from '@gig/core/days';
+import { MINUTE_MS, plusDays } from '@gig/core/days';
 import { inNameOrder } from '@gig/core/names';
 import { weekOf } from '@gig/core/orgs/weeks';
-import { totalMinutes } from '@gig/core/schedule/warnings';
-import { dayIn } from '@gig/core/zone';
+import { REST_MIN, shortestRest, totalMinutes, type Proposed } from '@gig/core/schedule/warnings';
+import { dayIn, msBetween, plusMs } from '@gig/core/zone';
 import type { Reading } from '../../platform/http/context.ts';
 import { stillOpen } from '../attendance/index.ts';
 import { readDueDays } from '../calendar/index.ts';
@@ -44,6 +45,25 @@ async function listCheckedIn({ db, caller, now }: Reading): Promise<Set<string>>
   return new Set((await open.execute()).map(({ memberId }) => memberId));
 }
 
+/** Those who would lack rest by what they really worked, which may be more than was planned. A short visit is no work. */
+async function listTired({ db, caller }: Reading, proposed: Proposed): Promise<Set<string>> {
+  const records = await db
+    .selectFrom('attendance')
+    .select(['id', 'memberId', 'day', 'inAt as start', 'outAt', 'breakMin'])
+    .where('orgId', '=', caller.organisation.id)
+    .where('day', '>=', plusDays(proposed.day, -2))
+    .where('outAt', '>', plusMs(proposed.start, -REST_MIN * MINUTE_MS))
+    .where('voided', '=', 0)
+    .execute();
+  const tiring = records.filter(
+    ({ outAt: end, ...record }) =>
+      end &&
+      msBetween(record.start, end) >= HANDOVER_MS &&
+      shortestRest(proposed, [{ ...record, end }]) < REST_MIN,
+  );
+  return new Set(tiring.map(({ memberId }) => memberId));
+}
+
 export async function findCandidates(reading: Reading, target: CoverTarget): Promise<Candidates> {
   const { db, caller, now } = reading;
   const { organisation } = caller;
@@ -66,6 +86,7 @@ export async function findCandidates(reading: Reading, target: CoverTarget): Pro
   const due = await readDueDays(reading, week, memberIds);
   const familiar = await listFamiliar(reading, need.branchId);
   const checkedIn = hasBegun ? await listCheckedIn(reading) : undefined;
+  const tired = await listTired(reading, proposed);
   const asks = await pendingRequests(db, organisation.id)
     .select('memberId')
     .where('shiftId', '=', shift?.id ?? '')
@@ -76,7 +97,8 @@ export async function findCandidates(reading: Reading, target: CoverTarget): Pro
     // Managers and Owners are offered only if they work shifts themselves.
     if (memberId === shift?.memberId || (role !== 'worker' && plan.shifts.length === 0)) return [];
     const warnings = warningsOf(memberId, proposed);
-    const obstacle = obstacleAmong(warnings) ?? (checkedIn?.has(memberId) ? 'working' : undefined);
+    const byRecords = checkedIn?.has(memberId) ? 'working' : tired.has(memberId) ? 'resting' : undefined;
+    const obstacle = obstacleAmong(warnings) ?? byRecords;
     if (obstacle) {
       leftOut[obstacle] += 1;
       return [];

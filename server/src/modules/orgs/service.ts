@@ -39,7 +39,10 @@ async function storeChanges(
 }
 
 /** Shifts count only while attendance is on, and each decides its whole week. The grace and the zone move only the starts. */
-function listDueChanges({ caller: { organisation: before }, now }: Writing, after: Organisation): DueChange[] {
+function listDueChanges(
+  { caller: { organisation: before }, now }: Writing,
+  after: Organisation,
+): DueChange[] {
   const from = dayIn(now, after.timeZone);
   if (before.modules.attendance !== after.modules.attendance) return [{ from }];
   if (before.pay.weekStartsOn !== after.pay.weekStartsOn) return [{ from }];
