@@ -50,6 +50,8 @@ test('the pictures of the README', async ({ demo: { owner, manager, worker }, op
     desks: [await shoot(owner, '/', desk)],
   });
   await save(browser, 'attendance', { desks: [await shoot(owner, '/attendance?day=2026-06-09', desk)] });
+  await save(browser, 'schedule', { desks: [await shoot(owner, '/schedule', desk)] });
+  await save(browser, 'pay', { desks: [await shoot(owner, '/pay', desk)] });
 
   const [task] = (await worker.get('tasks?status=in_progress')).items;
   await save(browser, 'tasks', { desks: [await shoot(owner, `/tasks?task=${task.id}`, desk)] });

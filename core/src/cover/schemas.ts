@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { plannedShift } from '../calendar/shifts.ts';
-import { day, id, instant } from '../fields.ts';
+import { day, dayRange, id, instant } from '../fields.ts';
 import { saying } from '../wording.ts';
 import { coverMessages } from './messages.ts';
 
@@ -65,7 +65,7 @@ export const coverBoard = z.object({
 });
 export type CoverBoard = z.output<typeof coverBoard>;
 
-export const needQuery = z.object({ memberId: id, from: day, to: day });
+export const needQuery = dayRange.safeExtend({ memberId: id });
 export type NeedQuery = z.output<typeof needQuery>;
 
 /** A shift, or a named shift on a date. */
