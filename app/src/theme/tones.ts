@@ -25,6 +25,7 @@ export const toneOf = {
     overlap: 'warning',
     restored: 'warning',
     long_shift: 'warning',
+    long_break: 'warning',
   },
   time: { draft: 'neutral', submitted: 'info', approved: 'success', rejected: 'danger' },
   weekCheck: {

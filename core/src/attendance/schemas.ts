@@ -15,6 +15,7 @@ export const warningNames = [
   'overlap',
   'restored',
   'long_shift',
+  'long_break',
 ] as const;
 export type Warning = (typeof warningNames)[number];
 

@@ -297,3 +297,22 @@ test('a check-out does not fail when its draft’s id is taken', async () => {
   await correct(manager, record, { voided: false });
   assert.deepEqual(await verdictsOf(worker), ['no_hours']);
 });
+
+test('a break whose end was forgotten goes to review, so its week is not approved with those that match', async (t) => {
+  const { worker, owner } = await staffedSite(server);
+  const record = await begin(worker, '09:00');
+  await press(worker, record, 'start', '12:00');
+  assert.partialDeepStrictEqual(await end(worker, record, '17:00'), {
+    warnings: ['long_break'],
+    needsReview: true,
+  });
+  server.setClock('2026-06-20T09:00:00Z');
+  t.after(() => server.setClock(NOW));
+  const approveAll = async () => {
+    await owner.post('payroll/approve', { from: '2026-06-01', to: '2026-06-30' });
+    return (await worker.get('time-entries?from=2026-06-01&to=2026-06-30')).items.map(({ status }) => status);
+  };
+  assert.deepEqual(await approveAll(), ['draft']);
+  await owner.post(`attendance/${record.id}/review`, {});
+  assert.deepEqual(await approveAll(), ['approved']);
+});

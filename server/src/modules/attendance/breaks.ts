@@ -1,4 +1,5 @@
 import { pressBreak } from '@gig/core/attendance/breaks';
+import { judgeLength } from '@gig/core/attendance/longShift';
 import type { AttendanceRecord, BreakPress } from '@gig/core/attendance/schemas';
 import { attendanceServerMessages } from '@gig/core/attendance/serverMessages';
 import { asOf } from '@gig/core/attendance/standing';
@@ -36,7 +37,7 @@ export async function storeBreak(
 ): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;
   const before = await readRecordOfBreak(writing, recordId, press);
-  const after = pressBreak(before, press);
+  const after = judgeLength(pressBreak(before, press));
   await updateRecord(db, before, after);
   announceRecord(writing, caller.member, after);
   await followRecordChange(writing, modules, { person: caller.member, before, after });

@@ -68,6 +68,7 @@ export const attendance = {
     overlap: 'Overlap',
     restored: 'Open at a restore',
     long_shift: 'Long shift',
+    long_break: 'Long break',
   },
   meanings: {
     outside: 'A reading was further from the branch than its radius and the GPS accuracy allow.',
@@ -77,6 +78,7 @@ export const attendance = {
     edited: 'A manager added or changed this record.',
     restored:
       'It was still open in the backup that the server was restored from. Check when it really ended.',
+    long_break: 'A break ran for over 90 minutes, unpaid. If its end was forgotten, change the hours.',
     long_shift:
       'It ran 2 hours past its shift, or over 13 hours with none. The check-out may have been forgotten.',
     clock_skew: 'The phone’s clock was more than 5 minutes off.',
