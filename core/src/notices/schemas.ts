@@ -34,6 +34,7 @@ export const notice = z.object({
       branchName: z.string().nullable(),
       start: instant,
       timeZone: z.string(),
+      isOtherZone: scheduleChange.shape.isOtherZone,
     })
     .nullish(),
   createdAt: instant,

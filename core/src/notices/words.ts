@@ -60,8 +60,13 @@ function detailOfSchedule({ fromDate, toDate, start, end, timeZone, ...place }: 
 function detailOf({ kind, actorName, task, leave, attendance, cover, schedule }: Notice): string | undefined {
   if (schedule) return detailOfSchedule(schedule);
   if (cover) {
-    const { displayName, branchName, start, timeZone } = cover;
-    return [kind === 'cover.missed' && displayName, branchName, formatMoment(start, timeZone)]
+    const { displayName, branchName, start, timeZone, isOtherZone } = cover;
+    return [
+      kind === 'cover.missed' && displayName,
+      branchName,
+      formatMoment(start, timeZone),
+      isOtherZone && timeZone,
+    ]
       .filter(Boolean)
       .join(', ');
   }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { wordsOf } from '@gig/core/notices/words';
 import { checkIn, checkOut, north, staffedSite } from '../support/attendance.ts';
 import { coverNotices, guardedSite, june } from '../support/cover.ts';
 import { record } from '../support/leave.ts';
@@ -36,7 +37,13 @@ test('a missed start tells that branch’s managers once, after the grace, howev
     [notice.kind, notice.cover, more],
     [
       'cover.missed',
-      { displayName: 'Ana', branchName: 'Quay Offices', start: june('07:00'), timeZone: 'UTC' },
+      {
+        displayName: 'Ana',
+        branchName: 'Quay Offices',
+        start: june('07:00'),
+        timeZone: 'UTC',
+        isOtherZone: false,
+      },
       [],
     ],
   );
@@ -143,4 +150,16 @@ test('the watch follows a shorter grace', async () => {
   await owner.patch('', { lateGraceMin: 2 });
   await runAt('07:03');
   assert.deepEqual(await missed(manager), ['Ana']);
+});
+
+test('a start in another zone is told on that zone’s clock, and names it', async () => {
+  const {
+    manager,
+    guards: [ana],
+    plan,
+  } = await guardedSite(server, ['Ana'], { branch: { timeZone: 'Europe/Paris' } });
+  await plan(ana, june('05:00'), june('17:00'));
+  await runAt('05:11');
+  const [notice] = await coverNotices(manager);
+  assert.equal(wordsOf(notice).detail, 'Ana, Quay Offices, Tue 9 Jun, 07:00, Europe/Paris');
 });

@@ -103,3 +103,18 @@ test('past ten mails in a quarter of an hour, the rest wait and go as one', asyn
   assert.equal(mails().length, 11);
   assert.match(mails().at(-1).subject, /and 1 more/);
 });
+
+test('a missed start is mailed to a manager who chose that', async () => {
+  server.setClock(NOW);
+  const { manager, worker } = await staffedSite(server);
+  await manager.put('notice-mail', { kinds: ['cover.missed'] });
+  const times = { start: '2026-06-08T10:00:00Z', end: '2026-06-08T18:00:00Z' };
+  await manager.post('shifts', { memberId: worker.id, ...times, published: true });
+  server.setClock('2026-06-08T10:11:00Z');
+  await server.runJobs();
+  await sendOutbox();
+  assert.deepEqual(
+    mailbox.allTo(manager.email).map(({ subject }) => subject),
+    ['Harbour Security: No check-in received: Wes Amari, Dockside, Mon 8 Jun, 10:00'],
+  );
+});

@@ -22,7 +22,7 @@ export const coverSubject: NoticeSubject = {
           .where(isVisibleRequest(caller)),
       ),
 
-  async describe({ db }, notices) {
+  async describe({ db, caller }, notices) {
     const ids = notices.map(({ subjectId }) => subjectId);
     const columns = ['id', 'memberId', 'branchId', 'start', 'timeZone'] as const;
     const subjects = db
@@ -42,7 +42,12 @@ export const coverSubject: NoticeSubject = {
         'subject.timeZone',
       ])
       .execute();
-    const subjectOf = new Map(rows.map(({ id, ...subject }) => [id, subject]));
+    const subjectOf = new Map(
+      rows.map(({ id, ...subject }) => [
+        id,
+        { ...subject, isOtherZone: subject.timeZone !== caller.organisation.timeZone },
+      ]),
+    );
     return ids.map((id) => ({ cover: subjectOf.get(id) ?? null }));
   },
 };

@@ -50,7 +50,7 @@ export const reports = {
     leftEarlyNote: '{{count}} left early',
     plannedTitle: 'Planned and worked hours',
     plannedMethod:
-      'Planned are the shifts that were worked or missed, less unpaid breaks and leave. Worked is from check-in to check-out, less breaks pressed.',
+      'Planned are the shifts that were worked or missed, less unpaid breaks and leave. Cover for a missed shift is not counted again. Worked is from check-in to check-out, less breaks pressed.',
     branch: 'Branch',
     allShifts: 'All shifts',
     plannedColumn: 'Planned',

@@ -122,7 +122,8 @@ export function TeamLog({ children }: PropsWithChildren): ReactElement {
           previousLabel={t('attendance.log.previousDay')}
           nextLabel={t('attendance.log.nextDay')}
           onStep={(direction) => showDay(plusDays(day, direction))}
-          isLast={day >= today}
+          // A branch further east may be in tomorrow already, and a check-in tonight may count for it.
+          isLast={day > today}
         >
           {day === today && <Text variant="secondary">{t('common.today')}</Text>}
         </Stepper>
