@@ -1,4 +1,5 @@
 import { plannedMinutes, type PlannedShift } from '../calendar/shifts.ts';
+import { covers } from '../dateSpans.ts';
 import { MINUTE_MS, type Day } from '../days.ts';
 import { payOf, type OvertimeRules } from '../orgs/paySettings.ts';
 import type { Organisation } from '../orgs/schemas.ts';
@@ -39,6 +40,12 @@ export function totalMinutes(shifts: readonly Proposed[]): number {
   return shifts.reduce((sum, shift) => sum + plannedMinutes(shift), 0);
 }
 
+/** By approved leave, of which two halves make a whole. A shift on such a date adds no hours and takes no rest. */
+export function isWholeDayOff(leave: PersonPlan['leave'], day: Day): boolean {
+  const approved = leave.filter((each) => each.status === 'approved' && covers(each, day));
+  return approved.length > 1 || approved.some(({ halfDay }) => !halfDay);
+}
+
 /** Of one person's shifts in one week. As in pay, minutes over a day's threshold do not count towards the week's. */
 export function overtimeMinutes(week: readonly Proposed[], overtime: HoursRules['overtime']): number {
   const dailyMin = overtime.dailyMin ?? overtime.doubleMin ?? Infinity;
@@ -65,13 +72,14 @@ export function warningsFor(shift: Proposed, plan: PersonPlan, rules: HoursRules
   const clash = others.find((other) => overlaps(shift, other));
   if (clash) warnings.push({ kind: 'overlap', shiftId: clash.id });
 
-  const leave = plan.leave.find(({ startDate, endDate }) => startDate <= shift.day && shift.day <= endDate);
+  const leave = plan.leave.find((each) => covers(each, shift.day));
   if (leave) warnings.push({ kind: 'leave', status: leave.status, halfDay: leave.halfDay });
 
-  const restMin = shortestRest(shift, others);
+  const toWork = others.filter(({ day }) => !isWholeDayOff(plan.leave, day));
+  const restMin = shortestRest(shift, toWork);
   if (restMin < REST_MIN) warnings.push({ kind: 'rest', restMin });
 
-  const overtimeMin = addedOvertime(shift, others, rules);
+  const overtimeMin = addedOvertime(shift, toWork, rules);
   if (overtimeMin > 0) warnings.push({ kind: 'overtime', overtimeMin });
   return warnings;
 }

@@ -46,6 +46,17 @@ test('an overlap and leave are named', () => {
   ]);
 });
 
+test('a shift that approved leave replaces adds no overtime and takes no rest', () => {
+  const three = [1, 2, 3].map((date) => shift(date, '07:00', '19:00'));
+  const early = shift(4, '04:00', '16:00');
+  const kindsWith = (status) =>
+    warn(early, three, {
+      weeklyMin: 2400,
+      leave: [{ startDate: '2027-03-03', endDate: '2027-03-03', halfDay: false, status }],
+    }).map(({ kind }) => kind);
+  assert.deepEqual([kindsWith('pending'), kindsWith('approved')], [['rest', 'overtime'], []]);
+});
+
 test('overtime is what the shift adds to its week, and there is none until a threshold is set', () => {
   const three = [1, 2, 3].map((date) => shift(date, '07:00', '19:00'));
   const fourth = shift(4, '07:00', '19:00');

@@ -29,6 +29,7 @@ import { RequestCard } from './RequestCard';
 
 interface InShiftProps {
   shift: PlannedShift;
+  isOnLeave: boolean;
   onClose: () => void;
 }
 
@@ -51,7 +52,7 @@ function Offer({ shift: { id, start, end } }: { shift: PlannedShift }): ReactEle
   );
 }
 
-function Need({ shift, onClose }: InShiftProps): ReactElement {
+function Need({ shift, onClose }: Omit<InShiftProps, 'isOnLeave'>): ReactElement {
   const { t } = useTranslation();
   const target = { shiftId: shift.id };
   const need = useCandidates(target).data?.need;
@@ -70,11 +71,11 @@ function Need({ shift, onClose }: InShiftProps): ReactElement {
   );
 }
 
-function Published({ shift, onClose }: InShiftProps): ReactElement {
+function Published({ shift, isOnLeave, onClose }: InShiftProps): ReactElement {
   const membership = useMembership();
   const requests = useShiftRequests({ only: 'pending', shiftId: shift.id }).data ?? [];
   const isOffered = requests.some(({ kind }) => kind === 'offer');
-  const mayOffer = shift.start > useNow() && shift.memberId === membership.member.id && !isOffered;
+  const mayOffer = shift.start > useNow() && shift.memberId === membership.member.id && !isOffered && !isOnLeave;
   return (
     <>
       {hasRole(membership, 'manager') && <Need shift={shift} onClose={onClose} />}

@@ -13,7 +13,7 @@ declare module '../../navigation/routes' {
 declare module '../../components/Slot' {
   interface Slots {
     /** In a shift's sheet, a manager's or the worker's own. */
-    'schedule.inShift': { shift: PlannedShift; onClose: () => void };
+    'schedule.inShift': { shift: PlannedShift; isOnLeave: boolean; onClose: () => void };
     /** In a row of a person's own list. It must hold nothing to press. */
     'schedule.onShift': { shift: PlannedShift };
     /** Over a person's own list, and over the manager's plan. */

@@ -1,9 +1,11 @@
 import type { PlannedShift } from '@gig/core/calendar/shifts';
+import { covers } from '@gig/core/dateSpans';
 import { eachDay, type Day } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
 import { neededOn, shiftsFor } from '@gig/core/schedule/grid';
 import type { PlannedLeave, PlannedPerson, ShiftTemplate } from '@gig/core/schedule/schemas';
 import {
+  isWholeDayOff,
   overtimeMinutes,
   totalMinutes,
   warningsFor,
@@ -96,16 +98,11 @@ export function toPlan(facts: PlanFacts): Plan {
   const shiftsOf: Plan['shiftsOf'] = (memberId) => ofPerson.get(memberId) ?? [];
   const shiftsAt: Plan['shiftsAt'] = (branchId, day) => ofPlace.get(day + branchId) ?? [];
   const leaveOf: Plan['leaveOf'] = (memberId) => leaveOfPerson.get(memberId) ?? [];
-  const allLeaveOn = (memberId: string, day: Day): PlannedLeave[] =>
-    leaveOf(memberId).filter(({ startDate, endDate }) => startDate <= day && day <= endDate);
 
   const coveredIds = new Set(facts.shifts.map(({ memberId, coversId }) => memberId && coversId));
   const isCovered: Plan['isCovered'] = ({ id }) => coveredIds.has(id);
 
-  function isOnLeave({ memberId, day }: PlannedShift): boolean {
-    const approved = memberId ? allLeaveOn(memberId, day).filter(({ status }) => status === 'approved') : [];
-    return approved.length > 1 || approved.some(({ halfDay }) => !halfDay);
-  }
+  const isOnLeave: Plan['isOnLeave'] = ({ memberId, day }) => !!memberId && isWholeDayOff(leaveOf(memberId), day);
 
   return {
     ...facts,
@@ -117,7 +114,7 @@ export function toPlan(facts: PlanFacts): Plan {
     isOnLeave,
     isCovered,
     personOf: (memberId) => people.get(memberId ?? ''),
-    leaveOn: (memberId, day) => allLeaveOn(memberId, day)[0],
+    leaveOn: (memberId, day) => leaveOf(memberId).find((leave) => covers(leave, day)),
     warningsOf: ({ memberId, ...shift }) =>
       memberId ? warningsFor(shift, { shifts: shiftsOf(memberId), leave: leaveOf(memberId) }, rules) : [],
     coverOf: ({ id, zone, templates }, day) =>

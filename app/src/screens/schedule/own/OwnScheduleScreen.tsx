@@ -1,6 +1,7 @@
 import { plannedMinutes } from '@gig/core/calendar/shifts';
+import { plusDays } from '@gig/core/days';
 import { weekOf } from '@gig/core/orgs/weeks';
-import type { Shift } from '@gig/core/schedule/own';
+import { OWN_DAYS_AHEAD, type Shift } from '@gig/core/schedule/own';
 import { totalMinutes } from '@gig/core/schedule/warnings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -83,7 +84,11 @@ export function OwnScheduleScreen(): ReactElement {
   const { attempt, busy } = useAttempt(showFailure);
   const read = useOwnShifts();
   const shifts = (read.data ?? []).filter(({ day, end }) => day >= today || end > now);
-  const weeks = [...groupBy(shifts, ({ day }) => weekOf(organisation, day).from)];
+  // The answer may end within a week, which would then show too few shifts and hours.
+  const lastDay = plusDays(today, OWN_DAYS_AHEAD);
+  const weeks = [...groupBy(shifts, ({ day }) => weekOf(organisation, day).from)].filter(
+    ([from]) => weekOf(organisation, from).to <= lastDay,
+  );
   const opened = read.data?.find(({ id }) => id === params.shift);
   const close = (): void => setParams({ shift: undefined });
 
@@ -129,7 +134,7 @@ export function OwnScheduleScreen(): ReactElement {
       {opened && (
         <Sheet title={formatDay(opened.day, 'long')} onClose={close}>
           <ShiftFacts shift={opened} branchName={opened.branchName} />
-          <Slot name="schedule.inShift" props={{ shift: opened, onClose: close }} />
+          <Slot name="schedule.inShift" props={{ shift: opened, isOnLeave: opened.state === 'on_leave', onClose: close }} />
         </Sheet>
       )}
     </Screen>

@@ -144,7 +144,7 @@ function EditShiftSheet({ shift, onClose, ...known }: Props & { shift: PlannedSh
       onClose={onClose}
     >
       {isHeld && shift.start <= now && <Callout tone="info" message={t('schedule.form.hasBegun')} />}
-      <Slot name="schedule.inShift" props={{ shift, onClose }} />
+      <Slot name="schedule.inShift" props={{ shift, isOnLeave: plan.isOnLeave(shift), onClose }} />
       <ShiftFields form={form} {...known} shiftId={shift.id} isPublished={before.shift.published} />
       {copy && (
         <NewShiftSheet {...known} initial={copy} onCopied={onClose} onClose={() => setCopy(undefined)} />
