@@ -75,7 +75,8 @@ function Published({ shift, isOnLeave, onClose }: InShiftProps): ReactElement {
   const membership = useMembership();
   const requests = useShiftRequests({ only: 'pending', shiftId: shift.id }).data ?? [];
   const isOffered = requests.some(({ kind }) => kind === 'offer');
-  const mayOffer = shift.start > useNow() && shift.memberId === membership.member.id && !isOffered && !isOnLeave;
+  const mayOffer =
+    shift.start > useNow() && shift.memberId === membership.member.id && !isOffered && !isOnLeave;
   return (
     <>
       {hasRole(membership, 'manager') && <Need shift={shift} onClose={onClose} />}

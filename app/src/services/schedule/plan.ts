@@ -102,7 +102,8 @@ export function toPlan(facts: PlanFacts): Plan {
   const coveredIds = new Set(facts.shifts.map(({ memberId, coversId }) => memberId && coversId));
   const isCovered: Plan['isCovered'] = ({ id }) => coveredIds.has(id);
 
-  const isOnLeave: Plan['isOnLeave'] = ({ memberId, day }) => !!memberId && isWholeDayOff(leaveOf(memberId), day);
+  const isOnLeave: Plan['isOnLeave'] = ({ memberId, day }) =>
+    !!memberId && isWholeDayOff(leaveOf(memberId), day);
 
   return {
     ...facts,

@@ -5,7 +5,13 @@ import { MAX_CANDIDATES, type Candidate, type Candidates, type CoverTarget } fro
 import { MINUTE_MS, plusDays } from '@gig/core/days';
 import { inNameOrder } from '@gig/core/names';
 import { weekOf } from '@gig/core/orgs/weeks';
-import { isWholeDayOff, REST_MIN, shortestRest, totalMinutes, type Proposed } from '@gig/core/schedule/warnings';
+import {
+  isWholeDayOff,
+  REST_MIN,
+  shortestRest,
+  totalMinutes,
+  type Proposed,
+} from '@gig/core/schedule/warnings';
 import { dayIn, msBetween, plusMs } from '@gig/core/zone';
 import type { Reading } from '../../platform/http/context.ts';
 import { stillOpen } from '../attendance/index.ts';
@@ -109,7 +115,11 @@ export async function findCandidates(reading: Reading, target: CoverTarget): Pro
         memberId,
         displayName,
         knowsBranch: familiar.has(memberId),
-        weekMinutes: totalMinutes(plan.shifts.filter(({ day }) => week.from <= day && day <= week.to && !isWholeDayOff(plan.leave, day))),
+        weekMinutes: totalMinutes(
+          plan.shifts.filter(
+            ({ day }) => week.from <= day && day <= week.to && !isWholeDayOff(plan.leave, day),
+          ),
+        ),
         overtime: warnings.some(({ kind }) => kind === 'overtime'),
         onWorkWeek: isDueThatWeek && !due.isScheduled(memberId, need.day),
         asked: asks.some((ask) => ask.memberId === memberId),

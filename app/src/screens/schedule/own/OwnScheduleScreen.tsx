@@ -134,7 +134,10 @@ export function OwnScheduleScreen(): ReactElement {
       {opened && (
         <Sheet title={formatDay(opened.day, 'long')} onClose={close}>
           <ShiftFacts shift={opened} branchName={opened.branchName} />
-          <Slot name="schedule.inShift" props={{ shift: opened, isOnLeave: opened.state === 'on_leave', onClose: close }} />
+          <Slot
+            name="schedule.inShift"
+            props={{ shift: opened, isOnLeave: opened.state === 'on_leave', onClose: close }}
+          />
         </Sheet>
       )}
     </Screen>
