@@ -21,6 +21,7 @@ export const home = z.object({
   pay: payHome.optional(),
   leave: leaveHome.optional(),
   corrections: correctionsHome.optional(),
+  branchCount: z.int().optional().describe('For managers: the branches that they oversee.'),
   notices: noticesHome,
   setup: setupHome.optional(),
   deletionDueAt: instant

@@ -1,5 +1,6 @@
 import type { Section } from '../../navigation/section';
 import { useBranches } from '../../services/branches/branches';
+import { branchesHomeParts } from './homeParts';
 
 declare module '../../navigation/routes' {
   interface ScreenParams {
@@ -16,5 +17,6 @@ export const branchesSection: Section = {
   module: 'branches',
   role: 'manager',
   screens: [{ name: 'branches.main', path: 'branches', component: 'BranchesScreen' }],
+  home: branchesHomeParts,
   useOfflineReads: useBranches,
 };

@@ -1,4 +1,6 @@
+import { hasRole } from '@gig/core/permissions';
 import type { Module } from '../../platform/module.ts';
+import { countOverseen } from './queries.ts';
 import { serveBranches, longReads } from './routes.ts';
 
 /** Places of work, with their geofences and managers. */
@@ -7,4 +9,6 @@ export const branchesModule: Module = {
   routes: serveBranches,
   longReads,
   mainTables: ['branches'],
+  home: async (reading) =>
+    hasRole(reading.caller, 'manager') ? { branchCount: await countOverseen(reading) } : {},
 };

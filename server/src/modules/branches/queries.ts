@@ -2,9 +2,11 @@ import type { Branch, BranchQuery } from '@gig/core/branches/schemas';
 import { notFound } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
 import type { SelectQueryBuilder } from 'kysely';
+import { countOf } from '../../platform/db/counting.ts';
 import { readPageByName } from '../../platform/db/paging.ts';
 import type { Db, Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
+import { overseenBranch } from '../people/index.ts';
 import type { BranchRow } from './tables.ts';
 
 async function withManagers({ db, caller }: Reading, rows: BranchRow[]): Promise<Branch[]> {
@@ -45,4 +47,12 @@ export async function readOpenBranch(reading: Reading, branchId: string): Promis
     .executeTakeFirstOrThrow(notFound);
   const [branch] = await withManagers(reading, [row]);
   return branch as Branch;
+}
+
+export function countOverseen({ db, caller }: Reading): Promise<number> {
+  const open = db
+    .selectFrom('branches')
+    .where('orgId', '=', caller.organisation.id)
+    .where('archived', '=', 0);
+  return countOf(open.where(overseenBranch(caller, 'branches.id')));
 }
