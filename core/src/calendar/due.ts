@@ -4,7 +4,6 @@ import { scheduledAt, type ClockTime, type Instant } from '../zone.ts';
 import { DueDays, groupByMember, type DueFacts } from './dueDays.ts';
 import { patternShifts } from './patterns.ts';
 import { byStart, type PlannedShift } from './shifts.ts';
-import { WORKED } from './workingDays.ts';
 
 /** Work that is expected of somebody: a shift, or a day of their work week. */
 export interface Duty {
@@ -23,6 +22,9 @@ export interface DueBranch {
   shiftStart: ClockTime | null;
   timeZone: string | null;
 }
+
+const byFirstStart = ([one]: PlannedShift[], [other]: PlannedShift[]): number =>
+  one && other ? byStart(one, other) : 0;
 
 /** Who is due, when and where. It knows nothing of roles, nor of leave, which is taken from what it says. */
 export class Due extends DueDays<PlannedShift> {
@@ -57,15 +59,11 @@ export class Due extends DueDays<PlannedShift> {
     isWanted: (shift: PlannedShift) => boolean,
   ): (PlannedShift & { memberId: string })[] {
     return [-1, 0, 1]
-      .flatMap((days) => [...this.shiftsOn(plusDays(day, days)).values()].flat())
+      .flatMap((days) => [...this.shiftsOn(plusDays(day, days)).values()].sort(byFirstStart).flat())
       .filter(
         (shift): shift is PlannedShift & { memberId: string } =>
           isWanted(shift) && !!shift.memberId && this.isDueOn(shift.memberId, shift.day),
       );
-  }
-
-  private isDueOn(memberId: string, day: Day): boolean {
-    return this.marks(memberId, { startDate: day, endDate: day }) === WORKED;
   }
 
   private shiftsOn(day: Day): Map<string | null, PlannedShift[]> {
@@ -77,7 +75,8 @@ export class Due extends DueDays<PlannedShift> {
       ...shifts.filter(isThatDay),
       ...patternShifts(patterns, gaps.filter(isThatDay), { from: day, to: day }),
     ];
-    const found = groupByMember(all.sort(byStart));
+    const found = groupByMember(all);
+    for (const own of found.values()) if (own.length > 1) own.sort(byStart);
     this.shiftsByDay.set(day, found);
     return found;
   }

@@ -46,7 +46,7 @@ const [BY_WORK_WEEK, FREE, REPLACED, ON_SHIFT] = [0, 1, 2, 3];
 
 /** What the schedule says of one person on each date of the range. */
 interface Rota {
-  states: Uint8Array;
+  states: number[];
   branchIds: (string | null)[];
 }
 
@@ -55,9 +55,9 @@ export function groupByMember<Row extends { memberId: string | null }>(
 ): Map<string | null, Row[]> {
   const groups = new Map<string | null, Row[]>();
   for (const row of rows) {
-    const group = groups.get(row.memberId) ?? [];
-    groups.set(row.memberId, group);
-    group.push(row);
+    const group = groups.get(row.memberId);
+    if (group) group.push(row);
+    else groups.set(row.memberId, [row]);
   }
   return groups;
 }
@@ -76,9 +76,10 @@ export class DueDays<Shift extends DatedShift = DatedShift> {
   private readonly gapsOf = new Map<string, Set<number>>();
   private readonly places = new Map<Day, number>();
   private readonly rotas = new Map<string, Rota>();
+  private readonly usualMarks = new Map<string | null, Marks>();
   private readonly length: number;
   private weekEdges: number[] | undefined;
-  private byWorkWeek: WorkingDays | undefined;
+  private byWorkWeek: ReturnType<typeof workingDaysOf> | undefined;
 
   constructor(facts: DueFacts<Shift>) {
     this.facts = facts;
@@ -107,8 +108,8 @@ export class DueDays<Shift extends DatedShift = DatedShift> {
 
   /** The dates that leave would cost: those of `marks`, employed or not, and those of shifts that leave replaced. */
   readonly workingDays: WorkingDays = (memberId, span) => {
-    const usual = this.usualDays(memberId, span);
-    const first = this.placeOf(span.startDate);
+    const first = this.placeWithin(span.startDate);
+    const usual = this.usualMarksOf(memberId).slice(first, this.placeWithin(span.endDate) + 1);
     const states = this.rotaOf(memberId)?.states;
     if (!states) return usual;
     const markAt = (mark: string, index: number): string => {
@@ -124,35 +125,55 @@ export class DueDays<Shift extends DatedShift = DatedShift> {
     span: DateSpan,
     isWanted?: (branchId: string | null, isShift: boolean) => boolean,
   ): Marks {
-    const working = this.usualDays(memberId, span);
-    const { employments = [], homeChanges = [] } = this.people.get(memberId) ?? {};
+    const [first, last] = [this.placeWithin(span.startDate), this.placeWithin(span.endDate)];
+    const isDueAt = this.dueTestOf(memberId);
     const rota = this.rotaOf(memberId);
-    const first = this.placeOf(span.startDate);
-    const marks = Array<string>(working.length).fill(OFF);
     const lastHome = this.homeOn(memberId, span.endDate);
-    const hasMoved = homeChanges.some(({ day }) => day > span.startDate);
-    const homeAt = (at: number): string | null =>
-      hasMoved ? this.homeOn(memberId, plusDays(span.startDate, at)) : lastHome;
-    for (const { fromDay, toDay } of employments) {
-      const leftAt = toDay ? this.placeOf(toDay) - first : Infinity;
-      for (let at = Math.max(0, this.placeOf(fromDay) - first); at < marks.length && at <= leftAt; at += 1) {
-        const state = rota?.states[first + at];
-        // Their access ends during their last day, so only a shift that stayed theirs is expected then.
-        const isDue = state === ON_SHIFT || (!state && working[at] === WORKED && at < leftAt);
-        if (isDue && (!isWanted || isWanted(rota?.branchIds[first + at] ?? homeAt(at), state === ON_SHIFT)))
-          marks[at] = WORKED;
-      }
+    const hasMoved = this.people.get(memberId)?.homeChanges.some(({ day }) => day > span.startDate);
+    const branchAt = (place: number): string | null =>
+      rota?.branchIds[place] ??
+      (hasMoved ? this.homeOn(memberId, plusDays(span.startDate, place - first)) : lastHome);
+    const marks: string[] = [];
+    for (let place = first; place <= last; place += 1) {
+      const isDue =
+        isDueAt(place) && (!isWanted || isWanted(branchAt(place), rota?.states[place] === ON_SHIFT));
+      marks.push(isDue ? WORKED : OFF);
     }
     return marks.join('');
   }
 
-  /** By the work week and the holidays alone. */
-  private usualDays(memberId: string, span: DateSpan): Marks {
+  isDueOn(memberId: string, day: Day): boolean {
+    return this.dueTestOf(memberId)(this.placeWithin(day));
+  }
+
+  private dueTestOf(memberId: string): (place: number) => boolean {
+    const states = this.rotaOf(memberId)?.states;
+    const usual = this.usualMarksOf(memberId);
+    const employed = (this.people.get(memberId)?.employments ?? []).map(({ fromDay, toDay }) => ({
+      joinedAt: this.placeOf(fromDay),
+      leftAt: toDay ? this.placeOf(toDay) : Infinity,
+    }));
+    return (place) => {
+      const state = states?.[place];
+      if (state ? state !== ON_SHIFT : usual[place] !== WORKED) return false;
+      // Their access ends during their last day, so only a shift that stayed theirs is expected then.
+      for (const { joinedAt, leftAt } of employed)
+        if (joinedAt <= place && (state ? place <= leftAt : place < leftAt)) return true;
+      return false;
+    };
+  }
+
+  /** The whole range, by the work week and the holidays alone. Those with no week of their own share one. */
+  private usualMarksOf(memberId: string): Marks {
     const { calendar, range } = this.facts;
-    this.placeWithin(span.startDate);
-    this.placeWithin(span.endDate);
-    this.byWorkWeek ??= workingDaysOf(calendar, { startDate: range.from, endDate: range.to });
-    return this.byWorkWeek(memberId, span);
+    const whose = calendar.weeks.has(memberId) ? memberId : null;
+    const known = this.usualMarks.get(whose);
+    if (known) return known;
+    const span = { startDate: range.from, endDate: range.to };
+    this.byWorkWeek ??= workingDaysOf(calendar, span);
+    const marks = this.byWorkWeek(whose, span);
+    this.usualMarks.set(whose, marks);
+    return marks;
   }
 
   private stateOn(memberId: string, day: Day): number {
@@ -162,16 +183,18 @@ export class DueDays<Shift extends DatedShift = DatedShift> {
 
   /** Nothing for somebody whom the schedule never names, or while attendance is off. */
   private rotaOf(memberId: string): Rota | undefined {
+    const known = this.rotas.get(memberId);
+    if (known) return known;
     const isNamed =
       this.shiftsOf.has(memberId) || this.patternsOf.has(memberId) || this.replacedOf.has(memberId);
     if (!isNamed || !this.facts.organisation.modules.attendance) return undefined;
-    const rota = this.rotas.get(memberId) ?? this.layOut(memberId);
+    const rota = this.layOut(memberId);
     this.rotas.set(memberId, rota);
     return rota;
   }
 
   private layOut(memberId: string): Rota {
-    const states = new Uint8Array(this.length);
+    const states = Array<number>(this.length).fill(BY_WORK_WEEK);
     const branchIds = Array<string | null>(this.length).fill(null);
     const raise = (place: number, state: number, branchId: string | null = null): void => {
       if (state <= (states[place] ?? state)) return;
@@ -192,7 +215,7 @@ export class DueDays<Shift extends DatedShift = DatedShift> {
     }
     let start = 0;
     for (const end of (this.weekEdges ??= this.listWeekEdges())) {
-      if (states.subarray(start, end).some((state) => state > FREE))
+      if (states.slice(start, end).some((state) => state > FREE))
         for (let place = start; place < end; place += 1) raise(place, FREE);
       start = end;
     }
@@ -209,7 +232,9 @@ export class DueDays<Shift extends DatedShift = DatedShift> {
   }
 
   private placeOf(day: Day): number {
-    const place = this.places.get(day) ?? daysBetween(this.facts.range.from, day);
+    const known = this.places.get(day);
+    if (known !== undefined) return known;
+    const place = daysBetween(this.facts.range.from, day);
     this.places.set(day, place);
     return place;
   }

@@ -6,6 +6,8 @@ import type { PatternGap, PlannedShift, ShiftPattern, ShiftTimes } from './shift
 // A pattern's shifts are never stored, so dates that nobody looks at cost nothing. Each still has a lasting id: the
 // pattern's, with the number of its date in the last four digits.
 
+type Span = Pick<PlannedShift, 'start' | 'end'>;
+
 const DAY_ZERO = '1999-01-01';
 const STEM_LENGTH = 32;
 
@@ -35,11 +37,7 @@ export function patternCovers(
 }
 
 /** The clock's times hold, so a night in which the clocks change is an hour shorter or longer. */
-export function placeTimes(
-  { start, end }: Pick<ShiftTimes, 'start' | 'end'>,
-  day: Day,
-  zone: string,
-): Pick<PlannedShift, 'start' | 'end'> {
+export function placeTimes({ start, end }: Pick<ShiftTimes, 'start' | 'end'>, day: Day, zone: string): Span {
   return {
     start: scheduledAt(day, start, zone),
     end: scheduledAt(end > start ? day : plusDays(day, 1), end, zone),
@@ -58,23 +56,25 @@ export function patternShifts(
   const skipped = new Set(gaps.map(({ patternId, day }) => patternShiftId(patternId, day)));
   const withGaps = new Set(gaps.map(({ patternId }) => patternId));
   // A team shares a few times, and placing one on the clock is the costly part. Each list is by date.
-  const placed = new Map<string, Pick<PlannedShift, 'start' | 'end'>[]>();
+  const placed = new Map<string, Span[]>();
+  const spansOf = (key: string): Span[] => placed.get(key) ?? (placed.set(key, []).get(key) as Span[]);
+  const daysSince = new Map<Day, number>();
   const shifts: PlannedShift[] = [];
   for (const pattern of patterns) {
     const { id: patternId, memberId, branchId, timeZone, cycle } = pattern;
-    const daysBefore = daysBetween(pattern.fromDate, from);
+    const daysBefore = daysSince.get(pattern.fromDate) ?? daysBetween(pattern.fromDate, from);
+    daysSince.set(pattern.fromDate, daysBefore);
     const [stem, hasGaps] = [patternId.slice(0, STEM_LENGTH), withGaps.has(patternId)];
-    const keys: string[] = [];
+    // Days of a cycle mostly have the times of the one before.
+    let last: { times: ShiftTimes; spans: Span[] } | undefined;
     dates.forEach(({ day, digits }, index) => {
-      const position = (daysBefore + index) % cycle.length;
-      const times = patternCovers(pattern, day) && cycle[position];
+      const times = patternCovers(pattern, day) && cycle[(daysBefore + index) % cycle.length];
       if (!times) return;
       const id = stem + digits;
       if (hasGaps && skipped.has(id)) return;
-      const key = (keys[position] ??= times.start + times.end + timeZone);
-      const spans = placed.get(key) ?? [];
-      if (spans.length === 0) placed.set(key, spans);
-      const span = (spans[index] ??= placeTimes(times, day, timeZone));
+      if (last?.times.start !== times.start || last.times.end !== times.end)
+        last = { times, spans: spansOf(times.start + times.end + timeZone) };
+      const span = (last.spans[index] ??= placeTimes(times, day, timeZone));
       // An hour that the clocks skip can be all of a short shift.
       if (span.end <= span.start) return;
       const { breakMin, templateId = null } = times;

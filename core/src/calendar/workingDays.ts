@@ -51,7 +51,10 @@ export function markDates(dates: readonly Day[], { startDate, endDate }: DateSpa
 export type WorkingDays = (memberId: string, span: DateSpan) => Marks;
 
 /** `isWorkingDay` for spans within a range. It marks each work week out once, when it is first asked for. */
-export function workingDaysOf(calendar: WorkCalendar, range: DateSpan): WorkingDays {
+export function workingDaysOf(
+  calendar: WorkCalendar,
+  range: DateSpan,
+): (memberId: string | null, span: DateSpan) => Marks {
   const length = daysBetween(range.startDate, range.endDate) + 1;
   const holidays = [...calendar.holidays.keys()]
     .filter((day) => range.startDate <= day && day <= range.endDate)

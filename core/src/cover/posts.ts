@@ -70,8 +70,9 @@ export function shortfallOf(
   const needed = neededOn(template, day);
   if (needed === 0) return undefined;
   const planned = shiftsFor(template, day, zone, shifts);
-  const ids = new Set(planned.map(({ id }) => id));
-  const count = planned.filter(({ coversId }) => !coversId || !ids.has(coversId)).length;
+  const standIns = planned.filter(({ coversId }) => coversId);
+  const ids = new Set<string | null>(standIns.length > 0 ? planned.map(({ id }) => id) : []);
+  const count = planned.length - standIns.filter(({ coversId }) => ids.has(coversId)).length;
   return count < needed ? { ...placeTimes(template, day, zone), people: needed - count } : undefined;
 }
 

@@ -54,7 +54,10 @@ export async function readPresence(
           .where('day', '<=', days.to);
   const stale = staleBefore(now);
   const standing = (await chosen.execute())
-    .map((row) => ({ ...row, late: row.late === 1, status: row.inAt < stale ? 'closed' : row.status }))
+    .map(({ id, memberId, branchId, day, shiftId, dueUntil, inAt, outAt, status: stored, late }) => {
+      const status = inAt < stale ? 'closed' : stored;
+      return { id, memberId, branchId, day, shiftId, dueUntil, inAt, outAt, status, late: late === 1 };
+    })
     .sort((one, other) => (one.inAt < other.inAt ? -1 : 1));
   return Map.groupBy(standing, ({ memberId }) => memberId);
 }
@@ -135,7 +138,23 @@ export async function listDutyStates(
         if (!duty.shiftId && !wasWorker(memberId, day)) continue;
         const circumstances = circumstancesOf(memberId, day);
         const outcome = outcomeOfDuty(memberId, duty, circumstances);
-        states.push({ ...duty, memberId, ...outcome, leftEarly: leftEarly(outcome, circumstances) });
+        // Named one by one, as spreading both takes longer than judging.
+        const { shiftId, branchId, timeZone, start, end } = duty;
+        const { state, dueAt, dueUntil, records } = outcome;
+        states.push({
+          day,
+          shiftId,
+          branchId,
+          timeZone,
+          start,
+          end,
+          memberId,
+          state,
+          dueAt,
+          dueUntil,
+          records,
+          leftEarly: leftEarly(outcome, circumstances),
+        });
       }
     }
   }

@@ -109,14 +109,15 @@ export async function listWorkingDays(
   };
 }
 
-/** Whoever may have a shift at a branch in a range, by a pattern or otherwise. */
+/** Whoever may have a shift at these branches in a range, by a pattern or otherwise. */
 export async function listScheduledAt(
   db: Db,
   orgId: string,
-  branchId: string,
+  branchIds: readonly string[],
   range: DayRange,
 ): Promise<string[]> {
-  const { patterns } = await listPatterns(db, orgId, { ...range, branchId });
+  if (branchIds.length === 0) return [];
+  const { patterns } = await listPatterns(db, orgId, { ...range, branchIds });
   const stored = await db
     .selectFrom('shifts')
     .select('memberId')
@@ -124,9 +125,24 @@ export async function listScheduledAt(
     .where('orgId', '=', orgId)
     .where('day', '>=', range.from)
     .where('day', '<=', range.to)
-    .where('branchId', '=', branchId)
+    .where('branchId', 'in', branchIds)
     .execute();
   return [...patterns, ...stored].flatMap(({ memberId }) => memberId ?? []);
+}
+
+/** Those, and whoever may be due there because it is their home branch. */
+export async function listMaybeDueAt(
+  db: Db,
+  orgId: string,
+  branchIds: readonly string[],
+  range: DayRange,
+): Promise<string[]> {
+  const wanted = new Set<string | null>(branchIds);
+  const based = [...(await readHomeHistories(db, orgId, range.from))].filter(
+    ([, { homeBranchId, homeChanges }]) =>
+      wanted.has(homeBranchId) || homeChanges.some(({ formerBranchId }) => wanted.has(formerBranchId)),
+  );
+  return [...based.map(([memberId]) => memberId), ...(await listScheduledAt(db, orgId, branchIds, range))];
 }
 
 /** The date stays one that costs them leave, and its week stays one in which only their shifts are expected. */

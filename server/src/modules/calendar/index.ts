@@ -10,8 +10,16 @@ export const calendarModule: Module = {
   personalData: calendarPersonalData,
 };
 
-export { listScheduledAt, noteReplacedShift, readDue, readDueDays } from './due.ts';
+export { listMaybeDueAt, listScheduledAt, noteReplacedShift, readDue, readDueDays } from './due.ts';
 export { dueChangeInParts, followDueChange, withDueChange, type Changed } from '../../platform/dueChanges.ts';
-export { findShift, listPatterns, listShifts, listStoredShifts, toPattern, toShift } from './shifts.ts';
+export {
+  findShift,
+  gatherShifts,
+  listPatterns,
+  listShifts,
+  listStoredShifts,
+  toPattern,
+  toShift,
+} from './shifts.ts';
 export { listHolidays, listWeeks } from './workCalendar.ts';
 export { readChosenPerson } from './workWeeks.ts';

@@ -14,11 +14,12 @@ import type { DayRange } from '@gig/core/fields';
 import { inNameOrder } from '@gig/core/names';
 import { oversees } from '@gig/core/permissions';
 import { plusMs, type Instant } from '@gig/core/zone';
+import { sql } from 'kysely';
 import type { Reading } from '../../platform/http/context.ts';
 import { listDutyStates, stillOpen } from '../attendance/index.ts';
 import { listShiftsOnLeave, needsAmong, soonestFirst } from './needs.ts';
 import { readNames, readPlaces, type Places } from './places.ts';
-import { listOpenOrStandIn, listShortfalls, momentOf, readSight } from './posts.ts';
+import { listInSight, listOpenOrStandIn, listShortfalls, momentOf, readSight } from './posts.ts';
 
 function openPost(
   { branchId, start, end }: Pick<Post, 'branchId' | 'start' | 'end'>,
@@ -40,26 +41,15 @@ async function listPeoplesPosts(
     if (!dayEnds.has(start)) dayEnds.set(start, plusMs(start, COUNTS_AFTER_START_MS));
     return dayEnds.get(start) as Instant;
   };
-  return (await listDutyStates(reading, range)).flatMap((duty): Post[] => {
+  const posts: Post[] = [];
+  for (const duty of await listDutyStates(reading, range, await listInSight(reading, range))) {
     const { shiftId, memberId, branchId, start, state, dueAt, records } = duty;
-    if (!start || !dueAt || (!shiftId && state === 'on_leave')) return [];
+    if (!start || !dueAt || (!shiftId && state === 'on_leave')) continue;
     const end = duty.end ?? endOfDay(start);
-    const coversId = coveredBy.get(shiftId) ?? null;
-    return [
-      {
-        shiftId,
-        coversId,
-        memberId,
-        branchId,
-        start,
-        end,
-        state,
-        dueAt,
-        dueUntil: duty.dueUntil ?? end,
-        records,
-      },
-    ];
-  });
+    const [coversId, dueUntil] = [coveredBy.get(shiftId) ?? null, duty.dueUntil ?? end];
+    posts.push({ shiftId, coversId, memberId, branchId, start, end, state, dueAt, dueUntil, records });
+  }
+  return posts;
 }
 
 function listVisits({ db, caller, now }: Reading): Promise<(Visit & { branchId: string | null })[]> {
@@ -75,12 +65,21 @@ function listVisits({ db, caller, now }: Reading): Promise<(Visit & { branchId: 
 async function readLastCheckOuts(
   { db, caller }: Reading,
   { from }: DayRange,
+  branchIds: readonly (string | null)[],
 ): Promise<Map<string | null, Instant | null>> {
+  if (branchIds.length === 0) return new Map();
   const rows = await db
     .selectFrom('attendance')
     .select(({ fn }) => ['branchId', fn.max('outAt').as('outAt')])
     .where('orgId', '=', caller.organisation.id)
     .where('day', '>=', from)
+    .where(({ eb, fn }) =>
+      eb(
+        fn.coalesce('branchId', sql.lit('')),
+        'in',
+        branchIds.map((id) => id ?? ''),
+      ),
+    )
     .where('voided', '=', 0)
     .groupBy('branchId')
     .execute();
@@ -102,10 +101,10 @@ async function describe(reading: Reading, places: Places, standings: Standing[])
     people
       .slice(0, MAX_NAMED)
       .map((person) => ({ ...person, displayName: names.get(person.memberId) ?? '' }));
-  const isAnyEmpty = standings.some(({ emptySince }) => emptySince);
-  const lastOut = isAnyEmpty ? await readLastCheckOuts(reading, places.daysAround(0)) : undefined;
+  const emptyIds = standings.filter(({ emptySince }) => emptySince).map(({ branchId }) => branchId);
+  const lastOut = await readLastCheckOuts(reading, places.daysAround(0), emptyIds);
   return standings.map(({ absent, overstaying, emptySince, ...standing }) => {
-    const outAt = lastOut?.get(standing.branchId);
+    const outAt = lastOut.get(standing.branchId);
     return {
       ...standing,
       name: places.nameOf(standing.branchId),

@@ -3,9 +3,9 @@ import { shortfallOf, type Moment } from '@gig/core/cover/posts';
 import type { CoverNeed } from '@gig/core/cover/schemas';
 import { eachDay } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
-import { hasRole, oversees } from '@gig/core/permissions';
+import { hasRole, oversees, overseesAll } from '@gig/core/permissions';
 import type { Reading } from '../../platform/http/context.ts';
-import { listShifts, toShift } from '../calendar/index.ts';
+import { gatherShifts, listMaybeDueAt, toShift } from '../calendar/index.ts';
 import { listOwnerIds, visiblePerson } from '../people/index.ts';
 import { listTemplates } from '../schedule/index.ts';
 import type { Places } from './places.ts';
@@ -46,36 +46,48 @@ export async function listShortfalls(
       needed > 0 && oversees(caller, [branchId]) && (!branchId || places.openIds.includes(branchId)),
   );
   if (templates.length === 0) return [];
-  const shifts = Map.groupBy(
-    await listShifts(db, orgId, range),
-    ({ day, branchId }) => day + String(branchId),
-  );
-  return eachDay(range.from, range.to).flatMap((day) =>
-    templates.flatMap((template): CoverNeed[] => {
+  const branchIds = [...new Set(templates.map(({ branchId }) => branchId))];
+  const selection = { ...range, branchIds: branchIds.every((id) => id !== null) ? branchIds : undefined };
+  const shiftsOn = Map.groupBy(await gatherShifts(db, orgId, selection), ({ day }) => day);
+  return eachDay(range.from, range.to).flatMap((day) => {
+    const shiftsAt = Map.groupBy(shiftsOn.get(day) ?? [], ({ branchId }) => branchId);
+    return templates.flatMap((template): CoverNeed[] => {
       const { id: templateId, branchId, name } = template;
       const timeZone = places.zoneOf(branchId);
-      const lack = shortfallOf(template, day, timeZone, shifts.get(day + String(branchId)) ?? []);
+      const lack = shortfallOf(template, day, timeZone, shiftsAt.get(branchId) ?? []);
       if (!lack || lack.end <= now) return [];
       const place = { branchId, branchName: places.nameOf(branchId), day, timeZone };
       return [{ ...place, ...lack, cause: 'short', shiftId: null, templateId, name }];
-    }),
-  );
+    });
+  });
 }
 
 export type IsShown = (post: { memberId: string | null; branchId: string | null }) => boolean;
 
-/** A manager is shown their own branches, and of work at no branch their own people's. Never an Owner's. */
-export async function readSight({ db, caller }: Reading): Promise<IsShown> {
-  if (hasRole(caller, 'owner')) return () => true;
-  const orgId = caller.organisation.id;
-  const ownerIds = new Set(await listOwnerIds(db, orgId));
+async function listOwnPeople({ db, caller }: Reading): Promise<string[]> {
   const people = await db
     .selectFrom('members')
     .select('id')
-    .where('orgId', '=', orgId)
+    .where('orgId', '=', caller.organisation.id)
     .where(visiblePerson(caller, 'members.id'))
     .execute();
-  const ownIds = new Set(people.map(({ id }) => id));
+  return people.map(({ id }) => id);
+}
+
+/** Whoever may hold a post that the caller is shown. Nothing if that could be anybody. */
+export async function listInSight(reading: Reading, range: DayRange): Promise<string[] | undefined> {
+  const { db, caller } = reading;
+  if (overseesAll(caller)) return undefined;
+  const atOwnBranches = await listMaybeDueAt(db, caller.organisation.id, caller.member.branchIds, range);
+  return [...new Set([...atOwnBranches, ...(await listOwnPeople(reading))])];
+}
+
+/** A manager is shown their own branches, and of work at no branch their own people's. Never an Owner's. */
+export async function readSight(reading: Reading): Promise<IsShown> {
+  const { db, caller } = reading;
+  if (hasRole(caller, 'owner')) return () => true;
+  const ownerIds = new Set(await listOwnerIds(db, caller.organisation.id));
+  const ownIds = new Set(await listOwnPeople(reading));
   return ({ memberId, branchId }) =>
     oversees(caller, [branchId]) &&
     (!memberId || (branchId ? !ownerIds.has(memberId) : ownIds.has(memberId)));

@@ -21,9 +21,9 @@ export async function readRelief(reading: Reading, shiftId: string): Promise<Rel
   );
   if (!isHandoverTime(last.end, now)) return { awaited: [] };
 
-  const shifts = (await listShifts(db, orgId, { ...range, branchId: last.branchId ?? undefined })).filter(
-    ({ branchId, end }) => branchId === last.branchId && end > last.end,
-  );
+  const shifts = (
+    await listShifts(db, orgId, { ...range, branchIds: last.branchId ? [last.branchId] : undefined })
+  ).filter(({ branchId, end }) => branchId === last.branchId && end > last.end);
   const posts = (await withStates(reading, shifts)).map((shift) => ({ ...shift, shiftId: shift.id }));
   const awaited = awaitedRelief(last, posts).slice(0, MAX_NAMED);
   const names = await readNames(

@@ -64,7 +64,7 @@ export async function readCover(reading: Reading, requestId: string): Promise<Co
       const askedBy = byMemberId(others.filter(({ status }) => status === 'pending'));
       const colleagueIds = await listColleagueIds(reading, memberId, branch?.id);
       const crewIds = branch && [
-        ...new Set([...colleagueIds, ...(await listScheduledAt(db, orgId, branch.id, around))]),
+        ...new Set([...colleagueIds, ...(await listScheduledAt(db, orgId, [branch.id], around))]),
       ];
       const offOn = await readTimeOff(reading, around, crewIds);
       const crew: Crew = {

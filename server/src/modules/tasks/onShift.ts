@@ -1,4 +1,3 @@
-import { WORKED } from '@gig/core/calendar/workingDays';
 import { plusDays } from '@gig/core/days';
 import { dueSpan } from '@gig/core/leave/timeOff';
 import { MAX_ASSIGNEES } from '@gig/core/tasks/schemas';
@@ -38,7 +37,10 @@ export async function readOnShift(
   // With no branch, the shifts may be in any zone.
   const slack = branchId ? 0 : 1;
   const range = { from: plusDays(first, -1 - slack), to: plusDays(later.at(-1) ?? first, slack) };
-  const shifts = await listShifts(db, organisation.id, { ...range, branchId: branchId ?? undefined });
+  const shifts = await listShifts(db, organisation.id, {
+    ...range,
+    branchIds: branchId ? [branchId] : undefined,
+  });
   const standInsOf = Map.groupBy(shifts, ({ memberId, coversId }) => memberId && coversId);
   const held = shifts.flatMap(({ memberId, ...shift }) =>
     memberId && times.some((at) => shift.start <= at && at <= shift.end) ? { ...shift, memberId } : [],
@@ -51,7 +53,7 @@ export async function readOnShift(
   const spans = held.flatMap((shift) => {
     const { memberId, day } = shift;
     const off = timeOff(memberId, day);
-    const isDue = due.marks(memberId, { startDate: day, endDate: day }) === WORKED && off !== 'whole';
+    const isDue = due.isDueOn(memberId, day) && off !== 'whole';
     const span = dueSpan(shift, off);
     // Cover for their half day off leaves them the other half.
     const isCovered = standInsOf

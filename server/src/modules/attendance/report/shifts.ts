@@ -1,7 +1,6 @@
 import { leftEarly, outcomeOfShift } from '@gig/core/attendance/shiftStates';
 import { patternShifts } from '@gig/core/calendar/patterns';
 import type { PlannedShift, ShiftPattern } from '@gig/core/calendar/shifts';
-import { WORKED } from '@gig/core/calendar/workingDays';
 import { MINUTE_MS, type Day } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
 import { dueSpan } from '@gig/core/leave/timeOff';
@@ -100,7 +99,7 @@ async function judgeUnsettled(
   return shifts.filter((shift) => {
     const { memberId, branchId } = shift;
     // A pattern may reach beyond its person's employment.
-    if (due.marks(memberId, { startDate: day, endDate: day }) !== WORKED) return false;
+    if (!due.isDueOn(memberId, day)) return false;
     const circumstances = { records: presence.get(memberId) ?? [], off: offOn(memberId, day), now, graceMin };
     const outcome = outcomeOfShift(shift, circumstances);
     if (outcome.records.length > 0) figures.stayedOn.push({ memberId, day });
