@@ -27,6 +27,17 @@ const DIGESTS = {
   '018-clocks': { sqlite: '21528b489223e798', postgres: '0e6e10206a8ee01f' },
   '019-short-scans': { sqlite: 'a543e7e5dcb16321', postgres: '02aa28df03d24a9a' },
   '020-indexes': { sqlite: 'd3ae519ad499761c', postgres: '76298aef3af6fadf' },
+  '021-shifts': { sqlite: '59a31615ffe77952', postgres: 'b2d38fef0b254e31' },
+  '022-branch-zones': { sqlite: '23685006e12854f0', postgres: '4c5df465398f8192' },
+  '023-dated-calendar': { sqlite: 'b347a7ced535a0e3', postgres: '72c68c9af9aa0b00' },
+  '024-record-shifts': { sqlite: '69479b7d7c76e2fb', postgres: '02a5de5a031d1a3f' },
+  '025-schedule': { sqlite: '8bf3ecc2f13ff4e5', postgres: '99026134650ed882' },
+  '026-cover': { sqlite: '7f4de04dcfc58375', postgres: '0b825011a74b88b5' },
+  '027-drafts': { sqlite: '764cff0fbe061b1a', postgres: '5d7a813050a1a7a2' },
+  '028-attendance-requests': { sqlite: 'd3748326e0146f2d', postgres: 'cb14596a5b9ac19d' },
+  '029-pay': { sqlite: '4bd5612f509dd0d9', postgres: '29ac03c078abe2bb' },
+  '030-pay-files': { sqlite: '642173504616dbc6', postgres: '94148b2ba8991009' },
+  '031-notice-mail': { sqlite: '3fb59b48bbc29cdc', postgres: 'a5c7da80b8d20952' },
 };
 
 test('each released migration gives the schema that it gave then', async (t) => {
