@@ -24,8 +24,9 @@ export function toTimeOff(
 
 /** How much of a date somebody has off. Its two halves make a whole. */
 export function partOffOn(leave: readonly TimeOff[], date: Day): PartOff | undefined {
-  const held = leave.filter((each) => covers(each, date));
-  return held.length > 1 ? 'whole' : held[0]?.part;
+  let part: PartOff | undefined;
+  for (const each of leave) if (covers(each, date)) part = part ? 'whole' : each.part;
+  return part;
 }
 
 /** When somebody has to be in by, and may leave from. A half that names no part is held against them at neither end. */

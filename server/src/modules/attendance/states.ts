@@ -29,9 +29,16 @@ export type TimedReading = OrgReading & { now: Instant };
 /** For more people, it is quicker to read everybody's records by day. */
 const MOST_NAMED = 200;
 
+function firstStartOf(duties: readonly { start: Instant | null }[]): Instant | null {
+  let first: Instant | null = null;
+  for (const { start } of duties) if (start && (!first || start < first)) first = start;
+  return first;
+}
+
 /** By member id: the records that could have worked a duty of these dates, earliest first. */
 export async function readPresence(
   { db, caller, now }: TimedReading,
+  duties: readonly { start: Instant | null }[],
   range: DayRange,
   memberIds?: readonly string[],
 ): Promise<Map<string, Presence[]>> {
@@ -40,7 +47,9 @@ export async function readPresence(
   const records = db
     .selectFrom('attendance')
     .select(['id', 'memberId', 'branchId', 'day', 'shiftId', 'dueUntil', 'inAt', 'outAt', 'status', 'late'])
-    .where('voided', '=', 0);
+    .where('voided', '=', 0)
+    // Nearly all records of the date before were over by the time that these duties began.
+    .where(sql<boolean>`(${unindexed('day')} >= ${range.from} or "outAt" is null or "outAt" > ${firstStartOf(duties)})`);
   const chosen =
     memberIds && memberIds.length <= MOST_NAMED
       ? records
@@ -95,7 +104,7 @@ export async function withStates<Shift extends PlannedShift>(
   if (shifts.length === 0) return [];
   const opensBy = plusMs(reading.now, OPENS_EARLY_MS + CLOCK_TOLERANCE_MS);
   const begun = shifts.filter(({ start, published }) => published && start <= opensBy);
-  const presence = await readPresence(reading, ...extentOf(begun));
+  const presence = await readPresence(reading, begun, ...extentOf(begun));
   const circumstancesOf = await readCircumstances(reading, ...extentOf(shifts), presence);
   return shifts.map((shift) => ({
     ...shift,
@@ -108,11 +117,12 @@ export type DutyState = Duty & DutyOutcome & { memberId: string; leftEarly: bool
 async function readWasWorker(
   { db, caller }: TimedReading,
   from: Day,
-  memberIds: readonly string[] | undefined,
+  memberIds: readonly string[],
 ): Promise<(memberId: string, day: Day) => boolean> {
+  if (memberIds.length === 0) return () => false;
   const orgId = caller.organisation.id;
   const all = db.selectFrom('members').select(['id', 'role']).where('orgId', '=', orgId);
-  const rows = await (memberIds ? all.where('id', 'in', memberIds) : all).execute();
+  const rows = await (memberIds.length <= MOST_NAMED ? all.where('id', 'in', memberIds) : all).execute();
   const roleOf = new Map(rows.map(({ id, role }) => [id, role]));
   const changesOf = byMemberId(await listRoleChanges(db, orgId, from));
   return (memberId, day) =>
@@ -128,35 +138,20 @@ export async function listDutyStates(
 ): Promise<DutyState[]> {
   if (memberIds?.length === 0) return [];
   const due = await readDue(reading, range, memberIds);
-  const presence = await readPresence(reading, range, memberIds);
+  const all: { memberId: string; duty: Duty }[] = [];
+  for (const day of eachDay(range.from, range.to))
+    for (const memberId of due.memberIds) for (const duty of due.dutiesOn(memberId, day)) all.push({ memberId, duty });
+  const unscheduled = new Set(all.filter(({ duty }) => !duty.shiftId).map(({ memberId }) => memberId));
+  const wasWorker = await readWasWorker(reading, range.from, [...unscheduled]);
+  const held = all.filter(({ memberId, duty }) => duty.shiftId || wasWorker(memberId, duty.day));
+  const presence = await readPresence(reading, held.map(({ duty }) => duty), range, memberIds);
   const circumstancesOf = await readCircumstances(reading, range, memberIds, presence);
-  const wasWorker = await readWasWorker(reading, range.from, memberIds);
-  const states: DutyState[] = [];
-  for (const day of eachDay(range.from, range.to)) {
-    for (const memberId of due.memberIds) {
-      for (const duty of due.dutiesOn(memberId, day)) {
-        if (!duty.shiftId && !wasWorker(memberId, day)) continue;
-        const circumstances = circumstancesOf(memberId, day);
-        const outcome = outcomeOfDuty(memberId, duty, circumstances);
-        // Named one by one, as spreading both takes longer than judging.
-        const { shiftId, branchId, timeZone, start, end } = duty;
-        const { state, dueAt, dueUntil, records } = outcome;
-        states.push({
-          day,
-          shiftId,
-          branchId,
-          timeZone,
-          start,
-          end,
-          memberId,
-          state,
-          dueAt,
-          dueUntil,
-          records,
-          leftEarly: leftEarly(outcome, circumstances),
-        });
-      }
-    }
-  }
-  return states;
+  return held.map(({ memberId, duty }) => {
+    const circumstances = circumstancesOf(memberId, duty.day);
+    const outcome = outcomeOfDuty(memberId, duty, circumstances);
+    // Named one by one, as spreading both takes longer than judging.
+    const { day, shiftId, branchId, timeZone, start, end } = duty;
+    const { state, dueAt, dueUntil, records } = outcome;
+    return { day, shiftId, branchId, timeZone, start, end, memberId, state, dueAt, dueUntil, records, leftEarly: leftEarly(outcome, circumstances) };
+  });
 }

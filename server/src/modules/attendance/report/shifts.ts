@@ -31,7 +31,9 @@ export interface ShiftFigures {
 }
 
 function figuresAt({ byBranch }: ShiftFigures, branchId: string | null): BranchFigures {
-  const figures = byBranch.get(branchId) ?? { plannedMinutes: 0, workedMinutes: 0, noShows: 0, leftEarly: 0 };
+  const known = byBranch.get(branchId);
+  if (known) return known;
+  const figures = { plannedMinutes: 0, workedMinutes: 0, noShows: 0, leftEarly: 0 };
   byBranch.set(branchId, figures);
   return figures;
 }
@@ -65,7 +67,9 @@ async function readWorked(scope: ReportScope, range: DayRange, figures: ShiftFig
     .groupBy('place')
     .execute();
   for (const row of rows) figuresAt(figures, row.place).workedMinutes += row.minutes;
-  return new Set(rows.flatMap(({ shiftIds }) => shiftIds?.split(',') ?? []));
+  const complete = new Set<string>();
+  for (const { shiftIds } of rows) for (const id of shiftIds?.split(',') ?? []) complete.add(id);
+  return complete;
 }
 
 type DueShift = PlannedShift & { memberId: string };
@@ -93,6 +97,7 @@ async function judgeUnsettled(
   const graceMin = caller.organisation.lateGraceMin;
   const presence = await readPresence(
     scope,
+    shifts,
     { from: day, to: day },
     shifts.map(({ memberId }) => memberId),
   );
@@ -119,10 +124,11 @@ async function listRepeats(
   shifts: readonly PlannedShift[],
 ): Promise<Set<string>> {
   const repeats = new Set<string>();
-  const coveredIds = new Set(shifts.map(({ coversId }) => coversId));
+  const standIns = shifts.filter((shift): shift is PlannedShift & { coversId: string } => !!shift.coversId);
+  if (standIns.length === 0) return repeats;
+  const coveredIds = new Set(standIns.map(({ coversId }) => coversId));
   const known = new Map(shifts.filter(({ id }) => coveredIds.has(id)).map((shift) => [shift.id, shift]));
-  for (const { id, coversId, start, end } of shifts) {
-    if (!coversId) continue;
+  for (const { id, coversId, start, end } of standIns) {
     // A night that is covered after midnight may be of the date before these.
     const covered = known.get(coversId) ?? (await findShift(db, caller.organisation.id, coversId));
     if (!covered?.memberId) continue;
@@ -146,8 +152,8 @@ async function countShifts(
   const minutesAt = (at: Instant): number =>
     times.get(at) ?? (times.set(at, Date.parse(at) / MINUTE_MS).get(at) as number);
   const repeats = await listRepeats(scope, expectation, shifts);
-  const plan = ({ id, memberId, branchId, day, start, end, breakMin }: DueShift): void => {
-    if (repeats.has(id)) return;
+  const plan = ({ id, memberId, branchId, day, start, end, breakMin, coversId }: DueShift): void => {
+    if (coversId && repeats.has(id)) return;
     const minutes = minutesAt(end) - minutesAt(start) - breakMin;
     figuresAt(figures, branchId).plannedMinutes += offOn(memberId, day) ? Math.round(minutes / 2) : minutes;
   };
@@ -200,10 +206,8 @@ export async function readShiftFigures(scope: ReportScope, expectation: Expectat
   const days = Math.min(MOST_DAYS_PER_QUERY, Math.ceil(SHIFTS_PER_QUERY / due.memberIds.length));
   for (const range of splitRange(scheduled, days)) {
     const gapsThen = gaps.filter(({ day }) => range.from <= day && day <= range.to);
-    const shifts = [
-      ...(await listStoredShifts(db, orgId, range)),
-      ...patternShifts(mayCount, gapsThen, range),
-    ];
+    const stored = await listStoredShifts(db, orgId, range);
+    const shifts = stored.concat(patternShifts(mayCount, gapsThen, range));
     await countShifts(scope, expectation, shifts, await readWorked(scope, range, figures), figures);
   }
   return figures;
