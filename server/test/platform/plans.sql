@@ -287,7 +287,7 @@ where "orgId" = +?
 
 select "id", "memberId", "branchId", "day", "shiftId", "dueUntil", "inAt", "outAt", "status", "late"
 from "attendance"
-where "voided" = +? and "memberId" in (+?) and "inAt" > +? and "inAt" < +? and ("day" || '') between +? and +? and ("orgId" || '') = +?
+where "voided" = +? and (("day" || '') >= +? or "outAt" is null or "outAt" > +?) and "memberId" in (+?) and "inAt" > +? and "inAt" < +? and ("day" || '') between +? and +? and ("orgId" || '') = +?
   -- SEARCH attendance USING INDEX attendance_by_member (memberId=? AND inAt>? AND inAt<?)
 
 select "memberId", "startDate", "endDate", "halfDay", "halfDayPart"
@@ -295,19 +295,16 @@ from "leaveRequests"
 where "orgId" = +? and "status" = +? and likelihood("endDate" >= +?, 0.125) and likelihood("startDate" <= +?, 0.95) and "memberId" in (+?)
   -- SEARCH leaveRequests USING INDEX leave_by_member (memberId=? AND orgId=? AND status=? AND endDate>?)
 
-select "id", "role"
-from "members"
-where "orgId" = +? and "id" in (+?)
-  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=? AND id=?)
-
-select "memberId", "day", "formerRole"
-from "roleChanges"
-where "orgId" = +? and "day" > +?
-order by "day"
-  -- SEARCH roleChanges USING INDEX sqlite_autoindex_roleChanges_1 (orgId=?)
-  -- USE TEMP B-TREE FOR ORDER BY
-
 -- A MANAGER’S HOME
+
+select count(*) as "count"
+from "branches"
+where "orgId" = +? and "archived" = +? and ("branches"."id" is null or "branches"."id" in (+?))
+  -- MULTI-INDEX OR
+  -- INDEX 1
+  -- SEARCH branches USING INDEX sqlite_autoindex_branches_2 (orgId=? AND id=?)
+  -- INDEX 2
+  -- SEARCH branches USING INDEX sqlite_autoindex_branches_2 (orgId=? AND id=?)
 
 select "notices"."id"
 from "notices"
@@ -856,6 +853,18 @@ where "memberId" = +? and "unfinishedKey" is not null) and not coalesce(tasks."b
   -- CREATE BLOOM FILTER
   -- SCAN counted
 
+select "id", "role"
+from "members"
+where "orgId" = +? and "id" in (+?)
+  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=? AND id=?)
+
+select "memberId", "day", "formerRole"
+from "roleChanges"
+where "orgId" = +? and "day" > +?
+order by "day"
+  -- SEARCH roleChanges USING INDEX sqlite_autoindex_roleChanges_1 (orgId=?)
+  -- USE TEMP B-TREE FOR ORDER BY
+
 select count(*) as count
 from (select 1 as "found"
 from "shiftRequests"
@@ -905,6 +914,11 @@ where "orgId" = +? and "expiresAt" > +?) as "invite"
   -- SEARCH members USING COVERING INDEX sqlite_autoindex_members_2 (orgId=?)
   -- SCALAR SUBQUERY 4
   -- SEARCH invites USING INDEX invites_by_expiry (orgId=? AND expiresAt>?)
+
+select count(*) as "count"
+from "branches"
+where "orgId" = +? and "archived" = +? and true
+  -- SEARCH branches USING INDEX sqlite_autoindex_branches_2 (orgId=?)
 
 select "notices"."id"
 from "notices"
@@ -1235,20 +1249,20 @@ from "shifts"
 where "orgId" = +? and "day" >= +? and "day" <= +? and "published" = +?
   -- SEARCH shifts USING INDEX shifts_by_day (orgId=? AND day>? AND day<?)
 
+select "id", "role"
+from "members"
+where "orgId" = +? and "id" in (+?, …)
+  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=? AND id=?)
+
 select "id", "memberId", "branchId", "day", "shiftId", "dueUntil", "inAt", "outAt", "status", "late"
 from "attendance"
-where "voided" = +? and "orgId" = +? and "day" >= +? and "day" <= +?
+where "voided" = +? and (("day" || '') >= +? or "outAt" is null or "outAt" > +?) and "orgId" = +? and "day" >= +? and "day" <= +?
   -- SEARCH attendance USING INDEX attendance_by_day (orgId=? AND day>? AND day<?)
 
 select "memberId", "startDate", "endDate", "halfDay", "halfDayPart"
 from "leaveRequests"
 where "orgId" = +? and "status" = +? and likelihood("endDate" >= +?, 0.125) and likelihood("startDate" <= +?, 0.95)
   -- SEARCH leaveRequests USING INDEX leave_by_end (orgId=? AND status=? AND endDate>?)
-
-select "id", "role"
-from "members"
-where "orgId" = +?
-  -- SEARCH members USING COVERING INDEX members_by_name (orgId=?)
 
 -- A PERSON’S RECORDS
 
@@ -1911,6 +1925,47 @@ order by "start", "shiftTemplates"."id"
   -- SEARCH branches USING INDEX sqlite_autoindex_branches_1 (id=?) LEFT-JOIN
   -- USE TEMP B-TREE FOR ORDER BY
 
+select *
+from "shifts"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "branchId" in (+?) and "published" = +?
+  -- SEARCH shifts USING INDEX shifts_by_day (orgId=? AND day>? AND day<?)
+
+select *
+from "shiftPatterns"
+where "orgId" = +? and "fromDate" <= +? and ("toDate" is null or "toDate" >= +?) and "branchId" in (+?)
+  -- SEARCH shiftPatterns USING INDEX sqlite_autoindex_shiftPatterns_2 (orgId=?)
+
+select "patternId", "day"
+from "patternGaps"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "patternId" in (select "id"
+from "shiftPatterns"
+where "orgId" = +? and "fromDate" <= +? and ("toDate" is null or "toDate" >= +?) and "branchId" in (+?))
+  -- SEARCH patternGaps USING COVERING INDEX gaps_by_day (orgId=? AND day>? AND day<?)
+  -- LIST SUBQUERY 1
+  -- SEARCH shiftPatterns USING INDEX sqlite_autoindex_shiftPatterns_2 (orgId=?)
+  -- CREATE BLOOM FILTER
+
+select distinct "memberId"
+from "shifts"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "branchId" in (+?)
+  -- SEARCH shifts USING COVERING INDEX shifts_by_day (orgId=? AND day>? AND day<?)
+  -- USE TEMP B-TREE FOR DISTINCT
+
+select *
+from "shifts"
+where "orgId" = +? and "day" >= +? and "day" <= +? and "memberId" in (+?, …) and "published" = +?
+  -- SEARCH shifts USING INDEX shifts_by_member (memberId=? AND day>? AND day<?)
+
+select "id", "memberId", "branchId", "day", "shiftId", "dueUntil", "inAt", "outAt", "status", "late"
+from "attendance"
+where "voided" = +? and (("day" || '') >= +? or "outAt" is null or "outAt" > +?) and "memberId" in (+?, …) and "inAt" > +? and "inAt" < +? and ("day" || '') between +? and +? and ("orgId" || '') = +?
+  -- SEARCH attendance USING INDEX attendance_by_member (memberId=? AND inAt>? AND inAt<?)
+
+select "memberId", "startDate", "endDate", "halfDay", "halfDayPart"
+from "leaveRequests"
+where "orgId" = +? and "status" = +? and likelihood("endDate" >= +?, 0.125) and likelihood("startDate" <= +?, 0.95) and "memberId" in (+?, …)
+  -- SEARCH leaveRequests USING INDEX leave_by_member (memberId=? AND orgId=? AND status=? AND endDate>?)
+
 select "id", "memberId", "branchId", "dueUntil"
 from "attendance"
 where "orgId" = +? and (attendance.status = 'open' and attendance."inAt" >= +?)
@@ -2384,26 +2439,6 @@ select *
 from "organisations"
 where "id" = +?
   -- SEARCH organisations USING INDEX sqlite_autoindex_organisations_1 (id=?)
-
-select *
-from "shifts"
-where "orgId" = +? and "day" >= +? and "day" <= +? and "memberId" in (+?, …) and "published" = +?
-  -- SEARCH shifts USING INDEX shifts_by_member (memberId=? AND day>? AND day<?)
-
-select "id", "memberId", "branchId", "day", "shiftId", "dueUntil", "inAt", "outAt", "status", "late"
-from "attendance"
-where "voided" = +? and "memberId" in (+?, …) and "inAt" > +? and "inAt" < +? and ("day" || '') between +? and +? and ("orgId" || '') = +?
-  -- SEARCH attendance USING INDEX attendance_by_member (memberId=? AND inAt>? AND inAt<?)
-
-select "memberId", "startDate", "endDate", "halfDay", "halfDayPart"
-from "leaveRequests"
-where "orgId" = +? and "status" = +? and likelihood("endDate" >= +?, 0.125) and likelihood("startDate" <= +?, 0.95) and "memberId" in (+?, …)
-  -- SEARCH leaveRequests USING INDEX leave_by_member (memberId=? AND orgId=? AND status=? AND endDate>?)
-
-select "id", "role"
-from "members"
-where "orgId" = +? and "id" in (+?, …)
-  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=? AND id=?)
 
 select "members"."id", "members"."orgId", "userId", "displayName", "role", "status", "payrollNumber", "homeBranchId", (select string_agg("branchId", ',')
 from "memberBranches"

@@ -49,7 +49,9 @@ export async function readPresence(
     .select(['id', 'memberId', 'branchId', 'day', 'shiftId', 'dueUntil', 'inAt', 'outAt', 'status', 'late'])
     .where('voided', '=', 0)
     // Nearly all records of the date before were over by the time that these duties began.
-    .where(sql<boolean>`(${unindexed('day')} >= ${range.from} or "outAt" is null or "outAt" > ${firstStartOf(duties)})`);
+    .where(
+      sql<boolean>`(${unindexed('day')} >= ${range.from} or "outAt" is null or "outAt" > ${firstStartOf(duties)})`,
+    );
   const chosen =
     memberIds && memberIds.length <= MOST_NAMED
       ? records
@@ -140,11 +142,17 @@ export async function listDutyStates(
   const due = await readDue(reading, range, memberIds);
   const all: { memberId: string; duty: Duty }[] = [];
   for (const day of eachDay(range.from, range.to))
-    for (const memberId of due.memberIds) for (const duty of due.dutiesOn(memberId, day)) all.push({ memberId, duty });
+    for (const memberId of due.memberIds)
+      for (const duty of due.dutiesOn(memberId, day)) all.push({ memberId, duty });
   const unscheduled = new Set(all.filter(({ duty }) => !duty.shiftId).map(({ memberId }) => memberId));
   const wasWorker = await readWasWorker(reading, range.from, [...unscheduled]);
   const held = all.filter(({ memberId, duty }) => duty.shiftId || wasWorker(memberId, duty.day));
-  const presence = await readPresence(reading, held.map(({ duty }) => duty), range, memberIds);
+  const presence = await readPresence(
+    reading,
+    held.map(({ duty }) => duty),
+    range,
+    memberIds,
+  );
   const circumstancesOf = await readCircumstances(reading, range, memberIds, presence);
   return held.map(({ memberId, duty }) => {
     const circumstances = circumstancesOf(memberId, duty.day);
@@ -152,6 +160,19 @@ export async function listDutyStates(
     // Named one by one, as spreading both takes longer than judging.
     const { day, shiftId, branchId, timeZone, start, end } = duty;
     const { state, dueAt, dueUntil, records } = outcome;
-    return { day, shiftId, branchId, timeZone, start, end, memberId, state, dueAt, dueUntil, records, leftEarly: leftEarly(outcome, circumstances) };
+    return {
+      day,
+      shiftId,
+      branchId,
+      timeZone,
+      start,
+      end,
+      memberId,
+      state,
+      dueAt,
+      dueUntil,
+      records,
+      leftEarly: leftEarly(outcome, circumstances),
+    };
   });
 }
