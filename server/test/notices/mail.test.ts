@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { after, beforeEach, test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@gig/core/days';
 import { noticeMailJob } from '../../src/modules/notices/outbox.ts';
@@ -117,4 +119,12 @@ test('a missed start is mailed to a manager who chose that', async () => {
     mailbox.allTo(manager.email).map(({ subject }) => subject),
     ['Harbour Security: No check-in received: Wes Amari, Dockside, Mon 8 Jun, 10:00'],
   );
+});
+
+test('with no mail server, notices are not left in the data folder', async (t) => {
+  const plain = await startStandIn({ now: NOW });
+  t.after(() => plain.close());
+  await (await crew(plain)).assign('Sweep');
+  await sendOutbox(plain);
+  assert.equal(existsSync(path.join(plain.services.settings.dataDir, 'mail')), false);
 });

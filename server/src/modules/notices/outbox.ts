@@ -61,7 +61,8 @@ function claim(
 }
 
 async function deliver(services: Services, caller: Caller, notices: Notice[]): Promise<void> {
-  if (notices.length === 0 || !caller.member.userId) return;
+  // With no mail server it would lie in the data folder, and name people whom an erasure must remove.
+  if (notices.length === 0 || !caller.member.userId || !services.settings.smtpUrl) return;
   const { email } = await readUser(services.store.db, caller.member.userId);
   await countAttempt(services, { noticeMailsToAccount: email });
   await sendMail(services.settings, {
