@@ -1,11 +1,13 @@
 import { eraseOrganisation, erasePerson, scrubAfterErasures } from '../../modules/deletion/index.ts';
 import { readOrganisationRow } from '../../modules/orgs/index.ts';
 import {
+  actingFor,
   endEmployment,
   readMembers,
   recordEmployment,
   recordRoleChange,
   revokeInvitesMadeBy,
+  settleFormerMember,
 } from '../../modules/people/index.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Services } from '../../platform/services.ts';
@@ -88,12 +90,16 @@ export function carryStanding({ store, now }: Services, backup: Access, replaced
 }
 
 /**
- * The moment of leaving is not known, so what they had running is left to the timed job, which invents no hours. Gives
+ * The moment of leaving is not known, so what they had running ends with no hours invented. Gives
  * the name of somebody who must stay, as whoever took over from them joined after the backup.
  */
-function deactivate({ store, now }: Services, standing: MemberStanding): Promise<string | undefined> {
+function deactivate(
+  { store, modules, now }: Services,
+  standing: MemberStanding,
+): Promise<string | undefined> {
   const { id, orgId, toDay } = standing;
-  return store.write(LOCK, async ({ db }) => {
+  return store.write(LOCK, async (transaction) => {
+    const { db } = transaction;
     const [member] = await readMembers(db, orgId, [id]);
     if (member?.status !== 'active') return undefined;
     if (member.role === 'owner' && !(await hasAnotherOwner(db, standing))) return member.displayName;
@@ -103,6 +109,7 @@ function deactivate({ store, now }: Services, standing: MemberStanding): Promise
     await recordEmployment(db, await readOrganisationRow(db, orgId), leaver, now());
     await revokeInvitesMadeBy(db, leaver);
     await db.updateTable('members').set({ status: leaver.status }).where('id', '=', id).execute();
+    await settleFormerMember(modules, await actingFor(transaction, leaver, now()), leaver);
     return undefined;
   });
 }

@@ -14,6 +14,7 @@ import { servicesOf } from '../../services.ts';
 import { lacksKeyedWrites, readAccess } from './access.ts';
 import { carryEndings, carryStanding, listOwnerless } from './carryOver.ts';
 import { findEndings, isSameInstallation, lacksMembers } from './endings.ts';
+import { describeReopened } from './reopened.ts';
 
 export interface Preparing {
   settings: Settings;
@@ -24,6 +25,8 @@ export interface Preparing {
 
 const REPEAT =
   'Repeat any erasure, deactivation, change of role or password, sign-out and revoked invite since';
+const MAY_BE_REOPENED =
+  'Any pay period that was closed after the backup is open again. Tell the Owners, so that none is paid twice.';
 
 function listSetAside(dataDir: string): string[] {
   const found = globSync(['replaced-*.sqlite', 'replaced-*/workforce.sqlite'], { cwd: dataDir });
@@ -64,12 +67,13 @@ async function carryOverFrom(file: string, services: Services, progress: Progres
   return true;
 }
 
+/** Gives the warnings about pay. */
 async function bringUpToDate(
   services: Services,
   replaced: string | undefined,
   setAside: readonly string[],
   progress: Progress,
-): Promise<void> {
+): Promise<string[]> {
   const { store } = services;
   progress(`Records that were open, and go to review: ${await sendOpenRecordsToReview(store)}`);
   let isKnown = !!replaced && (await carryOverFrom(replaced, services, progress));
@@ -92,6 +96,8 @@ async function bringUpToDate(
         ? `${name} had no Owner yet at the backup, and its code no longer works. Remove it, and add it again.`
         : `${name} is left with no Owner. Restore a newer backup.`,
     );
+  const reopened = await describeReopened(store.db, replaced ? [replaced, ...setAside] : setAside);
+  return isKnown ? reopened : [...reopened, MAY_BE_REOPENED];
 }
 
 /**
@@ -111,10 +117,15 @@ export async function withPrepared(
     await snapshot(source, databaseFile(workshop.dataDir));
     const store = await openStore(workshop, migrations);
     const setAside = listSetAside(settings.dataDir).filter((file) => file !== replaced);
-    await bringUpToDate(servicesOf(workshop, store, now), replaced, setAside, progress).finally(() =>
-      store.close(),
-    );
+    const warnings = await bringUpToDate(
+      servicesOf(workshop, store, now),
+      replaced,
+      setAside,
+      progress,
+    ).finally(() => store.close());
     await install(databaseFile(workshop.dataDir));
+    // After the lines of the copy, where they are seen.
+    for (const line of warnings) progress(line);
   } finally {
     clear();
   }

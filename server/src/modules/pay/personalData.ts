@@ -6,6 +6,7 @@ export const payPersonalData: PersonalData = {
   export(db, { id }) {
     const rows = db.selectFrom('payRows').selectAll().where('memberId', '=', id);
     const adjustments = db.selectFrom('payAdjustments').selectAll().where('memberId', '=', id);
+    const waivers = db.selectFrom('payWaivers').selectAll().where('memberId', '=', id);
     return {
       paidPeriods: inPages(rows, ['from'], ({ figures, days, ...row }) => ({
         ...row,
@@ -13,6 +14,7 @@ export const payPersonalData: PersonalData = {
         days: JSON.parse(days) as unknown,
       })),
       payAdjustments: inPages(adjustments, ['day', 'id']),
+      payWaivers: inPages(waivers, ['day', 'id']),
     };
   },
 

@@ -26,7 +26,8 @@ export {
   recordEmployment,
 } from './employment.ts';
 export { homeBranchOn, keepingFormerHomes, readHomeHistories } from './homeChanges.ts';
-export { deactivate } from './leaving.ts';
+export { actingFor, deactivate } from './leaving.ts';
+export { settleFormerMember } from './leftRunning.ts';
 export { countSeats, enrol, requireFreeSeat, revokeInvitesMadeBy } from './membership.ts';
 export { listOpenBranchRows, requireOpenBranches } from './openBranches.ts';
 export { addToBranch, listAwaitingBranch, placeOpenInvites, removeFromBranch } from './placement.ts';

@@ -9,6 +9,7 @@ import type { Modules } from '../../platform/module.ts';
 import type { Services } from '../../platform/services.ts';
 import { readEmployments } from './employment.ts';
 import { actingFor, settleLeaver } from './leaving.ts';
+import { cancelPlannedMove } from './moves.ts';
 import { readMembers } from './queries.ts';
 
 // What runs on though nobody can end it: its person has left, or its module is off.
@@ -45,6 +46,15 @@ async function endOfLastDay({ db, caller, now }: Writing, { id, orgId }: Member)
   return end < now ? end : now;
 }
 
+/** For somebody whose leaving is learnt of afterwards. */
+export async function settleFormerMember(modules: Modules, writing: Writing, person: Member): Promise<void> {
+  await cancelPlannedMove(writing.db, person);
+  await settleLeaver(modules, writing, person, {
+    at: await endOfLastDay(writing, person),
+    isLatestPossible: true,
+  });
+}
+
 /** Settles some people, and says whether there may be more. */
 async function settleStranded(
   modules: Modules,
@@ -65,11 +75,7 @@ async function settleStranded(
   )) {
     const writing = await actingFor(transaction, actor ?? person, now);
     const offSince = writing.caller.modulesOffSince;
-    if (person.status !== 'active')
-      await settleLeaver(modules, writing, person, {
-        at: await endOfLastDay(writing, person),
-        isLatestPossible: true,
-      });
+    if (person.status !== 'active') await settleFormerMember(modules, writing, person);
     for (const { openWork, switchedBy } of modules) {
       const at = switchedBy && offSince[switchedBy];
       if (at && openWork?.closesWithModule) await openWork.close(writing, person, { at }, modules);
