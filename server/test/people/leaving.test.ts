@@ -102,7 +102,8 @@ test('switching a module off ends what runs for a whole crew before it answers, 
   for (let hired = 0; hired < 15; hired += 1) await checkIn(server, await company.hire('worker'));
   const writes = t.mock.method(server.services.store, 'write');
   await company.owner.patch('', { modules: { attendance: false } });
-  assert.equal(writes.mock.callCount(), 3);
+  // Three for the crew, and one more to follow who is now due.
+  assert.equal(writes.mock.callCount(), 4);
   assert.deepEqual(await company.owner.get('running'), { checkedIn: 0, timers: 0 });
 });
 
