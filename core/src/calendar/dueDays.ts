@@ -2,7 +2,7 @@ import type { DateSpan } from '../dateSpans.ts';
 import { daysBetween, plusDays, type Day } from '../days.ts';
 import type { DayRange } from '../fields.ts';
 import type { Organisation } from '../orgs/schemas.ts';
-import { weekEndOf, weekStartOf } from '../orgs/weeks.ts';
+import { dueWeeksOf, weekEndOf, weekStartOf } from '../orgs/weeks.ts';
 import type { Employment } from '../people/employment.ts';
 import { homeOn, type HomeHistory } from '../people/homeBranch.ts';
 import type { PatternGap, PlannedShift, ShiftPattern } from './shifts.ts';
@@ -39,7 +39,8 @@ export interface DueFacts<Shift extends DatedShift = DatedShift> {
 
 /** One shift decides its whole week, so a range is read, and a change is followed, in whole weeks. */
 export function wholeWeeks(organisation: Organisation, { from, to }: DayRange): DayRange {
-  return { from: weekStartOf(organisation, from), to: weekEndOf(organisation, to) };
+  const weeks = dueWeeksOf(organisation);
+  return { from: weekStartOf(weeks, from), to: weekEndOf(weeks, to) };
 }
 
 const [BY_WORK_WEEK, FREE, REPLACED, ON_SHIFT] = [0, 1, 2, 3];
@@ -227,7 +228,7 @@ export class DueDays<Shift extends DatedShift = DatedShift> {
     const { organisation, range } = this.facts;
     const edges: number[] = [];
     for (let start = range.from; start <= range.to; edges.push(this.placeOf(start)))
-      start = plusDays(weekEndOf(organisation, start), 1);
+      start = plusDays(weekEndOf(dueWeeksOf(organisation), start), 1);
     return edges;
   }
 

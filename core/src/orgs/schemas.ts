@@ -24,6 +24,8 @@ const modules = z.object({
 });
 export type Modules = z.output<typeof modules>;
 
+const formerWeeks = z.array(z.object({ through: day, startsOn: z.int() }));
+
 export const organisation = z.object({
   id,
   name: z.string(),
@@ -33,9 +35,12 @@ export const organisation = z.object({
   modules,
   lateGraceMin: z.int(),
   pay: paySettings,
-  formerWeeks: z
-    .array(z.object({ through: day, startsOn: z.int() }))
-    .describe('Oldest first: weeks up to `through` began on another weekday, and stay as they were cut'),
+  formerWeeks: formerWeeks.describe(
+    'Oldest first: weeks up to `through` began on another weekday, and stay as they were cut',
+  ),
+  formerDueWeeks: formerWeeks.describe(
+    'The same for the weeks that decide who is due, which stay once they have begun',
+  ),
   closedThrough: day.nullable().describe('The last day of the last pay period that was closed'),
   createdAt: instant,
 });

@@ -9,6 +9,11 @@ import type { Organisation } from './schemas.ts';
 /** What decides an organisation's weeks. A phone may hold one from the last release, which has neither. */
 export type WeekRules = Partial<Pick<Organisation, 'pay' | 'formerWeeks'>>;
 
+/** The weeks in which one shift sets the work week aside. Past ones are never recut, unlike those of hours. */
+export function dueWeeksOf({ pay, formerDueWeeks }: Organisation): WeekRules {
+  return { pay, formerWeeks: formerDueWeeks };
+}
+
 export function weekOf(organisation: WeekRules, day: Day): DayRange {
   const { formerWeeks = [] } = organisation;
   const earlier = formerWeeks.filter(({ through }) => through < day);

@@ -35,6 +35,8 @@ export interface Module {
   noticeSubject?: NoticeSubject;
   openWork?: OpenWork;
   storedWeeks?: StoredWeeks;
+  /** Whether anybody has had a published shift up to this date. */
+  hasShiftsBy?(writing: Writing, day: Day): Promise<boolean>;
   /** Called once a record has been finished, added, corrected, voided or restored, or has got a break. */
   afterRecordChange?(writing: Writing, change: ChangedRecord): Promise<void>;
   /** Called once a person has added, changed or deleted an entry, with its pieces before and after. */
@@ -98,6 +100,8 @@ export interface ChangedRecord {
   /** Left out for a record that is new. */
   before?: StoredRecord;
   after: StoredRecord;
+  /** A manager made or approved the change to a record that was there. */
+  isCorrection?: boolean;
 }
 
 export interface Ending {

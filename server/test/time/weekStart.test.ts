@@ -100,3 +100,25 @@ test('a night out of a short week is submitted only as far as that week goes', a
   await worker.post('timesheets/submit', { weekStart: MONDAY_BEFORE, seen });
   assert.deepEqual(await weeksOf(owner, 'draft'), [[SUNDAY, 6]]);
 });
+
+test('a new first day changes nobody’s past working days, and cuts a schedule that is begun later', async () => {
+  const { owner, worker } = await aTeam();
+  const planOn = (planner, { id }, day) =>
+    planner.post('shifts', { memberId: id, start: at('09:00', day), end: at('17:00', day), published: true });
+  const marksOf = async (viewer, { id }, from, to) =>
+    (await viewer.get(`working-days?memberId=${id}&from=${from}&to=${to}`)).items[0].marks;
+  for (const day of ['2026-05-31', '2026-06-28']) await planOn(owner, worker, day);
+  const past = await marksOf(owner, worker, '2026-05-25', SUNDAY);
+  assert.equal(past, '00000011111100');
+  for (const first of [7, 3, 7]) {
+    await startWeeksOn(owner, first);
+    assert.equal(await marksOf(owner, worker, '2026-05-25', SUNDAY), past);
+  }
+  const bySunday = await marksOf(owner, worker, '2026-06-22', '2026-07-05');
+  assert.equal(bySunday, '11111010000000');
+
+  const fresh = await aTeam();
+  await startWeeksOn(fresh.owner, 7);
+  await planOn(fresh.owner, fresh.worker, '2026-05-31');
+  assert.equal(await marksOf(fresh.owner, fresh.worker, '2026-05-25', SUNDAY), bySunday);
+});

@@ -153,3 +153,30 @@ export async function noteReplacedShift(db: Db, orgId: string, memberId: string,
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
+
+export async function hasShiftsBy({ db, caller }: OrgReading, day: Day): Promise<boolean> {
+  const orgId = caller.organisation.id;
+  const sources = [
+    db
+      .selectFrom('shifts')
+      .select('orgId')
+      .where('orgId', '=', orgId)
+      .where('day', '<=', day)
+      .where('published', '=', 1)
+      .limit(1),
+    db
+      .selectFrom('shiftPatterns')
+      .select('orgId')
+      .where('orgId', '=', orgId)
+      .where('fromDate', '<=', day)
+      .limit(1),
+    db
+      .selectFrom('replacedShifts')
+      .select('orgId')
+      .where('orgId', '=', orgId)
+      .where('day', '<=', day)
+      .limit(1),
+  ];
+  for (const source of sources) if (await source.executeTakeFirst()) return true;
+  return false;
+}

@@ -1,4 +1,5 @@
 import type { Module } from '../../platform/module.ts';
+import { hasShiftsBy } from './due.ts';
 import { calendarPersonalData } from './personalData.ts';
 import { longReads, serveCalendar } from './routes.ts';
 
@@ -7,6 +8,7 @@ export const calendarModule: Module = {
   routes: serveCalendar,
   longReads,
   mainTables: ['shifts'],
+  hasShiftsBy,
   personalData: calendarPersonalData,
 };
 

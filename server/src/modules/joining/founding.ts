@@ -30,6 +30,7 @@ export async function insertOrganisation(
     lateGraceMin: DEFAULT_LATE_GRACE_MIN,
     pay: '{}',
     formerWeeks: '[]',
+    formerDueWeeks: '[]',
     closedThrough: null,
     createdAt: now,
   };

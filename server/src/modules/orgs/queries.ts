@@ -14,6 +14,7 @@ export function toOrganisation({ modulesOffSince, ...row }: OrganisationRow): Or
     ...row,
     pay: { ...DEFAULT_PAY, ...(JSON.parse(row.pay) as Partial<PaySettings>) },
     formerWeeks: JSON.parse(row.formerWeeks) as Organisation['formerWeeks'],
+    formerDueWeeks: JSON.parse(row.formerDueWeeks) as Organisation['formerDueWeeks'],
     modules: Object.fromEntries(moduleNames.map((name) => [name, !(name in off)])) as Modules,
   };
 }
