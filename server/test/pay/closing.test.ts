@@ -16,6 +16,7 @@ import {
   payrollOf,
   piecesOf,
   punch,
+  refsOf,
   rowOf,
   withdraw,
   work,
@@ -234,4 +235,64 @@ test('an erasure takes the name and number out of a closed period, and leaves it
     displayName: 'Former member 1',
     payrollNumber: null,
   });
+});
+
+test('a read of several periods has the leave and the leave adjustments of each', async () => {
+  const { owner, manager, worker } = await siteWith();
+  const leaveIn = async ({ from }, { to }) => {
+    const { leaveByType, leaveAdjustments } = rowOf(await payrollOf(owner, { from, to }), worker);
+    return [leaveByType, leaveAdjustments];
+  };
+  await record(manager, worker, '2026-10-05', '2026-10-06');
+  await close(owner, OCTOBER);
+  await record(manager, worker, '2026-10-20', '2026-10-20', { type: 'sick' });
+  assert.deepEqual(await leaveIn(OCTOBER, NOVEMBER), [{ annual: 2 }, { sick: 1 }]);
+
+  await close(owner, NOVEMBER);
+  await record(manager, worker, '2026-10-21', '2026-10-21', { type: 'sick' });
+  await record(manager, worker, '2026-12-01', '2026-12-01');
+  assert.deepEqual(await leaveIn(OCTOBER, NOVEMBER), [{ annual: 2 }, { sick: 1 }]);
+  assert.deepEqual(await leaveIn(NOVEMBER, DECEMBER), [{ annual: 1 }, { sick: 2 }]);
+  assert.deepEqual(await leaveIn(OCTOBER, DECEMBER), [{ annual: 3 }, { sick: 2 }]);
+  assert.deepEqual(await leaveIn({ from: '2026-10-15' }, DECEMBER), [{ annual: 1, sick: 2 }, {}]);
+});
+
+test('correcting a record that never drafted drafts it, unless it has hours, was waived or was paid elsewhere', async () => {
+  const { owner, manager, worker } = await siteWith({ draftFromPunches: false });
+  const days = ['2026-09-29', '2026-11-02', '2026-11-03', '2026-11-04', '2026-11-05', '2026-11-06'];
+  const records = [];
+  for (const day of days) records.push(await punch(server, worker, day));
+  const [, bare, logged, waived, asked, untouched] = records;
+  await owner.patch('', { pay: { draftFromPunches: true } });
+  await close(owner, OCTOBER, { carry: true });
+  await log(worker, '10:00', '11:00', { day: logged.day });
+  const { exceptions } = await payrollOf(owner, NOVEMBER);
+  const reason = 'As the site book has it';
+  await owner.post('payroll/waive', {
+    to: NOVEMBER.to,
+    exceptions: refsOf(exceptions.filter(({ kind, day }) => kind === 'no_hours' && day === waived.day)),
+    reason,
+  });
+
+  const endAt = ({ id, day }, time) => manager.patch(`attendance/${id}`, { outAt: at(time, day), reason });
+  for (const each of records.slice(0, 4)) await endAt(each, '18:00');
+  await endAt(waived, '18:30');
+  await endAt(untouched, '17:00');
+  const request = await worker.post('attendance-requests', {
+    recordId: asked.id,
+    outAt: at('16:00', asked.day),
+    reason,
+  });
+  await manager.patch(`attendance-requests/${request.id}`, { status: 'approved' });
+  const pieces = () => piecesOf(worker, { from: days[0], to: NOVEMBER.to });
+  const hours = async () => (await pieces()).map(({ day, minutes }) => [day, minutes / 60]).sort();
+  const others = [
+    [logged.day, 1],
+    [asked.day, 7],
+  ];
+  assert.deepEqual(await hours(), [[bare.day, 9], ...others]);
+
+  await worker.delete(`time-entries/${(await pieces()).find(({ day }) => day === bare.day).id}`);
+  await endAt(bare, '17:30');
+  assert.deepEqual(await hours(), others);
 });

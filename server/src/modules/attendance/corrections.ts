@@ -146,7 +146,7 @@ export async function correct(
   await reportChange(writing, person, { kind, reason: changes.reason, before, after: record, isMoved });
   if (isMoved) announceRecord(writing, person, before);
   for (const at of new Set([before.inAt, record.inAt])) await rejudgeAfter(writing, person, at);
-  await followRecordChange(writing, modules, { person, before, after: record });
+  await followRecordChange(writing, modules, { person, before, after: record, isCorrection: true });
   return record;
 }
 

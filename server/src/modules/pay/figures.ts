@@ -1,4 +1,4 @@
-import { eachDay, plusDays, type Day } from '@gig/core/days';
+import { eachDay, type Day } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
 import { inNameOrder } from '@gig/core/names';
 import { firstDayBearingOn, hasMinutes, sumPayMinutes, totalMinutes } from '@gig/core/pay/overtime';
@@ -10,7 +10,7 @@ import { listHolidays } from '../calendar/index.ts';
 import { byMemberId, inRange } from '../people/index.ts';
 import { EARLIEST_DAY, listClosings, rulesOf, type StoredClosing } from './closings.ts';
 import { judgeShares, netShares, readApprovedDays, readHours, type Share } from './hours.ts';
-import { readLeave } from './leaveDays.ts';
+import { readPaidLeave } from './leaveDays.ts';
 import { DAYS_PER_BATCH, idsOf, inBatches, isWanted, listPayees, type Payee, type Who } from './people.ts';
 
 // A date's figures are its approved hours as they stand, less the adjustments that were made for it after it was closed.
@@ -50,11 +50,6 @@ export async function withoutIdle(
     for (const { memberId } of worked) empty.delete(memberId);
   }
   return figures.filter(({ row }) => !empty.has(row.memberId));
-}
-
-/** Late leave goes to the period after the last one that is stored. */
-function takesLateLeave(closings: readonly StoredClosing[], { from }: DayRange): boolean {
-  return closings.findLast(({ stored }) => stored)?.to === plusDays(from, -1);
 }
 
 async function readUnapproved(
@@ -118,7 +113,7 @@ export async function workOutFigures(
   );
   const unapproved = await readUnapproved(reading, people, range);
   const leaveOf = organisation.modules.leave
-    ? await readLeave(reading, people, range, takesLateLeave(closings, range))
+    ? await readPaidLeave(reading, closings, people, range)
     : undefined;
   const holidays = new Set(
     (await listHolidays(db, organisation.id, { from: EARLIEST_DAY, to })).map(({ date }) => date),

@@ -2,6 +2,7 @@ import type { Module } from '../../platform/module.ts';
 import { byMemberId } from '../people/index.ts';
 import { storeAdjustments } from './adjustments.ts';
 import { checkAgain, checkPunches, checkRecordAgain } from './checking.ts';
+import { draftCorrectedRecord } from './correctedRecords.ts';
 import { readPayHome } from './nearOvertime.ts';
 import { payPersonalData } from './personalData.ts';
 import { longReads, servePay } from './routes.ts';
@@ -14,7 +15,10 @@ export const payModule: Module = {
   longReads,
   jobs: [finishClosings, checkPunches],
   home: async (reading) => ({ pay: await readPayHome(reading) }),
-  afterRecordChange: checkRecordAgain,
+  async afterRecordChange(writing, change) {
+    await draftCorrectedRecord(writing, change);
+    await checkRecordAgain(writing, change);
+  },
   afterEntryChange: checkAgain,
   async afterApprovalChange(writing, pieces) {
     await storeAdjustments(writing, pieces);

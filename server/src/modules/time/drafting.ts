@@ -151,3 +151,29 @@ export async function draftRecords(
     );
   }
 }
+
+/** Whether the record has never drafted, and has no other hours where it was or where it is. */
+export async function hasNeverHadHours({ db }: Writing, change: ChangedRecord): Promise<boolean> {
+  const { person, after } = change;
+  const drafted = db.selectFrom('draftedRecords').select('recordId').where('recordId', '=', after.id);
+  if (await drafted.executeTakeFirst()) return false;
+  const entry = await db
+    .selectFrom('timeEntries')
+    .select('id')
+    .where('memberId', '=', person.id)
+    .where((eb) =>
+      eb.or([
+        eb('recordId', '=', after.id),
+        ...stretchesOfChange(change).map(({ start, end }) =>
+          eb.and([
+            eb('start', '<', end),
+            eb('end', '>', start),
+            eb.or([eb('recordId', 'is', null), eb.not(untouched)]),
+          ]),
+        ),
+      ]),
+    )
+    .limit(1)
+    .executeTakeFirst();
+  return !entry;
+}

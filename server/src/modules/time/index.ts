@@ -21,6 +21,6 @@ export const timeModule: Module = {
   personalData: timePersonalData,
 };
 
-export { draftRecords } from './drafting.ts';
+export { draftRecords, hasNeverHadHours } from './drafting.ts';
 export { recordExcuse, type Excuse } from './history.ts';
 export { approveWeeks } from './review.ts';
