@@ -11,6 +11,8 @@ export const scheduleServerMessages = defineMessages('schedule', {
     `This overlaps a shift that ${name} has on ${formatDay(day, 'withYear')}.`,
   otherBranchPattern: ({ name }: { name: string }) =>
     `${name} has a pattern at another branch. Its manager or an Owner must stop it.`,
+  teamUnfinished: ({ names }: { names: string[] }) =>
+    `Something changed while the pattern was being given. Still without it: ${names.join(', ')}. Try again: nobody gets it twice.`,
   dayFull: ({ count }: { count: number }) => `A person can have at most ${count} shifts on one date.`,
   tooManyOpen: ({ count }: { count: number }) =>
     `A branch can have at most ${count} open shifts on one date.`,

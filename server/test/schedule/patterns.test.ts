@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { beforeEach, test } from 'node:test';
+import { beforeEach, mock, test } from 'node:test';
 import { plannedMinutes } from '@gig/core/calendar/shifts';
 import { checkIn, north } from '../support/attendance.ts';
 import { foundCrew } from '../support/leave.ts';
@@ -187,4 +187,43 @@ test('somebody who moves keeps their shifts, which the old branch can still end,
     (await shiftsOf(worker)).map(({ branchName }) => branchName),
     ['Dockside', 'Dockside'],
   );
+});
+
+test('a team’s pattern that was cut short is completed by sending it again, with nothing doubled', async () => {
+  for (const replace of [false, true]) {
+    const { manager, worker, colleague } = await foundCrew(server);
+    const team = { fromDate: '2027-02-15', cycle: FOUR_ON_FOUR_OFF, staggerDays: 4, replace };
+    const send = async (...people) =>
+      (await manager.post('shift-patterns/team', { ...team, memberIds: people.map(({ id }) => id) })).items;
+    const [first] = await send(worker);
+    const given = await send(worker, colleague);
+    assert.equal(given[0].id, first.id);
+    assert.deepEqual(await send(worker, colleague), given);
+    assert.equal((await shiftsOf(manager)).length, 31);
+    for (const person of [worker, colleague]) assert.equal((await scheduleNotices(person)).length, 1);
+    team.cycle = [...team.cycle, null];
+    await assert.rejects(send(worker), { code: 'overlap' });
+  }
+});
+
+test('a clash that arises while a team gets its pattern names who is left', async () => {
+  const { manager, worker, colleague } = await foundCrew(server);
+  const team = { memberIds: [worker.id, colleague.id], fromDate: '2027-03-01', cycle: FOUR_ON_FOUR_OFF };
+  const { store } = server.services;
+  const write = store.write.bind(store);
+  let clash;
+  const between = mock.method(store, 'write', async (...given) => {
+    const result = await write(...given);
+    if ((await shiftsOf(worker)).length === 0) return result;
+    between.mock.restore();
+    clash = await plan(manager, colleague, '2027-03-02');
+    return result;
+  });
+  await assert.rejects(manager.post('shift-patterns/team', team), {
+    code: 'overlap',
+    message: /Still without it: Cara Diaz\./,
+  });
+  await manager.delete(`shifts/${clash.id}`);
+  await manager.post('shift-patterns/team', team);
+  assert.equal((await shiftsOf(manager)).length, 32);
 });

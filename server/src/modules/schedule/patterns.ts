@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { patternShiftId, patternShifts, toPatternId } from '@gig/core/calendar/patterns';
 import type { ShiftPattern } from '@gig/core/calendar/shifts';
 import { plusDays, type Day } from '@gig/core/days';
+import { isSame } from '@gig/core/edits';
 import { forbidden, invalidField, notFound, Refusal } from '@gig/core/errors';
 import type { Member } from '@gig/core/people/schemas';
 import { LAST_DAY, lastBegunDay } from '@gig/core/schedule/patterns';
@@ -13,6 +14,7 @@ import { dayIn, type Instant } from '@gig/core/zone';
 import { UNFINISHED, type NextPart, type Writing } from '../../platform/http/context.ts';
 import type { Modules } from '../../platform/module.ts';
 import { listPatterns, toPattern, toShift, withDueChange, type Changed } from '../calendar/index.ts';
+import { readMembers } from '../people/index.ts';
 import { readPeopleToPlan, readPlaces, requireNotOwnPast, requirePlannable } from './access.ts';
 import { announcePlans, whoAndWhere } from './changes.ts';
 import { tell } from './notices.ts';
@@ -78,10 +80,35 @@ async function fillOpenShifts(writing: Writing, pattern: ShiftPattern): Promise<
 interface Admitted {
   pattern: ShiftPattern;
   replaced: ShiftPattern[];
+  /** They have it already, from an earlier try. */
+  isHeld?: boolean;
+}
+
+/** The person's pattern that is just like this one, if giving it again would change nothing. */
+async function findHeld(
+  { db, caller, now }: Writing,
+  pattern: ShiftPattern,
+  replace: boolean | undefined,
+): Promise<ShiftPattern | undefined> {
+  const theirs = { from: pattern.fromDate, to: LAST_DAY, memberIds: [pattern.memberId] };
+  const { patterns, gaps } = await listPatterns(db, caller.organisation.id, theirs);
+  const held = patterns.find(
+    (other) => other.cycle.length === pattern.cycle.length && isSame(other, { ...pattern, id: other.id }),
+  );
+  const isLeftAlone = (other: ShiftPattern): boolean =>
+    other === held
+      ? gaps.every(({ patternId }) => patternId !== other.id)
+      : lastDayIfStopped(other, pattern.fromDate, now) === other.toDate;
+  return !replace || patterns.every(isLeftAlone) ? held : undefined;
 }
 
 /** Makes and checks the pattern of the team's person at `index`, and stores nothing. */
-async function admit(writing: Writing, team: TeamPattern, index: number, field: string): Promise<Admitted> {
+async function admit(
+  writing: Writing,
+  team: TeamPattern,
+  index: number,
+  field: 'memberId' | 'memberIds',
+): Promise<Admitted> {
   const { memberIds, staggerDays, fromDate, toDate = null } = team;
   const [person] = (await readPeopleToPlan(writing, memberIds.slice(index, index + 1), field)) as [Member];
   const place = (await readPlaces(writing))(team.branchId, person);
@@ -90,14 +117,22 @@ async function admit(writing: Writing, team: TeamPattern, index: number, field: 
     (times) => times && { ...times, templateId: templateAt(times.templateId, place.branchId) },
   );
   const pattern = { id: newPatternId(), memberId: person.id, ...place, fromDate, toDate, cycle };
+  const held = field === 'memberIds' && (await findHeld(writing, pattern, team.replace));
+  if (held) return { pattern: held, replaced: [], isHeld: true };
   requireNotOwnPastPattern(writing, pattern);
   const replaced = team.replace ? await listReplaced(writing, person, fromDate) : [];
   await requirePatternFits(writing, pattern, replaced);
   return { pattern, replaced };
 }
 
-async function give(writing: Writing, { pattern, replaced }: Admitted): Promise<Changed<ShiftPattern>> {
+async function give(
+  writing: Writing,
+  { pattern, replaced, isHeld }: Admitted,
+): Promise<Changed<ShiftPattern>> {
   const { memberId, branchId, fromDate, toDate } = pattern;
+  // The earlier try may have ended before leave and records had followed it.
+  if (isHeld)
+    return { answer: pattern, change: { ...whoAndWhere([pattern]), from: fromDate, to: undefined } };
   for (const former of replaced) await endPattern(writing, former, former.toDate ?? LAST_DAY);
   await insertPatterns(writing, [pattern]);
   await fillOpenShifts(writing, pattern);
@@ -112,7 +147,22 @@ export function addPattern(modules: Modules, { memberId, ...fields }: NewPattern
   return withDueChange(modules, async (writing) => give(writing, await admit(writing, team, 0, 'memberId')));
 }
 
-/** One person to a part. Everybody is checked before anybody is given theirs, and once more then. */
+/** As `admit`, when those before `index` have been given theirs. A refusal then says who is left. */
+async function admitNext(writing: Writing, team: TeamPattern, index: number): Promise<Admitted> {
+  try {
+    return await admit(writing, team, index, 'memberIds');
+  } catch (error) {
+    if (index === 0 || !(error instanceof Refusal)) throw error;
+    const left = await readMembers(writing.db, writing.caller.organisation.id, team.memberIds.slice(index));
+    const names = left.map(({ displayName }) => displayName);
+    throw new Refusal(error.code, scheduleServerMessages.teamUnfinished({ names }));
+  }
+}
+
+/**
+ * One person to a part. Everybody is checked before anybody is given theirs, and once more then. If it is cut short,
+ * the same request completes it.
+ */
 export function addTeamPattern(modules: Modules, team: TeamPattern): NextPart<{ items: ShiftPattern[] }> {
   const items: ShiftPattern[] = [];
   let checked = 0;
@@ -123,7 +173,7 @@ export function addTeamPattern(modules: Modules, team: TeamPattern): NextPart<{ 
       return UNFINISHED;
     }
     giving ??= withDueChange(modules, async (first) =>
-      give(first, await admit(first, team, items.length, 'memberIds')),
+      give(first, await admitNext(first, team, items.length)),
     );
     const given = await giving(writing);
     if (given === UNFINISHED) return UNFINISHED;
