@@ -115,3 +115,18 @@ test('a person has a row at home and wherever they work in the range, under the 
   ]);
   assert.deepEqual(rowsIn({ from: '2027-03-08', to: '2027-03-14' }).slice(-2), ['Quay heading', 'Quay open']);
 });
+
+test('an Owner’s shift counts for a manager’s named shift, unless they are on leave', async () => {
+  const { owner, manager, branch } = await foundCrew(server);
+  const fields = { name: 'Day', ...DAY, branchId: branch.id, needed: 1 };
+  const place = toPlanBranch(branch, [await manager.post('shift-templates', fields)]);
+  await givePattern(owner, owner, [DAY, DAY, null], { branchId: branch.id });
+  const leave = await record(owner, owner, '2027-03-02', '2027-03-02');
+  await owner.patch(`leave-requests/${leave.id}`, { status: 'approved' });
+  for (const viewer of [manager, owner]) {
+    const plan = await readPlan(viewer);
+    const planned = ['01', '02', '03'].map((date) => plan.coverOf(place, `2027-03-${date}`)[0].planned);
+    assert.deepEqual(planned, [1, 0, 0]);
+    assert.equal(plan.shifts.length > 0, viewer === owner);
+  }
+});

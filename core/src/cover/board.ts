@@ -29,7 +29,7 @@ const bySince = (one: { since: Instant }, other: { since: Instant }): number =>
 const earliest = (instants: Instant[]): Instant | null => instants.sort()[0] ?? null;
 
 /** A check-in that found no branch is taken to be where the person is due. */
-function isHeld({ records, branchId }: Post): boolean {
+export function isHeld({ records, branchId }: Post): boolean {
   const isHere = (record: ShiftRecord): boolean =>
     !record.branchId || !branchId || record.branchId === branchId;
   return records.some((record) => record.status === 'open' && isHere(record));

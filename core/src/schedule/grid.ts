@@ -1,7 +1,7 @@
 import { patternShifts, placeTimes } from '../calendar/patterns.ts';
 import { byStart, type PlannedShift, type ShiftPattern } from '../calendar/shifts.ts';
 import { weekdayOf, type Day } from '../days.ts';
-import type { ScheduleGrid, ShiftTemplate } from './schemas.ts';
+import type { FilledPost, ScheduleGrid, ShiftTemplate } from './schemas.ts';
 
 export function patternsOf({ patterns, cycles }: ScheduleGrid): ShiftPattern[] {
   return patterns.map((pattern) => ({ ...pattern, cycle: cycles[pattern.cycle] ?? [] }));
@@ -24,7 +24,7 @@ export function neededOn(template: ShiftTemplate, day: Day): number {
 }
 
 /** The shifts that stand for a named shift on a date: at its branch, and made from it or at its times. */
-export function shiftsFor<Shift extends PlannedShift>(
+export function shiftsFor<Shift extends FilledPost>(
   template: ShiftTemplate,
   day: Day,
   zone: string,

@@ -221,6 +221,16 @@ export const shiftGroup = plannedShift.omit(ownToShift).extend({
 });
 export type ShiftGroup = z.output<typeof shiftGroup>;
 
+export const filledPost = plannedShift.pick({
+  branchId: true,
+  day: true,
+  start: true,
+  end: true,
+  templateId: true,
+  coversId: true,
+});
+export type FilledPost = z.output<typeof filledPost>;
+
 /** What the planning screen draws. Patterns are sent as they are stored, and `shiftsOf` works out their shifts. */
 export const scheduleGrid = z.object({
   from: day,
@@ -231,5 +241,6 @@ export const scheduleGrid = z.object({
   cycles: z.array(shiftPattern.shape.cycle),
   gaps: z.array(patternGap),
   leave: z.array(plannedLeave),
+  filled: z.array(filledPost).describe('For a manager: the posts at their branches that Owners fill'),
 });
 export type ScheduleGrid = z.output<typeof scheduleGrid>;

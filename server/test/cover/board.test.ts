@@ -213,3 +213,17 @@ test('around their end a guard learns that their relief has not checked in, and 
   assert.deepEqual(await awaitedAt('07:00'), [uncovered]);
   await assert.rejects(day.get(`shifts/${own.id}/relief`), { status: 404 });
 });
+
+test('a manager sees that an Owner fills a post, and nothing else of them', async () => {
+  const { owner, manager, guards, plan } = await guardedSite(server, ['Ana']);
+  await plan(guards[0], june('07:00'), june('19:00'));
+  await plan(owner, june('07:00'), june('19:00'));
+  const missing = await standingAt(manager, '07:30');
+  assert.deepEqual([...figures(missing), missing.absentCount], [0, 1, june('07:00'), 1]);
+
+  await checkIn(server, owner);
+  assert.deepEqual(figures(await standingAt(manager, '07:40')), [1, 2, null]);
+  server.setClock(june('20:00'));
+  for (const path of ['cover', 'schedule?from=2026-06-08&to=2026-06-14'])
+    assert.ok(!JSON.stringify(await manager.get(path)).includes(owner.id));
+});

@@ -163,3 +163,18 @@ test('a start in another zone is told on that zone’s clock, and names it', asy
   const [notice] = await coverNotices(manager);
   assert.equal(wordsOf(notice).detail, 'Ana, Quay Offices, Tue 9 Jun, 07:00, Europe/Paris');
 });
+
+test('a shift that ended while the server was down is told once, if it ended within the last day', async () => {
+  const {
+    manager,
+    guards: [ana, ben, cy],
+    plan,
+  } = await guardedSite(server, ['Ana', 'Ben', 'Cy']);
+  await plan(ana, june('07:00'), june('19:00'));
+  await plan(ben, june('19:00'), june('07:00', 10));
+  await plan(cy, june('07:00', 10), june('19:00', 10));
+  await runAt('06:00');
+  await runAt('03:00', 11);
+  await runAt('05:00', 11);
+  assert.deepEqual((await missed(manager)).sort(), ['Ben', 'Cy']);
+});

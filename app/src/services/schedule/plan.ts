@@ -3,7 +3,7 @@ import { covers } from '@gig/core/dateSpans';
 import { eachDay, type Day } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
 import { neededOn, shiftsFor } from '@gig/core/schedule/grid';
-import type { PlannedLeave, PlannedPerson, ShiftTemplate } from '@gig/core/schedule/schemas';
+import type { FilledPost, PlannedLeave, PlannedPerson, ShiftTemplate } from '@gig/core/schedule/schemas';
 import {
   isWholeDayOff,
   overtimeMinutes,
@@ -33,6 +33,8 @@ export interface PlanFacts extends DayRange {
   /** Of those that stand by themselves, which includes a pattern's shift once it was changed. */
   storedIds: ReadonlySet<string>;
   leave: PlannedLeave[];
+  /** By Owners, whose shifts a manager does not see. */
+  filled?: FilledPost[];
   rules: HoursRules;
   hasBranches: boolean;
 }
@@ -99,7 +101,11 @@ export function toPlan(facts: PlanFacts): Plan {
   const shiftsAt: Plan['shiftsAt'] = (branchId, day) => ofPlace.get(day + branchId) ?? [];
   const leaveOf: Plan['leaveOf'] = (memberId) => leaveOfPerson.get(memberId) ?? [];
 
-  const coveredIds = new Set(facts.shifts.map(({ memberId, coversId }) => memberId && coversId));
+  const { filled = [] } = facts;
+  const coveredIds = new Set([
+    ...facts.shifts.map(({ memberId, coversId }) => memberId && coversId),
+    ...filled.map(({ coversId }) => coversId),
+  ]);
   const isCovered: Plan['isCovered'] = ({ id }) => coveredIds.has(id);
 
   const isOnLeave: Plan['isOnLeave'] = ({ memberId, day }) =>
@@ -122,9 +128,9 @@ export function toPlan(facts: PlanFacts): Plan {
       templates.map((template) => {
         const needed = neededOn(template, day);
         const shifts = shiftsFor(template, day, zone, shiftsAt(id, day));
-        const planned = shifts.filter(
-          (shift) => shift.memberId && !isOnLeave(shift) && !isCovered(shift),
-        ).length;
+        const planned =
+          shifts.filter((shift) => shift.memberId && !isOnLeave(shift) && !isCovered(shift)).length +
+          shiftsFor(template, day, zone, filled).length;
         return { template, shifts, needed, planned, short: Math.max(0, needed - planned) };
       }),
     hoursOf(memberId, range) {

@@ -67,7 +67,16 @@ export function usePlan({ from, to, branchId }: PlanRange, enabled = true): Load
     grid &&
     shifts &&
     people &&
-    toPlan({ ...weeks, people, shifts, storedIds, leave: grid.leave, rules, hasBranches });
+    toPlan({
+      ...weeks,
+      people,
+      shifts,
+      storedIds,
+      leave: grid.leave,
+      filled: grid.filled,
+      rules,
+      hasBranches,
+    });
   return { ...read, data };
 }
 

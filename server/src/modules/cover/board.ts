@@ -1,6 +1,6 @@
 import { COUNTS_AFTER_START_MS } from '@gig/core/attendance/shiftStates';
 import type { PlannedShift } from '@gig/core/calendar/shifts';
-import { standingOf, worstFirst, type Standing, type Visit } from '@gig/core/cover/board';
+import { isHeld, standingOf, worstFirst, type Standing, type Visit } from '@gig/core/cover/board';
 import type { Post } from '@gig/core/cover/posts';
 import {
   MAX_NAMED,
@@ -135,7 +135,15 @@ export async function readBoard(reading: Reading): Promise<CoverBoard> {
   const hasBranches = caller.organisation.modules.branches;
   const placeOf = ({ branchId }: { branchId: string | null }): string | null =>
     hasBranches ? branchId : null;
-  const postsAt = Map.groupBy(posts.filter(isShown), placeOf);
+  // Of an Owner's post a manager learns only that it is filled, or that a stand-in is coming. Neither names anybody.
+  const isFilled = (post: Post): boolean =>
+    !!post.branchId &&
+    oversees(caller, [post.branchId]) &&
+    (isHeld(post) || (!!post.coversId && post.start > now));
+  const postsAt = Map.groupBy(
+    posts.filter((post) => isShown(post) || isFilled(post)),
+    placeOf,
+  );
   const visitsAt = Map.groupBy((await listVisits(reading)).filter(isShown), placeOf);
   const ownIds = hasBranches ? places.openIds.filter((id) => oversees(caller, [id])) : [];
   const standings = [...new Set([...ownIds, ...postsAt.keys()])].map((branchId) =>

@@ -1,5 +1,5 @@
 import { randomUUIDv7 } from 'node:crypto';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@gig/core/days';
+import { DAY_MS, HOUR_MS, MINUTE_MS, plusDays } from '@gig/core/days';
 import { NOTICE_KEPT_DAYS } from '@gig/core/notices/schemas';
 import { plusMs, type Instant } from '@gig/core/zone';
 import { sql } from 'kysely';
@@ -41,14 +41,23 @@ export async function wakeWatch({ db, caller, now }: Writing): Promise<void> {
 async function listStarts(reading: TimedReading, memberIds?: string[]): Promise<Start[]> {
   const { modules, lateGraceMin } = reading.caller.organisation;
   if (!modules.attendance) return [];
-  const duties = await listDutyStates(reading, (await readPlaces(reading)).daysAround(1), memberIds);
+  const { from, to } = (await readPlaces(reading)).daysAround(1);
+  // A night that ended within the last day may have begun the day before yesterday.
+  const duties = await listDutyStates(reading, { from: plusDays(from, -1), to }, memberIds);
   return duties.flatMap(({ dueAt, ...duty }) =>
     dueAt ? { ...duty, dueAt, missedAt: plusMs(dueAt, lateGraceMin * MINUTE_MS + 1) } : [],
   );
 }
 
-const isNewlyMissed = ({ state, missedAt }: Start, { lookAt }: Watch): boolean =>
-  state === 'missing' && missedAt >= lookAt;
+/** One that ended while the server was down is still told for a day. */
+function isNewlyMissed(
+  { state, missedAt, dueAt, dueUntil }: Start,
+  { lookAt }: Watch,
+  now: Instant,
+): boolean {
+  const endedLately = state === 'no_show' && (dueUntil ?? dueAt) >= plusMs(now, -DAY_MS);
+  return (state === 'missing' || endedLately) && missedAt >= lookAt;
+}
 
 /** It looks again under the lock, as a check-in may have come meanwhile. */
 async function tellManagers(
@@ -67,7 +76,7 @@ async function tellManagers(
   for (const missed of await listStarts(transaction, memberIds)) {
     const { memberId, branchId, timeZone, dueAt: start } = missed;
     const person = people.find(({ id, status }) => id === memberId && status === 'active');
-    if (!person || !isNewlyMissed(missed, watch)) continue;
+    if (!person || !isNewlyMissed(missed, watch, now)) continue;
     const first = await db
       .insertInto('missedStarts')
       .values({ id: randomUUIDv7(), orgId, memberId, branchId, timeZone, start })
@@ -86,7 +95,7 @@ async function look({ store, now: clock }: Services, watch: Watch): Promise<void
   const caller = { organisation: toOrganisation(await readOrganisationRow(store.db, orgId)) };
   const starts = await listStarts({ db: store.db, caller, now });
   const memberIds = [
-    ...new Set(starts.filter((start) => isNewlyMissed(start, watch)).map(({ memberId }) => memberId)),
+    ...new Set(starts.filter((start) => isNewlyMissed(start, watch, now)).map(({ memberId }) => memberId)),
   ];
   while (memberIds.length > 0) {
     const some = memberIds.splice(0, PEOPLE_PER_WRITE);

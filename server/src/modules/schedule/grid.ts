@@ -17,6 +17,7 @@ import { listShifts } from '../calendar/index.ts';
 import { visibleRequests } from '../leave/index.ts';
 import { personInBranch, visiblePerson } from '../people/index.ts';
 import { distinct } from './changes.ts';
+import { listFilledPosts } from './filledPosts.ts';
 import { listGaps, visiblePatterns, visibleShifts } from './queries.ts';
 
 /** Approved and pending, of the people whom the caller oversees. */
@@ -116,6 +117,7 @@ export async function readGrid(reading: Reading, { from, to, branchId }: PlanRan
     cycles: cycles.map((cycle) => JSON.parse(cycle) as ShiftPattern['cycle']),
     gaps: await listGaps(reading, range, chosen),
     leave: await listLeave(reading, { ...range, branchId }),
+    filled: await listFilledPosts(reading, { ...range, branchId }, groups),
   };
 }
 
