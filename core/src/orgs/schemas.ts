@@ -24,7 +24,7 @@ const modules = z.object({
 });
 export type Modules = z.output<typeof modules>;
 
-const formerWeeks = z.array(z.object({ through: day, startsOn: z.int() }));
+export const formerWeek = z.object({ through: day, startsOn: z.int() });
 
 export const organisation = z.object({
   id,
@@ -35,12 +35,12 @@ export const organisation = z.object({
   modules,
   lateGraceMin: z.int(),
   pay: paySettings,
-  formerWeeks: formerWeeks.describe(
-    'Oldest first: weeks up to `through` began on another weekday, and stay as they were cut',
-  ),
-  formerDueWeeks: formerWeeks.describe(
-    'The same for the weeks that decide who is due, which stay once they have begun',
-  ),
+  formerWeeks: z
+    .array(formerWeek)
+    .describe('Oldest first: weeks up to `through` began on another weekday, and stay as they were cut'),
+  formerDueWeeks: z
+    .array(formerWeek)
+    .describe('The same for the weeks that decide who is due, which stay once they have begun'),
   closedThrough: day.nullable().describe('The last day of the last pay period that was closed'),
   createdAt: instant,
 });
