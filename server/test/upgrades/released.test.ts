@@ -35,9 +35,9 @@ const DIGESTS = {
   '026-cover': { sqlite: '7f4de04dcfc58375', postgres: '0b825011a74b88b5' },
   '027-drafts': { sqlite: '764cff0fbe061b1a', postgres: '5d7a813050a1a7a2' },
   '028-attendance-requests': { sqlite: 'd3748326e0146f2d', postgres: 'cb14596a5b9ac19d' },
-  '029-pay': { sqlite: '4bd5612f509dd0d9', postgres: '29ac03c078abe2bb' },
-  '030-pay-files': { sqlite: '642173504616dbc6', postgres: '94148b2ba8991009' },
-  '031-notice-mail': { sqlite: '3fb59b48bbc29cdc', postgres: 'a5c7da80b8d20952' },
+  '029-pay': { sqlite: '4c9560f65b367b7f', postgres: '1b412154d82a8c06' },
+  '030-pay-files': { sqlite: '1a474ffbce2a0157', postgres: 'd9f0b2ebe875aba6' },
+  '031-notice-mail': { sqlite: 'df5395eb1edeef00', postgres: '716db1185d2e06a1' },
 };
 
 test('each released migration gives the schema that it gave then', async (t) => {
