@@ -5,7 +5,7 @@ import type { Day } from '@gig/core/days';
 import type { DayRange } from '@gig/core/fields';
 import type { Db } from '../../platform/db/schema.ts';
 import type { OrgReading, Reading } from '../../platform/http/context.ts';
-import { readEmployments, readHomeHistories, readVisibleMember, visiblePerson } from '../people/index.ts';
+import { listVisibleIds, readEmployments, readHomeHistories, readVisibleMember } from '../people/index.ts';
 import { listPatterns, listStoredShifts } from './shifts.ts';
 import { listHolidays, listWeeks } from './workCalendar.ts';
 
@@ -92,14 +92,9 @@ export async function listWorkingDays(
   reading: Reading,
   { memberId, from, to }: WorkingDaysQuery,
 ): Promise<{ items: MarkedDays[] }> {
-  const { db, caller } = reading;
-  const visible = db
-    .selectFrom('members')
-    .select('id')
-    .where('orgId', '=', caller.organisation.id)
-    .where(visiblePerson(caller, 'members.id'));
-  const people = memberId ? [await readVisibleMember(reading, memberId)] : await visible.execute();
-  const memberIds = people.map(({ id }) => id);
+  const memberIds = memberId
+    ? [(await readVisibleMember(reading, memberId)).id]
+    : await listVisibleIds(reading);
   const { workingDays } = await readDueDays(reading, { from, to }, memberIds);
   return {
     items: memberIds.map((id) => ({

@@ -6,7 +6,7 @@ import type { DayRange } from '@gig/core/fields';
 import { hasRole, oversees, overseesAll } from '@gig/core/permissions';
 import type { Reading } from '../../platform/http/context.ts';
 import { gatherShifts, listMaybeDueAt, toShift } from '../calendar/index.ts';
-import { listOwnerIds, visiblePerson } from '../people/index.ts';
+import { listOwnerIds, listVisibleIds } from '../people/index.ts';
 import { listTemplates } from '../schedule/index.ts';
 import type { Places } from './places.ts';
 
@@ -64,22 +64,12 @@ export async function listShortfalls(
 
 export type IsShown = (post: { memberId: string | null; branchId: string | null }) => boolean;
 
-async function listOwnPeople({ db, caller }: Reading): Promise<string[]> {
-  const people = await db
-    .selectFrom('members')
-    .select('id')
-    .where('orgId', '=', caller.organisation.id)
-    .where(visiblePerson(caller, 'members.id'))
-    .execute();
-  return people.map(({ id }) => id);
-}
-
 /** Whoever may hold a post that the caller is shown. Nothing if that could be anybody. */
 export async function listInSight(reading: Reading, range: DayRange): Promise<string[] | undefined> {
   const { db, caller } = reading;
   if (overseesAll(caller)) return undefined;
   const atOwnBranches = await listMaybeDueAt(db, caller.organisation.id, caller.member.branchIds, range);
-  return [...new Set([...atOwnBranches, ...(await listOwnPeople(reading))])];
+  return [...new Set([...atOwnBranches, ...(await listVisibleIds(reading))])];
 }
 
 /** A manager is shown their own branches, and of work at no branch their own people's. Never an Owner's. */
@@ -87,7 +77,7 @@ export async function readSight(reading: Reading): Promise<IsShown> {
   const { db, caller } = reading;
   if (hasRole(caller, 'owner')) return () => true;
   const ownerIds = new Set(await listOwnerIds(db, caller.organisation.id));
-  const ownIds = new Set(await listOwnPeople(reading));
+  const ownIds = new Set(await listVisibleIds(reading));
   return ({ memberId, branchId }) =>
     oversees(caller, [branchId]) &&
     (!memberId || (branchId ? !ownerIds.has(memberId) : ownIds.has(memberId)));

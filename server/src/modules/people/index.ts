@@ -36,6 +36,7 @@ export {
   listMembersOfUser,
   listOverseers,
   listOwnerIds,
+  listVisibleIds,
   readMember,
   readMembers,
   readVisibleMember,

@@ -90,6 +90,17 @@ export async function listMembers({ db, caller }: Reading, query: MemberQuery): 
   return { ...page, items: page.items.map((row) => ({ ...toMember(row), plannedMove: moveOf.get(row.id) })) };
 }
 
+/** The caller, and everybody whom they oversee. */
+export async function listVisibleIds({ db, caller }: Reading): Promise<string[]> {
+  const people = await db
+    .selectFrom('members')
+    .select('id')
+    .where('orgId', '=', caller.organisation.id)
+    .where(visiblePerson(caller, 'members.id'))
+    .execute();
+  return people.map(({ id }) => id);
+}
+
 export async function listOwnerIds(db: Db, orgId: string): Promise<string[]> {
   const owners = await db
     .selectFrom('members')

@@ -3,7 +3,7 @@ import type { AssigneeHints, HintQuery } from '@gig/core/tasks/schemas';
 import type { Reading } from '../../platform/http/context.ts';
 import { listCheckedIn } from '../attendance/index.ts';
 import { approvedLeave } from '../leave/index.ts';
-import { visiblePerson } from '../people/index.ts';
+import { listVisibleIds } from '../people/index.ts';
 import { hasSchedule, readOnShift } from './onShift.ts';
 
 function listOnLeave(reading: Reading, day: Day): Promise<{ memberId: string }[]> {
@@ -16,13 +16,7 @@ export async function readAssigneeHints(
 ): Promise<AssigneeHints> {
   const { db, caller, now } = reading;
   const { id: orgId, modules } = caller.organisation;
-  const people = await db
-    .selectFrom('members')
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where(visiblePerson(caller, 'members.id'))
-    .execute();
-  const visibleIds = new Set(people.map(({ id }) => id));
+  const visibleIds = new Set(await listVisibleIds(reading));
   const isVisible = ({ memberId }: { memberId: string }): boolean => visibleIds.has(memberId);
   const idsOf = (rows: { memberId: string }[]): string[] =>
     rows.filter(isVisible).map(({ memberId }) => memberId);
