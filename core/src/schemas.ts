@@ -15,6 +15,7 @@ export * as coverHome from './cover/home.ts';
 export * as coverRequests from './cover/requests.ts';
 export * as deletion from './deletion/schemas.ts';
 export * as home from './home/routes.ts';
+export * as imports from './imports/schemas.ts';
 export * as leave from './leave/schemas.ts';
 export * as leaveAllowances from './leave/allowances.ts';
 export * as leaveHome from './leave/home.ts';
