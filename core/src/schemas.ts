@@ -14,6 +14,7 @@ export * as cover from './cover/schemas.ts';
 export * as coverHome from './cover/home.ts';
 export * as coverRequests from './cover/requests.ts';
 export * as deletion from './deletion/schemas.ts';
+export * as firstSteps from './home/firstSteps.ts';
 export * as home from './home/routes.ts';
 export * as imports from './imports/schemas.ts';
 export * as leave from './leave/schemas.ts';

@@ -34,7 +34,7 @@ test('a new Owner is led to a site and an invite, shares the code, and revokes a
   await expect(dialog(page)).toBeHidden();
 
   await page.goto('/');
-  await button(page, /^Invite your crew/).click();
+  await button(page, /^Add your people/).click();
   await expect(button(page, 'Branch: Dockside')).toBeVisible();
   await button(page, 'Create code').click();
   await button(page, 'Share invite').click();

@@ -24,7 +24,7 @@ test('an Owner pins a first site on the map, and shares an invite', async () => 
   expect((await owner.get('branches')).items).toMatchObject([{ lat: 51.5074, lng: -0.1278 }]);
 
   await openApp(owner);
-  await press(/^Invite your crew/);
+  await press(/^Add your people/);
   await screen.findByRole('button', { name: 'Branch: Dockside' });
   await press('Create code');
   await press('Share invite');

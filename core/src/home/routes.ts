@@ -11,6 +11,7 @@ import { setupHome } from '../people/home.ts';
 import { route } from '../route.ts';
 import { tasksHome } from '../tasks/home.ts';
 import { timeHome } from '../time/home.ts';
+import { firstStep } from './firstSteps.ts';
 
 /** Has a key only for a module that is on. */
 export const home = z.object({
@@ -24,6 +25,7 @@ export const home = z.object({
   branchCount: z.int().optional().describe('For managers: the branches that they oversee.'),
   notices: noticesHome,
   setup: setupHome.optional(),
+  firstSteps: z.array(firstStep).optional().describe('For the Owners of a new organisation, in order.'),
   deletionDueAt: instant
     .optional()
     .describe('When the organisation is to be deleted, if an Owner has asked for that.'),

@@ -18,6 +18,7 @@ import { TARGET } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 import { ComingDeletion } from '../deletion';
 import { Bell } from '../notices';
+import { FirstSteps } from './FirstSteps';
 
 function NeedsAction({ pendingActions }: { pendingActions: PendingAction[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -82,6 +83,7 @@ export function HomeScreen(): ReactElement {
       <ComingDeletion />
       <Row gap="xl" align="flex-start">
         <Column grow>
+          {home.data?.firstSteps && <FirstSteps steps={home.data.firstSteps} />}
           {parts.map(({ name, Overview }) => Overview && <Overview key={name} />)}
           {isManager && !hasColumns && needsAction}
           {parts.map(({ name, Lead }) => Lead && <Lead key={name} />)}
