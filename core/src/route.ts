@@ -2,6 +2,13 @@ import type * as z from 'zod';
 import type { EventType } from './events.ts';
 import type { ModuleName } from './orgs/schemas.ts';
 
+export interface FileBody {
+  /** The media type that clients send. The server judges a file by its bytes. */
+  type: string;
+  /** A whole number of millions, as the refusal names it in MB. */
+  maxBytes: number;
+}
+
 /** One API route, declared once. The server checks requests by it, and the app's calls take their types from it. */
 export interface Route {
   /** Its name in `/openapi.json` and so in generated clients, such as `listTasks`. A released one stays. */
@@ -19,6 +26,8 @@ export interface Route {
   events?: readonly EventType[];
   query?: z.ZodType;
   body?: z.ZodType;
+  /** In place of `body`, for a route that takes a file. */
+  consumes?: FileBody;
   /** Left out for an empty answer or a file. */
   response?: z.ZodType;
   /** The media type of a route that answers with a file or a stream. */
@@ -48,7 +57,8 @@ type ParamsPart<R extends Route> = [Exclude<ParamNames<R['path']>, 'org'>] exten
 /** What a client sends. */
 export type Sent<R extends Route> = ParamsPart<R> &
   (R extends { query: z.ZodType } ? { query: z.input<R['query']> } : unknown) &
-  (R extends { body: z.ZodType } ? { body: z.input<R['body']> } : unknown);
+  (R extends { body: z.ZodType } ? { body: z.input<R['body']> } : unknown) &
+  (R extends { consumes: FileBody } ? { body: Uint8Array } : unknown);
 
 /** What a handler gets, checked and with defaults filled in. */
 export type Received<R extends Route> = ParamsPart<R> &

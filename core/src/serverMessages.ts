@@ -22,6 +22,7 @@ export const commonServerMessages = defineMessages('common', {
   foreignCursor: 'This cursor does not belong to this list.',
   idTaken: 'This id is already in use.',
   tooLarge: 'This request is too large.',
+  fileTooLarge: ({ count }: { count: number }) => `This file is too large. The most is ${count} MB.`,
   unreadable: 'This request could not be read. Send JSON to a well-formed address.',
   serverFailed: 'The server could not do this. Try again.',
   databaseDamaged: 'The database is damaged. The server’s log says where.',

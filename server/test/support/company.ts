@@ -7,14 +7,17 @@ let accounts = 0;
 export function clientFor(server, { token, orgId } = {}) {
   async function send(method, path, body, headers = {}) {
     const address = path.startsWith('/') ? path : `/orgs/${orgId}/${path}`.replace(/\/$/, '');
+    const isFile = body instanceof Uint8Array;
     const response = await fetch(server.url + address, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(body !== undefined && {
+          'content-type': isFile ? 'application/octet-stream' : 'application/json',
+        }),
         ...headers,
       },
-      body: body === undefined ? undefined : JSON.stringify(body),
+      body: body === undefined || isFile ? body : JSON.stringify(body),
     });
     const text = await response.text();
     const isJson = text && response.headers.get('content-type')?.includes('json');

@@ -58,7 +58,7 @@ function checkAnswer(request, reply, payload) {
  * The real server on throw-away data, with a clock to set and faults to inject.
  * Given `now`, the clock stands still there; otherwise it runs. Given `scratch`, it starts on that data.
  */
-export async function startStandIn({ now, scratch, listenOn = 0, ...settings } = {}) {
+export async function startStandIn({ now, scratch, listenOn = 0, moreModules = [], ...settings } = {}) {
   const { remove, ...data } = scratch ?? (await createScratchData());
   const store = await openStore(data, migrations);
   let fixedMs = now === undefined ? undefined : Date.parse(now);
@@ -67,6 +67,7 @@ export async function startStandIn({ now, scratch, listenOn = 0, ...settings } =
     new Date((fixedMs ?? Date.now()) + aheadMs).toISOString(),
   );
   const api = await buildApi(services);
+  for (const module of moreModules) module.routes(api);
 
   let faults = [];
   const streams = new Set();

@@ -27,7 +27,7 @@ export class Throttled extends Refusal {
 }
 
 export interface Request {
-  route: Pick<Route, 'method' | 'path' | 'produces'>;
+  route: Pick<Route, 'method' | 'path' | 'produces' | 'consumes'>;
   params?: Record<string, string | undefined>;
   query?: unknown;
   body?: unknown;
@@ -66,13 +66,16 @@ function readAnswer(response: AxiosResponse<string | ArrayBuffer>, { produces }:
 }
 
 /** When to give up. `timeout` is for the whole answer, so a file has a timer that each piece of it starts again. */
-function patienceFor({ produces, path }: Request['route']): { config: AxiosRequestConfig; end?: () => void } {
-  if (!produces)
+function patienceFor({ produces, consumes, path }: Request['route']): {
+  config: AxiosRequestConfig;
+  end?: () => void;
+} {
+  if (!produces && !consumes)
     return { config: { timeout: PASSWORD_PATHS.includes(path) ? PASSWORD_TIMEOUT_MS : TIMEOUT_MS } };
   const silence = new AbortController();
   const start = (): ReturnType<typeof setTimeout> => setTimeout(() => silence.abort(), FILE_SILENCE_MS);
   let timer: ReturnType<typeof start> | undefined = start();
-  function onDownloadProgress(): void {
+  function onProgress(): void {
     clearTimeout(timer);
     // The last piece may be reported after the end.
     timer &&= start();
@@ -81,12 +84,19 @@ function patienceFor({ produces, path }: Request['route']): { config: AxiosReque
     clearTimeout(timer);
     timer = undefined;
   }
-  return { config: { signal: silence.signal, onDownloadProgress }, end };
+  const onUploadProgress = consumes && onProgress;
+  return { config: { signal: silence.signal, onDownloadProgress: onProgress, onUploadProgress }, end };
+}
+
+function dataOf({ route, body }: Request): unknown {
+  // Copied, as axios would send the whole of the buffer that the bytes lie in.
+  if (route.consumes) return new Uint8Array(body as Uint8Array).buffer;
+  return route.method === 'GET' ? undefined : (body ?? {});
 }
 
 /** Gives the answer, or throws a `Refusal` or `Unreachable`. */
 export async function exchange(serverUrl: string, token: string | null, request: Request): Promise<unknown> {
-  const { route, params = {}, query, body, headers, asBytes } = request;
+  const { route, params = {}, query, headers, asBytes } = request;
   const patience = patienceFor(route);
   const response = await axios
     .request<string | ArrayBuffer>({
@@ -94,8 +104,12 @@ export async function exchange(serverUrl: string, token: string | null, request:
       method: route.method,
       url: fillPath(route.path, params),
       params: query,
-      data: route.method === 'GET' ? undefined : (body ?? {}),
-      headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+      data: dataOf(request),
+      headers: {
+        ...headers,
+        ...(route.consumes && { 'Content-Type': route.consumes.type }),
+        ...(token && { Authorization: `Bearer ${token}` }),
+      },
       ...patience.config,
       responseType: asBytes ? 'arraybuffer' : 'text',
       validateStatus: null,

@@ -1,7 +1,8 @@
 import { Readable } from 'node:stream';
-import { DONE_HEADER, type Answer, type Received, type Route } from '@gig/core/route';
+import { notFound } from '@gig/core/errors';
+import { DONE_HEADER, type Answer, type FileBody, type Received, type Route } from '@gig/core/route';
 import type { Instant } from '@gig/core/zone';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import type { JsonText } from '../db/columns.ts';
 import { Backlog } from '../limits/backlog.ts';
 import { Usage } from '../limits/usage.ts';
@@ -9,10 +10,11 @@ import { LongReads } from '../longReads/threads.ts';
 import type { Services } from '../services.ts';
 import { requireRouteAccess } from './access.ts';
 import { Callers, readClaim, type Identity } from './callers.ts';
-import type { Asking, NextPart, Session, Writing } from './context.ts';
-import { readInput } from './input.ts';
+import type { Asking, NextPart, Session, Uploading, Writing } from './context.ts';
+import { parse, readInput, writeHeaders } from './input.ts';
 import { describeRoute } from './openapi.ts';
 import { ReadTurns } from './readTurns.ts';
+import { leaveBodiesUnread, requireSize, Uploads } from './uploads.ts';
 import { Writes, type Changes } from './writes.ts';
 
 export type Access = 'public' | 'signedIn' | 'member';
@@ -44,6 +46,7 @@ export class Api {
   readonly routes: { route: Route; access: Access }[] = [];
   readonly usage = new Usage();
   private readonly unsentAnswers = new Backlog();
+  private readonly uploads = new Uploads();
   private readonly readTurns: ReadTurns;
   private readonly callers: Callers;
   private readonly writes: Writes;
@@ -118,9 +121,42 @@ export class Api {
     this.bindWrite(route, (request) => this.writes.paced(route, request, handler, restAfter));
   }
 
-  private bindWrite(route: Route, write: (request: FastifyRequest) => Promise<JsonText | undefined>): void {
+  /**
+   * A write whose body is a file. `prepare` runs outside any transaction, once the caller's role has been checked. It
+   * refuses what it can before it calls `receive`, and then gives the write to make, or the answer if there is none.
+   */
+  upload<R extends Route & { consumes: FileBody }>(
+    route: R,
+    prepare: (uploading: Uploading, input: Received<R>) => Promise<NextPart<Answer<R>> | Answer<R>>,
+  ): void {
+    this.bindWrite(route, async (request, reply) => {
+      const claim = readClaim(request);
+      const { db } = this.services.store;
+      // The key answers, so the file is not needed.
+      if (await this.writes.wasDone(route, request, claim))
+        return this.writes.inParts(route, request, () => () => Promise.reject(notFound()));
+
+      await this.callers.findMemberId(claim);
+      const caller = await this.readTurns.take(claim.orgId, () => this.callers.identify(db, claim));
+      const { 'made-at': madeAt } = parse(writeHeaders, request.headers);
+      requireRouteAccess(caller, route, madeAt);
+      const input = readInput(route, request, claim.params);
+      requireSize(Number(request.headers['content-length']), route.consumes);
+      const receive: Uploading['receive'] = (use) =>
+        this.uploads.receive(claim.orgId, request.raw, route.consumes, use);
+      const now = this.services.now();
+      const outcome = await prepare({ db, caller, now, madeAt, reply, stepAside() {}, receive }, input);
+      if (typeof outcome !== 'function') return JSON.stringify(outcome);
+      return this.writes.inParts(route, request, () => outcome as NextPart<Answer<R>>);
+    });
+  }
+
+  private bindWrite(
+    route: Route,
+    write: (request: FastifyRequest, reply: FastifyReply) => Promise<JsonText | undefined>,
+  ): void {
     this.bind(route, 'member', async ({ request, reply }) => {
-      const answer = await write(request);
+      const answer = await write(request, reply);
       if (!route.response) return undefined;
       reply.type('application/json; charset=utf-8');
       return answer;
@@ -130,7 +166,7 @@ export class Api {
   private bind(route: Route, access: Access, respond: (exchange: Exchange) => Promise<unknown>): void {
     this.routes.push({ route, access });
     const status = route.status ?? (route.response || route.produces ? 200 : 204);
-    this.app.route({
+    const options: RouteOptions & { config: { route: Route } } = {
       method: route.method,
       url: route.path,
       schema: describeRoute(route, access, status),
@@ -143,6 +179,11 @@ export class Api {
         if (status === 204) reply.header(DONE_HEADER, 'true');
         return reply.code(status).send(answer);
       },
+    };
+    if (!route.consumes) return void this.app.route(options);
+    void this.app.register(async (scope) => {
+      leaveBodiesUnread(scope);
+      scope.route(options);
     });
   }
 }

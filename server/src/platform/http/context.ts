@@ -37,6 +37,14 @@ export interface Asking extends Reading {
   stepAside: () => void;
 }
 
+/** A request whose file has not been read yet. Its `db` is in no transaction. */
+export interface Uploading extends Asking {
+  /** As for `Writing`. */
+  madeAt: Instant | undefined;
+  /** Takes in the file. Few are in memory at once, so keep nothing of the bytes once `use` has ended. */
+  receive<Result>(use: (bytes: Uint8Array) => Promise<Result>): Promise<Result>;
+}
+
 /** What a part of a long write answers while more parts are to come. */
 export const UNFINISHED = Symbol('unfinished');
 

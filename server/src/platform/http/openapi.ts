@@ -39,6 +39,10 @@ export function describeRoute(route: Route, access: string, status: number): Fas
     // A copy has no name, so that its parameters are listed one by one.
     ...(route.query && { querystring: route.query.clone(route.query.def) }),
     ...(route.body && { body: route.body }),
+    ...(route.consumes && {
+      consumes: [route.consumes.type],
+      body: z.file().describe(`At most ${route.consumes.maxBytes / 1e6} MB`),
+    }),
     ...(access === 'member' && route.method !== 'GET' && { headers: writeHeaders }),
     response: { [status]: answer, default: errorBody },
   };

@@ -145,7 +145,8 @@ export class Writes {
     return { writing: { ...transaction, caller, now, madeAt }, input, key };
   }
 
-  private async wasDone(route: Route, request: FastifyRequest, claim: Claim): Promise<boolean> {
+  /** Whether a write with this request's key has been carried out. */
+  async wasDone(route: Route, request: FastifyRequest, claim: Claim): Promise<boolean> {
     const key = request.headers['idempotency-key'];
     const author = key && (await this.callers.findAuthor(claim));
     return (

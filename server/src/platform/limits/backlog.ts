@@ -10,8 +10,9 @@ const RETRY_MS = 5_000;
 /** A client that takes nothing of its answer for this long is cut off. */
 const UNREAD_MS = 60_000;
 
+/** A file is not counted: it leaves `body` empty, and `Uploads` bounds it. */
 export function bodyBytesOf({ headers, body }: FastifyRequest): number {
-  return Number(headers['content-length'] ?? JSON.stringify(body ?? '').length);
+  return body === undefined ? 0 : Number(headers['content-length'] ?? JSON.stringify(body).length);
 }
 
 /** The memory that each organisation's unanswered requests, and its answers on their way, hold in this server. */

@@ -80,8 +80,13 @@ export function withValue(whole, path, value) {
   return copy;
 }
 
-/** Sends a request, or its `raw` body if it has one. An event stream is left as soon as it opens. */
-export async function send(server, { token }, { method, path }, { params, query = {}, body, raw, headers }) {
+/** Sends a request, or its `raw` body if it has one, as a file is. An event stream is left as soon as it opens. */
+export async function send(
+  server,
+  { token },
+  { method, path, consumes },
+  { params, query = {}, body, raw, headers },
+) {
   const address = new URL(fillPath(path, params), server.url);
   for (const [name, value] of Object.entries(query))
     for (const each of value === undefined ? [] : [value].flat()) address.searchParams.append(name, each);
@@ -89,7 +94,7 @@ export async function send(server, { token }, { method, path }, { params, query 
     method,
     headers: {
       ...(token && { authorization: `Bearer ${token}` }),
-      'content-type': 'application/json',
+      'content-type': consumes?.type ?? 'application/json',
       ...headers,
     },
     body: method === 'GET' ? undefined : (raw ?? JSON.stringify(body)),
