@@ -50,6 +50,19 @@ test('another organisation’s punch does not wait behind a hundred waiting writ
   assert.ok(doneBefore < 50, `It waited for ${doneBefore}.`);
 });
 
+test('another organisation’s punch passes the slow punches of one that were waiting before it', async () => {
+  const done = [];
+  const punch = (orgId, work) =>
+    store.write({ orgId, memberId: randomUUID() }, async () => {
+      await work?.();
+      done.push(orgId);
+    });
+  const [busy, other] = [randomUUID(), randomUUID()];
+  const slowly = () => new Promise((resolve) => setTimeout(resolve, 50));
+  await Promise.all([...Array.from({ length: 16 }, () => punch(busy, slowly)), punch(other)]);
+  assert.ok(done.indexOf(other) < 8, `It waited for ${done.indexOf(other)}.`);
+});
+
 test('reads go to a thread by what an organisation holds, and not by its seats', async (t) => {
   const roomy = await foundCompany(server, { seats: 5000 });
   const crowded = await foundCompany(server);

@@ -8,6 +8,11 @@ import type { Db } from './schema.ts';
  */
 export type Lock = { orgId: string; memberId?: string } | { name: string; orgIds?: readonly string[] };
 
+/** Whose turn a write takes. */
+export function laneOf(lock: Lock): string {
+  return 'orgId' in lock ? lock.orgId : `named ${lock.name}`;
+}
+
 export interface RelayListener {
   onAnnouncements(announcements: Announcement[]): void;
   /** Some may have been missed. */

@@ -2,14 +2,16 @@ import { closeSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import type { Engine } from './engine.ts';
+import { CommitOrder } from './commitOrder.ts';
+import type { Engine, Lock } from './engine.ts';
 import { migrateSqlite } from './migrate.ts';
 import type { Db } from './schema.ts';
 import { withKysely } from './sqliteKysely.ts';
 import { SqliteLog } from './sqliteLog.ts';
 import { SqliteScrubber } from './sqliteScrub.ts';
 
-const MAX_WRITES_PER_COMMIT = 256;
+/** A commit takes no further write once it has worked for this long. */
+const LONGEST_COMMIT_MS = 8;
 const LONGEST_PAUSE_MS = 4;
 /** A savepoint keeps a copy of each page that its write changes, and memory is quicker for that. */
 const FOR_FEW_PAGES = 'pragma temp_store = memory';
@@ -19,8 +21,7 @@ interface WaitingWrite {
   /** Does the work, and returns the way to answer its caller after the commit. */
   run: () => Promise<() => void>;
   reject: (error: unknown) => void;
-  /** It may change any number of pages, as an erasure does. */
-  isUnbounded: boolean;
+  lock: Lock;
 }
 
 /**
@@ -67,9 +68,7 @@ export function openSqlite(dataDir: string): Engine {
   const savepoint = writing.prepare('savepoint one_write');
   const release = writing.prepare('release one_write');
 
-  // They take turns, and share no commit, so that a punch waits for one long write at most.
-  const punches: WaitingWrite[] = [];
-  const others: WaitingWrite[] = [];
+  const waiting = new CommitOrder<WaitingWrite>();
   let draining: Promise<void> | undefined;
   const log = new SqliteLog(writing);
   const scrubber = new SqliteScrubber(writing, log);
@@ -90,10 +89,15 @@ export function openSqlite(dataDir: string): Engine {
 
   async function commitTogether(batch: WaitingWrite[]): Promise<void> {
     try {
-      const isUnbounded = batch.some((write) => write.isUnbounded);
+      // Such a write may change any number of pages, as an erasure does.
+      const isUnbounded = batch.some(({ lock }) => 'name' in lock);
       writing.exec(`${isUnbounded ? FOR_MANY_PAGES : FOR_FEW_PAGES}; begin immediate`);
       const answers: (() => void)[] = [];
-      for (const write of batch) answers.push(await runInSavepoint(write));
+      const until = performance.now() + LONGEST_COMMIT_MS;
+      for (const write of batch) {
+        answers.push(await runInSavepoint(write));
+        if (performance.now() > until) waiting.cutShort(write, batch.splice(answers.length));
+      }
       writing.exec('commit');
       for (const answer of answers) answer();
     } catch (error) {
@@ -105,14 +109,11 @@ export function openSqlite(dataDir: string): Engine {
   async function drain(): Promise<void> {
     // Lets every request that has already arrived join the commit.
     await nextTurn();
-    while (punches.length + others.length > 0) {
-      for (const waiting of [punches, others]) {
-        if (waiting.length === 0) continue;
-        const batch = waiting.splice(0, MAX_WRITES_PER_COMMIT);
-        await commitTogether(batch);
-        await letRequestsIn(batch.length);
-        await log.keepShort();
-      }
+    while (!waiting.isEmpty) {
+      const batch = waiting.takeCommit();
+      await commitTogether(batch);
+      await letRequestsIn(batch.length);
+      await log.keepShort();
     }
     draining = undefined;
   }
@@ -126,8 +127,7 @@ export function openSqlite(dataDir: string): Engine {
           const result = await work(writer);
           return () => resolve(result);
         };
-        const waiting = 'orgId' in lock && lock.memberId ? punches : others;
-        waiting.push({ run, reject, isUnbounded: 'name' in lock });
+        waiting.add({ run, reject, lock });
         draining ??= drain();
       }),
     scrub: ({ signal } = {}) => scrubber.scrub(signal),

@@ -4,6 +4,8 @@ import { LRUCache } from 'lru-cache';
 import { directRunners } from './prepared.ts';
 import type { Db, Tables } from './schema.ts';
 
+const KEPT_SQL_LENGTH = 200_000;
+
 /**
  * SQLite plans most queries again at each new value of a bare parameter, and never for one behind a plus. So a partial
  * index serves only a query that has its condition written out, and not bound.
@@ -22,7 +24,9 @@ class PlannedOnceDialect extends SqliteDialect {
 
 export function withKysely(connection: Database.Database): Db {
   const statements = new LRUCache<string, Database.Statement>({
-    max: 500,
+    // A compiled statement takes some 40 times its text, outside the heap, and one that lists 1,000 ids is long.
+    maxSize: KEPT_SQL_LENGTH,
+    sizeCalculation: (_, sql) => sql.length,
     memoMethod: (sql) => connection.prepare(sql),
   });
   const database = {

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Engine, Lock } from './engine.ts';
+import { laneOf, type Engine } from './engine.ts';
 import { Lanes } from './lanes.ts';
 
 type Transact = Engine['transact'];
@@ -19,10 +19,6 @@ const STUCK_MS = 60_000;
 export function workedMs(): number {
   const { user, system } = process.threadCpuUsage();
   return (user + system) / 1000;
-}
-
-function laneOf(lock: Lock): string {
-  return 'orgId' in lock ? lock.orgId : `named ${lock.name}`;
 }
 
 /**
