@@ -127,15 +127,19 @@ export function redraft(ledger: Ledger, changed: readonly Stretch[], settings: D
 
   const { autoBreak } = settings;
   const placed = autoBreak ? withAutoBreak(drafts, kept.filter(takesTime), autoBreak) : drafts;
-  return [...kept, ...placed.map((draft) => stayingInGroup(draft, ledger.entries, kept))];
+  return [...kept, ...stayingInGroups(placed, ledger.entries, kept)];
 }
 
 /** The open piece of a night stays one entry with its locked piece. */
-function stayingInGroup(
-  draft: TimeEntry,
+function stayingInGroups(
+  drafts: readonly TimeEntry[],
   before: readonly TimeEntry[],
   kept: readonly TimeEntry[],
-): TimeEntry {
-  const groupId = before.find(({ id }) => id === draft.id)?.groupId;
-  return groupId && kept.some((other) => other.groupId === groupId) ? { ...draft, groupId } : draft;
+): TimeEntry[] {
+  const keptGroups = new Set(kept.map(({ groupId }) => groupId));
+  const groupOf = new Map(before.map(({ id, groupId }) => [id, groupId]));
+  return drafts.map((draft) => {
+    const groupId = groupOf.get(draft.id);
+    return groupId && keptGroups.has(groupId) ? { ...draft, groupId } : draft;
+  });
 }
