@@ -26,7 +26,9 @@ export function isSame(known: unknown, other: unknown): boolean {
   if (typeof known !== 'object' || typeof other !== 'object' || !known || !other)
     return (known ?? null) === (other ?? null);
   const isSameAt = (name: string): boolean => isSame((known as Values)[name], (other as Values)[name]);
-  return Object.keys(known).every(isSameAt) && Object.keys(other).every((name) => name in known || isSameAt(name));
+  return (
+    Object.keys(known).every(isSameAt) && Object.keys(other).every((name) => name in known || isSameAt(name))
+  );
 }
 
 /** What a form sends: only what differs from the values that it opened with. */

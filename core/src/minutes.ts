@@ -14,3 +14,8 @@ export function wholeMinute(at: Instant): Instant {
 export function minutesOf({ start, end }: Stretch): number {
   return msBetween(start, end) / MINUTE_MS;
 }
+
+/** Those that only touch do not. */
+export function meet(one: Stretch, other: Stretch): boolean {
+  return other.start < one.end && one.start < other.end;
+}

@@ -1,10 +1,10 @@
 import { plusDays, type Day } from '../days.ts';
 import { invalidField, Refusal } from '../errors.ts';
-import { minutesOf, type Stretch } from '../minutes.ts';
+import { meet, minutesOf, type Stretch } from '../minutes.ts';
 import { dayIn, msBetween, startOfDay, timeIn, type Instant } from '../zone.ts';
 import { timeMessages } from './messages.ts';
 
-export { wholeMinute, type Stretch } from '../minutes.ts';
+export { meet, wholeMinute, type Stretch } from '../minutes.ts';
 
 export const MAX_ENTRY_MINUTES = 16 * 60;
 
@@ -27,10 +27,6 @@ export interface Neighbour {
 
 export function workedMinutes(span: WorkSpan): number {
   return minutesOf(span) - span.breakMin;
-}
-
-export function meet(one: Stretch, other: Stretch): boolean {
-  return other.start < one.end && one.start < other.end;
 }
 
 /** Entries that only touch do not overlap. Running and held timers take up no time yet. */
