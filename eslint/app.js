@@ -13,7 +13,7 @@ const MODULE_LAYERS = [
   ['schedule'],
   ['cover', 'time'],
   ['pay'],
-  ['reports'],
+  ['reports', 'imports'],
   ['home', 'settings'],
 ];
 /** A member has branches and a branch has managers, so each reads the other's services. Of screens, people is higher. */

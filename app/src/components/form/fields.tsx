@@ -3,13 +3,10 @@ import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../Button';
 import { ChoiceChips, type Choice } from '../Capsules';
-import { Icon } from '../Icon';
-import { PickerSheet, type Option } from '../PickerSheet';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { ClockInput } from './ClockInput';
 import { Field, FieldError } from './Field';
-import { Input, useInputBox, type InputProps } from './Input';
+import { Input, type InputProps } from './Input';
+import { Picker, type PickerOptions } from './Picker';
 import { Toggle } from './Toggle';
 import type { Form } from './useForm';
 
@@ -125,53 +122,24 @@ export function ChipsField<Typed extends FieldValues>({
   );
 }
 
-interface PickerProps {
-  options: readonly Option[];
-  /** The field then holds a list. Otherwise it holds one value, or null. */
-  multiple?: boolean;
-  /** What it reads while empty. For a single value, this is also offered as a choice. */
-  noneLabel?: string;
-}
-
+/** With `multiple` the field holds a list. Otherwise it holds one value, or null. */
 export function PickerField<Typed extends FieldValues>({
   form,
   name,
   label,
   help,
-  options,
-  multiple,
-  noneLabel,
-}: FieldProps<Typed> & PickerProps): ReactElement {
-  const { t } = useTranslation();
+  ...picker
+}: FieldProps<Typed> & PickerOptions): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
-  const [isOpen, setOpen] = useState(false);
-  const box = useInputBox({ invalid: !!fieldState.error });
-  const selected: string[] = multiple ? field.value : [field.value ?? ''];
-  const chosen = options.filter(({ value }) => selected.includes(value)).map((option) => option.label);
-  const shown = chosen.join(', ') || (noneLabel ?? t('common.choose'));
   return (
     <Field label={label} help={help} error={fieldState.error?.message}>
-      <Touchable label={`${label}: ${shown}`} onPress={() => setOpen(true)} style={box}>
-        <Text
-          variant="input"
-          ink={chosen.length > 0 ? 'text' : 'secondary'}
-          numberOfLines={2}
-          style={{ flex: 1 }}
-        >
-          {shown}
-        </Text>
-        <Icon name="chevron-down" size={18} ink="secondary" />
-      </Touchable>
-      {isOpen && (
-        <PickerSheet
-          title={label}
-          options={noneLabel && !multiple ? [{ value: '', label: noneLabel }, ...options] : options}
-          selected={selected}
-          multiple={multiple}
-          onChange={(values) => field.onChange(multiple ? values : values[0] || null)}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      <Picker
+        {...picker}
+        label={label}
+        invalid={!!fieldState.error}
+        selected={picker.multiple ? field.value : [field.value ?? '']}
+        onChange={(values) => field.onChange(picker.multiple ? values : values[0] || null)}
+      />
     </Field>
   );
 }

@@ -5,6 +5,7 @@ import { calendar } from './calendar/later.ts';
 import { common } from './common/later.ts';
 import { cover } from './cover/later.ts';
 import { deletion } from './deletion/later.ts';
+import { imports } from './imports/later.ts';
 import { leave } from './leave/later.ts';
 import { notices } from './notices/later.ts';
 import { pay } from './pay/later.ts';
@@ -25,6 +26,7 @@ export const later = {
   common,
   cover,
   deletion,
+  imports,
   leave,
   notices,
   pay,

@@ -4,12 +4,13 @@ import type { Member } from '@gig/core/people/schemas';
 import { oversees } from '@gig/core/permissions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HeaderButton } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { Row } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
-import { useScreenParams } from '../../navigation/go';
+import { go, useScreenParams } from '../../navigation/go';
 import { useBranches } from '../../services/branches/branches';
 import { useMembers } from '../../services/people/people';
 import { useMembership } from '../../stores/session';
@@ -75,6 +76,13 @@ export function BranchesScreen(): ReactElement {
         title={t('branches.title')}
         subtitle={t('branches.subtitle')}
         action={add}
+        trailing={
+          <HeaderButton
+            icon="cloud-upload-outline"
+            label={t('imports.action')}
+            onPress={() => go('branches.import')}
+          />
+        }
         list={{ ...branches, data: sorted }}
         renderItem={(branch) => (
           <BranchRow branch={branch} members={members} onEdit={() => setParams({ edit: branch.id })} />

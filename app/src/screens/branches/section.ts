@@ -6,6 +6,7 @@ declare module '../../navigation/routes' {
   interface ScreenParams {
     /** `edit` is a branch's id, or `new`. */
     'branches.main': { edit?: string } | undefined;
+    'branches.import': undefined;
   }
 }
 
@@ -16,7 +17,10 @@ export const branchesSection: Section = {
   tone: 'blue',
   module: 'branches',
   role: 'manager',
-  screens: [{ name: 'branches.main', path: 'branches', component: 'BranchesScreen' }],
+  screens: [
+    { name: 'branches.main', path: 'branches', component: 'BranchesScreen' },
+    { name: 'branches.import', path: 'branches/import', component: 'ImportScreen' },
+  ],
   home: branchesHomeParts,
   useOfflineReads: useBranches,
 };

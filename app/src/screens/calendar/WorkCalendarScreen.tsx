@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
 import { formatDay } from '../../locales/format';
+import { go } from '../../navigation/go';
 import { useToday } from '../../services/clock';
 import { useWorkSchedule } from '../../services/calendar/workCalendar';
 import { useActivePeople } from '../../services/people/useActivePeople';
@@ -110,6 +111,12 @@ function Holidays({ holidays }: { holidays: Holiday[] }): ReactElement {
           <Button kind="soft" icon="add" {...add} />
         </>
       )}
+      <Button
+        kind="plain"
+        icon="cloud-upload-outline"
+        label={t('imports.title.holidays')}
+        onPress={() => go('settings.importHolidays')}
+      />
       {editing && <HolidaySheet holiday={editing} onClose={() => setEditing(undefined)} />}
     </Section>
   );

@@ -5,6 +5,7 @@ import { setupHomeParts } from './homeParts';
 declare module '../../navigation/routes' {
   interface ScreenParams {
     'people.main': { branch?: string; role?: string; invite?: 'new' } | undefined;
+    'people.import': undefined;
   }
 }
 
@@ -21,6 +22,9 @@ export const peopleSection: Section = {
   activeIcon: 'people',
   tone: 'yellow',
   role: 'manager',
-  screens: [{ name: 'people.main', path: 'people', component: 'PeopleScreen' }],
+  screens: [
+    { name: 'people.main', path: 'people', component: 'PeopleScreen' },
+    { name: 'people.import', path: 'people/import', component: 'ImportScreen' },
+  ],
   home: setupHomeParts,
 };

@@ -5,6 +5,7 @@ import { useOwnShifts } from '../../services/schedule/own';
 declare module '../../navigation/routes' {
   interface ScreenParams {
     'schedule.main': { day?: string; view?: string; branch?: string; shift?: string } | undefined;
+    'schedule.import': undefined;
     'schedule.templates': { add?: string } | undefined;
     'schedule.patterns': { add?: string } | undefined;
   }
@@ -33,6 +34,7 @@ export const scheduleSection: Section = {
     { name: 'schedule.main', path: 'schedule', component: 'ScheduleScreen' },
     { name: 'schedule.templates', path: 'schedule/named-shifts', component: 'TemplatesScreen' },
     { name: 'schedule.patterns', path: 'schedule/patterns', component: 'PatternsScreen' },
+    { name: 'schedule.import', path: 'schedule/import', component: 'ImportScreen' },
   ],
   useOfflineReads: useOwnShifts,
 };

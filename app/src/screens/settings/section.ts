@@ -5,6 +5,7 @@ declare module '../../navigation/routes' {
     'settings.main': undefined;
     'settings.modules': undefined;
     'settings.workCalendar': undefined;
+    'settings.importHolidays': undefined;
     'settings.deletions': undefined;
   }
 }
@@ -21,6 +22,12 @@ export const settingsSection: Section = {
       name: 'settings.workCalendar',
       path: 'settings/work-week',
       component: 'WorkCalendarScreen',
+      role: 'owner',
+    },
+    {
+      name: 'settings.importHolidays',
+      path: 'settings/import-holidays',
+      component: 'ImportScreen',
       role: 'owner',
     },
     { name: 'settings.deletions', path: 'settings/deletion', component: 'DeletionsScreen' },

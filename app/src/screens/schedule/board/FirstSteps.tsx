@@ -35,6 +35,12 @@ export function FirstSteps({ branches }: { branches: readonly PlanBranch[] }): R
           label={t('schedule.pattern.add')}
           onPress={() => go('schedule.patterns', { add: 'now' })}
         />
+        <Button
+          size="small"
+          kind="secondary"
+          label={t('imports.rota')}
+          onPress={() => go('schedule.import')}
+        />
       </Row>
     </Card>
   );

@@ -38,6 +38,7 @@ export function Tools({ week }: { week: WeekCopy | undefined }): ReactElement {
       onPress: () => go('schedule.templates'),
     },
     { label: t('schedule.pattern.heading'), icon: 'repeat-outline', onPress: () => go('schedule.patterns') },
+    { label: t('imports.action'), icon: 'cloud-upload-outline', onPress: () => go('schedule.import') },
   ];
   if (week)
     tools.unshift({
