@@ -8,6 +8,7 @@ export const noticeKinds = [
   'task.done',
   'task.cancelled',
   'task.overdue',
+  'task.reported',
   'leave.requested',
   'leave.approved',
   'leave.rejected',

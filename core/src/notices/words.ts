@@ -22,6 +22,7 @@ export const noticeTitles = defineMessages('notices', {
   'task.done': by('finished a task'),
   'task.cancelled': by('cancelled a task'),
   'task.overdue': 'A task is overdue',
+  'task.reported': by('reported a problem'),
   'leave.requested': by('requested leave'),
   'leave.approved': by('approved your leave'),
   'leave.rejected': by('rejected your leave'),

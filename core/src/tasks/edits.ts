@@ -8,7 +8,7 @@ import { mergeSteps, withoutTicks, type Step } from './steps.ts';
 /** What the editor changes. */
 export type TaskFields = Pick<
   Task,
-  'title' | 'description' | 'branchId' | 'assigneeIds' | 'priority' | 'dueAt'
+  'title' | 'description' | 'branchId' | 'assigneeIds' | 'priority' | 'dueAt' | 'windowMin'
 > & {
   checklist: Step[];
 };
@@ -23,9 +23,20 @@ export function fieldsOf({
   assigneeIds,
   priority,
   dueAt,
+  // A task that the last release cached has none.
+  windowMin = null,
   checklist,
 }: Task): TaskFields {
-  return { title, description, branchId, assigneeIds, priority, dueAt, checklist: withoutTicks(checklist) };
+  return {
+    title,
+    description,
+    branchId,
+    assigneeIds,
+    priority,
+    dueAt,
+    windowMin,
+    checklist: withoutTicks(checklist),
+  };
 }
 
 function changedMeanwhile(theirs?: Values): Refusal {

@@ -7,25 +7,65 @@ import type { Message } from '../wording.ts';
 import { dayIn, instantAt, scheduledAt, timeIn, toInstant, type Instant } from '../zone.ts';
 import { tasksMessages } from './messages.ts';
 import { schedule, type Schedule } from './schedule.ts';
-import { workFields } from './schemas.ts';
+import { stepDemands, workFields } from './schemas.ts';
+import { EVERY_DAY } from './series.ts';
+import { withoutTicks } from './steps.ts';
 
 /** The due time of a task that was given only a date. */
 const END_OF_DAY = '23:59';
 const SHORTCUT_STEP_MS = 5 * MINUTE_MS;
 
+export const cadences = ['weekly', 'everyWeeks', 'monthly'] as const;
+
 const typed = workFields.extend({
   checklist: z
-    .array(z.object({ id: z.string(), text: z.string() }))
-    .overwrite((steps) => steps.filter(({ text }) => text.trim())),
+    .array(stepDemands.extend({ id: z.string(), text: z.string() }))
+    .overwrite((steps) => withoutTicks(steps.filter(({ text }) => text.trim()))),
   dueDay: z.string(),
   dueTime: z.string(),
   repeats: z.boolean(),
   toOnShift: z.boolean(),
+  cadence: z.enum(cadences),
+  everyWeeks: z.string(),
+  monthDay: z.string(),
+  startsOn: z.string(),
   weekdays: z.array(z.number()),
   times: z.array(z.string()).overwrite((times) => times.filter(Boolean)),
 });
 export type TypedTask = z.input<typeof typed>;
-export type CheckedTask = z.output<typeof typed> & { dueAt: Instant | null };
+export type TypedSchedule = Pick<TypedTask, 'cadence' | keyof Schedule>;
+
+export interface CheckedTask {
+  work: Pick<z.output<typeof typed>, keyof typeof workFields.shape>;
+  dueDay: string;
+  dueTime: string;
+  dueAt: Instant | null;
+  /** Left out for a task that does not repeat. */
+  repeat?: Schedule & { toOnShift: boolean };
+}
+
+/** In its stored order and spelling, so that an edit sends only what differs. Fields that are not shown do not count. */
+export function readSchedule(values: TypedSchedule): z.ZodSafeParseResult<Schedule> {
+  const { cadence, weekdays, times } = values;
+  return schedule.safeParse({
+    weekdays: cadence === 'monthly' && weekdays.length === 0 ? EVERY_DAY : weekdays,
+    times: times.filter(Boolean),
+    everyWeeks: cadence === 'everyWeeks' ? Number(values.everyWeeks) : 1,
+    monthDay: cadence === 'monthly' ? Number(values.monthDay) : null,
+    startsOn: values.startsOn || null,
+  });
+}
+
+export function typedSchedule({ weekdays, times, everyWeeks, monthDay, startsOn }: Schedule): TypedSchedule {
+  return {
+    weekdays,
+    times,
+    cadence: monthDay ? 'monthly' : everyWeeks > 1 ? 'everyWeeks' : 'weekly',
+    everyWeeks: String(Math.max(everyWeeks, 2)),
+    monthDay: String(monthDay ?? 1),
+    startsOn: startsOn ?? '',
+  };
+}
 
 /** Null while what is typed is no time. */
 export function readDueAt(
@@ -49,12 +89,11 @@ export function taskForm(zoneAt: (branchId: string | null) => string): z.ZodType
 
     passes('checklist', workFields.shape.checklist);
     let dueAt: Instant | null = null;
-    let repeat: Schedule | undefined;
+    let repeat: CheckedTask['repeat'];
     if (values.repeats) {
-      passes('weekdays', schedule.shape.weekdays);
-      passes('times', schedule.shape.times);
-      // In their stored order and spelling, so that an edit sends them only if they differ.
-      repeat = schedule.safeParse(values).data;
+      const { data, error } = readSchedule(values);
+      for (const issue of error?.issues ?? []) refuse(issue.path[0] as keyof Schedule, messageOfIssue(issue));
+      repeat = data && { ...data, toOnShift: values.toOnShift };
     } else if (
       (values.dueDay || values.dueTime) &&
       passes('dueDay', day) &&
@@ -63,7 +102,10 @@ export function taskForm(zoneAt: (branchId: string | null) => string): z.ZodType
       dueAt = readDueAt(values, zoneAt(values.branchId));
       if (!dueAt) refuse('dueTime', tasksMessages.skippedTime);
     }
-    return { ...values, ...repeat, dueAt };
+    const { title, description, branchId, assigneeIds, priority, checklist, dueDay, dueTime } = values;
+    const windowMin = repeat || dueAt ? values.windowMin : null;
+    const work = { title, description, branchId, assigneeIds, priority, windowMin, checklist };
+    return { work, dueDay, dueTime, dueAt, repeat };
   });
 }
 

@@ -7,6 +7,7 @@ export const tasksMessages = defineMessages('tasks', {
   skippedTime: 'The clocks skip this time. Choose another.',
   managerEdits: 'Only a manager of its branch can edit a task.',
   managerReopens: 'Only a manager can reopen a task.',
+  reporterFollows: 'You can follow this problem and add to it, but it is not assigned to you.',
   notOnTask: 'The person to replace is not on this task.',
   addTime: 'Add at least one time.',
   chooseStatus: 'Choose a status.',
@@ -27,5 +28,13 @@ export const tasksMessages = defineMessages('tasks', {
   tooManyPeople: ({ count }: { count: number }) => `Choose at most ${count} people.`,
   tooManySteps: ({ count }: { count: number }) => `Use at most ${count} steps.`,
   tooManyTasks: ({ count }: { count: number }) => `Choose at most ${count} tasks at a time.`,
+  describeProblem: 'Say what is wrong.',
+  cancelReason: 'Say why you are cancelling it.',
+  passReason: 'Say why it can be done without them.',
+  stepsMissing: ({ count }: { count: number }) =>
+    count === 1 ? 'A required step or photo is missing.' : `${count} steps lack a required tick or photo.`,
+  chooseWindow: ({ count }: { count: number }) => `Choose a window of 1 to ${count} minutes.`,
+  chooseWeeks: ({ count }: { count: number }) => `Choose from 1 to ${count} weeks.`,
+  chooseMonthDay: 'Choose a day from 1 to 31.',
   chooseFrom: 'Choose whom to take off.',
 });

@@ -10,6 +10,7 @@ import {
   type TaskEdit,
   type TaskStatus,
 } from './schemas.ts';
+import { wordingOf } from './steps.ts';
 
 const movesFrom: Record<TaskStatus, readonly TaskStatus[]> = {
   open: ['in_progress', 'blocked', 'cancelled'],
@@ -32,16 +33,25 @@ export function mayManageTask(viewer: Viewer, { branchId }: Pick<Task, 'branchId
   return oversees(viewer, [branchId]);
 }
 
-export function maySeeTask(viewer: Viewer, task: Pick<Task, 'branchId' | 'assigneeIds'>): boolean {
+/** To move it and tick its steps. */
+export function mayWorkOnTask(viewer: Viewer, task: Pick<Task, 'branchId' | 'assigneeIds'>): boolean {
   return task.assigneeIds.includes(viewer.member.id) || mayManageTask(viewer, task);
+}
+
+export function maySeeTask(
+  viewer: Viewer,
+  task: Pick<Task, 'branchId' | 'assigneeIds' | 'reportedBy'>,
+): boolean {
+  return task.reportedBy === viewer.member.id || mayWorkOnTask(viewer, task);
 }
 
 /** Where somebody who sees the task may move it, the usual next step first. */
 export function allowedMoves(
   viewer: Viewer,
-  task: Pick<Task, 'branchId' | 'status' | 'lapsed'>,
+  task: Pick<Task, 'branchId' | 'assigneeIds' | 'status' | 'lapsed'>,
 ): readonly TaskStatus[] {
-  return task.status === 'done' && !mayManageTask(viewer, task) ? [] : movesFrom[statusToMoveFrom(task)];
+  const may = task.status === 'done' ? mayManageTask : mayWorkOnTask;
+  return may(viewer, task) ? movesFrom[statusToMoveFrom(task)] : [];
 }
 
 export function checkEdit(viewer: Viewer, task: Task, { status, note, ...fields }: TaskEdit): void {
@@ -49,6 +59,7 @@ export function checkEdit(viewer: Viewer, task: Task, { status, note, ...fields 
     throw forbidden(tasksMessages.managerEdits);
   }
   if (!status) return;
+  if (!mayWorkOnTask(viewer, task)) throw forbidden(tasksMessages.reporterFollows);
   if (!movesFrom[statusToMoveFrom(task)].includes(status)) {
     throw new Refusal('bad_transition', tasksMessages.cannotMove({ from: task.status, to: status }));
   }
@@ -60,18 +71,17 @@ type Listed = TaskEdit['checklist'];
 /** Steps that keep their id keep their tick. */
 function mergeChecklist(before: Task['checklist'], listed: Listed, newId: () => string): Task['checklist'] {
   if (!listed) return before;
-  return listed.map(({ id = newId(), text }) => ({
-    doneBy: null,
-    doneAt: null,
-    ...before.find((item) => item.id === id),
-    id,
-    text,
-  }));
+  return listed.map(({ id = newId(), ...step }) => {
+    const { doneBy = null, doneAt = null } = before.find((item) => item.id === id) ?? {};
+    return { doneBy, doneAt, id, ...wordingOf(step) };
+  });
 }
 
 export interface Act {
   memberId: string;
   at: Instant;
+  /** When the button was pressed, if `at` had to be later to keep the history in order. */
+  pressedAt?: Instant;
   newId: () => string;
 }
 
@@ -85,6 +95,8 @@ export function startTask(orgId: string, fields: NewTask, { memberId, at, newId 
     status: 'open',
     seriesId: null,
     lapsed: false,
+    passed: false,
+    reportedBy: null,
     createdBy: memberId,
     createdAt: at,
     finishedAt: null,
@@ -94,7 +106,9 @@ export function startTask(orgId: string, fields: NewTask, { memberId, at, newId 
 }
 
 /** Raises the version by exactly one, so that a phone with no signal knows the version of its next edit. */
-export function applyEdit<Edited extends Task>(task: Edited, edit: TaskEdit, { at, newId }: Act): Edited {
+export function applyEdit<Edited extends Task>(task: Edited, edit: TaskEdit, act: Act): Edited {
+  const { newId, pressedAt = act.at } = act;
+  const at = edit.status === 'done' ? pressedAt : act.at;
   // A lapsed round that is given another time is wanted again.
   const isRevived = task.lapsed && edit.dueAt !== undefined && edit.dueAt !== task.dueAt;
   const status = edit.status ?? (isRevived ? 'open' : task.status);
@@ -107,12 +121,14 @@ export function applyEdit<Edited extends Task>(task: Edited, edit: TaskEdit, { a
     priority: edit.priority ?? task.priority,
     branchId: edit.branchId === undefined ? task.branchId : edit.branchId,
     dueAt: edit.dueAt === undefined ? task.dueAt : edit.dueAt,
+    windowMin: edit.windowMin === undefined ? task.windowMin : edit.windowMin,
     assigneeIds: [...(edit.assigneeIds ?? task.assigneeIds)].sort(),
     checklist: mergeChecklist(task.checklist, edit.checklist, newId),
     status,
     lapsed: task.lapsed && !edit.status && !isRevived,
+    passed: task.passed && !edit.status,
     finishedAt: isFinished(status) ? finishedAt : null,
-    updatedAt: at,
+    updatedAt: act.at,
     version: task.version + 1,
   };
 }
@@ -133,6 +149,12 @@ export function applyTick<Ticked extends Task>(
 
 function comparable(edit: TaskEdit, field: FieldChange['field']): FieldChange['to'] | undefined {
   if (field === 'checklist') return edit.checklist?.map(({ text }) => text);
+  if (field === 'requiredSteps')
+    return edit.checklist?.flatMap(({ text, required }) => (required ? text : []));
+  if (field === 'photoSteps')
+    return edit.checklist?.flatMap(({ text, needsPhoto }) => (needsPhoto ? text : []));
+  if (field === 'windowMin')
+    return typeof edit.windowMin === 'number' ? String(edit.windowMin) : edit.windowMin;
   if (field === 'assigneeIds') return edit.assigneeIds && [...edit.assigneeIds].sort();
   return edit[field];
 }
@@ -147,7 +169,10 @@ export function changesBetween(before: TaskEdit, after: TaskEdit): FieldChange[]
 
 /** Only what differs, so that saving never puts back a field that somebody else changed. */
 export function changedFields(before: TaskEdit, after: TaskEdit): TaskEdit {
-  return Object.fromEntries(changesBetween(before, after).map(({ field }) => [field, after[field]]));
+  const fields = changesBetween(before, after).map(({ field }) =>
+    field === 'requiredSteps' || field === 'photoSteps' ? 'checklist' : field,
+  );
+  return Object.fromEntries(fields.map((field) => [field, after[field]]));
 }
 
 export function replaceAssignee(

@@ -1,13 +1,14 @@
 import * as z from 'zod';
-import { DAY_MS, eachDay, plusDays, weekdayOf, type Day } from '../days.ts';
-import { timeOnDay, weekdays } from '../fields.ts';
+import { daysBetween, eachDay, lastOfMonth, mondayOf, plusDays, weekdayOf, type Day } from '../days.ts';
+import { day, timeOnDay, weekdays } from '../fields.ts';
 import { commonMessages } from '../messages.ts';
 import { DAY_END, onTheClock } from '../typedClock.ts';
 import { saying } from '../wording.ts';
-import { dayIn, scheduledAt, plusMs, type ClockTime, type Instant } from '../zone.ts';
+import { dayIn, scheduledAt, type ClockTime, type Instant } from '../zone.ts';
 import { tasksMessages } from './messages.ts';
 
 export const MAX_TIMES_A_DAY = 24;
+export const MAX_EVERY_WEEKS = 52;
 
 /** Follows a time that is on the morning after each chosen weekday, as in a timetable: "02:00+1". */
 const NEXT_MORNING = '+1';
@@ -48,8 +49,27 @@ const roundTime = z
   )
   .describe('A local time. One before noon may be on the morning after each of the weekdays: "02:00+1".');
 
+const chooseWeeks = saying(tasksMessages.chooseWeeks({ count: MAX_EVERY_WEEKS }));
+const chooseMonthDay = saying(tasksMessages.chooseMonthDay);
+
 export const schedule = z.object({
   weekdays,
+  everyWeeks: z
+    .int(chooseWeeks)
+    .min(1, chooseWeeks)
+    .max(MAX_EVERY_WEEKS, chooseWeeks)
+    .describe('Counted from the week, Monday to Sunday, that holds `startsOn`.'),
+  monthDay: z
+    .int(chooseMonthDay)
+    .min(1, chooseMonthDay)
+    .max(31, chooseMonthDay)
+    .nullable()
+    .describe(
+      'Monthly on this day, or on a shorter month’s last. `weekdays` and `everyWeeks` then do not count.',
+    ),
+  startsOn: day
+    .nullable()
+    .describe('No round is earlier. With `everyWeeks` and none given, it becomes the day of the next round.'),
   times: z
     .array(roundTime)
     .min(1, saying(tasksMessages.addTime))
@@ -86,39 +106,68 @@ export function dueAtOf(slot: Slot, zone: string): Instant {
   return scheduledAt(slot.slice(0, 10), slot.slice(11), zone);
 }
 
+function runsOn({ weekdays, everyWeeks, monthDay, startsOn }: Schedule, day: Day): boolean {
+  if (startsOn && day < startsOn) return false;
+  if (monthDay) return Number(day.slice(8)) === Math.min(monthDay, Number(lastOfMonth(day).slice(8)));
+  if (!weekdays.includes(weekdayOf(day))) return false;
+  return !startsOn || Math.floor(daysBetween(mondayOf(startsOn), day) / 7) % everyWeeks === 0;
+}
+
+function occurrencesOn(days: Day[], { times }: Schedule, zone: string, after: Instant): Occurrence[] {
+  // A skipped time moves forward, and may land on another of the series' times or on the next day.
+  const slots = days.flatMap((day) => times.map((time) => slotOn(day, time))).sort();
+  return [...new Map(slots.map((slot) => [dueAtOf(slot, zone), slot]))]
+    .map(([dueAt, slot]) => ({ slot, dueAt }))
+    .filter(({ dueAt }) => dueAt > after)
+    .sort((a, b) => (a.dueAt < b.dueAt ? -1 : 1));
+}
+
+/** The first day whose rounds may still be due after this: the next morning's, moved on by a clock change. */
+function firstDayFor(after: Instant, zone: string): Day {
+  return plusDays(dayIn(after, zone), -2);
+}
+
 /** Those due after `after`, up to and including `until`, earliest first. */
 export function occurrencesBetween(
-  { weekdays, times }: Schedule,
+  repeat: Schedule,
   zone: string,
   after: Instant,
   until: Instant,
 ): Occurrence[] {
-  // A skipped time moves forward, and may land on another of the series' times or on the next day.
-  const slots = eachDay(plusDays(dayIn(after, zone), -2), dayIn(until, zone))
-    .filter((day) => weekdays.includes(weekdayOf(day)))
-    .flatMap((day) => times.map((time) => slotOn(day, time)))
-    .sort();
-  return [...new Map(slots.map((slot) => [dueAtOf(slot, zone), slot]))]
-    .map(([dueAt, slot]) => ({ slot, dueAt }))
-    .filter(({ dueAt }) => dueAt > after && dueAt <= until)
-    .sort((a, b) => (a.dueAt < b.dueAt ? -1 : 1));
+  const days = eachDay(firstDayFor(after, zone), dayIn(until, zone)).filter((day) => runsOn(repeat, day));
+  return occurrencesOn(days, repeat, zone, after).filter(({ dueAt }) => dueAt <= until);
 }
 
-/** The first `count`, which are fewer only if the clocks skip a whole day. */
 export function nextOccurrences(repeat: Schedule, zone: string, after: Instant, count: number): Occurrence[] {
-  // Most series repeat daily, and each day that is looked at costs.
-  const soon = occurrencesBetween(repeat, zone, after, plusMs(after, DAY_MS));
-  const weeks = Math.ceil(count / (repeat.weekdays.length * repeat.times.length));
-  const until = plusMs(after, (7 * weeks + 1) * DAY_MS);
-  return (soon.length >= count ? soon : occurrencesBetween(repeat, zone, after, until)).slice(0, count);
+  const [first, today] = [firstDayFor(after, zone), dayIn(after, zone)];
+  const days: Day[] = [];
+  // The rounds of days up to today may be over, and a later day's may come before the morning after an earlier one.
+  let wanted = Math.ceil(count / repeat.times.length) + 1;
+  const start = repeat.startsOn && repeat.startsOn > first ? repeat.startsOn : first;
+  const last = plusDays(start > today ? start : today, (wanted + 1) * MAX_EVERY_WEEKS * 7);
+  for (let day = start; wanted > 0 && day <= last; day = plusDays(day, 1)) {
+    if (!runsOn(repeat, day)) continue;
+    days.push(day);
+    if (day > today) wanted -= 1;
+  }
+  return occurrencesOn(days, repeat, zone, after).slice(0, count);
+}
+
+/** Weeks are counted from a first day. If none was chosen, it is the day of the next round. */
+export function withFirstDay<Repeat extends Schedule>(repeat: Repeat, zone: string, now: Instant): Repeat {
+  if (repeat.startsOn || repeat.monthDay || repeat.everyWeeks === 1) return repeat;
+  const week = eachDay(firstDayFor(now, zone), plusDays(dayIn(now, zone), 7));
+  const isAhead = (day: Day): boolean =>
+    runsOn(repeat, day) && occurrencesOn([day], repeat, zone, now).length > 0;
+  return { ...repeat, startsOn: week.find(isAhead) ?? null };
 }
 
 /** The one of the schedule's times that makes this round, if any does. */
-export function timeOfSlot({ weekdays, times }: Schedule, slot: Slot): string | undefined {
+export function timeOfSlot(repeat: Schedule, slot: Slot): string | undefined {
   const day = slot.slice(0, 10);
-  return times.find((written) => {
+  return repeat.times.find((written) => {
     const { time, isNextMorning } = splitTime(written);
-    return time === slot.slice(11) && weekdays.includes(weekdayOf(plusDays(day, isNextMorning ? -1 : 0)));
+    return time === slot.slice(11) && runsOn(repeat, plusDays(day, isNextMorning ? -1 : 0));
   });
 }
 

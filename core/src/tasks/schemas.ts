@@ -15,6 +15,8 @@ export const MAX_ASSIGNEES = 50;
 export const MAX_CHECKLIST_ITEMS = 50;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_SEARCH_LENGTH = 120;
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_WINDOW_MIN = 12 * 60;
 /** A longer selection is sent in parts, so that no write keeps check-ins waiting. */
 export const MAX_TASKS_PER_WRITE = 100;
 
@@ -23,9 +25,23 @@ const priority = z.enum(priorities, saying(tasksMessages.choosePriority));
 const version = z.int(saying(tasksMessages.sendVersion)).min(0);
 const assigneeIds = ids.max(MAX_ASSIGNEES, saying(tasksMessages.tooManyPeople({ count: MAX_ASSIGNEES })));
 
+const windowMin = z
+  .int(saying(tasksMessages.chooseWindow({ count: MAX_WINDOW_MIN })))
+  .min(1, saying(tasksMessages.chooseWindow({ count: MAX_WINDOW_MIN })))
+  .max(MAX_WINDOW_MIN, saying(tasksMessages.chooseWindow({ count: MAX_WINDOW_MIN })))
+  .nullable()
+  .describe('Its window opens this many minutes before it is due. Done outside that, it is early or late');
+
+/** What a worker must have done at a step before the task can be done. An answer leaves out those that are false. */
+export const stepDemands = z.object({
+  required: z.boolean().optional().describe('It must be ticked'),
+  needsPhoto: z.boolean().optional().describe('It must have a photo'),
+});
+
 export const checklistItem = z.object({
   id,
   text: z.string(),
+  ...stepDemands.shape,
   doneBy: id.nullable(),
   doneAt: instant.nullable(),
 });
@@ -40,11 +56,17 @@ export const task = z.object({
   assigneeIds: z.array(id),
   priority,
   dueAt: instant.nullable(),
+  windowMin: windowMin.default(null),
   status,
   checklist: z.array(checklistItem),
   seriesId: id.nullable(),
   /** A round that the clock cancelled because nobody began it. It can still be moved as an open one can. */
   lapsed: z.boolean(),
+  passed: z
+    .boolean()
+    .default(false)
+    .describe('A manager marked it done with a required step or photo missing'),
+  reportedBy: id.nullable().default(null).describe('Set on a problem. Its reporter can follow it'),
   createdBy: id,
   createdAt: instant,
   finishedAt: instant.nullable(),
@@ -60,13 +82,15 @@ export type Names = z.output<typeof names>;
 export const namedTask = task.extend({
   names,
   timeZone: z.string().optional().describe('Its branch’s own zone, if that has one'),
+  address: z.string().optional().describe('Its branch’s, if that has one'),
+  photoStepIds: z.array(id).optional().describe('The steps that have a photo. Left out if no step needs one'),
 });
 export type NamedTask = z.output<typeof namedTask>;
 
 const checklistText = requiredText(200, tasksMessages.describeStep);
 
 /** An item that keeps its id keeps its tick. */
-export const listedStep = z.object({ id: id.optional(), text: checklistText });
+export const listedStep = z.object({ id: id.optional(), text: checklistText, ...stepDemands.shape });
 const checklist = z
   .array(listedStep)
   .max(MAX_CHECKLIST_ITEMS, saying(tasksMessages.tooManySteps({ count: MAX_CHECKLIST_ITEMS })))
@@ -77,11 +101,12 @@ const checklist = z
 
 /** What a task and a series of tasks have in common. */
 export const workFields = z.object({
-  title: requiredText(120, tasksMessages.enterTitle),
+  title: requiredText(MAX_TITLE_LENGTH, tasksMessages.enterTitle),
   description: text(4000),
   branchId: id.nullable(),
   assigneeIds,
   priority,
+  windowMin,
   checklist,
 });
 
@@ -91,11 +116,22 @@ export const newWork = workFields.extend({
   branchId: id.nullable().default(null),
   assigneeIds: assigneeIds.default([]),
   priority: priority.default('normal'),
+  windowMin: windowMin.default(null),
   checklist: checklist.default([]),
 });
 
 export const newTask = newWork.extend({ dueAt: instant.nullable().default(null) });
 export type NewTask = z.output<typeof newTask>;
+
+export const newProblem = z.object({
+  id: id.optional(),
+  text: requiredText(MAX_NOTE_LENGTH, tasksMessages.describeProblem),
+  priority: priority.default('normal').describe('How urgent it is'),
+  branchId: id
+    .optional()
+    .describe('If left out, where the caller was checked in when they sent it, or else their home branch'),
+});
+export type NewProblem = z.output<typeof newProblem>;
 
 export const taskChanges = workFields
   .extend({ dueAt: instant.nullable(), status, note: text(MAX_NOTE_LENGTH) })
@@ -123,8 +159,11 @@ export const trackedFields = [
   'description',
   'branchId',
   'dueAt',
+  'windowMin',
   'priority',
   'checklist',
+  'requiredSteps',
+  'photoSteps',
 ] as const;
 
 const fieldValue = z.union([z.string(), z.array(z.string()), z.null()]);
@@ -157,6 +196,7 @@ export const taskFilter = z.object({
   from: day.optional(),
   to: day.optional(),
   search: text(MAX_SEARCH_LENGTH).optional(),
+  only: z.enum(['problems']).optional(),
 });
 export type TaskFilter = z.output<typeof taskFilter>;
 

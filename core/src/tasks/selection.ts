@@ -33,7 +33,7 @@ export function searchTextOf({ title, description }: Pick<Task, 'title' | 'descr
 
 /** What a list holds. The server has the same in SQL; a phone with no signal filters its cached tasks by this. */
 export function isSelected(task: Task, selection: TaskSelection, now: Instant, zone: string): boolean {
-  const { status, branchId, assigneeId, due, from, to, search = '' } = selection;
+  const { status, branchId, assigneeId, due, from, to, only, search = '' } = selection;
   const dueDay = task.dueAt && dayIn(task.dueAt, zone);
   const isDue = {
     overdue: isOverdue(task, now),
@@ -45,6 +45,7 @@ export function isSelected(task: Task, selection: TaskSelection, now: Instant, z
     (!branchId || task.branchId === branchId) &&
     (!assigneeId ||
       (assigneeId === 'none' ? task.assigneeIds.length === 0 : task.assigneeIds.includes(assigneeId))) &&
+    (!only || !!task.reportedBy) &&
     (!due || isDue[due]) &&
     (!from || (!!dueDay && dueDay >= from)) &&
     (!to || (!!dueDay && dueDay <= to)) &&

@@ -4,8 +4,8 @@ import { mergeSets, seen } from '../edits.ts';
 import { id, instant, pageQuery, weekdays } from '../fields.ts';
 import { changedFields } from './rules.ts';
 import { schedule } from './schedule.ts';
-import { newWork, task, workFields, type Task, type TaskEdit } from './schemas.ts';
-import { mergeSteps, type Step } from './steps.ts';
+import { newWork, stepDemands, task, workFields, type Task, type TaskEdit } from './schemas.ts';
+import { mergeSteps, withoutTicks, type Step } from './steps.ts';
 
 /** An occurrence is made this long before it is due, so that phones have it when they lose signal. */
 export const MADE_AHEAD_MS = DAY_MS;
@@ -28,11 +28,12 @@ export const series = task
     description: true,
     assigneeIds: true,
     priority: true,
+    windowMin: true,
     createdBy: true,
   })
   .extend({
     ...schedule.shape,
-    checklist: z.array(z.object({ id, text: z.string() })),
+    checklist: z.array(z.object({ id, text: z.string(), ...stepDemands.shape })),
     toOnShift,
     stoppedAt: instant.nullable(),
   });
@@ -41,6 +42,9 @@ export type Series = z.output<typeof series>;
 export const newSeries = newWork.extend({
   ...schedule.shape,
   weekdays: weekdays.default(EVERY_DAY),
+  everyWeeks: schedule.shape.everyWeeks.default(1),
+  monthDay: schedule.shape.monthDay.default(null),
+  startsOn: schedule.shape.startsOn.default(null),
   toOnShift: toOnShift.default(false),
 });
 export type NewSeries = z.output<typeof newSeries>;
@@ -59,12 +63,10 @@ export type SeriesQuery = z.output<typeof seriesQuery>;
 
 /** A step of the round's own that is worded as one of the series' is that step, so that it is not there twice. */
 function stepsOf({ checklist }: Task, seriesSteps: Step[]): Step[] {
-  const steps = checklist.map(
-    ({ id, text }) =>
-      (!seriesSteps.some((step) => step.id === id) && seriesSteps.find((step) => step.text === text)) || {
-        id,
-        text,
-      },
+  const steps = withoutTicks(checklist).map(
+    (own) =>
+      (!seriesSteps.some(({ id }) => id === own.id) && seriesSteps.find(({ text }) => text === own.text)) ||
+      own,
   );
   return steps.filter(({ id }, place) => place === steps.findIndex((step) => step.id === id));
 }

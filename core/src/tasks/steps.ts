@@ -1,21 +1,29 @@
 import * as z from 'zod';
-import type { Winner } from '../edits.ts';
-import { MAX_CHECKLIST_ITEMS } from './schemas.ts';
+import { isSame, type Winner } from '../edits.ts';
+import { MAX_CHECKLIST_ITEMS, stepDemands } from './schemas.ts';
 
 /** A step as an edit words it. Its tick follows its id. */
-export interface Step {
+export interface Step extends z.output<typeof stepDemands> {
   id?: string;
   text: string;
 }
 
-const seenSteps = z.array(z.object({ id: z.string(), text: z.string() }));
+export type StoredStep = Step & { id: string };
 
-export function withoutTicks(steps: readonly { id: string; text: string }[]): Required<Step>[] {
-  return steps.map(({ id, text }) => ({ id, text }));
+const seenSteps = z.array(stepDemands.extend({ id: z.string(), text: z.string() }));
+
+/** What a step asks for, in one spelling, so that two can be compared. */
+export function wordingOf({ text, required, needsPhoto }: Step): Step {
+  return { text, ...(required && { required }), ...(needsPhoto && { needsPhoto }) };
 }
 
-function textOf(steps: readonly Step[], id: string | undefined): string | undefined {
-  return id && steps.find((step) => step.id === id)?.text;
+export function withoutTicks(steps: readonly StoredStep[]): StoredStep[] {
+  return steps.map((step) => ({ id: step.id, ...wordingOf(step) }));
+}
+
+function findWording(steps: readonly Step[], id: string | undefined): Step | undefined {
+  const found = id ? steps.find((step) => step.id === id) : undefined;
+  return found && wordingOf(found);
 }
 
 /** Every step of both lists in the order of `first`. One that only `second` has goes before the step that follows it. */
@@ -32,25 +40,25 @@ function weave(first: readonly Step[], second: readonly Step[]): Step[] {
 
 function isReordered(before: readonly Step[], after: readonly Step[]): boolean {
   const shared = (steps: readonly Step[], others: readonly Step[]): string =>
-    steps.flatMap(({ id }) => (textOf(others, id) === undefined ? [] : [id])).join();
+    steps.flatMap(({ id }) => (findWording(others, id) ? [id] : [])).join();
   return shared(before, after) !== shared(after, before);
 }
 
 /**
  * Joins two people's changes to a checklist, step by step. They clash only where both changed the same step, one by
- * rewording it and the other by rewording or removing it. There the `winner` has their way.
+ * changing it and the other by changing or removing it. There the `winner` has their way.
  */
 export function mergeSteps(seen: unknown, mine: Step[], theirs: Step[], winner?: Winner): Step[] | undefined {
   const before = seenSteps.safeParse(seen).data;
   if (!before) return undefined;
   const merged: Step[] = [];
   for (const step of isReordered(before, mine) ? weave(mine, theirs) : weave(theirs, mine)) {
-    const [was, my, their] = [before, mine, theirs].map((steps) => textOf(steps, step.id));
-    const isClash = my !== was && their !== was && my !== their;
+    const [was, my, their] = [before, mine, theirs].map((steps) => findWording(steps, step.id));
+    const isClash = !isSame(my, was) && !isSame(their, was) && !isSame(my, their);
     if (isClash && !winner) return undefined;
-    const agreed = my === was || (isClash && winner === 'theirs') ? their : my;
-    const text = step.id ? agreed : step.text;
-    if (text !== undefined) merged.push({ ...step, text });
+    const agreed = isSame(my, was) || (isClash && winner === 'theirs') ? their : my;
+    if (!step.id) merged.push(step);
+    else if (agreed) merged.push({ id: step.id, ...agreed });
   }
   return merged.length > MAX_CHECKLIST_ITEMS ? undefined : merged;
 }

@@ -30,6 +30,7 @@ import attendanceRequests from './028-attendance-requests.ts';
 import pay from './029-pay.ts';
 import payFiles from './030-pay-files.ts';
 import noticeMail from './031-notice-mail.ts';
+import proofOfWork from './039-proof-of-work.ts';
 
 /**
  * In order. A released migration never changes: add another. So that live code cannot change one either, it imports no
@@ -67,4 +68,5 @@ export const migrations: Migrations = {
   '029-pay': pay,
   '030-pay-files': payFiles,
   '031-notice-mail': noticeMail,
+  '039-proof-of-work': proofOfWork,
 };

@@ -55,7 +55,9 @@ test('a search follows an edit, and stays within what the person may see', async
 
 test('a word is counted in full on both sides of what the index hands over', async () => {
   const { id: orgId, owner } = await staffedSite(server);
-  const { assigneeIds, checklist, lapsed, ...row } = await owner.post('tasks', { title: 'Perimeter' });
+  const { assigneeIds, checklist, lapsed, passed, ...row } = await owner.post('tasks', {
+    title: 'Perimeter',
+  });
   const copies = Array.from({ length: MAX_LIKELY_TASKS - 2 }, () => ({
     ...row,
     id: crypto.randomUUID(),

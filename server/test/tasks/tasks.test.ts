@@ -58,7 +58,7 @@ test('every pair of statuses follows the table, for each role', async () => {
         let task = await assign();
         for (const status of wayTo[from]) task = await edit(manager, task, { status });
         await assert.rejects(edit(ana, task, { status: to }), { code: 'not_found' });
-        const move = edit(person, task, { status: to });
+        const move = edit(person, task, { status: to, note: 'As agreed' });
         if (!allowed.includes(`${from} ${to}`)) await assert.rejects(move, { code: 'bad_transition' });
         else if (from === 'done' && person === wes) await assert.rejects(move, { code: 'forbidden' });
         else

@@ -11,6 +11,7 @@ export const lookOfKind: Record<NoticeKind, { name: IconName; tone: Tone }> = {
   'task.done': { name: 'checkmark-circle-outline', tone: 'success' },
   'task.cancelled': { name: 'close-circle-outline', tone: 'neutral' },
   'task.overdue': { name: 'alarm-outline', tone: 'danger' },
+  'task.reported': { name: 'warning-outline', tone: 'warning' },
   'leave.requested': { name: 'airplane-outline', tone: 'blue' },
   'leave.approved': { name: 'checkmark-circle-outline', tone: 'success' },
   'leave.rejected': { name: 'close-circle-outline', tone: 'danger' },

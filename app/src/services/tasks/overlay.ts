@@ -1,9 +1,10 @@
 import type { Page } from '@gig/core/fields';
 import type { Member } from '@gig/core/people/schemas';
 import { mergeChanges } from '@gig/core/tasks/edits';
+import { startProblem } from '@gig/core/tasks/problems';
 import { taskRoutes } from '@gig/core/tasks/routes';
 import { applyEdit, applyTick, changesBetween, startTask, type Act } from '@gig/core/tasks/rules';
-import { namedTask, newTask, type NamedTask, type TaskChanges } from '@gig/core/tasks/schemas';
+import { namedTask, newProblem, newTask, type NamedTask, type TaskChanges } from '@gig/core/tasks/schemas';
 import type { InfiniteData } from '@tanstack/react-query';
 import { queryClient } from '../api/cache';
 import { newId } from '../device/newId';
@@ -43,6 +44,10 @@ function withOlderChanges(task: NamedTask, changes: TaskChanges, act: Act): Name
 
 function withWrite(task: NamedTask | undefined, write: QueuedWrite, member: Member): NamedTask | undefined {
   const act = { memberId: member.id, at: write.madeAt, newId };
+  if (!task && isWriteOf(write, taskRoutes.reportProblem)) {
+    const problem = newProblem.safeParse(write.body).data;
+    return problem && { ...(write.answer ?? startProblem(member.orgId, problem, act)), names: {} };
+  }
   if (!task) {
     const fields = isWriteOf(write, taskRoutes.add) ? newTask.safeParse(write.body).data : undefined;
     return fields && { ...startTask(member.orgId, fields, act), names: {} };

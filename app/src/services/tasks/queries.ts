@@ -84,7 +84,10 @@ export function useTask(id: string): Loadable<NamedTask> {
   const { member } = useMembership();
   const read = useApi(taskRoutes.read, { params: { id } }, { offline: true });
   const isUnsent = read.unseen.some(
-    (write) => write.subject === id && isWriteOf(write, taskRoutes.add) && write.state === 'pending',
+    (write) =>
+      write.subject === id &&
+      (isWriteOf(write, taskRoutes.add) || isWriteOf(write, taskRoutes.reportProblem)) &&
+      write.state === 'pending',
   );
   if (read.error instanceof Refusal && !read.data && !isUnsent) return read;
   const listed = ifReadable(cachedTasks(member.id).get(id));

@@ -6,7 +6,7 @@ import { announceTask, type Dispatch } from './notify.ts';
 import { roundsPerWrite, toSeries } from './occurrences.ts';
 import { selectTasks, toTask } from './queries.ts';
 import type { SeriesRow } from './tables.ts';
-import { readZone } from './zones.ts';
+import { readZone } from './places.ts';
 
 /** Two servers' clocks may differ by this much with neither being wrong. */
 const DRIFT_MS = 5 * MINUTE_MS;

@@ -9,7 +9,7 @@ import type { Writing } from '../../platform/http/context.ts';
 import { roundsPerWrite } from './occurrences.ts';
 import { selectTasks, toTask } from './queries.ts';
 import { editAsItStands } from './service.ts';
-import { readZone } from './zones.ts';
+import { readZone } from './places.ts';
 
 // How the rounds that are already made follow an edit of their series.
 

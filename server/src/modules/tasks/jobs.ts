@@ -13,7 +13,7 @@ import { takePart, WEIGHT_PER_PART, weightOf } from './parts.ts';
 import { selectTasks, toTask } from './queries.ts';
 import type { SeriesRow } from './tables.ts';
 import { takeTurns, type Chore } from './turns.ts';
-import { readZone } from './zones.ts';
+import { readZone } from './places.ts';
 
 function mayBeAhead({ lookedAt }: Pick<SeriesRow, 'lookedAt'>, now: Instant): boolean {
   return !lookedAt || lookedAt > futureFrom(now);

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@gig/core/days';
-import { notFound } from '@gig/core/errors';
+import { forbidden, notFound } from '@gig/core/errors';
 import { findFormerTitle, findLastSight, LATE_REPORT_DAYS } from '@gig/core/tasks/lostSight';
+import { tasksMessages } from '@gig/core/tasks/messages';
 import { maySeeTask } from '@gig/core/tasks/rules';
 import type { Task, TaskEvent } from '@gig/core/tasks/schemas';
 import { msBetween } from '@gig/core/zone';
@@ -20,13 +21,17 @@ async function readEdits({ db }: Reading, taskIds: readonly string[]): Promise<T
 }
 
 /** A task that the caller sees or lately saw, for adding their word to. Do not answer with it unless they see it. */
-export async function readTaskToReportOn(reading: Reading, taskId: string): Promise<Task> {
+export async function readTaskToReportOn(
+  reading: Reading,
+  taskId: string,
+  may: typeof maySeeTask = maySeeTask,
+): Promise<Task> {
   const task = await findTask(reading, taskId);
   if (!task) throw notFound();
-  if (maySeeTask(reading.caller, task)) return task;
+  if (may(reading.caller, task)) return task;
   const lost = findLastSight(reading.caller, await readEdits(reading, [taskId]));
-  if (!lost || msBetween(lost.at, reading.now) > LATE_REPORT_DAYS * DAY_MS) throw notFound();
-  return task;
+  if (lost && msBetween(lost.at, reading.now) <= LATE_REPORT_DAYS * DAY_MS) return task;
+  throw maySeeTask(reading.caller, task) ? forbidden(tasksMessages.reporterFollows) : notFound();
 }
 
 /** By task id, for those that were renamed after the caller last had them. */

@@ -1,6 +1,7 @@
 import type { NoticeKind } from '@gig/core/notices/kinds';
 import type { Organisation } from '@gig/core/orgs/schemas';
-import { maySeeTask } from '@gig/core/tasks/rules';
+import { timingOf } from '@gig/core/tasks/proof';
+import { changesBetween, maySeeTask } from '@gig/core/tasks/rules';
 import type { Task } from '@gig/core/tasks/schemas';
 import type { Instant } from '@gig/core/zone';
 import type { Transaction } from '../../platform/db/store.ts';
@@ -19,7 +20,7 @@ export function dispatchOf({ db, announce, now, caller }: Writing): Dispatch {
   return { db, announce, now, organisation: caller.organisation, actorId: caller.member.id };
 }
 
-type Seen = Pick<Task, 'id' | 'orgId' | 'branchId' | 'assigneeIds'>;
+type Seen = Pick<Task, 'id' | 'orgId' | 'branchId' | 'assigneeIds'> & Partial<Pick<Task, 'reportedBy'>>;
 
 /** Reaches those who see the task, and those who saw it `before`. */
 export function announceTask({ announce }: Transaction, task: Seen, before: Seen = task): void {
@@ -28,7 +29,7 @@ export function announceTask({ announce }: Transaction, task: Seen, before: Seen
     orgId: task.orgId,
     ids: [task.id],
     audience: {
-      memberIds: [...before.assigneeIds, ...task.assigneeIds],
+      memberIds: [...before.assigneeIds, ...task.assigneeIds, ...(task.reportedBy ? [task.reportedBy] : [])],
       overseersOf: [before.branchId, task.branchId],
     },
   });
@@ -65,15 +66,43 @@ export async function tellOfTrouble(dispatch: Dispatch, kind: NoticeKind, task: 
   await tell(dispatch, kind, task, [...peopleOn(task), ...managers.map(({ id }) => id)]);
 }
 
+/** Those who run the task's branch. With no branch or nobody else to run it, whoever may manage the task. */
+export async function listManagers(
+  { db, organisation, actorId }: Dispatch,
+  { branchId }: Task,
+): Promise<string[]> {
+  const overseers = await listOverseers(db, organisation, [branchId]);
+  const own = overseers.filter(
+    ({ id, branchIds }) => id !== actorId && branchIds.some((one) => one === branchId),
+  );
+  return (own.length > 0 ? own : overseers).map(({ id }) => id);
+}
+
+/** A round that was started, or done as it was asked, and nothing else. */
+function isRoutine(before: Task, after: Task): boolean {
+  if (!after.seriesId || changesBetween(before, after).length > 1) return false;
+  if (before.status === 'open') return after.status === 'in_progress';
+  const isJustDone = before.status === 'in_progress' && after.status === 'done';
+  return isJustDone && !after.passed && (timingOf(after) ?? 'on_time') === 'on_time';
+}
+
 /** Each person gets one notice of a change: the one that says most. */
-export async function tellOfChange(dispatch: Dispatch, before: Task, after: Task): Promise<void> {
+export async function tellOfChange(
+  dispatch: Dispatch,
+  before: Task,
+  after: Task,
+  isByWorker: boolean,
+): Promise<void> {
   const added = after.assigneeIds.filter((id) => !before.assigneeIds.includes(id));
   const removed = before.assigneeIds.filter((id) => !after.assigneeIds.includes(id));
-  const others = peopleOn(after).filter((id) => !added.includes(id) && !removed.includes(id));
+  const concerned = isRoutine(before, after) ? after.assigneeIds : peopleOn(after);
+  const others = concerned.filter((id) => !added.includes(id) && !removed.includes(id));
   const movedTo = after.status === before.status ? undefined : after.status;
   await tell(dispatch, 'task.assigned', after, added);
   await tell(dispatch, 'task.unassigned', before, removed);
   if (movedTo === 'blocked') await tellOfTrouble(dispatch, 'task.blocked', after);
+  else if (movedTo === 'cancelled' && isByWorker)
+    await tell(dispatch, 'task.cancelled', after, [...others, ...(await listManagers(dispatch, after))]);
   else if (movedTo === 'done' || movedTo === 'cancelled')
     await tell(dispatch, `task.${movedTo}`, after, others);
   else await tell(dispatch, 'task.changed', after, others);

@@ -10,7 +10,7 @@ import { announceTask, tell, type Dispatch } from './notify.ts';
 import { readRoundCrews } from './onShift.ts';
 import { insertTask } from './rows.ts';
 import type { SeriesRow } from './tables.ts';
-import { readZone } from './zones.ts';
+import { readZone } from './places.ts';
 
 /** After a longer outage, nobody could still do the rounds that were missed. */
 const CATCH_UP_MS = DAY_MS;
@@ -71,7 +71,17 @@ async function listOnLatestRound(db: Db, seriesId: string): Promise<string[]> {
 
 async function makeRounds(dispatch: Dispatch, series: Series, occurrences: Occurrence[]): Promise<void> {
   const { db, now } = dispatch;
-  const { id: seriesId, title, description, branchId, priority, checklist, createdBy, orgId } = series;
+  const {
+    id: seriesId,
+    title,
+    description,
+    branchId,
+    priority,
+    windowMin,
+    checklist,
+    createdBy,
+    orgId,
+  } = series;
   const members = await readMembers(db, orgId, series.assigneeIds);
   const assigneeIds = members.filter(({ status }) => status === 'active').map(({ id }) => id);
   const regulars = await listOnLatestRound(db, seriesId);
@@ -84,7 +94,7 @@ async function makeRounds(dispatch: Dispatch, series: Series, occurrences: Occur
   for (const [index, { slot, dueAt }] of occurrences.entries()) {
     const onShiftIds = crewAt(dueAt);
     const people = { assigneeIds: [...assigneeIds, ...onShiftIds] };
-    const fields = { title, description, branchId, priority, checklist, ...people, dueAt };
+    const fields = { title, description, branchId, priority, windowMin, checklist, ...people, dueAt };
     const task = {
       ...startTask(orgId, fields, { memberId: createdBy, at: now, newId: randomUUIDv7 }),
       seriesId,

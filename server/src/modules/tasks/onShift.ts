@@ -8,7 +8,7 @@ import type { OrgReading } from '../../platform/http/context.ts';
 import { listShifts, readDueDays } from '../calendar/index.ts';
 import { readTimeOff } from '../leave/index.ts';
 import type { Dispatch } from './notify.ts';
-import { readZone } from './zones.ts';
+import { readZone } from './places.ts';
 
 type PeopleAt = (at: Instant) => string[];
 

@@ -21,13 +21,14 @@ import { withNames } from './names.ts';
 import { findLikelyTasks } from './searchIndex.ts';
 import { selectedParts, selectedTasks, statusOf } from './selection.ts';
 import type { TaskRow } from './tables.ts';
-import { readOwnZones } from './zones.ts';
+import { readPlaces } from './places.ts';
 
 type Tasks<Row> = SelectQueryBuilder<Tables, 'tasks', Row>;
 
 interface SelectedRow extends TaskRow {
   seriesId: string | null;
   lapsed: Bit;
+  passed: Bit;
   checklist: string;
   assigneeList: string | null;
   sortKey: string;
@@ -42,7 +43,10 @@ export function selectTasks(db: Db): Tasks<SelectedRow> {
     .select(['id', 'orgId', 'branchId', 'title', 'description', 'priority', 'dueAt', 'status', 'checklist'])
     .select([
       'seriesId',
+      'windowMin',
       'lapsed',
+      'passed',
+      'reportedBy',
       'createdBy',
       'createdAt',
       'finishedAt',
@@ -57,6 +61,7 @@ export function toTask({ assigneeList, checklist, sortKey, ...row }: SelectedRow
   return {
     ...row,
     lapsed: row.lapsed === 1,
+    passed: row.passed === 1,
     assigneeIds: assigneeList?.split(',').sort() ?? [],
     checklist: JSON.parse(checklist) as Task['checklist'],
   };
@@ -81,11 +86,11 @@ function idsIn({ createdBy, branchId, assigneeIds, checklist }: Task): (string |
 
 async function name(db: Db, tasks: Task[]): Promise<NamedTask[]> {
   const named = await withNames(db, tasks, idsIn);
-  const zones = await readOwnZones(
+  const places = await readPlaces(
     db,
     tasks.map(({ branchId }) => branchId),
   );
-  return zones.size > 0 ? named.map((task) => ({ ...task, timeZone: zones.get(task.branchId) })) : named;
+  return named.map((task) => ({ ...task, ...places.get(task.branchId) }));
 }
 
 export function nameTasks(db: Db, rows: SelectedRow[]): Promise<NamedTask[]> {

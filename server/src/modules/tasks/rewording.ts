@@ -10,8 +10,16 @@ export type Reword = (text: string, field: WordedField) => string;
 
 type Work = Task | Series;
 
-export function isWorded(change: FieldChange): change is FieldChange & { field: WordedField } {
-  return ['title', 'description', 'checklist'].includes(change.field);
+const wordedFields: Partial<Record<FieldChange['field'], WordedField>> = {
+  title: 'title',
+  description: 'description',
+  checklist: 'checklist',
+  requiredSteps: 'checklist',
+  photoSteps: 'checklist',
+};
+
+export function isWorded({ field }: FieldChange): boolean {
+  return field in wordedFields;
 }
 
 export function wordsOf({ title, description, checklist }: Work): string[] {
@@ -45,11 +53,10 @@ export async function rewordSeries(db: Db, series: Series, reword: Reword): Prom
 }
 
 function rewordChange(change: FieldChange, reword: Reword): FieldChange {
-  if (!isWorded(change)) return change;
+  const field = wordedFields[change.field];
+  if (!field) return change;
   const [from = null, to = null] = [change.from, change.to].map((value) =>
-    Array.isArray(value)
-      ? value.map((text) => reword(text, change.field))
-      : reword(value ?? '', change.field),
+    Array.isArray(value) ? value.map((text) => reword(text, field)) : reword(value ?? '', field),
   );
   return { ...change, from, to };
 }

@@ -35,7 +35,8 @@ function dailyRoundsOf({ times, description, checklist, assigneeIds }: Series): 
 }
 
 export function weeklyRoundsOf(series: Series): number {
-  return dailyRoundsOf(series) * series.weekdays.length;
+  const days = series.monthDay ? 1 / 4 : series.weekdays.length / series.everyWeeks;
+  return Math.ceil(dailyRoundsOf(series) * days);
 }
 
 /** Refuses a series or an edit that adds rounds past the limit. An organisation that is past it can make any other. */

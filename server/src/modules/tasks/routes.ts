@@ -6,6 +6,7 @@ import { changeMany, handOver } from './bulk.ts';
 import { readAssigneeHints } from './hints.ts';
 import { listHistory } from './history.ts';
 import { readTaskToReportOn } from './lostSight.ts';
+import { reportProblem } from './problems.ts';
 import { countByStatus, listTasks, readNamedTask, readVisibleTask } from './queries.ts';
 import { addSeries, changeSeries, listSeries, stopSeries } from './series.ts';
 import { addNote, addTask, editTask, tickStep } from './service.ts';
@@ -33,6 +34,7 @@ export function serveTasks(api: Api): void {
     api.longReads.byCost(longReads.assigneeHints, reading, query),
   );
   api.write(taskRoutes.add, (writing, { body }) => addTask(writing, body));
+  api.write(taskRoutes.reportProblem, (writing, { body }) => reportProblem(writing, body));
   api.write(taskRoutes.change, async (writing, { params, body }) =>
     editTask(writing, await readVisibleTask(writing, params.id), body),
   );

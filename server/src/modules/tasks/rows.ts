@@ -13,11 +13,12 @@ async function insertAssignees(db: Db, { id: taskId, orgId, assigneeIds }: Task)
     .execute();
 }
 
-function plainColumns(task: Task): { searchText: string; unassigned: Bit; lapsed: Bit } {
+function plainColumns(task: Task): { searchText: string; unassigned: Bit; lapsed: Bit; passed: Bit } {
   return {
     searchText: searchTextOf(task),
     unassigned: toBit(task.assigneeIds.length === 0),
     lapsed: toBit(task.lapsed),
+    passed: toBit(task.passed),
   };
 }
 
@@ -34,7 +35,7 @@ export async function insertTask(
 }
 
 export async function updateTask(db: Db, before: Task, after: Task): Promise<void> {
-  const { id, orgId, seriesId, createdBy, assigneeIds, checklist, ...row } = after;
+  const { id, orgId, seriesId, createdBy, reportedBy, assigneeIds, checklist, ...row } = after;
   const values = {
     ...row,
     checklist: JSON.stringify(checklist),

@@ -56,12 +56,13 @@ function selectedAmong(
   selection: TaskSelection,
   order: Order,
 ): Condition {
-  const { due, search = '' } = selection;
+  const { due, only, search = '' } = selection;
   const status = statusOf(selection);
   if (isFinished(status) && isOfUnfinished(due)) return sql`false`;
   const conditions = [
     among,
     status && (status === 'unfinished' ? unfinished : sql`tasks.status = ${status}`),
+    only && sql`tasks."reportedBy" is not null`,
     ...dueConditions(reading, selection, order),
     ...searchWords(search).map(containing),
   ];

@@ -3,6 +3,7 @@ import { mergeEdit } from '@gig/core/edits';
 import { notFound, Refusal } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
 import { mayManageTask } from '@gig/core/tasks/rules';
+import { withFirstDay } from '@gig/core/tasks/schedule';
 import {
   seriesMerges,
   type NewSeries,
@@ -11,6 +12,7 @@ import {
   type SeriesQuery,
 } from '@gig/core/tasks/series';
 import { tasksServerMessages } from '@gig/core/tasks/serverMessages';
+import { wordingOf } from '@gig/core/tasks/steps';
 import type { Instant } from '@gig/core/zone';
 import { toBit } from '../../platform/db/columns.ts';
 import { readPageByName } from '../../platform/db/paging.ts';
@@ -20,6 +22,7 @@ import { overseenBranch } from '../people/index.ts';
 import { cancelWaiting, followEdit } from './following.ts';
 import { announceTask, dispatchOf } from './notify.ts';
 import { findSeriesRow, makeOccurrences, toSeries } from './occurrences.ts';
+import { readZone } from './places.ts';
 import { handRoundsOver } from './shiftChanges.ts';
 import { admitRounds, weeklyRoundsOf } from './roundLimit.ts';
 import { checkPlacement } from './service.ts';
@@ -60,7 +63,11 @@ function toRow(series: Series, now: Instant): SeriesRow {
 }
 
 function withStepIds(checklist: NewSeries['checklist']): Series['checklist'] {
-  return checklist.map(({ id = randomUUIDv7(), text }) => ({ id, text }));
+  return checklist.map(({ id = randomUUIDv7(), ...step }) => ({ id, ...wordingOf(step) }));
+}
+
+async function firstDayOf({ db, caller, now }: Writing, series: NewSeries): Promise<Series['startsOn']> {
+  return withFirstDay(series, await readZone(db, caller.organisation, series.branchId), now).startsOn;
 }
 
 /** Only managers read a series, so its assignees hear of its tasks alone. */
@@ -81,6 +88,7 @@ export async function addSeries(writing: Writing, fields: NewSeries, usage: Usag
     id: fields.id ?? randomUUIDv7(),
     orgId: caller.organisation.id,
     checklist: withStepIds(fields.checklist),
+    startsOn: await firstDayOf(writing, fields),
     createdBy: caller.member.id,
     stoppedAt: null,
   };
@@ -103,6 +111,8 @@ export function changeSeries(seriesId: string, sent: SeriesChanges, usage: Usage
     if (!changes) {
       const { checklist, ...merged } = mergeEdit(before, sent, seriesMerges);
       changes = { ...merged, ...(checklist && { checklist: withStepIds(checklist) }) };
+      const startsOn = await firstDayOf(writing, { ...before, ...changes });
+      if (startsOn) changes.startsOn = startsOn;
       await checkPlacement(writing, { ...before, ...changes }, before);
       await admitRounds(usage, writing, { ...before, ...changes }, before);
     }

@@ -2,6 +2,8 @@ import { randomUUIDv7 } from 'node:crypto';
 import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import { maySee } from '@gig/core/permissions';
 import { mergeChanges } from '@gig/core/tasks/edits';
+import { tasksMessages } from '@gig/core/tasks/messages';
+import { checkPass, missingSteps, owesCancelReason } from '@gig/core/tasks/proof';
 import {
   applyEdit,
   applyTick,
@@ -10,6 +12,7 @@ import {
   isFinished,
   mayManageTask,
   maySeeTask,
+  mayWorkOnTask,
   startTask,
   statusToMoveFrom,
   type Act,
@@ -36,7 +39,7 @@ import { insertTask, updateTask } from './rows.ts';
 type Placement = Pick<Task, 'branchId' | 'assigneeIds'>;
 
 /** A queued write counts from its press, but a phone's clock cannot put it in the future or before `earliest`. */
-function actOn({ caller, now, madeAt = now }: Writing, earliest = now): Act {
+export function actOn({ caller, now, madeAt = now }: Writing, earliest = now): Act {
   const at = madeAt < earliest ? earliest : madeAt;
   return { memberId: caller.member.id, at: at > now ? now : at, newId: randomUUIDv7 };
 }
@@ -82,14 +85,26 @@ function kindOf({ field }: FieldChange): TaskEvent['kind'] {
   return field === 'status' ? 'status' : field === 'assigneeIds' ? 'reassigned' : 'edited';
 }
 
+/** A queued cancel is taken without one, since phones of the last release did not ask and must lose nothing. */
+function requireCancelReason({ caller, madeAt }: Writing, task: Task, reason: string | undefined): void {
+  if (!reason && !madeAt && owesCancelReason(caller, task))
+    throw invalidField('note', tasksMessages.cancelReason);
+}
+
 /** Any refusal comes before the first row is written, so a caller may catch it and go on to other tasks. */
 export async function editTask(writing: Writing, before: Task, sent: TaskChanges): Promise<Task> {
   const { db, caller } = writing;
   // The race comes first, so that its loser is told of it and not of its result.
   const changes = mergeChanges(before, sent);
   checkEdit(caller, before, changes);
-  const act = actOn(writing, before.updatedAt);
+  const act = { ...actOn(writing, before.updatedAt), pressedAt: actOn(writing, before.createdAt).at };
   const after = applyEdit(before, changes, act);
+  if (changes.status === 'cancelled') requireCancelReason(writing, before, changes.note);
+  if (changes.status === 'done') {
+    const missing = missingSteps(after);
+    checkPass(caller, before, missing, changes.note);
+    after.passed = missing.length > 0;
+  }
   await checkPlacement(writing, after, before);
   if (after.branchId && isFinished(before.status) && !before.lapsed && !isFinished(after.status)) {
     await requireOpenBranches(db, after.orgId, [after.branchId], 'branchId');
@@ -109,7 +124,8 @@ export async function editTask(writing: Writing, before: Task, sent: TaskChanges
     });
   }
   announceTask(writing, after, before);
-  if (changed.length > 0) await tellOfChange(dispatchOf(writing), from, after);
+  if (changed.length > 0)
+    await tellOfChange(dispatchOf(writing), from, after, !mayManageTask(caller, before));
   if (changes.note && !changes.status) await addNote(writing, after, { text: changes.note });
   return after;
 }
@@ -144,13 +160,14 @@ export async function tickStep(
   itemId: string,
   done: boolean,
 ): Promise<TickedTask> {
-  const before = await readTaskToReportOn(writing, taskId);
+  const before = await readTaskToReportOn(writing, taskId, mayWorkOnTask);
   const isSeen = maySeeTask(writing.caller, before);
   const answer = (task: Task): TickedTask => (isSeen ? task : { id: task.id });
   const item = before.checklist.find(({ id }) => id === itemId);
   if (!item) throw new Refusal('not_found', tasksServerMessages.stepGone);
   // Somebody who has lost the task can take back only a tick of their own.
-  const isSuccessors = !isSeen && !!item.doneBy && item.doneBy !== writing.caller.member.id;
+  const isSuccessors =
+    !mayWorkOnTask(writing.caller, before) && !!item.doneBy && item.doneBy !== writing.caller.member.id;
   if (done === !!item.doneAt || isSuccessors) return answer(before);
 
   const act = actOn(writing, before.createdAt);

@@ -5,7 +5,7 @@ import type { Generated, GeneratedAlways } from 'kysely';
 import type { Bit, JsonText } from '../../platform/db/columns.ts';
 
 /** `finishedAt` is when it became done or cancelled, and null while it is unfinished. */
-export type TaskRow = Omit<Task, 'assigneeIds' | 'checklist' | 'seriesId' | 'lapsed'>;
+export type TaskRow = Omit<Task, 'assigneeIds' | 'checklist' | 'seriesId' | 'lapsed' | 'passed'>;
 
 interface TaskTable extends TaskRow {
   checklist: Generated<JsonText>;
@@ -13,6 +13,7 @@ interface TaskTable extends TaskRow {
   searchText: Generated<string>;
   seriesId: string | null;
   lapsed: Generated<Bit>;
+  passed: Generated<Bit>;
   /** Which occurrence of its series it is. Emptied when an edit of the series takes that time away. */
   slot: string | null;
   /** For a round: the assignees whom its series' `toOnShift` put on it. */

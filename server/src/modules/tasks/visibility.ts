@@ -2,7 +2,7 @@ import type { Membership } from '@gig/core/accounts/schemas';
 import { NO_BRANCH } from '@gig/core/branches/schemas';
 import { overseesAll, type Viewer } from '@gig/core/permissions';
 import type { TaskFilter } from '@gig/core/tasks/schemas';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { overseenBranch } from '../people/index.ts';
 import { branchKey, orgIdAsFilter } from './indexes.ts';
 
@@ -13,9 +13,20 @@ export const MAX_PARTS = 6;
 
 const unassigned: Condition = sql`tasks.unassigned = 1`;
 
-function assignedTo(memberId: string, { isUnfinished }: Narrowing): Condition {
+function assignedIds(memberId: string, { isUnfinished }: Narrowing): RawBuilder<string> {
   const among = isUnfinished ? sql`and "unfinishedKey" is not null` : sql``;
-  return sql`tasks.id in (select "taskId" from "taskAssignees" where "memberId" = ${memberId} ${among})`;
+  return sql`select "taskId" from "taskAssignees" where "memberId" = ${memberId} ${among}`;
+}
+
+function assignedTo(memberId: string, narrowing: Narrowing): Condition {
+  return sql`tasks.id in (${assignedIds(memberId, narrowing)})`;
+}
+
+/** What somebody sees wherever it is: the tasks that they are on, and the problems that they reported. */
+function ownTasks(memberId: string, narrowing: Narrowing): Condition {
+  const among = narrowing.isUnfinished ? sql`and "finishedAt" is null` : sql``;
+  return sql`tasks.id in (${assignedIds(memberId, narrowing)}
+    union all select id from tasks as reported where "reportedBy" = ${memberId} ${among})`;
 }
 
 /** The SQL twin of core's `maySeeTask`. The query must also name the organisation. */
@@ -29,7 +40,8 @@ function overseenOr(own: Condition, viewer: Viewer): Condition {
 export function visibleTask(viewer: Viewer): Condition {
   const memberId = viewer.member.id;
   return overseenOr(
-    sql`exists (select 1 from "taskAssignees" where "taskId" = tasks.id and "memberId" = ${memberId})`,
+    sql`(tasks."reportedBy" = ${memberId}
+      or exists (select 1 from "taskAssignees" where "taskId" = tasks.id and "memberId" = ${memberId}))`,
     viewer,
   );
 }
@@ -50,7 +62,7 @@ export function visibleWhole(viewer: Membership, narrowing: Narrowing, few?: Con
   const conditions = [
     sql`${orgId} = ${viewer.organisation.id}`,
     few,
-    overseenOr(assignedTo(viewer.member.id, narrowing), viewer),
+    overseenOr(ownTasks(viewer.member.id, narrowing), viewer),
     branchId && sql`${branchKey} = ${branchId === NO_BRANCH ? '' : branchId}`,
     assigneeId === 'none' ? unassigned : assigneeId && assignedTo(assigneeId, narrowing),
   ];
@@ -68,9 +80,9 @@ export function visibleParts(viewer: Membership, narrowing: Narrowing, few?: Con
   const overseen = (keys.length > MAX_PARTS ? [keys] : keys.map((key) => [key])).map(
     (some) => sql<SqlBool>`tasks."orgId" = ${organisation.id} and ${among(some)}`,
   );
-  if (narrowing.assigneeId) return overseen.map((part) => sql`${part} and ${unassigned}`);
-  return [
+  const parts = [
     ...overseen,
-    sql`${visibleWhole(viewer, { ...narrowing, assigneeId: member.id })} and not ${among(keys)}`,
+    sql<SqlBool>`${orgIdAsFilter} = ${organisation.id} and ${ownTasks(member.id, narrowing)} and not ${among(keys)}`,
   ];
+  return narrowing.assigneeId ? parts.map((part) => sql`${part} and ${unassigned}`) : parts;
 }

@@ -72,6 +72,11 @@ export const workRows = {
   'GET tasks/:id': row('worker', thoseConcerned, on('task')),
   'GET tasks/:id/events': row('worker', thoseConcerned, on('task')),
   'POST tasks': row('manager', inside(403, 403), sending(work), { makes: 'task' }),
+  'POST tasks/problems': row(
+    'worker',
+    anyMember,
+    sending((s) => ({ text: 'The gate is broken', branchId: s.branch.id })),
+  ),
   'PATCH tasks/:id': row(
     'manager',
     thoseConcerned,

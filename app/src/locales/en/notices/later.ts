@@ -24,6 +24,7 @@ export const notices = {
       done: 'A task is done',
       cancelled: 'A task is cancelled',
       overdue: 'A task is overdue',
+      reported: 'A problem is reported',
     },
     leave: {
       requested: 'Leave is requested',

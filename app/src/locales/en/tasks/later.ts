@@ -30,8 +30,13 @@ export const tasks = {
     branchId: 'Branch',
     dueAt: 'Due',
     priority: 'Priority',
+    windowMin: 'Window',
     checklist: 'Checklist',
+    requiredSteps: 'Required steps',
+    photoSteps: 'Steps that need a photo',
   },
+  demands: { required: 'Required', needsPhoto: 'Needs a photo' },
+  window: { none: 'Any time', before: 'The last {{length}} before it is due' },
   form: {
     titleHint: 'What needs doing?',
     noBranch: 'No branch',
@@ -44,6 +49,9 @@ export const tasks = {
     toOnShiftHelp:
       'Each round goes to those with a shift at its site when it is due. It follows cover and swaps.',
     nobodyElse: 'Nobody else',
+    everyWeeks: 'Weeks apart',
+    monthDay: 'Day of the month',
+    startsOn: 'First date (optional)',
     weekdays: 'Days',
     times: 'Times',
     time: 'Time {{number}}',

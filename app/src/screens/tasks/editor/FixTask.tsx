@@ -20,7 +20,7 @@ function RefusedTaskEditor({ write, onClose }: { write: NewTaskWrite; onClose: (
       defaults={{
         ...work,
         ...typedDue(dueAt, zone),
-        checklist: checklist.map(({ id = '', text }) => ({ id, text })),
+        checklist: checklist.map(({ id = '', ...step }) => ({ id, ...step })),
       }}
       fixing={{ reason: reasonOf(write), onSave: (fields) => fixNewTask(member, write, fields) }}
       onClose={onClose}

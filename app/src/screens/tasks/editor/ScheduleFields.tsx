@@ -1,12 +1,12 @@
-import type { TypedTask } from '@gig/core/tasks/form';
+import { readSchedule, type TypedTask } from '@gig/core/tasks/form';
 import {
   continuesNight,
   isMorning,
   joinTime,
   MAX_TIMES_A_DAY,
   nextOccurrences,
-  schedule,
   splitTime,
+  withFirstDay,
 } from '@gig/core/tasks/schedule';
 import { EVERY_DAY } from '@gig/core/tasks/series';
 import { useState, type ReactElement } from 'react';
@@ -52,14 +52,13 @@ function timesOf(lines: TimeLine[]): string[] {
 function NextRounds({ form, zone }: Props): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
-  const [weekdays, times] = useWatch({ control: form.control, name: ['weekdays', 'times'] });
-  const typed = schedule.safeParse({ weekdays, times: times.filter(Boolean) }).data;
+  const typed = useWatch({ control: form.control, compute: (values) => readSchedule(values).data });
   const label = t('tasks.form.nextRounds');
   if (!typed) return null;
   return (
     <Field label={label}>
       <Row wrap role="group" aria-label={label}>
-        {nextOccurrences(typed, zone, now, ROUNDS_IN_PREVIEW).map(({ dueAt }) => (
+        {nextOccurrences(withFirstDay(typed, zone, now), zone, now, ROUNDS_IN_PREVIEW).map(({ dueAt }) => (
           <Chip key={dueAt} label={formatMoment(dueAt, zone)} />
         ))}
       </Row>

@@ -73,7 +73,7 @@ export function TaskEditor({ fixing, onClose, ...editing }: Props): ReactElement
   );
 
   const form = useForm(taskForm(zoneOfWork), initial, async (values) => {
-    const { dueDay, dueTime, dueAt, repeats, toOnShift, weekdays, times, ...work } = values;
+    const { work, dueDay, dueTime, dueAt, repeat } = values;
     if (task) {
       // The form has no seconds, so a due time that was not touched stays as it is.
       const isDueKept =
@@ -88,10 +88,8 @@ export function TaskEditor({ fixing, onClose, ...editing }: Props): ReactElement
       await save(fields, (edit) => submitEdit(task, edit));
     } else if (fixing) await fixing.onSave({ ...work, dueAt });
     else {
-      await (repeats
-        ? createSeries({ ...work, toOnShift, weekdays, times })
-        : createTask({ ...work, dueAt }));
-      showToast({ tone: 'success', title: t(repeats ? 'tasks.series.created' : 'tasks.created') });
+      await (repeat ? createSeries({ ...work, ...repeat }) : createTask({ ...work, dueAt }));
+      showToast({ tone: 'success', title: t(repeat ? 'tasks.series.created' : 'tasks.created') });
     }
     onClose();
   });

@@ -1,4 +1,4 @@
-import { readDueAt, type TypedTask } from '@gig/core/tasks/form';
+import { readDueAt, typedSchedule, type TypedTask } from '@gig/core/tasks/form';
 import { priorities, type Task } from '@gig/core/tasks/schemas';
 import { EVERY_DAY, type Series } from '@gig/core/tasks/series';
 import { withoutTicks } from '@gig/core/tasks/steps';
@@ -21,13 +21,19 @@ export function typedWork(from: Task | Series | undefined): TypedTask {
     branchId: from?.branchId ?? null,
     assigneeIds: from?.assigneeIds ?? [],
     priority: from?.priority ?? 'normal',
+    windowMin: from?.windowMin ?? null,
     checklist: withoutTicks(from?.checklist ?? []),
     dueDay: '',
     dueTime: '',
     repeats: false,
     toOnShift: false,
-    weekdays: EVERY_DAY,
-    times: ['09:00'],
+    ...typedSchedule({
+      weekdays: EVERY_DAY,
+      times: ['09:00'],
+      everyWeeks: 1,
+      monthDay: null,
+      startsOn: null,
+    }),
   };
 }
 

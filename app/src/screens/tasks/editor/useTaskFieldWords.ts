@@ -2,12 +2,13 @@ import { hasRole } from '@gig/core/permissions';
 import type { TaskFields } from '@gig/core/tasks/edits';
 import { useTranslation } from 'react-i18next';
 import type { FieldWords } from '../../../components/form/ClashChoice';
-import { formatMoment } from '../../../locales/format';
+import { formatMoment, joinFacts } from '../../../locales/format';
 import { useBranches } from '../../../services/branches/branches';
 import { useZone } from '../../../services/clock';
 import { useMembers } from '../../../services/people/people';
 import { usePersonLabels } from '../../../services/people/personLabels';
 import { useMembership } from '../../../stores/session';
+import { demandLabels, windowLabel } from './describeDemands';
 
 /** How the fields of a task or a series read, where an edit of them is shown. */
 export function useTaskFieldWords(): Required<FieldWords<TaskFields>> {
@@ -37,9 +38,11 @@ export function useTaskFieldWords(): Required<FieldWords<TaskFields>> {
       label: t('tasks.fields.dueAt'),
       show: (dueAt) => (dueAt ? formatMoment(dueAt, zone) : t('tasks.due.undated')),
     },
+    windowMin: { label: t('tasks.fields.windowMin'), show: windowLabel },
     checklist: {
       label: t('tasks.fields.checklist'),
-      show: (steps) => steps.map(({ text }, index) => `${index + 1}. ${text}`).join('\n'),
+      show: (steps) =>
+        steps.map((step, index) => `${index + 1}. ${joinFacts(step.text, ...demandLabels(step))}`).join('\n'),
     },
   };
 }

@@ -1,4 +1,4 @@
-import { taskForm } from '@gig/core/tasks/form';
+import { taskForm, typedSchedule } from '@gig/core/tasks/form';
 import { seriesMerges, type Series, type SeriesChanges } from '@gig/core/tasks/series';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useEdit } from '../../../components/form/useEdit';
 import { useForm } from '../../../components/form/useForm';
+import { formatDay } from '../../../locales/format';
 import { useZoneOfBranch } from '../../../services/branches/branches';
 import { changeSeries, stopSeries } from '../../../services/tasks/series';
 import { useTaskFieldWords } from '../editor/useTaskFieldWords';
@@ -41,11 +42,12 @@ function StopButton({ series, onClose }: Props): ReactElement {
 
 export function SeriesEditor({ series, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  // A list that the last release cached has no `toOnShift`.
-  const { weekdays, times, toOnShift = false } = series;
-  const initial = { ...typedWork(series), repeats: true, toOnShift, weekdays, times };
+  // A list that an earlier release cached lacks these.
+  const { toOnShift = false, windowMin = null, everyWeeks = 1, monthDay = null, startsOn = null } = series;
+  const opened = { ...series, toOnShift, windowMin, everyWeeks, monthDay, startsOn };
+  const initial = { ...typedWork(opened), ...typedSchedule(opened), repeats: true, toOnShift };
   const { save, clash } = useEdit<Required<Omit<SeriesChanges, 'seen'>>>(
-    { ...series, toOnShift },
+    opened,
     {
       ...useTaskFieldWords(),
       toOnShift: {
@@ -53,15 +55,15 @@ export function SeriesEditor({ series, onClose }: Props): ReactElement {
         show: (isOn) => t(isOn ? 'tasks.series.onShift' : 'tasks.series.namedOnly'),
       },
       weekdays: { label: t('tasks.form.weekdays'), show: daysLabel },
+      everyWeeks: { label: t('tasks.form.everyWeeks') },
+      monthDay: { label: t('tasks.form.monthDay') },
+      startsOn: { label: t('tasks.form.startsOn'), show: (day) => (day ? formatDay(day) : '') },
       times: { label: t('tasks.form.times'), show: timesLabel },
     },
     seriesMerges,
   );
-  const form = useForm(
-    taskForm(useZoneOfBranch()),
-    initial,
-    ({ dueDay, dueTime, dueAt, repeats, ...values }) =>
-      save(values, (edit) => changeSeries(series.id, edit)).then(onClose),
+  const form = useForm(taskForm(useZoneOfBranch()), initial, ({ work, repeat }) =>
+    save({ ...work, ...repeat }, (edit) => changeSeries(series.id, edit)).then(onClose),
   );
   return (
     <FormSheet
