@@ -79,7 +79,7 @@ export const accountRoutes = {
     id: 'changeProfile',
     method: 'PATCH',
     path: '/me',
-    summary: 'Change the person’s name, in every organisation',
+    summary: 'Change the person’s name, in every organisation that has not given them one',
     events: ['org.changed'],
     body: profileChanges,
     response: user,

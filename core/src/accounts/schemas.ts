@@ -1,22 +1,15 @@
 import * as z from 'zod';
 import { clockRules } from '../clockRules/schema.ts';
-import { asItLooks, id, requiredText, text } from '../fields.ts';
+import { id, requiredText, text } from '../fields.ts';
 import { seen } from '../edits.ts';
 import { commonMessages } from '../messages.ts';
 import { organisation } from '../orgs/schemas.ts';
 import { member, redemption } from '../people/schemas.ts';
 import { saying } from '../wording.ts';
-import { MAX_ADDRESS_LENGTH, plainAddress } from './address.ts';
+import { email, typedEmail } from './email.ts';
 import { accountsMessages } from './messages.ts';
 
-const ADDRESS = /^[^\s@<>()[\]\\:,;"]+@[^\s@<>()[\]\\:,;".]+(\.[^\s@<>()[\]\\:,;".]+)+$/;
-
-const typedEmail = requiredText(MAX_ADDRESS_LENGTH, accountsMessages.enterEmail)
-  .overwrite(asItLooks)
-  .toLowerCase()
-  .refine((typed) => ADDRESS.test(plainAddress(typed)), saying(accountsMessages.notAnEmail));
-
-export const email = typedEmail.overwrite(plainAddress);
+export { email };
 
 export const displayName = requiredText(80, accountsMessages.enterName);
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
+import { optionalEmail } from '../accounts/email.ts';
 import { seen } from '../edits.ts';
-import { asItLooks, day, id, ids, instant, pageQuery, text } from '../fields.ts';
+import { asItLooks, day, id, ids, instant, pageQuery, requiredText, text } from '../fields.ts';
 import { saying } from '../wording.ts';
 import { peopleMessages } from './messages.ts';
 
@@ -33,6 +34,13 @@ export const member = z.object({
   plannedMove: plannedMove
     .optional()
     .describe('In the list of people, while a move to other branches is ahead.'),
+  email: z.string().nullish().describe('This and the next three are only in the answers of /members.'),
+  phone: z.string().nullish(),
+  firstDay: day.optional(),
+  account: z
+    .enum(['none', 'card', 'email', 'erased'])
+    .optional()
+    .describe('What they sign in with: none until they join.'),
 });
 export type Member = z.output<typeof member>;
 
@@ -47,8 +55,31 @@ const payrollNumber = text(40)
   .nullable()
   .overwrite((typed) => typed || null);
 
-export const memberChanges = z
-  .object({
+const phone = text(40)
+  .refine((typed) => !typed || /(\d\D*){3}/.test(typed), saying(peopleMessages.notAPhone))
+  .nullable()
+  .overwrite((typed) => typed || null);
+
+/** What an employer notes of a person. */
+export const personalDetails = z.object({
+  displayName: requiredText(80, peopleMessages.enterTheirName),
+  email: optionalEmail,
+  phone,
+  payrollNumber,
+  firstDay: day.describe('They are expected at work from this day: today, if left out.'),
+});
+export type PersonalDetails = z.output<typeof personalDetails>;
+
+export const newMember = personalDetails.partial().extend({
+  id: id.optional(),
+  displayName: personalDetails.shape.displayName,
+  role: role.default('worker'),
+  branchIds: ids.default([]),
+});
+export type NewMember = z.output<typeof newMember>;
+
+export const memberChanges = personalDetails
+  .extend({
     role,
     branchIds: ids,
     homeBranchId: id.nullable(),
@@ -57,7 +88,6 @@ export const memberChanges = z
     ),
     plannedMove: z.null().describe('Calls a planned move off.'),
     status,
-    payrollNumber,
     seen,
   })
   .partial();
@@ -92,6 +122,7 @@ export const invite = z.object({
   expiresAt: instant,
   createdBy: id.nullable(),
   usedBy: id.nullable(),
+  memberId: id.nullish().describe('The person whom it names. They have their seat already.'),
 });
 export type Invite = z.output<typeof invite>;
 

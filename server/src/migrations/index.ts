@@ -30,6 +30,7 @@ import attendanceRequests from './028-attendance-requests.ts';
 import pay from './029-pay.ts';
 import payFiles from './030-pay-files.ts';
 import noticeMail from './031-notice-mail.ts';
+import people from './032-people.ts';
 import proofOfWork from './039-proof-of-work.ts';
 
 /**
@@ -68,5 +69,6 @@ export const migrations: Migrations = {
   '029-pay': pay,
   '030-pay-files': payFiles,
   '031-notice-mail': noticeMail,
+  '032-people': people,
   '039-proof-of-work': proofOfWork,
 };

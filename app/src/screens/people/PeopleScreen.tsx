@@ -46,7 +46,7 @@ function RosterRow({ entry: { id, name, role, status, member }, branches, onOpen
       {statusName && <Chip label={statusName} tone={toneOf.member[status]} />}
     </Row>
   );
-  const mayOpen = !member || (member.userId !== null && mayEditPerson(membership, member));
+  const mayOpen = !member || (member.account !== 'erased' && mayEditPerson(membership, member));
   return (
     <GroupedList>
       <ListRow

@@ -25,6 +25,8 @@ export function changeName({ store }: Services, userId: string, edit: ProfileCha
       .updateTable('members')
       .set({ displayName })
       .where('userId', '=', userId)
+      // The name that an employer gave is the one in its files. An Owner is the employer.
+      .where((member) => member('namedByEmployer', '=', 0).or('role', '=', 'owner'))
       .returning('orgId')
       .execute();
     for (const { orgId } of members) announce(orgChanged(orgId));

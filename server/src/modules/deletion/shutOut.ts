@@ -57,17 +57,17 @@ async function makeFormer(
   const { db } = transaction;
   const others = await db
     .selectFrom('members')
-    .select(['userId', 'displayName'])
+    .select(['erased', 'displayName'])
     .where('orgId', '=', member.orgId)
     .where('id', '!=', member.id)
     .execute();
   await deactivate(modules, transaction, member, now);
   await eraseFromInvites(db, member, now);
 
-  const displayName = formerMemberName(others.filter(({ userId }) => !userId).length + 1);
+  const displayName = formerMemberName(others.filter(({ erased }) => erased).length + 1);
   await db
     .updateTable('members')
-    .set({ userId: null, displayName, payrollNumber: null })
+    .set({ userId: null, erased: 1, displayName, payrollNumber: null, email: null, phone: null })
     .where('id', '=', member.id)
     .execute();
   return isTheirsAlone(member, others) ? [member.displayName] : [];
@@ -112,7 +112,7 @@ export async function shutOutOrganisation(
     .execute();
   await db
     .updateTable('members')
-    .set({ userId: null, status: 'deactivated' })
+    .set({ userId: null, erased: 1, status: 'deactivated' })
     .where('orgId', '=', orgId)
     .execute();
   await db.deleteFrom('invites').where('orgId', '=', orgId).where('usedBy', 'is', null).execute();

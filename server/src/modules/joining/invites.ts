@@ -51,7 +51,22 @@ function refuseCode(message: Message): Refusal {
 }
 
 function openInvites(db: Db, now: Instant): InviteQuery {
-  return db.selectFrom('invites').selectAll().where('usedBy', 'is', null).where('expiresAt', '>', now);
+  return db
+    .selectFrom('invites')
+    .select([
+      'id',
+      'code',
+      'orgId',
+      'role',
+      'branchId',
+      'name',
+      'expiresAt',
+      'createdBy',
+      'usedBy',
+      'memberId',
+    ])
+    .where('usedBy', 'is', null)
+    .where('expiresAt', '>', now);
 }
 
 /** A code grants its role, so a manager sees only those that they could have made. */
@@ -99,6 +114,7 @@ export async function createInvite(writing: Writing, wanted: NewInvite): Promise
     expiresAt: plusMs(now, INVITE_DAYS * DAY_MS),
     createdBy: caller.member.id,
     usedBy: null,
+    memberId: null,
   };
   // An expired invite serves nobody, and may name somebody who never joined.
   await db.deleteFrom('invites').where('orgId', '=', orgId).where('expiresAt', '<=', now).execute();

@@ -5,6 +5,7 @@ import type { Member } from '@gig/core/people/schemas';
 import { dayIn, type Instant } from '@gig/core/zone';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../platform/db/schema.ts';
+import type { DueChange } from '../../platform/module.ts';
 
 // All that reads or writes the days of joining and leaving. Each condition takes the name of a table with a `memberId`.
 
@@ -65,4 +66,28 @@ export async function recordEmployment(
   const today = dayIn(now, timeZone);
   if (status !== 'active') return endEmployment(db, orgId, memberId, today);
   await db.insertInto('memberSpells').values({ orgId, memberId, fromDay: today, toDay: null }).execute();
+}
+
+/** For a query of `members`. */
+export const firstDayOfMember = sql<Day>`(select min("fromDay") from "memberSpells" as employment
+  where employment."orgId" = members."orgId" and employment."memberId" = members.id)`;
+
+/** Moves the start of their first employment, at most to its end. */
+export async function setFirstDay(
+  db: Db,
+  { orgId, id }: Pick<Member, 'orgId' | 'id'>,
+  day: Day,
+): Promise<DueChange[]> {
+  const [first] = (await readEmployments(db, orgId, [id]))(id);
+  if (!first || first.fromDay === day) return [];
+  await db
+    .updateTable('memberSpells')
+    .set({ fromDay: first.toDay && first.toDay < day ? first.toDay : day })
+    .where('orgId', '=', orgId)
+    .where('memberId', '=', id)
+    .where('fromDay', '=', first.fromDay)
+    .where('toDay', first.toDay ? '=' : 'is', first.toDay)
+    .execute();
+  const [from, to] = day < first.fromDay ? [day, first.fromDay] : [first.fromDay, day];
+  return [{ memberIds: [id], from, to }];
 }

@@ -28,7 +28,7 @@ export {
 export { homeBranchOn, keepingFormerHomes, readHomeHistories } from './homeChanges.ts';
 export { actingFor, deactivate } from './leaving.ts';
 export { settleFormerMember } from './leftRunning.ts';
-export { countSeats, enrol, requireFreeSeat, revokeInvitesMadeBy } from './membership.ts';
+export { countSeats, enrol, requireFreeSeat } from './membership.ts';
 export { listOpenBranchRows, requireOpenBranches } from './openBranches.ts';
 export { addToBranch, listAwaitingBranch, placeOpenInvites, removeFromBranch } from './placement.ts';
 export {
@@ -38,7 +38,9 @@ export {
   listOwnerIds,
   listVisibleIds,
   readMember,
+  readMemberInFull,
   readMembers,
+  readMembersInFull,
   readVisibleMember,
 } from './queries.ts';
 export {
@@ -53,6 +55,7 @@ export {
   sumOf,
 } from './reportScope.ts';
 export { listRoleChanges, recordRoleChange } from './roleChanges.ts';
+export { insertMembers, updateMembers, type NewPerson, type PersonChange } from './staff.ts';
 export {
   amongOwnBranches,
   atHomeIn,
@@ -63,3 +66,4 @@ export {
   personInBranch,
   visiblePerson,
 } from './visibility.ts';
+export { revokeInvitesFor, revokeInvitesMadeBy } from './waysIn.ts';

@@ -6,8 +6,8 @@ import type { Ending, Modules } from '../../platform/module.ts';
 import { readOrganisationRow } from '../orgs/index.ts';
 import { toCaller } from './caller.ts';
 import { recordEmployment } from './employment.ts';
-import { revokeInvitesMadeBy } from './membership.ts';
 import { cancelPlannedMove } from './moves.ts';
+import { revokeInvitesFor, revokeInvitesMadeBy } from './waysIn.ts';
 
 /** A history needs somebody: whoever brought the change about, or failing that the person whom it concerns. */
 export async function actingFor(
@@ -44,5 +44,6 @@ export async function deactivate(
   await recordEmployment(db, caller.organisation, { id: member.id, status: 'deactivated' }, now);
   await cancelPlannedMove(db, member);
   await revokeInvitesMadeBy(db, member);
+  await revokeInvitesFor(db, member.orgId, [member.id]);
   await settleLeaver(modules, writing, member, { at: now });
 }

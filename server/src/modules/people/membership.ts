@@ -2,7 +2,7 @@ import { randomUUIDv7 } from 'node:crypto';
 import type { User } from '@gig/core/accounts/schemas';
 import { Refusal } from '@gig/core/errors';
 import type { Organisation } from '@gig/core/orgs/schemas';
-import { roles, type Member, type Role, type Seats } from '@gig/core/people/schemas';
+import type { Member, Seats } from '@gig/core/people/schemas';
 import { peopleServerMessages } from '@gig/core/people/serverMessages';
 import { dayIn, type Instant } from '@gig/core/zone';
 import { countOf } from '../../platform/db/counting.ts';
@@ -22,6 +22,7 @@ export async function countSeats(db: Db, orgId: string, now: Instant): Promise<S
     .selectFrom('invites')
     .where('orgId', '=', orgId)
     .where('usedBy', 'is', null)
+    .where('memberId', 'is', null)
     .where('expiresAt', '>', now);
   const { seatLimit } = await readOrganisationRow(db, orgId);
   return { used: (await countOf(members)) + (await countOf(invites)), limit: seatLimit };
@@ -32,6 +33,7 @@ export async function requireFreeSeat(db: Db, orgId: string, now: Instant): Prom
   if (used >= limit) throw new Refusal('seat_limit', peopleServerMessages.seatLimit);
 }
 
+/** One who has not joined yet could not take over. */
 export async function requireAnotherOwner(
   db: Db,
   { orgId, id }: Pick<Member, 'orgId' | 'id'>,
@@ -42,25 +44,9 @@ export async function requireAnotherOwner(
     .where('orgId', '=', orgId)
     .where('role', '=', 'owner')
     .where('status', '=', 'active')
+    .where('userId', 'is not', null)
     .where('id', '!=', id)
     .executeTakeFirstOrThrow(() => new Refusal('last_owner', peopleServerMessages.lastOwner));
-}
-
-/** Somebody who is shown out or demoted must not be able to walk back in with a code that they made. */
-export async function revokeInvitesMadeBy(
-  db: Db,
-  { orgId, id }: Pick<Member, 'orgId' | 'id'>,
-  stillGrantable: readonly Role[] = [],
-): Promise<void> {
-  const lost = roles.filter((role) => !stillGrantable.includes(role));
-  if (lost.length === 0) return;
-  await db
-    .deleteFrom('invites')
-    .where('orgId', '=', orgId)
-    .where('createdBy', '=', id)
-    .where('role', 'in', lost)
-    .where('usedBy', 'is', null)
-    .execute();
 }
 
 /** Makes a person an active member. One who comes back keeps their id, and so their records. */

@@ -10,21 +10,23 @@ import { visiblePerson } from './visibility.ts';
 
 export async function placeInBranches(
   db: Db,
-  { orgId, id, branchIds, homeBranchId }: Pick<Member, 'orgId' | 'id' | 'branchIds' | 'homeBranchId'>,
+  ...people: Pick<Member, 'orgId' | 'id' | 'branchIds' | 'homeBranchId'>[]
 ): Promise<void> {
-  await db.deleteFrom('memberBranches').where('memberId', '=', id).execute();
-  const isPlaced = branchIds.length > 0;
-  if (isPlaced) {
+  if (people.length === 0) return;
+  const idsOf = (some: typeof people): string[] => some.map(({ id }) => id);
+  await db.deleteFrom('memberBranches').where('memberId', 'in', idsOf(people)).execute();
+  const places = people.flatMap(({ orgId, id, branchIds }) =>
+    branchIds.map((branchId) => ({ orgId, memberId: id, branchId })),
+  );
+  if (places.length > 0) await db.insertInto('memberBranches').values(places).execute();
+  const byHome = Map.groupBy(people, ({ branchIds, homeBranchId }) => homeAmong(branchIds, homeBranchId));
+  for (const [homeBranchId, based] of byHome) {
     await db
-      .insertInto('memberBranches')
-      .values(branchIds.map((branchId) => ({ orgId, memberId: id, branchId })))
+      .updateTable('members')
+      .set({ homeBranchId, ...(homeBranchId && { unplaced: 0 }) })
+      .where('id', 'in', idsOf(based))
       .execute();
   }
-  await db
-    .updateTable('members')
-    .set({ homeBranchId: homeAmong(branchIds, homeBranchId), ...(isPlaced && { unplaced: 0 }) })
-    .where('id', '=', id)
-    .execute();
 }
 
 export async function addToBranch(
@@ -87,6 +89,7 @@ export async function placeOpenInvites({ db, caller }: Writing, branchId: string
     .where('orgId', '=', caller.organisation.id)
     .where('branchId', 'is', null)
     .where('usedBy', 'is', null)
+    .where('memberId', 'is', null)
     .where('role', 'in', hasRole(caller, 'owner') ? ['worker', 'manager'] : ['worker'])
     .execute();
 }

@@ -7,6 +7,7 @@ import type { Bit } from '../../platform/db/columns.ts';
 import { readPageByName } from '../../platform/db/paging.ts';
 import type { Db, Tables } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
+import { firstDayOfMember } from './employment.ts';
 import type { MemberRow, PlannedMoveRow } from './tables.ts';
 import { hasNoBranch, personInBranch, visiblePerson } from './visibility.ts';
 
@@ -27,6 +28,17 @@ function selectMembers(db: Db): SelectQueryBuilder<Tables, 'members', MemberWith
     .select(['members.id', 'members.orgId', 'userId', 'displayName', 'role', 'status', 'payrollNumber'])
     .select(placement);
 }
+
+/** Only for the person and those who oversee them, so no other query of members selects these. */
+const details = [
+  'email',
+  'phone',
+  firstDayOfMember.as('firstDay'),
+  sql<NonNullable<Member['account']>>`case when erased = 1 then 'erased' when "userId" is null then 'none'
+    when (select users.email from users where users.id = "userId") is null then 'card' else 'email' end`.as(
+    'account',
+  ),
+] as const;
 
 export function toMember({ branchList, overseenByAll, ...row }: MemberWithBranches): Member {
   const branchIds = branchList?.split(',').sort() ?? [];
@@ -53,6 +65,24 @@ export async function readMembers(db: Db, orgId: string, memberIds: readonly str
   );
 }
 
+/** As `readMembers`, with what only their overseers may know. With no ids, it gives everybody. */
+export async function readMembersInFull(
+  db: Db,
+  orgId: string,
+  memberIds?: readonly string[],
+): Promise<Member[]> {
+  if (memberIds?.length === 0) return [];
+  const all = selectMembers(db).select(details).where('orgId', '=', orgId);
+  return (await (memberIds ? all.where('id', 'in', memberIds) : all).execute()).map(toMember);
+}
+
+/** It does no access check. */
+export async function readMemberInFull(db: Db, orgId: string, memberId: string): Promise<Member> {
+  const [member] = await readMembersInFull(db, orgId, [memberId]);
+  if (!member) throw notFound();
+  return member;
+}
+
 /** It does no access check. */
 export async function readMember(db: Db, memberId: string): Promise<Member> {
   return toMember(await selectMembers(db).where('id', '=', memberId).executeTakeFirstOrThrow(notFound));
@@ -75,6 +105,7 @@ export function toPlannedMove({ fromDate, homeBranchId, branchIds }: PlannedMove
 
 export async function listMembers({ db, caller }: Reading, query: MemberQuery): Promise<Page<Member>> {
   let members = selectMembers(db)
+    .select(details)
     .where('orgId', '=', caller.organisation.id)
     .where(visiblePerson(caller, 'members.id'));
   if (query.role) members = members.where('role', '=', query.role);

@@ -1,9 +1,13 @@
 import type { Day } from '@gig/core/days';
 import type { Organisation } from '@gig/core/orgs/schemas';
+import { grantableRoles } from '@gig/core/people/invites';
 import type { Member, Role } from '@gig/core/people/schemas';
+import { hasRole } from '@gig/core/permissions';
 import type { RoleChange } from '@gig/core/reports/attendanceTally';
 import { dayIn, type Instant } from '@gig/core/zone';
 import type { Db } from '../../platform/db/schema.ts';
+import type { Writing } from '../../platform/http/context.ts';
+import { revokeInvitesMadeBy } from './waysIn.ts';
 
 // Attendance is expected of workers alone. These rows keep a promotion from rewriting the days before it.
 
@@ -21,6 +25,14 @@ export async function recordRoleChange(
     .values({ orgId, memberId, day: dayIn(now, timeZone), formerRole })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+}
+
+export async function changeRole({ db, caller, now }: Writing, before: Member, role: Role): Promise<void> {
+  if (role === before.role) return;
+  const maker = { ...caller, member: { ...before, role } };
+  await revokeInvitesMadeBy(db, before, hasRole(maker, 'manager') ? grantableRoles(maker) : []);
+  await recordRoleChange(db, caller.organisation, before, role, now);
+  await db.updateTable('members').set({ role }).where('id', '=', before.id).execute();
 }
 
 /** Earliest first. */

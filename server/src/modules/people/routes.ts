@@ -1,5 +1,6 @@
 import { accountRoutes } from '@gig/core/accounts/routes';
 import { peopleRoutes } from '@gig/core/people/routes';
+import { withDueChange } from '../../platform/dueChanges.ts';
 import type { Api } from '../../platform/http/api.ts';
 import { asJson } from '../../platform/longReads/readers.ts';
 import { prolongSession } from '../accounts/index.ts';
@@ -7,7 +8,7 @@ import { readAccount } from './account.ts';
 import { countSeats } from './membership.ts';
 import { readOpenThings } from './openThings.ts';
 import { listMembers } from './queries.ts';
-import { changeMember } from './service.ts';
+import { addMember, changeMember } from './service.ts';
 
 export const longReads = { members: asJson(listMembers) };
 
@@ -16,8 +17,9 @@ export function servePeople(api: Api): void {
   api.read(peopleRoutes.list, (reading, { query }) =>
     api.longReads.byCost(longReads.members, reading, query),
   );
-  api.write(peopleRoutes.change, (writing, { params, body }) =>
-    changeMember(writing, params.id, body, services.modules),
+  api.write(peopleRoutes.add, (writing, { body }) => addMember(writing, body));
+  api.writeInParts(peopleRoutes.change, ({ params, body }) =>
+    withDueChange(services.modules, (writing) => changeMember(writing, params.id, body, services.modules)),
   );
   api.read(peopleRoutes.openThings, (reading, { params }) =>
     readOpenThings(reading, params.id, services.modules),

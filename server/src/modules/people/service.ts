@@ -1,19 +1,21 @@
 import { mergeEdit, mergeSets } from '@gig/core/edits';
-import { forbidden, invalidField } from '@gig/core/errors';
+import { forbidden, invalidField, notFound } from '@gig/core/errors';
 import { grantableRoles } from '@gig/core/people/invites';
-import type { Member, MemberChanges } from '@gig/core/people/schemas';
+import type { Member, MemberChanges, NewMember } from '@gig/core/people/schemas';
 import { peopleServerMessages } from '@gig/core/people/serverMessages';
-import { hasRole, mayEditPerson } from '@gig/core/permissions';
+import { hasRole, mayEditPerson, maySee, oversees, overseesAll } from '@gig/core/permissions';
+import type { Changed } from '../../platform/dueChanges.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { requireModule } from '../../platform/http/access.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import type { Modules } from '../../platform/module.ts';
-import { recordEmployment } from './employment.ts';
+import { readEmployments, recordEmployment } from './employment.ts';
 import { deactivate } from './leaving.ts';
-import { requireAnotherOwner, requireFreeSeat, revokeInvitesMadeBy } from './membership.ts';
+import { requireAnotherOwner, requireFreeSeat } from './membership.ts';
 import { cancelPlannedMove, moveBranches } from './moves.ts';
-import { readMember, readVisibleMember } from './queries.ts';
-import { recordRoleChange } from './roleChanges.ts';
+import { listOpenBranchRows, requireOpenBranches } from './openBranches.ts';
+import { readMemberInFull } from './queries.ts';
+import { insertMembers, updateMembers } from './staff.ts';
 
 function isActiveOwner({ role, status }: Member): boolean {
   return role === 'owner' && status === 'active';
@@ -21,18 +23,56 @@ function isActiveOwner({ role, status }: Member): boolean {
 
 /** Two people under one number would be paid as one. */
 async function requireOwnPayrollNumber(
-  { db }: Writing,
-  { id, orgId }: Member,
+  { db, caller }: Writing,
   number: string,
+  ownId?: string,
 ): Promise<void> {
-  const other = await db
+  const holder = await db
     .selectFrom('members')
     .select('id')
-    .where('orgId', '=', orgId)
+    .where('orgId', '=', caller.organisation.id)
     .where('payrollNumber', '=', number)
-    .where('id', '!=', id)
     .executeTakeFirst();
-  if (other) throw invalidField('payrollNumber', peopleServerMessages.payrollNumberTaken);
+  if (holder && holder.id !== ownId)
+    throw invalidField('payrollNumber', peopleServerMessages.payrollNumberTaken);
+}
+
+/** A manager must oversee whom they add, so somebody with no branch goes to the manager's only one. */
+async function chooseBranches({ db, caller }: Writing, branchIds: string[]): Promise<string[]> {
+  const orgId = caller.organisation.id;
+  if (branchIds.length > 0) {
+    requireModule(caller, 'branches');
+    await requireOpenBranches(db, orgId, branchIds, 'branchIds');
+    if (branchIds.every((branchId) => oversees(caller, [branchId]))) return branchIds;
+    throw forbidden(peopleServerMessages.addToOthersBranch);
+  }
+  if (overseesAll(caller) || (await listOpenBranchRows(db, orgId)).length === 0) return [];
+  const own = caller.member.branchIds;
+  if (own.length === 1) return own;
+  throw own.length === 0
+    ? forbidden(peopleServerMessages.addToOthersBranch)
+    : invalidField('branchIds', peopleServerMessages.chooseBranch);
+}
+
+export async function addMember(writing: Writing, person: NewMember): Promise<Member> {
+  const { db, caller, now, announce } = writing;
+  const orgId = caller.organisation.id;
+  if (!grantableRoles(caller).includes(person.role)) throw forbidden(peopleServerMessages.addWorkersOnly);
+  const branchIds = await chooseBranches(writing, person.branchIds);
+  await requireFreeSeat(db, orgId, now);
+  if (person.payrollNumber) await requireOwnPayrollNumber(writing, person.payrollNumber);
+  const [id = ''] = await insertMembers(writing, [{ ...person, branchIds }]);
+  announce(orgChanged(orgId));
+  return readMemberInFull(db, orgId, id);
+}
+
+async function requireValidDetails(writing: Writing, before: Member, changes: MemberChanges): Promise<void> {
+  const { id, orgId } = before;
+  if (changes.payrollNumber) await requireOwnPayrollNumber(writing, changes.payrollNumber, id);
+  if (!changes.firstDay) return;
+  const [first] = (await readEmployments(writing.db, orgId, [id]))(id);
+  if (first?.toDay && changes.firstDay > first.toDay && changes.firstDay !== first.fromDay)
+    throw invalidField('firstDay', peopleServerMessages.firstDayAfterLeaving);
 }
 
 export async function changeMember(
@@ -40,41 +80,35 @@ export async function changeMember(
   memberId: string,
   { fromDate, plannedMove, ...edit }: MemberChanges,
   modules: Modules,
-): Promise<Member> {
+): Promise<Changed<Member>> {
   const { db, caller, now, announce } = writing;
-  const before = await readVisibleMember(writing, memberId);
+  const before = await readMemberInFull(db, caller.organisation.id, memberId);
+  if (!maySee(caller, before)) throw notFound();
   if (!mayEditPerson(caller, before)) throw forbidden(peopleServerMessages.ownerChangesManagers);
   const changes = mergeEdit(before, edit, { branchIds: mergeSets });
+  const { branchIds, homeBranchId, status, ...details } = changes;
   const after = { ...before, ...changes };
   if (after.role !== before.role && !hasRole(caller, 'owner'))
     throw forbidden(peopleServerMessages.ownerChangesRoles);
-  if (before.userId === null) throw forbidden(peopleServerMessages.erased);
-  if (changes.payrollNumber) await requireOwnPayrollNumber(writing, before, changes.payrollNumber);
+  if (before.account === 'erased') throw forbidden(peopleServerMessages.erased);
+  await requireValidDetails(writing, before, details);
   if (isActiveOwner(before) && !isActiveOwner(after)) await requireAnotherOwner(db, before);
 
-  if (after.status === 'deactivated') await deactivate(modules, writing, before, now, caller.member);
-  else if (before.status === 'deactivated') {
+  if (status === 'deactivated') await deactivate(modules, writing, before, now, caller.member);
+  else if (status === 'active' && before.status === 'deactivated') {
     await requireFreeSeat(db, after.orgId, now);
     await recordEmployment(db, caller.organisation, after, now);
+    await db.updateTable('members').set({ status }).where('id', '=', memberId).execute();
   }
-  if (after.role !== before.role) {
-    const maker = { ...caller, member: after };
-    await revokeInvitesMadeBy(db, after, hasRole(maker, 'manager') ? grantableRoles(maker) : []);
-  }
-  await recordRoleChange(db, caller.organisation, before, after.role, now);
+  const change = await updateMembers(writing, [{ before, changes: details }]);
   if (plannedMove === null) await cancelPlannedMove(db, before);
-  if (changes.branchIds || changes.homeBranchId) {
+  if (branchIds || homeBranchId) {
     requireModule(caller, 'branches');
-    if (changes.homeBranchId && !after.branchIds.includes(changes.homeBranchId))
+    if (homeBranchId && !after.branchIds.includes(homeBranchId))
       throw invalidField('homeBranchId', peopleServerMessages.notTheirBranch);
     after.homeBranchId ??= before.homeBranchId;
     await moveBranches(writing, before, after, fromDate);
   }
-  await db
-    .updateTable('members')
-    .set({ role: after.role, status: after.status, payrollNumber: after.payrollNumber })
-    .where('id', '=', memberId)
-    .execute();
   announce(orgChanged(after.orgId));
-  return readMember(db, memberId);
+  return { answer: await readMemberInFull(db, after.orgId, memberId), change };
 }

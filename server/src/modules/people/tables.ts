@@ -2,10 +2,14 @@ import type { Day } from '@gig/core/days';
 import type { HomeChange } from '@gig/core/people/homeBranch';
 import type { Invite, Member, PlannedMove } from '@gig/core/people/schemas';
 import type { RoleChange } from '@gig/core/reports/attendanceTally';
+import type { Instant } from '@gig/core/zone';
 import type { Generated } from 'kysely';
 import type { Bit, JsonText } from '../../platform/db/columns.ts';
 
-export type MemberRow = Omit<Member, 'branchIds' | 'overseenByAll' | 'pushToken' | 'plannedMove'>;
+export type MemberRow = Pick<
+  Member,
+  'id' | 'orgId' | 'userId' | 'displayName' | 'role' | 'homeBranchId' | 'status' | 'payrollNumber'
+>;
 
 export type PlannedMoveRow = Omit<PlannedMove, 'branchIds'> & {
   orgId: string;
@@ -15,8 +19,15 @@ export type PlannedMoveRow = Omit<PlannedMove, 'branchIds'> & {
 
 declare module '../../platform/db/schema.ts' {
   interface Tables {
-    /** `unplaced` is 1 until they are first put in a branch, and stays 0 if they lose it. */
-    members: MemberRow & { unplaced: Generated<Bit> };
+    members: MemberRow & {
+      email: string | null;
+      phone: string | null;
+      /** 1 until they are first put in a branch. It stays 0 if they lose it. */
+      unplaced: Generated<Bit>;
+      /** The name no longer follows their account's. */
+      namedByEmployer: Generated<Bit>;
+      erased: Generated<Bit>;
+    };
     /** Each stretch from joining or reactivation to deactivation, both days included. The code calls it an employment. */
     memberSpells: { orgId: string; memberId: string; fromDay: Day; toDay: Day | null };
     /** The first change of each day. */
@@ -26,6 +37,7 @@ declare module '../../platform/db/schema.ts' {
     plannedMoves: PlannedMoveRow;
     /** Gives both `Member.branchIds` and `Branch.managerIds`. */
     memberBranches: { orgId: string; memberId: string; branchId: string };
-    invites: Invite;
+    /** With `mailAt`, it waits to be mailed to the person whom it names. */
+    invites: Invite & { mailAt: Instant | null };
   }
 }

@@ -90,6 +90,12 @@ export const accountRows = {
     anyMember,
     asking((s) => ({ branchId: s.branch.id })),
   ),
+  'POST members': row(
+    'manager',
+    inside(403, 403),
+    sending((s) => ({ displayName: 'Noor Haddad', branchIds: [s.branch.id] })),
+    { makes: 'worker' },
+  ),
   'PATCH members/:id': row(
     'manager',
     theirManager,

@@ -43,7 +43,7 @@ async function readNumbering({ db, caller }: Reading): Promise<(row: PayrollRow)
     .selectFrom('members')
     .select(['id', 'payrollNumber'])
     .where('orgId', '=', caller.organisation.id)
-    .where('userId', 'is not', null)
+    .where('erased', '=', 0)
     .execute();
   const numbers = new Map(members.map(({ id, payrollNumber }) => [id, payrollNumber]));
   return ({ memberId, displayName, payrollNumber }) => {
