@@ -22,6 +22,8 @@ import { payMessages } from './pay/messages.ts';
 import { payServerMessages } from './pay/serverMessages.ts';
 import { peopleMessages } from './people/messages.ts';
 import { peopleServerMessages } from './people/serverMessages.ts';
+import { photosMessages } from './photos/messages.ts';
+import { photosServerMessages } from './photos/serverMessages.ts';
 import { reportsServerMessages } from './reports/serverMessages.ts';
 import { scheduleMessages } from './schedule/messages.ts';
 import { scheduleServerMessages } from './schedule/serverMessages.ts';
@@ -47,6 +49,7 @@ export const allMessages = {
   orgs: { ...orgsMessages, ...orgsServerMessages },
   pay: { ...payMessages, ...payServerMessages },
   people: { ...peopleMessages, ...peopleServerMessages },
+  photos: { ...photosMessages, ...photosServerMessages },
   reports: reportsServerMessages,
   schedule: { ...scheduleMessages, ...scheduleServerMessages },
   stream: streamServerMessages,

@@ -27,6 +27,7 @@ export * as payFiles from './pay/fileSchemas.ts';
 export * as payHome from './pay/home.ts';
 export * as paySettings from './orgs/paySettings.ts';
 export * as people from './people/schemas.ts';
+export * as photos from './photos/schemas.ts';
 export * as reports from './reports/schemas.ts';
 export * as restores from './restores/lostWrites.ts';
 export * as schedule from './schedule/schemas.ts';
