@@ -1,5 +1,5 @@
 import type { Refusal } from '@gig/core/errors';
-import type { QueuedWrite } from './queuedWrite.ts';
+import { laneOf, type LaneName, type QueuedWrite } from './queuedWrite.ts';
 
 function buildsOn({ dependsOn }: QueuedWrite, { subject }: QueuedWrite): boolean {
   return !!subject && !!dependsOn?.includes(subject);
@@ -7,6 +7,19 @@ function buildsOn({ dependsOn }: QueuedWrite, { subject }: QueuedWrite): boolean
 
 function sharesSubject(write: QueuedWrite, { subject }: QueuedWrite): boolean {
   return !!subject && write.subject === subject;
+}
+
+/** The first pending write of a lane, past those that wait for one in the other lane, and those behind them. */
+export function nextIn(lane: LaneName, writes: readonly QueuedWrite[]): QueuedWrite | undefined {
+  const passed = new Set<string | undefined>();
+  return writes.find((write) => {
+    if (write.state !== 'pending') return false;
+    const { subject, dependsOn = [], after = [] } = write;
+    const waits = [subject, ...dependsOn, ...after].some((each) => each && passed.has(each));
+    if (laneOf(write) === lane && !waits) return true;
+    passed.add(subject);
+    return false;
+  });
 }
 
 /** The refused write and the pending ones that build on it. */

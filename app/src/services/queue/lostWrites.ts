@@ -37,15 +37,19 @@ export async function findLost(
 }
 
 /**
- * The last to be delivered and the last to be made, which are nearly always one. A backup is one moment, so a server
- * that holds these holds all that came before.
+ * Of each lane, the last to be delivered and the last to be made, which are nearly always one. A backup is one moment,
+ * so a server that holds these holds all that came before.
  */
 export async function readLastDelivered(stored: StoredWrites): Promise<QueuedWrite[]> {
   let { delivered } = stored;
   const newest = delivered.length === 0 && stored.bundles.pop();
   if (newest) delivered = await readBundle(stored.device.storage, newest);
-  const lastMade = [...delivered].sort((a, b) => a.position - b.position).slice(-1);
-  return [...new Set([...delivered.slice(-1), ...lastMade])];
+  const lanes = [delivered.filter(({ consumes }) => !consumes), delivered.filter(({ consumes }) => consumes)];
+  const lasts = lanes.flatMap((lane) => [
+    ...lane.slice(-1),
+    ...lane.sort((a, b) => a.position - b.position).slice(-1),
+  ]);
+  return [...new Set(lasts)];
 }
 
 export async function readAllDelivered(stored: StoredWrites): Promise<QueuedWrite[]> {

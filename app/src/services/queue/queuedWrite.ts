@@ -1,7 +1,9 @@
 import type { ErrorBody } from '@gig/core/errors';
 import type { EventType } from '@gig/core/events';
+import { NAME_SEPARATOR, nameOfWrite } from '@gig/core/restores/lostWrites';
 import type { Answer, Route, Sent } from '@gig/core/route';
 import type { Instant } from '@gig/core/zone';
+import type { Request } from '../api/transport.ts';
 
 export interface WriteDetails {
   /** What the person did, in words that make sense days later: "Check-in, Fri 12 Jun, 09:00". */
@@ -10,6 +12,8 @@ export interface WriteDetails {
   subject?: string;
   /** Subjects whose earlier writes it builds on. If one of those is refused, this fails with it. */
   dependsOn?: string[];
+  /** Subjects whose earlier writes it lets go first, whatever becomes of them. Only files need it, or what needs a file. */
+  after?: string[];
   /** Whose hours it changes, when they are somebody else's. */
   forMemberId?: string;
 }
@@ -22,7 +26,10 @@ export interface QueuedWrite extends WriteDetails {
   method: Route['method'];
   path: string;
   params: Record<string, string>;
-  body: unknown;
+  query?: unknown;
+  body?: unknown;
+  /** In place of `body`: that is a file, which is stored apart under the write's key. */
+  consumes?: Route['consumes'];
   events: readonly EventType[];
   madeAt: Instant;
   state: 'pending' | 'failed' | 'delivered';
@@ -45,6 +52,31 @@ export type WriteOf<R extends Route> = QueuedWrite & Sent<R> & { answer?: Answer
 
 export function isWriteOf<R extends Route>(write: QueuedWrite, route: R): write is WriteOf<R> {
   return write.method === route.method && write.path === route.path;
+}
+
+export type LaneName = 'records' | 'files';
+
+export function laneOf({ consumes }: QueuedWrite): LaneName {
+  return consumes ? 'files' : 'records';
+}
+
+export function toRequest(
+  { method, path, consumes, params, query, body, key, madeAt }: QueuedWrite,
+  follows: QueuedWrite[],
+  now: Instant,
+): Request {
+  const carriesClock = typeof body === 'object' && body !== null && 'sentAt' in body;
+  return {
+    route: { method, path, consumes },
+    params,
+    query,
+    body: carriesClock ? { ...body, sentAt: now } : body,
+    headers: {
+      'Idempotency-Key': key,
+      'Made-At': madeAt,
+      ...(follows.length > 0 && { Follows: follows.map(nameOfWrite).join(NAME_SEPARATOR) }),
+    },
+  };
 }
 
 export interface QueueStorage {

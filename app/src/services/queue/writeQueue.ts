@@ -1,26 +1,23 @@
 import { Refusal } from '@gig/core/errors';
 import { isAlreadyDone } from '@gig/core/repeats';
-import { NAME_SEPARATOR, nameOfWrite } from '@gig/core/restores/lostWrites';
-import { backoffMs } from '../api/backoff.ts';
 import type { Request } from '../api/transport.ts';
 import { deliveryMs, KEPT_MS } from './archive.ts';
 import { adoptFormerWrites, findLost, readAllDelivered, readLastDelivered, requeue } from './lostWrites.ts';
-import { NotSaved, type NewWrite, type QueuedWrite } from './queuedWrite.ts';
-import { failingWith, waitingFor } from './dependents.ts';
+import { Lane, type LaneWork } from './lane.ts';
+import { laneOf, NotSaved, toRequest, type LaneName, type NewWrite, type QueuedWrite } from './queuedWrite.ts';
+import { failingWith, nextIn, waitingFor } from './dependents.ts';
 import { StoredWrites, type Device } from './storedWrites.ts';
 
 /** Delivered writes keep their answers for screens whose cached data is older than they are. */
 const DELIVERED_KEPT = 100;
 const ARCHIVED_TOGETHER = 25;
-/** What another phone has to send first can take days, so it is waited for with longer pauses than a network. */
-const RESTORE_BACKOFF_FACTOR = 5;
 
-export interface QueueSurroundings extends Device {
+export interface QueueSurroundings extends Device, Pick<LaneWork, 'schedule'> {
   /** Stays the same when the person joins the organisation anew. Unknown while somebody else is signed in. */
   author(): string | undefined;
   send(request: Request): Promise<unknown>;
-  /** Runs the work after a wait, and returns the way to call it off. */
-  schedule(work: () => void, ms: number): () => void;
+  /** The body of the write with this key, from the store of its own that files have. */
+  readFile?(key: string): Promise<unknown>;
   onChange(writes: readonly QueuedWrite[]): void;
   onSettled(write: QueuedWrite): void;
 }
@@ -31,23 +28,20 @@ function isFinal(error: unknown): error is Refusal {
 
 /**
  * One member's writes: saved first, then sent in order, and never dropped unasked. Storage is read before each step,
- * as two browser tabs share it.
+ * as two browser tabs share it. Files go in a lane of their own, so that nothing waits for one unless it needs it.
  */
 export class WriteQueue {
   private readonly stored: StoredWrites;
   private readonly surroundings: QueueSurroundings;
   private lastStep: Promise<unknown> = Promise.resolve();
-  private sending: Promise<void> | undefined;
+  private readonly lanes: Record<LaneName, Lane>;
   private checking: Promise<unknown> | undefined;
-  private isSendWanted = false;
-  private cancelRetry: (() => void) | undefined;
-  private failures = 0;
-  private fruitlessOffers = 0;
   private isClosed = false;
 
   constructor(memberId: string, surroundings: QueueSurroundings) {
     this.stored = new StoredWrites(memberId, surroundings);
     this.surroundings = surroundings;
+    this.lanes = { records: this.openLane('records'), files: this.openLane('files') };
   }
 
   /** `changed` is the storage key that another tab has written to. */
@@ -90,10 +84,16 @@ export class WriteQueue {
   }
 
   /** Sends what is pending, and resolves when that is done or must wait. It never rejects. */
-  send(): Promise<void> {
-    this.isSendWanted = true;
-    this.sending ??= this.sendWhileWanted();
-    return this.sending;
+  async send(): Promise<void> {
+    const { records, files } = this.lanes;
+    await this.sendRecords();
+    if (this.stored.writes.some(({ consumes, state }) => consumes && state !== 'delivered')) void files.send();
+    while (records.sending ?? files.sending) await (records.sending ?? files.sending);
+  }
+
+  /** As `send`, with no wait for files. */
+  sendRecords(): Promise<void> {
+    return this.lanes.records.send();
   }
 
   /** As `send`, for after a gap in the connection, in which the server may have been restored. No write waits for it. */
@@ -110,39 +110,32 @@ export class WriteQueue {
   /** Stops sending, and forgets the server's answers. The writes stay. */
   close(): Promise<void> {
     this.isClosed = true;
-    this.cancelRetry?.();
+    for (const lane of Object.values(this.lanes)) lane.close();
     return this.step(() => this.stored.archiveDelivered(0));
   }
 
-  private async sendWhileWanted(): Promise<void> {
-    do {
-      this.isSendWanted = false;
-      this.cancelRetry?.();
-      let waitMs: number | undefined;
-      try {
-        while ((await this.sendNext()) || (await this.offerRefusedAgain())) this.failures = 0;
-        if (this.refusedAfterRestore().length > 0)
-          waitMs = RESTORE_BACKOFF_FACTOR * backoffMs((this.fruitlessOffers += 1));
-      } catch (error) {
-        waitMs = Math.max(
-          backoffMs((this.failures += 1)),
-          (error as { retryAfterMs?: number }).retryAfterMs ?? 0,
-        );
-      }
-      if (waitMs && !this.isClosed)
-        this.cancelRetry = this.surroundings.schedule(() => void this.send(), waitMs);
-    } while (this.isSendWanted);
-    this.sending = undefined;
+  private openLane(name: LaneName): Lane {
+    return new Lane({
+      schedule: this.surroundings.schedule,
+      hasRefused: () => this.refusedAfterRestore(name).length > 0,
+      sendNext: async () => {
+        const hasSent = (await this.sendNext(name)) || (await this.offerRefusedAgain(name));
+        // Something in the other lane may have waited for it.
+        const other = name === 'files' ? 'records' : 'files';
+        if (hasSent && nextIn(other, this.stored.writes)) void this.lanes[other].send();
+        return hasSent;
+      },
+    });
   }
 
-  private async sendNext(): Promise<boolean> {
+  private async sendNext(lane: LaneName): Promise<boolean> {
     const { send, author } = this.surroundings;
     // Before the write is chosen: read after it, they might reflect a requeuing that the choice had missed.
     const follows = await this.lastDelivered();
-    const name = author();
+    const name = lane === 'records' && author();
     if (this.isClosed) return false;
     if (name) await adoptFormerWrites(send, this.stored, name, (work) => this.step(work));
-    const write = (await this.read()).find(({ state }) => state === 'pending');
+    const write = nextIn(lane, await this.read());
     if (!write) return false;
     const refusal = await this.offer(write, follows);
     if (refusal) await this.step(() => this.fail(write.key, refusal));
@@ -150,22 +143,25 @@ export class WriteQueue {
   }
 
   /** These were accepted once, so what they now lack may be a write that another phone has yet to send again. */
-  private refusedAfterRestore(): QueuedWrite[] {
+  private refusedAfterRestore(lane: LaneName): QueuedWrite[] {
     const keptFrom = Date.parse(this.surroundings.now()) - KEPT_MS;
     return this.stored.writes.filter(
       (write) =>
-        write.state === 'failed' && write.deliveredAt && !write.failedWith && deliveryMs(write) >= keptFrom,
+        laneOf(write) === lane &&
+        write.state === 'failed' &&
+        write.deliveredAt &&
+        !write.failedWith &&
+        deliveryMs(write) >= keptFrom,
     );
   }
 
   /** They go on showing as failed meanwhile. Says whether anything changed. */
-  private async offerRefusedAgain(): Promise<boolean> {
-    for (const write of this.refusedAfterRestore()) {
+  private async offerRefusedAgain(lane: LaneName): Promise<boolean> {
+    for (const write of this.refusedAfterRestore(lane)) {
       if (this.isClosed) break;
       const follows = await this.lastDelivered();
       // A new write does not wait behind them.
-      if (this.stored.writes.some(({ state }) => state === 'pending') || !(await this.offer(write, follows)))
-        return true;
+      if (nextIn(lane, this.stored.writes) || !(await this.offer(write, follows))) return true;
     }
     return false;
   }
@@ -174,7 +170,9 @@ export class WriteQueue {
   private async offer(write: QueuedWrite, follows: QueuedWrite[]): Promise<Refusal | undefined> {
     let answer: unknown;
     try {
-      answer = await this.surroundings.send(this.toRequest(write, follows));
+      const { send, readFile, now } = this.surroundings;
+      const body = write.consumes ? await readFile?.(write.key) : write.body;
+      answer = await send(toRequest({ ...write, body }, follows, now()));
     } catch (error) {
       if (isFinal(error)) return error;
       if (error instanceof Refusal && error.code === 'restored' && (await this.requeueLost()))
@@ -194,23 +192,6 @@ export class WriteQueue {
     const lost = await findLost(this.surroundings.send, this.stored.memberId, delivered);
     await this.step(() => requeue(this.stored, lost));
     return lost.size > 0;
-  }
-
-  private toRequest(
-    { method, path, params, body, key, madeAt }: QueuedWrite,
-    follows: QueuedWrite[],
-  ): Request {
-    const carriesClock = typeof body === 'object' && body !== null && 'sentAt' in body;
-    return {
-      route: { method, path },
-      params,
-      body: carriesClock ? { ...body, sentAt: this.surroundings.now() } : body,
-      headers: {
-        'Idempotency-Key': key,
-        'Made-At': madeAt,
-        ...(follows.length > 0 && { Follows: follows.map(nameOfWrite).join(NAME_SEPARATOR) }),
-      },
-    };
   }
 
   private async deliver({ failure, failedWith, ...write }: QueuedWrite, answer: unknown): Promise<void> {

@@ -28,6 +28,11 @@ const NO_WRITES: readonly QueuedWrite[] = [];
 
 const queues = new Map<string, WriteQueue>();
 
+type FileReader = (key: string) => Promise<unknown>;
+/** The store of files loads with the later screens, and hands in the way to read it. */
+export let readFilesWith: (read: FileReader) => void;
+const fileReader = new Promise<FileReader>((resolve) => (readFilesWith = resolve));
+
 export function queueOf(member: Pick<Member, 'id' | 'userId' | 'orgId'>): WriteQueue {
   const queue =
     queues.get(member.id) ??
@@ -46,6 +51,7 @@ export function queueOf(member: Pick<Member, 'id' | 'userId' | 'orgId'>): WriteQ
           throw new Refusal('unauthenticated', commonMessages.signInNeeded);
         return send(request);
       },
+      readFile: async (key) => (await fileReader)(key),
       schedule(work, ms) {
         const timer = setTimeout(work, ms);
         return () => clearTimeout(timer);
@@ -96,20 +102,21 @@ function currentMember(): Member {
 
 /** The one path for a write that must work offline. Resolves once it is stored; throws `NotSaved` if it cannot be. */
 export async function queueWrite<R extends Route & { queued: true }>(
-  { method, path, events = [] }: R,
+  { method, path, consumes, events = [] }: R,
   input: Sent<R>,
   details: WriteDetails,
   key: string = newId(),
 ): Promise<void> {
   const member = currentMember();
-  const { params, body } = input as { params?: object; body?: unknown };
+  const { params, query, body } = input as { params?: object; query?: unknown; body?: unknown };
   await queueOf(member).add({
     ...details,
     key,
     method,
     path,
     params: { ...params, org: member.orgId },
-    body,
+    query,
+    ...(consumes ? { consumes } : { body }),
     events,
     madeAt: now(),
   });
@@ -128,7 +135,7 @@ export async function submitWrite<R extends Route & { queued: true }>(
   const queue = queueOf(currentMember());
   await queueWrite(route, input, details, key);
   const waitMs = useConnection.getState().trouble ? 0 : FORM_WAIT_MS;
-  await Promise.race([queue.send(), new Promise((resolve) => setTimeout(resolve, waitMs))]);
+  await Promise.race([queue.sendRecords(), new Promise((resolve) => setTimeout(resolve, waitMs))]);
   const outcome = (await queue.read()).find((write) => write.key === key);
   if (!outcome?.failure) return outcome?.state === 'pending' ? 'pending' : 'delivered';
   await queue.discard(key);

@@ -12,7 +12,8 @@ const ownSources: Sources = {
   scriptSrc: [SELF],
   // React Native for Web writes its style sheets at run time.
   styleSrc: [SELF, "'unsafe-inline'"],
-  imgSrc: [SELF, 'data:'],
+  // A chosen photo is shrunk from a blob.
+  imgSrc: [SELF, 'data:', 'blob:'],
   fontSrc: [SELF],
   connectSrc: [SELF],
   workerSrc: [SELF],
@@ -25,7 +26,7 @@ const ownSources: Sources = {
 const googleMapsSources: Sources = {
   scriptSrc: ['https://maps.googleapis.com', 'https://maps.gstatic.com'],
   styleSrc: ['https://fonts.googleapis.com'],
-  imgSrc: ['https://*.googleapis.com', 'https://*.gstatic.com', 'https://*.google.com', 'blob:'],
+  imgSrc: ['https://*.googleapis.com', 'https://*.gstatic.com', 'https://*.google.com'],
   fontSrc: ['https://fonts.gstatic.com'],
   connectSrc: ['https://*.googleapis.com', 'https://*.gstatic.com', 'https://*.google.com', 'data:', 'blob:'],
   workerSrc: ['blob:'],

@@ -31,7 +31,8 @@ declare module '../db/schema.ts' {
   }
 }
 
-const MAX_FOLLOWED = 2;
+/** Two of a phone's records, and two of its files. */
+const MAX_FOLLOWED = 4;
 const ANSWERS_PER_WRITE = 50;
 /** A backlog must not hold up the other timed jobs. */
 const WRITES_PER_RUN = 500;

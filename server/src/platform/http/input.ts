@@ -23,7 +23,7 @@ export const writeHeaders = z.object({
     .string()
     .max(1000)
     .optional()
-    .describe('Names an earlier write. Without that one, this gets 409 `restored`'),
+    .describe('Names up to four earlier writes. Without one of them, this gets 409 `restored`'),
 });
 
 export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
