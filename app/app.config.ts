@@ -25,6 +25,9 @@ if (!/^[1-9]\d*$/.test(buildNumber)) throw new Error('BUILD_NUMBER must be a who
 
 const locationReason = 'Your position is read only when you check in or out, to show that you were on site.';
 
+const cameraReason = 'The camera is used only when you take a photo for a task.';
+const photosReason = 'Only the photos that you choose are added to a task.';
+
 // Firebase's plugins fail without its files.
 const firebasePlugins: Plugins = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
@@ -62,10 +65,10 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: palettes.light.accent,
     },
+    // WRITE_EXTERNAL_STORAGE stays: before Android 10 the picker opens no camera without it.
     blockedPermissions: [
       'android.permission.ACCESS_BACKGROUND_LOCATION',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
@@ -80,6 +83,10 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         motionUsagePermission: false,
       },
+    ],
+    [
+      'expo-image-picker',
+      { cameraPermission: cameraReason, photosPermission: photosReason, microphonePermission: false },
     ],
     [
       'expo-splash-screen',

@@ -8,7 +8,7 @@ const MODULE_LAYERS = [
   ['sync', 'notices', 'deletion'],
   ['accounts'],
   ['people', 'branches'],
-  ['calendar'],
+  ['calendar', 'photos'],
   ['attendance', 'leave', 'tasks'],
   ['schedule'],
   ['cover', 'time'],

@@ -79,14 +79,26 @@ function requireCommonGround({ manifest, plist, has, read }) {
   const granted = [...manifest.matchAll(/<uses-permission android:name="android.permission.(\w+)"([^>]*)>/g)]
     .filter(([, , rest]) => !rest.includes('tools:node="remove"'))
     .map(([, name]) => name);
-  assert.deepEqual(granted.sort(), ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'INTERNET', 'VIBRATE']);
+  assert.deepEqual(granted.sort(), [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'INTERNET',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+  // The picker's own manifest brings the camera, which the build merges in unless it is removed here.
+  assert.doesNotMatch(manifest, /permission\.CAMERA|READ_MEDIA/);
+  assert.match(manifest, /RECORD_AUDIO" tools:node="remove"/);
+  assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="32"/);
   assert.match(manifest, /ACCESS_BACKGROUND_LOCATION" tools:node="remove"/);
   assert.match(manifest, /android:usesCleartextTraffic="false"/);
   assert.match(manifest, /android:allowBackup="false"/);
   assert.match(manifest, /<data android:scheme="gigworkforce"/);
 
   assert.match(plist, /NSLocationWhenInUseUsageDescription<\/key><string>Your position is read only when/);
-  assert.doesNotMatch(plist, /NSLocationAlways|UIBackgroundModes|NSMotion|NSFaceID/);
+  assert.match(plist, /NSCameraUsageDescription<\/key><string>The camera is used only when/);
+  assert.match(plist, /NSPhotoLibraryUsageDescription<\/key><string>Only the photos that you choose/);
+  assert.doesNotMatch(plist, /NSLocationAlways|UIBackgroundModes|NSMotion|NSFaceID|NSMicrophone/);
   assert.match(plist, /NSAllowsArbitraryLoads<\/key><false/);
   assert.match(plist, /<string>gigworkforce<\/string>/);
 
@@ -96,7 +108,7 @@ function requireCommonGround({ manifest, plist, has, read }) {
   assert.match(read('ios/*/SplashScreen.storyboard'), /SplashScreenLogo/);
 }
 
-test('with no keys, a development build asks for foreground location only, and holds nothing of Google', async (t) => {
+test('with no keys, a development build asks only for foreground location and the camera, and holds nothing of Google', async (t) => {
   const projects = await prebuild(t, {});
   requireCommonGround(projects);
   assert.doesNotMatch(projects.appDelegate, /Firebase|GMSServices/);

@@ -4,7 +4,14 @@ import type { Request } from '../api/transport.ts';
 import { deliveryMs, KEPT_MS } from './archive.ts';
 import { adoptFormerWrites, findLost, readAllDelivered, readLastDelivered, requeue } from './lostWrites.ts';
 import { Lane, type LaneWork } from './lane.ts';
-import { laneOf, NotSaved, toRequest, type LaneName, type NewWrite, type QueuedWrite } from './queuedWrite.ts';
+import {
+  laneOf,
+  NotSaved,
+  toRequest,
+  type LaneName,
+  type NewWrite,
+  type QueuedWrite,
+} from './queuedWrite.ts';
 import { failingWith, nextIn, waitingFor } from './dependents.ts';
 import { StoredWrites, type Device } from './storedWrites.ts';
 
@@ -87,7 +94,8 @@ export class WriteQueue {
   async send(): Promise<void> {
     const { records, files } = this.lanes;
     await this.sendRecords();
-    if (this.stored.writes.some(({ consumes, state }) => consumes && state !== 'delivered')) void files.send();
+    if (this.stored.writes.some(({ consumes, state }) => consumes && state !== 'delivered'))
+      void files.send();
     while (records.sending ?? files.sending) await (records.sending ?? files.sending);
   }
 

@@ -1,0 +1,56 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { releasePicture } from './pictureStore';
+
+const LONGEST_SIDE = 1600;
+const QUALITY = 0.7;
+
+export type Source = 'camera' | 'library';
+
+export interface Picked {
+  /** JPEGs in base64. */
+  pictures: string[];
+  trouble?: 'denied' | 'unreadable' | 'tooMany';
+}
+
+/** Drawn anew, so that it is upright and holds nothing of the original's metadata. */
+async function shrink(uri: string): Promise<string | undefined> {
+  const context = ImageManipulator.manipulate(uri, { maxWidth: LONGEST_SIDE, maxHeight: LONGEST_SIDE });
+  try {
+    const image = await context.renderAsync();
+    const saved = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: QUALITY, base64: true })
+      .finally(() => image.release());
+    releasePicture(saved.uri);
+    return saved.base64;
+  } finally {
+    context.release();
+    releasePicture(uri);
+  }
+}
+
+/** Opens the camera, asking for it the first time, or the system's picker, which needs no permission. */
+export async function pickPictures(source: Source, most: number): Promise<Picked> {
+  const isBrowser = Platform.OS === 'web';
+  // A browser asks for itself, and opens its picker only straight from a tap.
+  if (source === 'camera' && !isBrowser && !(await requestCameraPermissionsAsync()).granted)
+    return { pictures: [], trouble: 'denied' };
+  const picking =
+    source === 'camera'
+      ? launchCameraAsync()
+      : launchImageLibraryAsync({ allowsMultipleSelection: true, selectionLimit: most });
+  // A browser's picker lets any file be chosen, and then fails.
+  const result = await (isBrowser ? picking.catch(() => undefined) : picking);
+  if (!result) return { pictures: [], trouble: 'unreadable' };
+
+  const assets = result.assets ?? [];
+  const picked: Picked = { pictures: [], trouble: assets.length > most ? 'tooMany' : undefined };
+  // One at a time, as each takes tens of megabytes while it is read.
+  for (const { uri } of assets.slice(0, most)) {
+    const picture = await shrink(uri).catch(() => undefined);
+    if (picture) picked.pictures.push(picture);
+    else picked.trouble = 'unreadable';
+  }
+  return picked;
+}
