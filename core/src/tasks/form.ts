@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import { HOUR_MS, MINUTE_MS, plusDays } from '../days.ts';
 import { messageOfIssue } from '../errors.ts';
-import { day, timeOnDay } from '../fields.ts';
+import { day, requiredText, text, timeOnDay } from '../fields.ts';
 import { onTheClock } from '../typedClock.ts';
 import type { Message } from '../wording.ts';
 import { dayIn, instantAt, scheduledAt, timeIn, toInstant, type Instant } from '../zone.ts';
 import { tasksMessages } from './messages.ts';
 import { schedule, type Schedule } from './schedule.ts';
-import { stepDemands, workFields } from './schemas.ts';
+import { MAX_NOTE_LENGTH, stepDemands, workFields } from './schemas.ts';
 import { EVERY_DAY } from './series.ts';
 import { withoutTicks } from './steps.ts';
 
@@ -107,6 +107,11 @@ export function taskForm(zoneAt: (branchId: string | null) => string): z.ZodType
     const work = { title, description, branchId, assigneeIds, priority, windowMin, checklist };
     return { work, dueDay, dueTime, dueAt, repeat };
   });
+}
+
+/** The reason for a move. With a `demand`, it may not be left empty. */
+export function reasonForm(demand?: Message): z.ZodType<{ note: string }, { note: string }> {
+  return z.object({ note: demand ? requiredText(MAX_NOTE_LENGTH, demand) : text(MAX_NOTE_LENGTH) });
 }
 
 export function typedDue(dueAt: Instant | null, zone: string): Pick<TypedTask, 'dueDay' | 'dueTime'> {

@@ -11,5 +11,7 @@ export const tasksHome = z.object({
   /** For a manager, among all that they see. */
   overdue: firstTasks.optional(),
   blockedCount: z.int().optional(),
+  /** Reported problems that are open and that nobody has been given. */
+  problemCount: z.int().optional(),
 });
 export type TasksHome = z.output<typeof tasksHome>;

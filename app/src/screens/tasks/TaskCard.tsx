@@ -59,13 +59,13 @@ export function TaskCard({ task, nameOf, onPress, checked, current, shape = 'car
   // After Mark done, this card may slide under the second tap.
   const guard = useTapGuard();
   const facts = useTaskFacts(task, nameOf);
-  const { priority, due, assignees, branch, progress, repeats } = facts;
+  const { priority, due, assignees, branch, progress, repeats, timing, passed, problem } = facts;
   const [isSelecting, isInLane, isRow] = [checked !== undefined, shape === 'lane', shape === 'row'];
   const isOwnToMove = !isFinished(task.status) && task.assigneeIds.includes(membership.member.id);
   const [next] = isOwnToMove && !isSelecting && !isInLane ? allowedMoves(membership, task) : [];
   const chips = isInLane
-    ? [isMissed(task) ? facts.status : undefined]
-    : [task.status === 'open' ? undefined : facts.status, priority, due];
+    ? [isMissed(task) ? facts.status : undefined, problem, timing, passed]
+    : [task.status === 'open' ? undefined : facts.status, problem, priority, due, timing, passed];
   const notes = [...(isInLane ? [due, priority] : []), assignees, branch, progress, repeats];
 
   return (

@@ -1,3 +1,4 @@
+import { timingOf } from '@gig/core/tasks/proof';
 import { isFinished } from '@gig/core/tasks/rules';
 import type { NamedTask } from '@gig/core/tasks/schemas';
 import { isMissed, isOverdue } from '@gig/core/tasks/selection';
@@ -11,7 +12,7 @@ import { useNow } from '../../services/clock';
 import { useMembership } from '../../stores/session';
 import type { Tone } from '../../theme/palette';
 import { toneOf } from '../../theme/tones';
-import { assigneesLabel, dueLabel, type NameOf } from './describe';
+import { assigneesLabel, dueLabel, timeLabel, zoneOfTask, type NameOf } from './describe';
 
 export interface TaskFact {
   label: string;
@@ -19,7 +20,18 @@ export interface TaskFact {
   tone?: Tone;
 }
 
-type FactName = 'status' | 'priority' | 'due' | 'assignees' | 'branch' | 'progress' | 'repeats';
+type FactName =
+  | 'status'
+  | 'timing'
+  | 'passed'
+  | 'problem'
+  | 'address'
+  | 'priority'
+  | 'due'
+  | 'assignees'
+  | 'branch'
+  | 'progress'
+  | 'repeats';
 
 /** A fact that would be no news, such as normal priority or one's own name, is left out. */
 export function useTaskFacts(task: NamedTask, nameOf: NameOf): Record<FactName, TaskFact | undefined> {
@@ -28,13 +40,23 @@ export function useTaskFacts(task: NamedTask, nameOf: NameOf): Record<FactName, 
   const now = useNow();
   const { status, priority, assigneeIds, branchId, checklist } = task;
   const standing = isMissed(task) ? 'missed' : status;
-  const zone = (organisation.modules.branches && task.timeZone) || organisation.timeZone;
+  const zone = zoneOfTask(task, organisation);
   const due = task.dueAt && joinFacts(dueLabel(task, now, zone), nameOtherZone(zone, organisation.timeZone));
   const [done, total] = [checklist.filter(({ doneAt }) => doneAt).length, checklist.length];
+  const timing = timingOf(task);
   const fact = (label: string | false | null, icon: IconName, tone?: Tone): TaskFact | undefined =>
     label ? { label, icon, tone } : undefined;
   return {
     status: { label: t(`tasks.status.${standing}`), tone: toneOf.task[standing] },
+    timing: fact(
+      timing &&
+        task.finishedAt &&
+        t(`tasks.timing.${timing}`, { when: timeLabel(task.finishedAt, task.dueAt, zone) }),
+      'timer-outline',
+      timing === 'on_time' ? 'success' : 'warning',
+    ),
+    passed: fact(task.passed && t('tasks.passed'), 'shield-checkmark-outline', 'warning'),
+    problem: fact(task.reportedBy && t('tasks.problem'), 'warning-outline', 'warning'),
     priority: fact(
       priority !== 'normal' && t(`tasks.priority.${priority}`),
       'flag-outline',
@@ -50,6 +72,7 @@ export function useTaskFacts(task: NamedTask, nameOf: NameOf): Record<FactName, 
       organisation.modules.branches && branchId && nameOf(branchId, task.names),
       'business-outline',
     ),
+    address: fact(organisation.modules.branches && (task.address ?? null), 'location-outline'),
     progress: fact(
       total > 0 && t('tasks.progress', { done, total }),
       'checkbox-outline',

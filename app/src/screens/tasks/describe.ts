@@ -1,4 +1,6 @@
-import type { Names, Task, TaskStatus } from '@gig/core/tasks/schemas';
+import type { Organisation } from '@gig/core/orgs/schemas';
+import { windowOpensAt } from '@gig/core/tasks/proof';
+import type { NamedTask, Names, Task, TaskStatus } from '@gig/core/tasks/schemas';
 import { isOverdue } from '@gig/core/tasks/selection';
 import { plusDays } from '@gig/core/days';
 import { dayIn, timeIn, type Instant } from '@gig/core/zone';
@@ -23,17 +25,27 @@ export function moveLabel(from: TaskStatus, to: TaskStatus): string {
   return t(`tasks.moves.${from === 'done' ? 'reopen' : from === 'blocked' ? 'resume' : 'start'}`);
 }
 
+export function zoneOfTask({ timeZone }: NamedTask, organisation: Organisation): string {
+  return (organisation.modules.branches && timeZone) || organisation.timeZone;
+}
+
+/** With its date, unless that is the same as `beside`'s. */
+export function timeLabel(at: Instant, beside: Instant | null, zone: string): string {
+  const [day, time] = [dayIn(at, zone), timeIn(at, zone)];
+  return beside && day === dayIn(beside, zone) ? time : `${formatDay(day, 'dayAndMonth')}, ${time}`;
+}
+
 export function dueLabel(task: Task, now: Instant, zone: string): string | null {
   const { dueAt } = task;
   if (!dueAt) return null;
-  const [day, time] = [dayIn(dueAt, zone), timeIn(dueAt, zone)];
-  const today = dayIn(now, zone);
-  const isToday = day === today;
   // Short enough for a column of the board.
-  if (isOverdue(task, now))
-    return t('tasks.overdueSince', { when: isToday ? time : `${formatDay(day, 'dayAndMonth')}, ${time}` });
+  if (isOverdue(task, now)) return t('tasks.overdueSince', { when: timeLabel(dueAt, now, zone) });
+  const opensAt = windowOpensAt(task);
+  const from = opensAt ?? dueAt;
+  const until = opensAt ? `–${timeIn(dueAt, zone)}` : '';
+  const [day, today, time] = [dayIn(from, zone), dayIn(now, zone), timeIn(from, zone) + until];
   if (day === plusDays(today, 1)) return t('tasks.tomorrowAt', { time });
-  return isToday ? t('tasks.todayAt', { time }) : formatMoment(dueAt, zone);
+  return day === today ? t('tasks.todayAt', { time }) : formatMoment(from, zone) + until;
 }
 
 export type NameOf = (id: string, names?: Names) => string;

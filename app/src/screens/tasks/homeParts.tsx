@@ -96,6 +96,13 @@ export const tasksHomeParts: HomeParts = {
   List,
   pendingActions: ({ tasks }) => [
     {
+      title: t('tasks.home.problems'),
+      count: tasks?.problemCount ?? 0,
+      icon: 'warning-outline',
+      tone: 'warning',
+      onPress: () => go('tasks.main', { status: 'open', assignee: 'none', only: 'problems' }),
+    },
+    {
       title: t('tasks.home.blocked'),
       count: tasks?.blockedCount ?? 0,
       icon: 'hand-left-outline',

@@ -47,5 +47,6 @@ export async function readTasksHome(reading: Reading): Promise<TasksHome> {
     today,
     overdue: await readOverdue(reading),
     blockedCount: await countTasks(reading, { status: 'blocked' }),
+    problemCount: await countTasks(reading, { status: 'open', assigneeId: 'none', only: 'problems' }),
   };
 }

@@ -24,3 +24,5 @@ export const tasksModule: Module = {
 };
 
 export { findTask } from './queries.ts';
+export { listProblems, listRounds, type Round } from './record.ts';
+export { readTaskFigures } from './report.ts';

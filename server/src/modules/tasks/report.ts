@@ -84,7 +84,7 @@ async function splitByBranch({ db, caller }: ReportScope, groups: Group[]): Prom
     .filter(({ total }) => total > 0);
 }
 
-async function readTaskFigures(scope: ReportScope): Promise<TaskReport> {
+export async function readTaskFigures(scope: ReportScope): Promise<TaskReport> {
   const groups = await countGroups(scope);
   const totals = totalsOf(groups);
   const byStatus = countedTaskStatuses.map((status) => [

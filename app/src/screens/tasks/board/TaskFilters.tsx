@@ -3,7 +3,7 @@ import { hasRole } from '@gig/core/permissions';
 import { MAX_SEARCH_LENGTH, taskFilter, type TaskFilter } from '@gig/core/tasks/schemas';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollRow } from '../../../components/Capsules';
+import { Capsule, ScrollRow } from '../../../components/Capsules';
 import { Filter } from '../../../components/Filter';
 import { ClockInput } from '../../../components/form/ClockInput';
 import { SearchInput } from '../../../components/form/Input';
@@ -17,10 +17,15 @@ import { AssigneeFilter } from './AssigneeFilter';
 const TYPING_PAUSE_MS = 250;
 const dueChoices = ['overdue', 'today', 'tomorrow', 'week', 'undated', 'date'] as const;
 
-export type FilterParams = Partial<Record<'branch' | 'assignee' | 'due' | 'date' | 'search', string>>;
+export type FilterParams = Partial<
+  Record<'branch' | 'assignee' | 'due' | 'date' | 'only' | 'search', string>
+>;
 
 /** A part of the URL that makes no sense is left out. */
-export function toFilter({ branch, assignee, due, date = '', search }: FilterParams, today: Day): TaskFilter {
+export function toFilter(
+  { branch, assignee, due, date = '', only, search }: FilterParams,
+  today: Day,
+): TaskFilter {
   const ranges: Record<string, [Day, Day]> = {
     tomorrow: [plusDays(today, 1), plusDays(today, 1)],
     week: [today, plusDays(today, 6)],
@@ -34,6 +39,7 @@ export function toFilter({ branch, assignee, due, date = '', search }: FilterPar
     due: shape.due.safeParse(due).data,
     from: shape.from.safeParse(range?.[0]).data,
     to: shape.to.safeParse(range?.[1]).data,
+    only: shape.only.safeParse(only).data,
     search: search?.trim().slice(0, MAX_SEARCH_LENGTH) || undefined,
   };
 }
@@ -78,6 +84,13 @@ export function TaskFilters({ params, onChange }: Props): ReactElement {
         options={dueChoices.map((value) => ({ value, label: t(`tasks.due.${value}`) }))}
         value={params.due}
         onChange={(due) => onChange({ due, date: due === 'date' ? today : undefined })}
+      />
+      <Capsule
+        role="checkbox"
+        icon="warning-outline"
+        label={t('tasks.filters.problems')}
+        selected={!!params.only}
+        onPress={() => onChange({ only: params.only ? undefined : 'problems' })}
       />
     </>
   );

@@ -40,6 +40,7 @@ const NO_FILTERS = {
   assignee: undefined,
   due: undefined,
   date: undefined,
+  only: undefined,
   search: undefined,
 };
 

@@ -1,5 +1,8 @@
-import { allowedMoves } from '@gig/core/tasks/rules';
-import { taskChanges, type Task } from '@gig/core/tasks/schemas';
+import { reasonForm } from '@gig/core/tasks/form';
+import { tasksMessages } from '@gig/core/tasks/messages';
+import { owesCancelReason } from '@gig/core/tasks/proof';
+import { allowedMoves, mayManageTask } from '@gig/core/tasks/rules';
+import type { NamedTask, TaskStatus } from '@gig/core/tasks/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
@@ -9,20 +12,27 @@ import { useForm } from '../../../components/form/useForm';
 import { Column, Halves } from '../../../components/layout';
 import { queueMove } from '../../../services/tasks/writes';
 import { useMembership } from '../../../stores/session';
-import { useMove } from '../useMove';
+import { StepList } from '../StepList';
+import { missingIn, useMove } from '../useMove';
 import { iconOfStatus, moveLabel } from '../describe';
-
-const reasonForm = taskChanges.pick({ note: true });
 
 interface Move {
   /** As it was at the press, so that a change meanwhile is a conflict. */
-  task: Task;
-  status: 'blocked' | 'cancelled';
+  task: NamedTask;
+  /** `done` is a manager's, past steps that are missing. */
+  status: 'blocked' | 'cancelled' | 'done';
 }
 
 function ReasonSheet({ task, status, onClose }: Move & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const form = useForm(reasonForm, { note: '' }, ({ note }) => queueMove(task, status, note).then(onClose));
+  const demand = {
+    blocked: undefined,
+    cancelled: owesCancelReason(useMembership(), task) ? tasksMessages.cancelReason : undefined,
+    done: tasksMessages.passReason,
+  }[status];
+  const form = useForm(reasonForm(demand), { note: '' }, ({ note }) =>
+    queueMove(task, status, note).then(onClose),
+  );
   const label = moveLabel(task.status, status);
   return (
     <FormSheet
@@ -33,22 +43,29 @@ function ReasonSheet({ task, status, onClose }: Move & { onClose: () => void }):
       danger={status === 'cancelled'}
       onClose={onClose}
     >
+      {status === 'done' && <StepList steps={missingIn(task)} />}
       <TextField
         form={form}
         name="note"
-        label={t('tasks.reason')}
-        help={t(`tasks.reasonHelp.${status}`)}
+        label={t(demand ? 'tasks.neededReason' : 'tasks.reason')}
+        help={t(`tasks.reasonHelp.${demand && status === 'cancelled' ? 'told' : status}`)}
         multiline
       />
     </FormSheet>
   );
 }
 
-export function StatusButtons({ task }: { task: Task }): ReactElement {
+export function StatusButtons({ task }: { task: NamedTask }): ReactElement {
   const membership = useMembership();
   const { move, question } = useMove();
   const [asked, setAsked] = useState<Move>();
   const moves = allowedMoves(membership, task);
+
+  function press(status: TaskStatus): void {
+    const isPassing = status === 'done' && mayManageTask(membership, task) && missingIn(task).length > 0;
+    if (status === 'blocked' || status === 'cancelled' || isPassing) setAsked({ task, status });
+    else move(task, status);
+  }
 
   // Keyed by place, so that the keyboard's focus stays on the main button as the task moves on.
   const [main, ...others] = moves.map((status, place) => (
@@ -65,9 +82,7 @@ export function StatusButtons({ task }: { task: Task }): ReactElement {
       size={place === 0 ? 'normal' : 'small'}
       icon={iconOfStatus[status]}
       label={moveLabel(task.status, status)}
-      onPress={() =>
-        status === 'blocked' || status === 'cancelled' ? setAsked({ task, status }) : move(task, status)
-      }
+      onPress={() => press(status)}
     />
   ));
 

@@ -1,4 +1,4 @@
-import { readSchedule, type TypedTask } from '@gig/core/tasks/form';
+import { cadences, readSchedule, type TypedTask } from '@gig/core/tasks/form';
 import {
   continuesNight,
   isMorning,
@@ -16,9 +16,10 @@ import { Capsule } from '../../../components/Capsules';
 import { Chip } from '../../../components/Chip';
 import { ClockInput } from '../../../components/form/ClockInput';
 import { Field } from '../../../components/form/Field';
+import { ChipsField, ClockField, TextField } from '../../../components/form/fields';
 import type { Form } from '../../../components/form/useForm';
 import { WeekdaysField } from '../../../components/form/WeekdaysField';
-import { Column, Row } from '../../../components/layout';
+import { Column, Halves, Row } from '../../../components/layout';
 import { formatMoment, joinFacts } from '../../../locales/format';
 import { nameOtherZone } from '../../../locales/zones';
 import { useNow, useZone } from '../../../services/clock';
@@ -66,11 +67,46 @@ function NextRounds({ form, zone }: Props): ReactElement | null {
   );
 }
 
+function DayFields({ form }: Pick<Props, 'form'>): ReactElement {
+  const { t } = useTranslation();
+  const cadence = useWatch({ control: form.control, name: 'cadence' });
+  const isMonthly = cadence === 'monthly';
+  const number = isMonthly ? 'monthDay' : 'everyWeeks';
+  return (
+    <>
+      <ChipsField
+        form={form}
+        name="cadence"
+        label={t('tasks.form.cadence')}
+        choices={cadences.map((value) => ({ value, label: t(`tasks.form.cadences.${value}`) }))}
+      />
+      {(cadence !== 'weekly' || !!form.getValues('startsOn')) && (
+        <Halves>
+          {cadence !== 'weekly' && (
+            <TextField
+              key={number}
+              form={form}
+              name={number}
+              label={t(`tasks.form.${number}`)}
+              help={isMonthly ? t('tasks.form.monthDayHelp') : undefined}
+              inputMode="numeric"
+              maxLength={2}
+            />
+          )}
+          <ClockField form={form} name="startsOn" mode="date" label={t('tasks.form.startsOn')} />
+        </Halves>
+      )}
+      {!isMonthly && <WeekdaysField form={form} name="weekdays" label={t('tasks.form.weekdays')} />}
+    </>
+  );
+}
+
 export function ScheduleFields({ form, zone }: Props): ReactElement {
   const { t } = useTranslation();
   const otherZone = nameOtherZone(zone, useZone());
   const { field, fieldState } = useController({ control: form.control, name: 'times' });
-  const isDaily = useWatch({ control: form.control, name: 'weekdays' }).length === EVERY_DAY.length;
+  const [cadence, weekdays] = useWatch({ control: form.control, name: ['cadence', 'weekdays'] });
+  const isDaily = cadence === 'weekly' && weekdays.length === EVERY_DAY.length;
   const [lines, setLines] = useState(() => field.value.map(lineOf));
 
   function drawLine(line: TimeLine, label: string, change: (line: TimeLine) => void): ReactElement {
@@ -100,7 +136,7 @@ export function ScheduleFields({ form, zone }: Props): ReactElement {
 
   return (
     <>
-      <WeekdaysField form={form} name="weekdays" label={t('tasks.form.weekdays')} />
+      <DayFields form={form} />
       <Field label={joinFacts(t('tasks.form.times'), otherZone)} error={fieldState.error?.message}>
         <Lines
           lines={lines}

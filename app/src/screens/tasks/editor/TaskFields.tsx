@@ -10,7 +10,7 @@ import type { Form } from '../../../components/form/useForm';
 import { useManagedBranches, useZoneOfBranch } from '../../../services/branches/branches';
 import { useAssigneeHints } from '../../../services/tasks/queries';
 import { useAssigneeOptions } from './assigneeOptions';
-import { ChecklistField, DueFields } from './editorFields';
+import { ChecklistField, DueFields, WindowField } from './editorFields';
 import { ScheduleFields } from './ScheduleFields';
 
 /** What the fields hold for this work, or for none, with no due time and no repeat. */
@@ -98,6 +98,7 @@ export function TaskFields({ form, initial, isFresh, showsBranch }: Props): Reac
         />
       )}
       {repeats && <ScheduleFields form={form} zone={zone} />}
+      {(repeats || !!dueTime || !!initial.windowMin) && <WindowField form={form} />}
       {repeats && <OnShiftField form={form} branchId={branchId} isOn={toOnShift} />}
       <PickerField
         form={form}

@@ -1,5 +1,6 @@
 import { dueShortcuts, typedDue, type TypedTask } from '@gig/core/tasks/form';
 import { MAX_CHECKLIST_ITEMS } from '@gig/core/tasks/schemas';
+import type { StoredStep } from '@gig/core/tasks/steps';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +9,14 @@ import { Capsule, ScrollRow } from '../../../components/Capsules';
 import { Field } from '../../../components/form/Field';
 import { ClockField } from '../../../components/form/fields';
 import { Input } from '../../../components/form/Input';
+import { Picker } from '../../../components/form/Picker';
 import type { Form } from '../../../components/form/useForm';
 import { Column, Halves, Row } from '../../../components/layout';
 import { joinFacts } from '../../../locales/format';
 import { nameOtherZone } from '../../../locales/zones';
 import { useNow, useZone } from '../../../services/clock';
 import { newId } from '../../../services/device/newId';
+import { windowLabel } from './describeDemands';
 
 interface Props {
   form: Form<TypedTask>;
@@ -54,6 +57,26 @@ export function DueFields({ form, zone }: Props & { zone: string }): ReactElemen
   );
 }
 
+const USUAL_WINDOWS_MIN = [15, 30, 60, 120, 240, 480];
+
+export function WindowField({ form }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController({ control: form.control, name: 'windowMin' });
+  const lengths = [...new Set([...USUAL_WINDOWS_MIN, ...(field.value ? [field.value] : [])])];
+  const label = t('tasks.fields.windowMin');
+  return (
+    <Field label={label} help={field.value ? t('tasks.window.help') : undefined}>
+      <Picker
+        label={label}
+        noneLabel={windowLabel(null)}
+        options={lengths.map((length) => ({ value: String(length), label: windowLabel(length) }))}
+        selected={[String(field.value ?? '')]}
+        onChange={([length]) => field.onChange(Number(length) || null)}
+      />
+    </Field>
+  );
+}
+
 interface LinesProps<Line> {
   lines: Line[];
   onChange: (lines: Line[]) => void;
@@ -79,7 +102,7 @@ export function Lines<Line>({
   return (
     <>
       {lines.map((line, index) => (
-        <Row key={index}>
+        <Row key={index} align="flex-start">
           <Column grow>
             {draw(
               line,
@@ -100,12 +123,17 @@ export function Lines<Line>({
   );
 }
 
+const demands = [
+  { name: 'required', icon: 'checkbox-outline' },
+  { name: 'needsPhoto', icon: 'camera-outline' },
+] as const;
+
 export function ChecklistField({ form }: Props): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name: 'checklist' });
   return (
     <Field label={t('tasks.fields.checklist')} error={fieldState.error?.message}>
-      <Lines
+      <Lines<StoredStep>
         lines={field.value}
         onChange={field.onChange}
         max={MAX_CHECKLIST_ITEMS}
@@ -113,14 +141,30 @@ export function ChecklistField({ form }: Props): ReactElement {
         blank={() => ({ id: newId(), text: '' })}
         labelOf={(number) => t('tasks.form.step', { number })}
         draw={(step, label, change, add) => (
-          <Input
-            label={label}
-            autoFocus={!step.text}
-            value={step.text}
-            onChangeText={(text) => change({ ...step, text })}
-            returnKeyType="next"
-            onSubmitEditing={() => step.text && step === field.value.at(-1) && add?.()}
-          />
+          <Column gap="xs">
+            <Input
+              label={label}
+              autoFocus={!step.text}
+              value={step.text}
+              onChangeText={(text) => change({ ...step, text })}
+              returnKeyType="next"
+              onSubmitEditing={() => step.text && step === field.value.at(-1) && add?.()}
+            />
+            {!!step.text && (
+              <Row wrap gap="xs" role="group" aria-label={t('tasks.form.demandsOf', { name: label })}>
+                {demands.map(({ name, icon }) => (
+                  <Capsule
+                    key={name}
+                    role="checkbox"
+                    icon={icon}
+                    label={t(`tasks.demands.${name}`)}
+                    selected={!!step[name]}
+                    onPress={() => change({ ...step, [name]: !step[name] })}
+                  />
+                ))}
+              </Row>
+            )}
+          </Column>
         )}
       />
     </Field>

@@ -6,14 +6,15 @@ import { GroupedList, ListRow } from '../../../components/GroupedList';
 import { Row } from '../../../components/layout';
 import { ListScreen } from '../../../components/ListScreen';
 import { EmptyState } from '../../../components/states';
-import { joinFacts } from '../../../locales/format';
+import { formatDay, joinFacts } from '../../../locales/format';
 import { nameOtherZone } from '../../../locales/zones';
 import { useZoneOfBranch } from '../../../services/branches/branches';
-import { useZone } from '../../../services/clock';
+import { useToday, useZone } from '../../../services/clock';
 import { useSeries } from '../../../services/tasks/series';
 import { useMembership } from '../../../stores/session';
 import { SeriesEditor } from './SeriesEditor';
-import { daysLabel, timesLabel } from './describeSeries';
+import { cadenceLabel, timesLabel } from './describeSeries';
+import { windowLabel } from '../editor/describeDemands';
 import { TaskEditor } from '../editor/TaskEditor';
 import { assigneesLabel, useNameOf } from '../describe';
 
@@ -23,14 +24,16 @@ export function SeriesScreen(): ReactElement {
   const nameOf = useNameOf({ forSeries: true });
   const hasBranches = useMembership().organisation.modules.branches;
   const [zoneAt, ownZone] = [useZoneOfBranch(), useZone()];
+  const today = useToday();
   const [editing, setEditing] = useState<Series | 'new'>();
   const close = (): void => setEditing(undefined);
   const add = { label: t('tasks.series.add'), onPress: () => setEditing('new') };
 
   function drawSeries(series: Series): ReactElement {
-    const { title, weekdays, times } = series;
+    const { title, times, startsOn, windowMin } = series;
     const branch = hasBranches && series.branchId && nameOf(series.branchId);
-    const when = t('tasks.series.when', { days: daysLabel(weekdays), times: timesLabel(times) });
+    const when = t('tasks.series.when', { days: cadenceLabel(series), times: timesLabel(times) });
+    const start = startsOn && startsOn > today && t('tasks.series.startsOn', { day: formatDay(startsOn) });
     const isNamed = !series.toOnShift || series.assigneeIds.length > 0;
     return (
       <GroupedList>
@@ -38,12 +41,13 @@ export function SeriesScreen(): ReactElement {
           icon="repeat-outline"
           tone="green"
           title={title}
-          subtitle={joinFacts(when, nameOtherZone(zoneAt(series.branchId), ownZone))}
+          subtitle={joinFacts(when, nameOtherZone(zoneAt(series.branchId), ownZone), start)}
           onPress={() => setEditing(series)}
         >
           <Row wrap>
             {series.toOnShift && <IconNote icon="calendar-outline" label={t('tasks.series.onShift')} />}
             {isNamed && <IconNote icon="person-outline" label={assigneesLabel(series, nameOf)} />}
+            {!!windowMin && <IconNote icon="timer-outline" label={windowLabel(windowMin)} />}
             {!!branch && <IconNote icon="business-outline" label={branch} />}
           </Row>
         </ListRow>
