@@ -11,6 +11,7 @@ import { coverServerMessages } from './cover/serverMessages.ts';
 import { coverMessages } from './cover/messages.ts';
 import { deletionMessages } from './deletion/messages.ts';
 import { deletionServerMessages } from './deletion/serverMessages.ts';
+import { importsMessages } from './imports/messages.ts';
 import { leaveMessages } from './leave/messages.ts';
 import { leaveServerMessages } from './leave/serverMessages.ts';
 import { commonMessages } from './messages.ts';
@@ -44,6 +45,7 @@ export const allMessages = {
   corrections: { ...correctionsMessages, ...correctionsServerMessages },
   cover: { ...coverMessages, ...coverServerMessages },
   deletion: { ...deletionMessages, ...deletionServerMessages },
+  imports: importsMessages,
   leave: { ...leaveMessages, ...leaveServerMessages, ...holidayMessages },
   notices: { ...noticesMessages, ...noticeTitles },
   orgs: { ...orgsMessages, ...orgsServerMessages },

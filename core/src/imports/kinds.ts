@@ -26,6 +26,7 @@ export const MAX_FILE_MB = 5;
 export const MAX_UNPACKED_MB = 25;
 export const MAX_ROWS = 20_000;
 export const MAX_COLUMNS = 400;
+export const MAX_CELLS = 500_000;
 
 /** How many of each a preview lists. */
 export const PREVIEW_ROWS = 200;

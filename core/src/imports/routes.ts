@@ -5,7 +5,7 @@ import { importProgress, importQuery, importResult } from './schemas.ts';
 const fromFile = {
   method: 'POST',
   role: 'manager',
-  consumes: { type: 'application/octet-stream', maxBytes: MAX_FILE_MB * 2 ** 20 },
+  consumes: { type: 'application/octet-stream', maxBytes: MAX_FILE_MB * 1e6 },
   query: importQuery,
   response: importResult,
 } as const;
