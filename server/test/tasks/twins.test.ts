@@ -33,6 +33,7 @@ const priority = fc.constantFrom(...priorities);
 const plan = fc.record({
   branch: place,
   assignees: upTo(2, place),
+  reporter: sometimes(place),
   fields: fc.record({ title: fc.constantFrom('Gate', 'Café gate', '100%'), dueAt, priority }),
   edit: fc.record({
     status: fc.constantFrom(...taskStatuses),
@@ -47,13 +48,14 @@ const tasks = upTo(16, plan);
 async function store(db, { orgId, members, personAt, branchAt }, plans) {
   const act = { memberId: members[0].id, at: '2026-06-01T00:00:00.000Z', newId: randomUUIDv7 };
   const stored = [];
-  for (const { branch, assignees, fields, edit, editedAt } of plans) {
+  for (const { branch, assignees, reporter, fields, edit, editedAt } of plans) {
     const assigneeIds = [...new Set(assignees.map((at) => personAt(at).id))];
     const task = startTask(
       orgId,
       { ...fields, description: '', branchId: branchAt(branch), assigneeIds },
       act,
     );
+    task.reportedBy = personAt(reporter)?.id ?? null;
     stored.push(applyEdit(task, edit, { ...act, at: editedAt }));
     await insertTask(db, task);
     await updateTask(db, task, stored.at(-1));
@@ -96,6 +98,7 @@ test('a list and its counts hold what core selects of the tasks that the caller 
     to: day,
     branch: sometimes(place),
     assignee: sometimes(fc.oneof(fc.constant('none'), place)),
+    only: sometimes(fc.constant('problems')),
     search: sometimes(fc.constantFrom('cafe', 'GA', '%')),
   });
   return forRandomFirms(server, {

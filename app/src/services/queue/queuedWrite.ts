@@ -16,6 +16,8 @@ export interface WriteDetails {
   after?: string[];
   /** Whose hours it changes, when they are somebody else's. */
   forMemberId?: string;
+  /** When it was first pressed, if it takes the place of a write that was refused. */
+  madeAt?: Instant;
 }
 
 /** As stored on the device. Every later release must still read this shape. */

@@ -118,7 +118,7 @@ export async function queueWrite<R extends Route & { queued: true }>(
     query,
     ...(consumes ? { consumes } : { body }),
     events,
-    madeAt: now(),
+    madeAt: details.madeAt ?? now(),
   });
 }
 

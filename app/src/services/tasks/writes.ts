@@ -9,6 +9,7 @@ import {
   type TaskChanges,
   type TaskStatus,
 } from '@gig/core/tasks/schemas';
+import type { Instant } from '@gig/core/zone';
 import { t } from '../../locales/i18n';
 import { newId } from '../device/newId';
 import { isWriteOf, type QueuedWrite, type WriteDetails, type WriteOf } from '../queue/queuedWrite';
@@ -39,11 +40,15 @@ export function createTask(fields: NewTask): Promise<unknown> {
 }
 
 /** For a button: a refusal shows on the task later. */
-export function queueChanges(task: Edited, body: TaskChanges, key?: string): Promise<void> {
+export function queueChanges(
+  task: Edited,
+  body: TaskChanges,
+  { key, madeAt }: { key?: string; madeAt?: Instant } = {},
+): Promise<void> {
   return queueWrite(
     taskRoutes.change,
     { params: { id: task.id }, body },
-    describeChanges(task, body.status),
+    { ...describeChanges(task, body.status), madeAt },
     key,
   );
 }
@@ -53,7 +58,7 @@ export function queueMove(task: Task, status: TaskStatus, note?: string): Promis
 }
 
 export function finishUndoably(member: Member, task: Task): Promise<Undoable> {
-  return queueUndoable(member, (key) => queueChanges(task, moveOf(task, 'done'), key));
+  return queueUndoable(member, (key) => queueChanges(task, moveOf(task, 'done'), { key }));
 }
 
 /** For a form: a prompt refusal is thrown. */

@@ -20,6 +20,7 @@ import type { Reading } from '../../platform/http/context.ts';
 import { withNames } from './names.ts';
 import { findLikelyTasks } from './searchIndex.ts';
 import { selectedParts, selectedTasks, statusOf } from './selection.ts';
+import { readPhotoStepIds } from './stepPhotos.ts';
 import type { TaskRow } from './tables.ts';
 import { readPlaces } from './places.ts';
 
@@ -90,7 +91,8 @@ async function name(db: Db, tasks: Task[]): Promise<NamedTask[]> {
     db,
     tasks.map(({ branchId }) => branchId),
   );
-  return named.map((task) => ({ ...task, ...places.get(task.branchId) }));
+  const stepIds = await readPhotoStepIds(db, tasks);
+  return named.map((task) => ({ ...task, ...places.get(task.branchId), photoStepIds: stepIds.get(task.id) }));
 }
 
 export function nameTasks(db: Db, rows: SelectedRow[]): Promise<NamedTask[]> {

@@ -35,6 +35,7 @@ import { recordEvent } from './history.ts';
 import { readTaskToReportOn } from './lostSight.ts';
 import { announceTask, dispatchOf, peopleOn, tell, tellOfChange } from './notify.ts';
 import { insertTask, updateTask } from './rows.ts';
+import { readPhotoStepIds } from './stepPhotos.ts';
 
 type Placement = Pick<Task, 'branchId' | 'assigneeIds'>;
 
@@ -101,7 +102,7 @@ export async function editTask(writing: Writing, before: Task, sent: TaskChanges
   const after = applyEdit(before, changes, act);
   if (changes.status === 'cancelled') requireCancelReason(writing, before, changes.note);
   if (changes.status === 'done') {
-    const missing = missingSteps(after);
+    const missing = missingSteps(after, (await readPhotoStepIds(db, [after])).get(after.id));
     checkPass(caller, before, missing, changes.note);
     after.passed = missing.length > 0;
   }

@@ -58,7 +58,9 @@ function Conflict({ write, task }: { write: QueuedWrite; task: NamedTask | undef
 
   const discard = (): Promise<void> => queueOf(membership.member).discard(write.key);
   async function applyAgain(changes: TaskChanges): Promise<void> {
-    if (task && Object.keys(changes.seen ?? {}).length > 0) await queueChanges(task, changes);
+    // The work was done when it was, whatever has changed since.
+    const madeAt = changes.status === 'done' ? write.madeAt : undefined;
+    if (task && Object.keys(changes.seen ?? {}).length > 0) await queueChanges(task, changes, { madeAt });
     await discard();
   }
   async function keepReason(text: string): Promise<void> {
