@@ -4,7 +4,7 @@ import type { DayRange } from '../fields.ts';
 import type { Organisation } from '../orgs/schemas.ts';
 import { dueWeeksOf, weekEndOf, weekStartOf } from '../orgs/weeks.ts';
 import type { Employment } from '../people/employment.ts';
-import { homeOn, type HomeHistory } from '../people/homeBranch.ts';
+import { homeOn, splitByHome, type HomeHistory } from '../people/homeBranch.ts';
 import type { PatternGap, PlannedShift, ShiftPattern } from './shifts.ts';
 import {
   OFF,
@@ -65,7 +65,7 @@ export function groupByMember<Row extends { memberId: string | null }>(
 
 /**
  * Who is due on which dates, and where. `Due` adds the times. In a week with a shift, or on a date that a pattern
- * covers, only shifts are expected of somebody. At other times their work week is, less the holidays.
+ * covers, only shifts are expected of somebody. At other times their work week is, less the holidays of their home branch.
  */
 export class DueDays<Shift extends DatedShift = DatedShift> {
   readonly memberIds: string[];
@@ -164,17 +164,28 @@ export class DueDays<Shift extends DatedShift = DatedShift> {
     };
   }
 
-  /** The whole range, by the work week and the holidays alone. Those with no week of their own share one. */
+  /** The whole range, by the work week and the holidays alone. People with the same week and home share one. */
   private usualMarksOf(memberId: string): Marks {
-    const { calendar, range } = this.facts;
-    const whose = calendar.weeks.has(memberId) ? memberId : null;
-    const known = this.usualMarks.get(whose);
+    const { calendar, range, organisation } = this.facts;
+    const person = calendar.branchHolidays?.size && organisation.modules.branches && this.people.get(memberId);
+    const isOwn = calendar.weeks.has(memberId) || (person && person.homeChanges.length > 0);
+    const key = isOwn ? memberId : person ? person.homeBranchId : null;
+    const known = this.usualMarks.get(key);
     if (known) return known;
     const span = { startDate: range.from, endDate: range.to };
     this.byWorkWeek ??= workingDaysOf(calendar, span);
-    const marks = this.byWorkWeek(whose, span);
-    this.usualMarks.set(whose, marks);
+    const shared = this.byWorkWeek(memberId, span);
+    const marks = person ? this.lessBranchHolidays(shared, splitByHome(person, span)) : shared;
+    this.usualMarks.set(key, marks);
     return marks;
+  }
+
+  private lessBranchHolidays(usual: Marks, homes: ReturnType<typeof splitByHome>): Marks {
+    const marks = usual.split('');
+    for (const { branchId, startDate, endDate } of homes)
+      for (const day of this.facts.calendar.branchHolidays?.get(branchId ?? '')?.keys() ?? [])
+        if (startDate <= day && day <= endDate) marks[this.placeOf(day)] = OFF;
+    return marks.join('');
   }
 
   private stateOn(memberId: string, day: Day): number {

@@ -13,4 +13,6 @@ export const holidayMessages = defineMessages('leave', {
   alreadyHoliday: ({ holiday }: { holiday: string }) => `This date is a holiday already: ${holiday}.`,
   tooManyHolidays: ({ count }: { count: number }) =>
     `There can be at most ${count} holidays. Remove an old one first.`,
+  tooManyBranchHolidays: ({ count }: { count: number }) =>
+    `Holidays can name branches ${count} times in all. Remove old ones, or keep some at all branches.`,
 });

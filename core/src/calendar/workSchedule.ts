@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { daysBetween } from '../days.ts';
+import { daysBetween, type Day } from '../days.ts';
 import { seen } from '../edits.ts';
-import { anyWeekdays, day, dayRange, id, requiredText } from '../fields.ts';
+import { anyWeekdays, day, dayRange, id, ids, requiredText } from '../fields.ts';
 import { compareText } from '../names.ts';
 import { saying } from '../wording.ts';
 import { calendarMessages, holidayMessages } from './messages.ts';
@@ -32,19 +32,22 @@ export const datedWeek = z.object({
 });
 export type DatedWeek = z.output<typeof datedWeek>;
 
-export const holiday = z.object({ id, date: day, name: z.string() });
+const KEPT_AT = 'The branches whose people have it off, by their home branch. With none, it is everybody’s.';
+
+export const holiday = z.object({ id, date: day, name: z.string(), branchIds: z.array(id).describe(KEPT_AT) });
 export type Holiday = z.output<typeof holiday>;
 
 export const holidayFields = z.object({
   date: day,
   name: requiredText(80, holidayMessages.enterHolidayName),
+  branchIds: ids.describe(KEPT_AT),
 });
 export type HolidayFields = z.output<typeof holidayFields>;
 
 export const holidayChanges = holidayFields.partial().extend({ seen });
 export type HolidayChanges = z.output<typeof holidayChanges>;
 
-export const newHoliday = holidayFields.extend({ id: id.optional() });
+export const newHoliday = holidayFields.extend({ id: id.optional(), branchIds: holidayFields.shape.branchIds.default([]) });
 export type NewHoliday = z.output<typeof newHoliday>;
 
 /** The work calendar as it travels. */
@@ -77,10 +80,18 @@ export function toWorkCalendar({
   holidays,
 }: {
   weeks: readonly DatedWeek[];
-  holidays: readonly Pick<Holiday, 'date' | 'name'>[];
+  /** A device may hold some from before they had branches. */
+  holidays: readonly (Pick<Holiday, 'date' | 'name'> & Partial<Holiday>)[];
 }): WorkCalendar {
   const weeksOf = new Map<string | null, DatedWeek[]>();
   for (const week of [...weeks].sort((one, other) => compareText(one.fromDate ?? '', other.fromDate ?? '')))
     weeksOf.set(week.memberId, [...(weeksOf.get(week.memberId) ?? []), week]);
-  return { weeks: weeksOf, holidays: new Map(holidays.map(({ date, name }) => [date, name])) };
+  const everybodys = new Map<Day, string>();
+  const branchHolidays = new Map<string, Map<Day, string>>();
+  for (const { date, name, branchIds = [] } of holidays) {
+    if (branchIds.length === 0) everybodys.set(date, name);
+    for (const branchId of branchIds)
+      branchHolidays.set(branchId, (branchHolidays.get(branchId) ?? new Map<Day, string>()).set(date, name));
+  }
+  return { weeks: weeksOf, holidays: everybodys, branchHolidays };
 }

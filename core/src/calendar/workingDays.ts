@@ -8,8 +8,10 @@ export const DEFAULT_WORK_WEEK: readonly Weekday[] = [1, 2, 3, 4, 5];
 export interface WorkCalendar {
   /** By member id, and under null the organisation's. Earliest first. */
   weeks: ReadonlyMap<string | null, readonly DatedWeek[]>;
-  /** Each holiday's name, by its date. */
+  /** The name of each holiday that everybody has, by its date. */
   holidays: ReadonlyMap<Day, string>;
+  /** By branch id, those that only its people have. */
+  branchHolidays?: ReadonlyMap<string, ReadonlyMap<Day, string>>;
 }
 
 /** What was set for this very person on a date, or with null for the organisation. */
@@ -22,7 +24,7 @@ export function workWeekOn(calendar: WorkCalendar, memberId: string | null, day:
   return weekSetFor(calendar, memberId, day) ?? workWeekOn(calendar, null, day);
 }
 
-/** With no member, by the organisation's own week. */
+/** With no member, by the organisation's own week. It knows no branch's own holidays. */
 export function isWorkingDay(calendar: WorkCalendar, memberId: string | null, day: Day): boolean {
   return !calendar.holidays.has(day) && workWeekOn(calendar, memberId, day).includes(weekdayOf(day));
 }

@@ -6,7 +6,7 @@ import { mergeEdit, mergeSets } from '@gig/core/edits';
 import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import { hasRole, oversees } from '@gig/core/permissions';
 import { dayIn } from '@gig/core/zone';
-import { followDueChange } from '../../platform/dueChanges.ts';
+import { followDueChange, type Changed } from '../../platform/dueChanges.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { UNFINISHED, type NextPart, type Writing } from '../../platform/http/context.ts';
 import { zoneChangeInParts, type Modules } from '../../platform/module.ts';
@@ -54,7 +54,8 @@ async function addManagers(writing: Writing, branchId: string, memberIds: string
   if (memberIds.length > 0) await fromToday(writing, () => addToBranch(db, orgId, branchId, memberIds));
 }
 
-async function changeManagers(writing: Writing, branch: Branch, managerIds: string[]): Promise<void> {
+/** Gives those who were added or removed. */
+async function changeManagers(writing: Writing, branch: Branch, managerIds: string[]): Promise<string[]> {
   const added = managerIds.filter((id) => !branch.managerIds.includes(id));
   const removed = branch.managerIds.filter((id) => !managerIds.includes(id));
   if (added.length + removed.length > 0 && !hasRole(writing.caller, 'owner')) {
@@ -62,6 +63,7 @@ async function changeManagers(writing: Writing, branch: Branch, managerIds: stri
   }
   await addManagers(writing, branch.id, added);
   if (removed.length > 0) await fromToday(writing, () => removeFromBranch(writing.db, branch.id, removed));
+  return [...added, ...removed];
 }
 
 export async function addBranch(
@@ -93,11 +95,13 @@ export async function addBranch(
   return readOpenBranch(writing, id);
 }
 
-async function storeChanges(writing: Writing, branchId: string, edit: BranchChanges): Promise<Branch> {
+async function storeChanges(writing: Writing, branchId: string, edit: BranchChanges, modules: Modules): Promise<Branch> {
   const branch = await readEditableBranch(writing, branchId);
   const current = { ...branch, pin: { lat: branch.lat, lng: branch.lng } };
   const { managerIds, pin, ...fields } = mergeEdit(current, edit, { managerIds: mergeSets });
-  if (managerIds) await changeManagers(writing, branch, managerIds);
+  // Their home branch may change, and with it their holidays.
+  const memberIds = managerIds ? await changeManagers(writing, branch, managerIds) : [];
+  if (memberIds.length > 0) await followDueChange(writing, modules, { memberIds, branchIds: [], from: todayOf(writing) });
   await writing.db
     .updateTable('branches')
     .set({ name: branch.name, ...fields, ...pin })
@@ -114,7 +118,7 @@ export function changeBranch(branchId: string, edit: BranchChanges, modules: Mod
   let changed: Branch | undefined;
   return async (writing) => {
     if (!changed) {
-      changed = await storeChanges(writing, branchId, edit);
+      changed = await storeChanges(writing, branchId, edit, modules);
       // Nobody's days change, only when their start can be missed.
       const change = { memberIds: [], branchIds: [branchId], from: todayOf(writing) };
       if (edit.shiftStart !== undefined || edit.timeZone !== undefined)
@@ -124,7 +128,7 @@ export function changeBranch(branchId: string, edit: BranchChanges, modules: Mod
   };
 }
 
-export async function archiveBranch(writing: Writing, branchId: string, modules: Modules): Promise<Branch> {
+export async function archiveBranch(writing: Writing, branchId: string, modules: Modules): Promise<Changed<Branch>> {
   const { db, caller, announce } = writing;
   const branch = await readEditableBranch(writing, branchId);
   const belongings = await findBelongings(writing, branch.id, modules);
@@ -138,7 +142,10 @@ export async function archiveBranch(writing: Writing, branchId: string, modules:
   }
   const deletedOn = todayOf(writing);
   await db.updateTable('branches').set({ archived: 1, deletedOn }).where('id', '=', branchId).execute();
+  const based = await db.selectFrom('members').select('id').where('homeBranchId', '=', branchId).execute();
   await fromToday(writing, () => removeFromBranch(db, branchId));
   announce(orgChanged(branch.orgId));
-  return { ...branch, managerIds: [], archived: true, deletedOn };
+  // With their home branch, its people lose its holidays.
+  const change = { memberIds: based.map(({ id }) => id), branchIds: [branchId], from: deletedOn };
+  return { answer: { ...branch, managerIds: [], archived: true, deletedOn }, change };
 }

@@ -1,46 +1,57 @@
 import { randomUUIDv7 } from 'node:crypto';
+import { holidaysClash, requireRoomForHolidays } from '@gig/core/calendar/holidays';
 import { holidayMessages } from '@gig/core/calendar/messages';
-import {
-  MAX_HOLIDAYS,
-  type Holiday,
-  type HolidayChanges,
-  type NewHoliday,
-} from '@gig/core/calendar/workSchedule';
-import { mergeEdit } from '@gig/core/edits';
+import type { Holiday, HolidayChanges, NewHoliday } from '@gig/core/calendar/workSchedule';
+import { mergeEdit, mergeSets } from '@gig/core/edits';
 import { invalidField, notFound } from '@gig/core/errors';
 import type { Writing } from '../../platform/http/context.ts';
 import type { DueChange } from '../../platform/module.ts';
 import type { Changed } from '../../platform/dueChanges.ts';
-import { listHolidays } from './workCalendar.ts';
+import { requireOpenBranches } from '../people/index.ts';
+import { listHolidays, toHoliday } from './workCalendar.ts';
 
 function onItsDate({ date }: Holiday): DueChange {
   return { from: date, to: date };
 }
 
 async function deleteHoliday({ db, caller }: Writing, holidayId: string): Promise<Holiday> {
-  return db
+  const row = await db
     .deleteFrom('holidays')
     .where('orgId', '=', caller.organisation.id)
     .where('id', '=', holidayId)
-    .returning(['id', 'date', 'name'])
+    .returningAll()
     .executeTakeFirstOrThrow(notFound);
+  return toHoliday(row);
+}
+
+export async function insertHolidays({ db, caller }: Writing, holidays: readonly Holiday[]): Promise<void> {
+  if (holidays.length === 0) return;
+  const orgId = caller.organisation.id;
+  await db
+    .insertInto('holidays')
+    .values(holidays.map((holiday) => ({ ...holiday, orgId, branchIds: JSON.stringify(holiday.branchIds) })))
+    .execute();
+}
+
+/** `before` holds the branches that it had, which may have been deleted since. */
+async function storeHoliday(writing: Writing, holiday: Holiday, before: readonly string[]): Promise<void> {
+  const { db, caller } = writing;
+  const orgId = caller.organisation.id;
+  const added = holiday.branchIds.filter((id) => !before.includes(id));
+  await requireOpenBranches(db, orgId, added, 'branchIds');
+  const holidays = await listHolidays(db, orgId);
+  const taken = holidays.find((other) => holidaysClash(holiday, other));
+  if (taken) throw invalidField('date', holidayMessages.alreadyHoliday({ holiday: taken.name }));
+  requireRoomForHolidays([...holidays, holiday]);
+  await insertHolidays(writing, [holiday]);
 }
 
 export async function addHoliday(
-  { db, caller }: Writing,
+  writing: Writing,
   { id = randomUUIDv7(), ...fields }: NewHoliday,
 ): Promise<Changed<Holiday>> {
-  const orgId = caller.organisation.id;
-  const holidays = await listHolidays(db, orgId);
-  const taken = holidays.find(({ date }) => date === fields.date);
-  if (taken) throw invalidField('date', holidayMessages.alreadyHoliday({ holiday: taken.name }));
-  if (holidays.length >= MAX_HOLIDAYS)
-    throw invalidField('date', holidayMessages.tooManyHolidays({ count: MAX_HOLIDAYS }));
   const holiday = { ...fields, id };
-  await db
-    .insertInto('holidays')
-    .values({ ...holiday, orgId })
-    .execute();
+  await storeHoliday(writing, holiday, []);
   return { answer: holiday, change: onItsDate(holiday) };
 }
 
@@ -50,8 +61,8 @@ export async function changeHoliday(
   changes: HolidayChanges,
 ): Promise<Changed<Holiday>> {
   const current = await deleteHoliday(writing, id);
-  const { date = current.date, name = current.name } = mergeEdit(current, changes);
-  const { answer } = await addHoliday(writing, { id, date, name });
+  const answer = { ...current, ...mergeEdit(current, changes, { branchIds: mergeSets }) };
+  await storeHoliday(writing, answer, current.branchIds);
   return { answer, change: [current, answer].map(onItsDate) };
 }
 

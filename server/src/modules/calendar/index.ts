@@ -23,5 +23,6 @@ export {
   toPattern,
   toShift,
 } from './shifts.ts';
+export { insertHolidays } from './holidays.ts';
 export { listHolidays, listWeeks } from './workCalendar.ts';
 export { readChosenPerson } from './workWeeks.ts';

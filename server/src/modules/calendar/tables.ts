@@ -15,6 +15,11 @@ export interface PatternRow extends Omit<ShiftPattern, 'cycle'> {
   cycle: JsonText;
 }
 
+export interface HolidayRow extends Omit<Holiday, 'branchIds'> {
+  orgId: string;
+  branchIds: JsonText;
+}
+
 /** A branch's named shift, such as Night, and how many people it needs on which weekdays. */
 export interface ShiftTemplateRow {
   id: string;
@@ -31,7 +36,7 @@ export interface ShiftTemplateRow {
 declare module '../../platform/db/schema.ts' {
   interface Tables {
     workWeeks: Omit<DatedWeek, 'weekdays'> & { orgId: string; weekdays: JsonText | null };
-    holidays: Holiday & { orgId: string };
+    holidays: HolidayRow;
     /** The dates on which somebody's shift was given away for their leave. */
     replacedShifts: { orgId: string; memberId: string; day: Day };
     shifts: ShiftRow & {

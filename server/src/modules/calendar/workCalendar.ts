@@ -13,6 +13,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Reading } from '../../platform/http/context.ts';
 import { visiblePerson } from '../people/index.ts';
+import type { HolidayRow } from './tables.ts';
 
 /** The organisation's, and the own weeks of those named or of those whom a viewer may see. */
 export async function listWeeks(
@@ -34,13 +35,14 @@ export async function listWeeks(
   }));
 }
 
-export function listHolidays(db: Db, orgId: string, range?: DayRange): Promise<Holiday[]> {
-  const all = db
-    .selectFrom('holidays')
-    .select(['id', 'date', 'name'])
-    .where('orgId', '=', orgId)
-    .orderBy('date');
-  return (range ? all.where('date', '>=', range.from).where('date', '<=', range.to) : all).execute();
+export function toHoliday({ id, date, name, branchIds }: HolidayRow): Holiday {
+  return { id, date, name, branchIds: JSON.parse(branchIds) as string[] };
+}
+
+export async function listHolidays(db: Db, orgId: string, range?: DayRange): Promise<Holiday[]> {
+  const all = db.selectFrom('holidays').selectAll().where('orgId', '=', orgId).orderBy('date');
+  const chosen = range ? all.where('date', '>=', range.from).where('date', '<=', range.to) : all;
+  return (await chosen.execute()).map(toHoliday);
 }
 
 export async function readWorkSchedule({ db, caller, now }: Reading): Promise<WorkSchedule> {

@@ -38,13 +38,17 @@ async function storeChanges(
   return toOrganisation({ ...row, ...changes });
 }
 
-/** Shifts count only while attendance is on, and each decides its whole week. The grace and the zone move only the starts. */
+/**
+ * Shifts count only while attendance is on, and each decides its whole week. A branch's holidays count only while
+ * branches are on. The grace and the zone move only the starts.
+ */
 function listDueChanges(
   { caller: { organisation: before }, now }: Writing,
   after: Organisation,
 ): DueChange[] {
   const from = dayIn(now, after.timeZone);
   if (before.modules.attendance !== after.modules.attendance) return [{ from }];
+  if (before.modules.branches !== after.modules.branches) return [{ from }];
   if (before.pay.weekStartsOn !== after.pay.weekStartsOn) return [{ from }];
   const movesStarts = before.lateGraceMin !== after.lateGraceMin || before.timeZone !== after.timeZone;
   return movesStarts ? [{ from, memberIds: [] }] : [];

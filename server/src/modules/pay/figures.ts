@@ -6,9 +6,9 @@ import type { PayDay, PayrollRow } from '@gig/core/pay/schemas';
 import { sql, type SqlBool } from 'kysely';
 import { aroundDays } from '../../platform/db/planning.ts';
 import type { Reading } from '../../platform/http/context.ts';
-import { listHolidays } from '../calendar/index.ts';
 import { byMemberId, inRange } from '../people/index.ts';
-import { EARLIEST_DAY, listClosings, rulesOf, type StoredClosing } from './closings.ts';
+import { listClosings, rulesOf, type StoredClosing } from './closings.ts';
+import { readHolidays } from './holidays.ts';
 import { judgeShares, netShares, readApprovedDays, readHours, type Share } from './hours.ts';
 import { readPaidLeave } from './leaveDays.ts';
 import { DAYS_PER_BATCH, idsOf, inBatches, isWanted, listPayees, type Payee, type Who } from './people.ts';
@@ -95,8 +95,10 @@ export async function workOutFigures(
   const rulesOn = rulesOf(reading, closings);
   const first = firstDayBearingOn(organisation, from);
   const windows = people.map(({ memberId }) => ({ memberId, from: first, to }));
+  const holidays = await readHolidays(reading, people, to);
   const needsPieces =
     withDays ||
+    holidays.differByBranch ||
     eachDay(first, to)
       .map(rulesOn)
       .some(({ dailyMin, doubleMin }) => dailyMin ?? doubleMin);
@@ -115,19 +117,16 @@ export async function workOutFigures(
   const leaveOf = organisation.modules.leave
     ? await readPaidLeave(reading, closings, people, range)
     : undefined;
-  const holidays = new Set(
-    (await listHolidays(db, organisation.id, { from: EARLIEST_DAY, to })).map(({ date }) => date),
-  );
   const branchNames = withDays ? await readBranchNames(reading) : undefined;
 
-  const onHolidays = (shares: Share[]): number =>
-    totalMinutes(sumPayMinutes(shares.filter(({ day }) => holidays.has(day))));
-  const toDays = (shares: Share[], adjustment: boolean): PayDay[] =>
+  const onHolidays = (memberId: string, shares: Share[]): number =>
+    totalMinutes(sumPayMinutes(shares.filter((share) => holidays.covers(memberId, share))));
+  const toDays = (memberId: string, shares: Share[], adjustment: boolean): PayDay[] =>
     netShares(shares)
       .map((share) => ({
         ...share,
         branchName: branchNames?.get(share.branchId) ?? null,
-        holiday: holidays.has(share.day),
+        holiday: holidays.covers(memberId, share),
         adjustment,
       }))
       .sort((a, b) => (a.day + a.branchId < b.day + b.branchId ? -1 : 1));
@@ -148,14 +147,14 @@ export async function workOutFigures(
       hasLeft,
       ...sumPayMinutes(own),
       unapprovedMinutes: unapproved.get(memberId) ?? 0,
-      holidayMinutes: onHolidays(own),
+      holidayMinutes: onHolidays(memberId, own),
       leaveDays: Object.values(leaveByType).reduce((sum, days) => sum + days, 0),
       leaveByType,
       adjustments: sumPayMinutes(paidHere),
-      holidayAdjustmentMinutes: onHolidays(paidHere),
+      holidayAdjustmentMinutes: onHolidays(memberId, paidHere),
       leaveAdjustments,
     };
-    return { row, days: withDays ? [...toDays(paidHere, true), ...toDays(own, false)] : [] };
+    return { row, days: withDays ? [...toDays(memberId, paidHere, true), ...toDays(memberId, own, false)] : [] };
   });
 }
 
