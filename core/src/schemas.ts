@@ -28,6 +28,7 @@ export * as payHome from './pay/home.ts';
 export * as paySettings from './orgs/paySettings.ts';
 export * as people from './people/schemas.ts';
 export * as photos from './photos/schemas.ts';
+export * as publicHolidays from './calendar/publicHolidays.ts';
 export * as reports from './reports/schemas.ts';
 export * as restores from './restores/lostWrites.ts';
 export * as schedule from './schedule/schemas.ts';

@@ -1,6 +1,8 @@
 import { defineMessages } from '../wording.ts';
 
 export const calendarMessages = defineMessages('calendar', {
+  unknownPlace: 'Choose a country or region from the list.',
+  chooseHolidays: 'Choose at least one holiday.',
   tooLongForEverybody: ({ count }: { count: number }) => `Choose one person, or at most ${count} days.`,
   tooManyWeeks: ({ count }: { count: number }) =>
     `A work week can have at most ${count} first days. Choose one that it has already.`,

@@ -1,5 +1,6 @@
 import { itemsOf } from '../fields.ts';
 import { route } from '../route.ts';
+import { holidayCountry, publicHoliday, publicHolidayQuery } from './publicHolidays.ts';
 import {
   firstDay,
   holiday,
@@ -48,6 +49,23 @@ export const workCalendarRoutes = {
     summary: 'Put a person back on the organisation’s work week',
     query: firstDay,
   }),
+  countries: route({
+    id: 'listHolidayCountries',
+    method: 'GET',
+    path: '/orgs/:org/holiday-countries',
+    summary: 'List the countries and regions whose public holidays are known',
+    role: 'owner',
+    response: itemsOf(holidayCountry),
+  }),
+  publicHolidays: route({
+    id: 'listPublicHolidays',
+    method: 'GET',
+    path: '/orgs/:org/public-holidays',
+    summary: 'List a year’s public holidays in a country or region. The data is date-holidays’, under CC BY-SA 4.0',
+    role: 'owner',
+    query: publicHolidayQuery,
+    response: itemsOf(publicHoliday),
+  }),
   addHoliday: route({
     ...ownersSetting,
     id: 'addHoliday',
@@ -63,7 +81,7 @@ export const workCalendarRoutes = {
     id: 'changeHoliday',
     method: 'PUT',
     path: '/orgs/:org/holidays/:id',
-    summary: 'Move or rename a holiday',
+    summary: 'Move or rename a holiday, or change its branches',
     body: holidayChanges,
     response: holiday,
   }),

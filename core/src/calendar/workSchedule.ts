@@ -8,6 +8,7 @@ import { calendarMessages, holidayMessages } from './messages.ts';
 import type { WorkCalendar } from './workingDays.ts';
 
 export const MAX_HOLIDAYS = 1000;
+export const MAX_HOLIDAY_NAME = 80;
 /** For the organisation, and for each person. */
 export const MAX_DATED_WEEKS = 100;
 const MAX_DAYS_OF_EVERYBODY = 62;
@@ -34,12 +35,12 @@ export type DatedWeek = z.output<typeof datedWeek>;
 
 const KEPT_AT = 'The branches whose people have it off, by their home branch. With none, it is everybody’s.';
 
-export const holiday = z.object({ id, date: day, name: z.string(), branchIds: z.array(id).describe(KEPT_AT) });
+export const holiday = z.object({ id, date: day, name: z.string(), branchIds: z.array(id).default([]).describe(KEPT_AT) });
 export type Holiday = z.output<typeof holiday>;
 
 export const holidayFields = z.object({
   date: day,
-  name: requiredText(80, holidayMessages.enterHolidayName),
+  name: requiredText(MAX_HOLIDAY_NAME, holidayMessages.enterHolidayName),
   branchIds: ids.describe(KEPT_AT),
 });
 export type HolidayFields = z.output<typeof holidayFields>;

@@ -33,6 +33,7 @@ import noticeMail from './031-notice-mail.ts';
 import people from './032-people.ts';
 import photos from './038-photos.ts';
 import proofOfWork from './039-proof-of-work.ts';
+import branchHolidays from './036-branch-holidays.ts';
 
 /**
  * In order. A released migration never changes: add another. So that live code cannot change one either, it imports no
@@ -73,4 +74,5 @@ export const migrations: Migrations = {
   '032-people': people,
   '038-photos': photos,
   '039-proof-of-work': proofOfWork,
+  '036-branch-holidays': branchHolidays,
 };

@@ -7,6 +7,7 @@ import { useEdit } from '../../components/form/useEdit';
 import { useForm } from '../../components/form/useForm';
 import { formatDay } from '../../locales/format';
 import { addHoliday, changeHoliday, removeHoliday } from '../../services/calendar/workCalendar';
+import { BranchesField, useBranchNames } from './BranchesField';
 import { RemoveButton, useRecountNote } from './RemoveButton';
 
 export type EditedHoliday = HolidayFields & { id?: string };
@@ -19,9 +20,11 @@ export function HolidaySheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const describeBranches = useBranchNames();
   const edit = useEdit(fields, {
     date: { label: t('calendar.holidays.date'), show: (date) => formatDay(date, 'long') },
     name: { label: t('calendar.holidays.name') },
+    branchIds: { label: t('calendar.holidays.branches'), show: (ids) => describeBranches(ids) || t('calendar.holidays.allBranches') },
   });
   const form = useForm(holidayFields, fields, async (values) => {
     await (id ? edit.save(values, (changes) => changeHoliday(id, changes)) : addHoliday(values));
@@ -50,6 +53,7 @@ export function HolidaySheet({
     >
       <ClockField form={form} name="date" mode="date" label={t('calendar.holidays.date')} />
       <TextField form={form} name="name" label={t('calendar.holidays.name')} />
+      <BranchesField form={form} name="branchIds" kept={fields.branchIds} />
     </FormSheet>
   );
 }

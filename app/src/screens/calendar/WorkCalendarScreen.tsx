@@ -11,11 +11,13 @@ import { PickerSheet } from '../../components/PickerSheet';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
-import { formatDay } from '../../locales/format';
+import { formatDay, joinFacts } from '../../locales/format';
 import { go } from '../../navigation/go';
 import { useToday } from '../../services/clock';
 import { useWorkSchedule } from '../../services/calendar/workCalendar';
 import { useActivePeople } from '../../services/people/useActivePeople';
+import { useBranchNames } from './BranchesField';
+import { CountrySheet } from './CountrySheet';
 import { describeWeek } from './describe';
 import { HolidaySheet, type EditedHoliday } from './HolidaySheet';
 import { WeekSheet, type WeekOwner } from './WeekSheet';
@@ -82,8 +84,10 @@ function Holidays({ holidays }: { holidays: Holiday[] }): ReactElement {
   const { t } = useTranslation();
   const [year, setYear] = useState(yearOf(useToday()));
   const [editing, setEditing] = useState<EditedHoliday>();
+  const [isChoosing, setChoosing] = useState(false);
+  const describeBranches = useBranchNames();
   const inYear = holidays.filter(({ date }) => yearOf(date) === year);
-  const add = { label: t('calendar.holidays.add'), onPress: () => setEditing({ date: '', name: '' }) };
+  const add = { label: t('calendar.holidays.add'), onPress: () => setEditing({ date: '', name: '', branchIds: [] }) };
   return (
     <Section title={t('calendar.holidays.title')}>
       <YearStepper year={year} onChange={setYear} />
@@ -97,20 +101,22 @@ function Holidays({ holidays }: { holidays: Holiday[] }): ReactElement {
       ) : (
         <>
           <GroupedList>
-            {inYear.map((holiday) => (
+            {inYear.map(({ branchIds = [], ...holiday }) => (
               <ListRow
                 key={holiday.id}
                 icon="flag-outline"
                 tone="pink"
                 title={holiday.name}
-                subtitle={formatDay(holiday.date, 'long')}
-                onPress={() => setEditing(holiday)}
+                subtitle={joinFacts(formatDay(holiday.date, 'long'), describeBranches(branchIds))}
+                onPress={() => setEditing({ ...holiday, branchIds })}
               />
             ))}
           </GroupedList>
           <Button kind="soft" icon="add" {...add} />
         </>
       )}
+      <Button kind="plain" icon="globe-outline" label={t('calendar.country.open')} onPress={() => setChoosing(true)} />
+      {isChoosing && <CountrySheet year={year} onClose={() => setChoosing(false)} />}
       <Button
         kind="plain"
         icon="cloud-upload-outline"

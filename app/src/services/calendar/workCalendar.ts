@@ -17,6 +17,7 @@ import {
 import type { DateSpan } from '@gig/core/dateSpans';
 import { daysBetween, lastOfMonth, type Day } from '@gig/core/days';
 import { useMemo } from 'react';
+import { useMembership } from '../../stores/session';
 import { perform, useApi, type Loadable } from '../api';
 
 export function useWorkSchedule(): Loadable<WorkSchedule> {
@@ -41,6 +42,7 @@ export function useWorkingDays(memberId: string, span: DateSpan): Loadable<Worki
 }
 
 export interface MonthOfWork {
+  /** Everybody's, and in the viewer's own month those of their home branch. */
   holidays: ReadonlyMap<Day, string>;
   isDayOff: (memberId: string | null, day: Day) => boolean;
 }
@@ -59,8 +61,11 @@ export function useMonthOfWork(month: Day, whose: string | null | 'everybody'): 
     { enabled: !!whose, offline: whose !== 'everybody' },
   );
   const marksOf = useMemo(() => new Map(data?.items.map(({ memberId, marks }) => [memberId, marks])), [data]);
+  const { member, organisation } = useMembership();
+  const home = whose === member.id && organisation.modules.branches && member.homeBranchId;
+  const local = (home && calendar?.branchHolidays?.get(home)) || [];
   return {
-    holidays: calendar?.holidays ?? new Map(),
+    holidays: new Map([...(calendar?.holidays ?? []), ...local]),
     isDayOff(memberId, day) {
       const marks = memberId && marksOf.get(memberId);
       if (marks) return marks[daysBetween(query.from, day)] !== WORKED;

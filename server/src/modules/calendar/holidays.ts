@@ -2,7 +2,7 @@ import { randomUUIDv7 } from 'node:crypto';
 import { holidaysClash, requireRoomForHolidays } from '@gig/core/calendar/holidays';
 import { holidayMessages } from '@gig/core/calendar/messages';
 import type { Holiday, HolidayChanges, NewHoliday } from '@gig/core/calendar/workSchedule';
-import { mergeEdit, mergeSets } from '@gig/core/edits';
+import { mergeEdit } from '@gig/core/edits';
 import { invalidField, notFound } from '@gig/core/errors';
 import type { Writing } from '../../platform/http/context.ts';
 import type { DueChange } from '../../platform/module.ts';
@@ -61,7 +61,7 @@ export async function changeHoliday(
   changes: HolidayChanges,
 ): Promise<Changed<Holiday>> {
   const current = await deleteHoliday(writing, id);
-  const answer = { ...current, ...mergeEdit(current, changes, { branchIds: mergeSets }) };
+  const answer = { ...current, ...mergeEdit(current, changes) };
   await storeHoliday(writing, answer, current.branchIds);
   return { answer, change: [current, answer].map(onItsDate) };
 }

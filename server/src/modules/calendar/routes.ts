@@ -7,16 +7,22 @@ import { asJson } from '../../platform/longReads/readers.ts';
 import { listWorkingDays } from './due.ts';
 import { withDueChange, type Changed } from '../../platform/dueChanges.ts';
 import { addHoliday, changeHoliday, removeHoliday } from './holidays.ts';
+import { listHolidayCountries, listPublicHolidays } from './publicHolidays.ts';
 import { readWorkSchedule } from './workCalendar.ts';
 import { clearWorkWeek, setWorkWeek } from './workWeeks.ts';
 
-export const longReads = { workingDays: asJson(listWorkingDays) };
+export const longReads = {
+ workingDays: asJson(listWorkingDays), countries: asJson(listHolidayCountries), publicHolidays: asJson(listPublicHolidays) };
 
 export function serveCalendar(api: Api): void {
   const routes = workCalendarRoutes;
   api.read(routes.read, (reading) => readWorkSchedule(reading));
   api.read(routes.workingDays, (reading, { query }) =>
     api.longReads.byCost(longReads.workingDays, reading, query),
+  );
+  api.read(routes.countries, (reading) => api.longReads.inThread(longReads.countries, reading, {}));
+  api.read(routes.publicHolidays, (reading, { query }) =>
+    api.longReads.inThread(longReads.publicHolidays, reading, query),
   );
 
   const change = <R extends Route>(

@@ -14,7 +14,7 @@ import {
 const month = (s) => ({ from: '2026-06-01', to: '2026-06-30', branchId: s.branch.id });
 const days = (startDate, endDate) => () => ({ startDate, endDate });
 const annual = (fields) => (s) => ({ memberId: s.worker.id, type: 'annual', ...fields });
-const holiday = () => ({ date: '2026-06-22', name: 'Founders’ day' });
+const holiday = (s) => ({ date: '2026-06-22', name: 'Founders’ day', branchIds: [s.branch.id] });
 const namesAndDates = { sharedWith: 'colleague' };
 
 /** Leave, allowances and the work calendar. */
@@ -92,6 +92,8 @@ export const leaveRows = {
     sending((s) => ({ memberId: s.worker.id, weekdays: [1, 2] })),
   ),
   'DELETE work-weeks/:memberId': row('owner', owners, (s) => ({ params: { memberId: s.worker.id } })),
+  'GET holiday-countries': row('owner', owners),
+  'GET public-holidays': row('owner', owners, asking(() => ({ place: 'GB.SCT', year: 2027 }))),
   'POST holidays': row('owner', owners, sending(holiday), { makes: 'holiday' }),
   'PUT holidays/:id': row('owner', owners, on('holiday', holiday)),
   'DELETE holidays/:id': row('owner', owners, on('holiday')),

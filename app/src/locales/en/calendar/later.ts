@@ -34,5 +34,23 @@ export const calendar = {
     none: 'No holidays in {{year}} – add the days when nobody works',
     date: 'Date',
     name: 'Name',
+    branches: 'Kept at',
+    allBranches: 'All branches',
+    deletedBranch: 'A deleted branch',
+  },
+  country: {
+    open: 'Add a country’s holidays',
+    title: 'Public holidays in {{year}}',
+    country: 'Country',
+    region: 'Region',
+    wholeCountry: 'The whole country',
+    submit_zero: 'Add holidays',
+    submit_one: 'Add 1 holiday',
+    submit_other: 'Add {{count}} holidays',
+    added_zero: 'You have all of these already',
+    added_one: '1 holiday added',
+    added_other: '{{count}} holidays added',
+    credit:
+      'Dates from the date-holidays project and Wikipedia, under CC BY-SA 4.0. Check them against the official list: those that follow the moon can move.',
   },
 } as const;

@@ -1,3 +1,4 @@
+import { holidayAt } from '@gig/core/calendar/holidays';
 import { eachDay, weekdayOf } from '@gig/core/days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,15 +20,17 @@ import { HOURS_WIDTH, Line, type Layout } from './Line';
 import { Surface } from './surface';
 import type { Hand } from './useHand';
 
-function Head({ days, today, isMonth, nameWidth }: Layout): ReactElement {
+function Head({ days, today, isMonth, nameWidth, branches }: Layout & Pick<PlanView, 'branches'>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const holidays = useWorkCalendar()?.holidays;
+  const calendar = useWorkCalendar();
   return (
     <Row gap="none" align="stretch" aria-hidden style={styles.head}>
       <View style={{ width: nameWidth }} />
       {days.map(({ day }) => {
-        const holiday = holidays?.get(day);
+        const names = calendar ? branches.map(({ id }) => holidayAt(calendar, day, id)) : [];
+        // The head stands over every branch in view.
+        const holiday = names.every(Boolean) ? names[0] : undefined;
         const ink = day === today ? 'onFill' : holiday ? 'orange' : weekdayOf(day) > 5 ? 'secondary' : 'text';
         const ground = day === today ? colors.accent : holiday && colors.tones.orange.wash;
         const weekday = formatDay(day, 'weekday');
@@ -83,7 +86,7 @@ export function Grid({ view, hand, search }: Props): ReactElement {
     nameOfPlace: ({ branchId }) => known?.find(({ id }) => id === branchId)?.name ?? t('schedule.elsewhere'),
   };
   return (
-    <Surface head={<Head {...layout} />} onEscape={() => hand.hold(undefined)}>
+    <Surface head={<Head {...layout} branches={branches} />} onEscape={() => hand.hold(undefined)}>
       <LongList
         items={rows}
         keyOf={({ row }) => row.id}
