@@ -167,7 +167,8 @@ export class DueDays<Shift extends DatedShift = DatedShift> {
   /** The whole range, by the work week and the holidays alone. People with the same week and home share one. */
   private usualMarksOf(memberId: string): Marks {
     const { calendar, range, organisation } = this.facts;
-    const person = calendar.branchHolidays?.size && organisation.modules.branches && this.people.get(memberId);
+    const person =
+      calendar.branchHolidays?.size && organisation.modules.branches && this.people.get(memberId);
     const isOwn = calendar.weeks.has(memberId) || (person && person.homeChanges.length > 0);
     const key = isOwn ? memberId : person ? person.homeBranchId : null;
     const known = this.usualMarks.get(key);

@@ -12,7 +12,10 @@ export const holidayCountry = named.extend({
 export type HolidayCountry = z.output<typeof holidayCountry>;
 
 export const publicHolidayQuery = z.object({
-  place: z.string().max(30).describe('The code of a country, such as `GB`, or of a region, such as `GB.SCT`.'),
+  place: z
+    .string()
+    .max(30)
+    .describe('The code of a country, such as `GB`, or of a region, such as `GB.SCT`.'),
   year: z.coerce.number<number>().int().min(2000).max(2099),
 });
 export type PublicHolidayQuery = z.output<typeof publicHolidayQuery>;

@@ -61,7 +61,8 @@ export const workCalendarRoutes = {
     id: 'listPublicHolidays',
     method: 'GET',
     path: '/orgs/:org/public-holidays',
-    summary: 'List a year’s public holidays in a country or region. The data is date-holidays’, under CC BY-SA 4.0',
+    summary:
+      'List a year’s public holidays in a country or region. The data is date-holidays’, under CC BY-SA 4.0',
     role: 'owner',
     query: publicHolidayQuery,
     response: itemsOf(publicHoliday),

@@ -35,7 +35,12 @@ export type DatedWeek = z.output<typeof datedWeek>;
 
 const KEPT_AT = 'The branches whose people have it off, by their home branch. With none, it is everybody’s.';
 
-export const holiday = z.object({ id, date: day, name: z.string(), branchIds: z.array(id).default([]).describe(KEPT_AT) });
+export const holiday = z.object({
+  id,
+  date: day,
+  name: z.string(),
+  branchIds: z.array(id).default([]).describe(KEPT_AT),
+});
 export type Holiday = z.output<typeof holiday>;
 
 export const holidayFields = z.object({
@@ -48,7 +53,10 @@ export type HolidayFields = z.output<typeof holidayFields>;
 export const holidayChanges = holidayFields.partial().extend({ seen });
 export type HolidayChanges = z.output<typeof holidayChanges>;
 
-export const newHoliday = holidayFields.extend({ id: id.optional(), branchIds: holidayFields.shape.branchIds.default([]) });
+export const newHoliday = holidayFields.extend({
+  id: id.optional(),
+  branchIds: holidayFields.shape.branchIds.default([]),
+});
 export type NewHoliday = z.output<typeof newHoliday>;
 
 /** The work calendar as it travels. */

@@ -31,9 +31,9 @@ import pay from './029-pay.ts';
 import payFiles from './030-pay-files.ts';
 import noticeMail from './031-notice-mail.ts';
 import people from './032-people.ts';
+import branchHolidays from './036-branch-holidays.ts';
 import photos from './038-photos.ts';
 import proofOfWork from './039-proof-of-work.ts';
-import branchHolidays from './036-branch-holidays.ts';
 
 /**
  * In order. A released migration never changes: add another. So that live code cannot change one either, it imports no
@@ -72,7 +72,7 @@ export const migrations: Migrations = {
   '030-pay-files': payFiles,
   '031-notice-mail': noticeMail,
   '032-people': people,
+  '036-branch-holidays': branchHolidays,
   '038-photos': photos,
   '039-proof-of-work': proofOfWork,
-  '036-branch-holidays': branchHolidays,
 };

@@ -80,6 +80,16 @@ test('twice a month, the period to the 15th has 40 and 0, and the next 0 and 8',
   assert.deepEqual(await hoursIn('2026-10-16', '2026-10-31'), [0, 8, 0]);
 });
 
+test('hours are on a branch’s own holiday only if they count at that branch', async () => {
+  const { owner, manager, worker, branch, addBranch } = await siteWith({});
+  const south = await addBranch({ name: 'South' });
+  await owner.post('holidays', { date: '2026-10-12', name: 'Regatta', branchIds: [branch.id] });
+  await owner.post('holidays', { date: '2026-10-13', name: 'Fair', branchIds: [south.id] });
+  await work(manager, worker, '2026-10-12', '2026-10-12', '09:00', '12:00');
+  await work(manager, worker, '2026-10-13', '2026-10-13');
+  assert.equal(rowOf(await payrollOf(owner, OCTOBER), worker).holidayMinutes, 180);
+});
+
 test('a row keeps unapproved hours apart, and has hours on holidays and leave by type', async () => {
   const { owner, manager, worker } = await siteWith({});
   await owner.post('holidays', { date: '2026-10-13', name: 'Founders’ Day' });

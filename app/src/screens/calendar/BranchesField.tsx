@@ -30,6 +30,9 @@ export function useBranchNames(): (branchIds: readonly string[]) => string {
   const { data: branches = [] } = useBranches();
   return (branchIds) =>
     branchIds
-      .map((branchId) => branches.find(({ id }) => id === branchId)?.name ?? t('calendar.holidays.deletedBranch'))
+      .map(
+        (branchId) =>
+          branches.find(({ id }) => id === branchId)?.name ?? t('calendar.holidays.deletedBranch'),
+      )
       .join(', ');
 }

@@ -1,5 +1,9 @@
 import { calendarMessages } from '@gig/core/calendar/messages';
-import { publicHolidayChoice, type HolidayCountry, type PublicHoliday } from '@gig/core/calendar/publicHolidays';
+import {
+  publicHolidayChoice,
+  type HolidayCountry,
+  type PublicHoliday,
+} from '@gig/core/calendar/publicHolidays';
 import type { Day } from '@gig/core/days';
 import { Refusal } from '@gig/core/errors';
 import { useEffect, useState, type ReactElement } from 'react';

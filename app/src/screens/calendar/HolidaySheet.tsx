@@ -24,7 +24,10 @@ export function HolidaySheet({
   const edit = useEdit(fields, {
     date: { label: t('calendar.holidays.date'), show: (date) => formatDay(date, 'long') },
     name: { label: t('calendar.holidays.name') },
-    branchIds: { label: t('calendar.holidays.branches'), show: (ids) => describeBranches(ids) || t('calendar.holidays.allBranches') },
+    branchIds: {
+      label: t('calendar.holidays.branches'),
+      show: (ids) => describeBranches(ids) || t('calendar.holidays.allBranches'),
+    },
   });
   const form = useForm(holidayFields, fields, async (values) => {
     await (id ? edit.save(values, (changes) => changeHoliday(id, changes)) : addHoliday(values));

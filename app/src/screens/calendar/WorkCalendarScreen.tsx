@@ -87,7 +87,10 @@ function Holidays({ holidays }: { holidays: Holiday[] }): ReactElement {
   const [isChoosing, setChoosing] = useState(false);
   const describeBranches = useBranchNames();
   const inYear = holidays.filter(({ date }) => yearOf(date) === year);
-  const add = { label: t('calendar.holidays.add'), onPress: () => setEditing({ date: '', name: '', branchIds: [] }) };
+  const add = {
+    label: t('calendar.holidays.add'),
+    onPress: () => setEditing({ date: '', name: '', branchIds: [] }),
+  };
   return (
     <Section title={t('calendar.holidays.title')}>
       <YearStepper year={year} onChange={setYear} />
@@ -115,7 +118,12 @@ function Holidays({ holidays }: { holidays: Holiday[] }): ReactElement {
           <Button kind="soft" icon="add" {...add} />
         </>
       )}
-      <Button kind="plain" icon="globe-outline" label={t('calendar.country.open')} onPress={() => setChoosing(true)} />
+      <Button
+        kind="plain"
+        icon="globe-outline"
+        label={t('calendar.country.open')}
+        onPress={() => setChoosing(true)}
+      />
       {isChoosing && <CountrySheet year={year} onClose={() => setChoosing(false)} />}
       <Button
         kind="plain"

@@ -1,5 +1,4 @@
 import { branchRoutes } from '@gig/core/branches/routes';
-import { withDueChange } from '../../platform/dueChanges.ts';
 import type { Api } from '../../platform/http/api.ts';
 import { asJson } from '../../platform/longReads/readers.ts';
 import { listBranches } from './queries.ts';
@@ -18,7 +17,7 @@ export function serveBranches(api: Api): void {
   api.writeInParts(branchRoutes.change, ({ params, body }) =>
     changeBranch(params.id, body, api.services.modules),
   );
-  api.writeInParts(branchRoutes.archive, ({ params }) =>
-    withDueChange(api.services.modules, (writing) => archiveBranch(writing, params.id, api.services.modules)),
+  api.write(branchRoutes.archive, (writing, { params }) =>
+    archiveBranch(writing, params.id, api.services.modules),
   );
 }

@@ -6,13 +6,14 @@ import { mergeEdit, mergeSets } from '@gig/core/edits';
 import { forbidden, invalidField, Refusal } from '@gig/core/errors';
 import { hasRole, oversees } from '@gig/core/permissions';
 import { dayIn } from '@gig/core/zone';
-import { followDueChange, type Changed } from '../../platform/dueChanges.ts';
+import { followDueChange } from '../../platform/dueChanges.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { UNFINISHED, type NextPart, type Writing } from '../../platform/http/context.ts';
 import { zoneChangeInParts, type Modules } from '../../platform/module.ts';
 import { rememberZone } from '../orgs/index.ts';
 import {
   addToBranch,
+  afterMove,
   keepingFormerHomes,
   listAwaitingBranch,
   listOpenBranchRows,
@@ -95,13 +96,17 @@ export async function addBranch(
   return readOpenBranch(writing, id);
 }
 
-async function storeChanges(writing: Writing, branchId: string, edit: BranchChanges, modules: Modules): Promise<Branch> {
+async function storeChanges(
+  writing: Writing,
+  branchId: string,
+  edit: BranchChanges,
+  modules: Modules,
+): Promise<Branch> {
   const branch = await readEditableBranch(writing, branchId);
   const current = { ...branch, pin: { lat: branch.lat, lng: branch.lng } };
   const { managerIds, pin, ...fields } = mergeEdit(current, edit, { managerIds: mergeSets });
-  // Their home branch may change, and with it their holidays.
   const memberIds = managerIds ? await changeManagers(writing, branch, managerIds) : [];
-  if (memberIds.length > 0) await followDueChange(writing, modules, { memberIds, branchIds: [], from: todayOf(writing) });
+  if (memberIds.length > 0) await followDueChange(writing, modules, afterMove(writing, memberIds));
   await writing.db
     .updateTable('branches')
     .set({ name: branch.name, ...fields, ...pin })
@@ -128,7 +133,7 @@ export function changeBranch(branchId: string, edit: BranchChanges, modules: Mod
   };
 }
 
-export async function archiveBranch(writing: Writing, branchId: string, modules: Modules): Promise<Changed<Branch>> {
+export async function archiveBranch(writing: Writing, branchId: string, modules: Modules): Promise<Branch> {
   const { db, caller, announce } = writing;
   const branch = await readEditableBranch(writing, branchId);
   const belongings = await findBelongings(writing, branch.id, modules);
@@ -142,10 +147,7 @@ export async function archiveBranch(writing: Writing, branchId: string, modules:
   }
   const deletedOn = todayOf(writing);
   await db.updateTable('branches').set({ archived: 1, deletedOn }).where('id', '=', branchId).execute();
-  const based = await db.selectFrom('members').select('id').where('homeBranchId', '=', branchId).execute();
   await fromToday(writing, () => removeFromBranch(db, branchId));
   announce(orgChanged(branch.orgId));
-  // With their home branch, its people lose its holidays.
-  const change = { memberIds: based.map(({ id }) => id), branchIds: [branchId], from: deletedOn };
-  return { answer: { ...branch, managerIds: [], archived: true, deletedOn }, change };
+  return { ...branch, managerIds: [], archived: true, deletedOn };
 }

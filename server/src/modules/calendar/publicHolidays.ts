@@ -60,7 +60,8 @@ export async function listPublicHolidays(
     const isGeneral = type === 'public' && hours >= SHORTEST_DAY_HOURS;
     for (let index = 0; index < Math.max(1, Math.round(hours / 24)); index += 1) {
       const date = plusDays(first.slice(0, 10), index);
-      if (!found.get(date)?.isGeneral) found.set(date, { date, name: name.slice(0, MAX_HOLIDAY_NAME), isGeneral });
+      if (!found.get(date)?.isGeneral)
+        found.set(date, { date, name: name.slice(0, MAX_HOLIDAY_NAME), isGeneral });
     }
   }
   return { items: [...found.values()].sort((one, other) => compareText(one.date, other.date)) };

@@ -4,6 +4,7 @@ import { orgChanged } from '../../platform/events/announcements.ts';
 import type { Api } from '../../platform/http/api.ts';
 import type { Writing } from '../../platform/http/context.ts';
 import { asJson } from '../../platform/longReads/readers.ts';
+import { asWritten } from '../../platform/longReads/threads.ts';
 import { listWorkingDays } from './due.ts';
 import { withDueChange, type Changed } from '../../platform/dueChanges.ts';
 import { addHoliday, changeHoliday, removeHoliday } from './holidays.ts';
@@ -12,7 +13,10 @@ import { readWorkSchedule } from './workCalendar.ts';
 import { clearWorkWeek, setWorkWeek } from './workWeeks.ts';
 
 export const longReads = {
- workingDays: asJson(listWorkingDays), countries: asJson(listHolidayCountries), publicHolidays: asJson(listPublicHolidays) };
+  workingDays: asJson(listWorkingDays),
+  countries: asJson(listHolidayCountries),
+  publicHolidays: asJson(listPublicHolidays),
+};
 
 export function serveCalendar(api: Api): void {
   const routes = workCalendarRoutes;
@@ -20,9 +24,11 @@ export function serveCalendar(api: Api): void {
   api.read(routes.workingDays, (reading, { query }) =>
     api.longReads.byCost(longReads.workingDays, reading, query),
   );
-  api.read(routes.countries, (reading) => api.longReads.inThread(longReads.countries, reading, {}));
+  api.read(routes.countries, (reading) =>
+    asWritten(reading, api.longReads.inThread(longReads.countries, reading, {})),
+  );
   api.read(routes.publicHolidays, (reading, { query }) =>
-    api.longReads.inThread(longReads.publicHolidays, reading, query),
+    asWritten(reading, api.longReads.inThread(longReads.publicHolidays, reading, query)),
   );
 
   const change = <R extends Route>(

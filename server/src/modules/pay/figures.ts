@@ -154,7 +154,10 @@ export async function workOutFigures(
       holidayAdjustmentMinutes: onHolidays(memberId, paidHere),
       leaveAdjustments,
     };
-    return { row, days: withDays ? [...toDays(memberId, paidHere, true), ...toDays(memberId, own, false)] : [] };
+    return {
+      row,
+      days: withDays ? [...toDays(memberId, paidHere, true), ...toDays(memberId, own, false)] : [],
+    };
   });
 }
 

@@ -15,7 +15,11 @@ interface Holidays {
 }
 
 /** Hours are on a holiday if the branch where they were worked keeps one. Those at no branch go by the home branch. */
-export async function readHolidays({ db, caller }: Reading, people: readonly Payee[], to: Day): Promise<Holidays> {
+export async function readHolidays(
+  { db, caller }: Reading,
+  people: readonly Payee[],
+  to: Day,
+): Promise<Holidays> {
   const { id: orgId, modules } = caller.organisation;
   const holidays = await listHolidays(db, orgId, { from: EARLIEST_DAY, to });
   const calendar = toWorkCalendar({ weeks: [], holidays });

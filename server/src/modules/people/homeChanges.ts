@@ -1,7 +1,10 @@
 import { plusDays, type Day } from '@gig/core/days';
 import { homeOn, type HomeHistory } from '@gig/core/people/homeBranch';
+import { dayIn } from '@gig/core/zone';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Db } from '../../platform/db/schema.ts';
+import type { Reading } from '../../platform/http/context.ts';
+import type { DueChange } from '../../platform/module.ts';
 import { readEmployments } from './employment.ts';
 
 // These rows keep a move to another branch from rewriting the days before it.
@@ -86,6 +89,11 @@ export async function keepingFormerHomes(
     .where('day', '>=', fromDate)
     .execute();
   if (rows.length > 0) await db.insertInto('homeChanges').values(rows).execute();
+}
+
+/** Another home branch may keep other holidays. */
+export function afterMove({ caller, now }: Reading, memberIds: readonly string[]): DueChange {
+  return { memberIds, from: dayIn(now, caller.organisation.timeZone) };
 }
 
 /** The SQL twin of core's `homeOn`. */

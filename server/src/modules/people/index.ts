@@ -25,7 +25,7 @@ export {
   readEmployments,
   recordEmployment,
 } from './employment.ts';
-export { homeBranchOn, keepingFormerHomes, readHomeHistories } from './homeChanges.ts';
+export { afterMove, homeBranchOn, keepingFormerHomes, readHomeHistories } from './homeChanges.ts';
 export { actingFor, deactivate } from './leaving.ts';
 export { settleFormerMember } from './leftRunning.ts';
 export { countSeats, enrol, requireFreeSeat } from './membership.ts';

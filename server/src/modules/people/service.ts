@@ -12,6 +12,7 @@ import type { Modules } from '../../platform/module.ts';
 import { readEmployments, recordEmployment } from './employment.ts';
 import { deactivate } from './leaving.ts';
 import { requireAnotherOwner, requireFreeSeat } from './membership.ts';
+import { afterMove } from './homeChanges.ts';
 import { cancelPlannedMove, moveBranches } from './moves.ts';
 import { listOpenBranchRows, requireOpenBranches } from './openBranches.ts';
 import { readMemberInFull } from './queries.ts';
@@ -109,6 +110,7 @@ export async function changeMember(
     after.homeBranchId ??= before.homeBranchId;
     await moveBranches(writing, before, after, fromDate);
   }
+  if (branchIds || homeBranchId || plannedMove === null) change.push(afterMove(writing, [memberId]));
   announce(orgChanged(after.orgId));
   return { answer: await readMemberInFull(db, after.orgId, memberId), change };
 }

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Writing } from '../../platform/http/context.ts';
 import type { DueChange } from '../../platform/module.ts';
 import { setFirstDay } from './employment.ts';
-import { keepingFormerHomes } from './homeChanges.ts';
+import { afterMove, keepingFormerHomes } from './homeChanges.ts';
 import { placeInBranches } from './placement.ts';
 import { changeRole } from './roleChanges.ts';
 import { revokeInvitesFor } from './waysIn.ts';
@@ -93,7 +93,7 @@ async function storeDetails({ db }: Writing, people: readonly PersonChange[]): P
   }
 }
 
-/** A change of branches holds from today. Gives what new first days did to who is due, for `dueChangeInParts`. */
+/** A change of branches holds from today. Gives what that and new first days did to who is due, for `dueChangeInParts`. */
 export async function updateMembers(writing: Writing, people: readonly PersonChange[]): Promise<DueChange[]> {
   const { db, caller, now } = writing;
   const { id: orgId, timeZone } = caller.organisation;
@@ -117,5 +117,5 @@ export async function updateMembers(writing: Writing, people: readonly PersonCha
   );
   const move = { orgId, fromDate: dayIn(now, timeZone), memberIds: moved.map(({ id }) => id) };
   await keepingFormerHomes(db, move, () => placeInBranches(db, ...moved));
-  return dueChanges;
+  return moved.length > 0 ? [...dueChanges, afterMove(writing, move.memberIds)] : dueChanges;
 }

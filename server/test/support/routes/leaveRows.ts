@@ -93,7 +93,11 @@ export const leaveRows = {
   ),
   'DELETE work-weeks/:memberId': row('owner', owners, (s) => ({ params: { memberId: s.worker.id } })),
   'GET holiday-countries': row('owner', owners),
-  'GET public-holidays': row('owner', owners, asking(() => ({ place: 'GB.SCT', year: 2027 }))),
+  'GET public-holidays': row(
+    'owner',
+    owners,
+    asking(() => ({ place: 'GB.SCT', year: 2027 })),
+  ),
   'POST holidays': row('owner', owners, sending(holiday), { makes: 'holiday' }),
   'PUT holidays/:id': row('owner', owners, on('holiday', holiday)),
   'DELETE holidays/:id': row('owner', owners, on('holiday')),

@@ -20,7 +20,13 @@ import { HOURS_WIDTH, Line, type Layout } from './Line';
 import { Surface } from './surface';
 import type { Hand } from './useHand';
 
-function Head({ days, today, isMonth, nameWidth, branches }: Layout & Pick<PlanView, 'branches'>): ReactElement {
+function Head({
+  days,
+  today,
+  isMonth,
+  nameWidth,
+  branches,
+}: Layout & Pick<PlanView, 'branches'>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const calendar = useWorkCalendar();
