@@ -20,16 +20,18 @@ export const publicHolidayQuery = z.object({
 });
 export type PublicHolidayQuery = z.output<typeof publicHolidayQuery>;
 
-/** The form that chooses them. */
-export const publicHolidayChoice = z.object({
-  country: z.string().min(1, saying(calendarMessages.unknownPlace)),
-  region: z.string().nullable(),
-  branchIds: ids,
-});
-
 export const publicHoliday = z.object({
   date: day,
   name: z.string(),
   isGeneral: z.boolean().describe('False for part of a day, or a day on which only some close.'),
 });
 export type PublicHoliday = z.output<typeof publicHoliday>;
+
+/** The form that chooses them. */
+export const publicHolidayChoice = z.object({
+  country: z.string().min(1, saying(calendarMessages.unknownPlace)),
+  region: z.string().nullable(),
+  branchIds: ids,
+  holidays: z.array(publicHoliday).min(1, saying(calendarMessages.chooseHolidays)),
+});
+export type PublicHolidayChoice = z.output<typeof publicHolidayChoice>;

@@ -33,20 +33,22 @@ export const datedWeek = z.object({
 });
 export type DatedWeek = z.output<typeof datedWeek>;
 
-const KEPT_AT = 'The branches whose people have it off, by their home branch. With none, it is everybody’s.';
+const keptAt = ids.describe(
+  'The branches whose people have it off, by their home branch. With none, it is everybody’s.',
+);
 
 export const holiday = z.object({
   id,
   date: day,
   name: z.string(),
-  branchIds: z.array(id).default([]).describe(KEPT_AT),
+  branchIds: keptAt.default([]),
 });
 export type Holiday = z.output<typeof holiday>;
 
 export const holidayFields = z.object({
   date: day,
   name: requiredText(MAX_HOLIDAY_NAME, holidayMessages.enterHolidayName),
-  branchIds: ids.describe(KEPT_AT),
+  branchIds: keptAt,
 });
 export type HolidayFields = z.output<typeof holidayFields>;
 
@@ -55,7 +57,7 @@ export type HolidayChanges = z.output<typeof holidayChanges>;
 
 export const newHoliday = holidayFields.extend({
   id: id.optional(),
-  branchIds: holidayFields.shape.branchIds.default([]),
+  branchIds: keptAt.default([]),
 });
 export type NewHoliday = z.output<typeof newHoliday>;
 

@@ -1,18 +1,19 @@
-import { calendarMessages } from '@gig/core/calendar/messages';
 import {
   publicHolidayChoice,
   type HolidayCountry,
   type PublicHoliday,
+  type PublicHolidayChoice,
+  type PublicHolidayQuery,
 } from '@gig/core/calendar/publicHolidays';
 import type { Day } from '@gig/core/days';
-import { Refusal } from '@gig/core/errors';
-import { useEffect, useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useEffect, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FieldError } from '../../components/form/Field';
 import { PickerField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { Toggle } from '../../components/form/Toggle';
-import { useForm } from '../../components/form/useForm';
+import { useForm, type Form } from '../../components/form/useForm';
 import { Column } from '../../components/layout';
 import { Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
@@ -28,22 +29,57 @@ const toOption = ({ code, name }: HolidayCountry['regions'][number]): { value: s
   label: name,
 });
 
+function Offered({
+  form,
+  place,
+  year,
+}: PublicHolidayQuery & { form: Form<PublicHolidayChoice> }): ReactElement {
+  const offered = usePublicHolidays(place, year);
+  const { field, fieldState } = useController({ control: form.control, name: 'holidays' });
+  const { setValue } = form;
+  const items = offered.data?.items;
+  useEffect(() => {
+    setValue('holidays', items?.filter(({ isGeneral }) => isGeneral) ?? []);
+  }, [items, setValue]);
+
+  const without = (day: Day): PublicHoliday[] => field.value.filter(({ date }) => date !== day);
+  return (
+    <Loaded from={offered}>
+      {() => (
+        <Column gap="sm">
+          <FieldError message={fieldState.error?.message} />
+          {items?.map((holiday) => (
+            <Toggle
+              key={holiday.date}
+              label={holiday.name}
+              help={formatDay(holiday.date, 'long')}
+              value={field.value.some(({ date }) => date === holiday.date)}
+              onChange={(isKept) => field.onChange([...without(holiday.date), ...(isKept ? [holiday] : [])])}
+            />
+          ))}
+        </Column>
+      )}
+    </Loaded>
+  );
+}
+
 /** A year's public holidays of a country or region, of which the Owner keeps those that the firm closes on. */
 export function CountrySheet({ year, onClose }: { year: number; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useMembership().organisation;
   const countries = useHolidayCountries();
-  const [switched, setSwitched] = useState<Record<Day, boolean>>({});
-  const isKept = ({ date, isGeneral }: PublicHoliday): boolean => switched[date] ?? isGeneral;
-
-  const form = useForm(publicHolidayChoice, { country: '', region: null, branchIds: [] }, ({ branchIds }) =>
-    save(branchIds),
-  );
-  const [code, regionCode] = useWatch({ control: form.control, name: ['country', 'region'] });
+  const initial = { country: '', region: null, branchIds: [], holidays: [] };
+  const form = useForm(publicHolidayChoice, initial, async ({ holidays, branchIds }) => {
+    const { created, updated } = await addHolidays(holidays, branchIds);
+    showToast({ title: t('calendar.country.added', { count: created + updated }) });
+    onClose();
+  });
+  const [code, regionCode, kept] = useWatch({
+    control: form.control,
+    name: ['country', 'region', 'holidays'],
+  });
   const country = countries.data?.items.find((each) => each.code === code);
   const region = country?.regions.find((each) => each.code === regionCode);
-  const holidays = usePublicHolidays((region ?? country)?.code, year);
-  const kept = holidays.data?.items.filter(isKept) ?? [];
 
   const { setValue, getValues } = form;
   const local = countries.data?.items.filter(({ timeZones }) => timeZones.includes(timeZone)) ?? [];
@@ -51,13 +87,6 @@ export function CountrySheet({ year, onClose }: { year: number; onClose: () => v
   useEffect(() => {
     if (likely && !getValues('country')) setValue('country', likely);
   }, [likely, getValues, setValue]);
-
-  async function save(branchIds: string[]): Promise<void> {
-    if (kept.length === 0) throw new Refusal('invalid', calendarMessages.chooseHolidays);
-    const { created, updated } = await addHolidays(kept, branchIds);
-    showToast({ title: t('calendar.country.added', { count: created + updated }) });
-    onClose();
-  }
 
   return (
     <FormSheet
@@ -87,23 +116,7 @@ export function CountrySheet({ year, onClose }: { year: number; onClose: () => v
         />
       )}
       <BranchesField form={form} name="branchIds" />
-      {country && (
-        <Loaded from={holidays}>
-          {({ items }) => (
-            <Column gap="sm">
-              {items.map((holiday) => (
-                <Toggle
-                  key={holiday.date}
-                  label={holiday.name}
-                  help={formatDay(holiday.date, 'long')}
-                  value={isKept(holiday)}
-                  onChange={(value) => setSwitched({ ...switched, [holiday.date]: value })}
-                />
-              ))}
-            </Column>
-          )}
-        </Loaded>
-      )}
+      {country && <Offered form={form} place={(region ?? country).code} year={year} />}
       <Text variant="secondary">{t('calendar.country.credit')}</Text>
     </FormSheet>
   );

@@ -8,15 +8,8 @@ export function useHolidayCountries(): Loadable<{ items: HolidayCountry[] }> {
   return useApi(workCalendarRoutes.countries, {});
 }
 
-export function usePublicHolidays(
-  place: string | undefined,
-  year: number,
-): Loadable<{ items: PublicHoliday[] }> {
-  return useApi(
-    workCalendarRoutes.publicHolidays,
-    { query: { place: place ?? '', year } },
-    { enabled: !!place },
-  );
+export function usePublicHolidays(place: string, year: number): Loadable<{ items: PublicHoliday[] }> {
+  return useApi(workCalendarRoutes.publicHolidays, { query: { place, year } });
 }
 
 /** They go in as pasted cells would: all or none, and none twice. */

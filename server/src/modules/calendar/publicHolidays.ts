@@ -12,8 +12,8 @@ import type { Reading } from '../../platform/http/context.ts';
 const LANGUAGE = 'en';
 const SHORTEST_DAY_HOURS = 23;
 
-async function loadHolidays(): Promise<Holidays> {
-  return new (await import('date-holidays')).default();
+async function loadLibrary(): Promise<typeof Holidays> {
+  return (await import('date-holidays')).default;
 }
 
 function namesOf(codes: Record<string, string> | undefined): { code: string; name: string }[] {
@@ -32,9 +32,9 @@ function regionsOf(holidays: Holidays, country: string): HolidayCountry['regions
 }
 
 export async function listHolidayCountries(): Promise<{ items: HolidayCountry[] }> {
-  const holidays = await loadHolidays();
-  const items = namesOf(holidays.getCountries(LANGUAGE)).map((country) => {
-    holidays.init(country.code);
+  const Library = await loadLibrary();
+  const items = namesOf(new Library().getCountries(LANGUAGE)).map((country) => {
+    const holidays = new Library(country.code);
     return { ...country, regions: regionsOf(holidays, country.code), timeZones: holidays.getTimezones() };
   });
   return { items };
@@ -45,14 +45,15 @@ export async function listPublicHolidays(
   _reading: Reading,
   { place, year }: PublicHolidayQuery,
 ): Promise<{ items: PublicHoliday[] }> {
-  const holidays = await loadHolidays();
+  const Library = await loadLibrary();
+  const all = new Library();
   const [country = '', state, region] = place.split('.');
   // The library would fall back on the country for a region that it does not know.
   const isKnown =
-    Object.hasOwn(holidays.getCountries(), country) &&
-    (place === country || regionsOf(holidays, country).some(({ code }) => code === place));
+    Object.hasOwn(all.getCountries(), country) &&
+    (place === country || regionsOf(all, country).some(({ code }) => code === place));
   if (!isKnown) throw invalidField('place', calendarMessages.unknownPlace);
-  holidays.init({ country, state, region }, { types: ['public', 'bank', 'optional'] });
+  const holidays = new Library({ country, state, region }, { types: ['public', 'bank', 'optional'] });
 
   const found = new Map<Day, PublicHoliday>();
   for (const { date: first, start, end, name, type } of holidays.getHolidays(year, LANGUAGE)) {
