@@ -14,7 +14,7 @@ export async function writeServiceWorker(webDir: string): Promise<void> {
     maximumFileSizeToCacheInBytes: MAX_FILE_BYTES,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(orgs\/|(health|me|events)(\?|$))/, /^[^?]*\.\w+(\?|$)/],
+    navigateFallbackDenylist: [/^\/(orgs\/|(health|me|events|kiosk)(\?|$))/, /^[^?]*\.\w+(\?|$)/],
     // A new release takes over without waiting for every tab to close, and shows at the next opening.
     skipWaiting: true,
     clientsClaim: true,

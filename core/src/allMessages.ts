@@ -12,6 +12,8 @@ import { coverMessages } from './cover/messages.ts';
 import { deletionMessages } from './deletion/messages.ts';
 import { deletionServerMessages } from './deletion/serverMessages.ts';
 import { importsMessages } from './imports/messages.ts';
+import { kiosksMessages } from './kiosks/messages.ts';
+import { kiosksServerMessages } from './kiosks/serverMessages.ts';
 import { leaveMessages } from './leave/messages.ts';
 import { leaveServerMessages } from './leave/serverMessages.ts';
 import { commonMessages } from './messages.ts';
@@ -46,6 +48,7 @@ export const allMessages = {
   cover: { ...coverMessages, ...coverServerMessages },
   deletion: { ...deletionMessages, ...deletionServerMessages },
   imports: importsMessages,
+  kiosks: { ...kiosksMessages, ...kiosksServerMessages },
   leave: { ...leaveMessages, ...leaveServerMessages, ...holidayMessages },
   notices: { ...noticesMessages, ...noticeTitles },
   orgs: { ...orgsMessages, ...orgsServerMessages },

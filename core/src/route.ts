@@ -22,6 +22,8 @@ export interface Route {
   module?: ModuleName;
   /** A write that may wait in a phone's queue, and so is accepted if made before its module was switched off. */
   queued?: true;
+  /** Its answer holds a secret, so it is not stored for a repeat, which gets `alreadyDone`. */
+  secret?: true;
   /** For a read, the events that outdate its answer. For a write, the events that it causes. */
   events?: readonly EventType[];
   query?: z.ZodType;

@@ -17,6 +17,7 @@ export * as deletion from './deletion/schemas.ts';
 export * as firstSteps from './home/firstSteps.ts';
 export * as home from './home/routes.ts';
 export * as imports from './imports/schemas.ts';
+export * as kiosks from './kiosks/schemas.ts';
 export * as leave from './leave/schemas.ts';
 export * as leaveAllowances from './leave/allowances.ts';
 export * as leaveHome from './leave/home.ts';

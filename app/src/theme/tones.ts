@@ -26,6 +26,8 @@ export const toneOf = {
     restored: 'warning',
     long_shift: 'warning',
     long_break: 'warning',
+    unchecked: 'warning',
+    no_checkin: 'danger',
   },
   time: { draft: 'neutral', submitted: 'info', approved: 'success', rejected: 'danger' },
   weekCheck: {

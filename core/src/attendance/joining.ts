@@ -78,6 +78,7 @@ export function withoutReading<Row extends StoredRecord>(record: Row, branch: Pu
   return {
     ...record,
     ...blank,
+    inKioskId: null,
     flags: withFlags([...flags, ...(outFix ? flagsOfFix(branch, outFix) : [])], {}),
   };
 }

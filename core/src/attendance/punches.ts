@@ -46,12 +46,14 @@ export function blankRecord(
     inAccuracyM: null,
     inDistanceM: null,
     inPhoneAt: null,
+    inKioskId: null,
     outAt: null,
     outLat: null,
     outLng: null,
     outAccuracyM: null,
     outDistanceM: null,
     outPhoneAt: null,
+    outKioskId: null,
     breaks: [],
     flags: [],
     warnings: [],
@@ -68,7 +70,7 @@ export function checkInMarks(branch: PunchBranch | undefined, punch: Punch, time
   return { flags: flagsOfFix(branch, punch), warnings: joinWarnings(time.warnings, mockWarning(punch)) };
 }
 
-type InReading = Pick<StoredRecord, 'inLat' | 'inLng' | 'inAccuracyM' | 'inDistanceM' | 'inPhoneAt'>;
+type InReading = Pick<StoredRecord, `in${'Lat' | 'Lng' | 'AccuracyM' | 'DistanceM' | 'PhoneAt' | 'KioskId'}`>;
 
 export function inReading(branch: PunchBranch | undefined, punch: Punch, time: PunchTime): InReading {
   return {
@@ -77,6 +79,7 @@ export function inReading(branch: PunchBranch | undefined, punch: Punch, time: P
     inAccuracyM: punch.accuracyM ?? null,
     inDistanceM: branch ? distanceM(branch, punch) : null,
     inPhoneAt: time.phoneAt,
+    inKioskId: punch.kiosk?.id ?? null,
   };
 }
 
@@ -90,7 +93,9 @@ export function checkInRecord(
   rota: Rota = NO_ROTA,
 ): AttendanceRecord {
   const time = timeOfPunch(punch, now);
-  const branch = chooseBranch(branches, membership.member.branchIds, punch, shiftAt(rota, time.at)?.branchId);
+  const branch = punch.kiosk
+    ? branches.find((each) => each.id === punch.kiosk?.branchId)
+    : chooseBranch(branches, membership.member.branchIds, punch, shiftAt(rota, time.at)?.branchId);
   const marks = checkInMarks(branch, punch, time);
   return {
     ...placeRecord(blankRecord(id, membership, branch, time.at), rota),
@@ -146,5 +151,6 @@ export function checkOutRecord<Row extends StoredRecord>(
     outAccuracyM: punch.accuracyM ?? null,
     outDistanceM: branch ? distanceM(branch, punch) : null,
     outPhoneAt: isBackwards ? punch.at : time.phoneAt,
+    outKioskId: punch.kiosk?.id ?? null,
   });
 }

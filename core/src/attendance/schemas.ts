@@ -16,6 +16,8 @@ export const warningNames = [
   'restored',
   'long_shift',
   'long_break',
+  'unchecked',
+  'no_checkin',
 ] as const;
 export type Warning = (typeof warningNames)[number];
 
@@ -66,12 +68,14 @@ export const attendanceRecord = z.object({
   inAccuracyM: measure,
   inDistanceM: measure,
   inPhoneAt: instant.nullable().describe('What the phone’s clock said, if that clock was off'),
+  inKioskId: id.nullable().default(null).describe('The kiosk at which the check-in was made'),
   outAt: recordedAt.nullable(),
   outLat: measure,
   outLng: measure,
   outAccuracyM: measure,
   outDistanceM: measure,
   outPhoneAt: instant.nullable(),
+  outKioskId: id.nullable().default(null),
   breaks: z.array(recordBreak).default([]),
   flags: z.array(z.enum(flagNames)),
   warnings: z.array(z.enum(warningNames)),
@@ -114,11 +118,12 @@ export const punch = z.object({
     .optional()
     .describe('For a punch that a restore took from the server: how it was counted the first time'),
 });
-export type Punch = z.output<typeof punch>;
+/** Only the server adds `kiosk`, to a punch that came from one. */
+export type Punch = z.output<typeof punch> & { kiosk?: { id: string; branchId: string } };
 export type Fix = Pick<Punch, 'lat' | 'lng' | 'accuracyM' | 'mocked'>;
 
 export const newCheckIn = punch.extend({ id: id.optional() });
-export type NewCheckIn = z.output<typeof newCheckIn>;
+export type NewCheckIn = z.output<typeof newCheckIn> & Punch;
 
 /** About three centuries, which is more than any two clocks that give known years can differ. */
 const MAX_SKEW_MS = 1e13;
@@ -192,6 +197,7 @@ export const recordEvent = z.object({
       accuracyM: measure,
       distanceM: measure,
       mocked: z.boolean().optional(),
+      kioskId: id.optional(),
     })
     .nullable()
     .describe('Where a kept punch was made'),

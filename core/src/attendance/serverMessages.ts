@@ -8,6 +8,7 @@ export const attendanceServerMessages = defineMessages('attendance', {
   personCheckedIn: 'This person is already checked in.',
   changedTooOften: 'This record has been changed too many times.',
   alreadyCheckedIn: 'You are already checked in.',
+  notCheckedIn: 'A break needs a check-in, and none has been received.',
   othersBreak: 'You can only take a break in your own record.',
   othersCheckOut: 'You can only check yourself out. Correct the record instead.',
 });

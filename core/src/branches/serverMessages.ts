@@ -6,6 +6,7 @@ const belongingWords = {
   shifts: 'shifts to come',
   tasks: 'open tasks',
   series: 'repeating tasks',
+  kiosks: 'kiosks',
 };
 
 /** What keeps a branch from being archived. */

@@ -31,6 +31,7 @@ import pay from './029-pay.ts';
 import payFiles from './030-pay-files.ts';
 import noticeMail from './031-notice-mail.ts';
 import people from './032-people.ts';
+import kiosks from './034-kiosks.ts';
 import branchHolidays from './036-branch-holidays.ts';
 import photos from './038-photos.ts';
 import proofOfWork from './039-proof-of-work.ts';
@@ -72,6 +73,7 @@ export const migrations: Migrations = {
   '030-pay-files': payFiles,
   '031-notice-mail': noticeMail,
   '032-people': people,
+  '034-kiosks': kiosks,
   '036-branch-holidays': branchHolidays,
   '038-photos': photos,
   '039-proof-of-work': proofOfWork,

@@ -8,6 +8,7 @@ import { coverModule } from './cover/index.ts';
 import { deletionModule } from './deletion/index.ts';
 import { homeModule } from './home/index.ts';
 import { joiningModule } from './joining/index.ts';
+import { kiosksModule } from './kiosks/index.ts';
 import { leaveModule } from './leave/index.ts';
 import { noticesModule } from './notices/index.ts';
 import { orgsModule } from './orgs/index.ts';
@@ -37,9 +38,10 @@ export const modules: Modules = [
   tasksModule,
   timeModule,
   payModule,
+  restoresModule,
+  kiosksModule,
   reportsModule,
   homeModule,
   deletionModule,
-  restoresModule,
   streamModule,
 ];

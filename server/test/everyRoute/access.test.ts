@@ -20,6 +20,7 @@ const callers = {
   otherManager: south.manager,
   colleague: neighbour.worker,
   deactivated,
+  kiosk: south.kiosk,
 };
 const sides = { stranger: foreign, otherManager: south, colleague: neighbour };
 
@@ -106,6 +107,13 @@ for (const [who, caller] of Object.entries(callers)) {
   });
 }
 
+test('the kiosk of the worker’s own branch is refused as a visitor is, on every route but its own', async () => {
+  for (const { name, route, requestOf, rights } of table.filter(({ by }) => by !== 'kiosk')) {
+    const outcome = await attempt(victim.kiosk, route, requestOf(victim));
+    assert.equal(outcome.status < 300 ? OK : outcome.status, rights.signedOut, name);
+  }
+});
+
 test('somebody else’s records make no difference to any list, count, report or file', async () => {
   for (const [name, answers] of Object.entries(await readEverything())) {
     assert.deepEqual(answers, readBefore[name], name);
@@ -120,6 +128,8 @@ test('somebody else’s id in one’s own request is refused, or counts as an id
     [south, 'manager'],
     [south, 'worker'],
     [neighbour, 'worker'],
+    [foreign, 'kiosk'],
+    [south, 'kiosk'],
   ];
   for (const { name, route, requestOf, fields, atAnyBranch } of table) {
     for (const [side, role] of intruders) {

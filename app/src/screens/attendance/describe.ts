@@ -72,7 +72,9 @@ export function chipsOf(record: AttendanceRecord, isUnsent = false): Omit<Mark, 
     isVerified(record) && !isUnsent && !runsLong
       ? [{ label: t('attendance.verified'), tone: 'success' }]
       : marksOf(record);
-  return record.unscheduled ? [...chips, { label: t('attendance.unscheduled'), tone: 'neutral' }] : chips;
+  if (record.unscheduled) chips.push({ label: t('attendance.unscheduled'), tone: 'neutral' });
+  if (record.inKioskId || record.outKioskId) chips.push({ label: t('attendance.kiosk'), tone: 'neutral' });
+  return chips;
 }
 
 /** A flagged record is washed in the tone of its gravest mark. */

@@ -14,6 +14,7 @@ import { servicesOf } from '../../services.ts';
 import { lacksKeyedWrites, readAccess } from './access.ts';
 import { carryEndings, carryStanding, listOwnerless } from './carryOver.ts';
 import { findEndings, isSameInstallation, lacksMembers } from './endings.ts';
+import { carryKiosks } from './kiosks.ts';
 import { describeReopened } from './reopened.ts';
 
 export interface Preparing {
@@ -24,7 +25,7 @@ export interface Preparing {
 }
 
 const REPEAT =
-  'Repeat any erasure, deactivation, change of role or password, sign-out and revoked invite since';
+  'Repeat any erasure, deactivation, change of role or password, sign-out and revoked invite or kiosk since';
 const MAY_BE_REOPENED =
   'Any pay period that was closed after the backup is open again. Tell the Owners, so that none is paid twice.';
 
@@ -50,7 +51,8 @@ async function carryOverFrom(file: string, services: Services, progress: Progres
   // First, as the Owner who takes over must be there before the last one leaves.
   const standing = isLater ? await carryStanding(services, backup, replaced) : {};
   const endings = findEndings(backup, replaced, isLater);
-  const counts = { ...(await carryEndings(services, endings, progress)), ...standing };
+  const kiosks = isLater ? await carryKiosks(services, file) : {};
+  const counts = { ...(await carryEndings(services, endings, progress)), ...standing, ...kiosks };
   const carried = Object.entries(counts).filter(([, count]) => count > 0);
   for (const [what, count] of carried) progress(`Carried over ${what}: ${count}`);
   if (endings.unexplained > 0)

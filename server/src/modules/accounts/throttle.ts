@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { accountsServerMessages } from '@gig/core/accounts/serverMessages';
-import { MINUTE_MS } from '@gig/core/days';
+import { DAY_MS, MINUTE_MS } from '@gig/core/days';
 import { msBetween, plusMs } from '@gig/core/zone';
 import { sql } from 'kysely';
 import { forgetRows } from '../../platform/db/forgetting.ts';
@@ -27,15 +27,21 @@ export const attemptLimits = {
   mailsFromAddress: 600,
   noticeMailsToAccount: 10,
   signUpsFromAddress: 3000,
+  pins: 5,
+  pinsInADay: 15,
 };
+
+/** A PIN is so short that a few guesses in each window would soon add up. */
+const longerWindows: Record<string, number> = { pinsInADay: DAY_MS };
 
 /** For each limit that applies, whose attempt this is. */
 type Attempt = Partial<Record<keyof typeof attemptLimits, string>>;
 
-function countersOf(attempt: Attempt): { keyHash: string; limit: number }[] {
+function countersOf(attempt: Attempt): { keyHash: string; limit: number; windowMs: number }[] {
   return Object.entries(attempt).map(([kind, who]) => ({
     keyHash: hash('sha256', `${kind} ${who}`, 'base64url'),
     limit: attemptLimits[kind as keyof Attempt],
+    windowMs: longerWindows[kind] ?? WINDOW_MS,
   }));
 }
 
@@ -44,18 +50,18 @@ export function countAttempt({ store, now }: Services, attempt: Attempt): Promis
   return store.write(LOCK, async ({ db }) => {
     const at = now();
     let waitMs = 0;
-    for (const { keyHash, limit } of countersOf(attempt)) {
+    for (const { keyHash, limit, windowMs } of countersOf(attempt)) {
       const running = await db
         .selectFrom('attempts')
         .selectAll()
         .where('keyHash', '=', keyHash)
         .where('resetAt', '>', at)
         // One that ends later was begun by a clock that ran ahead.
-        .where('resetAt', '<=', plusMs(at, WINDOW_MS + CLOCKS_DIFFER_MS))
+        .where('resetAt', '<=', plusMs(at, windowMs + CLOCKS_DIFFER_MS))
         .executeTakeFirst();
       const counted = {
         count: (running?.count ?? 0) + 1,
-        resetAt: running?.resetAt ?? plusMs(at, WINDOW_MS),
+        resetAt: running?.resetAt ?? plusMs(at, windowMs),
       };
       if (counted.count > limit) waitMs = Math.max(waitMs, msBetween(at, counted.resetAt));
       await db

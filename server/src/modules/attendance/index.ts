@@ -23,6 +23,7 @@ export const attendanceModule: Module = {
   personalData: attendancePersonalData,
 };
 
+export { pressAtKiosk } from './atKiosk.ts';
 export { addMissed, correct } from './corrections.ts';
 export { findKeptCheckIn } from './keptPunches.ts';
 export { findPunchBranch } from './punchBranches.ts';

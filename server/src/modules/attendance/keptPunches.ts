@@ -12,8 +12,15 @@ import { appendEvent } from './history.ts';
 // A punch that sets no time on a record stays in its history, where a manager can use it.
 
 function readingOf(branch: PunchBranch | undefined, punch: Punch): RecordEvent['reading'] {
-  const { lat, lng, accuracyM = null, mocked } = punch;
-  return { lat, lng, accuracyM, mocked, distanceM: branch ? distanceM(branch, punch) : null };
+  const { lat, lng, accuracyM = null, mocked, kiosk } = punch;
+  return {
+    lat,
+    lng,
+    accuracyM,
+    mocked,
+    kioskId: kiosk?.id,
+    distanceM: branch ? distanceM(branch, punch) : null,
+  };
 }
 
 interface Kept {

@@ -40,7 +40,11 @@ async function beginRecord(
   const { db, caller, now } = writing;
   const { at } = timeOfPunch(punch, now);
   const rota = await readRotaAt(writing, caller.member.id, at);
-  const branches = await listBranchesAround(writing, punch, shiftAt(rota, at)?.branchId);
+  const branches = await listBranchesAround(
+    writing,
+    punch,
+    punch.kiosk?.branchId ?? shiftAt(rota, at)?.branchId,
+  );
   let record = { ...checkInRecord(id, caller, branches, punch, now, rota), breaks };
   const isFresh = !record.warnings.includes('synced_late');
 
@@ -64,9 +68,11 @@ export async function checkIn(
 ): Promise<AttendanceRecord> {
   const { db, caller, now } = writing;
   const { at, warnings } = timeOfPunch(punch, now);
-  const others = warnings.includes('synced_late')
-    ? await listAround(db, { id, memberId: caller.member.id }, at)
-    : [];
+  // Nobody stays at a kiosk to hear that they were checked in already.
+  const others =
+    warnings.includes('synced_late') || punch.kiosk
+      ? await listAround(db, { id, memberId: caller.member.id }, at)
+      : [];
   const stored = findJoined(others, at, now);
   if (!stored) return beginRecord(writing, id, punch);
 

@@ -1,11 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { notFound } from '@gig/core/errors';
 import { findLostWrites } from '@gig/core/restores/lostWrites';
 import type { Api } from '../../platform/http/api.ts';
-import { holdsWrite } from '../../platform/http/idempotency.ts';
-
-/** SQLite works on this thread, so punches get their turn after this many. */
-const NAMES_PER_TURN = 25;
+import { findLost } from '../../platform/http/idempotency.ts';
 
 export function serveLostWrites(api: Api): void {
   const { db } = api.services.store;
@@ -18,11 +14,6 @@ export function serveLostWrites(api: Api): void {
       .executeTakeFirst();
     if (!member) return { lost: [], isMemberLost: true };
     if (member.userId !== session.userId) throw notFound();
-    const lost: number[] = [];
-    for (const [place, name] of names.entries()) {
-      if (!(await holdsWrite(db, member, name))) lost.push(place);
-      if (place % NAMES_PER_TURN === NAMES_PER_TURN - 1) await nextTurn();
-    }
-    return { lost, isMemberLost: false };
+    return { lost: await findLost(db, member, names), isMemberLost: false };
   });
 }

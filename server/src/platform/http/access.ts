@@ -11,7 +11,11 @@ export function accessRemoved(): Refusal {
 }
 
 /** Given `queuedAt`, a write that was made before the module was switched off still passes. */
-export function requireModule(caller: Caller, module: ModuleName, queuedAt?: Instant): void {
+export function requireModule(
+  caller: Pick<Caller, 'modulesOffSince'>,
+  module: ModuleName,
+  queuedAt?: Instant,
+): void {
   const offSince = caller.modulesOffSince[module];
   if (offSince && !(queuedAt && queuedAt <= offSince)) {
     throw new Refusal('module_off', commonServerMessages.moduleOff);

@@ -17,7 +17,7 @@ import { ReadTurns } from './readTurns.ts';
 import { leaveBodiesUnread, requireSize, Uploads } from './uploads.ts';
 import { Writes, type Changes } from './writes.ts';
 
-export type Access = 'public' | 'signedIn' | 'member';
+export type Access = 'public' | 'signedIn' | 'member' | 'kiosk';
 
 interface Exchange {
   request: FastifyRequest;
@@ -163,7 +163,8 @@ export class Api {
     });
   }
 
-  private bind(route: Route, access: Access, respond: (exchange: Exchange) => Promise<unknown>): void {
+  /** It checks no access. For the ways of binding above, and `KioskApi`. */
+  bind(route: Route, access: Access, respond: (exchange: Exchange) => Promise<unknown>): void {
     this.routes.push({ route, access });
     const status = route.status ?? (route.response || route.produces ? 200 : 204);
     const options: RouteOptions & { config: { route: Route } } = {

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { HOUR_MS } from '@gig/core/days';
 import { Refusal } from '@gig/core/errors';
 import type { Member } from '@gig/core/people/schemas';
@@ -12,11 +13,15 @@ import { prepared } from '../db/prepared.ts';
 import type { Db } from '../db/schema.ts';
 import type { Store } from '../db/store.ts';
 import type { Services } from '../services.ts';
-import { UNFINISHED, type Writing } from './context.ts';
+import { UNFINISHED } from './context.ts';
+
+/** Whose keys they are: a member's, or those of a branch's kiosks. */
+export type Author = Pick<Member, 'id' | 'orgId'>;
 
 interface KeyRow {
   orgId: string;
   storedKey: string;
+  /** The author's id. */
   memberId: string;
   /** The answer's `id`, which is all that stays of it. */
   recordId: string | null;
@@ -36,6 +41,8 @@ const MAX_FOLLOWED = 4;
 const ANSWERS_PER_WRITE = 50;
 /** A backlog must not hold up the other timed jobs. */
 const WRITES_PER_RUN = 500;
+/** SQLite works on this thread, so punches get their turn after this many. */
+const NAMES_PER_TURN = 25;
 const TIME_OF_A_UUID_V7 = /^[\da-f]{8}-[\da-f]{4}-(?=7)/;
 
 const selectAnswer = prepared((db, { orgId, storedKey }: Pick<KeyRow, 'orgId' | 'storedKey'>) =>
@@ -76,12 +83,12 @@ function idOf(result: unknown): string | null {
  * stored in the write's own transaction and under its lock, so repeats that arrive together wait for the first.
  */
 export async function answerOnce(
-  { db, caller, now }: Writing,
+  { db, now, author, isSecret }: { db: Db; now: Instant; author: Author; isSecret?: boolean },
   route: string,
   key: string,
   work: () => Promise<unknown>,
 ): Promise<JsonText | undefined> {
-  const { id: memberId, orgId } = caller.member;
+  const { id: memberId, orgId } = author;
   const storedKey = toStoredKey(memberId, route, key);
   const [earlier] = await selectAnswer(db, { orgId, storedKey });
   if (earlier) {
@@ -92,25 +99,32 @@ export async function answerOnce(
   const result = await work();
   if (result === UNFINISHED) return undefined;
   const answer = JSON.stringify(result);
-  await insertAnswer(db, { orgId, storedKey, memberId, recordId: idOf(result), answer, answeredAt: now });
+  const kept = isSecret ? { answer: '', answeredAt: null } : { answer, answeredAt: now };
+  await insertAnswer(db, { orgId, storedKey, memberId, recordId: idOf(result), ...kept });
   return answer;
 }
 
 /** `name` is what `nameOfWrite` gives. */
-export async function holdsWrite(
-  db: Db,
-  { id, orgId }: Pick<Member, 'id' | 'orgId'>,
-  name: string,
-): Promise<boolean> {
+export async function holdsWrite(db: Db, { id, orgId }: Author, name: string): Promise<boolean> {
   const split = name.lastIndexOf(' ');
   const storedKey = toStoredKey(id, name.slice(0, split), name.slice(split + 1));
   return (await selectKey(db, { orgId, storedKey })).length > 0;
 }
 
+/** Gives the places of the names whose writes the server does not hold. */
+export async function findLost(db: Db, author: Author, names: readonly string[]): Promise<number[]> {
+  const lost: number[] = [];
+  for (const [place, name] of names.entries()) {
+    if (!(await holdsWrite(db, author, name))) lost.push(place);
+    if (place % NAMES_PER_TURN === NAMES_PER_TURN - 1) await nextTurn();
+  }
+  return lost;
+}
+
 /** Keeps a new write from overtaking older ones that a restore took, and that its phone has yet to miss. */
-export async function requireFollowed(db: Db, member: Member, follows: string | undefined): Promise<void> {
+export async function requireFollowed(db: Db, author: Author, follows: string | undefined): Promise<void> {
   for (const name of follows?.split(NAME_SEPARATOR, MAX_FOLLOWED) ?? []) {
-    if (await holdsWrite(db, member, name)) continue;
+    if (await holdsWrite(db, author, name)) continue;
     throw new Refusal('restored', commonServerMessages.restored);
   }
 }

@@ -23,9 +23,11 @@ nameSchemas([...Object.values(coreSchemas), { error: errorBody }]);
 
 export function describeRoute(route: Route, access: string, status: number): FastifySchema {
   const paramNames = route.path.match(/(?<=:)\w+/g) ?? [];
-  const needs = [route.role && `the ${route.role} role`, route.module && `the ${route.module} module`].filter(
-    Boolean,
-  );
+  const needs = [
+    access === 'kiosk' && 'a kiosk’s token',
+    route.role && `the ${route.role} role`,
+    route.module && `the ${route.module} module`,
+  ].filter(Boolean);
   const answer = route.produces
     ? { content: { [route.produces]: { schema: z.string() } } }
     : (route.response ?? z.null());
@@ -43,7 +45,7 @@ export function describeRoute(route: Route, access: string, status: number): Fas
       consumes: [route.consumes.type],
       body: z.file().describe(`At most ${route.consumes.maxBytes / 1e6} MB`),
     }),
-    ...(access === 'member' && route.method !== 'GET' && { headers: writeHeaders }),
+    ...((access === 'member' || route.queued) && route.method !== 'GET' && { headers: writeHeaders }),
     response: { [status]: answer, default: errorBody },
   };
 }

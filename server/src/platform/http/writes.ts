@@ -115,7 +115,13 @@ export class Writes {
             isBegun = true;
             return this.usage.ofOrganisation(writing, handle);
           };
-          if (key) return answerOnce(writing, scopeOfKey(route, claim.params), key, work);
+          const keeping = {
+            db: writing.db,
+            now: writing.now,
+            author: writing.caller.member,
+            isSecret: route.secret,
+          };
+          if (key) return answerOnce(keeping, scopeOfKey(route, claim.params), key, work);
           const result = await work();
           return result === UNFINISHED ? undefined : JSON.stringify(result);
         });

@@ -1,10 +1,17 @@
 export const OK = 'allowed';
 
-const outsiders = { signedOut: 401, stranger: 404, deactivated: 403 };
+const outsiders = { signedOut: 401, stranger: 404, deactivated: 403, kiosk: 401 };
 
-/** What each of the five callers gets. An allowed one must still learn and change nothing of the worker's. */
-export const anybody = { signedOut: OK, stranger: OK, deactivated: OK, otherManager: OK, colleague: OK };
-export const anyAccount = { ...anybody, signedOut: 401 };
+/** What each of the six callers gets. An allowed one must still learn and change nothing of the worker's. */
+export const anybody = {
+  signedOut: OK,
+  stranger: OK,
+  deactivated: OK,
+  otherManager: OK,
+  colleague: OK,
+  kiosk: OK,
+};
+export const anyAccount = { ...anybody, signedOut: 401, kiosk: 401 };
 export const inside = (otherManager, colleague) => ({ ...outsiders, otherManager, colleague });
 export const anyMember = inside(OK, OK);
 export const anyManager = inside(OK, 403);

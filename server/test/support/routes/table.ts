@@ -4,6 +4,7 @@ import { accountRows } from './accountRows.ts';
 import { correctionRows } from './correctionRows.ts';
 import { draftRows } from './draftRows.ts';
 import { coverRows } from './coverRows.ts';
+import { kioskRows } from './kioskRows.ts';
 import { leaveRows } from './leaveRows.ts';
 import { payFileRows } from './payFileRows.ts';
 import { payRows } from './payRows.ts';
@@ -17,6 +18,7 @@ export const rows = {
   ...draftRows,
   ...payRows,
   ...payFileRows,
+  ...kioskRows,
   ...leaveRows,
   ...coverRows,
   ...scheduleRows,

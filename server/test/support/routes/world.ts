@@ -1,6 +1,7 @@
 import { makeSignInLink } from '../../../src/modules/accounts/links.ts';
 import { checkIn, north } from '../attendance.ts';
 import { foundCompany } from '../company.ts';
+import { givePin, startKiosk } from '../kiosks.ts';
 import { allow, ask, record } from '../leave.ts';
 import { at, log, MONDAY } from '../time.ts';
 import { addOpenShift, furnishCover } from './coverRows.ts';
@@ -35,6 +36,7 @@ export async function foundWorld(server) {
     ...employer,
     mark,
     newcomer,
+    kiosk: await startKiosk(server, employer.manager, employer.branch),
     openShift: await addOpenShift(employer),
     worker: await employer.hire('worker', { branch: employer.branch, name: `${mark} Amari` }),
   });
@@ -84,6 +86,7 @@ export async function furnish(server, side) {
     outAt: at('17:00', '2026-05-25'),
     reason: mark,
   });
+  for (const person of [worker, manager]) await givePin(person);
   const ids = [worker, ...Object.values(records)].map(({ id }) => id);
   Object.assign(side, records, { ids, secrets: [...ids, mark, worker.email, records.invite.code] });
 }

@@ -69,6 +69,8 @@ export const attendance = {
     restored: 'Open at a restore',
     long_shift: 'Long shift',
     long_break: 'Long break',
+    unchecked: 'PIN unchecked',
+    no_checkin: 'No check-in',
   },
   meanings: {
     outside: 'A reading was further from the branch than its radius and the GPS accuracy allow.',
@@ -79,6 +81,9 @@ export const attendance = {
     restored:
       'It was still open in the backup that the server was restored from. Check when it really ended.',
     long_break: 'A break ran for over 90 minutes, unpaid. If its end was forgotten, change the hours.',
+    unchecked:
+      'A kiosk was offline, so it could not check the PIN. Anybody there could have pressed this name.',
+    no_checkin: 'A kiosk took this check-out, and no check-in had been received. Correct its start.',
     long_shift:
       'It ran 2 hours past its shift, or over 13 hours with none. The check-out may have been forgotten.',
     clock_skew: 'The phone’s clock was more than 5 minutes off.',
@@ -89,6 +94,7 @@ export const attendance = {
   },
   verified: 'Verified',
   voided: 'Void',
+  kiosk: 'Kiosk',
   unscheduled: 'Unscheduled',
   times: {
     open: 'In since {{from}}',

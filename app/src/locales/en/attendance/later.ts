@@ -90,6 +90,7 @@ export const attendance = {
     in: 'Check-in',
     out: 'Check-out',
     time: 'Time',
+    madeAt: 'Made at',
     phoneTime: 'Phone’s clock',
     distance: 'From the branch',
     accuracy: 'GPS accuracy',

@@ -39,6 +39,9 @@ function PunchFacts({ record, end }: { record: AttendanceRecord; end: 'in' | 'ou
     <Section title={t(`attendance.record.${end}`)}>
       <Card>
         <Fact label={t('attendance.record.time')} value={at ? formatMoment(at, record.timeZone) : missing} />
+        {!!record[`${end}KioskId`] && (
+          <Fact label={t('attendance.record.madeAt')} value={t('attendance.kiosk')} />
+        )}
         {!!phoneAt && (
           <Fact label={t('attendance.record.phoneTime')} value={formatMoment(phoneAt, record.timeZone)} />
         )}

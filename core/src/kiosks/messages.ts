@@ -1,0 +1,8 @@
+import { defineMessages } from '../wording.ts';
+
+export const kiosksMessages = defineMessages('kiosks', {
+  enterName: 'Give it a name, such as “Front gate”.',
+  chooseBranch: 'Choose a branch.',
+  pinLength: ({ count }: { count: number }) => `A PIN has ${count} digits.`,
+  pinTooEasy: 'This PIN is too easy to guess. Choose another.',
+});
