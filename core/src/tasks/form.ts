@@ -7,7 +7,7 @@ import type { Message } from '../wording.ts';
 import { dayIn, instantAt, scheduledAt, timeIn, toInstant, type Instant } from '../zone.ts';
 import { tasksMessages } from './messages.ts';
 import { schedule, type Schedule } from './schedule.ts';
-import { MAX_NOTE_LENGTH, stepDemands, workFields } from './schemas.ts';
+import { MAX_NOTE_LENGTH, newWork, stepDemands, workFields } from './schemas.ts';
 import { EVERY_DAY } from './series.ts';
 import { withoutTicks } from './steps.ts';
 
@@ -25,10 +25,11 @@ const typed = workFields.extend({
   dueTime: z.string(),
   repeats: z.boolean(),
   toOnShift: z.boolean(),
-  cadence: z.enum(cadences),
-  everyWeeks: z.string(),
-  monthDay: z.string(),
-  startsOn: z.string(),
+  windowMin: newWork.shape.windowMin,
+  cadence: z.enum(cadences).default('weekly'),
+  everyWeeks: z.string().optional(),
+  monthDay: z.string().optional(),
+  startsOn: z.string().optional(),
   weekdays: z.array(z.number()),
   times: z.array(z.string()).overwrite((times) => times.filter(Boolean)),
 });

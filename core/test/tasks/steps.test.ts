@@ -45,3 +45,10 @@ test('steps do not merge past the limit, or from something that is no list of st
   assert.equal(mergeSteps([], many('m'), many('t')), undefined);
   assert.equal(mergeSteps([null], steps('a'), steps('b')), undefined);
 });
+
+test('a step stays required when somebody who did not see that changes another', () => {
+  const [a, b] = steps('a b');
+  const theirs = [{ ...a, required: true }, b];
+  assert.deepEqual(mergeSteps([a, b], steps('a b2'), theirs), [theirs[0], ...steps('b2')]);
+  assert.equal(mergeSteps([a, b], [b], theirs), undefined);
+});

@@ -33,3 +33,8 @@ export async function moveThrough(person, task, ...statuses) {
     latest = await person.patch(`tasks/${task.id}`, { version: latest.version, status });
   return latest;
 }
+
+/** The kinds of the notices under somebody's bell, in alphabetical order. */
+export async function bellOf(person) {
+  return (await person.get('notices?limit=100')).items.map(({ kind }) => kind).sort();
+}

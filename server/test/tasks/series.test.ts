@@ -175,3 +175,33 @@ test('two managers edit one series, and both keep their step, their person and t
     assert.deepEqual([...assigneeIds].sort(), [wes.id, ana.id, manager.id].sort());
   }
 });
+
+async function runDays(count) {
+  for (let day = 0; day < count; day += 1) {
+    server.advanceClock(24 * HOUR_MS);
+    await server.runJobs();
+  }
+}
+const daysOf = async (person) => (await roundLines(person)).map((line) => line.slice(0, 5));
+
+test('a series for every second week keeps its weeks through an edit', async () => {
+  const { manager, wes, repeat } = await guardedSite(server);
+  const series = await repeat({ weekdays: [1], everyWeeks: 2, times: ['09:00'] });
+  assert.equal(series.startsOn, '2026-06-15');
+  await runDays(5);
+  await change(manager, series, { times: ['10:00'] });
+  await runDays(12);
+  assert.deepEqual(await daysOf(wes), ['06-15', '06-29']);
+});
+
+test('a series for the 31st has its June round on the 30th, and loses it when its day changes', async () => {
+  server.setClock('2026-06-27T12:00:00Z');
+  const { manager, wes, repeat } = await guardedSite(server);
+  const series = await repeat({ monthDay: 31, times: ['09:00'] });
+  await runDays(2);
+  assert.deepEqual(await roundLines(wes), ['06-30 09:00 open']);
+  await change(manager, series, { monthDay: 1 });
+  await runDays(1);
+  assert.deepEqual(await roundLines(wes), ['06-30 09:00 cancelled', '07-01 09:00 open']);
+  await assert.rejects(change(manager, series, { monthDay: 32 }), { code: 'invalid' });
+});

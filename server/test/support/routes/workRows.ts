@@ -76,6 +76,7 @@ export const workRows = {
     'worker',
     anyMember,
     sending((s) => ({ text: 'The gate is broken', branchId: s.branch.id })),
+    { makes: 'task', atAnyBranch: true },
   ),
   'PATCH tasks/:id': row(
     'manager',

@@ -67,7 +67,7 @@ export function TaskEditor({ fixing, onClose, ...editing }: Props): ReactElement
     initialValues(editing, zoneOfWork(from?.branchId ?? null), fixing ? null : onlyBranchId),
   );
   const { save, clash } = useEdit<Fields>(
-    task ? fieldsOf(task) : { ...initial, dueAt: null },
+    task ? fieldsOf(task) : { ...initial, dueAt: null, windowMin: null },
     useTaskFieldWords(),
     taskMerges,
   );
