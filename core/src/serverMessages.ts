@@ -4,6 +4,7 @@ const limitUnits = {
   rounds: 'rounds of repeating tasks a day',
   megabytes: 'MB of new records a day',
   punches: 'punches a day for each person',
+  photos: 'MB of photos in all',
   seconds: 'seconds of large changes an hour',
 };
 

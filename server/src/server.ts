@@ -5,6 +5,7 @@ import { migrations } from './migrations/index.ts';
 import { claimDataFolder, noteDatabase, refuseLostDatabase } from './platform/db/dataFolder.ts';
 import { databaseFile } from './platform/db/sqlite.ts';
 import { openStore, type Store } from './platform/db/store.ts';
+import { requireFilesFolder } from './platform/files.ts';
 import { scheduleJobs } from './platform/jobs.ts';
 import type { Services } from './platform/services.ts';
 import { OperatorError, type Settings } from './platform/settings.ts';
@@ -55,6 +56,7 @@ async function openData(settings: Settings): Promise<Store> {
 }
 
 export async function startServer(settings: Settings): Promise<RunningServer> {
+  requireFilesFolder(settings);
   // A second server on one SQLite file would never hear of the first one's changes.
   const claim = settings.databaseUrl ? undefined : claimDataFolder(settings.dataDir);
   const store = await openData(settings).catch((error: unknown) => {

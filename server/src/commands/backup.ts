@@ -4,8 +4,10 @@ import type { Command } from 'commander';
 import { migrations } from '../migrations/index.ts';
 import { backUpSqlite } from '../platform/db/backups/embedded.ts';
 import { timeStamp, withFile } from '../platform/db/backups/files.ts';
-import { OperatorError, readSettings } from '../platform/settings.ts';
+import { filesFolder } from '../platform/files.ts';
+import { OperatorError, readSettings, type Settings } from '../platform/settings.ts';
 import { requireDatabaseFile } from './existingData.ts';
+import { copiesBeside, copyPhotos, pruneCopies, reportCopied } from './photoCopies.ts';
 
 function chooseFile(destination: string): string {
   const found = statSync(destination, { throwIfNoEntry: false });
@@ -35,6 +37,19 @@ async function refuseEmptyAfterFull(file: string): Promise<void> {
   }
 }
 
+/** After the database, which is worth keeping even if this fails. */
+async function backUpPhotos(settings: Settings, file: string): Promise<void> {
+  const [live, copies] = [filesFolder(settings), copiesBeside(file)];
+  // First, as it may make the room.
+  await pruneCopies(copies, live, console.error);
+  const counts = await copyPhotos(file, live, copies);
+  reportCopied(counts, live, console.error);
+  if (counts.missing > 0 && !existsSync(live))
+    throw new OperatorError(
+      `Saved ${file} without its photos, as there is no folder ${live}. Check FILES_DIR.`,
+    );
+}
+
 async function backup(destination: string): Promise<void> {
   const settings = readSettings(process.env);
   const file = chooseFile(destination);
@@ -45,13 +60,14 @@ async function backup(destination: string): Promise<void> {
     await backUpSqlite(requireDatabaseFile(settings), file, migrations, console.error);
   }
   await refuseEmptyAfterFull(file);
+  await backUpPhotos(settings, file);
   console.log(`Saved ${file}`);
 }
 
 export function addBackup(program: Command): void {
   program
     .command('backup')
-    .description('copy the database to one file, also while the server runs')
+    .description('copy the database to one file, and new photos beside it, also while the server runs')
     .argument('<destination>', 'a new file, or a folder to put a dated file in')
     .action(backup);
 }

@@ -14,6 +14,7 @@ import { noticesModule } from './notices/index.ts';
 import { orgsModule } from './orgs/index.ts';
 import { payModule } from './pay/index.ts';
 import { peopleModule } from './people/index.ts';
+import { photosModule } from './photos/index.ts';
 import { reportsModule } from './reports/index.ts';
 import { restoresModule } from './restores/index.ts';
 import { scheduleModule } from './schedule/index.ts';
@@ -36,6 +37,7 @@ export const modules: Modules = [
   correctionsModule,
   coverModule,
   tasksModule,
+  photosModule,
   timeModule,
   payModule,
   restoresModule,

@@ -5,6 +5,8 @@ export interface Settings {
   host: string;
   port: number;
   dataDir: string;
+  /** Where photos are kept, if not under `dataDir`. Several servers must share it. */
+  filesDir?: string;
   databaseUrl?: string;
   /** For the one connection that listens, where `databaseUrl` leads to a pooler in transaction mode. */
   databaseListenUrl?: string;
@@ -48,6 +50,7 @@ const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65535, PORT_RANGE).default(8080),
   DATA_DIR: z.string().default('data'),
+  FILES_DIR: z.string().optional(),
   DATABASE_URL: serviceUrl(/^postgres(ql)?:\/\//, 'postgres://'),
   DATABASE_LISTEN_URL: serviceUrl(/^postgres(ql)?:\/\//, 'postgres://'),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with https:// or http://' }).optional(),
@@ -83,6 +86,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     host: data.HOST,
     port: data.PORT,
     dataDir: path.resolve(data.DATA_DIR),
+    filesDir: data.FILES_DIR && path.resolve(data.FILES_DIR),
     databaseUrl: data.DATABASE_URL,
     databaseListenUrl: data.DATABASE_LISTEN_URL,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
@@ -97,6 +101,7 @@ export const SETTINGS_HELP = `
 Settings come from the environment:
   HOST, PORT               where to listen (127.0.0.1, 8080)
   DATA_DIR                 the folder of the embedded database (./data)
+  FILES_DIR                the folder of the photos, which several servers share (DATA_DIR/files)
   DATABASE_URL             PostgreSQL, in place of the embedded database
   DATABASE_LISTEN_URL      the same database, past a pooler in transaction mode
   PUBLIC_URL               the address that people open, for links in mail

@@ -12,7 +12,7 @@ async function bundle() {
   process.on('exit', () => rmSync(folder, { recursive: true }));
   await bundleServer(folder, {
     // These load files of their own, by path.
-    external: ['better-sqlite3', 'piscina'],
+    external: ['better-sqlite3', 'piscina', 'sharp'],
     outExtension: { '.js': '.mjs' },
     banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
   });

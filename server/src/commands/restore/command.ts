@@ -2,7 +2,9 @@ import type { Command } from 'commander';
 import { migrations } from '../../migrations/index.ts';
 import { restoreSqlite, type Restoring } from '../../platform/db/backups/embedded.ts';
 import { requireSound } from '../../platform/db/backups/files.ts';
+import { filesFolder, requireFilesFolder } from '../../platform/files.ts';
 import { readSettings } from '../../platform/settings.ts';
+import { copiesBeside, copyPhotos, reportCopied } from '../photoCopies.ts';
 import type { Preparing } from './prepare.ts';
 
 export const REPLACE_OPTION = [
@@ -12,6 +14,7 @@ export const REPLACE_OPTION = [
 
 export async function restore(replace: boolean, preparing: Preparing): Promise<void> {
   const { settings, source, progress } = preparing;
+  requireFilesFolder(settings);
   progress(`Checking ${source} …`);
   await requireSound(source, migrations);
   const { withPrepared } = await import('./prepare.ts');
@@ -19,7 +22,13 @@ export async function restore(replace: boolean, preparing: Preparing): Promise<v
     dataDir: settings.dataDir,
     replace,
     progress,
-    withSource: (replaced, install) => withPrepared(preparing, replaced, install),
+    withSource: (replaced, install) =>
+      withPrepared(preparing, replaced, async (prepared) => {
+        // By what the prepared copy names, so that the photos of whoever was erased since stay away.
+        const copies = copiesBeside(source);
+        reportCopied(await copyPhotos(prepared, copies, filesFolder(settings)), copies, progress);
+        await install(prepared);
+      }),
   };
   if (!settings.databaseUrl) return restoreSqlite(restoring);
   const { restorePostgres } = await import('../../platform/db/backups/postgres.ts');

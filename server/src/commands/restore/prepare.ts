@@ -111,7 +111,8 @@ export async function withPrepared(
   replaced: string | undefined,
   install: (file: string) => Promise<void>,
 ): Promise<void> {
-  const workshop = { ...settings, databaseUrl: undefined, dataDir: path.join(settings.dataDir, 'restoring') };
+  const dataDir = path.join(settings.dataDir, 'restoring');
+  const workshop = { ...settings, databaseUrl: undefined, filesDir: undefined, dataDir };
   const clear = (): void => rmSync(workshop.dataDir, { recursive: true, force: true });
   clear();
   mkdirSync(workshop.dataDir, { recursive: true, mode: 0o700 });

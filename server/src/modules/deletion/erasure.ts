@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Tables } from '../../platform/db/schema.ts';
 import type { Store } from '../../platform/db/store.ts';
+import { eraseFilesOfMember, eraseFilesOfOrganisation } from '../../platform/files.ts';
 import { forgetAnswersOf } from '../../platform/http/idempotency.ts';
 import { eraseMailTo } from '../../platform/mail.ts';
 import { personalDataOf } from '../../platform/module.ts';
@@ -15,7 +16,7 @@ import type { ErasureRow } from './tables.ts';
 const NOT_EMPTIED = ['deletionRequests', 'erasures'];
 
 async function eraseTraces(
-  { store, modules }: Services,
+  { store, settings, modules }: Services,
   eraser: Eraser,
   erasure: ErasureRow,
   memberId: string,
@@ -28,10 +29,13 @@ async function eraseTraces(
     .executeTakeFirst();
   if (!former) return;
   const mentions = mentionsOf(JSON.parse(phrases) as string[], former.displayName);
+  const keptFiles: string[] = [];
   for (const data of personalDataOf(modules)) {
     await data.erase(eraser, memberId);
     await data.eraseMentions?.(eraser, mentions);
+    keptFiles.push(...((await data.listKeptFiles?.(store.db, memberId)) ?? []));
   }
+  await eraseFilesOfMember(settings, orgId, memberId, new Set(keptFiles), eraser.signal);
   await replaceMentions(eraser, mentions, 'invites', 'name');
   await eraser.delete({ table: 'idempotencyKeys', where: sql`"memberId" = ${memberId}`, key: ['storedKey'] });
   // Last, as an answer that was stored meanwhile may hold what had not been reached yet.
@@ -39,7 +43,11 @@ async function eraseTraces(
   await store.write({ orgId }, ({ db }) => db.deleteFrom('erasures').where('id', '=', id).execute());
 }
 
-async function eraseRows({ store, modules }: Services, eraser: Eraser, orgId: string): Promise<void> {
+async function eraseRows(
+  { store, settings, modules }: Services,
+  eraser: Eraser,
+  orgId: string,
+): Promise<void> {
   const notYet = [...NOT_EMPTIED, ...modules.flatMap(({ mainTables = [] }) => mainTables)];
   // Not every table has a key, so PostgreSQL goes by each row's place. The last write takes any row that has moved.
   const key = ['ctid'];
@@ -56,6 +64,7 @@ async function eraseRows({ store, modules }: Services, eraser: Eraser, orgId: st
       });
     }
   }
+  await eraseFilesOfOrganisation(settings, orgId, eraser.signal);
   await store.write({ orgId }, ({ db }) => db.deleteFrom('organisations').where('id', '=', orgId).execute());
 }
 

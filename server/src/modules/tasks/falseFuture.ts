@@ -17,7 +17,8 @@ export function futureFrom(now: Instant): Instant {
 }
 
 const untouched = sql<SqlBool>`not exists (select 1 from "taskEvents" where "taskId" = tasks.id and kind != 'created')
-  and not exists (select 1 from "timeEntries" where "taskId" = tasks.id)`;
+  and not exists (select 1 from "timeEntries" where "taskId" = tasks.id)
+  and not exists (select 1 from photos where "taskId" = tasks.id)`;
 
 /**
  * Takes back what a series did while the clock ran ahead: its rounds for that future go, to be made again in their

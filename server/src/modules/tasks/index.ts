@@ -23,6 +23,10 @@ export const tasksModule: Module = {
   personalData: tasksPersonalData,
 };
 
-export { findTask } from './queries.ts';
+export { readTaskToReportOn } from './lostSight.ts';
+export { announceTask } from './notify.ts';
+export { findSeriesRow } from './occurrences.ts';
+export { findTask, readVisibleTask } from './queries.ts';
 export { listProblems, listRounds, type Round } from './record.ts';
 export { readTaskFigures } from './report.ts';
+export type { SeriesRow } from './tables.ts';

@@ -14,7 +14,7 @@ import type { Asking, NextPart, Session, Uploading, Writing } from './context.ts
 import { parse, readInput, writeHeaders } from './input.ts';
 import { describeRoute } from './openapi.ts';
 import { ReadTurns } from './readTurns.ts';
-import { leaveBodiesUnread, requireSize, Uploads } from './uploads.ts';
+import { leaveBodiesUnread, requireSize, Uploads, withTidying } from './uploads.ts';
 import { Writes, type Changes } from './writes.ts';
 
 export type Access = 'public' | 'signedIn' | 'member' | 'kiosk';
@@ -45,7 +45,7 @@ export class Api {
   readonly longReads: LongReads;
   readonly routes: { route: Route; access: Access }[] = [];
   readonly usage = new Usage();
-  private readonly unsentAnswers = new Backlog();
+  readonly unsentAnswers = new Backlog();
   private readonly uploads = new Uploads();
   private readonly readTurns: ReadTurns;
   private readonly callers: Callers;
@@ -145,9 +145,12 @@ export class Api {
       const receive: Uploading['receive'] = (use) =>
         this.uploads.receive(claim.orgId, request.raw, route.consumes, use);
       const now = this.services.now();
-      const outcome = await prepare({ db, caller, now, madeAt, reply, stepAside() {}, receive }, input);
-      if (typeof outcome !== 'function') return JSON.stringify(outcome);
-      return this.writes.inParts(route, request, () => outcome as NextPart<Answer<R>>);
+      return withTidying(async (afterwards) => {
+        const uploading = { db, caller, now, madeAt, reply, stepAside() {}, receive, afterwards };
+        const outcome = await prepare(uploading, input);
+        if (typeof outcome !== 'function') return JSON.stringify(outcome);
+        return this.writes.inParts(route, request, () => outcome as NextPart<Answer<R>>);
+      });
     });
   }
 

@@ -43,6 +43,8 @@ export interface Uploading extends Asking {
   madeAt: Instant | undefined;
   /** Takes in the file. Few are in memory at once, so keep nothing of the bytes once `use` has ended. */
   receive<Result>(use: (bytes: Uint8Array) => Promise<Result>): Promise<Result>;
+  /** For tidying up once the request has been carried out or refused. After a failure, a commit may yet go through. */
+  afterwards(tidy: () => Promise<void>): void;
 }
 
 /** What a part of a long write answers while more parts are to come. */

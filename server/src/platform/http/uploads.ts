@@ -8,6 +8,7 @@ import type { FileBody } from '@gig/core/route';
 import { commonServerMessages } from '@gig/core/serverMessages';
 import type { FastifyInstance } from 'fastify';
 import { Lanes } from '../db/lanes.ts';
+import type { Uploading } from './context.ts';
 import { RateLimited } from './errors.ts';
 
 export const MAX_UPLOADS_UNDER_WAY = 50;
@@ -24,6 +25,20 @@ export function leaveBodiesUnread(scope: FastifyInstance): void {
 export function requireSize(bytes: number, { maxBytes }: FileBody): void {
   if (bytes > maxBytes)
     throw new Refusal('too_large', commonServerMessages.fileTooLarge({ count: Math.floor(maxBytes / 1e6) }));
+}
+
+export async function withTidying<Result>(
+  work: (afterwards: Uploading['afterwards']) => Promise<Result>,
+): Promise<Result> {
+  const steps: (() => Promise<void>)[] = [];
+  try {
+    return await work((step) => void steps.push(step));
+  } catch (error) {
+    if (!(error instanceof Refusal)) steps.length = 0;
+    throw error;
+  } finally {
+    for (const step of steps) await step();
+  }
 }
 
 /** It has no name, so nothing of it outlasts the request, or a crash. */

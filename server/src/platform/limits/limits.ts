@@ -8,6 +8,7 @@ export const limits = {
   rounds: { base: 500, perSeat: 24 },
   megabytes: { base: 20, perSeat: 0.5 },
   punches: { base: 2_000, perSeat: 0 },
+  photos: { base: 0, perSeat: 200 },
   seconds: { base: 20, perSeat: 0 },
 };
 

@@ -108,7 +108,7 @@ export class Usage {
 
   private async require(
     { db, caller, now }: Writing,
-    name: Exclude<LimitName, 'rounds'>,
+    name: Exclude<LimitName, 'rounds' | 'photos'>,
     amount: number,
   ): Promise<void> {
     const limit = await findPassedLimit(db, caller.organisation, name, amount);

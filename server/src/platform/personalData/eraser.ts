@@ -26,7 +26,7 @@ const REST_PER_MS_WORKED = 2;
 export class Eraser {
   private readonly store: Store;
   private readonly orgId: string;
-  private readonly signal: AbortSignal | undefined;
+  readonly signal: AbortSignal | undefined;
 
   constructor(store: Store, orgId: string, signal?: AbortSignal) {
     this.store = store;

@@ -13,6 +13,8 @@ export interface PersonalData {
   export(db: Db, member: Member): Record<string, Pages>;
   /** Removes their coordinates, and free text by or about them, in histories too. Dates and hours stay. */
   erase(eraser: Eraser, memberId: string): Promise<void>;
+  /** After `erase`: the files of theirs that stay. All others in their folder go, also those that no row names. */
+  listKeptFiles?(db: Db, memberId: string): Promise<string[]>;
   /** Takes their name and address out of what others wrote. */
   eraseMentions?(eraser: Eraser, mentions: Mentions): Promise<void>;
   /** In the first write of an organisation's erasure: stops whatever would add rows meanwhile. */

@@ -8,6 +8,7 @@ import { kioskRows } from './kioskRows.ts';
 import { leaveRows } from './leaveRows.ts';
 import { payFileRows } from './payFileRows.ts';
 import { payRows } from './payRows.ts';
+import { photoRows } from './photoRows.ts';
 import { scheduleRows } from './scheduleRows.ts';
 import { workRows } from './workRows.ts';
 
@@ -15,6 +16,7 @@ export const rows = {
   ...accountRows,
   ...correctionRows,
   ...workRows,
+  ...photoRows,
   ...draftRows,
   ...payRows,
   ...payFileRows,

@@ -5,6 +5,7 @@ import { givePin, startKiosk } from '../kiosks.ts';
 import { allow, ask, record } from '../leave.ts';
 import { at, log, MONDAY } from '../time.ts';
 import { addOpenShift, furnishCover } from './coverRows.ts';
+import { furnishPhotos } from './photoRows.ts';
 import { furnishSchedule } from './scheduleRows.ts';
 
 const LAST_MONDAY = '2026-06-01';
@@ -81,6 +82,7 @@ export async function furnish(server, side) {
     erasure: await worker.post('/deletion-requests', { scope: 'me' }),
     notice: (await worker.get('notices')).items[0],
   };
+  Object.assign(records, await furnishPhotos(side, records));
   records.correction = await worker.post('attendance-requests', {
     inAt: at('09:00', '2026-05-25'),
     outAt: at('17:00', '2026-05-25'),
