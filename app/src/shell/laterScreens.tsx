@@ -6,12 +6,24 @@ import { attendanceFills } from '../screens/attendance/laterFills';
 import { coverFills } from '../screens/cover/laterFills';
 import { leaveFills } from '../screens/leave/laterFills';
 import { payFills } from '../screens/pay/laterFills';
+import { photosFills } from '../screens/photos/laterFills';
 import { scheduleFills } from '../screens/schedule/laterFills';
 import { tasksFills } from '../screens/tasks/laterFills';
 import { timeFills } from '../screens/time/laterFills';
+import { startUploads } from '../services/photos/uploads';
 import { screenFiles } from './screenFiles';
 
-fillSlots('later', [attendanceFills, coverFills, leaveFills, tasksFills, scheduleFills, timeFills, payFills]);
+fillSlots('later', [
+  attendanceFills,
+  coverFills,
+  leaveFills,
+  photosFills,
+  tasksFills,
+  scheduleFills,
+  timeFills,
+  payFills,
+]);
+startUploads();
 
 const screens: Record<string, ComponentType> = Object.assign({}, ...screenFiles);
 

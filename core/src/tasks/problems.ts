@@ -2,7 +2,7 @@ import { startTask, type Act } from './rules.ts';
 import { MAX_TITLE_LENGTH, type NewProblem, type Task } from './schemas.ts';
 
 /** The first line, cut at a word if it is too long. */
-function titleOf(text: string): string {
+export function titleOfProblem(text: string): string {
   const [line = ''] = text.split('\n');
   if (line.length <= MAX_TITLE_LENGTH) return line.trim();
   // A cut must not leave half of an emoji.
@@ -14,7 +14,7 @@ function titleOf(text: string): string {
 /** The task that a reported problem becomes. What its title cannot hold goes in its description. */
 export function startProblem(orgId: string, problem: NewProblem, act: Act): Task {
   const { id, text, priority, branchId = null } = problem;
-  const title = titleOf(text);
+  const title = titleOfProblem(text);
   const description = text.startsWith(title) ? text.slice(title.length).trim() : text;
   const blank = { assigneeIds: [], checklist: [], dueAt: null, windowMin: null };
   return {

@@ -10,6 +10,7 @@ import { leave } from './leave/later.ts';
 import { notices } from './notices/later.ts';
 import { pay } from './pay/later.ts';
 import { people } from './people/later.ts';
+import { photos } from './photos/later.ts';
 import { reports } from './reports/later.ts';
 import { schedule } from './schedule/later.ts';
 import { settings } from './settings/later.ts';
@@ -31,6 +32,7 @@ export const later = {
   notices,
   pay,
   people,
+  photos,
   reports,
   schedule,
   settings,

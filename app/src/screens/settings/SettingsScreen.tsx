@@ -23,6 +23,7 @@ import { space } from '../../theme/tokens';
 import { OrganisationRow, SignOutButton } from '../accounts';
 import { OpenDeletions } from '../deletion';
 import { PaySettingsSheet } from '../pay';
+import { KeepingSheet } from '../photos';
 import { OrganisationSheet } from './OrganisationSheet';
 import { PasswordSheet, ProfileSheet } from './accountSheets';
 
@@ -31,10 +32,11 @@ const sheets = {
   password: PasswordSheet,
   organisation: OrganisationSheet,
   pay: PaySettingsSheet,
+  photos: KeepingSheet,
 };
 const appearances = ['system', 'light', 'dark'] as const;
 
-function OwnerRows({ onEdit }: { onEdit: (sheet: 'organisation' | 'pay') => void }): ReactElement {
+function OwnerRows({ onEdit }: { onEdit: (sheet: 'organisation' | 'pay' | 'photos') => void }): ReactElement {
   const { t } = useTranslation();
   const { name, timeZone, modules, lateGraceMin } = useMembership().organisation;
   const facts = [
@@ -73,6 +75,14 @@ function OwnerRows({ onEdit }: { onEdit: (sheet: 'organisation' | 'pay') => void
             tone="orange"
             title={t('pay.settings.title')}
             onPress={() => onEdit('pay')}
+          />
+        )}
+        {modules.tasks && (
+          <ListRow
+            icon="images-outline"
+            tone="pink"
+            title={t('photos.keeping.label')}
+            onPress={() => onEdit('photos')}
           />
         )}
       </GroupedList>

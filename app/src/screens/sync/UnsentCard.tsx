@@ -17,6 +17,8 @@ import { WriteButton } from './WriteButton';
 
 declare module '../../components/Slot' {
   interface Slots {
+    /** What an unsent write holds that is not text. */
+    'sync.content': { write: QueuedWrite };
     /** A `FixButton`, from the module whose failed write this is. */
     'sync.fix': { write: QueuedWrite };
     /** What would be lost, in the question before a failed write is discarded. */
@@ -74,6 +76,7 @@ export function UnsentCard({ write }: { write: QueuedWrite }): ReactElement {
           <Text variant="rowTitle">{write.label}</Text>
           {!!reason && <Text ink={tone}>{reason}</Text>}
           <Text variant="secondary">{factsOf(write, organisation.timeZone).join('\n')}</Text>
+          <Slot name="sync.content" props={{ write }} />
         </Column>
       </Row>
       {!!reason && member.status === 'active' && <FailedWriteActions write={write} />}

@@ -12,6 +12,7 @@ import type { HomeParts } from '../../navigation/section';
 import { useHome } from '../../services/home';
 import { useWithOwnWrites } from '../../services/tasks/queries';
 import { useMembership } from '../../stores/session';
+import { ReportButton } from './problem/ReportButton';
 import { RefusedEdits } from './RefusedEdits';
 import { TaskCard } from './TaskCard';
 import { useNameOf } from './describe';
@@ -86,6 +87,7 @@ function List(): ReactElement {
         onSeeAll={() => go('tasks.main', { due: 'today', assignee: member.id })}
       />
       <FirstFew title={t('tasks.overdue')} items={late} count={overdue?.count} onSeeAll={openOverdue} />
+      {member.role === 'worker' && <ReportButton />}
     </>
   );
 }

@@ -9,6 +9,7 @@ declare module '../../navigation/routes' {
     /** `task` is the one whose detail is open beside the board. */
     'tasks.main': (FilterParams & { status?: string; task?: string }) | undefined;
     'tasks.series': undefined;
+    'tasks.problem': undefined;
     'tasks.detail': { id: string };
   }
 }
@@ -29,6 +30,7 @@ export const tasksSection: Section = {
   screens: [
     { name: 'tasks.main', path: 'tasks', component: 'TasksScreen' },
     { name: 'tasks.series', path: 'tasks/repeating', component: 'SeriesScreen', role: 'manager' },
+    { name: 'tasks.problem', path: 'tasks/report', component: 'ProblemScreen' },
     { name: 'tasks.detail', path: 'tasks/:id', component: 'TaskDetailScreen' },
   ],
   count: ({ tasks }) => (tasks?.overdue ?? tasks?.today)?.count,

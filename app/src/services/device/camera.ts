@@ -1,9 +1,9 @@
+import { PHOTO_SIDE } from '@gig/core/photos/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { releasePicture } from './pictureStore';
 
-const LONGEST_SIDE = 1600;
 const QUALITY = 0.7;
 
 export type Source = 'camera' | 'library';
@@ -16,7 +16,7 @@ export interface Picked {
 
 /** Drawn anew, so that it is upright and holds nothing of the original's metadata. */
 async function shrink(uri: string): Promise<string | undefined> {
-  const context = ImageManipulator.manipulate(uri, { maxWidth: LONGEST_SIDE, maxHeight: LONGEST_SIDE });
+  const context = ImageManipulator.manipulate(uri, { maxWidth: PHOTO_SIDE, maxHeight: PHOTO_SIDE });
   try {
     const image = await context.renderAsync();
     const saved = await image

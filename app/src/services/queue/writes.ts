@@ -100,7 +100,10 @@ function currentMember(): Member {
   return membership.member;
 }
 
-/** The one path for a write that must work offline. Resolves once it is stored; throws `NotSaved` if it cannot be. */
+/**
+ * The one path for a write that must work offline. Resolves once it is stored; throws `NotSaved` if it cannot be.
+ * A file must already be in its own store, under `key`.
+ */
 export async function queueWrite<R extends Route & { queued: true }>(
   { method, path, consumes, events = [] }: R,
   input: Sent<R>,

@@ -1,5 +1,6 @@
 import type { Page } from '@gig/core/fields';
 import type { Member } from '@gig/core/people/schemas';
+import type { PhotoPlace } from '@gig/core/photos/schemas';
 import { mergeChanges } from '@gig/core/tasks/edits';
 import { startProblem } from '@gig/core/tasks/problems';
 import { taskRoutes } from '@gig/core/tasks/routes';
@@ -28,8 +29,13 @@ export function ifReadable(task: NamedTask | undefined): NamedTask | undefined {
   return namedTask.safeParse(task).data;
 }
 
-export function isTaskWrite({ path }: QueuedWrite): boolean {
-  return path.startsWith(taskRoutes.list.path);
+/** The task that a write makes or changes, or whose photo it is. */
+export function taskIdOf({ path, params, subject }: QueuedWrite): string | undefined {
+  return path.startsWith(taskRoutes.list.path) ? (params.id ?? subject) : undefined;
+}
+
+export function isTaskWrite(write: QueuedWrite): boolean {
+  return !!taskIdOf(write) && !write.params.photoId;
 }
 
 /** Changes that were made on an older version may have arrived already, may yet merge, or have lost their race. */
@@ -52,6 +58,8 @@ function withWrite(task: NamedTask | undefined, write: QueuedWrite, member: Memb
     const fields = isWriteOf(write, taskRoutes.add) ? newTask.safeParse(write.body).data : undefined;
     return fields && { ...startTask(member.orgId, fields, act), names: {} };
   }
+  const { stepId } = (write.query ?? {}) as PhotoPlace;
+  if (stepId) return { ...task, photoStepIds: [...(task.photoStepIds ?? []), stepId] };
   const { itemId = '' } = write.params;
   if (isWriteOf(write, taskRoutes.tick)) return applyTick(task, itemId, write.body.done, act);
   if (!isWriteOf(write, taskRoutes.change)) return task;
@@ -67,7 +75,10 @@ export function withOwnWrites(
   unseen: readonly QueuedWrite[],
   member: Member,
 ): NamedTask | undefined {
+  // A photo's removal has the key of its upload as its subject.
+  const isTakenBack = ({ key }: QueuedWrite): boolean =>
+    unseen.some(({ method, subject }) => method === 'DELETE' && subject === key);
   return unseen
-    .filter(({ subject }) => subject === id)
+    .filter((write) => taskIdOf(write) === id && !isTakenBack(write))
     .reduce((task, write) => withWrite(task, write, member), known);
 }

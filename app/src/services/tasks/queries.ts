@@ -16,7 +16,7 @@ import { useMembership } from '../../stores/session';
 import { useApi, useApiList, type Loadable, type LoadableList } from '../api';
 import { useNow } from '../clock';
 import { isWriteOf, type QueuedWrite } from '../queue/queuedWrite';
-import { cachedTasks, ifReadable, isTaskWrite, withOwnWrites } from './overlay';
+import { cachedTasks, ifReadable, taskIdOf, withOwnWrites } from './overlay';
 
 /** Lays the person's own writes over a list. They may take a task out of it, or bring one in. */
 export function useWithOwnWrites(
@@ -27,7 +27,7 @@ export function useWithOwnWrites(
   const membership = useMembership();
   const now = useNow();
   const { member, organisation } = membership;
-  const touchedIds = new Set(unseen.filter(isTaskWrite).map(({ subject = '' }) => subject));
+  const touchedIds = new Set(unseen.flatMap((write) => taskIdOf(write) ?? []));
   if (!listed || touchedIds.size === 0) return listed;
   const cached = cachedTasks(member.id);
   const touched = [...touchedIds]

@@ -3,7 +3,7 @@ import { seriesRoutes } from '@gig/core/tasks/routes';
 import type { NewSeries, Series, SeriesChanges } from '@gig/core/tasks/series';
 import { perform, useApiList, type LoadableList } from '../api';
 
-export function createSeries(body: NewSeries): Promise<unknown> {
+export function createSeries(body: NewSeries): Promise<Series> {
   return perform(seriesRoutes.add, { body });
 }
 

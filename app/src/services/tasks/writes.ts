@@ -12,6 +12,7 @@ import {
 import type { Instant } from '@gig/core/zone';
 import { t } from '../../locales/i18n';
 import { newId } from '../device/newId';
+import { proofOf } from '../photos/proof';
 import { isWriteOf, type QueuedWrite, type WriteDetails, type WriteOf } from '../queue/queuedWrite';
 import { queueUndoable, type Undoable } from '../queue/undoable';
 import { queueOf, queueWrite, submitWrite, useUnsentWrites } from '../queue/writes';
@@ -23,20 +24,17 @@ export type Edited = Pick<Task, 'id' | 'title' | 'version'>;
 function describeChanges({ id, title }: Edited, status?: TaskStatus): WriteDetails {
   if (!status) return { label: t('tasks.writes.edited', { title }), subject: id };
   const label = t('tasks.writes.moved', { title, status: t(`tasks.status.${status}`) });
-  return { label, subject: id, dependsOn: [id] };
+  return { label, subject: id, dependsOn: [id], after: status === 'done' ? [proofOf(id)] : undefined };
 }
 
 function describeNew({ title }: NewTask): string {
   return t('tasks.writes.created', { title });
 }
 
-export function createTask(fields: NewTask): Promise<unknown> {
+export async function createTask(fields: NewTask): Promise<{ id: string }> {
   const id = newId();
-  return submitWrite(
-    taskRoutes.add,
-    { body: { ...fields, id } },
-    { label: describeNew(fields), subject: id },
-  );
+  await submitWrite(taskRoutes.add, { body: { ...fields, id } }, { label: describeNew(fields), subject: id });
+  return { id };
 }
 
 /** For a button: a refusal shows on the task later. */
@@ -79,12 +77,15 @@ export function sendAsNote({ subject = '', label }: QueuedWrite, text: string): 
   );
 }
 
-export function addNote({ id, title }: Edited, text: string): Promise<void> {
-  return queueWrite(
+/** Gives the note's id. */
+export async function addNote({ id, title }: Edited, text: string): Promise<string> {
+  const noteId = newId();
+  await queueWrite(
     taskRoutes.addNote,
-    { params: { id }, body: { id: newId(), text } },
+    { params: { id }, body: { id: noteId, text } },
     { label: t('tasks.writes.noted', { title }), subject: id },
   );
+  return noteId;
 }
 
 export function toggleStep({ id, title }: Edited, step: ChecklistItem): Promise<void> {
@@ -95,8 +96,11 @@ export function toggleStep({ id, title }: Edited, step: ChecklistItem): Promise<
   );
 }
 
+/** A refused photo is not among them: it shows on its thumbnail. */
 export function useRefusedTaskWrites(): QueuedWrite[] {
-  return useUnsentWrites().filter((write) => write.state === 'failed' && isTaskWrite(write));
+  return useUnsentWrites().filter(
+    (write) => write.state === 'failed' && isTaskWrite(write),
+  );
 }
 
 export type NewTaskWrite = WriteOf<typeof taskRoutes.add>;

@@ -7,6 +7,7 @@ export const tasks = {
   todayAt: 'Today, {{time}}',
   tomorrowAt: 'Tomorrow, {{time}}',
   markedDone: 'Marked done',
+  reportProblem: 'Report a problem',
   undo: 'Undo',
   unticked: {
     message_one: '{{count}} step is not ticked.',

@@ -19,13 +19,14 @@ import { go, useScreenParams } from '../../../navigation/go';
 import { useManagedBranches } from '../../../services/branches/branches';
 import { useToday } from '../../../services/clock';
 import { useTaskCounts, useTasks } from '../../../services/tasks/queries';
-import { useNoteDraft } from '../../../services/tasks/noteDrafts';
+import { isStarted, useNoteDraft } from '../../../services/tasks/noteDrafts';
 import { useMembership } from '../../../stores/session';
 import { toneOf } from '../../../theme/tones';
 import { useLayout } from '../../../theme/useLayout';
 import { PeoplePrefetch } from './PeoplePrefetch';
 import { Board, CardStack } from './Board';
 import { BulkBar } from './BulkBar';
+import { ReportButton } from '../problem/ReportButton';
 import { RefusedEdits } from '../RefusedEdits';
 import { TaskCard } from '../TaskCard';
 import { TaskPanel } from '../detail/TaskDetailScreen';
@@ -66,7 +67,7 @@ export function TasksScreen(): ReactElement {
   const [leaving, setLeaving] = useState<{ task: string | undefined }>();
 
   const showInPanel = (task?: string): void =>
-    draft?.text.trim() && task !== params.task ? setLeaving({ task }) : setParams({ task });
+    isStarted(draft) && task !== params.task ? setLeaving({ task }) : setParams({ task });
   const openTask = (id: string): void => (isDesktop ? showInPanel(id) : go('tasks.detail', { id }));
   const assigneeId = filter.assigneeId === 'none' ? undefined : filter.assigneeId;
   const countOf = (name: StatusFilter): number | undefined =>
@@ -108,7 +109,9 @@ export function TasksScreen(): ReactElement {
   const frame = {
     title: t('tasks.title'),
     action: isManager ? add : undefined,
-    trailing: isManager && (
+    trailing: !isManager ? (
+      <ReportButton size="small" />
+    ) : (
       <>
         {hasBoard && (
           <HeaderButton

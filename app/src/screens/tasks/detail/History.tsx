@@ -1,5 +1,5 @@
 import type { FieldChange, NamedTaskEvent, Names, Priority, TaskStatus } from '@gig/core/tasks/schemas';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/Icon';
 import { Column } from '../../../components/layout';
@@ -15,6 +15,7 @@ import { radius, space } from '../../../theme/tokens';
 import { toneOf } from '../../../theme/tones';
 import { useTheme } from '../../../theme/useTheme';
 import { iconOfStatus } from '../describe';
+import { windowLabel } from '../editor/describeDemands';
 
 const lookOfKind: Record<Exclude<NamedTaskEvent['kind'], 'note'>, { icon: IconName; tone: Tone }> = {
   created: { icon: 'add-outline', tone: 'info' },
@@ -28,6 +29,7 @@ const lookOfKind: Record<Exclude<NamedTaskEvent['kind'], 'note'>, { icon: IconNa
 function valueInWords(field: FieldChange['field'], value: string, names: Names, zone: string): string {
   if (field === 'status') return t(`tasks.status.${value as TaskStatus}`);
   if (field === 'priority') return t(`tasks.priority.${value as Priority}`);
+  if (field === 'windowMin') return windowLabel(Number(value));
   if (field === 'dueAt') return formatMoment(value, zone);
   return field === 'assigneeIds' || field === 'branchId' ? (names[value] ?? '') : value;
 }
@@ -45,7 +47,13 @@ function changeInWords({ field, from, to }: FieldChange, names: Names, zone: str
   });
 }
 
-export function HistoryEntry({ event }: { event: NamedTaskEvent }): ReactElement {
+interface Props extends PropsWithChildren {
+  event: NamedTaskEvent;
+  isProblem?: boolean;
+}
+
+/** Its children go under a note. */
+export function HistoryEntry({ event, isProblem, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const zone = useZone();
@@ -70,14 +78,16 @@ export function HistoryEntry({ event }: { event: NamedTaskEvent }): ReactElement
             {text || t('tasks.history.erased')}
           </Text>
         </Column>
+        <Column style={{ maxWidth: '85%' }}>{children}</Column>
         <Text variant="secondary">{t('tasks.history.byAt', { name, when })}</Text>
       </Column>
     );
   }
   const moved = changes.find(({ field }) => field === 'status')?.to as TaskStatus | undefined;
   const look = moved ? { icon: iconOfStatus[moved], tone: toneOf.task[moved] } : lookOfKind[kind];
+  const deed = isProblem && kind === 'created' ? 'reported' : kind;
   return (
-    <TimelineStep {...look} title={t(`tasks.history.${kind}`, { name, text })} when={when}>
+    <TimelineStep {...look} title={t(`tasks.history.${deed}`, { name, text })} when={when}>
       {changes.map((change) => (
         <Text key={change.field}>{changeInWords(change, names, zone)}</Text>
       ))}

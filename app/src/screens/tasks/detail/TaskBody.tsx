@@ -1,42 +1,44 @@
 import { Refusal } from '@gig/core/errors';
-import { isFinished } from '@gig/core/tasks/rules';
 import type { NamedTask, NamedTaskEvent } from '@gig/core/tasks/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/GroupedList';
-import { Icon } from '../../../components/Icon';
 import { Column, Row, Section } from '../../../components/layout';
-import { Meter } from '../../../components/Meter';
 import { Slot } from '../../../components/Slot';
 import { EmptyState, Loaded, NotLoaded } from '../../../components/states';
 import { SyncMark } from '../../../components/SyncMark';
-import { useTapGuard } from '../../../components/tapGuard';
 import { Heading, Text } from '../../../components/Text';
-import { showFailure } from '../../../components/Toast';
-import { TouchableBlock } from '../../../components/Touchable';
-import { formatMoment } from '../../../locales/format';
 import type { Loadable } from '../../../services/api';
-import { useAttempt } from '../../../services/api/useAttempt';
-import { useZone } from '../../../services/clock';
 import { useTaskHistory } from '../../../services/tasks/queries';
-import { toggleStep } from '../../../services/tasks/writes';
-import { radius, space } from '../../../theme/tokens';
+import { PhotoButtons, PhotoStrip } from '../../photos';
+import { Checklist } from './Checklist';
 import { TaskConflict } from './Conflicts';
 import { HistoryEntry } from './History';
 import { StatusButtons } from './StatusButtons';
+import { useTaskPhotos, type TaskPhotos } from './useTaskPhotos';
+import { windowLabel } from '../editor/describeDemands';
 import { FactChips, useTaskFacts } from '../TaskFacts';
 import { assigneesLabel, iconOfStatus, useNameOf, type NameOf } from '../describe';
 
 interface Shown {
   task: NamedTask;
   nameOf: NameOf;
+  photos: TaskPhotos;
 }
 
-function Summary({ task, nameOf, history = [] }: Shown & { history?: NamedTaskEvent[] }): ReactElement {
+function Summary({
+  task,
+  nameOf,
+  photos,
+  history = [],
+}: Shown & { history?: NamedTaskEvent[] }): ReactElement {
   const { t } = useTranslation();
-  const { status, priority, due, branch, repeats } = useTaskFacts(task, nameOf);
+  const { status, timing, passed, problem, priority, due, branch, address, repeats } = useTaskFacts(
+    task,
+    nameOf,
+  );
   const lastMove = history.filter(({ kind }) => kind === 'status').at(-1);
   const isBlock = lastMove?.changes.some(({ field, to }) => field === 'status' && to === 'blocked');
   return (
@@ -45,13 +47,19 @@ function Summary({ task, nameOf, history = [] }: Shown & { history?: NamedTaskEv
         {task.title}
       </Heading>
       <Row wrap gap="xs" aria-live="polite">
-        <FactChips facts={[status, priority, due, repeats]} />
+        <FactChips facts={[status, timing, passed, problem, priority, due, repeats]} />
         <SyncMark subject={task.id} />
       </Row>
       {!!task.description && <Text selectable>{task.description}</Text>}
+      <PhotoStrip photos={photos.at('instructions')} />
       <Column gap="xs">
         <Fact label={t('tasks.fields.assigneeIds')} value={assigneesLabel(task, nameOf)} />
         {branch && <Fact label={t('tasks.fields.branchId')} value={branch.label} />}
+        {address && <Fact label={t('tasks.address')} value={address.label} />}
+        {!!task.windowMin && <Fact label={t('tasks.fields.windowMin')} value={windowLabel(task.windowMin)} />}
+        {!!task.reportedBy && (
+          <Fact label={t('tasks.report.by')} value={nameOf(task.reportedBy, task.names)} />
+        )}
       </Column>
       {task.lapsed && <Callout tone="info" message={t('tasks.series.lapsed')} />}
       {task.status === 'blocked' && isBlock && !!lastMove?.text && (
@@ -62,74 +70,50 @@ function Summary({ task, nameOf, history = [] }: Shown & { history?: NamedTaskEv
   );
 }
 
-function Checklist({ task, nameOf }: Shown): ReactElement {
+function OwnPhotos({ photos }: Pick<Shown, 'photos'>): ReactElement {
   const { t } = useTranslation();
-  const zone = useZone();
-  const { attempt } = useAttempt(showFailure);
-  // A move changes the height of what is above, so a step may slide under its second tap.
-  const guard = useTapGuard();
-  const [done, total] = [task.checklist.filter(({ doneAt }) => doneAt).length, task.checklist.length];
-  const progress = (
-    <Text variant="label" ink="secondary">
-      {t('tasks.progress', { done, total })}
-    </Text>
-  );
   return (
-    <Section title={t('tasks.fields.checklist')} trailing={progress}>
-      <Card style={[{ gap: space.sm, paddingBottom: space.md }, guard]}>
-        <Meter share={done / total} tone="success" />
-        {task.checklist.map((step) => (
-          <TouchableBlock
-            key={step.id}
-            role="checkbox"
-            label={step.text}
-            aria-checked={!!step.doneAt}
-            disabled={isFinished(task.status)}
-            onPress={() => void attempt(() => toggleStep(task, step))}
-            style={{ flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: radius.row }}
-          >
-            <Icon
-              name={step.doneAt ? 'checkbox' : 'square-outline'}
-              size={24}
-              ink={step.doneAt ? 'success' : 'secondary'}
-            />
-            <Column grow gap="none">
-              <Text>{step.text}</Text>
-              {step.doneBy && step.doneAt && (
-                <Text variant="secondary">
-                  {t('tasks.history.byAt', {
-                    name: nameOf(step.doneBy, task.names),
-                    when: formatMoment(step.doneAt, zone),
-                  })}
-                </Text>
-              )}
-            </Column>
-          </TouchableBlock>
-        ))}
-      </Card>
+    <Section title={t('photos.heading')}>
+      <PhotoStrip photos={photos.at('task')} />
+      {photos.isOutOfReach && <Text variant="secondary">{t('photos.notListed')}</Text>}
+      <PhotoButtons room={photos.room} onPicked={photos.add} />
     </Section>
+  );
+}
+
+function Details({ task }: { task: NamedTask }): ReactElement {
+  const { t } = useTranslation();
+  const history = useTaskHistory(task.id);
+  const shown = { task, nameOf: useNameOf(), photos: useTaskPhotos(task, history.data) };
+  return (
+    <>
+      <Summary {...shown} history={history.data} />
+      {task.checklist.length > 0 && <Checklist {...shown} />}
+      <OwnPhotos photos={shown.photos} />
+      <Slot name="tasks.aboveHistory" props={{ task }} />
+      <Section title={t('tasks.history.title')}>
+        <Loaded from={history}>
+          {(events) =>
+            events.map((event) => (
+              <HistoryEntry key={event.id} event={event} isProblem={!!task.reportedBy}>
+                <PhotoStrip photos={shown.photos.at(event.id)} />
+              </HistoryEntry>
+            ))
+          }
+        </Loaded>
+      </Section>
+    </>
   );
 }
 
 export function TaskBody({ id, read }: { id: string; read: Loadable<NamedTask> }): ReactElement {
   const { t } = useTranslation();
-  const nameOf = useNameOf();
-  const history = useTaskHistory(id);
   const task = read.data;
   return (
     <>
       <TaskConflict id={id} task={task} />
       {task ? (
-        <>
-          <Summary task={task} nameOf={nameOf} history={history.data} />
-          {task.checklist.length > 0 && <Checklist task={task} nameOf={nameOf} />}
-          <Slot name="tasks.aboveHistory" props={{ task }} />
-          <Section title={t('tasks.history.title')}>
-            <Loaded from={history}>
-              {(events) => events.map((event) => <HistoryEntry key={event.id} event={event} />)}
-            </Loaded>
-          </Section>
-        </>
+        <Details task={task} />
       ) : read.error instanceof Refusal && read.error.code === 'not_found' ? (
         <EmptyState icon="eye-off-outline" hint={t('tasks.gone')} />
       ) : (

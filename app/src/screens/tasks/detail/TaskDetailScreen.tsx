@@ -16,9 +16,10 @@ import { useScreenParams } from '../../../navigation/go';
 import { useAttempt } from '../../../services/api/useAttempt';
 import { useTask } from '../../../services/tasks/queries';
 import { addNote } from '../../../services/tasks/writes';
-import { useNoteDraft, type NoteDraft } from '../../../services/tasks/noteDrafts';
+import { isStarted, useNoteDraft, type NoteDraft } from '../../../services/tasks/noteDrafts';
 import { useMembership } from '../../../stores/session';
 import { space } from '../../../theme/tokens';
+import { AddPhotoButton, MAX_PICKED, PhotoStrip, saveWithPhotos, viewDrafts, withPicked } from '../../photos';
 import { TaskBody } from './TaskBody';
 import { TaskEditor, type Editing } from '../editor/TaskEditor';
 
@@ -35,43 +36,59 @@ function useComposer(
   const { t } = useTranslation();
   const { attempt } = useAttempt(showFailure);
   const [draft, setDraft] = useNoteDraft(id);
-  const hasDraft = !!draft?.text.trim();
+  const hasDraft = isStarted(draft);
   const question = useLeaveGuard(hasDraft, () => setDraft(undefined));
   const subject = task ?? draft?.task;
   if (!subject) return undefined;
 
   const send = (): void => void (draft && hasDraft && attempt(() => post(draft)));
   async function post(typed: NoteDraft): Promise<void> {
-    await addNote(typed.task, typed.text.trim());
+    const text = typed.text.trim();
+    // With no words there is no note, and the photos go on the task.
+    await saveWithPhotos(typed.photos, async () => ({
+      id,
+      title: typed.task.title,
+      place: { noteId: text ? await addNote(typed.task, text) : undefined },
+    }));
     setDraft(undefined);
     if (!task) showToast({ title: t('tasks.conflict.noted') });
     // The note joins the end of the activity, once that has been drawn.
     requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
   }
   const label = t('tasks.history.note');
+  const photos = draft?.photos ?? [];
+  const onChange = (changed: NoteDraft['photos']): void => setDraft({ photos: changed, task: subject });
   return (
-    <Row>
-      <Column grow>
-        <Input
-          label={label}
-          placeholder={label}
-          value={draft?.text ?? ''}
-          onChangeText={(text) => setDraft({ text, task: subject })}
-          onSubmitEditing={send}
-          returnKeyType="send"
-          blurOnSubmit={false}
-          maxLength={MAX_NOTE_LENGTH}
+    <>
+      <PhotoStrip photos={viewDrafts({ photos, onChange })} size={48} />
+      <Row>
+        <AddPhotoButton
+          label={t('photos.addToNote')}
+          room={MAX_PICKED - photos.length}
+          onPicked={(pictures) => onChange(withPicked(photos, pictures))}
         />
-      </Column>
-      <IconButton
-        kind="primary"
-        icon="send-outline"
-        label={t('tasks.history.send')}
-        disabled={!hasDraft}
-        onPress={send}
-      />
-      {question}
-    </Row>
+        <Column grow>
+          <Input
+            label={label}
+            placeholder={label}
+            value={draft?.text ?? ''}
+            onChangeText={(text) => setDraft({ text, task: subject })}
+            onSubmitEditing={send}
+            returnKeyType="send"
+            blurOnSubmit={false}
+            maxLength={MAX_NOTE_LENGTH}
+          />
+        </Column>
+        <IconButton
+          kind="primary"
+          icon="send-outline"
+          label={t('tasks.history.send')}
+          disabled={!hasDraft}
+          onPress={send}
+        />
+        {question}
+      </Row>
+    </>
   );
 }
 
@@ -132,7 +149,7 @@ export function TaskPanel({ id, onClose }: PanelProps): ReactElement {
   const composer = useComposer(id, read.data, scrollRef);
   // The panel is no screen of its own, so a browser's Back would take it away unasked.
   const [draft] = useNoteDraft(id);
-  useBackInSheet(useIsFocused() && !!draft?.text.trim(), onClose);
+  useBackInSheet(useIsFocused() && isStarted(draft), onClose);
   return (
     <Column role="complementary" aria-label={t('tasks.task')} gap="sm" style={{ width: PANEL_WIDTH }}>
       <Row>

@@ -11,9 +11,11 @@ import { useForm } from '../../../components/form/useForm';
 import { showToast } from '../../../components/Toast';
 import { useManagedBranches, useZoneOfBranch } from '../../../services/branches/branches';
 import { now } from '../../../services/clock';
+import type { DraftPhoto } from '../../../services/photos/uploads';
 import { createSeries } from '../../../services/tasks/series';
 import { createTask, submitEdit } from '../../../services/tasks/writes';
 import { useMembership } from '../../../stores/session';
+import { InstructionPhotosField, saveWithPhotos } from '../../photos';
 import { useTaskFieldWords } from './useTaskFieldWords';
 import { TaskFields, typedWork } from './TaskFields';
 
@@ -71,9 +73,11 @@ export function TaskEditor({ fixing, onClose, ...editing }: Props): ReactElement
     useTaskFieldWords(),
     taskMerges,
   );
+  const [photos, setPhotos] = useState<readonly DraftPhoto[]>([]);
 
   const form = useForm(taskForm(zoneOfWork), initial, async (values) => {
     const { work, dueDay, dueTime, dueAt, repeat } = values;
+    const instructions = { title: work.title, place: { instructions: 'true' } } as const;
     if (task) {
       // The form has no seconds, so a due time that was not touched stays as it is.
       const isDueKept =
@@ -85,10 +89,17 @@ export function TaskEditor({ fixing, onClose, ...editing }: Props): ReactElement
         assigneeIds: [...work.assigneeIds].sort(),
         dueAt: isDueKept ? task.dueAt : dueAt,
       };
-      await save(fields, (edit) => submitEdit(task, edit));
+      await saveWithPhotos(photos, async () => {
+        await save(fields, (edit) => submitEdit(task, edit));
+        return { ...instructions, id: task.id };
+      });
     } else if (fixing) await fixing.onSave({ ...work, dueAt });
     else {
-      await (repeat ? createSeries({ ...work, ...repeat }) : createTask({ ...work, dueAt }));
+      await saveWithPhotos(photos, async () =>
+        repeat
+          ? { id: (await createSeries({ ...work, ...repeat })).id, title: work.title, isSeries: true }
+          : { ...instructions, ...(await createTask({ ...work, dueAt })), isNew: true },
+      );
       showToast({ tone: 'success', title: t(repeat ? 'tasks.series.created' : 'tasks.created') });
     }
     onClose();
@@ -101,6 +112,7 @@ export function TaskEditor({ fixing, onClose, ...editing }: Props): ReactElement
       title={t(task ? 'tasks.edit' : repeats ? 'tasks.series.add' : 'tasks.add')}
       submitLabel={t(task ? 'common.save' : 'tasks.create')}
       clash={clash && { ...clash, title: t('tasks.conflict.title') }}
+      dirty={photos.length > 0}
       onClose={onClose}
     >
       {!!fixing?.reason && <Callout tone="info" message={fixing.reason} />}
@@ -109,7 +121,9 @@ export function TaskEditor({ fixing, onClose, ...editing }: Props): ReactElement
         initial={initial}
         isFresh={!task && !fixing}
         showsBranch={!!(fixing && initial.branchId)}
-      />
+      >
+        {!fixing && <InstructionPhotosField album={task} photos={photos} onChange={setPhotos} />}
+      </TaskFields>
     </FormSheet>
   );
 }

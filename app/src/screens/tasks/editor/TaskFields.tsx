@@ -2,7 +2,7 @@ import { readDueAt, typedSchedule, type TypedTask } from '@gig/core/tasks/form';
 import { priorities, type Task } from '@gig/core/tasks/schemas';
 import { EVERY_DAY, type Series } from '@gig/core/tasks/series';
 import { withoutTicks } from '@gig/core/tasks/steps';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipsField, PickerField, TextField, ToggleField } from '../../../components/form/fields';
@@ -37,7 +37,7 @@ export function typedWork(from: Task | Series | undefined): TypedTask {
   };
 }
 
-interface Props {
+interface Props extends PropsWithChildren {
   form: Form<TypedTask>;
   initial: TypedTask;
   /** Nothing has been saved or sent yet, so it may still be made to repeat. */
@@ -59,8 +59,8 @@ function OnShiftField({
   return <ToggleField form={form} name="toOnShift" label={t('tasks.form.toOnShift')} help={help} />;
 }
 
-/** The fields that a task and a series share. */
-export function TaskFields({ form, initial, isFresh, showsBranch }: Props): ReactElement {
+/** The fields that a task and a series share. Its children follow the description. */
+export function TaskFields({ form, initial, isFresh, showsBranch, children }: Props): ReactElement {
   const { t } = useTranslation();
   const branches = useManagedBranches();
   const [branchId, dueDay, dueTime, repeats, toOnShift] = useWatch({
@@ -115,6 +115,7 @@ export function TaskFields({ form, initial, isFresh, showsBranch }: Props): Reac
         choices={priorities.map((value) => ({ value, label: t(`tasks.priority.${value}`) }))}
       />
       <TextField form={form} name="description" label={t('tasks.fields.description')} multiline />
+      {children}
       <ChecklistField form={form} />
     </>
   );

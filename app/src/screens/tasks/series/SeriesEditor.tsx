@@ -9,7 +9,9 @@ import { useEdit } from '../../../components/form/useEdit';
 import { useForm } from '../../../components/form/useForm';
 import { formatDay } from '../../../locales/format';
 import { useZoneOfBranch } from '../../../services/branches/branches';
+import type { DraftPhoto } from '../../../services/photos/uploads';
 import { changeSeries, stopSeries } from '../../../services/tasks/series';
+import { InstructionPhotosField, saveWithPhotos } from '../../photos';
 import { useTaskFieldWords } from '../editor/useTaskFieldWords';
 import { daysLabel, timesLabel } from './describeSeries';
 import { TaskFields, typedWork } from '../editor/TaskFields';
@@ -62,8 +64,13 @@ export function SeriesEditor({ series, onClose }: Props): ReactElement {
     },
     seriesMerges,
   );
+  const [photos, setPhotos] = useState<readonly DraftPhoto[]>([]);
+  const album = { id: series.id, title: series.title, isSeries: true };
   const form = useForm(taskForm(useZoneOfBranch()), initial, ({ work, repeat }) =>
-    save({ ...work, ...repeat }, (edit) => changeSeries(series.id, edit)).then(onClose),
+    saveWithPhotos(photos, async () => {
+      await save({ ...work, ...repeat }, (edit) => changeSeries(series.id, edit));
+      return album;
+    }).then(onClose),
   );
   return (
     <FormSheet
@@ -72,10 +79,13 @@ export function SeriesEditor({ series, onClose }: Props): ReactElement {
       subtitle={t('tasks.series.editHelp')}
       submitLabel={t('common.save')}
       clash={clash}
+      dirty={photos.length > 0}
       footer={<StopButton series={series} onClose={onClose} />}
       onClose={onClose}
     >
-      <TaskFields form={form} initial={initial} />
+      <TaskFields form={form} initial={initial}>
+        <InstructionPhotosField album={album} photos={photos} onChange={setPhotos} />
+      </TaskFields>
     </FormSheet>
   );
 }

@@ -1,0 +1,104 @@
+import { Refusal } from '@gig/core/errors';
+import type { Member } from '@gig/core/people/schemas';
+import { photosMessages } from '@gig/core/photos/messages';
+import type { PhotoPlace } from '@gig/core/photos/schemas';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { toByteArray } from 'base64-js';
+import { t } from '../../locales/i18n';
+import { useConnection } from '../../stores/connection';
+import { now } from '../clock';
+import { newId } from '../device/newId';
+import { pictureStore } from '../device/pictureStore';
+import { queueOf, queueWrite, readFilesWith } from '../queue/writes';
+import { routesOf, type Album, type ShownPhoto } from './album';
+import { OwnPictures } from './ownPictures';
+import { proofOf } from './proof';
+
+export interface Destination extends Album {
+  /** The task's, to tell the photo by among unsent items. */
+  title: string;
+  place?: PhotoPlace;
+  /** The task cannot be done without it. */
+  isProof?: boolean;
+  /** The task was made along with the photo, so they are refused and retried together. */
+  isNew?: boolean;
+}
+
+/** Picked for a form that has not been sent. */
+export interface DraftPhoto {
+  id: string;
+  base64: string;
+}
+
+export interface StoredPicture {
+  id: string;
+  bytes: Uint8Array;
+}
+
+const ownPictures = new OwnPictures(pictureStore, AsyncStorage, now);
+
+function tidy(): void {
+  ownPictures.trim().catch(() => undefined);
+}
+
+/** Lets the queue send the photos that wait in it. */
+export function startUploads(): void {
+  readFilesWith(async (key) => {
+    const bytes = await pictureStore.read(key);
+    if (!bytes) throw new Refusal('not_found', photosMessages.notOnDevice);
+    return bytes;
+  });
+  tidy();
+}
+
+export async function dropPictures(pictures: readonly Pick<StoredPicture, 'id'>[]): Promise<void> {
+  for (const { id } of pictures) await pictureStore.remove(id);
+}
+
+/** All of these JPEGs in base64, or on a full device none. */
+export async function storePictures(pictures: readonly string[]): Promise<StoredPicture[]> {
+  const stored: StoredPicture[] = [];
+  try {
+    for (const picture of pictures) {
+      const [id, bytes] = [newId(), toByteArray(picture)];
+      await ownPictures.save(id, bytes);
+      stored.push({ id, bytes });
+    }
+  } catch (error) {
+    await dropPictures(stored);
+    throw error;
+  }
+  return stored;
+}
+
+export async function queueUploads(pictures: readonly StoredPicture[], to: Destination): Promise<void> {
+  for (const { id, bytes } of pictures) {
+    const input = { params: { id: to.id, photoId: id }, query: to.place ?? {}, body: bytes };
+    const details = {
+      label: t('photos.writes.added', { title: to.title }),
+      subject: to.isProof ? proofOf(to.id) : id,
+      ...(to.isNew ? { dependsOn: [to.id] } : { after: [to.id] }),
+    };
+    await queueWrite(routesOf(to).add, input, details, id);
+  }
+  if (pictures.length > 0) tidy();
+}
+
+export async function removePhoto(
+  member: Member,
+  from: Album & Pick<Destination, 'title'>,
+  { id, write }: ShownPhoto,
+): Promise<void> {
+  const isRefused = write?.state === 'failed';
+  const isWaiting = !!write && useConnection.getState().trouble?.kind === 'offline';
+  // One that is waiting may have arrived, with its answer lost.
+  if (!isRefused) {
+    const label = t('photos.writes.removed', { title: from.title });
+    const details = { label, subject: id, after: [from.id, proofOf(from.id)] };
+    await queueWrite(routesOf(from).remove, { params: { id: from.id, photoId: id } }, details);
+  }
+  if (isRefused || isWaiting) {
+    await queueOf(member).discard(id);
+    await dropPictures([{ id }]);
+  }
+}
