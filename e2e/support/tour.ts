@@ -33,6 +33,7 @@ const listed = {
     { path: 'attendance/records/:id', at: record },
     { path: 'attendance/schedule' },
     { path: 'tasks', ways: [['Any date']] },
+    { path: 'tasks/report' },
     {
       path: 'tasks/:id',
       at: async ({ worker }) => `tasks/${await first(worker, 'tasks?status=in_progress')}`,

@@ -1,3 +1,5 @@
+import { Refusal } from '@gig/core/errors';
+import { photosMessages } from '@gig/core/photos/messages';
 import type { Instant } from '@gig/core/zone';
 import { KEPT_MS } from '../queue/archive.ts';
 import { NotSaved, type QueuedWrite, type QueueStorage } from '../queue/queuedWrite.ts';
@@ -44,6 +46,12 @@ export class OwnPictures {
       await this.store.remove(id).catch(() => undefined);
       throw new NotSaved('The picture could not be stored.', { cause });
     }
+  }
+
+  async read(id: string): Promise<Uint8Array> {
+    const bytes = await this.store.read(id);
+    if (!bytes) throw new Refusal('not_found', photosMessages.notOnDevice);
+    return bytes;
   }
 
   /** Drops the sent ones that are too old or too many, also of people who have signed out. */

@@ -1,6 +1,4 @@
-import { Refusal } from '@gig/core/errors';
 import type { Member } from '@gig/core/people/schemas';
-import { photosMessages } from '@gig/core/photos/messages';
 import type { PhotoPlace } from '@gig/core/photos/schemas';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { toByteArray } from 'base64-js';
@@ -11,17 +9,13 @@ import { newId } from '../device/newId';
 import { pictureStore } from '../device/pictureStore';
 import { queueOf, queueWrite, readFilesWith } from '../queue/writes';
 import { routesOf, type Album, type ShownPhoto } from './album';
+import { orderOfUpload, proofOf, type Bearing } from './order';
 import { OwnPictures } from './ownPictures';
-import { proofOf } from './proof';
 
-export interface Destination extends Album {
+export interface Destination extends Album, Bearing {
   /** The task's, to tell the photo by among unsent items. */
   title: string;
   place?: PhotoPlace;
-  /** The task cannot be done without it. */
-  isProof?: boolean;
-  /** The task was made along with the photo, so they are refused and retried together. */
-  isNew?: boolean;
 }
 
 /** Picked for a form that has not been sent. */
@@ -43,11 +37,7 @@ function tidy(): void {
 
 /** Lets the queue send the photos that wait in it. */
 export function startUploads(): void {
-  readFilesWith(async (key) => {
-    const bytes = await pictureStore.read(key);
-    if (!bytes) throw new Refusal('not_found', photosMessages.notOnDevice);
-    return bytes;
-  });
+  readFilesWith((key) => ownPictures.read(key));
   tidy();
 }
 
@@ -74,11 +64,7 @@ export async function storePictures(pictures: readonly string[]): Promise<Stored
 export async function queueUploads(pictures: readonly StoredPicture[], to: Destination): Promise<void> {
   for (const { id, bytes } of pictures) {
     const input = { params: { id: to.id, photoId: id }, query: to.place ?? {}, body: bytes };
-    const details = {
-      label: t('photos.writes.added', { title: to.title }),
-      subject: to.isProof ? proofOf(to.id) : id,
-      ...(to.isNew ? { dependsOn: [to.id] } : { after: [to.id] }),
-    };
+    const details = { label: t('photos.writes.added', { title: to.title }), ...orderOfUpload(id, to) };
     await queueWrite(routesOf(to).add, input, details, id);
   }
   if (pictures.length > 0) tidy();

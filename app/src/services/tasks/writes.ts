@@ -12,7 +12,7 @@ import {
 import type { Instant } from '@gig/core/zone';
 import { t } from '../../locales/i18n';
 import { newId } from '../device/newId';
-import { proofOf } from '../photos/proof';
+import { proofOf } from '../photos/order';
 import { isWriteOf, type QueuedWrite, type WriteDetails, type WriteOf } from '../queue/queuedWrite';
 import { queueUndoable, type Undoable } from '../queue/undoable';
 import { queueOf, queueWrite, submitWrite, useUnsentWrites } from '../queue/writes';

@@ -30,7 +30,7 @@ export async function openNetwork(startsAt) {
 
   function carry(token, request, fault) {
     if (!running) return Promise.reject(new Unreachable('offline'));
-    return exchange(running.url, token, { ...request, query: { fault } });
+    return exchange(running.url, token, { ...request, query: { ...request.query, fault } });
   }
 
   function abandon(attempt) {

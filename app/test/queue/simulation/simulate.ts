@@ -11,6 +11,7 @@ import { foundCompany } from '../../../../server/test/support/company.ts';
 import { openNetwork } from './network.ts';
 import { createWorker } from './worker.ts';
 
+const ACTIONS_PER_ROUND = 25;
 const HOURS_BETWEEN_RESTARTS = 12;
 /** In each round of this many hours, two backups are taken, and restored in a row: the newer, and then either. */
 const ROUND = { hours: 40, backupsAt: [6, 10], restoresAt: [17, 18] };
@@ -37,7 +38,7 @@ function auditDrafts(records, entries) {
 
 /** The times that the server holds for an action: one item for each copy of it. */
 async function readStoredTimes(db) {
-  const [records, entries, history] = await Promise.all([
+  const [records, entries, history, photos, tasks] = await Promise.all([
     db.selectFrom('attendance').select(['id', 'memberId', 'inAt', 'outAt']).execute(),
     db
       .selectFrom('timeEntries')
@@ -45,11 +46,15 @@ async function readStoredTimes(db) {
       .orderBy('start')
       .execute(),
     db.selectFrom('taskEvents').select(['taskId', 'kind', 'text', 'at']).orderBy('position').execute(),
+    db.selectFrom('photos').select(['id', 'taskId', 'stepId', 'addedAt']).execute(),
+    db.selectFrom('tasks').select(['id', 'reportedBy', 'createdAt', 'finishedAt']).execute(),
   ]);
   auditDrafts(records, entries);
   const pieces = entries.filter(({ recordId }) => !recordId);
   const recordsById = Map.groupBy(records, ({ id }) => id);
   const piecesById = Map.groupBy(pieces, ({ groupId }) => groupId);
+  const photosById = Map.groupBy(photos, ({ id }) => id);
+  const tasksById = Map.groupBy(tasks, ({ id }) => id);
   const lastChangeOf = new Map();
   const lastNoteOf = new Map();
   const events = [];
@@ -68,7 +73,7 @@ async function readStoredTimes(db) {
     return [copies.map(({ at }) => at), copies[0]?.previousAt > madeAt ? copies[0].previousAt : madeAt];
   }
   return {
-    rows: records.length + records.filter(({ outAt }) => outAt).length + pieces.length + events.length,
+    rows: [records, records.filter(({ outAt }) => outAt), pieces, events, photos, tasks.filter(({ reportedBy }) => reportedBy)].flat().length,
     of: {
       checkIn: ({ body }) => [recordsById.get(body.id)?.map(({ inAt }) => inAt), body.at],
       checkOut: ({ params, body }) => [
@@ -84,13 +89,22 @@ async function readStoredTimes(db) {
       ],
       taskNote: ({ body, madeAt }) => [eventTimes(body.text, madeAt)[0], madeAt],
       taskMove: ({ body, madeAt }) => eventTimes(body.note, madeAt),
+      roundDone: ({ params, body, madeAt }) => [
+        eventsByText.get(body.note)?.map(() => tasksById.get(params.id)[0].finishedAt),
+        madeAt,
+      ],
+      problem: ({ body, madeAt }) => [tasksById.get(body.id)?.map(({ createdAt }) => createdAt), madeAt],
+      photo: ({ key, params, query, madeAt }) => [
+        photosById.get(key)?.map(({ taskId, stepId, addedAt }) => [taskId, stepId, addedAt].join()),
+        [params.id, query?.stepId, madeAt].join(),
+      ],
     },
   };
 }
 
 async function audit(db, ledger) {
   const stored = await readStoredTimes(db);
-  const tally = { stored: 0, visiblyFailed: 0, notSaved: 0 };
+  const tally = { stored: 0, visiblyFailed: 0, notSaved: 0, photos: 0, roundsDone: 0 };
   for (const { kind, write, isSaved, mayFail, hasFailed } of ledger) {
     const [times = [], original] = stored.of[kind](write);
     const outcome = !isSaved ? 'notSaved' : hasFailed() ? 'visiblyFailed' : 'stored';
@@ -98,6 +112,8 @@ async function audit(db, ledger) {
     assert.deepEqual(times, outcome === 'stored' ? [original] : [], story);
     assert.ok(outcome !== 'visiblyFailed' || mayFail, `Nothing was wrong with this ${story}`);
     tally[outcome] += 1;
+    if (outcome === 'stored' && kind === 'photo') tally.photos += 1;
+    if (outcome === 'stored' && kind === 'roundDone') tally.roundsDone += 1;
   }
   assert.equal(stored.rows, tally.stored, 'The server holds something that nobody did.');
   return tally;
@@ -122,8 +138,14 @@ export async function simulate({ seed, actions, workers: headcount, onProgress =
     for (let index = 0; index < headcount; index += 1) {
       const person = await company.hire('worker', { branch });
       const task = await company.owner.post('tasks', { title: 'Rounds', assigneeIds: [person.id] });
+      const rounds = [];
+      while (rounds.length < actions / headcount / ACTIONS_PER_ROUND) {
+        const checklist = [{ text: 'Lock the gate', needsPhoto: true }];
+        const { id } = await company.owner.post('tasks', { title: 'Patrol', assigneeIds: [person.id], checklist });
+        rounds.push(await person.patch(`tasks/${id}`, { version: 1, status: 'in_progress' }));
+      }
       workers.push(
-        createWorker({ network, person, task, chance: chanceFrom(`${seed}/${index}`), count, ledger }),
+        createWorker({ network, person, task, rounds, chance: chanceFrom(`${seed}/${index}`), count, ledger }),
       );
     }
 

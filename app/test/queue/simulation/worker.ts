@@ -4,16 +4,20 @@ import { HOUR_MS, MINUTE_MS } from '@gig/core/days';
 import { taskRoutes } from '@gig/core/tasks/routes';
 import { timeRoutes } from '@gig/core/time/routes';
 import { msBetween, plusMs } from '@gig/core/zone';
+import { proofOf } from '../../../src/services/photos/order.ts';
 import { NotSaved } from '../../../src/services/queue/queuedWrite.ts';
 import { SITE } from '../../../../server/test/support/company.ts';
-import { launchApp, storedWrites, writeOf } from '../phone.ts';
+import { canvas } from '../../../../server/test/support/photos.ts';
+import { launchApp, photoWriteOf, storedWrites, writeOf } from '../phone.ts';
 import { faultNames } from './network.ts';
 
 const SHIFT_MS = 8 * HOUR_MS;
+const PICTURE = await canvas().jpeg().toBuffer();
 
-/** A worker with a phone. `ledger` gets each action that the phone took in or turned down. */
-export function createWorker({ network, person, task, chance, count, ledger }) {
+/** A worker with a phone. Each of `rounds` needs a photo. `ledger` gets each action that the phone took in or turned down. */
+export function createWorker({ network, person, task, rounds, chance, count, ledger }) {
   const disk = new Map();
+  const pictures = new Map();
   const discarded = new Set();
   const state = { isCalm: false, hoursOffline: 0, isSignedOut: false, isFull: false };
   /** From a backup until the phone has caught up with its restore, the phone may hold a write's only copy. */
@@ -34,6 +38,7 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
       memberId: person.id,
       author: person.id,
       disk,
+      pictures,
       now: network.now,
       send,
       isFull: () => state.isFull,
@@ -49,18 +54,27 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
   const tab = (index) => (tabs[index] = tabs[index].isDead() ? launch() : tabs[index]);
 
   /** Says whether the phone holds the action afterwards, which is all that its owner can see. */
-  async function act(kind, route, input, details = {}) {
-    const write = writeOf(person, route, input, { ...details, madeAt: network.now() });
+  async function save(kind, write) {
     const run = tab(0);
     let isSaved = false;
-    await run.outlast(run.queue.add(write).then(() => (isSaved = true))).catch((error) => {
+    async function store() {
+      if (write.consumes) await run.ownPictures.save(write.key, PICTURE);
+      await run.queue.add(write);
+      isSaved = true;
+      if (write.consumes) await run.ownPictures.trim();
+    }
+    await run.outlast(store()).catch((error) => {
       if (!(error instanceof NotSaved)) throw error;
       count('storageFull');
     });
     isSaved ||= [...disk.keys()].some((key) => key.endsWith(write.key));
-    ledger.push({ kind, write, isSaved, mayFail: details.mayFail, hasFailed: () => hasFailed(write.key) });
+    ledger.push({ kind, write, isSaved, mayFail: write.mayFail, hasFailed: () => hasFailed(write.key) });
     return isSaved;
   }
+
+  const act = (kind, route, input, details = {}) =>
+    save(kind, writeOf(person, route, input, { ...details, madeAt: network.now() }));
+  const addPhoto = (to) => save('photo', photoWriteOf(person, to, network.now()));
 
   let failedKeys;
   function hasFailed(key) {
@@ -107,6 +121,21 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
     const body = { status: next.status, version: knownTask.version, note: words };
     const details = { subject: task.id, dependsOn: [task.id], mayFail: true };
     if (await act('taskMove', taskRoutes.change, { params, body }, details)) knownTask = next;
+  }
+
+  /** Nobody else touches a round, so its Done fails only if it overtakes its photo. */
+  async function finishRound() {
+    const [{ id, version, checklist }] = rounds;
+    if (!(await addPhoto({ id, place: { stepId: checklist[0].id }, isProof: true }))) return;
+    const body = { status: 'done', version, note: randomUUIDv7() };
+    const details = { subject: id, dependsOn: [id], after: [proofOf(id)] };
+    if (await act('roundDone', taskRoutes.change, { params: { id }, body }, details)) rounds.shift();
+  }
+
+  async function reportProblem() {
+    const id = randomUUIDv7();
+    if (await act('problem', taskRoutes.reportProblem, { body: { id, text: 'A leak' } }, { subject: id }))
+      await addPhoto({ id, isNew: true });
   }
 
   /** Reads the reasons, discards what failed, and looks at the task afresh. Says whether the task can be edited. */
@@ -167,6 +196,8 @@ export function createWorker({ network, person, task, chance, count, ledger }) {
     },
 
     async workHour() {
+      if (rounds.length > 0 && chance.of(0.06)) await finishRound();
+      if (chance.of(0.06)) await reportProblem();
       const isShiftOver = shift && msBetween(shift.since, network.now()) >= SHIFT_MS;
       if (isShiftOver || chance.of(0.4)) await punch();
       if (chance.of(0.4)) await logTime();
