@@ -42,13 +42,13 @@ export function launchApp({
     };
 
   const storage = {
-      getAllKeys: mortal('read', () => [...disk.keys()]),
-      multiGet: async (keys) => keys.map((key) => [key, disk.get(key) ?? null]),
-      setItem: mortal('save', (key, value) => {
-        if (isFull(value, key)) throw new Error('database or disk is full');
-        disk.set(key, value);
-      }),
-      removeItem: mortal('remove', (key) => void disk.delete(key)),
+    getAllKeys: mortal('read', () => [...disk.keys()]),
+    multiGet: async (keys) => keys.map((key) => [key, disk.get(key) ?? null]),
+    setItem: mortal('save', (key, value) => {
+      if (isFull(value, key)) throw new Error('database or disk is full');
+      disk.set(key, value);
+    }),
+    removeItem: mortal('remove', (key) => void disk.delete(key)),
   };
   const pictureStore = {
     ids: async () => [...pictures.keys()],

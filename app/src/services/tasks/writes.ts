@@ -98,9 +98,7 @@ export function toggleStep({ id, title }: Edited, step: ChecklistItem): Promise<
 
 /** A refused photo is not among them: it shows on its thumbnail. */
 export function useRefusedTaskWrites(): QueuedWrite[] {
-  return useUnsentWrites().filter(
-    (write) => write.state === 'failed' && isTaskWrite(write),
-  );
+  return useUnsentWrites().filter((write) => write.state === 'failed' && isTaskWrite(write));
 }
 
 export type NewTaskWrite = WriteOf<typeof taskRoutes.add>;

@@ -73,7 +73,14 @@ async function readStoredTimes(db) {
     return [copies.map(({ at }) => at), copies[0]?.previousAt > madeAt ? copies[0].previousAt : madeAt];
   }
   return {
-    rows: [records, records.filter(({ outAt }) => outAt), pieces, events, photos, tasks.filter(({ reportedBy }) => reportedBy)].flat().length,
+    rows: [
+      records,
+      records.filter(({ outAt }) => outAt),
+      pieces,
+      events,
+      photos,
+      tasks.filter(({ reportedBy }) => reportedBy),
+    ].flat().length,
     of: {
       checkIn: ({ body }) => [recordsById.get(body.id)?.map(({ inAt }) => inAt), body.at],
       checkOut: ({ params, body }) => [
@@ -141,11 +148,23 @@ export async function simulate({ seed, actions, workers: headcount, onProgress =
       const rounds = [];
       while (rounds.length < actions / headcount / ACTIONS_PER_ROUND) {
         const checklist = [{ text: 'Lock the gate', needsPhoto: true }];
-        const { id } = await company.owner.post('tasks', { title: 'Patrol', assigneeIds: [person.id], checklist });
+        const { id } = await company.owner.post('tasks', {
+          title: 'Patrol',
+          assigneeIds: [person.id],
+          checklist,
+        });
         rounds.push(await person.patch(`tasks/${id}`, { version: 1, status: 'in_progress' }));
       }
       workers.push(
-        createWorker({ network, person, task, rounds, chance: chanceFrom(`${seed}/${index}`), count, ledger }),
+        createWorker({
+          network,
+          person,
+          task,
+          rounds,
+          chance: chanceFrom(`${seed}/${index}`),
+          count,
+          ledger,
+        }),
       );
     }
 
