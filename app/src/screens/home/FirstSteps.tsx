@@ -29,7 +29,6 @@ function Step({ name, done }: FirstStep): ReactElement {
   return (
     <Row gap="none">
       <Column grow>
-        {' '}
         <ListRow
           title={title}
           subtitle={done ? undefined : t(`home.firstSteps.${name}Help`)}
