@@ -9,6 +9,7 @@ import { promisify } from 'node:util';
 import { checkIn } from '../server/test/support/attendance.ts';
 import { installation } from '../server/test/support/command.ts';
 import { foundCompany } from '../server/test/support/company.ts';
+import { addPhoto } from '../server/test/support/photos.ts';
 
 const root = path.resolve(import.meta.dirname, '..');
 
@@ -41,6 +42,8 @@ async function requireWorking(t, project) {
   const { day } = await checkIn(server, await company.hire('worker'));
   const report = await company.owner.get(`reports?from=${day}&to=${day}`);
   assert.equal(report.attendance.attended, 1);
+  const task = await company.owner.post('tasks', { title: 'Patrol' });
+  assert.equal((await addPhoto(company.owner, task)).width, 64);
   assert.match(await site.succeed(['backup', '.']), /^Saved /);
 
   const page = await (await fetch(`${server.url}/attendance`, { headers: { accept: 'text/html' } })).text();
@@ -52,7 +55,7 @@ async function requireWorking(t, project) {
   assert.equal(await server.stop(), 0);
 }
 
-test('installed from npm pack, the command serves the app and takes a check-in', async (t) => {
+test('installed from npm pack, the command serves the app and takes a check-in and a photo', async (t) => {
   const project = emptyProject(t);
   await npm(root, 'pack', '--pack-destination', project);
   const [tarball] = globSync(path.join(project, '*.tgz'));

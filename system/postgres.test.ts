@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { migrations } from '../server/src/migrations/index.ts';
@@ -13,6 +14,7 @@ import { installation } from '../server/test/support/command.ts';
 import { clientFor, foundCompany } from '../server/test/support/company.ts';
 import { contentsOf } from '../server/test/support/contents.ts';
 import { busyCrew, readAllRecords, until } from '../server/test/support/crew.ts';
+import { addPhoto, download } from '../server/test/support/photos.ts';
 import { listen } from '../server/test/support/stream.ts';
 import { startCluster } from './support/cluster.ts';
 
@@ -157,7 +159,7 @@ test('a crash of the database loses no acknowledged write, and ends streams so t
   });
 });
 
-test('the move from SQLite keeps every row and every sign-in, and waits for the server to stop', async (t) => {
+test('the move from SQLite keeps every row, photo and sign-in, and waits for the server to stop', async (t) => {
   const site = await installation(t);
   const embedded = { DATABASE_URL: undefined };
   const old = await site.serve(embedded);
@@ -165,13 +167,18 @@ test('the move from SQLite keeps every row and every sign-in, and waits for the 
   await crew.company.addBranch({ name: 'Café "Ünï" \\ 東京 🚧', lat: 0.1 + 0.2, lng: -1e-7 });
   await crew.punches(50);
   await crew.finishAndCompare();
+  const { owner } = crew.company;
+  const task = await owner.post('tasks', { title: 'Patrol' });
+  const photo = await addPhoto(owner, task);
   assert.match((await site.run(['move-to-postgres'])).err, /is in use/);
   await old.stop('SIGKILL');
 
   const early = await site.serve();
   await until(() => early.log().includes('run: gig-workforce move-to-postgres --replace'));
   await early.stop();
-  await site.succeed(['move-to-postgres', '--replace']);
+  const shared = { FILES_DIR: path.join(site.folder, 'shared') };
+  mkdirSync(shared.FILES_DIR);
+  await site.succeed(['move-to-postgres', '--replace'], shared);
   await site.succeed(['backup', 'before.sqlite'], embedded);
   await site.succeed(['backup', 'after.sqlite']);
   const [before, moved] = ['before.sqlite', 'after.sqlite'].map((name) =>
@@ -179,6 +186,11 @@ test('the move from SQLite keeps every row and every sign-in, and waits for the 
   );
   assert.deepEqual(moved, before);
   assert.match((await site.run(['move-to-postgres'])).err, /already holds a database/);
-  crew.servers = [await site.serve()];
+  crew.servers = [await site.serve(shared)];
   await crew.finishAndCompare();
+
+  const another = await site.serve({ ...shared, DATA_DIR: path.join(site.folder, 'another') });
+  const added = await addPhoto(clientFor(crew.servers[0], owner), task);
+  for (const { id } of [photo, added])
+    assert.equal((await download(another, owner, `tasks/${task.id}/photos/${id}`)).status, 200);
 });

@@ -28,6 +28,7 @@ export * as payFiles from './pay/fileSchemas.ts';
 export * as payHome from './pay/home.ts';
 export * as paySettings from './orgs/paySettings.ts';
 export * as people from './people/schemas.ts';
+export * as photoExport from './photos/export.ts';
 export * as photos from './photos/schemas.ts';
 export * as publicHolidays from './calendar/publicHolidays.ts';
 export * as reports from './reports/schemas.ts';

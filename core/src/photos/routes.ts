@@ -1,15 +1,6 @@
 import { route } from '../route.ts';
 import { MAX_PHOTO_BYTES } from './limits.ts';
-import {
-  photo,
-  photoExport,
-  photoExportQuery,
-  photoList,
-  photoPlace,
-  photoQuery,
-  photoSettings,
-  photoSettingsChanges,
-} from './schemas.ts';
+import { photo, photoList, photoPlace, photoQuery, photoSettings, photoSettingsChanges } from './schemas.ts';
 
 const forAnyone = { module: 'tasks', events: ['task.updated'] } as const;
 const forManagers = { ...forAnyone, role: 'manager' } as const;
@@ -111,23 +102,5 @@ export const photoSettingsRoutes = {
     summary: 'Set how long photos are kept. Nothing is deleted until a day after a change',
     body: photoSettingsChanges,
     response: photoSettings,
-  }),
-};
-
-export const photoExportRoutes = {
-  count: route({
-    id: 'countOwnPhotoParts',
-    method: 'GET',
-    path: '/me/export/photos',
-    summary: 'Say in how many parts the photos that the caller added can be downloaded',
-    response: photoExport,
-  }),
-  download: route({
-    id: 'exportOwnPhotos',
-    method: 'GET',
-    path: '/me/export/photos.zip',
-    summary: 'Download a part of the photos that the caller added, in every organisation, named by their ids',
-    query: photoExportQuery,
-    produces: 'application/zip',
   }),
 };

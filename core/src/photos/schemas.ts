@@ -59,7 +59,3 @@ export type PhotoSettings = z.output<typeof photoSettings>;
 
 export const photoSettingsChanges = z.object({ keepDays: keepDays.nullable().optional(), seen });
 export type PhotoSettingsChanges = z.output<typeof photoSettingsChanges>;
-
-export const photoExport = z.object({ parts: z.int().describe('0 for somebody with no photo') });
-
-export const photoExportQuery = z.object({ part: z.coerce.number().int().min(1).max(100_000).default(1) });

@@ -15,10 +15,13 @@ export interface Picture {
 /** With `isLast`, the process is of no more use. */
 export type Outcome = { picture: Picture } | { refusal: ErrorBody; isLast?: boolean };
 
-const MAX_SIDE = 20_000;
-/** For the forms that cannot be read a few lines at a time. It holds a progressive JPEG of 13 megapixels. */
-const MAX_UNPACKED_BYTES = 80e6;
-/** Of the processor's time, which a busy machine does not stretch. The largest real photo takes about one. */
+/** A baseline JPEG is shrunk as it is read. Other forms may be unpacked whole, at up to 8 bytes a pixel. */
+const limits = {
+  baseline: { megapixels: MAX_MEGAPIXELS, side: 20_000 },
+  progressive: { megapixels: 12, side: 10_000 },
+  other: { megapixels: 8, side: 10_000 },
+};
+/** Of the processor's time, which a busy machine does not stretch. The largest real photo takes under one. */
 const MAX_WORK_SECONDS = 5;
 
 sharp.cache(false);
@@ -32,19 +35,14 @@ const notAPicture = new Refusal('invalid', photosServerMessages.notAPicture, {
   body: photosServerMessages.notAPicture,
 });
 
-function mostMegapixels({ format, isProgressive, channels, depth }: Metadata): number {
-  if (!isProgressive && format !== 'webp') return MAX_MEGAPIXELS;
-  const bytesPerPixel = format === 'webp' ? 8 : channels * (format === 'png' && depth === 'uchar' ? 1 : 2);
-  return Math.min(MAX_MEGAPIXELS, Math.floor(MAX_UNPACKED_BYTES / bytesPerPixel / 1e6));
-}
-
-/** From the header alone. The megapixels are whole ones, as a camera's 50 are a few more. */
-function requireSize(header: Metadata): void {
-  const count = mostMegapixels(header);
-  if (Math.floor((header.width * header.height) / 1e6) > count)
-    throw new Refusal('too_large', photosServerMessages.tooManyPixels({ count }));
-  if (Math.max(header.width, header.height) > MAX_SIDE)
-    throw new Refusal('too_large', photosServerMessages.tooLong({ count: MAX_SIDE }));
+/** From the header alone. The megapixels are whole ones, as a camera's 12 are a few more. */
+function requireSize({ format, isProgressive, width, height }: Metadata): void {
+  const { megapixels, side } =
+    limits[format !== 'jpeg' ? 'other' : isProgressive ? 'progressive' : 'baseline'];
+  if (Math.floor((width * height) / 1e6) > megapixels)
+    throw new Refusal('too_large', photosServerMessages.tooManyPixels({ count: megapixels }));
+  if (Math.max(width, height) > side)
+    throw new Refusal('too_large', photosServerMessages.tooLong({ count: side }));
 }
 
 /** Only the pixels are carried over, upright and in sRGB, so no position or other metadata is. */

@@ -7,7 +7,7 @@ import type { Outcome, Picture } from './pictureWorker.ts';
 
 /** It lies beside this file in the sources, and beside its chunk in the bundle. */
 const ENTRY = path.join(import.meta.dirname, `pictureWorker${path.extname(import.meta.filename)}`);
-const IDLE_MS = 10 * 60_000;
+const IDLE_MS = 60_000;
 /** On a core that it shares with a busy server, this leaves it about a sixth. */
 const NICENESS = 7;
 const LOWEST_PRIORITY = 19;

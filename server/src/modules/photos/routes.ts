@@ -1,10 +1,6 @@
 import { notFound, Refusal } from '@gig/core/errors';
-import {
-  photoExportRoutes,
-  photoRoutes,
-  photoSettingsRoutes,
-  seriesPhotoRoutes,
-} from '@gig/core/photos/routes';
+import { photoExportRoutes } from '@gig/core/photos/export';
+import { photoRoutes, photoSettingsRoutes, seriesPhotoRoutes } from '@gig/core/photos/routes';
 import type { PhotoSize } from '@gig/core/photos/schemas';
 import { photosServerMessages } from '@gig/core/photos/serverMessages';
 import { Lanes } from '../../platform/db/lanes.ts';
