@@ -1,3 +1,4 @@
+import type * as z from 'zod';
 import type { Day } from '../days.ts';
 import { day } from '../fields.ts';
 import { readDate, settleOrder, type DateOrder } from './dates.ts';
@@ -31,6 +32,7 @@ export function dateReader<Field extends string>(
   findings: Findings,
   rows: readonly TableRow<Field>[],
   fields: readonly NoInfer<Field>[],
+  rule: z.ZodType<Day> = day,
 ): (row: TableRow<Field>, field: Field) => Day | undefined {
   const cells = rows.flatMap((row) =>
     fields.map((field) => ({ text: row.text(field), place: row.place(field) })),
@@ -44,6 +46,6 @@ export function dateReader<Field extends string>(
     if (!text) return undefined;
     const date = readDate(text, order ?? 'dayFirst');
     if (!date) return row.problem(field, say.notADate({ text: shortened(text) }));
-    return order || date === readDate(text, 'monthFirst') ? row.check(field, day, date) : undefined;
+    return order || date === readDate(text, 'monthFirst') ? row.check(field, rule, date) : undefined;
   };
 }

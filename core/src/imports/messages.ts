@@ -1,8 +1,7 @@
+import { formatDay } from '../dayText.ts';
 import { defineMessages } from '../wording.ts';
 
 const figure = (count: number): string => count.toLocaleString('en');
-const inWords = (day: string): string =>
-  new Date(day).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
 export const importsMessages = defineMessages('imports', {
   unreadable: 'This is no CSV or .xlsx file. Save it as one of those, with no password, and try again.',
@@ -44,11 +43,58 @@ export const importsMessages = defineMessages('imports', {
   column: ({ letter }: { letter: string }) => `Column ${letter}`,
   askDateOrder: ({ text }: { text: string }) =>
     `Which date is ${text}: does the day or the month come first?`,
-  dayFirst: ({ day }: { day: string }) => `${inWords(day)} (day first)`,
-  monthFirst: ({ day }: { day: string }) => `${inWords(day)} (month first)`,
+  dayFirst: ({ day }: { day: string }) => `${formatDay(day, 'withYear')} (day first)`,
+  monthFirst: ({ day }: { day: string }) => `${formatDay(day, 'withYear')} (month first)`,
   askUnknownBranch: ({ name }: { name: string }) => `No branch is called “${name}”. Which is meant?`,
   askWhichBranch: ({ name }: { name: string }) => `More than one branch is called “${name}”. Which is meant?`,
   askNoBranches: ({ name }: { name: string }) =>
     `The file names branches, such as “${name}”, and there are none yet. Import the branches first, or go on with none.`,
   noBranch: 'No branch',
+
+  noNameColumn: 'No column holds the name. Choose the one that does.',
+  notAName: ({ text }: { text: string }) =>
+    `“${text}” does not look like a name. Check the columns of this row.`,
+  lettersLost: ({ text }: { text: string }) =>
+    `Letters of “${text}” were lost when the file was saved. Save it as .xlsx, or as “CSV UTF-8”.`,
+  digitsLost: ({ text }: { text: string }) =>
+    `The spreadsheet has shortened this number to ${text}. Format the column as text, and save it again.`,
+  repeats: ({ text, row }: { text: string; row: number }) => `“${text}” is in row ${row} too.`,
+  numberOfAnother: ({ name }: { name: string }) => `This payroll number belongs to ${name}.`,
+  numberTaken: 'Somebody else has this payroll number.',
+  ownerChangesManagers: 'Only an Owner can change a manager or an Owner.',
+  workersOnly: 'Only an Owner can make somebody a manager or an Owner.',
+  notYourBranch: 'You do not manage this branch.',
+  needsBranch: 'Name one of your branches for this person.',
+  firstDayAfterLeaving: 'The first day cannot be after the day on which they first left.',
+  hasLeft: ({ row, name }: { row: number; name: string }) =>
+    `Row ${row}: ${name} has been deactivated, and stays so. Reactivate them under People.`,
+  staysOwner: ({ row, name }: { row: number; name: string }) => `Row ${row}: ${name} stays an Owner.`,
+  branchesOff: 'Branches are switched off, so the column that names them is left out.',
+  askIsPerson: ({ text }: { text: string }) => `Is “${text}” a person?`,
+  isPerson: 'Yes, import them',
+  leaveOut: 'No, leave this row out',
+  askRole: ({ text }: { text: string }) => `Which role does “${text}” stand for?`,
+  worker: 'Worker',
+  manager: 'Manager',
+  askWho: ({ row, name }: { row: number; name: string }) => `Who is ${name} in row ${row}?`,
+  somebodyNew: 'Somebody new',
+  askTwoPeople: ({ name, row, earlier }: { name: string; row: number; earlier: number }) =>
+    `${name} is in row ${earlier} and in row ${row}. Is that one person, or two?`,
+  onePerson: 'One person',
+  twoPeople: 'Two people',
+
+  noPositionColumn: 'No columns hold the latitude and the longitude. Choose those that do.',
+  noPosition: 'Give both the latitude and the longitude.',
+  notDegrees: ({ text }: { text: string }) => `“${text}” is not a number of degrees, such as 47.3891.`,
+  notAPosition: ({ text }: { text: string }) => `“${text}” is not a position, such as 47.3891, 8.5212.`,
+  notARadius: ({ text }: { text: string }) => `“${text}” is not a number of metres.`,
+  tooManyBranches: ({ count }: { count: number }) =>
+    `A manager can have at most ${figure(count)} branches. Ask an Owner to import these.`,
+  askLatitude: ({ first, second }: { first: string; second: string }) =>
+    `Which column is which: is ${first} the latitude, or is ${second}?`,
+  point: ({ lat, lng }: { lat: string; lng: string }) => `Latitude ${lat}, longitude ${lng}`,
+  askRenamed: ({ name, former }: { name: string; former: string }) =>
+    `“${name}” is at the very place of “${former}”. Is it that branch with a new name?`,
+  renamed: 'Yes, rename it',
+  anotherBranch: 'No, add another',
 });

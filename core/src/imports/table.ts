@@ -9,11 +9,20 @@ import { TableRow } from './tableRow.ts';
 /** A sheet's rows from the first, empty ones too. A workbook's dates read 2027-03-01, and its times 09:00. */
 export type Cells = readonly (readonly string[])[];
 
+export interface Sample<Field extends string> {
+  /** The first rows below the header. */
+  rows: Cells;
+  /** The first filled cells of each column that has no field yet, and was not left out by choice. */
+  open: string[][];
+  fields: (Field | null)[];
+  hasHeadings: boolean;
+}
+
 /** How the columns of one kind of file are recognised. */
 export interface Layout<Field extends string> {
   headings: Headings<Field>;
-  /** For columns whose headings say nothing: given each one's first cells and the fields so far, it gives the fields. */
-  guess?(columns: string[][], fields: (Field | null)[], findings: Findings): (Field | null)[];
+  /** Gives fields to columns whose headings say nothing, by what is in them. */
+  guess?(sample: Sample<Field>, findings: Findings): (Field | null)[];
   /** A row that cannot be a header, so that a file which starts with one needs no question. */
   isData?(cells: readonly string[]): boolean;
 }
@@ -125,6 +134,7 @@ function fieldsByHeading<Field extends string>(
 
 function chooseFields<Field extends string>(
   header: readonly string[],
+  rows: Cells,
   columns: string[][],
   layout: Layout<Field>,
   findings: Findings,
@@ -140,8 +150,8 @@ function chooseFields<Field extends string>(
     return found && columns[index]?.length === 0 ? { ...found, rank: found.rank + 1000 + index } : found;
   });
   const fields = fieldsByHeading(header, matches, findings);
-  const open = columns.map((cells, index) => (chosen[index] === null ? [] : cells));
-  return layout.guess?.(open, fields, findings) ?? fields;
+  const open = columns.map((cells, index) => (fields[index] || chosen[index] === null ? [] : cells));
+  return layout.guess?.({ rows, open, fields, hasHeadings: header.some(match) }, findings) ?? fields;
 }
 
 /** Finds the header and the columns. Rows that would be misread, such as one whose cells have shifted, are problems. */
@@ -169,7 +179,8 @@ export function readTable<Field extends string>(
     row.forEach(
       (cell, index) => cell && (samples[index]?.length ?? 0) < ROWS_SEARCHED && samples[index]?.push(cell),
     );
-  const fields = chooseFields(header, samples, layout, findings);
+  const top = body.slice(0, ROWS_SEARCHED).map(({ row }) => row);
+  const fields = chooseFields(header, top, samples, layout, findings);
   const columnOf = new Map(fields.flatMap((field, index) => (field ? [[field, index] as const] : [])));
 
   const rows = body.flatMap(({ row, number }) => {

@@ -32,6 +32,7 @@ import payFiles from './030-pay-files.ts';
 import noticeMail from './031-notice-mail.ts';
 import people from './032-people.ts';
 import kiosks from './034-kiosks.ts';
+import imports from './035-imports.ts';
 import branchHolidays from './036-branch-holidays.ts';
 import photos from './038-photos.ts';
 import proofOfWork from './039-proof-of-work.ts';
@@ -74,6 +75,7 @@ export const migrations: Migrations = {
   '031-notice-mail': noticeMail,
   '032-people': people,
   '034-kiosks': kiosks,
+  '035-imports': imports,
   '036-branch-holidays': branchHolidays,
   '038-photos': photos,
   '039-proof-of-work': proofOfWork,

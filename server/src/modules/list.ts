@@ -7,6 +7,7 @@ import { correctionsModule } from './corrections/index.ts';
 import { coverModule } from './cover/index.ts';
 import { deletionModule } from './deletion/index.ts';
 import { homeModule } from './home/index.ts';
+import { importsModule } from './imports/index.ts';
 import { joiningModule } from './joining/index.ts';
 import { kiosksModule } from './kiosks/index.ts';
 import { leaveModule } from './leave/index.ts';
@@ -42,6 +43,7 @@ export const modules: Modules = [
   payModule,
   restoresModule,
   kiosksModule,
+  importsModule,
   reportsModule,
   homeModule,
   deletionModule,

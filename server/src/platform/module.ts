@@ -6,6 +6,7 @@ import type { Notice, NoticeTopic } from '@gig/core/notices/schemas';
 import type { ModuleName, Organisation, Running } from '@gig/core/orgs/schemas';
 import type { Member, OpenThings } from '@gig/core/people/schemas';
 import type { Report, ReportQuery } from '@gig/core/reports/schemas';
+import type { Route } from '@gig/core/route';
 import type { TimeEntry } from '@gig/core/time/schemas';
 import type { Instant } from '@gig/core/zone';
 import type { Expression, SqlBool } from 'kysely';
@@ -30,6 +31,8 @@ export interface Module {
   /** Its tables that grow with use or that others point at. An organisation's erasure empties them last, in this order. */
   mainTables?: (keyof Tables)[];
   stamps?: Stamp[];
+  /** May turn away a write to other people's records, before any of it is done. */
+  beforeWrite?(writing: Writing, route: Route): Promise<void>;
   home?(reading: Reading, modules: Modules): Promise<Partial<Home>>;
   report?: ReportSection;
   noticeSubject?: NoticeSubject;

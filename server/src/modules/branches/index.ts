@@ -12,3 +12,5 @@ export const branchesModule: Module = {
   home: async (reading) =>
     hasRole(reading.caller, 'manager') ? { branchCount: await countOverseen(reading) } : {},
 };
+
+export { insertBranches, updateBranches } from './many.ts';

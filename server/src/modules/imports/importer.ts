@@ -13,7 +13,7 @@ export interface Source {
 }
 
 export interface Plan<Step, Closing> extends Understood {
-  /** Plain JSON, with new records' ids already chosen. None if nothing changes. */
+  /** Plain JSON. None if nothing changes. */
   steps: Step[];
   closing: Closing;
 }
@@ -22,7 +22,8 @@ export interface Plan<Step, Closing> extends Understood {
 export interface Importer<Step = unknown, Closing = unknown> {
   /**
    * Runs on a reading thread. It checks all that a write by hand would, the caller's rights too, so that no step can
-   * be refused later. From here to the last step, other writes that cause the route's events or `org.changed` wait.
+   * be refused later. From here to the last step, other writes that cause `org.changed` are turned away,
+   * and for shifts those that cause `schedule.changed`.
    */
   plan(reading: Reading, source: Source, findings: Findings, modules: Modules): Promise<Plan<Step, Closing>>;
   /** As many as are stored in about 5 ms. */

@@ -145,8 +145,10 @@ export class Api {
       const receive: Uploading['receive'] = (use) =>
         this.uploads.receive(claim.orgId, request.raw, route.consumes, use);
       const now = this.services.now();
+      const write: Uploading['write'] = async (next) =>
+        JSON.parse((await this.writes.inParts(route, request, () => next)) ?? 'null');
       return withTidying(async (afterwards) => {
-        const uploading = { db, caller, now, madeAt, reply, stepAside() {}, receive, afterwards };
+        const uploading = { db, caller, now, madeAt, reply, stepAside() {}, receive, write, afterwards };
         const outcome = await prepare(uploading, input);
         if (typeof outcome !== 'function') return JSON.stringify(outcome);
         return this.writes.inParts(route, request, () => outcome as NextPart<Answer<R>>);

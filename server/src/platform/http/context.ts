@@ -43,6 +43,8 @@ export interface Uploading extends Asking {
   madeAt: Instant | undefined;
   /** Takes in the file. Few are in memory at once, so keep nothing of the bytes once `use` has ended. */
   receive<Result>(use: (bytes: Uint8Array) => Promise<Result>): Promise<Result>;
+  /** Makes the request's write at once, for a route that has more to do before it answers. */
+  write<Answer>(next: NextPart<Answer>): Promise<Answer>;
   /** For tidying up once the request has been carried out or refused. After a failure, a commit may yet go through. */
   afterwards(tidy: () => Promise<void>): void;
 }

@@ -111,7 +111,10 @@ export class Writes {
           const work = async (): Promise<unknown> => {
             if (changes === 'own') return this.usage.ofMember(writing, route, handle);
             // No limit stops a write in parts half way.
-            if (!isBegun) await this.usage.requireRoom(writing, route);
+            if (!isBegun) {
+              await this.usage.requireRoom(writing, route);
+              for (const { beforeWrite } of this.services.modules) await beforeWrite?.(writing, route);
+            }
             isBegun = true;
             return this.usage.ofOrganisation(writing, handle);
           };

@@ -5,6 +5,7 @@ import { correctionRows } from './correctionRows.ts';
 import { draftRows } from './draftRows.ts';
 import { coverRows } from './coverRows.ts';
 import { kioskRows } from './kioskRows.ts';
+import { importRows } from './importRows.ts';
 import { leaveRows } from './leaveRows.ts';
 import { payFileRows } from './payFileRows.ts';
 import { payRows } from './payRows.ts';
@@ -21,6 +22,7 @@ export const rows = {
   ...payRows,
   ...payFileRows,
   ...kioskRows,
+  ...importRows,
   ...leaveRows,
   ...coverRows,
   ...scheduleRows,
