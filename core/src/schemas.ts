@@ -31,6 +31,7 @@ export * as people from './people/schemas.ts';
 export * as photoExport from './photos/export.ts';
 export * as photos from './photos/schemas.ts';
 export * as publicHolidays from './calendar/publicHolidays.ts';
+export * as peopleWaysIn from './people/waysIn.ts';
 export * as reports from './reports/schemas.ts';
 export * as restores from './restores/lostWrites.ts';
 export * as schedule from './schedule/schemas.ts';

@@ -37,6 +37,14 @@ export const deletionRoutes = {
     query: pageQuery,
     response: pageOf(memberDeletionRequest),
   }),
+  eraseMember: route({
+    id: 'eraseMember',
+    method: 'DELETE',
+    path: '/orgs/:org/members/:id',
+    summary: 'Erase a deactivated person who has no e-mail account. Their dates and hours stay',
+    role: 'owner',
+    events: ['org.changed'],
+  }),
   exportOwnData: route({
     id: 'exportOwnData',
     method: 'GET',

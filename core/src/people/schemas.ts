@@ -34,13 +34,14 @@ export const member = z.object({
   plannedMove: plannedMove
     .optional()
     .describe('In the list of people, while a move to other branches is ahead.'),
-  email: z.string().nullish().describe('This and the next three are only in the answers of /members.'),
+  email: z.string().nullish().describe('This and the next four are only in the answers of /members.'),
   phone: z.string().nullish(),
   firstDay: day.optional(),
   account: z
     .enum(['none', 'card', 'email', 'erased'])
     .optional()
     .describe('What they sign in with: none until they join.'),
+  cardUntil: instant.nullish().describe('When their unused sign-in card expires.'),
 });
 export type Member = z.output<typeof member>;
 
@@ -128,7 +129,8 @@ export type Invite = z.output<typeof invite>;
 
 export const newInvite = z.object({
   id: id.optional(),
-  role,
+  memberId: id.optional().describe('Somebody who was added already. They keep their name, role and branches.'),
+  role: role.optional().describe('Needed without memberId.'),
   branchId: id.nullish(),
   name: text(80).default(''),
 });
@@ -159,5 +161,6 @@ export const inviteOffer = z.object({
   organisationName: z.string(),
   role,
   branchName: z.string().nullable(),
+  name: z.string().optional().describe('What the employer calls them, if the invite says.'),
 });
 export type InviteOffer = z.output<typeof inviteOffer>;

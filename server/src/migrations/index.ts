@@ -34,6 +34,7 @@ import people from './032-people.ts';
 import kiosks from './034-kiosks.ts';
 import imports from './035-imports.ts';
 import branchHolidays from './036-branch-holidays.ts';
+import signInCards from './033-sign-in-cards.ts';
 import photos from './038-photos.ts';
 import proofOfWork from './039-proof-of-work.ts';
 
@@ -77,6 +78,7 @@ export const migrations: Migrations = {
   '034-kiosks': kiosks,
   '035-imports': imports,
   '036-branch-holidays': branchHolidays,
+  '033-sign-in-cards': signInCards,
   '038-photos': photos,
   '039-proof-of-work': proofOfWork,
 };

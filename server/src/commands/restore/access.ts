@@ -3,8 +3,9 @@ import type { Role } from '@gig/core/people/schemas';
 import Database from 'better-sqlite3';
 import type { DeletionRequestRow } from '../../modules/deletion/index.ts';
 import { withFile } from '../../platform/db/backups/files.ts';
+import type { Bit } from '../../platform/db/columns.ts';
 
-// Who may get in, as a database file has it. Only the first release's columns are needed, so a file of any release will do.
+// Who may get in, as a database file has it. A file of any release will do.
 
 interface Credentials {
   id: string;
@@ -16,6 +17,8 @@ export interface MemberStanding {
   id: string;
   orgId: string;
   userId: string | null;
+  hasEmailAccount: Bit;
+  erased: Bit;
   role: Role;
   status: string;
   /** Of their last employment. */
@@ -36,6 +39,9 @@ export interface Access {
   sessions: Map<string, unknown>;
   links: Map<string, unknown>;
   openInvites: Map<string, unknown>;
+  openCards: Map<string, unknown>;
+  /** The users that have no address. */
+  cardAccounts: Map<string, unknown>;
 }
 
 const ofLastEmployment = (day: string): string =>
@@ -50,17 +56,23 @@ function readTables(connection: Database.Database): Access {
         .map((row) => [row.id, row]),
     );
   const hasErasures = connection.prepare("select 1 from sqlite_schema where name = 'erasures'").get();
+  const hasCards = connection.prepare("select 1 from sqlite_schema where name = 'signInCards'").get();
+  // Before there were cards, only an erasure left a member with no account.
+  const erased = hasCards ? 'erased' : '"userId" is null as erased';
+  const hasEmailAccount = 'exists (select 1 from users where id = "userId" and email is not null) as "hasEmailAccount"';
   const beingErased = hasErasures ? 'select "orgId" from erasures where "memberId" is null' : '';
   return {
     users: byId('select id, "passwordHash", "emailProvenAt" from users'),
     organisations: byId(`select id from organisations where id not in (${beingErased})`),
     members: byId(
-      `select id, "orgId", "userId", role, status, ${ofLastEmployment('fromDay')}, ${ofLastEmployment('toDay')} from members`,
+      `select id, "orgId", "userId", role, status, ${erased}, ${hasEmailAccount}, ${ofLastEmployment('fromDay')}, ${ofLastEmployment('toDay')} from members`,
     ),
     requests: byId('select id, "userId", "orgId", scope, "requestedAt", status from "deletionRequests"'),
     sessions: byId('select "tokenHash" as id from sessions'),
     links: byId('select "tokenHash" as id from "signInLinks"'),
     openInvites: byId('select id from invites where "usedBy" is null'),
+    openCards: hasCards ? byId('select id from "signInCards" where "tokenHash" is not null') : new Map(),
+    cardAccounts: byId('select id from users where email is null'),
   };
 }
 

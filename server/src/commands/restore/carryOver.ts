@@ -1,4 +1,4 @@
-import { eraseOrganisation, erasePerson, scrubAfterErasures } from '../../modules/deletion/index.ts';
+import { eraseMember, eraseOrganisation, erasePerson, scrubAfterErasures } from '../../modules/deletion/index.ts';
 import { readOrganisationRow } from '../../modules/orgs/index.ts';
 import {
   actingFor,
@@ -6,7 +6,9 @@ import {
   readMembers,
   recordEmployment,
   recordRoleChange,
-  revokeInvitesMadeBy,
+  revokeCardsFor,
+  revokeInvitesFor,
+  revokeWaysInGivenBy,
   settleFormerMember,
 } from '../../modules/people/index.ts';
 import type { Db } from '../../platform/db/schema.ts';
@@ -53,7 +55,7 @@ async function carryRequests(db: Db, backup: Access, replaced: Access): Promise<
 }
 
 async function hasAnotherOwner(db: Db, { id, orgId }: MemberStanding): Promise<boolean> {
-  const owners = db.selectFrom('members').select('id').where('id', '!=', id);
+  const owners = db.selectFrom('members').select('id').where('id', '!=', id).where('userId', 'is not', null);
   return !!(await owners
     .where((where) => where.and({ orgId, role: 'owner', status: 'active' }))
     .executeTakeFirst());
@@ -80,10 +82,13 @@ export function carryStanding({ store, now }: Services, backup: Access, replaced
   return store.write(LOCK, async ({ db }) => {
     const closed = absentFrom(replaced.openInvites, backup.openInvites);
     for (const id of closed) await db.deleteFrom('invites').where('id', '=', id).execute();
+    const spent = absentFrom(replaced.openCards, backup.openCards);
+    for (const id of spent) await db.updateTable('signInCards').set({ tokenHash: null }).where('id', '=', id).execute();
     return {
       ...(await carryRoles(db, backup, replaced, now())),
       ...(await carrySignIns(db, backup, replaced)),
       'revoked or used invites': closed.length,
+      'replaced or used cards': spent.length,
       ...(await carryRequests(db, backup, replaced)),
     };
   });
@@ -107,7 +112,9 @@ function deactivate(
     // They were last expected at work on the day that they left, and not on the day of the restore.
     if (toDay) await endEmployment(db, orgId, id, toDay);
     await recordEmployment(db, await readOrganisationRow(db, orgId), leaver, now());
-    await revokeInvitesMadeBy(db, leaver);
+    await revokeWaysInGivenBy(db, leaver);
+    await revokeInvitesFor(db, orgId, [id]);
+    await revokeCardsFor(db, orgId, [id]);
     await db.updateTable('members').set({ status: leaver.status }).where('id', '=', id).execute();
     await settleFormerMember(modules, await actingFor(transaction, leaver, now()), leaver);
     return undefined;
@@ -119,21 +126,22 @@ export async function carryEndings(
   endings: Endings,
   say: (line: string) => void,
 ): Promise<Counts> {
-  const { erasedOrgIds, erasedUserIds, deactivated } = endings;
+  const { erasedOrgIds, erasedUserIds, erasedMembers, deactivated } = endings;
   for (const orgId of erasedOrgIds) await eraseOrganisation(services, orgId);
   let stayed = 0;
   for (const member of deactivated) {
     const name = await deactivate(services, member);
-    if (!name || !member.userId) continue;
+    if (!name || member.erased) continue;
     stayed += 1;
     say(`${name} was deactivated after the backup, and is back, as their organisation would have no Owner.`);
   }
   for (const userId of erasedUserIds) await erasePerson(services, userId);
+  for (const { orgId, id } of erasedMembers) await eraseMember(services, orgId, id);
   await scrubAfterErasures(services.store);
   return {
     'erased organisations': erasedOrgIds.length,
-    'erased people': erasedUserIds.length,
-    deactivations: deactivated.filter(({ userId }) => userId).length - stayed,
+    'erased people': erasedUserIds.length + erasedMembers.length,
+    deactivations: deactivated.filter(({ erased }) => !erased).length - stayed,
   };
 }
 
@@ -147,7 +155,7 @@ export async function listOwnerless(db: Db): Promise<{ name: string; isEmpty: bo
   const ownerless = await db
     .selectFrom('organisations')
     .select((row) => ['name', row('id', 'not in', members).as('isEmpty')])
-    .where('id', 'not in', members.where('role', '=', 'owner').where('status', '=', 'active'))
+    .where('id', 'not in', members.where('role', '=', 'owner').where('status', '=', 'active').where('userId', 'is not', null))
     .where('id', 'not in', awaiting)
     .where('id', 'not in', db.selectFrom('erasures').select('orgId').where('memberId', 'is', null))
     .execute();

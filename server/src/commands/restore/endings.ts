@@ -6,6 +6,8 @@ import type { Access, MemberStanding, Request } from './access.ts';
 export interface Endings {
   erasedUserIds: string[];
   erasedOrgIds: string[];
+  /** Those who had no e-mail account at the backup. */
+  erasedMembers: MemberStanding[];
   deactivated: MemberStanding[];
   /** People and organisations that are gone, with no erasure to account for them. They come back. */
   unexplained: number;
@@ -43,7 +45,8 @@ function findErased(
   scope: Request['scope'],
 ): [string[], number] {
   const table = scope === 'me' ? 'users' : 'organisations';
-  const gone = absentFrom(replaced[table], backup[table]);
+  // A card's account also goes when its member joins with an address, so their own row tells.
+  const gone = absentFrom(replaced[table], backup[table]).filter((id) => !backup.cardAccounts.has(id));
   const carriedOut = [...replaced.requests.values()].filter(
     (request) =>
       request.scope === scope && isCarriedOut(request) && !isCarriedOut(backup.requests.get(request.id)),
@@ -55,7 +58,7 @@ function findErased(
   );
   for (const { id, userId } of backup.members.values()) {
     const member = replaced.members.get(id);
-    if (member?.userId === null && member.status === 'deactivated') proven.add(userId);
+    if (member?.erased && member.status === 'deactivated') proven.add(userId);
   }
   const erased = gone.filter((id) => proven.has(id));
   return [erased, isLater ? gone.length - erased.length : 0];
@@ -70,5 +73,9 @@ export function findEndings(backup: Access, replaced: Access, isLater: boolean):
     const leftAfterJoining = isLater || (toDay ?? '') >= (earlier?.fromDay ?? '');
     return status === 'deactivated' && earlier?.status === 'active' && leftAfterJoining;
   });
-  return { erasedUserIds, erasedOrgIds, deactivated, unexplained: unexplainedUsers + unexplainedOrgs };
+  const erasedMembers = [...backup.members.values()].filter(
+    ({ id, orgId, erased, hasEmailAccount }) =>
+      !erased && !hasEmailAccount && replaced.organisations.has(orgId) && replaced.members.get(id)?.erased,
+  );
+  return { erasedUserIds, erasedOrgIds, erasedMembers, deactivated, unexplained: unexplainedUsers + unexplainedOrgs };
 }

@@ -62,10 +62,10 @@ async function carryOverFrom(file: string, services: Services, progress: Progres
   if (!isLater) return false;
 
   const joined = [...replaced.members.values()].filter(
-    ({ id, status }) => status === 'active' && !backup.members.has(id),
+    ({ id, status, userId }) => status === 'active' && userId && backup.members.get(id)?.userId !== userId,
   );
   if (joined.length > 0)
-    progress(`People who joined since the backup, and need a new invite: ${joined.length}`);
+    progress(`People who joined since the backup, and need a new invite or card: ${joined.length}`);
   return true;
 }
 

@@ -18,6 +18,6 @@ export const accountsModule: Module = {
 export { mayFoundOrganisations, requireOpenSignUp } from './admission.ts';
 export { makeSignInLink } from './links.ts';
 export { hashPassword } from './passwords.ts';
-export { findUserByEmail, readUser } from './service.ts';
-export { findSession, prolongSession, startSession } from './sessions.ts';
+export { findUserByEmail, insertCardAccount, readUser, requireEmailAccount } from './service.ts';
+export { endSessionsOf, findSession, prolongSession, startSession } from './sessions.ts';
 export { countAttempt, limitGuesses } from './throttle.ts';

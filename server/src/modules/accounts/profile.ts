@@ -13,13 +13,13 @@ import { orgChanged } from '../../platform/events/announcements.ts';
 import type { Session } from '../../platform/http/context.ts';
 import type { Services } from '../../platform/services.ts';
 import { hashPassword, passwordMatches } from './passwords.ts';
-import { readUser } from './service.ts';
+import { readUser, requireEmailAccount } from './service.ts';
 import { endOtherSessions, findSession } from './sessions.ts';
 import { limitGuesses } from './throttle.ts';
 
 export function changeName({ store }: Services, userId: string, edit: ProfileChanges): Promise<User> {
   return store.write({ name: userId }, async ({ db, announce }) => {
-    const { displayName } = mergeEdit(await readUser(db, userId), edit);
+    const { displayName } = mergeEdit(await requireEmailAccount(db, userId), edit);
     await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
     const members = await db
       .updateTable('members')
@@ -55,6 +55,7 @@ export async function changePassword(
 ): Promise<void> {
   const { store, clock } = services;
   const { userId, tokenHash } = session;
+  const { email } = await requireEmailAccount(store.db, userId);
   const toProve = await passwordToProve(services, session);
   if (toProve) {
     if (!currentPassword) throw invalidField('currentPassword', accountsServerMessages.enterCurrentPassword);
@@ -69,7 +70,6 @@ export async function changePassword(
     );
   }
   const passwordHash = await hashPassword(password);
-  const { email } = await readUser(store.db, userId);
   await store.write({ name: email }, async (transaction) => {
     const { db } = transaction;
     // This sign-in may have been ended while the password was being hashed.

@@ -76,6 +76,12 @@ export async function endOtherSessions(
   announce({ type: 'sessions.ended', userId });
 }
 
+export async function endSessionsOf({ db, announce }: Transaction, userIds: readonly string[]): Promise<void> {
+  if (userIds.length === 0) return;
+  await db.deleteFrom('sessions').where('userId', 'in', userIds).execute();
+  for (const userId of userIds) announce({ type: 'sessions.ended', userId });
+}
+
 /** Sign-ins and sign-in links. */
 export async function forgetExpiredSessions({ store, now }: Services): Promise<void> {
   for (const table of ['sessions', 'signInLinks'] as const)

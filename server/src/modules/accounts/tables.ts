@@ -5,7 +5,8 @@ declare module '../../platform/db/schema.ts' {
   interface Tables {
     users: {
       id: string;
-      email: string;
+      /** Null for an account that a card opens. That has no name either: its member's stands for it. */
+      email: string | null;
       displayName: string;
       passwordHash: string | null;
       emailProvenAt: Instant | null;

@@ -25,6 +25,8 @@ export const attemptLimits = {
   wrongLinksFromAddress: 20,
   mailsToAccount: 5,
   mailsFromAddress: 600,
+  inviteMailsToAccount: 3,
+  inviteMailsFromFreeAccount: 10,
   noticeMailsToAccount: 10,
   signUpsFromAddress: 3000,
   pins: 5,

@@ -8,9 +8,9 @@ import { personalDataOf } from '../../platform/module.ts';
 import { Eraser } from '../../platform/personalData/eraser.ts';
 import { mentionsOf, replaceMentions } from '../../platform/personalData/mentions.ts';
 import type { Services } from '../../platform/services.ts';
-import { listMembersOfUser } from '../people/index.ts';
+import { listMembersOfUser, readMembersInFull } from '../people/index.ts';
 import { DELETION_LOCK } from './service.ts';
-import { shutOutOrganisation, shutOutPerson } from './shutOut.ts';
+import { shutOutMember, shutOutOrganisation, shutOutPerson } from './shutOut.ts';
 import type { ErasureRow } from './tables.ts';
 
 const NOT_EMPTIED = ['deletionRequests', 'erasures'];
@@ -28,15 +28,16 @@ async function eraseTraces(
     .where('id', '=', memberId)
     .executeTakeFirst();
   if (!former) return;
-  const mentions = mentionsOf(JSON.parse(phrases) as string[], former.displayName);
+  const sought = JSON.parse(phrases) as string[];
+  const mentions = sought.length > 0 && mentionsOf(sought, former.displayName);
   const keptFiles: string[] = [];
   for (const data of personalDataOf(modules)) {
     await data.erase(eraser, memberId);
-    await data.eraseMentions?.(eraser, mentions);
+    if (mentions) await data.eraseMentions?.(eraser, mentions);
     keptFiles.push(...((await data.listKeptFiles?.(store.db, memberId)) ?? []));
   }
   await eraseFilesOfMember(settings, orgId, memberId, new Set(keptFiles), eraser.signal);
-  await replaceMentions(eraser, mentions, 'invites', 'name');
+  if (mentions) await replaceMentions(eraser, mentions, 'invites', 'name');
   await eraser.delete({ table: 'idempotencyKeys', where: sql`"memberId" = ${memberId}`, key: ['storedKey'] });
   // Last, as an answer that was stored meanwhile may hold what had not been reached yet.
   await forgetAnswersOf(store, orgId);
@@ -111,11 +112,21 @@ export async function erasePerson(services: Services, userId: string): Promise<v
     .where('id', '=', userId)
     .executeTakeFirst();
   if (!user) return;
-  await eraseMailTo(settings, user.email);
+  if (user.email) await eraseMailTo(settings, user.email);
   const orgIds = (await listMembersOfUser(store.db, userId)).map(({ orgId }) => orgId);
   await store.write({ ...DELETION_LOCK, orgIds }, (transaction) =>
     shutOutPerson(modules, transaction, user, now()),
   );
+  await finishErasures(services);
+}
+
+/** As `erasePerson`, for somebody with no e-mail account. */
+export async function eraseMember(services: Services, orgId: string, memberId: string): Promise<void> {
+  const { store, modules, now } = services;
+  await store.write({ ...DELETION_LOCK, orgIds: [orgId] }, async (transaction) => {
+    const [member] = await readMembersInFull(transaction.db, orgId, [memberId]);
+    if (member?.account === 'none' || member?.account === 'card') await shutOutMember(modules, transaction, member, now());
+  });
   await finishErasures(services);
 }
 

@@ -5,7 +5,7 @@ import type { Instant } from '@gig/core/zone';
 import { personalDataOf } from '../../platform/module.ts';
 import type { Pages } from '../../platform/personalData/personalData.ts';
 import type { Services } from '../../platform/services.ts';
-import { readAccount, readEmployments } from '../people/index.ts';
+import { readAccount, readEmployments, readMemberInFull } from '../people/index.ts';
 
 const INDENT = '  ';
 const REST_MS = 2;
@@ -36,9 +36,10 @@ async function* writeList(pages: Pages, indent: string): AsyncGenerator<string> 
 
 async function* writeOrganisation(
   { store: { db }, modules }: Services,
-  { member, organisation }: Membership,
+  { member: { id, orgId }, organisation }: Membership,
   indent: string,
 ): AsyncGenerator<string> {
+  const member = await readMemberInFull(db, orgId, id);
   const employments = (await readEmployments(db, member.orgId, [member.id]))(member.id);
   yield leftOpen(
     { name: organisation.name, timeZone: organisation.timeZone, member, spells: employments },

@@ -54,7 +54,7 @@ async function settlePerson(services: Services, request: DeletionRequestRow, use
   if ((await listOwnedAlone(store.db, userId)).length > 0) return;
   const user = await readUser(store.db, userId);
   // First, because the address is unknown after the commit.
-  await eraseMailTo(settings, user.email);
+  if (user.email) await eraseMailTo(settings, user.email);
   const orgIds = (await listMembersOfUser(store.db, userId)).map(({ orgId }) => orgId);
   await whileOpen(services, request, orgIds, async (transaction) => {
     if ((await listOwnedAlone(transaction.db, userId)).length === 0)

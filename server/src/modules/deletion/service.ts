@@ -7,10 +7,13 @@ import type { Db } from '../../platform/db/schema.ts';
 import type { Transaction } from '../../platform/db/store.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { accessRemoved } from '../../platform/http/access.ts';
+import type { Writing } from '../../platform/http/context.ts';
+import type { Modules } from '../../platform/module.ts';
 import type { Services } from '../../platform/services.ts';
 import { sendNotice } from '../notices/index.ts';
-import { findMemberOfUser, listMembersOfUser } from '../people/index.ts';
+import { findMemberOfUser, listMembersOfUser, readMemberInFull } from '../people/index.ts';
 import { listOwnedAlone, listOwnRequests, selectActiveOwners, withDueDate } from './queries.ts';
+import { shutOutMember } from './shutOut.ts';
 import type { DeletionRequestRow } from './tables.ts';
 
 /** Requests are made, withdrawn and carried out one at a time. */
@@ -120,4 +123,13 @@ export function withdrawRequest({ store }: Services, userId: string, requestId: 
     if (request.orgId) await requireOwner(transaction.db, request.orgId, userId);
     await dropRequest(transaction, request);
   });
+}
+
+/** Somebody who never had an account, or has lost their card, cannot ask for it themselves. */
+export async function eraseLeaver(writing: Writing, memberId: string, modules: Modules): Promise<void> {
+  const member = await readMemberInFull(writing.db, writing.caller.organisation.id, memberId);
+  if (member.account === 'erased') return;
+  if (member.status === 'active' || member.account === 'email')
+    throw forbidden(deletionServerMessages.onlyLeaversWithNoAccount);
+  await shutOutMember(modules, writing, member, writing.now);
 }

@@ -1,4 +1,5 @@
 import { randomUUIDv7 } from 'node:crypto';
+import type { User } from '@gig/core/accounts/schemas';
 import { formerMemberName } from '@gig/core/deletion/schemas';
 import type { Member } from '@gig/core/people/schemas';
 import { foldText } from '@gig/core/search';
@@ -7,21 +8,26 @@ import type { Db } from '../../platform/db/schema.ts';
 import type { Transaction } from '../../platform/db/store.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { personalDataOf, type Modules } from '../../platform/module.ts';
-import { deactivate, listMembersOfUser } from '../people/index.ts';
+import { deactivate, listMembersOfUser, readMemberInFull } from '../people/index.ts';
 
 // The first write of an erasure. It ends all access, cannot be taken back, and notes the work that is left.
 
-type Subject = { scope: 'me'; userId: string } | { scope: 'organisation'; orgId: string };
+const LEAST_PHONE_LENGTH = 7;
+
+type Subject = { scope: 'me'; userId: string | null } | { scope: 'organisation'; orgId: string };
 
 /** An erasure that nobody asked for in the app gets a request too, as that is what brings the files' scrub about. */
 async function closeRequest(db: Db, subject: Subject, now: Instant): Promise<string> {
   const noIds = { userId: null, orgId: null };
-  const asked = await db
-    .updateTable('deletionRequests')
-    .set(noIds)
-    .where((where) => where.and(subject))
-    .returning('id')
-    .executeTakeFirst();
+  const couldAsk = subject.scope === 'organisation' || subject.userId !== null;
+  const asked =
+    couldAsk &&
+    (await db
+      .updateTable('deletionRequests')
+      .set(noIds)
+      .where((where) => where.and(subject))
+      .returning('id')
+      .executeTakeFirst());
   if (asked) return asked.id;
   const id = randomUUIDv7();
   await db
@@ -47,7 +53,7 @@ function isTheirsAlone({ displayName }: Member, others: readonly { displayName: 
   return /\s/.test(displayName) && !others.some((other) => foldText(other.displayName) === folded);
 }
 
-/** Gives the name to look for in other people's text, if there is one. */
+/** Gives what to look for in other people's text. */
 async function makeFormer(
   modules: Modules,
   transaction: Transaction,
@@ -61,6 +67,7 @@ async function makeFormer(
     .where('orgId', '=', member.orgId)
     .where('id', '!=', member.id)
     .execute();
+  const { email, phone } = await readMemberInFull(db, member.orgId, member.id);
   await deactivate(modules, transaction, member, now);
   await eraseFromInvites(db, member, now);
 
@@ -70,25 +77,49 @@ async function makeFormer(
     .set({ userId: null, erased: 1, displayName, payrollNumber: null, email: null, phone: null })
     .where('id', '=', member.id)
     .execute();
-  return isTheirsAlone(member, others) ? [member.displayName] : [];
+  // A short number, such as an extension, may be any number.
+  const number = phone && phone.length >= LEAST_PHONE_LENGTH && phone;
+  return [email, number, isTheirsAlone(member, others) && member.displayName].flatMap((phrase) => phrase || []);
+}
+
+async function shutOutMembers(
+  modules: Modules,
+  transaction: Transaction,
+  members: readonly Member[],
+  user: Pick<User, 'id' | 'email'> | undefined,
+  now: Instant,
+): Promise<void> {
+  const { db, announce } = transaction;
+  const requestId = await closeRequest(db, { scope: 'me', userId: user?.id ?? null }, now);
+  for (const member of members) {
+    const { id: memberId, orgId } = member;
+    const known = await makeFormer(modules, transaction, member, now);
+    const phrases = JSON.stringify([...new Set(user?.email ? [user.email, ...known] : known)]);
+    await db.insertInto('erasures').values({ id: memberId, requestId, orgId, memberId, phrases }).execute();
+    announce(orgChanged(orgId));
+  }
+  if (user?.email) await db.deleteFrom('signInLinks').where('email', '=', user.email).execute();
+  if (user) await db.deleteFrom('users').where('id', '=', user.id).execute();
 }
 
 export async function shutOutPerson(
   modules: Modules,
   transaction: Transaction,
-  { id: userId, email }: { id: string; email: string },
+  user: Pick<User, 'id' | 'email'>,
   now: Instant,
 ): Promise<void> {
-  const { db, announce } = transaction;
-  const requestId = await closeRequest(db, { scope: 'me', userId }, now);
-  for (const member of await listMembersOfUser(db, userId)) {
-    const { id: memberId, orgId } = member;
-    const phrases = JSON.stringify([email, ...(await makeFormer(modules, transaction, member, now))]);
-    await db.insertInto('erasures').values({ id: memberId, requestId, orgId, memberId, phrases }).execute();
-    announce(orgChanged(orgId));
-  }
-  await db.deleteFrom('signInLinks').where('email', '=', email).execute();
-  await db.deleteFrom('users').where('id', '=', userId).execute();
+  await shutOutMembers(modules, transaction, await listMembersOfUser(transaction.db, user.id), user, now);
+}
+
+/** For somebody with no account, or with a card's, which goes too. */
+export function shutOutMember(
+  modules: Modules,
+  transaction: Transaction,
+  member: Member,
+  now: Instant,
+): Promise<void> {
+  const cardAccount = member.userId ? { id: member.userId, email: null } : undefined;
+  return shutOutMembers(modules, transaction, [member], cardAccount, now);
 }
 
 /** Does nothing to an organisation that is gone, or is being erased already. */
@@ -110,6 +141,10 @@ export async function shutOutOrganisation(
     .insertInto('erasures')
     .values({ id: requestId, requestId, orgId, memberId: null, phrases: '[]' })
     .execute();
+  const accountsHere = db.selectFrom('members').select('userId').where('orgId', '=', orgId);
+  // A card's account opens nothing else. Its own request for deletion then counts as carried out.
+  await db.deleteFrom('users').where('email', 'is', null).where('id', 'in', accountsHere).execute();
+  await db.deleteFrom('signInCards').where('orgId', '=', orgId).where('tokenHash', 'is not', null).execute();
   await db
     .updateTable('members')
     .set({ userId: null, erased: 1, status: 'deactivated' })

@@ -11,7 +11,7 @@ import { orgsServerMessages } from '@gig/core/orgs/serverMessages';
 import type { Instant } from '@gig/core/zone';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Services } from '../../platform/services.ts';
-import { mayFoundOrganisations, readUser } from '../accounts/index.ts';
+import { mayFoundOrganisations, requireEmailAccount } from '../accounts/index.ts';
 import { toOrganisation, readOrganisationRow, type OrganisationRow } from '../orgs/index.ts';
 import { listMembersOfUser, enrol } from '../people/index.ts';
 
@@ -44,6 +44,7 @@ export function createOrganisation(
   { id = randomUUIDv7(), name, timeZone }: NewOrganisation,
 ): Promise<Organisation> {
   return store.write({ orgId: id }, async ({ db }) => {
+    const user = await requireEmailAccount(db, userId);
     const memberships = await listMembersOfUser(db, userId);
     // The app names the id, so that sending the form again after a lost answer makes no second organisation.
     if (memberships.some(({ orgId, status }) => orgId === id && status === 'active')) {
@@ -56,7 +57,7 @@ export function createOrganisation(
       throw forbidden(orgsServerMessages.operatorAdds);
     }
     const row = await insertOrganisation(db, { id, name, timeZone }, now());
-    await enrol(db, row, await readUser(db, userId), { role: 'owner', branchIds: [] }, row.createdAt);
+    await enrol(db, row, user, { role: 'owner', branchIds: [] }, row.createdAt);
     return toOrganisation(row);
   });
 }

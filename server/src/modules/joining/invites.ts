@@ -1,41 +1,34 @@
 import { randomInt, randomUUIDv7 } from 'node:crypto';
 import { DAY_MS } from '@gig/core/days';
-import { forbidden, invalidField, notFound, Refusal } from '@gig/core/errors';
+import { forbidden, invalidField, notFound } from '@gig/core/errors';
 import type { Page, PageQuery } from '@gig/core/fields';
 import { grantableRoles } from '@gig/core/people/invites';
+import { peopleMessages } from '@gig/core/people/messages';
 import {
   INVITE_ALPHABET,
   INVITE_CODE_LENGTH,
   INVITE_DAYS,
   type Invite,
-  type InviteOffer,
-  type Member,
   type NewInvite,
 } from '@gig/core/people/schemas';
 import { peopleServerMessages } from '@gig/core/people/serverMessages';
 import { hasRole, oversees, overseesAll } from '@gig/core/permissions';
-import type { Message } from '@gig/core/wording';
 import { plusMs, type Instant } from '@gig/core/zone';
 import type { SelectQueryBuilder } from 'kysely';
 import { readPage } from '../../platform/db/paging.ts';
 import type { Db, Tables } from '../../platform/db/schema.ts';
-import type { Transaction } from '../../platform/db/store.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import type { Reading, Writing } from '../../platform/http/context.ts';
-import type { Services } from '../../platform/services.ts';
-import { readUser } from '../accounts/index.ts';
-import { readOrganisationRow, toOrganisation } from '../orgs/index.ts';
 import {
   amongOwnBranches,
-  enrol,
-  findMemberOfUser,
   hasNoBranch,
   listOpenBranchRows,
-  readMember,
-  recordRoleChange,
   requireFreeSeat,
   requireOpenBranches,
+  revokeInvitesFor,
+  visiblePerson,
 } from '../people/index.ts';
+import { readInvitable } from './invitable.ts';
 
 type InviteQuery = SelectQueryBuilder<Tables, 'invites', Invite>;
 
@@ -46,11 +39,7 @@ function newCode(): string {
   ).join('');
 }
 
-function refuseCode(message: Message): Refusal {
-  return new Refusal('invite_invalid', message, { code: message });
-}
-
-function openInvites(db: Db, now: Instant): InviteQuery {
+export function openInvites(db: Db, now: Instant): InviteQuery {
   return db
     .selectFrom('invites')
     .select([
@@ -75,8 +64,11 @@ function visibleInvites({ db, caller, now }: Reading): InviteQuery {
   if (hasRole(caller, 'owner')) return invites;
   const ofWorkers = invites.where('role', '=', 'worker');
   if (overseesAll(caller)) return ofWorkers;
-  return ofWorkers.where(({ or }) =>
-    or([amongOwnBranches(caller, 'branchId'), hasNoBranch(caller.organisation.id)]),
+  return ofWorkers.where(({ eb, or }) =>
+    or([
+      eb('memberId', 'is', null).and(or([amongOwnBranches(caller, 'branchId'), hasNoBranch(caller.organisation.id)])),
+      visiblePerson(caller, 'invites.memberId'),
+    ]),
   );
 }
 
@@ -99,23 +91,44 @@ export function listInvites(reading: Reading, query: PageQuery): Promise<Page<In
   return readPage(visibleInvites(reading), query, { by: ['expiresAt', 'id'], direction: 'desc' });
 }
 
-export async function createInvite(writing: Writing, wanted: NewInvite): Promise<Invite> {
-  const { db, caller, now, announce } = writing;
-  if (!grantableRoles(caller).includes(wanted.role)) throw forbidden(peopleServerMessages.inviteWorkersOnly);
-  const orgId = caller.organisation.id;
-  await requireFreeSeat(db, orgId, now);
-  const invite: Invite = {
-    id: wanted.id ?? randomUUIDv7(),
+/** An invite that names somebody gives no branch and no name, as they have theirs. */
+export function inviteFor({ caller, now }: Writing, { id: memberId, role }: Pick<Invite, 'role'> & { id: string | null }): Invite {
+  return {
+    id: randomUUIDv7(),
     code: newCode(),
-    orgId,
-    role: wanted.role,
-    branchId: await chooseBranch(writing, wanted),
-    name: wanted.name,
+    orgId: caller.organisation.id,
+    role,
+    branchId: null,
+    name: '',
     expiresAt: plusMs(now, INVITE_DAYS * DAY_MS),
     createdBy: caller.member.id,
     usedBy: null,
-    memberId: null,
+    memberId,
   };
+}
+
+async function inviteNewcomer(writing: Writing, wanted: NewInvite): Promise<Invite> {
+  const { db, caller, now } = writing;
+  const { role, name } = wanted;
+  if (!role) throw invalidField('role', peopleMessages.chooseRole);
+  if (!grantableRoles(caller).includes(role)) throw forbidden(peopleServerMessages.inviteWorkersOnly);
+  await requireFreeSeat(db, caller.organisation.id, now);
+  return { ...inviteFor(writing, { id: null, role }), name, branchId: await chooseBranch(writing, wanted) };
+}
+
+/** It replaces their earlier one. */
+async function inviteMember(writing: Writing, memberId: string): Promise<Invite> {
+  const [person] = await readInvitable(writing, [memberId], 'memberId');
+  if (!person) throw notFound();
+  await revokeInvitesFor(writing.db, person.orgId, [memberId]);
+  return inviteFor(writing, person);
+}
+
+export async function createInvite(writing: Writing, wanted: NewInvite): Promise<Invite> {
+  const { db, caller, now, announce } = writing;
+  const orgId = caller.organisation.id;
+  const made = await (wanted.memberId ? inviteMember(writing, wanted.memberId) : inviteNewcomer(writing, wanted));
+  const invite = { ...made, id: wanted.id ?? made.id };
   // An expired invite serves nobody, and may name somebody who never joined.
   await db.deleteFrom('invites').where('orgId', '=', orgId).where('expiresAt', '<=', now).execute();
   await db.insertInto('invites').values(invite).execute();
@@ -129,59 +142,6 @@ export async function revokeInvite(writing: Writing, inviteId: string): Promise<
     .executeTakeFirstOrThrow(notFound);
   await writing.db.deleteFrom('invites').where('id', '=', inviteId).execute();
   writing.announce({ ...orgChanged(orgId), audience: { memberIds: [], overseersOf: [null] } });
-}
-
-/** An open invite, or one that this person has joined with: the answer to their first press may have been lost. */
-export function findInvite(db: Db, userId: string, code: string, now: Instant): Promise<Invite> {
-  const ownIds = db
-    .selectFrom('members')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('status', '=', 'active');
-  return db
-    .selectFrom('invites')
-    .selectAll()
-    .where('code', '=', code)
-    .where((eb) => eb.or([eb('usedBy', 'is', null).and('expiresAt', '>', now), eb('usedBy', 'in', ownIds)]))
-    .executeTakeFirstOrThrow(() => refuseCode(peopleServerMessages.wrongCode));
-}
-
-export async function lookUpInvite(
-  { store, now }: Services,
-  userId: string,
-  code: string,
-): Promise<InviteOffer> {
-  const { db } = store;
-  const { orgId, role, branchId } = await findInvite(db, userId, code, now());
-  const { name: organisationName, modules } = toOrganisation(await readOrganisationRow(db, orgId));
-  const branch = await db.selectFrom('branches').select('name').where('id', '=', branchId).executeTakeFirst();
-  return { organisationName, role, branchName: (modules.branches && branch?.name) || null };
-}
-
-/** The write must hold the invite's organisation. */
-export async function joinWithCode(
-  { db, announce }: Transaction,
-  userId: string,
-  code: string,
-  now: Instant,
-): Promise<Member> {
-  const { id, orgId, role, branchId, usedBy } = await findInvite(db, userId, code, now);
-  if (usedBy) return readMember(db, usedBy);
-  const earlier = await findMemberOfUser(db, orgId, userId);
-  if (earlier?.status === 'active') throw refuseCode(peopleServerMessages.alreadyMember);
-  const organisation = await readOrganisationRow(db, orgId);
-  if (earlier) await recordRoleChange(db, organisation, earlier, role, now);
-  const placement = { id: earlier?.id, role, branchIds: branchId ? [branchId] : [] };
-  const member = await enrol(db, organisation, await readUser(db, userId), placement, now);
-  // The person's own name takes over, so erasing them leaves none here.
-  await db.updateTable('invites').set({ usedBy: member.id, name: '' }).where('id', '=', id).execute();
-  announce(orgChanged(orgId));
-  return member;
-}
-
-export async function redeemInvite({ store, now }: Services, userId: string, code: string): Promise<Member> {
-  const { orgId } = await findInvite(store.db, userId, code, now());
-  return store.write({ orgId }, (transaction) => joinWithCode(transaction, userId, code, now()));
 }
 
 /** For an organisation that the operator has added. */

@@ -4,7 +4,7 @@ import { accountsServerMessages } from '@gig/core/accounts/serverMessages';
 import { invalidField } from '@gig/core/errors';
 import type { Services } from '../../platform/services.ts';
 import { findUserByEmail, hashPassword, requireOpenSignUp, startSession } from '../accounts/index.ts';
-import { findInvite, joinWithCode } from './invites.ts';
+import { findInvite, joinWithCode } from './redeeming.ts';
 
 /** An invite's code is used up in the same write, so that it makes one account and no more. */
 export async function signUp(

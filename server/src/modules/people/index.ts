@@ -28,7 +28,7 @@ export {
 export { afterMove, homeBranchOn, keepingFormerHomes, readHomeHistories } from './homeChanges.ts';
 export { actingFor, deactivate } from './leaving.ts';
 export { settleFormerMember } from './leftRunning.ts';
-export { countSeats, enrol, requireFreeSeat } from './membership.ts';
+export { attachAccount, countSeats, enrol, requireFreeSeat } from './membership.ts';
 export { listOpenBranchRows, requireOpenBranches } from './openBranches.ts';
 export { addToBranch, listAwaitingBranch, placeOpenInvites, removeFromBranch } from './placement.ts';
 export {
@@ -66,4 +66,4 @@ export {
   personInBranch,
   visiblePerson,
 } from './visibility.ts';
-export { revokeInvitesFor, revokeInvitesMadeBy } from './waysIn.ts';
+export { revokeCardsFor, revokeInvitesFor, revokeWaysInGivenBy } from './waysIn.ts';

@@ -7,7 +7,7 @@ import { readOrganisationRow } from '../orgs/index.ts';
 import { toCaller } from './caller.ts';
 import { recordEmployment } from './employment.ts';
 import { cancelPlannedMove } from './moves.ts';
-import { revokeInvitesFor, revokeInvitesMadeBy } from './waysIn.ts';
+import { revokeCardsFor, revokeInvitesFor, revokeWaysInGivenBy } from './waysIn.ts';
 
 /** A history needs somebody: whoever brought the change about, or failing that the person whom it concerns. */
 export async function actingFor(
@@ -43,7 +43,8 @@ export async function deactivate(
   await db.updateTable('members').set({ status: 'deactivated' }).where('id', '=', member.id).execute();
   await recordEmployment(db, caller.organisation, { id: member.id, status: 'deactivated' }, now);
   await cancelPlannedMove(db, member);
-  await revokeInvitesMadeBy(db, member);
+  await revokeWaysInGivenBy(db, member);
   await revokeInvitesFor(db, member.orgId, [member.id]);
+  await revokeCardsFor(db, member.orgId, [member.id]);
   await settleLeaver(modules, writing, member, { at: now });
 }

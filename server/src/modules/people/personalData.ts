@@ -7,9 +7,18 @@ export const peoplePersonalData: PersonalData = {
       inOnePage(() =>
         db.selectFrom(table).selectAll().where('orgId', '=', orgId).where('memberId', '=', id).execute(),
       );
-    return { homeChanges: own('homeChanges'), plannedMoves: own('plannedMoves') };
+    const signInCards = inOnePage(() =>
+      db
+        .selectFrom('signInCards')
+        .select(['issuedBy', 'issuedAt', 'expiresAt', 'usedAt'])
+        .where('orgId', '=', orgId)
+        .where('memberId', '=', id)
+        .orderBy('issuedAt')
+        .execute(),
+    );
+    return { homeChanges: own('homeChanges'), plannedMoves: own('plannedMoves'), signInCards };
   },
 
-  // It holds dates and branches alone.
+  // These hold dates, ids and branches alone. An erasure's first write clears the name and the contact details.
   erase: async () => undefined,
 };

@@ -2,6 +2,7 @@ import { notFound } from '@gig/core/errors';
 import type { Page } from '@gig/core/fields';
 import type { Member, MemberQuery, PlannedMove } from '@gig/core/people/schemas';
 import { maySee, oversees, type Scope } from '@gig/core/permissions';
+import type { Instant } from '@gig/core/zone';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Bit } from '../../platform/db/columns.ts';
 import { readPageByName } from '../../platform/db/paging.ts';
@@ -34,6 +35,8 @@ const details = [
   'email',
   'phone',
   firstDayOfMember.as('firstDay'),
+  sql<Instant | null>`(select max("expiresAt") from "signInCards" as card
+    where card."orgId" = members."orgId" and card."memberId" = members.id and "tokenHash" is not null)`.as('cardUntil'),
   sql<NonNullable<Member['account']>>`case when erased = 1 then 'erased' when "userId" is null then 'none'
     when (select users.email from users where users.id = "userId") is null then 'card' else 'email' end`.as(
     'account',

@@ -1,13 +1,15 @@
 import type { Day } from '@gig/core/days';
+import { invalidField } from '@gig/core/errors';
 import type { Organisation } from '@gig/core/orgs/schemas';
 import { grantableRoles } from '@gig/core/people/invites';
 import type { Member, Role } from '@gig/core/people/schemas';
+import { peopleServerMessages } from '@gig/core/people/serverMessages';
 import { hasRole } from '@gig/core/permissions';
 import type { RoleChange } from '@gig/core/reports/attendanceTally';
 import { dayIn, type Instant } from '@gig/core/zone';
 import type { Db } from '../../platform/db/schema.ts';
 import type { Writing } from '../../platform/http/context.ts';
-import { revokeInvitesMadeBy } from './waysIn.ts';
+import { carryWaysInToRole, revokeWaysInGivenBy } from './waysIn.ts';
 
 // Attendance is expected of workers alone. These rows keep a promotion from rewriting the days before it.
 
@@ -27,10 +29,13 @@ export async function recordRoleChange(
     .execute();
 }
 
-export async function changeRole({ db, caller, now }: Writing, before: Member, role: Role): Promise<void> {
+export async function changeRole(writing: Writing, before: Member, role: Role): Promise<void> {
+  const { db, caller, now } = writing;
   if (role === before.role) return;
+  if (role === 'owner' && before.account === 'card') throw invalidField('role', peopleServerMessages.ownerNeedsEmail);
+  await carryWaysInToRole(writing, before, role);
   const maker = { ...caller, member: { ...before, role } };
-  await revokeInvitesMadeBy(db, before, hasRole(maker, 'manager') ? grantableRoles(maker) : []);
+  await revokeWaysInGivenBy(db, before, hasRole(maker, 'manager') ? grantableRoles(maker) : []);
   await recordRoleChange(db, caller.organisation, before, role, now);
   await db.updateTable('members').set({ role }).where('id', '=', before.id).execute();
 }

@@ -39,5 +39,16 @@ declare module '../../platform/db/schema.ts' {
     memberBranches: { orgId: string; memberId: string; branchId: string };
     /** With `mailAt`, it waits to be mailed to the person whom it names. */
     invites: Invite & { mailAt: Instant | null };
+    /** The history of issues too. A card that was used or revoked has no `tokenHash`. */
+    signInCards: {
+      id: string;
+      orgId: string;
+      memberId: string;
+      tokenHash: string | null;
+      issuedBy: string;
+      issuedAt: Instant;
+      expiresAt: Instant;
+      usedAt: Instant | null;
+    };
   }
 }

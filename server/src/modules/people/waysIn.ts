@@ -1,10 +1,12 @@
 import { roles, type Member, type Role } from '@gig/core/people/schemas';
 import type { Db } from '../../platform/db/schema.ts';
+import type { Transaction } from '../../platform/db/store.ts';
+import { endSessionsOf } from '../accounts/index.ts';
 
-// An open invite lets its holder in. These end the ones that no longer should.
+// An open invite or card lets its holder in. These end the ones that no longer should.
 
-/** Somebody who is shown out or demoted must not be able to walk back in with a code that they made. */
-export async function revokeInvitesMadeBy(
+/** Somebody who is shown out or demoted must not be able to walk back in with a code or a card that they made. */
+export async function revokeWaysInGivenBy(
   db: Db,
   { orgId, id }: Pick<Member, 'orgId' | 'id'>,
   stillGrantable: readonly Role[] = [],
@@ -18,6 +20,15 @@ export async function revokeInvitesMadeBy(
     .where('role', 'in', lost)
     .where('usedBy', 'is', null)
     .execute();
+  const ofLostRoles = db.selectFrom('members').select('id').where('orgId', '=', orgId).where('role', 'in', lost);
+  await db
+    .updateTable('signInCards')
+    .set({ tokenHash: null })
+    .where('orgId', '=', orgId)
+    .where('tokenHash', 'is not', null)
+    .where('issuedBy', '=', id)
+    .where('memberId', 'in', ofLostRoles)
+    .execute();
 }
 
 /** The open invites that name these people. */
@@ -29,4 +40,47 @@ export async function revokeInvitesFor(db: Db, orgId: string, memberIds: readonl
     .where('memberId', 'in', memberIds)
     .where('usedBy', 'is', null)
     .execute();
+}
+
+/** Their unused cards. The rows stay, as the history. */
+export async function revokeCardsFor(db: Db, orgId: string, memberIds: readonly string[]): Promise<void> {
+  await db
+    .updateTable('signInCards')
+    .set({ tokenHash: null })
+    .where('orgId', '=', orgId)
+    .where('memberId', 'in', memberIds)
+    .where('tokenHash', 'is not', null)
+    .execute();
+}
+
+/** Whoever gave somebody their way in may hold it themselves, so only an Owner's outlasts a promotion. */
+export async function carryWaysInToRole(transaction: Transaction, person: Member, role: Role): Promise<void> {
+  const { db } = transaction;
+  const { orgId, id, userId, account } = person;
+  if (account !== 'none' && account !== 'card') return;
+  const invites = { orgId, memberId: id, usedBy: null };
+  await db
+    .updateTable('invites')
+    .set({ role })
+    .where((where) => where.and(invites))
+    .execute();
+  if (role === 'worker') return;
+  const owners = db.selectFrom('members').select('id').where('orgId', '=', orgId).where('role', '=', 'owner');
+  await db
+    .deleteFrom('invites')
+    .where((where) => where.and(invites))
+    .where('createdBy', 'not in', owners)
+    .execute();
+  const lastCard = await db
+    .selectFrom('signInCards')
+    .select((card) => card('issuedBy', 'in', owners).as('isFromOwner'))
+    .where('orgId', '=', orgId)
+    .where('memberId', '=', id)
+    .orderBy('issuedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (role === 'manager' && lastCard?.isFromOwner) return;
+  await revokeCardsFor(db, orgId, [id]);
+  if (userId) await endSessionsOf(transaction, [userId]);
 }

@@ -107,8 +107,8 @@ export const accountRows = {
   'GET invites': row('manager', anyManager),
   'POST invites': row(
     'manager',
-    inside(403, 403),
-    sending((s) => ({ role: 'worker', branchId: s.branch.id })),
+    theirManager,
+    sending((s) => ({ role: 'worker', branchId: s.branch.id, memberId: s.unjoined.id })),
     { makes: 'invite' },
   ),
   'DELETE invites/:id': row('manager', theirManager, on('invite')),

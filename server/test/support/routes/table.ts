@@ -11,10 +11,12 @@ import { payFileRows } from './payFileRows.ts';
 import { payRows } from './payRows.ts';
 import { photoRows } from './photoRows.ts';
 import { scheduleRows } from './scheduleRows.ts';
+import { wayInRows } from './wayInRows.ts';
 import { workRows } from './workRows.ts';
 
 export const rows = {
   ...accountRows,
+  ...wayInRows,
   ...correctionRows,
   ...workRows,
   ...photoRows,

@@ -1,5 +1,6 @@
 import { makeSignInLink } from '../../../src/modules/accounts/links.ts';
 import { checkIn, north } from '../attendance.ts';
+import { issueCard } from '../cards.ts';
 import { foundCompany } from '../company.ts';
 import { givePin, startKiosk } from '../kiosks.ts';
 import { allow, ask, record } from '../leave.ts';
@@ -7,11 +8,12 @@ import { at, log, MONDAY } from '../time.ts';
 import { addOpenShift, furnishCover } from './coverRows.ts';
 import { furnishPhotos } from './photoRows.ts';
 import { furnishSchedule } from './scheduleRows.ts';
+import { furnishWaysIn } from './wayInRows.ts';
 
 const LAST_MONDAY = '2026-06-01';
 
 async function foundEmployer(server) {
-  const company = await foundCompany(server, { seats: 30 });
+  const company = await foundCompany(server, { seats: 40 });
   const { owner } = company;
   const branch = await company.addBranch();
   await allow(owner, 25);
@@ -23,6 +25,7 @@ async function foundEmployer(server) {
     emptyBranch: await company.addBranch({ name: 'Old yard', ...north(9000) }),
     holiday: await owner.post('holidays', { date: '2026-12-25', name: 'Christmas' }),
     code: (await owner.post('invites', { role: 'owner' })).code,
+    cardToken: await issueCard(owner, await owner.post('members', { displayName: 'Carl Holt' })),
     linkToken: link.split('#token=')[1],
   };
 }
@@ -79,6 +82,7 @@ export async function furnish(server, side) {
     invite: await manager.post('invites', { role: 'worker', branchId: branch.id, name: mark }),
     ...(await furnishSchedule(side)),
     ...(await furnishCover(side)),
+    ...(await furnishWaysIn(side)),
     erasure: await worker.post('/deletion-requests', { scope: 'me' }),
     notice: (await worker.get('notices')).items[0],
   };
