@@ -12,7 +12,8 @@ export type ScreenName = keyof ScreenParams;
 type SectionOf<Name> = Name extends `${infer Section}.${string}` ? Section : never;
 export type SectionName = SectionOf<ScreenName>;
 
-type Outside = 'signIn' | 'signUp' | 'signInLink' | 'join' | 'createOrganisation' | 'accessRemoved';
+type Outside =
+  'signIn' | 'signUp' | 'signInLink' | 'signInCard' | 'join' | 'createOrganisation' | 'accessRemoved';
 export type RootParams = Record<Outside, object | undefined> & {
   organisation: NavigatorScreenParams<ParamListBase>;
 };

@@ -19,6 +19,7 @@ import { OrganisationFrame } from './OrganisationFrame';
 
 const Stack = createNativeStackNavigator();
 const AccessRemovedScreen = (): ReactElement => <LaterScreen name="AccessRemovedScreen" />;
+const SignInCardScreen = (): ReactElement => <LaterScreen name="SignInCardScreen" />;
 
 /** Decides who sees what. A screen that does not fit the person's state does not exist, so no link can reach it. */
 export function RootNavigator({ ignoreLink }: { ignoreLink: boolean }): ReactElement {
@@ -71,6 +72,7 @@ export function RootNavigator({ ignoreLink }: { ignoreLink: boolean }): ReactEle
             />
           )}
           <Stack.Screen name="signInLink" component={SignInLinkScreen} />
+          <Stack.Screen name="signInCard" component={SignInCardScreen} />
         </Stack.Navigator>
       </NavigationContainer>
     </MembershipContext>

@@ -22,6 +22,7 @@ export const linking: LinkingOptions<RootParams> = {
       signIn: 'sign-in',
       signUp: 'sign-up',
       signInLink: LINK_PATH,
+      signInCard: 'card',
       join: 'join',
       createOrganisation: 'new-organisation',
       accessRemoved: 'access-removed',

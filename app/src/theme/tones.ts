@@ -39,6 +39,12 @@ export const toneOf = {
   },
   leave: { pending: 'warning', approved: 'success', rejected: 'danger', cancelled: 'neutral' },
   role: { owner: 'orange', manager: 'violet', worker: 'neutral' },
-  member: { invited: 'info', active: 'success', deactivated: 'neutral' },
+  member: {
+    notJoined: 'warning',
+    cardIssued: 'info',
+    invited: 'info',
+    active: 'success',
+    deactivated: 'neutral',
+  },
   sync: { pending: 'warning', failed: 'danger' },
 } as const satisfies Record<string, Record<string, Tone>>;

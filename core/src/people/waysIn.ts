@@ -79,6 +79,7 @@ export const wayInRoutes = {
     events: ['org.changed'],
     body: chosenPeople,
     response: itemsOf(signInCard),
+    secret: true,
     status: 201,
   }),
   listCards: route({

@@ -28,8 +28,16 @@ test('a name is enough, and the details are stored as they are meant', async () 
   const full = { displayName: 'Noor', phone: contact.phone, payrollNumber: '00417', firstDay: '2026-07-01' };
   const added = await owner.post('members', { ...full, email: '<Noor@Example.com>' });
   assert.partialDeepStrictEqual(await find(owner, added), { ...full, email: contact.email });
-  for (const wrong of [{ displayName: ' ' }, { email: 'noor' }, { phone: 'none' }, { payrollNumber: '00417' }])
-    await assert.rejects(owner.post('members', { displayName: 'X', ...wrong }), blaming(Object.keys(wrong)[0]));
+  for (const wrong of [
+    { displayName: ' ' },
+    { email: 'noor' },
+    { phone: 'none' },
+    { payrollNumber: '00417' },
+  ])
+    await assert.rejects(
+      owner.post('members', { displayName: 'X', ...wrong }),
+      blaming(Object.keys(wrong)[0]),
+    );
 });
 
 test('they take a seat, their invite takes no second one, and of ten for the last seat one gets it', async () => {
@@ -76,9 +84,16 @@ test('somebody with no account is scheduled, assigned and paid, and keeps it all
     published: true,
   });
   await manager.post('tasks', { title: 'Lock up', branchId: branch.id, assigneeIds: [memberId] });
-  await manager.post('attendance', { memberId, branchId: branch.id, inAt: day.start, outAt: day.end, reason: 'No phone' });
-  const week = await manager.post('timesheets/submit', { memberId, weekStart: '2026-06-01' });
-  await manager.post('timesheets/decide', { memberId, weekStart: '2026-06-01', status: 'approved', version: week.version });
+  await manager.post('attendance', {
+    memberId,
+    branchId: branch.id,
+    inAt: day.start,
+    outAt: day.end,
+    reason: 'No phone',
+  });
+  await manager.post('timesheets/submit', { memberId, weekStart: '2026-06-01', reason: 'No phone' });
+  const { items } = await manager.get(`time-entries?memberId=${memberId}&from=2026-06-01&to=2026-06-07`);
+  await manager.post('timesheets/review', { entryIds: items.map(({ id }) => id), status: 'approved' });
   const paid = async () =>
     (await owner.get('payroll?from=2026-06-01&to=2026-06-07')).rows.find((row) => row.memberId === memberId);
   const before = await paid();
@@ -100,7 +115,11 @@ test('somebody with no account is scheduled, assigned and paid, and keeps it all
 
 test('the employer’s name outlasts joining and the person’s own renaming, and a manager changes it', async () => {
   const { owner, manager, worker, branch } = await staffedSite(server);
-  const { code } = await manager.post('invites', { role: 'worker', branchId: branch.id, name: 'Alexandra Reyes' });
+  const { code } = await manager.post('invites', {
+    role: 'worker',
+    branchId: branch.id,
+    name: 'Alexandra Reyes',
+  });
   const alex = await signUp(server, 'alex');
   const joined = await alex.post('/invites/redeem', { code });
   await alex.patch('/me', { displayName: 'al' });
@@ -122,7 +141,8 @@ test('contact details reach the person and those who oversee them, and nobody el
   const otherManager = await hire('manager', { branch: await addBranch({ name: 'Yard', ...north(5000) }) });
   await manager.patch(`members/${worker.id}`, contact);
   await owner.patch(`members/${owner.id}`, { phone: '020 7946 0000' });
-  for (const viewer of [owner, manager, worker]) assert.partialDeepStrictEqual(await find(viewer, worker), contact);
+  for (const viewer of [owner, manager, worker])
+    assert.partialDeepStrictEqual(await find(viewer, worker), contact);
   for (const viewer of [colleague, otherManager]) {
     const seen = await Promise.all(['members', 'home', '/me', '/me/export'].map((path) => viewer.get(path)));
     assert.doesNotMatch(JSON.stringify(seen), /900123|noor@|7946/);
@@ -133,7 +153,7 @@ test('contact details reach the person and those who oversee them, and nobody el
 test('nobody is expected before their first day, which can be corrected but not past their leaving', async () => {
   const { owner } = await foundCompany(server);
   const { id } = await owner.post('members', { displayName: 'Noor', firstDay: '2026-06-04' });
-  const expected = async () => (await owner.get('reports?from=2026-06-01&to=2026-06-05')).attendance.expectedDays;
+  const expected = async () => (await owner.get('reports?from=2026-06-01&to=2026-06-05')).attendance.expected;
   assert.equal(await expected(), 2);
   await owner.patch(`members/${id}`, { firstDay: '2026-06-01' });
   assert.equal(await expected(), 5);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { useAccountWatch } from '../../services/accounts/queries';
+import { useAccountWatch, useIsByCard } from '../../services/accounts/queries';
 import { MembershipContext } from '../../stores/session';
 import { UnsentList } from '../sync';
 import { AccountFooter } from './AccountFooter';
@@ -12,6 +12,7 @@ export function AccessRemovedScreen(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const organisation = use(MembershipContext)?.organisation;
+  const isByCard = useIsByCard();
   useAccountWatch();
   if (!organisation) return null;
   return (
@@ -20,7 +21,7 @@ export function AccessRemovedScreen(): ReactElement | null {
       subtitle={t('accounts.removed.subtitle', { name: organisation.name })}
     >
       <UnsentList />
-      <Button label={t('accounts.joinAnother')} onPress={() => navigation.navigate('join')} />
+      {!isByCard && <Button label={t('accounts.joinAnother')} onPress={() => navigation.navigate('join')} />}
       <AccountFooter exceptOrgId={organisation.id} />
     </WelcomeCard>
   );

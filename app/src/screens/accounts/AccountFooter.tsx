@@ -30,7 +30,7 @@ export function AccountFooter({ exceptOrgId }: { exceptOrgId?: string }): ReactE
       <OpenDeletions />
       <Column gap="none">
         <Text variant="secondary" center>
-          {t('accounts.signedInAs', { email: account.user.email })}
+          {t('accounts.signedInAs', { email: account.user.email ?? account.user.displayName })}
         </Text>
         <Row wrap gap="none" style={{ justifyContent: 'center' }}>
           <SignOutButton small />

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Submit } from '../../components/form/FormSheet';
 import { useForm } from '../../components/form/useForm';
+import { Text } from '../../components/Text';
 import { enterOrganisation } from '../../services/session/session';
 import { call } from '../../services/api/http';
 import { useMayCreateOrganisation } from '../../services/accounts/queries';
@@ -69,7 +70,13 @@ function JoinForm({ code }: { code: string | undefined }): ReactElement {
             role: t(`accounts.join.as.${offer.role}`),
             branch: offer.branchName ?? '',
           })}
-        />
+        >
+          {!!offer.name && (
+            <Text variant="label" ink="info">
+              {t('accounts.join.named', { name: offer.name })}
+            </Text>
+          )}
+        </Callout>
       )}
       <Submit form={form} submitLabel={t('accounts.join.submit')} />
       {mayFound && (

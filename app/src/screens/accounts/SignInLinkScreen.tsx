@@ -1,8 +1,6 @@
 import { accountRoutes } from '@gig/core/accounts/routes';
 import { LINK_PATH, passwordChange, profile, type SignedInByLink } from '@gig/core/accounts/schemas';
 import { useRoute } from '@react-navigation/native';
-import Constants from 'expo-constants';
-import { getLinkingURL, openURL } from 'expo-linking';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -17,21 +15,17 @@ import { perform } from '../../services/api';
 import { useAttempt } from '../../services/api/useAttempt';
 import { verifyLink } from '../../services/accounts/queries';
 import { useSession } from '../../stores/session';
+import { openInApp, readToken } from './linkToken';
 import { NameField } from './NameField';
 import { WelcomeCard } from './WelcomeCard';
 
 type Step = 'tap' | 'name' | 'passwordEnded' | 'passwordForgotten' | 'done';
 
-/** Read at the press, as a newer link may have been opened over this screen. */
-function readToken(): string {
-  return /#token=([\w-]+)/.exec(getLinkingURL() ?? '')?.[1] ?? '';
-}
-
 /** Opening the link uses nothing up, since mail scanners open links too. */
 function Tap({ onSignedIn }: { onSignedIn: (next: Step) => void }): ReactElement {
   const { t } = useTranslation();
   const { from, then } = (useRoute().params ?? {}) as { from?: string; then?: string };
-  const present = useSession((session) => session.account?.user.email);
+  const present = useSession(({ account }) => account?.user.email ?? account?.user.displayName);
   const { attempt, busy, error } = useAttempt();
   // The link is spent once it is verified, so a retry goes on from there.
   const verified = useRef<SignedInByLink>(null);
@@ -46,10 +40,7 @@ function Tap({ onSignedIn }: { onSignedIn: (next: Step) => void }): ReactElement
     else onSignedIn(then === 'password' ? 'passwordForgotten' : 'done');
   }
 
-  function openApp(): void {
-    const query = then === 'password' ? '?then=password' : '';
-    void openURL(`${String(Constants.expoConfig?.scheme)}://${LINK_PATH}${query}#token=${readToken()}`);
-  }
+  const openApp = (): void => openInApp(then === 'password' ? `${LINK_PATH}?then=password` : LINK_PATH);
 
   return (
     <WelcomeCard title={t('accounts.link.title')} subtitle={t('accounts.link.subtitle')}>

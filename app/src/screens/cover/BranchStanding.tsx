@@ -15,6 +15,7 @@ import { useZone } from '../../services/clock';
 import { useMembership } from '../../stores/session';
 import type { Tone } from '../../theme/palette';
 import { space, TARGET } from '../../theme/tokens';
+import { CallButton } from '../people';
 import { FindButton, type OnFind } from './NeedList';
 
 const SQUARE = 36;
@@ -119,13 +120,16 @@ export function BranchStanding({ branch, at, limit = Infinity, onFind }: Props):
             coverAt && t('cover.coverAt', { time: timeIn(coverAt, branch.timeZone) }),
           )}
         >
+          <CallButton memberId={memberId} />
           {!!shiftId && !coverAt && cause !== 'elsewhere' && (
             <FindButton what={displayName} onPress={() => onFind({ shiftId })} />
           )}
         </PersonLine>
       ))}
-      {overstaying.map(({ recordId, displayName, since }) => (
-        <PersonLine key={recordId} name={displayName} fact={t('cover.overstay', elapsed(since))} />
+      {overstaying.map(({ recordId, memberId, displayName, since }) => (
+        <PersonLine key={recordId} name={displayName} fact={t('cover.overstay', elapsed(since))}>
+          <CallButton memberId={memberId} />
+        </PersonLine>
       ))}
       {unnamed > 0 && (
         <Text variant="secondary" style={styles.indented}>

@@ -20,6 +20,7 @@ import { showToast } from '../../components/Toast';
 import { formatElapsed, joinFacts } from '../../locales/format';
 import { useAttempt } from '../../services/api/useAttempt';
 import { giveCover, useCandidates } from '../../services/cover/finding';
+import { CallButton } from '../people';
 import { describeCause, useDescribeTimes } from './describe';
 
 const ARRIVALS_MIN = [0, 15, 30, 60];
@@ -44,14 +45,17 @@ function CandidateRow({
       title={name}
       subtitle={joinFacts(knowsBranch && t('cover.finding.knows'), !onWorkWeek && hours)}
       trailing={
-        <Button
-          guarded
-          size="small"
-          label={t('cover.finding.give')}
-          spokenLabel={t('cover.finding.giveTo', { name })}
-          disabled={busy}
-          onPress={onGive}
-        />
+        <Row gap="sm">
+          <CallButton memberId={person.memberId} />
+          <Button
+            guarded
+            size="small"
+            label={t('cover.finding.give')}
+            spokenLabel={t('cover.finding.giveTo', { name })}
+            disabled={busy}
+            onPress={onGive}
+          />
+        </Row>
       }
     >
       {onWorkWeek && <Text variant="secondary">{t('cover.finding.onWorkWeek')}</Text>}

@@ -12,12 +12,20 @@ import { chooseMailedKinds } from '../../services/notices/notices';
 import { useSession } from '../../stores/session';
 
 /** Which of the kinds that the person gets are also mailed to them. */
-export function MailChoice({ offered, saved }: { offered: NoticeKind[]; saved: NoticeMail }): ReactElement {
+export function MailChoice({
+  offered,
+  saved,
+}: {
+  offered: NoticeKind[];
+  saved: NoticeMail;
+}): ReactElement | null {
   const { t } = useTranslation();
-  const email = useSession(({ account }) => account?.user.email ?? '');
+  const email = useSession(({ account }) => account?.user.email);
   const [chosen, setChosen] = useState<string[]>();
   const labelOf = (kind: NoticeKind): string => t(`notices.preferences.${kind}`);
   const mailed = offered.filter((kind) => saved.kinds.includes(kind));
+
+  if (!email) return null;
 
   function save(): void {
     setChosen(undefined);

@@ -21,7 +21,8 @@ import { useBranchNames } from './useBranchNames';
 export function InviteCodeSheet({ invite, onClose }: { invite: Invite; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { organisation } = useMembership();
-  const branch = useBranchNames()(invite.branchId ? [invite.branchId] : []);
+  const branches = useBranchNames()(invite.branchId ? [invite.branchId] : []);
+  const branch = invite.memberId ? undefined : branches;
   const { attempt, error } = useAttempt();
   const [isCopied, setCopied] = useState(false);
   const [isRevoking, setRevoking] = useState(false);
@@ -45,7 +46,7 @@ export function InviteCodeSheet({ invite, onClose }: { invite: Invite; onClose: 
       <ConfirmSheet
         danger
         title={t('people.invite.revokeTitle')}
-        message={t('people.invite.revokeMessage')}
+        message={t(invite.memberId ? 'people.invite.revokeNamed' : 'people.invite.revokeMessage')}
         confirmLabel={t('people.invite.revoke')}
         onConfirm={revoke}
         onClose={() => setRevoking(false)}

@@ -12,6 +12,8 @@ import { useMembership } from '../../stores/session';
 import { RoleField } from './RoleField';
 import { useSeatAdvice } from './SeatCounter';
 
+const inviteForm = newInvite.required({ role: true });
+
 interface Props {
   /** The branch that the list is narrowed to. */
   branchId: string | undefined;
@@ -24,7 +26,7 @@ export function InviteSheet({ branchId, onCreated, onClose }: Props): ReactEleme
   const roles = grantableRoles(useMembership());
   const branches = useManagedBranches();
   const seatAdvice = useSeatAdvice();
-  const form = useForm(newInvite, { role: 'worker', branchId: null, name: '' }, async (wanted) => {
+  const form = useForm(inviteForm, { role: 'worker', branchId: null, name: '' }, async (wanted) => {
     const invite = await createInvite(wanted);
     onClose();
     onCreated(invite);

@@ -4,6 +4,8 @@ import { mayEditPerson } from '@gig/core/permissions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
+import { HeaderButton } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { Chip } from '../../components/Chip';
 import { Filter } from '../../components/Filter';
 import { SearchInput } from '../../components/form/Input';
@@ -12,19 +14,18 @@ import { IconSquare } from '../../components/Icon';
 import { Row } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
 import { EmptyState } from '../../components/states';
-import { useScreenParams } from '../../navigation/go';
+import { go, useScreenParams } from '../../navigation/go';
 import { useManagedBranches } from '../../services/branches/branches';
-import { useOpenInvites } from '../../services/people/invites';
-import { useMembers } from '../../services/people/people';
-import { usePersonLabels } from '../../services/people/personLabels';
 import { useMembership } from '../../stores/session';
 import { toneOf } from '../../theme/tones';
 import { useLayout } from '../../theme/useLayout';
+import { AddPersonSheet } from './AddPersonSheet';
 import { InviteCodeSheet } from './InviteCodeSheet';
 import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
-import { buildRoster, filterRoster, needsBranch, type RosterEntry } from './roster';
+import { awaitedBy, filterRoster, needsBranch, useRoster, type RosterEntry } from './roster';
 import { SeatCounter } from './SeatCounter';
+import { StatusChip } from './StatusChip';
 import { useBranchNames } from './useBranchNames';
 
 interface RowProps {
@@ -43,7 +44,7 @@ function RosterRow({ entry: { id, name, role, status, member }, branches, onOpen
   const chips = (
     <Row wrap gap="xs">
       <Chip label={roleName} tone={toneOf.role[role]} />
-      {statusName && <Chip label={statusName} tone={toneOf.member[status]} />}
+      <StatusChip status={status} />
     </Row>
   );
   const mayOpen = !member || (member.account !== 'erased' && mayEditPerson(membership, member));
@@ -67,23 +68,22 @@ function RosterRow({ entry: { id, name, role, status, member }, branches, onOpen
 
 export function PeopleScreen(): ReactElement {
   const { t } = useTranslation();
-  const { modules } = useMembership().organisation;
+  const membership = useMembership();
+  const { modules } = membership.organisation;
   const [params, setParams] = useScreenParams<'people.main'>();
   const [search, setSearch] = useState('');
   const [shownInvite, showInvite] = useState<Invite>();
   const [openMemberId, openMember] = useState<string>();
-  const members = useMembers();
-  const { data: invites = [] } = useOpenInvites();
+  const { data: roster, ...loading } = useRoster();
   const nameBranches = useBranchNames();
-  const labelOf = usePersonLabels(members.data);
 
-  const roster = members.data && buildRoster(members.data, invites, labelOf);
   const filters = { branch: modules.branches ? params.branch : undefined, role: params.role, search };
   const branchOptions = useManagedBranches().map(({ id, name }) => ({ value: id, label: name }));
   if (filters.branch === NO_BRANCH || (branchOptions.length > 0 && roster?.some(needsBranch)))
     branchOptions.unshift({ value: NO_BRANCH, label: t('people.noBranch') });
-  const member = members.data?.find(({ id }) => id === openMemberId);
-  const invite = { label: t('people.invite.action'), onPress: () => setParams({ invite: 'new' }) };
+  const member = roster?.find(({ id }) => id === openMemberId)?.member;
+  const awaited = awaitedBy(membership, roster ?? []).length;
+  const add = { label: t('people.add.action'), onPress: () => setParams({ open: 'add' }) };
 
   function clearFilters(): void {
     setSearch('');
@@ -95,8 +95,22 @@ export function PeopleScreen(): ReactElement {
       <ListScreen
         title={t('people.title')}
         subtitle={t('people.subtitle')}
-        action={invite}
-        list={{ ...members, data: roster && filterRoster(roster, filters) }}
+        action={add}
+        trailing={
+          <>
+            <HeaderButton
+              icon="cloud-upload-outline"
+              label={t('imports.action')}
+              onPress={() => go('people.import')}
+            />
+            <HeaderButton
+              icon="ticket-outline"
+              label={t('people.invite.action')}
+              onPress={() => setParams({ invite: 'new' })}
+            />
+          </>
+        }
+        list={{ ...loading, data: roster && filterRoster(roster, filters) }}
         renderItem={(entry) => (
           <RosterRow
             entry={entry}
@@ -117,8 +131,16 @@ export function PeopleScreen(): ReactElement {
         }
       >
         <SeatCounter />
+        {awaited > 0 && (
+          <Callout
+            tone="info"
+            icon="qr-code-outline"
+            message={t('people.welcome.count', { count: awaited })}
+            action={{ label: t('people.welcome.action'), onPress: () => go('people.welcome') }}
+          />
+        )}
         {roster?.length === 1 ? (
-          <EmptyState icon="people-outline" tone="yellow" hint={t('people.alone')} action={invite} />
+          <EmptyState icon="people-outline" tone="yellow" hint={t('people.alone')} action={add} />
         ) : (
           <>
             <SearchInput label={t('people.search')} value={search} onChange={setSearch} />
@@ -145,6 +167,9 @@ export function PeopleScreen(): ReactElement {
           </>
         )}
       </ListScreen>
+      {params.open === 'add' && (
+        <AddPersonSheet branchId={filters.branch} onClose={() => setParams({ open: undefined })} />
+      )}
       {params.invite && (
         <InviteSheet
           branchId={filters.branch}

@@ -1,7 +1,7 @@
 import type { Day } from '@gig/core/days';
 import { isSame } from '@gig/core/edits';
 import { homeAmong } from '@gig/core/people/homeBranch';
-import type { Member } from '@gig/core/people/schemas';
+import type { Member, PersonalDetails } from '@gig/core/people/schemas';
 import { oversees } from '@gig/core/permissions';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -13,9 +13,8 @@ import { useBranches, useManagedBranches } from '../../services/branches/branche
 import { useMembership } from '../../stores/session';
 import { PlannedMove } from './PlannedMove';
 
-export type MemberFields = Required<Pick<Member, 'role' | 'branchIds' | 'homeBranchId' | 'payrollNumber'>> & {
-  fromDate: Day;
-};
+export type MemberFields = Pick<Member, 'role' | 'branchIds' | 'homeBranchId'> &
+  PersonalDetails & { fromDate: Day };
 
 /** A person's branches, which of several is their home, and from when a change holds. */
 export function PlacementFields({

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipsField } from '../../components/form/fields';
 import type { Form } from '../../components/form/useForm';
 
-export function RoleField<Typed extends { role: Role }>({
+export function RoleField<Typed extends { role?: Role }>({
   form,
   roles,
 }: {

@@ -10,6 +10,7 @@ import { Loaded } from '../../components/states';
 import { showToast } from '../../components/Toast';
 import { formatDayRange, formatMoment } from '../../locales/format';
 import { useZone } from '../../services/clock';
+import { eraseMember } from '../../services/deletion/eraseMember';
 import { changeMember, useOpenThings } from '../../services/people/people';
 import { useSeatAdvice } from './SeatCounter';
 
@@ -98,5 +99,19 @@ export function ReactivateSheet(props: StepProps): ReactElement {
     <StatusSheet {...props} step="reactivate">
       {seatAdvice && <Callout tone="info" message={seatAdvice} />}
     </StatusSheet>
+  );
+}
+
+export function EraseSheet({ member, onDone, onClose }: StepProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ConfirmSheet
+      danger
+      title={t('people.erase.title', { name: member.displayName })}
+      message={t('people.erase.message')}
+      confirmLabel={t('people.erase.action')}
+      onConfirm={() => eraseMember(member.id).then(onDone)}
+      onClose={onClose}
+    />
   );
 }

@@ -4,7 +4,8 @@ import { setupHomeParts } from './homeParts';
 
 declare module '../../navigation/routes' {
   interface ScreenParams {
-    'people.main': { branch?: string; role?: string; invite?: 'new' } | undefined;
+    'people.main': { branch?: string; role?: string; invite?: 'new'; open?: 'add' } | undefined;
+    'people.welcome': undefined;
     'people.import': undefined;
   }
 }
@@ -24,6 +25,7 @@ export const peopleSection: Section = {
   role: 'manager',
   screens: [
     { name: 'people.main', path: 'people', component: 'PeopleScreen' },
+    { name: 'people.welcome', path: 'people/not-joined', component: 'WelcomePeopleScreen' },
     { name: 'people.import', path: 'people/import', component: 'ImportScreen' },
   ],
   home: setupHomeParts,

@@ -14,7 +14,7 @@ import { showFailure } from '../../components/Toast';
 import { cityOf } from '../../locales/zones';
 import { go } from '../../navigation/go';
 import { useAttempt } from '../../services/api/useAttempt';
-import { useMayCreateOrganisation } from '../../services/accounts/queries';
+import { useIsByCard, useMayCreateOrganisation } from '../../services/accounts/queries';
 import { exportOwnData } from '../../services/deletion/exportOwnData';
 import { useUnsentWrites } from '../../services/queue/writes';
 import { useAppearance } from '../../stores/appearance';
@@ -175,6 +175,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { member } = useMembership();
   const email = useSession((session) => session.account?.user.email);
+  const isByCard = useIsByCard();
   const unsent = useUnsentWrites().length;
   const [openSheet, setOpenSheet] = useState<keyof typeof sheets | null>(null);
   const OpenSheet = openSheet && sheets[openSheet];
@@ -186,16 +187,18 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           leading={<Avatar name={member.displayName} />}
           title={member.displayName}
-          subtitle={email}
+          subtitle={email ?? t('settings.byCard')}
           spokenLabel={`${t('settings.profile')}, ${member.displayName}`}
-          onPress={() => setOpenSheet('profile')}
+          onPress={isByCard ? undefined : () => setOpenSheet('profile')}
         />
-        <ListRow
-          icon="lock-closed-outline"
-          tone="yellow"
-          title={t('accounts.password')}
-          onPress={() => setOpenSheet('password')}
-        />
+        {!isByCard && (
+          <ListRow
+            icon="lock-closed-outline"
+            tone="yellow"
+            title={t('accounts.password')}
+            onPress={() => setOpenSheet('password')}
+          />
+        )}
         <ListRow
           icon="notifications-outline"
           tone="pink"
@@ -213,7 +216,7 @@ export function SettingsScreen(): ReactElement {
       </GroupedList>
       {member.role === 'owner' && <OwnerRows onEdit={setOpenSheet} />}
       <Appearance />
-      <Organisations />
+      {!isByCard && <Organisations />}
       <OwnData />
       <Column style={{ marginTop: space.md }}>
         <SignOutButton />

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { perform } from '../../services/api';
 import { useAccountApi } from '../../services/api/useAccountApi';
-import { useMembership } from '../../stores/session';
+import { useMembership, useSession } from '../../stores/session';
 import { NameField } from '../accounts';
 
 interface Props {
@@ -19,7 +19,8 @@ interface Props {
 
 export function ProfileSheet({ onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { displayName } = useMembership().member;
+  const { member, organisation } = useMembership();
+  const displayName = useSession(({ account }) => account?.user.displayName ?? '');
   const edit = useEdit({ displayName }, { displayName: { label: t('accounts.name') } });
   const form = useForm(profile, { displayName }, (values) =>
     edit
@@ -35,6 +36,11 @@ export function ProfileSheet({ onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <NameField form={form} />
+      {member.displayName !== displayName && member.role !== 'owner' && (
+        <Text variant="secondary">
+          {t('accounts.employersName', { organisation: organisation.name, name: member.displayName })}
+        </Text>
+      )}
     </FormSheet>
   );
 }

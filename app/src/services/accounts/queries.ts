@@ -11,6 +11,11 @@ import { exchange } from '../api/transport';
 
 const WATCH_MS = 1500;
 
+/** Such an account has no address, password or name of its own, and opens one organisation. */
+export function useIsByCard(): boolean {
+  return useSession(({ account }) => account?.user.email === null);
+}
+
 /** False once the server has said that only its operator adds organisations. */
 export function useMayCreateOrganisation(): boolean {
   return useAccountApi(accountRoutes.signInOptions).data?.mayFound !== false;

@@ -1,6 +1,6 @@
 import { MAX_PAGE_SIZE } from '@gig/core/fields';
 import { peopleRoutes } from '@gig/core/people/routes';
-import type { Member, MemberChanges, OpenThings } from '@gig/core/people/schemas';
+import type { Member, MemberChanges, NewMember, OpenThings } from '@gig/core/people/schemas';
 import { perform, useApi, useApiList, type Loadable } from '../api';
 
 /** Everybody whom the person may see, leavers included. */
@@ -14,6 +14,10 @@ export function useMembers(enabled = true): Loadable<Member[]> {
 
 export function useOpenThings(id: string): Loadable<OpenThings> {
   return useApi(peopleRoutes.openThings, { params: { id } });
+}
+
+export function addMember(body: NewMember): Promise<Member> {
+  return perform(peopleRoutes.add, { body });
 }
 
 export function changeMember(id: string, body: MemberChanges): Promise<Member> {

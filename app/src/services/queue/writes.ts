@@ -42,7 +42,7 @@ export function queueOf(member: Pick<Member, 'id' | 'userId' | 'orgId'>): WriteQ
       now,
       author() {
         const user = useSession.getState().account?.user;
-        return user?.id === member.userId ? authorOf(member.orgId, user.email) : undefined;
+        return user?.id === member.userId ? authorOf(member.orgId, user.email ?? member.id) : undefined;
       },
       async send(request) {
         await whenReleased(request);

@@ -45,7 +45,7 @@ export async function holdInviteFor(email: string): Promise<void> {
 }
 
 /** Leaves in the store the code that is for this sign-in, if any, and keeps none for later ones. */
-export async function claimInvite(email: string): Promise<void> {
+export async function claimInvite(email: string | null): Promise<void> {
   const stored = JSON.parse((await AsyncStorage.getItem(STORED_KEY)) ?? '{}') as Stored;
   await AsyncStorage.removeItem(STORED_KEY);
   if (!stored.code || !isRecent(stored.heldAt)) return;

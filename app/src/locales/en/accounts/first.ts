@@ -7,6 +7,7 @@ export const accounts = {
   name: 'Your name',
   nameHelp: 'Your crew and your managers see this.',
   signOut: 'Sign out',
+  needsNewCard: 'You will need a new card from your manager to sign in again.',
   signedInAs: 'Signed in as {{email}}',
   yourOrganisations: 'Your organisations',
   signIn: {
@@ -58,6 +59,7 @@ export const accounts = {
     codeHelp: '8 letters and digits.',
     offer: 'You join as {{role}}.',
     offerAt: 'You join as {{role}} at {{branch}}.',
+    named: 'This invite is for {{name}}.',
     as: { worker: 'a worker', manager: 'a manager', owner: 'an Owner' },
     submit: 'Join',
     toCreate: 'Create organisation',

@@ -1,4 +1,5 @@
 export const settings = {
+  byCard: 'Signed in with a card',
   profile: 'Profile',
   notifications: 'Notification preferences',
   unsent: 'Unsent items',
