@@ -83,7 +83,7 @@ const listed = {
     { path: 'reports', ways: [[/^Export/]] },
     {
       path: 'people',
-      ways: [['Invite'], [/^Wes Amari/, 'Deactivate'], [/^Wes Amari/, 'Hand over ownership']],
+      ways: [['Add person'], ['Invite'], [/^Wes Amari/, 'Deactivate'], [/^Wes Amari/, 'Hand over ownership']],
     },
     { path: 'branches', ways: [[/^Canary Wharf/, 'Delete branch']] },
     { path: 'settings', ways: [[/^Harbour Security, London/]] },

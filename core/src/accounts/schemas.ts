@@ -16,7 +16,11 @@ export const displayName = requiredText(80, accountsMessages.enterName);
 const anyPassword = z.string().max(200, saying(commonMessages.tooLong({ count: 200 })));
 const newPassword = anyPassword.min(8, saying(commonMessages.tooShort({ count: 8 })));
 
-export const user = z.object({ id, email: z.string().nullable().describe('Null for an account that a card opens.'), displayName: z.string() });
+export const user = z.object({
+  id,
+  email: z.string().nullable().describe('Null for an account that a card opens.'),
+  displayName: z.string(),
+});
 export type User = z.output<typeof user>;
 
 export const signUp = z.object({

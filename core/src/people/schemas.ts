@@ -4,6 +4,7 @@ import { seen } from '../edits.ts';
 import { asItLooks, day, id, ids, instant, pageQuery, requiredText, text } from '../fields.ts';
 import { saying } from '../wording.ts';
 import { peopleMessages } from './messages.ts';
+import { dialled } from './phone.ts';
 
 export const roles = ['owner', 'manager', 'worker'] as const;
 const role = z.enum(roles, saying(peopleMessages.chooseRole));
@@ -56,8 +57,10 @@ const payrollNumber = text(40)
   .nullable()
   .overwrite((typed) => typed || null);
 
+const LEAST_PHONE_DIGITS = 3;
+
 const phone = text(40)
-  .refine((typed) => !typed || /(\d\D*){3}/.test(typed), saying(peopleMessages.notAPhone))
+  .refine((typed) => !typed || dialled(typed).length >= LEAST_PHONE_DIGITS, saying(peopleMessages.notAPhone))
   .nullable()
   .overwrite((typed) => typed || null);
 
@@ -129,7 +132,9 @@ export type Invite = z.output<typeof invite>;
 
 export const newInvite = z.object({
   id: id.optional(),
-  memberId: id.optional().describe('Somebody who was added already. They keep their name, role and branches.'),
+  memberId: id
+    .optional()
+    .describe('Somebody who was added already. They keep their name, role and branches.'),
   role: role.optional().describe('Needed without memberId.'),
   branchId: id.nullish(),
   name: text(80).default(''),

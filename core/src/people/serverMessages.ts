@@ -15,12 +15,14 @@ export const peopleServerMessages = defineMessages('people', {
   homeBranchNotYours: 'Only an Owner, or a manager of their home branch, can change it.',
   ownerChangesManagers: 'Only an Owner can change a manager or an Owner.',
   ownerChangesRoles: 'Only an Owner can change roles.',
-  hasAccount: ({ name }: { name: string }) => `${name} has joined already, and signs in with an e-mail address.`,
+  hasAccount: ({ name }: { name: string }) =>
+    `${name} has joined already, and signs in with an e-mail address.`,
   reactivateFirst: ({ name }: { name: string }) => `${name} is deactivated. Reactivate them first.`,
   hasNoAddress: ({ name }: { name: string }) => `${name} has no e-mail address.`,
   ownerNeedsEmail: 'An Owner signs in with an e-mail address, and not with a card. Invite them first.',
   cardSpent: 'This card has been used, replaced or has expired. Ask your manager for a new one.',
-  wasHereBefore: 'You have worked here before. Ask your manager to reactivate you, so that you keep your records.',
+  wasHereBefore:
+    'You have worked here before. Ask your manager to reactivate you, so that you keep your records.',
   inviteSubject: ({ organisation }: { organisation: string }) => `Join ${organisation} on Gig Workforce`,
   inviteMail: (said: Record<'name' | 'organisation' | 'link' | 'code', string> & { days: number }) =>
     `${said.organisation} has added you to Gig Workforce as ${said.name}. To join, open this link:\n\n${said.link}\n\nOr enter the code ${said.code} in the app. It works once, for ${said.days} days. If you do not work there, ignore this message.`,

@@ -31,10 +31,10 @@ import pay from './029-pay.ts';
 import payFiles from './030-pay-files.ts';
 import noticeMail from './031-notice-mail.ts';
 import people from './032-people.ts';
+import signInCards from './033-sign-in-cards.ts';
 import kiosks from './034-kiosks.ts';
 import imports from './035-imports.ts';
 import branchHolidays from './036-branch-holidays.ts';
-import signInCards from './033-sign-in-cards.ts';
 import photos from './038-photos.ts';
 import proofOfWork from './039-proof-of-work.ts';
 
@@ -75,10 +75,10 @@ export const migrations: Migrations = {
   '030-pay-files': payFiles,
   '031-notice-mail': noticeMail,
   '032-people': people,
+  '033-sign-in-cards': signInCards,
   '034-kiosks': kiosks,
   '035-imports': imports,
   '036-branch-holidays': branchHolidays,
-  '033-sign-in-cards': signInCards,
   '038-photos': photos,
   '039-proof-of-work': proofOfWork,
 };

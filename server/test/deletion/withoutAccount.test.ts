@@ -38,7 +38,10 @@ test('a card’s holder exports their details and cards, and their erasure leave
   server.advanceClock(7 * DAY_MS);
   await server.runJobs();
   assert.deepEqual(await placesHolding(server, Object.values(details)), []);
-  assert.partialDeepStrictEqual(await find(owner, added), { account: 'erased', displayName: 'Former member 1' });
+  assert.partialDeepStrictEqual(await find(owner, added), {
+    account: 'erased',
+    displayName: 'Former member 1',
+  });
   await assert.rejects(holder.get('/me'), { status: 401 });
 });
 

@@ -9,7 +9,9 @@ import { placesHolding } from '../support/traces.ts';
 
 const NOW = '2026-06-10T09:00:00Z';
 const server = await serverForFile({ now: NOW });
-beforeEach(() => server.services.store.write({ name: 'attempts' }, ({ db }) => db.deleteFrom('attempts').execute()));
+beforeEach(() =>
+  server.services.store.write({ name: 'attempts' }, ({ db }) => db.deleteFrom('attempts').execute()),
+);
 beforeEach(() => server.setClock(NOW));
 
 const SIGNED_OUT = { status: 401 };
@@ -35,7 +37,11 @@ test('cards for many come in name order, and each signs its own person in, who c
 
 test('a card is long, is stored nowhere, and is good once, also when scanned twice at once', async () => {
   const { manager, guard } = await crew();
-  const { items } = await manager.post('sign-in-cards', { memberIds: [guard.id] }, { 'idempotency-key': 'one' });
+  const { items } = await manager.post(
+    'sign-in-cards',
+    { memberIds: [guard.id] },
+    { 'idempotency-key': 'one' },
+  );
   const [{ token }] = items;
   assert.match(token, /^[\w-]{43}$/);
   assert.deepEqual(await placesHolding(server, [token]), []);

@@ -18,14 +18,17 @@ const server = await serverForFile({
   publicUrl: 'https://crew.example',
 });
 
-const sendOutbox = () => inviteMailJob(server.services, { warn() {}, error() {} }, new AbortController().signal)();
+const sendOutbox = () =>
+  inviteMailJob(server.services, { warn() {}, error() {} }, new AbortController().signal)();
 const codeSentTo = (email) => mailbox.linkFor(email).replace('https://crew.example/join?code=', '');
 const redeem = async (code) => (await signUp(server)).post('/invites/redeem', { code });
 
 test('invites for many are mailed once the mail server is back, and each makes its reader that person', async () => {
   const { owner } = await foundCompany(server);
   const emails = ['ada@example.com', 'bo@example.com'];
-  const people = await Promise.all(emails.map((email) => owner.post('members', { displayName: email, email })));
+  const people = await Promise.all(
+    emails.map((email) => owner.post('members', { displayName: email, email })),
+  );
   const memberIds = people.map(({ id }) => id);
   assert.equal((await owner.post('invites/mail', { memberIds })).isDelivered, true);
   isDown = true;
@@ -67,7 +70,9 @@ test('correcting the address, deactivating or inviting again ends the earlier co
 test('somebody with no address is named, and nobody is mailed', async () => {
   const { owner } = await foundCompany(server);
   const { id } = await owner.post('members', { displayName: 'Dee' });
-  await assert.rejects(owner.post('invites/mail', { memberIds: [id] }), { message: 'Dee has no e-mail address.' });
+  await assert.rejects(owner.post('invites/mail', { memberIds: [id] }), {
+    message: 'Dee has no e-mail address.',
+  });
   assert.deepEqual((await owner.get('invites')).items, []);
 });
 
@@ -79,7 +84,10 @@ test('a free organisation mails ten invites in a quarter of an hour', async () =
     await owner.post('invites/mail', { memberIds: [id] });
     await sendOutbox();
   }
-  assert.deepEqual([mailbox.allTo('eve9@example.com').length, mailbox.allTo('eve10@example.com').length], [1, 0]);
+  assert.deepEqual(
+    [mailbox.allTo('eve9@example.com').length, mailbox.allTo('eve10@example.com').length],
+    [1, 0],
+  );
 });
 
 test('a named code is seen only by those who oversee its person', async () => {

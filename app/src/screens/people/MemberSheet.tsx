@@ -65,7 +65,8 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
     onClose();
     showToast({ title: t('people.saved'), message: saved.displayName });
   });
-  if (step) {
+  // They may have joined while their ways in were shown.
+  if (step && (step !== 'wayIn' || mayInvite(membership, member))) {
     const StepSheet = sheetOfStep[step];
     return <StepSheet member={member} onDone={onClose} onClose={() => setStep(undefined)} />;
   }

@@ -59,7 +59,8 @@ function readTables(connection: Database.Database): Access {
   const hasCards = connection.prepare("select 1 from sqlite_schema where name = 'signInCards'").get();
   // Before there were cards, only an erasure left a member with no account.
   const erased = hasCards ? 'erased' : '"userId" is null as erased';
-  const hasEmailAccount = 'exists (select 1 from users where id = "userId" and email is not null) as "hasEmailAccount"';
+  const hasEmailAccount =
+    'exists (select 1 from users where id = "userId" and email is not null) as "hasEmailAccount"';
   const beingErased = hasErasures ? 'select "orgId" from erasures where "memberId" is null' : '';
   return {
     users: byId('select id, "passwordHash", "emailProvenAt" from users'),

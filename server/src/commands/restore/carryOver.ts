@@ -1,4 +1,9 @@
-import { eraseMember, eraseOrganisation, erasePerson, scrubAfterErasures } from '../../modules/deletion/index.ts';
+import {
+  eraseMember,
+  eraseOrganisation,
+  erasePerson,
+  scrubAfterErasures,
+} from '../../modules/deletion/index.ts';
 import { readOrganisationRow } from '../../modules/orgs/index.ts';
 import {
   actingFor,
@@ -83,7 +88,8 @@ export function carryStanding({ store, now }: Services, backup: Access, replaced
     const closed = absentFrom(replaced.openInvites, backup.openInvites);
     for (const id of closed) await db.deleteFrom('invites').where('id', '=', id).execute();
     const spent = absentFrom(replaced.openCards, backup.openCards);
-    for (const id of spent) await db.updateTable('signInCards').set({ tokenHash: null }).where('id', '=', id).execute();
+    for (const id of spent)
+      await db.updateTable('signInCards').set({ tokenHash: null }).where('id', '=', id).execute();
     return {
       ...(await carryRoles(db, backup, replaced, now())),
       ...(await carrySignIns(db, backup, replaced)),
@@ -155,7 +161,11 @@ export async function listOwnerless(db: Db): Promise<{ name: string; isEmpty: bo
   const ownerless = await db
     .selectFrom('organisations')
     .select((row) => ['name', row('id', 'not in', members).as('isEmpty')])
-    .where('id', 'not in', members.where('role', '=', 'owner').where('status', '=', 'active').where('userId', 'is not', null))
+    .where(
+      'id',
+      'not in',
+      members.where('role', '=', 'owner').where('status', '=', 'active').where('userId', 'is not', null),
+    )
     .where('id', 'not in', awaiting)
     .where('id', 'not in', db.selectFrom('erasures').select('orgId').where('memberId', 'is', null))
     .execute();

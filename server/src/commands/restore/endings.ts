@@ -77,5 +77,11 @@ export function findEndings(backup: Access, replaced: Access, isLater: boolean):
     ({ id, orgId, erased, hasEmailAccount }) =>
       !erased && !hasEmailAccount && replaced.organisations.has(orgId) && replaced.members.get(id)?.erased,
   );
-  return { erasedUserIds, erasedOrgIds, erasedMembers, deactivated, unexplained: unexplainedUsers + unexplainedOrgs };
+  return {
+    erasedUserIds,
+    erasedOrgIds,
+    erasedMembers,
+    deactivated,
+    unexplained: unexplainedUsers + unexplainedOrgs,
+  };
 }

@@ -13,7 +13,12 @@ import { startSession } from './sessions.ts';
 type EmailAccount = Tables['users'] & { email: string };
 
 export function findUserByEmail(db: Db, email: string): Promise<EmailAccount | undefined> {
-  return db.selectFrom('users').selectAll().where('email', '=', email).$narrowType<{ email: NotNull }>().executeTakeFirst();
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .$narrowType<{ email: NotNull }>()
+    .executeTakeFirst();
 }
 
 export function readUser(db: Db, userId: string): Promise<User> {

@@ -76,7 +76,10 @@ export async function endOtherSessions(
   announce({ type: 'sessions.ended', userId });
 }
 
-export async function endSessionsOf({ db, announce }: Transaction, userIds: readonly string[]): Promise<void> {
+export async function endSessionsOf(
+  { db, announce }: Transaction,
+  userIds: readonly string[],
+): Promise<void> {
   if (userIds.length === 0) return;
   await db.deleteFrom('sessions').where('userId', 'in', userIds).execute();
   for (const userId of userIds) announce({ type: 'sessions.ended', userId });

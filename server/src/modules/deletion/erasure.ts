@@ -125,7 +125,8 @@ export async function eraseMember(services: Services, orgId: string, memberId: s
   const { store, modules, now } = services;
   await store.write({ ...DELETION_LOCK, orgIds: [orgId] }, async (transaction) => {
     const [member] = await readMembersInFull(transaction.db, orgId, [memberId]);
-    if (member?.account === 'none' || member?.account === 'card') await shutOutMember(modules, transaction, member, now());
+    if (member?.account === 'none' || member?.account === 'card')
+      await shutOutMember(modules, transaction, member, now());
   });
   await finishErasures(services);
 }

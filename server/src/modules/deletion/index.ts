@@ -14,7 +14,13 @@ export const deletionModule: Module = {
   noticeSubject: deletionSubject,
 };
 
-export { beginErasingOrganisation, eraseMember, eraseOrganisation, erasePerson, scrubAfterErasures } from './erasure.ts';
+export {
+  beginErasingOrganisation,
+  eraseMember,
+  eraseOrganisation,
+  erasePerson,
+  scrubAfterErasures,
+} from './erasure.ts';
 export { completeErasures } from './job.ts';
 export { selectActiveOwners } from './queries.ts';
 export type { DeletionRequestRow } from './tables.ts';

@@ -20,7 +20,9 @@ export function serveDeletion(api: Api): void {
     withdrawRequest(services, session.userId, params.id),
   );
   api.read(deletionRoutes.listOfMembers, (reading, { query }) => listRequestsOfMembers(reading, query));
-  api.write(deletionRoutes.eraseMember, (writing, { params }) => eraseLeaver(writing, params.id, services.modules));
+  api.write(deletionRoutes.eraseMember, (writing, { params }) =>
+    eraseLeaver(writing, params.id, services.modules),
+  );
   api.signedIn(deletionRoutes.exportOwnData, ({ session, now, reply: { raw } }) => {
     raw.setTimeout(UNREAD_MS, () => raw.destroy());
     return exportAccount(services, session.userId, now);

@@ -79,7 +79,9 @@ async function makeFormer(
     .execute();
   // A short number, such as an extension, may be any number.
   const number = phone && phone.length >= LEAST_PHONE_LENGTH && phone;
-  return [email, number, isTheirsAlone(member, others) && member.displayName].flatMap((phrase) => phrase || []);
+  return [email, number, isTheirsAlone(member, others) && member.displayName].flatMap(
+    (phrase) => phrase || [],
+  );
 }
 
 async function shutOutMembers(

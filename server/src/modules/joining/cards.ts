@@ -41,14 +41,23 @@ export async function issueCards(writing: Writing, memberIds: readonly string[])
   await db
     .insertInto('signInCards')
     .values(
-      cards.map(({ memberId, token }) => ({ ...issue, id: randomUUIDv7(), memberId, tokenHash: hashToken(token) })),
+      cards.map(({ memberId, token }) => ({
+        ...issue,
+        id: randomUUIDv7(),
+        memberId,
+        tokenHash: hashToken(token),
+      })),
     )
     .execute();
   announce({ ...orgChanged(orgId), audience: { memberIds: [], overseersOf: [null] } });
   return cards;
 }
 
-export async function listCards(reading: Reading, memberId: string, query: PageQuery): Promise<Page<CardIssue>> {
+export async function listCards(
+  reading: Reading,
+  memberId: string,
+  query: PageQuery,
+): Promise<Page<CardIssue>> {
   const { orgId } = await readVisibleMember(reading, memberId);
   const cards = reading.db
     .selectFrom('signInCards')
@@ -58,7 +67,9 @@ export async function listCards(reading: Reading, memberId: string, query: PageQ
       'issuedAt',
       'usedAt',
       sql<string>`(select "displayName" from members where members.id = "issuedBy")`.as('issuerName'),
-      sql<CardIssue['state']>`case when "usedAt" is not null then 'used' when "tokenHash" is null then 'revoked'
+      sql<
+        CardIssue['state']
+      >`case when "usedAt" is not null then 'used' when "tokenHash" is null then 'revoked'
         when "expiresAt" <= ${reading.now} then 'expired' else 'open' end`.as('state'),
     ])
     .where('orgId', '=', orgId)
@@ -78,7 +89,11 @@ export async function signInByCard({ store, now, clock }: Services, token: strin
   const { orgId } = await findCard(store.db);
   return store.write({ orgId }, async ({ db, announce }) => {
     const { id, memberId } = await findCard(db);
-    await db.updateTable('signInCards').set({ tokenHash: null, usedAt: now() }).where('id', '=', id).execute();
+    await db
+      .updateTable('signInCards')
+      .set({ tokenHash: null, usedAt: now() })
+      .where('id', '=', id)
+      .execute();
     const userId = (await readMember(db, memberId)).userId ?? (await insertCardAccount(db, now()));
     await db.updateTable('members').set({ userId }).where('id', '=', memberId).execute();
     announce({ ...orgChanged(orgId), audience: { memberIds: [], overseersOf: [null] } });

@@ -9,7 +9,10 @@ import { serveJoining } from './routes.ts';
 export const joiningModule: Module = {
   routes: serveJoining,
   longJob: inviteMailJob,
-  stamps: [['invites', 'expiresAt', INVITE_DAYS * DAY_MS], ['signInCards', 'expiresAt', CARD_DAYS * DAY_MS]],
+  stamps: [
+    ['invites', 'expiresAt', INVITE_DAYS * DAY_MS],
+    ['signInCards', 'expiresAt', CARD_DAYS * DAY_MS],
+  ],
 };
 
 export { insertOrganisation } from './founding.ts';

@@ -14,17 +14,17 @@ import { readInvitable } from './invitable.ts';
 import { inviteFor, openInvites } from './invites.ts';
 
 /** An open invite keeps its code, so that an earlier mail still works. */
-export async function mailInvites(
-  writing: Writing,
-  memberIds: readonly string[],
-): Promise<Invite[]> {
+export async function mailInvites(writing: Writing, memberIds: readonly string[]): Promise<Invite[]> {
   const { db, caller, now, announce } = writing;
   const orgId = caller.organisation.id;
   const people = await readInvitable(writing, memberIds, 'memberIds');
   const unaddressed = people.find(({ email }) => !email);
   if (unaddressed)
     throw invalidField('memberIds', peopleServerMessages.hasNoAddress({ name: unaddressed.displayName }));
-  const open = await openInvites(db, now).where('orgId', '=', orgId).where('memberId', 'in', memberIds).execute();
+  const open = await openInvites(db, now)
+    .where('orgId', '=', orgId)
+    .where('memberId', 'in', memberIds)
+    .execute();
   const codeOf = new Map(open.map(({ memberId, id, code }) => [memberId, { id, code }]));
   const invites = people.map((person) => ({ ...inviteFor(writing, person), ...codeOf.get(person.id) }));
   await revokeInvitesFor(db, orgId, memberIds);

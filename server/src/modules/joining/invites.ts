@@ -66,7 +66,9 @@ function visibleInvites({ db, caller, now }: Reading): InviteQuery {
   if (overseesAll(caller)) return ofWorkers;
   return ofWorkers.where(({ eb, or }) =>
     or([
-      eb('memberId', 'is', null).and(or([amongOwnBranches(caller, 'branchId'), hasNoBranch(caller.organisation.id)])),
+      eb('memberId', 'is', null).and(
+        or([amongOwnBranches(caller, 'branchId'), hasNoBranch(caller.organisation.id)]),
+      ),
       visiblePerson(caller, 'invites.memberId'),
     ]),
   );
@@ -92,7 +94,10 @@ export function listInvites(reading: Reading, query: PageQuery): Promise<Page<In
 }
 
 /** An invite that names somebody gives no branch and no name, as they have theirs. */
-export function inviteFor({ caller, now }: Writing, { id: memberId, role }: Pick<Invite, 'role'> & { id: string | null }): Invite {
+export function inviteFor(
+  { caller, now }: Writing,
+  { id: memberId, role }: Pick<Invite, 'role'> & { id: string | null },
+): Invite {
   return {
     id: randomUUIDv7(),
     code: newCode(),
@@ -127,7 +132,9 @@ async function inviteMember(writing: Writing, memberId: string): Promise<Invite>
 export async function createInvite(writing: Writing, wanted: NewInvite): Promise<Invite> {
   const { db, caller, now, announce } = writing;
   const orgId = caller.organisation.id;
-  const made = await (wanted.memberId ? inviteMember(writing, wanted.memberId) : inviteNewcomer(writing, wanted));
+  const made = await (wanted.memberId
+    ? inviteMember(writing, wanted.memberId)
+    : inviteNewcomer(writing, wanted));
   const invite = { ...made, id: wanted.id ?? made.id };
   // An expired invite serves nobody, and may name somebody who never joined.
   await db.deleteFrom('invites').where('orgId', '=', orgId).where('expiresAt', '<=', now).execute();

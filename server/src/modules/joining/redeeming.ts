@@ -73,7 +73,11 @@ export async function joinWithCode(
     ? await attachAccount(transaction, memberId, userId)
     : await enrol(db, organisation, user, placement, now);
   // The name is the member's now, so erasing them leaves none here.
-  await db.updateTable('invites').set({ usedBy: member.id, name: '', mailAt: null }).where('id', '=', id).execute();
+  await db
+    .updateTable('invites')
+    .set({ usedBy: member.id, name: '', mailAt: null })
+    .where('id', '=', id)
+    .execute();
   announce(orgChanged(orgId));
   return member;
 }

@@ -23,7 +23,12 @@ interface Reader {
 }
 
 function listWaiting({ store, now }: Services): Promise<Reader[]> {
-  return store.db.selectFrom('notices').select(['orgId', 'memberId']).distinct().where(isMailDue(now())).execute();
+  return store.db
+    .selectFrom('notices')
+    .select(['orgId', 'memberId'])
+    .distinct()
+    .where(isMailDue(now()))
+    .execute();
 }
 
 function claim(
@@ -31,7 +36,11 @@ function claim(
   { orgId, memberId }: Reader,
 ): Promise<{ id: string; createdAt: Instant }[]> {
   return store.write({ orgId, memberId }, ({ db }) => {
-    const due = db.selectFrom('notices').select('id').where('memberId', '=', memberId).where(isMailDue(now()));
+    const due = db
+      .selectFrom('notices')
+      .select('id')
+      .where('memberId', '=', memberId)
+      .where(isMailDue(now()));
     return db
       .updateTable('notices')
       .set({ mailAt: nextTryAt(now()) })
@@ -61,7 +70,12 @@ async function mailTo(services: Services, log: FastifyBaseLogger, reader: Reader
   const caller = ids.length > 0 && (await findCaller(store.db, reader.orgId, reader.memberId));
   const isDone = await tryMailing(log, async () => {
     if (!caller) return;
-    const { items } = await listNotices({ db: store.db, caller, now: now() }, { limit: ids.length }, modules, ids);
+    const { items } = await listNotices(
+      { db: store.db, caller, now: now() },
+      { limit: ids.length },
+      modules,
+      ids,
+    );
     await deliver(services, caller, items);
   });
   // Past their allowance, these go with their next mail.

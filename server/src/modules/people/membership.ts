@@ -57,7 +57,12 @@ export async function enrol(
   db: Db,
   organisation: ZonedOrganisation,
   user: User,
-  { id = randomUUIDv7(), role, branchIds, name }: Pick<Member, 'role' | 'branchIds'> & { id?: string; name?: string },
+  {
+    id = randomUUIDv7(),
+    role,
+    branchIds,
+    name,
+  }: Pick<Member, 'role' | 'branchIds'> & { id?: string; name?: string },
   now: Instant,
 ): Promise<Member> {
   const row: MemberRow = {
@@ -82,7 +87,11 @@ export async function enrol(
 }
 
 /** Gives somebody who was added before an account with an address. It takes the place of their card and its account. */
-export async function attachAccount(transaction: Transaction, memberId: string, userId: string): Promise<Member> {
+export async function attachAccount(
+  transaction: Transaction,
+  memberId: string,
+  userId: string,
+): Promise<Member> {
   const { db } = transaction;
   const { orgId, userId: cardUserId } = await readMember(db, memberId);
   await db.updateTable('members').set({ userId }).where('id', '=', memberId).execute();

@@ -36,7 +36,9 @@ const details = [
   'phone',
   firstDayOfMember.as('firstDay'),
   sql<Instant | null>`(select max("expiresAt") from "signInCards" as card
-    where card."orgId" = members."orgId" and card."memberId" = members.id and "tokenHash" is not null)`.as('cardUntil'),
+    where card."orgId" = members."orgId" and card."memberId" = members.id and "tokenHash" is not null)`.as(
+    'cardUntil',
+  ),
   sql<NonNullable<Member['account']>>`case when erased = 1 then 'erased' when "userId" is null then 'none'
     when (select users.email from users where users.id = "userId") is null then 'card' else 'email' end`.as(
     'account',

@@ -32,7 +32,8 @@ export async function recordRoleChange(
 export async function changeRole(writing: Writing, before: Member, role: Role): Promise<void> {
   const { db, caller, now } = writing;
   if (role === before.role) return;
-  if (role === 'owner' && before.account === 'card') throw invalidField('role', peopleServerMessages.ownerNeedsEmail);
+  if (role === 'owner' && before.account === 'card')
+    throw invalidField('role', peopleServerMessages.ownerNeedsEmail);
   await carryWaysInToRole(writing, before, role);
   const maker = { ...caller, member: { ...before, role } };
   await revokeWaysInGivenBy(db, before, hasRole(maker, 'manager') ? grantableRoles(maker) : []);

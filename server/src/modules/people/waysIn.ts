@@ -20,7 +20,11 @@ export async function revokeWaysInGivenBy(
     .where('role', 'in', lost)
     .where('usedBy', 'is', null)
     .execute();
-  const ofLostRoles = db.selectFrom('members').select('id').where('orgId', '=', orgId).where('role', 'in', lost);
+  const ofLostRoles = db
+    .selectFrom('members')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('role', 'in', lost);
   await db
     .updateTable('signInCards')
     .set({ tokenHash: null })
