@@ -13,6 +13,7 @@ export const importFields = {
     'payrollNumber',
     'branch',
     'date',
+    'endDate',
     'start',
     'end',
     'times',

@@ -18,6 +18,7 @@ export const importChoices = z
       .describe('A field for each column letter that was guessed wrong. Null leaves the column out.'),
     answers: z.record(z.string().max(300), text(200)).describe('By the questions’ ids.'),
     branchIds: ids.describe('For rows that name no branch. For holidays, none means all.'),
+    asDrafts: z.boolean().describe('New shifts are published, unless this is true.'),
   })
   .partial();
 export type ImportChoices = z.output<typeof importChoices>;
@@ -42,7 +43,7 @@ export const importQuery = z.object({
     .transform(fromJson)
     .pipe(importChoices)
     .optional()
-    .describe('JSON, with any of `sheet`, `headerRow`, `columns`, `answers` and `branchIds`.'),
+    .describe('JSON, with any of `sheet`, `headerRow`, `columns`, `answers`, `branchIds` and `asDrafts`.'),
 });
 export type ImportQuery = z.output<typeof importQuery>;
 
@@ -54,7 +55,7 @@ export const importColumn = z.object({
 });
 export type ImportColumn = z.output<typeof importColumn>;
 
-export const importOutcomes = ['created', 'updated', 'unchanged', 'problem'] as const;
+export const importOutcomes = ['created', 'updated', 'removed', 'unchanged', 'problem'] as const;
 
 export const importRow = z.object({
   row: z.int().describe('As a spreadsheet numbers it. A row of a rota may give several of these.'),
@@ -82,9 +83,11 @@ export const importQuestion = receivedMessage.extend({
   id: z.string().describe('Its key in `choices.answers`.'),
   options: z.array(importOption),
   typed: z
-    .enum(['times', 'text'])
+    .enum(['times', 'date', 'text'])
     .nullable()
-    .describe('Besides the options, the answer may be typed: any text, or times such as `07:00-19:00`.'),
+    .describe(
+      'Besides the options, the answer may be typed: any text, a date, or times such as `07:00-19:00`.',
+    ),
   examples: z.array(z.array(z.string())).describe('Rows of the file that show what is meant.'),
   answer: z.string().nullable().describe('Null while it is open.'),
 });

@@ -39,7 +39,7 @@ export interface Table<Field extends string> {
 
 const ROWS_SEARCHED = 30;
 const SAMPLES = 3;
-const TOTAL = /^(GRAND |SUB ?)?(TOTALS?|SUM|SUMME|GESAMT|TOTAAL|HEADCOUNT)( \w+)?:?( ?\d+)?$/;
+export const TOTAL = /^(GRAND |SUB ?)?(TOTALS?|SUM|SUMME|GESAMT|TOTAAL|HEADCOUNT)( \w+)?:?( ?\d+)?$/;
 const SPREADSHEET_ERROR = /^#(N\/A|NV|[A-Z/\d]+[!?]|#{2,})$/;
 const NO_HEADING = /@|^-?\d{3,}$|\d[.,]\d{3}/;
 
