@@ -11,7 +11,9 @@ import { coverServerMessages } from './cover/serverMessages.ts';
 import { coverMessages } from './cover/messages.ts';
 import { deletionMessages } from './deletion/messages.ts';
 import { deletionServerMessages } from './deletion/serverMessages.ts';
+import { holidayImportMessages } from './imports/holidays/messages.ts';
 import { importsMessages } from './imports/messages.ts';
+import { rotaMessages } from './imports/shifts/messages.ts';
 import { kiosksMessages } from './kiosks/messages.ts';
 import { kiosksServerMessages } from './kiosks/serverMessages.ts';
 import { leaveMessages } from './leave/messages.ts';
@@ -48,6 +50,8 @@ export const allMessages = {
   cover: { ...coverMessages, ...coverServerMessages },
   deletion: { ...deletionMessages, ...deletionServerMessages },
   imports: importsMessages,
+  holidayImport: holidayImportMessages,
+  rota: rotaMessages,
   kiosks: { ...kiosksMessages, ...kiosksServerMessages },
   leave: { ...leaveMessages, ...leaveServerMessages, ...holidayMessages },
   notices: { ...noticesMessages, ...noticeTitles },

@@ -30,7 +30,7 @@ export function headingMatcher<Field extends string>(
   };
 }
 
-const words = (list: string): string[] => list.split(', ');
+export const words = (list: string): string[] => list.split(', ');
 
 /** For any file that names people. */
 export const personHeadings = {

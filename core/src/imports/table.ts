@@ -91,6 +91,11 @@ function locate(
   return { headerRow: 0, from };
 }
 
+/** The columns in which most cells pass a test. */
+export function columnsOf(columns: Cells, test: (cell: string) => boolean): number[] {
+  return columns.flatMap((cells, index) => (cells.filter(test).length * 2 > cells.length ? index : []));
+}
+
 export function examplesOf(rows: Cells): string[][] {
   return rows
     .filter(hasContent)

@@ -32,6 +32,15 @@ export function dueChangeInParts(modules: Modules, ...changes: DueChange[]): Nex
   };
 }
 
+/** For many changes: each begins in a part of its own. */
+export function dueChangesInTurn(modules: Modules, changes: readonly DueChange[]): NextPart<void> {
+  const left = changes.map((change) => dueChangeInParts(modules, change));
+  return async (writing) => {
+    if ((await left[0]?.(writing)) !== UNFINISHED) left.shift();
+    return left.length > 0 ? UNFINISHED : undefined;
+  };
+}
+
 /** All in this transaction, so for a change to few people. */
 export async function followDueChange(writing: Writing, modules: Modules, change: DueChange): Promise<void> {
   const next = dueChangeInParts(modules, change);

@@ -1,9 +1,11 @@
+import { day } from '@gig/core/fields';
 import type { ImportQuestion } from '@gig/core/imports/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChoiceChips } from '../../components/Capsules';
 import { Card } from '../../components/Card';
+import { ClockInput } from '../../components/form/ClockInput';
 import { Field } from '../../components/form/Field';
 import { Input } from '../../components/form/Input';
 import { Picker } from '../../components/form/Picker';
@@ -77,6 +79,23 @@ function TypedAnswer({ question, answer, onAnswer }: Props): ReactElement {
   );
 }
 
+function DateAnswer({ question, onAnswer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const label = t('imports.questions.date');
+  function change(date: string): void {
+    setTyped(date);
+    if (day.safeParse(date).success) onAnswer(date);
+  }
+  return (
+    <Field label={label}>
+      <Column style={{ maxWidth: 420 }}>
+        <ClockInput mode="date" label={`${wordMessage(question)} ${label}`} value={typed} onChange={change} />
+      </Column>
+    </Field>
+  );
+}
+
 function Question(props: Props): ReactElement {
   const { question, answer, onAnswer } = props;
   const asked = wordMessage(question);
@@ -105,7 +124,7 @@ function Question(props: Props): ReactElement {
             onChange={([chosen = '']) => onAnswer(chosen)}
           />
         ))}
-      {question.typed && <TypedAnswer {...props} />}
+      {question.typed && (question.typed === 'date' ? <DateAnswer {...props} /> : <TypedAnswer {...props} />)}
     </Card>
   );
 }

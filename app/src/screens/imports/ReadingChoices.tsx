@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { StatusTabs } from '../../components/Capsules';
 import { Field } from '../../components/form/Field';
 import { Picker } from '../../components/form/Picker';
+import { Toggle } from '../../components/form/Toggle';
 import { GroupedList, ListRow } from '../../components/GroupedList';
 import { Sheet } from '../../components/Sheet';
 import { joinFacts } from '../../locales/format';
@@ -35,7 +36,7 @@ function ColumnsSheet({
   onClose,
 }: Props & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { sheet, branchIds } = choices;
+  const { sheet, branchIds, asDrafts } = choices;
   const fields = importFields[kind].map((field) => ({ value: field, label: nameOfField(field) }));
   const headerRows = Array.from(
     { length: Math.max(HEADER_ROWS_OFFERED, preview.headerRow) + 1 },
@@ -59,7 +60,7 @@ function ColumnsSheet({
           label={t('imports.columns.headerRow')}
           options={headerRows}
           selected={[String(choices.headerRow ?? preview.headerRow)]}
-          onChange={([row]) => onChange({ sheet, branchIds, headerRow: Number(row) })}
+          onChange={([row]) => onChange({ sheet, branchIds, asDrafts, headerRow: Number(row) })}
         />
       </Field>
       {preview.columns.map((column) => (
@@ -83,7 +84,7 @@ function ColumnsSheet({
   );
 }
 
-/** How the file is read: its sheet, its columns, and whom its holidays are for. */
+/** How the file is read: its sheet, its columns, and where its holidays or shifts are. */
 export function ReadingChoices(props: Props): ReactElement {
   const { kind, preview, choices, onChange } = props;
   const { t } = useTranslation();
@@ -101,7 +102,7 @@ export function ReadingChoices(props: Props): ReactElement {
           label={t('imports.sheet')}
           choices={preview.sheets.map((label, value) => ({ value, label }))}
           value={choices.sheet ?? preview.sheet}
-          onChange={(sheet) => onChange({ sheet, branchIds: choices.branchIds })}
+          onChange={(sheet) => onChange({ sheet, branchIds: choices.branchIds, asDrafts: choices.asDrafts })}
         />
       )}
       {preview.columns.length > 0 && (
@@ -128,6 +129,25 @@ export function ReadingChoices(props: Props): ReactElement {
             onChange={(branchIds) => onChange({ ...choices, branchIds })}
           />
         </Field>
+      )}
+      {kind === 'shifts' && branches.length > 1 && (
+        <Field label={t('imports.shiftBranch')}>
+          <Picker
+            label={t('imports.shiftBranch')}
+            options={branches.map(({ id, name }) => ({ value: id, label: name }))}
+            noneLabel={t('imports.homeBranches')}
+            selected={[choices.branchIds?.[0] ?? '']}
+            onChange={(branchIds) => onChange({ ...choices, branchIds: branchIds.filter(Boolean) })}
+          />
+        </Field>
+      )}
+      {kind === 'shifts' && (
+        <Toggle
+          label={t('imports.asDrafts')}
+          help={t('imports.asDraftsHelp')}
+          value={!!choices.asDrafts}
+          onChange={(asDrafts) => onChange({ ...choices, asDrafts })}
+        />
       )}
       {isOpen && <ColumnsSheet {...props} onClose={() => setOpen(false)} />}
     </>

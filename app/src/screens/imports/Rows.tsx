@@ -22,6 +22,7 @@ interface Line extends ImportRow {
 const toneOfOutcome: Record<ImportRow['outcome'], Tone> = {
   created: 'success',
   updated: 'info',
+  removed: 'warning',
   unchanged: 'neutral',
   problem: 'danger',
 };

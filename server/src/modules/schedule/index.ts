@@ -17,7 +17,10 @@ export const scheduleModule: Module = {
   afterZoneChange: followZones,
 };
 
+export { readPlaces } from './access.ts';
 export { readPlans } from './grid.ts';
+export { followPlanChanges, storeShiftChanges, sumUpChanges, type PlanChange } from './manyChanges.ts';
+export { withinReach } from './overlaps.ts';
 export { toShifts } from './queries.ts';
-export { addShift, changeShift } from './service.ts';
-export { listTemplates } from './templates.ts';
+export { addShift, changeShift, MAX_ON_A_DATE } from './service.ts';
+export { listTemplates, listVisibleTemplates } from './templates.ts';

@@ -12,6 +12,11 @@ import type { ScheduleChangeRow } from './tables.ts';
 type Kind = Extract<NoticeKind, `schedule.${string}`>;
 type News = Pick<ScheduleChangeRow, 'memberId' | 'fromDate'> & Partial<ScheduleChangeRow>;
 
+export interface Told {
+  kind: Kind;
+  news: News;
+}
+
 const NO_DETAILS = { branchId: null, toDate: null, start: null, end: null, timeZone: null };
 
 export async function tell(writing: Writing, kind: Kind, news: News): Promise<void> {
@@ -39,21 +44,25 @@ function newsOf(shift: PlannedShift | undefined): News | undefined {
   return { memberId, branchId, fromDate: day, toDate: day, start, end, timeZone };
 }
 
-/** Tells whoever gains, loses or keeps a published shift that has changed. */
-export async function tellOfShift(
-  writing: Writing,
-  before?: PlannedShift,
-  after?: PlannedShift,
-): Promise<void> {
+/** For whoever gains, loses or keeps a published shift that has changed. */
+export function newsOfChange(before?: PlannedShift, after?: PlannedShift): Told[] {
   const [was, is] = [newsOf(before), newsOf(after)];
   if (was && was.memberId === is?.memberId) {
     const differs = (['start', 'end', 'branchId', 'breakMin'] as const).some(
       (field) => before?.[field] !== after?.[field],
     );
-    return differs ? tell(writing, 'schedule.changed', is) : undefined;
+    return differs ? [{ kind: 'schedule.changed', news: is }] : [];
   }
-  if (was) await tell(writing, 'schedule.removed', was);
-  if (is) await tell(writing, 'schedule.added', is);
+  const told = (kind: Kind, news?: News): Told[] => (news ? [{ kind, news }] : []);
+  return [...told('schedule.removed', was), ...told('schedule.added', is)];
+}
+
+export async function tellOfShift(
+  writing: Writing,
+  before?: PlannedShift,
+  after?: PlannedShift,
+): Promise<void> {
+  for (const { kind, news } of newsOfChange(before, after)) await tell(writing, kind, news);
 }
 
 export const scheduleSubject: NoticeSubject = {
