@@ -12,7 +12,7 @@ const MODULE_LAYERS = [
   ['attendance', 'leave', 'tasks'],
   ['schedule'],
   ['cover', 'time'],
-  ['pay'],
+  ['pay', 'kiosks'],
   ['reports', 'imports'],
   ['home', 'settings'],
 ];

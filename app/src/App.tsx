@@ -4,9 +4,11 @@ import { useEffect, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PlatformRoot } from './components/platform';
 import { ToastHost } from './components/Toast';
+import { LaterScreen } from './shell/LaterScreen';
 import { RootNavigator } from './shell/RootNavigator';
 import { ErrorBoundary } from './shell/ErrorBoundary';
-import { forgetOthersAnswers, restoreSession } from './services/session/session';
+import { restoreDevice, useKioskMode } from './services/session/kioskMode';
+import { forgetOthersAnswers } from './services/session/session';
 import { markCacheStale, persistOptions, queryClient } from './services/api/cache';
 import { useSession } from './stores/session';
 import { useFontsReady } from './theme/fonts';
@@ -21,8 +23,9 @@ function checkRestoredCache(): Promise<void> {
 export function App(): ReactElement {
   const fontsReady = useFontsReady();
   const restored = useSession((session) => session.restored);
+  const kioskToken = useKioskMode((mode) => mode.token);
   const { isDark } = useTheme();
-  useEffect(() => void restoreSession(), []);
+  useEffect(() => void restoreDevice(), []);
 
   return (
     <PlatformRoot>
@@ -33,8 +36,16 @@ export function App(): ReactElement {
           onSuccess={checkRestoredCache}
         >
           <StatusBar style={isDark ? 'light' : 'dark'} />
-          {fontsReady && restored && (
-            <ErrorBoundary>{(hasCrashed) => <RootNavigator ignoreLink={hasCrashed} />}</ErrorBoundary>
+          {fontsReady && restored && kioskToken !== undefined && (
+            <ErrorBoundary>
+              {(hasCrashed) =>
+                kioskToken ? (
+                  <LaterScreen name="KioskModeScreen" />
+                ) : (
+                  <RootNavigator ignoreLink={hasCrashed} />
+                )
+              }
+            </ErrorBoundary>
           )}
           <ToastHost />
         </PersistQueryClientProvider>

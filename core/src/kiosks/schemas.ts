@@ -8,7 +8,8 @@ import { saying } from '../wording.ts';
 import { kiosksMessages } from './messages.ts';
 
 export const PIN_LENGTH = 4;
-export const MAX_PINS_AT_ONCE = 200;
+/** In one request, which keeps its write short. The app sends as many as it needs. */
+export const MAX_PINS_AT_ONCE = 50;
 export const MAX_KIOSKS_OF_A_BRANCH = 10;
 
 /** One digit repeated, or a run up or down. These are tried first. */

@@ -6,6 +6,7 @@ import { common } from './common/later.ts';
 import { cover } from './cover/later.ts';
 import { deletion } from './deletion/later.ts';
 import { imports } from './imports/later.ts';
+import { kiosks } from './kiosks/later.ts';
 import { leave } from './leave/later.ts';
 import { notices } from './notices/later.ts';
 import { pay } from './pay/later.ts';
@@ -28,6 +29,7 @@ export const later = {
   cover,
   deletion,
   imports,
+  kiosks,
   leave,
   notices,
   pay,

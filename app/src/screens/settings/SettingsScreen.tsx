@@ -22,6 +22,7 @@ import { useMembership, useSession } from '../../stores/session';
 import { space } from '../../theme/tokens';
 import { OrganisationRow, SignOutButton } from '../accounts';
 import { OpenDeletions } from '../deletion';
+import { KioskRows } from '../kiosks';
 import { PaySettingsSheet } from '../pay';
 import { KeepingSheet } from '../photos';
 import { OrganisationSheet } from './OrganisationSheet';
@@ -214,6 +215,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => go('home.unsent')}
         />
       </GroupedList>
+      <KioskRows />
       {member.role === 'owner' && <OwnerRows onEdit={setOpenSheet} />}
       <Appearance />
       {!isByCard && <Organisations />}

@@ -7,6 +7,8 @@ declare module '../../navigation/routes' {
     'settings.workCalendar': undefined;
     'settings.importHolidays': undefined;
     'settings.deletions': undefined;
+    'settings.kiosks': undefined;
+    'settings.kioskPins': { branchId?: string } | undefined;
   }
 }
 
@@ -31,5 +33,7 @@ export const settingsSection: Section = {
       role: 'owner',
     },
     { name: 'settings.deletions', path: 'settings/deletion', component: 'DeletionsScreen' },
+    { name: 'settings.kiosks', path: 'settings/kiosks', component: 'KiosksScreen', role: 'manager' },
+    { name: 'settings.kioskPins', path: 'settings/kiosks/pins', component: 'PinsScreen', role: 'manager' },
   ],
 };

@@ -14,7 +14,7 @@ import { useMembership } from '../../stores/session';
 import { useApiList, type Loadable, type LoadableList } from '../api';
 import { now, useNow, useZone } from '../clock';
 import { locator } from '../device/location';
-import { FIX_TIME_LIMIT_MS, type LocationProblem } from '../device/locationResult';
+import { FIX_TIME_LIMIT_MS, type LocationProblem, type LocationResult } from '../device/locationResult';
 import { newId } from '../device/newId';
 import { useHome } from '../home';
 import { isWriteOf, type QueuedWrite } from '../queue/queuedWrite';
@@ -125,19 +125,20 @@ export function useOwnHistory(enabled = true): LoadableList<AttendanceRecord> {
 export const usePunchPhase = create<'ready' | 'locating' | 'resting'>(() => 'ready');
 
 /** The wait for a fix is not held against the person. Time spent on the permission question is. */
-function timeOfPress(pressedAt: Instant): Instant {
+export async function locatePress(): Promise<LocationResult & { at: Instant }> {
+  const pressedAt = now();
+  const result = await locator.read();
   const earliest = plusMs(now(), -FIX_TIME_LIMIT_MS);
-  return pressedAt > earliest ? pressedAt : earliest;
+  return { ...result, at: pressedAt > earliest ? pressedAt : earliest };
 }
 
 export type PunchOutcome = { recordId: string; isApproximate: boolean } | { problem: LocationProblem };
 
 async function locateAndQueue({ open, skewMs }: OwnAttendance, zone: string): Promise<PunchOutcome> {
-  const pressedAt = now();
-  const result = await locator.read();
+  const result = await locatePress();
   if ('problem' in result) return result;
 
-  const at = timeOfPress(pressedAt);
+  const { at } = result;
   const body = { ...result.fix, at, sentAt: at, earlierSkewMs: skewMs || undefined };
   const moment = formatMoment(plusMs(at, skewMs), zone);
   const id = open?.id ?? newId();

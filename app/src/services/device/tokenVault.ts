@@ -1,10 +1,11 @@
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'session-token';
+type Key = 'session-token' | 'kiosk-token';
 
 export const tokenVault = {
   // Android's key store can fail to decrypt. The person then signs in again, which beats a blank screen.
-  read: (): Promise<string | null> => SecureStore.getItemAsync(KEY).catch(() => null),
-  save: (token: string): Promise<void> => SecureStore.setItemAsync(KEY, token),
-  clear: (): Promise<void> => SecureStore.deleteItemAsync(KEY),
+  read: (key: Key = 'session-token'): Promise<string | null> =>
+    SecureStore.getItemAsync(key).catch(() => null),
+  save: (token: string, key: Key = 'session-token'): Promise<void> => SecureStore.setItemAsync(key, token),
+  clear: (key: Key = 'session-token'): Promise<void> => SecureStore.deleteItemAsync(key),
 };

@@ -1,7 +1,7 @@
 const KEY = 'session-token';
 
 export const tokenVault = {
-  read: async (): Promise<string | null> => localStorage.getItem(KEY),
-  save: async (token: string): Promise<void> => localStorage.setItem(KEY, token),
-  clear: async (): Promise<void> => localStorage.removeItem(KEY),
+  read: async (key = KEY): Promise<string | null> => localStorage.getItem(key),
+  save: async (token: string, key = KEY): Promise<void> => localStorage.setItem(key, token),
+  clear: async (key = KEY): Promise<void> => localStorage.removeItem(key),
 };

@@ -1,5 +1,6 @@
 import { attendanceRoutes } from '@gig/core/attendance/routes';
 import { countOfPunch } from '@gig/core/attendance/resending';
+import type { KioskReceipt } from '@gig/core/kiosks/schemas';
 import type { Instant } from '@gig/core/zone';
 import {
   bundlesAmong,
@@ -24,6 +25,8 @@ export interface Device {
 /** All that sending it again needs. Of the answer, that is the time which a punch was given. */
 export function withoutAnswer(write: QueuedWrite): QueuedWrite {
   const { answer, ...kept } = write;
+  const { countedAt: at, clockSkew } = (answer ?? {}) as Partial<KioskReceipt>;
+  if (at) return { ...kept, body: { ...(write.body as object), resent: { at, clockSkew } } };
   const { checkIn, checkOut } = attendanceRoutes;
   const direction = isWriteOf(write, checkIn) ? 'in' : 'out';
   if (!(isWriteOf(write, checkIn) || isWriteOf(write, checkOut)) || !write.answer) return kept;

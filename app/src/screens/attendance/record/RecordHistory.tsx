@@ -41,6 +41,7 @@ function describeChanges({ kind, before, after, reading }: RecordEvent, zone: st
       joinFacts(
         translate('attendance.events.madeAt', { moment: moment(after[kept]) }),
         distanceM !== null && translate('attendance.where.distance', { distance: formatDistance(distanceM) }),
+        !!reading?.kioskId && translate('attendance.kiosk'),
         reading?.mocked && translate('attendance.warnings.mock_location'),
       ),
     ];

@@ -1,0 +1,1 @@
+export { KioskRows } from './KioskRows';
