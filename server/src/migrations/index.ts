@@ -37,6 +37,7 @@ import imports from './035-imports.ts';
 import branchHolidays from './036-branch-holidays.ts';
 import photos from './038-photos.ts';
 import proofOfWork from './039-proof-of-work.ts';
+import noticeBatches from './040-notice-batches.ts';
 
 /**
  * In order. A released migration never changes: add another. So that live code cannot change one either, it imports no
@@ -81,4 +82,5 @@ export const migrations: Migrations = {
   '036-branch-holidays': branchHolidays,
   '038-photos': photos,
   '039-proof-of-work': proofOfWork,
+  '040-notice-batches': noticeBatches,
 };

@@ -11,12 +11,12 @@ import { revokeCardsFor, revokeInvitesFor, revokeWaysInGivenBy } from './waysIn.
 
 /** A history needs somebody: whoever brought the change about, or failing that the person whom it concerns. */
 export async function actingFor(
-  { db, announce }: Transaction,
+  { db, announce, afterCommit }: Transaction,
   member: Member,
   now: Instant,
 ): Promise<Writing> {
   const caller = toCaller(member, await readOrganisationRow(db, member.orgId));
-  return { db, announce, now, madeAt: undefined, caller };
+  return { db, announce, afterCommit, now, madeAt: undefined, caller };
 }
 
 /** Also in modules that are off, as what is open there would return with them. */

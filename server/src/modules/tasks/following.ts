@@ -16,10 +16,8 @@ import { readZone } from './places.ts';
 /** Editing a round, with its history and its notices, takes as long as making this many. */
 const EDIT_COST = 4;
 
-interface Round {
-  task: Task;
-  slot: Slot | null;
-}
+/** What decides whether a round follows. The rest of it is read only for the few that a part edits. */
+type Round = Pick<Task, 'id' | 'branchId' | 'status' | 'dueAt'> & { slot: Slot | null };
 
 /** Those that a time may be moved from or to, and earlier ones that were put off until later. */
 async function listRounds(
@@ -27,31 +25,27 @@ async function listRounds(
   { id: seriesId, branchId }: Series,
 ): Promise<Round[]> {
   const timeZone = await readZone(db, caller.organisation, branchId);
-  const rounds = selectTasks(db).select('slot');
-  const recent = await rounds
-    .where('seriesId', '=', seriesId)
-    .where('slot', '>=', plusDays(dayIn(now, timeZone), -1))
-    .execute();
-  const putOff = await rounds
-    .where('seriesId', '=', seriesId)
-    .where('status', '=', 'open')
-    .where('dueAt', '>', now)
-    .execute();
-  const distinct = new Map([...recent, ...putOff].map((row) => [row.id, row]));
-  return [...distinct.values()].map(({ slot, ...row }) => ({ task: toTask(row), slot }));
+  const rounds = db.selectFrom('tasks').select(['id', 'branchId', 'status', 'dueAt', 'slot']).where('seriesId', '=', seriesId);
+  const recent = await rounds.where('slot', '>=', plusDays(dayIn(now, timeZone), -1)).execute();
+  const putOff = await rounds.where('status', '=', 'open').where('dueAt', '>', now).execute();
+  return [...new Map([...recent, ...putOff].map((row) => [row.id, row])).values()];
+}
+
+async function readRound({ db }: Writing, { id }: Round): Promise<Task> {
+  return toTask(await selectTasks(db).where('id', '=', id).executeTakeFirstOrThrow());
 }
 
 /** Nobody has started it, and it is not yet due. */
-function isWaiting({ caller, now }: Writing, task: Task): boolean {
+function isWaiting({ caller, now }: Writing, task: Round): boolean {
   return task.status === 'open' && !!task.dueAt && task.dueAt > now && mayManageTask(caller, task);
 }
 
-async function setSlot({ db }: Writing, task: Task, slot: Slot | null): Promise<void> {
+async function setSlot({ db }: Writing, task: Round, slot: Slot | null): Promise<void> {
   await db.updateTable('tasks').set({ slot }).where('id', '=', task.id).execute();
 }
 
 /** A moved round takes the new due time, unless it is finished, was given a time of its own, or would be overdue at once. */
-function editForMove({ caller, now }: Writing, task: Task, from: Instant, dueAt: Instant): TaskEdit {
+function editForMove({ caller, now }: Writing, task: Round, from: Instant, dueAt: Instant): TaskEdit {
   const follows = !isFinished(task.status) && task.dueAt === from && dueAt !== from && dueAt > now;
   return follows && mayManageTask(caller, task) ? { dueAt } : {};
 }
@@ -76,12 +70,13 @@ export async function followEdit(
   const taken = new Set(rounds.map(({ slot }) => slot));
   const moved: Round[] = [];
   const most = editedIds.size + roundsPerPart(writing, before, after);
-  for (const { task, slot } of rounds) {
+  for (const task of rounds) {
+    const { slot } = task;
     const to = slot && slotAfterEdit(before, after, slot);
     const isMoved = slot && to && !taken.has(to);
     if (isMoved) {
       taken.add(to);
-      moved.push({ task, slot: to });
+      moved.push({ ...task, slot: to });
     }
     if (editedIds.has(task.id)) continue;
     const isKept = slot && to && (isMoved || to === slot);
@@ -91,24 +86,25 @@ export async function followEdit(
     if (!isDropped && !move.dueAt && !(waits && Object.keys(edit).length > 0)) continue;
     if (editedIds.size >= most) return false;
     editedIds.add(task.id);
+    const whole = await readRound(writing, task);
     if (isDropped) {
-      await editAsItStands(writing, task, { status: 'cancelled' });
+      await editAsItStands(writing, whole, { status: 'cancelled' });
       await setSlot(writing, task, null);
     } else {
-      await editAsItStands(writing, task, { ...(waits && editForOccurrence(task, before, edit)), ...move });
+      await editAsItStands(writing, whole, { ...(waits && editForOccurrence(whole, before, edit)), ...move });
     }
   }
   // The last part also makes new rounds, so it must have room for them.
   if (editedIds.size >= most) return false;
   // They take their new names in the write that saves the series, so that no second round is made for either time.
-  for (const { task, slot } of moved) await setSlot(writing, task, slot);
+  for (const task of moved) await setSlot(writing, task, task.slot);
   return true;
 }
 
 /** Cancels a part's worth. True once none is left. */
 export async function cancelWaiting(writing: Writing, series: Series): Promise<boolean> {
-  const waiting = (await listRounds(writing, series)).filter(({ task }) => isWaiting(writing, task));
-  for (const { task } of waiting.splice(0, roundsPerPart(writing, series)))
-    await editAsItStands(writing, task, { status: 'cancelled' });
+  const waiting = (await listRounds(writing, series)).filter((task) => isWaiting(writing, task));
+  for (const task of waiting.splice(0, roundsPerPart(writing, series)))
+    await editAsItStands(writing, await readRound(writing, task), { status: 'cancelled' });
   return waiting.length === 0;
 }

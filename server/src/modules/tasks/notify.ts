@@ -6,7 +6,7 @@ import type { Task } from '@gig/core/tasks/schemas';
 import type { Instant } from '@gig/core/zone';
 import type { Transaction } from '../../platform/db/store.ts';
 import type { Writing } from '../../platform/http/context.ts';
-import { sendNotice } from '../notices/index.ts';
+import { sendToActive } from '../notices/index.ts';
 import { listOverseers, readMembers } from '../people/index.ts';
 
 /** A write to an organisation's tasks, by a member or, with no `actorId`, by the clock. */
@@ -16,8 +16,8 @@ export interface Dispatch extends Transaction {
   now: Instant;
 }
 
-export function dispatchOf({ db, announce, now, caller }: Writing): Dispatch {
-  return { db, announce, now, organisation: caller.organisation, actorId: caller.member.id };
+export function dispatchOf({ db, announce, afterCommit, now, caller }: Writing): Dispatch {
+  return { db, announce, afterCommit, now, organisation: caller.organisation, actorId: caller.member.id };
 }
 
 type Seen = Pick<Task, 'id' | 'orgId' | 'branchId' | 'assigneeIds'> & Partial<Pick<Task, 'reportedBy'>>;
@@ -43,15 +43,12 @@ export async function tell(
   memberIds: readonly string[],
 ): Promise<void> {
   const { db, organisation, actorId } = dispatch;
-  const members = await readMembers(
-    db,
-    task.orgId,
-    memberIds.filter((id) => id !== actorId),
-  );
-  const to = members
-    .filter((member) => member.status === 'active' && maySeeTask({ member, organisation }, task))
-    .map(({ id }) => id);
-  await sendNotice(dispatch, { orgId: task.orgId, kind, subjectId: task.id, actorId, to });
+  // Assignees see it wherever they belong, so only the others are looked up.
+  const isOnIt = (id: string): boolean => task.assigneeIds.includes(id);
+  const others = await readMembers(db, task.orgId, memberIds.filter((id) => id !== actorId && !isOnIt(id)));
+  const seeing = others.filter((member) => maySeeTask({ member, organisation }, task));
+  const to = [...memberIds.filter(isOnIt), ...seeing.map(({ id }) => id)];
+  await sendToActive(dispatch, { orgId: task.orgId, kind, subjectId: task.id, actorId, to });
 }
 
 export function peopleOn(task: Task): string[] {

@@ -1,11 +1,12 @@
 import type { Task } from '@gig/core/tasks/schemas';
 import { searchTextOf } from '@gig/core/tasks/selection';
-import { toBit, type Bit } from '../../platform/db/columns.ts';
+import { toBit, type Bit, type JsonText } from '../../platform/db/columns.ts';
 import type { Db } from '../../platform/db/schema.ts';
 import { recordEvent } from './history.ts';
 import { withSmallMerge } from './searchIndex.ts';
+import type { TaskRow } from './tables.ts';
 
-async function insertAssignees(db: Db, { id: taskId, orgId, assigneeIds }: Task): Promise<void> {
+async function insertAssignees(db: Db, { id: taskId, orgId }: Task, assigneeIds: string[]): Promise<void> {
   if (assigneeIds.length === 0) return;
   await db
     .insertInto('taskAssignees')
@@ -13,12 +14,15 @@ async function insertAssignees(db: Db, { id: taskId, orgId, assigneeIds }: Task)
     .execute();
 }
 
-function plainColumns(task: Task): { searchText: string; unassigned: Bit; lapsed: Bit; passed: Bit } {
+type Columns = TaskRow & { seriesId: string | null; checklist: JsonText } & Record<'unassigned' | 'lapsed' | 'passed', Bit>;
+
+function columnsOf({ assigneeIds, checklist, lapsed, passed, ...row }: Task): Columns {
   return {
-    searchText: searchTextOf(task),
-    unassigned: toBit(task.assigneeIds.length === 0),
-    lapsed: toBit(task.lapsed),
-    passed: toBit(task.passed),
+    ...row,
+    checklist: JSON.stringify(checklist),
+    unassigned: toBit(assigneeIds.length === 0),
+    lapsed: toBit(lapsed),
+    passed: toBit(passed),
   };
 }
 
@@ -27,25 +31,27 @@ export async function insertTask(
   task: Task,
   round?: { slot: string; onShiftIds: string },
 ): Promise<void> {
-  const { assigneeIds, checklist, ...row } = task;
-  const values = { ...row, ...round, checklist: JSON.stringify(checklist), ...plainColumns(task) };
+  const values = { ...columnsOf(task), ...round, searchText: searchTextOf(task) };
   await withSmallMerge(db, () => db.insertInto('tasks').values(values).execute(), values.searchText);
-  await insertAssignees(db, task);
+  await insertAssignees(db, task, task.assigneeIds);
   await recordEvent(db, task, { kind: 'created', memberId: task.createdBy, at: task.createdAt });
 }
 
+/** Sets only the columns that differ, as SQLite writes every index of a column that is set. */
 export async function updateTask(db: Db, before: Task, after: Task): Promise<void> {
-  const { id, orgId, seriesId, createdBy, reportedBy, assigneeIds, checklist, ...row } = after;
+  const [was, is] = [columnsOf(before), columnsOf(after)];
+  const isReworded = after.title !== before.title || after.description !== before.description;
   const values = {
-    ...row,
-    checklist: JSON.stringify(checklist),
-    ...plainColumns(after),
+    ...Object.fromEntries(Object.entries(is).filter(([name, value]) => value !== was[name as keyof Columns])),
+    version: after.version,
+    searchText: isReworded ? searchTextOf(after) : undefined,
     overdueTold: after.dueAt === before.dueAt ? undefined : toBit(false),
   };
-  const update = (): Promise<unknown> => db.updateTable('tasks').set(values).where('id', '=', id).execute();
-  const isReworded = after.title !== before.title || after.description !== before.description;
+  const update = (): Promise<unknown> => db.updateTable('tasks').set(values).where('id', '=', after.id).execute();
   await (isReworded ? withSmallMerge(db, update, values.searchText) : update());
-  if (assigneeIds.join() === before.assigneeIds.join()) return;
-  await db.deleteFrom('taskAssignees').where('taskId', '=', id).execute();
-  await insertAssignees(db, after);
+
+  const removed = before.assigneeIds.filter((id) => !after.assigneeIds.includes(id));
+  if (removed.length > 0)
+    await db.deleteFrom('taskAssignees').where('taskId', '=', after.id).where('memberId', 'in', removed).execute();
+  await insertAssignees(db, after, after.assigneeIds.filter((id) => !before.assigneeIds.includes(id)));
 }

@@ -13,6 +13,11 @@ export interface Transaction {
   db: Db;
   /** Held back until the commit, and dropped if the write fails. */
   announce: (announcement: Announcement) => void;
+  /**
+   * A write of its own, between this one's commit and its answer. It may fail, or the server may stop first, so this
+   * one must store enough for a job to do the same.
+   */
+  afterCommit: (work: (next: Transaction) => Promise<void>) => void;
 }
 
 export interface Store {
@@ -57,22 +62,25 @@ export async function openStore(
   }
 
   const transact = inTurns(engine, !databaseUrl);
-  return {
-    db: engine.reader,
-    migrations,
-    async write(lock, work) {
+const write: Store['write'] = async (lock, work) => {
       const held: Announcement[] = [];
       const announce = (announcement: Announcement): void => void held.push(announcement);
+      const later: Parameters<Transaction['afterCommit']>[0][] = [];
       const result = await transact(lock, async (db) => {
-        const worked = await work({ db, announce });
+        const worked = await work({ db, announce, afterCommit: (next) => void later.push(next) });
         if (relay && held.length > 0) await relay.send(db, held);
         return worked;
       }).catch((error: unknown) => {
         throw engine.isTakenId(error) ? invalidField('id', commonServerMessages.idTaken) : error;
       });
       publish(held);
+      for (const next of later) await write(lock, next).catch(() => undefined);
       return result;
-    },
+    };
+  return {
+    db: engine.reader,
+    migrations,
+    write,
     scrub: engine.scrub,
     readyForLongRead: engine.readyForLongRead,
     onAnnouncement: (listener) => void committed.on('announcement', listener),
