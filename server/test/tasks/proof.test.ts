@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { timingOf } from '@gig/core/tasks/proof';
 import { listRounds, readTaskFigures } from '../../src/modules/tasks/index.ts';
+import { addPhoto } from '../support/photos.ts';
 import { bellOf, guardedSite, moveThrough, roundsOf } from '../support/rounds.ts';
 import { serverForFile } from '../support/suite.ts';
 
@@ -38,6 +39,19 @@ test('a worker cannot finish until each required step is ticked, and other steps
   });
   await assert.rejects(edit(wes, task, { status: 'done', checklist: [] }), { code: 'forbidden' });
   await tick(wes, task, 0);
+  assert.partialDeepStrictEqual(await edit(wes, task, { status: 'done' }), { status: 'done', passed: false });
+});
+
+test('a step that needs a photo needs one of its own, and lists say which steps have one', async () => {
+  const { wes, assign } = await guardedSite(server);
+  const made = await assign({ checklist: [{ text: 'Show the lock', needsPhoto: true }, { text: 'Sweep' }] });
+  const task = await moveThrough(wes, made, 'in_progress');
+  const [lock, sweep] = task.checklist.map(({ id }) => id);
+  await tick(wes, task, 0);
+  for (const place of [{}, { stepId: sweep }]) await addPhoto(wes, task, place);
+  await assert.rejects(edit(wes, task, { status: 'done' }), { code: 'bad_transition' });
+  await addPhoto(wes, task, { stepId: lock });
+  assert.deepEqual((await wes.get('tasks')).items[0].photoStepIds.sort(), [lock, sweep].sort());
   assert.partialDeepStrictEqual(await edit(wes, task, { status: 'done' }), { status: 'done', passed: false });
 });
 

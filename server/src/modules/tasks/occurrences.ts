@@ -16,7 +16,7 @@ import { readZone } from './places.ts';
 const CATCH_UP_MS = DAY_MS;
 const CHARACTERS_PER_WRITE = 30_000;
 /** What a round's own rows cost beside its text, and what each person on it adds, as characters. */
-const ROUND_COST = 1000;
+const ROUND_COST = 850;
 const ASSIGNEE_COST = 250;
 const LIKELY_ON_SHIFT = 10;
 
