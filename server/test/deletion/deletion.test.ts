@@ -100,14 +100,14 @@ async function busyCompany(mark, position) {
   const own = await person.post('tasks', {
     title: `Title, ${mark}`,
     description: `Description, ${mark}`,
-    checklist: [{ text: `Step, ${mark}` }],
+    checklist: [{ text: `Step, ${mark}`, required: true }],
     assigneeIds: [colleague.id],
   });
   const others = await owner.post('tasks', { title: 'Lock up', assigneeIds: [colleague.id] });
   await person.patch(`tasks/${others.id}`, { version: 1, description: `Edit, ${mark}` });
   await colleague.put(`tasks/${own.id}/checklist/${own.checklist[0].id}`, { done: true });
-  await colleague.patch(`tasks/${own.id}`, { version: 1, status: 'cancelled' });
-  await colleague.patch(`tasks/${others.id}`, { version: 2, status: 'cancelled' });
+  await colleague.patch(`tasks/${own.id}`, { version: 1, status: 'cancelled', note: 'Rain' });
+  await colleague.patch(`tasks/${others.id}`, { version: 2, status: 'cancelled', note: 'Rain' });
   const series = await person.post('task-series', { title: `Series, ${mark}`, times: ['06:00'] });
   await person.delete(`task-series/${series.id}`);
 
