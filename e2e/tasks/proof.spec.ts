@@ -1,7 +1,10 @@
 import { button, expect, field, shown, test } from '../support/fixtures.ts';
 import { card, checkbox, crew, dialog, NOW } from '../support/tasks.ts';
 
-test('a manager sets up a monthly round with a window and a step that needs a photo', async ({ server, open }) => {
+test('a manager sets up a monthly round with a window and a step that needs a photo', async ({
+  server,
+  open,
+}) => {
   const { manager } = await crew(server);
   const page = await open(manager, '/tasks/repeating', { now: NOW });
   await button(page, 'New repeating task').first().click();
@@ -14,7 +17,7 @@ test('a manager sets up a monthly round with a window and a step that needs a ph
   await field(page, 'Day of the month').fill('31');
   await expect(preview).toHaveText(/30 Jun.*31 Jul.*31 Aug.*30 Sep/);
   await button(page, /^Window/).click();
-  await shown(page, 'From 30 min before it is due').click();
+  await page.getByRole('radio', { name: 'From 30 min before it is due' }).click();
   await button(page, 'Add a step').click();
   await field(page, 'Step 1').fill('Show the panel');
   await checkbox(page, 'Needs a photo').click();
@@ -63,10 +66,15 @@ test('a worker is warned before finishing early, and gives a reason to cancel', 
   await expect(shown(page, 'Say why you are cancelling it.')).toBeVisible();
   await field(page, 'Reason').fill('No ladder');
   await button(dialog(page, 'Cancel task'), 'Cancel task').click();
-  await expect.poll(async () => (await manager.get(`tasks/${lamp.id}/events`)).items.at(-1).text).toBe('No ladder');
+  await expect
+    .poll(async () => (await manager.get(`tasks/${lamp.id}/events`)).items.at(-1).text)
+    .toBe('No ladder');
 });
 
-test('a reported problem reaches the manager’s Home at once, and opens among the problems', async ({ server, open }) => {
+test('a reported problem reaches the manager’s Home at once, and opens among the problems', async ({
+  server,
+  open,
+}) => {
   const { manager, wes, assign } = await crew(server);
   await assign('Lamp', { assigneeIds: [] });
   const page = await open(manager, '/', { now: NOW });

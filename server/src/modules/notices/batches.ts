@@ -38,7 +38,10 @@ export async function sendToActive(
   if (left.length <= FEW || !isSqlite(db)) return sendNow(transaction, { ...notice, to: left });
   while (left.length > 0) {
     const [id, memberIds] = [randomUUIDv7(), JSON.stringify(left.splice(0, PEOPLE_PER_BATCH))];
-    await db.insertInto('noticeBatches').values({ ...notice, id, memberIds, createdAt: now }).execute();
+    await db
+      .insertInto('noticeBatches')
+      .values({ ...notice, id, memberIds, createdAt: now })
+      .execute();
     afterCommit((next) => sendBatch(next, id));
   }
 }

@@ -25,7 +25,10 @@ async function listRounds(
   { id: seriesId, branchId }: Series,
 ): Promise<Round[]> {
   const timeZone = await readZone(db, caller.organisation, branchId);
-  const rounds = db.selectFrom('tasks').select(['id', 'branchId', 'status', 'dueAt', 'slot']).where('seriesId', '=', seriesId);
+  const rounds = db
+    .selectFrom('tasks')
+    .select(['id', 'branchId', 'status', 'dueAt', 'slot'])
+    .where('seriesId', '=', seriesId);
   const recent = await rounds.where('slot', '>=', plusDays(dayIn(now, timeZone), -1)).execute();
   const putOff = await rounds.where('status', '=', 'open').where('dueAt', '>', now).execute();
   return [...new Map([...recent, ...putOff].map((row) => [row.id, row])).values()];

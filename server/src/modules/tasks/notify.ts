@@ -45,7 +45,11 @@ export async function tell(
   const { db, organisation, actorId } = dispatch;
   // Assignees see it wherever they belong, so only the others are looked up.
   const isOnIt = (id: string): boolean => task.assigneeIds.includes(id);
-  const others = await readMembers(db, task.orgId, memberIds.filter((id) => id !== actorId && !isOnIt(id)));
+  const others = await readMembers(
+    db,
+    task.orgId,
+    memberIds.filter((id) => id !== actorId && !isOnIt(id)),
+  );
   const seeing = others.filter((member) => maySeeTask({ member, organisation }, task));
   const to = [...memberIds.filter(isOnIt), ...seeing.map(({ id }) => id)];
   await sendToActive(dispatch, { orgId: task.orgId, kind, subjectId: task.id, actorId, to });

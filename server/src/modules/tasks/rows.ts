@@ -14,7 +14,10 @@ async function insertAssignees(db: Db, { id: taskId, orgId }: Task, assigneeIds:
     .execute();
 }
 
-type Columns = TaskRow & { seriesId: string | null; checklist: JsonText } & Record<'unassigned' | 'lapsed' | 'passed', Bit>;
+type Columns = TaskRow & { seriesId: string | null; checklist: JsonText } & Record<
+    'unassigned' | 'lapsed' | 'passed',
+    Bit
+  >;
 
 function columnsOf({ assigneeIds, checklist, lapsed, passed, ...row }: Task): Columns {
   return {
@@ -47,11 +50,20 @@ export async function updateTask(db: Db, before: Task, after: Task): Promise<voi
     searchText: isReworded ? searchTextOf(after) : undefined,
     overdueTold: after.dueAt === before.dueAt ? undefined : toBit(false),
   };
-  const update = (): Promise<unknown> => db.updateTable('tasks').set(values).where('id', '=', after.id).execute();
+  const update = (): Promise<unknown> =>
+    db.updateTable('tasks').set(values).where('id', '=', after.id).execute();
   await (isReworded ? withSmallMerge(db, update, values.searchText) : update());
 
   const removed = before.assigneeIds.filter((id) => !after.assigneeIds.includes(id));
   if (removed.length > 0)
-    await db.deleteFrom('taskAssignees').where('taskId', '=', after.id).where('memberId', 'in', removed).execute();
-  await insertAssignees(db, after, after.assigneeIds.filter((id) => !before.assigneeIds.includes(id)));
+    await db
+      .deleteFrom('taskAssignees')
+      .where('taskId', '=', after.id)
+      .where('memberId', 'in', removed)
+      .execute();
+  await insertAssignees(
+    db,
+    after,
+    after.assigneeIds.filter((id) => !before.assigneeIds.includes(id)),
+  );
 }

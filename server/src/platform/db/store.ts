@@ -62,21 +62,21 @@ export async function openStore(
   }
 
   const transact = inTurns(engine, !databaseUrl);
-const write: Store['write'] = async (lock, work) => {
-      const held: Announcement[] = [];
-      const announce = (announcement: Announcement): void => void held.push(announcement);
-      const later: Parameters<Transaction['afterCommit']>[0][] = [];
-      const result = await transact(lock, async (db) => {
-        const worked = await work({ db, announce, afterCommit: (next) => void later.push(next) });
-        if (relay && held.length > 0) await relay.send(db, held);
-        return worked;
-      }).catch((error: unknown) => {
-        throw engine.isTakenId(error) ? invalidField('id', commonServerMessages.idTaken) : error;
-      });
-      publish(held);
-      for (const next of later) await write(lock, next).catch(() => undefined);
-      return result;
-    };
+  const write: Store['write'] = async (lock, work) => {
+    const held: Announcement[] = [];
+    const announce = (announcement: Announcement): void => void held.push(announcement);
+    const later: Parameters<Transaction['afterCommit']>[0][] = [];
+    const result = await transact(lock, async (db) => {
+      const worked = await work({ db, announce, afterCommit: (next) => void later.push(next) });
+      if (relay && held.length > 0) await relay.send(db, held);
+      return worked;
+    }).catch((error: unknown) => {
+      throw engine.isTakenId(error) ? invalidField('id', commonServerMessages.idTaken) : error;
+    });
+    publish(held);
+    for (const next of later) await write(lock, next).catch(() => undefined);
+    return result;
+  };
   return {
     db: engine.reader,
     migrations,

@@ -92,8 +92,12 @@ export class Usage {
     let megabytes = MB_PER_WRITE;
     const start = workedMs();
     try {
-      const result = await work({ ...writing, db: meterInserts(db, (bytes) => (megabytes += bytes / 1e6)),
- afterCommit: (next) => writing.afterCommit((later) => this.ofOrganisation({ ...writing, ...later }, next)) });
+      const result = await work({
+        ...writing,
+        db: meterInserts(db, (bytes) => (megabytes += bytes / 1e6)),
+        afterCommit: (next) =>
+          writing.afterCommit((later) => this.ofOrganisation({ ...writing, ...later }, next)),
+      });
       this.addMegabytes(writing, megabytes);
       return result;
     } finally {

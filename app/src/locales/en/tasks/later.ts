@@ -57,7 +57,7 @@ export const tasks = {
       'Each round goes to those with a shift at its site when it is due. It follows cover and swaps.',
     nobodyElse: 'Nobody else',
     cadence: 'How often',
-    cadences: { weekly: 'Every week', everyWeeks: 'Every few weeks', monthly: 'Monthly' },
+    cadences: { weekly: 'Weekly', everyWeeks: 'Every few weeks', monthly: 'Monthly' },
     everyWeeks: 'Weeks apart',
     monthDayHelp: 'A shorter month uses its last day.',
     monthDay: 'Day of the month',

@@ -85,13 +85,15 @@ export function TaskFilters({ params, onChange }: Props): ReactElement {
         value={params.due}
         onChange={(due) => onChange({ due, date: due === 'date' ? today : undefined })}
       />
-      <Capsule
-        role="checkbox"
-        icon="warning-outline"
-        label={t('tasks.filters.problems')}
-        selected={!!params.only}
-        onPress={() => onChange({ only: params.only ? undefined : 'problems' })}
-      />
+      {(isManager || !!params.only) && (
+        <Capsule
+          role="checkbox"
+          icon="warning-outline"
+          label={t('tasks.filters.problems')}
+          selected={!!params.only}
+          onPress={() => onChange({ only: params.only ? undefined : 'problems' })}
+        />
+      )}
     </>
   );
   const date = params.due === 'date' && (
