@@ -7,6 +7,12 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 const PARENT_CHECK_MS = 100;
 const ownNodeHome = fileURLToPath(new URL('../.node', import.meta.url));
 
+/**
+ * Left alone, glibc raises this size after each large block, and then keeps such blocks once they are freed: some 50 MB
+ * in a busy server. It reads the setting only when a program starts.
+ */
+const SERVER_ENV = { MALLOC_MMAP_THRESHOLD_: '131072' };
+
 function isNewEnough() {
   const [major, minor] = process.versions.node.split('.').map(Number);
   return major > 24 || (major === 24 && minor >= 16);
@@ -38,8 +44,12 @@ function stopWithParent() {
 
 /** Runs an entry point in this process if its Node is new enough, and otherwise on one that is. */
 export async function runOnNewNode(entry, args) {
+  const env = { ...(args[0] === 'serve' && process.platform === 'linux' && SERVER_ENV), ...process.env };
   if (process.env.npm_command === 'exec') stopWithParent();
   if (isNewEnough()) {
+    // It stays the same process, so whatever started it can still stop it.
+    if (Object.keys(env).some((name) => !(name in process.env)))
+      process.execve(process.execPath, [process.execPath, ...process.execArgv, ...process.argv.slice(1)], env);
     process.argv = [process.execPath, entry, ...args];
     await import(pathToFileURL(entry).href);
     return;
@@ -47,7 +57,7 @@ export async function runOnNewNode(entry, args) {
   const node = provideNode();
   const child = spawn(node, [entry, ...args], {
     stdio: 'inherit',
-    env: { ...process.env, PATH: path.dirname(node) + path.delimiter + process.env.PATH },
+    env: { ...env, PATH: path.dirname(node) + path.delimiter + process.env.PATH },
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
   child.on('exit', (code) => process.exit(code ?? 1));
