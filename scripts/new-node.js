@@ -49,7 +49,11 @@ export async function runOnNewNode(entry, args) {
   if (isNewEnough()) {
     // It stays the same process, so whatever started it can still stop it.
     if (Object.keys(env).some((name) => !(name in process.env)))
-      process.execve(process.execPath, [process.execPath, ...process.execArgv, ...process.argv.slice(1)], env);
+      process.execve(
+        process.execPath,
+        [process.execPath, ...process.execArgv, ...process.argv.slice(1)],
+        env,
+      );
     process.argv = [process.execPath, entry, ...args];
     await import(pathToFileURL(entry).href);
     return;

@@ -33,6 +33,8 @@ import { reportsServerMessages } from './reports/serverMessages.ts';
 import { scheduleMessages } from './schedule/messages.ts';
 import { scheduleServerMessages } from './schedule/serverMessages.ts';
 import { commonServerMessages } from './serverMessages.ts';
+import { statementsMessages } from './statements/messages.ts';
+import { statementsServerMessages, statementWords } from './statements/serverMessages.ts';
 import { streamServerMessages } from './stream/serverMessages.ts';
 import { tasksMessages } from './tasks/messages.ts';
 import { tasksServerMessages } from './tasks/serverMessages.ts';
@@ -61,6 +63,7 @@ export const allMessages = {
   photos: { ...photosMessages, ...photosServerMessages },
   reports: reportsServerMessages,
   schedule: { ...scheduleMessages, ...scheduleServerMessages },
+  statements: { ...statementsMessages, ...statementsServerMessages, ...statementWords },
   stream: streamServerMessages,
   tasks: { ...tasksMessages, ...tasksServerMessages },
   time: { ...timeMessages, ...timeServerMessages },

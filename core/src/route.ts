@@ -38,6 +38,8 @@ export interface Route {
   status?: 201 | 202;
 }
 
+export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 /** The header on the server's own 204, which has no body to tell it from a proxy's or a content blocker's. */
 export const DONE_HEADER = 'carried-out';
 

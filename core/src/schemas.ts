@@ -36,6 +36,7 @@ export * as reports from './reports/schemas.ts';
 export * as restores from './restores/lostWrites.ts';
 export * as schedule from './schedule/schemas.ts';
 export * as shifts from './calendar/shifts.ts';
+export * as statements from './statements/schemas.ts';
 export * as tasks from './tasks/schemas.ts';
 export * as tasksHome from './tasks/home.ts';
 export * as taskSeries from './tasks/series.ts';

@@ -1,4 +1,4 @@
-import { route } from '../route.ts';
+import { route, XLSX_TYPE } from '../route.ts';
 import { payCsvQuery, payFileChanges, payFileQuery, payFileSettings } from './fileSchemas.ts';
 
 const forOwners = { module: 'time', role: 'owner' } as const;
@@ -17,7 +17,7 @@ export const payFileRoutes = {
     path: '/orgs/:org/payroll.xlsx',
     summary: 'Export a period’s approved hours: a sheet by person, and one by day and branch',
     query: payFileQuery,
-    produces: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    produces: XLSX_TYPE,
   }),
   csv: route({
     ...forOwners,

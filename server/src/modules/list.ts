@@ -19,6 +19,7 @@ import { photosModule } from './photos/index.ts';
 import { reportsModule } from './reports/index.ts';
 import { restoresModule } from './restores/index.ts';
 import { scheduleModule } from './schedule/index.ts';
+import { statementsModule } from './statements/index.ts';
 import { streamModule } from './stream/index.ts';
 import { tasksModule } from './tasks/index.ts';
 import { timeModule } from './time/index.ts';
@@ -45,6 +46,7 @@ export const modules: Modules = [
   kiosksModule,
   importsModule,
   reportsModule,
+  statementsModule,
   homeModule,
   deletionModule,
   streamModule,

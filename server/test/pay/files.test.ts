@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '@gig/core/days';
 import { strFromU8, unzipSync } from 'fflate';
-import { toXlsx } from '../../src/modules/pay/files/xlsx.ts';
+import { toXlsx } from '../../src/platform/xlsx.ts';
 import { aClosedOctober, AFTER_OCTOBER, approve, download, OCTOBER } from '../support/payFiles.ts';
 import { serverForFile } from '../support/suite.ts';
 import { log } from '../support/time.ts';

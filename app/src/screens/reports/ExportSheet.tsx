@@ -10,6 +10,7 @@ import { Sheet } from '../../components/Sheet';
 import { formatDayRange } from '../../locales/format';
 import { isShownTo } from '../../navigation/section';
 import { useAttempt } from '../../services/api/useAttempt';
+import { useManagedBranches } from '../../services/branches/branches';
 import { exportCsv, type CsvKind } from '../../services/reports/reports';
 import { useMembership } from '../../stores/session';
 
@@ -23,12 +24,15 @@ interface Props {
   query: ReportQuery;
   /** The period's hours, once the report has them. */
   time: TimeReport | undefined;
+  onStatement: () => void;
   onClose: () => void;
 }
 
-export function ExportSheet({ query, time, onClose }: Props): ReactElement {
+export function ExportSheet({ query, time, onStatement, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const membership = useMembership();
+  const { modules } = membership.organisation;
+  const hasBranches = useManagedBranches().length > 0;
   const { attempt, busy, error } = useAttempt();
   const openWeeks = time ? time.unsubmittedWeeks + time.unapprovedWeeks : 0;
   return (
@@ -50,6 +54,14 @@ export function ExportSheet({ query, time, onClose }: Props): ReactElement {
               onPress={() => void attempt(() => exportCsv(kind, query))}
             />
           ))}
+        {hasBranches && (modules.attendance || modules.tasks) && (
+          <ListRow
+            icon="document-text-outline"
+            title={t('reports.statement.title')}
+            subtitle={t('reports.statement.help')}
+            onPress={onStatement}
+          />
+        )}
       </GroupedList>
       {busy && <Callout tone="info" message={t('reports.export.preparing')} />}
       {!!error && <Callout tone="danger" message={error} />}

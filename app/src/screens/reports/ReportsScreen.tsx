@@ -12,6 +12,7 @@ import { ExportSheet } from './ExportSheet';
 import { TimeSection } from './sections/TimeSection';
 import { periodsAround } from './periods';
 import { RangeCard } from './RangeCard';
+import { StatementSheet } from './StatementSheet';
 import { AttendanceSection } from './sections/AttendanceSection';
 import { LeaveSection } from './sections/LeaveSection';
 import { TaskSection } from './sections/TaskSection';
@@ -21,7 +22,8 @@ export function ReportsScreen(): ReactElement {
   const membership = useMembership();
   const { modules } = membership.organisation;
   const [params, setParams] = useScreenParams<'reports.main'>();
-  const [isExporting, setExporting] = useState(false);
+  const [sheet, setSheet] = useState<'export' | 'statement'>();
+  const close = (): void => setSheet(undefined);
   const { thisMonth } = periodsAround(membership.organisation, useToday());
   const range = dayRange.safeParse(params).data ?? thisMonth;
   const query = { ...range, branchId: modules.branches ? params.branch : undefined };
@@ -47,7 +49,7 @@ export function ReportsScreen(): ReactElement {
       action={{
         label: t('reports.export.action'),
         icon: 'download-outline',
-        onPress: () => setExporting(true),
+        onPress: () => setSheet('export'),
       }}
     >
       <RangeCard
@@ -66,9 +68,15 @@ export function ReportsScreen(): ReactElement {
           </>
         )}
       </Loaded>
-      {isExporting && (
-        <ExportSheet query={query} time={report.data?.time} onClose={() => setExporting(false)} />
+      {sheet === 'export' && (
+        <ExportSheet
+          query={query}
+          time={report.data?.time}
+          onStatement={() => setSheet('statement')}
+          onClose={close}
+        />
       )}
+      {sheet === 'statement' && <StatementSheet query={query} onClose={close} />}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { kioskRows } from './kioskRows.ts';
 import { importRows } from './importRows.ts';
 import { leaveRows } from './leaveRows.ts';
 import { payFileRows } from './payFileRows.ts';
+import { statementRows } from './statementRows.ts';
 import { payRows } from './payRows.ts';
 import { photoRows } from './photoRows.ts';
 import { scheduleRows } from './scheduleRows.ts';
@@ -25,6 +26,7 @@ export const rows = {
   ...payFileRows,
   ...kioskRows,
   ...importRows,
+  ...statementRows,
   ...leaveRows,
   ...coverRows,
   ...scheduleRows,

@@ -1,6 +1,6 @@
 import type { PayFileSettings } from '@gig/core/pay/fileSchemas';
 import { toCsv } from '../../../platform/csv.ts';
-import type { Sheet } from './sheets.ts';
+import type { Sheet } from '../../../platform/xlsx.ts';
 
 const DELIMITERS = { comma: ',', semicolon: ';', tab: '\t' };
 

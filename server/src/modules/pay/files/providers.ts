@@ -5,7 +5,8 @@ import type { PayFileSettings } from '@gig/core/pay/fileSchemas';
 import type { PayrollRow } from '@gig/core/pay/schemas';
 import { payServerMessages } from '@gig/core/pay/serverMessages';
 import type { Reading } from '../../../platform/http/context.ts';
-import { sheetOfPeople, toHours, type Sheet } from './sheets.ts';
+import type { Sheet } from '../../../platform/xlsx.ts';
+import { sheetOfPeople, toHours } from './sheets.ts';
 
 // docs/pay-files.md gives the source of each layout.
 

@@ -5,6 +5,7 @@ import { payFileRoutes } from '@gig/core/pay/fileRoutes';
 import type { CsvLayout, PayCsvQuery, PayFileQuery } from '@gig/core/pay/fileSchemas';
 import { requireModule } from '../../../platform/http/access.ts';
 import type { Api } from '../../../platform/http/api.ts';
+import { sendAs } from '../../../platform/http/attachment.ts';
 import type { Asking, Reading } from '../../../platform/http/context.ts';
 import type { FileRead } from '../../../platform/longReads/readers.ts';
 import { readFigures } from '../figures.ts';
@@ -12,7 +13,7 @@ import { sheetToCsv } from './csv.ts';
 import { sheetForAdp, sheetForGusto } from './providers.ts';
 import { changeFileSettings, readFileSettings } from './settings.ts';
 import { sheetOfDays, sheetOfPeople } from './sheets.ts';
-import { toXlsx } from './xlsx.ts';
+import { toXlsx } from '../../../platform/xlsx.ts';
 
 const FOR_PROVIDERS = { separator: 'comma', decimalMark: 'point', isForSpreadsheet: false } as const;
 
@@ -56,12 +57,7 @@ export function servePayFiles(api: Api): void {
   ): Promise<Uint8Array> {
     const branchName = query.branchId && (await readBranchName(asking, query.branchId));
     const file = await api.longReads.inThread(read, asking, query);
-    const name = payFileName(asking.caller.organisation, { ...query, branchName });
-    const plainName = name.replace(/[^\w.-]/g, '_');
-    asking.reply.header(
-      'content-disposition',
-      `attachment; filename="${plainName}"; filename*=UTF-8''${encodeURIComponent(name)}`,
-    );
+    sendAs(asking.reply, payFileName(asking.caller.organisation, { ...query, branchName }));
     return file;
   }
 

@@ -11,14 +11,7 @@ import {
 } from '@gig/core/pay/fileColumns';
 import type { PayFileSettings } from '@gig/core/pay/fileSchemas';
 import type { PayDay, PayrollRow } from '@gig/core/pay/schemas';
-
-/** A number is hours or days, to two places. A string is text, whatever it looks like. */
-export type Value = string | number | Date | null;
-
-export interface Sheet {
-  titles: string[];
-  rows: Value[][];
-}
+import type { Sheet, Value } from '../../../platform/xlsx.ts';
 
 export function toHours(minutes: number): number {
   return Number(decimalHours(minutes));
