@@ -46,13 +46,18 @@ export class Findings {
   readonly notes: Message[] = [];
   /** How many more seats the file needs than there are. */
   seatsShort = 0;
+  private readonly faultyCells = new Set<string>();
   private readonly unsettledRows = new Set<number>();
 
   constructor(choices: ImportChoices = {}) {
     this.choices = choices;
   }
 
+  /** A cell's first problem is its cause, and any more follow from it. */
   problem(place: Place | null, said: Message): void {
+    const cell = place?.column === undefined ? null : `${place.row} ${place.column}`;
+    if (cell && this.faultyCells.has(cell)) return;
+    if (cell) this.faultyCells.add(cell);
     this.problems.push({ place, said });
     if (place) this.unsettledRows.add(place.row);
   }

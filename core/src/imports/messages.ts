@@ -70,6 +70,15 @@ export const importsMessages = defineMessages('imports', {
     `Row ${row}: ${name} has been deactivated, and stays so. Reactivate them under People.`,
   staysOwner: ({ row, name }: { row: number; name: string }) => `Row ${row}: ${name} stays an Owner.`,
   branchesOff: 'Branches are switched off, so the column that names them is left out.',
+  pastFirstDays: ({ count }: { count: number }) =>
+    `First days in the past: ${figure(count)}. Reports will count the work days since then with no check-in as absent. To expect new people from today, leave that column out.`,
+  notAPayrollNumber: ({ text }: { text: string }) =>
+    `“${text}” has no digit, unlike the other payroll numbers.`,
+  askThousands: ({ text }: { text: string }) =>
+    `A spreadsheet may have put the mark in the payroll number ${text}. How is it written?`,
+  askHalfNames: ({ heading }: { heading: string }) =>
+    `The names are read from “${heading}” alone. Choose the column with the other half, or say that there is none.`,
+  wholeNames: 'There is none',
   askIsPerson: ({ text }: { text: string }) => `Is “${text}” a person?`,
   isPerson: 'Yes, import them',
   leaveOut: 'No, leave this row out',

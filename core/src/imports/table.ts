@@ -41,7 +41,7 @@ const ROWS_SEARCHED = 30;
 const SAMPLES = 3;
 export const TOTAL = /^(GRAND |SUB ?)?(TOTALS?|SUM|SUMME|GESAMT|TOTAAL|HEADCOUNT)( \w+)?:?( ?\d+)?$/;
 const SPREADSHEET_ERROR = /^#(N\/A|NV|[A-Z/\d]+[!?]|#{2,})$/;
-const NO_HEADING = /@|^-?\d{3,}$|\d[.,]\d{3}/;
+const NO_HEADING = /@|^-?\d+[.,]\d{3,}$/;
 
 const filled = (cells: readonly string[]): string[] => cells.filter(Boolean);
 const hasContent = (cells: readonly string[]): boolean => cells.some((cell) => /[^\s`=_*-]/.test(cell));
@@ -58,11 +58,23 @@ export function findHeader(cells: Cells, headings: Headings<string>): { index: n
   top.forEach((row, index) => {
     const fields = new Set(row.flatMap((cell) => match(cell)?.field ?? [])).size;
     const isWide = widthOf(row) * 2 > widest;
-    const isLikely =
-      fields > 1 || (isWide && !row.some((cell) => NO_HEADING.test(cell) && !/\d{4}$/.test(cell)));
+    const isLikely = fields > 1 || (isWide && !row.some((cell) => NO_HEADING.test(cell)));
     if (fields > best.fields && isLikely) best = { index, fields };
   });
   return best;
+}
+
+/** A branch called Depot, or the role Worker, reads like a heading. A real one does not come again in its column. */
+function isSureHeader(cells: Cells, index: number, layout: Layout<string>): boolean {
+  const header = cells[index];
+  if (!header || layout.isData?.(header)) return false;
+  const match = headingMatcher(layout.headings);
+  const named = header.flatMap((cell, column) => (match(cell) ? column : []));
+  if (named.length > 2 || named.some((column) => /NAME|NOM|DAT/.test(foldText(header[column] ?? ''))))
+    return true;
+  const below = cells.slice(index + 1, index + ROWS_SEARCHED).filter((row) => row.join() !== header.join());
+  const comesAgain = below.some((row) => named.some((column) => row[column] === header[column]));
+  return !comesAgain && named.length * 2 > widthOf(header);
 }
 
 /** Gives the header's number, and the index of the first row after it. */
@@ -71,7 +83,8 @@ function locate(
   layout: Layout<string>,
   findings: Findings,
 ): { headerRow: number; from: number } {
-  const found = findings.choices.headerRow ?? (findHeader(cells, layout.headings).index + 1 || undefined);
+  const { index: likely } = findHeader(cells, layout.headings);
+  const found = findings.choices.headerRow ?? (isSureHeader(cells, likely, layout) ? likely + 1 : undefined);
   if (found) return { headerRow: found, from: found };
   const top = cells.slice(0, ROWS_SEARCHED);
   const widest = Math.max(...top.map(widthOf));
@@ -172,9 +185,8 @@ export function readTable<Field extends string>(
     .map((row, index) => ({ row, number: index + 1 }))
     .filter(({ row, number }) => {
       if (number <= from || !hasContent(row) || row.join() === header.join()) return false;
-      const isTotal = filled(row).some(
-        (cell, index, all) => (index === 0 || index === all.length - 1) && TOTAL.test(foldText(cell)),
-      );
+      const words = filled(row).filter((cell) => !/^-?\d/.test(cell));
+      const isTotal = new Set(words).size === 1 && TOTAL.test(foldText(words[0] ?? ''));
       if (isTotal) noteLeftOut(findings, number, row);
       return !isTotal;
     });
@@ -189,6 +201,10 @@ export function readTable<Field extends string>(
   const columnOf = new Map(fields.flatMap((field, index) => (field ? [[field, index] as const] : [])));
 
   const rows = body.flatMap(({ row, number }) => {
+    if (columnOf.size > 0 && !fields.some((field, column) => field && row[column])) {
+      noteLeftOut(findings, number, row);
+      return [];
+    }
     const named = filled(row.slice(0, 3)).every(match) ? row.filter(match).length : 0;
     if (headerRow > 0 && named > 1) findings.problem({ row: number }, say.secondHeader);
     else if (headerRow > 0 && filled(row.slice(header.length)).length > 0)

@@ -57,6 +57,7 @@ test('the order is not asked where only one is a real place, or where a heading,
     return isReady && [rows[0].values.lat, rows[0].values.lng].join();
   };
   assert.equal(await positionIn('Pier,-122.41,37.77'), '37.77,-122.41');
+  assert.equal(await positionIn('Depot,-122.4194,37.7749\nPier,-122.5,37.8'), '37.7749,-122.4194');
   assert.equal(await positionIn('Site,Lng/Lat\nPier,"7.4, 46.9"'), '46.9,7.4');
   assert.equal(await positionIn('Site,GPS\nPier,7.4 E 46.9 N'), '46.9,7.4');
   assert.equal(await positionIn('Site;Map link\nPier;https://maps.example/?q=46.9,7.4'), '46.9,7.4');

@@ -231,3 +231,37 @@ test('with branches switched off, their column is left out', async () => {
   const { owner } = await foundCompany(server, { seats: 30, modules: { branches: false } });
   assert.deepEqual(await upload(owner, 'people', STAFF), counts(4));
 });
+
+test('a payroll number that a spreadsheet has reformatted is put right, asked about or refused', async () => {
+  const { send, staff } = await firm();
+  const file = 'Name;Payroll\nAl Ash;1.001E+03\nBo Birch;1002.0\nCy Cole;1 003';
+  await assert.rejects(send(file), { message: /^Row 4, column B .*How is it written/ });
+  await send(file, { answers: { thousands: 'plain' } });
+  assert.deepEqual(
+    (await staff()).map(({ payrollNumber }) => payrollNumber),
+    ['1001', '1002', '1003'],
+  );
+  await assert.rejects(send('Name,Payroll,Notes\nLee, Sam,5,\nJo Fox,6,'), { message: /“Sam” has no digit/ });
+});
+
+test('a person is taken neither for the header nor for a total, and half a name is not taken for the whole', async () => {
+  const { send } = await firm();
+  await assert.rejects(send('Ann Ash,Worker,Office\nBo Birch,Worker,Dockside'), {
+    message: /No header was found/,
+  });
+  await assert.rejects(send('Known as,Surname\nAnn,Ash'), { message: /from “Surname” alone/ });
+  assert.deepEqual(
+    await send('First name,Last name,Notes\nKevin,Sum,\n,,Checked in May\nTotal,1,'),
+    counts(1),
+  );
+});
+
+test('first days in the past get a warning, as reports expect people from then', async () => {
+  const { owner } = await firm();
+  const { notes } = await previewOf(
+    owner,
+    'people',
+    'Name,Hire date\nAl Ash,2019-05-20\nBo Birch,2026-06-08',
+  );
+  assert.deepEqual(notes[0].reason, { code: 'imports.pastFirstDays', params: { count: 1 } });
+});

@@ -1,4 +1,4 @@
-import { orderOfName } from '../../names.ts';
+import { inNameOrder, orderOfName } from '../../names.ts';
 import type { Member } from '../../people/schemas.ts';
 import { option, type Findings } from '../findings.ts';
 import { groupsBy, nameKey } from '../matching.ts';
@@ -67,9 +67,10 @@ export class Identities {
 
   private ask(listed: Listed, members: readonly Member[], mayBeNew = true): void {
     const { row, displayName: name } = listed;
-    const options = members.map((member) =>
+    const unsorted = members.map((member) =>
       option(member.id, say.named({ name: member.displayName, facts: this.known.describe(member) })),
     );
+    const options = inNameOrder(unsorted, ({ message }) => message);
     const answer = this.findings.ask({
       id: `person:${row.number}`,
       said: say.askWho({ row: row.number, name }),

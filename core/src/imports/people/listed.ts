@@ -11,6 +11,7 @@ import { nameIn, nameKey, type BranchFinder } from '../matching.ts';
 import { importsMessages as say } from '../messages.ts';
 import { noteLeftOut, shortened, type Layout, type Sample, type Table } from '../table.ts';
 import type { TableRow } from '../tableRow.ts';
+import { payrollNumberReader, readPhone } from './numbers.ts';
 
 export type PersonField = ImportField<'people'>;
 type Row = TableRow<PersonField>;
@@ -33,10 +34,8 @@ const ROLE_WORDS: Record<Role, RegExp> = {
   owner: /^(OWNER)$/,
 };
 const PHONE = /^\+?[\d ()./-]{7,20}$/;
-/** 4.47701E+11, which a spreadsheet makes of a long number. */
-const ROUNDED = /^\d([.,]\d+)?E\+?\d+$/i;
 /** Signs that no name has, and that another alphabet's letters turn into when a file is saved in the wrong way. */
-const LOST_LETTERS = /[?\ufffd\u0080-\u00a9\u00ac-\u00b3\u00b5\u00b6\u00b8\u00b9\u00bc-\u00bf]|â€/;
+const LOST_LETTERS = /[?\ufffd\u0080-\u00a9\u00ac-\u00b3\u00b6\u00b8\u00b9\u00bc-\u00bf]|â€/;
 const NO_NAME = /[@;|<>]|,.*,.*,|^[\d\s.,:/+-]+$/;
 /** The product's dates begin in 2000, and long service must not stop an import. */
 const firstDay = z
@@ -78,13 +77,6 @@ function readName(row: Row, field: PersonField): string {
   return text;
 }
 
-/** These are text, whatever a spreadsheet took them for. */
-function readDigits(row: Row, field: 'payrollNumber' | 'phone'): string | undefined {
-  const text = row.text(field);
-  if (ROUNDED.test(text)) return row.problem(field, say.digitsLost({ text }));
-  return row.check(field, personalDetails.shape[field], text.replace(/^(\d+)[.,]00?$/, '$1')) ?? undefined;
-}
-
 /** A job title is no role, so whoever may make managers is asked about each. */
 function readRole(row: Row, findings: Findings, mayMakeManagers: boolean): Role | undefined {
   const text = shortened(row.text('role'));
@@ -124,6 +116,14 @@ function withoutRemarks(rows: readonly Row[], findings: Findings, nameField: Per
   });
 }
 
+/** The other half may be under a heading that is not known. */
+function checkHalfNames(table: Table<PersonField>, findings: Findings): void {
+  const [half, other] = (['firstName', 'lastName'] as const).filter((field) => table.has(field));
+  if (!half || other || table.has('name') || table.rows.some((row) => row.text(half).includes(' '))) return;
+  const said = say.askHalfNames({ heading: table.headingOf(half) });
+  findings.ask({ id: 'halfNames', said, options: [option('yes', say.wholeNames)] });
+}
+
 export function readListed(
   table: Table<PersonField>,
   findings: Findings,
@@ -135,13 +135,15 @@ export function readListed(
     return [];
   }
   const rows = withoutRemarks(table.rows, findings, nameField);
+  checkHalfNames(table, findings);
+  const readPayrollNumber = payrollNumberReader(rows, findings);
   const readDate = dateReader(findings, rows, ['firstDay'], firstDay);
   return rows.map((row) => ({
     row,
     displayName: readName(row, nameField),
-    payrollNumber: readDigits(row, 'payrollNumber'),
+    payrollNumber: readPayrollNumber(row),
     email: row.check('email', personalDetails.shape.email) ?? undefined,
-    phone: readDigits(row, 'phone'),
+    phone: readPhone(row),
     firstDay: readDate(row, 'firstDay'),
     role: readRole(row, findings, mayMakeManagers),
     branchIds: branches?.find(row.text('branch', ', '), row.place('branch')) ?? [],

@@ -17,12 +17,16 @@ export function serveImports(api: Api): void {
   const { services } = api;
   // So a second tap waits for the first, and then finds nothing to change.
   const turns = new Lanes(1);
+  // One in the whole server, as reading a large workbook takes some 100 MB.
+  const checks = new Lanes(1);
 
   api.read(importRoutes.progress, readProgress);
   for (const kind of importKinds.filter((name) => importers[name])) {
     api.upload(importRoutes[kind], async (uploading, { query }) => {
       const check = async (asking: Asking, bytes: Uint8Array): Promise<Checked> =>
-        toChecked(await api.longReads.inThread(checkFile, asking, { ...query, kind, bytes }));
+        toChecked(
+          await checks.run('', () => api.longReads.inThread(checkFile, asking, { ...query, kind, bytes })),
+        );
       if (query.dryRun || query.preview)
         return (await uploading.receive((bytes) => check(uploading, bytes))).result;
 
