@@ -23,9 +23,9 @@ async function describe(
   const { used, limit } = await countSeats(db, id, now());
   const owners = await selectActiveOwners(db)
     .innerJoin('users', 'users.id', 'members.userId')
-    .select('email')
+    .select('users.email')
     .where('orgId', '=', id)
-    .orderBy('email')
+    .orderBy('users.email')
     .execute();
   const erasure = db
     .selectFrom('erasures')

@@ -27,7 +27,7 @@ export async function findOrganisations(db: Db, wanted: string | undefined): Pro
     .selectFrom('members')
     .innerJoin('users', 'users.id', 'members.userId')
     .select('orgId')
-    .where('email', '=', comparable(wanted))
+    .where('users.email', '=', comparable(wanted))
     .where('role', '=', 'owner')
     .where('status', '=', 'active')
     .execute();

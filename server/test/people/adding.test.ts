@@ -12,6 +12,14 @@ const contact = { email: 'noor@example.com', phone: '+44 7700 900123' };
 const find = async (viewer, { id }) => (await viewer.get('members')).items.find((each) => each.id === id);
 const blaming = (field) => (error) => error.status === 400 && field in error.fields;
 
+/** It was founded on 1 June. */
+async function established(found) {
+  server.setClock('2026-06-01T08:00:00Z');
+  const company = await found(server);
+  server.setClock(NOW);
+  return company;
+}
+
 test('a name is enough, and the details are stored as they are meant', async () => {
   const { owner } = await foundCompany(server);
   const bare = await owner.post('members', { displayName: ' Ola Berg ', email: '', phone: ' ' });
@@ -68,7 +76,7 @@ test('a manager adds only workers, to their own branches, and by default to thei
 });
 
 test('somebody with no account is scheduled, assigned and paid, and keeps it all on joining', async () => {
-  const { owner, manager, branch } = await staffedSite(server);
+  const { owner, manager, branch } = await established(staffedSite);
   const added = await manager.post('members', {
     displayName: 'Alexandra Okonkwo-Reyes',
     payrollNumber: '007',
@@ -151,7 +159,7 @@ test('contact details reach the person and those who oversee them, and nobody el
 });
 
 test('nobody is expected before their first day, which can be corrected but not past their leaving', async () => {
-  const { owner } = await foundCompany(server);
+  const { owner } = await established(foundCompany);
   const { id } = await owner.post('members', { displayName: 'Noor', firstDay: '2026-06-04' });
   const expected = async () => (await owner.get('reports?from=2026-06-01&to=2026-06-05')).attendance.expected;
   assert.equal(await expected(), 2);
@@ -159,6 +167,14 @@ test('nobody is expected before their first day, which can be corrected but not 
   assert.equal(await expected(), 5);
   await owner.patch(`members/${id}`, { status: 'deactivated' });
   await assert.rejects(owner.patch(`members/${id}`, { firstDay: '2026-06-11' }), blaming('firstDay'));
+});
+
+test('a first day from before the firm moved in is kept, and makes nobody absent then', async () => {
+  const { owner } = await foundCompany(server);
+  const added = await owner.post('members', { displayName: 'Noor', firstDay: '2019-03-04' });
+  assert.equal(added.firstDay, '2019-03-04');
+  assert.equal((await owner.patch(`members/${added.id}`, { firstDay: '2018-03-05' })).firstDay, '2018-03-05');
+  assert.equal((await owner.get('reports?from=2026-06-01&to=2026-06-09')).attendance.expected, 0);
 });
 
 test('an Owner who has not joined cannot take over', async () => {

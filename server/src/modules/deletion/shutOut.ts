@@ -74,7 +74,15 @@ async function makeFormer(
   const displayName = formerMemberName(others.filter(({ erased }) => erased).length + 1);
   await db
     .updateTable('members')
-    .set({ userId: null, erased: 1, displayName, payrollNumber: null, email: null, phone: null })
+    .set({
+      userId: null,
+      erased: 1,
+      displayName,
+      payrollNumber: null,
+      email: null,
+      phone: null,
+      firstDay: null,
+    })
     .where('id', '=', member.id)
     .execute();
   // A short number, such as an extension, may be any number.

@@ -69,11 +69,17 @@ export async function recordEmployment(
 }
 
 /** For a query of `members`. */
-export const firstDayOfMember = sql<Day>`(select min("fromDay") from "memberSpells" as employment
-  where employment."orgId" = members."orgId" and employment."memberId" = members.id)`;
+export const firstDayOfMember = sql<Day>`coalesce(members."firstDay", (select min("fromDay") from "memberSpells" as employment
+  where employment."orgId" = members."orgId" and employment."memberId" = members.id))`;
+
+/** A staff list has first days from years before the firm moved in. Nobody could check in then, so nobody was absent. */
+export function expectedFrom({ createdAt, timeZone }: Organisation, firstDay: Day): Day {
+  const founded = dayIn(createdAt, timeZone);
+  return firstDay > founded ? firstDay : founded;
+}
 
 /** Moves the start of their first employment, at most to its end. */
-export async function setFirstDay(
+export async function startEmploymentOn(
   db: Db,
   { orgId, id }: Pick<Member, 'orgId' | 'id'>,
   day: Day,

@@ -78,7 +78,7 @@ export async function readMembersInFull(
 ): Promise<Member[]> {
   if (memberIds?.length === 0) return [];
   const all = selectMembers(db).select(details).where('orgId', '=', orgId);
-  return (await (memberIds ? all.where('id', 'in', memberIds) : all).execute()).map(toMember);
+  return (await (memberIds ? all.where('id', 'in', memberIds) : all).orderBy('id').execute()).map(toMember);
 }
 
 /** It does no access check. */

@@ -1,6 +1,5 @@
 import { accountRoutes } from '@gig/core/accounts/routes';
 import { peopleRoutes } from '@gig/core/people/routes';
-import { withDueChange } from '../../platform/dueChanges.ts';
 import type { Api } from '../../platform/http/api.ts';
 import { asJson } from '../../platform/longReads/readers.ts';
 import { prolongSession } from '../accounts/index.ts';
@@ -18,8 +17,8 @@ export function servePeople(api: Api): void {
     api.longReads.byCost(longReads.members, reading, query),
   );
   api.write(peopleRoutes.add, (writing, { body }) => addMember(writing, body));
-  api.writeInParts(peopleRoutes.change, ({ params, body }) =>
-    withDueChange(services.modules, (writing) => changeMember(writing, params.id, body, services.modules)),
+  api.write(peopleRoutes.change, (writing, { params, body }) =>
+    changeMember(writing, params.id, body, services.modules),
   );
   api.read(peopleRoutes.openThings, (reading, { params }) =>
     readOpenThings(reading, params.id, services.modules),

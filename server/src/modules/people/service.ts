@@ -1,10 +1,12 @@
+import { plusDays } from '@gig/core/days';
 import { mergeEdit, mergeSets } from '@gig/core/edits';
 import { forbidden, invalidField, notFound } from '@gig/core/errors';
 import { grantableRoles } from '@gig/core/people/invites';
 import type { Member, MemberChanges, NewMember } from '@gig/core/people/schemas';
 import { peopleServerMessages } from '@gig/core/people/serverMessages';
 import { hasRole, mayEditPerson, maySee, oversees, overseesAll } from '@gig/core/permissions';
-import type { Changed } from '../../platform/dueChanges.ts';
+import { dayIn } from '@gig/core/zone';
+import { followDueChange } from '../../platform/dueChanges.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { requireModule } from '../../platform/http/access.ts';
 import type { Writing } from '../../platform/http/context.ts';
@@ -17,6 +19,9 @@ import { cancelPlannedMove, moveBranches } from './moves.ts';
 import { listOpenBranchRows, requireOpenBranches } from './openBranches.ts';
 import { readMemberInFull } from './queries.ts';
 import { insertMembers, updateMembers } from './staff.ts';
+
+/** How far back a new first day is followed. The change is one short write, so that ending somebody's access never waits behind a long one. */
+const DAYS_JUDGED_AGAIN = 31;
 
 function isActiveOwner({ role, status }: Member): boolean {
   return role === 'owner' && status === 'active';
@@ -81,7 +86,7 @@ export async function changeMember(
   memberId: string,
   { fromDate, plannedMove, ...edit }: MemberChanges,
   modules: Modules,
-): Promise<Changed<Member>> {
+): Promise<Member> {
   const { db, caller, now, announce } = writing;
   const before = await readMemberInFull(db, caller.organisation.id, memberId);
   if (!maySee(caller, before)) throw notFound();
@@ -101,7 +106,7 @@ export async function changeMember(
     await recordEmployment(db, caller.organisation, after, now);
     await db.updateTable('members').set({ status }).where('id', '=', memberId).execute();
   }
-  const change = await updateMembers(writing, [{ before, changes: details }]);
+  const dueChanges = await updateMembers(writing, [{ before, changes: details }]);
   if (plannedMove === null) await cancelPlannedMove(db, before);
   if (branchIds || homeBranchId) {
     requireModule(caller, 'branches');
@@ -110,7 +115,11 @@ export async function changeMember(
     after.homeBranchId ??= before.homeBranchId;
     await moveBranches(writing, before, after, fromDate);
   }
-  if (branchIds || homeBranchId || plannedMove === null) change.push(afterMove(writing, [memberId]));
+  if (branchIds || homeBranchId || plannedMove === null) dueChanges.push(afterMove(writing, [memberId]));
+  const since = plusDays(dayIn(now, caller.organisation.timeZone), -DAYS_JUDGED_AGAIN);
+  for (const { from, to, memberIds } of dueChanges)
+    if (!to || to >= since)
+      await followDueChange(writing, modules, { memberIds, from: from > since ? from : since, to });
   announce(orgChanged(after.orgId));
-  return { answer: await readMemberInFull(db, after.orgId, memberId), change };
+  return readMemberInFull(db, after.orgId, memberId);
 }

@@ -5,7 +5,7 @@ import { dayIn } from '@gig/core/zone';
 import { sql } from 'kysely';
 import type { Writing } from '../../platform/http/context.ts';
 import type { DueChange } from '../../platform/module.ts';
-import { setFirstDay } from './employment.ts';
+import { expectedFrom, startEmploymentOn } from './employment.ts';
 import { afterMove, keepingFormerHomes } from './homeChanges.ts';
 import { placeInBranches } from './placement.ts';
 import { changeRole } from './roleChanges.ts';
@@ -34,9 +34,11 @@ export async function insertMembers(
   if (people.length === 0) return [];
   const { id: orgId, timeZone } = caller.organisation;
   const today = dayIn(now, timeZone);
-  const added = people.map(({ id = randomUUIDv7(), branchIds = [], ...rest }) => ({
+  // Ids give the order of joining, and those of one millisecond are in no order.
+  const ids = people.map(() => randomUUIDv7()).sort();
+  const added = people.map(({ id, branchIds = [], ...rest }, place) => ({
     ...rest,
-    id,
+    id: id ?? (ids[place] as string),
     branchIds,
   }));
   await db
@@ -52,6 +54,7 @@ export async function insertMembers(
         status: 'active',
         email: person.email ?? null,
         phone: person.phone ?? null,
+        firstDay: person.firstDay ?? null,
         payrollNumber: person.payrollNumber ?? null,
         homeBranchId: homeAmong(person.branchIds, person.homeBranchId ?? null),
         unplaced: person.branchIds.length > 0 ? 0 : 1,
@@ -61,7 +64,12 @@ export async function insertMembers(
   await db
     .insertInto('memberSpells')
     .values(
-      added.map(({ id, firstDay = today }) => ({ orgId, memberId: id, fromDay: firstDay, toDay: null })),
+      added.map(({ id, firstDay = today }) => ({
+        orgId,
+        memberId: id,
+        fromDay: expectedFrom(caller.organisation, firstDay),
+        toDay: null,
+      })),
     )
     .execute();
   const places = added.flatMap(({ id, branchIds }) =>
@@ -71,7 +79,7 @@ export async function insertMembers(
   return added.map(({ id }) => id);
 }
 
-const STORED_DETAILS = ['displayName', 'email', 'phone', 'payrollNumber'] as const;
+const STORED_DETAILS = ['displayName', 'email', 'phone', 'payrollNumber', 'firstDay'] as const;
 
 async function storeDetails({ db }: Writing, people: readonly PersonChange[]): Promise<void> {
   for (const name of STORED_DETAILS) {
@@ -110,7 +118,10 @@ export async function updateMembers(writing: Writing, people: readonly PersonCha
   const dueChanges: DueChange[] = [];
   for (const { before, changes } of people) {
     if (changes.role) await changeRole(writing, before, changes.role);
-    if (changes.firstDay) dueChanges.push(...(await setFirstDay(db, before, changes.firstDay)));
+    if (changes.firstDay)
+      dueChanges.push(
+        ...(await startEmploymentOn(db, before, expectedFrom(caller.organisation, changes.firstDay))),
+      );
   }
   const moved = people.flatMap(({ before, changes: { branchIds, homeBranchId = before.homeBranchId } }) =>
     branchIds ? { orgId, id: before.id, branchIds, homeBranchId } : [],
