@@ -11,8 +11,7 @@ export async function printPage(html: string): Promise<void> {
   frame.ariaHidden = 'true';
   frame.tabIndex = -1;
   frame.style.cssText = 'position: fixed; top: 0; left: -100vw; width: 100vw; height: 100vh; border: 0';
-  // It may open the dialog, and runs no script.
-  frame.sandbox.add('allow-same-origin', 'allow-modals');
+  // It inherits the page's policy, under which no inline script runs.
   frame.srcdoc = html;
   await new Promise((resolve) => {
     frame.addEventListener('load', resolve);
