@@ -1,4 +1,5 @@
 import { canvas } from '../../server/test/support/photos.ts';
+import { audit } from '../support/audit.ts';
 import { button, DESKTOP, expect, field, shown, SITE, test } from '../support/fixtures.ts';
 import { card, crew, dialog } from '../support/tasks.ts';
 
@@ -87,6 +88,7 @@ test('a problem with photos reaches the manager live, and a refused photo stays 
   await button(page, 'Send note').click();
   await button(page, 'Photo 1 of 1 · Not accepted').click();
   await expect(page.getByRole('dialog')).toContainText('This is not a picture');
+  await audit(page, 'a refused photo', ['light']);
   await button(page.getByRole('dialog'), 'Retry').click();
   await expect(button(board, 'Photo 1 of 1')).toHaveCount(2);
 
@@ -112,6 +114,7 @@ test('an Owner puts a photo on a series’ instructions, and sets how long photo
 
   await page.goto('/settings');
   await button(page, 'How long photos are kept').click();
+  await expect(shown(page, /^1 of \d+ MB used$/)).toBeVisible();
   await page.getByRole('radio', { name: '90 days' }).click();
   await expect(shown(page, /older than 90 days are deleted for good/)).toBeVisible();
   await button(page, 'Save').click();

@@ -86,7 +86,7 @@ const listed = {
       ways: [['Add person'], ['Invite'], [/^Wes Amari/, 'Deactivate'], [/^Wes Amari/, 'Hand over ownership']],
     },
     { path: 'branches', ways: [[/^Canary Wharf/, 'Delete branch']] },
-    { path: 'settings', ways: [[/^Harbour Security, London/]] },
+    { path: 'settings', ways: [[/^Harbour Security, London/], ['How long photos are kept']] },
     { path: 'settings/deletion', ways: [['Delete organisation']] },
     { path: 'settings/work-week', ways: [['Add holiday']] },
   ],

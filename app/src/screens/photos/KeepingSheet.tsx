@@ -14,7 +14,6 @@ import { Meter } from '../../components/Meter';
 import { Sheet } from '../../components/Sheet';
 import { NotLoaded } from '../../components/states';
 import { Text } from '../../components/Text';
-import { formatCount } from '../../locales/counts';
 import { t } from '../../locales/i18n';
 import { perform, useApi } from '../../services/api';
 
@@ -64,7 +63,7 @@ function KeepingForm({ settings, onClose }: Props & { settings: PhotoSettings })
       <Column gap="sm">
         <Meter share={share} tone={share < NEARLY_FULL ? 'accent' : 'danger'} />
         <Text variant="secondary">
-          {t('photos.keeping.used', { used: formatCount(Math.ceil(usedMb)), limit: formatCount(limitMb) })}
+          {t('photos.keeping.used', { used: Math.ceil(usedMb), limit: limitMb })}
         </Text>
       </Column>
       <ChipsField

@@ -1,10 +1,13 @@
+import { Refusal } from '@gig/core/errors';
 import { MAX_INSTRUCTION_PHOTOS } from '@gig/core/photos/limits';
+import { photosMessages } from '@gig/core/photos/messages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/form/Field';
 import { showToast } from '../../components/Toast';
 import { t } from '../../locales/i18n';
 import { explain } from '../../services/api/http';
+import { isShrinking } from '../../services/device/camera';
 import { newId } from '../../services/device/newId';
 import { usePhotos, type Album } from '../../services/photos/album';
 import { uriOf } from '../../services/photos/pictures';
@@ -43,6 +46,7 @@ export async function saveWithPhotos(
   photos: readonly DraftPhoto[],
   save: () => Promise<Destination>,
 ): Promise<void> {
+  if (isShrinking()) throw new Refusal('invalid', photosMessages.stillPreparing);
   const stored = await storePictures(photos.map(({ base64 }) => base64));
   const destination = await save().catch(async (error: unknown) => {
     await dropPictures(stored);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { Column, Halves, Row } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
 import { Sheet } from '../../components/Sheet';
 import { showFailure } from '../../components/Toast';
 import { useAttempt } from '../../services/api/useAttempt';
@@ -59,27 +59,25 @@ export function PhotoButtons({ onDone, ...props }: Props & { onDone?: () => void
   const { pick, busyWith, failure, isDenied } = usePicking(props, (failed) => !failed && onDone?.());
   const hasCamera = useHasCamera();
   const button = (source: Source): ReactElement => (
-    <Button
-      kind="secondary"
-      size="small"
-      icon={source === 'camera' ? 'camera-outline' : 'images-outline'}
-      label={t(`photos.from.${source}`)}
-      busy={busyWith === source}
-      disabled={props.room <= 0}
-      onPress={() => pick(source)}
-    />
+    <Column style={hasCamera && { flexGrow: 1 }}>
+      <Button
+        kind="secondary"
+        size="small"
+        icon={source === 'camera' ? 'camera-outline' : 'images-outline'}
+        label={t(`photos.from.${source}`)}
+        busy={busyWith === source}
+        disabled={props.room <= 0}
+        onPress={() => pick(source)}
+      />
+    </Column>
   );
   const settings = { label: t('photos.openSettings'), onPress: () => void Linking.openSettings() };
   return (
     <Column gap="sm">
-      {hasCamera ? (
-        <Halves>
-          {button('camera')}
-          {button('library')}
-        </Halves>
-      ) : (
-        <Row>{button('library')}</Row>
-      )}
+      <Row wrap>
+        {hasCamera && button('camera')}
+        {button('library')}
+      </Row>
       {!!failure && <Callout tone="danger" message={failure} action={isDenied ? settings : undefined} />}
     </Column>
   );

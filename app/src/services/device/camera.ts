@@ -14,6 +14,13 @@ export interface Picked {
   trouble?: 'denied' | 'unreadable' | 'tooMany';
 }
 
+let shrinking = 0;
+
+/** Pictures have been picked, and have yet to reach the form that asked for them. */
+export function isShrinking(): boolean {
+  return shrinking > 0;
+}
+
 /** Drawn anew, so that it is upright and holds nothing of the original's metadata. */
 async function shrink(uri: string): Promise<string | undefined> {
   const context = ImageManipulator.manipulate(uri, { maxWidth: PHOTO_SIDE, maxHeight: PHOTO_SIDE });
@@ -46,11 +53,13 @@ export async function pickPictures(source: Source, most: number): Promise<Picked
 
   const assets = result.assets ?? [];
   const picked: Picked = { pictures: [], trouble: assets.length > most ? 'tooMany' : undefined };
+  shrinking += 1;
   // One at a time, as each takes tens of megabytes while it is read.
   for (const { uri } of assets.slice(0, most)) {
     const picture = await shrink(uri).catch(() => undefined);
     if (picture) picked.pictures.push(picture);
     else picked.trouble = 'unreadable';
   }
+  shrinking -= 1;
   return picked;
 }

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { reportError } from './crashReports';
 
 /** Photos never take the last of the disk, which check-ins need. */
 const RESERVED_BYTES = 20_000_000;
@@ -34,6 +35,9 @@ export const pictureStore = {
 
 /** For what the picker and the shrinking leave behind, of which the first may hold a position. */
 export function releasePicture(uri: string): void {
-  const file = new File(uri);
-  if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+  try {
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+  } catch (error) {
+    reportError(error);
+  }
 }
