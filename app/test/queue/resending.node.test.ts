@@ -274,7 +274,7 @@ test('somebody who joined after the backup joins again, and their punches follow
   const phone = phoneOf(newcomer);
   await phone.checkOut('12:00', await phone.checkIn('09:00'));
   const afternoon = await phone.checkIn('14:00');
-  assert.match(await server.restore(backup), /need a new invite: 1/);
+  assert.match(await server.restore(backup), /need a new invite or card: 1/);
   await phone.checkOut('18:00', afternoon);
   await phone.open().queue.close();
 
