@@ -52,7 +52,7 @@ export const photoSettings = z.object({
     .int()
     .nullable()
     .describe('Older photos are deleted once their task is finished. Null keeps them for ever'),
-  usedMb: z.number(),
+  usedMb: z.number().describe('Free organisations with an Owner in common count together'),
   limitMb: z.int(),
 });
 export type PhotoSettings = z.output<typeof photoSettings>;

@@ -4,7 +4,7 @@ import { rmSync } from 'node:fs';
 import { test } from 'node:test';
 import { MAX_INSTRUCTION_PHOTOS, MAX_PHOTOS_PER_TASK } from '@gig/core/photos/limits';
 import sharp from 'sharp';
-import { foundCompany } from '../support/company.ts';
+import { clientFor, foundCompany } from '../support/company.ts';
 import { addPhoto, canvas, download, filesUnder } from '../support/photos.ts';
 import { listen } from '../support/stream.ts';
 import { serverForFile } from '../support/suite.ts';
@@ -177,6 +177,14 @@ test('a photo is seen by exactly those who see its task, as that changes', async
   assert.deepEqual(await statuses(worker), [404, 404, 404]);
 });
 
+test('a problem’s reporter adds its photos, and sees those of whoever mends it', async () => {
+  const { owner, worker, colleague } = await site();
+  const problem = await worker.post('tasks/problems', { text: 'The gate is broken' });
+  const photos = [await addPhoto(worker, problem), await addPhoto(owner, problem)];
+  assert.deepEqual(new Set(await listed(worker, problem)), new Set(photos));
+  assert.equal((await fetched(colleague, problem, photos[0])).status, 404);
+});
+
 test('a photo that waited on a phone is taken after its task was finished or lost, and keeps its time', async (t) => {
   t.after(() => server.setClock(NOW));
   const { owner, worker, task } = await site();
@@ -250,6 +258,11 @@ test('an organisation has 200 MB a seat, which a removal frees and the operator 
   await remove(owner, task, first);
   await addPhoto(owner, task);
   await assert.rejects(addPhoto(owner, task), { code: 'limit_reached' });
+  const second = await owner.post('/orgs', { name: 'Another free one', timeZone: 'UTC' });
+  const there = clientFor(server, { token: owner.token, orgId: second.id });
+  await assert.rejects(addPhoto(there, await there.post('tasks', { title: 'Patrol' })), {
+    code: 'limit_reached',
+  });
   await write((db) => db.insertInto('orgLimits').values({ orgId, name: 'photos', value: 5000 }));
   await addPhoto(owner, task);
 });

@@ -42,9 +42,11 @@ export class Pictures {
   private readonly turns = new Lanes(1);
   private child?: ChildProcess;
   private idle?: NodeJS.Timeout;
+  private isClosed = false;
 
   reencode(file: Uint8Array): Promise<Picture> {
     return this.turns.run('', async () => {
+      if (this.isClosed) throw new Error('The server is stopping.');
       clearTimeout(this.idle);
       if (!this.child?.connected) this.child = startProcess();
       const outcome = await ask(this.child, file);
@@ -55,7 +57,12 @@ export class Pictures {
     });
   }
 
-  stop(): void {
+  close(): void {
+    this.isClosed = true;
+    this.stop();
+  }
+
+  private stop(): void {
     clearTimeout(this.idle);
     this.child?.kill('SIGKILL');
     this.child = undefined;

@@ -30,7 +30,7 @@ export function servePhotos(api: Api): void {
   const { settings } = services;
   const pictures = new Pictures();
   const fileReads = new Lanes(1);
-  api.app.addHook('onClose', async () => pictures.stop());
+  api.app.addHook('onClose', async () => pictures.close());
 
   async function download(asking: Asking, holder: Holder, id: string, size: PhotoSize): Promise<Buffer> {
     const photo = await findPhoto(asking.db, id);

@@ -8,6 +8,7 @@ import type { Db } from '../../platform/db/schema.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import type { Reading, Writing } from '../../platform/http/context.ts';
 import { findPassedLimit, readLimit } from '../../platform/limits/limits.ts';
+import { listSharers } from '../tasks/index.ts';
 import type { PhotoRow, PhotoStoreRow } from './tables.ts';
 
 // An organisation's photos as a whole. Every row comes and goes here, so that their total stays true.
@@ -29,12 +30,19 @@ async function openStore({ db, caller, now }: Writing): Promise<PhotoStoreRow> {
   return store;
 }
 
-export async function requireRoomInStore(
-  { db, caller: { organisation } }: Reading,
-  bytes: number,
-): Promise<void> {
-  const total = ((await findStore(db, organisation.id))?.bytes ?? 0) + bytes;
-  const limit = await findPassedLimit(db, organisation, 'photos', total / 1e6);
+async function countBytes(reading: Reading): Promise<number> {
+  const orgIds = await listSharers(reading);
+  const stores = await reading.db
+    .selectFrom('photoStores')
+    .select('bytes')
+    .where('orgId', 'in', orgIds)
+    .execute();
+  return stores.reduce((sum, { bytes }) => sum + bytes, 0);
+}
+
+export async function requireRoomInStore(reading: Reading, bytes: number): Promise<void> {
+  const total = (await countBytes(reading)) + bytes;
+  const limit = await findPassedLimit(reading.db, reading.caller.organisation, 'photos', total / 1e6);
   if (limit) throw new Refusal('limit_reached', photosServerMessages.storeFull({ count: limit }));
 }
 
@@ -65,11 +73,12 @@ export async function dropPhotos(db: Db, photos: readonly PhotoRow[]): Promise<v
     .execute();
 }
 
-export async function readPhotoSettings({ db, caller: { organisation } }: Reading): Promise<PhotoSettings> {
-  const { keepDays = null, bytes = 0 } = (await findStore(db, organisation.id)) ?? {};
+export async function readPhotoSettings(reading: Reading): Promise<PhotoSettings> {
+  const { db } = reading;
+  const { organisation } = reading.caller;
   return {
-    keepDays,
-    usedMb: Math.ceil(bytes / 1e5) / 10,
+    keepDays: (await findStore(db, organisation.id))?.keepDays ?? null,
+    usedMb: Math.ceil((await countBytes(reading)) / 1e5) / 10,
     limitMb: await readLimit(db, organisation, 'photos'),
   };
 }

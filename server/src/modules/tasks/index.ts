@@ -29,4 +29,5 @@ export { findSeriesRow } from './occurrences.ts';
 export { findTask, readVisibleTask } from './queries.ts';
 export { listProblems, listRounds, type Round } from './record.ts';
 export { readTaskFigures } from './report.ts';
+export { listSharers } from './roundLimit.ts';
 export type { SeriesRow } from './tables.ts';

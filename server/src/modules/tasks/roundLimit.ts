@@ -2,7 +2,7 @@ import { Refusal } from '@gig/core/errors';
 import { commonServerMessages } from '@gig/core/serverMessages';
 import type { Series } from '@gig/core/tasks/series';
 import { sql } from 'kysely';
-import type { Writing } from '../../platform/http/context.ts';
+import type { Reading, Writing } from '../../platform/http/context.ts';
 import { findPassedLimit } from '../../platform/limits/limits.ts';
 import type { Usage } from '../../platform/limits/usage.ts';
 
@@ -11,7 +11,7 @@ const BYTES_PER_ROUND = 2_000;
 const MB_PER_ROUND = 0.003;
 
 /** Anybody can found many free organisations, so those that have an Owner in common share one limit. */
-async function listSharers({ db, caller: { organisation } }: Writing): Promise<string[]> {
+export async function listSharers({ db, caller: { organisation } }: Reading): Promise<string[]> {
   if (organisation.plan !== 'free') return [organisation.id];
   const sharers = await db
     .selectFrom('members as here')
