@@ -1,16 +1,8 @@
-import jsQR from 'jsqr';
-import sharp from 'sharp';
 import { staffedSite } from '../../server/test/support/attendance.ts';
 import { signInByCard } from '../../server/test/support/cards.ts';
 import { guardedSite, june } from '../../server/test/support/cover.ts';
 import { button, DESKTOP, expect, field, PASSWORD, shown, test } from '../support/fixtures.ts';
-
-/** What a camera would read. */
-async function scan(code) {
-  const picture = sharp(await code.screenshot({ animations: 'disabled' })).ensureAlpha();
-  const { data, info } = await picture.raw().toBuffer({ resolveWithObject: true });
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
-}
+import { scan } from '../support/scan.ts';
 
 test('a manager adds somebody, prints cards for all who have not joined, and one scan signs in', async ({
   server,

@@ -35,6 +35,9 @@ test('a new Owner is led to a site and an invite, shares the code, and revokes a
 
   await page.goto('/');
   await button(page, /^Add your people/).click();
+  await expect(button(page, 'Add')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Invite').click();
   await expect(button(page, 'Branch: Dockside')).toBeVisible();
   await button(page, 'Create code').click();
   await button(page, 'Share invite').click();

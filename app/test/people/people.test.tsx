@@ -25,6 +25,8 @@ test('an Owner pins a first site on the map, and shares an invite', async () => 
 
   await openApp(owner);
   await press(/^Add your people/);
+  await press('Close');
+  await press('Invite');
   await screen.findByRole('button', { name: 'Branch: Dockside' });
   await press('Create code');
   await press('Share invite');

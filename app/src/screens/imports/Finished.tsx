@@ -24,7 +24,7 @@ export function Finished({ kind, result }: { kind: ImportKind; result: ImportRes
   const { modules } = useMembership().organisation;
   const people = { label: t('imports.title.people'), onPress: () => go('people.import') };
   const shifts = { label: t('imports.title.shifts'), onPress: () => go('schedule.import') };
-  const cards = { label: t('imports.finished.cards'), onPress: () => go('people.main') };
+  const cards = { label: t('imports.finished.cards'), onPress: () => go('people.welcome') };
   const nextOf: Record<ImportKind, Action[]> = {
     branches: [people],
     people: modules.attendance ? [shifts, cards] : [cards],

@@ -18,7 +18,7 @@ export function Problems({
 }): ReactElement | null {
   const { t } = useTranslation();
   if (problemCount === 0) return null;
-  // These have no cell to be marked in. They can be mended elsewhere, as the seat limit is.
+  // These have no cell to be marked in.
   const ofWholeFile = problems.filter(({ row }) => row === null);
   const listed = [...ofWholeFile, ...problems.filter(({ row }) => row !== null).slice(0, LISTED)];
   const more = problemCount - listed.length;
@@ -38,14 +38,21 @@ export function Problems({
           {t('imports.problems.help')}
         </Text>
       )}
-      <Row>
-        <Button
-          kind="secondary"
-          size="small"
-          label={t('imports.problems.checkAgain')}
-          onPress={onCheckAgain}
-        />
-      </Row>
+      {ofWholeFile.some(({ reason }) => reason?.code === 'imports.seatLimit') && (
+        <>
+          <Text variant="label" ink="danger">
+            {t('imports.problems.seats')}
+          </Text>
+          <Row>
+            <Button
+              kind="secondary"
+              size="small"
+              label={t('imports.problems.checkAgain')}
+              onPress={onCheckAgain}
+            />
+          </Row>
+        </>
+      )}
     </Callout>
   );
 }

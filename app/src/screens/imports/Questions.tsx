@@ -16,6 +16,8 @@ import { wordMessage } from '../../locales/messages';
 import { radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
+/** At a desk they stand side by side, which keeps the rows in view. */
+const CARD_WIDTH = 330;
 const MOST_CHIPS = 6;
 /** More options than this, or longer ones, would be cut off as chips. */
 const LONGEST_CHIP = 36;
@@ -104,7 +106,7 @@ function Question(props: Props): ReactElement {
   const fitsChips =
     options.length <= MOST_CHIPS && options.every(({ label }) => label.length <= LONGEST_CHIP);
   return (
-    <Card shape="listCard">
+    <Card shape="listCard" style={{ flexGrow: 1, flexShrink: 1, flexBasis: CARD_WIDTH }}>
       <Row align="flex-start">
         <Icon
           name={isOpen ? 'help-circle-outline' : 'checkmark-circle'}
@@ -143,14 +145,16 @@ export function Questions({
   if (questions.length === 0) return null;
   return (
     <Section title={t('imports.questions.title')}>
-      {questions.map((question) => (
-        <Question
-          key={question.id}
-          question={question}
-          answer={answers[question.id] ?? question.answer ?? ''}
-          onAnswer={(answer) => onAnswer(question.id, answer)}
-        />
-      ))}
+      <Row wrap gap="md" align="stretch">
+        {questions.map((question) => (
+          <Question
+            key={question.id}
+            question={question}
+            answer={answers[question.id] ?? question.answer ?? ''}
+            onAnswer={(answer) => onAnswer(question.id, answer)}
+          />
+        ))}
+      </Row>
     </Section>
   );
 }

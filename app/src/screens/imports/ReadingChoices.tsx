@@ -91,6 +91,7 @@ export function ReadingChoices(props: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const branches = useManagedBranches().filter(({ archived }) => !archived);
   const read = preview.columns.filter(({ field }) => field);
+  const namesBranches = read.some(({ field }) => field === 'branch');
   const leftOut = preview.columns
     .filter(({ field, samples }) => !field && samples.length > 0)
     .map(nameOfColumn);
@@ -130,7 +131,7 @@ export function ReadingChoices(props: Props): ReactElement {
           />
         </Field>
       )}
-      {kind === 'shifts' && branches.length > 1 && (
+      {kind === 'shifts' && branches.length > 1 && (!namesBranches || !!choices.branchIds?.length) && (
         <Field label={t('imports.shiftBranch')}>
           <Picker
             label={t('imports.shiftBranch')}

@@ -38,6 +38,12 @@ function textOf(line: Line, field: string): string {
   return problemIn(line, field) ? value || t('imports.problems.empty') : formatValue(field, value);
 }
 
+/** With the room around it, of which a chip needs more. */
+function lettersIn(line: Line, field: string): number {
+  const isChip = !!problemIn(line, field) || line.changed.includes(field);
+  return textOf(line, field).length + (isChip ? 10 : 4);
+}
+
 function Cell({ line, field }: { line: Line; field: string }): ReactElement {
   const { isPhone } = useLayout();
   const problem = problemIn(line, field);
@@ -71,10 +77,7 @@ function columnsOf(fields: readonly string[], lines: readonly Line[], isPhone: b
     text: (line) => textOf(line, field),
     sortText: (line) => line.values[field] ?? '',
     draw: (line) => <Cell line={line} field={field} />,
-    share: Math.min(
-      MOST_LETTERS,
-      Math.max(FEWEST_LETTERS, ...lines.map((line) => textOf(line, field).length + 4)),
-    ),
+    share: Math.min(MOST_LETTERS, Math.max(FEWEST_LETTERS, ...lines.map((line) => lettersIn(line, field)))),
   });
   return [
     {

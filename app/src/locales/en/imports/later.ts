@@ -85,6 +85,7 @@ export const imports = {
     inCell: 'Row {{row}}, column {{column}}: {{message}}',
     inRow: 'Row {{row}}: {{message}}',
     more: 'And {{count}} more, marked below.',
+    seats: 'The operator of this server can raise the limit, with the command “gig-workforce seats”.',
     checkAgain: 'Check again',
     empty: 'Empty',
   },
@@ -128,6 +129,6 @@ export const imports = {
     branches: 'See the branches',
     holidays: 'See the holidays',
     shifts: 'See the schedule',
-    cards: 'Print sign-in cards',
+    cards: 'Invite people or print cards',
   },
 } as const;
