@@ -3,7 +3,7 @@ import { MAX_MEGAPIXELS, PHOTO_SIDE, THUMBNAIL_SIDE } from '@gig/core/photos/lim
 import { photosServerMessages } from '@gig/core/photos/serverMessages';
 import sharp, { type Metadata } from 'sharp';
 
-// The process that `Pictures` starts. It gets one file at a time.
+// The process that `Pictures` starts. It gets one file at a time: its length as a message, and its bytes as input.
 
 export interface Picture {
   full: Uint8Array;
@@ -67,7 +67,22 @@ function answer(outcome: Outcome): void {
   if (process.connected) process.send?.(outcome);
 }
 
-async function serve(file: Uint8Array): Promise<void> {
+const input = process.stdin.iterator() as AsyncIterator<Buffer, undefined>;
+
+async function readFile(length: number): Promise<Uint8Array> {
+  const file = new Uint8Array(length);
+  for (let filled = 0; filled < length;) {
+    const { value: chunk } = await input.next();
+    // The server has gone.
+    if (!chunk) process.exit();
+    file.set(chunk, filled);
+    filled += chunk.length;
+  }
+  return file;
+}
+
+async function serve(length: number): Promise<void> {
+  const file = await readFile(length);
   const start = process.cpuUsage();
   using _watch = setInterval(() => {
     if (process.cpuUsage(start).user > MAX_WORK_SECONDS * 1e6)
@@ -80,7 +95,8 @@ async function serve(file: Uint8Array): Promise<void> {
   }
 }
 
-process.on('message', (file: Uint8Array) => void serve(file));
+// Left alone, the collector would let some 100 MB of spent files pile up.
+process.on('message', (length: number) => void serve(length).then(() => globalThis.gc?.()));
 // A signal to stop reaches the server too, which finishes its requests and then lets go of this process.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
 process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));

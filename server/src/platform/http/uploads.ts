@@ -87,7 +87,8 @@ export class Uploads {
         this.inMemory.run(body.type, async () => {
           const bytes = new Uint8Array(size);
           await file.read(bytes, 0, size, 0);
-          return use(bytes);
+          // Freed at once, as the collector would let many pile up first.
+          return use(bytes).finally(() => bytes.buffer.detached || bytes.buffer.transfer(0));
         }),
       );
     } finally {
