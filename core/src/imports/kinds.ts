@@ -24,7 +24,7 @@ export const importFields = {
 export type ImportField<Kind extends ImportKind = ImportKind> = (typeof importFields)[Kind][number];
 
 export const MAX_FILE_MB = 5;
-export const MAX_UNPACKED_MB = 15;
+export const MAX_UNPACKED_MB = 10;
 export const MAX_ROWS = 20_000;
 export const MAX_COLUMNS = 400;
 export const MAX_CELLS = 500_000;

@@ -39,7 +39,8 @@ export interface Table<Field extends string> {
 
 const ROWS_SEARCHED = 30;
 const SAMPLES = 3;
-export const TOTAL = /^(GRAND |SUB ?)?(TOTALS?|SUM|SUMME|GESAMT|TOTAAL|HEADCOUNT)( \w+)?:?( ?\d+)?$/;
+export const TOTAL =
+  /^(GRAND |SUB ?)?(TOTALS?|SUM|SUMME|GESAMT|TOTAAL|HEADCOUNT)( (HOURS|STAFF|PEOPLE|EMPLOYEES|SHIFTS|SITES|COUNT))?:?( ?\d+)?$/;
 const SPREADSHEET_ERROR = /^#(N\/A|NV|[A-Z/\d]+[!?]|#{2,})$/;
 const NO_HEADING = /@|^-?\d+[.,]\d{3,}$/;
 

@@ -183,6 +183,7 @@ test('going past the seat limit says by how many, and adds nobody', async () => 
   const reason = { code: 'imports.seatLimit', params: { count: 3, needed: 7, free: 4 } };
   await assert.rejects(send(manyPeople(7)), { status: 409, code: 'seat_limit', reason });
   assert.deepEqual(await staff(), []);
+  await assert.rejects(send(`${manyPeople(6)}Bad Phone,,soon`), { code: 'invalid', message: /goes 3 over/ });
   assert.deepEqual(await send(manyPeople(4)), counts(4));
 });
 
@@ -254,6 +255,7 @@ test('a person is taken neither for the header nor for a total, and half a name 
     await send('First name,Last name,Notes\nKevin,Sum,\n,,Checked in May\nTotal,1,'),
     counts(1),
   );
+  assert.deepEqual(await send('Name\nSum Yee'), counts(1));
 });
 
 test('first days in the past get a warning, as reports expect people from then', async () => {

@@ -1,4 +1,5 @@
 import { personalDetails } from '../../people/schemas.ts';
+import { inPlainDigits } from '../../typedText.ts';
 import { option, type Findings } from '../findings.ts';
 import type { ImportField } from '../kinds.ts';
 import { importsMessages as say } from '../messages.ts';
@@ -14,7 +15,7 @@ const IN_THOUSANDS = /^[1-9]\d{0,2}([ ,.'’]\d{3})+$/;
 
 /** 1001.0 and 1.001E+03 are 1001, but 4.47701E+11 has lost its last digits. */
 function readDigits(row: Row, field: 'payrollNumber' | 'phone'): string {
-  const text = row.text(field);
+  const text = inPlainDigits(row.text(field));
   const [found, first = '', rest = '', exponent] = WITH_EXPONENT.exec(text) ?? [];
   if (!found) return text.replace(/^(\d+)[.,]00?$/, '$1');
   const places = Number(exponent);

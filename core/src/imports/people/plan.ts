@@ -137,7 +137,7 @@ export function planPeople(cells: Cells, workforce: Workforce, findings: Finding
       const person = { ...details, role: listed.role ?? 'worker', branchIds, homeBranchId: branchIds[0] };
       if (!usual && branchIds.length === 0 && !findings.isUnsettled(row.number))
         row.problem('branch', say.needsBranch);
-      if (!findings.isUnsettled(row.number)) plan.added.push(person);
+      plan.added.push(person);
       changes = person;
     } else if (before.status === 'active') {
       changes = changesTo(before, listed, viewer);

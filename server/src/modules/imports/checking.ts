@@ -1,4 +1,3 @@
-import { notFound } from '@gig/core/errors';
 import { Findings } from '@gig/core/imports/findings';
 import type { ImportKind } from '@gig/core/imports/kinds';
 import { countOutcomes, toPreview } from '@gig/core/imports/outcome';
@@ -27,7 +26,6 @@ const LINE_END = 10;
 /** Runs on a reading thread. It answers with lines of JSON, which `toChecked` takes apart. */
 export async function checkFile(reading: Reading, upload: Upload, modules: Modules): Promise<string> {
   const importer = importers[upload.kind];
-  if (!importer) throw notFound();
   // Its libraries load in the thread, and leave with it.
   const { FileSource } = await import('./files/source.ts');
   const findings = new Findings(upload.choices);

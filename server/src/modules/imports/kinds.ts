@@ -5,7 +5,7 @@ import type { Importer } from './importer.ts';
 import { peopleImporter } from './people.ts';
 import { shiftsImporter } from './shifts/importer.ts';
 
-export const importers: Partial<Record<ImportKind, Importer>> = {
+export const importers: Record<ImportKind, Importer> = {
   people: peopleImporter,
   branches: branchesImporter,
   holidays: holidaysImporter,

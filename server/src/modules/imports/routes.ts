@@ -8,7 +8,6 @@ import type { Asking } from '../../platform/http/context.ts';
 import { findCaller } from '../people/index.ts';
 import { acceptPlan, beginImport, readProgress } from './accepting.ts';
 import { checkFile, toChecked, type Checked } from './checking.ts';
-import { importers } from './kinds.ts';
 import { settleImport } from './storing.ts';
 
 export const longReads = { checkFile };
@@ -21,7 +20,7 @@ export function serveImports(api: Api): void {
   const checks = new Lanes(1);
 
   api.read(importRoutes.progress, readProgress);
-  for (const kind of importKinds.filter((name) => importers[name])) {
+  for (const kind of importKinds) {
     api.upload(importRoutes[kind], async (uploading, { query }) => {
       const check = async (asking: Asking, bytes: Uint8Array): Promise<Checked> =>
         toChecked(

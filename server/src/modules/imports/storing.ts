@@ -54,7 +54,7 @@ export async function settleImport({ store, modules, now }: Services, { orgId, i
       if (!row) return true;
       const importer = importers[row.kind];
       const caller = await findActor(db, row);
-      if (importer && caller && row.closing !== null && row.failures < MAX_FAILURES) {
+      if (caller && row.closing !== null && row.failures < MAX_FAILURES) {
         const writing = { ...transaction, caller, now: now(), madeAt: undefined };
         const stored = await storeNextPart(writing, importer, modules);
         if (stored === false) finish ??= importer.finish(JSON.parse(row.closing), modules);

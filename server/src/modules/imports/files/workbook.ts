@@ -33,16 +33,18 @@ function asText({ value, style }: Cell): string {
 }
 
 function cellsOf({ cells: stored = new Map<string, Cell>(), merges = [] }: Sheet): string[][] {
-  const values = [...stored].flatMap(([key, cell]) => {
-    const [row = 0, column = 0] = key.split(',').map(Number);
-    const text = asText(cell);
-    return text ? { row, column, text } : [];
-  });
-  const height = values.reduce((most, { row }) => Math.max(most, row + 1), 0);
-  const width = values.reduce((most, { column }) => Math.max(most, column + 1), 0);
+  const placeOf = (key: string): number[] => key.split(',').map(Number);
+  let [height, width] = [0, 0];
+  for (const [key, { value }] of stored) {
+    const [row = 0, column = 0] = placeOf(key);
+    if ((value ?? '') !== '') [height, width] = [Math.max(height, row + 1), Math.max(width, column + 1)];
+  }
   requireExtent(height, width);
   const cells = Array.from({ length: height }, () => Array<string>(width).fill(''));
-  for (const { row, column, text } of values) cells[row]?.splice(column, 1, text);
+  for (const [key, cell] of stored) {
+    const [row = 0, column = 0] = placeOf(key);
+    cells[row]?.fill(asText(cell), column, column + 1);
+  }
   // A branch that is written once, across the rows of its people, belongs to each of them.
   let rowsLeft = MAX_CELLS;
   for (const { startRow, endRow, startCol, endCol } of merges) {
