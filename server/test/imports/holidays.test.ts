@@ -36,7 +36,8 @@ test('a calendar’s end dates are the day after, a yearly rule runs to next yea
     '2027-08-31 Fair, both days',
     '2028-05-01 May Day',
   ]);
-  assert.deepEqual(await bring(owner, file), counts(0, 0, 6));
+  for (const again of [file, file.replaceAll('\r\n', '  \n'), file.replace('Whit Monday\r\nDT', 'Whit \r\n Monday\r\nDT')])
+    assert.deepEqual(await bring(owner, again), counts(0, 0, 6));
 });
 
 test('a calendar’s rules, exceptions, zones, cancellations and observances are followed', async () => {

@@ -1,8 +1,8 @@
 import type { ShiftTemplate } from '../../schedule/schemas.ts';
 import { foldText } from '../../search.ts';
 import { readMinutes } from '../../typedClock.ts';
-import { parseDate } from '../dates.ts';
-import { option, type Findings, type Place } from '../findings.ts';
+import { parseDate, type WrittenDate } from '../dates.ts';
+import { option, type Findings, type Place, type Question } from '../findings.ts';
 import { groupsBy, nameKey, type KnownBranch } from '../matching.ts';
 import { importsMessages } from '../messages.ts';
 import { shortened } from '../table.ts';
@@ -112,10 +112,25 @@ export class CellReader {
     const isBroken =
       !written && (/^\d[^A-Z]*-[^A-Z]*$|^\d[^-]*[AP]M-|^#/.test(word) || word.length > MAX_CODE_LENGTH);
     const date = !written && parseDate(text);
-    if (date && date.month) return void this.findings.problem(place, say.becameADate({ text }));
+    if (date && date.month) return this.askAboutDate(text, date, place);
     if (isBroken) return void this.findings.problem(place, say.notTimes({ text: shortened(text) }));
     const shifts = this.settle(cell, branchId, place);
     this.meanings.set(id, shifts);
+    return shifts;
+  }
+
+  /** A spreadsheet makes one date of both "7-19" and "19-7", so the answer is not remembered. */
+  private askAboutDate(text: string, { day, month, year = 0 }: WrittenDate, place: Place): Times[] | undefined {
+    const typed = [`${day}-${month}`, `${month}-${day}`, ...(day === 1 ? [`${month}-${year % 100}`] : [])];
+    const offered = new Set(typed.flatMap((each) => readTimes(each)?.readings.map(writeTimes) ?? []));
+    const options = [...offered].map((name) => option(name, importsMessages.named({ name, facts: [] })));
+    return this.ask({ id: `code:${codeOf(text)}`, said: say.askDate({ text }), options }, place);
+  }
+
+  private ask(question: Question, place: Place): Times[] | undefined {
+    const answer = this.findings.ask({ ...question, typed: 'times', place });
+    const shifts = answer === null ? undefined : readMeaning(answer);
+    if (answer !== null && !shifts) this.findings.problem(place, say.notTimes({ text: answer }));
     return shifts;
   }
 
@@ -140,16 +155,13 @@ export class CellReader {
     const own = remembered.find((each) => each.branchId === branchId)?.meaning;
     const differs = !keyed && new Set(remembered.map(({ meaning }) => meaning)).size > 1;
     const name = differs && this.lore.branches.find(({ id }) => id === branchId)?.name;
-    const answer = this.findings.ask({
+    const question = {
       id: differs ? `code:${code}:${branchId}` : `code:${code}`,
       said: name ? say.askCodeAt({ text, name }) : (written && !word ? say.askTimes : say.askCode)({ text }),
       options: this.optionsFor(cell, branchId),
-      typed: 'times',
-      place,
       remembered: keyed ? writeTimes(keyed) || OFF : differs ? own : remembered[0]?.meaning,
-    });
-    const shifts = answer === null ? undefined : readMeaning(answer);
-    if (answer !== null && !shifts) this.findings.problem(place, say.notTimes({ text: answer }));
+    };
+    const shifts = this.ask(question, place);
     const meaning = shifts && (writeTimes(shifts) || OFF);
     const isNew =
       meaning !== own && !this.learnt.some((each) => each.code === code && each.branchId === branchId);

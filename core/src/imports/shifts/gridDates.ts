@@ -24,6 +24,7 @@ export interface DateRow {
 
 const WEIGHTS = { dates: 3, numbers: 2, weekdays: 1 };
 const FIRST_DATES_OFFERED = 4;
+const LONGEST_STEP_DAYS = 62;
 const DAYS_SEARCHED = 130;
 
 export function weekdayIn(text: string): Weekday | undefined {
@@ -147,6 +148,12 @@ function countOnDates(head: GridHead, today: Day, place: Place, findings: Findin
   return [start, ...later.map(next)];
 }
 
+/** Columns may be in any order, but a date that is there twice, or far from the one before it, was mistyped. */
+function isStray(day: Day, earlier: readonly (Day | null)[], count: number): boolean {
+  const step = daysBetween(earlier.at(-1) ?? day, day);
+  return earlier.includes(day) || step > LONGEST_STEP_DAYS || step < -count - 7;
+}
+
 /** For each head, its headings' dates. One that is unreadable, or waits for an answer, is undefined. */
 export function dateHeads(
   heads: readonly GridHead[],
@@ -177,7 +184,7 @@ export function dateHeads(
     return head.headings.map((heading, at) => {
       const { text, column } = heading;
       const [day, place, weekday = ''] = [days?.[at], places[at] as Place, head.weekdays[column]];
-      if (day && day <= (days?.[at - 1] ?? '')) findings.problem(place, say.datesOutOfOrder({ text }));
+      if (day && isStray(day, days?.slice(0, at) ?? [], head.headings.length)) findings.problem(place, say.datesOutOfOrder({ text }));
       else if (day !== null) return day;
       else if (weekdayIn(weekday) && (head.form !== 'dates' || readDate(text, order ?? 'dayFirst')))
         findings.problem(place, say.wrongWeekday({ text, weekday }));

@@ -93,7 +93,7 @@ function timesIn(row: TableRow<Field>): string | undefined {
 }
 
 function breakIn(row: TableRow<Field>, heading: string): number | undefined {
-  const text = row.text('break');
+  const text = row.text('break').replace(/^(\d+)[.,]0+$/, '$1');
   if (!text) return undefined;
   const isBare = /^\d+([.,]\d+)?$/.test(text);
   const isHours = /\b(h|hrs?|hours?|std)\b/i.test(heading);
@@ -109,6 +109,7 @@ export function readList(cells: Cells, known: Known, findings: Findings): Sheet 
   const sheet = { isGrid: false, table: { headerRow, columns }, key: new Map<string, string>() };
   const hasNames = (['name', 'firstName', 'lastName', 'payrollNumber'] as const).some(has);
   const hasTimes = has('times') || has('start');
+  if (rows.length === 0) return { ...sheet, entries: [] };
   if (!hasTimes || !(has('date') || has('start'))) findings.problem(null, say.noRota);
   else if (!hasNames) findings.problem(null, say.noNames);
   if (!hasNames || !hasTimes) return { ...sheet, entries: [] };

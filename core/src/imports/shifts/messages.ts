@@ -14,7 +14,7 @@ export const rotaMessages = defineMessages('rota', {
   noDate: 'Give the date.',
   noTimes: 'Give the start and the end.',
   undatedColumn: 'This column has shifts, and no date above it.',
-  datesOutOfOrder: ({ text }: Text) => `“${text}” does not come after the date before it.`,
+  datesOutOfOrder: ({ text }: Text) => `“${text}” does not follow on from the date before it.`,
   wrongWeekday: ({ text, weekday }: Text & { weekday: string }) => `${text} is not on a “${weekday}”.`,
   firstDateUnfit: ({ text }: Text) => `The first date must fit its heading, “${text}”.`,
   farDate: ({ day }: { day: string }) =>
@@ -22,8 +22,6 @@ export const rotaMessages = defineMessages('rota', {
   otherEndDate: 'A shift ends on the date that it starts, or on the next if it runs past midnight.',
   notTimes: ({ text }: Text) => `“${text}” cannot be read as a shift. Write it as 07:00-19:00.`,
   notATime: ({ text }: Text) => `“${text}” is not a time. Write it as 07:00.`,
-  becameADate: ({ text }: Text) =>
-    `“${text}” is a date: the spreadsheet may have made it from times such as 7-19. Write them as 07:00-19:00.`,
   notABreak: ({ text }: Text) => `“${text}” is not a clear length. Write a break as 30 min.`,
   oneBranch: 'A shift is at one branch. Name only that.',
   otherNumber: ({ name, number }: { name: string; number: string }) =>
@@ -38,6 +36,8 @@ export const rotaMessages = defineMessages('rota', {
   askCode: ({ text }: Text) => `What does “${text}” mean?`,
   askCodeAt: ({ text, name }: Text & { name: string }) => `What does “${text}” mean at ${name}?`,
   askTimes: ({ text }: Text) => `Which times are meant by “${text}”?`,
+  askDate: ({ text }: Text) =>
+    `The spreadsheet has turned a shift into the date “${text}”. Which times were typed? If they differ from cell to cell, write them as 07:00-19:00 in the file.`,
   dayOff: 'No shift',
   askFirstDate: ({ text }: Text) => `Which date is the column “${text}”?`,
   date: ({ day }: { day: string }) => formatDay(day, 'withYear'),
