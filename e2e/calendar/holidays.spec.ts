@@ -3,7 +3,10 @@ import { NOW } from '../../server/test/support/schedule.ts';
 import { button, expect, shown, test } from '../support/fixtures.ts';
 import { pick, tick } from '../support/week.ts';
 
-test('an Owner adds a region’s public holidays for one branch, less one that the firm works', async ({ server, open }) => {
+test('an Owner adds a region’s public holidays for one branch, less one that the firm works', async ({
+  server,
+  open,
+}) => {
   await server.setClock(NOW);
   const { owner, mill } = await foundRotaFirm(server, { timeZone: 'Europe/London' });
   const page = await open(owner, '/settings/work-week', { now: NOW });

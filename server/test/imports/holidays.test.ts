@@ -36,7 +36,11 @@ test('a calendar’s end dates are the day after, a yearly rule runs to next yea
     '2027-08-31 Fair, both days',
     '2028-05-01 May Day',
   ]);
-  for (const again of [file, file.replaceAll('\r\n', '  \n'), file.replace('Whit Monday\r\nDT', 'Whit \r\n Monday\r\nDT')])
+  for (const again of [
+    file,
+    file.replaceAll('\r\n', '  \n'),
+    file.replace('Whit Monday\r\nDT', 'Whit \r\n Monday\r\nDT'),
+  ])
     assert.deepEqual(await bring(owner, again), counts(0, 0, 6));
 });
 
@@ -77,10 +81,10 @@ test('a calendar that is damaged, or that repeats without bound, is refused with
     event('Never', 'DTSTART;VALUE=DATE:20270101', 'RRULE:FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30'),
   );
   assert.deepEqual(problemsIn(await previewOf(owner, 'holidays', file)).slice(0, 4), [
-    [3, null, 'holidayImport.notYearly'],
-    [9, null, 'holidayImport.brokenEvent'],
-    [14, null, 'holidayImport.brokenEvent'],
-    [18, null, 'holidayImport.tooLong'],
+    [3, null, 'holidays.notYearly'],
+    [9, null, 'holidays.brokenEvent'],
+    [14, null, 'holidays.brokenEvent'],
+    [18, null, 'holidays.tooLong'],
   ]);
   await assert.rejects(bring(owner, file.slice(0, 120)), atField('file'));
   await assert.rejects(bring(owner, calendar()), atField('file'));

@@ -46,7 +46,7 @@ test('dates that are not clear get a question', async () => {
     assert.deepEqual(await read(file), ['? firstDate:1']);
     assert.deepEqual(await read(file, { answers: { 'firstDate:1': '2027-03-01' } }), ROTA_SHIFTS);
     assert.deepEqual(await read(file, { answers: { 'firstDate:1': '2027-03-02' } }), [
-      'B1 rota.firstDateUnfit',
+      'B1 shifts.firstDateUnfit',
     ]);
   }
 });
@@ -54,11 +54,11 @@ test('dates that are not clear get a question', async () => {
 test('a heading that is wrong or missing is a problem at its cell', async () => {
   const faults = {
     'Name,2027-03-01,2027-02-30,2027-03-03,2027-03-04': 'C1 imports.notADate',
-    'Name,2027-03-01,2027-03-02,2027-03-03,2027-02-04': 'E1 rota.datesOutOfOrder',
-    'Name,2027-03-01,2027-03-02,,2027-03-04': 'D1 rota.undatedColumn',
-    'Name,2027-03-01,2027-03-02,2027-03-03,4rd Mach': 'E1 rota.undatedColumn',
-    ',Mon,Tue,Wed,Thu\nName,2027-03-01,2027-03-02,2027-03-03,2027-03-05': 'E2 rota.wrongWeekday',
-    'Name,2027-03-01,2027-03-02,2027-03-03,2028-03-04': 'E1 rota.datesOutOfOrder',
+    'Name,2027-03-01,2027-03-02,2027-03-03,2027-02-04': 'E1 shifts.datesOutOfOrder',
+    'Name,2027-03-01,2027-03-02,,2027-03-04': 'D1 shifts.undatedColumn',
+    'Name,2027-03-01,2027-03-02,2027-03-03,4rd Mach': 'E1 shifts.undatedColumn',
+    ',Mon,Tue,Wed,Thu\nName,2027-03-01,2027-03-02,2027-03-03,2027-03-05': 'E2 shifts.wrongWeekday',
+    'Name,2027-03-01,2027-03-02,2027-03-03,2028-03-04': 'E1 shifts.datesOutOfOrder',
   };
   for (const [head, fault] of Object.entries(faults))
     assert.deepEqual(await read(headed(head)), [fault], head);
@@ -164,15 +164,15 @@ test('a list’s problems name their row and column', async () => {
     'Tom Reyes,2072-03-12,05:00,13:00',
   );
   assert.deepEqual(await read(file), [
-    'B2 rota.noDate',
-    'C3 rota.notATime',
-    'D4 rota.noTimes',
-    'E5 rota.notABreak',
+    'B2 shifts.noDate',
+    'C3 shifts.notATime',
+    'D4 shifts.noTimes',
+    'E5 shifts.notABreak',
     'C6 schedule.breakTooLong',
-    'C7 rota.otherEndDate',
-    'A8 rota.otherNumber',
-    'C10 rota.overlapsRow',
-    'C11 rota.farDate',
+    'C7 shifts.otherEndDate',
+    'A8 shifts.otherNumber',
+    'C10 shifts.overlapsRow',
+    'C11 shifts.farDate',
   ]);
   const breaks = sheet(
     'Name,Date,Shift,Break (hours)',
@@ -188,11 +188,11 @@ test('a list’s problems name their row and column', async () => {
 test('a cell that is no shift is a problem, and one that may be several gets a question', async () => {
   const withCell = (cell) => read(sheet('Name,2027-03-01,2027-03-02', `Tom Reyes,${cell},`));
   for (const cell of ['25:00-19:00', '7-', '#REF!'])
-    assert.deepEqual(await withCell(cell), ['B2 rota.notTimes']);
+    assert.deepEqual(await withCell(cell), ['B2 shifts.notTimes']);
   for (const cell of ['9-5', '8', 'X', '6-18 MAYBE'])
     assert.deepEqual(await withCell(cell), [`? code:${cell}`]);
   assert.deepEqual(await withCell('"7-11, 15-19"'), ['Tom 1 07:00-11:00', 'Tom 1 15:00-19:00']);
-  assert.deepEqual(await read('Colour,Size\nRed,4'), [' rota.noRota', '? firstRow']);
+  assert.deepEqual(await read('Colour,Size\nRed,4'), [' shifts.noRota', '? firstRow']);
 });
 
 test('a name that is unknown or missing gets a question, and open shifts need none', async () => {
@@ -224,6 +224,9 @@ test('a workbook’s dates and times are read, and a shift that it turned into a
   ]).toBuffer();
   const { questions } = await previewOf(firm.owner, 'shifts', grid);
   const [{ id, options }] = questions;
-  assert.deepEqual(options.map(({ value }) => value), ['18:00-06:00', '06:00-18:00']);
+  assert.deepEqual(
+    options.map(({ value }) => value),
+    ['18:00-06:00', '06:00-18:00'],
+  );
   assert.deepEqual(await read(grid, { answers: { [id]: '18:00-06:00' } }), TWO_DAYS);
 });

@@ -92,7 +92,7 @@ test('codes are asked about once and remembered, and an answer can be put right'
   const answers = { 'code:E': '6am-2pm', 'code:L': '14-22' };
   await bring(manager, CODED_ROTA, { answers, dryRun: true });
   assert.deepEqual(await understood(manager, CODED_ROTA, { answers: { 'code:E': '9-5' } }), [
-    'B3 rota.notTimes',
+    'B3 shifts.notTimes',
     '? code:L',
   ]);
   assert.deepEqual(await bring(manager, CODED_ROTA, { answers }), counts(4));
@@ -176,13 +176,13 @@ test('drafts are told to nobody, and the same file then publishes them', async (
 test('leave is recounted by the new shifts, and keeps those that it replaces', async () => {
   const { manager, tom } = await foundRotaFirm(server);
   const leave = await record(manager, tom, '2027-03-01', '2027-03-05');
-  assert.deepEqual(await notesOn(manager, ROTA), Array(3).fill('rota.onLeave'));
+  assert.deepEqual(await notesOn(manager, ROTA), Array(3).fill('shifts.onLeave'));
   await bring(manager, ROTA);
   assert.deepEqual([leave.days, (await reread(manager, leave)).days], [5, 3]);
   const marked = grid('Tom Reyes,AL,AL,AL,AL');
   assert.deepEqual(await notesOn(manager, marked), [
-    'rota.booksNoLeave',
-    ...Array(3).fill('rota.staysOnLeave'),
+    'shifts.booksNoLeave',
+    ...Array(3).fill('shifts.staysOnLeave'),
   ]);
   assert.deepEqual(await bring(manager, marked), counts(0, 0, 3));
 });
@@ -199,7 +199,7 @@ test('a check-in is judged by a shift that comes later, which then stays, and th
     dueAt: shift.start,
   });
   const file = grid('Ines Duarte,6-18,7-19,,', 'Mina Patel,6-18,,6-18,');
-  assert.deepEqual(await notesOn(manager, file), ['rota.staysWorked', 'rota.ownBegun']);
+  assert.deepEqual(await notesOn(manager, file), ['shifts.staysWorked', 'shifts.ownBegun']);
   assert.deepEqual(await bring(manager, file), counts(1, 0, 2));
 });
 
@@ -209,7 +209,7 @@ test('a manager plans only their own people and branches, and one branch’s rot
   const { questions } = await previewOf(manager, 'shifts', grid('Max Groß,6-18,,,', 'Olivia Hart,6-18,,,'));
   assert.deepEqual(
     questions.map(({ reason }) => reason.code),
-    ['rota.askPerson', 'rota.askPerson'],
+    ['shifts.askPerson', 'shifts.askPerson'],
   );
   assert.ok(questions.every(({ options }) => !/Max|Olivia/.test(JSON.stringify(options))));
   assert.deepEqual(await understood(manager, sheet('Name,Site,2027-03-01', 'Tom Reyes,Old Mill,6-18')), [
@@ -221,7 +221,7 @@ test('a manager plans only their own people and branches, and one branch’s rot
   for (const person of [manager, owner])
     assert.deepEqual(await bring(person, grid('Tom Reyes,,OFF,,')), counts(0));
   assert.deepEqual(await notesOn(owner, sheet('Name,Site,2027-03-02', 'Tom Reyes,Dockside,6-18')), [
-    'rota.changesBranch',
+    'shifts.changesBranch',
   ]);
 });
 

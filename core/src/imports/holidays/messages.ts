@@ -1,7 +1,7 @@
 import { formatDay } from '../../dayText.ts';
 import { defineMessages } from '../../wording.ts';
 
-export const holidayImportMessages = defineMessages('holidayImport', {
+export const holidayImportMessages = defineMessages('holidays', {
   noDates: 'No column holds the dates. Choose it under the columns.',
   noDate: 'Give the date.',
   unnamed: 'Holiday',

@@ -120,7 +120,11 @@ export class CellReader {
   }
 
   /** A spreadsheet makes one date of both "7-19" and "19-7", so the answer is not remembered. */
-  private askAboutDate(text: string, { day, month, year = 0 }: WrittenDate, place: Place): Times[] | undefined {
+  private askAboutDate(
+    text: string,
+    { day, month, year = 0 }: WrittenDate,
+    place: Place,
+  ): Times[] | undefined {
     const typed = [`${day}-${month}`, `${month}-${day}`, ...(day === 1 ? [`${month}-${year % 100}`] : [])];
     const offered = new Set(typed.flatMap((each) => readTimes(each)?.readings.map(writeTimes) ?? []));
     const options = [...offered].map((name) => option(name, importsMessages.named({ name, facts: [] })));

@@ -184,7 +184,8 @@ export function dateHeads(
     return head.headings.map((heading, at) => {
       const { text, column } = heading;
       const [day, place, weekday = ''] = [days?.[at], places[at] as Place, head.weekdays[column]];
-      if (day && isStray(day, days?.slice(0, at) ?? [], head.headings.length)) findings.problem(place, say.datesOutOfOrder({ text }));
+      if (day && isStray(day, days?.slice(0, at) ?? [], head.headings.length))
+        findings.problem(place, say.datesOutOfOrder({ text }));
       else if (day !== null) return day;
       else if (weekdayIn(weekday) && (head.form !== 'dates' || readDate(text, order ?? 'dayFirst')))
         findings.problem(place, say.wrongWeekday({ text, weekday }));

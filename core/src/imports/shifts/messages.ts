@@ -7,7 +7,7 @@ type Whose = { name: string; day: string; times: string };
 
 const shiftOf = ({ name, day, times }: Whose): string => `${name}’s shift on ${formatDay(day)}, ${times},`;
 
-export const rotaMessages = defineMessages('rota', {
+export const rotaMessages = defineMessages('shifts', {
   noRota:
     'No shifts were found. A rota has names down the side and dates across the top. A list has columns for name, date, start and end.',
   noNames: 'No column holds the names. Choose it under the columns.',

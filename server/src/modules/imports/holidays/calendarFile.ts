@@ -23,7 +23,9 @@ interface Listed {
 
 function parseEvents(text: string): Listed[] {
   // A space before a line's continuation belongs to its text.
-  const lines = text.split(/\r\n?|\n/).map((line, index, all) => (/^\s+\S/.test(all[index + 1] ?? '') ? line : line.trimEnd()));
+  const lines = text
+    .split(/\r\n?|\n/)
+    .map((line, index, all) => (/^\s+\S/.test(all[index + 1] ?? '') ? line : line.trimEnd()));
   const rows = lines.flatMap((line, index) => (/^BEGIN:VEVENT/i.test(line) ? index + 1 : []));
   if (rows.length > MAX_EVENTS)
     throw invalidField('file', holidayMessages.tooManyHolidays({ count: MAX_HOLIDAYS }));
