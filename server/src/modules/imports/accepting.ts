@@ -1,4 +1,3 @@
-import { Refusal } from '@gig/core/errors';
 import type { ImportKind } from '@gig/core/imports/kinds';
 import { importRoutes } from '@gig/core/imports/routes';
 import type { ImportProgress, ImportResult } from '@gig/core/imports/schemas';
@@ -67,7 +66,7 @@ export function acceptPlan(
       .where('orgId', '=', orgId)
       .where('id', '=', id)
       .executeTakeFirstOrThrow();
-    if (!numUpdatedRows) throw new Refusal('server_error', importsMessages.interrupted);
+    if (!numUpdatedRows) throw new RateLimited(importsMessages.interrupted, RETRY_MS);
     if (rows.length > 0) await db.insertInto('importParts').values(rows).execute();
     return isWhole ? result : UNFINISHED;
   };
