@@ -51,6 +51,7 @@ test('a manager gives out PINs and makes a tablet a kiosk, somebody with no acco
   await button(page, 'Back').click();
   await button(page, 'Make this device a kiosk').first().click();
   await field(page, 'Your own PIN').fill(PIN);
+  await audit(page, 'setting up a kiosk', ['light']);
   await button(page, 'Sign out and start').click();
 
   await expect(shown(page, 'Tap your name')).toBeVisible();

@@ -4,7 +4,7 @@ import { SITE } from '../../../server/test/support/company.ts';
 import { staffedSite } from '../../../server/test/support/attendance.ts';
 import { givePin, PIN } from '../../../server/test/support/kiosks.ts';
 import { tokenVault } from '../../src/services/device/tokenVault';
-import { openApp, openTab, press, server, type } from '../support/app';
+import { openApp, press, server, type } from '../support/app';
 
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
@@ -23,7 +23,7 @@ test('a tablet becomes a kiosk, reads its position for a check-in and not for a 
   const coords = { latitude: SITE.lat, longitude: SITE.lng, accuracy: 10 };
   Location.getCurrentPositionAsync.mockImplementation(async () => ({ coords, timestamp: Date.now() }));
   await openApp(manager);
-  await openTab('More');
+  await press(/^More/);
   await press(/^Settings/);
   await press(/^Kiosks/);
   await screen.findByText(/^No kiosks yet/);
