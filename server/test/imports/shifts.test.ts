@@ -62,6 +62,7 @@ test('a changed rota moves, adds and removes shifts, and tells only those whom i
       ['created', '06:00-18:00', ''],
     ],
   );
+  assert.deepEqual(await notesOn(manager, changed), ['shifts.removes']);
   assert.deepEqual(await bring(manager, changed), counts(1, 2, 3));
   assert.deepEqual(await plannedFor(manager), [
     'Ines 1 19:00-23:00',

@@ -55,6 +55,8 @@ export const rotaMessages = defineMessages('shifts', {
   importEnded: 'Yes, import them',
 
   open: 'Open shift',
+  removes: ({ count }: Count) =>
+    `This removes ${count === 1 ? '1 shift' : `${count} shifts`} that the file does not have. The rows show which.`,
   readAs: ({ text, name }: Text & { name: string }) => `“${text}” is read as ${name}.`,
   booksNoLeave: ({ text }: Text) => `“${text}” is read as no shift. It books no leave.`,
   onLeave: (shift: Whose) => `${shiftOf(shift)} falls in their approved leave.`,

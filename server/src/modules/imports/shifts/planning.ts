@@ -132,6 +132,8 @@ export async function planShifts(
   const changes = verdicts
     .filter(({ before, after }) => before !== after)
     .map(({ before, after }) => ({ before, after }));
+  const removals = changes.filter(({ after }) => !after).length;
+  if (removals > 0) findings.notes.unshift(say.removes({ count: removals }));
   return {
     table: sheet.table,
     fields: FIELDS.filter((field, index) => index < 3 || rows.some(({ values }) => values[field])),
