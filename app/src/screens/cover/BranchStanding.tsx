@@ -57,12 +57,12 @@ function PersonLine({
   children,
 }: PropsWithChildren<{ name: string; fact: string }>): ReactElement {
   return (
-    <Row style={styles.person}>
-      <Column grow gap="none">
+    <Row wrap style={styles.person}>
+      <Column grow gap="none" style={styles.words}>
         <Text variant="label">{name}</Text>
         <Text variant="secondary">{fact}</Text>
       </Column>
-      {children}
+      <Row>{children}</Row>
     </Row>
   );
 }
@@ -156,5 +156,7 @@ const styles = StyleSheet.create({
   },
   figure: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   indented,
+  // On a small phone, two buttons go below.
+  words: { minWidth: 120 },
   person: { ...indented, minHeight: TARGET },
 });

@@ -1,3 +1,4 @@
+import { inNameOrder } from '@gig/core/names';
 import type { SignInCard } from '@gig/core/people/waysIn';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { Callout } from '../../components/Callout';
 import { Toggle } from '../../components/form/Toggle';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { joinFacts } from '../../locales/format';
 import { useAttempt } from '../../services/api/useAttempt';
 import { printPage } from '../../services/device/printPage';
 import { serverUrl } from '../../services/device/serverUrl';
@@ -16,6 +18,7 @@ import { cardLink } from '../../services/people/waysIn';
 import { useMembership } from '../../stores/session';
 import { cardsPage } from './cardsPage';
 import { QrCode } from './QrCode';
+import { useBranchNames } from './useBranchNames';
 
 const THIS_DEVICE_ALONE = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/;
 
@@ -25,15 +28,23 @@ export function CardsSheet({ cards, onClose }: { cards: SignInCard[]; onClose: (
   const { organisation } = useMembership();
   const { data: members } = useMembers();
   const labelOf = usePersonLabels(members);
+  const nameBranches = useBranchNames();
   const { attempt, busy, error } = useAttempt();
   const [forApp, setForApp] = useState(Platform.OS !== 'web');
   const count = cards.length;
   const only = count === 1 ? cards[0] : undefined;
 
+  /** Branch by branch, as that is how they are handed out. */
   function print(): Promise<void> {
-    const labels = new Map(members?.map((member) => [member.id, labelOf(member)]));
-    const named = cards.map((card) => ({ ...card, name: labels.get(card.memberId) ?? card.displayName }));
-    return printPage(cardsPage(named, organisation, forApp));
+    const memberOf = new Map(members?.map((member) => [member.id, member]));
+    const printed = cards.map((card) => {
+      const member = memberOf.get(card.memberId);
+      const branch = (member?.homeBranchId && nameBranches([member.homeBranchId])) || '';
+      const displayName = member ? labelOf(member) : card.displayName;
+      return { ...card, displayName, branch, facts: joinFacts(branch, member?.payrollNumber) };
+    });
+    const inOrder = inNameOrder(printed, ({ branch, displayName }) => `${branch} ${displayName}`);
+    return printPage(cardsPage(inOrder, organisation, forApp));
   }
 
   const footer = (

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { Row } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState, NotLoaded } from '../../components/states';
 import type { TableColumns } from '../../components/table/columns';
@@ -15,6 +15,7 @@ import { go } from '../../navigation/go';
 import { useAttempt } from '../../services/api/useAttempt';
 import { issueCards, mailInvites, useSendsMail } from '../../services/people/waysIn';
 import { useMembership } from '../../stores/session';
+import { useLayout } from '../../theme/useLayout';
 import { CardsSheet } from './CardsSheet';
 import { awaitedBy, useRoster, type RosterEntry } from './roster';
 import { StatusChip } from './StatusChip';
@@ -49,6 +50,7 @@ export function WelcomePeopleScreen(): ReactElement {
   const membership = useMembership();
   const sendsMail = useSendsMail();
   const columns = useColumns();
+  const Buttons = useLayout().isPhone ? Column : Row;
   const roster = useRoster();
   const { attempt, busy, error } = useAttempt();
   const [chosenIds, choose] = useState<ReadonlySet<string>>();
@@ -79,7 +81,7 @@ export function WelcomePeopleScreen(): ReactElement {
   const footer = toMail.length + toPrint.length > 0 && (
     <>
       {!!error && <Callout tone="danger" message={error} />}
-      <Row wrap style={{ justifyContent: 'flex-end' }}>
+      <Buttons gap="sm" style={{ justifyContent: 'flex-end' }}>
         {toMail.length > 0 && (
           <Button
             guarded
@@ -99,7 +101,7 @@ export function WelcomePeopleScreen(): ReactElement {
             disabled={busy}
           />
         )}
-      </Row>
+      </Buttons>
     </>
   );
 

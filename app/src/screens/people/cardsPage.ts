@@ -26,17 +26,18 @@ const PAGE = `<!doctype html>
 {{#cards}}<article>{{{code}}}<div>
   <p dir="auto">{{organisation}}</p>
   <h2 dir="auto">{{name}}</h2>
+  <p dir="auto">{{facts}}</p>
   <p>{{howTo}}</p>
   <p>{{terms}}</p>
 </div></article>{{/cards}}`;
 
-export interface NamedCard extends SignInCard {
-  /** With what tells them from a namesake. */
-  name: string;
+export interface PrintedCard extends SignInCard {
+  /** What helps it reach the right hands. */
+  facts: string;
 }
 
 export function cardsPage(
-  cards: readonly NamedCard[],
+  cards: readonly PrintedCard[],
   { name, timeZone }: Organisation,
   forApp: boolean,
 ): string {
@@ -45,7 +46,8 @@ export function cardsPage(
     organisation: name,
     howTo: t('people.cards.howTo'),
     cards: cards.map((card) => ({
-      name: card.name,
+      name: card.displayName,
+      facts: card.facts,
       code: renderSVG(cardLink(card, forApp), QR_OPTIONS),
       terms: t('people.cards.terms', { when: formatMoment(card.expiresAt, timeZone) }),
     })),
