@@ -12,7 +12,8 @@ import { invite, type Member } from './schemas.ts';
 export const CARD_DAYS = 7;
 /** The page that a card's QR code opens. The token follows in the fragment, which reaches no server or log. */
 export const CARD_PATH = 'card';
-export const MAX_AT_ONCE = 200;
+/** In one request, which is one short write. The app sends more in turn. */
+export const MAX_AT_ONCE = 50;
 
 /** Either way in makes its holder that person, so it is for those who may edit them. */
 export function mayInvite(viewer: Viewer, person: Member): boolean {

@@ -85,7 +85,9 @@ export function PhoneCards<Item extends { id: string }>(props: TableProps<Item>)
       {items.length > 1 && (totals.length > 0 || ticks) && (
         <Card shape="listCard" tone="neutral" style={styles.card}>
           <View style={styles.body}>
-            <Text variant="rowTitle">{t(totals.length > 0 ? 'common.table.total' : 'common.table.tickAll')}</Text>
+            <Text variant="rowTitle">
+              {t(totals.length > 0 ? 'common.table.total' : 'common.table.tickAll')}
+            </Text>
             <Figures figures={totals} />
           </View>
           {ticks && <Tick items={items} ticks={ticks} />}

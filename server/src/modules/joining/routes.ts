@@ -12,11 +12,19 @@ import { listInvites, createInvite, revokeInvite } from './invites.ts';
 import { lookUpInvite, redeemInvite } from './redeeming.ts';
 import { signUp } from './signUp.ts';
 
+const REST_MS_PER_PERSON = 2;
+
+const restAfter = ({ items }: { items: unknown[] }): number => items.length * REST_MS_PER_PERSON;
+
 function serveCards(api: Api): void {
   const { services } = api;
-  api.write(wayInRoutes.issueCards, async (writing, { body }) => ({
-    items: await issueCards(writing, body.memberIds),
-  }));
+  api.writePaced(
+    wayInRoutes.issueCards,
+    async (writing, { body }) => ({
+      items: await issueCards(writing, body.memberIds),
+    }),
+    restAfter,
+  );
   api.read(wayInRoutes.listCards, (reading, { params, query }) => listCards(reading, params.id, query));
   api.public(wayInRoutes.signInByCard, ({ request }, { body }) =>
     signInByCard(services, body.token).catch(async (error: unknown) => {
@@ -40,10 +48,14 @@ export function serveJoining(api: Api): void {
   );
   api.read(peopleRoutes.listInvites, (reading, { query }) => listInvites(reading, query));
   api.write(peopleRoutes.invite, (writing, { body }) => createInvite(writing, body));
-  api.write(wayInRoutes.mailInvites, async (writing, { body }) => ({
-    items: await mailInvites(writing, body.memberIds),
-    isDelivered: !!services.settings.smtpUrl,
-  }));
+  api.writePaced(
+    wayInRoutes.mailInvites,
+    async (writing, { body }) => ({
+      items: await mailInvites(writing, body.memberIds),
+      isDelivered: !!services.settings.smtpUrl,
+    }),
+    restAfter,
+  );
   api.write(peopleRoutes.revokeInvite, (writing, { params }) => revokeInvite(writing, params.id));
   api.signedIn(peopleRoutes.offer, ({ session, request }, { body }) =>
     limitGuesses(services, { codesByAccount: session.userId, codesFromAddress: request.ip }, () =>
