@@ -28,6 +28,7 @@ test('a firm of 40 goes from an empty server to its first check-in, from its own
 
   await button(desk, 'Import shifts').click();
   await chooseFile(desk, await rotaFile());
+  await expect(desk.getByRole('row').nth(1)).toContainText('Question');
   for (const [code, times] of Object.entries({ D: '7-19', N: '19-7' })) {
     const answer = desk.getByRole('textbox', { name: new RegExp(`^What does “${code}” mean`) });
     await answer.fill(times);

@@ -14,21 +14,32 @@ import type { Tone } from '../../theme/palette';
 import { useLayout } from '../../theme/useLayout';
 import { describeProblem, formatValue, nameOfField } from './describe';
 
-interface Line extends ImportRow {
+interface Line extends Omit<ImportRow, 'outcome'> {
+  outcome: ImportRow['outcome'] | 'question';
   id: string;
   problems: ImportProblem[];
 }
 
-const toneOfOutcome: Record<ImportRow['outcome'], Tone> = {
+const toneOfOutcome: Record<Line['outcome'], Tone> = {
   created: 'success',
   updated: 'info',
   removed: 'warning',
   unchanged: 'neutral',
   problem: 'danger',
+  question: 'warning',
 };
 
 /** A column's part of the width follows its longest value, within these numbers of letters. */
 const [FEWEST_LETTERS, MOST_LETTERS] = [9, 28];
+
+function toLine(row: ImportRow, place: number, preview: ImportPreview): Line {
+  const id = `${place}:${row.row}`;
+  // A row of a rota gives many lines, and its problems are not those of its good shifts.
+  if (row.outcome !== 'problem') return { ...row, id, problems: [] };
+  const problems = preview.problems.filter((problem) => problem.row === row.row);
+  const awaitsAnswer = problems.length === 0 && preview.questions.some(({ answer }) => answer === null);
+  return { ...row, id, problems, outcome: awaitsAnswer ? 'question' : 'problem' };
+}
 
 const problemIn = (line: Line, field: string): ImportProblem | undefined =>
   line.problems.find((problem) => problem.field === field);
@@ -120,12 +131,7 @@ export function Rows({ preview }: { preview: ImportPreview }): ReactElement | nu
   const { isPhone } = useLayout();
   const [openId, setOpenId] = useState<string>();
   const { fields, rowCount } = preview;
-  const lines = preview.rows.map((row, place): Line => ({
-    ...row,
-    id: `${place}:${row.row}`,
-    // A row of a rota gives many lines, and its problems are not those of its good shifts.
-    problems: row.outcome === 'problem' ? preview.problems.filter((problem) => problem.row === row.row) : [],
-  }));
+  const lines = preview.rows.map((row, place) => toLine(row, place, preview));
   const open = lines.find(({ id }) => id === openId);
   if (lines.length === 0) return null;
   return (

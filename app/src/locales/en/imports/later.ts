@@ -72,7 +72,7 @@ export const imports = {
   questions: {
     title: 'Questions',
     times: 'Its times',
-    timesExample: '07:00-19:00',
+    timesExample: 'Such as 07:00-19:00',
     text: 'Or type it',
     date: 'Or another date',
     use: 'Use',
@@ -103,6 +103,7 @@ export const imports = {
     removed: 'Removed',
     unchanged: 'No change',
     problem: 'Problem',
+    question: 'Question',
   },
   counts: { created: '{{count}} new', updated: '{{count}} changed', unchanged: '{{count}} already here' },
   confirm: {
