@@ -8,6 +8,7 @@ import type { Db } from '../../platform/db/schema.ts';
 import type { Transaction } from '../../platform/db/store.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { personalDataOf, type Modules } from '../../platform/module.ts';
+import { readUser } from '../accounts/index.ts';
 import { deactivate, listMembersOfUser, readMemberInFull } from '../people/index.ts';
 
 // The first write of an erasure. It ends all access, cannot be taken back, and notes the work that is left.
@@ -48,7 +49,7 @@ async function eraseFromInvites(db: Db, { id, orgId, displayName }: Member, now:
 }
 
 /** A name of one word may be any word, and a name that a colleague shares may mean the colleague. */
-function isTheirsAlone({ displayName }: Member, others: readonly { displayName: string }[]): boolean {
+function isTheirsAlone(displayName: string, others: readonly { displayName: string }[]): boolean {
   const folded = foldText(displayName);
   return /\s/.test(displayName) && !others.some((other) => foldText(other.displayName) === folded);
 }
@@ -68,6 +69,7 @@ async function makeFormer(
     .where('id', '!=', member.id)
     .execute();
   const { email, phone } = await readMemberInFull(db, member.orgId, member.id);
+  const ownName = member.userId ? (await readUser(db, member.userId)).displayName : '';
   await deactivate(modules, transaction, member, now);
   await eraseFromInvites(db, member, now);
 
@@ -87,9 +89,11 @@ async function makeFormer(
     .execute();
   // A short number, such as an extension, may be any number.
   const number = phone && phone.length >= LEAST_PHONE_LENGTH && phone;
-  return [email, number, isTheirsAlone(member, others) && member.displayName].flatMap(
-    (phrase) => phrase || [],
-  );
+  // The employer's name for them may differ from their own. The longer goes first, as it may hold the other.
+  const names = [member.displayName, ownName]
+    .filter((name) => isTheirsAlone(name, others))
+    .sort((one, other) => other.length - one.length);
+  return [email, number, ...names].flatMap((phrase) => phrase || []);
 }
 
 async function shutOutMembers(
