@@ -1,5 +1,5 @@
 import type { OvertimeRules } from '../orgs/paySettings.ts';
-import type { OvertimeWarning } from './schemas.ts';
+import type { OvertimeWarning } from './home.ts';
 
 /** How long before a threshold the warning comes, when no shift says what is still to be worked. */
 export const NOTICE_MINUTES = { weekly: 4 * 60, daily: 60 };

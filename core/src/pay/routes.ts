@@ -1,10 +1,10 @@
 import { itemsOf } from '../fields.ts';
 import { route } from '../route.ts';
+import { overtimeWarning } from './home.ts';
 import {
   bulkApproval,
   bulkDrafting,
   closing,
-  overtimeWarning,
   payPeriods,
   payroll,
   payrollQuery,

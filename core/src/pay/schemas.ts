@@ -237,15 +237,3 @@ export const settling = z.object({
   skipped: z.int().describe('Named ones that had changed or gone, or are not the caller’s to decide'),
 });
 export type Settling = z.output<typeof settling>;
-
-export const overtimeWarning = z.object({
-  memberId: id,
-  displayName: z.string(),
-  limit: z.enum(['weekly', 'daily']),
-  limitMinutes: z.int(),
-  workedMinutes: z
-    .int()
-    .describe('Towards that limit so far, approved or not, with the time on the clock now'),
-  plannedMinutes: z.int().describe('Of published shifts that are still to come in the week'),
-});
-export type OvertimeWarning = z.output<typeof overtimeWarning>;

@@ -1,9 +1,9 @@
 import type { Day } from '@gig/core/days';
+import type { OvertimeWarning } from '@gig/core/pay/home';
 import { payRoutes } from '@gig/core/pay/routes';
 import type {
   Closing,
   ExceptionRef,
-  OvertimeWarning,
   PayPeriods,
   Payroll,
   PayrollQuery,

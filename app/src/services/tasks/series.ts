@@ -1,5 +1,5 @@
 import { MAX_PAGE_SIZE } from '@gig/core/fields';
-import { seriesRoutes } from '@gig/core/tasks/routes';
+import { seriesRoutes } from '@gig/core/tasks/seriesRoutes';
 import type { NewSeries, Series, SeriesChanges } from '@gig/core/tasks/series';
 import { perform, useApiList, type LoadableList } from '../api';
 

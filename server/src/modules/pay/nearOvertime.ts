@@ -1,10 +1,9 @@
 import { MINUTE_MS, plusDays } from '@gig/core/days';
 import { plannedMinutes } from '@gig/core/calendar/shifts';
 import { weekOf } from '@gig/core/orgs/weeks';
-import { MAX_WARNINGS_ON_HOME, type PayHome } from '@gig/core/pay/home';
+import { MAX_WARNINGS_ON_HOME, type OvertimeWarning, type PayHome } from '@gig/core/pay/home';
 import { findNearOvertime } from '@gig/core/pay/nearOvertime';
 import { firstDayBearingOn, judgeMinutes, rulesFrom, totalMinutes } from '@gig/core/pay/overtime';
-import type { OvertimeWarning } from '@gig/core/pay/schemas';
 import { hasRole } from '@gig/core/permissions';
 import { staleBefore } from '@gig/core/attendance/standing';
 import { dayIn, msBetween, type Instant } from '@gig/core/zone';

@@ -1,5 +1,6 @@
 import type { PageQuery } from '@gig/core/fields';
-import { seriesRoutes, taskRoutes } from '@gig/core/tasks/routes';
+import { taskRoutes } from '@gig/core/tasks/routes';
+import { seriesRoutes } from '@gig/core/tasks/seriesRoutes';
 import type { Api } from '../../platform/http/api.ts';
 import { asShortPage, asJson } from '../../platform/longReads/readers.ts';
 import { changeMany, handOver } from './bulk.ts';
