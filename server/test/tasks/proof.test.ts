@@ -42,6 +42,16 @@ test('a worker cannot finish until each required step is ticked, and other steps
   assert.partialDeepStrictEqual(await edit(wes, task, { status: 'done' }), { status: 'done', passed: false });
 });
 
+test('once a task is done, only a manager can untick a required step', async () => {
+  const { manager, wes, assign } = await guardedSite(server);
+  const task = await assign({ checklist: [{ text: 'Lock the gate', required: true }] });
+  await tick(wes, task, 0);
+  await moveThrough(wes, task, 'in_progress', 'done');
+  const untick = (person) => person.put(`tasks/${task.id}/checklist/${task.checklist[0].id}`, { done: false });
+  await assert.rejects(untick(wes), { code: 'forbidden' });
+  assert.equal((await untick(manager)).checklist[0].doneAt, null);
+});
+
 test('a step that needs a photo needs one of its own, and lists say which steps have one', async () => {
   const { wes, assign } = await guardedSite(server);
   const made = await assign({ checklist: [{ text: 'Show the lock', needsPhoto: true }, { text: 'Sweep' }] });

@@ -170,6 +170,9 @@ export async function tickStep(
   const isSuccessors =
     !mayWorkOnTask(writing.caller, before) && !!item.doneBy && item.doneBy !== writing.caller.member.id;
   if (done === !!item.doneAt || isSuccessors) return answer(before);
+  // The tick is what let the task be done.
+  if (!done && item.required && before.status === 'done' && !mayManageTask(writing.caller, before))
+    throw forbidden(tasksServerMessages.managerUnticks);
 
   const act = actOn(writing, before.createdAt);
   const after = applyTick(before, itemId, done, act);
