@@ -27,12 +27,13 @@ export const statementWords = defineMessages('statements', {
   cover: 'Cover by day',
   coverNote: 'Planned hours are the published shifts so far, less unpaid breaks.',
   gaps: 'Gaps',
-  gapsNote: 'A gap is planned time for which no check-in was received.',
+  gapsNote:
+    'A gap is planned time with no check-in received, or with one that has no check-out. Unpaid breaks do not count.',
   shortGaps: ({ count, minutes }: { count: number; minutes: number }) =>
     `${count} more of up to ${minutes} min`,
   visits: 'Visits',
   visitsNote:
-    'GPS-verified means that the phone or tablet was at the site, and that the times are as they were pressed.',
+    'GPS-verified means that the phone or tablet was at the site, and that the times are as they were pressed. Hours on site include time outside the planned shifts.',
   date: 'Date',
   name: 'Name',
   in: 'In',
@@ -57,6 +58,8 @@ export const statementWords = defineMessages('statements', {
   done: 'Done',
   early: 'Done early',
   late: 'Done late',
+  ofThoseEarly: 'Of those, early',
+  ofThoseLate: 'Of those, late',
   missed: 'Missed',
   overdue: 'Overdue',
   remark: 'Remark',

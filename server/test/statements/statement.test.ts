@@ -170,7 +170,7 @@ test('rounds, problems and the chosen photos are in both files, and users’ tex
 
   const query = `${WEEK}&photoIds=${photos[1].id}`;
   const { html, tables } = await readPage(manager, branch, query);
-  assert.deepEqual(tables.Rounds, ['&#x3D;Patrol | 1 | 1 | 1']);
+  assert.deepEqual(tables.Rounds, ['&#x3D;Patrol | 2 | 1 | 1']);
   assert.deepEqual(tables['Rounds not done as planned'], [
     'Mon 8 Jun 2026 | 12:00 | &#x3D;Patrol | Done early | 09:45 | ',
     'Mon 8 Jun 2026 | 14:00 | &#x3D;Patrol | Missed |  | ',

@@ -47,7 +47,8 @@ test('once a task is done, only a manager can untick a required step', async () 
   const task = await assign({ checklist: [{ text: 'Lock the gate', required: true }] });
   await tick(wes, task, 0);
   await moveThrough(wes, task, 'in_progress', 'done');
-  const untick = (person) => person.put(`tasks/${task.id}/checklist/${task.checklist[0].id}`, { done: false });
+  const untick = (person) =>
+    person.put(`tasks/${task.id}/checklist/${task.checklist[0].id}`, { done: false });
   await assert.rejects(untick(wes), { code: 'forbidden' });
   assert.equal((await untick(manager)).checklist[0].doneAt, null);
 });

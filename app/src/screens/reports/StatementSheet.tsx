@@ -17,29 +17,34 @@ import { StatementPhotos } from './StatementPhotos';
 
 function Totals({ attendance, tasks }: StatementSummary): ReactElement {
   const { t } = useTranslation();
+  const hasRounds = !!tasks && tasks.roundsDone + tasks.roundsMissed + tasks.roundsOverdue > 0;
   return (
-    <Card>
-      {!!attendance?.plannedMinutes && (
-        <Fact
-          label={t('reports.statement.covered')}
-          value={t('reports.statement.coveredOf', {
-            covered: formatHours(attendance.coveredMinutes),
-            planned: formatHours(attendance.plannedMinutes),
-          })}
-        />
-      )}
-      {attendance && <Fact label={t('reports.statement.visits')} value={String(attendance.visits)} />}
-      {tasks && tasks.roundsDone + tasks.roundsMissed + tasks.roundsOverdue > 0 && (
-        <Fact
-          label={t('reports.statement.rounds')}
-          value={joinFacts(
-            t('reports.statement.roundsOf', { done: tasks.roundsDone, missed: tasks.roundsMissed }),
-            tasks.roundsOverdue > 0 && t('reports.statement.overdue', { overdue: tasks.roundsOverdue }),
-          )}
-        />
-      )}
-      {tasks && <Fact label={t('reports.statement.problems')} value={String(tasks.problems)} />}
-    </Card>
+    <>
+      <Card>
+        {!!attendance?.plannedMinutes && (
+          <Fact
+            label={t('reports.statement.covered')}
+            value={t('reports.statement.coveredOf', {
+              covered: formatHours(attendance.coveredMinutes),
+              planned: formatHours(attendance.plannedMinutes),
+            })}
+          />
+        )}
+        {attendance && <Fact label={t('reports.statement.visits')} value={String(attendance.visits)} />}
+        {hasRounds && (
+          <Fact
+            label={t('reports.statement.rounds')}
+            value={joinFacts(
+              t('reports.statement.roundsOf', { done: tasks.roundsDone, missed: tasks.roundsMissed }),
+              tasks.roundsOverdue > 0 && t('reports.statement.overdue', { overdue: tasks.roundsOverdue }),
+            )}
+          />
+        )}
+        {tasks && <Fact label={t('reports.statement.problems')} value={String(tasks.problems)} />}
+      </Card>
+      {!!attendance?.plannedMinutes && <Text variant="secondary">{t('reports.statement.coveredHelp')}</Text>}
+      {hasRounds && <Text variant="secondary">{t('reports.statement.roundsHelp')}</Text>}
+    </>
   );
 }
 

@@ -3,13 +3,24 @@ import type { StatementSummary } from '@gig/core/statements/schemas';
 import { statementWords as words } from '@gig/core/statements/serverMessages';
 import type { Outcome } from '@gig/core/tasks/proof';
 import type { Task } from '@gig/core/tasks/schemas';
+import type { Message } from '@gig/core/wording';
 import { dayIn } from '@gig/core/zone';
 import { listProblems, listRounds, type Round } from '../tasks/index.ts';
 import { dayAndTime, timeOn, type Cell, type Fact, type Table } from './layout.ts';
 import { requireFew, type StatementScope } from './scope.ts';
 
-const outcomes = ['done', 'early', 'late', 'missed', 'overdue'] as const satisfies Outcome[];
-type DueRound = Round & { outcome: (typeof outcomes)[number] };
+type DueRound = Round & { outcome: Exclude<Outcome, 'to_come'> };
+
+const DONE: Outcome[] = ['done', 'early', 'late'];
+
+/** Done takes in early and late, so that its column adds up to the total above it. */
+const tallies: { title: Message; outcomes: Outcome[]; isAlwaysShown?: true }[] = [
+  { title: words.done, outcomes: DONE, isAlwaysShown: true },
+  { title: words.ofThoseEarly, outcomes: ['early'] },
+  { title: words.ofThoseLate, outcomes: ['late'] },
+  { title: words.missed, outcomes: ['missed'], isAlwaysShown: true },
+  { title: words.overdue, outcomes: ['overdue'] },
+];
 
 export interface TasksPart {
   rounds: DueRound[];
@@ -30,7 +41,7 @@ function countOf(rounds: readonly Round[], ...wanted: Outcome[]): number {
 
 export function totalTasks({ rounds, problems }: TasksPart): NonNullable<StatementSummary['tasks']> {
   return {
-    roundsDone: countOf(rounds, 'done', 'early', 'late'),
+    roundsDone: countOf(rounds, ...DONE),
     roundsMissed: countOf(rounds, 'missed'),
     roundsOverdue: countOf(rounds, 'overdue'),
     problems: problems.length,
@@ -67,18 +78,18 @@ function problemRow({ createdAt, title, priority, status, finishedAt }: Task, zo
 /** A month of hourly rounds would fill fifteen sheets, so the page lists only those that did not go as planned. */
 export function tasksTables({ zone }: StatementScope, { rounds, problems }: TasksPart): Table[] {
   const byTitle = inNameOrder([...Map.groupBy(rounds, ({ title }) => title)], ([title]) => title);
-  const shown = outcomes.filter(
-    (outcome) => outcome === 'done' || outcome === 'missed' || countOf(rounds, outcome) > 0,
+  const shown = tallies.filter(
+    ({ outcomes, isAlwaysShown }) => isAlwaysShown || countOf(rounds, ...outcomes) > 0,
   );
   const columns = [words.date, words.due, words.round, words.outcome, words.finishedAt, words.remark];
   const odd = rounds.filter(({ outcome, passed }) => outcome !== 'done' || passed);
   return [
     {
       title: words.rounds,
-      columns: [words.round, ...shown.map((outcome) => words[outcome])],
+      columns: [words.round, ...shown.map(({ title }) => title)],
       rows: byTitle.map(([title, own]) => [
         title,
-        ...shown.map((outcome) => ({ count: countOf(own, outcome) })),
+        ...shown.map(({ outcomes }) => ({ count: countOf(own, ...outcomes) })),
       ]),
     },
     { title: words.oddRounds, onlyIn: 'page', columns, rows: odd.map((round) => roundRow(round, zone)) },

@@ -24,7 +24,7 @@ export const reports = {
     overdue: 'Overdue',
     overdueHelp: 'Past due now',
     method:
-      'Done ÷ all tasks that were created by the end of the period and not finished before it. A task that was cancelled after it fell due, or that lapsed, is missed. Other cancelled tasks are left out.',
+      'Done ÷ all tasks that were created by the end of the period and not finished before it. A task that was cancelled after it fell due, or that lapsed, is missed. Other cancelled tasks are left out. Rounds are made a day ahead, so the next day’s count too.',
     chart: 'Tasks by status',
     noBranch: 'No branch',
     all: 'All tasks',
@@ -112,7 +112,10 @@ export const reports = {
     covered: 'Covered',
     coveredOf: '{{covered}} of {{planned}}',
     visits: 'Visits',
-    rounds: 'Rounds',
+    coveredHelp: 'Unlike in Reports, planned hours include open shifts and those of people on leave.',
+    rounds: 'Rounds due',
+    roundsHelp:
+      'Only rounds that fell due on these dates count. Reports also counts one-off tasks, and rounds due just before or after.',
     roundsOf: '{{done}} done · {{missed}} missed',
     overdue: '{{overdue}} overdue',
     problems: 'Problems reported',
