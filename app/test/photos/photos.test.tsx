@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
 import { File, Paths } from 'expo-file-system';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
@@ -50,6 +51,30 @@ test('the camera is asked for when it is first used, and a step’s photo lets t
   await waitFor(async () => expect((await wes.get(`tasks/${id}`)).status).toBe('done'));
 });
 
+test('a task cannot be done once its step’s last photo is removed, also offline', async () => {
+  const company = await foundCompany(server);
+  const wes = await company.hire('worker', { branch: await company.addBranch() });
+  const checklist = [{ text: 'Lock the gate', needsPhoto: true }];
+  await company.owner.post('tasks', { title: 'Patrol', assigneeIds: [wes.id], checklist });
+  await openApp(wes);
+  await openTab('Tasks');
+  await press('Patrol');
+  await press('Start');
+  await press('Add a photo to “Lock the gate”');
+  await waitFor(() => expect(screen.getAllByRole('button', { name: 'Choose photos' })).toHaveLength(2));
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Choose photos' })[0]);
+  await press('Photo 1 of 1');
+
+  const offline = jest.spyOn(axios, 'request').mockRejectedValue(new Error('Network Error'));
+  await press('Remove');
+  await screen.findByText('Remove this photo?');
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Photo 1 of 1' })).toBeNull());
+  await press('Mark done');
+  await screen.findByText('It cannot be done without this step.');
+  offline.mockRestore();
+});
+
 test('a full phone says so and keeps the report, which is sent once there is room', async () => {
   const company = await foundCompany(server);
   const wes = await company.hire('worker', { branch: await company.addBranch() });
@@ -61,6 +86,10 @@ test('a full phone says so and keeps the report, which is sent once there is roo
   const free = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(1_000_000);
   await press('Send report');
   await screen.findByText(/the device has no storage left/);
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  launchCameraAsync.mockRejectedValueOnce(new Error('Failed to write data to a file'));
+  await press('Take photo');
+  await screen.findByText(/A photo was not added: the device has no storage left/);
   expect((await wes.get('tasks')).items).toEqual([]);
 
   free.mockRestore();

@@ -135,6 +135,34 @@ test('a refused photo keeps its picture however old, and the Done that needed it
   assert.ok(phone.pictures.has(key));
 });
 
+test('retrying a refused photo also sends the Done that needed it, with the time of its press', async (t) => {
+  const { server, phone, app, prove, finish, readRound } = await setUp(t);
+  server.setClock(at('07:00'));
+  const key = await prove(Buffer.from('No picture'));
+  await finish();
+  await app.queue.send();
+  server.setClock(at('09:00'));
+  phone.pictures.set(key, SMALL_JPEG);
+  await app.queue.retry(key);
+  await app.queue.send();
+  const { status, finishedAt } = await readRound();
+  assert.deepEqual([status, finishedAt], ['done', at('07:00')]);
+});
+
+test('after a restore, a photo that has left the phone takes no other with it', async (t) => {
+  const { server, phone, app, prove, finish, readRound } = await setUp(t);
+  const backup = await server.backUp();
+  const gone = await prove();
+  await prove();
+  await finish();
+  await app.queue.send();
+  phone.pictures.delete(gone);
+  await server.restore(backup);
+  await app.queue.catchUp();
+  assert.deepEqual(phone.states(), ['failed', 'delivered', 'delivered']);
+  assert.equal((await readRound()).status, 'done');
+});
+
 test('after a restore, a photo is sent again before the Done that needs it', async (t) => {
   const { server, phone, app, prove, finish, readRound, readPhotos } = await setUp(t);
   const backup = await server.backUp();

@@ -18,17 +18,20 @@ import { Thumbnail } from './Thumbnail';
 export function useViewed(
   album: (Album & { title: string }) | undefined,
   mayRemove: (photo: ShownPhoto) => boolean,
-): (photo: ShownPhoto) => Viewed {
+): (photos: readonly ShownPhoto[]) => Viewed[] {
   const { member } = useMembership();
   const zone = useZone();
-  return (photo) => ({
-    id: photo.id,
-    album,
-    write: photo.write,
-    caption: joinFacts(photo.addedByName, formatMoment(photo.addedAt, zone)),
-    onRemove:
-      album && (photo.write || mayRemove(photo)) ? () => removePhoto(member, album, photo) : undefined,
-  });
+  return (photos) =>
+    photos.map((photo) => ({
+      id: photo.id,
+      album,
+      write: photo.write,
+      caption: joinFacts(photo.addedByName, formatMoment(photo.addedAt, zone)),
+      onRemove:
+        album && (photo.write || mayRemove(photo))
+          ? () => removePhoto(member, album, photo, photos)
+          : undefined,
+    }));
 }
 
 /** Thumbnails that open full size. Draws nothing when there are none. */

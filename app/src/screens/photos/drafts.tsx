@@ -85,7 +85,7 @@ export function InstructionPhotosField({
   const view = useViewed(album, () => true);
   return (
     <Field label={t('photos.onInstructions')}>
-      <PhotoStrip photos={[...present.map(view), ...viewDrafts(drafts)]} />
+      <PhotoStrip photos={[...view(present), ...viewDrafts(drafts)]} />
       <PhotoButtons
         room={MAX_INSTRUCTION_PHOTOS - present.length - photos.length}
         onPicked={(pictures) => onChange(withPicked(photos, pictures))}

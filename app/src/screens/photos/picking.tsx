@@ -74,11 +74,12 @@ export function PhotoButtons({ onDone, ...props }: Props & { onDone?: () => void
   const settings = { label: t('photos.openSettings'), onPress: () => void Linking.openSettings() };
   return (
     <Column gap="sm">
+      {/* Above the buttons, as below them it may be off the screen. */}
+      {!!failure && <Callout tone="danger" message={failure} action={isDenied ? settings : undefined} />}
       <Row wrap>
         {hasCamera && button('camera')}
         {button('library')}
       </Row>
-      {!!failure && <Callout tone="danger" message={failure} action={isDenied ? settings : undefined} />}
     </Column>
   );
 }

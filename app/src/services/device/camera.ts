@@ -2,7 +2,7 @@ import { PHOTO_SIDE } from '@gig/core/photos/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { releasePicture } from './pictureStore';
+import { hasRoomFor, releasePicture } from './pictureStore';
 
 const QUALITY = 0.7;
 
@@ -11,7 +11,7 @@ export type Source = 'camera' | 'library';
 export interface Picked {
   /** JPEGs in base64. */
   pictures: string[];
-  trouble?: 'denied' | 'unreadable' | 'tooMany';
+  trouble?: 'denied' | 'full' | 'unreadable' | 'tooMany';
 }
 
 let shrinking = 0;
@@ -37,6 +37,11 @@ async function shrink(uri: string): Promise<string | undefined> {
   }
 }
 
+/** The picker and the shrinking both write a file, so a full phone fails them before anything is stored. */
+function whyFailed(): Picked['trouble'] {
+  return hasRoomFor(0) ? 'unreadable' : 'full';
+}
+
 /** Opens the camera, asking for it the first time, or the system's picker, which needs no permission. */
 export async function pickPictures(source: Source, most: number): Promise<Picked> {
   const isBrowser = Platform.OS === 'web';
@@ -48,8 +53,10 @@ export async function pickPictures(source: Source, most: number): Promise<Picked
       ? launchCameraAsync()
       : launchImageLibraryAsync({ allowsMultipleSelection: true, selectionLimit: most });
   // A browser's picker lets any file be chosen, and then fails.
-  const result = await (isBrowser ? picking.catch(() => undefined) : picking);
-  if (!result) return { pictures: [], trouble: 'unreadable' };
+  const result = await picking.catch((error: unknown) => {
+    if (!isBrowser && hasRoomFor(0)) throw error;
+  });
+  if (!result) return { pictures: [], trouble: whyFailed() };
 
   const assets = result.assets ?? [];
   const picked: Picked = { pictures: [], trouble: assets.length > most ? 'tooMany' : undefined };
@@ -58,7 +65,7 @@ export async function pickPictures(source: Source, most: number): Promise<Picked
   for (const { uri } of assets.slice(0, most)) {
     const picture = await shrink(uri).catch(() => undefined);
     if (picture) picked.pictures.push(picture);
-    else picked.trouble = 'unreadable';
+    else picked.trouble = whyFailed();
   }
   shrinking -= 1;
   return picked;

@@ -7,10 +7,14 @@ const RESERVED_BYTES = 20_000_000;
 // Among the app's documents, since the system empties its cache whenever space runs low.
 const folder = (): Directory => new Directory(Paths.document, 'photos');
 
+export function hasRoomFor(bytes: number): boolean {
+  return Paths.availableDiskSpace >= RESERVED_BYTES + bytes;
+}
+
 /** The photos that were taken on this device, by id. A browser keeps them in IndexedDB. */
 export const pictureStore = {
   async save(id: string, bytes: Uint8Array): Promise<void> {
-    if (Paths.availableDiskSpace < RESERVED_BYTES + bytes.length) throw new Error('The disk is nearly full.');
+    if (!hasRoomFor(bytes.length)) throw new Error('The disk is nearly full.');
     folder().create({ idempotent: true });
     const file = new File(folder(), id);
     file.create({ overwrite: true });

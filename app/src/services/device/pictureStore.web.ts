@@ -8,6 +8,11 @@ async function withDatabase<Result>(work: (db: IDBPDatabase) => Promise<Result>)
   return work(db).finally(() => db.close());
 }
 
+/** A browser says that it is full only when something is stored. */
+export function hasRoomFor(): boolean {
+  return true;
+}
+
 export const pictureStore = {
   save: (id: string, bytes: Uint8Array): Promise<unknown> => withDatabase((db) => db.put(STORE, bytes, id)),
   read: (id: string): Promise<Uint8Array | undefined> => withDatabase((db) => db.get(STORE, id)),

@@ -50,7 +50,7 @@ export class OwnPictures {
 
   async read(id: string): Promise<Uint8Array> {
     const bytes = await this.store.read(id);
-    if (!bytes) throw new Refusal('not_found', photosMessages.notOnDevice);
+    if (!bytes) throw new Refusal('invalid', photosMessages.notOnDevice);
     return bytes;
   }
 

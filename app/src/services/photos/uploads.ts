@@ -70,17 +70,21 @@ export async function queueUploads(pictures: readonly StoredPicture[], to: Desti
   if (pictures.length > 0) tidy();
 }
 
+/** `among` are the photos that show with it. */
 export async function removePhoto(
   member: Member,
   from: Album & Pick<Destination, 'title'>,
-  { id, write }: ShownPhoto,
+  { id, stepId, write }: ShownPhoto,
+  among: readonly ShownPhoto[],
 ): Promise<void> {
   const isRefused = write?.state === 'failed';
   const isWaiting = !!write && useConnection.getState().trouble?.kind === 'offline';
   // One that is waiting may have arrived, with its answer lost.
   if (!isRefused) {
     const label = t('photos.writes.removed', { title: from.title });
-    const details = { label, subject: id, after: [from.id, proofOf(from.id)] };
+    const hasOthers = among.some((other) => other.id !== id && other.write?.state !== 'failed');
+    const emptiedStepId = stepId && !hasOthers ? stepId : undefined;
+    const details = { label, subject: id, after: [from.id, proofOf(from.id)], emptiedStepId };
     await queueWrite(routesOf(from).remove, { params: { id: from.id, photoId: id } }, details);
   }
   if (isRefused || isWaiting) {

@@ -35,6 +35,20 @@ export function failingWith(writes: readonly QueuedWrite[], key: string, { code 
   return chain;
 }
 
+/** A failed write, the one that it failed with, and those that may have failed for want of it. */
+export function retriedWith(writes: readonly QueuedWrite[], key: string): QueuedWrite[] {
+  const failed = writes.filter(({ state }) => state === 'failed');
+  const cause = failed.find((write) => write.key === key)?.failedWith ?? key;
+  const chain: QueuedWrite[] = [];
+  for (const write of failed) {
+    const follows = chain.some(
+      (earlier) => earlier.key === write.failedWith || write.after?.includes(earlier.subject ?? ''),
+    );
+    if (follows || [key, cause].includes(write.key) || write.failedWith === cause) chain.push(write);
+  }
+  return chain;
+}
+
 /** The failed writes that lacked only this one. */
 export function waitingFor(writes: readonly QueuedWrite[], accepted: QueuedWrite): QueuedWrite[] {
   const lacksRecord = (write: QueuedWrite): boolean =>

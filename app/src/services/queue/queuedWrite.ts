@@ -14,6 +14,8 @@ export interface WriteDetails {
   dependsOn?: string[];
   /** Subjects whose earlier writes it lets go first, whatever becomes of them. Only files need it, or what needs a file. */
   after?: string[];
+  /** The step whose last photo it removes. */
+  emptiedStepId?: string;
   /** Whose hours it changes, when they are somebody else's. */
   forMemberId?: string;
   /** When it was first pressed, if it takes the place of a write that was refused. */

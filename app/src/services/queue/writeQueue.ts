@@ -12,7 +12,7 @@ import {
   type NewWrite,
   type QueuedWrite,
 } from './queuedWrite.ts';
-import { failingWith, nextIn, waitingFor } from './dependents.ts';
+import { failingWith, nextIn, retriedWith, waitingFor } from './dependents.ts';
 import { StoredWrites, type Device } from './storedWrites.ts';
 
 /** Delivered writes keep their answers for screens whose cached data is older than they are. */
@@ -66,15 +66,8 @@ export class WriteQueue {
     void this.send();
   }
 
-  /** Sends a failed write again, with the one that it failed with and those that failed because of it. */
   async retry(key: string): Promise<void> {
-    await this.step(() => {
-      const failed = this.stored.writes.filter(({ state }) => state === 'failed');
-      const cause = failed.find((write) => write.key === key)?.failedWith ?? key;
-      return this.revive(
-        failed.filter((write) => [key, cause].includes(write.key) || write.failedWith === cause),
-      );
-    });
+    await this.step(() => this.revive(retriedWith(this.stored.writes, key)));
     void this.send();
   }
 

@@ -60,6 +60,8 @@ function withWrite(task: NamedTask | undefined, write: QueuedWrite, member: Memb
   }
   const { stepId } = (write.query ?? {}) as PhotoPlace;
   if (stepId) return { ...task, photoStepIds: [...(task.photoStepIds ?? []), stepId] };
+  if (write.emptiedStepId)
+    return { ...task, photoStepIds: task.photoStepIds?.filter((id) => id !== write.emptiedStepId) };
   const { itemId = '' } = write.params;
   if (isWriteOf(write, taskRoutes.tick)) return applyTick(task, itemId, write.body.done, act);
   if (!isWriteOf(write, taskRoutes.change)) return task;
@@ -75,10 +77,7 @@ export function withOwnWrites(
   unseen: readonly QueuedWrite[],
   member: Member,
 ): NamedTask | undefined {
-  // A photo's removal has the key of its upload as its subject.
-  const isTakenBack = ({ key }: QueuedWrite): boolean =>
-    unseen.some(({ method, subject }) => method === 'DELETE' && subject === key);
   return unseen
-    .filter((write) => taskIdOf(write) === id && !isTakenBack(write))
+    .filter((write) => taskIdOf(write) === id)
     .reduce((task, write) => withWrite(task, write, member), known);
 }

@@ -17,6 +17,7 @@ export const photos = {
   openSettings: 'Open settings',
   trouble: {
     denied: 'This app may not use the camera. Allow it in the phone’s settings.',
+    full: 'A photo was not added: the device has no storage left. Free some space and try again.',
     unreadable: 'A file could not be read as a picture, and was left out.',
     tooMany_one: 'Only the first photo was added.',
     tooMany_other: 'Only the first {{count}} photos were added.',

@@ -37,7 +37,7 @@ function Step({ task, step, nameOf, photos }: Props & { step: ChecklistItem }): 
   const { text, doneBy, doneAt } = step;
   const shown = photos.at(step.id);
   const demands = joinFacts(...demandLabels(step));
-  const lacksPhoto = !!step.needsPhoto && shown.length === 0 && !task.photoStepIds?.includes(step.id);
+  const lacksPhoto = !!step.needsPhoto && !task.photoStepIds?.includes(step.id);
   const isOwed = lacksPhoto || (step.required && !doneAt);
   return (
     <Column gap="xs">

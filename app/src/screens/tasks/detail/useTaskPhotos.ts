@@ -29,7 +29,7 @@ export function useTaskPhotos(task: Task, history: NamedTaskEvent[] = []): TaskP
     return kind === 'instructions' ? kind : shownIds.includes(id) ? id : 'task';
   }
   return {
-    at: (place) => photos.filter((photo) => placeOf(photo) === place).map(view),
+    at: (place) => view(photos.filter((photo) => placeOf(photo) === place)),
     room: MAX_PHOTOS_PER_TASK - photos.filter(({ seriesId }) => !seriesId).length,
     add: async (pictures, step) =>
       queueUploads(await storePictures(pictures), {
