@@ -68,14 +68,14 @@ test('a security firm lives a week of night shifts, from an empty server to payr
   });
 
   await goTo(desk, 'People');
-  const mina = await join(week, MANAGER, await invite(desk, 'Mina', { role: 'Manager', site: DOCK }), PHONE);
+  const mina = await join(week, MANAGER, await invite(desk, MANAGER, { role: 'Manager', site: DOCK }), PHONE);
   await button(desk, new RegExp(`^${MANAGER}`)).click();
   await tick(desk, 'Branches', MALL.name, HILL.name);
   await finish(desk, 'Save');
   await goTo(mina, 'People');
-  const kofi = await join(week, KOFI, await invite(mina, 'Kofi', { site: DOCK }), SMALL_PHONE);
-  const zoe = await join(week, ZOE, await invite(mina, 'Zoë', { site: MALL }), INSTALLED);
-  const tomas = await join(week, TOMAS, await invite(mina, 'Tomás', { site: HILL }), SMALL_PHONE);
+  const kofi = await join(week, KOFI, await invite(mina, KOFI, { site: DOCK }), SMALL_PHONE);
+  const zoe = await join(week, ZOE, await invite(mina, ZOE, { site: MALL }), INSTALLED);
+  const tomas = await join(week, TOMAS, await invite(mina, TOMAS, { site: HILL }), SMALL_PHONE);
   await expect(shown(desk, '5 of 5')).toBeVisible();
 
   const { punch } = week;
@@ -241,8 +241,8 @@ test('a firm with only time logging lives a week, from an empty server to payrol
     await expect(sectionTab(desk, name)).toHaveCount(0);
   }
   await goTo(desk, 'People');
-  const kofi = await join(week, KOFI, await invite(desk, 'Kofi'), SMALL_PHONE);
-  const zoe = await join(week, ZOE, await invite(desk, 'Zoë'), INSTALLED);
+  const kofi = await join(week, KOFI, await invite(desk, KOFI), SMALL_PHONE);
+  const zoe = await join(week, ZOE, await invite(desk, ZOE), INSTALLED);
   const hoursOnHome = (page) => visible(page, 'figure:Hours this week');
 
   await test.step('One worker uses the timer on Home, and the other types hours with no signal', async () => {

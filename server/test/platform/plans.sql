@@ -79,9 +79,9 @@ union all select "shiftRequests"."id"
 from "shiftRequests"
 where ("shiftRequests"."id" = notices."subjectId" and notices.kind like 'cover.%') and "shiftRequests"."memberId" = +?) or exists (select "tasks"."id"
 from "tasks"
-where ("tasks"."id" = notices."subjectId" and notices.kind like 'task.%') and (notices.kind = 'task.unassigned' or exists (select 1
+where ("tasks"."id" = notices."subjectId" and notices.kind like 'task.%') and (notices.kind = 'task.unassigned' or (tasks."reportedBy" = +? or exists (select 1
 from "taskAssignees"
-where "taskId" = tasks.id and "memberId" = +?))) or exists (select "deletionRequests"."id"
+where "taskId" = tasks.id and "memberId" = +?)))) or exists (select "deletionRequests"."id"
 from "deletionRequests"
 where ("deletionRequests"."id" = notices."subjectId" and notices.kind like 'deletion.%') and "scope" = +?)) and "notices"."readAt" is null limit +?
   -- SEARCH notices USING INDEX notices_unread (memberId=?)
@@ -102,7 +102,7 @@ where ("deletionRequests"."id" = notices."subjectId" and notices.kind like 'dele
   -- UNION ALL
   -- SEARCH shiftRequests USING INDEX sqlite_autoindex_shiftRequests_1 (id=?)
   -- CORRELATED SCALAR SUBQUERY 9
-  -- SEARCH tasks USING COVERING INDEX sqlite_autoindex_tasks_1 (id=?)
+  -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
   -- CORRELATED SCALAR SUBQUERY 8
   -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=? AND memberId=?)
   -- CORRELATED SCALAR SUBQUERY 10
@@ -152,7 +152,7 @@ from "branches"
 where "orgId" = +?
   -- SEARCH branches USING INDEX sqlite_autoindex_branches_2 (orgId=?)
 
-select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
 from "taskAssignees"
 where "taskId" = tasks.id) as "assigneeList"
 from "tasks"
@@ -221,7 +221,7 @@ where "orgId" = +? and "day" > +? and "memberId" in (+?)
 order by "memberId", "day"
   -- SEARCH homeChanges USING INDEX sqlite_autoindex_homeChanges_1 (orgId=? AND memberId=? AND day>?)
 
-select "id", "timeZone"
+select "id", "timeZone", "address"
 from "branches"
 where "id" in (+?)
   -- SEARCH branches USING INDEX sqlite_autoindex_branches_1 (id=?)
@@ -249,11 +249,11 @@ from "workWeeks"
 where "orgId" = +? and coalesce("memberId", '') in (+?, …)
   -- SEARCH workWeeks USING INDEX one_work_week (orgId=? AND <expr>=?)
 
-select "id", "date", "name"
+select *
 from "holidays"
 where "orgId" = +? and "date" >= +? and "date" <= +?
 order by "date"
-  -- SEARCH holidays USING INDEX sqlite_autoindex_holidays_2 (orgId=? AND date>? AND date<?)
+  -- SEARCH holidays USING INDEX holidays_by_date (orgId=? AND date>? AND date<?)
 
 select *
 from "shiftPatterns"
@@ -352,9 +352,9 @@ where boss."orgId" = +? and boss.role = 'owner')) and ("shiftRequests"."holderId
 from members as boss
 where boss."orgId" = +? and boss.role = 'owner'))))) or exists (select "tasks"."id"
 from "tasks"
-where ("tasks"."id" = notices."subjectId" and notices.kind like 'task.%') and (notices.kind = 'task.unassigned' or (("tasks"."branchId" is null or "tasks"."branchId" in (+?)) or exists (select 1
+where ("tasks"."id" = notices."subjectId" and notices.kind like 'task.%') and (notices.kind = 'task.unassigned' or (("tasks"."branchId" is null or "tasks"."branchId" in (+?)) or (tasks."reportedBy" = +? or exists (select 1
 from "taskAssignees"
-where "taskId" = tasks.id and "memberId" = +?)))) or exists (select "deletionRequests"."id"
+where "taskId" = tasks.id and "memberId" = +?))))) or exists (select "deletionRequests"."id"
 from "deletionRequests"
 where ("deletionRequests"."id" = notices."subjectId" and notices.kind like 'deletion.%') and "scope" = +?)) and "notices"."readAt" is null limit +?
   -- SEARCH notices USING INDEX notices_unread (memberId=?)
@@ -610,6 +610,16 @@ where boss."orgId" = +? and boss.role = 'owner'))) and "memberId" = +? and "week
   -- CORRELATED SCALAR SUBQUERY 1
   -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
 
+select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+from "taskAssignees"
+where "taskId" = tasks.id) as "assigneeList"
+from "tasks"
+where tasks."orgId" = +? and coalesce(tasks."branchId", '') in (+?) and tasks."finishedAt" is null and ("tasks"."dueAt" || '') < +? and tasks."sortKey" < +?
+order by "finishedAt", "sortKey", "id" limit +?
+  -- SEARCH tasks USING INDEX unfinished_by_branch (orgId=? AND <expr>=? AND finishedAt=? AND sortKey<?)
+  -- CORRELATED SCALAR SUBQUERY 1
+  -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
+
 select count(*) as count
 from (select 1 as "found"
 from (select "weekStart", "memberId"
@@ -671,16 +681,6 @@ order by "startDate"
   -- CREATE BLOOM FILTER
   -- USE TEMP B-TREE FOR ORDER BY
 
-select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
-from "taskAssignees"
-where "taskId" = tasks.id) as "assigneeList"
-from "tasks"
-where tasks."orgId" = +? and coalesce(tasks."branchId", '') in (+?) and tasks."finishedAt" is null and ("tasks"."dueAt" || '') < +? and tasks."sortKey" < +?
-order by "finishedAt", "sortKey", "id" limit +?
-  -- SEARCH tasks USING INDEX unfinished_by_branch (orgId=? AND <expr>=? AND finishedAt=? AND sortKey<?)
-  -- CORRELATED SCALAR SUBQUERY 1
-  -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
-
 select "id", "memberId", (select "displayName"
 from members
 where members.id = "leaveRequests"."memberId") as "displayName", "startDate", "endDate", "halfDay", "halfDayPart", "status", "type", "createdAt", case when not exists (select 1
@@ -707,6 +707,28 @@ where boss."orgId" = +? and boss.role = 'owner')) and likelihood("endDate" >= +?
   -- SEARCH members USING INDEX sqlite_autoindex_members_1 (id=?)
   -- CORRELATED SCALAR SUBQUERY 2
   -- SEARCH employment USING COVERING INDEX spells_by_member (orgId=? AND memberId=? AND toDay<?)
+
+select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+from "taskAssignees"
+where "taskId" = tasks.id) as "assigneeList"
+from "tasks"
+where ("tasks"."orgId" || '') = +? and tasks.id in (select "taskId"
+from "taskAssignees"
+where "memberId" = +? and "unfinishedKey" is not null
+union all select id
+from tasks as reported
+where "reportedBy" = +? and "finishedAt" is null) and not coalesce(tasks."branchId", '') in (+?, …) and tasks."finishedAt" is null and ("tasks"."dueAt" || '') < +? and tasks."sortKey" < +?
+order by "finishedAt", "sortKey", "id" limit +?
+  -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
+  -- LIST SUBQUERY 3
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
+  -- UNION ALL
+  -- SEARCH reported USING COVERING INDEX problems_by_reporter (reportedBy=? AND finishedAt=?)
+  -- CORRELATED SCALAR SUBQUERY 1
+  -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
+  -- USE TEMP B-TREE FOR LAST 2 TERMS OF ORDER BY
 
 select "id", "memberId", (select "displayName"
 from members
@@ -773,26 +795,6 @@ where boss."orgId" = +? and boss.role = 'owner')) and "status" = +? and "memberI
   -- CREATE BLOOM FILTER
   -- SCAN counted
 
-select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
-from "taskAssignees"
-where "taskId" = tasks.id) as "assigneeList"
-from "tasks"
-where ("tasks"."orgId" || '') = +? and (("tasks"."branchId" is null or "tasks"."branchId" in (+?)) or tasks.id in (select "taskId"
-from "taskAssignees"
-where "memberId" = +? and "unfinishedKey" is not null)) and tasks.id in (select "taskId"
-from "taskAssignees"
-where "memberId" = +? and "unfinishedKey" is not null) and not coalesce(tasks."branchId", '') in (+?, …) and tasks."finishedAt" is null and ("tasks"."dueAt" || '') < +? and tasks."sortKey" < +?
-order by "finishedAt", "sortKey", "id" limit +?
-  -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
-  -- LIST SUBQUERY 3
-  -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
-  -- LIST SUBQUERY 2
-  -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
-  -- CREATE BLOOM FILTER
-  -- CORRELATED SCALAR SUBQUERY 1
-  -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
-  -- USE TEMP B-TREE FOR LAST 2 TERMS OF ORDER BY
-
 select count(*) as count
 from (select 1 as "found"
 from (select "orgId"
@@ -803,11 +805,12 @@ from "tasks"
 where tasks."orgId" = +? and coalesce(tasks."branchId", '') in (+?) and tasks."finishedAt" is null and ("tasks"."dueAt" || '') < +? and tasks."sortKey" < +?
 union all select "orgId"
 from "tasks"
-where ("tasks"."orgId" || '') = +? and (("tasks"."branchId" is null or "tasks"."branchId" in (+?)) or tasks.id in (select "taskId"
+where ("tasks"."orgId" || '') = +? and tasks.id in (select "taskId"
 from "taskAssignees"
-where "memberId" = +? and "unfinishedKey" is not null)) and tasks.id in (select "taskId"
-from "taskAssignees"
-where "memberId" = +? and "unfinishedKey" is not null) and not coalesce(tasks."branchId", '') in (+?, …) and tasks."finishedAt" is null and ("tasks"."dueAt" || '') < +? and tasks."sortKey" < +?) as "tasks" limit +?) as counted
+where "memberId" = +? and "unfinishedKey" is not null
+union all select id
+from tasks as reported
+where "reportedBy" = +? and "finishedAt" is null) and not coalesce(tasks."branchId", '') in (+?, …) and tasks."finishedAt" is null and ("tasks"."dueAt" || '') < +? and tasks."sortKey" < +?) as "tasks" limit +?) as counted
   -- CO-ROUTINE counted
   -- COMPOUND QUERY
   -- LEFT-MOST SUBQUERY
@@ -817,10 +820,11 @@ where "memberId" = +? and "unfinishedKey" is not null) and not coalesce(tasks."b
   -- UNION ALL
   -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
   -- LIST SUBQUERY 4
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
   -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
-  -- LIST SUBQUERY 3
-  -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
-  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SEARCH reported USING COVERING INDEX problems_by_reporter (reportedBy=? AND finishedAt=?)
   -- SCAN counted
 
 select count(*) as count
@@ -833,11 +837,12 @@ from "tasks"
 where tasks."orgId" = +? and coalesce(tasks."branchId", '') in (+?) and tasks.status = +?
 union all select "orgId"
 from "tasks"
-where ("tasks"."orgId" || '') = +? and (("tasks"."branchId" is null or "tasks"."branchId" in (+?)) or tasks.id in (select "taskId"
+where ("tasks"."orgId" || '') = +? and tasks.id in (select "taskId"
 from "taskAssignees"
-where "memberId" = +? and "unfinishedKey" is not null)) and tasks.id in (select "taskId"
-from "taskAssignees"
-where "memberId" = +? and "unfinishedKey" is not null) and not coalesce(tasks."branchId", '') in (+?, …) and tasks.status = +?) as "tasks" limit +?) as counted
+where "memberId" = +? and "unfinishedKey" is not null
+union all select id
+from tasks as reported
+where "reportedBy" = +? and "finishedAt" is null) and not coalesce(tasks."branchId", '') in (+?, …) and tasks.status = +?) as "tasks" limit +?) as counted
   -- CO-ROUTINE counted
   -- COMPOUND QUERY
   -- LEFT-MOST SUBQUERY
@@ -847,10 +852,43 @@ where "memberId" = +? and "unfinishedKey" is not null) and not coalesce(tasks."b
   -- UNION ALL
   -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
   -- LIST SUBQUERY 4
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
   -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
-  -- LIST SUBQUERY 3
+  -- UNION ALL
+  -- SEARCH reported USING COVERING INDEX problems_by_reporter (reportedBy=? AND finishedAt=?)
+  -- SCAN counted
+
+select count(*) as count
+from (select 1 as "found"
+from (select "orgId"
+from "tasks"
+where tasks."orgId" = +? and coalesce(tasks."branchId", '') in (+?) and tasks.unassigned = 1 and tasks.status = +? and tasks."reportedBy" is not null
+union all select "orgId"
+from "tasks"
+where tasks."orgId" = +? and coalesce(tasks."branchId", '') in (+?) and tasks.unassigned = 1 and tasks.status = +? and tasks."reportedBy" is not null
+union all select "orgId"
+from "tasks"
+where ("tasks"."orgId" || '') = +? and tasks.id in (select "taskId"
+from "taskAssignees"
+where "memberId" = +? and "unfinishedKey" is not null
+union all select id
+from tasks as reported
+where "reportedBy" = +? and "finishedAt" is null) and not coalesce(tasks."branchId", '') in (+?, …) and tasks.unassigned = 1 and tasks.status = +? and tasks."reportedBy" is not null) as "tasks" limit +?) as counted
+  -- CO-ROUTINE counted
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
+  -- SEARCH tasks USING INDEX unassigned_tasks (orgId=? AND unassigned=? AND status=?)
+  -- UNION ALL
+  -- SEARCH tasks USING INDEX unassigned_tasks (orgId=? AND unassigned=? AND status=?)
+  -- UNION ALL
+  -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
+  -- LIST SUBQUERY 4
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
   -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
-  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SEARCH reported USING COVERING INDEX problems_by_reporter (reportedBy=? AND finishedAt=?)
   -- SCAN counted
 
 select "id", "role"
@@ -1019,6 +1057,16 @@ where ("timeEntries"."orgId" = +? and true) and "memberId" = +? and "weekStart" 
   -- CORRELATED SCALAR SUBQUERY 1
   -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
 
+select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+from "taskAssignees"
+where "taskId" = tasks.id) as "assigneeList"
+from "tasks"
+where "tasks"."orgId" = +? and true and tasks."finishedAt" is null and ("tasks"."dueAt" || '') < +? and tasks."sortKey" < +?
+order by "finishedAt", "sortKey", "id" limit +?
+  -- SEARCH tasks USING INDEX unfinished_tasks (orgId=? AND finishedAt=? AND sortKey<?)
+  -- CORRELATED SCALAR SUBQUERY 1
+  -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
+
 select count(*) as count
 from (select "weekStart", "memberId", 1 as "found"
 from "timeEntries"
@@ -1027,6 +1075,37 @@ group by "weekStart", "memberId" limit +?) as counted
   -- CO-ROUTINE counted
   -- SEARCH timeEntries USING COVERING INDEX time_by_status (orgId=? AND status=?)
   -- SCAN counted
+
+select exists (select "orgId"
+from "branches"
+where "orgId" = +?) as "branch", exists (select "orgId"
+from "members"
+where "orgId" = +? and "id" != +?) as "colleague", exists (select "orgId"
+from "invites"
+where "orgId" = +? and "expiresAt" > +?) as "invite", exists (select "orgId"
+from "shifts"
+where "orgId" = +? and "published" = +?) as "shift", exists (select "orgId"
+from "shiftPatterns"
+where "orgId" = +?) as "pattern", exists (select "orgId"
+from "attendance"
+where "orgId" = +? and "memberId" != +?) as "checkIn", exists (select "orgId"
+from "tasks"
+where "orgId" = +?) as "task"
+  -- SCAN CONSTANT ROW
+  -- SCALAR SUBQUERY 1
+  -- SEARCH branches USING COVERING INDEX sqlite_autoindex_branches_2 (orgId=?)
+  -- SCALAR SUBQUERY 2
+  -- SEARCH members USING COVERING INDEX sqlite_autoindex_members_2 (orgId=?)
+  -- SCALAR SUBQUERY 3
+  -- SEARCH invites USING COVERING INDEX invites_by_expiry (orgId=? AND expiresAt>?)
+  -- SCALAR SUBQUERY 4
+  -- SEARCH shifts USING COVERING INDEX shifts_by_day (orgId=?)
+  -- SCALAR SUBQUERY 5
+  -- SEARCH shiftPatterns USING COVERING INDEX sqlite_autoindex_shiftPatterns_2 (orgId=?)
+  -- SCALAR SUBQUERY 6
+  -- SEARCH attendance USING COVERING INDEX attendance_by_day (orgId=?)
+  -- SCALAR SUBQUERY 7
+  -- SEARCH tasks USING COVERING INDEX sqlite_autoindex_tasks_2 (orgId=?)
 
 select count(*) as "count"
 from "members"
@@ -1039,16 +1118,6 @@ where "orgId" = +? and true and "status" = +? and "memberId" = +? and likelihood
 order by "startDate"
   -- SEARCH leaveRequests USING COVERING INDEX leave_by_member (memberId=? AND orgId=? AND status=? AND endDate>?)
   -- USE TEMP B-TREE FOR ORDER BY
-
-select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
-from "taskAssignees"
-where "taskId" = tasks.id) as "assigneeList"
-from "tasks"
-where "tasks"."orgId" = +? and true and tasks."finishedAt" is null and ("tasks"."dueAt" || '') < +? and tasks."sortKey" < +?
-order by "finishedAt", "sortKey", "id" limit +?
-  -- SEARCH tasks USING INDEX unfinished_tasks (orgId=? AND finishedAt=? AND sortKey<?)
-  -- CORRELATED SCALAR SUBQUERY 1
-  -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
 
 select "id", "memberId", (select "displayName"
 from members
@@ -1087,6 +1156,15 @@ from "tasks"
 where "tasks"."orgId" = +? and true and tasks.status = +?) as "tasks" limit +?) as counted
   -- CO-ROUTINE counted
   -- SEARCH tasks USING COVERING INDEX tasks_by_due (orgId=? AND status=?)
+  -- SCAN counted
+
+select count(*) as count
+from (select 1 as "found"
+from (select "orgId"
+from "tasks"
+where "tasks"."orgId" = +? and true and tasks.unassigned = 1 and tasks.status = +? and tasks."reportedBy" is not null) as "tasks" limit +?) as counted
+  -- CO-ROUTINE counted
+  -- SEARCH tasks USING INDEX unassigned_tasks (orgId=? AND unassigned=? AND status=?)
   -- SCAN counted
 
 select count(*) as count
@@ -1375,7 +1453,7 @@ order by "day" desc, "inAt" desc, "id" desc limit +?
 -- AN OWNER’S UNFINISHED TASKS
 
 select *
-from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
 from "taskAssignees"
 where "taskId" = tasks.id) as "assigneeList"
 from "tasks"
@@ -1388,25 +1466,26 @@ order by "finishedAt", "sortKey" asc, "id" asc limit +?
 -- A MANAGER’S UNFINISHED TASKS
 
 select *
-from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
 from "taskAssignees"
 where "taskId" = tasks.id) as "assigneeList"
 from "tasks"
 where tasks."orgId" = +? and coalesce(tasks."branchId", '') in (+?) and tasks."finishedAt" is null
-union all select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+union all select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
 from "taskAssignees"
 where "taskId" = tasks.id) as "assigneeList"
 from "tasks"
 where tasks."orgId" = +? and coalesce(tasks."branchId", '') in (+?) and tasks."finishedAt" is null
-union all select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+union all select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
 from "taskAssignees"
 where "taskId" = tasks.id) as "assigneeList"
 from "tasks"
-where ("tasks"."orgId" || '') = +? and (("tasks"."branchId" is null or "tasks"."branchId" in (+?)) or tasks.id in (select "taskId"
+where ("tasks"."orgId" || '') = +? and tasks.id in (select "taskId"
 from "taskAssignees"
-where "memberId" = +? and "unfinishedKey" is not null)) and tasks.id in (select "taskId"
-from "taskAssignees"
-where "memberId" = +? and "unfinishedKey" is not null) and not coalesce(tasks."branchId", '') in (+?, …) and tasks."finishedAt" is null) as "tasks"
+where "memberId" = +? and "unfinishedKey" is not null
+union all select id
+from tasks as reported
+where "reportedBy" = +? and "finishedAt" is null) and not coalesce(tasks."branchId", '') in (+?, …) and tasks."finishedAt" is null) as "tasks"
 order by "finishedAt", "sortKey" asc, "id" asc limit +?
   -- MERGE (UNION ALL)
   -- LEFT
@@ -1422,10 +1501,11 @@ order by "finishedAt", "sortKey" asc, "id" asc limit +?
   -- RIGHT
   -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
   -- LIST SUBQUERY 7
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
   -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
-  -- LIST SUBQUERY 6
-  -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
-  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SEARCH reported USING COVERING INDEX problems_by_reporter (reportedBy=? AND finishedAt=?)
   -- CORRELATED SCALAR SUBQUERY 5
   -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
   -- USE TEMP B-TREE FOR LAST 2 TERMS OF ORDER BY
@@ -1433,17 +1513,24 @@ order by "finishedAt", "sortKey" asc, "id" asc limit +?
 -- A WORKER’S UNFINISHED TASKS
 
 select *
-from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
 from "taskAssignees"
 where "taskId" = tasks.id) as "assigneeList"
 from "tasks"
 where ("tasks"."orgId" || '') = +? and tasks.id in (select "taskId"
 from "taskAssignees"
-where "memberId" = +? and "unfinishedKey" is not null) and tasks."finishedAt" is null) as "tasks"
+where "memberId" = +? and "unfinishedKey" is not null
+union all select id
+from tasks as reported
+where "reportedBy" = +? and "finishedAt" is null) and tasks."finishedAt" is null) as "tasks"
 order by "finishedAt", "sortKey" asc, "id" asc limit +?
   -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
-  -- LIST SUBQUERY 2
+  -- LIST SUBQUERY 3
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
   -- SEARCH taskAssignees USING COVERING INDEX unfinished_by_assignee (memberId=? AND unfinishedKey>?)
+  -- UNION ALL
+  -- SEARCH reported USING COVERING INDEX problems_by_reporter (reportedBy=? AND finishedAt=?)
   -- CORRELATED SCALAR SUBQUERY 1
   -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
   -- USE TEMP B-TREE FOR LAST 2 TERMS OF ORDER BY
@@ -1451,7 +1538,7 @@ order by "finishedAt", "sortKey" asc, "id" asc limit +?
 -- A BRANCH’S TASKS OF ANY STATUS
 
 select *
-from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
 from "taskAssignees"
 where "taskId" = tasks.id) as "assigneeList"
 from "tasks"
@@ -1464,7 +1551,7 @@ order by "sortKey" asc, "id" asc limit +?
 -- UNASSIGNED TASKS
 
 select *
-from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
 from "taskAssignees"
 where "taskId" = tasks.id) as "assigneeList"
 from "tasks"
@@ -1477,7 +1564,7 @@ order by "finishedAt", "sortKey" asc, "id" asc limit +?
 -- DONE TASKS THAT WERE DUE IN A MONTH
 
 select *
-from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
 from "taskAssignees"
 where "taskId" = tasks.id) as "assigneeList"
 from "tasks"
@@ -1495,7 +1582,7 @@ where "searchIndex" match +? limit +?
   -- SCAN searchIndex VIRTUAL TABLE INDEX 0:M1
 
 select *
-from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+from (select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
 from "taskAssignees"
 where "taskId" = tasks.id) as "assigneeList"
 from "tasks"
@@ -1545,11 +1632,12 @@ from "tasks"
 where tasks."orgId" = +? and coalesce(tasks."branchId", '') in (+?) and tasks.status = +?
 union all select "orgId"
 from "tasks"
-where ("tasks"."orgId" || '') = +? and (("tasks"."branchId" is null or "tasks"."branchId" in (+?)) or tasks.id in (select "taskId"
+where ("tasks"."orgId" || '') = +? and tasks.id in (select "taskId"
 from "taskAssignees"
-where "memberId" = +? )) and tasks.id in (select "taskId"
-from "taskAssignees"
-where "memberId" = +? ) and not coalesce(tasks."branchId", '') in (+?, …) and tasks.status = +?) as "tasks" limit +?) as counted
+where "memberId" = +?
+union all select id
+from tasks as reported
+where "reportedBy" = +? ) and not coalesce(tasks."branchId", '') in (+?, …) and tasks.status = +?) as "tasks" limit +?) as counted
   -- CO-ROUTINE counted
   -- COMPOUND QUERY
   -- LEFT-MOST SUBQUERY
@@ -1559,10 +1647,11 @@ where "memberId" = +? ) and not coalesce(tasks."branchId", '') in (+?, …) and 
   -- UNION ALL
   -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
   -- LIST SUBQUERY 4
+  -- COMPOUND QUERY
+  -- LEFT-MOST SUBQUERY
   -- SEARCH taskAssignees USING COVERING INDEX tasks_by_assignee (memberId=?)
-  -- LIST SUBQUERY 3
-  -- SEARCH taskAssignees USING COVERING INDEX tasks_by_assignee (memberId=?)
-  -- CREATE BLOOM FILTER
+  -- UNION ALL
+  -- SEARCH reported USING COVERING INDEX problems_by_reporter (reportedBy=?)
   -- SCAN counted
 
 -- AN OWNER’S LEAVE QUEUE
@@ -2084,9 +2173,9 @@ where boss."orgId" = +? and boss.role = 'owner')) and ("shiftRequests"."holderId
 from members as boss
 where boss."orgId" = +? and boss.role = 'owner'))))) or exists (select "tasks"."id"
 from "tasks"
-where ("tasks"."id" = notices."subjectId" and notices.kind like 'task.%') and (notices.kind = 'task.unassigned' or (("tasks"."branchId" is null or "tasks"."branchId" in (+?)) or exists (select 1
+where ("tasks"."id" = notices."subjectId" and notices.kind like 'task.%') and (notices.kind = 'task.unassigned' or (("tasks"."branchId" is null or "tasks"."branchId" in (+?)) or (tasks."reportedBy" = +? or exists (select 1
 from "taskAssignees"
-where "taskId" = tasks.id and "memberId" = +?)))) or exists (select "deletionRequests"."id"
+where "taskId" = tasks.id and "memberId" = +?))))) or exists (select "deletionRequests"."id"
 from "deletionRequests"
 where ("deletionRequests"."id" = notices."subjectId" and notices.kind like 'deletion.%') and "scope" = +?))
 order by "notices"."createdAt" desc, "notices"."id" desc limit +?
@@ -2375,6 +2464,14 @@ group by "orgId", "timeZone"
   -- SEARCH plannedMoves USING INDEX sqlite_autoindex_plannedMoves_1 (orgId=?)
   -- USE TEMP B-TREE FOR GROUP BY
 
+-- THE TIMED JOB SENDLEFTBATCHES
+
+select "id", "orgId"
+from "noticeBatches"
+where "createdAt" <= +?
+order by "createdAt" limit +?
+  -- SEARCH noticeBatches USING INDEX notice_batches_by_age (createdAt<?)
+
 -- THE TIMED JOB FORGETOLDNOTICES
 
 delete
@@ -2532,8 +2629,9 @@ set "lookedAt" = +?
 where "id" = +?
   -- SEARCH taskSeries USING INDEX sqlite_autoindex_taskSeries_1 (id=?)
 
-insert into "tasks" ("title", "description", "branchId", "priority", "dueAt", "id", "orgId", "status", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "slot", "onShiftIds", "checklist", "searchText", "unassigned")
+insert into "tasks" ("title", "description", "branchId", "priority", "windowMin", "dueAt", "id", "orgId", "status", "seriesId", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "checklist", "unassigned", "lapsed", "passed", "slot", "onShiftIds", "searchText")
 values (+?, …)
+  -- SEARCH photos USING COVERING INDEX photos_by_task (taskId=? AND orgId=?)
   -- SEARCH timeEntries USING INDEX time_by_task (taskId=?)
   -- SEARCH taskEvents USING INDEX sqlite_autoindex_taskEvents_2 (taskId=?)
   -- SEARCH taskAssignees USING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
@@ -2553,7 +2651,7 @@ where "orgId" = organisations.id and status = 'open' and lapsed = 0 and "seriesI
   -- SCAN organisations USING COVERING INDEX sqlite_autoindex_organisations_1
   -- SEARCH tasks EXISTS USING INDEX open_rounds (orgId=? AND status=? AND lapsed=? AND dueAt<?)
 
-select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
 from "taskAssignees"
 where "taskId" = tasks.id) as "assigneeList"
 from "tasks"
@@ -2578,7 +2676,7 @@ where "orgId" = organisations.id and "finishedAt" is null and "overdueTold" = 0 
   -- SCAN organisations USING COVERING INDEX sqlite_autoindex_organisations_1
   -- SEARCH tasks EXISTS USING COVERING INDEX tasks_falling_due (orgId=? AND overdueTold=? AND finishedAt=? AND dueAt<?)
 
-select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
 from "taskAssignees"
 where "taskId" = tasks.id) as "assigneeList"
 from "tasks"
@@ -2587,6 +2685,11 @@ order by "dueAt" desc limit +?
   -- SEARCH tasks USING INDEX tasks_falling_due (orgId=? AND overdueTold=? AND finishedAt=? AND dueAt<?)
   -- CORRELATED SCALAR SUBQUERY 1
   -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
+
+select "id", "status"
+from "members"
+where "id" in (+?, …)
+  -- SEARCH members USING INDEX sqlite_autoindex_members_1 (id=?)
 
 select "memberId"
 from "mutedNotices"
@@ -2606,6 +2709,20 @@ where "id" = +?
 insert into "notices" ("orgId", "kind", "subjectId", "actorId", "id", "memberId", "createdAt", "readAt", "mailAt")
 values (+?, …), (+?, …)
   -- SCAN 2-ROW VALUES CLAUSE
+
+-- THE TIMED JOB EXPIREPHOTOS
+
+select "orgId"
+from "photoStores"
+where "dayEndsAt" <= +?
+order by "dayEndsAt" limit +?
+  -- SEARCH photoStores USING INDEX photo_stores_by_day_end (dayEndsAt<?)
+
+-- THE TIMED JOB DELETEDROPPEDPHOTOS
+
+select "file"
+from "droppedPhotos" limit +?
+  -- SCAN droppedPhotos USING COVERING INDEX sqlite_autoindex_droppedPhotos_1
 
 -- THE TIMED JOB FINISHCLOSINGS
 
@@ -2736,6 +2853,12 @@ insert into "payChecks" ("orgId", "memberId", "lookFrom")
 values (+?, …), (+?, …), (+?, …), (+?, …), (+?, …)
   -- SCAN 5-ROW VALUES CLAUSE
 
+-- THE TIMED JOB SETTLEABANDONEDIMPORTS
+
+select *
+from "imports"
+  -- SCAN imports
+
 -- THE TIMED JOB BEGINDUEERASURES
 
 select *
@@ -2757,30 +2880,41 @@ from "taskSeries"
 where "orgId" = +? and "stoppedAt" is null and ("branchId" is null or "branchId" in (+?)) and id in (+?)
   -- SEARCH taskSeries USING INDEX sqlite_autoindex_taskSeries_2 (orgId=? AND id=?)
 
-select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
-from "taskAssignees"
-where "taskId" = tasks.id) as "assigneeList", "slot"
+select "id", "branchId", "status", "dueAt", "slot"
 from "tasks"
 where "seriesId" = +? and "slot" >= +?
   -- SEARCH tasks USING INDEX one_task_per_slot (seriesId=? AND slot>?)
-  -- CORRELATED SCALAR SUBQUERY 1
-  -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
 
-select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "lapsed", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
-from "taskAssignees"
-where "taskId" = tasks.id) as "assigneeList", "slot"
+select "id", "branchId", "status", "dueAt", "slot"
 from "tasks"
 where "seriesId" = +? and "status" = +? and "dueAt" > +?
   -- SEARCH tasks USING INDEX rounds_by_due (seriesId=? AND status=? AND dueAt>?)
+
+select "id", "orgId", "branchId", "title", "description", "priority", "dueAt", "status", "checklist", "seriesId", "windowMin", "lapsed", "passed", "reportedBy", "createdBy", "createdAt", "finishedAt", "updatedAt", "version", "sortKey", (select string_agg("memberId", ',')
+from "taskAssignees"
+where "taskId" = tasks.id) as "assigneeList"
+from "tasks"
+where "id" = +?
+  -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
   -- CORRELATED SCALAR SUBQUERY 1
   -- SEARCH taskAssignees USING COVERING INDEX sqlite_autoindex_taskAssignees_1 (taskId=?)
 
+select "id", "status"
+from "members"
+where "id" in (+?)
+  -- SEARCH members USING INDEX sqlite_autoindex_members_1 (id=?)
+
 update "tasks"
-set "branchId" = +?, "title" = +?, "description" = +?, "priority" = +?, "dueAt" = +?, "status" = +?, "lapsed" = +?, "createdAt" = +?, "finishedAt" = +?, "updatedAt" = +?, "version" = +?, "checklist" = +?, "searchText" = +?, "unassigned" = +?
+set "status" = +?, "finishedAt" = +?, "version" = +?
+where "id" = +?
+  -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
+
+update "tasks"
+set "status" = +?, "finishedAt" = +?, "updatedAt" = +?, "version" = +?
 where "id" = +?
   -- SEARCH tasks USING INDEX sqlite_autoindex_tasks_1 (id=?)
 
 update "taskSeries"
-set "branchId" = +?, "title" = +?, "description" = +?, "priority" = +?, "assigneeIds" = +?, "checklist" = +?, "weekdays" = +?, "times" = +?, "createdBy" = +?, "stoppedAt" = +?, "toOnShift" = +?, "since" = +?, "nextDueAt" = +?, "lookedAt" = +?, "weeklyRounds" = +?
+set "branchId" = +?, "title" = +?, "description" = +?, "priority" = +?, "assigneeIds" = +?, "checklist" = +?, "weekdays" = +?, "times" = +?, "createdBy" = +?, "stoppedAt" = +?, "toOnShift" = +?, "windowMin" = +?, "everyWeeks" = +?, "monthDay" = +?, "startsOn" = +?, "since" = +?, "nextDueAt" = +?, "lookedAt" = +?, "weeklyRounds" = +?
 where "id" = +?
   -- SEARCH taskSeries USING INDEX sqlite_autoindex_taskSeries_1 (id=?)

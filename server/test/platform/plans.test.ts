@@ -201,6 +201,8 @@ const JOBS = {
   finishRecounts: { scans: ['leaveRecounts'] },
   tellOfMissedStarts: { indexes: ['start_watches_due'], scans: ['sqlite_autoindex_branches_2'] },
   lapseBegunRequests: { scans: ['shift_requests_by_status', 'shift_requests_waiting'] },
+  deleteDroppedPhotos: { scans: ['sqlite_autoindex_droppedPhotos_1'] },
+  settleAbandonedImports: { scans: ['imports'] },
   finishClosings: { scans: ['closings_to_store'] },
   checkPunches: { scans: ['sqlite_autoindex_organisations_1'] },
   beginDueErasures: { scans: ['deletionRequests'] },

@@ -38,6 +38,14 @@ const DIGESTS = {
   '029-pay': { sqlite: '4c9560f65b367b7f', postgres: '1b412154d82a8c06' },
   '030-pay-files': { sqlite: '1a474ffbce2a0157', postgres: 'd9f0b2ebe875aba6' },
   '031-notice-mail': { sqlite: 'df5395eb1edeef00', postgres: '716db1185d2e06a1' },
+  '032-people': { sqlite: '4a3d651277194108', postgres: '00f79bf249f99ba3' },
+  '033-sign-in-cards': { sqlite: 'cb4796873639611e', postgres: 'eca3cd5529e46c48' },
+  '034-kiosks': { sqlite: '45e8dcac0eef1412', postgres: 'c01dede6bac01ccd' },
+  '035-imports': { sqlite: '22c5b9b8796bda98', postgres: '08bd164aee3ef331' },
+  '036-branch-holidays': { sqlite: '038760058b652b1c', postgres: '81f4010c7358466f' },
+  '038-photos': { sqlite: '6e81a671f8bec542', postgres: 'b562e4f00c04cd80' },
+  '039-proof-of-work': { sqlite: 'a816d087134dc248', postgres: '2c471d208c1bfa5e' },
+  '040-notice-batches': { sqlite: 'f4789c2e24b971fb', postgres: 'b6dc9dd332edd723' },
 };
 
 test('each released migration gives the schema that it gave then', async (t) => {
