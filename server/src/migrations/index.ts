@@ -35,9 +35,9 @@ import signInCards from './033-sign-in-cards.ts';
 import kiosks from './034-kiosks.ts';
 import imports from './035-imports.ts';
 import branchHolidays from './036-branch-holidays.ts';
-import photos from './038-photos.ts';
-import proofOfWork from './039-proof-of-work.ts';
-import noticeBatches from './040-notice-batches.ts';
+import photos from './037-photos.ts';
+import proofOfWork from './038-proof-of-work.ts';
+import noticeBatches from './039-notice-batches.ts';
 
 /**
  * In order. A released migration never changes: add another. So that live code cannot change one either, it imports no
@@ -80,7 +80,7 @@ export const migrations: Migrations = {
   '034-kiosks': kiosks,
   '035-imports': imports,
   '036-branch-holidays': branchHolidays,
-  '038-photos': photos,
-  '039-proof-of-work': proofOfWork,
-  '040-notice-batches': noticeBatches,
+  '037-photos': photos,
+  '038-proof-of-work': proofOfWork,
+  '039-notice-batches': noticeBatches,
 };

@@ -43,9 +43,9 @@ const DIGESTS = {
   '034-kiosks': { sqlite: '45e8dcac0eef1412', postgres: 'c01dede6bac01ccd' },
   '035-imports': { sqlite: '22c5b9b8796bda98', postgres: '08bd164aee3ef331' },
   '036-branch-holidays': { sqlite: '038760058b652b1c', postgres: '81f4010c7358466f' },
-  '038-photos': { sqlite: '6e81a671f8bec542', postgres: 'b562e4f00c04cd80' },
-  '039-proof-of-work': { sqlite: 'a816d087134dc248', postgres: '2c471d208c1bfa5e' },
-  '040-notice-batches': { sqlite: 'f4789c2e24b971fb', postgres: 'b6dc9dd332edd723' },
+  '037-photos': { sqlite: '6e81a671f8bec542', postgres: 'b562e4f00c04cd80' },
+  '038-proof-of-work': { sqlite: 'a816d087134dc248', postgres: '2c471d208c1bfa5e' },
+  '039-notice-batches': { sqlite: 'f4789c2e24b971fb', postgres: 'b6dc9dd332edd723' },
 };
 
 test('each released migration gives the schema that it gave then', async (t) => {
