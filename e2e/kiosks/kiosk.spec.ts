@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../core/src/days.ts';
 import { north, staffedSite } from '../../server/test/support/attendance.ts';
 import { givePin, PIN, startKiosk } from '../../server/test/support/kiosks.ts';
 import { startRestorable } from '../../server/test/support/restoring.ts';
@@ -113,6 +114,17 @@ test('offline it opens again, stores no PIN, and once revoked still delivers wha
   await expect(shown(desk, 'Kiosk', { exact: true })).toHaveCount(2);
   await button(page, 'Go to sign in').click();
   await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('a kiosk that stays on forgets its sent punches after 14 days', async ({ server, open }) => {
+  const { manager, worker, branch } = await staffedSite(server);
+  await givePin(worker);
+  const page = await openKiosk(open, await startKiosk(server, manager, branch), { now: server.now() });
+  // Somebody who forgot to check in can still say when they left.
+  await punch(page, 'Wes Amari', PIN, 'Check out');
+  await expect.poll(() => storage(page)).toContain('deliveredAt');
+  await page.clock.fastForward(14 * DAY_MS + 60_000);
+  await expect.poll(() => storage(page)).not.toContain('Check-out');
 });
 
 const withRestores = test.extend({

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS, plusDays } from '../days.ts';
 import { dayIn, msBetween, offsetMs, scheduledAt, toInstant, type ClockTime, type Instant } from '../zone.ts';
 import type { StoredRecord } from './schemas.ts';
 import { HANDOVER_MS } from './shiftStates.ts';
-import { withFlags } from './standing.ts';
+import { lacksStart, withFlags } from './standing.ts';
 
 export type OtherRecord = Pick<StoredRecord, 'inAt' | 'outAt' | 'shiftId' | 'dueUntil'>;
 
@@ -43,6 +43,7 @@ function cameForStart(
 
 /** `others` are the person's other records that are not void. More of them can only turn a yes into a no. */
 export function isLate(record: StoredRecord, others: readonly OtherRecord[]): boolean {
+  if (lacksStart(record) && record.warnings.includes('no_checkin')) return false;
   const start = startFor(record);
   if (!start || msBetween(start, record.inAt) <= record.lateGraceMin * MINUTE_MS) return false;
   return !others.some((other) => other.inAt < record.inAt && cameForStart(record, other, start));

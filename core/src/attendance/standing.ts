@@ -36,6 +36,11 @@ export function isPresent({ status, outAt, day, timeZone }: StoredRecord, now: I
   return day === dayIn(now, timeZone) || msBetween(outAt, now) < JUST_ENDED_MS;
 }
 
+/** Only its end is known, as a kiosk received no check-in or a clock was set back. Its hours are owed all the same. */
+export function lacksStart({ inAt, outAt }: Pick<StoredRecord, 'inAt' | 'outAt'>): boolean {
+  return inAt === outAt;
+}
+
 export type Marks = Pick<StoredRecord, 'flags' | 'warnings'>;
 
 /** Syncing late is how working offline looks, so alone it marks nothing out. */

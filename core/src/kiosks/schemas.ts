@@ -80,6 +80,7 @@ export type IssuedPin = z.output<typeof issuedPin>;
 export const kioskStanding = z.object({
   inAt: z.iso.datetime().nullable().describe('Null unless they are checked in'),
   isOnBreak: z.boolean(),
+  dueUntil: z.iso.datetime().nullable().describe('The end of the shift that they checked in for, if any'),
 });
 export type KioskStanding = z.output<typeof kioskStanding>;
 

@@ -1,4 +1,5 @@
 import { MAX_RECORD_MS } from '../attendance/corrections.ts';
+import { lacksStart } from '../attendance/standing.ts';
 import { daysBetween, MINUTE_MS, type Day } from '../days.ts';
 import { plusMs } from '../zone.ts';
 import { takesTime } from './entries.ts';
@@ -78,7 +79,8 @@ export function compareWithPunches<Row extends ComparedRecord, Entry extends Com
     const covering = logged.filter((entry) => meet(entry, each));
     if (covering.length > 0)
       on(record.day).missingMinutes += uncoveredMinutes(each, [...covering, ...breaks]);
-    else if (uncoveredMinutes(each, breaks) > 0) on(record.day).withNoHours.push(record);
+    else if (lacksStart(record) || uncoveredMinutes(each, breaks) > 0)
+      on(record.day).withNoHours.push(record);
   }
 
   const dayOfGroup = new Map<string, Day>();

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { isVerified } from '@gig/core/attendance/standing';
-import { DAY_MS } from '@gig/core/days';
+import { DAY_MS, plusDays } from '@gig/core/days';
 import { checkIn, checkOut, north, staffedSite } from '../support/attendance.ts';
 import { givePin, startKiosk } from '../support/kiosks.ts';
+import { kindsOf, payrollOf } from '../support/pay.ts';
 import { serverForFile } from '../support/suite.ts';
 import { at, MONDAY } from '../support/time.ts';
 
@@ -12,9 +13,9 @@ const server = await serverForFile({ now: at('08:00') });
 const DAY = `from=${MONDAY}&to=${MONDAY}`;
 const clockAt = (time) => server.setClock(at(time));
 
-async function siteWithKiosk() {
+async function siteWithKiosk(options) {
   clockAt('08:00');
-  const site = await staffedSite(server, { seats: 20 });
+  const site = await staffedSite(server, { seats: 20, ...options });
   const { owner, manager, worker, branch, addBranch } = site;
   await givePin(worker);
   return {
@@ -122,7 +123,7 @@ test('a punch that is sent twice is stored once', async () => {
 });
 
 test('a record that a phone began ends at the kiosk, and the other way round', async () => {
-  const { worker, kiosk, records } = await siteWithKiosk();
+  const { owner, worker, kiosk, records } = await siteWithKiosk();
   await checkIn(server, worker);
   clockAt('12:00');
   assert.equal((await kiosk.enterPin(worker)).inAt, at('08:00'));
@@ -138,6 +139,11 @@ test('a record that a phone began ends at the kiosk, and the other way round', a
       [kiosk.id, null, []],
       [null, kiosk.id, []],
     ],
+  );
+  const lines = (await owner.get(`attendance.csv?${DAY}`)).trim().split('\r\n');
+  assert.deepEqual(
+    lines.map((line) => line.split(',').at(-1)),
+    ['Kiosk', 'out', 'in'],
   );
 });
 
@@ -182,6 +188,37 @@ test('a check-out with no check-in is kept for a manager, and makes no hours', a
     { inAt: at('17:00'), outAt: at('17:00'), warnings: ['no_checkin'], needsReview: true },
   ]);
   assert.equal(await minutesOf(worker), 0);
+});
+
+test('a check-out with no check-in is not late, and holds pay up until a manager gives it a start', async () => {
+  const { owner, manager, worker, kiosk, records } = await siteWithKiosk({ branch: { shiftStart: '09:00' } });
+  const june = { from: '2026-06-01', to: '2026-06-30' };
+  const exceptions = async () => kindsOf(await payrollOf(owner, june));
+  clockAt('17:00');
+  await kiosk.punch(worker, 'out');
+  await owner.post('payroll/draft', june);
+  const [{ id, flags }] = await records();
+  assert.deepEqual([flags, await exceptions()], [[], ['no_hours']]);
+  await manager.patch(`attendance/${id}`, { inAt: at('10:00'), reason: 'Forgot' });
+  assert.ok((await records())[0].flags.includes('late'));
+  assert.deepEqual([await minutesOf(worker), await exceptions()], [7 * 60, ['unsubmitted']]);
+});
+
+test('a check-in on the morning after a forgotten check-out begins a record of its own, also from offline', async () => {
+  const tuesday = plusDays(MONDAY, 1);
+  for (const syncsAt of ['08:00', '09:00', '16:00']) {
+    const { owner, worker, kiosk } = await siteWithKiosk();
+    clockAt('18:00');
+    await kiosk.punch(worker, 'in');
+    server.setClock(at(syncsAt, tuesday));
+    await kiosk.press(worker, 'in', { at: at('08:00', tuesday) });
+    server.setClock(at('17:00', tuesday));
+    await kiosk.punch(worker, 'out');
+    assert.partialDeepStrictEqual((await owner.get(`attendance?from=${MONDAY}&to=${tuesday}`)).items, [
+      { inAt: at('08:00', tuesday), outAt: at('17:00', tuesday) },
+      { inAt: at('18:00'), outAt: null, flags: ['no_checkout'], needsReview: true },
+    ]);
+  }
 });
 
 test('a tablet whose clock is an hour slow has its punches and breaks put right', async () => {

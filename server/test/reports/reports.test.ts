@@ -115,7 +115,7 @@ test('late arrivals and missing check-outs are counted with no timer, and a void
   assert.deepEqual(await counts(), [1, 1, 1]);
   assert.equal(
     (await linesOf(owner, `attendance.csv?${WEEK}`))[1],
-    `${worker.id},Wes Amari,${MONDAY},09:30,,,Dockside,0,10,,,no_checkout late,,,UTC`,
+    `${worker.id},Wes Amari,${MONDAY},09:30,,,Dockside,0,10,,,no_checkout late,,,UTC,`,
   );
   await owner.patch(`attendance/${record.id}`, { voided: true, reason: 'Pressed by mistake' });
   assert.deepEqual(await counts(), [0, 0, 0]);

@@ -19,6 +19,8 @@ const PIN_WAIT_MS = 2500;
 /** Somebody who has entered a PIN. It holds nothing of that PIN. */
 export interface Admitted extends KioskPerson {
   isChecked: boolean;
+  /** When they entered it, by the server's clock. */
+  at: Instant;
 }
 
 type Tablet = ReturnType<typeof useTablet.getState>;
@@ -58,6 +60,7 @@ export async function enterPin(person: KioskPerson, pin: string): Promise<Admitt
     ...told,
     ...standingOf(told, checked ? { ...tablet, receipt } : tablet, now()),
     isChecked: !!checked,
+    at: plusMs(now(), tablet.skewMs),
   };
 }
 

@@ -6,6 +6,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { dropStoredCache } from '../api/cache';
 import { now } from '../clock';
+import { deliveryMs, KEPT_MS, trimArchive } from '../queue/archive';
 import { WriteQueue } from '../queue/writeQueue';
 import { enterKioskMode, leaveKioskMode, useKioskMode } from '../session/kioskMode';
 import { callAsKiosk, sendAsKiosk, stopOf, useTablet, type Known } from './connection';
@@ -72,7 +73,16 @@ export function readRoster(): Promise<void> {
   return (reading ??= askForRoster().finally(() => (reading = undefined)));
 }
 
+/** Sent punches name people. A phone lets them go when it starts or signs out, and a kiosk may never do either. */
+async function forgetOldPunches(): Promise<void> {
+  const keptFrom = Date.parse(now()) - KEPT_MS;
+  for (const write of useTablet.getState().writes)
+    if (write.state === 'delivered' && deliveryMs(write) < keptFrom) await queue?.discard(write.key);
+  await trimArchive(AsyncStorage, now());
+}
+
 async function catchUp(): Promise<void> {
+  await forgetOldPunches().catch(() => undefined);
   await readRoster();
   await queue?.catchUp();
 }

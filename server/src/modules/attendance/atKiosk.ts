@@ -1,6 +1,8 @@
 import { randomUUIDv7 } from 'node:crypto';
 import { MAX_RECORD_MS } from '@gig/core/attendance/corrections';
 import { SAME_RECORD_MS } from '@gig/core/attendance/joining';
+import { judgeLateness } from '@gig/core/attendance/late';
+import { isLongShift } from '@gig/core/attendance/longShift';
 import { CLOCK_TOLERANCE_MS, timeOfPunch } from '@gig/core/attendance/punchTime';
 import type {
   AttendanceRecord,
@@ -46,7 +48,9 @@ async function findRecordAt({ db, caller }: Writing, at: Instant): Promise<Store
 
 async function warn({ db }: Writing, record: StoredRecord, warning: Warning): Promise<StoredRecord> {
   const warnings = joinWarnings(record.warnings, [warning]);
-  const warned = { ...record, warnings, needsReview: true };
+  const marked = { ...record, warnings, needsReview: true };
+  // When they came is not known, so neither is whether that was late.
+  const warned = warning === 'no_checkin' ? judgeLateness(marked, []) : marked;
   await updateRecord(db, record, warned);
   return warned;
 }
@@ -56,6 +60,21 @@ async function checkInOnce(writing: Writing, punch: Punch, id?: string): Promise
   if (id && (await writing.db.selectFrom('attendance').select('id').where('id', '=', id).executeTakeFirst()))
     throw invalidField('id', commonServerMessages.idTaken);
   return checkIn(writing, { ...punch, id });
+}
+
+/** A record that has run too long had its check-out forgotten. It goes to review, and must not swallow the new shift. */
+async function beginShift(
+  writing: Writing,
+  punch: Punch,
+  id: string,
+  modules: Modules,
+): Promise<StoredRecord> {
+  const { caller, now } = writing;
+  const { at } = timeOfPunch(punch, now);
+  const running = await findRecordAt(writing, at);
+  if (running?.status === 'open' && isLongShift(running, at))
+    await openRecord.close(writing, caller.member, { at: now }, modules);
+  return checkInOnce(writing, punch, id);
 }
 
 /** With no record to end, it makes one of no length, so that a manager learns when the person left. */
@@ -87,7 +106,7 @@ function carryOut(writing: Writing, kiosk: Source, press: Press, modules: Module
   const { id = randomUUIDv7(), action, ...fields } = press;
   // Said outright, or a check-out would be shifted by the error of whichever device checked in.
   const punch = { ...fields, earlierSkewMs: fields.earlierSkewMs ?? 0, kiosk };
-  return action === 'in' ? checkInOnce(writing, punch, id) : endRecord(writing, punch, id, modules);
+  return (action === 'in' ? beginShift : endRecord)(writing, punch, id, modules);
 }
 
 /** The caller is the person whom the kiosk acts for. They may have left since the press. */

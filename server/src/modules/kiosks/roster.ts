@@ -81,7 +81,7 @@ export async function readStandings(
 ): Promise<(memberId: string) => KioskStanding> {
   const open = db
     .selectFrom('attendance')
-    .select(['memberId', 'inAt', 'breaks'])
+    .select(['memberId', 'inAt', 'dueUntil', 'breaks'])
     .where('orgId', '=', orgId)
     .where(stillOpen(now));
   const rows = await (memberId ? open.where('memberId', '=', memberId) : open).execute();
@@ -89,7 +89,8 @@ export async function readStandings(
   return (id) => {
     const row = rowOf.get(id);
     if (!row) return NOT_IN;
-    return { inAt: row.inAt, isOnBreak: !!runningBreak({ breaks: JSON.parse(row.breaks) as Break[] }) };
+    const { inAt, dueUntil } = row;
+    return { inAt, dueUntil, isOnBreak: !!runningBreak({ breaks: JSON.parse(row.breaks) as Break[] }) };
   };
 }
 

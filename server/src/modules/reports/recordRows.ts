@@ -44,6 +44,7 @@ const ATTENDANCE_HEADER = [
   'Warnings',
   'Edit reason',
   'Time zone',
+  'Kiosk',
 ];
 
 function wanted(table: string, scope: RecordsScope): Expression<SqlBool> {
@@ -128,6 +129,7 @@ async function readAttendanceRows(scope: RecordsScope): Promise<Cell[][]> {
       record.warnings.join(' '),
       record.editReason,
       timeZone,
+      (['in', 'out'] as const).filter((end) => record[`${end}KioskId`]).join(' '),
     ];
   });
 }

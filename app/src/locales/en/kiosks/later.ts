@@ -80,6 +80,8 @@ export const kiosks = {
     deleteDigit: 'Delete the last digit',
     unchecked:
       'No connection, so your PIN was not checked. Your punch is kept, and a manager will review it.',
+    runsLong:
+      'Forgot to check out last time? Check in, and a manager will add when you left. Check out only if you have worked until now.',
     notLocated: 'Nothing was recorded. Try again, or tell your manager.',
     actions: { in: 'Check in', out: 'Check out', start: 'Start break', end: 'End break' },
     done: {

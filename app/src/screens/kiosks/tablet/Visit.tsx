@@ -1,7 +1,7 @@
 import { invalidField } from '@gig/core/errors';
 import { kiosksMessages } from '@gig/core/kiosks/messages';
 import { isEasyPin, type KioskPerson } from '@gig/core/kiosks/schemas';
-import { actionsFor, type KioskAction } from '@gig/core/kiosks/standing';
+import { actionsFor, runsLong, type KioskAction } from '@gig/core/kiosks/standing';
 import { timeIn } from '@gig/core/zone';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,9 +43,10 @@ function Choice({ person, zone, onDone, onChangePin, onClose }: ChoiceProps): Re
   const [pressed, setPressed] = useState<KioskAction>();
   const [problem, setProblem] = useState<LocationProblem>();
   useIdle(busy ? null : IDLE_MS, pressed, onClose);
-  const likely = actionsFor(person);
-  // Offline, the kiosk has not heard of what they did on a phone or at another kiosk.
-  const unlikely = person.isChecked ? [] : (['in', 'out'] as const).filter((each) => !likely.includes(each));
+  const likely = actionsFor(person, person.at);
+  // A check-in may be forgotten, or wait on another device. Offline, the kiosk has not heard of a check-out either.
+  const possible: KioskAction[] = person.isChecked ? ['out'] : ['in', 'out'];
+  const unlikely = possible.filter((each) => !likely.includes(each));
 
   async function carryOut(action: KioskAction): Promise<void> {
     setPressed(action);
@@ -56,6 +57,7 @@ function Choice({ person, zone, onDone, onChangePin, onClose }: ChoiceProps): Re
 
   const notes = (
     <>
+      {runsLong(person, person.at) && <Callout tone="warning" message={t('kiosks.tablet.runsLong')} />}
       {!person.isChecked && (
         <Callout tone="info" icon="cloud-offline-outline" message={t('kiosks.tablet.unchecked')} />
       )}

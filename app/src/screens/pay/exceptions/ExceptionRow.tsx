@@ -1,3 +1,4 @@
+import { lacksStart } from '@gig/core/attendance/standing';
 import type { PayException, Selection } from '@gig/core/pay/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,14 +24,14 @@ export const KIND_ICON_SIZE = 34;
 type Fix = Exclude<Fixing['fix'], 'draftAll'> | 'draft' | 'open';
 
 /** The likeliest comes last, at the edge. */
-function fixesFor({ kind, entries, mayDecide }: PayException, hasAttendance: boolean): Fix[] {
+function fixesFor({ kind, records, entries, mayDecide }: PayException, hasAttendance: boolean): Fix[] {
   if (!mayDecide) return [];
   const isOneOpenEntry =
     new Set(entries.map(({ groupId }) => groupId)).size === 1 &&
     entries.every(({ status }) => status !== 'approved');
   switch (kind) {
     case 'no_hours':
-      return ['waive', 'draft'];
+      return ['waive', records.some(lacksStart) ? 'open' : 'draft'];
     case 'no_checkout':
       return hasAttendance ? ['waive', 'checkOut'] : ['waive', 'open'];
     case 'running_timer':
