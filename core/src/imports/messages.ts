@@ -70,8 +70,6 @@ export const importsMessages = defineMessages('imports', {
     `Row ${row}: ${name} has been deactivated, and stays so. Reactivate them under People.`,
   staysOwner: ({ row, name }: { row: number; name: string }) => `Row ${row}: ${name} stays an Owner.`,
   branchesOff: 'Branches are switched off, so the column that names them is left out.',
-  pastFirstDays: ({ count }: { count: number }) =>
-    `First days in the past: ${figure(count)}. Reports will count the work days since then with no check-in as absent. To expect new people from today, leave that column out.`,
   notAPayrollNumber: ({ text }: { text: string }) =>
     `“${text}” has no digit, unlike the other payroll numbers.`,
   askThousands: ({ text }: { text: string }) =>

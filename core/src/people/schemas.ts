@@ -70,7 +70,7 @@ export const personalDetails = z.object({
   email: optionalEmail,
   phone,
   payrollNumber,
-  firstDay: day.describe('They are expected at work from this day: today, if left out.'),
+  firstDay: day.describe('Today, if left out. They are not expected before it, nor before they were added.'),
 });
 export type PersonalDetails = z.output<typeof personalDetails>;
 

@@ -5,6 +5,7 @@ const members = `
 alter table members add column email text;
 alter table members add column phone text;
 alter table members add column "firstDay" text;
+alter table members add column "addedOn" text;
 alter table members add column "namedByEmployer" integer not null default 0;
 alter table members add column erased integer not null default 0;
 update members set erased = 1 where "userId" is null;

@@ -178,3 +178,13 @@ test('a shift that ended while the server was down is told once, if it ended wit
   await runAt('05:00', 11);
   assert.deepEqual((await missed(manager)).sort(), ['Ben', 'Cy']);
 });
+
+test('the Owner is told while the branch’s only manager has not joined', async () => {
+  const { owner, manager, branch, guards, plan } = await guardedSite(server, ['Ana Ruiz']);
+  await owner.patch(`members/${manager.id}`, { status: 'deactivated' });
+  await owner.post('members', { displayName: 'Not In Yet', role: 'manager', branchIds: [branch.id] });
+  await plan(guards[0], june('07:00'), june('19:00'));
+  server.setClock(june('07:40'));
+  await server.runJobs();
+  assert.equal((await coverNotices(owner)).length, 1);
+});

@@ -96,3 +96,19 @@ test('a restore brings back no used card, ended sign-in or erased person, and er
   assert.partialDeepStrictEqual(await find(owner, erased), { account: 'erased', phone: null });
   assert.equal((await find(owner, upgraded)).displayName, 'Ulf Quixley');
 });
+
+test('a restore keeps the Owner who handed over to somebody who had only a card at the backup', async (t) => {
+  const restorable = await startRestorable({ now: NOW });
+  t.after(restorable.remove);
+  const { owner } = await foundCompany(restorable);
+  const heir = await owner.post('members', { displayName: 'Una' });
+  await signInByCard(restorable, owner, heir);
+  const backup = await restorable.backUp();
+
+  const { code } = await owner.post('invites', { memberId: heir.id });
+  await (await signUp(restorable)).post('/invites/redeem', { code });
+  await owner.patch(`members/${heir.id}`, { role: 'owner' });
+  await owner.patch(`members/${owner.id}`, { role: 'manager' });
+  await restorable.restore(backup);
+  await owner.post('invites', { memberId: heir.id });
+});

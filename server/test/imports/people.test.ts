@@ -258,12 +258,13 @@ test('a person is taken neither for the header nor for a total, and half a name 
   assert.deepEqual(await send('Name\nSum Yee'), counts(1));
 });
 
-test('first days in the past get a warning, as reports expect people from then', async () => {
-  const { owner } = await firm();
-  const { notes } = await previewOf(
-    owner,
-    'people',
-    'Name,Hire date\nAl Ash,2019-05-20\nBo Birch,2026-06-08',
-  );
-  assert.deepEqual(notes[0].reason, { code: 'imports.pastFirstDays', params: { count: 1 } });
+test('hire dates make nobody absent before they were added or joined', async () => {
+  server.setClock('2026-06-01T09:00:00.000Z');
+  const { owner, send, hire, dockside } = await firm();
+  server.setClock('2026-06-04T09:00:00.000Z');
+  const { id } = await hire('worker', { branch: dockside });
+  await owner.patch(`members/${id}`, { displayName: 'Bo Birch' });
+  server.setClock('2026-06-08T09:00:00.000Z');
+  assert.deepEqual(await send('Name,Hire date\nAl Ash,2019-05-20\nBo Birch,2021-01-18'), counts(1, 1));
+  assert.equal((await owner.get('reports?from=2026-05-01&to=2026-06-05')).attendance.expected, 2);
 });

@@ -107,7 +107,7 @@ test('no card is issued for an e-mail account, an Owner or a leaver, nor by a ma
   await issueCard(owner, deputy);
 });
 
-test('a promotion ends the ways in that a manager gave, and keeps an Owner’s', async () => {
+test('a promotion ends the ways in that a manager gave or could read, and keeps an Owner’s card', async () => {
   const { owner, manager, guard } = await crew();
   const promote = (role) => owner.patch(`members/${guard.id}`, { role });
   const byManager = await signInByCard(server, manager, guard);
@@ -118,8 +118,13 @@ test('a promotion ends the ways in that a manager gave, and keeps an Owner’s',
 
   await promote('worker');
   const byOwner = await signInByCard(server, owner, guard);
+  await owner.post('invites', { memberId: guard.id });
+  const [read] = (await manager.get('invites')).items;
   await promote('manager');
   await byOwner.get('seats');
+  await assert.rejects((await signUp(server)).post('/invites/redeem', { code: read.code }), {
+    code: 'invite_invalid',
+  });
   await assert.rejects(promote('owner'), { status: 400 });
 });
 

@@ -159,8 +159,11 @@ test('contact details reach the person and those who oversee them, and nobody el
 });
 
 test('nobody is expected before their first day, which can be corrected but not past their leaving', async () => {
-  const { owner } = await established(foundCompany);
+  server.setClock('2026-06-01T08:00:00Z');
+  const { owner } = await foundCompany(server);
   const { id } = await owner.post('members', { displayName: 'Noor', firstDay: '2026-06-04' });
+  for (const status of ['deactivated', 'active']) await owner.patch(`members/${id}`, { status });
+  server.setClock(NOW);
   const expected = async () => (await owner.get('reports?from=2026-06-01&to=2026-06-05')).attendance.expected;
   assert.equal(await expected(), 2);
   await owner.patch(`members/${id}`, { firstDay: '2026-06-01' });
@@ -169,12 +172,14 @@ test('nobody is expected before their first day, which can be corrected but not 
   await assert.rejects(owner.patch(`members/${id}`, { firstDay: '2026-06-11' }), blaming('firstDay'));
 });
 
-test('a first day from before the firm moved in is kept, and makes nobody absent then', async () => {
-  const { owner } = await foundCompany(server);
+test('a first day from before somebody was added is kept, and makes them absent on no earlier day', async () => {
+  const { owner } = await established(foundCompany);
   const added = await owner.post('members', { displayName: 'Noor', firstDay: '2019-03-04' });
   assert.equal(added.firstDay, '2019-03-04');
+  const expected = async () => (await owner.get('reports?from=2026-06-01&to=2026-06-09')).attendance.expected;
+  assert.equal(await expected(), 0);
   assert.equal((await owner.patch(`members/${added.id}`, { firstDay: '2018-03-05' })).firstDay, '2018-03-05');
-  assert.equal((await owner.get('reports?from=2026-06-01&to=2026-06-09')).attendance.expected, 0);
+  assert.equal(await expected(), 0);
 });
 
 test('an Owner who has not joined cannot take over', async () => {

@@ -89,3 +89,11 @@ test('words that are too many for a title are kept whole, and none are refused',
   }
   await assert.rejects(report(wes, { text: ' ' }), { fields: { text: 'Say what is wrong.' } });
 });
+
+test('the Owner hears of it while the branch’s only manager has not joined', async () => {
+  const { owner, branch, manager, wes } = await guardedSite(server);
+  await owner.patch(`members/${manager.id}`, { status: 'deactivated' });
+  await owner.post('members', { displayName: 'Not In Yet', role: 'manager', branchIds: [branch.id] });
+  await report(wes);
+  assert.deepEqual(await bellOf(owner), ['task.reported']);
+});

@@ -20,7 +20,6 @@ export interface Workforce {
   members: readonly Member[];
   branches: readonly KnownBranch[];
   seats: Seats;
-  today: Day;
   /** The day on which somebody's first employment ended, if it has. */
   firstLeftOn(memberId: string): Day | null;
 }
@@ -175,9 +174,6 @@ export function planPeople(cells: Cells, workforce: Workforce, findings: Finding
       changed: before ? changed : [],
     });
   }
-  const stored = [...plan.added, ...plan.changed.map(({ changes }) => changes)];
-  const count = stored.filter(({ firstDay }) => firstDay && firstDay < workforce.today).length;
-  if (count > 0) findings.note(say.pastFirstDays({ count }));
   checkSeats(plan.added.length, workforce.seats, findings);
   plan.fields = importFields.people.filter((field) => plan.rows.some(({ values }) => values[field]));
   return plan;

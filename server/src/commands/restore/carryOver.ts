@@ -1,3 +1,4 @@
+import type { SelectQueryBuilder } from 'kysely';
 import {
   eraseMember,
   eraseOrganisation,
@@ -16,7 +17,7 @@ import {
   revokeWaysInGivenBy,
   settleFormerMember,
 } from '../../modules/people/index.ts';
-import type { Db } from '../../platform/db/schema.ts';
+import type { Db, Tables } from '../../platform/db/schema.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Access, MemberStanding } from './access.ts';
 import { absentFrom, isCarriedOut, type Endings } from './endings.ts';
@@ -59,11 +60,17 @@ async function carryRequests(db: Db, backup: Access, replaced: Access): Promise<
   return { 'requests for deletion, made or withdrawn': withdrawn.length + made.length };
 }
 
+/** One who had no e-mail account at the backup has none now, and an Owner is given no card. */
+function selectAbleOwners(db: Db): SelectQueryBuilder<Tables, 'members', { orgId: string }> {
+  return db
+    .selectFrom('members')
+    .select('orgId')
+    .where((member) => member.and({ role: 'owner', status: 'active' }))
+    .where('userId', 'in', db.selectFrom('users').select('id').where('email', 'is not', null));
+}
+
 async function hasAnotherOwner(db: Db, { id, orgId }: MemberStanding): Promise<boolean> {
-  const owners = db.selectFrom('members').select('id').where('id', '!=', id).where('userId', 'is not', null);
-  return !!(await owners
-    .where((where) => where.and({ orgId, role: 'owner', status: 'active' }))
-    .executeTakeFirst());
+  return !!(await selectAbleOwners(db).where('orgId', '=', orgId).where('id', '!=', id).executeTakeFirst());
 }
 
 async function carryRoles(db: Db, backup: Access, replaced: Access, now: string): Promise<Counts> {
@@ -161,11 +168,7 @@ export async function listOwnerless(db: Db): Promise<{ name: string; isEmpty: bo
   const ownerless = await db
     .selectFrom('organisations')
     .select((row) => ['name', row('id', 'not in', members).as('isEmpty')])
-    .where(
-      'id',
-      'not in',
-      members.where('role', '=', 'owner').where('status', '=', 'active').where('userId', 'is not', null),
-    )
+    .where('id', 'not in', selectAbleOwners(db))
     .where('id', 'not in', awaiting)
     .where('id', 'not in', db.selectFrom('erasures').select('orgId').where('memberId', 'is', null))
     .execute();

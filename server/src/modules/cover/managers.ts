@@ -6,7 +6,7 @@ import { listOverseers } from '../people/index.ts';
 
 /**
  * Those who run the branch, and oversee both the person and the shift's holder. An Owner is one of them if they belong
- * to it, or if there is no such manager.
+ * to it, or if no such manager has joined.
  */
 export async function listManagersToTell(
   db: Db,
@@ -23,5 +23,5 @@ export async function listManagersToTell(
   const own = overseers.filter(
     ({ role, branchIds }) => role === 'manager' || !branchId || branchIds.includes(branchId),
   );
-  return (own.length > 0 ? own : overseers).map(({ id }) => id);
+  return (own.some(({ userId }) => userId) ? own : overseers).map(({ id }) => id);
 }

@@ -1,6 +1,5 @@
 import { planPeople, type PeoplePlan, type PersonChanges } from '@gig/core/imports/people/plan';
 import { peopleLayout } from '@gig/core/imports/people/listed';
-import { dayIn } from '@gig/core/zone';
 import { dueChangeInParts } from '../../platform/dueChanges.ts';
 import { orgChanged } from '../../platform/events/announcements.ts';
 import { UNFINISHED } from '../../platform/http/context.ts';
@@ -39,7 +38,6 @@ export const peopleImporter: Importer<Step, DueChange[]> = {
       viewer: caller,
       members: await readMembersInFull(db, orgId),
       branches: await listOpenBranchRows(db, orgId),
-      today: dayIn(now, caller.organisation.timeZone),
       seats: await countSeats(db, orgId, now),
       firstLeftOn: (memberId: string) => employmentsOf(memberId)[0]?.toDay ?? null,
     };

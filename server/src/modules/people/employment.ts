@@ -65,6 +65,13 @@ export async function recordEmployment(
 ): Promise<void> {
   const today = dayIn(now, timeZone);
   if (status !== 'active') return endEmployment(db, orgId, memberId, today);
+  // A first day that is still ahead holds.
+  const { numUpdatedRows } = await db
+    .updateTable('memberSpells')
+    .set({ toDay: null })
+    .where((spell) => spell.and({ orgId, memberId }).and('fromDay', '>', today))
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) return;
   await db.insertInto('memberSpells').values({ orgId, memberId, fromDay: today, toDay: null }).execute();
 }
 
@@ -72,20 +79,28 @@ export async function recordEmployment(
 export const firstDayOfMember = sql<Day>`coalesce(members."firstDay", (select min("fromDay") from "memberSpells" as employment
   where employment."orgId" = members."orgId" and employment."memberId" = members.id))`;
 
-/** A staff list has first days from years before the firm moved in. Nobody could check in then, so nobody was absent. */
-export function expectedFrom({ createdAt, timeZone }: Organisation, firstDay: Day): Day {
-  const founded = dayIn(createdAt, timeZone);
-  return firstDay > founded ? firstDay : founded;
+/** A staff list has first days from long before its people were added. They could not check in then, so were not absent. */
+export function expectedFrom(addedOn: Day, firstDay: Day): Day {
+  return firstDay > addedOn ? firstDay : addedOn;
 }
 
 /** Moves the start of their first employment, at most to its end. */
 export async function startEmploymentOn(
   db: Db,
   { orgId, id }: Pick<Member, 'orgId' | 'id'>,
-  day: Day,
+  firstDay: Day,
 ): Promise<DueChange[]> {
   const [first] = (await readEmployments(db, orgId, [id]))(id);
-  if (!first || first.fromDay === day) return [];
+  if (!first) return [];
+  const { addedOn } = await db
+    .updateTable('members')
+    .set({ addedOn: sql`coalesce("addedOn", ${first.fromDay})` })
+    .where('id', '=', id)
+    .returning('addedOn')
+    .$narrowType<{ addedOn: Day }>()
+    .executeTakeFirstOrThrow();
+  const day = expectedFrom(addedOn, firstDay);
+  if (first.fromDay === day) return [];
   await db
     .updateTable('memberSpells')
     .set({ fromDay: first.toDay && first.toDay < day ? first.toDay : day })

@@ -55,6 +55,7 @@ export async function insertMembers(
         email: person.email ?? null,
         phone: person.phone ?? null,
         firstDay: person.firstDay ?? null,
+        addedOn: today,
         payrollNumber: person.payrollNumber ?? null,
         homeBranchId: homeAmong(person.branchIds, person.homeBranchId ?? null),
         unplaced: person.branchIds.length > 0 ? 0 : 1,
@@ -67,7 +68,7 @@ export async function insertMembers(
       added.map(({ id, firstDay = today }) => ({
         orgId,
         memberId: id,
-        fromDay: expectedFrom(caller.organisation, firstDay),
+        fromDay: expectedFrom(today, firstDay),
         toDay: null,
       })),
     )
@@ -118,10 +119,7 @@ export async function updateMembers(writing: Writing, people: readonly PersonCha
   const dueChanges: DueChange[] = [];
   for (const { before, changes } of people) {
     if (changes.role) await changeRole(writing, before, changes.role);
-    if (changes.firstDay)
-      dueChanges.push(
-        ...(await startEmploymentOn(db, before, expectedFrom(caller.organisation, changes.firstDay))),
-      );
+    if (changes.firstDay) dueChanges.push(...(await startEmploymentOn(db, before, changes.firstDay)));
   }
   const moved = people.flatMap(({ before, changes: { branchIds, homeBranchId = before.homeBranchId } }) =>
     branchIds ? { orgId, id: before.id, branchIds, homeBranchId } : [],

@@ -24,6 +24,8 @@ declare module '../../platform/db/schema.ts' {
       phone: string | null;
       /** As the employer gave it. It may be earlier than their first employment here. */
       firstDay: Day | null;
+      /** They are never expected before it. While it is null, their first employment starts on it. */
+      addedOn: Day | null;
       /** 1 until they are first put in a branch. It stays 0 if they lose it. */
       unplaced: Generated<Bit>;
       /** The name no longer follows their account's. */

@@ -57,24 +57,24 @@ export async function revokeCardsFor(db: Db, orgId: string, memberIds: readonly 
     .execute();
 }
 
-/** Whoever gave somebody their way in may hold it themselves, so only an Owner's outlasts a promotion. */
+/**
+ * Whoever gave somebody their way in may hold it themselves, and all their managers can read an invite's code. So only
+ * an Owner's card outlasts a promotion.
+ */
 export async function carryWaysInToRole(transaction: Transaction, person: Member, role: Role): Promise<void> {
   const { db } = transaction;
   const { orgId, id, userId, account } = person;
   if (account !== 'none' && account !== 'card') return;
-  const invites = { orgId, memberId: id, usedBy: null };
-  await db
-    .updateTable('invites')
-    .set({ role })
-    .where((where) => where.and(invites))
-    .execute();
-  if (role === 'worker') return;
+  if (role === 'worker') {
+    await db
+      .updateTable('invites')
+      .set({ role })
+      .where((invite) => invite.and({ orgId, memberId: id, usedBy: null }))
+      .execute();
+    return;
+  }
+  await revokeInvitesFor(db, orgId, [id]);
   const owners = db.selectFrom('members').select('id').where('orgId', '=', orgId).where('role', '=', 'owner');
-  await db
-    .deleteFrom('invites')
-    .where((where) => where.and(invites))
-    .where('createdBy', 'not in', owners)
-    .execute();
   const lastCard = await db
     .selectFrom('signInCards')
     .select((card) => card('issuedBy', 'in', owners).as('isFromOwner'))

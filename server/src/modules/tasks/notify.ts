@@ -67,7 +67,7 @@ export async function tellOfTrouble(dispatch: Dispatch, kind: NoticeKind, task: 
   await tell(dispatch, kind, task, [...peopleOn(task), ...managers.map(({ id }) => id)]);
 }
 
-/** Those who run the task's branch. With no branch or nobody else to run it, whoever may manage the task. */
+/** Those who run the task's branch. With no branch, or if nobody else who runs it has joined, whoever may manage the task. */
 export async function listManagers(
   { db, organisation, actorId }: Dispatch,
   { branchId }: Task,
@@ -76,7 +76,7 @@ export async function listManagers(
   const own = overseers.filter(
     ({ id, branchIds }) => id !== actorId && branchIds.some((one) => one === branchId),
   );
-  return (own.length > 0 ? own : overseers).map(({ id }) => id);
+  return (own.some(({ userId }) => userId) ? own : overseers).map(({ id }) => id);
 }
 
 /** A round that was started, or done as it was asked, and nothing else. */

@@ -7,7 +7,7 @@ export const people = {
   phone: 'Phone (optional)',
   contactHelp: 'Only those who oversee them see their address and number.',
   started: 'First day at work',
-  startedHelp: 'They are not expected before it.',
+  startedHelp: 'They are not expected before it, nor before they were added.',
   role: 'Role',
   allRoles: 'All roles',
   branches: 'Branches',
