@@ -35,7 +35,7 @@ export const words = (list: string): string[] => list.split(', ');
 /** For any file that names people. */
 export const personHeadings = {
   name: words(
-    'full name, employee name, staff name, worker name, name, names, display name, employee, staff member, ' +
+    'full name, employee name, staff name, worker name, legal name, name, names, display name, employee, staff member, ' +
       'staff, worker, person, team member, guard, officer, last name first name, surname first name, ' +
       'mitarbeiter, nombre completo, nombre y apellidos, apellidos y nombre, empleado, trabajador, nom complet, naam',
   ),
@@ -59,7 +59,7 @@ export const personHeadings = {
 export const branchHeadings = words(
   'branch, branches, branch name, home branch, site, sites, site name, home site, work site, location, ' +
     'locations, work location, workplace, place of work, store, depot, office, base, standort, filiale, ' +
-    'einsatzort, sede, centro, sucursal, department, departments, dept, abteilung, departamento',
+    'einsatzort, sede, centro, sucursal, department, departments, home department, dept, abteilung, departamento',
 );
 
 export const peopleHeadings = {

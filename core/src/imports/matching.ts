@@ -60,6 +60,10 @@ export class BranchFinder {
     this.findings = findings;
   }
 
+  has(name: string): boolean {
+    return this.byName.has(nameKey(name));
+  }
+
   /** Takes "Dockside, Old Mill" too. Null while a question is open. */
   find(cell: string, place: Place): string[] | null {
     const found = this.split(cell).map((name) => this.findOne(name, place));

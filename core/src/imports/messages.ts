@@ -80,6 +80,8 @@ export const importsMessages = defineMessages('imports', {
   askIsPerson: ({ text }: { text: string }) => `Is “${text}” a person?`,
   isPerson: 'Yes, import them',
   leaveOut: 'No, leave this row out',
+  askMarked: ({ text }: { text: string }) => `Import the rows that say “${text}”?`,
+  leaveThemOut: 'No, leave them out',
   askRole: ({ text }: { text: string }) => `Which role does “${text}” stand for?`,
   worker: 'Worker',
   manager: 'Manager',

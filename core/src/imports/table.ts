@@ -42,6 +42,7 @@ const SAMPLES = 3;
 export const TOTAL =
   /^(GRAND |SUB ?)?(TOTALS?|SUM|SUMME|GESAMT|TOTAAL|HEADCOUNT)( (HOURS|STAFF|PEOPLE|EMPLOYEES|SHIFTS|SITES|COUNT))?:?( ?\d+)?$/;
 const SPREADSHEET_ERROR = /^#(N\/A|NV|[A-Z/\d]+[!?]|#{2,})$/;
+const STRUCK_OUT = /^(TERMINATED|INACTIVE|LEFT|LEAVER|RESIGNED|FORMER|ARCHIVED|CANCELL?ED|DELETED)$/i;
 const NO_HEADING = /@|^-?\d+[.,]\d{3,}$/;
 
 const filled = (cells: readonly string[]): string[] => cells.filter(Boolean);
@@ -173,6 +174,25 @@ function chooseFields<Field extends string>(
   return layout.guess?.({ rows, open, fields, hasHeadings: header.some(match) }, findings) ?? fields;
 }
 
+/** An export lists leavers and cancelled shifts too, and says so only in a column that is not read. */
+function isStruckOut(
+  row: readonly string[],
+  number: number,
+  fields: readonly unknown[],
+  findings: Findings,
+): boolean {
+  const column = row.findIndex((cell, index) => !fields[index] && STRUCK_OUT.test(cell));
+  const text = row[column];
+  if (!text) return false;
+  const answer = findings.ask({
+    id: `marked:${foldText(text)}`,
+    said: say.askMarked({ text }),
+    options: [option('leaveOut', say.leaveThemOut), option('import', say.isPerson)],
+    place: { row: number, column },
+  });
+  return answer === 'leaveOut';
+}
+
 /** Finds the header and the columns. Rows that would be misread, such as one whose cells have shifted, are problems. */
 export function readTable<Field extends string>(
   cells: Cells,
@@ -202,7 +222,8 @@ export function readTable<Field extends string>(
   const columnOf = new Map(fields.flatMap((field, index) => (field ? [[field, index] as const] : [])));
 
   const rows = body.flatMap(({ row, number }) => {
-    if (columnOf.size > 0 && !fields.some((field, column) => field && row[column])) {
+    const isUnread = columnOf.size > 0 && !fields.some((field, column) => field && row[column]);
+    if (isUnread || isStruckOut(row, number, fields, findings)) {
       noteLeftOut(findings, number, row);
       return [];
     }

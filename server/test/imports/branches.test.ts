@@ -103,3 +103,11 @@ test('a manager manages the branches that they import, and changes nobody elseâ€
     ['Dockside', 'Flusslager', 'Osthalle'],
   );
 });
+
+test('a heading may say that longitudes are west, and 0, 0 is no position', async () => {
+  const { owner } = await foundCompany(server);
+  await upload(owner, 'branches', 'Store,Latitude (N),Longitude (Â°W)\nPier 9,40.71,74.01');
+  assert.deepEqual(await listed(owner), [['Pier 9', '', 40.71, -74.01, 150]]);
+  const preview = await previewOf(owner, 'branches', 'Store,Latitude,Longitude\nPier 9,0,0');
+  assert.deepEqual(problemsIn(preview), [[2, 'C', 'imports.noPosition']]);
+});

@@ -230,3 +230,43 @@ test('a workbook’s dates and times are read, and a shift that it turned into a
   );
   assert.deepEqual(await read(grid, { answers: { [id]: '18:00-06:00' } }), TWO_DAYS);
 });
+
+test('under a date, a second start and end is a second shift, and a break or the hours is no end', async () => {
+  const day = (headings, cells) => {
+    const gap = ','.repeat(headings.split(',').length);
+    return sheet(`Name,2027-03-01${gap}2027-03-02${gap}`, `,${headings},${headings}`, `Ines Duarte,${cells}`);
+  };
+  assert.deepEqual(await read(day('In,Out,In,Out', '09:00,12:00,15:00,19:00,10:00,18:00,,')), [
+    'Ines 1 09:00-12:00',
+    'Ines 1 15:00-19:00',
+    'Ines 2 10:00-18:00',
+  ]);
+  for (const file of [
+    day('Start,Break,End', '09:00,0:30,17:00,10:00,1:00,18:00'),
+    day('Start,End,Break,Hours', '09:00,17:00,30,7.5,10:00,18:00,1,7'),
+  ])
+    assert.deepEqual(
+      (await rowsOf(file)).map(({ values }) => `${values.times} ${values.break}`),
+      ['09:00-17:00 30', '10:00-18:00 60'],
+    );
+  assert.deepEqual(await read(day('Start,Hours', '14:00,8,,')), ['? code:14:00']);
+});
+
+test('a list loses no second shift of a row, takes no duration for an end, and asks about cancelled ones', async () => {
+  const lasting = sheet('Name,Date,Begins at,Duration', 'Ines Duarte,2027-03-01,14:00,8:00');
+  assert.deepEqual(await read(lasting), ['? code:8:00']);
+  const split = sheet(
+    'Name,Date,Start 1,End 1,Start 2,End 2',
+    'Ines Duarte,2027-03-01,09:00,12:00,15:00,19:00',
+  );
+  assert.deepEqual(await read(split), ['E1 shifts.secondShift']);
+  const marked = sheet(
+    'Name,Date,Times,Status',
+    'Ines Duarte,2027-03-01,6-18,Confirmed',
+    'Tom Reyes,2027-03-01,6-18,Cancelled',
+  );
+  assert.deepEqual(await read(marked), ['? marked:CANCELLED']);
+  assert.deepEqual(await read(marked, { answers: { 'marked:CANCELLED': 'leaveOut' } }), [
+    'Ines 1 06:00-18:00',
+  ]);
+});

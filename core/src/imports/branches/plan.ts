@@ -144,11 +144,12 @@ export function planBranches(
       ...before,
       ...changes,
     };
-    const isHalf = (lat === undefined) !== (lng === undefined);
+    // An export writes 0, 0 for a position that it does not have.
+    const isLacking = (lat === undefined) !== (lng === undefined) || (lat === 0 && lng === 0);
     if (
       !findings.isUnsettled(row.number) &&
       (hasPairs || table.has('position')) &&
-      (isHalf || (!before && lat === undefined))
+      (isLacking || (!before && lat === undefined))
     )
       row.problem(!hasPairs ? 'position' : lat === undefined ? 'lat' : 'lng', say.noPosition);
     if (!before && lat !== undefined && lng !== undefined) plan.added.push({ ...after, name, lat, lng });

@@ -20,6 +20,8 @@ export function withoutExponent(text: string): string {
     : text;
 }
 
+const SOUTH_OR_WEST = /[([]\W*(deg\w* )?(S|W|south|west)[)\]]/i;
+
 const degreesIn = (text: string, axis: Axis): number => readDegrees(withoutExponent(text), axis);
 const couldBe = (axis: Axis, text: string): boolean =>
   Math.abs(degreesIn(text, axis)) <= (axis === 'lat' ? 90 : 180);
@@ -108,7 +110,9 @@ export function positionReader(
     return (row) => {
       const read = (axis: Axis): number | undefined => {
         const text = shortened(row.text(axis));
-        const degrees = degreesIn(text, axis);
+        // Under "Longitude (W)", 74.0 is -74.0.
+        const isTurned = /^[\d.,]+$/.test(text) && SOUTH_OR_WEST.test(table.headingOf(axis));
+        const degrees = degreesIn(text, axis) * (isTurned ? -1 : 1);
         if (Number.isNaN(degrees)) return text ? row.problem(axis, say.notDegrees({ text })) : undefined;
         return row.check(axis, axis === 'lat' ? latitude : longitude, degrees);
       };

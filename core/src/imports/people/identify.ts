@@ -29,6 +29,12 @@ function shareAWord(one: string, other: string): boolean {
     .some((word) => words.includes(word));
 }
 
+/** The same with or without a middle name, and in either order. */
+function outerWords(name: string): string {
+  const words = orderOfName(name).split(' ');
+  return [...new Set([words[0], words.at(-1)])].sort().join(' ');
+}
+
 type Marks = Pick<Member, 'payrollNumber' | 'email'>;
 
 function areToldApart(one: Marks, other: Marks): boolean {
@@ -45,6 +51,8 @@ export class Identities {
   private readonly taken = new Set<Member>();
   private readonly settled = new Set<Listed>();
   private readonly byName: Map<string, Member[]>;
+  /** Those whose name is in no row, by what they may still be known by. */
+  private readonly unlisted: Record<'byNumber' | 'byWords', Map<string, Member[]>>;
   private readonly known: Known;
   private readonly findings: Findings;
 
@@ -54,8 +62,13 @@ export class Identities {
     this.byName = groupsBy(known.members, ({ displayName }) => nameKey(displayName));
     this.byNumber(people);
     this.byAddress(people);
-    for (const [key, namesakes] of groupsBy(people, ({ displayName }) => nameKey(displayName)))
-      this.amongNamesakes(namesakes, this.byName.get(key) ?? []);
+    const rowsByName = groupsBy(people, ({ displayName }) => nameKey(displayName));
+    const others = known.members.filter(({ displayName }) => !rowsByName.has(nameKey(displayName)));
+    this.unlisted = {
+      byNumber: groupsBy(others, ({ payrollNumber }) => withoutZeros(payrollNumber ?? '')),
+      byWords: groupsBy(others, ({ displayName }) => outerWords(displayName)),
+    };
+    for (const [key, namesakes] of rowsByName) this.amongNamesakes(namesakes, this.byName.get(key) ?? []);
   }
 
   private match(listed: Listed, member: Member | undefined): void {
@@ -132,8 +145,25 @@ export class Identities {
       const sure = isOnly ? alike[0] : unchanged;
       if (sure) this.match(listed, sure);
       else if (left.length > 0) this.ask(listed, left);
-      else this.askIfRepeat(listed, namesakes);
+      else if (!this.askIfLookalike(listed)) this.askIfRepeat(listed, namesakes);
     }
+  }
+
+  /** "Duarte Ines", or a new name beside a number that has lost its zeros, would else be in the firm twice. */
+  private askIfLookalike(listed: Listed): boolean {
+    const { displayName, payrollNumber = '' } = listed;
+    const { byNumber, byWords } = this.unlisted;
+    const [firstName = ''] = orderOfName(displayName).split(' ');
+    const found = [
+      byNumber.get(withoutZeros(payrollNumber)),
+      byWords.get(outerWords(displayName)),
+      byWords.get(firstName),
+    ].flatMap((members = []) => members.slice(0, MAX_NAMESAKES));
+    const alike = [...new Set(found)].filter(
+      (member) => !this.taken.has(member) && !areToldApart(listed, member),
+    );
+    if (alike.length > 0) this.ask(listed, alike);
+    return alike.length > 0;
   }
 
   private askIfRepeat(listed: Listed, namesakes: readonly Listed[]): void {

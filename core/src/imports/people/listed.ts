@@ -94,7 +94,12 @@ function readRole(row: Row, findings: Findings, mayMakeManagers: boolean): Role 
 }
 
 /** A remark below a list, or a heading within it, fills one cell and stands apart. */
-function withoutRemarks(rows: readonly Row[], findings: Findings, nameField: PersonField): Row[] {
+function withoutRemarks(
+  rows: readonly Row[],
+  findings: Findings,
+  nameField: PersonField,
+  branches: BranchFinder | null,
+): Row[] {
   const isLone = ({ cells }: Row): boolean => new Set(cells.filter(Boolean)).size === 1;
   const isWide = rows.filter(isLone).length * 2 <= rows.length;
   return rows.filter((row, index) => {
@@ -103,8 +108,8 @@ function withoutRemarks(rows: readonly Row[], findings: Findings, nameField: Per
     const standsApart = index > 0 && (rows[index - 1]?.number ?? 0) < row.number - 1;
     const isHalf = nameField !== 'name' && !(row.text('firstName') && row.text('lastName'));
     const isMerged = row.cells.filter(Boolean).length > 1;
-    if (!text.includes(':') && !(isWide && (standsApart || isHalf || isMerged || /\d/.test(text))))
-      return true;
+    const isHeading = text.includes(':') || !!branches?.has(text);
+    if (!isHeading && !(isWide && (standsApart || isHalf || isMerged || /\d/.test(text)))) return true;
     const answer = findings.ask({
       id: `isPerson:${row.number}`,
       said: say.askIsPerson({ text }),
@@ -134,7 +139,7 @@ export function readListed(
     if (table.rows.length > 0) findings.problem(null, say.noNameColumn);
     return [];
   }
-  const rows = withoutRemarks(table.rows, findings, nameField);
+  const rows = withoutRemarks(table.rows, findings, nameField, branches);
   checkHalfNames(table, findings);
   const readPayrollNumber = payrollNumberReader(rows, findings);
   const readDate = dateReader(findings, rows, ['firstDay'], firstDay);

@@ -123,6 +123,9 @@ export function planPeople(cells: Cells, workforce: Workforce, findings: Finding
     findings,
   );
   const numbers = new Set(workforce.members.map(({ payrollNumber }) => payrollNumber));
+  // No question can offer somebody whom the caller does not see.
+  for (const member of workforce.members)
+    if (member.payrollNumber && !maySee(viewer, member)) numbers.add(withoutZeros(member.payrollNumber));
   const usual = hasBranches ? usualBranches(workforce, findings) : [];
   const plan: PeoplePlan = { table, fields: [], rows: [], added: [], changed: [] };
 

@@ -3,15 +3,15 @@ import type { Findings, Place } from '../findings.ts';
 import { nameIn } from '../matching.ts';
 import { noteLeftOut, TOTAL, type Cells } from '../table.ts';
 import { codeOf, isDayOff } from './cells.ts';
+import { dayJoiner, isUnderADate } from './dayColumns.ts';
 import type { Entry, Known, Sheet } from './entries.ts';
 import { distinctCells, FIGURE, matchSide, readColumns, type Side } from './gridColumns.ts';
 import { dateHeads, readDateRow, weekdayIn, worthOf, type DateRow, type GridHead } from './gridDates.ts';
 import { readKeyRow } from './gridKey.ts';
 import { rotaMessages as say } from './messages.ts';
-import { foldCell, readTime, readTimes } from './times.ts';
+import { readTimes } from './times.ts';
 
 const ROWS_SEARCHED = 30;
-const UNDER_A_DATE = /^(START|END|FINISH|IN|OUT|FROM|TO|HOURS|HRS|BREAK|SHIFT|VON|BIS|[MTWFS])$/;
 
 /** The row near the top that heads the most dates. */
 export function findDateRow(cells: Cells, chosen?: number): DateRow | undefined {
@@ -46,19 +46,10 @@ function findHeads(cells: Cells, first: DateRow, known: Known): GridHead[] {
   });
 }
 
-/** A date may head several columns: a start and an end, or a shift and its hours. */
-function joinCells(parts: readonly string[]): string {
-  const [start = '', end = ''] = parts;
-  if (parts.length === 1) return start;
-  if (start && end && [start, end].every((text) => readTime(foldCell(text)))) return `${start}-${end}`;
-  return distinctCells([start, ...parts.slice(1).filter((text) => !FIGURE.test(text))]).join('\n');
-}
-
 /** A row of weekdays, or of "Start" and "End". */
 function isSubheading(name: string, texts: readonly string[]): boolean {
   const isHeading = (text: string): boolean =>
-    !!weekdayIn(text) ||
-    ((!name || !!matchSide(name)) && text.split('\n').every((part) => UNDER_A_DATE.test(foldText(part))));
+    !!weekdayIn(text) || ((!name || !!matchSide(name)) && text.split('\n').every(isUnderADate));
   return texts.some(Boolean) && texts.every((text) => !text || isHeading(text));
 }
 
@@ -92,8 +83,9 @@ export function readGrid(
   const textOf = (row: readonly string[], side: Side): string =>
     row[sides.get(side) ?? -1]?.replace(/\n/g, ' ') ?? '';
   const names = cells.map((row) => nameIn({ text: (side) => textOf(row, side) }));
+  const joinDay = dayJoiner(cells, first, width);
   const textsOf = (row: readonly string[], head: DateRow): string[] =>
-    head.headings.map(({ column }) => joinCells(row.slice(column, column + width)));
+    head.headings.map(({ column }) => joinDay(row, column));
   const peoplesRows = cells.filter((_, index) => known.isPerson(names[index] ?? ''));
   const codes = new Set(distinctCells(peoplesRows.flatMap((row) => textsOf(row, first))).map(codeOf));
   const isShift = (text: string): boolean =>

@@ -4,9 +4,10 @@ import { readMinutes } from '../../typedClock.ts';
 import { dateReader } from '../dateColumns.ts';
 import { parseDate } from '../dates.ts';
 import type { Findings } from '../findings.ts';
-import { branchHeadings, personHeadings, words } from '../headings.ts';
+import { branchHeadings, headingMatcher, personHeadings, words } from '../headings.ts';
 import type { ImportField } from '../kinds.ts';
 import { nameIn } from '../matching.ts';
+import type { ImportColumn } from '../schemas.ts';
 import { columnsOf, readTable, shortened, type Cells, type Layout } from '../table.ts';
 import type { TableRow } from '../tableRow.ts';
 import { isDayOff } from './cells.ts';
@@ -22,15 +23,16 @@ export const shiftHeadings = {
   date: words('date, shift date, start date, work date, datum, fecha, day, tag, día, jour'),
   endDate: words('end date, finish date'),
   start: words(
-    'start time, shift start, shift start time, scheduled start, start, starts, starts at, begin, from, time in, ' +
+    'start time, start 1, start time 1, in 1, shift start, shift start time, scheduled start, start, starts, starts at, begin, from, time in, ' +
       'in, beginn, von, hora de inicio, inicio, entrada, desde, début',
   ),
   end: words(
-    'end time, finish time, shift end, shift end time, scheduled end, end, finish, ends, ends at, to, until, ' +
+    'end time, end 1, end time 1, out 1, finish time, shift end, shift end time, scheduled end, end, finish, ends, ends at, to, until, ' +
       'time out, out, ende, bis, hora de fin, fin, salida, hasta',
   ),
   times: words(
-    'times, shift times, shift time, time, shift, shift code, shift name, duty, schicht, dienst, turno, horario, code, hours',
+    'times, shift times, shift time, time, shift, shift code, shift name, duty, schicht, dienst, turno, horario, code, ' +
+      'hours, duration, length, total hours, dauer',
   ),
   break: words(
     'unpaid break, break minutes, break min, break mins, break hours, break length, break, meal break, lunch, ' +
@@ -103,6 +105,16 @@ function breakIn(row: TableRow<Field>, heading: string): number | undefined {
   return row.check('break', shiftBreak, minutes);
 }
 
+/** "Start 2" would be left out like any unknown column, and its shifts with it. */
+function checkSecondShifts(columns: readonly ImportColumn[], headerRow: number, findings: Findings): void {
+  const match = headingMatcher(shiftHeadings);
+  columns.forEach(({ letter, heading, field, samples }, column) => {
+    const isDropped = !field && samples.length > 0 && findings.choices.columns?.[letter] !== null;
+    if (isDropped && /2/.test(heading) && match(heading.replace(/2(nd)?/, ''))?.field === 'start')
+      findings.problem({ row: headerRow, column }, say.secondShift);
+  });
+}
+
 /** One shift a row. */
 export function readList(cells: Cells, known: Known, findings: Findings): Sheet {
   const { headerRow, columns, rows, has, headingOf } = readTable(cells, layoutFor(known), findings);
@@ -114,6 +126,7 @@ export function readList(cells: Cells, known: Known, findings: Findings): Sheet 
   else if (!hasNames) findings.problem(null, say.noNames);
   if (!hasNames || !hasTimes) return { ...sheet, entries: [] };
 
+  checkSecondShifts(columns, headerRow, findings);
   const dateIn = dateReader(findings, rows, ['date', 'endDate', 'start', 'end']);
   const dayOf = (row: TableRow<Field>, field: Field, time: Field): string | undefined =>
     dateIn(row, isDate(row.text(time)) ? time : field);

@@ -13,6 +13,7 @@ export const rotaMessages = defineMessages('shifts', {
   noNames: 'No column holds the names. Choose it under the columns.',
   noDate: 'Give the date.',
   noTimes: 'Give the start and the end.',
+  secondShift: 'This column holds a second shift. Give each shift a row of its own.',
   undatedColumn: 'This column has shifts, and no date above it.',
   datesOutOfOrder: ({ text }: Text) => `“${text}” does not follow on from the date before it.`,
   wrongWeekday: ({ text, weekday }: Text & { weekday: string }) => `${text} is not on a “${weekday}”.`,
