@@ -1295,7 +1295,7 @@ order by "memberId", "day"
 select "id", "homeBranchId"
 from "members"
 where "orgId" = +?
-  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=?)
+  -- SEARCH members USING INDEX members_by_name (orgId=?)
 
 select "memberId", "fromDate", "weekdays"
 from "workWeeks"
@@ -1998,7 +1998,7 @@ where "orgId" = +?
 select "id"
 from "members"
 where "orgId" = +? and "role" = +? and "status" = +?
-  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=?)
+  -- SEARCH members USING INDEX members_by_name (orgId=?)
 
 select *
 from "shifts"
@@ -2283,7 +2283,7 @@ select "branchId", "memberId"
 from "members"
 inner join "memberBranches" on "memberId" = "members"."id"
 where "members"."orgId" = +? and "role" != +? and "status" = +?
-  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=?)
+  -- SEARCH members USING INDEX members_by_name (orgId=?)
   -- SEARCH memberBranches USING COVERING INDEX sqlite_autoindex_memberBranches_1 (memberId=?)
 
 -- A CHECK-IN AND ITS CHECK-OUT
@@ -2544,7 +2544,7 @@ from branches as branch
 where branch."orgId" = "members"."orgId" and branch.archived = 0) then 1 else 0 end as "overseenByAll"
 from "members"
 where "orgId" = +? and "role" != +? and "status" = +?
-  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=?)
+  -- SEARCH members USING INDEX members_by_name (orgId=?)
   -- CORRELATED SCALAR SUBQUERY 1
   -- SEARCH memberBranches USING COVERING INDEX sqlite_autoindex_memberBranches_1 (memberId=?)
   -- CORRELATED SCALAR SUBQUERY 2

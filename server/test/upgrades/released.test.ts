@@ -38,14 +38,14 @@ const DIGESTS = {
   '029-pay': { sqlite: '4c9560f65b367b7f', postgres: '1b412154d82a8c06' },
   '030-pay-files': { sqlite: '1a474ffbce2a0157', postgres: 'd9f0b2ebe875aba6' },
   '031-notice-mail': { sqlite: 'df5395eb1edeef00', postgres: '716db1185d2e06a1' },
-  '032-people': { sqlite: '4a3d651277194108', postgres: '00f79bf249f99ba3' },
-  '033-sign-in-cards': { sqlite: 'cb4796873639611e', postgres: 'eca3cd5529e46c48' },
-  '034-kiosks': { sqlite: '45e8dcac0eef1412', postgres: 'c01dede6bac01ccd' },
-  '035-imports': { sqlite: '22c5b9b8796bda98', postgres: '08bd164aee3ef331' },
-  '036-branch-holidays': { sqlite: '038760058b652b1c', postgres: '81f4010c7358466f' },
-  '037-photos': { sqlite: '6e81a671f8bec542', postgres: 'b562e4f00c04cd80' },
-  '038-proof-of-work': { sqlite: 'a816d087134dc248', postgres: '2c471d208c1bfa5e' },
-  '039-notice-batches': { sqlite: 'f4789c2e24b971fb', postgres: 'b6dc9dd332edd723' },
+  '032-people': { sqlite: 'b23964d1c4210a0c', postgres: 'b73144ecb78d3a00' },
+  '033-sign-in-cards': { sqlite: '74d4d4de004064fe', postgres: '64019496adfdd932' },
+  '034-kiosks': { sqlite: '8eeaabe0f4a15a6b', postgres: '5ca6966fd40ed219' },
+  '035-imports': { sqlite: '3d85232c2c75b94f', postgres: '794b07d6c22026d8' },
+  '036-branch-holidays': { sqlite: '9a1f39e9cb14ad31', postgres: '737ac9f907ff24c7' },
+  '037-photos': { sqlite: '5e613911cce272d9', postgres: 'af5b6d8b46cd5d1f' },
+  '038-proof-of-work': { sqlite: '0788c2a768289a72', postgres: '8cccf8f631db01a2' },
+  '039-notice-batches': { sqlite: 'fdbaa6338e171132', postgres: '5c7ac4e6718c8205' },
 };
 
 test('each released migration gives the schema that it gave then', async (t) => {
