@@ -69,7 +69,7 @@ test('a security firm lives a week of night shifts, from an empty server to payr
 
   await goTo(desk, 'People');
   const mina = await join(week, MANAGER, await invite(desk, MANAGER, { role: 'Manager', site: DOCK }), PHONE);
-  await button(desk, new RegExp(`^${MANAGER}`)).click();
+  await button(desk, `${MANAGER}, Manager, ${DOCK.name}`).click();
   await tick(desk, 'Branches', MALL.name, HILL.name);
   await finish(desk, 'Save');
   await goTo(mina, 'People');

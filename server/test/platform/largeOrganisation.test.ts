@@ -89,7 +89,7 @@ test('a tab’s count stops at 1,000, also when a manager’s tasks are counted 
   });
   assert.equal((await manager.get('task-counts')).open, 1);
 
-  const { assigneeIds, checklist, lapsed, ...row } = first;
+  const { assigneeIds, checklist, lapsed, passed, ...row } = first;
   const copies = Array.from({ length: MAX_COUNTED }, () => ({ ...row, id: crypto.randomUUID() }));
   await server.services.store.write({ orgId: id }, ({ db }) =>
     db.insertInto('tasks').values(copies).execute(),
