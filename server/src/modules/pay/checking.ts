@@ -21,6 +21,7 @@ const REACH_DAYS = 2;
 const RECENT_DAYS = 4;
 /** The other jobs wait meanwhile. */
 const ORGANISATIONS_PER_RUN = 20;
+const PEOPLE_PER_LOOK = 500;
 
 const moveBack = prepared((db, { memberId, lookFrom }: { memberId: string; lookFrom: Day }) =>
   db
@@ -44,7 +45,7 @@ export function checkRecordAgain(writing: Writing, { before, after }: ChangedRec
 }
 
 /** Each person's next month to check, up to `last`. */
-async function listUnchecked(writing: Writing, last: Day, memberIds?: string[]): Promise<Window[]> {
+async function listUnchecked(writing: Writing, last: Day, memberIds: string[]): Promise<Window[]> {
   return (await listPayees(writing, { memberIds })).flatMap(({ memberId, lookFrom: from }) =>
     from && from <= last ? { memberId, from, to: earliest([plusDays(from, 30), last]) ?? last } : [],
   );
@@ -71,7 +72,13 @@ async function checkWindows(writing: Writing, windows: readonly Window[]): Promi
 async function* checkOrganisation(writing: Writing, today: Day): Steps<void> {
   const { id: orgId, modules } = writing.caller.organisation;
   const last = plusDays(today, -RECENT_DAYS);
-  const left = modules.time && modules.attendance ? idsOf(await listUnchecked(writing, last)) : [];
+  const members = writing.db.selectFrom('members').select('id as memberId').where('orgId', '=', orgId);
+  const everybody = modules.time && modules.attendance ? idsOf(await members.execute()) : [];
+  const left: string[] = [];
+  while (everybody.length > 0) {
+    left.push(...idsOf(await listUnchecked(writing, last, everybody.splice(0, PEOPLE_PER_LOOK))));
+    if (everybody.length > 0) writing = yield;
+  }
   while (left.length > 0) {
     writing = yield;
     const agreed = await checkWindows(
