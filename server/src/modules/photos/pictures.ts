@@ -13,8 +13,8 @@ const IDLE_MS = 60_000;
 const NICENESS = 7;
 const LOWEST_PRIORITY = 19;
 const BUSY_SHARE = 0.5;
-/** About ten times what taking in and storing a photo costs the main thread. */
-const REST_MS = { each: 80, perMb: 60 };
+/** Some twenty times what taking in and storing a photo costs the main thread. */
+const REST_MS = { each: 120, perMb: 200 };
 
 function startProcess(): ChildProcess {
   const child = fork(ENTRY, {
