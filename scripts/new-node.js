@@ -8,7 +8,7 @@ const PARENT_CHECK_MS = 100;
 const ownNodeHome = fileURLToPath(new URL('../.node', import.meta.url));
 
 /**
- * Left alone, glibc raises this size after each large block, and then keeps such blocks once they are freed: some 50 MB
+ * Left alone, glibc raises this size after each large block, and then keeps such blocks once they are freed: 30 MB or more
  * in a busy server. It reads the setting only when a program starts.
  */
 const SERVER_ENV = { MALLOC_MMAP_THRESHOLD_: '131072' };

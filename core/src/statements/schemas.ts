@@ -7,18 +7,16 @@ export const MAX_STATEMENT_PHOTOS = 24;
 /** Of visits, of shifts and of rounds, each. A page of this many runs to hundreds of sheets. */
 export const MAX_STATEMENT_LINES = 10_000;
 export const PHOTOS_TO_CHOOSE_FROM = 120;
+const ID_AND_COMMA_LENGTH = 37;
 
 export const statementFileQuery = dayRange.safeExtend({
   photoIds: z
     .string()
+    .max(MAX_STATEMENT_PHOTOS * ID_AND_COMMA_LENGTH, saying(statementsMessages.tooManyPhotos({ count: MAX_STATEMENT_PHOTOS })))
     .default('')
     .describe('The photos to show, joined by commas')
     .transform((list) => [...new Set(list.split(',').filter(Boolean))])
-    .pipe(
-      z
-        .array(id)
-        .max(MAX_STATEMENT_PHOTOS, saying(statementsMessages.tooManyPhotos({ count: MAX_STATEMENT_PHOTOS }))),
-    ),
+    .pipe(z.array(id)),
 });
 export type StatementFileQuery = z.output<typeof statementFileQuery>;
 

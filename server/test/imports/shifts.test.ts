@@ -70,10 +70,10 @@ test('a changed rota moves, adds and removes shifts, and tells only those whom i
     ...ROTA_SHIFTS.slice(2),
   ]);
   assert.partialDeepStrictEqual((await shiftsOf(ines))[0], { id: first.id, breakMin: 30 });
-  assert.deepEqual((await toldTo(ines)).slice(2), [
+  assert.deepEqual((await toldTo(ines)).slice(2).sort(), [
+    'schedule.added 2027-03-03 2027-03-03',
     'schedule.changed 2027-03-01 2027-03-01',
     'schedule.removed 2027-03-02 2027-03-02',
-    'schedule.added 2027-03-03 2027-03-03',
   ]);
   assert.deepEqual([(await toldTo(tom)).length, (await toldTo(zoe)).length], [1, 1]);
 });

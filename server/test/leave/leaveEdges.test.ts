@@ -209,6 +209,7 @@ test('dates, allowances, work weeks and holidays refuse an edit over somebody el
     id: holiday.id,
     date: TUESDAY,
     name: 'Regatta',
+    branchIds: [],
   });
 });
 
