@@ -12,7 +12,10 @@ const ID_AND_COMMA_LENGTH = 37;
 export const statementFileQuery = dayRange.safeExtend({
   photoIds: z
     .string()
-    .max(MAX_STATEMENT_PHOTOS * ID_AND_COMMA_LENGTH, saying(statementsMessages.tooManyPhotos({ count: MAX_STATEMENT_PHOTOS })))
+    .max(
+      MAX_STATEMENT_PHOTOS * ID_AND_COMMA_LENGTH,
+      saying(statementsMessages.tooManyPhotos({ count: MAX_STATEMENT_PHOTOS })),
+    )
     .default('')
     .describe('The photos to show, joined by commas')
     .transform((list) => [...new Set(list.split(',').filter(Boolean))])

@@ -2740,32 +2740,10 @@ where ("day" is null or "day" != +?) limit +?
   -- SCAN organisations USING COVERING INDEX sqlite_autoindex_organisations_1
   -- SEARCH payCheckDays USING INDEX sqlite_autoindex_payCheckDays_1 (orgId=?) LEFT-JOIN
 
-select "id" as "memberId", "displayName", "payrollNumber", "homeBranchId", "status", "storedThrough", "leavePaid", coalesce("lookFrom", ( select substr(case when hours < punch then hours else punch end, 1, 10)
-from (select (select min("inAt")
-from attendance
-where attendance."memberId" = members.id) as punch, (select min(start)
-from "timeEntries" as piece
-where piece."memberId" = members.id) as hours) as firsts)) as "lookFrom", (select min(day)
-from "timeEntries" as piece
-where piece."memberId" = members.id and piece.status != 'approved') as "firstOpenDay"
+select "id" as "memberId"
 from "members"
-left join "payProgress" on "payProgress"."memberId" = "members"."id"
-left join "payChecks" on "payChecks"."memberId" = "members"."id"
-where "members"."orgId" = +? and (true)
-order by "id"
-  -- SEARCH members USING INDEX sqlite_autoindex_members_2 (orgId=?)
-  -- SEARCH payProgress USING INDEX sqlite_autoindex_payProgress_1 (memberId=?) LEFT-JOIN
-  -- SEARCH payChecks USING INDEX sqlite_autoindex_payChecks_1 (memberId=?) LEFT-JOIN
-  -- CORRELATED SCALAR SUBQUERY 4
-  -- CO-ROUTINE firsts
-  -- SCAN CONSTANT ROW
-  -- CORRELATED SCALAR SUBQUERY 1
-  -- SEARCH attendance USING COVERING INDEX attendance_by_member (memberId=?)
-  -- CORRELATED SCALAR SUBQUERY 2
-  -- SEARCH piece USING COVERING INDEX time_by_member (memberId=?)
-  -- SCAN firsts
-  -- CORRELATED SCALAR SUBQUERY 5
-  -- SEARCH piece USING COVERING INDEX unapproved_time_for_reports (memberId=?)
+where "orgId" = +?
+  -- SEARCH members USING COVERING INDEX sqlite_autoindex_members_2 (orgId=?)
 
 select "id" as "memberId", "displayName", "payrollNumber", "homeBranchId", "status", "storedThrough", "leavePaid", coalesce("lookFrom", ( select substr(case when hours < punch then hours else punch end, 1, 10)
 from (select (select min("inAt")
